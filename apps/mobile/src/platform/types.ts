@@ -1,0 +1,66 @@
+import type { DeviceProfile } from "@mantel/contract/playback";
+import type { useVideoPlayer, VideoView } from "expo-video";
+
+/** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
+export interface SecureStorage {
+  getItem: (key: string) => string | null;
+  setItem: (key: string, value: string) => void;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** Synchronous, so a value is on disk when `setItem` returns and the first render can read it. */
+export interface KeyValueStorage {
+  getItem: (key: string) => string | null;
+  setItem: (key: string, value: string) => void;
+  removeItem: (key: string) => void;
+  listKeys: () => string[];
+}
+
+export interface NetworkState {
+  /** The device has a network; it says nothing about the internet or the server. */
+  isConnected: boolean;
+  isCellular: boolean;
+}
+
+export interface Network {
+  getState: () => Promise<NetworkState>;
+  /** Returns the function that unsubscribes. */
+  subscribe: (listener: (state: NetworkState) => void) => () => void;
+}
+
+export interface Haptics {
+  signalSelection: () => void;
+  signalImpact: () => void;
+  signalSuccess: () => void;
+  signalError: () => void;
+}
+
+export interface Orientation {
+  lockLandscape: () => Promise<void>;
+  restoreDefault: () => Promise<void>;
+}
+
+export interface Video {
+  useVideoPlayer: typeof useVideoPlayer;
+  VideoView: typeof VideoView;
+}
+
+/** What differs between a phone, a television, the browser preview and jest. */
+export interface PlatformAdapters {
+  isTelevision: boolean;
+  /** Shown to administrators in an account's list of devices. */
+  deviceName: string;
+  deviceProfile: DeviceProfile;
+  /** Fills the address field of Server Connect on first launch. */
+  suggestedServerAddress?: string;
+  createRandomId: () => string;
+  secureStorage: SecureStorage;
+  /** Accounts, preferences and pending writes; the system never purges it. */
+  durableStorage: KeyValueStorage;
+  /** Server responses; the system may purge it. */
+  cacheStorage: KeyValueStorage;
+  network: Network;
+  haptics: Haptics;
+  orientation: Orientation;
+  video: Video;
+}

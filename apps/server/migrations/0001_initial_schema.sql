@@ -1,0 +1,148 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"username" text NOT NULL,
+	"username_key" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"is_admin" boolean NOT NULL,
+	"library_ids" uuid[],
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "accounts_username_key" UNIQUE("username_key")
+);
+--> statement-breakpoint
+CREATE TABLE "logins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"signing_key" text NOT NULL,
+	"device_name" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "logins_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "chapters" (
+	"item_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"title" text NOT NULL,
+	"depth" integer DEFAULT 0 NOT NULL,
+	"start_ms" bigint,
+	"text_locator" text,
+	CONSTRAINT "chapters_item_id_index_pk" PRIMARY KEY("item_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"library_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"format" text,
+	"parent_id" uuid,
+	"series_id" uuid,
+	"natural_key" text NOT NULL,
+	"missing" boolean DEFAULT false NOT NULL,
+	"added_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"title" text NOT NULL,
+	"sort_title" text COLLATE "C" NOT NULL,
+	"order_key" text COLLATE "C" DEFAULT '' NOT NULL,
+	"search_title" text COLLATE "C" NOT NULL,
+	"search_text" text NOT NULL,
+	"year" integer,
+	"overview" text,
+	"genres" text[] DEFAULT '{}' NOT NULL,
+	"artist" text,
+	"author" text,
+	"narrator" text,
+	"album_title" text,
+	"series_title" text,
+	"season_number" integer,
+	"episode_number" integer,
+	"last_episode_number" integer,
+	"disc_number" integer,
+	"track_number" integer,
+	"volume_number" double precision,
+	"issue_number" double precision,
+	"width" integer,
+	"height" integer,
+	"captured_at" timestamp (3) with time zone,
+	"reading_direction" text,
+	"duration_ms" bigint,
+	"page_count" integer,
+	"child_count" integer DEFAULT 0 NOT NULL,
+	"artwork_id" text,
+	"backdrop_id" text,
+	"thumbhash" text,
+	"tint" text,
+	"linked_edition_id" uuid,
+	"link_mode" text
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"library_id" uuid NOT NULL,
+	"item_id" uuid,
+	"root_path" text NOT NULL,
+	"relative_path" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"modified_at_ms" bigint NOT NULL,
+	"status" text NOT NULL,
+	"error" text,
+	"version_label" text,
+	"start_ms" bigint DEFAULT 0 NOT NULL,
+	"duration_ms" bigint,
+	"container" text,
+	"bitrate" integer,
+	"streams" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "libraries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"paths" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "progress_records" (
+	"account_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"position_ms" bigint,
+	"locator" text,
+	"percent" double precision NOT NULL,
+	"completed" boolean NOT NULL,
+	"hidden_from_continue" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"client_session_started_at" timestamp (3) with time zone NOT NULL,
+	"session_id" text NOT NULL,
+	"sequence_number" bigint,
+	CONSTRAINT "progress_records_account_id_item_id_pk" PRIMARY KEY("account_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "server_identity" (
+	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text DEFAULT 'Mantel' NOT NULL,
+	CONSTRAINT "server_identity_single_row" CHECK ("server_identity"."singleton")
+);
+--> statement-breakpoint
+ALTER TABLE "logins" ADD CONSTRAINT "logins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chapters" ADD CONSTRAINT "chapters_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_parent_id_items_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_linked_edition_id_items_id_fk" FOREIGN KEY ("linked_edition_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "logins_account_id_index" ON "logins" USING btree ("account_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "items_natural_key" ON "items" USING btree ("library_id","natural_key");--> statement-breakpoint
+CREATE INDEX "items_by_parent" ON "items" USING btree ("parent_id","order_key");--> statement-breakpoint
+CREATE INDEX "items_by_series" ON "items" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX "items_by_linked_edition" ON "items" USING btree ("linked_edition_id") WHERE linked_edition_id is not null;--> statement-breakpoint
+CREATE INDEX "items_by_title" ON "items" USING btree ("library_id","kind","sort_title","id") WHERE not missing;--> statement-breakpoint
+CREATE INDEX "items_by_date_added" ON "items" USING btree ("library_id","kind","added_at","id") WHERE not missing;--> statement-breakpoint
+CREATE INDEX "items_by_year" ON "items" USING btree ("library_id","kind","year","id") WHERE not missing;--> statement-breakpoint
+CREATE INDEX "items_by_search_title" ON "items" USING btree ("search_title");--> statement-breakpoint
+CREATE INDEX "items_by_search_text" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE UNIQUE INDEX "media_files_path" ON "media_files" USING btree ("library_id","root_path","relative_path");--> statement-breakpoint
+CREATE INDEX "media_files_by_item" ON "media_files" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "progress_records_by_update" ON "progress_records" USING btree ("account_id","updated_at");--> statement-breakpoint
+CREATE INDEX "progress_records_by_item" ON "progress_records" USING btree ("item_id");

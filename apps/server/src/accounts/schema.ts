@@ -1,0 +1,30 @@
+import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { timestampColumn } from "../database/columns";
+
+export const accounts = pgTable("accounts", {
+  id: uuid().primaryKey().defaultRandom(),
+  username: text().notNull(),
+  usernameKey: text().notNull().unique("accounts_username_key"),
+  passwordHash: text().notNull(),
+  isAdmin: boolean().notNull(),
+  /** The libraries that the account may see; null means all of them. */
+  libraryIds: uuid().array(),
+  createdAt: timestampColumn().notNull().defaultNow(),
+});
+
+export const logins = pgTable(
+  "logins",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id, { onDelete: "cascade" }),
+    tokenHash: text().notNull().unique("logins_token_hash"),
+    /** HMAC key of this login's signed URLs, which therefore end with the login. */
+    signingKey: text().notNull(),
+    deviceName: text(),
+    createdAt: timestampColumn().notNull().defaultNow(),
+    lastUsedAt: timestampColumn().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.accountId)],
+);

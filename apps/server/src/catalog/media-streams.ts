@@ -1,0 +1,63 @@
+export interface VideoStream {
+  /** ffprobe's stream index. */
+  index: number;
+  codec: string;
+  /** The container's sample entry, such as `hvc1` or `hev1`. */
+  codecTag: string | null;
+  profile: string | null;
+  level: number | null;
+  pixelFormat: string | null;
+  bitDepth: number;
+  hdrFormat: "hdr10" | "hlg" | "dolby-vision" | null;
+  dolbyVisionProfile: number | null;
+  /** Display size, after rotation and pixel aspect ratio. */
+  width: number;
+  height: number;
+  /** Size of the stored frame. */
+  storedWidth: number;
+  storedHeight: number;
+  rotationDegrees: number;
+  frameRate: number | null;
+  interlaced: boolean;
+  bitrate: number | null;
+}
+
+export interface AudioStream {
+  /** ffprobe's stream index; 0 for a file that the tag reader described. */
+  index: number;
+  /** ffprobe's codec name, also when the tag reader described the file. */
+  codec: string;
+  profile: string | null;
+  channelCount: number;
+  sampleRate: number | null;
+  bitDepth: number | null;
+  bitrate: number | null;
+  lossless: boolean;
+  language: string | null;
+  title: string | null;
+  isDefault: boolean;
+}
+
+export interface SubtitleStream {
+  /** ffprobe's stream index. Sidecar files are numbered from 1000, in file name order. */
+  index: number;
+  codec: string;
+  /** Set for a sidecar file: its name in the video's directory, or below it. */
+  sidecarPath: string | null;
+  language: string | null;
+  title: string | null;
+  isDefault: boolean;
+  isForced: boolean;
+  isHearingImpaired: boolean;
+  /** Canvas size of a bitmap subtitle. */
+  width: number | null;
+  height: number | null;
+}
+
+export interface MediaStreams {
+  /** The container's first timestamp; MPEG-TS rarely starts at 0. */
+  startTimeMs: number;
+  video: VideoStream | null;
+  audio: AudioStream[];
+  subtitles: SubtitleStream[];
+}

@@ -1,0 +1,150 @@
+import type { ItemFormat, ItemKind, LinkMode } from "@mantel/contract/items";
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from "drizzle-orm/pg-core";
+import { sortKeyColumn, timestampColumn } from "../database/columns";
+import { libraries } from "../libraries/schema";
+import type { MediaStreams } from "./media-streams";
+
+export const items = pgTable(
+  "items",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    libraryId: uuid()
+      .notNull()
+      .references(() => libraries.id, { onDelete: "cascade" }),
+    kind: text().$type<ItemKind>().notNull(),
+    format: text().$type<ItemFormat>(),
+    parentId: uuid().references((): AnyPgColumn => items.id, { onDelete: "cascade" }),
+    seriesId: uuid(),
+    /** Identifies the work within its library, so that a better copy keeps the item's ID. */
+    naturalKey: text().notNull(),
+    /** True while no file of the item, or of a descendant, is present. A missing item is hidden. */
+    missing: boolean().notNull().default(false),
+    addedAt: timestampColumn().notNull().defaultNow(),
+
+    title: text().notNull(),
+    /** From `createSortTitle`. */
+    sortTitle: sortKeyColumn().notNull(),
+    /** Natural order among the children of a parent, and among the books of a series. */
+    orderKey: sortKeyColumn().notNull().default(""),
+    /** `normalizeSearchText` of the title. */
+    searchTitle: sortKeyColumn().notNull(),
+    /** `normalizeSearchText` of the title, then of the artist, author and book series. */
+    searchText: text().notNull(),
+    year: integer(),
+    overview: text(),
+    genres: text().array().notNull().default([]),
+    artist: text(),
+    author: text(),
+    narrator: text(),
+    albumTitle: text(),
+    seriesTitle: text(),
+    seasonNumber: integer(),
+    episodeNumber: integer(),
+    lastEpisodeNumber: integer(),
+    discNumber: integer(),
+    trackNumber: integer(),
+    volumeNumber: doublePrecision(),
+    issueNumber: doublePrecision(),
+    width: integer(),
+    height: integer(),
+    capturedAt: timestampColumn(),
+    readingDirection: text().$type<"ltr" | "rtl">(),
+    durationMs: bigint({ mode: "number" }),
+    pageCount: integer(),
+    childCount: integer().notNull().default(0),
+
+    /** IDs in the `artwork` table; an ID changes when the image does. */
+    artworkId: text(),
+    backdropId: text(),
+    thumbhash: text(),
+    tint: text(),
+
+    linkedEditionId: uuid().references((): AnyPgColumn => items.id, { onDelete: "set null" }),
+    linkMode: text().$type<LinkMode>(),
+  },
+  (table) => [
+    uniqueIndex("items_natural_key").on(table.libraryId, table.naturalKey),
+    index("items_by_parent").on(table.parentId, table.orderKey),
+    index("items_by_series")
+      .on(table.seriesId)
+      .where(sql`series_id is not null`),
+    index("items_by_linked_edition")
+      .on(table.linkedEditionId)
+      .where(sql`linked_edition_id is not null`),
+    index("items_by_title")
+      .on(table.libraryId, table.kind, table.sortTitle, table.id)
+      .where(sql`not missing`),
+    index("items_by_date_added")
+      .on(table.libraryId, table.kind, table.addedAt, table.id)
+      .where(sql`not missing`),
+    index("items_by_year")
+      .on(table.libraryId, table.kind, table.year, table.id)
+      .where(sql`not missing`),
+    index("items_by_search_title").on(table.searchTitle),
+    index("items_by_search_text").using("gin", table.searchText.op("gin_trgm_ops")),
+  ],
+);
+export type ItemRow = typeof items.$inferSelect;
+
+export type FileStatus = "indexed" | "unreadable" | "missing";
+
+/** A version of a movie or episode, a part of an audiobook, or the one file of any other item. */
+export const mediaFiles = pgTable(
+  "media_files",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    libraryId: uuid()
+      .notNull()
+      .references(() => libraries.id, { onDelete: "cascade" }),
+    itemId: uuid().references(() => items.id, { onDelete: "cascade" }),
+    rootPath: text().notNull(),
+    /** Relative to `rootPath`, exactly as the file system spells it. */
+    relativePath: text().notNull(),
+    sizeBytes: bigint({ mode: "number" }).notNull(),
+    modifiedAtMs: bigint({ mode: "number" }).notNull(),
+    status: text().$type<FileStatus>().notNull(),
+    error: text(),
+    versionLabel: text(),
+    /** Offset of an audiobook part on the item's timeline; 0 for every other file. */
+    startMs: bigint({ mode: "number" }).notNull().default(0),
+    durationMs: bigint({ mode: "number" }),
+    /** The usual extension of the file's real container, such as `mp4`, `mkv`, `m4a`, `mp3` or `cbz`. */
+    container: text(),
+    bitrate: integer(),
+    streams: jsonb().$type<MediaStreams>(),
+  },
+  (table) => [
+    uniqueIndex("media_files_path").on(table.libraryId, table.rootPath, table.relativePath),
+    index("media_files_by_item").on(table.itemId),
+  ],
+);
+export type MediaFileRow = typeof mediaFiles.$inferSelect;
+
+export const chapters = pgTable(
+  "chapters",
+  {
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
+    index: integer().notNull(),
+    title: text().notNull(),
+    depth: integer().notNull().default(0),
+    startMs: bigint({ mode: "number" }),
+    textLocator: text(),
+  },
+  (table) => [primaryKey({ columns: [table.itemId, table.index] })],
+);

@@ -1,0 +1,39 @@
+import { normalizeSearchText } from "@mantel/contract/text";
+
+const NUMBER_WIDTH = 10;
+/** Keeps a key below PostgreSQL's limit of about 2,700 bytes per B-tree entry. */
+const MAXIMUM_KEY_LENGTH = 400;
+
+/** Pads each run of digits, so that "2" sorts before "10". */
+export function createNaturalSortKey(text: string): string {
+  return normalizeSearchText(text)
+    .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"))
+    .slice(0, MAXIMUM_KEY_LENGTH);
+}
+
+/** A natural sort key that ignores a leading English article. */
+export function createSortTitle(title: string): string {
+  return createNaturalSortKey(title.replace(/^(the|an|a)\s+(?=\S)/i, ""));
+}
+
+export interface SearchableFields {
+  title: string;
+  artist?: string | null;
+  author?: string | null;
+  /** Pass the series of a book or comic, not of an episode: a search finds the series itself. */
+  seriesTitle?: string | null;
+}
+
+export interface TitleKeys {
+  sortTitle: string;
+  searchTitle: string;
+  searchText: string;
+}
+
+export function createTitleKeys({ title, artist, author, seriesTitle }: SearchableFields): TitleKeys {
+  return {
+    sortTitle: createSortTitle(title),
+    searchTitle: normalizeSearchText(title).slice(0, MAXIMUM_KEY_LENGTH),
+    searchText: normalizeSearchText([title, artist, author, seriesTitle].filter(Boolean).join(" ")),
+  };
+}

@@ -1,0 +1,110 @@
+import eslint from "@eslint/js";
+import { createTypeScriptImportResolver } from "eslint-import-resolver-typescript";
+import { importX } from "eslint-plugin-import-x";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescript from "typescript-eslint";
+
+const UNTYPED_FILES = ["**/*.{js,cjs,mjs}", "**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
+const HERMES_MESSAGE = "Hermes doesn't implement this API.";
+
+function forbidImports(target, from) {
+  return { target, from, message: "Imports point one way; see docs/architecture.md." };
+}
+
+const APP = "./apps/mobile/src";
+const IMPORT_ZONES = [
+  forbidImports("./packages", ["./apps", "./dev", "./e2e", "./benchmarks"]),
+  forbidImports("./apps", ["./dev", "./e2e", "./benchmarks"]),
+  forbidImports("./apps/mobile", ["./apps/server", "./apps/admin"]),
+  forbidImports("./apps/admin", ["./apps/server", "./apps/mobile"]),
+  forbidImports("./apps/server", ["./apps/mobile", "./apps/admin"]),
+  forbidImports(`${APP}/features`, [`${APP}/routes`]),
+  forbidImports(`${APP}/api`, [`${APP}/routes`, `${APP}/features`, `${APP}/ui`]),
+  forbidImports(`${APP}/ui`, [`${APP}/routes`, `${APP}/features`, `${APP}/api`]),
+  forbidImports(`${APP}/platform`, [`${APP}/routes`, `${APP}/features`, `${APP}/api`, `${APP}/ui`]),
+];
+
+const MISSING_INTL_PROPERTIES = [
+  "DisplayNames",
+  "DurationFormat",
+  "ListFormat",
+  "Locale",
+  "PluralRules",
+  "RelativeTimeFormat",
+  "Segmenter",
+];
+
+export default defineConfig(
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    ".dev",
+    "data",
+    "screenshots",
+    "**/test-results",
+    "apps/mobile/{ios,android}",
+  ]),
+  eslint.configs.recommended,
+  typescript.configs.recommendedTypeChecked,
+  {
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    plugins: { "import-x": importX },
+    settings: {
+      "import-x/extensions": [".ts", ".tsx"],
+      "import-x/resolver-next": [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: "error",
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+      "import-x/no-cycle": ["error", { ignoreExternal: true }],
+      "import-x/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: ["{apps/mobile,apps/admin,dev/preview}/**/*.{ts,tsx}"],
+    plugins: { "react-hooks": reactHooks },
+    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+  },
+  {
+    files: ["apps/mobile/{index.tsx,src/**}", "packages/contract/src/**"],
+    ignores: UNTYPED_FILES,
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...["Iterator", "crypto"].map((name) => ({ name, message: HERMES_MESSAGE })),
+        ...["document", "window", "localStorage", "navigator"].map((name) => ({
+          name,
+          message: "A phone has no DOM.",
+        })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: HERMES_MESSAGE },
+        { object: "Object", property: "groupBy", message: HERMES_MESSAGE },
+        { object: "Map", property: "groupBy", message: HERMES_MESSAGE },
+        { object: "Array", property: "fromAsync", message: HERMES_MESSAGE },
+        ...MISSING_INTL_PROPERTIES.map((property) => ({ object: "Intl", property, message: HERMES_MESSAGE })),
+      ],
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          name: "lucide-react-native",
+          allowTypeImports: true,
+          message: "The index bundles every icon; import lucide-react-native/icons/NAME.",
+        },
+      ],
+    },
+  },
+  {
+    files: UNTYPED_FILES,
+    extends: [typescript.configs.disableTypeChecked],
+    rules: {
+      "no-undef": "off",
+      "@typescript-eslint/explicit-function-return-type": "off",
+      "@typescript-eslint/no-require-imports": "off",
+    },
+  },
+);

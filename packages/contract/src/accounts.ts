@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { idSchema, textSchema } from "./common";
+
+export const serverInfoSchema = z.object({
+  product: z.literal("mantel"),
+  /** Stays the same when the server's address changes. */
+  id: idSchema,
+  name: z.string(),
+  version: z.string(),
+});
+export type ServerInfo = z.infer<typeof serverInfoSchema>;
+
+export const userSchema = z.object({ id: idSchema, username: z.string(), isAdmin: z.boolean() });
+export type User = z.infer<typeof userSchema>;
+
+export const usernameSchema = textSchema
+  .trim()
+  .min(1, "Enter a username")
+  .max(64, "Use at most 64 characters");
+export const newPasswordSchema = z
+  .string()
+  .min(8, "Use at least 8 characters")
+  .max(1024, "Use at most 1,024 characters");
+
+export const loginRequestSchema = z.object({
+  username: usernameSchema,
+  password: z.string().min(1, "Enter a password").max(1024, "Use at most 1,024 characters"),
+  deviceName: textSchema.trim().max(100).optional(),
+});
+export type LoginRequest = z.infer<typeof loginRequestSchema>;
+
+export const loginResponseSchema = z.object({ token: z.string(), user: userSchema });
+export type LoginResponse = z.infer<typeof loginResponseSchema>;
+
+export const createUserRequestSchema = z.object({
+  username: usernameSchema,
+  password: newPasswordSchema,
+  isAdmin: z.boolean().default(false),
+});
+export type CreateUserRequest = z.infer<typeof createUserRequestSchema>;
