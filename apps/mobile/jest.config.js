@@ -1,0 +1,22 @@
+// These packages ship only ES modules, which jest must transform.
+const ESM_PACKAGES = ["jotai", "rettime", "until-async", "@open-draft", "lucide-react-native", "@shopify"];
+
+function createProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    resolver: "<rootDir>/test/setup/resolver.js",
+    transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace(".pnpm|", `.pnpm|${ESM_PACKAGES.join("|")}|`),
+    ),
+    setupFiles: [
+      "<rootDir>/test/setup/save-node-globals.js",
+      ...preset.setupFiles,
+      "<rootDir>/test/setup/restore-node-globals.js",
+    ],
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 200_000 };

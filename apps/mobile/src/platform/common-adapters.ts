@@ -1,0 +1,25 @@
+import { randomUUID } from "expo-crypto";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { Platform } from "react-native";
+import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
+import { network } from "./network";
+import { createSqliteStorage, secureStorage } from "./storage";
+import type { PlatformAdapters } from "./types";
+
+function getDeviceName(): string {
+  if (Platform.OS === "android") return Platform.constants.Model;
+  if (Platform.isTV) return "Apple TV";
+  return Platform.OS === "ios" && Platform.isPad ? "iPad" : "iPhone";
+}
+
+/** The adapters whose native modules exist on phones, tablets and both televisions. */
+export const commonAdapters = {
+  deviceName: getDeviceName(),
+  deviceProfile: Platform.OS === "ios" ? APPLE_DEVICE_PROFILE : ANDROID_DEVICE_PROFILE,
+  createRandomId: randomUUID,
+  secureStorage,
+  durableStorage: createSqliteStorage("durable.db"),
+  cacheStorage: createSqliteStorage("cache.db"),
+  network,
+  video: { useVideoPlayer, VideoView },
+} satisfies Partial<PlatformAdapters>;

@@ -1,0 +1,31 @@
+import * as ExpoHaptics from "expo-haptics";
+import { lockAsync, OrientationLock } from "expo-screen-orientation";
+import { Dimensions } from "react-native";
+import { commonAdapters } from "./common-adapters";
+import type { Haptics, Orientation, PlatformAdapters } from "./types";
+
+const TABLET_MINIMUM_SIDE = 600;
+
+const haptics: Haptics = {
+  signalSelection: () => void ExpoHaptics.selectionAsync(),
+  signalImpact: () => void ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Light),
+  signalSuccess: () => void ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
+  signalError: () => void ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Error),
+};
+
+/** A phone is locked to portrait outside the video player; a tablet always follows its sensor. */
+async function lockPhoneOrientation(orientationLock: OrientationLock): Promise<void> {
+  const { width, height } = Dimensions.get("screen");
+  if (Math.min(width, height) < TABLET_MINIMUM_SIDE) await lockAsync(orientationLock);
+}
+
+const orientation: Orientation = {
+  lockLandscape: () => lockPhoneOrientation(OrientationLock.LANDSCAPE),
+  restoreDefault: () => lockPhoneOrientation(OrientationLock.PORTRAIT_UP),
+};
+
+/** Also applies the default orientation, which the manifest can't set for phones alone. */
+export function createPhoneAdapters(): PlatformAdapters {
+  void orientation.restoreDefault();
+  return { ...commonAdapters, isTelevision: false, haptics, orientation };
+}

@@ -1,0 +1,15 @@
+import { Platform } from "react-native";
+import { commonAdapters } from "./common-adapters";
+import { inertHaptics, inertOrientation } from "./inert-adapters";
+import type { PlatformAdapters } from "./types";
+import { userDefaultsStorage } from "./user-defaults-storage";
+
+export function createTelevisionAdapters(): PlatformAdapters {
+  return {
+    ...commonAdapters,
+    isTelevision: true,
+    durableStorage: Platform.OS === "ios" ? userDefaultsStorage : commonAdapters.durableStorage,
+    haptics: inertHaptics,
+    orientation: inertOrientation,
+  };
+}

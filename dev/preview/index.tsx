@@ -1,0 +1,17 @@
+import "@expo/metro-runtime";
+import { App } from "@mantel/mobile/src/app";
+import { registerRootComponent } from "expo";
+import { createPreviewAdapters } from "./src/adapters/preview-adapters";
+import { DEVICES, isDeviceName } from "./src/devices";
+import { FramePage } from "./src/frame/frame-page";
+import { applyDeviceStyles } from "./src/device-styles";
+
+// A window named after a device (the frame page's iframe, or a test's page) runs the app as that device.
+if (isDeviceName(window.name)) {
+  const device = DEVICES[window.name];
+  const platform = createPreviewAdapters(device);
+  applyDeviceStyles(device);
+  registerRootComponent(() => <App platform={platform} />);
+} else {
+  registerRootComponent(FramePage);
+}

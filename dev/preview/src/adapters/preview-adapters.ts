@@ -1,0 +1,43 @@
+import { inertHaptics, inertOrientation } from "@mantel/mobile/src/platform/inert-adapters";
+import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobile/src/platform/types";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { v4 as createUuid } from "uuid";
+import type { Device, OrientationMessage } from "../devices";
+import { browserNetwork } from "./browser-network";
+import { createBrowserStorage } from "./browser-storage";
+import { CHROMIUM_DEVICE_PROFILE } from "./chromium-profile";
+
+function postOrientation(isRotated: boolean): Promise<void> {
+  const message: OrientationMessage = { type: "orientation", isRotated };
+  window.parent.postMessage(message, window.location.origin);
+  return Promise.resolve();
+}
+
+const frameOrientation: Orientation = {
+  lockLandscape: () => postOrientation(true),
+  restoreDefault: () => postOrientation(false),
+};
+
+function createSecureStorage(): SecureStorage {
+  const storage = createBrowserStorage("secure");
+  return { ...storage, removeItem: (key) => Promise.resolve(storage.removeItem(key)) };
+}
+
+export function createPreviewAdapters(device: Device): PlatformAdapters {
+  const serverPort = process.env.EXPO_PUBLIC_SERVER_PORT;
+  return {
+    isTelevision: device.formFactor === "tv",
+    deviceName: `Preview (${device.label})`,
+    deviceProfile: CHROMIUM_DEVICE_PROFILE,
+    suggestedServerAddress: serverPort ? `http://${window.location.hostname}:${serverPort}` : undefined,
+    // crypto.randomUUID is undefined when the preview is opened by a LAN address.
+    createRandomId: () => createUuid(),
+    secureStorage: createSecureStorage(),
+    durableStorage: createBrowserStorage("durable"),
+    cacheStorage: createBrowserStorage("cache"),
+    network: browserNetwork,
+    haptics: inertHaptics,
+    orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
+    video: { useVideoPlayer, VideoView },
+  };
+}

@@ -1,0 +1,20 @@
+import type { Device, Insets } from "./devices";
+
+// A page can't set env(safe-area-inset-*), so this overrides the padding of the element that measures them.
+function createInsetRule(orientation: string, { top, right, bottom, left }: Insets): string {
+  return `@media (orientation: ${orientation}) {
+    body > [style*="safe-area-inset"] { padding: ${top}px ${right}px ${bottom}px ${left}px !important; }
+  }`;
+}
+
+/** Gives the page the safe-area insets of `device`, and removes decoration that only a browser draws. */
+export function applyDeviceStyles(device: Device): void {
+  const styleElement = document.createElement("style");
+  styleElement.textContent = `
+    ${createInsetRule("portrait", device.portraitInsets)}
+    ${createInsetRule("landscape", device.landscapeInsets)}
+    * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
+    input, textarea${device.formFactor === "tv" ? ", :focus" : ""} { outline: none; }
+  `;
+  document.head.append(styleElement);
+}
