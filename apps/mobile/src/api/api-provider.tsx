@@ -1,0 +1,49 @@
+import { createStore, Provider, useAtomValue } from "jotai";
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
+import { SWRConfig, type SWRConfiguration } from "swr";
+import { usePlatform } from "../platform/context";
+import type { PlatformAdapters } from "../platform/types";
+import { providedPlatformAtom, savedStateAtom } from "./saved-servers";
+import { activeConnectionAtom, openConnectionAtom } from "./session";
+import { startSynchronization } from "./synchronization";
+
+/** SWR's own triggers need a browser; `startSynchronization` and `useRevalidation` replace them. */
+const SWR_CONFIGURATION = {
+  provider: () => new Map(),
+  revalidateOnFocus: false,
+  revalidateOnReconnect: false,
+  shouldRetryOnError: false,
+  dedupingInterval: 0,
+} satisfies SWRConfiguration & { provider: unknown };
+
+function createSessionStore(platform: PlatformAdapters): ReturnType<typeof createStore> {
+  const store = createStore();
+  store.set(providedPlatformAtom, platform);
+  const { activeServerId: serverId, activeAccountId: accountId } = store.get(savedStateAtom);
+  if (serverId && accountId) store.set(openConnectionAtom, { serverId, accountId });
+  return store;
+}
+
+function Synchronization(): null {
+  const { network } = usePlatform();
+  const connection = useAtomValue(activeConnectionAtom);
+  useEffect(
+    () => (connection ? startSynchronization(connection, network) : undefined),
+    [connection, network],
+  );
+  return null;
+}
+
+/** Provides the app's jotai store and SWR cache. Render it inside `PlatformContext`. */
+export function ApiProvider({ children }: PropsWithChildren): ReactElement {
+  const platform = usePlatform();
+  const [store] = useState(() => createSessionStore(platform));
+  return (
+    <Provider store={store}>
+      <SWRConfig value={SWR_CONFIGURATION}>
+        <Synchronization />
+        {children}
+      </SWRConfig>
+    </Provider>
+  );
+}

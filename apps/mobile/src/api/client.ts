@@ -1,0 +1,115 @@
+import { errorResponseSchema } from "@mantel/contract/common";
+import type { z } from "zod";
+import { ApiError } from "./errors";
+import { parseJson, parseResponse } from "./parse-response";
+
+const REQUEST_TIMEOUT_MS = 8_000;
+
+export interface ApiRequest {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  /** Starts with `/api/`, and includes the query string. */
+  path: string;
+  body?: unknown;
+}
+
+export interface ApiClient {
+  get: <Data>(path: string, schema: z.ZodType<Data>) => Promise<Data>;
+  /** Rejects with an `ApiError`. Pass `z.unknown()` to ignore the response body. */
+  send: <Data>(request: ApiRequest, schema: z.ZodType<Data>) => Promise<Data>;
+  /** Makes a URL from a response, such as `streamUrl`, absolute. */
+  resolveUrl: (path: string) => string;
+  /** Applies the timeout without a timer, which Android stops in the background. */
+  abortOverdueRequests: () => void;
+}
+
+interface ApiClientOptions {
+  getBaseUrl: () => string;
+  getToken?: () => string | null;
+  /** Called when the server answers 401 to the current token. */
+  onUnauthorized?: () => void;
+  onReachability?: (isReachable: boolean) => void;
+  fetch?: (url: string, init: RequestInit) => Promise<Response>;
+}
+
+type QueryValue = string | number | boolean | null | undefined;
+
+/** Appends `query` in key order, so that equal queries give equal cache keys. Empty values are omitted. */
+export function buildPath(pathname: string, query: Record<string, QueryValue | QueryValue[]>): string {
+  const parameters = new URLSearchParams();
+  for (const name of Object.keys(query).sort()) {
+    for (const value of [query[name]].flat()) {
+      if (value !== undefined && value !== null && value !== "") parameters.append(name, String(value));
+    }
+  }
+  const queryString = parameters.toString();
+  return queryString ? `${pathname}?${queryString}` : pathname;
+}
+
+function createStatusError(request: ApiRequest, status: number, body: unknown): ApiError {
+  const error = errorResponseSchema.safeParse(body).data?.error;
+  const message = error?.message ?? `${request.method} ${request.path} returned status ${status}`;
+  const response = { status, code: error?.code, body };
+  if (status >= 500) return new ApiError("server", message, response);
+  if (status === 401) return new ApiError("unauthorized", message, response);
+  // A 4xx without a JSON body comes from a proxy or a captive portal, not from the server.
+  return new ApiError(body === undefined ? "unexpectedResponse" : "refused", message, response);
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const deadlines = new Map<AbortController, number>();
+  const resolveUrl = (path: string): string => options.getBaseUrl() + path;
+
+  async function fetchResponse(
+    request: ApiRequest,
+    token: string | null | undefined,
+  ): Promise<{ status: number; body: unknown }> {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    deadlines.set(controller, Date.now() + REQUEST_TIMEOUT_MS);
+    try {
+      const response = await (options.fetch ?? fetch)(resolveUrl(request.path), {
+        method: request.method,
+        headers: {
+          ...(token ? { Authorization: `Bearer ${token}` } : {}),
+          ...(request.body === undefined ? {} : { "Content-Type": "application/json" }),
+        },
+        body: request.body === undefined ? undefined : JSON.stringify(request.body),
+        signal: controller.signal,
+      });
+      return { status: response.status, body: parseJson(await response.text()) };
+    } catch (error) {
+      options.onReachability?.(false);
+      const kind = controller.signal.aborted ? "timeout" : "unreachable";
+      throw new ApiError(kind, `${request.method} ${request.path} failed: ${String(error)}`);
+    } finally {
+      clearTimeout(timer);
+      deadlines.delete(controller);
+    }
+  }
+
+  async function send<Data>(request: ApiRequest, schema: z.ZodType<Data>): Promise<Data> {
+    const token = options.getToken?.();
+    const { status, body } = await fetchResponse(request, token);
+    options.onReachability?.(true);
+    if (status === 401 && token === options.getToken?.()) options.onUnauthorized?.();
+    if (status >= 400) throw createStatusError(request, status, body);
+
+    if (body === undefined && status !== 204) {
+      throw new ApiError("unexpectedResponse", `${request.path} returned a body that isn't JSON`, { status });
+    }
+    const result = parseResponse(schema, body);
+    if (result.success) return result.data;
+    throw new ApiError("unexpectedResponse", `${request.path}: ${result.error.message}`, { status, body });
+  }
+
+  return {
+    send,
+    resolveUrl,
+    get: (path, schema) => send({ method: "GET", path }, schema),
+    abortOverdueRequests() {
+      for (const [controller, deadline] of deadlines) {
+        if (Date.now() > deadline) controller.abort();
+      }
+    },
+  };
+}

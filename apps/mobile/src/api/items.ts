@@ -1,0 +1,36 @@
+import {
+  itemDetailSchema,
+  itemGroupPageSchema,
+  itemPageSchema,
+  type Item,
+  type ItemDetail,
+  type ItemGroup,
+  type ItemGroupQuery,
+  type ItemQuery,
+} from "@mantel/contract/items";
+import { z } from "zod";
+import { buildPath } from "./client";
+import { usePagedQuery, useQuery, type PagedQuery, type Query } from "./query";
+
+const genresSchema = z.array(z.string());
+const getItemId = (item: Item): string => item.id;
+const getGroupName = (group: ItemGroup): string => group.name;
+
+export function useItem(itemId: string | null): Query<ItemDetail> {
+  return useQuery(itemId === null ? null : `/api/items/${encodeURIComponent(itemId)}`, itemDetailSchema);
+}
+
+export function useItemPages(query: Omit<ItemQuery, "page"> | null): PagedQuery<Item> {
+  return usePagedQuery(query && buildPath("/api/items", query), itemPageSchema, getItemId, {
+    isPersisted: !query?.q,
+    keepPreviousData: Boolean(query?.q),
+  });
+}
+
+export function useItemGroups(query: Omit<ItemGroupQuery, "page"> | null): PagedQuery<ItemGroup> {
+  return usePagedQuery(query && buildPath("/api/item-groups", query), itemGroupPageSchema, getGroupName);
+}
+
+export function useGenres(filter: Pick<ItemQuery, "libraryId" | "libraryKind"> | null): Query<string[]> {
+  return useQuery(filter && buildPath("/api/genres", filter), genresSchema);
+}

@@ -1,0 +1,137 @@
+import { z } from "zod";
+import type { KeyValueStorage } from "../platform/types";
+import type { ApiClient } from "./client";
+import { createEmitter } from "./emitter";
+import { ApiError } from "./errors";
+import { readJson, writeJson } from "./storage";
+
+const STORAGE_KEY = "pending-writes";
+const RETRYABLE_STATUSES = [408, 425, 429];
+
+const pendingWriteSchema = z.object({
+  id: z.string(),
+  /** Names the feature that owns the write, such as `progress` or `collection`. */
+  type: z.string(),
+  /** The request. It must be idempotent: one whose response is lost is sent again. */
+  payload: z.object({
+    method: z.enum(["POST", "PUT", "PATCH", "DELETE"]),
+    path: z.string(),
+    body: z.unknown().optional(),
+  }),
+  /** Shown to the user if the server refuses the write, such as `Rename “Weekend”`. */
+  description: z.string(),
+  /** A new write replaces the queued one that has the same key. */
+  coalescingKey: z.string().optional(),
+  /** 4xx statuses that the owner expects, such as 404 for a repeated DELETE. They aren't refusals. */
+  expectedStatuses: z.array(z.number()).optional(),
+  /** Set on frequent writes, after which screens needn't refetch. */
+  skipRevalidation: z.boolean().optional(),
+  createdAt: z.string(),
+});
+export type PendingWrite = z.infer<typeof pendingWriteSchema>;
+
+const queueStateSchema = z.object({
+  writes: z.array(pendingWriteSchema),
+  /** Kept until the user dismisses them. */
+  refusals: z.array(z.object({ id: z.string(), description: z.string(), reason: z.string() })),
+});
+type QueueState = z.infer<typeof queueStateSchema>;
+
+export interface WriteResult {
+  write: PendingWrite;
+  /** Null when the server accepted the write. */
+  error: ApiError | null;
+  body: unknown;
+}
+
+export interface PendingWriteQueue {
+  /** Stores the write, then starts a flush. */
+  enqueue: (write: Omit<PendingWrite, "id" | "createdAt">) => void;
+  remove: (predicate: (write: PendingWrite) => boolean) => void;
+  /** Sends the writes in order. Resolves when none is left, or when the first must be retried later. */
+  flush: () => Promise<void>;
+  dismissRefusal: (id: string) => void;
+  getState: () => QueueState;
+  subscribe: (listener: () => void) => () => void;
+  /** `listener` gets each write that the server accepted or refused, before it leaves the queue. */
+  subscribeToResults: (listener: (result: WriteResult) => void) => () => void;
+}
+
+interface QueueDependencies {
+  storage: KeyValueStorage;
+  client: ApiClient;
+  createId: () => string;
+}
+
+/** Null when the write got no final answer and must stay in the queue. */
+async function sendWrite(client: ApiClient, write: PendingWrite): Promise<WriteResult | null> {
+  try {
+    return { write, error: null, body: await client.send(write.payload, z.unknown()) };
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const isFinal = error.kind === "refused" && !RETRYABLE_STATUSES.includes(error.status ?? 0);
+    return isFinal ? { write, error, body: error.body } : null;
+  }
+}
+
+export function createPendingWriteQueue({ storage, client, createId }: QueueDependencies): PendingWriteQueue {
+  let state = readJson(storage, STORAGE_KEY, queueStateSchema) ?? { writes: [], refusals: [] };
+  let activeFlush: Promise<void> | null = null;
+  const changes = createEmitter();
+  const results = createEmitter<WriteResult>();
+
+  function updateState(update: Partial<QueueState>): void {
+    state = { ...state, ...update };
+    writeJson(storage, STORAGE_KEY, state);
+    changes.emit();
+  }
+
+  function completeWrite(result: WriteResult): void {
+    const { write, error } = result;
+    results.emit(result);
+    const isRefusal = error !== null && !write.expectedStatuses?.includes(error.status ?? 0);
+    const refusals = isRefusal
+      ? [
+          ...state.refusals.filter((refusal) => refusal.description !== write.description),
+          { id: write.id, description: write.description, reason: error.message },
+        ]
+      : state.refusals;
+    updateState({ writes: state.writes.filter(({ id }) => id !== write.id), refusals });
+  }
+
+  async function sendWrites(): Promise<void> {
+    try {
+      for (let write = state.writes[0]; write; write = state.writes[0]) {
+        const result = await sendWrite(client, write);
+        if (!result) return;
+        completeWrite(result);
+      }
+    } finally {
+      activeFlush = null;
+    }
+  }
+
+  function flush(): Promise<void> {
+    client.abortOverdueRequests();
+    if (state.writes.length > 0) activeFlush ??= sendWrites();
+    return activeFlush ?? Promise.resolve();
+  }
+
+  return {
+    flush,
+    getState: () => state,
+    subscribe: changes.subscribe,
+    subscribeToResults: results.subscribe,
+    enqueue(write) {
+      const otherWrites = state.writes.filter(
+        ({ coalescingKey }) => coalescingKey === undefined || coalescingKey !== write.coalescingKey,
+      );
+      updateState({
+        writes: [...otherWrites, { ...write, id: createId(), createdAt: new Date().toISOString() }],
+      });
+      void flush();
+    },
+    remove: (predicate) => updateState({ writes: state.writes.filter((write) => !predicate(write)) }),
+    dismissRefusal: (id) => updateState({ refusals: state.refusals.filter((refusal) => refusal.id !== id) }),
+  };
+}

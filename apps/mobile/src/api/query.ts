@@ -1,0 +1,165 @@
+import type { Page } from "@mantel/contract/common";
+import { useFocusEffect } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useCallback, useMemo, useRef } from "react";
+import useSWR from "swr";
+import useSWRInfinite from "swr/infinite";
+import type { z } from "zod";
+import type { Connection } from "./connection";
+import { hasStatus } from "./errors";
+import { activeConnectionAtom } from "./session";
+
+export interface Query<Data> {
+  /** The last response, from disk until the server answers. Show it even when `error` is set. */
+  data: Data | undefined;
+  /** Pass it to `getErrorMessage`. */
+  error: Error | undefined;
+  /** There is nothing to show yet, and a request is running. */
+  isLoading: boolean;
+  /** For Retry and pull to refresh. It never rejects. */
+  refresh: () => Promise<unknown>;
+}
+
+export interface PagedQuery<Entry> extends Query<Entry[]> {
+  totalCount: number | undefined;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  /** Does nothing while a page is loading or after the last page. */
+  loadMore: () => void;
+}
+
+interface QueryOptions {
+  /** False keeps the response off the disk, as for a search. */
+  isPersisted?: boolean;
+  /** Shows the previous path's data while a new path loads. */
+  keepPreviousData?: boolean;
+}
+
+async function fetchResource<Data>(
+  { client, responseCache }: Connection,
+  path: string,
+  schema: z.ZodType<Data>,
+  isPersisted: boolean,
+): Promise<Data> {
+  try {
+    const data = await client.get(path, schema);
+    if (isPersisted) responseCache.write(path, data);
+    return data;
+  } catch (error) {
+    if (hasStatus(error, 404)) responseCache.remove(path);
+    throw error;
+  }
+}
+
+/** Refetches when the screen regains focus, and on the connection's revalidations while it has focus. */
+function useRevalidation(connection: Connection | null, mutate: () => Promise<unknown>): void {
+  const hasLostFocus = useRef(false);
+  const latestMutate = useRef(mutate);
+  latestMutate.current = mutate;
+  useFocusEffect(
+    useCallback(() => {
+      const revalidate = (): void => void latestMutate.current();
+      if (hasLostFocus.current) revalidate();
+      const unsubscribe = connection?.revalidations.subscribe(revalidate);
+      return () => {
+        hasLostFocus.current = true;
+        unsubscribe?.();
+      };
+    }, [connection]),
+  );
+}
+
+/** GETs `path` for the active account; a null `path` fetches nothing. `schema` must be a constant. */
+export function useQuery<Data>(
+  path: string | null,
+  schema: z.ZodType<Data>,
+  { isPersisted = true, keepPreviousData = false }: QueryOptions = {},
+): Query<Data> {
+  const connection = useAtomValue(activeConnectionAtom);
+  const fallbackData = useMemo(
+    () => (path === null ? undefined : connection?.responseCache.read(path, schema)),
+    [connection, path, schema],
+  );
+  const { data, error, isValidating, mutate } = useSWR<Data, Error, [string, string] | null>(
+    connection && path !== null ? [connection.key, path] : null,
+    connection && (([, keyPath]) => fetchResource(connection, keyPath, schema, isPersisted)),
+    { fallbackData, keepPreviousData },
+  );
+  const refresh = useCallback(() => mutate(), [mutate]);
+  useRevalidation(connection, refresh);
+
+  const visibleData = hasStatus(error, 404) ? undefined : data;
+  const isLoading = visibleData === undefined && isValidating;
+  return { data: visibleData, error: isLoading ? undefined : error, isLoading, refresh };
+}
+
+function appendPageNumber(path: string, pageNumber: number): string {
+  return `${path}${path.includes("?") ? "&" : "?"}page=${pageNumber}`;
+}
+
+function readCachedPages<Entry>(
+  connection: Connection | null,
+  path: string | null,
+  schema: z.ZodType<Page<Entry>>,
+  pageCount: number,
+): Page<Entry>[] | undefined {
+  const pages: Page<Entry>[] = [];
+  while (path !== null && pages.length < pageCount) {
+    const page = connection?.responseCache.read(appendPageNumber(path, pages.length + 1), schema);
+    if (!page) break;
+    pages.push(page);
+  }
+  return pages.length > 0 ? pages : undefined;
+}
+
+/** Like `useQuery`, for a route that takes `page`. `getEntryKey` removes entries that two pages share. */
+export function usePagedQuery<Entry>(
+  path: string | null,
+  schema: z.ZodType<Page<Entry>>,
+  getEntryKey: (entry: Entry) => string,
+  { isPersisted = true, keepPreviousData = false }: QueryOptions = {},
+): PagedQuery<Entry> {
+  const connection = useAtomValue(activeConnectionAtom);
+  const { data, error, isValidating, mutate, size, setSize } = useSWRInfinite<Page<Entry>, Error>(
+    (pageIndex) =>
+      connection && path !== null ? [connection.key, appendPageNumber(path, pageIndex + 1)] : null,
+    connection &&
+      (([, pagePath]: [string, string]) => fetchResource(connection, pagePath, schema, isPersisted)),
+    { keepPreviousData, parallel: true, revalidateFirstPage: false, revalidateOnMount: true },
+  );
+  const refresh = useCallback(() => mutate(), [mutate]);
+  useRevalidation(connection, refresh);
+
+  const needsCachedPages = data === undefined || (error !== undefined && data.length < size);
+  const pages = useMemo(
+    () => (needsCachedPages ? readCachedPages(connection, path, schema, size) : undefined) ?? data,
+    [needsCachedPages, connection, path, schema, size, data],
+  );
+  const entries = useMemo(
+    () =>
+      pages && [
+        ...new Map(pages.flatMap(({ items }) => items).map((entry) => [getEntryKey(entry), entry])).values(),
+      ],
+    [pages, getEntryKey],
+  );
+
+  const lastPage = pages?.at(-1);
+  const hasMore = lastPage !== undefined && lastPage.page * lastPage.pageSize < lastPage.totalCount;
+  const loadedPageCount = pages?.length ?? 0;
+  const isLoading = pages === undefined && isValidating;
+  const isLoadingMore = hasMore && isValidating && size > loadedPageCount;
+  const loadMore = useCallback(() => {
+    if (hasMore && !isLoadingMore) void setSize(loadedPageCount + 1);
+  }, [hasMore, isLoadingMore, loadedPageCount, setSize]);
+
+  return {
+    data: entries,
+    error: isLoading ? undefined : error,
+    totalCount: lastPage?.totalCount,
+    isLoading,
+    isLoadingMore,
+    hasMore,
+    loadMore,
+    refresh,
+  };
+}

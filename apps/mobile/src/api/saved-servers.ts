@@ -1,0 +1,87 @@
+import { userSchema } from "@mantel/contract/accounts";
+import { atom } from "jotai";
+import { z } from "zod";
+import type { PlatformAdapters } from "../platform/types";
+import { readJson, writeJson } from "./storage";
+
+const STORAGE_KEY = "servers";
+
+const savedAccountSchema = userSchema.extend({
+  /** False once the login has expired. The account's data stays until it signs in again or signs out. */
+  isSignedIn: z.boolean(),
+});
+export type SavedAccount = z.infer<typeof savedAccountSchema>;
+
+const savedServerSchema = z.object({
+  /** The `id` of `/api/info`, which outlives a change of address. */
+  id: z.string(),
+  /** Has no trailing slash. */
+  baseUrl: z.string(),
+  name: z.string(),
+  version: z.string(),
+  lastReachableAt: z.string(),
+  accounts: z.array(savedAccountSchema),
+});
+export type SavedServer = z.infer<typeof savedServerSchema>;
+
+const savedStateSchema = z.object({
+  servers: z.array(savedServerSchema),
+  activeServerId: z.string().nullable(),
+  activeAccountId: z.string().nullable(),
+});
+type SavedState = z.infer<typeof savedStateSchema>;
+
+const EMPTY_STATE: SavedState = { servers: [], activeServerId: null, activeAccountId: null };
+
+/** Set by `ApiProvider` before the first render. */
+export const providedPlatformAtom = atom<PlatformAdapters | null>(null);
+
+export const platformAtom = atom((get) => {
+  const platform = get(providedPlatformAtom);
+  if (!platform) throw new Error("Session atoms require an ApiProvider");
+  return platform;
+});
+
+const updatedStateAtom = atom<SavedState | null>(null);
+
+/** Mirrors durable storage. It never holds a token. */
+export const savedStateAtom = atom(
+  (get) =>
+    get(updatedStateAtom) ??
+    readJson(get(platformAtom).durableStorage, STORAGE_KEY, savedStateSchema) ??
+    EMPTY_STATE,
+  (get, set, update: Partial<SavedState>) => {
+    const state: SavedState = { ...get(savedStateAtom), ...update };
+    writeJson(get(platformAtom).durableStorage, STORAGE_KEY, state);
+    set(updatedStateAtom, state);
+  },
+);
+
+export const savedServersAtom = atom((get) => get(savedStateAtom).servers);
+
+export const updateServerAtom = atom(
+  null,
+  (get, set, serverId: string, getUpdate: (server: SavedServer) => Partial<SavedServer>) => {
+    const servers = get(savedServersAtom).map((server) =>
+      server.id === serverId ? { ...server, ...getUpdate(server) } : server,
+    );
+    set(savedStateAtom, { servers });
+  },
+);
+
+/** The server that Sign In and every signed-in screen talk to. */
+export const activeServerAtom = atom(
+  (get) => get(savedServersAtom).find(({ id }) => id === get(savedStateAtom).activeServerId) ?? null,
+);
+
+/** The selected account, also when its login has expired. */
+export const selectedAccountAtom = atom(
+  (get) =>
+    get(activeServerAtom)?.accounts.find(({ id }) => id === get(savedStateAtom).activeAccountId) ?? null,
+);
+
+/** Null when nobody is signed in. */
+export const activeAccountAtom = atom((get) => {
+  const account = get(selectedAccountAtom);
+  return account?.isSignedIn ? account : null;
+});
