@@ -183,3 +183,5 @@ export const searchResultsSchema = z.array(
   z.object({ kind: itemKindSchema, items: z.array(itemSchema), hasMore: z.boolean() }),
 );
 export type SearchResults = z.infer<typeof searchResultsSchema>;
+
+export const searchQuerySchema = z.object({ q: textSchema.trim().min(1).max(200) });

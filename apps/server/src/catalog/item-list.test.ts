@@ -1,0 +1,179 @@
+import { eq } from "drizzle-orm";
+import { expect, test } from "vitest";
+import { insertItem, insertItems, insertLibrary, insertProgress } from "../../test/catalog-rows";
+import { startSuiteServer } from "../../test/suite-server";
+import { accounts } from "../accounts/schema";
+
+const server = await startSuiteServer();
+const { database, admin } = server;
+
+async function createLibrary(values, kind = "movies") {
+  const library = await insertLibrary(database, kind);
+  const rows = await insertItems(
+    database,
+    values.map((value) => ({ libraryId: library.id, ...value })),
+  );
+  return { libraryId: library.id, rows };
+}
+
+async function listTitles(query, client = admin) {
+  const { body } = await client.get(`/api/items?${query}`);
+  return body.items.map(({ title }) => title);
+}
+
+test("titles sort without a leading article and with numbers in order", async () => {
+  const { libraryId } = await createLibrary(
+    ["The Zebra", "Room 10", "Élan", "Room 2", "A Pond"].map((title) => ({ title })),
+  );
+
+  expect(await listTitles(`libraryId=${libraryId}`)).toEqual([
+    "Élan",
+    "A Pond",
+    "Room 2",
+    "Room 10",
+    "The Zebra",
+  ]);
+});
+
+test.each([
+  ["desc", ["New", "Old", "Unknown"]],
+  ["asc", ["Old", "New", "Unknown"]],
+])("items without a year come last in %s year order", async (order, expectedTitles) => {
+  const { libraryId } = await createLibrary([
+    { title: "Unknown" },
+    { title: "Old", year: 1960 },
+    { title: "New", year: 2020 },
+  ]);
+
+  expect(await listTitles(`libraryId=${libraryId}&sort=year&order=${order}`)).toEqual(expectedTitles);
+});
+
+test.each(["title", "dateAdded", "year"])(
+  "pages by %s hold each item once when all items tie",
+  async (sort) => {
+    const { libraryId, rows } = await createLibrary(Array.from({ length: 120 }, () => ({ title: "Same" })));
+
+    const pages = await Promise.all(
+      [1, 2, 3].map((page) => admin.get(`/api/items?libraryId=${libraryId}&sort=${sort}&page=${page}`)),
+    );
+
+    const listedIds = pages.flatMap(({ body }) => body.items.map(({ id }) => id));
+    expect(listedIds.sort()).toEqual(rows.map(({ id }) => id).sort());
+  },
+);
+
+test("a page past the end is empty and has the total", async () => {
+  const { libraryId } = await createLibrary([{ title: "Only" }]);
+
+  const { body } = await admin.get(`/api/items?libraryId=${libraryId}&page=9`);
+
+  expect(body).toEqual({ items: [], page: 9, pageSize: 50, totalCount: 1 });
+});
+
+test("several genres match any of them", async () => {
+  const { libraryId } = await createLibrary([
+    { title: "A", genres: ["Drama"] },
+    { title: "B", genres: ["Comedy"] },
+    { title: "C", genres: ["Crime", "Mystery"] },
+  ]);
+
+  expect(await listTitles(`libraryId=${libraryId}&genre=Drama&genre=Mystery`)).toEqual(["A", "C"]);
+});
+
+test("unwatched excludes only what this account completed", async () => {
+  const member = await server.createMember();
+  const { libraryId, rows } = await createLibrary([
+    { title: "Mine" },
+    { title: "Started" },
+    { title: "Theirs" },
+  ]);
+  await insertProgress(database, { accountId: admin.id, itemId: rows[0].id, percent: 100 });
+  await insertProgress(database, { accountId: admin.id, itemId: rows[1].id, percent: 40 });
+  await insertProgress(database, { accountId: member.id, itemId: rows[2].id, percent: 100 });
+
+  expect(await listTitles(`libraryId=${libraryId}&unwatched=true`)).toEqual(["Started", "Theirs"]);
+});
+
+test("children are listed in their natural order", async () => {
+  const { libraryId, rows } = await createLibrary([{ title: "Album", kind: "album" }], "music");
+  const track = { libraryId, parentId: rows[0].id, kind: "track" };
+  await insertItems(database, [
+    { ...track, title: "Alpha", orderKey: "2" },
+    { ...track, title: "Omega", orderKey: "1" },
+  ]);
+
+  expect(await listTitles(`parentId=${rows[0].id}`)).toEqual(["Omega", "Alpha"]);
+});
+
+test("a missing item is hidden", async () => {
+  const { libraryId } = await createLibrary([{ title: "Gone", missing: true }, { title: "Here" }]);
+
+  expect(await listTitles(`libraryId=${libraryId}`)).toEqual(["Here"]);
+});
+
+test("an item holds no internal column", async () => {
+  const { rows } = await createLibrary([{ title: "Plain" }]);
+
+  const { body } = await admin.get(`/api/items/${rows[0].id}`);
+
+  expect(body).not.toHaveProperty("naturalKey");
+});
+
+test("an account sees only its libraries", async () => {
+  const allowed = await createLibrary([{ title: "Allowed" }]);
+  await createLibrary([{ title: "Restricted" }]);
+  const member = await server.createMember();
+  await database
+    .update(accounts)
+    .set({ libraryIds: [allowed.libraryId] })
+    .where(eq(accounts.id, member.id));
+
+  expect(await listTitles("libraryKind=movies", member)).toEqual(["Allowed"]);
+});
+
+test("a restricted item looks like an unknown ID", async () => {
+  const { rows } = await createLibrary([{ title: "Restricted" }]);
+  const member = await server.createMember();
+  await database.update(accounts).set({ libraryIds: [] }).where(eq(accounts.id, member.id));
+
+  const restricted = await member.get(`/api/items/${rows[0].id}`);
+
+  expect(restricted).toMatchObject({ status: 404, body: (await member.get("/api/items/unknown")).body });
+});
+
+test("genres are listed once each, in order", async () => {
+  const { libraryId } = await createLibrary([
+    { title: "A", genres: ["Mystery", "Drama"] },
+    { title: "B", genres: ["Drama"] },
+  ]);
+
+  expect((await admin.get(`/api/genres?libraryId=${libraryId}`)).body).toEqual(["Drama", "Mystery"]);
+});
+
+test("books are grouped by author", async () => {
+  const book = { kind: "ebook" };
+  const { libraryId } = await createLibrary(
+    [
+      { ...book, title: "A", author: "Weyl" },
+      { ...book, title: "B", author: "Marsh" },
+      { ...book, title: "C", author: "Weyl" },
+      { ...book, title: "D" },
+    ],
+    "books",
+  );
+
+  const { body } = await admin.get(`/api/item-groups?libraryId=${libraryId}&by=author`);
+
+  expect(body.items).toMatchObject([
+    { name: "Marsh", itemCount: 1, items: [{ title: "B" }] },
+    { name: "Weyl", itemCount: 2, items: [{ title: "A" }, { title: "C" }] },
+  ]);
+});
+
+test("a comic's detail names the next issue", async () => {
+  const issue = { kind: "comic", seriesTitle: "Ring Patrol" };
+  const { libraryId, rows } = await createLibrary([{ ...issue, title: "#1", orderKey: "1" }], "comics");
+  await insertItem(database, { ...issue, libraryId, title: "#2", orderKey: "2" });
+
+  expect((await admin.get(`/api/items/${rows[0].id}`)).body.nextItem.title).toBe("#2");
+});

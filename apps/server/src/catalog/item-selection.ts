@@ -1,0 +1,87 @@
+import type { Item } from "@mantel/contract/items";
+import { and, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+import type { Login } from "../accounts/logins";
+import type { Database } from "../database/connection";
+import { prepareOnce } from "../database/queries";
+import { createSignedUrl } from "../http/signed-urls";
+import { progressRecords } from "../progress/schema";
+import { serializeProgress } from "../progress/serialization";
+import { items } from "./schema";
+import { bindViewer, isItemVisible, VIEWER_PLACEHOLDERS, type Viewer } from "./visibility";
+
+/** Joins an item to the viewer's progress record. */
+export function isProgressOfItem(viewer: Viewer): SQL {
+  return sql`(${progressRecords.accountId} = ${viewer.id} and ${progressRecords.itemId} = ${items.id})`;
+}
+
+/** A subquery for the episodes of the outer series or season that the viewer hasn't completed. */
+export function selectUnwatchedEpisodes(viewer: Viewer): SQL {
+  return sql`
+    select from ${items} as episode
+    where episode.series_id = coalesce(${items.seriesId}, ${items.id})
+      and (${items.kind} = 'series' or episode.parent_id = ${items.id})
+      and episode.kind = 'episode'
+      and not episode.missing
+      and not exists (
+        select from ${progressRecords} as record
+        where record.account_id = ${viewer.id} and record.item_id = episode.id and record.completed
+      )`;
+}
+
+const getItemsStatement = prepareOnce((database) =>
+  database
+    .select({
+      ...getTableColumns(items),
+      progress: progressRecords,
+      unwatchedCount: sql<number | null>`case when ${inArray(items.kind, ["series", "season"])}
+        then (select count(*)::int from (${selectUnwatchedEpisodes(VIEWER_PLACEHOLDERS)}) as unwatched) end`,
+    })
+    .from(items)
+    .leftJoin(progressRecords, isProgressOfItem(VIEWER_PLACEHOLDERS))
+    .where(
+      and(eq(items.id, sql`any(${sql.placeholder("itemIds")}::uuid[])`), isItemVisible(VIEWER_PLACEHOLDERS)),
+    )
+    .prepare("items_by_id"),
+);
+
+type SelectedItem = Awaited<ReturnType<ReturnType<typeof getItemsStatement>["execute"]>>[number];
+
+/** The response schema drops the columns that `Item` doesn't have. */
+function serializeItem(login: Login, row: SelectedItem): Item {
+  const createArtworkUrl = (artworkId: string | null): string | null =>
+    artworkId && createSignedUrl(login, `/api/items/${row.id}/artwork/${artworkId}`);
+  return {
+    ...row,
+    addedAt: row.addedAt.toISOString(),
+    capturedAt: row.capturedAt?.toISOString() ?? null,
+    artworkUrl: createArtworkUrl(row.artworkId),
+    backdropUrl: createArtworkUrl(row.backdropId),
+    artworkVersion: [row.artworkId, row.backdropId].filter(Boolean).join("-") || null,
+    progress: row.progress && serializeProgress(row.progress),
+  };
+}
+
+export type ItemResolver = (itemIds: string[]) => Item[];
+
+/**
+ * Loads items, with the account's progress, in one query. The returned function gives them in the order of
+ * its `itemIds`, without those that the account may not see.
+ */
+export async function preloadItems(
+  database: Database,
+  login: Login,
+  itemIds: string[],
+): Promise<ItemResolver> {
+  const rows =
+    itemIds.length > 0
+      ? await getItemsStatement(database).execute({ ...bindViewer(login.account), itemIds })
+      : [];
+  const itemsById = new Map(rows.map((row) => [row.id, serializeItem(login, row)]));
+  return (selectedIds) => selectedIds.flatMap((itemId) => itemsById.get(itemId) ?? []);
+}
+
+/** Every list selects and orders IDs first, then gets its items here. */
+export async function loadItems(database: Database, login: Login, itemIds: string[]): Promise<Item[]> {
+  const resolveItems = await preloadItems(database, login, itemIds);
+  return resolveItems(itemIds);
+}

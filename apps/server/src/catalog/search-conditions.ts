@@ -1,0 +1,52 @@
+import { normalizeSearchText } from "@mantel/contract/text";
+import { and, asc, or, sql, type SQL } from "drizzle-orm";
+import { items } from "./schema";
+import { allowsTypo, createTypoPatterns } from "./typos";
+
+const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
+
+function matchWordStart(patterns: string[]): SQL {
+  const anchoredPatterns = patterns.flatMap((pattern) => [`${pattern}%`, `% ${pattern}%`]);
+  return sql`${items.searchText} like any(${sql.param(anchoredPatterns)}::text[])`;
+}
+
+/** A normalized term holds only letters, digits and marks, so it has no LIKE wildcard to escape. */
+function matchTerm(term: string): SQL {
+  // One or two letters match only the start of a word, which the trigram index can answer.
+  const matchesAnywhere = term.length >= 3 || UNSPACED_SCRIPT_PATTERN.test(term);
+  return matchesAnywhere ? sql`${items.searchText} like ${`%${term}%`}` : matchWordStart([term]);
+}
+
+function matchTermWithTypo(term: string): SQL | undefined {
+  return or(matchTerm(term), allowsTypo(term) ? matchWordStart(createTypoPatterns(term)) : undefined);
+}
+
+/** Runs `find` with the condition for `q` as typed and, if nothing matches, with one that tolerates typos. */
+export async function findWithTypoFallback<Result extends { totalCount: number }>(
+  q: string,
+  find: (searchCondition: SQL | undefined) => Promise<Result>,
+): Promise<Result> {
+  const phrase = normalizeSearchText(q);
+  if (phrase === "") return find(sql`strpos(${items.title}, ${q}) > 0`);
+
+  const terms = phrase.split(" ");
+  const exactResult = await find(and(...terms.map(matchTerm)));
+  if (exactResult.totalCount > 0 || !terms.some(allowsTypo)) return exactResult;
+  return find(and(...terms.map(matchTermWithTypo)));
+}
+
+/** Lower is better: the whole title, its start, a word's start, anywhere in it, then artist, author or series. */
+export function rankMatch(q: string): SQL<number> {
+  const phrase = normalizeSearchText(q);
+  return sql<number>`(case
+    when ${items.searchTitle} = ${phrase} then 0
+    when starts_with(${items.searchTitle}, ${phrase}) then 2
+    when strpos(${items.searchTitle}, ${` ${phrase}`}) > 0 then 4
+    when strpos(${items.searchTitle}, ${phrase}) > 0 then 6
+    else 8
+  end + (${items.kind} in ('track', 'episode', 'image'))::int)`;
+}
+
+export function orderByRelevance(q: string): SQL[] {
+  return [rankMatch(q), asc(items.sortTitle), asc(items.id)];
+}

@@ -1,0 +1,35 @@
+import { mkdir } from "node:fs/promises";
+import { pino, type Logger } from "pino";
+import { connectDatabase, type ConnectedDatabase } from "./database/connection";
+import { migrateDatabase } from "./database/migrations";
+import type { Settings } from "./settings";
+import { StartupError } from "./startup-error";
+import { assertMediaToolsInstalled } from "./system/media-tools";
+
+/** What routes and jobs use. The server and each worker process create one. */
+export interface ServerContext {
+  settings: Settings;
+  database: ConnectedDatabase;
+  logger: Logger;
+}
+
+export async function openContext(settings: Settings): Promise<ServerContext> {
+  await assertMediaToolsInstalled();
+  await mkdir(settings.dataDirectory, { recursive: true }).catch((error: Error) => {
+    throw new StartupError(`Can't create DATA_DIRECTORY: ${error.message}`);
+  });
+  const logger = pino({ level: settings.logLevel });
+  const database = await connectDatabase(settings.databaseUrl, logger);
+  const context = { settings, database, logger };
+  try {
+    await migrateDatabase(database, logger);
+    return context;
+  } catch (error) {
+    await closeContext(context);
+    throw error;
+  }
+}
+
+export async function closeContext({ database }: ServerContext): Promise<void> {
+  await database.$client.end();
+}

@@ -1,0 +1,26 @@
+import { registerAccountRoutes } from "./accounts/routes";
+import { registerCatalogRoutes } from "./catalog/routes";
+import type { ServerContext } from "./context";
+import { enforceAccessLevels } from "./http/access";
+import type { App } from "./http/app";
+import { createApp } from "./http/create-app";
+import { registerPlaybackRoutes } from "./playback/routes";
+import { registerSystemRoutes } from "./system/routes";
+
+/** What an entry point other than the production one hands in. */
+export interface ServerExtensions {
+  /** Runs before access levels and routes are registered. */
+  configureApp?: (app: App) => Promise<void> | void;
+}
+
+export async function createServer(context: ServerContext, extensions: ServerExtensions): Promise<App> {
+  const app = await createApp(context);
+  await extensions.configureApp?.(app);
+  enforceAccessLevels(app, context.database);
+
+  registerSystemRoutes(app, context);
+  registerAccountRoutes(app, context);
+  registerCatalogRoutes(app, context);
+  registerPlaybackRoutes(app, context);
+  return app;
+}

@@ -1,0 +1,46 @@
+import { userInfo } from "node:os";
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type { PgDatabase } from "drizzle-orm/pg-core";
+import pg from "pg";
+import type { Logger } from "pino";
+import { StartupError } from "../startup-error";
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const MAXIMUM_CONNECTION_COUNT = 12;
+
+/** The connection pool or a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+export type ConnectedDatabase = NodePgDatabase & { $client: pg.Pool };
+
+/** Turns a failure to connect into the one line that the operator sees. */
+export function createConnectionError(databaseUrl: string, error: NodeJS.ErrnoException): StartupError {
+  const { host, port, database } = new pg.Client(databaseUrl);
+  // A refused dual-stack connection is an AggregateError, which has a code and an empty message.
+  const cause = error.message || error.code;
+  return new StartupError(
+    `Can't connect to PostgreSQL at ${host}:${port}/${database} (${cause}). Start it, or correct DATABASE_URL.`,
+  );
+}
+
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<ConnectedDatabase> {
+  // psql falls back to the operating system's user, whereas pg only reads $USER, which services lack.
+  pg.defaults.user ??= userInfo().username;
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAXIMUM_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a PostgreSQL restart would be an uncaught exception. The pool reconnects by itself.
+  const logConnectionError = (error: Error): void =>
+    logger.warn(`Database connection lost: ${error.message}`);
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+
+  try {
+    await pool.query("select 1");
+  } catch (error) {
+    await pool.end();
+    throw createConnectionError(databaseUrl, error as NodeJS.ErrnoException);
+  }
+  return drizzle({ client: pool, casing: "snake_case" });
+}

@@ -1,0 +1,59 @@
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyRequest } from "fastify";
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+import type { ServerContext } from "../context";
+import { SERVER_VERSION } from "../system/server-info";
+import type { App } from "./app";
+import { createNotFoundError, sendErrorResponse } from "./errors";
+
+const MAXIMUM_BODY_BYTES = 1024 * 1024;
+
+/** Logs the route's pattern, because a URL can hold a signature or a search term. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+/** A Fastify instance with Mantel's HTTP conventions and no routes. */
+export async function createApp({ logger }: ServerContext): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = logger.child({}, { serializers: { req: serializeRequest } });
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAXIMUM_BODY_BYTES,
+    // A paused player keeps its stream open, which would block a shutdown.
+    forceCloseConnections: true,
+    frameworkErrors: sendErrorResponse,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendErrorResponse);
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError("route");
+  });
+
+  await app.register(helmet, {
+    // Most households use plain HTTP on their LAN; a reverse proxy that adds HTTPS also sets HSTS.
+    strictTransportSecurity: false,
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    // Signatures, not origins, guard artwork and streams.
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+  });
+  await app.register(rateLimit, { global: false });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: "Mantel", version: SERVER_VERSION },
+      components: { securitySchemes: { token: { type: "http", scheme: "bearer" } } },
+      security: [{ token: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  return app;
+}

@@ -1,0 +1,53 @@
+import path from "node:path";
+import { newPasswordSchema, usernameSchema } from "@mantel/contract/accounts";
+import { z } from "zod";
+import { StartupError } from "./startup-error";
+
+const DATABASE_URL_MESSAGE =
+  "Set it to PostgreSQL's address, such as postgres://mantel@localhost:5432/mantel";
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.string(DATABASE_URL_MESSAGE).regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
+    HOST: z.string().default("0.0.0.0"),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4780),
+    DATA_DIRECTORY: z.string().default("./data"),
+    ADMIN_USERNAME: usernameSchema.optional(),
+    ADMIN_PASSWORD: newPasswordSchema.optional(),
+    LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  })
+  .refine((values) => (values.ADMIN_USERNAME === undefined) === (values.ADMIN_PASSWORD === undefined), {
+    path: ["ADMIN_PASSWORD"],
+    message: "Set both ADMIN_USERNAME and ADMIN_PASSWORD, or neither",
+  });
+
+export interface Settings {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** Absolute. */
+  dataDirectory: string;
+  firstAdministrator: { username: string; password: string } | null;
+  logLevel: string;
+}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== "");
+  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      (issue) => `${issue.path.join(".")} is invalid: ${issue.message}.`,
+    );
+    throw new StartupError(problems.join(" "));
+  }
+  const values = result.data;
+  const { ADMIN_USERNAME: username, ADMIN_PASSWORD: password } = values;
+  return {
+    databaseUrl: values.DATABASE_URL,
+    host: values.HOST,
+    port: values.PORT,
+    dataDirectory: path.resolve(values.DATA_DIRECTORY),
+    firstAdministrator: username && password ? { username, password } : null,
+    logLevel: values.LOG_LEVEL,
+  };
+}

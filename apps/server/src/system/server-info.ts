@@ -1,0 +1,16 @@
+import type { ServerInfo } from "@mantel/contract/accounts";
+import packageJson from "../../package.json" with { type: "json" };
+import type { Database } from "../database/connection";
+import { getOnlyRow } from "../database/queries";
+import { serverIdentity } from "./schema";
+
+export const SERVER_VERSION = packageJson.version;
+
+export async function ensureServerIdentity(database: Database): Promise<void> {
+  await database.insert(serverIdentity).values({}).onConflictDoNothing();
+}
+
+export async function getServerInfo(database: Database): Promise<ServerInfo> {
+  const { id, name } = getOnlyRow(await database.select().from(serverIdentity));
+  return { product: "mantel", id, name, version: SERVER_VERSION };
+}

@@ -1,0 +1,18 @@
+import { ALL_JOBS } from "./all-jobs";
+import { closeContext, openContext } from "./context";
+import { startJobWorker } from "./jobs/worker";
+import { readSettings } from "./settings";
+import { stopOnSignal } from "./shutdown";
+import { exitWithError } from "./startup-error";
+
+try {
+  const context = await openContext(readSettings(process.env));
+  const worker = await startJobWorker(context, ALL_JOBS);
+  context.logger.info("Worker started");
+  stopOnSignal(async () => {
+    await worker.stop();
+    await closeContext(context);
+  });
+} catch (error) {
+  exitWithError(error);
+}
