@@ -1,24 +1,23 @@
 import { normalizeSearchText } from "@mantel/contract/text";
-import { and, asc, or, sql, type SQL } from "drizzle-orm";
+import { and, asc, like, or, sql, type SQL } from "drizzle-orm";
 import { items } from "./schema";
 import { allowsTypo, createTypoPatterns } from "./typos";
 
 const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 
-function matchWordStart(patterns: string[]): SQL {
-  const anchoredPatterns = patterns.flatMap((pattern) => [`${pattern}%`, `% ${pattern}%`]);
-  return sql`${items.searchText} like any(${sql.param(anchoredPatterns)}::text[])`;
-}
-
 /** A normalized term holds only letters, digits and marks, so it has no LIKE wildcard to escape. */
 function matchTerm(term: string): SQL {
   // One or two letters match only the start of a word, which the trigram index can answer.
   const matchesAnywhere = term.length >= 3 || UNSPACED_SCRIPT_PATTERN.test(term);
-  return matchesAnywhere ? sql`${items.searchText} like ${`%${term}%`}` : matchWordStart([term]);
+  return like(items.searchText, matchesAnywhere ? `%${term}%` : `% ${term}%`);
 }
 
 function matchTermWithTypo(term: string): SQL | undefined {
-  return or(matchTerm(term), allowsTypo(term) ? matchWordStart(createTypoPatterns(term)) : undefined);
+  if (!allowsTypo(term)) return matchTerm(term);
+  return or(
+    matchTerm(term),
+    sql`${items.searchText} like any(${sql.param(createTypoPatterns(term))}::text[])`,
+  );
 }
 
 /** Runs `find` with the condition for `q` as typed and, if nothing matches, with one that tolerates typos. */

@@ -34,6 +34,7 @@ export function createTitleKeys({ title, artist, author, seriesTitle }: Searchab
   return {
     sortTitle: createSortTitle(title),
     searchTitle: normalizeSearchText(title).slice(0, MAXIMUM_KEY_LENGTH),
-    searchText: normalizeSearchText([title, artist, author, seriesTitle].filter(Boolean).join(" ")),
+    // With a space on both sides of every word, a LIKE pattern can match a word's start or end.
+    searchText: ` ${normalizeSearchText([title, artist, author, seriesTitle].filter(Boolean).join(" "))} `,
   };
 }

@@ -5,7 +5,7 @@ export function allowsTypo(term: string): boolean {
   return [...term].length >= MINIMUM_TYPO_TERM_LENGTH;
 }
 
-/** LIKE patterns for the words that are one substitution, insertion, deletion or transposition from `term`. */
+/** LIKE patterns for a word that starts with `term` after one substitution, insertion, transposition or deletion. */
 export function createTypoPatterns(term: string): string[] {
   const characters = [...term];
   const patterns = characters.flatMap((character, index) => {
@@ -14,10 +14,11 @@ export function createTypoPatterns(term: string): string[] {
     const remainder = remainingCharacters.join("");
     const after = nextCharacter + remainder;
     return [
-      `${before}_${after}`,
-      `${before}_${character}${after}`,
-      `${before}${after}`,
-      `${before}${nextCharacter}${character}${remainder}`,
+      `% ${before}_${after}%`,
+      `% ${before}_${character}${after}%`,
+      `% ${before}${nextCharacter}${character}${remainder}%`,
+      // Only a whole word, as the shortened term starts too many unrelated ones.
+      `% ${before}${after} %`,
     ];
   });
   return [...new Set(patterns)];
