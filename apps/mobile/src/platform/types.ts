@@ -48,6 +48,8 @@ export interface Video {
 /** What differs between a phone, a television, the browser preview and jest. */
 export interface PlatformAdapters {
   isTelevision: boolean;
+  /** Whether the system presents `formSheet` routes. Otherwise the app draws the scrim and the panel. */
+  hasNativeSheets: boolean;
   /** Shown to administrators in an account's list of devices. */
   deviceName: string;
   deviceProfile: DeviceProfile;

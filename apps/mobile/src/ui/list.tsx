@@ -1,0 +1,125 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./icon";
+import { Pressable, type PressableProps } from "./pressable";
+import { Text } from "./text";
+import { useTheme } from "./theme";
+import { radii, spacing } from "./tokens";
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useTheme().colors.hairline }} />;
+}
+
+interface ListGroupProps {
+  title?: string;
+  footer?: string;
+  /** For a group on a tint or inside a sheet, where `surface` wouldn't stand out. */
+  isTranslucent?: boolean;
+  children: ReactNode;
+}
+
+/** A card of rows with dividers between them. */
+export function ListGroup({ title, footer, isTranslucent, children }: ListGroupProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.group}>
+      {title ? (
+        <Text role="heading" variant="overline" color="textSecondary">
+          {title}
+        </Text>
+      ) : null}
+      <View
+        style={[styles.card, { backgroundColor: isTranslucent ? colors.surfaceTranslucent : colors.surface }]}
+      >
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, index) => (
+            <Fragment key={row.key}>
+              {index > 0 && <Divider />}
+              {row}
+            </Fragment>
+          ))}
+      </View>
+      {footer ? (
+        <Text variant="caption" color="textSecondary" style={styles.footer}>
+          {footer}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface ListRowProps extends Partial<Omit<PressableProps, "children" | "style">> {
+  title: string;
+  subtitle?: string;
+  /** The current setting or a count, at the end of the row. */
+  value?: string;
+  icon?: LucideIcon;
+  /** An avatar or artwork in place of `icon`. */
+  leading?: ReactNode;
+  /** Replaces the chevron; null draws nothing. */
+  trailing?: ReactNode;
+  tone?: "text" | "accent" | "danger";
+  /** Removes the side padding, for a row outside a `ListGroup`. */
+  isFlush?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  tone = "text",
+  isFlush,
+  ...props
+}: ListRowProps): ReactNode {
+  const style = [styles.row, !isFlush && styles.padded];
+  const chevron = props.onPress && <Icon icon={ChevronRight} size={17} color="textTertiary" />;
+  const content = (
+    <>
+      {icon ? <Icon icon={icon} color={tone === "text" ? "textSecondary" : tone} /> : leading}
+      <View style={styles.texts}>
+        <Text variant="bodyMedium" color={tone}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="footnote" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+  if (!props.onPress) return <View style={style}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      label={[title, subtitle, value].filter(Boolean).join(", ")}
+      focusEffect="highlight"
+      {...props}
+      style={style}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 10 },
+  card: { borderRadius: radii.card, overflow: "hidden" },
+  footer: { paddingHorizontal: spacing.lg },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 52, paddingVertical: 10 },
+  padded: { paddingHorizontal: spacing.lg },
+  texts: { flex: 1 },
+  value: { maxWidth: "45%" },
+});

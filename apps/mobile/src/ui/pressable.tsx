@@ -1,0 +1,132 @@
+import { useState, type ReactNode } from "react";
+import {
+  Pressable as NativePressable,
+  StyleSheet,
+  View,
+  type PressableProps as NativePressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { usePlatform } from "../platform/context";
+import { useTheme } from "./theme";
+import { durationsMs, MINIMUM_TARGET_SIZE, radii } from "./tokens";
+
+const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
+
+const PRESSED_SCALE = 0.97;
+const FOCUSED_SCALE = 1.08;
+const RING_WIDTH = 3;
+const RING_OFFSET = RING_WIDTH + 2;
+
+type ByFocus<Value> = Value | ((isFocused: boolean) => Value);
+
+export interface PressableProps extends Omit<
+  NativePressableProps,
+  "children" | "style" | "role" | "hitSlop"
+> {
+  /** What a screen reader announces. */
+  label: string;
+  role: Role;
+  /** The drawn size of a control below 44 points; `hitSlop` makes up the difference. */
+  compactSize?: number;
+  /**
+   * On a television: `ring` scales and outlines the control, `scale` only scales it (the control inverts or
+   * draws its own `FocusRing`), and `highlight` fills a full-width row.
+   */
+  focusEffect?: "ring" | "scale" | "highlight";
+  focusRadius?: number;
+  style?: ByFocus<StyleProp<ViewStyle>>;
+  children?: ByFocus<ReactNode>;
+}
+
+export function FocusRing({ radius }: { radius: number }): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.ring, { borderColor: colors.text, borderRadius: radius + RING_OFFSET }]} />;
+}
+
+/** Every control goes through this, so that press feedback, target size and television focus agree. */
+export function Pressable({
+  label,
+  compactSize = MINIMUM_TARGET_SIZE,
+  focusEffect = "ring",
+  focusRadius = radii.poster,
+  style,
+  children,
+  ...props
+}: PressableProps): ReactNode {
+  const { isTelevision } = usePlatform();
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const [isFocused, setIsFocused] = useState(false);
+  const pressAmount = useSharedValue(0);
+  const focusScale = useSharedValue(1);
+  const restingOpacity = props.disabled ? 0.45 : 1;
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const scale = focusScale.get() * (1 - (1 - PRESSED_SCALE) * pressAmount.get());
+    return {
+      opacity: restingOpacity * (1 - 0.2 * pressAmount.get()),
+      transform: [{ scale: isMotionReduced ? 1 : scale }],
+    };
+  });
+
+  function updateFocus(hasFocus: boolean): void {
+    if (!isTelevision) return;
+    setIsFocused(hasFocus);
+    const scale = hasFocus && focusEffect !== "highlight" ? FOCUSED_SCALE : 1;
+    focusScale.set(withTiming(scale, { duration: durationsMs.focus }));
+  }
+
+  return (
+    <AnimatedPressable
+      {...props}
+      aria-label={label}
+      hitSlop={(MINIMUM_TARGET_SIZE - compactSize) / 2}
+      onPressIn={(event) => {
+        pressAmount.set(withTiming(1, { duration: durationsMs.press }));
+        props.onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        pressAmount.set(withTiming(0, { duration: durationsMs.press }));
+        props.onPressOut?.(event);
+      }}
+      onFocus={(event) => {
+        updateFocus(true);
+        props.onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        updateFocus(false);
+        props.onBlur?.(event);
+      }}
+      style={[
+        { minWidth: compactSize, minHeight: compactSize },
+        typeof style === "function" ? style(isFocused) : style,
+        isFocused &&
+          focusEffect === "highlight" && { backgroundColor: colors.track, borderRadius: focusRadius },
+        animatedStyle,
+      ]}
+    >
+      {typeof children === "function" ? children(isFocused) : children}
+      {isFocused && focusEffect === "ring" && <FocusRing radius={focusRadius} />}
+    </AnimatedPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    position: "absolute",
+    top: -RING_OFFSET,
+    right: -RING_OFFSET,
+    bottom: -RING_OFFSET,
+    left: -RING_OFFSET,
+    borderWidth: RING_WIDTH,
+    pointerEvents: "none",
+  },
+});

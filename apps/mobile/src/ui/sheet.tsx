@@ -1,0 +1,168 @@
+import type { NativeStackNavigationOptions } from "expo-router";
+import X from "lucide-react-native/icons/x";
+import { useEffect, type ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Pressable as NativePressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePlatform } from "../platform/context";
+import { Button, IconButton } from "./button";
+import { useLayout } from "./layout";
+import { goBack } from "./navigation";
+import { Text } from "./text";
+import { useTheme } from "./theme";
+import { durationsMs, radii, spacing } from "./tokens";
+
+const MAXIMUM_HEIGHT_FRACTION = 0.86;
+const DIALOG_WIDTH = 480;
+
+/** The stack options of a route that renders a `Sheet`. */
+export function getSheetOptions(hasNativeSheets: boolean): NativeStackNavigationOptions {
+  return hasNativeSheets
+    ? { presentation: "formSheet", sheetAllowedDetents: "fitToContents", sheetCornerRadius: radii.sheet }
+    : {
+        presentation: "transparentModal",
+        animation: "fade",
+        contentStyle: { backgroundColor: "transparent" },
+      };
+}
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Artwork before the title. */
+  leading?: ReactNode;
+  /** A text action, such as Done or Reset, in place of the close button. */
+  action?: { label: string; onPress: () => void };
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** Set when `children` is a virtualized list; the sheet then takes a fixed height and doesn't scroll. */
+  hasOwnList?: boolean;
+  children?: ReactNode;
+}
+
+/** The content of a route in the `(sheets)` group. It is as tall as its content, up to a limit. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  action,
+  footer,
+  hasOwnList,
+  children,
+}: SheetProps): ReactNode {
+  const { hasNativeSheets } = usePlatform();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAXIMUM_HEIGHT_FRACTION;
+  const panel = (
+    <View
+      collapsable={false}
+      style={[
+        styles.panel,
+        { maxHeight, paddingBottom: Math.max(bottom, spacing.xl), backgroundColor: colors.surface },
+        hasOwnList && { height: maxHeight * 0.85 },
+      ]}
+    >
+      <View style={[styles.grabber, { backgroundColor: colors.track }]} />
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.fill}>
+          <Text role="heading" variant="sheetTitle" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {action ? (
+          <Button variant="text" {...action} style={styles.action} />
+        ) : (
+          <IconButton label="Close" icon={X} onPress={goBack} />
+        )}
+      </View>
+      {hasOwnList ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+  return hasNativeSheets ? panel : <SheetOverlay title={title}>{panel}</SheetOverlay>;
+}
+
+/** The scrim and the entrance that the system supplies for a native sheet. */
+function SheetOverlay({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const isDialog = useLayout().formFactor !== "phone";
+  const entrance = useSharedValue(0);
+  useEffect(() => {
+    entrance.set(withTiming(1, { duration: durationsMs.sheet, easing: Easing.out(Easing.cubic) }));
+  }, [entrance]);
+  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - entrance.get()) * 120 }] }));
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.overlay, isDialog && styles.centered, { backgroundColor: colors.scrim }]}
+    >
+      <NativePressable
+        aria-label="Dismiss"
+        role="button"
+        focusable={false}
+        onPress={goBack}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.frame, isDialog && styles.dialog, entranceStyle]}
+      >
+        {children}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overlay: { flex: 1, justifyContent: "flex-end" },
+  centered: { justifyContent: "center", alignItems: "center" },
+  frame: {
+    flexShrink: 1,
+    overflow: "hidden",
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  dialog: { width: DIALOG_WIDTH, borderRadius: radii.sheet },
+  panel: { flexShrink: 1 },
+  grabber: { alignSelf: "center", width: 36, height: 5, marginTop: spacing.sm, borderRadius: radii.round },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: 10,
+    paddingBottom: spacing.sm,
+  },
+  action: { marginRight: -spacing.sm },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,109 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useState, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { useTheme } from "./theme";
+import { radii, spacing } from "./tokens";
+import { fontFamilies } from "./typography";
+
+interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** Themed text entry without a frame, for a field that draws its own. */
+export function Input({ style, ...props }: InputProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textTertiary}
+      selectionColor={colors.accent}
+      keyboardAppearance={isDark ? "dark" : "light"}
+      {...props}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+interface TextFieldProps extends InputProps {
+  label: string;
+  error?: string;
+  /** Draws the danger border when the message is shown elsewhere. */
+  isInvalid?: boolean;
+  /** A button or a counter at the end of the field. */
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  error,
+  isInvalid,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: TextFieldProps): ReactNode {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.inputBorder;
+  const borderColor = error || isInvalid ? colors.danger : validBorderColor;
+  return (
+    <View style={styles.field}>
+      <Text variant="label" color="textSecondary" aria-hidden>
+        {label}
+      </Text>
+      <View style={[styles.frame, { borderColor, backgroundColor: colors.surface }]}>
+        <Input
+          {...props}
+          aria-label={label}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.framedInput, props.multiline && styles.multiline, style]}
+        />
+        {trailing}
+      </View>
+      {error ? <FieldError message={error} /> : null}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <Icon icon={CircleAlert} size={16} color="danger" />
+      <Text variant="label" color="danger" style={styles.errorText}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  frame: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: spacing.xs,
+    borderWidth: 1.25,
+    borderRadius: radii.input,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    fontFamily: fontFamilies.regular,
+    fontSize: 16,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  framedInput: { minHeight: 50, paddingLeft: spacing.lg, paddingRight: spacing.md },
+  multiline: { minHeight: 84, paddingVertical: 14, textAlignVertical: "top" },
+  error: { flexDirection: "row", alignItems: "center", gap: 6 },
+  errorText: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { colord, extend } from "colord";
+import accessibilityPlugin from "colord/plugins/a11y";
+import type { Theme } from "./palettes";
+
+extend([accessibilityPlugin]);
+
+const MAXIMUM_SATURATION = 48;
+/** `luminance()` rounds to two decimals, so these keep the exact value below 0.05 and above 0.62. */
+const MAXIMUM_DARK_LUMINANCE = 0.04;
+const MINIMUM_LIGHT_LUMINANCE = 0.68;
+
+/** Adjusts an artwork's dominant colour until `text` and `textSecondary` of `theme` are legible on it. */
+export function calculateTint(artworkColor: string | null | undefined, theme: Theme): string {
+  if (!artworkColor) return theme.colors.surface;
+  const { h, s } = colord(artworkColor).toHsl();
+  const saturation = Math.min(s, MAXIMUM_SATURATION);
+  let tint = colord({ h, s: saturation, l: theme.isDark ? 20 : 85 });
+  if (theme.isDark) {
+    while (tint.luminance() > MAXIMUM_DARK_LUMINANCE) tint = tint.darken(0.01);
+  } else {
+    while (tint.luminance() < MINIMUM_LIGHT_LUMINANCE) tint = tint.lighten(0.01);
+  }
+  return tint.toHex();
+}
+
+/** Gradients fade to this instead of `transparent`, which is black and greys the midpoint on iOS. */
+export function applyAlpha(color: string, alpha: number): string {
+  return colord(color).alpha(alpha).toRgbString();
+}

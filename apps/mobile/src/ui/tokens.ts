@@ -1,0 +1,16 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, huge: 48 } as const;
+
+export const radii = { album: 6, poster: 8, still: 10, input: 14, card: 16, sheet: 28, round: 999 } as const;
+
+export const durationsMs = {
+  press: 120,
+  skeletonDelay: 150,
+  focus: 160,
+  imageFade: 200,
+  sheet: 320,
+} as const;
+
+export const MINIMUM_TARGET_SIZE = 44;
+
+/** The font scale limit for text inside a bar or an artwork frame, which can't grow. */
+export const COMPACT_FONT_SCALE = 1.3;
