@@ -27,5 +27,5 @@ const orientation: Orientation = {
 /** Also applies the default orientation, which the manifest can't set for phones alone. */
 export function createPhoneAdapters(): PlatformAdapters {
   void orientation.restoreDefault();
-  return { ...commonAdapters, isTelevision: false, haptics, orientation };
+  return { ...commonAdapters, isTelevision: false, hasNativeSheets: true, haptics, orientation };
 }

@@ -8,6 +8,7 @@ export function createTelevisionAdapters(): PlatformAdapters {
   return {
     ...commonAdapters,
     isTelevision: true,
+    hasNativeSheets: false,
     durableStorage: Platform.OS === "ios" ? userDefaultsStorage : commonAdapters.durableStorage,
     haptics: inertHaptics,
     orientation: inertOrientation,

@@ -27,6 +27,7 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
   const serverPort = process.env.EXPO_PUBLIC_SERVER_PORT;
   return {
     isTelevision: device.formFactor === "tv",
+    hasNativeSheets: false,
     deviceName: `Preview (${device.label})`,
     deviceProfile: CHROMIUM_DEVICE_PROFILE,
     suggestedServerAddress: serverPort ? `http://${window.location.hostname}:${serverPort}` : undefined,

@@ -1,0 +1,28 @@
+import { useFonts } from "expo-font";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ApiProvider } from "../../api/api-provider";
+import { PlatformContext } from "../../platform/context";
+import type { PlatformAdapters } from "../../platform/types";
+import { ThemeProvider } from "../../ui/theme";
+import { fontAssets } from "../../ui/typography";
+
+interface AppProvidersProps {
+  platform: PlatformAdapters;
+  children: ReactNode;
+}
+
+/** Everything that routes need above them. The splash screen stays until the router mounts. */
+export function AppProviders({ platform, children }: AppProvidersProps): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <PlatformContext value={platform}>
+      <ApiProvider>
+        <ThemeProvider name={platform.isTelevision ? "dark" : "system"}>
+          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        </ThemeProvider>
+      </ApiProvider>
+    </PlatformContext>
+  );
+}

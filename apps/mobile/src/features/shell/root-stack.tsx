@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { activeServerAtom } from "../../api/saved-servers";
+import { activeConnectionAtom } from "../../api/session";
+import { useTheme } from "../../ui/theme";
+
+/** The router opens the first route whose guard holds, so their order matters. */
+export function RootStack(): ReactNode {
+  const isSignedIn = useAtomValue(activeConnectionAtom) !== null;
+  const hasServer = Boolean(useAtomValue(activeServerAtom));
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(app)" options={{ animation: "fade" }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn && hasServer}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="connect" />
+        </Stack.Protected>
+      </Stack>
+    </NavigationThemeProvider>
+  );
+}

@@ -1,0 +1,15 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+export const unstable_settings = {
+  home: { anchor: "index" },
+  library: { anchor: "library" },
+  search: { anchor: "search" },
+  collections: { anchor: "collections" },
+  more: { anchor: "more" },
+};
+
+/** Each tab has its own stack. A route in this directory opens in the active tab and keeps the tab bar. */
+export default function TabStackLayout(): ReactNode {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

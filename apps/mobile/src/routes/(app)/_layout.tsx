@@ -1,0 +1,3 @@
+export { AppStack as default } from "../../features/shell/app-stack";
+
+export const unstable_settings = { anchor: "(tabs)" };
