@@ -74,6 +74,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
           ...(request.body === undefined ? {} : { "Content-Type": "application/json" }),
         },
         body: request.body === undefined ? undefined : JSON.stringify(request.body),
+        credentials: "omit",
         signal: controller.signal,
       });
       return { status: response.status, body: parseJson(await response.text()) };

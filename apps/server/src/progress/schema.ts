@@ -1,3 +1,4 @@
+import type { HistoryEntry } from "@mantel/contract/progress";
 import {
   bigint,
   boolean,
@@ -12,19 +13,24 @@ import { accounts } from "../accounts/schema";
 import { items } from "../catalog/schema";
 import { timestampColumn } from "../database/columns";
 
+/** Whose position it is, in which item, and the position itself. */
+const positionColumns = {
+  accountId: uuid()
+    .notNull()
+    .references(() => accounts.id, { onDelete: "cascade" }),
+  itemId: uuid()
+    .notNull()
+    .references(() => items.id, { onDelete: "cascade" }),
+  positionMs: bigint({ mode: "number" }),
+  locator: text(),
+  percent: doublePrecision().notNull(),
+  completed: boolean().notNull(),
+};
+
 export const progressRecords = pgTable(
   "progress_records",
   {
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: "cascade" }),
-    itemId: uuid()
-      .notNull()
-      .references(() => items.id, { onDelete: "cascade" }),
-    positionMs: bigint({ mode: "number" }),
-    locator: text(),
-    percent: doublePrecision().notNull(),
-    completed: boolean().notNull(),
+    ...positionColumns,
     hiddenFromContinue: boolean().notNull().default(false),
     updatedAt: timestampColumn().notNull(),
     clientSessionStartedAt: timestampColumn().notNull(),
@@ -38,3 +44,19 @@ export const progressRecords = pgTable(
   ],
 );
 export type ProgressRow = typeof progressRecords.$inferSelect;
+
+export const progressHistory = pgTable(
+  "progress_history",
+  {
+    ...positionColumns,
+    /** The session that held the position, so that each leaves one entry, or an ID from the app. */
+    id: text().notNull(),
+    sequenceNumber: bigint({ mode: "number" }),
+    reason: text().$type<HistoryEntry["reason"]>().notNull(),
+    createdAt: timestampColumn().notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.itemId, table.id] }),
+    index("progress_history_by_item").on(table.itemId),
+  ],
+);

@@ -11,5 +11,6 @@ export function serializeProgress(row: ProgressRow): Progress {
     updatedAt: row.updatedAt.toISOString(),
     clientSessionStartedAt: row.clientSessionStartedAt.toISOString(),
     sessionId: row.sessionId,
+    sequenceNumber: row.sequenceNumber,
   };
 }

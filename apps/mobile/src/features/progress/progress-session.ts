@@ -84,13 +84,15 @@ export class ProgressSession {
     this.events.emit({ type: "jumped", shouldPause: false });
   }
 
-  hideFromContinue(item: ProgressItem): void {
+  setHiddenFromContinue(item: ProgressItem, isHidden: boolean): void {
     const { sessionId, clientSessionStartedAt } = this.state;
     const body: HideFromContinueRequest = { sessionId, clientSessionStartedAt };
+    const path = getHiddenFlagPath(item);
     this.dependencies.pendingWrites.enqueue({
-      type: "hide-from-continue",
-      payload: { method: "PUT", path: getHiddenFlagPath(item), body },
-      description: `Remove “${item.title}” from Continue`,
+      type: "continue-visibility",
+      payload: isHidden ? { method: "PUT", path, body } : { method: "DELETE", path },
+      description: isHidden ? `Remove “${item.title}” from Continue` : `Put “${item.title}” back in Continue`,
+      coalescingKey: path,
     });
   }
 

@@ -53,8 +53,8 @@ export class ProgressStore {
     return this.updatePosition(item, () => createPosition(position));
   }
 
-  hideFromContinue(item: ProgressItem): void {
-    this.getSession(item).hideFromContinue(item);
+  setHiddenFromContinue(item: ProgressItem, isHidden: boolean): void {
+    this.getSession(item).setHiddenFromContinue(item, isHidden);
   }
 
   /** Resolves with the position that was replaced. */

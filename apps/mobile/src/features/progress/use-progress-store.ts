@@ -1,0 +1,6 @@
+import { useConnection } from "../../api/session";
+import { getProgressStore, type ProgressStore } from "./progress-store";
+
+export function useProgressStore(): ProgressStore {
+  return getProgressStore(useConnection());
+}

@@ -1,0 +1,52 @@
+import type { HistoryEntry, Position } from "@mantel/contract/progress";
+import { and, desc, eq, notInArray, sql, type SQL } from "drizzle-orm";
+import type { Database } from "../database/connection";
+import type { RecordKey } from "./record-key";
+import { progressHistory } from "./schema";
+
+const MAXIMUM_ENTRY_COUNT = 20;
+const NEWEST_FIRST = [desc(progressHistory.createdAt), progressHistory.id];
+
+interface NewEntry extends Position {
+  id: string;
+  sequenceNumber: number | null;
+  reason: HistoryEntry["reason"];
+}
+
+function hasKey({ accountId, itemId }: RecordKey): SQL | undefined {
+  return and(eq(progressHistory.accountId, accountId), eq(progressHistory.itemId, itemId));
+}
+
+/** An entry with the same `id` is replaced, unless `entry` is a repeated or delayed write of its session. */
+export async function addHistoryEntry(database: Database, key: RecordKey, entry: NewEntry): Promise<void> {
+  await database
+    .insert(progressHistory)
+    .values({ ...key, ...entry })
+    .onConflictDoUpdate({
+      target: [progressHistory.accountId, progressHistory.itemId, progressHistory.id],
+      set: { ...entry, createdAt: sql`now()` },
+      setWhere: sql`coalesce(excluded.sequence_number > ${progressHistory.sequenceNumber}, true)`,
+    });
+
+  const newestIds = database
+    .select({ id: progressHistory.id })
+    .from(progressHistory)
+    .where(hasKey(key))
+    .orderBy(...NEWEST_FIRST)
+    .limit(MAXIMUM_ENTRY_COUNT);
+  await database.delete(progressHistory).where(and(hasKey(key), notInArray(progressHistory.id, newestIds)));
+}
+
+/** Newest first, each position once. */
+export async function listHistory(database: Database, key: RecordKey): Promise<HistoryEntry[]> {
+  const rows = await database
+    .select()
+    .from(progressHistory)
+    .where(hasKey(key))
+    .orderBy(...NEWEST_FIRST);
+  return rows
+    .filter(
+      (row) => row === rows.find((other) => other.positionMs === row.positionMs && other.locator === row.locator),
+    )
+    .map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+}

@@ -1,0 +1,118 @@
+import {
+  createPosition,
+  episodeCompletionRequestSchema,
+  episodeCompletionResponseSchema,
+  hideFromContinueRequestSchema,
+  historyEntrySchema,
+  historyWriteSchema,
+  progressSchema,
+  progressWriteSchema,
+  sessionIdSchema,
+  type ProgressWrite,
+} from "@mantel/contract/progress";
+import type { Login } from "../accounts/logins";
+import type { ServerContext } from "../context";
+import { idParamsSchema, type App } from "../http/app";
+import { setEpisodesCompleted } from "./episode-completion";
+import { addHistoryEntry, listHistory } from "./history";
+import { resolveRecordKey } from "./record-key";
+import { getRecord, hideFromContinue, showInContinue, writeRecord, type WritingSession } from "./records";
+import { serializeProgress } from "./serialization";
+import { assertPositionInItem, assertSessionStartNotInFuture } from "./validation";
+
+const config = { access: "member" } as const;
+const params = idParamsSchema;
+
+function getWritingSession(login: Login, write: ProgressWrite): WritingSession {
+  assertSessionStartNotInFuture(write);
+  const clientSessionStartedAt = new Date(write.clientSessionStartedAt);
+  return {
+    sessionId: write.sessionId ?? `${login.id}@${clientSessionStartedAt.getTime()}`,
+    sequenceNumber: write.sequenceNumber ?? null,
+    clientSessionStartedAt,
+  };
+}
+
+export function registerProgressRoutes(app: App, { database }: ServerContext): void {
+  app.get(
+    "/api/progress/:id",
+    { config, schema: { params, response: { 200: progressSchema } } },
+    async (request) => {
+      const { key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      return serializeProgress(await getRecord(database, key));
+    },
+  );
+
+  app.put(
+    "/api/progress/:id",
+    {
+      config,
+      schema: { params, body: progressWriteSchema, response: { 200: progressSchema, 409: progressSchema } },
+    },
+    async (request, reply) => {
+      const session = getWritingSession(request.login, request.body);
+      const position = createPosition(request.body);
+      const { item, key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      await assertPositionInItem(database, item, position);
+      const { record, isConflict } = await writeRecord(database, key, session, position);
+      return reply.code(isConflict ? 409 : 200).send(serializeProgress(record));
+    },
+  );
+
+  app.get(
+    "/api/progress/:id/history",
+    { config, schema: { params, response: { 200: historyEntrySchema.array() } } },
+    async (request) => {
+      const { key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      return listHistory(database, key);
+    },
+  );
+
+  app.put(
+    "/api/progress/:id/history/:entryId",
+    { config, schema: { params: params.extend({ entryId: sessionIdSchema }), body: historyWriteSchema } },
+    async (request, reply) => {
+      const position = createPosition(request.body);
+      const { item, key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      await assertPositionInItem(database, item, position);
+      await addHistoryEntry(database, key, {
+        ...position,
+        id: request.params.entryId,
+        sequenceNumber: request.body.sequenceNumber,
+        reason: "saved",
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    "/api/progress/:id/hidden",
+    { config, schema: { params, body: hideFromContinueRequestSchema } },
+    async (request, reply) => {
+      const { key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      await hideFromContinue(database, key, request.body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete("/api/progress/:id/hidden", { config, schema: { params } }, async (request, reply) => {
+    const { key } = await resolveRecordKey(database, request.login.account, request.params.id);
+    await showInContinue(database, key);
+    return reply.code(204).send();
+  });
+
+  app.put(
+    "/api/progress/:id/episodes",
+    {
+      config,
+      schema: {
+        params,
+        body: episodeCompletionRequestSchema,
+        response: { 200: episodeCompletionResponseSchema },
+      },
+    },
+    async ({ login, params: { id }, body }) => ({
+      changedEpisodeIds: await setEpisodesCompleted(database, login.account, id, body),
+    }),
+  );
+}
