@@ -106,6 +106,20 @@ CREATE TABLE "libraries" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "progress_history" (
+	"account_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"position_ms" bigint,
+	"locator" text,
+	"percent" double precision NOT NULL,
+	"completed" boolean NOT NULL,
+	"id" text NOT NULL,
+	"sequence_number" bigint,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "progress_history_account_id_item_id_id_pk" PRIMARY KEY("account_id","item_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "progress_records" (
 	"account_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -135,6 +149,8 @@ ALTER TABLE "items" ADD CONSTRAINT "items_parent_id_items_id_fk" FOREIGN KEY ("p
 ALTER TABLE "items" ADD CONSTRAINT "items_linked_edition_id_items_id_fk" FOREIGN KEY ("linked_edition_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_history" ADD CONSTRAINT "progress_history_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_history" ADD CONSTRAINT "progress_history_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_account_id_index" ON "logins" USING btree ("account_id");--> statement-breakpoint
@@ -149,5 +165,6 @@ CREATE INDEX "items_by_search_title" ON "items" USING btree ("search_title");-->
 CREATE INDEX "items_by_search_text" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "media_files_path" ON "media_files" USING btree ("library_id","root_path","relative_path");--> statement-breakpoint
 CREATE INDEX "media_files_by_item" ON "media_files" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "progress_history_by_item" ON "progress_history" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "progress_records_by_update" ON "progress_records" USING btree ("account_id","updated_at");--> statement-breakpoint
 CREATE INDEX "progress_records_by_item" ON "progress_records" USING btree ("item_id");

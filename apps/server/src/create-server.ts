@@ -5,6 +5,7 @@ import { enforceAccessLevels } from "./http/access";
 import type { App } from "./http/app";
 import { createApp } from "./http/create-app";
 import { registerPlaybackRoutes } from "./playback/routes";
+import { registerProgressRoutes } from "./progress/routes";
 import { registerSystemRoutes } from "./system/routes";
 
 /** What an entry point other than the production one hands in. */
@@ -22,5 +23,6 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerAccountRoutes(app, context);
   registerCatalogRoutes(app, context);
   registerPlaybackRoutes(app, context);
+  registerProgressRoutes(app, context);
   return app;
 }

@@ -46,7 +46,8 @@ export async function listHistory(database: Database, key: RecordKey): Promise<H
     .orderBy(...NEWEST_FIRST);
   return rows
     .filter(
-      (row) => row === rows.find((other) => other.positionMs === row.positionMs && other.locator === row.locator),
+      (row) =>
+        row === rows.find((other) => other.positionMs === row.positionMs && other.locator === row.locator),
     )
     .map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }

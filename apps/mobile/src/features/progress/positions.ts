@@ -17,7 +17,10 @@ export function getProgressRecordKey(item: Pick<ProgressItem, "id">): string {
 /** Clamps `positionMs` to the item, because players overshoot its end by a few frames. */
 export function createTimePosition(positionMs: number, durationMs: number): Position {
   const clampedMs = Math.max(0, Math.min(positionMs, durationMs));
-  return createPosition({ positionMs: clampedMs, percent: durationMs > 0 ? (clampedMs / durationMs) * 100 : 0 });
+  return createPosition({
+    positionMs: clampedMs,
+    percent: durationMs > 0 ? (clampedMs / durationMs) * 100 : 0,
+  });
 }
 
 export function isSamePosition(first: Position, second: Position): boolean {

@@ -126,6 +126,8 @@ export class ProgressHandle {
   private isFromBeforeSeek({ positionMs }: Position): boolean {
     if (positionMs === null) return false;
     const distanceToTargetMs = Math.abs(positionMs - (this.playerPosition.positionMs ?? 0));
-    return this.positionsBeforeSeekMs.some((beforeMs) => Math.abs(positionMs - beforeMs) < distanceToTargetMs);
+    return this.positionsBeforeSeekMs.some(
+      (beforeMs) => Math.abs(positionMs - beforeMs) < distanceToTargetMs,
+    );
   }
 }

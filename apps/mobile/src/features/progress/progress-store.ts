@@ -5,7 +5,12 @@ import { readJson } from "../../api/storage";
 import { getProgressRecordKey, START_POSITION, type ProgressItem } from "./positions";
 import { ProgressHandle, type ProgressListener } from "./progress-handle";
 import { ProgressSession, type ProgressDependencies } from "./progress-session";
-import { createSessionState, sessionStateSchema, shouldAdoptRecord, type SessionState } from "./session-state";
+import {
+  createSessionState,
+  sessionStateSchema,
+  shouldAdoptRecord,
+  type SessionState,
+} from "./session-state";
 
 const getStorageKey = (item: ProgressItem): string => `progress/${getProgressRecordKey(item)}`;
 

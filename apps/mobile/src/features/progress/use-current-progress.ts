@@ -27,7 +27,9 @@ export function useItemWithCurrentProgress<Entry extends Item>(item: Entry): Ent
 export function useContinueItems(items: Item[]): Item[] {
   const store = useProgressStore();
   const { writes } = usePendingWrites();
-  const hiddenPaths = writes.filter(({ payload }) => payload.method === "PUT").map(({ payload }) => payload.path);
+  const hiddenPaths = writes
+    .filter(({ payload }) => payload.method === "PUT")
+    .map(({ payload }) => payload.path);
   return items
     .map((item) => applyPosition(item, store.getLocalPosition(item)))
     .filter((item) => !item.progress?.completed && !hiddenPaths.includes(getHiddenFlagPath(item)));

@@ -43,7 +43,8 @@ export function useProgressActions(): ProgressActions {
   }
 
   return {
-    markDone: (item) => setCompleted(item, true).then((undo) => showResult("Marked as done", undo), showError),
+    markDone: (item) =>
+      setCompleted(item, true).then((undo) => showResult("Marked as done", undo), showError),
     markNotDone: (item) =>
       setCompleted(item, false).then((undo) => showResult("Marked as not done", undo), showError),
     removeFromContinue(item) {
