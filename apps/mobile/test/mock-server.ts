@@ -31,7 +31,7 @@ export const mockServer = setupServer(
     const user = [ADMINISTRATOR, MEMBER].find((candidate) => candidate.username === username);
     return user && password === PASSWORD
       ? HttpResponse.json({ token: TOKEN, user })
-      : createErrorResponse(401, "invalid_credentials", "Wrong username or password");
+      : createErrorResponse(401, "wrong_credentials", "Wrong username or password");
   }),
   http.post(`${SERVER_URL}/api/auth/logout`, () => new HttpResponse(null, { status: 204 })),
   http.get(`${SERVER_URL}/api/progress/:itemId`, () => createErrorResponse(404, "progress_not_found")),

@@ -32,7 +32,11 @@ async function writeM4b(audiobook: Audiobook, directory: string, temporaryDirect
   );
 }
 
-async function writeMp3Files(audiobook: Audiobook, directory: string, temporaryDirectory: string): Promise<void> {
+async function writeMp3Files(
+  audiobook: Audiobook,
+  directory: string,
+  temporaryDirectory: string,
+): Promise<void> {
   const loopPath = path.join(temporaryDirectory, `${audiobook.title}.mp3`);
   await runFfmpeg(audiobook.audioInput, ["-t", 32, "-ar", 16_000, "-b:a", "16k", "-reservoir", 0, loopPath]);
   for (const [index, { title, durationSeconds }] of audiobook.chapters.entries()) {
@@ -53,8 +57,19 @@ function createAudiobookTitle(book: Book, narration: NonNullable<Book["narration
       const proseChapters = await readChapters(book);
       const audiobook: Audiobook = {
         title,
-        tags: { album: title, artist: author, album_artist: author, composer: narrator, date: year, genre, comment: overview },
-        chapters: proseChapters.map((chapter, index) => ({ title: chapter.title, durationSeconds: (chapterMinutes[index] ?? 0) * 60 })),
+        tags: {
+          album: title,
+          artist: author,
+          album_artist: author,
+          composer: narrator,
+          date: year,
+          genre,
+          comment: overview,
+        },
+        chapters: proseChapters.map((chapter, index) => ({
+          title: chapter.title,
+          durationSeconds: (chapterMinutes[index] ?? 0) * 60,
+        })),
         audioInput: await encodeAudioLoop(temporaryDirectory, title),
       };
       await (layout === "m4b" ? writeM4b : writeMp3Files)(audiobook, directory, temporaryDirectory);

@@ -19,14 +19,31 @@ interface ComicSeries {
 }
 
 const COMIC_SERIES: ComicSeries[] = [
-  { artworkId: "inspector-moth", title: "Inspector Moth", year: 2024, writer: "Okafor", penciller: "Lund", genre: "Crime",
+  {
+    artworkId: "inspector-moth",
+    title: "Inspector Moth",
+    year: 2024,
+    writer: "Okafor",
+    penciller: "Lund",
+    genre: "Crime",
     issues: [
       "Someone is stealing the city’s streetlamps, one bulb a night.",
       "The only witness is a lamplighter who retired forty years ago.",
       "Three nights of rain, and across the river every lamp goes out.",
-    ] },
-  { artworkId: "ring-patrol", title: "Ring Patrol", year: 2023, writer: "Mirai", penciller: "Dunne", genre: "Science fiction",
-    issues: ["A relay at the edge of the rings has stopped answering.", "The patrol finds the relay in perfect order, and facing the other way."] },
+    ],
+  },
+  {
+    artworkId: "ring-patrol",
+    title: "Ring Patrol",
+    year: 2023,
+    writer: "Mirai",
+    penciller: "Dunne",
+    genre: "Science fiction",
+    issues: [
+      "A relay at the edge of the rings has stopped answering.",
+      "The patrol finds the relay in perfect order, and facing the other way.",
+    ],
+  },
 ];
 
 /** The artwork has one page per series, so each page gets its own hue and a printed page number. */
@@ -46,7 +63,9 @@ async function writeComicSeries(series: ComicSeries, directory: string): Promise
     pageEntries[`${padNumber(pageNumber, 3)}.jpg`] = await drawPage(series.artworkId, pageNumber).toBuffer();
   }
   for (const [index, summary] of series.issues.entries()) {
-    const cover = loadArtworkAsJpeg(`comic/${series.artworkId}`).modulate({ hue: (series.issues.length - 1 - index) * 40 });
+    const cover = loadArtworkAsJpeg(`comic/${series.artworkId}`).modulate({
+      hue: (series.issues.length - 1 - index) * 40,
+    });
     await writeZip(path.join(directory, `${series.title} ${padNumber(index + 1, 3)} (${series.year}).cbz`), {
       "001.jpg": await cover.resize(PAGE_WIDTH, PAGE_HEIGHT).toBuffer(),
       ...pageEntries,

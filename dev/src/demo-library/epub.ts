@@ -16,7 +16,9 @@ const CONTAINER = formatXml({
   container: {
     "@version": "1.0",
     "@xmlns": "urn:oasis:names:tc:opendocument:xmlns:container",
-    rootfiles: { rootfile: { "@full-path": "OEBPS/content.opf", "@media-type": "application/oebps-package+xml" } },
+    rootfiles: {
+      rootfile: { "@full-path": "OEBPS/content.opf", "@media-type": "application/oebps-package+xml" },
+    },
   },
 });
 
@@ -66,7 +68,10 @@ export async function writeEpub(outputPath: string, book: Book, chapters: ProseC
   const documents = chapters.map(({ title, paragraphs }, index) => ({
     id: `chapter-${index + 1}`,
     title,
-    content: formatDocument(title, { header: { p: `Chapter ${NUMBER_WORDS[index]}`, h1: title }, p: paragraphs }),
+    content: formatDocument(title, {
+      header: { p: `Chapter ${NUMBER_WORDS[index]}`, h1: title },
+      p: paragraphs,
+    }),
   }));
   const links = documents.map(({ id, title }) => ({ a: { "@href": `${id}.xhtml`, "#text": title } }));
 

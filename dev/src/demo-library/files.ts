@@ -39,7 +39,13 @@ export async function writeZip(outputPath: string, entries: Record<string, strin
 }
 
 export async function runFfmpeg(...argumentGroups: (string | number)[][]): Promise<void> {
-  await promisify(execFile)("ffmpeg", ["-v", "error", "-nostdin", "-y", ...argumentGroups.flat().map(String)]);
+  await promisify(execFile)("ffmpeg", [
+    "-v",
+    "error",
+    "-nostdin",
+    "-y",
+    ...argumentGroups.flat().map(String),
+  ]);
 }
 
 export function createTagArguments(tags: Record<string, string | number>): string[] {

@@ -30,7 +30,9 @@ function addNote(samples: Float32Array, sampleRate: number, startIndex: number, 
 
 function synthesizeMelody({ seed, sampleRate, barCount, sampleCount }: MelodyOptions): Float32Array {
   const beatCount = barCount * BEATS_PER_BAR;
-  const randomBytes = createHash("shake256", { outputLength: beatCount + 1 }).update(seed).digest();
+  const randomBytes = createHash("shake256", { outputLength: beatCount + 1 })
+    .update(seed)
+    .digest();
   const keySemitone = (randomBytes.readUInt8(beatCount) % 7) - 2;
   const samples = new Float32Array(sampleCount);
   let degree = 3;

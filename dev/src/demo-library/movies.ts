@@ -11,7 +11,16 @@ function getMovieName({ title, year }: Movie): string {
 }
 
 async function writeMovie(movie: Movie, directory: string, temporaryDirectory: string): Promise<void> {
-  const { title, year, overview, genres, director, durationMinutes, heights = [720], extension = "mp4" } = movie;
+  const {
+    title,
+    year,
+    overview,
+    genres,
+    director,
+    durationMinutes,
+    heights = [720],
+    extension = "mp4",
+  } = movie;
   const basePath = path.join(directory, getMovieName(movie));
   const backdropName = `movie/${movie.artworkId}-backdrop`;
 
@@ -28,7 +37,11 @@ async function writeMovie(movie: Movie, directory: string, temporaryDirectory: s
     await writeVideo(temporaryDirectory, {
       ...movie,
       outputPath: heights.length > 1 ? `${basePath} - ${height}p.${extension}` : `${basePath}.${extension}`,
-      clipPath: await encodeClip(temporaryDirectory, { artworkName: backdropName, height, codec: movie.codec }),
+      clipPath: await encodeClip(temporaryDirectory, {
+        artworkName: backdropName,
+        height,
+        codec: movie.codec,
+      }),
     });
   }
 }

@@ -17,7 +17,12 @@ const ENCODER_ARGUMENTS = {
 async function writeAlbum(album: Album, directory: string, temporaryDirectory: string): Promise<void> {
   await loadArtworkAsJpeg(`album/${album.artworkId}`).toFile(path.join(directory, "cover.jpg"));
   const tracks = album.discs.flatMap((titles, discIndex) =>
-    titles.map((title, index) => ({ title, discNumber: discIndex + 1, trackNumber: index + 1, trackCount: titles.length })),
+    titles.map((title, index) => ({
+      title,
+      discNumber: discIndex + 1,
+      trackNumber: index + 1,
+      trackCount: titles.length,
+    })),
   );
 
   // One process writes the whole album, because starting ffmpeg costs as much as encoding a track.
@@ -35,7 +40,10 @@ async function writeAlbum(album: Album, directory: string, temporaryDirectory: s
     inputs.push(melodyInput);
     outputs.push([
       ...["-map", inputIndex, ...ENCODER_ARGUMENTS[album.extension]],
-      ...["-af", `aloop=${REPEAT_COUNT - 1}:${loopSeconds * SAMPLE_RATE},afade=out:st=${loopSeconds * REPEAT_COUNT - 3}:d=3`],
+      ...[
+        "-af",
+        `aloop=${REPEAT_COUNT - 1}:${loopSeconds * SAMPLE_RATE},afade=out:st=${loopSeconds * REPEAT_COUNT - 3}:d=3`,
+      ],
       ...createTagArguments({
         title,
         artist: album.artist,

@@ -19,7 +19,9 @@ export async function writePdf(outputPath: string, book: Book, chapters: ProseCh
   });
 
   async function drawFullPageImage(artworkName: string): Promise<void> {
-    const image = await loadArtworkAsJpeg(artworkName).resize(PAGE_WIDTH * 2, PAGE_HEIGHT * 2).toBuffer();
+    const image = await loadArtworkAsJpeg(artworkName)
+      .resize(PAGE_WIDTH * 2, PAGE_HEIGHT * 2)
+      .toBuffer();
     pdf.image(image, 0, 0, { width: PAGE_WIDTH, height: PAGE_HEIGHT });
   }
 

@@ -11,7 +11,10 @@ async function writeSeries(series: Series, directory: string, temporaryDirectory
   const backdropName = `series/${series.artworkId}-backdrop`;
   await loadArtworkAsJpeg(`series/${series.artworkId}`).toFile(path.join(directory, "poster.jpg"));
   await loadArtworkAsJpeg(backdropName).toFile(path.join(directory, "fanart.jpg"));
-  await writeFile(path.join(directory, "tvshow.nfo"), formatXml({ tvshow: { title, year, plot: overview, genre: genres } }));
+  await writeFile(
+    path.join(directory, "tvshow.nfo"),
+    formatXml({ tvshow: { title, year, plot: overview, genre: genres } }),
+  );
   const clipPath = await encodeClip(temporaryDirectory, { artworkName: backdropName, height: 720 });
 
   for (const [seasonIndex, episodes] of series.seasons.entries()) {
@@ -22,7 +25,13 @@ async function writeSeries(series: Series, directory: string, temporaryDirectory
       const { durationMinutes } = episode;
       const episodeCode = `S${padNumber(season)}E${padNumber(episodeIndex + 1)}`;
       const basePath = path.join(seasonDirectory, `${title} - ${episodeCode} - ${episode.title}`);
-      const details = { title: episode.title, season, episode: episodeIndex + 1, plot: episode.overview, year: year + seasonIndex };
+      const details = {
+        title: episode.title,
+        season,
+        episode: episodeIndex + 1,
+        plot: episode.overview,
+        year: year + seasonIndex,
+      };
       await writeFile(`${basePath}.nfo`, formatXml({ episodedetails: details }));
       await writeFile(`${basePath}.en.srt`, formatSubtitles("eng", durationMinutes));
       await loadArtworkAsJpeg(episode.stillName).resize(1280, 720).toFile(`${basePath}-thumb.jpg`);

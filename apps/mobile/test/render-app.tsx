@@ -1,0 +1,39 @@
+import { renderRouter } from "expo-router/testing-library";
+import { configure } from "@testing-library/react-native";
+import path from "node:path";
+import { AppProviders } from "../src/features/shell/app-providers";
+import { createFakePlatform } from "./fake-platform";
+import { MEMBER, SERVER_INFO, SERVER_URL, TOKEN } from "./fixtures";
+import "./mock-server";
+import { createStoredSession } from "./stored-session";
+
+const ROUTES_DIRECTORY = path.join(__dirname, "../src/routes");
+
+// The first render of a route also compiles it.
+configure({ asyncUtilTimeout: 30_000 });
+
+function storeSession(platform, user) {
+  const { durable, secure } = createStoredSession({
+    baseUrl: SERVER_URL,
+    serverInfo: SERVER_INFO,
+    user,
+    token: TOKEN,
+  });
+  for (const [key, value] of Object.entries(durable)) platform.durableStorage.setItem(key, value);
+  for (const [key, value] of Object.entries(secure)) platform.secureStorage.setItem(key, value);
+}
+
+/**
+ * Renders the real routes against `mockServer`, signed in as `user`.
+ * With `user: null`, the app starts from whatever `platform` has stored, which is nothing by default.
+ */
+export function renderApp(initialUrl = "/", { user = MEMBER, platform = createFakePlatform() } = {}) {
+  if (user) storeSession(platform, user);
+  const result = renderRouter(ROUTES_DIRECTORY, {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders platform={platform}>{children}</AppProviders>,
+  });
+  // renderRouter installs fake timers, under which no request completes.
+  jest.useRealTimers();
+  return Object.assign(result, { platform });
+}

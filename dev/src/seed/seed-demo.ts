@@ -1,0 +1,18 @@
+import type { RunningServer } from "@mantel/server/start-server";
+import { serverIdentity } from "@mantel/server/system/schema";
+import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, seedAccounts } from "./accounts";
+import { runSignedIn } from "./api-client";
+import { seedLibraries } from "./libraries";
+import { seedProgress } from "./progress";
+
+const SERVER_NAME = "Hartley House";
+
+/** Run in order. Each must also succeed on a database that it has seeded before. */
+const SEED_STEPS = [seedAccounts, seedLibraries, seedProgress];
+
+export async function seedDemo(server: RunningServer, baseUrl: string): Promise<void> {
+  await server.context.database.update(serverIdentity).set({ name: SERVER_NAME });
+  await runSignedIn(baseUrl, { username: DEMO_ADMINISTRATOR, password: DEMO_PASSWORD }, async (client) => {
+    for (const runStep of SEED_STEPS) await runStep(client);
+  });
+}

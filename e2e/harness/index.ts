@@ -1,0 +1,63 @@
+import { test as baseTest, expect, type BrowserContext, type Page } from "@playwright/test";
+import { openAppInPage, type AppOptions } from "./app-page";
+import { startTestServer, type TestServer } from "./test-server";
+
+export { DEMO_PASSWORD } from "@mantel/dev/seed/accounts";
+export { expect } from "@playwright/test";
+export { delayRequests, failRequests, holdRequests, refuseRequests } from "./network-faults";
+export { saveScreenshot } from "./screenshots";
+
+type OpenApp = (route?: string, options?: AppOptions) => Promise<Page>;
+
+interface Fixtures {
+  /** Set with `test.use({ serverContents: "empty" })`. */
+  serverContents: "demo" | "empty";
+  /** This test's own server and database. */
+  server: TestServer;
+  /** Opens the app in `page`. */
+  openApp: OpenApp;
+  /** Opens the app in a new browser context, with its own storage and, by default, its own login. */
+  openSecondApp: OpenApp;
+  /** Uncaught errors of every page. The test fails unless this is empty at its end. */
+  pageErrors: string[];
+}
+
+function collectPageErrors(context: BrowserContext, pageErrors: string[]) {
+  context.on("weberror", (webError) => pageErrors.push(webError.error().stack ?? webError.error().message));
+}
+
+export const test = baseTest.extend<Fixtures>({
+  serverContents: ["demo", { option: true }],
+
+  server: async ({ serverContents }, use) => {
+    const server = await startTestServer(serverContents);
+    await use(server);
+    await server.stop();
+  },
+
+  pageErrors: [
+    async ({ context }, use) => {
+      const pageErrors = [];
+      collectPageErrors(context, pageErrors);
+      await use(pageErrors);
+      expect(pageErrors, "uncaught page errors").toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  openApp: async ({ page, server }, use) => {
+    await use((route = "/", options = {}) => openAppInPage(page, server, route, options));
+  },
+
+  openSecondApp: async ({ browser, server, pageErrors }, use) => {
+    const contexts = [];
+    await use(async (route = "/", options = {}) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      collectPageErrors(context, pageErrors);
+      const account = await server.signIn(server.admin.user.username);
+      return openAppInPage(await context.newPage(), server, route, { account, ...options });
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,46 @@
+import type { Page, Route } from "@playwright/test";
+import { setTimeout } from "node:timers/promises";
+
+// Each function affects only `page`'s requests whose path matches, and returns the function that ends the fault.
+
+const API_PATHS = /\/api\//;
+
+async function interceptRequests(
+  page: Page,
+  pathPattern: RegExp,
+  handleRoute: (route: Route) => Promise<void>,
+) {
+  const matchesUrl = (url: URL) => pathPattern.test(url.pathname);
+  await page.route(matchesUrl, handleRoute);
+  return () => page.unroute(matchesUrl, handleRoute);
+}
+
+/** The server is unreachable, while the device keeps its network. For airplane mode, use `context.setOffline`. */
+export function refuseRequests(page: Page, pathPattern = API_PATHS) {
+  return interceptRequests(page, pathPattern, (route) => route.abort("connectionrefused"));
+}
+
+export function failRequests(page: Page, pathPattern = API_PATHS, status = 500) {
+  return interceptRequests(page, pathPattern, (route) =>
+    route.fulfill({
+      status,
+      headers: { "access-control-allow-origin": "*" },
+      json: { error: { code: "simulated_failure", message: "Simulated failure" } },
+    }),
+  );
+}
+
+export function delayRequests(page: Page, delayMs: number, pathPattern = API_PATHS) {
+  return interceptRequests(page, pathPattern, async (route) => {
+    await setTimeout(delayMs, undefined, { ref: false });
+    await route.fallback();
+  });
+}
+
+/** Requests get no response until the fault ends; then they reach the server. */
+export async function holdRequests(page: Page, pathPattern = API_PATHS) {
+  let releaseRequests;
+  const release = new Promise((resolve) => (releaseRequests = resolve));
+  await interceptRequests(page, pathPattern, (route) => release.then(() => route.fallback()));
+  return async () => releaseRequests();
+}
