@@ -1,6 +1,6 @@
 import { colord, extend } from "colord";
 import accessibilityPlugin from "colord/plugins/a11y";
-import type { Theme } from "./palettes";
+import { themes, type Theme } from "./palettes";
 
 extend([accessibilityPlugin]);
 
@@ -26,4 +26,10 @@ export function calculateTint(artworkColor: string | null | undefined, theme: Th
 /** Gradients fade to this instead of `transparent`, which is black and greys the midpoint on iOS. */
 export function applyAlpha(color: string, alpha: number): string {
   return colord(color).alpha(alpha).toRgbString();
+}
+
+/** The deeper tint that a backdrop fades into. It is dark in every theme. */
+export function calculateBackdropTint(artworkColor: string | null | undefined): string {
+  const tint = calculateTint(artworkColor, themes.dark);
+  return artworkColor ? colord(tint).darken(0.07).toHex() : tint;
 }

@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { FocusRing, Pressable } from "../../ui/pressable";
+import { Text } from "../../ui/text";
+import { radii, spacing } from "../../ui/tokens";
+
+interface CardProps {
+  onPress: () => void;
+  onLongPress?: () => void;
+  title: string;
+  subtitle: string;
+  /** A state that only the artwork shows, for screen readers. */
+  status?: string;
+  width: number;
+  radius?: number;
+  titleLineCount?: number;
+  isCentered?: boolean;
+  /** Extra space below the artwork, for a shelf. */
+  captionOffset?: number;
+  /** The artwork. */
+  children: ReactNode;
+}
+
+/** Artwork above a title and a subtitle. */
+export function Card({
+  title,
+  subtitle,
+  status,
+  width,
+  radius = radii.poster,
+  titleLineCount = 1,
+  isCentered,
+  captionOffset = 0,
+  children,
+  onPress,
+  onLongPress,
+}: CardProps): ReactNode {
+  const align = isCentered ? "center" : undefined;
+  return (
+    <Pressable
+      testID="card"
+      role="button"
+      label={[title, subtitle, status].filter(Boolean).join(", ")}
+      focusEffect="scale"
+      onPress={onPress}
+      onLongPress={onLongPress}
+      accessibilityActions={onLongPress ? [{ name: "longpress", label: "More actions" }] : undefined}
+      onAccessibilityAction={onLongPress}
+      style={{ width }}
+    >
+      {(isFocused) => (
+        <>
+          <View>
+            {children}
+            {isFocused && <FocusRing radius={radius} />}
+          </View>
+          <View style={[styles.caption, { marginTop: captionOffset }]}>
+            <Text variant="label" numberOfLines={titleLineCount} align={align}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} align={align}>
+              {subtitle || " "}
+            </Text>
+          </View>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { paddingTop: spacing.sm } });

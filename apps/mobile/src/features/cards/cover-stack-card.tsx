@@ -1,0 +1,108 @@
+import type { Collection } from "@mantel/contract/collections";
+import type { Item } from "@mantel/contract/items";
+import { LinearGradient } from "expo-linear-gradient";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { themes } from "../../ui/palettes";
+import { calculateBackdropTint, calculateTint } from "../../ui/tint";
+import { radii } from "../../ui/tokens";
+import { Artwork } from "./artwork";
+import { Card } from "./card";
+import { formatCount } from "./item-text";
+import { ASPECT_RATIOS, KIND_APPEARANCES } from "./kinds";
+
+/** Fractions of the card's width, for the first, second and third cover. */
+const COVER_SLOTS = [
+  { center: 0.5, width: 0.42 },
+  { center: 0.25, width: 0.35 },
+  { center: 0.75, width: 0.35 },
+];
+const PAIR_SLOTS = [
+  { center: 0.41, width: 0.42 },
+  { center: 0.67, width: 0.35 },
+];
+
+/** Up to three overlapping covers on a shelf, on the tint of the first. */
+function CoverStack({ items, width }: { items: Item[]; width: number }): ReactNode {
+  const tint = items[0]?.tint;
+  const shelfHeight = Math.round(width * 0.085);
+  const slots = items.length === 2 ? PAIR_SLOTS : COVER_SLOTS;
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={[calculateTint(tint, themes.dark), calculateBackdropTint(tint)]}
+      style={[styles.stack, { width, height: Math.round(width / ASPECT_RATIOS.collection) }]}
+    >
+      <View style={[styles.shelf, { height: shelfHeight }]} />
+      {slots.map((slot, index) => {
+        const item = items[index];
+        if (!item) return null;
+        const coverWidth = Math.round(width * slot.width);
+        const aspectRatio = KIND_APPEARANCES[item.kind].libraryKind === "music" ? 1 : ASPECT_RATIOS.poster;
+        return (
+          <View
+            key={item.id}
+            style={[
+              styles.cover,
+              {
+                left: width * slot.center - coverWidth / 2,
+                bottom: shelfHeight,
+                zIndex: slots.length - index,
+              },
+            ]}
+          >
+            <Artwork
+              item={item}
+              width={coverWidth}
+              height={Math.round(coverWidth / aspectRatio)}
+              radius={4}
+            />
+          </View>
+        );
+      })}
+    </LinearGradient>
+  );
+}
+
+interface CoverStackCardProps {
+  title: string;
+  subtitle: string;
+  items: Item[];
+  width: number;
+  onPress: () => void;
+}
+
+export function CoverStackCard({ items, ...props }: CoverStackCardProps): ReactNode {
+  return (
+    <Card {...props} radius={radii.input}>
+      <CoverStack items={items} width={props.width} />
+    </Card>
+  );
+}
+
+export function CollectionCard({ collection, width }: { collection: Collection; width: number }): ReactNode {
+  return (
+    <CoverStackCard
+      title={collection.name}
+      subtitle={formatCount(collection.itemIds.length, ["item", "items"])}
+      items={collection.coverItems}
+      width={width}
+      onPress={() => router.push(`/collection/${collection.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { overflow: "hidden", borderRadius: radii.input },
+  shelf: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: 2,
+    borderTopColor: "rgba(255,255,255,0.16)",
+    backgroundColor: "rgba(0,0,0,0.25)",
+  },
+  cover: { position: "absolute", borderRadius: 4, boxShadow: "0 0 12px rgba(0,0,0,0.5)" },
+});

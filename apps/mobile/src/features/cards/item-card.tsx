@@ -1,0 +1,78 @@
+import type { Item } from "@mantel/contract/items";
+import { memo, type ReactNode } from "react";
+import { SHELF_HEIGHT } from "../../ui/shelf";
+import { radii } from "../../ui/tokens";
+import { Artwork, BookCover } from "./artwork";
+import { ProgressOverlay } from "./artwork-overlays";
+import { Card } from "./card";
+import { useItemNavigation } from "./item-navigation";
+import { formatCardSubtitle, isCompleted } from "./item-text";
+import { ASPECT_RATIOS, KIND_APPEARANCES } from "./kinds";
+
+function getArtworkRadius({ kind }: Item): number {
+  if (kind === "artist") return radii.round;
+  if (kind === "gallery") return radii.input;
+  if (kind === "comic") return 3;
+  return KIND_APPEARANCES[kind].shape === "square" ? radii.album : radii.poster;
+}
+
+/** An item's artwork in the shape of its kind. */
+export function ItemArtwork({
+  item,
+  width,
+  children,
+}: {
+  item: Item;
+  width: number;
+  children?: ReactNode;
+}): ReactNode {
+  const { shape } = KIND_APPEARANCES[item.kind];
+  if (shape === "book") return <BookCover item={item} width={width} />;
+  return (
+    <Artwork
+      item={item}
+      width={width}
+      height={Math.round(width / ASPECT_RATIOS[shape])}
+      radius={getArtworkRadius(item)}
+      isUncropped={item.kind === "audiobook"}
+    >
+      {children}
+    </Artwork>
+  );
+}
+
+interface ItemCardProps {
+  item: Item;
+  width: number;
+  subtitle?: string;
+  titleLineCount?: number;
+}
+
+export const ItemCard = memo(function ItemCard({
+  item,
+  width,
+  subtitle = formatCardSubtitle(item),
+  titleLineCount,
+}: ItemCardProps): ReactNode {
+  const { openItem, openItemActions } = useItemNavigation();
+  const { shape, libraryKind } = KIND_APPEARANCES[item.kind];
+  const isVideo = libraryKind === "movies" || libraryKind === "series";
+  return (
+    <Card
+      title={item.title}
+      subtitle={subtitle}
+      status={isVideo && isCompleted(item) ? "Watched" : undefined}
+      width={width}
+      radius={getArtworkRadius(item)}
+      titleLineCount={titleLineCount ?? (ASPECT_RATIOS[shape] < 1 ? 2 : 1)}
+      isCentered={item.kind === "artist"}
+      captionOffset={shape === "book" ? SHELF_HEIGHT + 4 : 0}
+      onPress={() => openItem(item)}
+      onLongPress={() => openItemActions(item)}
+    >
+      <ItemArtwork item={item} width={width}>
+        {libraryKind !== "music" && <ProgressOverlay item={item} />}
+      </ItemArtwork>
+    </Card>
+  );
+});

@@ -1,0 +1,86 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { getErrorMessage } from "../../api/errors";
+import type { PagedQuery, Query } from "../../api/query";
+import { Button } from "../../ui/button";
+import { useBottomInset } from "../../ui/layout";
+import { usePullToRefresh } from "../../ui/pull-to-refresh";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+import { QueryError } from "../shell/query-error";
+
+export type ListQuery<Entry> = Query<Entry[]> & Partial<PagedQuery<Entry>>;
+
+export interface PagedListProps<Entry> extends Omit<FlashListProps<Entry>, "data"> {
+  query: ListQuery<Entry>;
+  /** Completes "couldn’t load …" in the error state. */
+  subject: string;
+  skeleton: ReactNode;
+  emptyState: ReactNode;
+  ref?: Ref<FlashListRef<Entry>>;
+}
+
+/** A virtualized list of a query's entries, with its loading, empty and error states and pull to refresh. */
+export function PagedList<Entry>({
+  query,
+  subject,
+  skeleton,
+  emptyState,
+  ...props
+}: PagedListProps<Entry>): ReactNode {
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const refreshControl = usePullToRefresh(query.refresh);
+
+  function renderPlaceholder(): ReactNode {
+    if (!query.data && !query.error) return skeleton;
+    return (
+      <View style={!props.ListHeaderComponent && styles.fullState}>
+        {!query.data && query.error ? (
+          <QueryError error={query.error} subject={subject} onRetry={query.refresh} />
+        ) : (
+          emptyState
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={query.data}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={2}
+      // Anchoring would keep the old first row in view after a new sort or a refresh.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingBottom }}
+      ListEmptyComponent={<View>{renderPlaceholder()}</View>}
+      ListFooterComponent={query.hasMore ? <NextPageStatus query={query} /> : null}
+      {...props}
+    />
+  );
+}
+
+function NextPageStatus<Entry>({ query }: { query: ListQuery<Entry> }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.nextPage}>
+      {query.error && !query.isLoadingMore ? (
+        <>
+          <Text color="textSecondary">{getErrorMessage(query.error)}</Text>
+          <Button label="Retry" variant="secondary" size="medium" onPress={query.loadMore} />
+        </>
+      ) : (
+        <ActivityIndicator aria-label="Loading more" color={colors.textSecondary} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullState: { paddingTop: spacing.huge },
+  nextPage: { alignItems: "center", gap: spacing.md, padding: spacing.xl },
+});

@@ -1,0 +1,18 @@
+import type { Home } from "@mantel/contract/home";
+import type { Item } from "@mantel/contract/items";
+import { isCompleted } from "../cards/item-text";
+
+const FEATURED_ITEM_COUNT = 4;
+
+/** The newest unfinished items that aren't in Continue. Items with a backdrop are preferred to covers. */
+export function selectFeaturedItems({ recentlyAdded, continueItems }: Home): Item[] {
+  const continueIds = new Set(continueItems.map(({ id }) => id));
+  const candidates = recentlyAdded
+    .flatMap(({ items }) => items)
+    .filter((item) => item.kind !== "gallery" && !continueIds.has(item.id) && !isCompleted(item))
+    .sort((first, second) => Date.parse(second.addedAt) - Date.parse(first.addedAt));
+  const itemsWithBackdrop = candidates.filter(({ backdropUrl }) => backdropUrl);
+  const featuredItems =
+    itemsWithBackdrop.length > 0 ? itemsWithBackdrop : candidates.filter(({ artworkUrl }) => artworkUrl);
+  return featuredItems.slice(0, FEATURED_ITEM_COUNT);
+}

@@ -1,0 +1,105 @@
+import type { Item } from "@mantel/contract/items";
+import Info from "lucide-react-native/icons/info";
+import { useState, type ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button, IconButton } from "../../ui/button";
+import { useLayout } from "../../ui/layout";
+import { themes } from "../../ui/palettes";
+import { Text } from "../../ui/text";
+import { radii, spacing } from "../../ui/tokens";
+import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
+import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
+import { ItemArtwork } from "../cards/item-card";
+import { useItemNavigation } from "../cards/item-navigation";
+import { formatFacts } from "../cards/item-text";
+import { ASPECT_RATIOS, KIND_APPEARANCES } from "../cards/kinds";
+import { getStartButton, useStartItem } from "../cards/start-item";
+
+/** Below the safe area. */
+export const HERO_HEIGHT = 384;
+const KIND_TABS_HEIGHT = 44;
+const COVER_HEIGHT = 150;
+
+/** Pages through `items` by swiping; it never advances by itself. */
+export function HomeHero({ items }: { items: Item[] }): ReactNode {
+  const { width, gutter } = useLayout();
+  const [scrolledIndex, setScrolledIndex] = useState(0);
+  const activeIndex = Math.min(scrolledIndex, items.length - 1);
+  const activeItem = items[activeIndex];
+  if (!activeItem) return null;
+  return (
+    <HeroFrame item={activeItem}>
+      <View role="group" aria-label="Featured">
+        <FlatList
+          horizontal
+          pagingEnabled
+          bounces={false}
+          data={items}
+          renderItem={({ item }) => <HeroPage item={item} />}
+          getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+          initialNumToRender={1}
+          windowSize={3}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) =>
+            setScrolledIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
+          }
+        />
+        {items.length > 1 && (
+          <View style={[styles.dots, { right: gutter }]}>
+            {items.map(({ id }, index) => (
+              <View key={id} style={[styles.dot, index === activeIndex && styles.activeDot]} />
+            ))}
+          </View>
+        )}
+      </View>
+    </HeroFrame>
+  );
+}
+
+function HeroPage({ item }: { item: Item }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const startItem = useStartItem();
+  const { openItem } = useItemNavigation();
+  const startButton = getStartButton(item);
+  return (
+    <BackdropHero
+      item={item}
+      image={item.backdropUrl ? "backdrop" : null}
+      height={top + HERO_HEIGHT}
+      controlsHeight={TOP_BAR_HEIGHT + KIND_TABS_HEIGHT}
+    >
+      {!item.backdropUrl && (
+        <View style={styles.cover}>
+          <ItemArtwork item={item} width={COVER_HEIGHT * ASPECT_RATIOS[KIND_APPEARANCES[item.kind].shape]} />
+        </View>
+      )}
+      <Text role="heading" variant="display" numberOfLines={2}>
+        {item.title}
+      </Text>
+      <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+        {formatFacts(item)}
+      </Text>
+      <View style={styles.actions}>
+        <Button
+          {...startButton}
+          accessibilityLabel={`${startButton.label} ${item.title}`}
+          size="medium"
+          onPress={() => startItem(item)}
+          style={styles.start}
+        />
+        <IconButton label={`Details of ${item.title}`} icon={Info} onPress={() => openItem(item)} />
+      </View>
+    </BackdropHero>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { alignItems: "center", paddingVertical: spacing.md },
+  actions: { flexDirection: "row", gap: 10, marginTop: spacing.md, marginBottom: 2 },
+  start: { paddingHorizontal: spacing.xxl },
+  dots: { position: "absolute", bottom: 33, flexDirection: "row", gap: 5, pointerEvents: "none" },
+  dot: { width: 5, height: 5, borderRadius: radii.round, backgroundColor: "rgba(255,255,255,0.36)" },
+  activeDot: { width: 16, backgroundColor: themes.dark.colors.text },
+});

@@ -1,0 +1,164 @@
+import type { Home } from "@mantel/contract/home";
+import { PRIMARY_ITEM_KINDS, type Item } from "@mantel/contract/items";
+import { router, useScrollToTop } from "expo-router";
+import { useAtomValue } from "jotai";
+import Film from "lucide-react-native/icons/film";
+import Music from "lucide-react-native/icons/music";
+import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHome } from "../../api/home";
+import { activeAccountAtom } from "../../api/saved-servers";
+import { Avatar } from "../../ui/avatar";
+import { useBottomInset, useLayout } from "../../ui/layout";
+import { Logo } from "../../ui/logo";
+import { Pressable } from "../../ui/pressable";
+import { usePullToRefresh } from "../../ui/pull-to-refresh";
+import { Screen } from "../../ui/screen";
+import { EmptyState } from "../../ui/state-view";
+import { TextTabs } from "../../ui/text-tabs";
+import { ThemeProvider } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
+import { TOP_BAR_HEIGHT, TopBar, useScrollThreshold } from "../../ui/top-bar";
+import { CardRow } from "../cards/card-row";
+import { ContinueCard } from "../cards/continue-card";
+import { CollectionCard } from "../cards/cover-stack-card";
+import { ItemCard } from "../cards/item-card";
+import { KIND_APPEARANCES } from "../cards/kinds";
+import { getKindTabs, openLibraryKind, useOpenRecentlyAdded } from "../library/library-navigation";
+import { NoLibraries } from "../shell/no-libraries";
+import { QueryError } from "../shell/query-error";
+import { selectFeaturedItems } from "./featured-items";
+import { HomeHero } from "./home-hero";
+import { HomeSkeleton } from "./home-skeleton";
+
+type LibrarySection = Home["recentlyAdded"][number];
+
+const renderContinueCard = (item: Item, width: number): ReactElement => (
+  <ContinueCard item={item} width={width} />
+);
+
+export function HomeScreen(): ReactNode {
+  const { data: home, error, refresh } = useHome();
+  const { gutter } = useLayout();
+  const barBottom = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const refreshControl = usePullToRefresh(refresh, barBottom);
+  const [isScrolled, onScroll] = useScrollThreshold(spacing.sm);
+  const list = useRef<FlatList<LibrarySection>>(null);
+  useScrollToTop(list);
+
+  const featuredItems = useMemo(() => (home ? selectFeaturedItems(home) : []), [home]);
+  const sections = home?.recentlyAdded.filter(({ items }) => items.length > 0) ?? [];
+  const hasHero = featuredItems.length > 0;
+
+  function renderPlaceholder(): ReactElement {
+    if (!home)
+      return error ? <QueryError error={error} subject="your library" onRetry={refresh} /> : <HomeSkeleton />;
+    if (home.recentlyAdded.length === 0) return <NoLibraries />;
+    return (
+      <EmptyState
+        icon={Film}
+        secondaryIcon={Music}
+        title="Nothing here yet"
+        message="Your libraries fill up as the server scans their files. Pull down to check again."
+      />
+    );
+  }
+
+  return (
+    <Screen isFullBleed hasDarkTop={hasHero && !isScrolled}>
+      <TopBar isOpaque={isScrolled} isOverArtwork={hasHero} paddingHorizontal={gutter}>
+        <Logo />
+        <AccountButton />
+      </TopBar>
+      <FlatList
+        ref={list}
+        data={sections}
+        keyExtractor={({ library }) => library.id}
+        renderItem={({ item }) => <RecentlyAddedRow {...item} />}
+        initialNumToRender={2}
+        windowSize={5}
+        onScroll={onScroll}
+        scrollEventThrottle={32}
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, { paddingTop: hasHero ? 0 : barBottom, paddingBottom }]}
+        ListHeaderComponent={
+          home && sections.length > 0 ? (
+            <>
+              <HomeHero items={featuredItems} />
+              <View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.xs }]}>
+                <ThemeProvider name={hasHero ? "artwork" : "inherit"}>
+                  <TextTabs
+                    label="Media kinds"
+                    tabs={[
+                      { value: "all", label: "All" },
+                      ...getKindTabs(home.recentlyAdded.map(({ library }) => library)),
+                    ]}
+                    value="all"
+                    onChange={(kind) => kind !== "all" && openLibraryKind(kind)}
+                  />
+                </ThemeProvider>
+              </View>
+              <CardRow
+                title="Continue"
+                entries={home.continueItems}
+                shape="wide"
+                renderCard={renderContinueCard}
+              />
+              <CardRow
+                title="Next up"
+                entries={home.nextEpisodes}
+                shape="wide"
+                renderCard={renderContinueCard}
+              />
+            </>
+          ) : null
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={
+          <CardRow
+            title="Collections"
+            entries={home?.collections ?? []}
+            shape="collection"
+            renderCard={(collection, width) => <CollectionCard collection={collection} width={width} />}
+            onSeeAll={() => router.navigate("/(app)/(tabs)/(collections)/collections")}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function RecentlyAddedRow({ library, items }: LibrarySection): ReactNode {
+  const openRecentlyAdded = useOpenRecentlyAdded(library);
+  return (
+    <CardRow
+      title={`New in ${library.name}`}
+      entries={items}
+      shape={KIND_APPEARANCES[PRIMARY_ITEM_KINDS[library.kind]].shape}
+      renderCard={(item, width) => <ItemCard item={item} width={width} titleLineCount={1} />}
+      onSeeAll={openRecentlyAdded}
+    />
+  );
+}
+
+function AccountButton(): ReactNode {
+  const username = useAtomValue(activeAccountAtom)?.username ?? "";
+  return (
+    <Pressable
+      role="button"
+      label={`Account, ${username}`}
+      compactSize={34}
+      focusRadius={radii.round}
+      onPress={() => router.navigate("/(app)/(tabs)/(more)/more")}
+    >
+      <Avatar name={username} size={34} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  floatingTabs: { position: "absolute", left: 0, right: 0 },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLayout } from "../../ui/layout";
+import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
+import { radii, spacing } from "../../ui/tokens";
+import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
+import { CardSkeletons } from "../cards/card-skeletons";
+import { HERO_HEIGHT } from "./home-hero";
+
+export function HomeSkeleton(): ReactNode {
+  const { width, gutter, cardWidths } = useLayout();
+  return (
+    <SkeletonGroup style={[styles.skeleton, { paddingLeft: gutter }]}>
+      <View style={styles.hero}>
+        <Skeleton width="68%" height={34} />
+        <Skeleton width="40%" />
+        <Skeleton width={108} height={44} radius={radii.round} />
+      </View>
+      {(["wide", "poster"] as const).map((shape) => (
+        <View key={shape} style={styles.section}>
+          <Skeleton width={130} height={16} />
+          <View style={styles.cards}>
+            <CardSkeletons
+              shape={shape}
+              width={cardWidths[shape]}
+              count={Math.ceil(width / cardWidths[shape])}
+            />
+          </View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { overflow: "hidden" },
+  hero: {
+    height: HERO_HEIGHT - TOP_BAR_HEIGHT,
+    justifyContent: "flex-end",
+    gap: spacing.md,
+    paddingBottom: 14,
+  },
+  section: { gap: 14, paddingVertical: 14 },
+  cards: { flexDirection: "row", gap: spacing.md },
+});

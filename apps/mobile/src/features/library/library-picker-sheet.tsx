@@ -1,0 +1,37 @@
+import type { LibraryKind } from "@mantel/contract/libraries";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLibraries } from "../../api/libraries";
+import { Icon } from "../../ui/icon";
+import { ListRow } from "../../ui/list";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
+import { useLibraryView } from "./library-navigation";
+import { getLibraryFilter } from "./library-view";
+
+export function LibraryPickerSheet({ kind }: { kind: LibraryKind }): ReactNode {
+  const [view, updateView] = useLibraryView(kind);
+  const libraries = useLibraries().data?.filter((library) => library.kind === kind) ?? [];
+  const selectedId = getLibraryFilter(kind, view, libraries).libraryId ?? null;
+  return (
+    <Sheet title="Choose a library">
+      <View role="radiogroup">
+        {[{ id: null, name: "All libraries" }, ...libraries].map(({ id, name }) => (
+          <ListRow
+            key={id ?? "all"}
+            isFlush
+            role="radio"
+            aria-checked={id === selectedId}
+            title={name}
+            trailing={id === selectedId ? <Icon icon={Check} color="accent" /> : null}
+            onPress={() => {
+              updateView({ libraryId: id, genres: [] });
+              goBack();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

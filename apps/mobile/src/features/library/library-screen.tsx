@@ -1,0 +1,142 @@
+import type { Library, LibraryKind } from "@mantel/contract/libraries";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useItemGroups, useItemPages } from "../../api/items";
+import { useLibraries } from "../../api/libraries";
+import { useBottomInset } from "../../ui/layout";
+import { Screen, ScreenHeader } from "../../ui/screen";
+import { SearchField, useSearchQuery } from "../../ui/search-field";
+import { Text } from "../../ui/text";
+import { TextTabs } from "../../ui/text-tabs";
+import { spacing } from "../../ui/tokens";
+import { CardGrid } from "../cards/card-grid";
+import { GridSkeleton } from "../cards/card-skeletons";
+import { CoverStackCard } from "../cards/cover-stack-card";
+import { ItemCard } from "../cards/item-card";
+import { formatCount, KIND_NOUNS } from "../cards/item-text";
+import { KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../cards/kinds";
+import { NoLibraries } from "../shell/no-libraries";
+import { QueryError } from "../shell/query-error";
+import { LibraryEmptyState, NoSearchResults } from "./library-empty-state";
+import { getKindTabs, useLibraryView } from "./library-navigation";
+import { LibraryToolbar } from "./library-toolbar";
+import { buildItemQuery, getLibraryFilter, getListedKind } from "./library-view";
+import { useScrollMemory } from "./scroll-memory";
+
+const GROUP_NOUNS = { author: ["author", "authors"], seriesTitle: KIND_NOUNS.series } as const;
+
+export function LibraryScreen({ requestedKind }: { requestedKind?: string }): ReactNode {
+  const { data: libraries, error, refresh } = useLibraries();
+  const paddingBottom = useBottomInset();
+  const tabs = getKindTabs(libraries ?? []);
+  const kind = (tabs.find(({ value }) => value === requestedKind) ?? tabs[0])?.value;
+  if (libraries && kind) return <LibraryBrowser kind={kind} libraries={libraries} />;
+
+  const pendingState = error ? (
+    <QueryError error={error} subject="your libraries" onRetry={refresh} />
+  ) : (
+    <GridSkeleton shape="poster" />
+  );
+  return (
+    <Screen style={{ paddingBottom }}>
+      <ScreenHeader title="Library" />
+      <View style={styles.content}>{libraries ? <NoLibraries /> : pendingState}</View>
+    </Screen>
+  );
+}
+
+function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Library[] }): ReactNode {
+  const [view] = useLibraryView(kind);
+  const [search, setSearch] = useState<{ kind: LibraryKind; text: string } | null>(null);
+  const typedText = search?.kind === kind ? search.text : null;
+  const searchText = useSearchQuery(typedText ?? "");
+
+  const groupBy =
+    !searchText && (view.browseBy === "author" || view.browseBy === "seriesTitle") ? view.browseBy : null;
+  const libraryFilter = getLibraryFilter(kind, view, libraries);
+  const itemQuery = buildItemQuery(kind, view, libraries, searchText);
+  const items = useItemPages(groupBy ? null : itemQuery);
+  const groups = useItemGroups(groupBy && { ...libraryFilter, by: groupBy });
+
+  const itemKind = getListedKind(kind, view);
+  const totalCount = (groupBy ? groups : items).totalCount;
+  const listKey = JSON.stringify([groupBy, searchText ? "search" : itemQuery]);
+  const scrollMemory = useScrollMemory(listKey);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Library"
+        trailing={
+          totalCount !== undefined && (
+            <Text variant="footnote" color="textSecondary">
+              {formatCount(totalCount, groupBy ? GROUP_NOUNS[groupBy] : KIND_NOUNS[itemKind])}
+            </Text>
+          )
+        }
+      />
+      <TextTabs
+        label="Media kinds"
+        tabs={getKindTabs(libraries)}
+        value={kind}
+        onChange={(nextKind) => router.setParams({ kind: nextKind })}
+      />
+      {typedText === null ? (
+        <LibraryToolbar
+          key={kind}
+          kind={kind}
+          libraries={libraries.filter((library) => library.kind === kind)}
+          onSearch={() => setSearch({ kind, text: "" })}
+        />
+      ) : (
+        <SearchField
+          autoFocus
+          label={`Search ${LIBRARY_KIND_LABELS[kind].toLowerCase()}`}
+          value={typedText}
+          onChange={(text) => setSearch({ kind, text })}
+          onCancel={() => setSearch(null)}
+        />
+      )}
+      <View testID="library-grid" style={styles.content}>
+        {groupBy ? (
+          <CardGrid
+            key={listKey}
+            {...scrollMemory}
+            query={groups}
+            subject="this library"
+            shape="collection"
+            getKey={({ name }) => name}
+            renderCard={(group, width) => (
+              <CoverStackCard
+                title={group.name}
+                subtitle={formatCount(group.itemCount, KIND_NOUNS[itemKind])}
+                items={group.items}
+                width={width}
+                onPress={() =>
+                  router.push({ pathname: "/item-group", params: { kind, by: groupBy, name: group.name } })
+                }
+              />
+            )}
+            emptyState={<LibraryEmptyState kind={kind} />}
+          />
+        ) : (
+          <CardGrid
+            key={listKey}
+            {...scrollMemory}
+            query={items}
+            subject="this library"
+            shape={KIND_APPEARANCES[itemKind].shape}
+            getKey={({ id }) => id}
+            renderCard={(item, width) => <ItemCard item={item} width={width} />}
+            emptyState={
+              searchText ? <NoSearchResults searchText={searchText} /> : <LibraryEmptyState kind={kind} />
+            }
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, overflow: "hidden", paddingTop: spacing.sm } });

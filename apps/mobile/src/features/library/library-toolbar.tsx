@@ -1,0 +1,83 @@
+import type { Library, LibraryKind } from "@mantel/contract/libraries";
+import { router } from "expo-router";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import Search from "lucide-react-native/icons/search";
+import type { ReactNode } from "react";
+import { IconButton } from "../../ui/button";
+import { Chip, ChipRow } from "../../ui/chip";
+import { LIBRARY_KIND_LABELS } from "../cards/kinds";
+import { useLibraryView } from "./library-navigation";
+import { BROWSE_OPTIONS, SORT_LABELS, UNWATCHED_LABELS } from "./library-view";
+
+interface LibraryToolbarProps {
+  kind: LibraryKind;
+  /** The libraries of `kind`. */
+  libraries: Library[];
+  onSearch: () => void;
+}
+
+function formatGenres(genres: string[]): string {
+  return genres.length > 1 ? `${genres.length} genres` : (genres[0] ?? "Genre");
+}
+
+export function LibraryToolbar({ kind, libraries, onSearch }: LibraryToolbarProps): ReactNode {
+  const [view, updateView] = useLibraryView(kind);
+  const unwatchedLabel = UNWATCHED_LABELS[kind];
+  const libraryName = libraries.find(({ id }) => id === view.libraryId)?.name ?? "All libraries";
+  const openFilters = (): void => router.push({ pathname: "/library-filters", params: { kind } });
+  return (
+    <ChipRow>
+      <IconButton
+        label={`Search ${LIBRARY_KIND_LABELS[kind].toLowerCase()}`}
+        icon={Search}
+        size={36}
+        iconSize={16}
+        onPress={onSearch}
+      />
+      {libraries.length > 1 && (
+        <Chip
+          label={libraryName}
+          accessibilityLabel={`Library: ${libraryName}`}
+          trailingIcon={ChevronDown}
+          onPress={() => router.push({ pathname: "/library-picker", params: { kind } })}
+        />
+      )}
+      {BROWSE_OPTIONS[kind]?.map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={label}
+          isSelected={view.browseBy === value}
+          onPress={() => updateView({ browseBy: value })}
+        />
+      ))}
+      {view.browseBy === "item" && (
+        <>
+          <Chip
+            label={SORT_LABELS[view.sort]}
+            accessibilityLabel={`Sort: ${SORT_LABELS[view.sort]}`}
+            icon={ArrowUpDown}
+            onPress={openFilters}
+          />
+          {kind !== "images" && (
+            <Chip
+              label={formatGenres(view.genres)}
+              trailingIcon={ChevronDown}
+              isSelected={view.genres.length > 0}
+              onPress={openFilters}
+            />
+          )}
+          {unwatchedLabel && (
+            <Chip
+              role="checkbox"
+              label={unwatchedLabel}
+              isSelected={view.unwatched}
+              onPress={() => updateView({ unwatched: !view.unwatched })}
+            />
+          )}
+        </>
+      )}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,31 @@
+import { useAtomValue } from "jotai";
+import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
+import Film from "lucide-react-native/icons/film";
+import Music from "lucide-react-native/icons/music";
+import type { ReactNode } from "react";
+import { Linking } from "react-native";
+import { activeAccountAtom, activeServerAtom } from "../../api/saved-servers";
+import { EmptyState } from "../../ui/state-view";
+
+export function NoLibraries(): ReactNode {
+  const isAdmin = useAtomValue(activeAccountAtom)?.isAdmin;
+  const baseUrl = useAtomValue(activeServerAtom)?.baseUrl;
+  const managementAction = {
+    label: "Open server management",
+    icon: ArrowUpRight,
+    onPress: () => void Linking.openURL(`${baseUrl}/admin/`),
+  };
+  return (
+    <EmptyState
+      icon={Film}
+      secondaryIcon={Music}
+      title="No libraries yet"
+      message={
+        isAdmin
+          ? "Add a library on your server and it will appear here after the first scan."
+          : "Ask whoever runs your server to add a library or share one with you."
+      }
+      action={isAdmin ? managementAction : undefined}
+    />
+  );
+}

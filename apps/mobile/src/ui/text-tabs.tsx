@@ -1,0 +1,89 @@
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useLayout } from "./layout";
+import { Pressable } from "./pressable";
+import { Text } from "./text";
+import { useTheme } from "./theme";
+import { COMPACT_FONT_SCALE } from "./tokens";
+
+const TAB_PADDING = 11;
+
+interface TextTabsProps<Value> {
+  label: string;
+  tabs: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Underlined tabs that scroll sideways and keep the selected one in view. */
+export function TextTabs<Value extends string>({
+  label,
+  tabs,
+  value,
+  onChange,
+}: TextTabsProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const { gutter, width } = useLayout();
+  const scrollView = useRef<ScrollView>(null);
+  const [tabCenters, setTabCenters] = useState<Partial<Record<Value, number>>>({});
+  const selectedCenter = tabCenters[value];
+
+  useEffect(() => {
+    if (selectedCenter !== undefined)
+      scrollView.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
+  }, [selectedCenter, width]);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      role="tablist"
+      aria-label={label}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.tabs}
+      contentContainerStyle={{ paddingHorizontal: gutter - TAB_PADDING }}
+    >
+      {tabs.map((tab) => {
+        const isSelected = tab.value === value;
+        return (
+          <Pressable
+            key={tab.value}
+            role="tab"
+            label={tab.label}
+            aria-selected={isSelected}
+            focusEffect="highlight"
+            onPress={() => onChange(tab.value)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (layout.width > 0)
+                setTabCenters((centers) => ({ ...centers, [tab.value]: layout.x + layout.width / 2 }));
+            }}
+            style={styles.tab}
+          >
+            <Text
+              variant="bodyMedium"
+              weight={isSelected ? "semibold" : "medium"}
+              color={isSelected ? "text" : "textSecondary"}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {tab.label}
+            </Text>
+            {isSelected && <View style={[styles.underline, { backgroundColor: colors.accent }]} />}
+          </Pressable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexGrow: 0, flexShrink: 0 },
+  tab: { justifyContent: "center", paddingHorizontal: TAB_PADDING },
+  underline: {
+    position: "absolute",
+    left: TAB_PADDING,
+    right: TAB_PADDING,
+    bottom: 3,
+    height: 2,
+    borderRadius: 1,
+  },
+});
