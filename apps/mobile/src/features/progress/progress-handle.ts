@@ -39,6 +39,13 @@ export class ProgressHandle {
     return this.session.state.position;
   }
 
+  /** Call it before the player loads a source again, which resets it to 0. Returns the position to seek to. */
+  prepareLoad(): Position {
+    this.positionsBeforeSeekMs = [0];
+    this.playerPosition = this.position;
+    return this.position;
+  }
+
   /** Playback started, from the app or the lock screen. Checks the server, then writes at once. */
   async reportPlay(): Promise<void> {
     if (this.isPlaying || this.isClosed) return;

@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import { useAtomValue, useSetAtom } from "jotai";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Server from "lucide-react-native/icons/server";
+import { useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { activeServerAtom, savedServersAtom } from "../../api/saved-servers";
+import { saveServerAtom, selectServerAtom } from "../../api/session";
+import { usePlatform } from "../../platform/context";
+import { Button } from "../../ui/button";
+import { ListGroup, ListRow } from "../../ui/list";
+import { TextField } from "../../ui/text-field";
+import { spacing } from "../../ui/tokens";
+import { checkServer, type ServerCheck } from "./check-server";
+import { ServerCheckCard } from "./server-check-card";
+
+export function ConnectForm(): ReactNode {
+  const { suggestedServerAddress, haptics } = usePlatform();
+  const savedServers = useAtomValue(savedServersAtom);
+  const activeServer = useAtomValue(activeServerAtom);
+  const saveServer = useSetAtom(saveServerAtom);
+  const selectServer = useSetAtom(selectServerAtom);
+  const [address, setAddress] = useState(activeServer ? "" : (suggestedServerAddress ?? ""));
+  // By address, so that a slow answer is never shown for an address that was edited meanwhile.
+  const [checks, setChecks] = useState(new Map<string, ServerCheck | "checking">());
+  const checkState = checks.get(address);
+  const check = checkState === "checking" ? undefined : checkState;
+  const hasFailed = check !== undefined && check.status !== "found";
+  const canRetry = hasFailed && check.status !== "invalidAddress";
+
+  function openSignIn(serverId: string): void {
+    selectServer(serverId);
+    router.push("/sign-in");
+  }
+
+  async function submit(): Promise<void> {
+    if (check?.status === "found") {
+      saveServer(check.baseUrl, check.info);
+      return openSignIn(check.info.id);
+    }
+    setChecks(new Map([[address, "checking"]]));
+    const result = await checkServer(address);
+    setChecks((currentChecks) => new Map(currentChecks).set(address, result));
+    if (result.status === "found") Keyboard.dismiss();
+    else haptics.signalError();
+  }
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        label="Server address"
+        placeholder="192.168.1.5 or media.example.com"
+        value={address}
+        onChangeText={setAddress}
+        onSubmitEditing={() => void submit()}
+        isInvalid={hasFailed}
+        autoCapitalize="none"
+        autoCorrect={false}
+        inputMode="url"
+        enterKeyHint="go"
+      />
+      {check && <ServerCheckCard check={check} />}
+      <Button
+        label={check?.status === "found" ? "Continue to sign in" : canRetry ? "Retry" : "Connect"}
+        icon={canRetry ? RefreshCw : undefined}
+        isLoading={checkState === "checking"}
+        onPress={() => void submit()}
+        style={styles.button}
+      />
+      {savedServers.length > 0 && (
+        <ListGroup title="Saved servers">
+          {savedServers.map(({ id, name, baseUrl }) => (
+            <ListRow key={id} icon={Server} title={name} subtitle={baseUrl} onPress={() => openSignIn(id)} />
+          ))}
+        </ListGroup>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: spacing.md }, button: { marginVertical: spacing.sm } });

@@ -1,0 +1,48 @@
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../../ui/icon";
+import { Logo } from "../../ui/logo";
+import { FormScrollView, Screen } from "../../ui/screen";
+import { Text } from "../../ui/text";
+import { ThemeProvider } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+import { ConnectForm } from "./connect-form";
+import { PosterWall } from "./poster-wall";
+
+export function ConnectScreen(): ReactNode {
+  return (
+    <ThemeProvider name="dark">
+      <Screen isFullBleed>
+        <FormScrollView bounces={false}>
+          <PosterWall />
+          <View style={styles.column}>
+            <Logo />
+            <Text role="heading" variant="display" style={styles.headline}>
+              {"Everything you love,\nkept at home."}
+            </Text>
+            <ConnectForm />
+            <View style={styles.privacyNote}>
+              <Icon icon={Lock} size={13} color="textSecondary" />
+              <Text variant="caption" color="textSecondary">
+                Mantel only ever talks to your server.
+              </Text>
+            </View>
+          </View>
+        </FormScrollView>
+      </Screen>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: "center", width: "100%", maxWidth: 440, paddingHorizontal: spacing.xs },
+  headline: { marginTop: spacing.md, marginBottom: spacing.lg },
+  privacyNote: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    marginTop: spacing.xl,
+  },
+});

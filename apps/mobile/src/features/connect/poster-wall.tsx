@@ -1,0 +1,28 @@
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLayout } from "../../ui/layout";
+import { useTheme } from "../../ui/theme";
+import posterWall from "./poster-wall.webp";
+
+/** Takes the height that the form leaves, so the keyboard shrinks it rather than covering the form. */
+export function PosterWall(): ReactNode {
+  const { background } = useTheme().colors;
+  const { gutter } = useLayout();
+  return (
+    <View aria-hidden style={[styles.wall, { marginHorizontal: -gutter }]}>
+      <Image source={posterWall} contentFit="cover" contentPosition="top" style={styles.image} />
+      <LinearGradient
+        colors={[`${background}B8`, `${background}2E`, `${background}52`, `${background}D9`, background]}
+        locations={[0, 0.26, 0.55, 0.84, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wall: { flexGrow: 1, minHeight: 72, overflow: "hidden" },
+  image: { position: "absolute", width: "100%", height: "100%", minHeight: 390 },
+});

@@ -1,0 +1,67 @@
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import { useEffect, useEffectEvent, useSyncExternalStore, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Button } from "../../ui/button";
+import { Icon } from "../../ui/icon";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
+import { formatPosition } from "./format-position";
+import type { ProgressItem } from "./positions";
+import type { ProgressHandle } from "./progress-handle";
+import { useProgressStore } from "./use-progress-store";
+
+const MESSAGE = "Continued from another device";
+const DURATION_MS = 15_000;
+
+interface AdoptionNoticeProps {
+  item: ProgressItem;
+  handle: ProgressHandle;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** For players and readers: says that the position came from another device, and offers the previous one. */
+export function AdoptionNotice({ item, handle, style }: AdoptionNoticeProps): ReactNode {
+  const store = useProgressStore();
+  const { colors } = useTheme();
+  const previousPosition = useSyncExternalStore(store.subscribe, () => store.getPositionBeforeAdoption(item));
+  const dismiss = useEffectEvent(() => store.dismissAdoption(item));
+
+  useEffect(() => {
+    if (!previousPosition) return;
+    AccessibilityInfo.announceForAccessibility(MESSAGE);
+    const timer = setTimeout(() => dismiss(), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [previousPosition]);
+  useEffect(() => () => dismiss(), []);
+
+  if (!previousPosition) return null;
+  return (
+    <View role="status" style={[styles.notice, { backgroundColor: colors.surfaceRaised }, style]}>
+      <Icon icon={MonitorSmartphone} size={18} color="textSecondary" />
+      <Text variant="label" style={styles.message}>
+        {MESSAGE}
+      </Text>
+      <Button
+        variant="text"
+        label="Go back"
+        accessibilityLabel={`Go back to ${formatPosition(previousPosition)}`}
+        onPress={() => handle.jumpTo(previousPosition)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.round,
+    boxShadow: "0 6px 20px rgba(0,0,0,0.35)",
+  },
+  message: { flexShrink: 1 },
+});

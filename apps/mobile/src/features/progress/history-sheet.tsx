@@ -1,0 +1,97 @@
+import type { Item } from "@mantel/contract/items";
+import type { HistoryEntry } from "@mantel/contract/progress";
+import type { ReactNode } from "react";
+import { getErrorMessage } from "../../api/errors";
+import { useItem } from "../../api/items";
+import { usePositionHistory } from "../../api/progress";
+import { Button } from "../../ui/button";
+import { ListGroup, ListRow } from "../../ui/list";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
+import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
+import { Text } from "../../ui/text";
+import { FieldError } from "../../ui/text-field";
+import { radii } from "../../ui/tokens";
+import { useToast } from "../../ui/toast";
+import { formatPosition } from "./format-position";
+import { isNoticeableJump } from "./positions";
+import { useItemWithCurrentProgress } from "./use-current-progress";
+import { useProgressStore } from "./use-progress-store";
+
+const REASON_LABELS: Record<HistoryEntry["reason"], string> = {
+  replaced: "Before another device took over",
+  refused: "From a device that was out of date",
+  saved: "Before a jump",
+};
+
+function describeEntry({ reason, createdAt }: HistoryEntry): string {
+  const format = { day: "numeric", month: "short", hour: "numeric", minute: "2-digit" } as const;
+  return `${REASON_LABELS[reason]}\n${new Date(createdAt).toLocaleString(undefined, format)}`;
+}
+
+function HistoryList({ item, entries }: { item: Item; entries: HistoryEntry[] }): ReactNode {
+  const store = useProgressStore();
+  const showToast = useToast();
+  const { progress } = useItemWithCurrentProgress(item);
+  const earlierEntries = entries.filter((entry) => !progress || isNoticeableJump(entry, progress));
+
+  async function restoreEntry(entry: HistoryEntry): Promise<void> {
+    goBack();
+    await store.restorePosition(item, entry);
+    showToast({ message: `Moved to ${formatPosition(entry)}` });
+  }
+
+  return (
+    <>
+      {progress && (
+        <ListGroup isTranslucent>
+          <ListRow title={formatPosition(progress)} value="Where you are now" />
+        </ListGroup>
+      )}
+      {earlierEntries.length === 0 ? (
+        <Text color="textSecondary">
+          No earlier positions yet. When another device moves your place, the old one is kept here.
+        </Text>
+      ) : (
+        <ListGroup title="Earlier" isTranslucent>
+          {earlierEntries.map((entry) => (
+            <ListRow
+              key={entry.id}
+              title={formatPosition(entry)}
+              subtitle={describeEntry(entry)}
+              label={`Restore ${formatPosition(entry)}, ${describeEntry(entry)}`}
+              trailing={
+                <Text variant="bodyMedium" weight="semibold" color="accent">
+                  Restore
+                </Text>
+              }
+              onPress={() => void restoreEntry(entry)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+export function HistorySheet({ itemId }: { itemId: string }): ReactNode {
+  const item = useItem(itemId);
+  const history = usePositionHistory(itemId);
+  const error = item.error ?? history.error;
+  return (
+    <Sheet title="Position history" subtitle={item.data?.title}>
+      {item.data && history.data ? (
+        <HistoryList item={item.data} entries={history.data} />
+      ) : error ? (
+        <>
+          <FieldError message={getErrorMessage(error)} />
+          <Button label="Retry" onPress={() => void Promise.all([item.refresh(), history.refresh()])} />
+        </>
+      ) : (
+        <SkeletonGroup>
+          <Skeleton height={120} radius={radii.card} />
+        </SkeletonGroup>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import Server from "lucide-react-native/icons/server";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { activeServerAtom } from "../../api/saved-servers";
+import { Icon } from "../../ui/icon";
+import { BackButton, FormScrollView, Screen } from "../../ui/screen";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+import { SignInForm } from "./sign-in-form";
+
+export function SignInScreen(): ReactNode {
+  const server = useAtomValue(activeServerAtom);
+  const { colors, isDark } = useTheme();
+  if (!server) return null;
+  return (
+    <Screen>
+      <LinearGradient colors={[isDark ? "#3A2410" : "#F6DFC0", colors.background]} style={styles.gradient} />
+      <FormScrollView>
+        <View style={styles.backRow}>
+          <BackButton onPress={() => router.dismissTo("/connect")} />
+        </View>
+        <View style={styles.column}>
+          <Text role="heading" variant="display">
+            Sign in
+          </Text>
+          <View style={styles.serverRow}>
+            <Icon icon={Server} size={16} color="textSecondary" />
+            <Text color="textSecondary" style={styles.serverName}>
+              {`${server.name} · Version ${server.version}`}
+            </Text>
+          </View>
+          <SignInForm key={server.id} server={server} />
+        </View>
+      </FormScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 360 },
+  backRow: { flexDirection: "row", marginLeft: -6, paddingTop: spacing.xs, paddingBottom: spacing.xxxl },
+  column: { alignSelf: "center", width: "100%", maxWidth: 440, paddingHorizontal: spacing.xs },
+  serverRow: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: 6, marginBottom: spacing.xxxl },
+  serverName: { flex: 1 },
+});

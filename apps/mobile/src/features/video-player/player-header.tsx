@@ -1,0 +1,32 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../ui/button";
+import { goBack } from "../../ui/navigation";
+import { Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
+
+export function PlayerHeader({ title, subtitle }: { title?: string; subtitle?: string }): ReactNode {
+  return (
+    <View style={styles.header}>
+      <IconButton label="Close player" icon={X} variant="overlay" onPress={goBack} />
+      <View style={styles.texts}>
+        {title ? (
+          <Text role="heading" variant="sheetTitle" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 50, pointerEvents: "box-none" },
+  texts: { flex: 1, pointerEvents: "none" },
+});
