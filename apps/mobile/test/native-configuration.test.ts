@@ -1,0 +1,72 @@
+import { execFileSync } from "node:child_process";
+import path from "node:path";
+import { Platform } from "react-native";
+
+const PRIVATE_DATA_PATTERN = /camera|microphone|record_audio|location|contacts/i;
+
+/** The Info.plist and AndroidManifest.xml that `expo prebuild` would write. */
+function readNativeConfiguration(isTelevision) {
+  const cliArguments = [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
+  const output = execFileSync(process.execPath, cliArguments, {
+    cwd: path.join(__dirname, ".."),
+    env: { ...process.env, EXPO_TV: isTelevision ? "1" : "0", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    encoding: "utf8",
+  });
+  const { ios, android } = JSON.parse(output)._internal.modResults;
+  return { infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
+}
+
+function listPermissions(manifest) {
+  return manifest["uses-permission"]
+    .filter((element) => element.$["tools:node"] !== "remove")
+    .map((element) => element.$["android:name"]);
+}
+
+describe.each([
+  ["phone", false],
+  ["television", true],
+])("%s build", (_name, isTelevision) => {
+  let infoPlist;
+  let manifest;
+
+  beforeAll(() => {
+    ({ infoPlist, manifest } = readNativeConfiguration(isTelevision));
+  });
+
+  if (Platform.OS === "ios") {
+    test("plays audio in the background", () => {
+      expect(infoPlist.UIBackgroundModes).toContain("audio");
+    });
+
+    test("allows HTTP to any host", () => {
+      expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
+    });
+
+    test("asks for the local network and no other permission", () => {
+      const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"));
+
+      expect(usageKeys).toEqual(["NSLocalNetworkUsageDescription"]);
+    });
+  } else {
+    test("plays audio in a foreground service", () => {
+      const serviceTypes = manifest.application[0].service.map((service) => service.$["android:foregroundServiceType"]);
+
+      expect(serviceTypes).toContain("mediaPlayback");
+      expect(listPermissions(manifest)).toContain("android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK");
+    });
+
+    test("allows HTTP to any host", () => {
+      expect(manifest.application[0].$["android:usesCleartextTraffic"]).toBe("true");
+    });
+
+    test("asks for no camera, microphone, location or contacts permission", () => {
+      expect(listPermissions(manifest).filter((name) => PRIVATE_DATA_PATTERN.test(name))).toEqual([]);
+    });
+
+    test("appears in the television launcher only as a television build", () => {
+      const activities = JSON.stringify(manifest.application[0].activity);
+
+      expect(activities.includes("LEANBACK_LAUNCHER")).toBe(isTelevision);
+    });
+  }
+});
