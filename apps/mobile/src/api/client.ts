@@ -22,7 +22,7 @@ export interface ApiClient {
   abortOverdueRequests: () => void;
 }
 
-interface ApiClientOptions {
+export interface ApiClientOptions {
   getBaseUrl: () => string;
   getToken?: () => string | null;
   /** Called when the server answers 401 to the current token. */

@@ -1,5 +1,5 @@
 import type { KeyValueStorage, PlatformAdapters } from "../platform/types";
-import { createApiClient, type ApiClient } from "./client";
+import { createApiClient, type ApiClient, type ApiClientOptions } from "./client";
 import { createEmitter, type Emitter } from "./emitter";
 import { createPendingWriteQueue, type PendingWriteQueue } from "./pending-writes";
 import { createPreferenceStore, type PreferenceStore } from "./preference-store";
@@ -27,11 +27,10 @@ export interface Connection {
   destroy: () => Promise<void>;
 }
 
-interface ConnectionOptions {
+interface ConnectionOptions extends Pick<ApiClientOptions, "getBaseUrl" | "fetch"> {
   serverId: string;
   accountId: string;
   platform: Pick<PlatformAdapters, "secureStorage" | "durableStorage" | "cacheStorage" | "createRandomId">;
-  getBaseUrl: () => string;
   onUnauthorized: () => void;
 }
 
@@ -53,6 +52,7 @@ export function createConnection(options: ConnectionOptions): Connection {
 
   const client = createApiClient({
     getBaseUrl: options.getBaseUrl,
+    fetch: options.fetch,
     getToken: () => token,
     onUnauthorized() {
       if (!isDestroyed) options.onUnauthorized();

@@ -3,6 +3,8 @@ import { isNoticeableJump, type ProgressItem } from "./positions";
 import type { ProgressSession, SessionEvent } from "./progress-session";
 
 const WRITE_INTERVAL_MS = 10_000;
+/** How far a player may advance between a request to seek and the seek. */
+const LATE_TICK_RANGE_MS = 10_000;
 
 export interface ProgressListener {
   /** Move the player or reader to `position`, without calling `reportSeek`. */
@@ -133,8 +135,7 @@ export class ProgressHandle {
   private isFromBeforeSeek({ positionMs }: Position): boolean {
     if (positionMs === null) return false;
     const distanceToTargetMs = Math.abs(positionMs - (this.playerPosition.positionMs ?? 0));
-    return this.positionsBeforeSeekMs.some(
-      (beforeMs) => Math.abs(positionMs - beforeMs) < distanceToTargetMs,
-    );
+    const maximumDistanceMs = Math.min(distanceToTargetMs, LATE_TICK_RANGE_MS);
+    return this.positionsBeforeSeekMs.some((beforeMs) => Math.abs(positionMs - beforeMs) < maximumDistanceMs);
   }
 }
