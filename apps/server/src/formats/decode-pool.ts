@@ -1,0 +1,40 @@
+import pLimit from "p-limit";
+import type { Piscina } from "piscina";
+import { LIMITS, UnreadableFileError } from "./limits";
+import type { DecodeTasks } from "./worker/tasks";
+
+const THREAD_COUNT = 2;
+/** WebAssembly memory never shrinks, so idle threads end. */
+const IDLE_TIMEOUT_MS = 10_000;
+
+/** Queues outside the pool, so that a task's timeout doesn't count its wait. */
+const limitConcurrency = pLimit(THREAD_COUNT);
+let poolPromise: Promise<Piscina> | undefined;
+
+async function createPool(): Promise<Piscina> {
+  const { Piscina } = await import("piscina");
+  return new Piscina({
+    filename: new URL("./decode-worker.js", import.meta.url).href,
+    minThreads: 0,
+    maxThreads: THREAD_COUNT,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+}
+
+/** Runs CPU-bound decoding off the main thread. A task past the timeout is ended with its thread. */
+export function runDecodeTask<Name extends keyof DecodeTasks>(
+  name: Name,
+  input: Parameters<DecodeTasks[Name]>[0],
+): Promise<Awaited<ReturnType<DecodeTasks[Name]>>> {
+  return limitConcurrency(async () => {
+    const pool = await (poolPromise ??= createPool());
+    const signal = AbortSignal.timeout(LIMITS.decodeTimeoutMs);
+    try {
+      return (await pool.run({ name, input }, { signal })) as Awaited<ReturnType<DecodeTasks[Name]>>;
+    } catch (error) {
+      if (signal.aborted) throw new Error(`${name} took over ${LIMITS.decodeTimeoutMs} ms`, { cause: error });
+      // An error loses its class between threads.
+      throw new UnreadableFileError(error instanceof Error ? error.message : String(error), { cause: error });
+    }
+  });
+}

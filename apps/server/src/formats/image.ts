@@ -1,0 +1,66 @@
+import type sharp from "sharp";
+import type { Sharp, SharpOptions } from "sharp";
+import { runDecodeTask } from "./decode-pool";
+import { enforceLimit, LIMITS, UnreadableFileError } from "./limits";
+import type { Bitmap } from "./worker/bitmap";
+
+export interface ImageDescription {
+  format: string;
+  /** Display size, after orientation. */
+  width: number;
+  height: number;
+  /** sharp reads the header of such a file, but can't decode it. */
+  isHeic: boolean;
+  capturedAt: Date | undefined;
+}
+
+let sharpPromise: Promise<typeof sharp> | undefined;
+
+async function loadSharp(): Promise<typeof sharp> {
+  const { default: library } = await import("sharp");
+  // Results are cached on disk, and libvips's own cache would serve a replaced file's old pixels.
+  library.cache(false);
+  // An SVG that is loaded by path may include its neighbours; one that is loaded from bytes can't.
+  library.block({ operation: ["VipsForeignLoadSvgFile", "VipsForeignLoadVips"] });
+  return library;
+}
+
+/** Opens a path or encoded bytes, upright and within the pixel limit. */
+export async function openImage(input: string | Uint8Array | Uint8ClampedArray, options?: SharpOptions): Promise<Sharp> {
+  const createImage = await (sharpPromise ??= loadSharp());
+  return createImage(input, { autoOrient: true, failOn: "none", limitInputPixels: LIMITS.imagePixels, ...options });
+}
+
+export function openBitmap({ data, width, height }: Bitmap): Promise<Sharp> {
+  return openImage(data, { raw: { width, height, channels: 4 } });
+}
+
+export async function decodeHeic(path: string): Promise<Sharp> {
+  return openBitmap(await runDecodeTask("decodeHeic", { path }));
+}
+
+/** A capture time without an offset is read as UTC, so that it doesn't depend on the server's zone. */
+async function parseCaptureTime(exif: Buffer): Promise<Date | undefined> {
+  const { default: exifr } = await import("exifr");
+  const tiff = exif.toString("latin1", 0, 4) === "Exif" ? exif.subarray(6) : exif;
+  const options = { pick: ["DateTimeOriginal", "CreateDate", "OffsetTimeOriginal"], reviveValues: false };
+  // Damaged EXIF data costs the photo only its date.
+  const tags = (await exifr.parse(tiff, options).catch(() => undefined)) as Record<string, unknown> | undefined;
+  const match = /^([12]\d{3}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(String(tags?.DateTimeOriginal ?? tags?.CreateDate));
+  if (!match) return undefined;
+  const offset = /^[+-]\d\d:\d\d/.exec(String(tags?.OffsetTimeOriginal))?.[0] ?? "Z";
+  const date = new Date(`${match[1]}-${match[2]}-${match[3]}T${match[4]}${offset}`);
+  return Number.isNaN(date.getTime()) ? undefined : date;
+}
+
+/** Reads only the header. */
+export async function readImage(input: string | Uint8Array): Promise<ImageDescription> {
+  const image = await openImage(input, { limitInputPixels: false });
+  const { format, autoOrient, compression, exif } = await image.metadata().catch((error: unknown) => {
+    throw new UnreadableFileError("The file is damaged or isn't a supported image", { cause: error });
+  });
+  const isHeic = compression === "hevc";
+  const pixelCount = autoOrient.width * autoOrient.height;
+  enforceLimit("The image's pixel count", pixelCount, isHeic ? LIMITS.heicPixels : LIMITS.imagePixels);
+  return { format, ...autoOrient, isHeic, capturedAt: exif && (await parseCaptureTime(exif)) };
+}

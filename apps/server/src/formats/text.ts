@@ -1,0 +1,16 @@
+import { isUtf8 } from "node:buffer";
+import { readFile, stat } from "node:fs/promises";
+import { enforceLimit, LIMITS } from "./limits";
+
+/** Decodes text of any common encoding, without its byte-order mark. */
+export async function decodeText(bytes: Buffer): Promise<string> {
+  if (isUtf8(bytes)) return new TextDecoder().decode(bytes);
+  const [{ detect }, { default: iconv }] = await Promise.all([import("chardet"), import("iconv-lite")]);
+  const encoding = detect(bytes) ?? "";
+  return iconv.decode(bytes, iconv.encodingExists(encoding) ? encoding : "windows-1252");
+}
+
+export async function readTextFile(path: string): Promise<string> {
+  enforceLimit("The document's size in bytes", (await stat(path)).size, LIMITS.documentBytes);
+  return decodeText(await readFile(path));
+}

@@ -1,0 +1,39 @@
+import { ArchiveEntryList, type ArchiveEntry } from "../archive-entries";
+import { enforceLimit, LIMITS, UnreadableFileError } from "../limits";
+
+export async function listRarEntries({ path }: { path: string }): Promise<ArchiveEntry[]> {
+  const { createExtractorFromFile } = await import("node-unrar-js");
+  const { arcHeader, fileHeaders } = (await createExtractorFromFile({ filepath: path })).getFileList();
+  // The extractor closes the file only when its iterator ends, so a refusal waits for that.
+  const headers = [];
+  for (const header of fileHeaders) {
+    if (headers.length <= LIMITS.archiveEntryCount) headers.push(header);
+  }
+  if (arcHeader.flags.volume) throw new UnreadableFileError("The RAR archive is split into volumes");
+  const list = new ArchiveEntryList();
+  for (const { name, unpSize, flags } of headers) {
+    enforceLimit(`The size of "${name}" in bytes`, unpSize, LIMITS.archiveEntryBytes);
+    list.add({ name, sizeBytes: unpSize }, flags);
+  }
+  return list.entries;
+}
+
+interface ExtractionRequest {
+  path: string;
+  entryNames: string[];
+  outputDirectory: string;
+}
+
+/** Output files are named by index, so no name in the archive can leave `outputDirectory`. */
+export async function extractRarEntries({ path, entryNames, outputDirectory }: ExtractionRequest): Promise<void> {
+  const { createExtractorFromFile } = await import("node-unrar-js");
+  const extractor = await createExtractorFromFile({
+    filepath: path,
+    targetPath: outputDirectory,
+    filenameTransform: (name) => String(entryNames.indexOf(name)),
+  });
+  const extractedCount = [...extractor.extract({ files: entryNames }).files].length;
+  if (extractedCount < entryNames.length) {
+    throw new UnreadableFileError(`The archive holds ${extractedCount} of ${entryNames.length} requested entries`);
+  }
+}
