@@ -6,6 +6,7 @@ export { DEMO_PASSWORD } from "@mantel/dev/seed/accounts";
 export { expect } from "@playwright/test";
 export { delayRequests, failRequests, holdRequests, refuseRequests } from "./network-faults";
 export { saveScreenshot } from "./screenshots";
+export { getVideoSeconds, pauseVideo, scrubTo, waitForPlayback } from "./video";
 
 type OpenApp = (route?: string, options?: AppOptions) => Promise<Page>;
 

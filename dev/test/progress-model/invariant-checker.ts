@@ -35,7 +35,8 @@ export class InvariantChecker {
     this.checkAccountPosition(account, record);
     if (response.statusCode === 409) {
       this.conflictCount += 1;
-      const isBlockedByItself = owner.device === device && owner.order <= this.sessions.get(body.sessionId).order;
+      const isBlockedByItself =
+        owner.device === device && owner.order <= this.sessions.get(body.sessionId).order;
       expect(isBlockedByItself, "a device conflicts with itself").toBe(false);
     }
 
@@ -46,7 +47,9 @@ export class InvariantChecker {
 
   checkChange(previous, record, { device, account }) {
     expect(record.updatedAt > previous.updatedAt, "updatedAt increases").toBe(true);
-    expect(record.positionMs ?? 0, "an older position overwrote").toBeGreaterThanOrEqual(previous.positionMs ?? 0);
+    expect(record.positionMs ?? 0, "an older position overwrote").toBeGreaterThanOrEqual(
+      previous.positionMs ?? 0,
+    );
     if (this.sessions.get(previous.sessionId).device === device) return;
     this.takeoverCount += 1;
     const seenVersions = this.listSeenRecords(device, account).map(({ updatedAt }) => updatedAt);

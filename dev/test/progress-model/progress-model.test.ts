@@ -56,7 +56,9 @@ const COMMANDS = {
 
 const historyArbitrary = fc.array(
   fc.record({
-    name: fc.oneof(...Object.entries(COMMANDS).map(([name, [weight]]) => ({ weight, arbitrary: fc.constant(name) }))),
+    name: fc.oneof(
+      ...Object.entries(COMMANDS).map(([name, [weight]]) => ({ weight, arbitrary: fc.constant(name) })),
+    ),
     deviceIndex: fc.nat(2),
     value: fc.nat(59),
   }),
@@ -92,7 +94,11 @@ async function expectConvergence(devices, network, item) {
 }
 
 async function runHistory(history) {
-  const item = await insertItem(server.database, { libraryId: library.id, title: "Movie", durationMs: DURATION_MS });
+  const item = await insertItem(server.database, {
+    libraryId: library.id,
+    title: "Movie",
+    durationMs: DURATION_MS,
+  });
   const checker = new InvariantChecker();
   const network = new SimulatedNetwork(server.app, checker);
   const devices = [0, 1, 2].map(() => new SimulatedDevice(network, accounts, item));

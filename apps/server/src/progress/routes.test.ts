@@ -10,7 +10,12 @@ const MINUTE_MS = 60_000;
 
 /** Returns the progress path of a new 100-minute movie. */
 async function createMovie(values = {}) {
-  const item = await insertItem(database, { libraryId, title: "Movie", durationMs: 100 * MINUTE_MS, ...values });
+  const item = await insertItem(database, {
+    libraryId,
+    title: "Movie",
+    durationMs: 100 * MINUTE_MS,
+    ...values,
+  });
   return `/api/progress/${item.id}`;
 }
 
@@ -84,7 +89,9 @@ describe("writes", () => {
     const path = await createMovie();
     await writeMinutes(path, 10, { sessionId: undefined });
 
-    expect((await writeMinutes(path, 20, { sessionId: undefined }, await server.signIn("admin"))).status).toBe(409);
+    expect(
+      (await writeMinutes(path, 20, { sessionId: undefined }, await server.signIn("admin"))).status,
+    ).toBe(409);
   });
 
   test("another account has its own record and history", async () => {
@@ -107,7 +114,10 @@ describe("writes", () => {
     ["negative positionMs", { positionMs: -1 }],
     ["page past the last", { locator: "21" }],
     ["start in the year 0", { clientSessionStartedAt: "0000-01-01T00:00:00Z" }],
-    ["future start without sessionId", { sessionId: undefined, clientSessionStartedAt: "2999-01-01T00:00:00Z" }],
+    [
+      "future start without sessionId",
+      { sessionId: undefined, clientSessionStartedAt: "2999-01-01T00:00:00Z" },
+    ],
   ])("a %s gets 400", async (_name, fields) => {
     expect((await writeMinutes(await createMovie({ pageCount: 20 }), 50, fields)).status).toBe(400);
   });
@@ -177,8 +187,14 @@ describe("episode completion", () => {
   async function createSeries() {
     const series = await insertItem(database, { libraryId, title: "Series", kind: "series" });
     const child = { libraryId, title: "Child", seriesId: series.id };
-    const seasons = await insertItems(database, [1, 2].map(() => ({ ...child, kind: "season", parentId: series.id })));
-    const episodes = await insertItems(database, seasons.map(({ id }) => ({ ...child, kind: "episode", parentId: id })));
+    const seasons = await insertItems(
+      database,
+      [1, 2].map(() => ({ ...child, kind: "season", parentId: series.id })),
+    );
+    const episodes = await insertItems(
+      database,
+      seasons.map(({ id }) => ({ ...child, kind: "episode", parentId: id })),
+    );
     return { series, seasons, episodes };
   }
 

@@ -3,6 +3,7 @@ import type { PlaybackSession } from "@mantel/contract/playback";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import { formatByline } from "../cards/item-text";
 import { AdoptionNotice } from "../progress/adoption-notice";
 import { PausedFacts } from "./paused-facts";
 import { PlayerFrame } from "./player-frame";
@@ -16,9 +17,8 @@ import type { VideoPlayback } from "./use-video-playback";
 const SCRIM_COLORS = ["#0C0B0DD1", "#0C0B0DB8", "#0C0B0D2E", "#0C0B0D2E", "#0C0B0DB8", "#0C0B0DE6"] as const;
 const SCRIM_LOCATIONS = [0, 0.17, 0.38, 0.5, 0.7, 1] as const;
 
-function createSubtitle(item: Item, { state, durationMs, progress }: VideoPlayback): string | undefined {
-  if (item.kind === "episode") return `${item.seriesTitle} · S${item.seasonNumber} E${item.episodeNumber}`;
-  if (state !== "paused") return item.year?.toString();
+function createSubtitle(item: Item, { state, durationMs, progress }: VideoPlayback): string {
+  if (item.kind === "episode" || state !== "paused") return formatByline(item);
   const endDate = new Date(Date.now() + durationMs - (progress?.position.positionMs ?? 0));
   return `Paused · ends at ${endDate.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" })}`;
 }
@@ -39,7 +39,9 @@ export function PlayerControls({ item, session, playback }: PlayerControlsProps)
         onPress={toggle}
         style={StyleSheet.absoluteFill}
       >
-        {isVisible && <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim} />}
+        {isVisible && (
+          <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim} />
+        )}
       </Pressable>
       {isVisible && (
         <View style={styles.center}>
@@ -64,7 +66,13 @@ export function PlayerControls({ item, session, playback }: PlayerControlsProps)
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
-  center: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
+  center: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "box-none",
+  },
   notice: { marginTop: 10 },
   footer: { marginTop: "auto" },
 });

@@ -1,0 +1,65 @@
+import type { ItemDetail } from "@mantel/contract/items";
+import type { PlaybackMode, PlaybackSession } from "@mantel/contract/playback";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ColorName } from "../../ui/palettes";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { describeAudioTrack, describeResolution, describeSubtitleTrack, formatSpeed } from "./stream-text";
+
+const MODES: Record<PlaybackMode, { value: string; dotColor: ColorName }> = {
+  direct: { value: "Direct", dotColor: "success" },
+  remux: { value: "Remux", dotColor: "info" },
+  transcode: { value: "Transcode", dotColor: "accent" },
+};
+
+function Fact({ label, value, dotColor }: { label: string; value: string; dotColor?: ColorName }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.fact}>
+      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {label}
+      </Text>
+      <View style={styles.value}>
+        {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
+        <Text variant="bodyMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {value}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface PausedFactsProps {
+  item: ItemDetail;
+  session: PlaybackSession;
+  speed: number;
+}
+
+export function PausedFacts({ item, session, speed }: PausedFactsProps): ReactNode {
+  const version = item.versions.find(({ id }) => id === session.versionId);
+  return (
+    <View style={styles.facts}>
+      <Fact label="Stream" {...MODES[session.mode]} />
+      <Fact label="Resolution" value={describeResolution(version)} />
+      <Fact label="Audio" value={describeAudioTrack(session)} />
+      <Fact label="Subtitles" value={describeSubtitleTrack(session)} />
+      <Fact label="Speed" value={formatSpeed(speed)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.xxl,
+    rowGap: spacing.md,
+    marginTop: spacing.xs,
+  },
+  fact: { gap: 2 },
+  value: { flexDirection: "row", alignItems: "center", gap: 6 },
+  dot: { width: 7, height: 7, borderRadius: radii.round },
+});

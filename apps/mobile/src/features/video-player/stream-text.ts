@@ -1,0 +1,66 @@
+import type { MediaVersion } from "@mantel/contract/items";
+import type { PlaybackSession } from "@mantel/contract/playback";
+import { joinFacts } from "../cards/item-text";
+
+/** Hermes has no `Intl.DisplayNames`. The codes are ISO 639-1, 639-2/B and 639-2/T. */
+const LANGUAGE_CODES: Record<string, string[]> = {
+  Arabic: ["ar", "ara"],
+  Chinese: ["zh", "chi", "zho"],
+  Danish: ["da", "dan"],
+  Dutch: ["nl", "dut", "nld"],
+  English: ["en", "eng"],
+  Finnish: ["fi", "fin"],
+  French: ["fr", "fre", "fra"],
+  German: ["de", "ger", "deu"],
+  Hindi: ["hi", "hin"],
+  Italian: ["it", "ita"],
+  Japanese: ["ja", "jpn"],
+  Korean: ["ko", "kor"],
+  Norwegian: ["no", "nor", "nb", "nob"],
+  Polish: ["pl", "pol"],
+  Portuguese: ["pt", "por"],
+  Russian: ["ru", "rus"],
+  Spanish: ["es", "spa"],
+  Swedish: ["sv", "swe"],
+  Turkish: ["tr", "tur"],
+};
+
+function getLanguageName(code: string | null): string | null {
+  if (!code || code === "und") return null;
+  const entry = Object.entries(LANGUAGE_CODES).find(([, codes]) => codes.includes(code.toLowerCase()));
+  return entry?.[0] ?? code.toUpperCase();
+}
+
+const AUDIO_CODEC_NAMES: Record<string, string> = {
+  ac3: "AC-3",
+  eac3: "E-AC-3",
+  truehd: "TrueHD",
+  opus: "Opus",
+  vorbis: "Vorbis",
+};
+const CHANNEL_LAYOUT_NAMES: Record<number, string> = { 1: "mono", 2: "stereo", 6: "5.1", 8: "7.1" };
+
+export function describeResolution(version: MediaVersion | undefined): string {
+  if (!version?.width || !version.height) return "Unknown";
+  const { width, height } = version;
+  // A cropped widescreen picture is named after the 16:9 frame that holds it.
+  const frameHeight = Math.max(Math.min(width, height), Math.round((Math.max(width, height) * 9) / 16));
+  return joinFacts(frameHeight >= 2100 ? "4K" : `${frameHeight}p`, `${width} × ${height}`);
+}
+
+export function describeAudioTrack({ audioTracks, audioTrack }: PlaybackSession): string {
+  const track = audioTracks.find(({ index }) => index === audioTrack);
+  if (!track) return "None";
+  const codecName = AUDIO_CODEC_NAMES[track.codec] ?? track.codec.toUpperCase();
+  const layoutName = CHANNEL_LAYOUT_NAMES[track.channelCount] ?? `${track.channelCount} channels`;
+  return joinFacts(getLanguageName(track.language), `${codecName} ${layoutName}`);
+}
+
+export function describeSubtitleTrack({ subtitleTracks, subtitleTrack }: PlaybackSession): string {
+  const track = subtitleTracks.find(({ index }) => index === subtitleTrack);
+  return track ? (getLanguageName(track.language) ?? "On") : "Off";
+}
+
+export function formatSpeed(speed: number): string {
+  return `${Number.isInteger(speed) ? speed.toFixed(1) : speed}×`;
+}
