@@ -37,7 +37,7 @@ export function Screen({ isFullBleed, hasDarkTop, style, children }: ScreenProps
     <View
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: isFullBleed ? 0 : top }, style]}
     >
-      {isFocused && <StatusBar style={isDark || hasDarkTop ? "light" : "dark"} />}
+      {isFocused && <StatusBar style={isDark || (hasDarkTop && top > 0) ? "light" : "dark"} />}
       {children}
     </View>
   );

@@ -2,6 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import { memo, type ReactNode } from "react";
 import { SHELF_HEIGHT } from "../../ui/shelf";
 import { radii } from "../../ui/tokens";
+import { useItemWithCurrentProgress } from "../progress/use-current-progress";
 import { Artwork, BookCover } from "./artwork";
 import { ProgressOverlay } from "./artwork-overlays";
 import { Card } from "./card";
@@ -49,18 +50,19 @@ interface ItemCardProps {
 }
 
 export const ItemCard = memo(function ItemCard({
-  item,
+  item: listedItem,
   width,
-  subtitle = formatCardSubtitle(item),
+  subtitle,
   titleLineCount,
 }: ItemCardProps): ReactNode {
+  const item = useItemWithCurrentProgress(listedItem);
   const { openItem, openItemActions } = useItemNavigation();
   const { shape, libraryKind } = KIND_APPEARANCES[item.kind];
   const isVideo = libraryKind === "movies" || libraryKind === "series";
   return (
     <Card
       title={item.title}
-      subtitle={subtitle}
+      subtitle={subtitle ?? formatCardSubtitle(item)}
       status={isVideo && isCompleted(item) ? "Watched" : undefined}
       width={width}
       radius={getArtworkRadius(item)}

@@ -37,7 +37,7 @@ export function getItemHref({ id, kind, parentId, seriesId }: Item): Href {
 
 interface ItemNavigation {
   openItem: (item: Item) => void;
-  openItemActions: (item: Item) => void;
+  openItemActions: (item: Item, origin?: "detail") => void;
 }
 
 export function useItemNavigation(): ItemNavigation {
@@ -49,10 +49,10 @@ export function useItemNavigation(): ItemNavigation {
         pressedItems.set(item.id, item);
         router.push(getItemHref(item));
       },
-      openItemActions(item) {
+      openItemActions(item, origin) {
         pressedItems.set(item.id, item);
         haptics.signalImpact();
-        router.push(`/item-actions/${item.id}`);
+        router.push({ pathname: "/item-actions/[id]", params: { id: item.id, origin } });
       },
     }),
     [pressedItems, haptics],

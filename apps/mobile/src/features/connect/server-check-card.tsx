@@ -62,7 +62,13 @@ export function ServerCheckCard({ check }: { check: ServerCheck }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: 14, borderRadius: radii.card },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: 14,
+    borderRadius: radii.card,
+  },
   iconTile: { width: 44, height: 44, alignItems: "center", justifyContent: "center", borderRadius: 12 },
   texts: { flex: 1 },
   found: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

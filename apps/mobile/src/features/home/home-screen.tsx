@@ -26,6 +26,7 @@ import { CollectionCard } from "../cards/cover-stack-card";
 import { ItemCard } from "../cards/item-card";
 import { KIND_APPEARANCES } from "../cards/kinds";
 import { getKindTabs, openLibraryKind, useOpenRecentlyAdded } from "../library/library-navigation";
+import { useContinueItems } from "../progress/use-current-progress";
 import { NoLibraries } from "../shell/no-libraries";
 import { QueryError } from "../shell/query-error";
 import { selectFeaturedItems } from "./featured-items";
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactNode {
 
   const featuredItems = useMemo(() => (home ? selectFeaturedItems(home) : []), [home]);
   const sections = home?.recentlyAdded.filter(({ items }) => items.length > 0) ?? [];
+  const continueItems = useContinueItems(home?.continueItems ?? []);
   const hasHero = featuredItems.length > 0;
 
   function renderPlaceholder(): ReactElement {
@@ -102,7 +104,7 @@ export function HomeScreen(): ReactNode {
               </View>
               <CardRow
                 title="Continue"
-                entries={home.continueItems}
+                entries={continueItems}
                 shape="wide"
                 renderCard={renderContinueCard}
               />

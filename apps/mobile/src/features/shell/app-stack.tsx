@@ -4,6 +4,10 @@ import { usePlatform } from "../../platform/context";
 import { getSheetOptions } from "../../ui/sheet";
 import { useTheme } from "../../ui/theme";
 import { ToastHost } from "../../ui/toast";
+import { BannerFrame } from "./banner-frame";
+
+const isSheet = (routeName: string): boolean => routeName.startsWith("(sheets)/");
+const isFullScreen = (routeName: string): boolean => routeName.startsWith("(full-screen)/");
 
 const FULL_SCREEN_OPTIONS = {
   animation: "fade",
@@ -19,10 +23,10 @@ export function AppStack(): ReactNode {
   const { colors } = useTheme();
 
   function getOptions(routeName: string): NativeStackNavigationOptions {
-    if (routeName.startsWith("(sheets)/")) {
+    if (isSheet(routeName)) {
       return { contentStyle: { backgroundColor: colors.surface }, ...getSheetOptions(hasNativeSheets) };
     }
-    return routeName.startsWith("(full-screen)/") ? FULL_SCREEN_OPTIONS : {};
+    return isFullScreen(routeName) ? FULL_SCREEN_OPTIONS : {};
   }
 
   return (
@@ -30,7 +34,7 @@ export function AppStack(): ReactNode {
       screenOptions={({ route }) => ({ headerShown: false, ...getOptions(route.name) })}
       screenLayout={({ route, children }) => (
         <>
-          {children}
+          {isSheet(route.name) || isFullScreen(route.name) ? children : <BannerFrame>{children}</BannerFrame>}
           {route.name !== "(tabs)" && <ToastHost />}
         </>
       )}

@@ -18,7 +18,9 @@ interface PlaybackErrorProps {
 export function PlaybackError({ error, onRetry }: PlaybackErrorProps): ReactNode {
   const { colors } = useTheme();
   const isOffline = useIsOffline() || isConnectionError(error);
-  const message = error ? getErrorMessage(error) : "The stream stopped, or this device can’t decode the file.";
+  const message = error
+    ? getErrorMessage(error)
+    : "The stream stopped, or this device can’t decode the file.";
   return (
     <>
       <ScrollView

@@ -39,7 +39,9 @@ export function PlayerControls({ item, session, playback }: PlayerControlsProps)
         onPress={toggle}
         style={StyleSheet.absoluteFill}
       >
-        {isVisible && <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim} />}
+        {isVisible && (
+          <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim} />
+        )}
       </Pressable>
       {isVisible && (
         <View style={styles.center}>
@@ -64,7 +66,13 @@ export function PlayerControls({ item, session, playback }: PlayerControlsProps)
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
-  center: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
+  center: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "box-none",
+  },
   notice: { marginTop: 10 },
   footer: { marginTop: "auto" },
 });

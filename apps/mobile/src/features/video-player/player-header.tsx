@@ -27,6 +27,12 @@ export function PlayerHeader({ title, subtitle }: { title?: string; subtitle?: s
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 50, pointerEvents: "box-none" },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 50,
+    pointerEvents: "box-none",
+  },
   texts: { flex: 1, pointerEvents: "none" },
 });

@@ -40,9 +40,18 @@ export function TransportControls({ playback, onInteraction }: TransportControls
 
   return (
     <View style={styles.row}>
-      <SkipButton label={`Back ${SKIP_SECONDS} seconds`} icon={RotateCcw} onPress={() => skip(-SKIP_SECONDS)} />
+      <SkipButton
+        label={`Back ${SKIP_SECONDS} seconds`}
+        icon={RotateCcw}
+        onPress={() => skip(-SKIP_SECONDS)}
+      />
       {state === "loading" ? (
-        <ActivityIndicator aria-label="Loading video" size="large" color={colors.text} style={styles.spinner} />
+        <ActivityIndicator
+          aria-label="Loading video"
+          size="large"
+          color={colors.text}
+          style={styles.spinner}
+        />
       ) : (
         <IconButton
           label={state === "playing" ? "Pause" : state === "ended" ? "Play again" : "Play"}
@@ -57,7 +66,11 @@ export function TransportControls({ playback, onInteraction }: TransportControls
           }}
         />
       )}
-      <SkipButton label={`Forward ${SKIP_SECONDS} seconds`} icon={RotateCw} onPress={() => skip(SKIP_SECONDS)} />
+      <SkipButton
+        label={`Forward ${SKIP_SECONDS} seconds`}
+        icon={RotateCw}
+        onPress={() => skip(SKIP_SECONDS)}
+      />
     </View>
   );
 }

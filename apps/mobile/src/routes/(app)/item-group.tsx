@@ -3,8 +3,8 @@ import { libraryKindSchema } from "@mantel/contract/libraries";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { z } from "zod";
-import { ItemGroupScreen } from "../../../../features/library/item-group-screen";
-import { NotFoundScreen } from "../../../../features/shell/not-found-screen";
+import { ItemGroupScreen } from "../../features/library/item-group-screen";
+import { NotFoundScreen } from "../../features/shell/not-found-screen";
 
 const paramsSchema = z.object({
   kind: libraryKindSchema,

@@ -1,0 +1,98 @@
+import type { Item } from "@mantel/contract/items";
+import { router } from "expo-router";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Music from "lucide-react-native/icons/music";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useItem, useItemPages } from "../../api/items";
+import { IconButton } from "../../ui/button";
+import { SectionHeader } from "../../ui/section-header";
+import { EmptyState } from "../../ui/state-view";
+import { spacing } from "../../ui/tokens";
+import { RowsSkeleton } from "../cards/card-skeletons";
+import { useItemNavigation } from "../cards/item-navigation";
+import { PagedList } from "../cards/paged-list";
+import { useStartItem } from "../cards/start-item";
+import { formatTimecode } from "../progress/format-position";
+import { MusicActions } from "./detail-actions";
+import { DetailFrame } from "./detail-frame";
+import { DetailHero } from "./detail-hero";
+import { DetailLoader, type DetailProps } from "./detail-loader";
+import { NumberedRow } from "./numbered-row";
+
+export function AlbumScreen({ albumId }: { albumId: string }): ReactNode {
+  return <DetailLoader itemId={albumId} component={AlbumDetail} />;
+}
+
+function AlbumDetail({ item: album }: DetailProps): ReactNode {
+  const tracks = useItemPages({ parentId: album.id });
+  const isLossless = useItem(tracks.data?.[0]?.id ?? null).data?.versions[0]?.lossless;
+  const discNumbers = tracks.data?.map(({ discNumber }) => discNumber ?? 1) ?? [];
+  const hasSeveralDiscs = new Set(discNumbers).size > 1;
+  const artistLink =
+    album.artist && album.parentId
+      ? { label: album.artist, onPress: () => router.push(`/artist/${album.parentId}`) }
+      : undefined;
+  return (
+    <DetailFrame item={album}>
+      {(scrollProps) => (
+        <PagedList
+          {...scrollProps}
+          query={tracks}
+          subject="the songs"
+          ListHeaderComponent={
+            <DetailHero item={album} parentLink={artistLink} badges={isLossless ? ["Lossless"] : []}>
+              <MusicActions item={album} />
+            </DetailHero>
+          }
+          skeleton={<RowsSkeleton width={20} height={20} />}
+          emptyState={
+            <EmptyState
+              icon={Music}
+              title="No songs yet"
+              message="They appear here as your server finds them."
+            />
+          }
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: track, index }) => (
+            <>
+              {hasSeveralDiscs && discNumbers[index] !== discNumbers[index - 1] && (
+                <SectionHeader title={`Disc ${discNumbers[index]}`} />
+              )}
+              <TrackRow track={track} albumArtist={album.artist} />
+            </>
+          )}
+        />
+      )}
+    </DetailFrame>
+  );
+}
+
+function TrackRow({ track, albumArtist }: { track: Item; albumArtist: string | null }): ReactNode {
+  const startItem = useStartItem();
+  const { openItemActions } = useItemNavigation();
+  const openActions = (): void => openItemActions(track);
+  return (
+    <NumberedRow
+      number={track.trackNumber}
+      title={track.title}
+      subtitle={track.artist === albumArtist ? null : track.artist}
+      duration={track.durationMs === null ? null : formatTimecode(track.durationMs)}
+      onPress={() => startItem(track)}
+      onLongPress={openActions}
+      trailing={
+        <IconButton
+          label={`More actions for ${track.title}`}
+          icon={Ellipsis}
+          iconSize={18}
+          variant="plain"
+          color="textSecondary"
+          onPress={openActions}
+          style={styles.more}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ more: { marginRight: -spacing.md } });

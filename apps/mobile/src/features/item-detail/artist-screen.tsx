@@ -1,0 +1,55 @@
+import Music from "lucide-react-native/icons/music";
+import type { ReactNode } from "react";
+import { useItemPages } from "../../api/items";
+import { SectionHeader } from "../../ui/section-header";
+import { EmptyState } from "../../ui/state-view";
+import { CardGrid } from "../cards/card-grid";
+import { ItemCard } from "../cards/item-card";
+import { formatLength, joinFacts } from "../cards/item-text";
+import { MusicActions } from "./detail-actions";
+import { DetailBody, DetailFrame } from "./detail-frame";
+import { DetailHero } from "./detail-hero";
+import { DetailLoader, type DetailProps } from "./detail-loader";
+import { Overview } from "./overview";
+
+export function ArtistScreen({ artistId }: { artistId: string }): ReactNode {
+  return <DetailLoader itemId={artistId} component={ArtistDetail} />;
+}
+
+function ArtistDetail({ item: artist }: DetailProps): ReactNode {
+  const albums = useItemPages({ parentId: artist.id });
+  return (
+    <DetailFrame item={artist}>
+      {(scrollProps) => (
+        <CardGrid
+          {...scrollProps}
+          query={albums}
+          subject="the albums"
+          shape="square"
+          ListHeaderComponent={
+            <>
+              <DetailHero item={artist} height={350}>
+                <MusicActions item={artist} />
+              </DetailHero>
+              <DetailBody>
+                <Overview text={artist.overview} />
+              </DetailBody>
+              <SectionHeader title="Albums" />
+            </>
+          }
+          getKey={({ id }) => id}
+          renderCard={(album, width) => (
+            <ItemCard item={album} width={width} subtitle={joinFacts(album.year, formatLength(album))} />
+          )}
+          emptyState={
+            <EmptyState
+              icon={Music}
+              title="No albums yet"
+              message="They appear here as your server finds them."
+            />
+          }
+        />
+      )}
+    </DetailFrame>
+  );
+}

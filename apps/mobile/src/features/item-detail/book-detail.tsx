@@ -1,0 +1,106 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ListGroup, ListRow } from "../../ui/list";
+import { SectionHeader } from "../../ui/section-header";
+import { spacing } from "../../ui/tokens";
+import { ItemRow } from "../cards/item-row";
+import { formatDuration, formatSeriesPosition, joinFacts } from "../cards/item-text";
+import { KIND_APPEARANCES } from "../cards/kinds";
+import { PagedList } from "../cards/paged-list";
+import { useStartItem } from "../cards/start-item";
+import { BookProgressCard } from "./book-progress-card";
+import { calculateChapterProgress } from "./chapter-progress";
+import { SecondaryActions } from "./detail-actions";
+import { DetailBody, DetailFrame, ScrollingDetail } from "./detail-frame";
+import { DetailHero } from "./detail-hero";
+import type { DetailProps } from "./detail-loader";
+import { NumberedRow } from "./numbered-row";
+import { Overview } from "./overview";
+
+function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
+  const { author, seriesTitle, narrator } = item;
+  const kind = KIND_APPEARANCES[item.kind].libraryKind;
+  const openGroup = (by: string, name: string): void =>
+    router.push({ pathname: "/item-group", params: { kind, by, name } });
+  return (
+    <>
+      <DetailHero item={item}>
+        <BookProgressCard item={item} />
+        <SecondaryActions item={item} />
+      </DetailHero>
+      <DetailBody>
+        <Overview text={item.overview} />
+        {(author ?? seriesTitle ?? narrator) !== null && (
+          <ListGroup isTranslucent>
+            {author && <ListRow title="Author" value={author} onPress={() => openGroup("author", author)} />}
+            {seriesTitle && (
+              <ListRow
+                title="Series"
+                value={joinFacts(seriesTitle, formatSeriesPosition(item))}
+                onPress={() => openGroup("seriesTitle", seriesTitle)}
+              />
+            )}
+            {narrator && <ListRow title="Narrator" value={narrator} />}
+          </ListGroup>
+        )}
+      </DetailBody>
+    </>
+  );
+}
+
+/** An ebook or a comic. */
+export function BookDetail({ item, query }: DetailProps): ReactNode {
+  return (
+    <ScrollingDetail item={item} query={query}>
+      <BookSummary item={item} />
+      {item.nextItem && (
+        <View style={styles.section}>
+          <SectionHeader title="Next in the series" />
+          <ItemRow item={item.nextItem} />
+        </View>
+      )}
+    </ScrollingDetail>
+  );
+}
+
+export function AudiobookDetail({ item, query }: DetailProps): ReactNode {
+  const startItem = useStartItem();
+  const { chapters, durationMs } = item;
+  const { currentChapter } = calculateChapterProgress(item, chapters, durationMs);
+  return (
+    <DetailFrame item={item}>
+      {(scrollProps) => (
+        <PagedList
+          {...scrollProps}
+          query={{ ...query, data: query.data?.chapters }}
+          subject="the chapters"
+          skeleton={null}
+          emptyState={null}
+          ListHeaderComponent={
+            <>
+              <BookSummary item={item} />
+              <View style={styles.section}>{chapters.length > 0 && <SectionHeader title="Chapters" />}</View>
+            </>
+          }
+          renderItem={({ item: chapter, index }) => {
+            const endMs = chapters[index + 1]?.startMs ?? durationMs;
+            return (
+              <NumberedRow
+                number={index + 1}
+                title={chapter.title}
+                duration={
+                  endMs !== null && chapter.startMs !== null ? formatDuration(endMs - chapter.startMs) : null
+                }
+                isCurrent={chapter.index === currentChapter?.index}
+                onPress={() => startItem(item, { chapterIndex: chapter.index })}
+              />
+            );
+          }}
+        />
+      )}
+    </DetailFrame>
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingTop: spacing.sm } });

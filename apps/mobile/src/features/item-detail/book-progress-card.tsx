@@ -1,0 +1,92 @@
+import type { ItemDetail } from "@mantel/contract/items";
+import { router } from "expo-router";
+import BookOpen from "lucide-react-native/icons/book-open";
+import Headphones from "lucide-react-native/icons/headphones";
+import Link from "lucide-react-native/icons/link-2";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useItem } from "../../api/items";
+import { Button } from "../../ui/button";
+import { Icon } from "../../ui/icon";
+import { ProgressBar } from "../../ui/progress-bar";
+import { Text } from "../../ui/text";
+import { FieldError } from "../../ui/text-field";
+import { useTheme } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
+import { formatRemaining, getProgressFraction, isCompleted } from "../cards/item-text";
+import { calculateChapterProgress } from "./chapter-progress";
+import { StartActions } from "./detail-actions";
+
+const OTHER_EDITIONS = {
+  ebook: { name: "audiobook", icon: Headphones },
+  audiobook: { name: "ebook", icon: BookOpen },
+};
+
+/** Where the reader is in a book, an audiobook or a comic, and the ways to go on. */
+export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
+  const { colors } = useTheme();
+  const isShared = item.linkMode === "shared";
+  const narration = useItem(item.kind === "ebook" && isShared ? item.linkedEditionId : null).data;
+  const { boundaries, currentChapter } = calculateChapterProgress(
+    item,
+    item.chapters,
+    narration?.durationMs ?? item.durationMs,
+  );
+  const otherEdition = OTHER_EDITIONS[item.kind === "ebook" ? "ebook" : "audiobook"];
+  const fraction = isCompleted(item) ? 1 : getProgressFraction(item);
+
+  if (item.unreadable) {
+    return (
+      <View style={[styles.card, { backgroundColor: colors.surfaceTranslucent }]}>
+        <FieldError message="This file can’t be opened. It may be damaged or protected." />
+      </View>
+    );
+  }
+  return (
+    <View
+      style={
+        fraction === null ? styles.buttons : [styles.card, { backgroundColor: colors.surfaceTranslucent }]
+      }
+    >
+      {fraction !== null && (
+        <>
+          <View style={styles.line}>
+            <Text variant="bodyMedium" weight="semibold" numberOfLines={1} style={styles.fill}>
+              {currentChapter?.title ?? (isCompleted(item) ? "Finished" : "In progress")}
+            </Text>
+            <Text variant="footnote" color="textSecondary">
+              {formatRemaining(item)}
+            </Text>
+          </View>
+          <ProgressBar fraction={fraction} boundaries={boundaries} height={5} />
+          {isShared && (
+            <View style={styles.line}>
+              <Icon icon={Link} size={14} color="textSecondary" />
+              <Text variant="caption" color="textSecondary" style={styles.fill}>
+                Your place is shared with the {otherEdition.name}
+              </Text>
+            </View>
+          )}
+        </>
+      )}
+      <View style={styles.buttons}>
+        <StartActions item={item} />
+        {item.linkedEditionId && (
+          <Button
+            label={`Switch to ${otherEdition.name}`}
+            icon={otherEdition.icon}
+            variant="secondary"
+            onPress={() => router.replace(`/item/${item.linkedEditionId}`)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  line: { flexDirection: "row", alignItems: "center", gap: 6 },
+  fill: { flex: 1 },
+  buttons: { gap: spacing.sm },
+});

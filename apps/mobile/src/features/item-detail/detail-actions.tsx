@@ -1,0 +1,76 @@
+import type { Item } from "@mantel/contract/items";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Shuffle from "lucide-react-native/icons/shuffle";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button, IconButton } from "../../ui/button";
+import { ProgressBar } from "../../ui/progress-bar";
+import { Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
+import { formatRemaining, getProgressFraction } from "../cards/item-text";
+import { getStartButton, useStartItem } from "../cards/start-item";
+import { ActionRow } from "./detail-frame";
+import { useDoneAction } from "./done-action";
+
+/** Play, Read or Listen; for an item in progress, Resume and Start over. */
+export function StartActions({ item, versionId }: { item: Item; versionId?: string }): ReactNode {
+  const startItem = useStartItem();
+  return (
+    <ActionRow>
+      <Button {...getStartButton(item)} onPress={() => startItem(item, { versionId })} style={styles.fill} />
+      {getProgressFraction(item) !== null && (
+        <IconButton
+          label="Start over"
+          icon={RotateCcw}
+          size={50}
+          onPress={() => startItem(item, { versionId, fromStart: true })}
+        />
+      )}
+    </ActionRow>
+  );
+}
+
+export function MusicActions({ item }: { item: Item }): ReactNode {
+  const startItem = useStartItem();
+  return (
+    <ActionRow>
+      <Button {...getStartButton(item)} onPress={() => startItem(item)} style={styles.fill} />
+      <Button
+        label="Shuffle"
+        icon={Shuffle}
+        variant="secondary"
+        onPress={() => startItem(item, { shuffle: true })}
+        style={styles.fill}
+      />
+    </ActionRow>
+  );
+}
+
+/** The row of quieter actions on a movie, an episode or a book. */
+export function SecondaryActions({ item }: { item: Item }): ReactNode {
+  const getDoneAction = useDoneAction();
+  return (
+    <ActionRow>
+      <Button {...getDoneAction(item)} variant="secondary" size="medium" style={styles.grow} />
+    </ActionRow>
+  );
+}
+
+export function RemainingBar({ item }: { item: Item }): ReactNode {
+  const fraction = getProgressFraction(item);
+  if (fraction === null) return null;
+  return (
+    <View style={styles.remaining}>
+      <ProgressBar fraction={fraction} style={styles.fill} />
+      <Text variant="footnote" color="textSecondary">
+        {formatRemaining(item)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  remaining: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+});

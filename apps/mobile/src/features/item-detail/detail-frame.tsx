@@ -1,0 +1,98 @@
+import type { Item } from "@mantel/contract/items";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import { getErrorMessage } from "../../api/errors";
+import { Button, IconButton } from "../../ui/button";
+import { useBottomInset, useLayout } from "../../ui/layout";
+import { usePullToRefresh } from "../../ui/pull-to-refresh";
+import { BackButton, Screen } from "../../ui/screen";
+import { Text } from "../../ui/text";
+import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
+import { TopBar, useScrollThreshold } from "../../ui/top-bar";
+import { useItemNavigation } from "../cards/item-navigation";
+import { getHeroImage } from "./detail-hero";
+import type { DetailProps } from "./detail-loader";
+
+/** The scroll offset at which the hero's title nears the top bar. */
+const TITLE_OFFSET = 230;
+
+interface DetailFrameProps {
+  item: Item;
+  /** Renders the scrolling content with the given props. */
+  children: (scrollProps: Pick<ScrollViewProps, "onScroll" | "scrollEventThrottle">) => ReactNode;
+}
+
+/** Back and "…" float over the content; the title joins them once the hero has scrolled away. */
+export function DetailFrame({ item, children }: DetailFrameProps): ReactNode {
+  const [isScrolled, onScroll] = useScrollThreshold(TITLE_OFFSET);
+  const { openItemActions } = useItemNavigation();
+  const hasBackdrop = getHeroImage(item) !== null;
+  const variant = hasBackdrop && !isScrolled ? "overlay" : undefined;
+  return (
+    <Screen isFullBleed hasDarkTop={hasBackdrop && !isScrolled}>
+      <TopBar isOpaque={isScrolled} isOverArtwork={hasBackdrop} paddingHorizontal={14}>
+        <BackButton variant={variant} />
+        {isScrolled && (
+          <Text
+            variant="button"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.fill}
+          >
+            {item.title}
+          </Text>
+        )}
+        <IconButton
+          label="More actions"
+          icon={Ellipsis}
+          variant={variant}
+          onPress={() => openItemActions(item, "detail")}
+        />
+      </TopBar>
+      {children({ onScroll, scrollEventThrottle: 32 })}
+    </Screen>
+  );
+}
+
+/** A `DetailFrame` for content with no long list. */
+export function ScrollingDetail({ item, query, children }: DetailProps & { children: ReactNode }): ReactNode {
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const refreshControl = usePullToRefresh(query.refresh);
+  return (
+    <DetailFrame item={item}>
+      {(scrollProps) => (
+        <ScrollView
+          {...scrollProps}
+          refreshControl={refreshControl}
+          contentContainerStyle={{ paddingBottom }}
+        >
+          {children}
+          {!query.data && query.error && (
+            <View role="alert" style={styles.error}>
+              <Text color="textSecondary">{getErrorMessage(query.error)}</Text>
+              <Button label="Retry" variant="secondary" size="medium" onPress={() => void query.refresh()} />
+            </View>
+          )}
+        </ScrollView>
+      )}
+    </DetailFrame>
+  );
+}
+
+/** A column of blocks with gutters, below the hero. */
+export function DetailBody({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[styles.body, { paddingHorizontal: useLayout().gutter }]}>{children}</View>;
+}
+
+export function ActionRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.actions}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { gap: spacing.lg, paddingTop: spacing.xs },
+  actions: { flexDirection: "row", alignItems: "center", gap: 10 },
+  error: { alignItems: "center", gap: spacing.md, padding: spacing.xxxl },
+});

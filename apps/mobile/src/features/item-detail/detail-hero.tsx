@@ -1,0 +1,143 @@
+import type { Item } from "@mantel/contract/items";
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Badge } from "../../ui/badge";
+import { useLayout } from "../../ui/layout";
+import { Pressable } from "../../ui/pressable";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { calculateTint } from "../../ui/tint";
+import { radii, spacing } from "../../ui/tokens";
+import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
+import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
+import { getLandscapeImage } from "../cards/continue-card";
+import { ItemArtwork } from "../cards/item-card";
+import { formatFacts } from "../cards/item-text";
+import { KIND_APPEARANCES } from "../cards/kinds";
+
+const LONG_TITLE_LENGTH = 22;
+
+/** The image that fills the hero; with null, the cover stands on its tint. */
+export function getHeroImage(item: Item): "artwork" | "backdrop" | null {
+  return getLandscapeImage(item) ?? (item.kind === "artist" && item.artworkUrl ? "artwork" : null);
+}
+
+interface DetailHeroProps {
+  item: Item;
+  /** The height of a backdrop hero below the safe area. */
+  height?: number;
+  /** The series or the artist. */
+  parentLink?: { label: string; onPress: () => void };
+  badges?: string[];
+  /** The main actions. */
+  children: ReactNode;
+}
+
+export function DetailHero({
+  item,
+  height = 440,
+  parentLink,
+  badges = [],
+  children,
+}: DetailHeroProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const image = getHeroImage(item);
+  const backdropVariant = item.title.length > LONG_TITLE_LENGTH ? "display" : "displayLarge";
+  const content = (
+    <>
+      <View style={!image && styles.centered}>
+        <Text
+          role="heading"
+          variant={image ? backdropVariant : "title"}
+          align={image ? undefined : "center"}
+          numberOfLines={4}
+        >
+          {item.title}
+        </Text>
+        {parentLink && (
+          <Pressable role="link" {...parentLink} compactSize={24} style={image && styles.leadingLink}>
+            <Text variant="bodyMedium" color={image ? "accent" : "text"} align="center" numberOfLines={1}>
+              {parentLink.label}
+            </Text>
+          </Pressable>
+        )}
+        <View style={[styles.facts, !image && styles.centeredFacts]}>
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            align={image ? undefined : "center"}
+            style={styles.factText}
+          >
+            {formatFacts(item)}
+          </Text>
+          {badges.map((badge) => (
+            <Badge key={badge} label={badge} />
+          ))}
+        </View>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </>
+  );
+  if (!image) return <CoverHero item={item}>{content}</CoverHero>;
+  return (
+    <HeroFrame item={item}>
+      <BackdropHero item={item} image={image} height={top + height} controlsHeight={TOP_BAR_HEIGHT}>
+        {content}
+      </BackdropHero>
+    </HeroFrame>
+  );
+}
+
+function CoverHero({ item, children }: { item: Item; children: ReactNode }): ReactNode {
+  const theme = useTheme();
+  const { gutter } = useLayout();
+  const { top } = useSafeAreaInsets();
+  const { shape } = KIND_APPEARANCES[item.kind];
+  const isPortrait = shape === "book" || shape === "poster";
+  const { shadow, background, track } = theme.colors;
+  return (
+    <View style={[styles.coverHero, { paddingTop: top + 38, paddingHorizontal: gutter }]}>
+      <LinearGradient
+        colors={[calculateTint(item.tint, theme), background]}
+        locations={[0.1, 1]}
+        style={styles.tint}
+      />
+      <View style={styles.cover}>
+        <View
+          style={{
+            borderRadius: item.kind === "artist" ? radii.round : radii.album,
+            boxShadow: `0 12px 28px ${shadow}`,
+          }}
+        >
+          <ItemArtwork item={item} width={isPortrait ? 164 : 220} />
+        </View>
+        {shape === "book" && (
+          <View style={[styles.ledge, { backgroundColor: track, boxShadow: `0 8px 12px ${shadow}` }]} />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: "center" },
+  leadingLink: { alignSelf: "flex-start" },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 6,
+    minHeight: 20,
+    marginTop: 2,
+  },
+  centeredFacts: { justifyContent: "center" },
+  factText: { marginRight: 2 },
+  actions: { gap: spacing.md, marginTop: 14 },
+  coverHero: { paddingBottom: spacing.md },
+  tint: { position: "absolute", top: 0, left: 0, right: 0, height: 620, pointerEvents: "none" },
+  cover: { alignItems: "center", marginBottom: spacing.lg },
+  ledge: { width: 264, height: 5, borderRadius: 2 },
+});

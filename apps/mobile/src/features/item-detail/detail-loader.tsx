@@ -1,0 +1,81 @@
+import type { Item, ItemDetail } from "@mantel/contract/items";
+import { useMemo, type ComponentType, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { hasStatus } from "../../api/errors";
+import { useItem } from "../../api/items";
+import type { Query } from "../../api/query";
+import { useLayout } from "../../ui/layout";
+import { BackButton, Screen } from "../../ui/screen";
+import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
+import { radii, spacing } from "../../ui/tokens";
+import { TopBar } from "../../ui/top-bar";
+import { usePressedItem } from "../cards/item-navigation";
+import { useItemWithCurrentProgress } from "../progress/use-current-progress";
+import { NotFoundScreen } from "../shell/not-found-screen";
+import { QueryError } from "../shell/query-error";
+
+export interface DetailProps {
+  /** Made from the pressed card, with no versions or chapters, until `query` has data. */
+  item: ItemDetail;
+  query: Query<ItemDetail>;
+}
+
+function createProvisionalDetail(item: Item): ItemDetail {
+  return { ...item, versions: [], chapters: [], nextItem: null, unreadable: false };
+}
+
+interface DetailLoaderProps {
+  itemId: string;
+  component: ComponentType<DetailProps>;
+}
+
+/** Draws `component` as soon as anything is known of the item, and the loading or error state until then. */
+export function DetailLoader({ itemId, component }: DetailLoaderProps): ReactNode {
+  const query = useItem(itemId);
+  const pressedItem = usePressedItem(itemId);
+  const item = useMemo(
+    () => query.data ?? (pressedItem && createProvisionalDetail(pressedItem)),
+    [query.data, pressedItem],
+  );
+  if (hasStatus(query.error, 404)) return <NotFoundScreen />;
+  if (item) return <DetailWithProgress item={item} query={query} component={component} />;
+  return (
+    <Screen>
+      <TopBar isOpaque={false} isOverArtwork={false} paddingHorizontal={14}>
+        <BackButton />
+      </TopBar>
+      {query.error ? (
+        <QueryError error={query.error} subject="this title" onRetry={query.refresh} />
+      ) : (
+        <DetailSkeleton />
+      )}
+    </Screen>
+  );
+}
+
+function DetailWithProgress({
+  item,
+  query,
+  component: Detail,
+}: DetailProps & Pick<DetailLoaderProps, "component">): ReactNode {
+  return <Detail item={useItemWithCurrentProgress(item)} query={query} />;
+}
+
+function DetailSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup style={[styles.skeleton, { paddingHorizontal: useLayout().gutter }]}>
+      <Skeleton height={236} radius={radii.card} style={styles.block} />
+      <Skeleton width="62%" height={36} />
+      <Skeleton width="45%" />
+      <Skeleton height={50} radius={radii.round} style={styles.block} />
+      <Skeleton />
+      <Skeleton />
+      <Skeleton width="70%" />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md, paddingTop: 56 },
+  block: { marginVertical: spacing.sm },
+});

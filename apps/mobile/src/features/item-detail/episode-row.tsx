@@ -1,0 +1,99 @@
+import type { Item } from "@mantel/contract/items";
+import Play from "lucide-react-native/icons/play";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../../ui/icon";
+import { useLayout } from "../../ui/layout";
+import { Pressable } from "../../ui/pressable";
+import { Text } from "../../ui/text";
+import { ThemeProvider } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
+import { Artwork } from "../cards/artwork";
+import { ProgressOverlay } from "../cards/artwork-overlays";
+import { useItemNavigation } from "../cards/item-navigation";
+import { formatLength, formatRemaining, isCompleted, joinFacts } from "../cards/item-text";
+import { ASPECT_RATIOS } from "../cards/kinds";
+import { useStartItem } from "../cards/start-item";
+import { useItemWithCurrentProgress } from "../progress/use-current-progress";
+
+/** The still plays the episode; the text opens its details. */
+export function EpisodeRow({
+  episode: listedEpisode,
+  isNext,
+}: {
+  episode: Item;
+  isNext?: boolean;
+}): ReactNode {
+  const episode = useItemWithCurrentProgress(listedEpisode);
+  const { gutter, cardWidths } = useLayout();
+  const { openItem, openItemActions } = useItemNavigation();
+  const startItem = useStartItem();
+  const title = episode.episodeNumber === null ? episode.title : `${episode.episodeNumber}. ${episode.title}`;
+  const remaining = formatRemaining(episode);
+  const status = remaining ?? joinFacts(isNext && "Next up", formatLength(episode));
+  const onLongPress = (): void => openItemActions(episode);
+  return (
+    <View style={[styles.row, { paddingHorizontal: gutter }]}>
+      <Pressable
+        role="button"
+        label={`Play ${title}`}
+        onPress={() => startItem(episode)}
+        onLongPress={onLongPress}
+      >
+        <Artwork
+          item={episode}
+          width={cardWidths.episode}
+          height={Math.round(cardWidths.episode / ASPECT_RATIOS.episode)}
+        >
+          <ProgressOverlay item={episode} />
+          <ThemeProvider name="artwork">
+            <View style={styles.playOverlay}>
+              <View style={styles.playDisc}>
+                <Icon icon={Play} size={12} filled />
+              </View>
+            </View>
+          </ThemeProvider>
+        </Artwork>
+      </Pressable>
+      <Pressable
+        role="button"
+        label={[title, status, isCompleted(episode) && "Watched"].filter(Boolean).join(", ")}
+        focusEffect="highlight"
+        onPress={() => openItem(episode)}
+        onLongPress={onLongPress}
+        style={styles.texts}
+      >
+        <Text variant="bodyMedium" weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color={remaining || isNext ? "accent" : "textSecondary"}>
+          {status}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.overview}>
+          {episode.overview}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md, paddingVertical: 7 },
+  texts: { flex: 1, alignSelf: "stretch" },
+  overview: { marginTop: spacing.xs },
+  playOverlay: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  playDisc: {
+    width: 28,
+    height: 28,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+    backgroundColor: "rgba(12,11,13,0.55)",
+  },
+});

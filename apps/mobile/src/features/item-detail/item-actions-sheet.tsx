@@ -1,0 +1,101 @@
+import type { Item } from "@mantel/contract/items";
+import { router } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import History from "lucide-react-native/icons/history";
+import Info from "lucide-react-native/icons/info";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Shuffle from "lucide-react-native/icons/shuffle";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ListRow } from "../../ui/list";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
+import { useItemNavigation } from "../cards/item-navigation";
+import { ItemThumbnail } from "../cards/item-row";
+import {
+  formatByline,
+  formatRemaining,
+  getKindLabel,
+  getProgressFraction,
+  joinFacts,
+} from "../cards/item-text";
+import { KIND_APPEARANCES } from "../cards/kinds";
+import { getStartButton, useStartItem } from "../cards/start-item";
+import { useItemWithCurrentProgress } from "../progress/use-current-progress";
+import { useProgressActions } from "../progress/use-progress-actions";
+import { useDoneAction } from "./done-action";
+
+interface ItemAction {
+  label: string;
+  icon: LucideIcon;
+  /** Runs after the sheet has been told to close. */
+  onPress: () => void;
+}
+
+function useItemActions(item: Item, isOverDetail: boolean): ItemAction[] {
+  const startItem = useStartItem();
+  const { openItem } = useItemNavigation();
+  const { removeFromContinue } = useProgressActions();
+  const getDoneAction = useDoneAction();
+  const { libraryKind } = KIND_APPEARANCES[item.kind];
+  const keepsProgress = libraryKind !== "music" && libraryKind !== "images";
+  const isStarted = keepsProgress && getProgressFraction(item) !== null;
+  const hasTracks = item.kind === "album" || item.kind === "artist";
+  const hasDetail = libraryKind !== "images" && item.kind !== "track";
+
+  const actions: (ItemAction | false)[] = [
+    { ...getStartButton(item), onPress: () => startItem(item) },
+    isStarted && {
+      label: "Start over",
+      icon: RotateCcw,
+      onPress: () => startItem(item, { fromStart: true }),
+    },
+    hasTracks && { label: "Shuffle", icon: Shuffle, onPress: () => startItem(item, { shuffle: true }) },
+    hasDetail && !isOverDetail && { label: "Details", icon: Info, onPress: () => openItem(item) },
+    keepsProgress && getDoneAction(item),
+    isStarted && { label: "Remove from Continue", icon: EyeOff, onPress: () => removeFromContinue(item) },
+    keepsProgress &&
+      item.progress !== null && {
+        label: "Earlier positions",
+        icon: History,
+        onPress: () => router.push(`/history/${item.id}`),
+      },
+  ];
+  return actions.filter((action) => action !== false);
+}
+
+interface ItemActionsSheetProps {
+  item: Item;
+  /** The sheet was opened from the item's own screen. */
+  isOverDetail: boolean;
+}
+
+/** What a long press on a card, or "…" on a detail screen, offers. */
+export function ItemActionsSheet({ item: pressedItem, isOverDetail }: ItemActionsSheetProps): ReactNode {
+  const item = useItemWithCurrentProgress(pressedItem);
+  const actions = useItemActions(item, isOverDetail);
+  return (
+    <Sheet
+      title={item.title}
+      subtitle={joinFacts(getKindLabel(item.kind), formatByline(item), formatRemaining(item))}
+      leading={<ItemThumbnail item={item} />}
+    >
+      <View>
+        {actions.map(({ label, icon, onPress }) => (
+          <ListRow
+            key={label}
+            isFlush
+            title={label}
+            icon={icon}
+            trailing={null}
+            onPress={() => {
+              goBack();
+              onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Pressable } from "../../ui/pressable";
+import { Text } from "../../ui/text";
+import { useLayout } from "../../ui/layout";
+import { useTheme } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+
+interface NumberedRowProps {
+  number: number | null;
+  title: string;
+  subtitle?: string | null;
+  duration: string | null;
+  isCurrent?: boolean;
+  trailing?: ReactNode;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+/** A track of an album or a chapter of an audiobook. */
+export function NumberedRow({
+  number,
+  title,
+  subtitle,
+  duration,
+  isCurrent,
+  trailing,
+  onPress,
+  onLongPress,
+}: NumberedRowProps): ReactNode {
+  const { colors } = useTheme();
+  const { gutter } = useLayout();
+  return (
+    <View style={[styles.row, { marginHorizontal: gutter, borderBottomColor: colors.hairline }]}>
+      <Pressable
+        role="button"
+        label={[title, subtitle, duration].filter(Boolean).join(", ")}
+        focusEffect="highlight"
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={styles.main}
+      >
+        <Text
+          variant="footnote"
+          color={isCurrent ? "accent" : "textSecondary"}
+          align="center"
+          tabular
+          style={styles.number}
+        >
+          {number}
+        </Text>
+        <View style={styles.texts}>
+          <Text variant="bodyMedium" color={isCurrent ? "accent" : "text"} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <Text variant="footnote" color="textSecondary" tabular>
+          {duration}
+        </Text>
+      </Pressable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 },
+  main: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 50,
+    paddingVertical: spacing.sm,
+  },
+  number: { minWidth: 20 },
+  texts: { flex: 1 },
+});

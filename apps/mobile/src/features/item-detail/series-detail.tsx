@@ -1,0 +1,128 @@
+import { useLocalSearchParams } from "expo-router";
+import Tv from "lucide-react-native/icons/tv";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useItemPages } from "../../api/items";
+import { Button, IconButton } from "../../ui/button";
+import { Chip, ChipRow } from "../../ui/chip";
+import { useLayout } from "../../ui/layout";
+import { EmptyState } from "../../ui/state-view";
+import { Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
+import { RowsSkeleton } from "../cards/card-skeletons";
+import { formatEpisodeCode, formatLength, isCompleted, joinFacts } from "../cards/item-text";
+import { ASPECT_RATIOS } from "../cards/kinds";
+import { PagedList } from "../cards/paged-list";
+import { getStartButton, useStartItem } from "../cards/start-item";
+import { ActionRow, DetailBody, DetailFrame } from "./detail-frame";
+import { DetailHero } from "./detail-hero";
+import type { DetailProps } from "./detail-loader";
+import { useDoneAction } from "./done-action";
+import { EpisodeRow } from "./episode-row";
+import { Overview } from "./overview";
+
+export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
+  const { gutter, cardWidths } = useLayout();
+  const startItem = useStartItem();
+  const getDoneAction = useDoneAction();
+  const { seasonId: requestedSeasonId } = useLocalSearchParams<{ seasonId?: string }>();
+  const [selectedSeasonId, setSelectedSeasonId] = useState(requestedSeasonId);
+
+  const seasons = useItemPages({ parentId: series.id });
+  const { loadMore: loadMoreSeasons, error: seasonsError } = seasons;
+  useEffect(() => {
+    if (!seasonsError) loadMoreSeasons();
+  }, [loadMoreSeasons, seasonsError]);
+  // The first season shown is that of the next episode. It then stays, even when that episode changes.
+  const initialSeasonId = query.isLoading ? undefined : (series.nextItem?.parentId ?? seasons.data?.[0]?.id);
+  if (!selectedSeasonId && initialSeasonId) setSelectedSeasonId(initialSeasonId);
+  const episodes = useItemPages(selectedSeasonId ? { parentId: selectedSeasonId } : null);
+  const season = seasons.data?.find(({ id }) => id === selectedSeasonId);
+
+  const startTarget = series.nextItem ?? (isCompleted(series) ? episodes.data?.[0] : undefined) ?? series;
+  const startButton = getStartButton(startTarget);
+
+  const header = (
+    <>
+      <DetailHero item={series} height={390}>
+        <ActionRow>
+          <Button
+            {...startButton}
+            label={`${startButton.label} ${formatEpisodeCode(startTarget)}`.trim()}
+            onPress={() => startItem(startTarget)}
+            style={styles.fill}
+          />
+          <IconButton {...getDoneAction(series)} size={50} />
+        </ActionRow>
+      </DetailHero>
+      <DetailBody>
+        <Overview text={series.overview} />
+      </DetailBody>
+      <View style={styles.seasons}>
+        <ChipRow>
+          {seasons.data?.map(({ id, title }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={title}
+              isSelected={id === selectedSeasonId}
+              onPress={() => setSelectedSeasonId(id)}
+            />
+          ))}
+        </ChipRow>
+        {season && (
+          <View style={[styles.seasonSummary, { paddingLeft: gutter, paddingRight: gutter - spacing.sm }]}>
+            <Text variant="footnote" color="textSecondary" style={styles.fill}>
+              {joinFacts(
+                formatLength(season),
+                season.unwatchedCount !== season.childCount &&
+                  season.unwatchedCount &&
+                  `${season.unwatchedCount} to watch`,
+              )}
+            </Text>
+            <Button {...getDoneAction(season)} icon={undefined} variant="text" />
+          </View>
+        )}
+      </View>
+    </>
+  );
+
+  const listQuery = selectedSeasonId
+    ? episodes
+    : { ...seasons, data: seasons.totalCount === 0 ? [] : undefined };
+  return (
+    <DetailFrame item={series}>
+      {(scrollProps) => (
+        <PagedList
+          {...scrollProps}
+          query={{
+            ...listQuery,
+            refresh: () => Promise.all([query.refresh(), seasons.refresh(), episodes.refresh()]),
+          }}
+          subject="the episodes"
+          ListHeaderComponent={header}
+          skeleton={
+            <RowsSkeleton width={cardWidths.episode} height={cardWidths.episode / ASPECT_RATIOS.episode} />
+          }
+          emptyState={
+            <EmptyState
+              icon={Tv}
+              title="No episodes yet"
+              message="They appear here as your server finds them."
+            />
+          }
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: episode }) => (
+            <EpisodeRow episode={episode} isNext={episode.id === series.nextItem?.id} />
+          )}
+        />
+      )}
+    </DetailFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  seasons: { paddingTop: spacing.sm },
+  seasonSummary: { flexDirection: "row", alignItems: "center", marginTop: -spacing.xs },
+});

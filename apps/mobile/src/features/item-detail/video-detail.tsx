@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../../ui/icon";
+import { ListGroup, ListRow } from "../../ui/list";
+import { SectionHeader } from "../../ui/section-header";
+import { spacing } from "../../ui/tokens";
+import { RemainingBar, SecondaryActions, StartActions } from "./detail-actions";
+import { DetailBody, ScrollingDetail } from "./detail-frame";
+import { DetailHero } from "./detail-hero";
+import type { DetailProps } from "./detail-loader";
+import { EpisodeRow } from "./episode-row";
+import { Overview } from "./overview";
+import { formatVersionDetails, formatVersionTitle, getVersionBadges } from "./version-text";
+
+/** A movie or an episode. Until the user picks a version, the server chooses the best one for the device. */
+export function VideoDetail({ item, query }: DetailProps): ReactNode {
+  const [selectedVersionId, setSelectedVersionId] = useState<string>();
+  const { versions, seriesId, seriesTitle, nextItem } = item;
+  const selectedVersion = versions.find(({ id }) => id === selectedVersionId);
+  const displayedVersion = selectedVersion ?? versions[0];
+  const seriesLink =
+    seriesId && seriesTitle
+      ? { label: seriesTitle, onPress: () => router.push(`/item/${seriesId}?seasonId=${item.parentId}`) }
+      : undefined;
+
+  return (
+    <ScrollingDetail item={item} query={query}>
+      <DetailHero
+        item={item}
+        height={item.kind === "episode" ? 400 : 480}
+        parentLink={seriesLink}
+        badges={getVersionBadges(displayedVersion)}
+      >
+        <StartActions item={item} versionId={selectedVersion?.id} />
+        <RemainingBar item={item} />
+      </DetailHero>
+      <DetailBody>
+        <Overview text={item.overview} />
+        <SecondaryActions item={item} />
+      </DetailBody>
+      {versions.length > 0 && (
+        <View style={styles.section}>
+          <SectionHeader title={versions.length > 1 ? "Versions" : "Version"} />
+          <DetailBody>
+            <ListGroup isTranslucent>
+              {versions.map((version) => (
+                <ListRow
+                  key={version.id}
+                  title={formatVersionTitle(version)}
+                  subtitle={formatVersionDetails(version)}
+                  {...(versions.length > 1 && {
+                    role: "radio",
+                    "aria-checked": version === displayedVersion,
+                    trailing: version === displayedVersion ? <Icon icon={Check} color="accent" /> : null,
+                    onPress: () => setSelectedVersionId(version.id),
+                  })}
+                />
+              ))}
+            </ListGroup>
+          </DetailBody>
+        </View>
+      )}
+      {nextItem && (
+        <View style={styles.section}>
+          <SectionHeader title="Next episode" />
+          <EpisodeRow episode={nextItem} />
+        </View>
+      )}
+    </ScrollingDetail>
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingTop: spacing.sm } });
