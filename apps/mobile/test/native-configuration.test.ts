@@ -49,7 +49,9 @@ describe.each([
     });
   } else {
     test("plays audio in a foreground service", () => {
-      const serviceTypes = manifest.application[0].service.map((service) => service.$["android:foregroundServiceType"]);
+      const serviceTypes = manifest.application[0].service.map(
+        (service) => service.$["android:foregroundServiceType"],
+      );
 
       expect(serviceTypes).toContain("mediaPlayback");
       expect(listPermissions(manifest)).toContain("android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK");

@@ -1,0 +1,134 @@
+import { expect, failRequests, holdRequests, test } from "../harness";
+
+const getGridCards = (page) => page.getByTestId("library-grid").getByTestId("card");
+
+/** Answers every list with `itemCount` copies of `item`, and returns the page numbers requested. */
+async function serveLargeLibrary(page, item, itemCount) {
+  const requestedPages = [];
+  await page.route(/\/api\/items\?/, (route) => {
+    const pageNumber = Number(new URL(route.request().url()).searchParams.get("page"));
+    requestedPages.push(pageNumber);
+    const items = Array.from({ length: 50 }, (_, index) => {
+      const number = (pageNumber - 1) * 50 + index + 1;
+      return { ...item, id: `copy-${number}`, title: `Copy ${number}` };
+    });
+    return route.fulfill({
+      headers: { "access-control-allow-origin": "*" },
+      json: { items, page: pageNumber, pageSize: 50, totalCount: itemCount },
+    });
+  });
+  return requestedPages;
+}
+
+test("the sheet sorts and filters the Movies grid", async ({ openApp, server }) => {
+  const { body } = await server.admin.get(
+    "/api/items?libraryKind=movies&sort=title&genre=Drama&unwatched=true",
+  );
+  const page = await openApp();
+  await page.getByRole("tab", { name: "Movies" }).click();
+
+  await page.getByRole("button", { name: /^Sort/ }).click();
+  await page.getByRole("radio", { name: "Title" }).click();
+  await page.getByRole("checkbox", { name: "Drama" }).click();
+  await page.getByRole("switch", { name: "Unwatched only" }).click();
+  await page.getByRole("button", { name: `Show ${body.totalCount} movie` }).click();
+
+  await expect(getGridCards(page)).toContainText(body.items.map(({ title }) => title));
+  await expect(getGridCards(page)).toHaveCount(body.totalCount);
+});
+
+test("a long grid mounts few cards and keeps its scroll position", async ({ page, openApp, server }) => {
+  const requestedPages = await serveLargeLibrary(page, await server.findItem("movie", "Far Tethys"), 5000);
+  await openApp("/library");
+  await getGridCards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    expect(requestedPages).toContain(4);
+  }).toPass({ intervals: [200] });
+  const card = getGridCards(page).filter({ hasText: "Copy 140" });
+  await expect(async () => {
+    if ((await card.count()) === 0) await page.mouse.wheel(0, -400);
+    await card.scrollIntoViewIfNeeded({ timeout: 500 });
+  }).toPass({ intervals: [100] });
+  expect(await getGridCards(page).count()).toBeLessThan(45);
+
+  await card.click();
+  await page.getByRole("button", { name: "Back" }).first().click();
+  await expect(card).toBeInViewport();
+
+  await page.getByRole("tab", { name: "Series" }).click();
+  await expect(getGridCards(page).first()).toContainText("Copy 1");
+  await page.getByRole("tab", { name: "Movies" }).click();
+  await expect(card).toBeInViewport();
+});
+
+test("a grid requests each poster once, at its displayed size", async ({ page, openApp }) => {
+  const imageUrls = [];
+  page.on("request", (request) => request.url().includes("width=") && imageUrls.push(request.url()));
+  await openApp("/library");
+  await expect(getGridCards(page).first().locator("img").last()).toHaveJSProperty("complete", true);
+
+  await page.getByRole("checkbox", { name: "Unwatched" }).click();
+  await expect(page.getByRole("button", { name: /Watched$/ })).toHaveCount(0);
+
+  expect(new Set(imageUrls.map((url) => new URL(url).searchParams.get("width")))).toEqual(new Set(["160"]));
+  expect(imageUrls).toHaveLength(new Set(imageUrls).size);
+});
+
+test("a detail draws from the card before its own response", async ({ openApp }) => {
+  const page = await openApp("/library");
+  await holdRequests(page, /\/api\/items\/[^/]+$/);
+
+  await page.getByRole("button", { name: /^Far Tethys/ }).click();
+
+  await expect(page.getByRole("heading", { name: "Far Tethys" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Resume" })).toBeVisible();
+});
+
+test("Retry recovers a grid after a server error", async ({ page, openApp }) => {
+  const restoreServer = await failRequests(page, /\/api\/items$/);
+  await openApp("/library");
+  await expect(page.getByText("Server error, try again")).toBeVisible();
+
+  await restoreServer();
+  await page.getByRole("button", { name: "Retry" }).click();
+
+  await expect(getGridCards(page).first()).toBeVisible();
+});
+
+test("marking a season done can be undone", async ({ openApp, server }) => {
+  const series = await server.findItem("series", "Polar Station");
+  const page = await openApp(`/item/${series.id}`);
+  await expect(page.getByRole("button", { name: "Resume S2 E" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Mark season done" }).click();
+  await expect(page.getByRole("button", { name: "Mark season not done" })).toBeVisible();
+  await page.getByRole("button", { name: "Undo" }).click();
+
+  await expect(page.getByRole("button", { name: "Resume S2 E" })).toBeVisible();
+});
+
+test("a misspelt search leads to an album and its artist within the Search tab", async ({ openApp }) => {
+  const page = await openApp("/search");
+
+  await page.getByRole("searchbox").fill("timberlime");
+  await page.getByRole("button", { name: /^Timberline, Album/ }).click();
+  await page.getByRole("link", { name: "Marlowe Finch" }).click();
+
+  await expect(page.getByRole("heading", { name: "Albums" })).toBeVisible();
+  await expect(page.getByRole("tab", { name: "Search" })).toHaveAttribute("aria-selected", "true");
+});
+
+test("a long press removes a card from Continue", async ({ openApp }) => {
+  const page = await openApp();
+  const card = page.getByRole("group", { name: "Continue" }).getByRole("button", { name: /^Salt Meridian/ });
+
+  await card.hover();
+  await page.mouse.down();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.mouse.up();
+  await page.getByRole("button", { name: "Remove from Continue" }).click();
+
+  await expect(page.getByText("Removed from Continue")).toBeVisible();
+  await expect(card).toBeHidden();
+});
