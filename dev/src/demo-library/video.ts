@@ -9,7 +9,7 @@ const FRAME_RATE = 8;
 const CLIP_FRAME_COUNT = 64;
 
 const ENCODER_ARGUMENTS = {
-  h264: ["-c:v", "libx264", "-preset", "veryfast", "-crf", "32"],
+  h264: ["-c:v", "libx264", "-preset", "veryfast", "-crf", "34"],
   // MPEG-4 Part 2 is in no device profile.
   mpeg4: ["-c:v", "mpeg4", "-q:v", "9"],
 };
