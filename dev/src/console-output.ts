@@ -24,7 +24,7 @@ export function printInstructions({ host, ports }: DevSettings): void {
   const serverUrl = `http://${reachableHost}:${ports.PORT}`;
   const phoneInstructions = isLoopback(host)
     ? "Restart with HOST=0.0.0.0 npm run dev, so that a phone on your network can connect."
-    : `In a development build, load http://${reachableHost}:${ports.METRO_PORT}, then connect to ${serverUrl}.`;
+    : `Open a debug build (Metro is at ${reachableHost}:${ports.METRO_PORT}) and connect to ${serverUrl}.`;
   console.log(`
 Mantel is running. Press Ctrl+C to stop.
 
@@ -32,6 +32,6 @@ Mantel is running. Press Ctrl+C to stop.
   Server    ${serverUrl}
   Sign in   ${DEMO_ADMINISTRATOR} (administrator), ${DEMO_MEMBERS.join(" or ")}, with the password ${DEMO_PASSWORD}
   Phone     ${phoneInstructions}
-            docs/building.md shows how to make the development build.
+            docs/building.md shows how to make a debug build.
 `);
 }
