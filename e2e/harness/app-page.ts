@@ -1,5 +1,5 @@
-import { createStoredSession } from "@mantel/mobile/test/stored-session";
-import { DEVICES, getViewportSize, type DeviceName } from "@mantel/preview/src/devices";
+import { createStoredSession } from "../../apps/mobile/test/stored-session";
+import { DEVICES, getViewportSize, type DeviceName } from "../../dev/preview/src/devices";
 import type { Page } from "@playwright/test";
 import type { TestAccount, TestServer } from "./test-server";
 
