@@ -1,0 +1,30 @@
+import { registerAccountRoutes } from "./accounts/routes";
+import { registerArtworkRoutes } from "./artwork/routes";
+import { registerCatalogRoutes } from "./catalog/routes";
+import type { ServerContext } from "./context";
+import { enforceAccessLevels } from "./http/access";
+import type { App } from "./http/app";
+import { createApp } from "./http/create-app";
+import { registerLibraryRoutes } from "./libraries/routes";
+import { registerPlaybackRoutes } from "./playback/routes";
+import { registerSystemRoutes } from "./system/routes";
+
+/** What an entry point other than the production one hands in. */
+export interface ServerExtensions {
+  /** Runs before access levels and routes are registered. */
+  configureApp?: (app: App) => Promise<void> | void;
+}
+
+export async function createServer(context: ServerContext, extensions: ServerExtensions): Promise<App> {
+  const app = await createApp(context);
+  await extensions.configureApp?.(app);
+  enforceAccessLevels(app, context.database);
+
+  registerSystemRoutes(app, context);
+  registerAccountRoutes(app, context);
+  registerCatalogRoutes(app, context);
+  registerArtworkRoutes(app, context);
+  registerLibraryRoutes(app, context);
+  registerPlaybackRoutes(app, context);
+  return app;
+}

@@ -1,0 +1,135 @@
+import { createNaturalSortKey } from "../../catalog/sort-keys";
+import { parseNfo } from "../../formats/nfo";
+import { groupBy } from "../group-by";
+import { splitDiscNumber } from "../naming/names";
+import { parseAlbumName, type AlbumName } from "../naming/tracks";
+import { createNaturalKey, foldTitle } from "../natural-keys";
+import { resolveMetadata } from "../precedence";
+import { ARTWORK_EXTENSIONS, findCoverImage, findImage, findSidecar, listFiles } from "../sidecars";
+import type { UnitReader } from "../unit-reader";
+import type { ItemDraft, KindScanner, ScanUnit, Work } from "../works";
+import { AUDIO_EXTENSIONS, findEmbeddedCover, isDiscDirectory, readAudioFiles, type AudioFile } from "./audio-files";
+
+const BATCH_SIZE = 500;
+const VARIOUS_ARTISTS = "Various Artists";
+
+function getAlbumTitle({ tags }: AudioFile, path: AlbumName): string {
+  return splitDiscNumber(tags.albumTitle?.trim() ?? "").title || path.title || "Unknown Album";
+}
+
+/** The album artist tag; otherwise the artist of most tracks, without guests; otherwise a compilation. */
+function chooseAlbumArtist(tracks: AudioFile[], path: AlbumName): string {
+  const tagged = tracks.map(({ tags }) => tags.albumArtist?.trim()).find(Boolean);
+  if (tagged) return tagged;
+  if (tracks.some(({ tags }) => tags.isCompilation)) return VARIOUS_ARTISTS;
+  const artists = tracks.flatMap(({ tags }) => tags.artist?.replace(/\s[([]?(feat|ft|featuring)\b.*/is, "").trim() || []);
+  if (artists.length === 0) return path.artist ?? "Unknown Artist";
+  const majority = [...groupBy(artists, foldTitle).values()].find((group) => group.length > artists.length / 2);
+  return majority?.[0] ?? VARIOUS_ARTISTS;
+}
+
+/** Tracks of one album title form one album, unless their album artist tags disagree. */
+function groupAlbums(tracks: AudioFile[], path: AlbumName): AudioFile[][] {
+  // Loose tracks without an album tag stay with their own artist.
+  const getKey = (track: AudioFile): string =>
+    track.tags.albumTitle ? foldTitle(getAlbumTitle(track, path)) : `/${foldTitle(chooseAlbumArtist([track], path))}`;
+  return [...groupBy(tracks, getKey).values()].flatMap((group) => {
+    const defaultArtist = chooseAlbumArtist(group, path);
+    return [...groupBy(group, ({ tags }) => foldTitle(tags.albumArtist?.trim() || defaultArtist)).values()];
+  });
+}
+
+async function describeArtist(unit: ScanUnit, reader: UnitReader, name: string): Promise<ItemDraft> {
+  // The parent directory's sidecars describe this artist only when it bears the name.
+  const isOwnDirectory = foldTitle(unit.segments.at(-2) ?? "") === foldTitle(name);
+  const sidecars = isOwnDirectory ? unit.sidecars : {};
+  return {
+    kind: "artist",
+    naturalKey: createNaturalKey("artist", [foldTitle(name)]),
+    metadata: resolveMetadata({
+      sidecar: await reader.readSidecar(sidecars.artistNfo, (text) => parseNfo(text, "artist")),
+      embedded: { title: name },
+    }),
+    artwork: reader.createArtwork(sidecars.artistImage),
+    backdrop: reader.createArtwork(sidecars.artistBackdrop),
+  };
+}
+
+function describeTrack(track: AudioFile, path: AlbumName, album: ItemDraft, artist: ItemDraft): Work {
+  const { title, artist: trackArtist, year, genres, trackNumber, albumTitle = "" } = track.tags;
+  // A disc directory outranks the tag, as rippers often number every disc 1.
+  const directoryDisc = track.fileName.includes("/") ? track.name.discNumber : path.discNumber;
+  const discNumber = directoryDisc ?? track.tags.discNumber ?? splitDiscNumber(albumTitle).discNumber;
+  const metadata = resolveMetadata({
+    embedded: { title, artist: trackArtist, year, genres, trackNumber, discNumber },
+    path: { ...track.name, artist: artist.metadata.title, year: path.year },
+  });
+  const position = `${metadata.discNumber ?? 1} ${metadata.trackNumber ?? "x"}`;
+  const keyParts = [artist.naturalKey, foldTitle(getAlbumTitle(track, path)), position, foldTitle(metadata.title ?? "")];
+  return {
+    item: {
+      kind: "track",
+      format: "audio",
+      naturalKey: createNaturalKey("track", keyParts),
+      metadata,
+      orderKey: createNaturalSortKey(`${position} ${track.fileName}`),
+      durationMs: track.properties.durationMs,
+    },
+    ancestors: [album, artist],
+    files: [{ entry: track.entry, ...track.properties }],
+    chapters: [],
+  };
+}
+
+export const musicScanner: KindScanner = {
+  extensions: new Set([...AUDIO_EXTENSIONS, ...ARTWORK_EXTENSIONS, "nfo"]),
+  batchSize: BATCH_SIZE,
+  classifyDirectory: (name, depth) => (isDiscDirectory(name, depth) ? "merge" : undefined),
+
+  *planUnits(listing) {
+    const files = listFiles(listing, AUDIO_EXTENSIONS).map(([, file]) => file);
+    if (files.length === 0) return;
+    const sidecars = {
+      cover: findCoverImage(listing),
+      albumNfo: findSidecar(listing, ["album.nfo"]),
+      artistNfo: findSidecar(listing.parent, ["artist.nfo"]),
+      artistImage: findImage(listing.parent, ["artist", "folder", "poster", "thumb"]),
+      artistBackdrop: findImage(listing.parent, ["fanart", "backdrop", "background"]),
+    };
+    for (let start = 0; start < files.length; start += BATCH_SIZE) {
+      yield { files: files.slice(start, start + BATCH_SIZE), sidecars };
+    }
+  },
+
+  async describeUnit(unit, reader) {
+    const path = parseAlbumName(unit.segments);
+    const albums = groupAlbums(await readAudioFiles(unit, reader, "music"), path);
+    const isOnlyAlbum = albums.length === 1;
+    const cover = reader.createArtwork(unit.sidecars.cover);
+    const sidecar = await reader.readSidecar(isOnlyAlbum ? unit.sidecars.albumNfo : undefined, (text) => parseNfo(text, "album"));
+    const works: Work[] = [];
+    for (const tracks of albums) {
+      const artist = await describeArtist(unit, reader, chooseAlbumArtist(tracks, path));
+      const title = tracks[0] ? getAlbumTitle(tracks[0], path) : "";
+      const metadata = resolveMetadata({
+        sidecar,
+        embedded: {
+          title,
+          artist: artist.metadata.title,
+          year: Math.max(...tracks.map(({ tags }) => tags.year ?? 0)) || undefined,
+          genres: [...new Set(tracks.flatMap(({ tags }) => tags.genres ?? []))],
+        },
+        path: { year: path.year },
+      });
+      const album: ItemDraft = {
+        kind: "album",
+        naturalKey: createNaturalKey("album", [artist.naturalKey, foldTitle(title), path.year]),
+        metadata,
+        orderKey: createNaturalSortKey(`${metadata.year ?? "x"} ${title}`),
+        artwork: (isOnlyAlbum ? cover : undefined) ?? (await findEmbeddedCover(tracks, reader)) ?? cover,
+      };
+      works.push(...tracks.map((track) => describeTrack(track, path, album, artist)));
+    }
+    return works;
+  },
+};

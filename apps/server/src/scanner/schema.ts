@@ -1,0 +1,42 @@
+import type { ScanStatus, ScanTrigger } from "@mantel/contract/library-management";
+import { sql } from "drizzle-orm";
+import { bigserial, index, integer, json, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { timestampColumn } from "../database/columns";
+import { libraries } from "../libraries/schema";
+import type { ScanUnit } from "./works";
+
+export const scans = pgTable(
+  "scans",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    libraryId: uuid()
+      .notNull()
+      .references(() => libraries.id, { onDelete: "cascade" }),
+    status: text().$type<ScanStatus>().notNull().default("queued"),
+    trigger: text().$type<ScanTrigger>().notNull(),
+    processedFileCount: integer().notNull().default(0),
+    totalFileCount: integer().notNull().default(0),
+    changedFileCount: integer().notNull().default(0),
+    unreadableFileCount: integer().notNull().default(0),
+    missingFileCount: integer().notNull().default(0),
+    error: text(),
+    queuedAt: timestampColumn().notNull().defaultNow(),
+    startedAt: timestampColumn(),
+    finishedAt: timestampColumn(),
+  },
+  (table) => [
+    index("scans_by_library").on(table.libraryId, table.queuedAt),
+    uniqueIndex("scans_one_queued").on(table.libraryId).where(sql`status = 'queued'`),
+  ],
+);
+export type ScanRow = typeof scans.$inferSelect;
+
+/** Changed files, all of one root, that wait to be read. A worker claims a batch by locking its row. */
+export const scanBatches = pgTable("scan_batches", {
+  id: bigserial({ mode: "number" }).primaryKey(),
+  scanId: uuid()
+    .notNull()
+    .references(() => scans.id, { onDelete: "cascade" }),
+  units: json().$type<(ScanUnit & { digest: string })[]>().notNull(),
+});
+export type ScanBatchRow = typeof scanBatches.$inferSelect;
