@@ -1,3 +1,7 @@
+import { analyzeArtworkJob } from "./artwork/analysis-job";
 import type { Job } from "./jobs/job";
+import { indexBatchJob } from "./scanner/batches";
+import { scanLibraryJob } from "./scanner/scan-jobs";
+import { scheduleScansJob } from "./scanner/schedule";
 
-export const ALL_JOBS: Job<never>[] = [];
+export const ALL_JOBS: Job<never>[] = [scanLibraryJob, indexBatchJob, scheduleScansJob, analyzeArtworkJob];

@@ -28,10 +28,12 @@ export function selectUnwatchedEpisodes(viewer: Viewer): SQL {
       )`;
 }
 
+const { scannedMetadata, connectedMetadata, edits, ...publicColumns } = getTableColumns(items);
+
 const getItemsStatement = prepareOnce((database) =>
   database
     .select({
-      ...getTableColumns(items),
+      ...publicColumns,
       progress: progressRecords,
       unwatchedCount: sql<number | null>`case when ${inArray(items.kind, ["series", "season"])}
         then (select count(*)::int from (${selectUnwatchedEpisodes(VIEWER_PLACEHOLDERS)}) as unwatched) end`,

@@ -1,4 +1,5 @@
 import type { ItemFormat, ItemKind, LinkMode } from "@mantel/contract/items";
+import type { FileStatus } from "@mantel/contract/library-management";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -18,6 +19,15 @@ import { sortKeyColumn, timestampColumn } from "../database/columns";
 import { libraries } from "../libraries/schema";
 import type { MediaStreams } from "./media-streams";
 
+/** The fields that a layer above the scanner may set. See `resolveMetadata`. */
+export interface EditableMetadata {
+  title?: string | null;
+  year?: number | null;
+  overview?: string | null;
+  genres?: string[] | null;
+  artworkId?: string | null;
+}
+
 export const items = pgTable(
   "items",
   {
@@ -30,7 +40,7 @@ export const items = pgTable(
     parentId: uuid().references((): AnyPgColumn => items.id, { onDelete: "cascade" }),
     seriesId: uuid(),
     /** Identifies the work within its library, so that a better copy keeps the item's ID. */
-    naturalKey: text().notNull(),
+    naturalKey: sortKeyColumn().notNull(),
     /** True while no file of the item, or of a descendant, is present. A missing item is hidden. */
     missing: boolean().notNull().default(false),
     addedAt: timestampColumn().notNull().defaultNow(),
@@ -72,12 +82,22 @@ export const items = pgTable(
     backdropId: text(),
     thumbhash: text(),
     tint: text(),
+    /** The item's artwork before any is inherited from a parent or a child. */
+    ownArtworkId: text(),
+    ownBackdropId: text(),
+
+    /** The layers from which the title, year, overview, genres and `ownArtworkId` are resolved. */
+    scannedMetadata: jsonb().$type<EditableMetadata>().notNull().default({}),
+    connectedMetadata: jsonb().$type<EditableMetadata>(),
+    edits: jsonb().$type<EditableMetadata>(),
 
     linkedEditionId: uuid().references((): AnyPgColumn => items.id, { onDelete: "set null" }),
     linkMode: text().$type<LinkMode>(),
   },
   (table) => [
-    uniqueIndex("items_natural_key").on(table.libraryId, table.naturalKey),
+    // Not unique: two copies of a track or a book are two items.
+    index("items_by_natural_key").on(table.naturalKey),
+    index("items_by_artwork").on(sql`coalesce(artwork_id, backdrop_id)`),
     index("items_by_parent").on(table.parentId, table.orderKey),
     index("items_by_series")
       .on(table.seriesId)
@@ -100,8 +120,6 @@ export const items = pgTable(
 );
 export type ItemRow = typeof items.$inferSelect;
 
-export type FileStatus = "indexed" | "unreadable" | "missing";
-
 /** A version of a movie or episode, a part of an audiobook, or the one file of any other item. */
 export const mediaFiles = pgTable(
   "media_files",
@@ -116,6 +134,10 @@ export const mediaFiles = pgTable(
     relativePath: text().notNull(),
     sizeBytes: bigint({ mode: "number" }).notNull(),
     modifiedAtMs: bigint({ mode: "number" }).notNull(),
+    /** A digest of the path, then one of the sizes and times of the file and its sidecars. */
+    fingerprint: text().notNull().default(""),
+    /** Of the size and a part of the content; identifies the file after a move. */
+    contentHash: text(),
     status: text().$type<FileStatus>().notNull(),
     error: text(),
     versionLabel: text(),
@@ -130,6 +152,7 @@ export const mediaFiles = pgTable(
   (table) => [
     uniqueIndex("media_files_path").on(table.libraryId, table.rootPath, table.relativePath),
     index("media_files_by_item").on(table.itemId),
+    index("media_files_missing").on(table.libraryId, table.contentHash).where(sql`status = 'missing'`),
   ],
 );
 export type MediaFileRow = typeof mediaFiles.$inferSelect;

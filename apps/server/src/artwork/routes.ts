@@ -1,0 +1,57 @@
+import { readFile } from "node:fs/promises";
+import { and, eq, or, sql } from "drizzle-orm";
+import { z } from "zod";
+import { items } from "../catalog/schema";
+import { bindViewer, isItemVisible, VIEWER_PLACEHOLDERS } from "../catalog/visibility";
+import type { ServerContext } from "../context";
+import { parseId, prepareOnce } from "../database/queries";
+import type { App } from "../http/app";
+import { createNotFoundError, HttpError } from "../http/errors";
+import { createRendition, getRendition } from "./renditions";
+import { artwork } from "./schema";
+
+const DEFAULT_WIDTH = 1280;
+
+const artworkRouteSchema = {
+  params: z.object({ id: z.string(), artworkId: z.string().regex(/^[\w-]+$/) }),
+  querystring: z.object({ width: z.coerce.number().positive().default(DEFAULT_WIDTH) }),
+};
+
+const getArtworkStatement = prepareOnce((database) =>
+  database
+    .select({ id: artwork.id, source: artwork.source })
+    .from(items)
+    .innerJoin(artwork, eq(artwork.id, sql.placeholder("artworkId")))
+    .where(
+      and(
+        eq(items.id, sql.placeholder("itemId")),
+        or(eq(items.artworkId, artwork.id), eq(items.backdropId, artwork.id)),
+        isItemVisible(VIEWER_PLACEHOLDERS),
+      ),
+    )
+    .prepare("artwork_of_item"),
+);
+
+export function registerArtworkRoutes(app: App, context: ServerContext): void {
+  app.get(
+    "/api/items/:id/artwork/:artworkId",
+    { config: { access: "signed" }, schema: artworkRouteSchema },
+    async ({ login, params, query, log }, reply) => {
+      const [row] = await getArtworkStatement(context.database).execute({
+        ...bindViewer(login.account),
+        itemId: parseId(params.id),
+        artworkId: params.artworkId,
+      });
+      if (!row) throw createNotFoundError("artwork");
+
+      const rendition = getRendition(context.settings.dataDirectory, row, query.width);
+      const bytes = await readFile(rendition.path)
+        .catch(() => createRendition(context, row, rendition))
+        .catch((error: unknown) => {
+          log.warn({ err: error, path: row.source.path }, "Can't decode artwork");
+          throw new HttpError(422, "unreadable_file", "This image can't be opened");
+        });
+      return reply.type(rendition.contentType).header("cache-control", "private, max-age=31536000, immutable").send(bytes);
+    },
+  );
+}

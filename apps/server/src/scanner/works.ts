@@ -1,0 +1,66 @@
+import type { ItemFormat, ItemKind } from "@mantel/contract/items";
+import type { ArtworkSource } from "../artwork/source";
+import type { ChapterEntry, Metadata } from "../formats/metadata";
+import type { MediaProperties } from "../formats/probe";
+import type { UnitReader } from "./unit-reader";
+import type { DirectoryListing, FileEntry, WalkRules } from "./walk";
+
+/** Files that are described together, and again when any of them or of their sidecars changes. */
+export interface ScanUnit {
+  rootPath: string;
+  segments: string[];
+  files: FileEntry[];
+  /** By role, such as "nfo" or "poster". */
+  sidecars: Partial<Record<string, FileEntry>>;
+  subtitles?: FileEntry[];
+  /** The number of media files in the directory, up to 2, where it affects the meaning of a name. */
+  siblingCount?: number;
+  /** The only entry of `files` is a directory that can't be listed. */
+  isDirectory?: boolean;
+}
+
+export interface ItemDraft {
+  kind: ItemKind;
+  /** Equal for two copies of one work. */
+  naturalKey: string;
+  metadata: Metadata;
+  orderKey?: string;
+  format?: ItemFormat;
+  artwork?: ArtworkSource;
+  backdrop?: ArtworkSource;
+  durationMs?: number | null;
+  pageCount?: number;
+  width?: number;
+  height?: number;
+  capturedAt?: Date;
+}
+
+export interface FileDraft extends Partial<MediaProperties> {
+  entry: FileEntry;
+  versionLabel?: string;
+  startMs?: number;
+}
+
+/** One movie, episode, track, book or image, with its files. */
+export interface Work {
+  item: ItemDraft;
+  /** From the parent outwards. */
+  ancestors: ItemDraft[];
+  files: FileDraft[];
+  chapters: ChapterEntry[];
+}
+
+/** The conventions of one library kind. */
+export interface KindScanner extends WalkRules {
+  /** Files per job: about a second of work. */
+  batchSize: number;
+  /** Decides from names alone. */
+  planUnits: (listing: DirectoryListing) => Iterable<Omit<ScanUnit, "rootPath" | "segments">>;
+  /** Opens the unit's files. */
+  describeUnit: (unit: ScanUnit, reader: UnitReader) => Promise<Work[]>;
+}
+
+/** The path of `file` relative to the unit's directory. */
+export function getFileName({ segments }: ScanUnit, file: FileEntry): string {
+  return file.path.split("/").slice(segments.length).join("/");
+}
