@@ -1,6 +1,7 @@
-import { createStoredSession } from "../../apps/mobile/test/stored-session";
-import { DEVICES, getViewportSize, type DeviceName } from "../../dev/preview/src/devices";
 import type { Page } from "@playwright/test";
+// apps/mobile is a CommonJS package, so Node offers its exports only as the default export.
+import storedSession from "../../apps/mobile/test/stored-session";
+import { DEVICES, getViewportSize, type DeviceName } from "../../dev/preview/src/devices";
 import type { TestAccount, TestServer } from "./test-server";
 
 export interface AppOptions {
@@ -36,7 +37,7 @@ async function emulateDevice(page: Page, deviceName: DeviceName) {
 /** Writes once, not on each load, so that a reload keeps what the app has stored since. */
 async function storeSession(page: Page, server: TestServer, { user, token }: TestAccount) {
   const serverInfo = (await server.anonymous.get("/api/info")).body;
-  const session = createStoredSession({ baseUrl: server.baseUrl, serverInfo, user, token });
+  const session = storedSession.createStoredSession({ baseUrl: server.baseUrl, serverInfo, user, token });
   const blankUrl = `${process.env.PREVIEW_URL}/blank`;
   await page.route(blankUrl, (route) => route.fulfill({ contentType: "text/html", body: "" }), { times: 1 });
   await page.goto(blankUrl);

@@ -2,6 +2,7 @@ import type { RunningServer } from "@mantel/server/start-server";
 import { serverIdentity } from "@mantel/server/system/schema";
 import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, seedAccounts } from "./accounts";
 import { runSignedIn } from "./api-client";
+import { backdateItems } from "./dates-added";
 import { seedLibraries } from "./libraries";
 import { seedProgress } from "./progress";
 
@@ -15,4 +16,5 @@ export async function seedDemo(server: RunningServer, baseUrl: string): Promise<
   await runSignedIn(baseUrl, { username: DEMO_ADMINISTRATOR, password: DEMO_PASSWORD }, async (client) => {
     for (const runStep of SEED_STEPS) await runStep(client);
   });
+  await backdateItems(server.context.database);
 }
