@@ -152,7 +152,9 @@ export const mediaFiles = pgTable(
   (table) => [
     uniqueIndex("media_files_path").on(table.libraryId, table.rootPath, table.relativePath),
     index("media_files_by_item").on(table.itemId),
-    index("media_files_missing").on(table.libraryId, table.contentHash).where(sql`status = 'missing'`),
+    index("media_files_missing")
+      .on(table.libraryId, table.contentHash)
+      .where(sql`status = 'missing'`),
   ],
 );
 export type MediaFileRow = typeof mediaFiles.$inferSelect;

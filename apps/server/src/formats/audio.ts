@@ -1,6 +1,13 @@
-import type { IAudioMetadata, ICommonTagsResult, IFormat, IOptions } from "music-metadata";
+import type { IAudioMetadata, IFormat, IOptions } from "music-metadata";
 import { LIMITS, UnreadableFileError } from "./limits";
-import { parseDecimal, parseInteger, parseYear, splitGenres, type ChapterEntry, type Metadata } from "./metadata";
+import {
+  parseDecimal,
+  parseInteger,
+  parseYear,
+  splitGenres,
+  type ChapterEntry,
+  type Metadata,
+} from "./metadata";
 import { convertToMilliseconds, probeMedia, roundBitrate, type MediaProperties } from "./probe";
 import { getTag, isLosslessCodec } from "./probe-streams";
 
@@ -69,7 +76,12 @@ function getProperties(format: IFormat): MediaProperties | undefined {
     title: null,
     isDefault: true,
   };
-  return { container, durationMs, bitrate, streams: { startTimeMs: 0, video: null, audio: [audio], subtitles: [] } };
+  return {
+    container,
+    durationMs,
+    bitrate,
+    streams: { startTimeMs: 0, video: null, audio: [audio], subtitles: [] },
+  };
 }
 
 function getCustomTag({ native }: IAudioMetadata, pattern: RegExp): string | undefined {
@@ -79,7 +91,7 @@ function getCustomTag({ native }: IAudioMetadata, pattern: RegExp): string | und
   return typeof value === "string" ? value : undefined;
 }
 
-function getMusicTags(common: ICommonTagsResult): AudioTags {
+function getMusicTags({ common }: IAudioMetadata): AudioTags {
   return {
     title: common.title,
     artist: common.getArtist(),
@@ -105,7 +117,10 @@ function getAudiobookTags(parsed: IAudioMetadata): AudioTags {
 
 function getChapters({ chapters = [] }: IFormat): ChapterEntry[] {
   return chapters
-    .map(({ title, start, timeScale = 1 }) => ({ title, startMs: convertToMilliseconds(start / timeScale) ?? 0 }))
+    .map(({ title, start, timeScale = 1 }) => ({
+      title,
+      startMs: convertToMilliseconds(start / timeScale) ?? 0,
+    }))
     .sort((first, second) => first.startMs - second.startMs);
 }
 
@@ -144,7 +159,7 @@ export async function readAudio(path: string, purpose: "music" | "audiobook"): P
   }).catch(() => undefined);
   if (!parsed) return probeAudio(path);
 
-  const tags = { ...getMusicTags(parsed.common), ...(isAudiobook && getAudiobookTags(parsed)) };
+  const tags = { ...getMusicTags(parsed), ...(isAudiobook && getAudiobookTags(parsed)) };
   const chapters = getChapters(parsed.format);
   const properties = getProperties(parsed.format);
   if (properties) return { properties, tags, chapters };

@@ -22,19 +22,20 @@ async function createPool(): Promise<Piscina> {
 }
 
 /** Runs CPU-bound decoding off the main thread. A task past the timeout is ended with its thread. */
-export function runDecodeTask<Name extends keyof DecodeTasks>(
+export async function runDecodeTask<Name extends keyof DecodeTasks>(
   name: Name,
   input: Parameters<DecodeTasks[Name]>[0],
 ): Promise<Awaited<ReturnType<DecodeTasks[Name]>>> {
-  return limitConcurrency(async () => {
+  const result = await limitConcurrency(async (): Promise<unknown> => {
     const pool = await (poolPromise ??= createPool());
     const signal = AbortSignal.timeout(LIMITS.decodeTimeoutMs);
     try {
-      return (await pool.run({ name, input }, { signal })) as Awaited<ReturnType<DecodeTasks[Name]>>;
+      return await pool.run({ name, input }, { signal });
     } catch (error) {
       if (signal.aborted) throw new Error(`${name} took over ${LIMITS.decodeTimeoutMs} ms`, { cause: error });
       // An error loses its class between threads.
       throw new UnreadableFileError(error instanceof Error ? error.message : String(error), { cause: error });
     }
   });
+  return result as Awaited<ReturnType<DecodeTasks[Name]>>;
 }
