@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 import { App } from "@mantel/mobile/src/app";
 import { registerRootComponent } from "expo";
+import { ignoreInterruptedPlayback } from "./src/adapters/media-elements";
 import { createPreviewAdapters } from "./src/adapters/preview-adapters";
 import { DEVICES, isDeviceName } from "./src/devices";
 import { FramePage } from "./src/frame/frame-page";
@@ -11,6 +12,7 @@ if (isDeviceName(window.name)) {
   const device = DEVICES[window.name];
   const platform = createPreviewAdapters(device);
   applyDeviceStyles(device);
+  ignoreInterruptedPlayback();
   registerRootComponent(() => <App platform={platform} />);
 } else {
   registerRootComponent(FramePage);
