@@ -29,11 +29,10 @@ function storeSession(platform, user) {
  */
 export function renderApp(initialUrl = "/", { user = MEMBER, platform = createFakePlatform() } = {}) {
   if (user) storeSession(platform, user);
-  const result = renderRouter(ROUTES_DIRECTORY, {
-    initialUrl,
-    wrapper: ({ children }) => <AppProviders platform={platform}>{children}</AppProviders>,
-  });
-  // renderRouter installs fake timers, under which no request completes.
-  jest.useRealTimers();
-  return Object.assign(result, { platform });
+  function Wrapper({ children }) {
+    // renderRouter installs fake timers just before it renders; a timer that an effect set on them would never fire.
+    jest.useRealTimers();
+    return <AppProviders platform={platform}>{children}</AppProviders>;
+  }
+  return Object.assign(renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: Wrapper }), { platform });
 }
