@@ -14,5 +14,5 @@ test("a stored session opens Home with the server's items", async () => {
 test("a fresh install opens Server Connect", async () => {
   renderApp("/", { user: null });
 
-  expect(await screen.findByText("Server address")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Server address")).toBeOnTheScreen();
 });

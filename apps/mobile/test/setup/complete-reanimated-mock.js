@@ -17,3 +17,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// Under jest, expo-router gives the safe area a frame of size zero, which no native event corrects.
+jest.mock("react-native-safe-area-context", () => {
+  const frame = { x: 0, y: 0, width: 390, height: 844 };
+  return { ...jest.requireActual("react-native-safe-area-context"), useSafeAreaFrame: () => frame };
+});
