@@ -15,7 +15,7 @@ function createProject(platform) {
       "<rootDir>/test/setup/save-node-globals.js",
       ...preset.setupFiles,
       "<rootDir>/test/setup/restore-node-globals.js",
-      "<rootDir>/test/setup/complete-reanimated-mock.js",
+      "<rootDir>/test/setup/library-mocks.js",
     ],
   };
 }
