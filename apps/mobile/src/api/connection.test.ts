@@ -1,0 +1,146 @@
+import { z } from "zod";
+import { createFakePlatform, createMemoryStorage } from "../../test/fake-platform";
+import { createConnection } from "./connection";
+import { createResponseCache } from "./response-cache";
+
+const FONT_SIZE = { key: "reader.fontSize", schema: z.number().max(32), defaultValue: 18 };
+
+/** `respond` returns the status for a path, or throws for a lost connection. */
+function connect(platform, respond = () => 200, accountId = "maya") {
+  const sentPaths = [];
+  const connection = createConnection({
+    serverId: "server",
+    accountId,
+    platform,
+    getBaseUrl: () => "",
+    onUnauthorized: () => {},
+    async fetch(path) {
+      const status = respond(path);
+      sentPaths.push(path);
+      return { status, text: async () => JSON.stringify({ error: { code: "code", message: "Refused" } }) };
+    },
+  });
+  return { ...connection, sentPaths };
+}
+
+function loseConnection() {
+  throw new TypeError("Network request failed");
+}
+
+async function enqueueWrites({ pendingWrites }, paths, options = {}) {
+  for (const path of paths) {
+    pendingWrites.enqueue({ type: "test", payload: { method: "PUT", path }, description: path, ...options });
+  }
+  await pendingWrites.flush();
+}
+
+describe("pending writes", () => {
+  test("a restart mid-replay continues, in order, from the first unanswered write", async () => {
+    const platform = createFakePlatform();
+    await enqueueWrites(
+      connect(platform, (path) => (path === "/a" ? 200 : loseConnection())),
+      ["/a", "/b", "/c"],
+    );
+
+    const restarted = connect(platform);
+    await restarted.pendingWrites.flush();
+
+    expect(restarted.sentPaths).toEqual(["/b", "/c"]);
+  });
+
+  test("writes with one coalescingKey leave only the last", async () => {
+    const connection = connect(createFakePlatform(), loseConnection);
+
+    await enqueueWrites(connection, ["/a", "/b"], { coalescingKey: "key" });
+
+    expect(connection.pendingWrites.getState().writes).toMatchObject([{ payload: { path: "/b" } }]);
+  });
+
+  test("a refused write is recorded and doesn't block the next", async () => {
+    const connection = connect(createFakePlatform(), (path) => (path === "/a" ? 409 : 200));
+
+    await enqueueWrites(connection, ["/a", "/b"]);
+
+    expect(connection.sentPaths).toEqual(["/a", "/b"]);
+    expect(connection.pendingWrites.getState().refusals).toMatchObject([
+      { description: "/a", reason: "Refused" },
+    ]);
+  });
+
+  test.each([401, 429, 500])("status %i keeps a write queued", async (status) => {
+    const connection = connect(createFakePlatform(), () => status);
+
+    await enqueueWrites(connection, ["/a"]);
+
+    expect(connection.pendingWrites.getState().writes).toHaveLength(1);
+  });
+
+  test("clearing the response cache keeps them", async () => {
+    const platform = createFakePlatform();
+    const connection = connect(platform, loseConnection);
+    await enqueueWrites(connection, ["/a"]);
+
+    connection.responseCache.clear();
+
+    expect(connect(platform).pendingWrites.getState().writes).toHaveLength(1);
+  });
+});
+
+describe("storage of an account", () => {
+  async function fillStorage(connection) {
+    connection.setToken("secret");
+    connection.preferences.set(FONT_SIZE, 24);
+    connection.responseCache.write("/api/home", "home");
+    await enqueueWrites(connection, ["/a"]);
+  }
+
+  test("a preference outlives a restart", () => {
+    const platform = createFakePlatform();
+    connect(platform).preferences.set(FONT_SIZE, 24);
+
+    expect(connect(platform).preferences.get(FONT_SIZE)).toBe(24);
+  });
+
+  test("another account sees none of it", async () => {
+    const platform = createFakePlatform();
+    await fillStorage(connect(platform, loseConnection));
+
+    const other = connect(platform, loseConnection, "jonah");
+
+    expect(other.preferences.get(FONT_SIZE)).toBe(18);
+    expect(other.responseCache.read("/api/home", z.string())).toBeUndefined();
+    expect(other.pendingWrites.getState().writes).toEqual([]);
+  });
+
+  test("destroy removes all of it, and a late write brings nothing back", async () => {
+    const platform = createFakePlatform();
+    const connection = connect(platform, loseConnection);
+    await fillStorage(connection);
+
+    await connection.destroy();
+    await enqueueWrites(connection, ["/late"]);
+
+    const { secureStorage, durableStorage, cacheStorage } = platform;
+    expect([secureStorage, durableStorage, cacheStorage].flatMap((storage) => storage.listKeys())).toEqual(
+      [],
+    );
+  });
+});
+
+describe("response cache", () => {
+  test("evicts the least recently written response past its size limit", () => {
+    const cache = createResponseCache(createMemoryStorage(), 25);
+
+    for (const path of ["/a", "/b", "/a", "/c"]) cache.write(path, "12345678");
+
+    expect(["/a", "/b", "/c"].filter((path) => cache.read(path, z.string()))).toEqual(["/a", "/c"]);
+    expect(cache.getSize()).toBe(20);
+  });
+
+  test("a corrupt entry reads as absent", () => {
+    const storage = createMemoryStorage();
+    for (const key of ["index", "/a"]) storage.setItem(key, '{"trunc');
+
+    expect(createResponseCache(storage).read("/a", z.string())).toBeUndefined();
+  });
+});
