@@ -1,9 +1,11 @@
 import { registerAccountRoutes } from "./accounts/routes";
+import { registerArtworkRoutes } from "./artwork/routes";
 import { registerCatalogRoutes } from "./catalog/routes";
 import type { ServerContext } from "./context";
 import { enforceAccessLevels } from "./http/access";
 import type { App } from "./http/app";
 import { createApp } from "./http/create-app";
+import { registerLibraryRoutes } from "./libraries/routes";
 import { registerPlaybackRoutes } from "./playback/routes";
 import { registerProgressRoutes } from "./progress/routes";
 import { registerSystemRoutes } from "./system/routes";
@@ -22,6 +24,8 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerSystemRoutes(app, context);
   registerAccountRoutes(app, context);
   registerCatalogRoutes(app, context);
+  registerArtworkRoutes(app, context);
+  registerLibraryRoutes(app, context);
   registerPlaybackRoutes(app, context);
   registerProgressRoutes(app, context);
   return app;

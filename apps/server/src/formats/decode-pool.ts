@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import type { Piscina } from "piscina";
 import { LIMITS, UnreadableFileError } from "./limits";
-import type { DecodeTasks } from "./worker/tasks";
+import type { DecodeTasks } from "./worker/decode-worker";
 
 const THREAD_COUNT = 2;
 /** WebAssembly memory never shrinks, so idle threads end. */

@@ -1,0 +1,13 @@
+/** Where in a file an image lies. */
+export type ArtworkLocation =
+  | { type: "image" | "animation" | "heic" | "audio-cover" | "pdf-page" | "stored" }
+  | { type: "archive-entry"; entryName: string }
+  | { type: "video-frame"; streamIndex: number; timeMs: number; isHdr: boolean };
+
+/** An artwork's ID is a digest of this, so it changes when the file does. */
+export type ArtworkSource = ArtworkLocation & {
+  /** Absolute; for a stored image, relative to the data directory. */
+  path: string;
+  sizeBytes: number;
+  modifiedAtMs: number;
+};

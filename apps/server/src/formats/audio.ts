@@ -1,0 +1,159 @@
+import type { IAudioMetadata, ICommonTagsResult, IFormat, IOptions } from "music-metadata";
+import { LIMITS, UnreadableFileError } from "./limits";
+import { parseDecimal, parseInteger, parseYear, splitGenres, type ChapterEntry, type Metadata } from "./metadata";
+import { convertToMilliseconds, probeMedia, roundBitrate, type MediaProperties } from "./probe";
+import { getTag, isLosslessCodec } from "./probe-streams";
+
+export interface AudioTags extends Metadata {
+  albumArtist?: string;
+  isCompilation?: boolean;
+}
+
+export interface AudioDescription {
+  properties: MediaProperties;
+  tags: AudioTags;
+  chapters: ChapterEntry[];
+}
+
+/** From music-metadata's names to file extensions and ffprobe's codec names. */
+const CONTAINERS: [RegExp, string][] = [
+  [/^MPEG$/, "mp3"],
+  [/^FLAC$/, "flac"],
+  [/^Ogg$/, "ogg"],
+  [/^WAVE$/, "wav"],
+  [/^AIFF$/, "aiff"],
+  [/^ASF/, "wma"],
+  [/M4[ABV]|isom|mp4[12]|iso\d|dash/, "m4a"],
+];
+const CODECS: [RegExp, string][] = [
+  [/Layer 3$/, "mp3"],
+  [/^FLAC$/, "flac"],
+  [/^(MPEG-4\/)?AAC$/, "aac"],
+  [/^ALAC$/, "alac"],
+  [/^Opus$/, "opus"],
+  [/^Vorbis/, "vorbis"],
+];
+
+let libraryPromise: Promise<typeof import("music-metadata")> | undefined;
+
+async function parseAudioFile(path: string, options: IOptions): Promise<IAudioMetadata> {
+  const { parseFile } = await (libraryPromise ??= import("music-metadata"));
+  return parseFile(path, options);
+}
+
+function getCodec({ codec = "", container, bitsPerSample }: IFormat): string | undefined {
+  if (codec === "PCM" && (bitsPerSample === 16 || bitsPerSample === 24)) {
+    return `pcm_s${bitsPerSample}${container === "AIFF" ? "be" : "le"}`;
+  }
+  return CODECS.find(([pattern]) => pattern.test(codec))?.[1];
+}
+
+/** Undefined when only ffprobe can describe the file. */
+function getProperties(format: IFormat): MediaProperties | undefined {
+  const container = CONTAINERS.find(([pattern]) => pattern.test(format.container ?? ""))?.[1];
+  const codec = getCodec(format);
+  const durationMs = convertToMilliseconds(format.duration);
+  if (!container || !codec || durationMs === null) return undefined;
+  const lossless = isLosslessCodec(codec);
+  const bitrate = roundBitrate(format.bitrate);
+  const audio = {
+    index: 0,
+    codec,
+    profile: null,
+    channelCount: format.numberOfChannels ?? 2,
+    sampleRate: format.sampleRate ?? null,
+    bitDepth: lossless ? (format.bitsPerSample ?? null) : null,
+    bitrate,
+    lossless,
+    language: null,
+    title: null,
+    isDefault: true,
+  };
+  return { container, durationMs, bitrate, streams: { startTimeMs: 0, video: null, audio: [audio], subtitles: [] } };
+}
+
+function getCustomTag({ native }: IAudioMetadata, pattern: RegExp): string | undefined {
+  const value = Object.values(native)
+    .flat()
+    .find(({ id }) => pattern.test(id))?.value;
+  return typeof value === "string" ? value : undefined;
+}
+
+function getMusicTags(common: ICommonTagsResult): AudioTags {
+  return {
+    title: common.title,
+    artist: common.getArtist(),
+    albumTitle: common.album,
+    albumArtist: common.albumArtist ?? common.albumArtists?.[0],
+    isCompilation: common.compilation,
+    year: parseYear(common.year),
+    genres: splitGenres(common.genres ?? []),
+    discNumber: parseInteger(common.discNumber) || undefined,
+    trackNumber: parseInteger(common.trackNumber) || undefined,
+  };
+}
+
+function getAudiobookTags(parsed: IAudioMetadata): AudioTags {
+  const { common } = parsed;
+  return {
+    overview: common.longDescription ?? common.description?.[0] ?? getCustomTag(parsed, /:description$/i),
+    narrator: getCustomTag(parsed, /(^|:)(narrator|narratedby)$|^©nrt$/i) ?? common.composers?.join(", "),
+    seriesTitle: getCustomTag(parsed, /(^|:)series$/i) ?? common.movement,
+    volumeNumber: parseDecimal(getCustomTag(parsed, /(^|:)series[-_]?part$/i) ?? common.movementNumber),
+  };
+}
+
+function getChapters({ chapters = [] }: IFormat): ChapterEntry[] {
+  return chapters
+    .map(({ title, start, timeScale = 1 }) => ({ title, startMs: convertToMilliseconds(start / timeScale) ?? 0 }))
+    .sort((first, second) => first.startMs - second.startMs);
+}
+
+async function probeAudio(path: string): Promise<AudioDescription> {
+  const { properties, tags, chapters } = await probeMedia(path);
+  if (properties.streams.audio.length === 0 || properties.durationMs === null) {
+    throw new UnreadableFileError("The file holds no audio");
+  }
+  return {
+    properties: { ...properties, streams: { ...properties.streams, video: null } },
+    chapters,
+    tags: {
+      title: getTag(tags, "title"),
+      artist: getTag(tags, "artist"),
+      albumTitle: getTag(tags, "album"),
+      albumArtist: getTag(tags, "album_artist"),
+      year: parseYear(getTag(tags, "date")),
+      genres: splitGenres([getTag(tags, "genre") ?? ""]),
+      discNumber: parseInteger(getTag(tags, "disc")),
+      trackNumber: parseInteger(getTag(tags, "track")),
+    },
+  };
+}
+
+/** Reads tags in process, and starts ffprobe only for a file that the tag reader can't describe. */
+export async function readAudio(path: string, purpose: "music" | "audiobook"): Promise<AudioDescription> {
+  const isAudiobook = purpose === "audiobook";
+  const parsed = await parseAudioFile(path, {
+    duration: true,
+    estimateDuration: true,
+    skipCovers: true,
+    skipPostHeaders: true,
+    id3v23Separator: "",
+    includeChapters: isAudiobook,
+    maxChapterCount: LIMITS.chapterCount,
+  }).catch(() => undefined);
+  if (!parsed) return probeAudio(path);
+
+  const tags = { ...getMusicTags(parsed.common), ...(isAudiobook && getAudiobookTags(parsed)) };
+  const chapters = getChapters(parsed.format);
+  const properties = getProperties(parsed.format);
+  if (properties) return { properties, tags, chapters };
+  const probed = await probeAudio(path);
+  return { properties: probed.properties, tags, chapters: chapters.length > 0 ? chapters : probed.chapters };
+}
+
+/** The front cover, or else the first picture. */
+export async function readAudioCover(path: string): Promise<Uint8Array | undefined> {
+  const { getCover } = await (libraryPromise ??= import("music-metadata"));
+  return getCover(await parseAudioFile(path, { skipPostHeaders: true }))?.data;
+}

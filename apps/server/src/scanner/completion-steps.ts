@@ -1,0 +1,28 @@
+import { sql } from "drizzle-orm";
+import { queueArtworkAnalysis } from "../artwork/analysis-job";
+import { deleteUnusedArtwork } from "../artwork/cleanup";
+import type { ServerContext } from "../context";
+import type { LibraryRow } from "../libraries/schema";
+import { lockCatalog } from "./store/catalog-lock";
+import { updateDerivedFields, updateMissingItems } from "./store/derived-fields";
+
+type CompletionStep = (context: ServerContext, library: LibraryRow) => Promise<void>;
+
+async function updateCatalog({ database }: ServerContext, library: LibraryRow): Promise<void> {
+  await database.transaction(async (transaction) => {
+    await lockCatalog(transaction);
+    const scope = sql`item.library_id = ${library.id}`;
+    await updateMissingItems(transaction, scope);
+    await updateDerivedFields(transaction, scope);
+  });
+}
+
+/**
+ * These run in order after a scan that changed the catalog has indexed its files, and before it is `completed`.
+ * A crash repeats them, so each must be idempotent.
+ */
+export const COMPLETION_STEPS: CompletionStep[] = [
+  updateCatalog,
+  deleteUnusedArtwork,
+  ({ database }) => queueArtworkAnalysis(database),
+];

@@ -1,0 +1,59 @@
+import { join } from "node:path";
+import type { ArtworkSource, ArtworkLocation } from "../artwork/source";
+import { readTextFile } from "../formats/text";
+import type { FileEntry } from "./walk";
+
+export interface FileFailure {
+  message: string;
+  /** The cause lies outside the file's content, so the next scan tries again. */
+  isTransient: boolean;
+}
+
+function describeFailure(error: unknown): FileFailure {
+  const { message, syscall, code, cause } = error as NodeJS.ErrnoException;
+  const systemCode = syscall ? code : (cause as NodeJS.ErrnoException | undefined)?.code;
+  return { message: syscall ? `It can't be read (${code})` : message, isTransient: typeof systemCode === "string" && /^E[A-Z]+$/.test(systemCode) };
+}
+
+/** Opens the files of one unit, and records what goes wrong instead of throwing. */
+export class UnitReader {
+  readonly failures = new Map<string, FileFailure>();
+  /** Problems that leave the files playable, such as a broken sidecar. */
+  readonly warnings: FileFailure[] = [];
+
+  constructor(private readonly rootPath: string) {}
+
+  getPath(file: FileEntry): string {
+    return join(this.rootPath, file.path);
+  }
+
+  async readMedia<Result>(file: FileEntry, read: (path: string) => Promise<Result>): Promise<Result | undefined> {
+    if (this.failures.has(file.path)) return undefined;
+    if (file.error !== undefined || file.sizeBytes === 0) {
+      this.failures.set(file.path, { message: file.error ?? "The file is empty", isTransient: false });
+      return undefined;
+    }
+    try {
+      return await read(this.getPath(file));
+    } catch (error) {
+      this.failures.set(file.path, describeFailure(error));
+      return undefined;
+    }
+  }
+
+  readonly addWarning = (error: unknown, subject = "Some metadata"): undefined => {
+    const failure = describeFailure(error);
+    this.warnings.push({ ...failure, message: `${subject} was skipped: ${failure.message}` });
+  };
+
+  async readSidecar<Result>(file: FileEntry | undefined, parse: (text: string) => Promise<Result>): Promise<Result | undefined> {
+    if (!file) return undefined;
+    return readTextFile(this.getPath(file))
+      .then(parse)
+      .catch((error: unknown) => this.addWarning(error, file.path));
+  }
+
+  createArtwork(file: FileEntry | undefined, location: ArtworkLocation = { type: "image" }): ArtworkSource | undefined {
+    return file && { path: this.getPath(file), sizeBytes: file.sizeBytes, modifiedAtMs: file.modifiedAtMs, ...location };
+  }
+}

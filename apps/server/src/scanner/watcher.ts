@@ -1,0 +1,92 @@
+import { realpath, stat } from "node:fs/promises";
+import { relative, sep } from "node:path";
+import type { AsyncSubscription } from "@parcel/watcher";
+import pLimit from "p-limit";
+import type { ServerContext } from "../context";
+import { libraries } from "../libraries/schema";
+import { SETTLE_TIME_MS } from "./discovery";
+import { isSystemName } from "./naming/ignored";
+import { queueScan } from "./scan-jobs";
+
+/** A steady stream of changes, such as a long copy, starts a scan this often. */
+const MAXIMUM_DELAY_MS = 60_000;
+const REFRESH_INTERVAL_MS = 10 * 60_000;
+/** Left to choose on Linux, the library first starts a shell to look for Watchman. */
+const BACKEND = process.platform === "linux" ? "inotify" : undefined;
+
+export interface LibraryWatcher {
+  /** Follows the libraries' current roots. */
+  refresh: () => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+/** Queues a scan of a library once its directories have been quiet for a moment. */
+export function createLibraryWatcher({ database, logger }: ServerContext): LibraryWatcher {
+  const subscriptions = new Map<string, AsyncSubscription>();
+  const pendingScans = new Map<string, { timer: NodeJS.Timeout; deadline: number }>();
+  const runExclusively = pLimit(1);
+  let isStopped = false;
+
+  function scheduleScan(libraryId: string): void {
+    if (isStopped) return;
+    const pending = pendingScans.get(libraryId);
+    clearTimeout(pending?.timer);
+    const deadline = pending?.deadline ?? Date.now() + MAXIMUM_DELAY_MS;
+    const timer = setTimeout(() => {
+      pendingScans.delete(libraryId);
+      queueScan(database, libraryId, "watcher").catch((error: unknown) => logger.warn({ err: error, libraryId }, "Can't queue a scan"));
+    }, Math.max(Math.min(SETTLE_TIME_MS, deadline - Date.now()), 0));
+    pendingScans.set(libraryId, { timer, deadline });
+  }
+
+  async function subscribeToRoot(libraryId: string, rootPath: string): Promise<AsyncSubscription> {
+    const { subscribe } = (await import("@parcel/watcher")).default;
+    const directory = await realpath(rootPath);
+    const isRelevant = ({ path }: { path: string }): boolean => !relative(directory, path).split(sep).some(isSystemName);
+    // An error means that events were dropped.
+    return subscribe(directory, (error, events) => (error || events.some(isRelevant)) && scheduleScan(libraryId), { backend: BACKEND });
+  }
+
+  async function updateSubscriptions(): Promise<void> {
+    const rows = isStopped ? [] : await database.select().from(libraries);
+    const roots = new Map<string, { libraryId: string; rootPath: string }>();
+    for (const { id: libraryId, paths } of rows) {
+      for (const rootPath of paths) {
+        // A root that was mounted or created again is another directory, which needs a new subscription.
+        const stats = await stat(rootPath).catch(() => undefined);
+        if (stats) roots.set(`${libraryId}:${stats.dev}:${stats.ino}`, { libraryId, rootPath });
+      }
+    }
+    for (const [libraryId, { timer }] of pendingScans) {
+      if (rows.some(({ id }) => id === libraryId)) continue;
+      clearTimeout(timer);
+      pendingScans.delete(libraryId);
+    }
+    for (const [key, subscription] of subscriptions) {
+      if (roots.has(key)) continue;
+      subscriptions.delete(key);
+      await subscription.unsubscribe().catch((error: Error) => logger.debug(`Can't stop a watcher: ${error.message}`));
+    }
+    for (const [key, { libraryId, rootPath }] of roots) {
+      if (subscriptions.has(key)) continue;
+      await subscribeToRoot(libraryId, rootPath).then(
+        (subscription) => subscriptions.set(key, subscription),
+        (error: Error) => logger.warn(`Can't watch ${rootPath}, so only scheduled scans find its changes: ${error.message}`),
+      );
+    }
+  }
+
+  function refresh(): Promise<void> {
+    return runExclusively(updateSubscriptions).catch((error: unknown) => logger.warn({ err: error }, "Can't update the watchers"));
+  }
+
+  const refreshTimer = setInterval(() => void refresh(), REFRESH_INTERVAL_MS).unref();
+  return {
+    refresh,
+    stop() {
+      isStopped = true;
+      clearInterval(refreshTimer);
+      return refresh();
+    },
+  };
+}
