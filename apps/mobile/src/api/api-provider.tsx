@@ -1,10 +1,10 @@
-import { createStore, Provider, useAtomValue } from "jotai";
+import { createStore, Provider, useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
 import { SWRConfig, type SWRConfiguration } from "swr";
 import { usePlatform } from "../platform/context";
 import type { PlatformAdapters } from "../platform/types";
 import { providedPlatformAtom, savedStateAtom } from "./saved-servers";
-import { activeConnectionAtom, openConnectionAtom } from "./session";
+import { activeConnectionAtom, openConnectionAtom, refreshServerAtom } from "./session";
 import { startSynchronization } from "./synchronization";
 
 /** SWR's own triggers need a browser; `startSynchronization` and `useRevalidation` replace them. */
@@ -27,9 +27,10 @@ function createSessionStore(platform: PlatformAdapters): ReturnType<typeof creat
 function Synchronization(): null {
   const { network } = usePlatform();
   const connection = useAtomValue(activeConnectionAtom);
+  const refreshServer = useSetAtom(refreshServerAtom);
   useEffect(
-    () => (connection ? startSynchronization(connection, network) : undefined),
-    [connection, network],
+    () => (connection ? startSynchronization(connection, network, refreshServer) : undefined),
+    [connection, network, refreshServer],
   );
   return null;
 }

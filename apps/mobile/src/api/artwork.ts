@@ -1,6 +1,6 @@
 import type { Item } from "@mantel/contract/items";
 import type { ImageSource } from "expo-image";
-import { useAtomValue } from "jotai";
+import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 import { PixelRatio } from "react-native";
 import { activeServerAtom } from "./saved-servers";
@@ -9,6 +9,8 @@ import { activeConnectionAtom } from "./session";
 /** Few widths, so that cards of similar sizes share one cached image. */
 const PIXEL_WIDTHS = [160, 240, 360, 480, 720, 1080, 1440, 1920];
 const MAXIMUM_PIXEL_WIDTH = 2560;
+
+const baseUrlAtom = atom((get) => get(activeServerAtom)?.baseUrl);
 
 /**
  * An expo-image source for `image` shown `displayWidth` points wide, or null when the item has none.
@@ -19,7 +21,7 @@ export function useArtworkSource(
   image: "artwork" | "backdrop",
   displayWidth: number,
 ): ImageSource | null {
-  const baseUrl = useAtomValue(activeServerAtom)?.baseUrl;
+  const baseUrl = useAtomValue(baseUrlAtom);
   const connectionKey = useAtomValue(activeConnectionAtom)?.key;
   const path = image === "artwork" ? item?.artworkUrl : item?.backdropUrl;
   const requiredWidth = displayWidth * PixelRatio.get();

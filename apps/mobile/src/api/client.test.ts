@@ -46,6 +46,16 @@ test("a 5xx reads Server error, try again", async () => {
   expect(await request.catch(getErrorMessage)).toBe("Server error, try again");
 });
 
+test("a reverse proxy's 502 counts as an unreachable server", async () => {
+  const onReachability = jest.fn();
+
+  await Promise.allSettled([
+    createClient(respondWith(502, "Bad Gateway"), { onReachability }).get("/api/home", homeSchema),
+  ]);
+
+  expect(onReachability).toHaveBeenCalledWith(false);
+});
+
 test.each([200, 404])("an HTML page with status %i is an unexpected response", async (status) => {
   const request = createClient(respondWith(status, "<html>")).get("/api/home", z.unknown());
 

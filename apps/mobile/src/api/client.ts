@@ -4,6 +4,8 @@ import { ApiError } from "./errors";
 import { parseJson, parseResponse } from "./parse-response";
 
 const REQUEST_TIMEOUT_MS = 8_000;
+/** What a reverse proxy answers, without JSON, while the server behind it is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
 
 export interface ApiRequest {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
@@ -91,7 +93,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   async function send<Data>(request: ApiRequest, schema: z.ZodType<Data>): Promise<Data> {
     const token = options.getToken?.();
     const { status, body } = await fetchResponse(request, token);
-    options.onReachability?.(true);
+    options.onReachability?.(body !== undefined || !GATEWAY_STATUSES.includes(status));
     if (status === 401 && token === options.getToken?.()) options.onUnauthorized?.();
     if (status >= 400) throw createStatusError(request, status, body);
 

@@ -1,7 +1,7 @@
 import type { Page } from "@mantel/contract/common";
 import { useFocusEffect } from "expo-router";
 import { useAtomValue } from "jotai";
-import { useCallback, useMemo, useRef } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import useSWR from "swr";
 import useSWRInfinite from "swr/infinite";
 import type { z } from "zod";
@@ -69,6 +69,12 @@ function useRevalidation(connection: Connection | null, mutate: () => Promise<un
   );
 }
 
+/** False once the account has changed under a mounted screen, whose previous data is then someone else's. */
+function useIsInitialConnection(connection: Connection | null): boolean {
+  const [initialConnection] = useState(connection);
+  return connection === initialConnection;
+}
+
 /** GETs `path` for the active account; a null `path` fetches nothing. `schema` must be a constant. */
 export function useQuery<Data>(
   path: string | null,
@@ -76,6 +82,7 @@ export function useQuery<Data>(
   { isPersisted = true, keepPreviousData = false }: QueryOptions = {},
 ): Query<Data> {
   const connection = useAtomValue(activeConnectionAtom);
+  const isInitialConnection = useIsInitialConnection(connection);
   const fallbackData = useMemo(
     () => (path === null ? undefined : connection?.responseCache.read(path, schema)),
     [connection, path, schema],
@@ -83,7 +90,7 @@ export function useQuery<Data>(
   const { data, error, isValidating, mutate } = useSWR<Data, Error, [string, string] | null>(
     connection && path !== null ? [connection.key, path] : null,
     connection && (([, keyPath]) => fetchResource(connection, keyPath, schema, isPersisted)),
-    { fallbackData, keepPreviousData },
+    { fallbackData, keepPreviousData: keepPreviousData && isInitialConnection },
   );
   const refresh = useCallback(() => mutate(), [mutate]);
   useRevalidation(connection, refresh);
@@ -120,12 +127,18 @@ export function usePagedQuery<Entry>(
   { isPersisted = true, keepPreviousData = false }: QueryOptions = {},
 ): PagedQuery<Entry> {
   const connection = useAtomValue(activeConnectionAtom);
+  const isInitialConnection = useIsInitialConnection(connection);
   const { data, error, isValidating, mutate, size, setSize } = useSWRInfinite<Page<Entry>, Error>(
     (pageIndex) =>
       connection && path !== null ? [connection.key, appendPageNumber(path, pageIndex + 1)] : null,
     connection &&
       (([, pagePath]: [string, string]) => fetchResource(connection, pagePath, schema, isPersisted)),
-    { keepPreviousData, parallel: true, revalidateFirstPage: false, revalidateOnMount: true },
+    {
+      keepPreviousData: keepPreviousData && isInitialConnection,
+      parallel: true,
+      revalidateFirstPage: false,
+      revalidateOnMount: true,
+    },
   );
   const refresh = useCallback(() => mutate(), [mutate]);
   useRevalidation(connection, refresh);

@@ -57,6 +57,11 @@ export const saveServerAtom = atom(null, (get, set, baseUrl: string, { id, name,
   else set(savedStateAtom, { servers: [...servers, { ...details, accounts: [] }] });
 });
 
+/** Records a saved server's current name and version. */
+export const refreshServerAtom = atom(null, (_get, set, { id, name, version }: ServerInfo) => {
+  set(updateServerAtom, id, () => ({ name, version, lastReachableAt: new Date().toISOString() }));
+});
+
 /** Makes a server active with no account, which leads to Sign In. Its accounts stay saved. */
 export const selectServerAtom = atom(null, (_get, set, serverId: string) => {
   set(savedStateAtom, { activeServerId: serverId, activeAccountId: null });

@@ -1,4 +1,4 @@
-import { serverInfoSchema } from "@mantel/contract/accounts";
+import { serverInfoSchema, type ServerInfo } from "@mantel/contract/accounts";
 import { AppState } from "react-native";
 import type { Network } from "../platform/types";
 import type { Connection } from "./connection";
@@ -9,7 +9,11 @@ const RETRY_INTERVAL_MS = 3_000;
  * Replays pending writes and refetches when the app returns to the foreground or the server becomes
  * reachable again. Returns the function that stops it.
  */
-export function startSynchronization(connection: Connection, network: Network): () => void {
+export function startSynchronization(
+  connection: Connection,
+  network: Network,
+  onServerInfo: (info: ServerInfo) => void,
+): () => void {
   let isProbing = false;
 
   function synchronize(): void {
@@ -17,11 +21,11 @@ export function startSynchronization(connection: Connection, network: Network): 
     connection.revalidations.emit();
   }
 
-  /** The client reports the outcome to `connection`, so the response itself is unused. */
+  /** The client reports the outcome to `connection`, so a failure needs no handling here. */
   async function probeServer(): Promise<void> {
     if (isProbing) return;
     isProbing = true;
-    await Promise.allSettled([connection.client.get("/api/info", serverInfoSchema)]);
+    await connection.client.get("/api/info", serverInfoSchema).then(onServerInfo, () => {});
     isProbing = false;
   }
 
@@ -37,6 +41,7 @@ export function startSynchronization(connection: Connection, network: Network): 
     if (!connection.isOffline()) synchronize();
   });
   void connection.pendingWrites.flush();
+  void probeServer();
 
   return () => {
     clearInterval(retryTimer);

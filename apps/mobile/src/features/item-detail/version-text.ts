@@ -19,8 +19,12 @@ function formatCodec(codec: string | null): string | null {
   return codec && (CODEC_NAMES[codec] ?? codec.toUpperCase());
 }
 
+export function formatAudio(codec: string | null, channelCount: number | null): string {
+  return [formatCodec(codec), channelCount && CHANNEL_LAYOUTS[channelCount]].filter(Boolean).join(" ");
+}
+
 /** A cropped film is named after its width: 1920×800 is 1080p. */
-function formatResolution({ width, height }: MediaVersion): string | null {
+export function formatResolution({ width, height }: MediaVersion): string | null {
   if (!width || !height) return null;
   const lineCount = Math.max(Math.min(width, height), (Math.max(width, height) * 9) / 16);
   if (lineCount >= 2000) return "4K";
@@ -49,10 +53,11 @@ export function formatVersionDetails({
   bitrate,
   container,
 }: MediaVersion): string {
-  const audio = [formatCodec(audioCodec), audioChannelCount && CHANNEL_LAYOUTS[audioChannelCount]]
-    .filter(Boolean)
-    .join(" ");
-  return joinFacts(audio, formatBitrate(bitrate), container.toUpperCase());
+  return joinFacts(
+    formatAudio(audioCodec, audioChannelCount),
+    formatBitrate(bitrate),
+    container.toUpperCase(),
+  );
 }
 
 export function getVersionBadges(version: MediaVersion | undefined): string[] {

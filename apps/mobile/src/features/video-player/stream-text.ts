@@ -1,6 +1,7 @@
 import type { MediaVersion } from "@mantel/contract/items";
 import type { PlaybackSession } from "@mantel/contract/playback";
 import { joinFacts } from "../cards/item-text";
+import { formatAudio, formatResolution } from "../item-detail/version-text";
 
 /** Hermes has no `Intl.DisplayNames`. The codes are ISO 639-1, 639-2/B and 639-2/T. */
 const LANGUAGE_CODES: Record<string, string[]> = {
@@ -31,29 +32,15 @@ function getLanguageName(code: string | null): string | null {
   return entry?.[0] ?? code.toUpperCase();
 }
 
-const AUDIO_CODEC_NAMES: Record<string, string> = {
-  ac3: "AC-3",
-  eac3: "E-AC-3",
-  truehd: "TrueHD",
-  opus: "Opus",
-  vorbis: "Vorbis",
-};
-const CHANNEL_LAYOUT_NAMES: Record<number, string> = { 1: "mono", 2: "stereo", 6: "5.1", 8: "7.1" };
-
 export function describeResolution(version: MediaVersion | undefined): string {
   if (!version?.width || !version.height) return "Unknown";
-  const { width, height } = version;
-  // A cropped widescreen picture is named after the 16:9 frame that holds it.
-  const frameHeight = Math.max(Math.min(width, height), Math.round((Math.max(width, height) * 9) / 16));
-  return joinFacts(frameHeight >= 2100 ? "4K" : `${frameHeight}p`, `${width} × ${height}`);
+  return joinFacts(formatResolution(version), `${version.width} × ${version.height}`);
 }
 
 export function describeAudioTrack({ audioTracks, audioTrack }: PlaybackSession): string {
   const track = audioTracks.find(({ index }) => index === audioTrack);
   if (!track) return "None";
-  const codecName = AUDIO_CODEC_NAMES[track.codec] ?? track.codec.toUpperCase();
-  const layoutName = CHANNEL_LAYOUT_NAMES[track.channelCount] ?? `${track.channelCount} channels`;
-  return joinFacts(getLanguageName(track.language), `${codecName} ${layoutName}`);
+  return joinFacts(getLanguageName(track.language), formatAudio(track.codec, track.channelCount));
 }
 
 export function describeSubtitleTrack({ subtitleTracks, subtitleTrack }: PlaybackSession): string {
