@@ -14,6 +14,8 @@ import { ASPECT_RATIOS } from "./kinds";
 
 const TEXT_SCRIM_ALPHA = 0.72;
 const SCRIM_RAMP_HEIGHT = 130;
+/** Backdrops leave their left side to a title, so a narrow crop keeps more of the right. */
+const FOCAL_POSITION = { left: "68%", top: "50%" } as const;
 
 interface BackdropHeroProps {
   item: Item;
@@ -21,8 +23,8 @@ interface BackdropHeroProps {
   image: "artwork" | "backdrop" | null;
   /** The hero grows past this when its text needs more. */
   height: number;
-  /** How far below the safe area the top scrim must keep controls legible. */
-  controlsHeight: number;
+  /** The height of text that floats below the top bar and needs a scrim. */
+  topTextHeight?: number;
   children: ReactNode;
 }
 
@@ -36,7 +38,7 @@ export function BackdropHero({
 }: BackdropHeroProps): ReactNode {
   const { width, gutter } = useLayout();
   const { top } = useSafeAreaInsets();
-  const coverWidth = Math.max(width, item.kind === "artist" ? height : height * ASPECT_RATIOS.wide);
+  const coverWidth = Math.max(width, height * ASPECT_RATIOS.wide);
   const source = useArtworkSource(image && item, image ?? "artwork", coverWidth);
   const tint = calculateBackdropTint(item.tint);
   const fade = (alpha: number): string => applyAlpha(tint, alpha);
@@ -58,15 +60,20 @@ export function BackdropHero({
             aria-hidden
             source={source}
             contentFit="cover"
+            contentPosition={FOCAL_POSITION}
             cachePolicy="memory-disk"
             transition={durationsMs.imageFade}
             style={StyleSheet.absoluteFill}
           />
         )}
         <LinearGradient
-          colors={[fade(0.8), fade(controlsHeight > 60 ? TEXT_SCRIM_ALPHA : 0.3), fade(0.2), fade(0)]}
-          locations={[0, 0.62, 0.84, 1]}
-          style={[styles.layer, { top: 0, height: (top + controlsHeight) * 1.4 }]}
+          colors={
+            hasTopText
+              ? [fade(0.85), fade(TEXT_SCRIM_ALPHA), fade(0.3), fade(0.08), fade(0)]
+              : [fade(0.65), fade(0.2), fade(0.07), fade(0.02), fade(0)]
+          }
+          locations={[0, 0.55, 0.76, 0.9, 1]}
+          style={[styles.layer, { top: 0, height: controlsBottom * 1.5 }]}
         />
         <View style={[styles.content, { paddingHorizontal: gutter }]}>
           <LinearGradient
