@@ -40,7 +40,7 @@ export const textVariants = {
   button: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   bodyMedium: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21, letterSpacing: -0.1 },
-  label: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18, letterSpacing: -0.1 },
   footnote: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
   micro: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 14 },

@@ -9,14 +9,17 @@ import { ThemeProvider } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { getProgressFraction, isCompleted } from "./item-text";
 
-/** The progress bar or the check mark on top of an `Artwork`. */
-export function ProgressOverlay({ item }: { item: Item }): ReactNode {
+/** The progress bar or the check mark on top of an `Artwork`. `isFlush` keeps the bar off a cover's title. */
+export function ProgressOverlay({ item, isFlush }: { item: Item; isFlush?: boolean }): ReactNode {
   const fraction = getProgressFraction(item);
   return (
     <ThemeProvider name="artwork">
       {fraction !== null && (
-        <LinearGradient colors={["rgba(0,0,0,0)", "rgba(0,0,0,0.6)"]} style={styles.progress}>
-          <ProgressBar fraction={fraction} height={3} />
+        <LinearGradient
+          colors={["rgba(0,0,0,0)", "rgba(0,0,0,0.6)"]}
+          style={[styles.progress, !isFlush && styles.inset]}
+        >
+          <ProgressBar fraction={fraction} height={isFlush ? 4 : 3} />
         </LinearGradient>
       )}
       {isCompleted(item) && (
@@ -29,14 +32,8 @@ export function ProgressOverlay({ item }: { item: Item }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  progress: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
-    padding: spacing.sm,
-    paddingTop: spacing.xl,
-  },
+  progress: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  inset: { padding: spacing.sm, paddingTop: spacing.xl },
   check: {
     position: "absolute",
     top: 6,

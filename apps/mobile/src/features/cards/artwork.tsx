@@ -7,7 +7,6 @@ import { useArtworkSource } from "../../api/artwork";
 import { Icon } from "../../ui/icon";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { calculateTint } from "../../ui/tint";
 import { durationsMs, radii, spacing } from "../../ui/tokens";
 import { createSerifStyle } from "../../ui/typography";
 import { KIND_APPEARANCES } from "./kinds";
@@ -20,7 +19,7 @@ interface ArtworkProps {
   height: number;
   image?: "artwork" | "backdrop";
   radius?: number;
-  /** Shows the whole image on its tint instead of filling the frame. */
+  /** Shows the whole image on a blurred copy instead of filling the frame. */
   isUncropped?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -40,16 +39,22 @@ export function Artwork({
   const theme = useTheme();
   const source = useArtworkSource(item, image, width);
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
-  const thumbhash = image === "artwork" && !isUncropped ? item.thumbhash : null;
+  const thumbhash = image === "artwork" ? item.thumbhash : null;
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : null), [thumbhash]);
-  const backgroundColor =
-    isUncropped && item.tint ? calculateTint(item.tint, theme) : theme.colors.surfaceRaised;
+  const backgroundColor = theme.colors.surfaceRaised;
   return (
     <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius, backgroundColor }, style]}>
+      {isUncropped && placeholder && (
+        <Image
+          placeholder={placeholder}
+          placeholderContentFit="fill"
+          style={[StyleSheet.absoluteFill, styles.blurredCopy]}
+        />
+      )}
       {source && source !== failedSource ? (
         <Image
           source={source}
-          placeholder={placeholder}
+          placeholder={isUncropped ? null : placeholder}
           placeholderContentFit="cover"
           contentFit={isUncropped ? "contain" : "cover"}
           recyclingKey={item.id}
@@ -127,6 +132,7 @@ export function BookCover({ item, width }: { item: Item; width: number }): React
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
+  blurredCopy: { opacity: 0.4 },
   outline: { borderWidth: 1 },
   missing: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
   missingTitle: { alignSelf: "stretch", paddingHorizontal: spacing.md },

@@ -10,6 +10,7 @@ import { themes } from "../../ui/palettes";
 import { ThemeProvider, useTheme } from "../../ui/theme";
 import { applyAlpha, calculateBackdropTint, calculateTint } from "../../ui/tint";
 import { durationsMs, radii, spacing } from "../../ui/tokens";
+import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { ASPECT_RATIOS } from "./kinds";
 
 const TEXT_SCRIM_ALPHA = 0.72;
@@ -33,13 +34,14 @@ export function BackdropHero({
   item,
   image,
   height,
-  controlsHeight,
+  topTextHeight = 0,
   children,
 }: BackdropHeroProps): ReactNode {
   const { width, gutter } = useLayout();
   const { top } = useSafeAreaInsets();
   const coverWidth = Math.max(width, height * ASPECT_RATIOS.wide);
   const source = useArtworkSource(image && item, image ?? "artwork", coverWidth);
+  const controlsBottom = top + TOP_BAR_HEIGHT + topTextHeight;
   const tint = calculateBackdropTint(item.tint);
   const fade = (alpha: number): string => applyAlpha(tint, alpha);
   return (
@@ -50,7 +52,7 @@ export function BackdropHero({
           {
             width,
             minHeight: height,
-            paddingTop: top + controlsHeight,
+            paddingTop: controlsBottom,
             backgroundColor: calculateTint(item.tint, themes.dark),
           },
         ]}
@@ -68,7 +70,7 @@ export function BackdropHero({
         )}
         <LinearGradient
           colors={
-            hasTopText
+            topTextHeight > 0
               ? [fade(0.85), fade(TEXT_SCRIM_ALPHA), fade(0.3), fade(0.08), fade(0)]
               : [fade(0.65), fade(0.2), fade(0.07), fade(0.02), fade(0)]
           }

@@ -73,7 +73,7 @@ export const ItemCard = memo(function ItemCard({
       onLongPress={() => openItemActions(item)}
     >
       <ItemArtwork item={item} width={width}>
-        {libraryKind !== "music" && <ProgressOverlay item={item} />}
+        {libraryKind !== "music" && <ProgressOverlay item={item} isFlush />}
       </ItemArtwork>
     </Card>
   );

@@ -8,7 +8,6 @@ import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
-import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
 import { ItemArtwork } from "../cards/item-card";
 import { useItemNavigation } from "../cards/item-navigation";
@@ -68,7 +67,7 @@ function HeroPage({ item }: { item: Item }): ReactNode {
       item={item}
       image={item.backdropUrl ? "backdrop" : null}
       height={top + HERO_HEIGHT}
-      controlsHeight={TOP_BAR_HEIGHT + KIND_TABS_HEIGHT}
+      topTextHeight={KIND_TABS_HEIGHT}
     >
       {!item.backdropUrl && (
         <View style={styles.cover}>

@@ -10,8 +10,8 @@ import { BackButton, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 import { TopBar, useScrollThreshold } from "../../ui/top-bar";
+import { getLandscapeImage } from "../cards/continue-card";
 import { useItemNavigation } from "../cards/item-navigation";
-import { getHeroImage } from "./detail-hero";
 import type { DetailProps } from "./detail-loader";
 
 /** The scroll offset at which the hero's title nears the top bar. */
@@ -27,7 +27,7 @@ interface DetailFrameProps {
 export function DetailFrame({ item, children }: DetailFrameProps): ReactNode {
   const [isScrolled, onScroll] = useScrollThreshold(TITLE_OFFSET);
   const { openItemActions } = useItemNavigation();
-  const hasBackdrop = getHeroImage(item) !== null;
+  const hasBackdrop = getLandscapeImage(item) !== null;
   const variant = hasBackdrop && !isScrolled ? "overlay" : undefined;
   return (
     <Screen isFullBleed hasDarkTop={hasBackdrop && !isScrolled}>

@@ -10,7 +10,6 @@ import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
-import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
 import { getLandscapeImage } from "../cards/continue-card";
 import { ItemArtwork } from "../cards/item-card";
@@ -18,11 +17,6 @@ import { formatFacts } from "../cards/item-text";
 import { KIND_APPEARANCES } from "../cards/kinds";
 
 const LONG_TITLE_LENGTH = 22;
-
-/** The image that fills the hero; with null, the cover stands on its tint. */
-export function getHeroImage(item: Item): "artwork" | "backdrop" | null {
-  return getLandscapeImage(item) ?? (item.kind === "artist" && item.artworkUrl ? "artwork" : null);
-}
 
 interface DetailHeroProps {
   item: Item;
@@ -35,6 +29,7 @@ interface DetailHeroProps {
   children: ReactNode;
 }
 
+/** The item's landscape image behind its title; without one, its cover on its tint. */
 export function DetailHero({
   item,
   height = 440,
@@ -43,7 +38,7 @@ export function DetailHero({
   children,
 }: DetailHeroProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const image = getHeroImage(item);
+  const image = getLandscapeImage(item);
   const backdropVariant = item.title.length > LONG_TITLE_LENGTH ? "display" : "displayLarge";
   const content = (
     <>
@@ -58,7 +53,7 @@ export function DetailHero({
         </Text>
         {parentLink && (
           <Pressable role="link" {...parentLink} compactSize={24} style={image && styles.leadingLink}>
-            <Text variant="bodyMedium" color={image ? "accent" : "text"} align="center" numberOfLines={1}>
+            <Text variant="bodyMedium" color="accent" align="center" numberOfLines={1}>
               {parentLink.label}
             </Text>
           </Pressable>
@@ -83,7 +78,7 @@ export function DetailHero({
   if (!image) return <CoverHero item={item}>{content}</CoverHero>;
   return (
     <HeroFrame item={item}>
-      <BackdropHero item={item} image={image} height={top + height} controlsHeight={TOP_BAR_HEIGHT}>
+      <BackdropHero item={item} image={image} height={top + height}>
         {content}
       </BackdropHero>
     </HeroFrame>
@@ -111,7 +106,7 @@ function CoverHero({ item, children }: { item: Item; children: ReactNode }): Rea
             boxShadow: `0 12px 28px ${shadow}`,
           }}
         >
-          <ItemArtwork item={item} width={isPortrait ? 164 : 220} />
+          <ItemArtwork item={item} width={isPortrait || item.kind === "artist" ? 164 : 210} />
         </View>
         {shape === "book" && (
           <View style={[styles.ledge, { backgroundColor: track, boxShadow: `0 8px 12px ${shadow}` }]} />
