@@ -71,7 +71,7 @@ export function Sheet({
       ]}
     >
       <View style={[styles.grabber, { backgroundColor: colors.track }]} />
-      <View style={styles.header}>
+      <View style={[styles.header, leading !== undefined && styles.tallHeader]}>
         {leading}
         <View style={styles.fill}>
           <Text role="heading" variant="sheetTitle" numberOfLines={2}>
@@ -161,6 +161,7 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: spacing.sm,
   },
+  tallHeader: { paddingTop: spacing.lg },
   action: { marginRight: -spacing.sm },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },

@@ -24,7 +24,7 @@ interface BackdropHeroProps {
   image: "artwork" | "backdrop" | null;
   /** The hero grows past this when its text needs more. */
   height: number;
-  /** The height of text that floats below the top bar and needs a scrim. */
+  /** The height of text that floats below the top bar. The image starts that much lower. */
   topTextHeight?: number;
   children: ReactNode;
 }
@@ -65,16 +65,16 @@ export function BackdropHero({
             contentPosition={FOCAL_POSITION}
             cachePolicy="memory-disk"
             transition={durationsMs.imageFade}
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, { top: topTextHeight }]}
           />
         )}
         <LinearGradient
           colors={
             topTextHeight > 0
-              ? [fade(0.85), fade(TEXT_SCRIM_ALPHA), fade(0.3), fade(0.08), fade(0)]
-              : [fade(0.65), fade(0.2), fade(0.07), fade(0.02), fade(0)]
+              ? [tint, tint, fade(TEXT_SCRIM_ALPHA), fade(0.3), fade(0.08), fade(0)]
+              : [fade(0.65), fade(0.48), fade(0.2), fade(0.07), fade(0.02), fade(0)]
           }
-          locations={[0, 0.55, 0.76, 0.9, 1]}
+          locations={[0, 0.26, 0.55, 0.76, 0.9, 1]}
           style={[styles.layer, { top: 0, height: controlsBottom * 1.5 }]}
         />
         <View style={[styles.content, { paddingHorizontal: gutter }]}>
