@@ -96,15 +96,13 @@ export function BackdropHero({
 /** Ends a hero: in the dark theme its tint runs on behind the next content; in the light theme it is rounded off. */
 export function HeroFrame({ item, children }: { item: Item; children: ReactNode }): ReactNode {
   const { colors, isDark } = useTheme();
-  if (!isDark) return <View style={styles.rounded}>{children}</View>;
+  const tint = calculateBackdropTint(item.tint);
+  if (!isDark) return <View style={[styles.rounded, { backgroundColor: tint }]}>{children}</View>;
   return (
     <View>
       {children}
       <View>
-        <LinearGradient
-          colors={[calculateBackdropTint(item.tint), colors.background]}
-          style={[styles.layer, styles.tail]}
-        />
+        <LinearGradient colors={[tint, colors.background]} style={[styles.layer, styles.tail]} />
       </View>
     </View>
   );
@@ -119,6 +117,7 @@ const styles = StyleSheet.create({
   tail: { top: 0, height: 280 },
   rounded: {
     overflow: "hidden",
+    paddingBottom: spacing.sm,
     marginBottom: spacing.sm,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
