@@ -1,5 +1,13 @@
 // These packages ship only ES modules, which jest must transform.
-const ESM_PACKAGES = ["jotai", "rettime", "until-async", "@open-draft", "lucide-react-native", "@shopify"];
+const ESM_PACKAGES = [
+  "jotai",
+  "thumbhash",
+  "rettime",
+  "until-async",
+  "@open-draft",
+  "lucide-react-native",
+  "@shopify",
+];
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -17,7 +17,7 @@ export function ProgressOverlay({ item, isFlush }: { item: Item; isFlush?: boole
       {fraction !== null && (
         <LinearGradient
           colors={["rgba(0,0,0,0)", "rgba(0,0,0,0.6)"]}
-          style={[styles.progress, !isFlush && styles.inset]}
+          style={[styles.progress, isFlush ? styles.flush : styles.inset]}
         >
           <ProgressBar fraction={fraction} height={isFlush ? 4 : 3} />
         </LinearGradient>
@@ -33,6 +33,7 @@ export function ProgressOverlay({ item, isFlush }: { item: Item; isFlush?: boole
 
 const styles = StyleSheet.create({
   progress: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  flush: { backgroundColor: "rgba(0,0,0,0.7)" },
   inset: { padding: spacing.sm, paddingTop: spacing.xl },
   check: {
     position: "absolute",

@@ -3,6 +3,7 @@ import { Image, type ImageSource } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { thumbHashToApproximateAspectRatio } from "thumbhash";
 import { useArtworkSource } from "../../api/artwork";
 import { Icon } from "../../ui/icon";
 import { Text } from "../../ui/text";
@@ -12,6 +13,7 @@ import { createSerifStyle } from "../../ui/typography";
 import { KIND_APPEARANCES } from "./kinds";
 
 const MINIMUM_TITLED_SIZE = 90;
+const MAXIMUM_JACKET_ASPECT_RATIO = 0.8;
 
 interface ArtworkProps {
   item: Item;
@@ -19,8 +21,6 @@ interface ArtworkProps {
   height: number;
   image?: "artwork" | "backdrop";
   radius?: number;
-  /** Shows the whole image on a blurred copy instead of filling the frame. */
-  isUncropped?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -32,7 +32,6 @@ export function Artwork({
   height,
   image = "artwork",
   radius = radii.poster,
-  isUncropped,
   style,
   children,
 }: ArtworkProps): ReactNode {
@@ -44,19 +43,12 @@ export function Artwork({
   const backgroundColor = theme.colors.surfaceRaised;
   return (
     <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius, backgroundColor }, style]}>
-      {isUncropped && placeholder && (
-        <Image
-          placeholder={placeholder}
-          placeholderContentFit="fill"
-          style={[StyleSheet.absoluteFill, styles.blurredCopy]}
-        />
-      )}
       {source && source !== failedSource ? (
         <Image
           source={source}
-          placeholder={isUncropped ? null : placeholder}
+          placeholder={placeholder}
           placeholderContentFit="cover"
-          contentFit={isUncropped ? "contain" : "cover"}
+          contentFit="cover"
           recyclingKey={item.id}
           cachePolicy="memory-disk"
           transition={durationsMs.imageFade}
@@ -104,6 +96,13 @@ function MissingArtwork({ item, size }: { item: Item; size: number }): ReactNode
   );
 }
 
+/** True for an ebook, and for an audiobook whose cover is a jacket rather than a square sleeve. */
+export function hasJacket({ kind, thumbhash }: Item): boolean {
+  if (kind !== "audiobook" || !thumbhash) return kind === "ebook";
+  const bytes = Uint8Array.from(atob(thumbhash), (character) => character.charCodeAt(0));
+  return thumbHashToApproximateAspectRatio(bytes) < MAXIMUM_JACKET_ASPECT_RATIO;
+}
+
 const SPINE_COLORS = [
   "rgba(0,0,0,0.32)",
   "rgba(255,255,255,0.22)",
@@ -132,7 +131,7 @@ export function BookCover({ item, width }: { item: Item; width: number }): React
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
-  blurredCopy: { opacity: 0.4 },
+
   outline: { borderWidth: 1 },
   missing: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
   missingTitle: { alignSelf: "stretch", paddingHorizontal: spacing.md },

@@ -17,7 +17,7 @@ import { getStartButton, useStartItem } from "../cards/start-item";
 
 /** Below the safe area. */
 export const HERO_HEIGHT = 384;
-const KIND_TABS_HEIGHT = 44;
+const KIND_TABS_HEIGHT = 36;
 const COVER_HEIGHT = 150;
 
 /** Pages through `items` by swiping; it never advances by itself. */

@@ -10,6 +10,7 @@ import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
+import { BookCover, hasJacket } from "../cards/artwork";
 import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
 import { getLandscapeImage } from "../cards/continue-card";
 import { ItemArtwork } from "../cards/item-card";
@@ -17,6 +18,8 @@ import { formatFacts } from "../cards/item-text";
 import { KIND_APPEARANCES } from "../cards/kinds";
 
 const LONG_TITLE_LENGTH = 22;
+const NARROW_COVER_WIDTH = 164;
+const WIDE_COVER_WIDTH = 210;
 
 interface DetailHeroProps {
   item: Item;
@@ -89,8 +92,8 @@ function CoverHero({ item, children }: { item: Item; children: ReactNode }): Rea
   const theme = useTheme();
   const { gutter } = useLayout();
   const { top } = useSafeAreaInsets();
-  const { shape } = KIND_APPEARANCES[item.kind];
-  const isPortrait = shape === "book" || shape === "poster";
+  const isBook = hasJacket(item);
+  const isNarrow = KIND_APPEARANCES[item.kind].shape === "poster" || item.kind === "artist";
   const { shadow, background, track } = theme.colors;
   return (
     <View style={[styles.coverHero, { paddingTop: top + 38, paddingHorizontal: gutter }]}>
@@ -106,9 +109,13 @@ function CoverHero({ item, children }: { item: Item; children: ReactNode }): Rea
             boxShadow: `0 12px 28px ${shadow}`,
           }}
         >
-          <ItemArtwork item={item} width={isPortrait || item.kind === "artist" ? 164 : 210} />
+          {isBook ? (
+            <BookCover item={item} width={NARROW_COVER_WIDTH} />
+          ) : (
+            <ItemArtwork item={item} width={isNarrow ? NARROW_COVER_WIDTH : WIDE_COVER_WIDTH} />
+          )}
         </View>
-        {shape === "book" && (
+        {isBook && (
           <View style={[styles.ledge, { backgroundColor: track, boxShadow: `0 8px 12px ${shadow}` }]} />
         )}
       </View>
