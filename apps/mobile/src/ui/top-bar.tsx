@@ -6,7 +6,7 @@ import { BarBackground } from "./bar-background";
 import { ThemeProvider, useTheme } from "./theme";
 import { durationsMs, spacing } from "./tokens";
 
-export const TOP_BAR_HEIGHT = 48;
+export const TOP_BAR_HEIGHT = 52;
 
 /** Whether a list has scrolled past `offset`, and the `onScroll` handler that tracks it. */
 export function useScrollThreshold(
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: spacing.md,
     height: TOP_BAR_HEIGHT,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
     pointerEvents: "box-none",
   },
 });

@@ -10,10 +10,13 @@ import { themes } from "../../ui/palettes";
 import { ThemeProvider, useTheme } from "../../ui/theme";
 import { applyAlpha, calculateBackdropTint, calculateTint } from "../../ui/tint";
 import { durationsMs, radii, spacing } from "../../ui/tokens";
+import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { ASPECT_RATIOS } from "./kinds";
 
 const TEXT_SCRIM_ALPHA = 0.72;
 const SCRIM_RAMP_HEIGHT = 130;
+/** Backdrops leave their left side to a title, so a narrow crop keeps more of the right. */
+const FOCAL_POSITION = { left: "68%", top: "50%" } as const;
 
 interface BackdropHeroProps {
   item: Item;
@@ -21,8 +24,8 @@ interface BackdropHeroProps {
   image: "artwork" | "backdrop" | null;
   /** The hero grows past this when its text needs more. */
   height: number;
-  /** How far below the safe area the top scrim must keep controls legible. */
-  controlsHeight: number;
+  /** The height of text that floats below the top bar. The image starts that much lower. */
+  topTextHeight?: number;
   children: ReactNode;
 }
 
@@ -31,13 +34,14 @@ export function BackdropHero({
   item,
   image,
   height,
-  controlsHeight,
+  topTextHeight = 0,
   children,
 }: BackdropHeroProps): ReactNode {
   const { width, gutter } = useLayout();
   const { top } = useSafeAreaInsets();
-  const coverWidth = Math.max(width, item.kind === "artist" ? height : height * ASPECT_RATIOS.wide);
+  const coverWidth = Math.max(width, height * ASPECT_RATIOS.wide);
   const source = useArtworkSource(image && item, image ?? "artwork", coverWidth);
+  const controlsBottom = top + TOP_BAR_HEIGHT + topTextHeight;
   const tint = calculateBackdropTint(item.tint);
   const fade = (alpha: number): string => applyAlpha(tint, alpha);
   return (
@@ -48,7 +52,7 @@ export function BackdropHero({
           {
             width,
             minHeight: height,
-            paddingTop: top + controlsHeight,
+            paddingTop: controlsBottom,
             backgroundColor: calculateTint(item.tint, themes.dark),
           },
         ]}
@@ -58,15 +62,20 @@ export function BackdropHero({
             aria-hidden
             source={source}
             contentFit="cover"
+            contentPosition={FOCAL_POSITION}
             cachePolicy="memory-disk"
             transition={durationsMs.imageFade}
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, { top: topTextHeight }]}
           />
         )}
         <LinearGradient
-          colors={[fade(0.8), fade(controlsHeight > 60 ? TEXT_SCRIM_ALPHA : 0.3), fade(0.2), fade(0)]}
-          locations={[0, 0.62, 0.84, 1]}
-          style={[styles.layer, { top: 0, height: (top + controlsHeight) * 1.4 }]}
+          colors={
+            topTextHeight > 0
+              ? [tint, tint, fade(TEXT_SCRIM_ALPHA), fade(0.3), fade(0.08), fade(0)]
+              : [fade(0.65), fade(0.48), fade(0.2), fade(0.07), fade(0.02), fade(0)]
+          }
+          locations={[0, 0.26, 0.55, 0.76, 0.9, 1]}
+          style={[styles.layer, { top: 0, height: controlsBottom * 1.5 }]}
         />
         <View style={[styles.content, { paddingHorizontal: gutter }]}>
           <LinearGradient
@@ -87,15 +96,13 @@ export function BackdropHero({
 /** Ends a hero: in the dark theme its tint runs on behind the next content; in the light theme it is rounded off. */
 export function HeroFrame({ item, children }: { item: Item; children: ReactNode }): ReactNode {
   const { colors, isDark } = useTheme();
-  if (!isDark) return <View style={styles.rounded}>{children}</View>;
+  const tint = calculateBackdropTint(item.tint);
+  if (!isDark) return <View style={[styles.rounded, { backgroundColor: tint }]}>{children}</View>;
   return (
     <View>
       {children}
       <View>
-        <LinearGradient
-          colors={[calculateBackdropTint(item.tint), colors.background]}
-          style={[styles.layer, styles.tail]}
-        />
+        <LinearGradient colors={[tint, colors.background]} style={[styles.layer, styles.tail]} />
       </View>
     </View>
   );
@@ -110,6 +117,7 @@ const styles = StyleSheet.create({
   tail: { top: 0, height: 280 },
   rounded: {
     overflow: "hidden",
+    paddingBottom: spacing.sm,
     marginBottom: spacing.sm,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,

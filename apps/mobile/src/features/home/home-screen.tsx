@@ -89,7 +89,7 @@ export function HomeScreen(): ReactNode {
           home && sections.length > 0 ? (
             <>
               <HomeHero items={featuredItems} />
-              <View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.xs }]}>
+              <View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.sm }]}>
                 <ThemeProvider name={hasHero ? "artwork" : "inherit"}>
                   <TextTabs
                     label="Media kinds"
