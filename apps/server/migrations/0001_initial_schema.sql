@@ -20,6 +20,14 @@ CREATE TABLE "logins" (
 	CONSTRAINT "logins_token_hash" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "artwork" (
+	"id" text PRIMARY KEY NOT NULL,
+	"source" jsonb NOT NULL,
+	"analyzed" boolean DEFAULT false NOT NULL,
+	"thumbhash" text,
+	"tint" text
+);
+--> statement-breakpoint
 CREATE TABLE "chapters" (
 	"item_id" uuid NOT NULL,
 	"index" integer NOT NULL,
@@ -37,7 +45,7 @@ CREATE TABLE "items" (
 	"format" text,
 	"parent_id" uuid,
 	"series_id" uuid,
-	"natural_key" text NOT NULL,
+	"natural_key" text COLLATE "C" NOT NULL,
 	"missing" boolean DEFAULT false NOT NULL,
 	"added_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"title" text NOT NULL,
@@ -71,6 +79,11 @@ CREATE TABLE "items" (
 	"backdrop_id" text,
 	"thumbhash" text,
 	"tint" text,
+	"own_artwork_id" text,
+	"own_backdrop_id" text,
+	"scanned_metadata" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"connected_metadata" jsonb,
+	"edits" jsonb,
 	"linked_edition_id" uuid,
 	"link_mode" text
 );
@@ -83,6 +96,8 @@ CREATE TABLE "media_files" (
 	"relative_path" text NOT NULL,
 	"size_bytes" bigint NOT NULL,
 	"modified_at_ms" bigint NOT NULL,
+	"fingerprint" text DEFAULT '' NOT NULL,
+	"content_hash" text,
 	"status" text NOT NULL,
 	"error" text,
 	"version_label" text,
@@ -106,6 +121,20 @@ CREATE TABLE "libraries" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "progress_history" (
+	"account_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"position_ms" bigint,
+	"locator" text,
+	"percent" double precision NOT NULL,
+	"completed" boolean NOT NULL,
+	"id" text NOT NULL,
+	"sequence_number" bigint,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "progress_history_account_id_item_id_id_pk" PRIMARY KEY("account_id","item_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "progress_records" (
 	"account_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -119,6 +148,28 @@ CREATE TABLE "progress_records" (
 	"session_id" text NOT NULL,
 	"sequence_number" bigint,
 	CONSTRAINT "progress_records_account_id_item_id_pk" PRIMARY KEY("account_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "scan_batches" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"scan_id" uuid NOT NULL,
+	"units" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"library_id" uuid NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"trigger" text NOT NULL,
+	"processed_file_count" integer DEFAULT 0 NOT NULL,
+	"total_file_count" integer DEFAULT 0 NOT NULL,
+	"changed_file_count" integer DEFAULT 0 NOT NULL,
+	"unreadable_file_count" integer DEFAULT 0 NOT NULL,
+	"missing_file_count" integer DEFAULT 0 NOT NULL,
+	"error" text,
+	"queued_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"finished_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "server_identity" (
@@ -135,10 +186,16 @@ ALTER TABLE "items" ADD CONSTRAINT "items_parent_id_items_id_fk" FOREIGN KEY ("p
 ALTER TABLE "items" ADD CONSTRAINT "items_linked_edition_id_items_id_fk" FOREIGN KEY ("linked_edition_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_history" ADD CONSTRAINT "progress_history_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_history" ADD CONSTRAINT "progress_history_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_batches" ADD CONSTRAINT "scan_batches_scan_id_scans_id_fk" FOREIGN KEY ("scan_id") REFERENCES "public"."scans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_account_id_index" ON "logins" USING btree ("account_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "items_natural_key" ON "items" USING btree ("library_id","natural_key");--> statement-breakpoint
+CREATE INDEX "artwork_pending" ON "artwork" USING btree ("id") WHERE not analyzed;--> statement-breakpoint
+CREATE INDEX "items_by_natural_key" ON "items" USING btree ("natural_key");--> statement-breakpoint
+CREATE INDEX "items_by_artwork" ON "items" USING btree (coalesce(artwork_id, backdrop_id));--> statement-breakpoint
 CREATE INDEX "items_by_parent" ON "items" USING btree ("parent_id","order_key");--> statement-breakpoint
 CREATE INDEX "items_by_series" ON "items" USING btree ("series_id") WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX "items_by_linked_edition" ON "items" USING btree ("linked_edition_id") WHERE linked_edition_id is not null;--> statement-breakpoint
@@ -149,5 +206,9 @@ CREATE INDEX "items_by_search_title" ON "items" USING btree ("search_title");-->
 CREATE INDEX "items_by_search_text" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "media_files_path" ON "media_files" USING btree ("library_id","root_path","relative_path");--> statement-breakpoint
 CREATE INDEX "media_files_by_item" ON "media_files" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "media_files_missing" ON "media_files" USING btree ("library_id","content_hash") WHERE status = 'missing';--> statement-breakpoint
+CREATE INDEX "progress_history_by_item" ON "progress_history" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "progress_records_by_update" ON "progress_records" USING btree ("account_id","updated_at");--> statement-breakpoint
-CREATE INDEX "progress_records_by_item" ON "progress_records" USING btree ("item_id");
+CREATE INDEX "progress_records_by_item" ON "progress_records" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "scans_by_library" ON "scans" USING btree ("library_id","queued_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "scans_one_queued" ON "scans" USING btree ("library_id") WHERE status = 'queued';
