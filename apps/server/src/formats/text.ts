@@ -2,11 +2,15 @@ import { isUtf8 } from "node:buffer";
 import { readFile, stat } from "node:fs/promises";
 import { enforceLimit, LIMITS } from "./limits";
 
+/** Bytes that reach this aren't UTF-8, whatever they declare. */
+const DECLARED_ENCODING_PATTERN = /^<\?xml[^>]+encoding=["'](?!utf)([\w-]+)/i;
+
 /** Decodes text of any common encoding, without its byte-order mark. */
 export async function decodeText(bytes: Buffer): Promise<string> {
   if (isUtf8(bytes)) return new TextDecoder().decode(bytes);
   const [{ detect }, { default: iconv }] = await Promise.all([import("chardet"), import("iconv-lite")]);
-  const encoding = detect(bytes) ?? "";
+  const declaredEncoding = DECLARED_ENCODING_PATTERN.exec(bytes.toString("latin1", 0, 100))?.[1];
+  const encoding = declaredEncoding ?? detect(bytes) ?? "";
   return iconv.decode(bytes, iconv.encodingExists(encoding) ? encoding : "windows-1252");
 }
 

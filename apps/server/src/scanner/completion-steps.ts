@@ -5,12 +5,14 @@ import type { ServerContext } from "../context";
 import type { LibraryRow } from "../libraries/schema";
 import { lockCatalog } from "./store/catalog-lock";
 import { updateDerivedFields, updateMissingItems } from "./store/derived-fields";
+import { adoptReplacements } from "./store/survivors";
 
 type CompletionStep = (context: ServerContext, library: LibraryRow) => Promise<void>;
 
 async function updateCatalog({ database }: ServerContext, library: LibraryRow): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
+    await adoptReplacements(transaction, library.id);
     const scope = sql`item.library_id = ${library.id}`;
     await updateMissingItems(transaction, scope);
     await updateDerivedFields(transaction, scope);

@@ -9,6 +9,7 @@ import { assertRootsAvailable } from "./roots";
 import { addScanCounts } from "./scans";
 import { scanBatches, type ScanBatchRow, type ScanRow } from "./schema";
 import { lockCatalog } from "./store/catalog-lock";
+import { markSurvivorsOutdated } from "./store/survivors";
 import { walkLibrary } from "./walk";
 import type { KindScanner, ScanUnit } from "./works";
 
@@ -70,11 +71,16 @@ async function markMissing(
     );
     // Nothing refers to a file that never had an item.
     await transaction.delete(mediaFiles).where(and(isUnseen, sql`${mediaFiles.itemId} is null`));
-    const { rowCount } = await transaction
+    const rows = await transaction
       .update(mediaFiles)
       .set({ status: "missing", error: null })
-      .where(isUnseen);
-    await addScanCounts(transaction, scan.id, { missingFileCount: rowCount ?? 0 });
+      .where(isUnseen)
+      .returning({ itemId: mediaFiles.itemId });
+    await markSurvivorsOutdated(
+      transaction,
+      rows.map(({ itemId }) => itemId),
+    );
+    await addScanCounts(transaction, scan.id, { missingFileCount: rows.length });
   });
 }
 

@@ -11,6 +11,7 @@ import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
 import { assertRootsAvailable, RootUnavailableError } from "./roots";
 import { assertScanRunning, finishScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
 import { scans, type ScanRow } from "./schema";
+import { hasOutdatedFiles } from "./store/survivors";
 
 /** The whole pipeline. Every step can be repeated, so an interrupted scan simply starts again. */
 async function scanLibrary(context: ServerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
@@ -23,6 +24,8 @@ async function scanLibrary(context: ServerContext, scan: ScanRow, abortSignal: A
   await assertScanRunning(database, scan.id);
   if (await hasUnfinishedChanges(database, library.id)) {
     for (const runStep of COMPLETION_STEPS) await runStep(context, library);
+    if (!hasUnsettledFiles && (await hasOutdatedFiles(database, library.id)))
+      await queueScan(database, library.id, scan.trigger);
   }
   if (hasUnsettledFiles) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
 }

@@ -32,6 +32,7 @@ const EPISODE_PATTERNS = [
   String.raw`${WORD_START}(?<date>${YEAR}[\s.-](?:0[1-9]|1[0-2])[\s.-][0-3]\d)(?!\d)`,
   String.raw`${WORD_START}(?:[eé]pisod(?:e|io)|folge|cap[ií]tulo|серия|ep?)\.?\s?(?<episode>\d{1,4})(?!\d)${RANGE}`,
   String.raw`第(?<episode>\d{1,4})[話话集]`,
+  String.raw`^(?<episode>0\d{1,2})(?:-(?<last>\d{1,3}))?(?![\p{L}\p{N}])`,
   String.raw`(?:\ss(?<season>\d{1,2}))?\s-\s(?<episode>\d{1,3}|[01][0-8]\d\d)(?:-(?<last>\d{1,4}))?(?:v\d)?(?=\s*(?:$|[-[(]))`,
   String.raw`^(?<episode>\d{1,3})(?:-(?<last>\d{1,3}))?(?![\p{L}\p{N}])`,
   String.raw`(?:\s|\bpart\s?)(?<episode>\d{1,3})(?:v\d)?(?=\s*(?:$|[-[(]|\d{3,4}p|hdtv))`,

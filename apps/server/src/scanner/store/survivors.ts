@@ -1,0 +1,49 @@
+import { and, eq, like, ne, sql } from "drizzle-orm";
+import { mediaFiles } from "../../catalog/schema";
+import type { Database } from "../../database/connection";
+
+/** No unit has this digest, so the next scan reads the file again. */
+const OUTDATED_SUFFIX = ":outdated";
+const outdatedFingerprint = sql`split_part(file.fingerprint, ':', 1) || ${OUTDATED_SUFFIX}`;
+
+/** An item's artwork and metadata may have come from a file that is now missing, so its other files are read again. */
+export async function markSurvivorsOutdated(database: Database, itemIds: (string | null)[]): Promise<void> {
+  await database.execute(sql`
+    with affected as (select id, kind, parent_id from items where id = any(${sql.param(itemIds)}::uuid[]))
+    update media_files as file set fingerprint = ${outdatedFingerprint}
+    where file.status = 'indexed' and file.item_id in (
+      select id from affected
+      union select id from items where parent_id in (select parent_id from affected where kind = 'track')
+    )`);
+}
+
+/**
+ * A better copy that arrived while the old file was still present became a second item. Once the old file is gone,
+ * the old item takes over the copy, provided that the second item is new and unused.
+ */
+export async function adoptReplacements(database: Database, libraryId: string): Promise<void> {
+  await database.execute(sql`
+    with replacements as (
+      select distinct on (original.id) original.id as original_id, copy.id as copy_id
+      from media_files as vanished
+      join items as original on original.id = vanished.item_id and not original.missing
+      join items as copy on copy.natural_key = original.natural_key and copy.library_id = original.library_id
+      where vanished.library_id = ${libraryId} and vanished.status = 'missing'
+        and not exists (select from media_files where item_id = original.id and status <> 'missing')
+        and exists (select from media_files where item_id = copy.id and status = 'indexed')
+        and copy.added_at > greatest(original.added_at, now() - interval '1 day') and copy.edits is null
+        and not exists (select from progress_records where item_id = copy.id)
+      order by original.id, copy.added_at desc
+    )
+    update media_files as file set item_id = replacements.original_id, fingerprint = ${outdatedFingerprint}
+    from replacements where file.item_id = replacements.copy_id`);
+}
+
+export async function hasOutdatedFiles(database: Database, libraryId: string): Promise<boolean> {
+  const isOutdated = and(
+    eq(mediaFiles.libraryId, libraryId),
+    ne(mediaFiles.status, "missing"),
+    like(mediaFiles.fingerprint, `%${OUTDATED_SUFFIX}`),
+  );
+  return (await database.$count(mediaFiles, isOutdated)) > 0;
+}
