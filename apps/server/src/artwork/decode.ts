@@ -4,7 +4,7 @@ import pLimit from "p-limit";
 import type { Sharp } from "sharp";
 import type { ServerContext } from "../context";
 import { readArchiveEntry } from "../formats/archive";
-import { readAudioCover } from "../formats/audio";
+import { readAudioCover } from "../formats/audio-parser";
 import { decodeHeic, openImage } from "../formats/image";
 import { UnreadableFileError } from "../formats/limits";
 import { renderPdfPage } from "../formats/pdf";

@@ -1,4 +1,5 @@
-import type { IAudioMetadata, IFormat, IOptions } from "music-metadata";
+import type { IAudioMetadata, IFormat } from "music-metadata";
+import { parseAudioFile } from "./audio-parser";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
   parseDecimal,
@@ -40,13 +41,6 @@ const CODECS: [RegExp, string][] = [
   [/^Opus$/, "opus"],
   [/^Vorbis/, "vorbis"],
 ];
-
-let libraryPromise: Promise<typeof import("music-metadata")> | undefined;
-
-async function parseAudioFile(path: string, options: IOptions): Promise<IAudioMetadata> {
-  const { parseFile } = await (libraryPromise ??= import("music-metadata"));
-  return parseFile(path, options);
-}
 
 function getCodec({ codec = "", container, bitsPerSample }: IFormat): string | undefined {
   if (codec === "PCM" && (bitsPerSample === 16 || bitsPerSample === 24)) {
@@ -165,10 +159,4 @@ export async function readAudio(path: string, purpose: "music" | "audiobook"): P
   if (properties) return { properties, tags, chapters };
   const probed = await probeAudio(path);
   return { properties: probed.properties, tags, chapters: chapters.length > 0 ? chapters : probed.chapters };
-}
-
-/** The front cover, or else the first picture. */
-export async function readAudioCover(path: string): Promise<Uint8Array | undefined> {
-  const { getCover } = await (libraryPromise ??= import("music-metadata"));
-  return getCover(await parseAudioFile(path, { skipPostHeaders: true }))?.data;
 }

@@ -5,6 +5,7 @@ export const LIMITS = {
   archiveEntryCount: 20_000,
   archiveEntryBytes: 128 * MEBIBYTE,
   archiveExpandedBytes: 8192 * MEBIBYTE,
+  audioTagBytes: 64 * MEBIBYTE,
   documentBytes: 8 * MEBIBYTE,
   xmlDepth: 100,
   xmlElementCount: 200_000,
