@@ -4,7 +4,7 @@ import pLimit from "p-limit";
 import type { Sharp } from "sharp";
 import type { ServerContext } from "../context";
 import { readArchiveEntry } from "../formats/archive";
-import { readAudioCover } from "../formats/audio-parser";
+import { readAudioCover } from "../formats/audio";
 import { decodeHeic, openImage } from "../formats/image";
 import { UnreadableFileError } from "../formats/limits";
 import { renderPdfPage } from "../formats/pdf";
@@ -41,7 +41,7 @@ export async function openArtwork(
     case "archive-entry":
       return openImage(await readArchiveEntry(source.path, source.entryName));
     case "audio-cover": {
-      const cover = await readAudioCover(source.path);
+      const cover = await readAudioCover(source.path, source.sizeBytes);
       if (!cover) throw new UnreadableFileError("The file no longer holds a cover");
       return openImage(cover);
     }

@@ -1,31 +1,42 @@
-import type { IAudioMetadata, IOptions } from "music-metadata";
+import { getCover, parseFromTokenizer, type IAudioMetadata, type IOptions } from "music-metadata";
+import {
+  AbstractRandomAccessTokenizer,
+  EndOfStreamError,
+  ReadAheadTokenizer,
+  type INormalizedReadChunkOptions,
+  type IRandomAccessFileInfo,
+} from "strtok3";
+import { withOpenFile, type ReadRange } from "./file-bytes";
 import { LIMITS } from "./limits";
 
-const READ_AHEAD_BYTES = 32 * 1024;
+const READ_AHEAD = { windowSize: 32 * 1024, maxBufferSize: LIMITS.audioTagBytes };
 
-let librariesPromise: Promise<[typeof import("music-metadata"), typeof import("strtok3")]> | undefined;
+class RangeTokenizer extends AbstractRandomAccessTokenizer {
+  constructor(
+    readonly fileInfo: IRandomAccessFileInfo,
+    private readonly readRange: ReadRange,
+  ) {
+    super({ maxBufferSize: LIMITS.audioTagBytes });
+  }
 
-function loadLibraries(): NonNullable<typeof librariesPromise> {
-  return (librariesPromise ??= Promise.all([import("music-metadata"), import("strtok3")]));
-}
-
-/** As music-metadata's `parseFile`, which makes a system call for every field of an MP4, but with read-ahead. */
-export async function parseAudioFile(path: string, options: IOptions): Promise<IAudioMetadata> {
-  const [{ parseFromTokenizer }, { fromFile, ReadAheadTokenizer }] = await loadLibraries();
-  const maxBufferSize = LIMITS.audioTagBytes;
-  const file = await fromFile(path, { regularFileOnly: true, maxBufferSize });
-  try {
-    return await parseFromTokenizer(
-      new ReadAheadTokenizer(file, { windowSize: READ_AHEAD_BYTES, maxBufferSize }),
-      options,
-    );
-  } finally {
-    await file.close();
+  protected async readAt(
+    target: Uint8Array,
+    { length, position, mayBeLess }: INormalizedReadChunkOptions,
+  ): Promise<number> {
+    const byteCount = await this.readRange(target.subarray(0, length), position);
+    if (byteCount < length && !mayBeLess) throw new EndOfStreamError();
+    return byteCount;
   }
 }
 
-/** The front cover, or else the first picture. */
-export async function readAudioCover(path: string): Promise<Uint8Array | undefined> {
-  const [{ getCover }] = await loadLibraries();
-  return getCover(await parseAudioFile(path, { skipPostHeaders: true }))?.data;
+/** As music-metadata's `parseFile`, which makes a system call for every field of an MP4, but with read-ahead. */
+export function parseAudioFile(path: string, sizeBytes: number, options: IOptions): Promise<IAudioMetadata> {
+  return withOpenFile(path, (readRange) => {
+    const file = new RangeTokenizer({ path, size: sizeBytes }, readRange);
+    return parseFromTokenizer(new ReadAheadTokenizer(file, READ_AHEAD), options);
+  });
+}
+
+export async function parseAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
+  return getCover(await parseAudioFile(path, sizeBytes, { skipPostHeaders: true }))?.data;
 }

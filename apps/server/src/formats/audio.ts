@@ -1,5 +1,4 @@
 import type { IAudioMetadata, IFormat } from "music-metadata";
-import { parseAudioFile } from "./audio-parser";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
   parseDecimal,
@@ -41,6 +40,12 @@ const CODECS: [RegExp, string][] = [
   [/^Opus$/, "opus"],
   [/^Vorbis/, "vorbis"],
 ];
+
+let parserPromise: Promise<typeof import("./audio-parser")> | undefined;
+
+function loadParser(): Promise<typeof import("./audio-parser")> {
+  return (parserPromise ??= import("./audio-parser"));
+}
 
 function getCodec({ codec = "", container, bitsPerSample }: IFormat): string | undefined {
   if (codec === "PCM" && (bitsPerSample === 16 || bitsPerSample === 24)) {
@@ -140,9 +145,14 @@ async function probeAudio(path: string): Promise<AudioDescription> {
 }
 
 /** Reads tags in process, and starts ffprobe only for a file that the tag reader can't describe. */
-export async function readAudio(path: string, purpose: "music" | "audiobook"): Promise<AudioDescription> {
+export async function readAudio(
+  path: string,
+  sizeBytes: number,
+  purpose: "music" | "audiobook",
+): Promise<AudioDescription> {
   const isAudiobook = purpose === "audiobook";
-  const parsed = await parseAudioFile(path, {
+  const { parseAudioFile } = await loadParser();
+  const parsed = await parseAudioFile(path, sizeBytes, {
     duration: true,
     estimateDuration: true,
     skipCovers: true,
@@ -159,4 +169,9 @@ export async function readAudio(path: string, purpose: "music" | "audiobook"): P
   if (properties) return { properties, tags, chapters };
   const probed = await probeAudio(path);
   return { properties: probed.properties, tags, chapters: chapters.length > 0 ? chapters : probed.chapters };
+}
+
+/** The front cover, or else the first picture. */
+export async function readAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
+  return (await loadParser()).parseAudioCover(path, sizeBytes);
 }

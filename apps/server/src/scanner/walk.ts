@@ -1,6 +1,6 @@
 import { stat, type Dirent } from "node:fs";
 import { readdir, realpath, stat as getStats } from "node:fs/promises";
-import { join } from "node:path";
+import { join, sep } from "node:path";
 import { isSystemName } from "./naming/ignored";
 import { getExtension } from "./naming/names";
 
@@ -47,7 +47,7 @@ interface Walk {
 const STAT_BATCH_SIZE = 64;
 
 function isWithin(path: string, directory: string): boolean {
-  return join(path, "/").startsWith(join(directory, "/"));
+  return path === directory || path.startsWith(directory === sep ? sep : directory + sep);
 }
 
 function createErrorEntry(path: string, error: NodeJS.ErrnoException): FileEntry {

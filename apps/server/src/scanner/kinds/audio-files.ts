@@ -1,6 +1,5 @@
 import type { ArtworkSource } from "../../artwork/source";
-import { readAudio, type AudioDescription } from "../../formats/audio";
-import { readAudioCover } from "../../formats/audio-parser";
+import { readAudio, readAudioCover, type AudioDescription } from "../../formats/audio";
 import { parseDiscDirectory } from "../naming/names";
 import { parseTrackName } from "../naming/tracks";
 import type { UnitReader } from "../unit-reader";
@@ -33,7 +32,7 @@ export async function readAudioFiles(
 ): Promise<AudioFile[]> {
   const files: AudioFile[] = [];
   for (const entry of unit.files) {
-    const description = await reader.readMedia(entry, (path) => readAudio(path, purpose));
+    const description = await reader.readMedia(entry, (path) => readAudio(path, entry.sizeBytes, purpose));
     const fileName = getFileName(unit, entry);
     if (description) files.push({ ...description, entry, fileName, name: parseTrackName(fileName) });
   }
@@ -46,7 +45,7 @@ export async function findEmbeddedCover(
 ): Promise<ArtworkSource | undefined> {
   for (const { entry } of files.slice(0, COVER_SEARCH_FILE_COUNT)) {
     // A file that only ffprobe can describe has no picture that the tag reader could serve.
-    const cover = await readAudioCover(reader.getPath(entry)).catch(() => undefined);
+    const cover = await readAudioCover(reader.getPath(entry), entry.sizeBytes).catch(() => undefined);
     if (cover?.length) return reader.createArtwork(entry, { type: "audio-cover" });
   }
   return undefined;
