@@ -8,6 +8,7 @@ export interface VideoStream {
   level: number | null;
   pixelFormat: string | null;
   bitDepth: number;
+  /** Names the base layer; "dolby-vision" only when there is no HDR10 or HLG one. */
   hdrFormat: "hdr10" | "hlg" | "dolby-vision" | null;
   dolbyVisionProfile: number | null;
   /** Display size, after rotation and pixel aspect ratio. */
@@ -16,6 +17,7 @@ export interface VideoStream {
   /** Size of the stored frame. */
   storedWidth: number;
   storedHeight: number;
+  /** Clockwise. */
   rotationDegrees: number;
   frameRate: number | null;
   interlaced: boolean;

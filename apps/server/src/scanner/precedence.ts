@@ -1,4 +1,4 @@
-import type { Metadata } from "../formats/metadata";
+import { collapseWhitespace, type Metadata } from "../formats/metadata";
 
 /** Highest first. */
 const LAYER_NAMES = ["edits", "connected", "sidecar", "embedded", "path"] as const;
@@ -19,8 +19,9 @@ function normalizeValue(field: string, value: unknown): unknown {
       : undefined;
   }
   if (typeof value !== "string") return value;
-  const maximumLength = field === "overview" ? MAXIMUM_OVERVIEW_LENGTH : MAXIMUM_NAME_LENGTH;
-  return value.replaceAll("\0", " ").trim().slice(0, maximumLength).normalize() || undefined;
+  const text = value.replaceAll("\0", " ").normalize();
+  if (field === "overview") return text.trim().slice(0, MAXIMUM_OVERVIEW_LENGTH) || undefined;
+  return collapseWhitespace(text).slice(0, MAXIMUM_NAME_LENGTH) || undefined;
 }
 
 /**

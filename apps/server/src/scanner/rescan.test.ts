@@ -58,7 +58,7 @@ test("a movie that is replaced by a better copy keeps its item", async () => {
   expect(await library.getItem(before.id)).toMatchObject({ versions: [{ container: "mp4", width: 128 }] });
 });
 
-test("a movie's frame comes from its remaining version when another directory's is deleted", async () => {
+test("a movie is described by its remaining version when another directory's is deleted", async () => {
   const library = await scanFiles(server, "movies", { "A/Marsh Light (2020).mkv": video });
   await library.write({ "B/Marsh Light (2020).mp4": betterVideo });
   await library.rescan();
@@ -219,6 +219,9 @@ test("a scan that a crash left running continues when its job runs again", async
 test("the watcher's scan leaves a file that is still being written for a later scan", async () => {
   const library = await scanFiles(server, "images", { "a.jpg": photo });
   await library.write({ "b.jpg": otherPhoto.subarray(0, 10) });
+  // A time just ahead keeps the file unsettled for longer, on a slow machine too.
+  const modifiedAt = new Date(Date.now() + 4000);
+  await utimes(path.join(library.rootPath, "b.jpg"), modifiedAt, modifiedAt);
 
   const { id } = await queueScan(server.database, library.id, "watcher");
 

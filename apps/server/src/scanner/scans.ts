@@ -36,8 +36,6 @@ export async function startScan(database: Database, scanId: string): Promise<Sca
     .set({
       status: "running",
       startedAt: sql`coalesce(${scans.startedAt}, now())`,
-      processedFileCount: 0,
-      totalFileCount: 0,
     })
     .where(and(eq(scans.id, scanId), inArray(scans.status, ["queued", "running"])))
     .returning();
@@ -47,7 +45,9 @@ export async function startScan(database: Database, scanId: string): Promise<Sca
     .update(scans)
     .set({ status: "failed", error: "The scan was interrupted.", finishedAt: sql`now()` })
     .where(and(eq(scans.libraryId, scan.libraryId), eq(scans.status, "running"), ne(scans.id, scanId)));
+  // In this order, since other workers may still be counting the interrupted run's batches.
   await deleteBatches(database, scan.libraryId);
+  await database.update(scans).set({ processedFileCount: 0, totalFileCount: 0 }).where(eq(scans.id, scanId));
   return scan;
 }
 
