@@ -1,6 +1,7 @@
 import type sharp from "sharp";
 import type { Sharp, SharpOptions } from "sharp";
 import { runDecodeTask } from "./decode-pool";
+import { readFileRanges } from "./file-bytes";
 import { enforceLimit, LIMITS, UnreadableFileError } from "./limits";
 import type { Bitmap } from "./worker/bitmap";
 
@@ -13,6 +14,8 @@ export interface ImageDescription {
   isHeic: boolean;
   capturedAt: Date | undefined;
 }
+
+const SIGNATURE_PATTERN = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF....WEBP|....ftyp(avi[fs]|mif1))/s;
 
 let sharpPromise: Promise<typeof sharp> | undefined;
 
@@ -74,4 +77,11 @@ export async function readImage(input: string | Uint8Array): Promise<ImageDescri
   const pixelCount = autoOrient.width * autoOrient.height;
   enforceLimit("The image's pixel count", pixelCount, isHeic ? LIMITS.heicPixels : LIMITS.imagePixels);
   return { format, ...autoOrient, isHeic, capturedAt: exif && (await parseCaptureTime(exif)) };
+}
+
+/** A check that costs far less than `readImage`, for files such as an error page saved as poster.jpg. */
+export async function assertImageSignature(path: string): Promise<void> {
+  const header = (await readFileRanges(path, [0], 12)).toString("latin1");
+  if (!SIGNATURE_PATTERN.test(header))
+    throw new UnreadableFileError("The file isn't a JPEG, PNG, WebP, AVIF or GIF image");
 }

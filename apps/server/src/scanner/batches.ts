@@ -23,7 +23,8 @@ async function readUnit(
   for (const entry of unit.files) {
     contentHashes.push(await reader.readMedia(entry, (path) => createContentHash(path, entry.sizeBytes)));
   }
-  const works = unit.isDirectory ? [] : await scanner.describeUnit(unit, reader);
+  const sidecars = await reader.discardInvalidImages(unit.sidecars);
+  const works = unit.isDirectory ? [] : await scanner.describeUnit({ ...unit, sidecars }, reader);
   const files = unit.files.map((entry, index) => {
     const failure = reader.failures.get(entry.path);
     const problem = failure ?? reader.warnings[0];

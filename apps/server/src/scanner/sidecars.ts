@@ -3,6 +3,9 @@ import type { DirectoryListing, FileEntry } from "./walk";
 
 export const ARTWORK_EXTENSIONS = ["jpg", "jpeg", "png", "webp", "avif", "tbn"];
 
+/** By role, such as "nfo" or "poster". */
+export type Sidecars = Partial<Record<string, FileEntry>>;
+
 const foldedIndexes = new WeakMap<DirectoryListing, Map<string, FileEntry>>();
 
 export function foldName(name: string): string {

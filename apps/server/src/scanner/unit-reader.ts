@@ -1,6 +1,9 @@
 import { join } from "node:path";
 import type { ArtworkSource, ArtworkLocation } from "../artwork/source";
+import { assertImageSignature } from "../formats/image";
 import { readTextFile } from "../formats/text";
+import { getExtension } from "./naming/names";
+import { ARTWORK_EXTENSIONS, type Sidecars } from "./sidecars";
 import type { FileEntry } from "./walk";
 
 export interface FileFailure {
@@ -60,6 +63,19 @@ export class UnitReader {
     return readTextFile(this.getPath(file))
       .then(parse)
       .catch((error: unknown) => this.addWarning(error, file.path));
+  }
+
+  /** Leaves out the image sidecars that aren't images, so that the next source of artwork applies. */
+  async discardInvalidImages(sidecars: Sidecars): Promise<Sidecars> {
+    const validSidecars = { ...sidecars };
+    for (const [role, file] of Object.entries(sidecars)) {
+      if (!file || !ARTWORK_EXTENSIONS.includes(getExtension(file.path))) continue;
+      validSidecars[role] = await assertImageSignature(this.getPath(file)).then(
+        () => file,
+        (error: unknown) => this.addWarning(error, file.path),
+      );
+    }
+    return validSidecars;
   }
 
   createArtwork(

@@ -2,6 +2,7 @@ import type { ItemFormat, ItemKind } from "@mantel/contract/items";
 import type { ArtworkSource } from "../artwork/source";
 import type { ChapterEntry, Metadata } from "../formats/metadata";
 import type { MediaProperties } from "../formats/probe";
+import type { Sidecars } from "./sidecars";
 import type { UnitReader } from "./unit-reader";
 import type { DirectoryListing, FileEntry, WalkRules } from "./walk";
 
@@ -10,8 +11,7 @@ export interface ScanUnit {
   rootPath: string;
   segments: string[];
   files: FileEntry[];
-  /** By role, such as "nfo" or "poster". */
-  sidecars: Partial<Record<string, FileEntry>>;
+  sidecars: Sidecars;
   subtitles?: FileEntry[];
   /** The number of media files in the directory, up to 2, where it affects the meaning of a name. */
   siblingCount?: number;

@@ -212,6 +212,8 @@ describe("books and comics", async () => {
     }),
     "Ledger/metadata.opf": "<package><metadata><dc:title>Sidecar</dc:title></metadata></package>",
     "Radios.pdf": createPdf(),
+    "Valves.pdf": createPdf(),
+    "Valves.jpg": "<html>Not found</html>",
     "Broken.epub": "not a book",
   });
   const page = await createZip({ "1.jpg": image });
@@ -229,6 +231,12 @@ describe("books and comics", async () => {
     const { pageCount, artworkUrl } = await books.getItemOfFile("Radios.pdf");
 
     expect([pageCount, (await server.anonymous.get(artworkUrl)).status]).toEqual([1, 200]);
+  });
+
+  test("a cover sidecar that isn't an image gives way to the first page", async () => {
+    const { artworkUrl } = await books.getItemOfFile("Valves.pdf");
+
+    expect((await server.anonymous.get(artworkUrl)).status).toBe(200);
   });
 
   test("an unreadable book still has an item", async () => {
