@@ -7,6 +7,7 @@ import type { App } from "./http/app";
 import { createApp } from "./http/create-app";
 import { registerLibraryRoutes } from "./libraries/routes";
 import { registerPlaybackRoutes } from "./playback/routes";
+import { registerProgressRoutes } from "./progress/routes";
 import { registerSystemRoutes } from "./system/routes";
 
 /** What an entry point other than the production one hands in. */
@@ -26,5 +27,6 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerArtworkRoutes(app, context);
   registerLibraryRoutes(app, context);
   registerPlaybackRoutes(app, context);
+  registerProgressRoutes(app, context);
   return app;
 }
