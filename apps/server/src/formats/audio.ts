@@ -1,4 +1,4 @@
-import type { IAudioMetadata, IFormat, IOptions } from "music-metadata";
+import type { IAudioMetadata, IFormat } from "music-metadata";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
   parseDecimal,
@@ -41,11 +41,10 @@ const CODECS: [RegExp, string][] = [
   [/^Vorbis/, "vorbis"],
 ];
 
-let libraryPromise: Promise<typeof import("music-metadata")> | undefined;
+let parserPromise: Promise<typeof import("./audio-parser")> | undefined;
 
-async function parseAudioFile(path: string, options: IOptions): Promise<IAudioMetadata> {
-  const { parseFile } = await (libraryPromise ??= import("music-metadata"));
-  return parseFile(path, options);
+function loadParser(): Promise<typeof import("./audio-parser")> {
+  return (parserPromise ??= import("./audio-parser"));
 }
 
 function getCodec({ codec = "", container, bitsPerSample }: IFormat): string | undefined {
@@ -146,9 +145,14 @@ async function probeAudio(path: string): Promise<AudioDescription> {
 }
 
 /** Reads tags in process, and starts ffprobe only for a file that the tag reader can't describe. */
-export async function readAudio(path: string, purpose: "music" | "audiobook"): Promise<AudioDescription> {
+export async function readAudio(
+  path: string,
+  sizeBytes: number,
+  purpose: "music" | "audiobook",
+): Promise<AudioDescription> {
   const isAudiobook = purpose === "audiobook";
-  const parsed = await parseAudioFile(path, {
+  const { parseAudioFile } = await loadParser();
+  const parsed = await parseAudioFile(path, sizeBytes, {
     duration: true,
     estimateDuration: true,
     skipCovers: true,
@@ -168,7 +172,6 @@ export async function readAudio(path: string, purpose: "music" | "audiobook"): P
 }
 
 /** The front cover, or else the first picture. */
-export async function readAudioCover(path: string): Promise<Uint8Array | undefined> {
-  const { getCover } = await (libraryPromise ??= import("music-metadata"));
-  return getCover(await parseAudioFile(path, { skipPostHeaders: true }))?.data;
+export async function readAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
+  return (await loadParser()).parseAudioCover(path, sizeBytes);
 }
