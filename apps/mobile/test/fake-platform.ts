@@ -61,6 +61,8 @@ export function createFakePlatform(overrides = {}) {
       signalError: jest.fn(),
     },
     orientation: { lockLandscape: jest.fn(async () => {}), restoreDefault: jest.fn(async () => {}) },
+    // Keeps a player's controls from hiding during a slow test.
+    isScreenReaderEnabled: async () => true,
     video: createFakeVideo(),
     ...overrides,
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
 import { network } from "./network";
 import { createSqliteStorage, secureStorage } from "./storage";
@@ -21,5 +21,6 @@ export const commonAdapters = {
   durableStorage: createSqliteStorage("durable.db"),
   cacheStorage: createSqliteStorage("cache.db"),
   network,
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   video: { useVideoPlayer, VideoView },
 } satisfies Partial<PlatformAdapters>;

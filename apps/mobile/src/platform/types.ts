@@ -1,5 +1,6 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
-import type { useVideoPlayer, VideoView } from "expo-video";
+import type { useVideoPlayer, VideoViewProps } from "expo-video";
+import type { ComponentType } from "react";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
 export interface SecureStorage {
@@ -42,7 +43,7 @@ export interface Orientation {
 
 export interface Video {
   useVideoPlayer: typeof useVideoPlayer;
-  VideoView: typeof VideoView;
+  VideoView: ComponentType<VideoViewProps>;
 }
 
 /** What differs between a phone, a television, the browser preview and jest. */
@@ -64,5 +65,6 @@ export interface PlatformAdapters {
   network: Network;
   haptics: Haptics;
   orientation: Orientation;
+  isScreenReaderEnabled: () => Promise<boolean>;
   video: Video;
 }

@@ -1,9 +1,10 @@
 import { inertHaptics, inertOrientation } from "@mantel/mobile/src/platform/inert-adapters";
 import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobile/src/platform/types";
-import { useVideoPlayer, VideoView } from "expo-video";
+import { useVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
 import { browserNetwork } from "./browser-network";
+import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
 import { CHROMIUM_DEVICE_PROFILE } from "./chromium-profile";
 
@@ -39,6 +40,8 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     network: browserNetwork,
     haptics: inertHaptics,
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
-    video: { useVideoPlayer, VideoView },
+    // A browser doesn't tell, and react-native-web always answers true.
+    isScreenReaderEnabled: () => Promise.resolve(false),
+    video: { useVideoPlayer, VideoView: BrowserVideoView },
   };
 }

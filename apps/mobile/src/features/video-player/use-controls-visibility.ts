@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { usePlatform } from "../../platform/context";
 
 const HIDE_DELAY_MS = 3_500;
 
@@ -12,18 +12,19 @@ interface ControlsVisibility {
 
 /** The controls hide only during playback, and never by themselves while a screen reader is on. */
 export function useControlsVisibility(isPlaying: boolean): ControlsVisibility {
+  const { isScreenReaderEnabled } = usePlatform();
   // A new object for every interaction restarts the timer.
   const [visibility, setVisibility] = useState({ isShown: true });
 
   useEffect(() => {
     if (!isPlaying || !visibility.isShown) return;
     const timer = setTimeout(() => {
-      void AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) => {
+      void isScreenReaderEnabled().then((isEnabled) => {
         if (!isEnabled) setVisibility({ isShown: false });
       });
     }, HIDE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isPlaying, visibility]);
+  }, [isPlaying, visibility, isScreenReaderEnabled]);
 
   return {
     isVisible: visibility.isShown || !isPlaying,
