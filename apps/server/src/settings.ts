@@ -14,6 +14,8 @@ const environmentSchema = z
     DATA_DIRECTORY: z.string().default("./data"),
     ADMIN_USERNAME: usernameSchema.optional(),
     ADMIN_PASSWORD: newPasswordSchema.optional(),
+    MAX_TRANSCODES: z.coerce.number().int().min(1).default(4),
+    STREAM_CACHE_MEGABYTES: z.coerce.number().int().min(1).default(4096),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   })
   .refine((values) => (values.ADMIN_USERNAME === undefined) === (values.ADMIN_PASSWORD === undefined), {
@@ -28,6 +30,8 @@ export interface Settings {
   /** Absolute. */
   dataDirectory: string;
   firstAdministrator: { username: string; password: string } | null;
+  maximumTranscodeCount: number;
+  streamCacheBytes: number;
   logLevel: string;
 }
 
@@ -48,6 +52,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
     port: values.PORT,
     dataDirectory: path.resolve(values.DATA_DIRECTORY),
     firstAdministrator: username && password ? { username, password } : null,
+    maximumTranscodeCount: values.MAX_TRANSCODES,
+    streamCacheBytes: values.STREAM_CACHE_MEGABYTES * 1024 * 1024,
     logLevel: values.LOG_LEVEL,
   };
 }

@@ -1,44 +1,94 @@
-import { randomUUID } from "node:crypto";
-import type { PlaybackRequest, PlaybackSession } from "@mantel/contract/playback";
+import type { PlaybackRequest, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
 import type { Login } from "../accounts/logins";
-import { getDefaultAudioStream, listPresentFiles } from "../catalog/media-files";
 import type { MediaFileRow } from "../catalog/schema";
 import { getVisibleItemRow } from "../catalog/visibility";
-import type { Database } from "../database/connection";
-import { createNotFoundError, HttpError } from "../http/errors";
+import type { ServerContext } from "../context";
+import { getOnlyRow } from "../database/queries";
+import { HttpError } from "../http/errors";
 import { createSignedUrl } from "../http/signed-urls";
+import { chooseParts, type PlannedFile } from "./choose-parts";
+import { getLanguageName } from "./decision/languages";
+import { isTextSubtitle, listSupportedSubtitles } from "./decision/tracks";
+import { getFileRevision } from "./file-revision";
+import type { StreamRegistry } from "./hls/stream-registry";
+import type { PlaybackPlan } from "./plan";
+import { playbackSessions } from "./schema";
+import { prepareSeekPreviews } from "./seek-previews/seek-previews";
 
-function createDirectUrl(login: Login, file: MediaFileRow): string {
-  return createSignedUrl(login, `/api/files/${file.id}/original`);
+function describeOutput({ video, audio }: PlaybackPlan): Pick<PlaybackSession, "video" | "audio"> {
+  return {
+    video:
+      video &&
+      (video.encoding
+        ? { ...video.encoding, codec: "h264", hdr: false, reencoded: true }
+        : { ...video.source, hdr: video.source.hdrFormat !== null, reencoded: false }),
+    audio:
+      audio &&
+      (audio.encoding
+        ? { ...audio.encoding, lossless: audio.encoding.codec === "flac", reencoded: true }
+        : { ...audio.source, reencoded: false }),
+  };
+}
+
+function listSubtitleTracks(login: Login, file: MediaFileRow): SubtitleTrack[] {
+  return (file.streams ? listSupportedSubtitles(file.streams) : []).map((subtitle) => ({
+    ...subtitle,
+    languageName: getLanguageName(subtitle.language),
+    url: isTextSubtitle(subtitle) ? createSignedUrl(login, `/api/files/${file.id}/subtitles/${subtitle.index}.vtt`) : undefined,
+  }));
+}
+
+function createStreamUrl(login: Login, sessionId: string, { file, plan }: PlannedFile, partIndex: number): string {
+  const path = plan.mode === "direct" ? `/api/files/${file.id}/original` : `/api/playback-sessions/${sessionId}/hls/${partIndex}/master.m3u8`;
+  return createSignedUrl(login, path);
 }
 
 export async function createPlaybackSession(
-  database: Database,
+  context: ServerContext,
+  registry: StreamRegistry,
   login: Login,
   itemId: string,
   request: PlaybackRequest,
 ): Promise<PlaybackSession> {
-  const item = await getVisibleItemRow(database, login.account, itemId);
+  const item = await getVisibleItemRow(context.database, login.account, itemId);
   if (item.format !== "video" && item.format !== "audio") {
     throw new HttpError(400, "not_playable", `An item of kind ${item.kind} has no audio or video`);
   }
-  const files = (await listPresentFiles(database, item.id)).filter(({ status }) => status === "indexed");
-  const file = files.find(({ id }) => request.versionId === undefined || id === request.versionId);
-  if (!file) throw createNotFoundError("version");
+  const parts = await chooseParts(context, item, request);
+  const [{ file, plan }] = parts;
+  // A native player shows no response body, so the limit is reported here, where the app can explain it.
+  if (plan.mode !== "direct") registry.findDisplacedStream(plan, login.id);
 
-  const hasParts = item.kind === "audiobook" && files.length > 1;
+  const { id } = getOnlyRow(
+    await context.database
+      .insert(playbackSessions)
+      .values({
+        loginId: login.id,
+        itemId: item.id,
+        parts: parts.map((part) => ({ fileId: part.file.id, fileRevision: getFileRevision(part.file), plan: part.plan })),
+        startPositionMs: Math.round(Math.min(request.startPositionMs ?? 0, item.durationMs ?? 0)),
+      })
+      .returning({ id: playbackSessions.id }),
+  );
+
+  const streams = parts.map((part, partIndex) => ({
+    mode: part.plan.mode,
+    streamUrl: createStreamUrl(login, id, part, partIndex),
+    startMs: part.file.startMs,
+  }));
   return {
-    id: randomUUID(),
+    id,
     itemId: item.id,
-    mode: "direct",
-    streamUrl: createDirectUrl(login, file),
     versionId: file.id,
-    audioTrack: getDefaultAudioStream(file)?.index ?? null,
-    subtitleTrack: null,
-    audioTracks: file.streams?.audio ?? [],
-    subtitleTracks: [],
-    parts: hasParts
-      ? files.map((part) => ({ streamUrl: createDirectUrl(login, part), startMs: part.startMs }))
-      : undefined,
+    mode: plan.mode,
+    reason: plan.reason,
+    streamUrl: createStreamUrl(login, id, parts[0], 0),
+    ...describeOutput(plan),
+    audioTrack: plan.audio?.source.index ?? null,
+    subtitleTrack: plan.subtitle?.index ?? null,
+    audioTracks: (file.streams?.audio ?? []).map((audio) => ({ ...audio, languageName: getLanguageName(audio.language) })),
+    subtitleTracks: listSubtitleTracks(login, file),
+    seekPreviews: await prepareSeekPreviews(context, login, file),
+    parts: streams.length > 1 ? streams : undefined,
   };
 }

@@ -1,32 +1,54 @@
 import { playbackRequestSchema, playbackSessionSchema } from "@mantel/contract/playback";
+import { z } from "zod";
 import { getAbsolutePath } from "../catalog/media-files";
 import { getVisibleFileRow } from "../catalog/visibility";
 import type { ServerContext } from "../context";
 import { idParamsSchema, type App } from "../http/app";
 import { sendFile } from "../http/send-file";
 import { getContentType } from "./content-types";
+import { registerHlsRoutes } from "./hls/routes";
+import { StreamRegistry } from "./hls/stream-registry";
 import { createPlaybackSession } from "./playback-session";
+import { getSheetPath } from "./seek-previews/seek-previews";
+import { endSession } from "./sessions";
+import { registerSubtitleRoutes } from "./subtitles/routes";
 
-export function registerPlaybackRoutes(app: App, { database }: ServerContext): void {
+const sheetQuerySchema = z.object({ sheet: z.coerce.number().int().min(0) });
+
+export function registerPlaybackRoutes(app: App, context: ServerContext): void {
+  const { database, settings } = context;
+  const registry = new StreamRegistry(context);
+  app.addHook("onReady", () => registry.cache.clear());
+  app.addHook("onClose", () => registry.close());
+
   app.post(
     "/api/playback/:id",
     {
       config: { access: "member" },
-      schema: {
-        params: idParamsSchema,
-        body: playbackRequestSchema,
-        response: { 200: playbackSessionSchema },
-      },
+      schema: { params: idParamsSchema, body: playbackRequestSchema, response: { 200: playbackSessionSchema } },
     },
-    (request) => createPlaybackSession(database, request.login, request.params.id, request.body),
+    ({ login, params, body }) => createPlaybackSession(context, registry, login, params.id, body),
   );
 
+  app.delete("/api/playback-sessions/:id", { config: { access: "member" }, schema: { params: idParamsSchema } }, async ({ login, params }, reply) => {
+    await registry.closeSession(await endSession(database, login, params.id));
+    return reply.code(204).send();
+  });
+
+  app.get("/api/files/:id/original", { config: { access: "signed" }, schema: { params: idParamsSchema } }, async ({ login, params }, reply) => {
+    const file = await getVisibleFileRow(database, login.account, params.id);
+    return sendFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) });
+  });
+
   app.get(
-    "/api/files/:id/original",
-    { config: { access: "signed" }, schema: { params: idParamsSchema } },
-    async (request, reply) => {
-      const file = await getVisibleFileRow(database, request.login.account, request.params.id);
-      return sendFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) });
+    "/api/files/:id/seek-previews",
+    { config: { access: "signed" }, schema: { params: idParamsSchema, querystring: sheetQuerySchema } },
+    async ({ login, params, query }, reply) => {
+      const file = await getVisibleFileRow(database, login.account, params.id);
+      return sendFile(reply, getSheetPath(settings, file, query.sheet), { contentType: "image/jpeg" });
     },
   );
+
+  registerHlsRoutes(app, context, registry);
+  registerSubtitleRoutes(app, context);
 }

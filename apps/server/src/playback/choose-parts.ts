@@ -1,0 +1,66 @@
+import type { PlaybackRequest } from "@mantel/contract/playback";
+import { listPresentFiles } from "../catalog/media-files";
+import type { ItemRow, MediaFileRow } from "../catalog/schema";
+import type { ServerContext } from "../context";
+import { createNotFoundError, HttpError } from "../http/errors";
+import { decidePlayback } from "./decision/decide-playback";
+import { getKeyframeTimes } from "./keyframes/keyframe-index";
+import type { PlaybackPlan } from "./plan";
+
+/** Versions whose running times differ by more are different cuts, and don't stand in for each other. */
+const SAME_CUT_TOLERANCE_MS = 5000;
+const CONVERSION_COSTS = { direct: 0, remux: 1, transcode: 2 };
+
+export interface PlannedFile {
+  file: MediaFileRow;
+  plan: PlaybackPlan;
+}
+
+async function planFile(context: ServerContext, file: MediaFileRow, request: PlaybackRequest): Promise<PlannedFile> {
+  const { container, bitrate, streams } = file;
+  if (!container || !streams) throw new HttpError(422, "unreadable_file", "This file can't be opened");
+  const source = { container, bitrate, streams };
+
+  // The index is read only when the plan would copy video into HLS.
+  let plan = decidePlayback({ ...source, hasKeyframeIndex: true }, request);
+  const copiesVideo = plan.mode !== "direct" && plan.video !== null && plan.video.encoding === null;
+  if (copiesVideo && (await getKeyframeTimes(context, file)).length === 0) {
+    plan = decidePlayback({ ...source, hasKeyframeIndex: false }, request);
+  }
+  if (plan.mode !== "direct" && !file.durationMs) {
+    throw new HttpError(422, "unreadable_file", "The file states no duration, so it can't be converted");
+  }
+  return { file, plan };
+}
+
+/** The larger picture first, then the one with less conversion. */
+function compareQuality({ plan: left }: PlannedFile, { plan: right }: PlannedFile): number {
+  const getWidth = ({ video }: PlaybackPlan): number => (video?.encoding ?? video?.source)?.width ?? 0;
+  const getCost = ({ mode, video }: PlaybackPlan): number => CONVERSION_COSTS[mode] + (video?.encoding ? 1 : 0);
+  // Crops and rounding make copies of one resolution differ by a few percent.
+  const hasSimilarWidth = Math.abs(getWidth(left) - getWidth(right)) <= getWidth(left) * 0.1;
+  return hasSimilarWidth ? getCost(left) - getCost(right) : getWidth(right) - getWidth(left);
+}
+
+/** Every part of an audiobook, or the one version of anything else. */
+export async function chooseParts(context: ServerContext, item: ItemRow, request: PlaybackRequest): Promise<[PlannedFile, ...PlannedFile[]]> {
+  const files = (await listPresentFiles(context.database, item.id)).filter(({ status }) => status === "indexed");
+  const namedFile = files.find(({ id }) => request.versionId === undefined || id === request.versionId);
+  if (!namedFile) throw createNotFoundError("version");
+  const planFiles = (selectedFiles: MediaFileRow[]): Promise<PlannedFile[]> =>
+    Promise.all(selectedFiles.map((file) => planFile(context, file, request)));
+
+  if (item.kind === "audiobook") {
+    const [firstFile = namedFile, ...otherFiles] = files;
+    return [await planFile(context, firstFile, request), ...(await planFiles(otherFiles))];
+  }
+
+  const namedVersion = await planFile(context, namedFile, request);
+  // A track index is meaningful only within one version.
+  const isVersionFixed = [request.versionId, request.audioTrack, request.subtitleTrack].some((value) => value !== undefined && value !== null);
+  if (isVersionFixed) return [namedVersion];
+  const alternatives = await planFiles(
+    files.filter((file) => file !== namedFile && Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS),
+  );
+  return [alternatives.reduce((best, candidate) => (compareQuality(candidate, best) < 0 ? candidate : best), namedVersion)];
+}

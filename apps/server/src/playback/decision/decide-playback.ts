@@ -1,0 +1,88 @@
+import type { DeviceProfile, PlaybackRequest } from "@mantel/contract/playback";
+import type { AudioStream, MediaStreams } from "../../catalog/media-streams";
+import { HttpError } from "../../http/errors";
+import type { PlaybackPlan } from "../plan";
+import { estimateAudioBitrate, findAudioProblem, isAudioCodecPlayableInHls, planAudioEncoding } from "./audio";
+import { chooseAudio, chooseSubtitle, findDefaultAudio, isTextSubtitle } from "./tracks";
+import { findVideoProblem, findVideoRemuxProblem, planVideoEncoding } from "./video";
+
+/** The share of a bitrate limit that audio may take beside video. */
+const AUDIO_BITRATE_SHARE = 0.15;
+
+/** Extensions that name the same container. */
+const CONTAINER_ALIASES: Record<string, string[]> = {
+  mp4: ["m4v"],
+  m4a: ["m4b", "mp4"],
+  mka: ["mkv"],
+  webm: ["mkv"],
+  ogg: ["oga", "opus"],
+  opus: ["ogg"],
+};
+
+export interface MediaSource {
+  container: string;
+  bitrate: number | null;
+  streams: MediaStreams;
+  hasKeyframeIndex: boolean;
+}
+
+function findContainerProblem(source: MediaSource, audio: AudioStream | undefined, profile: DeviceProfile): string | undefined {
+  const { container, streams } = source;
+  if (![container, ...(CONTAINER_ALIASES[container] ?? [])].some((name) => profile.containers.includes(name))) {
+    return `The device doesn't play the ${container} container`;
+  }
+  if (profile.requiresHvc1 && streams.video?.codecTag === "hev1") return "The device needs HEVC tagged as hvc1";
+  // Native players switch tracks unreliably, so they get a stream that has only the chosen one.
+  if (audio !== findDefaultAudio(streams.audio)) return "The chosen audio track isn't the file's default";
+  return undefined;
+}
+
+function assertPlanIsPlayable(plan: PlaybackPlan, profile: DeviceProfile): void {
+  const audioCodec = plan.audio?.encoding?.codec;
+  const missingFormat =
+    (!profile.containers.includes("hls") && "the hls container") ||
+    (plan.video?.encoding && !profile.videoCodecs.includes("h264") && "h264") ||
+    (audioCodec && !isAudioCodecPlayableInHls(audioCodec, profile) && audioCodec);
+  if (missingFormat) {
+    throw new HttpError(422, "no_compatible_format", `${plan.reason}, and the profile lacks ${missingFormat} to convert to`);
+  }
+}
+
+/** Chooses the tracks, and the least conversion that lets the device play them within the requested limits. */
+export function decidePlayback(source: MediaSource, request: PlaybackRequest): PlaybackPlan {
+  const { profile, maxBitrate = Infinity } = request;
+  const { video } = source.streams;
+  const audio = chooseAudio(source.streams, request);
+  const subtitle = (video && chooseSubtitle(source.streams, audio, request)) ?? null;
+  const burnedSubtitle = subtitle && !isTextSubtitle(subtitle) ? subtitle : null;
+
+  // Embedded cover art inflates the container's bitrate, but only the audio stream can be reduced.
+  const sourceBitrate = (video ? source.bitrate : (audio?.bitrate ?? source.bitrate)) ?? 0;
+  const bitrateProblem = sourceBitrate > maxBitrate ? `Quality is limited to ${Math.round(maxBitrate / 1000)} kbit/s` : undefined;
+  const burnProblem = burnedSubtitle ? `${burnedSubtitle.codec} subtitles are burned in` : undefined;
+  let videoProblem = video ? (findVideoProblem(video, request) ?? bitrateProblem ?? burnProblem) : undefined;
+  let audioProblem = audio && (findAudioProblem(audio, profile) ?? (video ? undefined : bitrateProblem));
+  const containerProblem = findContainerProblem(source, audio, profile);
+  const isDirect = !videoProblem && !audioProblem && !containerProblem;
+
+  if (!isDirect && video) videoProblem ??= findVideoRemuxProblem(video, source.hasKeyframeIndex);
+  const maxAudioBitrate = videoProblem ? maxBitrate * AUDIO_BITRATE_SHARE : maxBitrate;
+  if (!isDirect && audio) {
+    if (!isAudioCodecPlayableInHls(audio.codec, profile)) audioProblem ??= `The device doesn't play ${audio.codec} audio in HLS`;
+    if (videoProblem && estimateAudioBitrate(audio) > maxAudioBitrate) audioProblem ??= videoProblem;
+  }
+
+  const audioEncoding = audio && audioProblem ? planAudioEncoding(audio, profile, maxAudioBitrate) : null;
+  const audioBitrate = audioEncoding?.bitrate ?? (audio ? estimateAudioBitrate(audio) : 0);
+  const videoEncoding = video && videoProblem ? planVideoEncoding(video, request, burnedSubtitle, audioBitrate) : null;
+  const hlsMode = videoEncoding || audioEncoding ? "transcode" : "remux";
+  const plan: PlaybackPlan = {
+    mode: isDirect ? "direct" : hlsMode,
+    reason: videoProblem ?? audioProblem ?? containerProblem ?? null,
+    video: video && { source: video, encoding: videoEncoding },
+    audio: audio ? { source: audio, encoding: audioEncoding } : null,
+    subtitle,
+  };
+  if (!isDirect) assertPlanIsPlayable(plan, profile);
+  return plan;
+}

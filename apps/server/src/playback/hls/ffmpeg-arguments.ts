@@ -1,0 +1,119 @@
+import path from "node:path";
+import type { AudioStream, VideoStream } from "../../catalog/media-streams";
+import { createInputArguments } from "../../formats/ffmpeg";
+import type { AudioEncoding, PlaybackPlan, VideoEncoding } from "../plan";
+import { calculateH264Level } from "./codec-strings";
+import { TIMESTAMP_OFFSET_SECONDS } from "./init-segment";
+import {
+  AUDIO_FRAGMENT_SAMPLE_COUNT, AUDIO_GRID_SAMPLE_COUNT, getOutputFrameRate, getSegmentFrameCount, type SegmentBoundaries,
+} from "./segments";
+import type { VideoEncoder } from "./video-encoders";
+import { createVideoFilterGraph } from "./video-filters";
+
+// A run starts a little before its first segment, and that pre-roll is discarded. The audio encoder is
+// then primed, and the segment holds the same audio packets as it does in a run that started earlier.
+const ENCODED_VIDEO_PREROLL_SECONDS = 0.15;
+const COPIED_VIDEO_PREROLL_SECONDS = 0.5;
+const AUDIO_DECODER_PREROLL_SECONDS = 0.5;
+/** A seek in a container without an index lands on any packet, so it must leave room for a keyframe. */
+const UNINDEXED_SEEK_MARGIN_SECONDS = 12;
+const UNINDEXED_CONTAINERS = ["ts", "mpg", "flv"];
+
+export interface StreamSource {
+  filePath: string;
+  container: string;
+  /** The container timestamp that is position 0. */
+  originSeconds: number;
+  plan: PlaybackPlan;
+  boundaries: SegmentBoundaries;
+}
+
+function calculatePrerollSeconds({ video, audio }: PlaybackPlan): number {
+  if (video?.encoding) {
+    const frameRate = getOutputFrameRate(video.source);
+    return Math.ceil(ENCODED_VIDEO_PREROLL_SECONDS * frameRate) / frameRate;
+  }
+  if (!video && audio?.encoding) return AUDIO_FRAGMENT_SAMPLE_COUNT / audio.encoding.sampleRate;
+  return COPIED_VIDEO_PREROLL_SECONDS;
+}
+
+function createSourceArguments({ filePath, container, originSeconds, plan }: StreamSource, startSeconds: number): string[] {
+  const videoMargin = UNINDEXED_CONTAINERS.includes(container) ? UNINDEXED_SEEK_MARGIN_SECONDS : 0;
+  const seekSeconds = startSeconds - (plan.video ? videoMargin : AUDIO_DECODER_PREROLL_SECONDS);
+  // The filters cut at exact frames and samples, so ffmpeg's own trimming is off.
+  const seekArguments = seekSeconds > 0 ? ["-noaccurate_seek", "-ss", seekSeconds.toFixed(6)] : [];
+  const sidecarPath = plan.video?.encoding?.burnedSubtitle?.sidecarPath;
+  const sidecarInput = sidecarPath && `file:${path.join(path.dirname(filePath), sidecarPath)}`;
+  return [
+    ...["-copyts", "-itsoffset", (-originSeconds).toFixed(6), ...seekArguments, ...createInputArguments(filePath)],
+    // A VobSub index opens its .sub file with the MPEG demuxer.
+    ...(sidecarInput ? [...seekArguments, "-protocol_whitelist", "file", "-format_whitelist", "sup,vobsub,mpeg", "-i", sidecarInput] : []),
+  ];
+}
+
+function createVideoCopyArguments({ index, codec, hdrFormat }: VideoStream): string[] {
+  const hevcTag = hdrFormat === "dolby-vision" ? "dvh1" : "hvc1";
+  return ["-map", `0:${index}`, "-c:v", "copy", ...(codec === "hevc" ? ["-tag:v", hevcTag] : [])];
+}
+
+interface RunTimes {
+  /** The start of the pre-roll. */
+  startSeconds: number;
+  firstSegmentSeconds: number;
+  durationSeconds: number;
+}
+
+function createVideoEncodeArguments(source: VideoStream, encoding: VideoEncoding, encoder: VideoEncoder, times: RunTimes): string[] {
+  const segmentFrameCount = getSegmentFrameCount(source);
+  const prerollFrameCount = Math.round((times.firstSegmentSeconds - times.startSeconds) * getOutputFrameRate(source));
+  return [
+    ...["-filter_complex", createVideoFilterGraph({ source, encoding, ...times, outputFilter: encoder.outputFilter })],
+    ...["-map", "[video]", "-fps_mode", "passthrough", "-c:v", encoder.name, ...encoder.createArguments(encoding.maxBitrate)],
+    ...["-profile:v", "high", "-level:v", String(calculateH264Level(source, encoding))],
+    ...["-maxrate", String(encoding.maxBitrate), "-bufsize", String(encoding.maxBitrate * 2)],
+    ...["-g", String(segmentFrameCount), "-force_key_frames", `expr:eq(mod(n,${segmentFrameCount}),${prerollFrameCount})`],
+  ];
+}
+
+function createAudioArguments(source: AudioStream, encoding: AudioEncoding | null, hasVideo: boolean, times: RunTimes): string[] {
+  const mapArguments = ["-map", hasVideo ? `0:${source.index}` : "0:a:0"];
+  if (!encoding) return [...mapArguments, "-c:a", "copy"];
+
+  const { codec, channelCount, sampleRate, bitrate } = encoding;
+  const firstSample = Math.floor(Math.round(times.startSeconds * sampleRate) / AUDIO_GRID_SAMPLE_COUNT) * AUDIO_GRID_SAMPLE_COUNT;
+  const codecArguments = codec === "flac" ? ["-frame_size", String(AUDIO_GRID_SAMPLE_COUNT)] : ["-b:a", String(bitrate), "-aac_coder", "fast"];
+  return [
+    ...mapArguments,
+    // `first_pts` trims or pads the start to the sample, and `async` fills gaps so that audio stays in sync.
+    ...["-af", `aresample=${sampleRate}:async=1:first_pts=${firstSample}`],
+    ...["-ac", String(channelCount), "-c:a", codec, ...codecArguments],
+  ];
+}
+
+function createFragmentArguments({ video, audio }: PlaybackPlan): string[] {
+  const flags = "+delay_moov+default_base_moof+frag_discont+skip_trailer";
+  if (video) return ["-movflags", `${flags}+frag_keyframe`, "-video_track_timescale", "90000"];
+  if (!audio?.encoding) return ["-movflags", `${flags}+frag_every_frame`];
+  const fragmentMicroseconds = Math.floor(((AUDIO_FRAGMENT_SAMPLE_COUNT - 1) / audio.encoding.sampleRate) * 1e6);
+  return ["-movflags", flags, "-frag_duration", String(fragmentMicroseconds)];
+}
+
+/** Writes fragmented MP4 to standard output, from just before `segmentIndex` to the end of the file. */
+export function createStreamArguments(source: StreamSource, segmentIndex: number, encoder: VideoEncoder): string[] {
+  const { plan, boundaries } = source;
+  const { video, audio } = plan;
+  const firstSegmentSeconds = boundaries[segmentIndex] ?? 0;
+  const startSeconds = Math.max(0, firstSegmentSeconds - calculatePrerollSeconds(plan));
+  const times = { startSeconds, firstSegmentSeconds, durationSeconds: boundaries.at(-1) ?? 0 };
+  return [
+    ...["-nostdin", ...(video?.encoding ? encoder.globalArguments : [])],
+    ...createSourceArguments(source, startSeconds),
+    ...(video?.encoding ? createVideoEncodeArguments(video.source, video.encoding, encoder, times) : []),
+    ...(video && !video.encoding ? createVideoCopyArguments(video.source) : []),
+    ...(audio ? createAudioArguments(audio.source, audio.encoding, video !== null, times) : []),
+    ...["-map_metadata", "-1", "-map_chapters", "-1", "-max_muxing_queue_size", "4096"],
+    ...["-output_ts_offset", String(TIMESTAMP_OFFSET_SECONDS), "-avoid_negative_ts", "disabled", "-use_editlist", "0"],
+    // ffmpeg 5 calls FLAC in MP4 experimental.
+    ...["-strict", "experimental", ...createFragmentArguments(plan), "-f", "mp4", "pipe:1"],
+  ];
+}

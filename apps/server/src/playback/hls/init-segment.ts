@@ -1,0 +1,35 @@
+import { createBox, getDescendant, getPayload, listChildren, type Box } from "./mp4-boxes";
+
+/**
+ * Decode times can't be negative, yet with B-frames the first ones precede position 0. Every timestamp
+ * is therefore raised by this much, and an edit list in the init segment takes it off again. ffmpeg's own
+ * edit list would depend on where a run started.
+ */
+export const TIMESTAMP_OFFSET_SECONDS = 10;
+
+const NORMAL_RATE = 0x0001_0000;
+
+/** Ticks per second of a `trak` box. */
+export function readTimescale(track: Box): number {
+  const mediaHeader = getPayload(getDescendant(track, "mdia", "mdhd"));
+  return mediaHeader.readUInt32BE(mediaHeader[0] === 1 ? 20 : 12);
+}
+
+function createEditBox(timescale: number): Box {
+  // Version and flags, entry count, duration (0: the whole track), media time, rate.
+  const fields = [0, 1, 0, TIMESTAMP_OFFSET_SECONDS * timescale, NORMAL_RATE];
+  const payload = Buffer.alloc(fields.length * 4);
+  fields.forEach((value, index) => payload.writeUInt32BE(value, index * 4));
+  return createBox("edts", [createBox("elst", [payload]).bytes]);
+}
+
+function addEditList(track: Box): Box {
+  const editBox = createEditBox(readTimescale(track));
+  const children = listChildren(track).flatMap((child) => (child.type === "tkhd" ? [child, editBox] : [child]));
+  return createBox("trak", children.map(({ bytes }) => bytes));
+}
+
+export function createInitSegment(fileType: Box, movie: Box): Buffer {
+  const children = listChildren(movie).map((child) => (child.type === "trak" ? addEditList(child) : child).bytes);
+  return Buffer.concat([fileType.bytes, createBox("moov", children).bytes]);
+}

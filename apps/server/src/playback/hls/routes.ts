@@ -1,0 +1,95 @@
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import { z } from "zod";
+import { getAbsolutePath } from "../../catalog/media-files";
+import type { MediaFileRow } from "../../catalog/schema";
+import type { ServerContext } from "../../context";
+import type { App } from "../../http/app";
+import { createNotFoundError } from "../../http/errors";
+import { sendFile } from "../../http/send-file";
+import { createSignedQuery } from "../../http/signed-urls";
+import { getTimelineOriginMs } from "../file-revision";
+import { getKeyframeTimes } from "../keyframes/keyframe-index";
+import type { PlaybackPlan } from "../plan";
+import { getSessionPart } from "../sessions";
+import type { StreamSource } from "./ffmpeg-arguments";
+import type { HlsStream } from "./hls-stream";
+import { createMasterPlaylist, createMediaPlaylist } from "./playlists";
+import { INIT_SEGMENT_INDEX } from "./segmenter";
+import { calculateBoundaries, findSegmentIndex } from "./segments";
+import type { StreamRegistry } from "./stream-registry";
+
+const indexSchema = z.coerce.number().int().min(0).max(1_000_000);
+const partParamsSchema = z.object({ id: z.string(), partIndex: indexSchema });
+type PartRequest = FastifyRequest<{ Params: z.infer<typeof partParamsSchema> }>;
+
+async function createStreamSource(context: ServerContext, file: MediaFileRow, plan: PlaybackPlan): Promise<StreamSource> {
+  const originMs = getTimelineOriginMs(file);
+  const keyframeTimesMs = plan.video && !plan.video.encoding ? await getKeyframeTimes(context, file) : [];
+  const keyframeSeconds = keyframeTimesMs.map((timeMs) => (timeMs - originMs) / 1000);
+  return {
+    filePath: getAbsolutePath(file),
+    container: file.container ?? "",
+    originSeconds: originMs / 1000,
+    plan,
+    boundaries: calculateBoundaries(plan, (file.durationMs ?? 0) / 1000, keyframeSeconds),
+  };
+}
+
+/** A two-hour playlist has thousands of nearly equal lines. */
+async function sendPlaylist(reply: FastifyReply, playlist: string): Promise<FastifyReply> {
+  void reply.type("application/vnd.apple.mpegurl").headers({ "cache-control": "private, no-cache", vary: "accept-encoding" });
+  if (!reply.request.headers["accept-encoding"]?.includes("gzip")) return reply.send(playlist);
+  return reply.header("content-encoding", "gzip").send(await promisify(gzip)(playlist, { level: 1 }));
+}
+
+export function registerHlsRoutes(app: App, context: ServerContext, registry: StreamRegistry): void {
+  const prefix = "/api/playback-sessions/:id/hls/:partIndex";
+  const options = { config: { access: "signed" }, schema: { params: partParamsSchema } } as const;
+
+  async function openStream({ login, params }: PartRequest): Promise<HlsStream> {
+    const { file, plan, startPositionMs } = await getSessionPart(context.database, login, params.id, params.partIndex);
+    const streamId = `${params.id}-part${params.partIndex}`;
+    const openedStream = registry.findStream(streamId);
+    if (openedStream) return openedStream;
+
+    const source = await createStreamSource(context, file, plan);
+    const startIndex = findSegmentIndex(source.boundaries, (startPositionMs - file.startMs) / 1000);
+    return registry.openStream(streamId, login.id, source, startIndex);
+  }
+
+  async function sendSegment(request: PartRequest, reply: FastifyReply, index: number): Promise<FastifyReply> {
+    const disconnection = new AbortController();
+    reply.raw.once("close", () => disconnection.abort());
+    const stream = await openStream(request);
+    const { plan, boundaries } = stream.options.source;
+    if (index > boundaries.length - 2) throw createNotFoundError("segment");
+    try {
+      const filePath = await stream.getSegment(index, disconnection.signal);
+      return await sendFile(reply, filePath, { contentType: plan.video ? "video/mp4" : "audio/mp4" });
+    } catch (error) {
+      // Players cancel a request whenever the viewer seeks.
+      if (disconnection.signal.aborted) return reply.hijack();
+      throw error;
+    }
+  }
+
+  app.get(`${prefix}/master.m3u8`, options, async ({ login, params, url }, reply) => {
+    const { file, plan } = await getSessionPart(context.database, login, params.id, params.partIndex);
+    return sendPlaylist(reply, createMasterPlaylist(plan, file.bitrate ?? 0, createSignedQuery(login, url)));
+  });
+
+  app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
+    const { boundaries } = (await openStream(request)).options.source;
+    return sendPlaylist(reply, createMediaPlaylist(boundaries, createSignedQuery(request.login, request.url)));
+  });
+
+  app.get(`${prefix}/init.mp4`, options, (request, reply) => sendSegment(request, reply, INIT_SEGMENT_INDEX));
+
+  app.get(
+    `${prefix}/:segmentIndex.m4s`,
+    { ...options, schema: { params: partParamsSchema.extend({ segmentIndex: indexSchema }) } },
+    (request, reply) => sendSegment(request, reply, request.params.segmentIndex),
+  );
+}

@@ -1,0 +1,89 @@
+import path from "node:path";
+import type { ServerContext } from "../../context";
+import { HttpError } from "../../http/errors";
+import type { PlaybackPlan } from "../plan";
+import type { StreamSource } from "./ffmpeg-arguments";
+import { HlsStream } from "./hls-stream";
+import { SegmentCache } from "./segment-cache";
+import { detectVideoEncoder, SOFTWARE_ENCODER, type VideoEncoder } from "./video-encoders";
+
+/** A viewer who paused or vanished frees the process, and later the segments. Both come back on request. */
+const PROCESS_IDLE_TIMEOUT_MS = 30_000;
+const STREAM_IDLE_TIMEOUT_MS = 10 * 60_000;
+const IDLE_CHECK_INTERVAL_MS = 5_000;
+/** Remuxes and audio conversions are cheap, so their limit is separate from MAX_TRANSCODES. */
+const MAXIMUM_OTHER_PROCESS_COUNT = 32;
+
+function encodesVideo(plan: PlaybackPlan): boolean {
+  return Boolean(plan.video?.encoding);
+}
+
+/** The server's open HLS streams, and the limits that they share. */
+export class StreamRegistry {
+  readonly cache: SegmentCache;
+  private readonly streams = new Map<string, HlsStream>();
+  private readonly idleTimer = setInterval(() => this.releaseIdleStreams(Date.now()), IDLE_CHECK_INTERVAL_MS).unref();
+  private detectedEncoder: Promise<VideoEncoder> | undefined;
+
+  constructor(private readonly context: ServerContext) {
+    const { dataDirectory, streamCacheBytes } = context.settings;
+    this.cache = new SegmentCache(path.join(dataDirectory, "cache", "streams"), streamCacheBytes);
+  }
+
+  findStream(id: string): HlsStream | undefined {
+    return this.streams.get(id);
+  }
+
+  async openStream(id: string, loginId: string, source: StreamSource, startIndex: number): Promise<HlsStream> {
+    const encoder = encodesVideo(source.plan) ? await (this.detectedEncoder ??= detectVideoEncoder()) : SOFTWARE_ENCODER;
+    const stream =
+      this.streams.get(id) ??
+      new HlsStream({
+        id, loginId, source, startIndex, encoder, cache: this.cache, logger: this.context.logger,
+        claimProcessSlot: () => this.findDisplacedStream(source.plan, loginId)?.stopProcess(),
+      });
+    this.streams.set(id, stream);
+    return stream;
+  }
+
+  /**
+   * At the process limit, a device's new stream takes the place of one that the same device isn't waiting
+   * for. Throws when there is none, and returns undefined below the limit.
+   */
+  findDisplacedStream(plan: PlaybackPlan, loginId: string): HlsStream | undefined {
+    const limit = encodesVideo(plan) ? this.context.settings.maximumTranscodeCount : MAXIMUM_OTHER_PROCESS_COUNT;
+    const competitors = [...this.streams.values()].filter(
+      (stream) => stream.isRunning && encodesVideo(stream.options.source.plan) === encodesVideo(plan),
+    );
+    if (competitors.length < limit) return undefined;
+    const ownStream = competitors.find((stream) => stream.options.loginId === loginId && stream.waitingRequestCount === 0);
+    if (ownStream) return ownStream;
+    throw new HttpError(503, "transcode_limit_reached", `The server is at its limit of ${limit} for simultaneous conversions. Try again when one ends.`);
+  }
+
+  /** A stream's ID starts with the ID of its playback session. */
+  closeSession(sessionId: string): Promise<void> {
+    return this.closeStreams((id) => id.startsWith(sessionId));
+  }
+
+  private async closeStreams(isSelected: (id: string) => boolean): Promise<void> {
+    const closedStreams = [...this.streams].filter(([id]) => isSelected(id));
+    for (const [id] of closedStreams) this.streams.delete(id);
+    await Promise.all(closedStreams.map(([, stream]) => stream.close()));
+  }
+
+  async close(): Promise<void> {
+    clearInterval(this.idleTimer);
+    await this.closeStreams(() => true);
+  }
+
+  releaseIdleStreams(now: number): void {
+    for (const [id, stream] of this.streams) {
+      const idleMs = stream.waitingRequestCount > 0 ? 0 : now - stream.lastRequestTime;
+      if (idleMs > PROCESS_IDLE_TIMEOUT_MS) stream.stopProcess();
+      if (idleMs > STREAM_IDLE_TIMEOUT_MS) {
+        this.closeStreams((candidateId) => candidateId === id).catch((error: unknown) => this.context.logger.warn({ err: error }, "Segments were not deleted"));
+      }
+    }
+  }
+}

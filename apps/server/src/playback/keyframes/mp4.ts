@@ -1,0 +1,20 @@
+/** The first video track's sync sample times, in milliseconds, read from the sample tables alone. */
+export async function readMp4Keyframes(filePath: string): Promise<number[]> {
+  const { EncodedPacketSink, FilePathSource, Input, MP4, QTFF } = await import("mediabunny");
+  const input = new Input({ source: new FilePathSource(filePath), formats: [MP4, QTFF] });
+  try {
+    const [track] = await input.getVideoTracks();
+    if (!track) return [];
+    const packets = new EncodedPacketSink(track);
+    const options = { metadataOnly: true };
+    const timesMs: number[] = [];
+    let packet = await packets.getFirstPacket(options);
+    while (packet) {
+      timesMs.push(packet.timestamp * 1000);
+      packet = await packets.getNextKeyPacket(packet, options);
+    }
+    return timesMs;
+  } finally {
+    input.dispose();
+  }
+}

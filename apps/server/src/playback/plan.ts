@@ -1,0 +1,27 @@
+import type { PlaybackMode } from "@mantel/contract/playback";
+import type { AudioStream, SubtitleStream, VideoStream } from "../catalog/media-streams";
+
+/** To 8-bit SDR H.264 with square pixels. */
+export interface VideoEncoding {
+  width: number;
+  height: number;
+  maxBitrate: number;
+  burnedSubtitle: SubtitleStream | null;
+}
+
+export interface AudioEncoding {
+  codec: "aac" | "flac";
+  channelCount: number;
+  sampleRate: number;
+  /** An upper estimate for FLAC. */
+  bitrate: number;
+}
+
+/** How one file reaches a device. A stream without an `encoding` is copied. */
+export interface PlaybackPlan {
+  mode: PlaybackMode;
+  reason: string | null;
+  video: { source: VideoStream; encoding: VideoEncoding | null } | null;
+  audio: { source: AudioStream; encoding: AudioEncoding | null } | null;
+  subtitle: SubtitleStream | null;
+}

@@ -1,0 +1,108 @@
+import { existsSync } from "node:fs";
+import { constants, setPriority } from "node:os";
+import type { SeekPreviews } from "@mantel/contract/playback";
+import { eq } from "drizzle-orm";
+import type { Login } from "../../accounts/logins";
+import { getAbsolutePath } from "../../catalog/media-files";
+import type { VideoStream } from "../../catalog/media-streams";
+import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
+import type { ServerContext } from "../../context";
+import { createInputArguments } from "../../formats/ffmpeg";
+import { startMediaProcess } from "../../formats/ffmpeg-process";
+import { createToneMapFilter } from "../../formats/tone-map";
+import { createSignedUrl } from "../../http/signed-urls";
+import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
+import type { Settings } from "../../settings";
+import { getDerivedPath, writeDerivedFile } from "../derived-files";
+
+const INTERVAL_SECONDS = 10;
+const LONGER_SIDE_PIXELS = 240;
+const COLUMN_COUNT = 6;
+const ROW_COUNT = 6;
+const CHANNEL_COUNT = 3;
+/** Lets playback start before the job reads the same file. */
+const JOB_DELAY_MS = 3000;
+
+function getThumbnailSize({ width, height }: VideoStream): { width: number; height: number } {
+  const scale = LONGER_SIDE_PIXELS / Math.max(width, height);
+  const scaleToEven = (size: number): number => Math.max(2, Math.round((size * scale) / 2) * 2);
+  return { width: scaleToEven(width), height: scaleToEven(height) };
+}
+
+export function getSheetPath(settings: Settings, file: MediaFileRow, sheetIndex: number): string {
+  return getDerivedPath(settings, file, `seek-previews-${sheetIndex}.jpg`);
+}
+
+function getCompletionPath(settings: Settings, file: MediaFileRow): string {
+  return getDerivedPath(settings, file, "seek-previews-complete");
+}
+
+function createSheetArguments(file: MediaFileRow, video: VideoStream): string[] {
+  const { width, height } = getThumbnailSize(video);
+  const filters = [
+    `scale=${width}:${height}`,
+    // The last keyframe stands for the rest of the video.
+    `fps=1/${INTERVAL_SECONDS}:start_time=0:eof_action=pass`,
+    "tpad=stop_mode=clone:stop=2",
+    ...(video.hdrFormat ? [createToneMapFilter(video.hdrFormat)] : []),
+    `tile=${COLUMN_COUNT}x${ROW_COUNT}`,
+  ];
+  return [
+    ...["-nostdin", "-threads", "1", "-skip_frame", "nokey", ...createInputArguments(getAbsolutePath(file))],
+    ...["-map", `0:${video.index}`, "-filter_threads", "1", "-vf", filters.join(","), "-fps_mode", "passthrough"],
+    ...["-pix_fmt", "rgb24", "-f", "rawvideo", "pipe:1"],
+  ];
+}
+
+async function* readFrames(stream: AsyncIterable<Buffer>, frameBytes: number): AsyncGenerator<Buffer> {
+  let pending = Buffer.alloc(0);
+  for await (const chunk of stream) {
+    pending = Buffer.concat([pending, chunk]);
+    for (; pending.length >= frameBytes; pending = pending.subarray(frameBytes)) yield pending.subarray(0, frameBytes);
+  }
+}
+
+export const createSeekPreviewsJob: Job<{ fileId: string }> = {
+  name: "create_seek_previews",
+  async run({ database, settings }, { fileId }, abortSignal) {
+    const [file] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, fileId));
+    const video = file?.streams?.video;
+    if (!file || !video || existsSync(getCompletionPath(settings, file))) return;
+
+    const { default: sharp } = await import("sharp");
+    const thumbnail = getThumbnailSize(video);
+    const raw = { width: thumbnail.width * COLUMN_COUNT, height: thumbnail.height * ROW_COUNT, channels: CHANNEL_COUNT } as const;
+    const ffmpeg = startMediaProcess("ffmpeg", createSheetArguments(file, video), { abortSignal });
+    if (ffmpeg.pid) setPriority(ffmpeg.pid, constants.priority.PRIORITY_LOW);
+
+    let sheetIndex = 0;
+    for await (const pixels of readFrames(ffmpeg.stdout, raw.width * raw.height * CHANNEL_COUNT)) {
+      await writeDerivedFile(getSheetPath(settings, file, sheetIndex), await sharp(pixels, { raw }).jpeg({ quality: 70 }).toBuffer());
+      sheetIndex += 1;
+    }
+    await ffmpeg.waitForExit();
+    await writeDerivedFile(getCompletionPath(settings, file), "");
+  },
+};
+
+/** Describes a video's previews, and queues their job unless they exist. */
+export async function prepareSeekPreviews({ database, settings }: ServerContext, login: Login, file: MediaFileRow): Promise<SeekPreviews | null> {
+  const video = file.streams?.video;
+  if (!video) return null;
+  if (!existsSync(getCompletionPath(settings, file))) {
+    await enqueueJob(database, createSeekPreviewsJob, { fileId: file.id }, {
+      jobKey: `seek-previews:${file.id}`,
+      queueName: "seek-previews",
+      priority: JOB_PRIORITY.low,
+      runAt: new Date(Date.now() + JOB_DELAY_MS),
+      maxAttempts: 2,
+    });
+  }
+  return {
+    url: createSignedUrl(login, `/api/files/${file.id}/seek-previews`),
+    intervalMs: INTERVAL_SECONDS * 1000,
+    ...getThumbnailSize(video),
+    columnCount: COLUMN_COUNT,
+    rowCount: ROW_COUNT,
+  };
+}

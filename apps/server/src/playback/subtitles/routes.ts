@@ -1,0 +1,44 @@
+import path from "node:path";
+import { z } from "zod";
+import { getAbsolutePath } from "../../catalog/media-files";
+import { getVisibleFileRow } from "../../catalog/visibility";
+import type { ServerContext } from "../../context";
+import { UnreadableFileError } from "../../formats/limits";
+import type { App } from "../../http/app";
+import { createNotFoundError, HttpError } from "../../http/errors";
+import { isTextSubtitle } from "../decision/tracks";
+import { createEmbeddedSubtitleReader } from "./embedded";
+import { convertSidecarSubtitle } from "./sidecar";
+
+const paramsSchema = z.object({ id: z.string(), streamIndex: z.coerce.number().int() });
+
+function rethrowAsHttpError(error: NodeJS.ErrnoException): never {
+  if (error instanceof UnreadableFileError) throw new HttpError(422, "unreadable_file", error.message);
+  throw error.code === "ENOENT" ? createNotFoundError("subtitle") : error;
+}
+
+export function registerSubtitleRoutes(app: App, { database, settings }: ServerContext): void {
+  const shutdown = new AbortController();
+  app.addHook("preClose", (done) => {
+    shutdown.abort();
+    done();
+  });
+  const readEmbeddedSubtitle = createEmbeddedSubtitleReader(settings, shutdown.signal);
+
+  app.get(
+    "/api/files/:id/subtitles/:streamIndex.vtt",
+    { config: { access: "signed" }, schema: { params: paramsSchema } },
+    async ({ login, params }, reply) => {
+      const file = await getVisibleFileRow(database, login.account, params.id);
+      const subtitle = file.streams?.subtitles.find(({ index }) => index === params.streamIndex);
+      if (!subtitle || !isTextSubtitle(subtitle)) throw createNotFoundError("subtitle");
+
+      const conversion =
+        subtitle.sidecarPath === null
+          ? readEmbeddedSubtitle(file, subtitle.index)
+          : convertSidecarSubtitle(path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath));
+      const webVtt = await conversion.catch(rethrowAsHttpError);
+      return reply.type("text/vtt; charset=utf-8").header("cache-control", "private, no-cache").send(webVtt);
+    },
+  );
+}

@@ -1,0 +1,26 @@
+import { readFile, stat } from "node:fs/promises";
+import { text } from "node:stream/consumers";
+import { startMediaProcess } from "../../formats/ffmpeg-process";
+import { enforceLimit, UnreadableFileError } from "../../formats/limits";
+import { decodeText } from "../../formats/text";
+
+export const MAXIMUM_SUBTITLE_BYTES = 32 * 1024 * 1024;
+
+/** By content, because subtitle files are often saved under another format's extension. */
+function detectFormat(subtitleText: string): string {
+  if (subtitleText.startsWith("WEBVTT")) return "webvtt";
+  return /^\[Events\]/im.test(subtitleText) ? "ass" : "srt";
+}
+
+/** Converts an SRT, ASS or WebVTT file in any common encoding to WebVTT. */
+export async function convertSidecarSubtitle(filePath: string): Promise<string> {
+  enforceLimit("The subtitle file's size in bytes", (await stat(filePath)).size, MAXIMUM_SUBTITLE_BYTES);
+  const decodedText = await decodeText(await readFile(filePath));
+  const input = decodedText.trimStart().replace(/[ \t]*(\r+\n|\r|\n)/g, "\n");
+
+  const ffmpeg = startMediaProcess("ffmpeg", ["-copyts", "-f", detectFormat(input), "-i", "pipe:0", "-f", "webvtt", "pipe:1"], { input });
+  const webVtt = await text(ffmpeg.stdout);
+  const hasCues = await ffmpeg.waitForExit().then(() => webVtt.includes("-->"), () => false);
+  if (!hasCues) throw new UnreadableFileError("The file holds no SRT, ASS or WebVTT cues");
+  return webVtt;
+}
