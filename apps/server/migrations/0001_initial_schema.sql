@@ -106,6 +106,22 @@ CREATE TABLE "libraries" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "keyframe_indexes" (
+	"file_id" uuid PRIMARY KEY NOT NULL,
+	"file_revision" text NOT NULL,
+	"times_ms" integer[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "playback_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"login_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"parts" jsonb NOT NULL,
+	"start_position_ms" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "progress_records" (
 	"account_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -135,6 +151,9 @@ ALTER TABLE "items" ADD CONSTRAINT "items_parent_id_items_id_fk" FOREIGN KEY ("p
 ALTER TABLE "items" ADD CONSTRAINT "items_linked_edition_id_items_id_fk" FOREIGN KEY ("linked_edition_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keyframe_indexes" ADD CONSTRAINT "keyframe_indexes_file_id_media_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."media_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playback_sessions" ADD CONSTRAINT "playback_sessions_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playback_sessions" ADD CONSTRAINT "playback_sessions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_account_id_index" ON "logins" USING btree ("account_id");--> statement-breakpoint
@@ -149,5 +168,7 @@ CREATE INDEX "items_by_search_title" ON "items" USING btree ("search_title");-->
 CREATE INDEX "items_by_search_text" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "media_files_path" ON "media_files" USING btree ("library_id","root_path","relative_path");--> statement-breakpoint
 CREATE INDEX "media_files_by_item" ON "media_files" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "playback_sessions_login_id_index" ON "playback_sessions" USING btree ("login_id");--> statement-breakpoint
+CREATE INDEX "playback_sessions_item_id_index" ON "playback_sessions" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "progress_records_by_update" ON "progress_records" USING btree ("account_id","updated_at");--> statement-breakpoint
 CREATE INDEX "progress_records_by_item" ON "progress_records" USING btree ("item_id");

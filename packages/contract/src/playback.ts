@@ -97,7 +97,13 @@ export const playbackSessionSchema = streamSchema.extend({
   reason: z.string().nullable(),
   /** What the device receives. */
   video: z
-    .object({ codec: z.string(), width: z.number(), height: z.number(), hdr: z.boolean(), reencoded: z.boolean() })
+    .object({
+      codec: z.string(),
+      width: z.number(),
+      height: z.number(),
+      hdr: z.boolean(),
+      reencoded: z.boolean(),
+    })
     .nullable(),
   audio: z
     .object({ codec: z.string(), channelCount: z.number(), lossless: z.boolean(), reencoded: z.boolean() })

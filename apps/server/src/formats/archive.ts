@@ -52,7 +52,11 @@ async function openZip(path: string): Promise<Archive> {
 }
 
 /** Writes `entryNames[index]` to `outputDirectory/index`, in one pass, which a solid archive needs. */
-export function extractRarEntries(path: string, entryNames: string[], outputDirectory: string): Promise<void> {
+export function extractRarEntries(
+  path: string,
+  entryNames: string[],
+  outputDirectory: string,
+): Promise<void> {
   return runDecodeTask("extractRarEntries", { path, entryNames, outputDirectory });
 }
 

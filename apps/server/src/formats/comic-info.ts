@@ -1,5 +1,12 @@
 import { parseDecimal, parseYear, splitGenres, type Metadata } from "./metadata";
-import { convertToParagraphs, getChildren, getChildText, getChildTexts, getDescendants, parseXml } from "./xml";
+import {
+  convertToParagraphs,
+  getChildren,
+  getChildText,
+  getChildTexts,
+  getDescendants,
+  parseXml,
+} from "./xml";
 
 export async function parseComicInfo(text: string): Promise<Metadata> {
   const [root] = getDescendants(await parseXml(text), "comicinfo");

@@ -10,7 +10,9 @@ const HIDDEN_ENTRY_PATTERN = /(^|\/)(__MACOSX\/|\.(?!\.?\/))/;
 
 /** The archive's images in reading order. */
 export function listComicPages(archive: Archive): ArchiveEntry[] {
-  const pages = archive.entries.filter(({ name }) => PAGE_PATTERN.test(name) && !HIDDEN_ENTRY_PATTERN.test(name));
+  const pages = archive.entries.filter(
+    ({ name }) => PAGE_PATTERN.test(name) && !HIDDEN_ENTRY_PATTERN.test(name),
+  );
   if (pages.length === 0) throw new UnreadableFileError("The archive contains no images");
   return pages.sort((first, second) => comparePaths(first.name, second.name));
 }
@@ -29,7 +31,8 @@ export function readComic(path: string, onWarning: (error: unknown) => void): Pr
     const [comicInfo] = archive.entries
       .filter(({ name }) => /(^|\/)comicinfo\.xml$/i.test(name))
       .sort((first, second) => first.name.length - second.name.length);
-    const metadata = comicInfo && (await readTextEntry(archive, comicInfo).then(parseComicInfo).catch(onWarning));
+    const metadata =
+      comicInfo && (await readTextEntry(archive, comicInfo).then(parseComicInfo).catch(onWarning));
     return {
       format: archive.format === "rar" ? "cbr" : "cbz",
       pageCount: pages.length,

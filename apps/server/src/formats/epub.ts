@@ -41,7 +41,10 @@ async function readDocument(archive: Archive, path = "", dialect?: "html"): Prom
 
 export async function readEpubPackage(archive: Archive): Promise<EpubPackage> {
   const container = await readDocument(archive, "META-INF/container.xml");
-  const opfPath = resolveHref("", getDescendants(container, "rootfile")[0]?.attributes.get("full-path") ?? "");
+  const opfPath = resolveHref(
+    "",
+    getDescendants(container, "rootfile")[0]?.attributes.get("full-path") ?? "",
+  );
   const opf = await readDocument(archive, opfPath);
   if (!opf) throw new UnreadableFileError("The EPUB has no package document");
 
@@ -61,8 +64,13 @@ export async function readEpubPackage(archive: Archive): Promise<EpubPackage> {
 
 /** encryption.xml also lists obfuscated fonts, which aren't DRM; encrypted content documents are. */
 async function refuseDrm(archive: Archive, { spine }: EpubPackage): Promise<void> {
-  const references = getDescendants(await readDocument(archive, "META-INF/encryption.xml"), "cipherreference");
-  const encryptedPaths = new Set(references.map(({ attributes }) => resolveHref("", attributes.get("uri") ?? "")));
+  const references = getDescendants(
+    await readDocument(archive, "META-INF/encryption.xml"),
+    "cipherreference",
+  );
+  const encryptedPaths = new Set(
+    references.map(({ attributes }) => resolveHref("", attributes.get("uri") ?? "")),
+  );
   if (spine.some(({ path }) => encryptedPaths.has(path))) {
     throw new UnreadableFileError("The EPUB is protected by DRM");
   }
@@ -95,7 +103,8 @@ async function readTableOfContents(archive: Archive, { manifest }: EpubPackage):
   const navEntries = listNavEntries(nav, navPath, 0);
   if (navEntries.length > 0) return navEntries;
 
-  const ncxPath = manifest.find(({ path, mediaType }) => /ncx/.test(mediaType) || /\.ncx$/i.test(path))?.path ?? "";
+  const ncxPath =
+    manifest.find(({ path, mediaType }) => /ncx/.test(mediaType) || /\.ncx$/i.test(path))?.path ?? "";
   return listNcxEntries(getDescendants(await readDocument(archive, ncxPath), "navmap")[0], ncxPath, 0);
 }
 
@@ -104,7 +113,9 @@ async function readChapters(archive: Archive, epub: EpubPackage): Promise<Chapte
   const entryNames = new Set(archive.entries.map(({ name }) => name.normalize().toLowerCase()));
   const entries = await readTableOfContents(archive, epub);
   return entries
-    .filter(({ textLocator = "" }) => entryNames.has(textLocator.replace(/#.*/s, "").normalize().toLowerCase()))
+    .filter(({ textLocator = "" }) =>
+      entryNames.has(textLocator.replace(/#.*/s, "").normalize().toLowerCase()),
+    )
     .slice(0, LIMITS.chapterCount);
 }
 

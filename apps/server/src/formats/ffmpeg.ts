@@ -14,7 +14,10 @@ export function createInputArguments(path: string): string[] {
 }
 
 /** Returns the program's standard output. */
-export async function runMediaTool(program: "ffmpeg" | "ffprobe", programArguments: string[]): Promise<Buffer> {
+export async function runMediaTool(
+  program: "ffmpeg" | "ffprobe",
+  programArguments: string[],
+): Promise<Buffer> {
   try {
     const { stdout } = await promisify(execFile)(program, ["-v", "error", ...programArguments], {
       encoding: "buffer",

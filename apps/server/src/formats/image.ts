@@ -26,9 +26,17 @@ async function loadSharp(): Promise<typeof sharp> {
 }
 
 /** Opens a path or encoded bytes, upright and within the pixel limit. */
-export async function openImage(input: string | Uint8Array | Uint8ClampedArray, options?: SharpOptions): Promise<Sharp> {
+export async function openImage(
+  input: string | Uint8Array | Uint8ClampedArray,
+  options?: SharpOptions,
+): Promise<Sharp> {
   const createImage = await (sharpPromise ??= loadSharp());
-  return createImage(input, { autoOrient: true, failOn: "none", limitInputPixels: LIMITS.imagePixels, ...options });
+  return createImage(input, {
+    autoOrient: true,
+    failOn: "none",
+    limitInputPixels: LIMITS.imagePixels,
+    ...options,
+  });
 }
 
 export function openBitmap({ data, width, height }: Bitmap): Promise<Sharp> {
@@ -45,8 +53,11 @@ async function parseCaptureTime(exif: Buffer): Promise<Date | undefined> {
   const tiff = exif.toString("latin1", 0, 4) === "Exif" ? exif.subarray(6) : exif;
   const options = { pick: ["DateTimeOriginal", "CreateDate", "OffsetTimeOriginal"], reviveValues: false };
   // Damaged EXIF data costs the photo only its date.
-  const tags = (await exifr.parse(tiff, options).catch(() => undefined)) as Record<string, unknown> | undefined;
-  const match = /^([12]\d{3}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(String(tags?.DateTimeOriginal ?? tags?.CreateDate));
+  const tags = (await exifr.parse(tiff, options).catch(() => undefined)) as
+    Record<string, unknown> | undefined;
+  const match = /^([12]\d{3}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/.exec(
+    String(tags?.DateTimeOriginal ?? tags?.CreateDate),
+  );
   if (!match) return undefined;
   const offset = /^[+-]\d\d:\d\d/.exec(String(tags?.OffsetTimeOriginal))?.[0] ?? "Z";
   const date = new Date(`${match[1]}-${match[2]}-${match[3]}T${match[4]}${offset}`);

@@ -1,5 +1,12 @@
 import { parseInteger, parseYear, splitGenres, type Metadata } from "./metadata";
-import { convertToParagraphs, getChildren, getChildText, getChildTexts, getDescendants, parseXml } from "./xml";
+import {
+  convertToParagraphs,
+  getChildren,
+  getChildText,
+  getChildTexts,
+  getDescendants,
+  parseXml,
+} from "./xml";
 
 export type NfoRootName = "movie" | "tvshow" | "season" | "episodedetails" | "album" | "artist";
 

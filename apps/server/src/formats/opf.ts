@@ -46,7 +46,9 @@ export async function getOpfMetadata(opf: XmlElement): Promise<Metadata> {
     ({ attributes }) => !/modification|conversion/.test(attributes.get("event") ?? ""),
   );
   // A library subject heading reads "Whaling -- Fiction".
-  const subjects = getDescendants(metadata, "subject").map((subject) => getText(subject).split(" -- ")[0] ?? "");
+  const subjects = getDescendants(metadata, "subject").map(
+    (subject) => getText(subject).split(" -- ")[0] ?? "",
+  );
   const direction = getDescendants(opf, "spine")[0]?.attributes.get("page-progression-direction");
   return {
     title: getDescendants(metadata, "title").map(getText).find(isKnown),

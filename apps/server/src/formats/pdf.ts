@@ -20,7 +20,11 @@ function discardPlaceholder(text: string): string | undefined {
 
 export async function readPdf(path: string): Promise<PdfDetails> {
   const { title, author, pageCount, chapters } = await runDecodeTask("readPdf", { path });
-  return { metadata: { title: discardPlaceholder(title), author: discardPlaceholder(author) }, pageCount, chapters };
+  return {
+    metadata: { title: discardPlaceholder(title), author: discardPlaceholder(author) },
+    pageCount,
+    chapters,
+  };
 }
 
 /** `pageIndex` starts at 0. The result is `width` pixels wide, on white, and ready to encode. */

@@ -26,7 +26,8 @@ export interface ProbeStream {
   side_data_list?: { rotation?: number; dv_profile?: number }[];
 }
 
-const LOSSLESS_CODEC_PATTERN = /^(flac|alac|truehd|mlp|ape|wavpack|tta|wmalossless|pcm_[suf]\d.*|pcm_bluray|pcm_dvd|dsd_.*)$/;
+const LOSSLESS_CODEC_PATTERN =
+  /^(flac|alac|truehd|mlp|ape|wavpack|tta|wmalossless|pcm_[suf]\d.*|pcm_bluray|pcm_dvd|dsd_.*)$/;
 const HDR_FORMATS: Record<string, VideoStream["hdrFormat"]> = { smpte2084: "hdr10", "arib-std-b67": "hlg" };
 
 /** Containers differ in the letter case of their tag names. */

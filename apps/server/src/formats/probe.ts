@@ -41,7 +41,12 @@ export interface ProbeResult {
 const MAXIMUM_BITRATE = 2 ** 31 - 1;
 const MAXIMUM_DURATION_SECONDS = 100_000_000;
 const WEBM_CODECS = new Set(["vp8", "vp9", "av1", "opus", "vorbis"]);
-const DEMUXER_EXTENSIONS: Record<string, string> = { mpegts: "ts", mpeg: "mpg", mpegvideo: "mpg", mpc8: "mpc" };
+const DEMUXER_EXTENSIONS: Record<string, string> = {
+  mpegts: "ts",
+  mpeg: "mpg",
+  mpegvideo: "mpg",
+  mpc8: "mpc",
+};
 
 export function convertToMilliseconds(seconds: string | number | undefined): number | null {
   const value = parsePositive(seconds);
@@ -74,7 +79,8 @@ export async function probeMedia(path: string): Promise<ProbeResult> {
     ...createInputArguments(path),
   ]);
   const { format, streams: probeStreams = [], chapters = [] } = JSON.parse(output.toString()) as ProbeOutput;
-  const selectStreams = (type: string): ProbeStream[] => probeStreams.filter((stream) => stream.codec_type === type);
+  const selectStreams = (type: string): ProbeStream[] =>
+    probeStreams.filter((stream) => stream.codec_type === type);
   const videoStream = selectStreams("video").find(({ disposition }) => !disposition?.attached_pic);
   const streams: MediaStreams = {
     startTimeMs: Math.round(Number(format.start_time) * 1000) || 0,

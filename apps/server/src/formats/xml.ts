@@ -81,7 +81,9 @@ export function getChildText(parent: XmlElement | undefined, name: string): stri
 }
 
 /** Turns a description, which may hold HTML, into plain paragraphs. */
-export async function convertToParagraphs(source: XmlElement | string | undefined): Promise<string | undefined> {
+export async function convertToParagraphs(
+  source: XmlElement | string | undefined,
+): Promise<string | undefined> {
   const markup = joinText(source ?? "");
   const text = /[<&]/.test(markup) ? joinText(await parseXml(markup, "html")) : markup;
   const paragraphs = text.split(/[\r\n]+/).map(collapseWhitespace);

@@ -16,7 +16,11 @@ export interface PlannedFile {
   plan: PlaybackPlan;
 }
 
-async function planFile(context: ServerContext, file: MediaFileRow, request: PlaybackRequest): Promise<PlannedFile> {
+async function planFile(
+  context: ServerContext,
+  file: MediaFileRow,
+  request: PlaybackRequest,
+): Promise<PlannedFile> {
   const { container, bitrate, streams } = file;
   if (!container || !streams) throw new HttpError(422, "unreadable_file", "This file can't be opened");
   const source = { container, bitrate, streams };
@@ -36,15 +40,22 @@ async function planFile(context: ServerContext, file: MediaFileRow, request: Pla
 /** The larger picture first, then the one with less conversion. */
 function compareQuality({ plan: left }: PlannedFile, { plan: right }: PlannedFile): number {
   const getWidth = ({ video }: PlaybackPlan): number => (video?.encoding ?? video?.source)?.width ?? 0;
-  const getCost = ({ mode, video }: PlaybackPlan): number => CONVERSION_COSTS[mode] + (video?.encoding ? 1 : 0);
+  const getCost = ({ mode, video }: PlaybackPlan): number =>
+    CONVERSION_COSTS[mode] + (video?.encoding ? 1 : 0);
   // Crops and rounding make copies of one resolution differ by a few percent.
   const hasSimilarWidth = Math.abs(getWidth(left) - getWidth(right)) <= getWidth(left) * 0.1;
   return hasSimilarWidth ? getCost(left) - getCost(right) : getWidth(right) - getWidth(left);
 }
 
 /** Every part of an audiobook, or the one version of anything else. */
-export async function chooseParts(context: ServerContext, item: ItemRow, request: PlaybackRequest): Promise<[PlannedFile, ...PlannedFile[]]> {
-  const files = (await listPresentFiles(context.database, item.id)).filter(({ status }) => status === "indexed");
+export async function chooseParts(
+  context: ServerContext,
+  item: ItemRow,
+  request: PlaybackRequest,
+): Promise<[PlannedFile, ...PlannedFile[]]> {
+  const files = (await listPresentFiles(context.database, item.id)).filter(
+    ({ status }) => status === "indexed",
+  );
   const namedFile = files.find(({ id }) => request.versionId === undefined || id === request.versionId);
   if (!namedFile) throw createNotFoundError("version");
   const planFiles = (selectedFiles: MediaFileRow[]): Promise<PlannedFile[]> =>
@@ -57,10 +68,21 @@ export async function chooseParts(context: ServerContext, item: ItemRow, request
 
   const namedVersion = await planFile(context, namedFile, request);
   // A track index is meaningful only within one version.
-  const isVersionFixed = [request.versionId, request.audioTrack, request.subtitleTrack].some((value) => value !== undefined && value !== null);
+  const isVersionFixed = [request.versionId, request.audioTrack, request.subtitleTrack].some(
+    (value) => value !== undefined && value !== null,
+  );
   if (isVersionFixed) return [namedVersion];
   const alternatives = await planFiles(
-    files.filter((file) => file !== namedFile && Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS),
+    files.filter(
+      (file) =>
+        file !== namedFile &&
+        Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS,
+    ),
   );
-  return [alternatives.reduce((best, candidate) => (compareQuality(candidate, best) < 0 ? candidate : best), namedVersion)];
+  return [
+    alternatives.reduce(
+      (best, candidate) => (compareQuality(candidate, best) < 0 ? candidate : best),
+      namedVersion,
+    ),
+  ];
 }

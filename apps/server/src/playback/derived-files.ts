@@ -40,7 +40,10 @@ export const deleteOutdatedDerivedFilesJob: Job<undefined> = {
     await mkdir(rootDirectory, { recursive: true });
     const directoryNames = await readdir(rootDirectory);
     const fileIds = directoryNames.map((name) => parseId(name.split("_")[0] ?? ""));
-    const files = await database.select().from(mediaFiles).where(eq(mediaFiles.id, sql`any(${sql.param(fileIds)}::uuid[])`));
+    const files = await database
+      .select()
+      .from(mediaFiles)
+      .where(eq(mediaFiles.id, sql`any(${sql.param(fileIds)}::uuid[])`));
     const currentNames = new Set(files.map(getDirectoryName));
     for (const name of directoryNames) {
       if (!currentNames.has(name)) await rm(path.join(rootDirectory, name), { recursive: true, force: true });

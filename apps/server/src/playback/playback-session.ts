@@ -34,12 +34,22 @@ function listSubtitleTracks(login: Login, file: MediaFileRow): SubtitleTrack[] {
   return (file.streams ? listSupportedSubtitles(file.streams) : []).map((subtitle) => ({
     ...subtitle,
     languageName: getLanguageName(subtitle.language),
-    url: isTextSubtitle(subtitle) ? createSignedUrl(login, `/api/files/${file.id}/subtitles/${subtitle.index}.vtt`) : undefined,
+    url: isTextSubtitle(subtitle)
+      ? createSignedUrl(login, `/api/files/${file.id}/subtitles/${subtitle.index}.vtt`)
+      : undefined,
   }));
 }
 
-function createStreamUrl(login: Login, sessionId: string, { file, plan }: PlannedFile, partIndex: number): string {
-  const path = plan.mode === "direct" ? `/api/files/${file.id}/original` : `/api/playback-sessions/${sessionId}/hls/${partIndex}/master.m3u8`;
+function createStreamUrl(
+  login: Login,
+  sessionId: string,
+  { file, plan }: PlannedFile,
+  partIndex: number,
+): string {
+  const path =
+    plan.mode === "direct"
+      ? `/api/files/${file.id}/original`
+      : `/api/playback-sessions/${sessionId}/hls/${partIndex}/master.m3u8`;
   return createSignedUrl(login, path);
 }
 
@@ -65,7 +75,11 @@ export async function createPlaybackSession(
       .values({
         loginId: login.id,
         itemId: item.id,
-        parts: parts.map((part) => ({ fileId: part.file.id, fileRevision: getFileRevision(part.file), plan: part.plan })),
+        parts: parts.map((part) => ({
+          fileId: part.file.id,
+          fileRevision: getFileRevision(part.file),
+          plan: part.plan,
+        })),
         startPositionMs: Math.round(Math.min(request.startPositionMs ?? 0, item.durationMs ?? 0)),
       })
       .returning({ id: playbackSessions.id }),
@@ -86,7 +100,10 @@ export async function createPlaybackSession(
     ...describeOutput(plan),
     audioTrack: plan.audio?.source.index ?? null,
     subtitleTrack: plan.subtitle?.index ?? null,
-    audioTracks: (file.streams?.audio ?? []).map((audio) => ({ ...audio, languageName: getLanguageName(audio.language) })),
+    audioTracks: (file.streams?.audio ?? []).map((audio) => ({
+      ...audio,
+      languageName: getLanguageName(audio.language),
+    })),
     subtitleTracks: listSubtitleTracks(login, file),
     seekPreviews: await prepareSeekPreviews(context, login, file),
     parts: streams.length > 1 ? streams : undefined,

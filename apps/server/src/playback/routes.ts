@@ -25,20 +25,32 @@ export function registerPlaybackRoutes(app: App, context: ServerContext): void {
     "/api/playback/:id",
     {
       config: { access: "member" },
-      schema: { params: idParamsSchema, body: playbackRequestSchema, response: { 200: playbackSessionSchema } },
+      schema: {
+        params: idParamsSchema,
+        body: playbackRequestSchema,
+        response: { 200: playbackSessionSchema },
+      },
     },
     ({ login, params, body }) => createPlaybackSession(context, registry, login, params.id, body),
   );
 
-  app.delete("/api/playback-sessions/:id", { config: { access: "member" }, schema: { params: idParamsSchema } }, async ({ login, params }, reply) => {
-    await registry.closeSession(await endSession(database, login, params.id));
-    return reply.code(204).send();
-  });
+  app.delete(
+    "/api/playback-sessions/:id",
+    { config: { access: "member" }, schema: { params: idParamsSchema } },
+    async ({ login, params }, reply) => {
+      await registry.closeSession(await endSession(database, login, params.id));
+      return reply.code(204).send();
+    },
+  );
 
-  app.get("/api/files/:id/original", { config: { access: "signed" }, schema: { params: idParamsSchema } }, async ({ login, params }, reply) => {
-    const file = await getVisibleFileRow(database, login.account, params.id);
-    return sendFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) });
-  });
+  app.get(
+    "/api/files/:id/original",
+    { config: { access: "signed" }, schema: { params: idParamsSchema } },
+    async ({ login, params }, reply) => {
+      const file = await getVisibleFileRow(database, login.account, params.id);
+      return sendFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) });
+    },
+  );
 
   app.get(
     "/api/files/:id/seek-previews",

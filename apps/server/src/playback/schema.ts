@@ -16,8 +16,12 @@ export const playbackSessions = pgTable(
   "playback_sessions",
   {
     id: uuid().primaryKey().defaultRandom(),
-    loginId: uuid().notNull().references(() => logins.id, { onDelete: "cascade" }),
-    itemId: uuid().notNull().references(() => items.id, { onDelete: "cascade" }),
+    loginId: uuid()
+      .notNull()
+      .references(() => logins.id, { onDelete: "cascade" }),
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
     /** One, except for an audiobook of several files. */
     parts: jsonb().$type<SessionPart[]>().notNull(),
     startPositionMs: bigint({ mode: "number" }).notNull(),
@@ -28,7 +32,9 @@ export const playbackSessions = pgTable(
 );
 
 export const keyframeIndexes = pgTable("keyframe_indexes", {
-  fileId: uuid().primaryKey().references(() => mediaFiles.id, { onDelete: "cascade" }),
+  fileId: uuid()
+    .primaryKey()
+    .references(() => mediaFiles.id, { onDelete: "cascade" }),
   fileRevision: text().notNull(),
   /** Presentation times on the container's timeline. Empty when the file has no usable timestamps. */
   timesMs: integer().array().notNull(),

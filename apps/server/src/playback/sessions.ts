@@ -17,7 +17,12 @@ export interface HlsPart {
 }
 
 /** Checks library access on every request, so that a stream ends when its viewer loses the library. */
-export async function getSessionPart(database: Database, login: Login, sessionId: string, partIndex: number): Promise<HlsPart> {
+export async function getSessionPart(
+  database: Database,
+  login: Login,
+  sessionId: string,
+  partIndex: number,
+): Promise<HlsPart> {
   const [session] = await database
     .select({
       part: sql<SessionPart | null>`${playbackSessions.parts} -> ${partIndex}::int`,
@@ -49,6 +54,8 @@ export const deleteOldSessionsJob: Job<undefined> = {
   name: "delete_old_playback_sessions",
   schedule: "20 4 * * *",
   async run({ database }) {
-    await database.delete(playbackSessions).where(lt(playbackSessions.createdAt, sql`now() - interval '30 days'`));
+    await database
+      .delete(playbackSessions)
+      .where(lt(playbackSessions.createdAt, sql`now() - interval '30 days'`));
   },
 };

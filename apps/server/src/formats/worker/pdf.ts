@@ -38,9 +38,15 @@ function readOutline({ pdfium, handle }: PdfDocument): ChapterEntry[] {
     let bookmark = pdfium._FPDFBookmark_GetFirstChild(handle, parent);
     while (bookmark !== 0 && !visited.has(bookmark) && visited.size < LIMITS.chapterCount) {
       visited.add(bookmark);
-      const title = readString(pdfium, (pointer, size) => pdfium._FPDFBookmark_GetTitle(bookmark, pointer, size));
-      const pageIndex = pdfium._FPDFDest_GetDestPageIndex(handle, pdfium._FPDFBookmark_GetDest(handle, bookmark));
-      if (pageIndex >= 0) chapters.push({ title: collapseWhitespace(title), depth, textLocator: String(pageIndex) });
+      const title = readString(pdfium, (pointer, size) =>
+        pdfium._FPDFBookmark_GetTitle(bookmark, pointer, size),
+      );
+      const pageIndex = pdfium._FPDFDest_GetDestPageIndex(
+        handle,
+        pdfium._FPDFBookmark_GetDest(handle, bookmark),
+      );
+      if (pageIndex >= 0)
+        chapters.push({ title: collapseWhitespace(title), depth, textLocator: String(pageIndex) });
       if (depth < MAXIMUM_OUTLINE_DEPTH) visitChildren(bookmark, depth + 1);
       bookmark = pdfium._FPDFBookmark_GetNextSibling(handle, bookmark);
     }
@@ -85,7 +91,16 @@ export function renderPdfPage(request: PageRequest & { width: number }): Promise
     return withMemory(pdfium, byteCount, (pointer) => {
       const bitmap = pdfium._FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
       pdfium._FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-      pdfium._FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER);
+      pdfium._FPDF_RenderPageBitmap(
+        bitmap,
+        page,
+        0,
+        0,
+        width,
+        height,
+        0,
+        FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
+      );
       pdfium._FPDFBitmap_Destroy(bitmap);
       return { width, height, data: pdfium.HEAPU8.slice(pointer, pointer + byteCount) };
     });
@@ -98,7 +113,9 @@ export function readPdfPageText(request: PageRequest): Promise<string> {
     const characterCount = Math.max(pdfium._FPDFText_CountChars(textPage), 0);
     const text = withMemory(pdfium, (characterCount + 1) * 2, (pointer) => {
       const writtenCount = pdfium._FPDFText_GetText(textPage, 0, characterCount, pointer);
-      return Buffer.from(pdfium.HEAPU8.buffer, pointer, Math.max(writtenCount - 1, 0) * 2).toString("utf16le");
+      return Buffer.from(pdfium.HEAPU8.buffer, pointer, Math.max(writtenCount - 1, 0) * 2).toString(
+        "utf16le",
+      );
     });
     pdfium._FPDFText_ClosePage(textPage);
     return text;

@@ -40,7 +40,11 @@ function allocate(pdfium: Pdfium, byteCount: number): number {
   return pointer;
 }
 
-export function withMemory<Result>(pdfium: Pdfium, byteCount: number, use: (pointer: number) => Result): Result {
+export function withMemory<Result>(
+  pdfium: Pdfium,
+  byteCount: number,
+  use: (pointer: number) => Result,
+): Result {
   const pointer = allocate(pdfium, byteCount);
   try {
     return use(pointer);

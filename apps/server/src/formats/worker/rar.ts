@@ -25,7 +25,11 @@ interface ExtractionRequest {
 }
 
 /** Output files are named by index, so no name in the archive can leave `outputDirectory`. */
-export async function extractRarEntries({ path, entryNames, outputDirectory }: ExtractionRequest): Promise<void> {
+export async function extractRarEntries({
+  path,
+  entryNames,
+  outputDirectory,
+}: ExtractionRequest): Promise<void> {
   const { createExtractorFromFile } = await import("node-unrar-js");
   const extractor = await createExtractorFromFile({
     filepath: path,
@@ -34,6 +38,8 @@ export async function extractRarEntries({ path, entryNames, outputDirectory }: E
   });
   const extractedCount = [...extractor.extract({ files: entryNames }).files].length;
   if (extractedCount < entryNames.length) {
-    throw new UnreadableFileError(`The archive holds ${extractedCount} of ${entryNames.length} requested entries`);
+    throw new UnreadableFileError(
+      `The archive holds ${extractedCount} of ${entryNames.length} requested entries`,
+    );
   }
 }

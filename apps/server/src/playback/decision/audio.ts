@@ -18,7 +18,9 @@ export function findAudioProblem(audio: AudioStream, profile: DeviceProfile): st
 }
 
 export function isAudioCodecPlayableInHls(codec: string, profile: DeviceProfile): boolean {
-  return FRAGMENTED_MP4_CODECS.includes(codec) && (profile.hlsAudioCodecs ?? profile.audioCodecs).includes(codec);
+  return (
+    FRAGMENTED_MP4_CODECS.includes(codec) && (profile.hlsAudioCodecs ?? profile.audioCodecs).includes(codec)
+  );
 }
 
 function getUncompressedBitrate({ channelCount, sampleRate, bitDepth }: AudioStream): number {
@@ -26,10 +28,17 @@ function getUncompressedBitrate({ channelCount, sampleRate, bitDepth }: AudioStr
 }
 
 export function estimateAudioBitrate(audio: AudioStream): number {
-  return audio.bitrate ?? (audio.lossless ? getUncompressedBitrate(audio) : audio.channelCount * LOSSY_BITRATE_PER_CHANNEL);
+  return (
+    audio.bitrate ??
+    (audio.lossless ? getUncompressedBitrate(audio) : audio.channelCount * LOSSY_BITRATE_PER_CHANNEL)
+  );
 }
 
-export function planAudioEncoding(audio: AudioStream, profile: DeviceProfile, maxBitrate: number): AudioEncoding {
+export function planAudioEncoding(
+  audio: AudioStream,
+  profile: DeviceProfile,
+  maxBitrate: number,
+): AudioEncoding {
   const staysLossless = audio.lossless && profile.lossless && isAudioCodecPlayableInHls("flac", profile);
   if (staysLossless && getUncompressedBitrate(audio) <= maxBitrate) {
     return {
@@ -39,7 +48,8 @@ export function planAudioEncoding(audio: AudioStream, profile: DeviceProfile, ma
       bitrate: getUncompressedBitrate(audio),
     };
   }
-  const isSurround = Math.min(audio.channelCount, profile.maxAudioChannelCount ?? 2) >= 6 && maxBitrate >= 384_000;
+  const isSurround =
+    Math.min(audio.channelCount, profile.maxAudioChannelCount ?? 2) >= 6 && maxBitrate >= 384_000;
   const channelCount = isSurround ? 6 : Math.min(audio.channelCount, 2);
   return {
     codec: "aac",

@@ -2,7 +2,12 @@ import type { DeviceProfile, PlaybackRequest } from "@mantel/contract/playback";
 import type { AudioStream, MediaStreams } from "../../catalog/media-streams";
 import { HttpError } from "../../http/errors";
 import type { PlaybackPlan } from "../plan";
-import { estimateAudioBitrate, findAudioProblem, isAudioCodecPlayableInHls, planAudioEncoding } from "./audio";
+import {
+  estimateAudioBitrate,
+  findAudioProblem,
+  isAudioCodecPlayableInHls,
+  planAudioEncoding,
+} from "./audio";
 import { chooseAudio, chooseSubtitle, findDefaultAudio, isTextSubtitle } from "./tracks";
 import { findVideoProblem, findVideoRemuxProblem, planVideoEncoding } from "./video";
 
@@ -26,12 +31,19 @@ export interface MediaSource {
   hasKeyframeIndex: boolean;
 }
 
-function findContainerProblem(source: MediaSource, audio: AudioStream | undefined, profile: DeviceProfile): string | undefined {
+function findContainerProblem(
+  source: MediaSource,
+  audio: AudioStream | undefined,
+  profile: DeviceProfile,
+): string | undefined {
   const { container, streams } = source;
-  if (![container, ...(CONTAINER_ALIASES[container] ?? [])].some((name) => profile.containers.includes(name))) {
+  if (
+    ![container, ...(CONTAINER_ALIASES[container] ?? [])].some((name) => profile.containers.includes(name))
+  ) {
     return `The device doesn't play the ${container} container`;
   }
-  if (profile.requiresHvc1 && streams.video?.codecTag === "hev1") return "The device needs HEVC tagged as hvc1";
+  if (profile.requiresHvc1 && streams.video?.codecTag === "hev1")
+    return "The device needs HEVC tagged as hvc1";
   // Native players switch tracks unreliably, so they get a stream that has only the chosen one.
   if (audio !== findDefaultAudio(streams.audio)) return "The chosen audio track isn't the file's default";
   return undefined;
@@ -44,7 +56,11 @@ function assertPlanIsPlayable(plan: PlaybackPlan, profile: DeviceProfile): void 
     (plan.video?.encoding && !profile.videoCodecs.includes("h264") && "h264") ||
     (audioCodec && !isAudioCodecPlayableInHls(audioCodec, profile) && audioCodec);
   if (missingFormat) {
-    throw new HttpError(422, "no_compatible_format", `${plan.reason}, and the profile lacks ${missingFormat} to convert to`);
+    throw new HttpError(
+      422,
+      "no_compatible_format",
+      `${plan.reason}, and the profile lacks ${missingFormat} to convert to`,
+    );
   }
 }
 
@@ -58,7 +74,8 @@ export function decidePlayback(source: MediaSource, request: PlaybackRequest): P
 
   // Embedded cover art inflates the container's bitrate, but only the audio stream can be reduced.
   const sourceBitrate = (video ? source.bitrate : (audio?.bitrate ?? source.bitrate)) ?? 0;
-  const bitrateProblem = sourceBitrate > maxBitrate ? `Quality is limited to ${Math.round(maxBitrate / 1000)} kbit/s` : undefined;
+  const bitrateProblem =
+    sourceBitrate > maxBitrate ? `Quality is limited to ${Math.round(maxBitrate / 1000)} kbit/s` : undefined;
   const burnProblem = burnedSubtitle ? `${burnedSubtitle.codec} subtitles are burned in` : undefined;
   let videoProblem = video ? (findVideoProblem(video, request) ?? bitrateProblem ?? burnProblem) : undefined;
   let audioProblem = audio && (findAudioProblem(audio, profile) ?? (video ? undefined : bitrateProblem));
@@ -68,13 +85,15 @@ export function decidePlayback(source: MediaSource, request: PlaybackRequest): P
   if (!isDirect && video) videoProblem ??= findVideoRemuxProblem(video, source.hasKeyframeIndex);
   const maxAudioBitrate = videoProblem ? maxBitrate * AUDIO_BITRATE_SHARE : maxBitrate;
   if (!isDirect && audio) {
-    if (!isAudioCodecPlayableInHls(audio.codec, profile)) audioProblem ??= `The device doesn't play ${audio.codec} audio in HLS`;
+    if (!isAudioCodecPlayableInHls(audio.codec, profile))
+      audioProblem ??= `The device doesn't play ${audio.codec} audio in HLS`;
     if (videoProblem && estimateAudioBitrate(audio) > maxAudioBitrate) audioProblem ??= videoProblem;
   }
 
   const audioEncoding = audio && audioProblem ? planAudioEncoding(audio, profile, maxAudioBitrate) : null;
   const audioBitrate = audioEncoding?.bitrate ?? (audio ? estimateAudioBitrate(audio) : 0);
-  const videoEncoding = video && videoProblem ? planVideoEncoding(video, request, burnedSubtitle, audioBitrate) : null;
+  const videoEncoding =
+    video && videoProblem ? planVideoEncoding(video, request, burnedSubtitle, audioBitrate) : null;
   const hlsMode = videoEncoding || audioEncoding ? "transcode" : "remux";
   const plan: PlaybackPlan = {
     mode: isDirect ? "direct" : hlsMode,

@@ -17,9 +17,13 @@ function supportsBitDepth({ codec, bitDepth }: VideoStream, profile: DeviceProfi
 }
 
 /** Why the device can't take the video stream in any container, if it can't. */
-export function findVideoProblem(video: VideoStream, { profile, maxHeight }: PlaybackRequest): string | undefined {
+export function findVideoProblem(
+  video: VideoStream,
+  { profile, maxHeight }: PlaybackRequest,
+): string | undefined {
   if (!profile.videoCodecs.includes(video.codec)) return `The device doesn't decode ${video.codec} video`;
-  if (!supportsBitDepth(video, profile)) return `The device doesn't decode ${video.bitDepth}-bit ${video.codec}`;
+  if (!supportsBitDepth(video, profile))
+    return `The device doesn't decode ${video.bitDepth}-bit ${video.codec}`;
   if (video.pixelFormat && !video.pixelFormat.includes("420")) {
     return `The device doesn't decode the pixel format ${video.pixelFormat}`;
   }
@@ -27,7 +31,8 @@ export function findVideoProblem(video: VideoStream, { profile, maxHeight }: Pla
     return `The device doesn't display ${video.hdrFormat}`;
   }
   if (video.interlaced && profile.interlaced === false) return "The device doesn't deinterlace";
-  if (getProfileScale(video, profile) < 1) return `${video.width} × ${video.height} exceeds the device's resolution`;
+  if (getProfileScale(video, profile) < 1)
+    return `${video.width} × ${video.height} exceeds the device's resolution`;
   if (maxHeight !== undefined && video.height > maxHeight) return `Quality is limited to ${maxHeight}p`;
   return undefined;
 }
@@ -50,7 +55,11 @@ export function planVideoEncoding(
   burnedSubtitle: SubtitleStream | null,
   audioBitrate: number,
 ): VideoEncoding {
-  const scale = Math.min(1, getProfileScale(video, request.profile), (request.maxHeight ?? Infinity) / video.height);
+  const scale = Math.min(
+    1,
+    getProfileScale(video, request.profile),
+    (request.maxHeight ?? Infinity) / video.height,
+  );
   const width = roundDownToEven(video.width * scale);
   const height = roundDownToEven(video.height * scale);
   // The bitrate for equal quality grows more slowly than the pixel count.

@@ -5,7 +5,11 @@ import type { AudioEncoding, PlaybackPlan, VideoEncoding } from "../plan";
 import { calculateH264Level } from "./codec-strings";
 import { TIMESTAMP_OFFSET_SECONDS } from "./init-segment";
 import {
-  AUDIO_FRAGMENT_SAMPLE_COUNT, AUDIO_GRID_SAMPLE_COUNT, getOutputFrameRate, getSegmentFrameCount, type SegmentBoundaries,
+  AUDIO_FRAGMENT_SAMPLE_COUNT,
+  AUDIO_GRID_SAMPLE_COUNT,
+  getOutputFrameRate,
+  getSegmentFrameCount,
+  type SegmentBoundaries,
 } from "./segments";
 import type { VideoEncoder } from "./video-encoders";
 import { createVideoFilterGraph } from "./video-filters";
@@ -37,7 +41,10 @@ function calculatePrerollSeconds({ video, audio }: PlaybackPlan): number {
   return COPIED_VIDEO_PREROLL_SECONDS;
 }
 
-function createSourceArguments({ filePath, container, originSeconds, plan }: StreamSource, startSeconds: number): string[] {
+function createSourceArguments(
+  { filePath, container, originSeconds, plan }: StreamSource,
+  startSeconds: number,
+): string[] {
   const videoMargin = UNINDEXED_CONTAINERS.includes(container) ? UNINDEXED_SEEK_MARGIN_SECONDS : 0;
   const seekSeconds = startSeconds - (plan.video ? videoMargin : AUDIO_DECODER_PREROLL_SECONDS);
   // The filters cut at exact frames and samples, so ffmpeg's own trimming is off.
@@ -45,9 +52,25 @@ function createSourceArguments({ filePath, container, originSeconds, plan }: Str
   const sidecarPath = plan.video?.encoding?.burnedSubtitle?.sidecarPath;
   const sidecarInput = sidecarPath && `file:${path.join(path.dirname(filePath), sidecarPath)}`;
   return [
-    ...["-copyts", "-itsoffset", (-originSeconds).toFixed(6), ...seekArguments, ...createInputArguments(filePath)],
+    ...[
+      "-copyts",
+      "-itsoffset",
+      (-originSeconds).toFixed(6),
+      ...seekArguments,
+      ...createInputArguments(filePath),
+    ],
     // A VobSub index opens its .sub file with the MPEG demuxer.
-    ...(sidecarInput ? [...seekArguments, "-protocol_whitelist", "file", "-format_whitelist", "sup,vobsub,mpeg", "-i", sidecarInput] : []),
+    ...(sidecarInput
+      ? [
+          ...seekArguments,
+          "-protocol_whitelist",
+          "file",
+          "-format_whitelist",
+          "sup,vobsub,mpeg",
+          "-i",
+          sidecarInput,
+        ]
+      : []),
   ];
 }
 
@@ -63,25 +86,60 @@ interface RunTimes {
   durationSeconds: number;
 }
 
-function createVideoEncodeArguments(source: VideoStream, encoding: VideoEncoding, encoder: VideoEncoder, times: RunTimes): string[] {
+function createVideoEncodeArguments(
+  source: VideoStream,
+  encoding: VideoEncoding,
+  encoder: VideoEncoder,
+  times: RunTimes,
+): string[] {
   const segmentFrameCount = getSegmentFrameCount(source);
-  const prerollFrameCount = Math.round((times.firstSegmentSeconds - times.startSeconds) * getOutputFrameRate(source));
+  const prerollFrameCount = Math.round(
+    (times.firstSegmentSeconds - times.startSeconds) * getOutputFrameRate(source),
+  );
   return [
-    ...["-filter_complex", createVideoFilterGraph({ source, encoding, ...times, outputFilter: encoder.outputFilter })],
-    ...["-map", "[video]", "-fps_mode", "passthrough", "-c:v", encoder.name, ...encoder.createArguments(encoding.maxBitrate)],
+    ...[
+      "-filter_complex",
+      createVideoFilterGraph({ source, encoding, ...times, outputFilter: encoder.outputFilter }),
+    ],
+    ...[
+      "-map",
+      "[video]",
+      "-fps_mode",
+      "passthrough",
+      "-c:v",
+      encoder.name,
+      ...encoder.createArguments(encoding.maxBitrate),
+    ],
     ...["-profile:v", "high", "-level:v", String(calculateH264Level(source, encoding))],
     ...["-maxrate", String(encoding.maxBitrate), "-bufsize", String(encoding.maxBitrate * 2)],
-    ...["-g", String(segmentFrameCount), "-force_key_frames", `expr:eq(mod(n,${segmentFrameCount}),${prerollFrameCount})`],
+    ...[
+      "-g",
+      String(segmentFrameCount),
+      "-force_key_frames",
+      `expr:eq(mod(n,${segmentFrameCount}),${prerollFrameCount})`,
+    ],
   ];
 }
 
-function createAudioArguments(source: AudioStream, encoding: AudioEncoding | null, hasVideo: boolean, times: RunTimes): string[] {
+function createAudioArguments(
+  source: AudioStream,
+  encoding: AudioEncoding | null,
+  hasVideo: boolean,
+  times: RunTimes,
+): string[] {
   const mapArguments = ["-map", hasVideo ? `0:${source.index}` : "0:a:0"];
-  if (!encoding) return [...mapArguments, "-c:a", "copy"];
+  // `delay_moov` turns off ffmpeg's automatic conversion of the ADTS frames in MPEG-TS.
+  if (!encoding)
+    return [...mapArguments, "-c:a", "copy", ...(source.codec === "aac" ? ["-bsf:a", "aac_adtstoasc"] : [])];
 
   const { codec, channelCount, sampleRate, bitrate } = encoding;
-  const firstSample = Math.floor(Math.round(times.startSeconds * sampleRate) / AUDIO_GRID_SAMPLE_COUNT) * AUDIO_GRID_SAMPLE_COUNT;
-  const codecArguments = codec === "flac" ? ["-frame_size", String(AUDIO_GRID_SAMPLE_COUNT)] : ["-b:a", String(bitrate), "-aac_coder", "fast"];
+  const firstSample =
+    Math.floor(Math.round(times.startSeconds * sampleRate) / AUDIO_GRID_SAMPLE_COUNT) *
+    AUDIO_GRID_SAMPLE_COUNT;
+  const codecArguments =
+    codec === "flac"
+      ? ["-frame_size", String(AUDIO_GRID_SAMPLE_COUNT)]
+      : ["-b:a", String(bitrate), "-aac_coder", "fast"];
   return [
     ...mapArguments,
     // `first_pts` trims or pads the start to the sample, and `async` fills gaps so that audio stays in sync.
@@ -94,12 +152,18 @@ function createFragmentArguments({ video, audio }: PlaybackPlan): string[] {
   const flags = "+delay_moov+default_base_moof+frag_discont+skip_trailer";
   if (video) return ["-movflags", `${flags}+frag_keyframe`, "-video_track_timescale", "90000"];
   if (!audio?.encoding) return ["-movflags", `${flags}+frag_every_frame`];
-  const fragmentMicroseconds = Math.floor(((AUDIO_FRAGMENT_SAMPLE_COUNT - 1) / audio.encoding.sampleRate) * 1e6);
+  const fragmentMicroseconds = Math.floor(
+    ((AUDIO_FRAGMENT_SAMPLE_COUNT - 1) / audio.encoding.sampleRate) * 1e6,
+  );
   return ["-movflags", flags, "-frag_duration", String(fragmentMicroseconds)];
 }
 
 /** Writes fragmented MP4 to standard output, from just before `segmentIndex` to the end of the file. */
-export function createStreamArguments(source: StreamSource, segmentIndex: number, encoder: VideoEncoder): string[] {
+export function createStreamArguments(
+  source: StreamSource,
+  segmentIndex: number,
+  encoder: VideoEncoder,
+): string[] {
   const { plan, boundaries } = source;
   const { video, audio } = plan;
   const firstSegmentSeconds = boundaries[segmentIndex] ?? 0;
@@ -112,7 +176,14 @@ export function createStreamArguments(source: StreamSource, segmentIndex: number
     ...(video && !video.encoding ? createVideoCopyArguments(video.source) : []),
     ...(audio ? createAudioArguments(audio.source, audio.encoding, video !== null, times) : []),
     ...["-map_metadata", "-1", "-map_chapters", "-1", "-max_muxing_queue_size", "4096"],
-    ...["-output_ts_offset", String(TIMESTAMP_OFFSET_SECONDS), "-avoid_negative_ts", "disabled", "-use_editlist", "0"],
+    ...[
+      "-output_ts_offset",
+      String(TIMESTAMP_OFFSET_SECONDS),
+      "-avoid_negative_ts",
+      "disabled",
+      "-use_editlist",
+      "0",
+    ],
     // ffmpeg 5 calls FLAC in MP4 experimental.
     ...["-strict", "experimental", ...createFragmentArguments(plan), "-f", "mp4", "pipe:1"],
   ];

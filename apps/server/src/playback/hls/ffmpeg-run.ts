@@ -28,7 +28,10 @@ export class FfmpegRun {
   ) {
     this.nextIndex = firstIndex;
     this.requestedIndex = firstIndex;
-    this.completion = this.storeSegments(generateSegments(source, firstIndex, encoder, this.abortController.signal), storeSegment)
+    this.completion = this.storeSegments(
+      generateSegments(source, firstIndex, encoder, this.abortController.signal),
+      storeSegment,
+    )
       .catch((error: unknown) => {
         if (this.isRunning) this.error = error;
       })
@@ -67,7 +70,10 @@ export class FfmpegRun {
     return !hasWaitingRequest && leadSeconds >= LOOKAHEAD_SECONDS;
   }
 
-  private async storeSegments(segments: AsyncIterable<Segment>, storeSegment: (segment: Segment) => Promise<void>): Promise<void> {
+  private async storeSegments(
+    segments: AsyncIterable<Segment>,
+    storeSegment: (segment: Segment) => Promise<void>,
+  ): Promise<void> {
     const { signal } = this.abortController;
     for await (const segment of segments) {
       signal.throwIfAborted();

@@ -3,7 +3,14 @@ import { getDescendant, getPayload, listChildren, type Box } from "./mp4-boxes";
 
 /** Flags of the `tfhd` and `trun` boxes, from ISO/IEC 14496-12, 8.8.7 and 8.8.8. */
 const TFHD = { baseDataOffset: 0x1, sampleDescriptionIndex: 0x2, defaultDuration: 0x8 };
-const TRUN = { dataOffset: 0x1, firstSampleFlags: 0x4, duration: 0x100, size: 0x200, flags: 0x400, compositionOffset: 0x800 };
+const TRUN = {
+  dataOffset: 0x1,
+  firstSampleFlags: 0x4,
+  duration: 0x100,
+  size: 0x200,
+  flags: 0x400,
+  compositionOffset: 0x800,
+};
 const FIRST_TRACK_ID = 1;
 
 /** Presentation times on the playlist's timeline. */

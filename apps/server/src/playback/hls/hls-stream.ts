@@ -75,11 +75,14 @@ export class HlsStream {
   }
 
   private startRun(index: number): FfmpegRun {
-    if (this.isClosed) throw new HttpError(410, "playback_ended", "The playback session ended during this request");
+    if (this.isClosed)
+      throw new HttpError(410, "playback_ended", "The playback session ended during this request");
     this.stopProcess();
     this.options.claimProcessSlot();
     const firstIndex = index === INIT_SEGMENT_INDEX ? this.options.startIndex : index;
-    this.run = new FfmpegRun(this.options.source, firstIndex, this.encoder, (segment) => this.storeSegment(segment));
+    this.run = new FfmpegRun(this.options.source, firstIndex, this.encoder, (segment) =>
+      this.storeSegment(segment),
+    );
     return this.run;
   }
 
@@ -95,7 +98,10 @@ export class HlsStream {
     if (producedPath) return producedPath;
     if (run.error instanceof HttpError) throw run.error;
 
-    this.options.logger.warn({ err: run.error, index, encoder: this.encoder.name }, "ffmpeg produced no segment");
+    this.options.logger.warn(
+      { err: run.error, index, encoder: this.encoder.name },
+      "ffmpeg produced no segment",
+    );
     // A GPU refuses some sizes, and sessions past its own limit. Encoders can't be mixed within a stream.
     if (this.encoder !== SOFTWARE_ENCODER && !this.hasOutput) {
       this.encoder = SOFTWARE_ENCODER;

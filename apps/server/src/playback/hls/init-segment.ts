@@ -25,11 +25,18 @@ function createEditBox(timescale: number): Box {
 
 function addEditList(track: Box): Box {
   const editBox = createEditBox(readTimescale(track));
-  const children = listChildren(track).flatMap((child) => (child.type === "tkhd" ? [child, editBox] : [child]));
-  return createBox("trak", children.map(({ bytes }) => bytes));
+  const children = listChildren(track).flatMap((child) =>
+    child.type === "tkhd" ? [child, editBox] : [child],
+  );
+  return createBox(
+    "trak",
+    children.map(({ bytes }) => bytes),
+  );
 }
 
 export function createInitSegment(fileType: Box, movie: Box): Buffer {
-  const children = listChildren(movie).map((child) => (child.type === "trak" ? addEditList(child) : child).bytes);
+  const children = listChildren(movie).map(
+    (child) => (child.type === "trak" ? addEditList(child) : child).bytes,
+  );
   return Buffer.concat([fileType.bytes, createBox("moov", children).bytes]);
 }

@@ -22,7 +22,7 @@ function parseBox(bytes: Buffer): Box {
 
 export function listChildren(parent: Box): Box[] {
   const children: Box[] = [];
-  for (let rest = getPayload(parent); rest.length > 0; ) {
+  for (let rest = getPayload(parent); rest.length > 0;) {
     const child = parseBox(rest);
     children.push(child);
     rest = rest.subarray(child.bytes.length);

@@ -29,7 +29,9 @@ export function createMasterPlaylist(plan: PlaybackPlan, fileBitrate: number, si
     `CODECS="${listCodecStrings(plan).join(",")}"`,
     ...(video ? listVideoAttributes(video) : []),
   ];
-  return [...HEADER_LINES, `#EXT-X-STREAM-INF:${attributes.join(",")}`, `media.m3u8?${signedQuery}`, ""].join("\n");
+  return [...HEADER_LINES, `#EXT-X-STREAM-INF:${attributes.join(",")}`, `media.m3u8?${signedQuery}`, ""].join(
+    "\n",
+  );
 }
 
 export function createMediaPlaylist(boundaries: SegmentBoundaries, signedQuery: string): string {

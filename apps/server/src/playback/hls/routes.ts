@@ -24,7 +24,11 @@ const indexSchema = z.coerce.number().int().min(0).max(1_000_000);
 const partParamsSchema = z.object({ id: z.string(), partIndex: indexSchema });
 type PartRequest = FastifyRequest<{ Params: z.infer<typeof partParamsSchema> }>;
 
-async function createStreamSource(context: ServerContext, file: MediaFileRow, plan: PlaybackPlan): Promise<StreamSource> {
+async function createStreamSource(
+  context: ServerContext,
+  file: MediaFileRow,
+  plan: PlaybackPlan,
+): Promise<StreamSource> {
   const originMs = getTimelineOriginMs(file);
   const keyframeTimesMs = plan.video && !plan.video.encoding ? await getKeyframeTimes(context, file) : [];
   const keyframeSeconds = keyframeTimesMs.map((timeMs) => (timeMs - originMs) / 1000);
@@ -39,7 +43,9 @@ async function createStreamSource(context: ServerContext, file: MediaFileRow, pl
 
 /** A two-hour playlist has thousands of nearly equal lines. */
 async function sendPlaylist(reply: FastifyReply, playlist: string): Promise<FastifyReply> {
-  void reply.type("application/vnd.apple.mpegurl").headers({ "cache-control": "private, no-cache", vary: "accept-encoding" });
+  void reply
+    .type("application/vnd.apple.mpegurl")
+    .headers({ "cache-control": "private, no-cache", vary: "accept-encoding" });
   if (!reply.request.headers["accept-encoding"]?.includes("gzip")) return reply.send(playlist);
   return reply.header("content-encoding", "gzip").send(await promisify(gzip)(playlist, { level: 1 }));
 }
@@ -49,7 +55,12 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   const options = { config: { access: "signed" }, schema: { params: partParamsSchema } } as const;
 
   async function openStream({ login, params }: PartRequest): Promise<HlsStream> {
-    const { file, plan, startPositionMs } = await getSessionPart(context.database, login, params.id, params.partIndex);
+    const { file, plan, startPositionMs } = await getSessionPart(
+      context.database,
+      login,
+      params.id,
+      params.partIndex,
+    );
     const streamId = `${params.id}-part${params.partIndex}`;
     const openedStream = registry.findStream(streamId);
     if (openedStream) return openedStream;
@@ -59,7 +70,11 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
     return registry.openStream(streamId, login.id, source, startIndex);
   }
 
-  async function sendSegment(request: PartRequest, reply: FastifyReply, index: number): Promise<FastifyReply> {
+  async function sendSegment(
+    request: PartRequest,
+    reply: FastifyReply,
+    index: number,
+  ): Promise<FastifyReply> {
     const disconnection = new AbortController();
     reply.raw.once("close", () => disconnection.abort());
     const stream = await openStream(request);
@@ -82,7 +97,10 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
 
   app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
     const { boundaries } = (await openStream(request)).options.source;
-    return sendPlaylist(reply, createMediaPlaylist(boundaries, createSignedQuery(request.login, request.url)));
+    return sendPlaylist(
+      reply,
+      createMediaPlaylist(boundaries, createSignedQuery(request.login, request.url)),
+    );
   });
 
   app.get(`${prefix}/init.mp4`, options, (request, reply) => sendSegment(request, reply, INIT_SEGMENT_INDEX));

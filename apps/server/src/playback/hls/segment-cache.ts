@@ -28,7 +28,11 @@ export class SegmentCache {
   async addSegment(streamId: string, index: number, chunks: Buffer[]): Promise<void> {
     const size = chunks.reduce((total, chunk) => total + chunk.length, 0);
     if (size > this.maximumBytes) {
-      throw new HttpError(507, "stream_cache_full", "This video needs a larger stream cache (STREAM_CACHE_MEGABYTES) on the server");
+      throw new HttpError(
+        507,
+        "stream_cache_full",
+        "This video needs a larger stream cache (STREAM_CACHE_MEGABYTES) on the server",
+      );
     }
     const filePath = this.getPath(streamId, index);
     await this.removeFiles([filePath]);

@@ -15,13 +15,19 @@ export interface Segment {
 
 /** The midpoint decides, so that a rounding error in a boundary can't move a fragment to another segment. */
 function findSegmentOfFragment({ boundaries }: StreamSource, times: FragmentTimes): number {
-  return findSegmentIndex(boundaries, (times.startSeconds + times.lastSampleSeconds + times.shortestSampleSeconds) / 2);
+  return findSegmentIndex(
+    boundaries,
+    (times.startSeconds + times.lastSampleSeconds + times.shortestSampleSeconds) / 2,
+  );
 }
 
 /** True when no further sample fits before the segment's end, which saves waiting for the next fragment. */
 function completesSegment({ boundaries }: StreamSource, segmentIndex: number, times: FragmentTimes): boolean {
   const isLastSegment = segmentIndex === boundaries.length - 2;
-  return !isLastSegment && times.lastSampleSeconds + 1.5 * times.shortestSampleSeconds > (boundaries[segmentIndex + 1] ?? 0);
+  return (
+    !isLastSegment &&
+    times.lastSampleSeconds + 1.5 * times.shortestSampleSeconds > (boundaries[segmentIndex + 1] ?? 0)
+  );
 }
 
 /**
@@ -35,7 +41,9 @@ export async function* generateSegments(
   encoder: VideoEncoder,
   abortSignal: AbortSignal,
 ): AsyncGenerator<Segment> {
-  const ffmpeg = startMediaProcess("ffmpeg", createStreamArguments(source, firstIndex, encoder), { abortSignal });
+  const ffmpeg = startMediaProcess("ffmpeg", createStreamArguments(source, firstIndex, encoder), {
+    abortSignal,
+  });
   let previousBox: Box | undefined;
   let timescale = 0;
   let segment: Segment = { index: firstIndex, chunks: [] };

@@ -37,19 +37,29 @@ function divideAtKeyframes(durationSeconds: number, keyframeSeconds: number[]): 
   const boundaries = [0];
   let previousBoundary = Math.max(0, keyframeSeconds[0] ?? 0);
   for (const time of keyframeSeconds) {
-    if (time - previousBoundary < COPIED_VIDEO_MINIMUM_SEGMENT_SECONDS || time > durationSeconds - 0.5) continue;
+    if (time - previousBoundary < COPIED_VIDEO_MINIMUM_SEGMENT_SECONDS || time > durationSeconds - 0.5)
+      continue;
     boundaries.push(time);
     previousBoundary = time;
   }
   return [...boundaries, durationSeconds];
 }
 
-export function calculateBoundaries({ video, audio }: PlaybackPlan, durationSeconds: number, keyframeSeconds: number[]): SegmentBoundaries {
+export function calculateBoundaries(
+  { video, audio }: PlaybackPlan,
+  durationSeconds: number,
+  keyframeSeconds: number[],
+): SegmentBoundaries {
   if (video?.encoding) {
-    return divideEvenly(durationSeconds, getSegmentFrameCount(video.source) / getOutputFrameRate(video.source));
+    return divideEvenly(
+      durationSeconds,
+      getSegmentFrameCount(video.source) / getOutputFrameRate(video.source),
+    );
   }
   if (video) return divideAtKeyframes(durationSeconds, keyframeSeconds);
-  const segmentSeconds = audio?.encoding ? AUDIO_SEGMENT_SAMPLE_COUNT / audio.encoding.sampleRate : COPIED_AUDIO_SEGMENT_SECONDS;
+  const segmentSeconds = audio?.encoding
+    ? AUDIO_SEGMENT_SAMPLE_COUNT / audio.encoding.sampleRate
+    : COPIED_AUDIO_SEGMENT_SECONDS;
   return divideEvenly(durationSeconds, segmentSeconds);
 }
 

@@ -22,7 +22,10 @@ function encodesVideo(plan: PlaybackPlan): boolean {
 export class StreamRegistry {
   readonly cache: SegmentCache;
   private readonly streams = new Map<string, HlsStream>();
-  private readonly idleTimer = setInterval(() => this.releaseIdleStreams(Date.now()), IDLE_CHECK_INTERVAL_MS).unref();
+  private readonly idleTimer = setInterval(
+    () => this.releaseIdleStreams(Date.now()),
+    IDLE_CHECK_INTERVAL_MS,
+  ).unref();
   private detectedEncoder: Promise<VideoEncoder> | undefined;
 
   constructor(private readonly context: ServerContext) {
@@ -34,12 +37,25 @@ export class StreamRegistry {
     return this.streams.get(id);
   }
 
-  async openStream(id: string, loginId: string, source: StreamSource, startIndex: number): Promise<HlsStream> {
-    const encoder = encodesVideo(source.plan) ? await (this.detectedEncoder ??= detectVideoEncoder()) : SOFTWARE_ENCODER;
+  async openStream(
+    id: string,
+    loginId: string,
+    source: StreamSource,
+    startIndex: number,
+  ): Promise<HlsStream> {
+    const encoder = encodesVideo(source.plan)
+      ? await (this.detectedEncoder ??= detectVideoEncoder())
+      : SOFTWARE_ENCODER;
     const stream =
       this.streams.get(id) ??
       new HlsStream({
-        id, loginId, source, startIndex, encoder, cache: this.cache, logger: this.context.logger,
+        id,
+        loginId,
+        source,
+        startIndex,
+        encoder,
+        cache: this.cache,
+        logger: this.context.logger,
         claimProcessSlot: () => this.findDisplacedStream(source.plan, loginId)?.stopProcess(),
       });
     this.streams.set(id, stream);
@@ -51,14 +67,22 @@ export class StreamRegistry {
    * for. Throws when there is none, and returns undefined below the limit.
    */
   findDisplacedStream(plan: PlaybackPlan, loginId: string): HlsStream | undefined {
-    const limit = encodesVideo(plan) ? this.context.settings.maximumTranscodeCount : MAXIMUM_OTHER_PROCESS_COUNT;
+    const limit = encodesVideo(plan)
+      ? this.context.settings.maximumTranscodeCount
+      : MAXIMUM_OTHER_PROCESS_COUNT;
     const competitors = [...this.streams.values()].filter(
       (stream) => stream.isRunning && encodesVideo(stream.options.source.plan) === encodesVideo(plan),
     );
     if (competitors.length < limit) return undefined;
-    const ownStream = competitors.find((stream) => stream.options.loginId === loginId && stream.waitingRequestCount === 0);
+    const ownStream = competitors.find(
+      (stream) => stream.options.loginId === loginId && stream.waitingRequestCount === 0,
+    );
     if (ownStream) return ownStream;
-    throw new HttpError(503, "transcode_limit_reached", `The server is at its limit of ${limit} for simultaneous conversions. Try again when one ends.`);
+    throw new HttpError(
+      503,
+      "transcode_limit_reached",
+      `The server is at its limit of ${limit} for simultaneous conversions. Try again when one ends.`,
+    );
   }
 
   /** A stream's ID starts with the ID of its playback session. */
@@ -82,7 +106,9 @@ export class StreamRegistry {
       const idleMs = stream.waitingRequestCount > 0 ? 0 : now - stream.lastRequestTime;
       if (idleMs > PROCESS_IDLE_TIMEOUT_MS) stream.stopProcess();
       if (idleMs > STREAM_IDLE_TIMEOUT_MS) {
-        this.closeStreams((candidateId) => candidateId === id).catch((error: unknown) => this.context.logger.warn({ err: error }, "Segments were not deleted"));
+        this.closeStreams((candidateId) => candidateId === id).catch((error: unknown) =>
+          this.context.logger.warn({ err: error }, "Segments were not deleted"),
+        );
       }
     }
   }

@@ -25,7 +25,13 @@ const HARDWARE_ENCODERS: VideoEncoder[] = [
     name: "h264_nvenc",
     globalArguments: [],
     outputFilter: "format=yuv420p",
-    createArguments: (maxBitrate) => [...createAverageBitrateArguments(maxBitrate), "-forced-idr", "1", "-no-scenecut", "1"],
+    createArguments: (maxBitrate) => [
+      ...createAverageBitrateArguments(maxBitrate),
+      "-forced-idr",
+      "1",
+      "-no-scenecut",
+      "1",
+    ],
   },
   {
     name: "h264_qsv",
@@ -51,9 +57,23 @@ async function passesTrialEncode(encoder: VideoEncoder): Promise<boolean> {
   const trial = runMediaTool("ffmpeg", [
     ...encoder.globalArguments,
     ...["-nostdin", "-f", "lavfi", "-i", "color=size=640x360:duration=0.2", "-vf", encoder.outputFilter],
-    ...["-c:v", encoder.name, ...encoder.createArguments(1_000_000), "-profile:v", "high", "-level:v", "41", "-f", "null", "-"],
+    ...[
+      "-c:v",
+      encoder.name,
+      ...encoder.createArguments(1_000_000),
+      "-profile:v",
+      "high",
+      "-level:v",
+      "41",
+      "-f",
+      "null",
+      "-",
+    ],
   ]);
-  return trial.then(() => true, () => false);
+  return trial.then(
+    () => true,
+    () => false,
+  );
 }
 
 /** The first hardware encoder that really encodes on this machine, or libx264. */

@@ -22,8 +22,8 @@ export function createVideoFilterGraph(options: VideoFilterOptions): string {
   const frameRateNumerator = Math.round(getOutputFrameRate(source) * FRAME_RATE_DENOMINATOR);
   // ffmpeg inserts the rotation before these filters. `fps` drops or repeats frames to start on time.
   const pictureFilters = [
-    `fps=${frameRateNumerator}/${FRAME_RATE_DENOMINATOR}:start_time=${startSeconds.toFixed(6)}:eof_action=pass`,
     `tpad=stop_mode=clone:stop_duration=${MAXIMUM_FREEZE_SECONDS}`,
+    `fps=${frameRateNumerator}/${FRAME_RATE_DENOMINATOR}:start_time=${startSeconds.toFixed(6)}:eof_action=pass`,
     `trim=end=${durationSeconds}`,
     ...(source.interlaced ? ["bwdif=mode=send_frame"] : []),
     `scale=${width}:${height}`,

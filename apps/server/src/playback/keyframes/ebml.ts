@@ -32,9 +32,12 @@ export function readHeader(bytes: Buffer): EbmlHeader {
 /** The data of each child element that has the given ID. */
 export function findChildren(parentData: Buffer, childId: number): Buffer[] {
   const children: Buffer[] = [];
-  for (let offset = 0; offset < parentData.length; ) {
-    const { id, headerSize, dataSize } = readHeader(parentData.subarray(offset, offset + MAXIMUM_HEADER_BYTES));
-    if (id === childId) children.push(parentData.subarray(offset + headerSize, offset + headerSize + dataSize));
+  for (let offset = 0; offset < parentData.length;) {
+    const { id, headerSize, dataSize } = readHeader(
+      parentData.subarray(offset, offset + MAXIMUM_HEADER_BYTES),
+    );
+    if (id === childId)
+      children.push(parentData.subarray(offset + headerSize, offset + headerSize + dataSize));
     offset += headerSize + dataSize;
   }
   return children;

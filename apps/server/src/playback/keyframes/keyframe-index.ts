@@ -17,7 +17,11 @@ const CONTAINER_INDEX_READERS: Record<string, (filePath: string) => Promise<numb
   mov: readMp4Keyframes,
 };
 
-async function saveKeyframes(database: Database, file: MediaFileRow, exactTimesMs: number[]): Promise<number[]> {
+async function saveKeyframes(
+  database: Database,
+  file: MediaFileRow,
+  exactTimesMs: number[],
+): Promise<number[]> {
   const timesMs = exactTimesMs.map(Math.round).sort((left, right) => left - right);
   const values = { fileRevision: getFileRevision(file), timesMs };
   await database
@@ -32,24 +36,41 @@ export const indexKeyframesJob: Job<{ fileId: string }> = {
   async run({ database }, { fileId }, abortSignal) {
     const [file] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, fileId));
     if (!file?.streams?.video) return;
-    await saveKeyframes(database, file, await scanKeyframes(getAbsolutePath(file), file.streams.video.index, abortSignal));
+    await saveKeyframes(
+      database,
+      file,
+      await scanKeyframes(getAbsolutePath(file), file.streams.video.index, abortSignal),
+    );
   },
 };
 
 /** Keyframe times on the container's timeline. Empty while a file without an index waits for its job. */
-export async function getKeyframeTimes({ database, logger }: ServerContext, file: MediaFileRow): Promise<number[]> {
+export async function getKeyframeTimes(
+  { database, logger }: ServerContext,
+  file: MediaFileRow,
+): Promise<number[]> {
   const [stored] = await database
     .select()
     .from(keyframeIndexes)
     .where(and(eq(keyframeIndexes.fileId, file.id), eq(keyframeIndexes.fileRevision, getFileRevision(file))));
   if (stored) return stored.timesMs;
 
-  const timesMs = await CONTAINER_INDEX_READERS[file.container ?? ""]?.(getAbsolutePath(file)).catch((error: unknown) => {
-    logger.warn({ err: error, fileId: file.id }, "The container's index is unreadable; scanning its packets instead");
-  });
+  const timesMs = await CONTAINER_INDEX_READERS[file.container ?? ""]?.(getAbsolutePath(file)).catch(
+    (error: unknown) => {
+      logger.warn(
+        { err: error, fileId: file.id },
+        "The container's index is unreadable; scanning its packets instead",
+      );
+    },
+  );
   if (timesMs?.length) return saveKeyframes(database, file, timesMs);
 
-  const options = { jobKey: `keyframes:${file.id}`, queueName: "keyframes", priority: JOB_PRIORITY.low, maxAttempts: 2 };
+  const options = {
+    jobKey: `keyframes:${file.id}`,
+    queueName: "keyframes",
+    priority: JOB_PRIORITY.low,
+    maxAttempts: 2,
+  };
   await enqueueJob(database, indexKeyframesJob, { fileId: file.id }, options);
   return [];
 }

@@ -3,11 +3,22 @@ import { findChildren, findUnsigned, MAXIMUM_HEADER_BYTES, readHeader } from "./
 
 /** Element IDs of RFC 9559. */
 const ID = {
-  seekHead: 0x114d9b74, seek: 0x4dbb, seekId: 0x53ab, seekPosition: 0x53ac,
-  info: 0x1549a966, timestampScale: 0x2ad7b1,
-  tracks: 0x1654ae6b, trackEntry: 0xae, trackNumber: 0xd7, trackType: 0x83,
+  seekHead: 0x114d9b74,
+  seek: 0x4dbb,
+  seekId: 0x53ab,
+  seekPosition: 0x53ac,
+  info: 0x1549a966,
+  timestampScale: 0x2ad7b1,
+  tracks: 0x1654ae6b,
+  trackEntry: 0xae,
+  trackNumber: 0xd7,
+  trackType: 0x83,
   cluster: 0x1f43b675,
-  cues: 0x1c53bb6b, cuePoint: 0xbb, cueTime: 0xb3, cueTrackPositions: 0xb7, cueTrack: 0xf7,
+  cues: 0x1c53bb6b,
+  cuePoint: 0xbb,
+  cueTime: 0xb3,
+  cueTrackPositions: 0xb7,
+  cueTrack: 0xf7,
 };
 const INDEX_ELEMENT_IDS = [ID.seekHead, ID.info, ID.tracks, ID.cues];
 const VIDEO_TRACK_TYPE = 1;
@@ -30,7 +41,8 @@ function listSeekTargets(seekHead: Buffer): number[] {
 async function readIndexElements(file: FileHandle): Promise<Map<number, Buffer>> {
   const fileHeader = readHeader(await readBytes(file, 0, MAXIMUM_HEADER_BYTES));
   const segmentOffset = fileHeader.headerSize + fileHeader.dataSize;
-  const dataOffset = segmentOffset + readHeader(await readBytes(file, segmentOffset, MAXIMUM_HEADER_BYTES)).headerSize;
+  const dataOffset =
+    segmentOffset + readHeader(await readBytes(file, segmentOffset, MAXIMUM_HEADER_BYTES)).headerSize;
   const { size: fileSize } = await file.stat();
 
   const elements = new Map<number, Buffer>();
@@ -39,7 +51,9 @@ async function readIndexElements(file: FileHandle): Promise<Map<number, Buffer>>
   for (const position of positions) {
     if (positions.size > MAXIMUM_VISITED_ELEMENT_COUNT) break;
     if (dataOffset + position >= fileSize) continue;
-    const { id, headerSize, dataSize } = readHeader(await readBytes(file, dataOffset + position, MAXIMUM_HEADER_BYTES));
+    const { id, headerSize, dataSize } = readHeader(
+      await readBytes(file, dataOffset + position, MAXIMUM_HEADER_BYTES),
+    );
     if (id === ID.cluster) continue;
     positions.add(position + headerSize + dataSize);
     if (!INDEX_ELEMENT_IDS.includes(id) || dataSize > MAXIMUM_ELEMENT_BYTES) continue;
@@ -65,6 +79,10 @@ export async function readMatroskaKeyframes(filePath: string): Promise<number[]>
   const trackNumber = findUnsigned(videoTrack, ID.trackNumber);
 
   return findChildren(getData(ID.cues), ID.cuePoint)
-    .filter((point) => findChildren(point, ID.cueTrackPositions).some((track) => findUnsigned(track, ID.cueTrack) === trackNumber))
+    .filter((point) =>
+      findChildren(point, ID.cueTrackPositions).some(
+        (track) => findUnsigned(track, ID.cueTrack) === trackNumber,
+      ),
+    )
     .map((point) => ((findUnsigned(point, ID.cueTime) ?? 0) * timestampScale) / NANOSECONDS_PER_MILLISECOND);
 }

@@ -3,7 +3,11 @@ import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 
 /** Reads the whole file. Empty when a packet has no presentation time, as in AVI, which rules out a remux. */
-export async function scanKeyframes(filePath: string, streamIndex: number, abortSignal: AbortSignal): Promise<number[]> {
+export async function scanKeyframes(
+  filePath: string,
+  streamIndex: number,
+  abortSignal: AbortSignal,
+): Promise<number[]> {
   const probe = startMediaProcess(
     "ffprobe",
     [

@@ -42,14 +42,23 @@ function createSheetArguments(file: MediaFileRow, video: VideoStream): string[] 
   const filters = [
     `scale=${width}:${height}`,
     // The last keyframe stands for the rest of the video.
-    `fps=1/${INTERVAL_SECONDS}:start_time=0:eof_action=pass`,
+    `fps=1/${INTERVAL_SECONDS}:start_time=0:round=up:eof_action=pass`,
     "tpad=stop_mode=clone:stop=2",
     ...(video.hdrFormat ? [createToneMapFilter(video.hdrFormat)] : []),
     `tile=${COLUMN_COUNT}x${ROW_COUNT}`,
   ];
   return [
     ...["-nostdin", "-threads", "1", "-skip_frame", "nokey", ...createInputArguments(getAbsolutePath(file))],
-    ...["-map", `0:${video.index}`, "-filter_threads", "1", "-vf", filters.join(","), "-fps_mode", "passthrough"],
+    ...[
+      "-map",
+      `0:${video.index}`,
+      "-filter_threads",
+      "1",
+      "-vf",
+      filters.join(","),
+      "-fps_mode",
+      "passthrough",
+    ],
     ...["-pix_fmt", "rgb24", "-f", "rawvideo", "pipe:1"],
   ];
 }
@@ -58,7 +67,8 @@ async function* readFrames(stream: AsyncIterable<Buffer>, frameBytes: number): A
   let pending = Buffer.alloc(0);
   for await (const chunk of stream) {
     pending = Buffer.concat([pending, chunk]);
-    for (; pending.length >= frameBytes; pending = pending.subarray(frameBytes)) yield pending.subarray(0, frameBytes);
+    for (; pending.length >= frameBytes; pending = pending.subarray(frameBytes))
+      yield pending.subarray(0, frameBytes);
   }
 }
 
@@ -71,13 +81,20 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
 
     const { default: sharp } = await import("sharp");
     const thumbnail = getThumbnailSize(video);
-    const raw = { width: thumbnail.width * COLUMN_COUNT, height: thumbnail.height * ROW_COUNT, channels: CHANNEL_COUNT } as const;
+    const raw = {
+      width: thumbnail.width * COLUMN_COUNT,
+      height: thumbnail.height * ROW_COUNT,
+      channels: CHANNEL_COUNT,
+    } as const;
     const ffmpeg = startMediaProcess("ffmpeg", createSheetArguments(file, video), { abortSignal });
     if (ffmpeg.pid) setPriority(ffmpeg.pid, constants.priority.PRIORITY_LOW);
 
     let sheetIndex = 0;
     for await (const pixels of readFrames(ffmpeg.stdout, raw.width * raw.height * CHANNEL_COUNT)) {
-      await writeDerivedFile(getSheetPath(settings, file, sheetIndex), await sharp(pixels, { raw }).jpeg({ quality: 70 }).toBuffer());
+      await writeDerivedFile(
+        getSheetPath(settings, file, sheetIndex),
+        await sharp(pixels, { raw }).jpeg({ quality: 70 }).toBuffer(),
+      );
       sheetIndex += 1;
     }
     await ffmpeg.waitForExit();
@@ -86,17 +103,26 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
 };
 
 /** Describes a video's previews, and queues their job unless they exist. */
-export async function prepareSeekPreviews({ database, settings }: ServerContext, login: Login, file: MediaFileRow): Promise<SeekPreviews | null> {
+export async function prepareSeekPreviews(
+  { database, settings }: ServerContext,
+  login: Login,
+  file: MediaFileRow,
+): Promise<SeekPreviews | null> {
   const video = file.streams?.video;
   if (!video) return null;
   if (!existsSync(getCompletionPath(settings, file))) {
-    await enqueueJob(database, createSeekPreviewsJob, { fileId: file.id }, {
-      jobKey: `seek-previews:${file.id}`,
-      queueName: "seek-previews",
-      priority: JOB_PRIORITY.low,
-      runAt: new Date(Date.now() + JOB_DELAY_MS),
-      maxAttempts: 2,
-    });
+    await enqueueJob(
+      database,
+      createSeekPreviewsJob,
+      { fileId: file.id },
+      {
+        jobKey: `seek-previews:${file.id}`,
+        queueName: "seek-previews",
+        priority: JOB_PRIORITY.low,
+        runAt: new Date(Date.now() + JOB_DELAY_MS),
+        maxAttempts: 2,
+      },
+    );
   }
   return {
     url: createSignedUrl(login, `/api/files/${file.id}/seek-previews`),

@@ -20,16 +20,26 @@ function getSubtitlePath(settings: Settings, file: MediaFileRow, streamIndex: nu
 }
 
 /** Cues are spread through the whole container, so one pass extracts every text track. */
-async function extractAllSubtitles(settings: Settings, file: MediaFileRow, abortSignal: AbortSignal): Promise<void> {
-  const subtitles = (file.streams?.subtitles ?? []).filter((subtitle) => subtitle.sidecarPath === null && isTextSubtitle(subtitle));
+async function extractAllSubtitles(
+  settings: Settings,
+  file: MediaFileRow,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  const subtitles = (file.streams?.subtitles ?? []).filter(
+    (subtitle) => subtitle.sidecarPath === null && isTextSubtitle(subtitle),
+  );
   const outputArguments = subtitles.flatMap(({ index }, outputIndex) => [
     ...["-map", `0:${index}`, "-fs", String(MAXIMUM_SUBTITLE_BYTES)],
     ...["-f", "webvtt", `pipe:${FIRST_EXTRA_DESCRIPTOR + outputIndex}`],
   ]);
-  const ffmpeg = startMediaProcess("ffmpeg", ["-nostdin", ...createInputArguments(getAbsolutePath(file)), ...outputArguments], {
-    abortSignal,
-    extraOutputCount: subtitles.length,
-  });
+  const ffmpeg = startMediaProcess(
+    "ffmpeg",
+    ["-nostdin", ...createInputArguments(getAbsolutePath(file)), ...outputArguments],
+    {
+      abortSignal,
+      extraOutputCount: subtitles.length,
+    },
+  );
   ffmpeg.stdout.resume();
   const outputs = await Promise.all(ffmpeg.extraOutputs.map((output) => buffer(output)));
   await ffmpeg.waitForExit().catch((error: unknown) => {
@@ -41,14 +51,19 @@ async function extractAllSubtitles(settings: Settings, file: MediaFileRow, abort
 }
 
 /** Requests for one file share one extraction, which goes on when a client gives up, so that its retry is quick. */
-export function createEmbeddedSubtitleReader(settings: Settings, shutdownSignal: AbortSignal): ReadEmbeddedSubtitle {
+export function createEmbeddedSubtitleReader(
+  settings: Settings,
+  shutdownSignal: AbortSignal,
+): ReadEmbeddedSubtitle {
   const extractionsByFileId = new Map<string, Promise<void>>();
   return async (file, streamIndex) => {
     const subtitlePath = getSubtitlePath(settings, file, streamIndex);
     if (!existsSync(subtitlePath)) {
       const extraction =
         extractionsByFileId.get(file.id) ??
-        extractAllSubtitles(settings, file, shutdownSignal).finally(() => extractionsByFileId.delete(file.id));
+        extractAllSubtitles(settings, file, shutdownSignal).finally(() =>
+          extractionsByFileId.delete(file.id),
+        );
       extractionsByFileId.set(file.id, extraction);
       await extraction;
     }

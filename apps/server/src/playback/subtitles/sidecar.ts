@@ -18,9 +18,16 @@ export async function convertSidecarSubtitle(filePath: string): Promise<string> 
   const decodedText = await decodeText(await readFile(filePath));
   const input = decodedText.trimStart().replace(/[ \t]*(\r+\n|\r|\n)/g, "\n");
 
-  const ffmpeg = startMediaProcess("ffmpeg", ["-copyts", "-f", detectFormat(input), "-i", "pipe:0", "-f", "webvtt", "pipe:1"], { input });
+  const ffmpeg = startMediaProcess(
+    "ffmpeg",
+    ["-copyts", "-f", detectFormat(input), "-i", "pipe:0", "-f", "webvtt", "pipe:1"],
+    { input },
+  );
   const webVtt = await text(ffmpeg.stdout);
-  const hasCues = await ffmpeg.waitForExit().then(() => webVtt.includes("-->"), () => false);
+  const hasCues = await ffmpeg.waitForExit().then(
+    () => webVtt.includes("-->"),
+    () => false,
+  );
   if (!hasCues) throw new UnreadableFileError("The file holds no SRT, ASS or WebVTT cues");
   return webVtt;
 }
