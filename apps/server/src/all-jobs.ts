@@ -1,4 +1,8 @@
+import { analyzeArtworkJob } from "./artwork/analysis-job";
 import type { Job } from "./jobs/job";
 import { PLAYBACK_JOBS } from "./playback/jobs";
+import { indexBatchJob } from "./scanner/batches";
+import { scanLibraryJob } from "./scanner/scan-jobs";
+import { scheduleScansJob } from "./scanner/schedule";
 
-export const ALL_JOBS: Job<never>[] = [...PLAYBACK_JOBS];
+export const ALL_JOBS: Job<never>[] = [scanLibraryJob, indexBatchJob, scheduleScansJob, analyzeArtworkJob, ...PLAYBACK_JOBS];

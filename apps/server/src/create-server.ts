@@ -1,10 +1,13 @@
 import { registerAccountRoutes } from "./accounts/routes";
+import { registerArtworkRoutes } from "./artwork/routes";
 import { registerCatalogRoutes } from "./catalog/routes";
 import type { ServerContext } from "./context";
 import { enforceAccessLevels } from "./http/access";
 import type { App } from "./http/app";
 import { createApp } from "./http/create-app";
+import { registerLibraryRoutes } from "./libraries/routes";
 import { registerPlaybackRoutes } from "./playback/routes";
+import { registerProgressRoutes } from "./progress/routes";
 import { registerSystemRoutes } from "./system/routes";
 
 /** What an entry point other than the production one hands in. */
@@ -21,6 +24,9 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerSystemRoutes(app, context);
   registerAccountRoutes(app, context);
   registerCatalogRoutes(app, context);
+  registerArtworkRoutes(app, context);
+  registerLibraryRoutes(app, context);
   registerPlaybackRoutes(app, context);
+  registerProgressRoutes(app, context);
   return app;
 }

@@ -1,0 +1,62 @@
+import { not, sql } from "drizzle-orm";
+import { rgbaToThumbHash } from "thumbhash";
+import type { ServerContext } from "../context";
+import type { Database } from "../database/connection";
+import { enqueueJob, JOB_PRIORITY, type Job } from "../jobs/job";
+import { lockCatalog } from "../scanner/store/catalog-lock";
+import { copyArtworkColors } from "../scanner/store/derived-fields";
+import { openArtwork } from "./decode";
+import { artwork, type Artwork } from "./schema";
+import { calculateTint } from "./tint";
+
+/** A ThumbHash keeps at most 7 by 7 frequencies, so more pixels only cost time. */
+const SAMPLE_SIZE = 32;
+const BATCH_SIZE = 100;
+/** After this long, a job saves its results and makes way for others. */
+const BATCH_DURATION_MS = 2000;
+
+async function analyzeArtwork(context: ServerContext, row: Artwork): Promise<{ thumbhash: string; tint: string }> {
+  const image = await openArtwork(context, row);
+  const { data, info } = await image
+    .resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: "inside" })
+    .toColorspace("srgb")
+    .ensureAlpha()
+    .raw({ depth: "uchar" })
+    .toBuffer({ resolveWithObject: true });
+  const thumbhash = Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString("base64");
+  return { thumbhash, tint: calculateTint(data) };
+}
+
+export const analyzeArtworkJob: Job<void> = {
+  name: "analyze-artwork",
+  async run(context, _payload, abortSignal) {
+    const { database, logger } = context;
+    const rows = await database.select().from(artwork).where(not(artwork.analyzed)).limit(BATCH_SIZE);
+    if (rows.length === 0) return;
+
+    const deadline = Date.now() + BATCH_DURATION_MS;
+    const results: { id: string }[] = [];
+    for (const row of rows) {
+      if (abortSignal.aborted || Date.now() > deadline) break;
+      const colors = await analyzeArtwork(context, row).catch((error: Error) => {
+        logger.warn({ path: row.source.path }, `Can't decode artwork: ${error.message}`);
+      });
+      results.push({ id: row.id, ...colors });
+    }
+    await database.transaction(async (transaction) => {
+      await lockCatalog(transaction);
+      await transaction.execute(sql`
+        update artwork set analyzed = true, thumbhash = result.thumbhash, tint = result.tint
+        from json_to_recordset(${JSON.stringify(results)}::json) as result(id text, thumbhash text, tint text)
+        where artwork.id = result.id`);
+      const artworkIds = sql.param(results.map(({ id }) => id));
+      await copyArtworkColors(transaction, sql`coalesce(item.artwork_id, item.backdrop_id) = any(${artworkIds}::text[])`);
+      await queueArtworkAnalysis(transaction);
+    });
+  },
+};
+
+export function queueArtworkAnalysis(database: Database): Promise<void> {
+  const { name } = analyzeArtworkJob;
+  return enqueueJob(database, analyzeArtworkJob, undefined, { jobKey: name, queueName: name, priority: JOB_PRIORITY.low });
+}

@@ -1,0 +1,34 @@
+import { readdir } from "node:fs/promises";
+import { and, eq, ne } from "drizzle-orm";
+import { mediaFiles } from "../catalog/schema";
+import type { Database } from "../database/connection";
+import type { LibraryRow } from "../libraries/schema";
+import { isSystemName } from "./naming/ignored";
+
+/** Fails a scan with a message for the administrator. */
+export class RootUnavailableError extends Error {}
+
+async function isRootEmpty(rootPath: string): Promise<boolean> {
+  const names = await readdir(rootPath).catch((error: NodeJS.ErrnoException) => {
+    throw new RootUnavailableError(`${rootPath} can't be read (${error.code}). Check that it is mounted and readable.`);
+  });
+  return names.every(isSystemName);
+}
+
+/** An absent mount looks like an empty directory. A root that never held a file may be empty beside others. */
+export async function assertRootsAvailable(database: Database, library: LibraryRow): Promise<void> {
+  const emptyRoots: string[] = [];
+  for (const rootPath of library.paths) {
+    if (await isRootEmpty(rootPath)) emptyRoots.push(rootPath);
+  }
+  for (const rootPath of emptyRoots) {
+    const knownFiles = await database
+      .select({ id: mediaFiles.id })
+      .from(mediaFiles)
+      .where(and(eq(mediaFiles.libraryId, library.id), eq(mediaFiles.rootPath, rootPath), ne(mediaFiles.status, "missing")))
+      .limit(1);
+    if (knownFiles.length > 0 || emptyRoots.length === library.paths.length) {
+      throw new RootUnavailableError(`${rootPath} is empty. Check that it is mounted, or add files to it.`);
+    }
+  }
+}

@@ -1,0 +1,72 @@
+import type { ScanTrigger } from "@mantel/contract/library-management";
+import { DrizzleQueryError, eq, sql } from "drizzle-orm";
+import type { ServerContext } from "../context";
+import type { Database } from "../database/connection";
+import { getOnlyRow } from "../database/queries";
+import { enqueueJob, type Job } from "../jobs/job";
+import { libraries } from "../libraries/schema";
+import { indexNextBatch } from "./batches";
+import { COMPLETION_STEPS } from "./completion-steps";
+import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
+import { assertRootsAvailable, RootUnavailableError } from "./roots";
+import { assertScanRunning, finishScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
+import { scans, type ScanRow } from "./schema";
+
+/** The whole pipeline. Every step can be repeated, so an interrupted scan simply starts again. */
+async function scanLibrary(context: ServerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
+  const { database } = context;
+  const library = getOnlyRow(await database.select().from(libraries).where(eq(libraries.id, scan.libraryId)));
+  await assertRootsAvailable(database, library);
+  const { hasUnsettledFiles } = await discoverChanges(database, library, scan, abortSignal);
+  while (await indexNextBatch(database, scan.id, "skip", abortSignal));
+  while (await indexNextBatch(database, scan.id, "wait", abortSignal));
+  await assertScanRunning(database, scan.id);
+  if (await hasUnfinishedChanges(database, library.id)) {
+    for (const runStep of COMPLETION_STEPS) await runStep(context, library);
+  }
+  if (hasUnsettledFiles) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
+}
+
+function enqueueScanJob(database: Database, scan: ScanRow, delayMs = 0): Promise<void> {
+  const options = { jobKey: `scan-${scan.id}`, queueName: `scan-${scan.libraryId}` };
+  const runAt = delayMs > 0 ? new Date(Date.now() + delayMs) : undefined;
+  return enqueueJob(database, scanLibraryJob, { scanId: scan.id }, { ...options, runAt });
+}
+
+export const scanLibraryJob: Job<{ scanId: string }> = {
+  name: "scan-library",
+  async run(context, { scanId }, abortSignal) {
+    const { database, logger } = context;
+    const scan = await startScan(database, scanId);
+    if (!scan) return;
+    try {
+      await scanLibrary(context, scan, abortSignal);
+      await finishScan(database, scan, null);
+    } catch (error) {
+      // After a shutdown, the next worker to start continues.
+      if (abortSignal.aborted) return enqueueScanJob(database, scan);
+      const cause = (error instanceof DrizzleQueryError ? error.cause : error) as Error;
+      const isExpected = cause instanceof RootUnavailableError || cause instanceof ScanStoppedError;
+      if (!isExpected) logger.error({ err: cause, libraryId: scan.libraryId }, "Scan failed");
+      await finishScan(database, scan, cause.message);
+    }
+  },
+};
+
+/** A library has at most one waiting scan. Only a requested one indexes files that may still be growing. */
+export function queueScan(database: Database, libraryId: string, trigger: ScanTrigger, delayMs = 0): Promise<ScanRow> {
+  return database.transaction(async (transaction) => {
+    const rows = await transaction
+      .insert(scans)
+      .values({ libraryId, trigger })
+      .onConflictDoUpdate({
+        target: scans.libraryId,
+        targetWhere: sql`status = 'queued'`,
+        set: { trigger: trigger === "request" ? trigger : sql`${scans.trigger}` },
+      })
+      .returning();
+    const scan = getOnlyRow(rows);
+    await enqueueScanJob(transaction, scan, scan.trigger === "request" ? 0 : delayMs);
+    return scan;
+  });
+}
