@@ -108,6 +108,17 @@ CREATE TABLE "media_files" (
 	"streams" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "edition_links" (
+	"ebook_id" uuid NOT NULL,
+	"audiobook_id" uuid NOT NULL,
+	"link_mode" text,
+	"is_automatic" boolean NOT NULL,
+	"manual_pairs" jsonb,
+	"alignment" jsonb NOT NULL,
+	"source_digest" text NOT NULL,
+	CONSTRAINT "edition_links_ebook_id_audiobook_id_pk" PRIMARY KEY("ebook_id","audiobook_id")
+);
+--> statement-breakpoint
 CREATE TABLE "worker_heartbeats" (
 	"pool_id" text PRIMARY KEY NOT NULL,
 	"seen_at" timestamp (3) with time zone NOT NULL
@@ -142,6 +153,8 @@ CREATE TABLE "progress_history" (
 	"item_id" uuid NOT NULL,
 	"position_ms" bigint,
 	"locator" text,
+	"chapter_index" integer,
+	"chapter_fraction" double precision,
 	"percent" double precision NOT NULL,
 	"completed" boolean NOT NULL,
 	"id" text NOT NULL,
@@ -156,8 +169,11 @@ CREATE TABLE "progress_records" (
 	"item_id" uuid NOT NULL,
 	"position_ms" bigint,
 	"locator" text,
+	"chapter_index" integer,
+	"chapter_fraction" double precision,
 	"percent" double precision NOT NULL,
 	"completed" boolean NOT NULL,
+	"last_item_id" uuid,
 	"hidden_from_continue" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"client_session_started_at" timestamp (3) with time zone NOT NULL,
@@ -202,6 +218,8 @@ ALTER TABLE "items" ADD CONSTRAINT "items_parent_id_items_id_fk" FOREIGN KEY ("p
 ALTER TABLE "items" ADD CONSTRAINT "items_linked_edition_id_items_id_fk" FOREIGN KEY ("linked_edition_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "edition_links" ADD CONSTRAINT "edition_links_ebook_id_items_id_fk" FOREIGN KEY ("ebook_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "edition_links" ADD CONSTRAINT "edition_links_audiobook_id_items_id_fk" FOREIGN KEY ("audiobook_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keyframe_indexes" ADD CONSTRAINT "keyframe_indexes_file_id_media_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."media_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playback_sessions" ADD CONSTRAINT "playback_sessions_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "playback_sessions" ADD CONSTRAINT "playback_sessions_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -226,6 +244,9 @@ CREATE INDEX "items_by_search_text" ON "items" USING gin ("search_text" gin_trgm
 CREATE UNIQUE INDEX "media_files_path" ON "media_files" USING btree ("library_id","root_path","relative_path");--> statement-breakpoint
 CREATE INDEX "media_files_by_item" ON "media_files" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "media_files_missing" ON "media_files" USING btree ("library_id","content_hash") WHERE status = 'missing';--> statement-breakpoint
+CREATE INDEX "edition_links_by_audiobook" ON "edition_links" USING btree ("audiobook_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "edition_links_one_per_ebook" ON "edition_links" USING btree ("ebook_id") WHERE link_mode is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "edition_links_one_per_audiobook" ON "edition_links" USING btree ("audiobook_id") WHERE link_mode is not null;--> statement-breakpoint
 CREATE INDEX "playback_sessions_login_id_index" ON "playback_sessions" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "playback_sessions_item_id_index" ON "playback_sessions" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "progress_history_by_item" ON "progress_history" USING btree ("item_id");--> statement-breakpoint

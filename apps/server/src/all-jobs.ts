@@ -5,4 +5,10 @@ import { indexBatchJob } from "./scanner/batches";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
 
-export const ALL_JOBS: Job<never>[] = [scanLibraryJob, indexBatchJob, scheduleScansJob, analyzeArtworkJob, ...PLAYBACK_JOBS];
+export const ALL_JOBS: Job<never>[] = [
+  scanLibraryJob,
+  indexBatchJob,
+  scheduleScansJob,
+  analyzeArtworkJob,
+  ...PLAYBACK_JOBS,
+];

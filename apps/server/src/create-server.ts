@@ -2,6 +2,7 @@ import { registerAccountRoutes } from "./accounts/routes";
 import { registerArtworkRoutes } from "./artwork/routes";
 import { registerCatalogRoutes } from "./catalog/routes";
 import type { ServerContext } from "./context";
+import { registerEditionRoutes } from "./editions/routes";
 import { enforceAccessLevels } from "./http/access";
 import type { App } from "./http/app";
 import { createApp } from "./http/create-app";
@@ -28,5 +29,6 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerLibraryRoutes(app, context);
   registerPlaybackRoutes(app, context);
   registerProgressRoutes(app, context);
+  registerEditionRoutes(app, context);
   return app;
 }

@@ -6,7 +6,11 @@ import type { ApiClient } from "./api-client";
 const POLL_INTERVAL_MS = 25;
 
 /** Resolves with the library once no scan of it is queued or running. */
-export async function waitForScan(admin: ApiClient, libraryId: string, pollIntervalMs = POLL_INTERVAL_MS): Promise<ManagedLibrary> {
+export async function waitForScan(
+  admin: ApiClient,
+  libraryId: string,
+  pollIntervalMs = POLL_INTERVAL_MS,
+): Promise<ManagedLibrary> {
   for (;;) {
     const { body } = await admin.get(`/api/admin/libraries/${libraryId}`);
     if (!["queued", "running"].includes(body.scan.status)) return body;

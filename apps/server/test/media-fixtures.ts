@@ -22,7 +22,9 @@ async function encodeMedia(extension: string, ffmpegArguments: string[], inputFi
   const directory = await mkdtemp(path.join(tmpdir(), "mantel-fixture-"));
   try {
     await writeFiles(directory, inputFiles);
-    await promisify(execFile)("ffmpeg", ["-v", "error", ...ffmpegArguments, `output.${extension}`], { cwd: directory });
+    await promisify(execFile)("ffmpeg", ["-v", "error", ...ffmpegArguments, `output.${extension}`], {
+      cwd: directory,
+    });
     return await readFile(path.join(directory, `output.${extension}`));
   } finally {
     await rm(directory, { recursive: true });
@@ -35,9 +37,24 @@ export function createVideo(extension = "mkv", size = "64x36") {
 }
 
 /** A tone, with ffmpeg's names for `tags`. */
-export function createAudio(extension = "mp3", tags: Record<string, string> = {}, options: { seconds?: number; cover?: Buffer } = {}) {
+export function createAudio(
+  extension = "mp3",
+  tags: Record<string, string> = {},
+  options: { seconds?: number; cover?: Buffer } = {},
+) {
   const { seconds = 1, cover } = options;
-  const coverArguments = ["-i", "cover.jpg", "-map", "0", "-map", "1", "-c:v", "copy", "-disposition:v", "attached_pic"];
+  const coverArguments = [
+    "-i",
+    "cover.jpg",
+    "-map",
+    "0",
+    "-map",
+    "1",
+    "-c:v",
+    "copy",
+    "-disposition:v",
+    "attached_pic",
+  ];
   const tagArguments = Object.entries(tags).flatMap(([name, value]) => ["-metadata", `${name}=${value}`]);
   const inputArguments = ["-f", "lavfi", "-i", `sine=d=${seconds}`, ...(cover ? coverArguments : [])];
   return encodeMedia(extension, [...inputArguments, ...tagArguments], cover && { "cover.jpg": cover });
@@ -48,7 +65,9 @@ export function createImage(background = "teal", width = 60, height = 90) {
 }
 
 export function createJpeg(...parameters: Parameters<typeof createImage>) {
-  return createImage(...parameters).jpeg().toBuffer();
+  return createImage(...parameters)
+    .jpeg()
+    .toBuffer();
 }
 
 export function createZip(files: FileContents) {
@@ -67,7 +86,9 @@ export function createEpub({ metadata = "", manifest = "", files = {} as FileCon
       <manifest><item id="one" href="text/one.xhtml" media-type="application/xhtml+xml"/>${manifest}</manifest>
       <spine><itemref idref="one"/></spine></package>`,
     "book/text/one.xhtml": "<html><body><p>Once.</p></body></html>",
-    ...Object.fromEntries(Object.entries(files).map(([name, content]) => [path.posix.join("book", name), content])),
+    ...Object.fromEntries(
+      Object.entries(files).map(([name, content]) => [path.posix.join("book", name), content]),
+    ),
   });
 }
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createPageSchema, idSchema, pageNumberSchema, textSchema, timestampSchema } from "./common";
+import { alignmentSchema, linkModeSchema } from "./editions";
 import { libraryKindSchema, type LibraryKind } from "./libraries";
 import { progressSchema } from "./progress";
 
@@ -22,9 +23,6 @@ export type ItemKind = z.infer<typeof itemKindSchema>;
 
 export const itemFormatSchema = z.enum(["epub", "pdf", "cbz", "cbr", "video", "audio", "image"]);
 export type ItemFormat = z.infer<typeof itemFormatSchema>;
-
-export const linkModeSchema = z.enum(["shared", "separate"]);
-export type LinkMode = z.infer<typeof linkModeSchema>;
 
 /** The item kind that a library lists when a query names no `kind`, `parentId` or `q`. */
 export const PRIMARY_ITEM_KINDS = {
@@ -129,6 +127,8 @@ export const itemDetailSchema = itemSchema.extend({
   nextItem: itemSchema.nullable(),
   /** True for a book or comic whose file can't be opened. */
   unreadable: z.boolean(),
+  /** Set for an edition of a linked pair. */
+  alignment: alignmentSchema.nullable().default(null),
 });
 export type ItemDetail = z.infer<typeof itemDetailSchema>;
 

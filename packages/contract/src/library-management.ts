@@ -61,7 +61,10 @@ export const libraryFileSchema = z.object({
 });
 export type LibraryFile = z.infer<typeof libraryFileSchema>;
 
-export const libraryFileQuerySchema = z.object({ page: pageNumberSchema, status: fileStatusSchema.optional() });
+export const libraryFileQuerySchema = z.object({
+  page: pageNumberSchema,
+  status: fileStatusSchema.optional(),
+});
 export type LibraryFileQuery = z.infer<typeof libraryFileQuerySchema>;
 
 export const libraryFilePageSchema = createPageSchema(libraryFileSchema);

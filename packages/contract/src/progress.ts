@@ -10,6 +10,9 @@ export const positionSchema = z.object({
   positionMs: z.number().nullable(),
   /** An EPUB CFI, or the zero-based page index of a comic or PDF. */
   locator: z.string().nullable(),
+  /** The `index` of an EPUB's chapter, and the fraction of its characters before the position. */
+  chapterIndex: z.number().nullable(),
+  chapterFraction: z.number().nullable(),
   percent: z.number(),
   completed: z.boolean(),
 });
@@ -17,6 +20,8 @@ export type Position = z.infer<typeof positionSchema>;
 
 export const progressSchema = positionSchema.extend({
   itemId: idSchema,
+  /** The edition of a shared pair that was used last; otherwise the same as `itemId`. */
+  lastItemId: idSchema.optional(),
   updatedAt: timestampSchema,
   clientSessionStartedAt: timestampSchema,
   sessionId: z.string(),
@@ -34,6 +39,8 @@ const sessionStartSchema = timestampSchema.refine(
 const positionInputSchema = z.object({
   positionMs: z.number().min(0).max(Number.MAX_SAFE_INTEGER).nullish(),
   locator: textSchema.max(4096).nullish(),
+  chapterIndex: z.number().int().min(0).max(1_000_000).nullish(),
+  chapterFraction: z.number().min(0).max(1).nullish(),
   percent: z.number().min(0).max(100),
   /** Marks an item done below `COMPLETED_PERCENT`. From that percentage on, it is done regardless. */
   completed: z.boolean().optional(),
@@ -81,6 +88,8 @@ export function createPosition(input: PositionInput): Position {
   return {
     positionMs: typeof input.positionMs === "number" ? Math.round(input.positionMs) : null,
     locator: input.locator ?? null,
+    chapterIndex: input.chapterIndex ?? null,
+    chapterFraction: input.chapterFraction ?? null,
     percent: input.percent,
     completed: input.completed === true || input.percent >= COMPLETED_PERCENT,
   };

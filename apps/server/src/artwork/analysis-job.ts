@@ -15,7 +15,10 @@ const BATCH_SIZE = 100;
 /** After this long, a job saves its results and makes way for others. */
 const BATCH_DURATION_MS = 2000;
 
-async function analyzeArtwork(context: ServerContext, row: Artwork): Promise<{ thumbhash: string; tint: string }> {
+async function analyzeArtwork(
+  context: ServerContext,
+  row: Artwork,
+): Promise<{ thumbhash: string; tint: string }> {
   const image = await openArtwork(context, row);
   const { data, info } = await image
     .resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: "inside" })
@@ -50,7 +53,10 @@ export const analyzeArtworkJob: Job<void> = {
         from json_to_recordset(${JSON.stringify(results)}::json) as result(id text, thumbhash text, tint text)
         where artwork.id = result.id`);
       const artworkIds = sql.param(results.map(({ id }) => id));
-      await copyArtworkColors(transaction, sql`coalesce(item.artwork_id, item.backdrop_id) = any(${artworkIds}::text[])`);
+      await copyArtworkColors(
+        transaction,
+        sql`coalesce(item.artwork_id, item.backdrop_id) = any(${artworkIds}::text[])`,
+      );
       await queueArtworkAnalysis(transaction);
     });
   },
@@ -58,5 +64,9 @@ export const analyzeArtworkJob: Job<void> = {
 
 export function queueArtworkAnalysis(database: Database): Promise<void> {
   const { name } = analyzeArtworkJob;
-  return enqueueJob(database, analyzeArtworkJob, undefined, { jobKey: name, queueName: name, priority: JOB_PRIORITY.low });
+  return enqueueJob(database, analyzeArtworkJob, undefined, {
+    jobKey: name,
+    queueName: name,
+    priority: JOB_PRIORITY.low,
+  });
 }

@@ -8,7 +8,11 @@ export function getCacheDirectory(dataDirectory: string, artworkId: string): str
 }
 
 /** A reader finds the whole file or none. */
-export async function writeFileAtomically(path: string, bytes: Uint8Array, options?: { flush: boolean }): Promise<void> {
+export async function writeFileAtomically(
+  path: string,
+  bytes: Uint8Array,
+  options?: { flush: boolean },
+): Promise<void> {
   const temporaryPath = `${path}.${randomUUID()}.tmp`;
   await mkdir(dirname(path), { recursive: true });
   try {
@@ -23,7 +27,11 @@ export async function writeFileAtomically(path: string, bytes: Uint8Array, optio
 const pendingResults = new Map<string, Promise<Buffer>>();
 
 /** Concurrent calls for one `path` share one `create`. A failed write, as on a full disk, still gives the bytes. */
-export function createCachedFile(path: string, create: () => Promise<Buffer>, onWriteError: (error: unknown) => void): Promise<Buffer> {
+export function createCachedFile(
+  path: string,
+  create: () => Promise<Buffer>,
+  onWriteError: (error: unknown) => void,
+): Promise<Buffer> {
   const pendingResult = pendingResults.get(path);
   if (pendingResult) return pendingResult;
   const result = create()

@@ -22,7 +22,10 @@ function encodeMaster(image: Sharp): Promise<Buffer> {
 }
 
 /** Opens the artwork at full size. One that is slow to decode is kept in the cache as a JPEG. */
-export async function openArtwork({ settings, logger }: ServerContext, { id, source }: Artwork): Promise<Sharp> {
+export async function openArtwork(
+  { settings, logger }: ServerContext,
+  { id, source }: Artwork,
+): Promise<Sharp> {
   async function openMaster(create: () => Promise<Buffer>): Promise<Sharp> {
     const path = join(getCacheDirectory(settings.dataDirectory, id), "master.jpg");
     const logWriteError = (error: unknown): void => logger.warn({ err: error }, "Can't cache artwork");

@@ -26,10 +26,18 @@ export function roundUpWidth(width: number): number {
   return WIDTHS.find((candidate) => candidate >= width) ?? MAXIMUM_WIDTH;
 }
 
-export function getRendition(dataDirectory: string, { id, source }: Artwork, requestedWidth: number): Rendition {
+export function getRendition(
+  dataDirectory: string,
+  { id, source }: Artwork,
+  requestedWidth: number,
+): Rendition {
   const width = roundUpWidth(requestedWidth);
   const format = source.type === "animation" ? "webp" : "jpeg";
-  return { path: join(getCacheDirectory(dataDirectory, id), `${width}.${format}`), width, contentType: `image/${format}` };
+  return {
+    path: join(getCacheDirectory(dataDirectory, id), `${width}.${format}`),
+    width,
+    contentType: `image/${format}`,
+  };
 }
 
 async function encodeRendition(context: ServerContext, artwork: Artwork, width: number): Promise<Buffer> {
@@ -42,7 +50,11 @@ async function encodeRendition(context: ServerContext, artwork: Artwork, width: 
 }
 
 /** Encodes the rendition and caches it. The result carries no EXIF data, so no location. */
-export function createRendition(context: ServerContext, artwork: Artwork, { path, width }: Rendition): Promise<Buffer> {
+export function createRendition(
+  context: ServerContext,
+  artwork: Artwork,
+  { path, width }: Rendition,
+): Promise<Buffer> {
   const logWriteError = (error: unknown): void => context.logger.warn({ err: error }, "Can't cache artwork");
   return createCachedFile(path, () => encodeRendition(context, artwork, width), logWriteError);
 }

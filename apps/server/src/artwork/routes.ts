@@ -51,7 +51,10 @@ export function registerArtworkRoutes(app: App, context: ServerContext): void {
           log.warn({ err: error, path: row.source.path }, "Can't decode artwork");
           throw new HttpError(422, "unreadable_file", "This image can't be opened");
         });
-      return reply.type(rendition.contentType).header("cache-control", "private, max-age=31536000, immutable").send(bytes);
+      return reply
+        .type(rendition.contentType)
+        .header("cache-control", "private, max-age=31536000, immutable")
+        .send(bytes);
     },
   );
 }

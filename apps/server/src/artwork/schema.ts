@@ -12,6 +12,10 @@ export const artwork = pgTable(
     thumbhash: text(),
     tint: text(),
   },
-  (table) => [index("artwork_pending").on(table.id).where(sql`not analyzed`)],
+  (table) => [
+    index("artwork_pending")
+      .on(table.id)
+      .where(sql`not analyzed`),
+  ],
 );
 export type Artwork = Pick<typeof artwork.$inferSelect, "id" | "source">;

@@ -11,13 +11,20 @@ import { artwork } from "./schema";
  * Keeps an uploaded or downloaded image in the data directory, and returns the ID to pass to `updateMetadataLayer`.
  * Throws `UnreadableFileError` for bytes that aren't a decodable image.
  */
-export async function storeArtwork({ database, settings }: ServerContext, bytes: Uint8Array): Promise<string> {
+export async function storeArtwork(
+  { database, settings }: ServerContext,
+  bytes: Uint8Array,
+): Promise<string> {
   const { format } = await readImage(bytes);
-  await (await openImage(bytes))
+  await (
+    await openImage(bytes)
+  )
     .resize(1, 1)
     .toBuffer()
     .catch((error: unknown) => {
-      throw new UnreadableFileError("The image can't be decoded; use JPEG, PNG, WebP or AVIF", { cause: error });
+      throw new UnreadableFileError("The image can't be decoded; use JPEG, PNG, WebP or AVIF", {
+        cause: error,
+      });
     });
 
   const id = createDigest(bytes);

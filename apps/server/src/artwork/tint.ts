@@ -23,6 +23,8 @@ export function calculateTint(rgbaPixels: Buffer): string {
     bucket.green += green * weight;
     bucket.blue += blue * weight;
   }
-  const { weight, red, green, blue } = buckets.reduce((best, bucket) => (bucket.weight > best.weight ? bucket : best));
+  const { weight, red, green, blue } = buckets.reduce((best, bucket) =>
+    bucket.weight > best.weight ? bucket : best,
+  );
   return `#${Buffer.from([red, green, blue].map((sum) => Math.round(sum / weight))).toString("hex")}`;
 }

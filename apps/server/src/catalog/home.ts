@@ -99,6 +99,11 @@ async function listRecentIds(
   );
 }
 
+/** A shared pair is one card. */
+function isLastUsedEdition({ linkMode, linkedEditionId, progress }: Item): boolean {
+  return linkMode !== "shared" || progress?.lastItemId !== linkedEditionId;
+}
+
 function isUnstarted({ progress }: Item): boolean {
   return progress === null || progress.percent < CONTINUE_MINIMUM_PERCENT;
 }
@@ -112,7 +117,7 @@ export async function getHome(database: Database, login: Login): Promise<Home> {
   const recentIds = recentRows.flatMap(({ itemIds }) => itemIds);
   const resolveItems = await preloadItems(database, login, [...continueIds, ...nextEpisodeIds, ...recentIds]);
   return {
-    continueItems: resolveItems(continueIds),
+    continueItems: resolveItems(continueIds).filter(isLastUsedEdition),
     nextEpisodes: resolveItems(nextEpisodeIds).filter(isUnstarted),
     recentlyAdded: recentRows.map(({ library, itemIds }) => ({ library, items: resolveItems(itemIds) })),
     collections: [],

@@ -4,6 +4,8 @@ import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import type { Database } from "../database/connection";
 import { parseId, prepareOnce } from "../database/queries";
+import { addStartTimes, addTextLocators } from "../editions/linked-chapters";
+import { findLink } from "../editions/links";
 import { createNotFoundError } from "../http/errors";
 import { listEpisodes } from "./episodes";
 import { loadItems } from "./item-selection";
@@ -23,6 +25,23 @@ const getChaptersStatement = prepareOnce((database) =>
 
 function listChapters(database: Database, itemId: string): Promise<Chapter[]> {
   return getChaptersStatement(database).execute({ itemId });
+}
+
+async function describeChapters(
+  database: Database,
+  item: Item,
+  ownChapters: Chapter[],
+): Promise<Pick<ItemDetail, "chapters" | "alignment">> {
+  const link = item.linkedEditionId === null ? undefined : await findLink(database, item.id);
+  if (!link) return { chapters: ownChapters, alignment: null };
+  const { alignment, ebookId } = link;
+  return {
+    alignment,
+    chapters:
+      item.id === ebookId
+        ? addStartTimes(ownChapters, alignment)
+        : addTextLocators(ownChapters, await listChapters(database, ebookId), alignment),
+  };
 }
 
 async function findNextIssueId(
@@ -89,7 +108,7 @@ export async function getItemDetail(
   return {
     ...item,
     versions: listVersions(item, indexedFiles),
-    chapters: itemChapters,
+    ...(await describeChapters(database, item, itemChapters)),
     nextItem,
     unreadable: files.length > 0 && indexedFiles.length === 0,
   };

@@ -35,6 +35,10 @@ const getItemsStatement = prepareOnce((database) =>
     .select({
       ...publicColumns,
       progress: progressRecords,
+      // Inside the subquery, the table's name refers to the linked edition.
+      linkedEditionId: sql<string | null>`(
+        select ${items.id} from (select ${items.linkedEditionId} as id) as linked
+        join ${items} on ${items.id} = linked.id where ${isItemVisible(VIEWER_PLACEHOLDERS)})`,
       unwatchedCount: sql<number | null>`case when ${inArray(items.kind, ["series", "season"])}
         then (select count(*)::int from (${selectUnwatchedEpisodes(VIEWER_PLACEHOLDERS)}) as unwatched) end`,
     })
@@ -59,6 +63,7 @@ function serializeItem(login: Login, row: SelectedItem): Item {
     artworkUrl: createArtworkUrl(row.artworkId),
     backdropUrl: createArtworkUrl(row.backdropId),
     artworkVersion: [row.artworkId, row.backdropId].filter(Boolean).join("-") || null,
+    linkMode: row.linkedEditionId === null ? null : row.linkMode,
     progress: row.progress && serializeProgress(row.progress),
   };
 }

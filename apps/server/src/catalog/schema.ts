@@ -1,4 +1,5 @@
-import type { ItemFormat, ItemKind, LinkMode } from "@mantel/contract/items";
+import type { LinkMode } from "@mantel/contract/editions";
+import type { ItemFormat, ItemKind } from "@mantel/contract/items";
 import type { FileStatus } from "@mantel/contract/library-management";
 import { sql } from "drizzle-orm";
 import {
@@ -152,7 +153,9 @@ export const mediaFiles = pgTable(
   (table) => [
     uniqueIndex("media_files_path").on(table.libraryId, table.rootPath, table.relativePath),
     index("media_files_by_item").on(table.itemId),
-    index("media_files_missing").on(table.libraryId, table.contentHash).where(sql`status = 'missing'`),
+    index("media_files_missing")
+      .on(table.libraryId, table.contentHash)
+      .where(sql`status = 'missing'`),
   ],
 );
 export type MediaFileRow = typeof mediaFiles.$inferSelect;

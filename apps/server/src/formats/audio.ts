@@ -1,6 +1,13 @@
 import type { IAudioMetadata, ICommonTagsResult, IFormat, IOptions } from "music-metadata";
 import { LIMITS, UnreadableFileError } from "./limits";
-import { parseDecimal, parseInteger, parseYear, splitGenres, type ChapterEntry, type Metadata } from "./metadata";
+import {
+  parseDecimal,
+  parseInteger,
+  parseYear,
+  splitGenres,
+  type ChapterEntry,
+  type Metadata,
+} from "./metadata";
 import { convertToMilliseconds, probeMedia, roundBitrate, type MediaProperties } from "./probe";
 import { getTag, isLosslessCodec } from "./probe-streams";
 
@@ -69,7 +76,12 @@ function getProperties(format: IFormat): MediaProperties | undefined {
     title: null,
     isDefault: true,
   };
-  return { container, durationMs, bitrate, streams: { startTimeMs: 0, video: null, audio: [audio], subtitles: [] } };
+  return {
+    container,
+    durationMs,
+    bitrate,
+    streams: { startTimeMs: 0, video: null, audio: [audio], subtitles: [] },
+  };
 }
 
 function getCustomTag({ native }: IAudioMetadata, pattern: RegExp): string | undefined {
@@ -105,7 +117,10 @@ function getAudiobookTags(parsed: IAudioMetadata): AudioTags {
 
 function getChapters({ chapters = [] }: IFormat): ChapterEntry[] {
   return chapters
-    .map(({ title, start, timeScale = 1 }) => ({ title, startMs: convertToMilliseconds(start / timeScale) ?? 0 }))
+    .map(({ title, start, timeScale = 1 }) => ({
+      title,
+      startMs: convertToMilliseconds(start / timeScale) ?? 0,
+    }))
     .sort((first, second) => first.startMs - second.startMs);
 }
 

@@ -1,5 +1,11 @@
 import { PAGE_SIZE, type Page } from "@mantel/contract/common";
-import type { CreateLibraryRequest, LibraryFile, LibraryFileQuery, ManagedLibrary, UpdateLibraryRequest } from "@mantel/contract/library-management";
+import type {
+  CreateLibraryRequest,
+  LibraryFile,
+  LibraryFileQuery,
+  ManagedLibrary,
+  UpdateLibraryRequest,
+} from "@mantel/contract/library-management";
 import { and, eq } from "drizzle-orm";
 import { deleteUnusedArtwork } from "../artwork/cleanup";
 import { mediaFiles } from "../catalog/schema";
@@ -14,7 +20,10 @@ import { validateRootPaths } from "./root-paths";
 import { libraries, type LibraryRow } from "./schema";
 
 export async function getLibraryRow(database: Database, libraryId: string): Promise<LibraryRow> {
-  const [library] = await database.select().from(libraries).where(eq(libraries.id, parseId(libraryId)));
+  const [library] = await database
+    .select()
+    .from(libraries)
+    .where(eq(libraries.id, parseId(libraryId)));
   if (!library) throw createNotFoundError("library");
   return library;
 }
@@ -31,16 +40,28 @@ export async function listManagedLibraries(database: Database): Promise<ManagedL
 }
 
 /** Queues its first scan. */
-export async function createLibrary(database: Database, request: CreateLibraryRequest): Promise<ManagedLibrary> {
+export async function createLibrary(
+  database: Database,
+  request: CreateLibraryRequest,
+): Promise<ManagedLibrary> {
   const paths = await validateRootPaths(request.paths);
   return database.transaction(async (transaction) => {
-    const library = getOnlyRow(await transaction.insert(libraries).values({ ...request, paths }).returning());
+    const library = getOnlyRow(
+      await transaction
+        .insert(libraries)
+        .values({ ...request, paths })
+        .returning(),
+    );
     return { ...library, scan: serializeScan(await queueScan(transaction, library.id, "request")) };
   });
 }
 
 /** A change of paths queues a scan, which recognizes the files that have moved to a new root. */
-export async function updateLibrary(database: Database, library: LibraryRow, request: UpdateLibraryRequest): Promise<ManagedLibrary> {
+export async function updateLibrary(
+  database: Database,
+  library: LibraryRow,
+  request: UpdateLibraryRequest,
+): Promise<ManagedLibrary> {
   const paths = await validateRootPaths(request.paths ?? library.paths, library.paths);
   const changes = { name: request.name ?? library.name, paths };
   await database.transaction(async (transaction) => {
@@ -62,7 +83,11 @@ export async function deleteLibrary(context: ServerContext, libraryId: string): 
   await deleteUnusedArtwork(context);
 }
 
-export async function listLibraryFiles(database: Database, libraryId: string, { page, status }: LibraryFileQuery): Promise<Page<LibraryFile>> {
+export async function listLibraryFiles(
+  database: Database,
+  libraryId: string,
+  { page, status }: LibraryFileQuery,
+): Promise<Page<LibraryFile>> {
   const { rootPath, relativePath, itemId, error } = mediaFiles;
   const condition = and(eq(mediaFiles.libraryId, libraryId), status && eq(mediaFiles.status, status));
   const files = await database
@@ -72,5 +97,10 @@ export async function listLibraryFiles(database: Database, libraryId: string, { 
     .orderBy(rootPath, relativePath)
     .limit(PAGE_SIZE)
     .offset((page - 1) * PAGE_SIZE);
-  return { items: files, page, pageSize: PAGE_SIZE, totalCount: await database.$count(mediaFiles, condition) };
+  return {
+    items: files,
+    page,
+    pageSize: PAGE_SIZE,
+    totalCount: await database.$count(mediaFiles, condition),
+  };
 }

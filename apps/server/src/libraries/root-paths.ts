@@ -11,7 +11,9 @@ async function assertReadableDirectory(path: string): Promise<void> {
   const stats = await access(path, constants.R_OK)
     .then(() => stat(path))
     .catch(({ code }: NodeJS.ErrnoException) => {
-      throw createPathError(code === "ENOENT" ? `${path} doesn't exist on the server` : `The server can't read ${path} (${code})`);
+      throw createPathError(
+        code === "ENOENT" ? `${path} doesn't exist on the server` : `The server can't read ${path} (${code})`,
+      );
     });
   if (!stats.isDirectory()) throw createPathError(`${path} is a file, not a directory`);
 }
@@ -19,7 +21,8 @@ async function assertReadableDirectory(path: string): Promise<void> {
 /** Normalizes the roots of one library. Those in `currentPaths` may be absent, as a mount can be. */
 export async function validateRootPaths(paths: string[], currentPaths: string[] = []): Promise<string[]> {
   const relativePath = paths.find((path) => !isAbsolute(path));
-  if (relativePath !== undefined) throw createPathError(`"${relativePath}" must be an absolute path, such as /media/movies`);
+  if (relativePath !== undefined)
+    throw createPathError(`"${relativePath}" must be an absolute path, such as /media/movies`);
 
   const rootPaths = [...new Set(paths.map((path) => resolve(path)))];
   for (const path of rootPaths) {

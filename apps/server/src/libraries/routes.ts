@@ -12,7 +12,15 @@ import { idParamsSchema as params, type App } from "../http/app";
 import { queueScan } from "../scanner/scan-jobs";
 import { cancelScans, listScans, serializeScan } from "../scanner/scans";
 import { createLibraryWatcher } from "../scanner/watcher";
-import { createLibrary, deleteLibrary, describeLibrary, getLibraryRow, listLibraryFiles, listManagedLibraries, updateLibrary } from "./libraries";
+import {
+  createLibrary,
+  deleteLibrary,
+  describeLibrary,
+  getLibraryRow,
+  listLibraryFiles,
+  listManagedLibraries,
+  updateLibrary,
+} from "./libraries";
 
 const config = { access: "admin" } as const;
 const response = { 200: managedLibrarySchema };
@@ -30,14 +38,21 @@ function registerScanRoutes(app: App, { database }: ServerContext): void {
     return describeLibrary(database, library);
   });
 
-  app.get("/api/admin/libraries/:id/scans", { config, schema: { params, response: { 200: z.array(scanSchema) } } }, async (request) => {
-    const library = await getLibraryRow(database, request.params.id);
-    return (await listScans(database, library.id)).map(serializeScan);
-  });
+  app.get(
+    "/api/admin/libraries/:id/scans",
+    { config, schema: { params, response: { 200: z.array(scanSchema) } } },
+    async (request) => {
+      const library = await getLibraryRow(database, request.params.id);
+      return (await listScans(database, library.id)).map(serializeScan);
+    },
+  );
 
   app.get(
     "/api/admin/libraries/:id/files",
-    { config, schema: { params, querystring: libraryFileQuerySchema, response: { 200: libraryFilePageSchema } } },
+    {
+      config,
+      schema: { params, querystring: libraryFileQuerySchema, response: { 200: libraryFilePageSchema } },
+    },
     async (request) => {
       const library = await getLibraryRow(database, request.params.id);
       return listLibraryFiles(database, library.id, request.query);
@@ -52,7 +67,11 @@ export function registerLibraryRoutes(app: App, context: ServerContext): void {
   app.addHook("onListen", () => void watcher.refresh());
   app.addHook("onClose", () => watcher.stop());
 
-  app.get("/api/admin/libraries", { config, schema: { response: { 200: z.array(managedLibrarySchema) } } }, () => listManagedLibraries(database));
+  app.get(
+    "/api/admin/libraries",
+    { config, schema: { response: { 200: z.array(managedLibrarySchema) } } },
+    () => listManagedLibraries(database),
+  );
 
   app.post(
     "/api/admin/libraries",
@@ -68,11 +87,19 @@ export function registerLibraryRoutes(app: App, context: ServerContext): void {
     describeLibrary(database, await getLibraryRow(database, request.params.id)),
   );
 
-  app.patch("/api/admin/libraries/:id", { config, schema: { params, body: updateLibraryRequestSchema, response } }, async (request) => {
-    const library = await updateLibrary(database, await getLibraryRow(database, request.params.id), request.body);
-    void watcher.refresh();
-    return library;
-  });
+  app.patch(
+    "/api/admin/libraries/:id",
+    { config, schema: { params, body: updateLibraryRequestSchema, response } },
+    async (request) => {
+      const library = await updateLibrary(
+        database,
+        await getLibraryRow(database, request.params.id),
+        request.body,
+      );
+      void watcher.refresh();
+      return library;
+    },
+  );
 
   app.delete("/api/admin/libraries/:id", { config, schema: { params } }, async (request, reply) => {
     const library = await getLibraryRow(database, request.params.id);

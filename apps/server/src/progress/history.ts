@@ -1,8 +1,7 @@
 import type { HistoryEntry, Position } from "@mantel/contract/progress";
-import { and, desc, eq, notInArray, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, notInArray, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import type { RecordKey } from "./record-key";
-import { progressHistory } from "./schema";
+import { listItemIds, progressHistory, type RecordKey } from "./schema";
 
 const MAXIMUM_ENTRY_COUNT = 20;
 const NEWEST_FIRST = [desc(progressHistory.createdAt), progressHistory.id];
@@ -13,8 +12,8 @@ interface NewEntry extends Position {
   reason: HistoryEntry["reason"];
 }
 
-function hasKey({ accountId, itemId }: RecordKey): SQL | undefined {
-  return and(eq(progressHistory.accountId, accountId), eq(progressHistory.itemId, itemId));
+function hasKey(key: RecordKey): SQL | undefined {
+  return and(eq(progressHistory.accountId, key.accountId), inArray(progressHistory.itemId, listItemIds(key)));
 }
 
 /** An entry with the same `id` is replaced, unless `entry` is a repeated or delayed write of its session. */

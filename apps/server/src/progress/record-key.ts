@@ -1,12 +1,17 @@
+import { deriveSharedPosition } from "@mantel/contract/position-mapping";
+import type { Position } from "@mantel/contract/progress";
 import type { Account } from "../accounts/accounts";
 import type { ItemRow } from "../catalog/schema";
 import { getVisibleItemRow } from "../catalog/visibility";
 import type { Database } from "../database/connection";
+import { findLink } from "../editions/links";
+import type { RecordKey } from "./schema";
 
-/** Identifies a progress record and its history. */
-export interface RecordKey {
-  accountId: string;
-  itemId: string;
+export interface ResolvedRecord {
+  item: ItemRow;
+  key: RecordKey;
+  /** For a shared pair, adds the other edition's position. */
+  completePosition: (position: Position) => Position;
 }
 
 /** The one place that decides which record an item uses. Throws 404 unless the account may see the item. */
@@ -14,7 +19,20 @@ export async function resolveRecordKey(
   database: Database,
   account: Account,
   itemId: string,
-): Promise<{ item: ItemRow; key: RecordKey }> {
+): Promise<ResolvedRecord> {
   const item = await getVisibleItemRow(database, account, itemId);
-  return { item, key: { accountId: account.id, itemId: item.id } };
+  const link = item.linkMode === "shared" ? await findLink(database, item.id) : undefined;
+  if (!link)
+    return {
+      item,
+      key: { accountId: account.id, itemId: item.id },
+      completePosition: (position) => position,
+    };
+
+  const source = item.id === link.ebookId ? "ebook" : "audiobook";
+  return {
+    item,
+    key: { accountId: account.id, itemId: link.audiobookId, copyItemId: link.ebookId },
+    completePosition: (position) => deriveSharedPosition(link.alignment, position, source),
+  };
 }

@@ -1,16 +1,17 @@
 import { createPosition, type HideFromContinueRequest, type Position } from "@mantel/contract/progress";
-import { and, eq, lte, or, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { and, eq, inArray, lte, or, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { prepareOnce } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
 import { addHistoryEntry } from "./history";
-import type { RecordKey } from "./record-key";
-import { progressRecords, type ProgressRow } from "./schema";
+import { listItemIds, progressRecords, type ProgressRow, type RecordKey } from "./schema";
 
 export interface WritingSession {
   sessionId: string;
   sequenceNumber: number | null;
   clientSessionStartedAt: Date;
+  /** The item that the write names. */
+  lastItemId: string;
 }
 
 export const CURRENT_TIME = sql`date_trunc('milliseconds', clock_timestamp())`;
@@ -18,14 +19,23 @@ export const CURRENT_TIME = sql`date_trunc('milliseconds', clock_timestamp())`;
 /** Strictly increases, also when the server's clock is set back. */
 export const NEXT_UPDATED_AT = sql`greatest(${CURRENT_TIME}, ${progressRecords.updatedAt} + interval '1 ms')`;
 
-function hasKey(key: Record<keyof RecordKey, string | Placeholder>): SQL | undefined {
-  return and(eq(progressRecords.accountId, key.accountId), eq(progressRecords.itemId, key.itemId));
+function hasKey(key: RecordKey): SQL | undefined {
+  return and(eq(progressRecords.accountId, key.accountId), inArray(progressRecords.itemId, listItemIds(key)));
 }
 
 const KEY_PLACEHOLDERS = { accountId: sql.placeholder("accountId"), itemId: sql.placeholder("itemId") };
 
 const getRecordStatement = prepareOnce((database) =>
-  database.select().from(progressRecords).where(hasKey(KEY_PLACEHOLDERS)).prepare("progress_record"),
+  database
+    .select()
+    .from(progressRecords)
+    .where(
+      and(
+        eq(progressRecords.accountId, KEY_PLACEHOLDERS.accountId),
+        eq(progressRecords.itemId, KEY_PLACEHOLDERS.itemId),
+      ),
+    )
+    .prepare("progress_record"),
 );
 
 /** The conflict rule is the statement's condition, so concurrent writes can't both pass it. */
@@ -33,6 +43,9 @@ const getWriteStatement = prepareOnce((database) => {
   const values = {
     positionMs: sql`${sql.placeholder("positionMs")}`,
     locator: sql`${sql.placeholder("locator")}`,
+    chapterIndex: sql`${sql.placeholder("chapterIndex")}`,
+    chapterFraction: sql`${sql.placeholder("chapterFraction")}`,
+    lastItemId: sql`${sql.placeholder("lastItemId")}`,
     percent: sql`${sql.placeholder("percent")}`,
     completed: sql`${sql.placeholder("completed")}`,
     sessionId: sql`${sql.placeholder("sessionId")}`,
@@ -65,6 +78,30 @@ export async function getRecord(database: Database, key: RecordKey): Promise<Pro
   return record;
 }
 
+/** Replaces a record without the conflict rule. */
+export async function storeRecord(database: Database, record: ProgressRow): Promise<void> {
+  await database
+    .insert(progressRecords)
+    .values(record)
+    .onConflictDoUpdate({ target: [progressRecords.accountId, progressRecords.itemId], set: record });
+}
+
+/** Undefined when the conflict rule refuses the write. */
+async function applyWrite(
+  database: Database,
+  key: RecordKey,
+  values: WritingSession & Position,
+): Promise<ProgressRow | undefined> {
+  const { copyItemId, ...recordKey } = key;
+  if (copyItemId === undefined)
+    return (await getWriteStatement(database).execute({ ...recordKey, ...values }))[0];
+  return database.transaction(async (transaction) => {
+    const written = await applyWrite(transaction, recordKey, values);
+    if (written) await storeRecord(transaction, { ...written, itemId: copyItemId });
+    return written;
+  });
+}
+
 /** Returns the record as it is afterwards. A refused or replaced position goes into the history. */
 export async function writeRecord(
   database: Database,
@@ -73,7 +110,7 @@ export async function writeRecord(
   position: Position,
 ): Promise<{ record: ProgressRow; isConflict: boolean }> {
   const previous = await findRecord(database, key);
-  const [written] = await getWriteStatement(database).execute({ ...key, ...session, ...position });
+  const written = await applyWrite(database, key, { ...session, ...position });
   const record = written ?? (await getRecord(database, key));
   const isConflict = record.sessionId !== session.sessionId;
 

@@ -23,13 +23,14 @@ import { assertPositionInItem, assertSessionStartNotInFuture } from "./validatio
 const config = { access: "member" } as const;
 const params = idParamsSchema;
 
-function getWritingSession(login: Login, write: ProgressWrite): WritingSession {
+function getWritingSession(login: Login, write: ProgressWrite, itemId: string): WritingSession {
   assertSessionStartNotInFuture(write);
   const clientSessionStartedAt = new Date(write.clientSessionStartedAt);
   return {
     sessionId: write.sessionId ?? `${login.id}@${clientSessionStartedAt.getTime()}`,
     sequenceNumber: write.sequenceNumber ?? null,
     clientSessionStartedAt,
+    lastItemId: itemId,
   };
 }
 
@@ -38,8 +39,8 @@ export function registerProgressRoutes(app: App, { database }: ServerContext): v
     "/api/progress/:id",
     { config, schema: { params, response: { 200: progressSchema } } },
     async (request) => {
-      const { key } = await resolveRecordKey(database, request.login.account, request.params.id);
-      return serializeProgress(await getRecord(database, key));
+      const { item, key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      return { ...serializeProgress(await getRecord(database, key)), itemId: item.id };
     },
   );
 
@@ -50,12 +51,16 @@ export function registerProgressRoutes(app: App, { database }: ServerContext): v
       schema: { params, body: progressWriteSchema, response: { 200: progressSchema, 409: progressSchema } },
     },
     async (request, reply) => {
-      const session = getWritingSession(request.login, request.body);
+      const session = getWritingSession(request.login, request.body, request.params.id);
       const position = createPosition(request.body);
-      const { item, key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      const { item, key, completePosition } = await resolveRecordKey(
+        database,
+        request.login.account,
+        request.params.id,
+      );
       await assertPositionInItem(database, item, position);
-      const { record, isConflict } = await writeRecord(database, key, session, position);
-      return reply.code(isConflict ? 409 : 200).send(serializeProgress(record));
+      const { record, isConflict } = await writeRecord(database, key, session, completePosition(position));
+      return reply.code(isConflict ? 409 : 200).send({ ...serializeProgress(record), itemId: item.id });
     },
   );
 
@@ -73,10 +78,14 @@ export function registerProgressRoutes(app: App, { database }: ServerContext): v
     { config, schema: { params: params.extend({ entryId: sessionIdSchema }), body: historyWriteSchema } },
     async (request, reply) => {
       const position = createPosition(request.body);
-      const { item, key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      const { item, key, completePosition } = await resolveRecordKey(
+        database,
+        request.login.account,
+        request.params.id,
+      );
       await assertPositionInItem(database, item, position);
       await addHistoryEntry(database, key, {
-        ...position,
+        ...completePosition(position),
         id: request.params.entryId,
         sequenceNumber: request.body.sequenceNumber,
         reason: "saved",

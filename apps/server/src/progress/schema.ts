@@ -4,6 +4,7 @@ import {
   boolean,
   doublePrecision,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -23,6 +24,8 @@ const positionColumns = {
     .references(() => items.id, { onDelete: "cascade" }),
   positionMs: bigint({ mode: "number" }),
   locator: text(),
+  chapterIndex: integer(),
+  chapterFraction: doublePrecision(),
   percent: doublePrecision().notNull(),
   completed: boolean().notNull(),
 };
@@ -31,6 +34,8 @@ export const progressRecords = pgTable(
   "progress_records",
   {
     ...positionColumns,
+    /** The edition of a shared pair that wrote the record. */
+    lastItemId: uuid(),
     hiddenFromContinue: boolean().notNull().default(false),
     updatedAt: timestampColumn().notNull(),
     clientSessionStartedAt: timestampColumn().notNull(),
@@ -60,3 +65,18 @@ export const progressHistory = pgTable(
     index("progress_history_by_item").on(table.itemId),
   ],
 );
+
+/** Identifies a progress record and its history. */
+export interface RecordKey {
+  accountId: string;
+  itemId: string;
+  /**
+   * The ebook of a shared pair, whose audiobook is `itemId`. It holds a copy of the record, so that lists need
+   * no knowledge of links, and an unlinked or deleted audiobook doesn't take the position with it.
+   */
+  copyItemId?: string;
+}
+
+export function listItemIds({ itemId, copyItemId }: RecordKey): string[] {
+  return copyItemId === undefined ? [itemId] : [itemId, copyItemId];
+}

@@ -4,8 +4,11 @@ import type { ProgressRow } from "./schema";
 export function serializeProgress(row: ProgressRow): Progress {
   return {
     itemId: row.itemId,
+    lastItemId: row.lastItemId ?? row.itemId,
     positionMs: row.positionMs,
     locator: row.locator,
+    chapterIndex: row.chapterIndex,
+    chapterFraction: row.chapterFraction,
     percent: row.percent,
     completed: row.completed,
     updatedAt: row.updatedAt.toISOString(),

@@ -14,7 +14,10 @@ import type { KindScanner, Work } from "./works";
 /** Behind what a viewer waits for, and ahead of artwork analysis. */
 const BATCH_PRIORITY = (JOB_PRIORITY.normal + JOB_PRIORITY.low) / 2;
 
-async function readUnit(scanner: KindScanner, unit: ScanBatchRow["units"][number]): Promise<{ works: Work[]; files: ScannedFile[] }> {
+async function readUnit(
+  scanner: KindScanner,
+  unit: ScanBatchRow["units"][number],
+): Promise<{ works: Work[]; files: ScannedFile[] }> {
   const reader = new UnitReader(unit.rootPath);
   const contentHashes: (string | undefined)[] = [];
   for (const entry of unit.files) {
@@ -29,7 +32,10 @@ async function readUnit(scanner: KindScanner, unit: ScanBatchRow["units"][number
       entry,
       contentHash: contentHashes[index] ?? null,
       // No unit has an empty digest, so the next scan reads the file again.
-      fingerprint: createFingerprint(createPathDigest(unit.rootPath, entry), problem?.isTransient ? "" : unit.digest),
+      fingerprint: createFingerprint(
+        createPathDigest(unit.rootPath, entry),
+        problem?.isTransient ? "" : unit.digest,
+      ),
       status: failure ? ("unreadable" as const) : ("indexed" as const),
       error: problem?.message ?? null,
     };
@@ -41,7 +47,12 @@ async function readUnit(scanner: KindScanner, unit: ScanBatchRow["units"][number
  * Reads and stores one batch, in the transaction that holds its row's lock, so a killed worker loses its claim
  * and writes nothing. Returns false when no batch is left; "wait" also waits for those that other workers hold.
  */
-export function indexNextBatch(database: Database, scanId: string, whenLocked: "skip" | "wait", abortSignal: AbortSignal): Promise<boolean> {
+export function indexNextBatch(
+  database: Database,
+  scanId: string,
+  whenLocked: "skip" | "wait",
+  abortSignal: AbortSignal,
+): Promise<boolean> {
   return database.transaction(async (transaction) => {
     const [batch] = await transaction
       .select({ id: scanBatches.id, units: scanBatches.units, library: libraries })
@@ -60,7 +71,12 @@ export function indexNextBatch(database: Database, scanId: string, whenLocked: "
       results.push(await readUnit(KIND_SCANNERS[batch.library.kind], unit));
     }
     const files = results.flatMap((result) => result.files);
-    const { movedFileCount } = await storeWorks(transaction, batch.library.id, results.flatMap((result) => result.works), files);
+    const { movedFileCount } = await storeWorks(
+      transaction,
+      batch.library.id,
+      results.flatMap((result) => result.works),
+      files,
+    );
     await transaction.delete(scanBatches).where(eq(scanBatches.id, batch.id));
     await addScanCounts(transaction, scanId, {
       processedFileCount: files.length,

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { queueArtworkAnalysis } from "../artwork/analysis-job";
 import { deleteUnusedArtwork } from "../artwork/cleanup";
 import type { ServerContext } from "../context";
+import { updateEditionLinks } from "../editions/automatic-links";
 import type { LibraryRow } from "../libraries/schema";
 import { lockCatalog } from "./store/catalog-lock";
 import { updateDerivedFields, updateMissingItems } from "./store/derived-fields";
@@ -23,6 +24,7 @@ async function updateCatalog({ database }: ServerContext, library: LibraryRow): 
  */
 export const COMPLETION_STEPS: CompletionStep[] = [
   updateCatalog,
+  updateEditionLinks,
   deleteUnusedArtwork,
   ({ database }) => queueArtworkAnalysis(database),
 ];

@@ -37,7 +37,8 @@ async function loadFingerprints(database: Database, library: LibraryRow): Promis
     .from(mediaFiles)
     .where(isPresentFileOf(library));
   const fingerprints = new Map<string, string>();
-  for (const fingerprint of row?.list?.split(" ") ?? []) fingerprints.set(getPathDigest(fingerprint), fingerprint);
+  for (const fingerprint of row?.list?.split(" ") ?? [])
+    fingerprints.set(getPathDigest(fingerprint), fingerprint);
   return fingerprints;
 }
 
@@ -52,22 +53,38 @@ function markSeen(unseen: Map<string, string>, unit: ScanUnit, digest: string): 
   return isUnchanged;
 }
 
-async function markMissing(database: Database, library: LibraryRow, scan: ScanRow, fingerprints: string[]): Promise<void> {
+async function markMissing(
+  database: Database,
+  library: LibraryRow,
+  scan: ScanRow,
+  fingerprints: string[],
+): Promise<void> {
   if (fingerprints.length === 0) return;
   // The mount may have gone during the walk.
   await assertRootsAvailable(database, library);
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
-    const isUnseen = and(isPresentFileOf(library), sql`${mediaFiles.fingerprint} in (select unnest(${sql.param(fingerprints)}::text[]))`);
+    const isUnseen = and(
+      isPresentFileOf(library),
+      sql`${mediaFiles.fingerprint} in (select unnest(${sql.param(fingerprints)}::text[]))`,
+    );
     // Nothing refers to a file that never had an item.
     await transaction.delete(mediaFiles).where(and(isUnseen, sql`${mediaFiles.itemId} is null`));
-    const { rowCount } = await transaction.update(mediaFiles).set({ status: "missing", error: null }).where(isUnseen);
+    const { rowCount } = await transaction
+      .update(mediaFiles)
+      .set({ status: "missing", error: null })
+      .where(isUnseen);
     await addScanCounts(transaction, scan.id, { missingFileCount: rowCount ?? 0 });
   });
 }
 
 /** Compares the directories with the catalog, without opening a file, and queues what changed in batches. */
-export async function discoverChanges(database: Database, library: LibraryRow, scan: ScanRow, abortSignal: AbortSignal): Promise<{ hasUnsettledFiles: boolean }> {
+export async function discoverChanges(
+  database: Database,
+  library: LibraryRow,
+  scan: ScanRow,
+  abortSignal: AbortSignal,
+): Promise<{ hasUnsettledFiles: boolean }> {
   const scanner = KIND_SCANNERS[library.kind];
   const unseen = await loadFingerprints(database, library);
   // Otherwise a batch must wait for the walk's end, which tells a moved file from a copied one.
@@ -79,7 +96,10 @@ export async function discoverChanges(database: Database, library: LibraryRow, s
   async function flushPending(): Promise<void> {
     const { units, changedCount, unchangedCount } = pending;
     pending = { units: [], changedCount: 0, unchangedCount: 0 };
-    await addScanCounts(database, scan.id, { totalFileCount: changedCount + unchangedCount, processedFileCount: unchangedCount });
+    await addScanCounts(database, scan.id, {
+      totalFileCount: changedCount + unchangedCount,
+      processedFileCount: unchangedCount,
+    });
     if (units.length === 0) return;
     await database.insert(scanBatches).values({ scanId: scan.id, units });
     if (isFirstScan) await queueBatchJobs(database, scan.id, 1);
@@ -92,13 +112,17 @@ export async function discoverChanges(database: Database, library: LibraryRow, s
       const digest = createUnitDigest(unit);
       if (markSeen(unseen, unit, digest)) {
         pending.unchangedCount += unit.files.length;
-      } else if (scan.trigger !== "request" && unit.files.some((file) => Math.abs(Date.now() - file.modifiedAtMs) < SETTLE_TIME_MS)) {
+      } else if (
+        scan.trigger !== "request" &&
+        unit.files.some((file) => Math.abs(Date.now() - file.modifiedAtMs) < SETTLE_TIME_MS)
+      ) {
         hasUnsettledFiles = true;
       } else {
         pending.units.push({ ...unit, digest });
         pending.changedCount += unit.files.length;
       }
-      if (pending.changedCount >= scanner.batchSize || pending.unchangedCount >= UNCHANGED_FILES_PER_REPORT) await flushPending();
+      if (pending.changedCount >= scanner.batchSize || pending.unchangedCount >= UNCHANGED_FILES_PER_REPORT)
+        await flushPending();
     }
     await flushPending();
   }

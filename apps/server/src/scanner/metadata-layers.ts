@@ -33,11 +33,17 @@ export async function updateMetadataLayer(
 ): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
-    const [item] = await transaction.select().from(items).where(eq(items.id, parseId(itemId)));
+    const [item] = await transaction
+      .select()
+      .from(items)
+      .where(eq(items.id, parseId(itemId)));
     if (!item) throw createNotFoundError("item");
     const layer = { [layerName]: change && { ...item[layerName], ...change } };
     const resolved = resolveItemColumns({ ...item, ...layer });
-    await transaction.update(items).set({ ...layer, ...resolved, artworkId: resolved.ownArtworkId }).where(eq(items.id, item.id));
+    await transaction
+      .update(items)
+      .set({ ...layer, ...resolved, artworkId: resolved.ownArtworkId })
+      .where(eq(items.id, item.id));
     const relatedIds = await listRelatedItemIds(transaction, item.id);
     await updateDerivedFields(transaction, sql`item.id = any(${sql.param(relatedIds)}::uuid[])`);
   });

@@ -14,7 +14,9 @@ export type MetadataLayers = Partial<Record<(typeof LAYER_NAMES)[number], Metada
 function normalizeValue(field: string, value: unknown): unknown {
   if (Array.isArray(value)) {
     const genres = (value as string[]).slice(0, MAXIMUM_GENRE_COUNT);
-    return genres.length > 0 ? genres.map((genre) => genre.slice(0, MAXIMUM_GENRE_LENGTH).normalize()) : undefined;
+    return genres.length > 0
+      ? genres.map((genre) => genre.slice(0, MAXIMUM_GENRE_LENGTH).normalize())
+      : undefined;
   }
   if (typeof value !== "string") return value;
   const maximumLength = field === "overview" ? MAXIMUM_OVERVIEW_LENGTH : MAXIMUM_NAME_LENGTH;
@@ -31,7 +33,8 @@ export function resolveMetadata(layers: MetadataLayers): Metadata {
     for (const [field, rawValue] of Object.entries(layers[layerName] ?? {})) {
       const value = normalizeValue(field, rawValue);
       if (value !== null && value !== undefined) resolved[field] = value;
-      else if (layerName === "edits" && rawValue !== undefined && field !== "title") resolved[field] = undefined;
+      else if (layerName === "edits" && rawValue !== undefined && field !== "title")
+        resolved[field] = undefined;
     }
   }
   return resolved;

@@ -10,7 +10,9 @@ export class RootUnavailableError extends Error {}
 
 async function isRootEmpty(rootPath: string): Promise<boolean> {
   const names = await readdir(rootPath).catch((error: NodeJS.ErrnoException) => {
-    throw new RootUnavailableError(`${rootPath} can't be read (${error.code}). Check that it is mounted and readable.`);
+    throw new RootUnavailableError(
+      `${rootPath} can't be read (${error.code}). Check that it is mounted and readable.`,
+    );
   });
   return names.every(isSystemName);
 }
@@ -25,7 +27,13 @@ export async function assertRootsAvailable(database: Database, library: LibraryR
     const knownFiles = await database
       .select({ id: mediaFiles.id })
       .from(mediaFiles)
-      .where(and(eq(mediaFiles.libraryId, library.id), eq(mediaFiles.rootPath, rootPath), ne(mediaFiles.status, "missing")))
+      .where(
+        and(
+          eq(mediaFiles.libraryId, library.id),
+          eq(mediaFiles.rootPath, rootPath),
+          ne(mediaFiles.status, "missing"),
+        ),
+      )
       .limit(1);
     if (knownFiles.length > 0 || emptyRoots.length === library.paths.length) {
       throw new RootUnavailableError(`${rootPath} is empty. Check that it is mounted, or add files to it.`);

@@ -54,7 +54,12 @@ export const scanLibraryJob: Job<{ scanId: string }> = {
 };
 
 /** A library has at most one waiting scan. Only a requested one indexes files that may still be growing. */
-export function queueScan(database: Database, libraryId: string, trigger: ScanTrigger, delayMs = 0): Promise<ScanRow> {
+export function queueScan(
+  database: Database,
+  libraryId: string,
+  trigger: ScanTrigger,
+  delayMs = 0,
+): Promise<ScanRow> {
   return database.transaction(async (transaction) => {
     const rows = await transaction
       .insert(scans)

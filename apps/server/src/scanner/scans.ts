@@ -21,14 +21,24 @@ export function serializeScan(scan: ScanRow): Scan {
 
 /** Newest first. */
 export function listScans(database: Database, libraryId: string, limit = HISTORY_LENGTH): Promise<ScanRow[]> {
-  return database.select().from(scans).where(eq(scans.libraryId, libraryId)).orderBy(desc(scans.queuedAt)).limit(limit);
+  return database
+    .select()
+    .from(scans)
+    .where(eq(scans.libraryId, libraryId))
+    .orderBy(desc(scans.queuedAt))
+    .limit(limit);
 }
 
 /** Also restarts a scan that a crash or a shutdown interrupted. Undefined when the scan has ended. */
 export async function startScan(database: Database, scanId: string): Promise<ScanRow | undefined> {
   const [scan] = await database
     .update(scans)
-    .set({ status: "running", startedAt: sql`coalesce(${scans.startedAt}, now())`, processedFileCount: 0, totalFileCount: 0 })
+    .set({
+      status: "running",
+      startedAt: sql`coalesce(${scans.startedAt}, now())`,
+      processedFileCount: 0,
+      totalFileCount: 0,
+    })
     .where(and(eq(scans.id, scanId), inArray(scans.status, ["queued", "running"])))
     .returning();
   if (!scan) return undefined;
@@ -49,7 +59,9 @@ export async function deleteBatches(database: Database, libraryId: string): Prom
 
 /** Throws `ScanStoppedError` unless the scan is running. */
 export async function addScanCounts(database: Database, scanId: string, counts: ScanCounts): Promise<void> {
-  const increments = Object.entries(counts).map(([name, count]) => [name, sql`greatest(${scans[name as keyof ScanCounts]} + ${count}, 0)`] as const);
+  const increments = Object.entries(counts).map(
+    ([name, count]) => [name, sql`greatest(${scans[name as keyof ScanCounts]} + ${count}, 0)`] as const,
+  );
   const { rowCount } = await database
     .update(scans)
     .set(Object.fromEntries(increments))
@@ -63,7 +75,12 @@ export async function finishScan(database: Database, scan: ScanRow, error: strin
     .set({ status: error === null ? "completed" : "failed", error, finishedAt: sql`now()` })
     .where(and(eq(scans.id, scan.id), eq(scans.status, "running")));
   await deleteBatches(database, scan.libraryId);
-  const oldScanIds = database.select({ id: scans.id }).from(scans).where(eq(scans.libraryId, scan.libraryId)).orderBy(desc(scans.queuedAt)).offset(HISTORY_LENGTH);
+  const oldScanIds = database
+    .select({ id: scans.id })
+    .from(scans)
+    .where(eq(scans.libraryId, scan.libraryId))
+    .orderBy(desc(scans.queuedAt))
+    .offset(HISTORY_LENGTH);
   await database.delete(scans).where(inArray(scans.id, oldScanIds));
 }
 
@@ -79,7 +96,10 @@ export async function cancelScans(database: Database, libraryId: string): Promis
 export async function hasUnfinishedChanges(database: Database, libraryId: string): Promise<boolean> {
   const history = await listScans(database, libraryId);
   const completedIndex = history.findIndex(({ status }) => status === "completed");
-  return completedIndex < 0 || history.slice(0, completedIndex).some((scan) => scan.changedFileCount + scan.missingFileCount > 0);
+  return (
+    completedIndex < 0 ||
+    history.slice(0, completedIndex).some((scan) => scan.changedFileCount + scan.missingFileCount > 0)
+  );
 }
 
 export function assertScanRunning(database: Database, scanId: string): Promise<void> {

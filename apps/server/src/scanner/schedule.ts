@@ -7,7 +7,11 @@ import type { ScanRow } from "./schema";
 const RESCAN_INTERVAL_MS = 60 * 60_000;
 
 /** A failed scan is tried again, as is a library that may have changed while this process wasn't watching. */
-export function isRescanDue(latestScan: Pick<ScanRow, "status" | "finishedAt"> | undefined, nowMs: number, uptimeMs: number): boolean {
+export function isRescanDue(
+  latestScan: Pick<ScanRow, "status" | "finishedAt"> | undefined,
+  nowMs: number,
+  uptimeMs: number,
+): boolean {
   if (!latestScan || latestScan.status === "failed") return true;
   if (!latestScan.finishedAt) return false;
   return nowMs - latestScan.finishedAt.getTime() >= Math.min(RESCAN_INTERVAL_MS, uptimeMs);
@@ -20,7 +24,8 @@ export const scheduleScansJob: Job<void> = {
   async run({ database }) {
     for (const { id, paths } of await database.select().from(libraries)) {
       const [latestScan] = await listScans(database, id, 1);
-      if (paths.length > 0 && isRescanDue(latestScan, Date.now(), process.uptime() * 1000)) await queueScan(database, id, "schedule");
+      if (paths.length > 0 && isRescanDue(latestScan, Date.now(), process.uptime() * 1000))
+        await queueScan(database, id, "schedule");
     }
   },
 };

@@ -26,7 +26,9 @@ export const scans = pgTable(
   },
   (table) => [
     index("scans_by_library").on(table.libraryId, table.queuedAt),
-    uniqueIndex("scans_one_queued").on(table.libraryId).where(sql`status = 'queued'`),
+    uniqueIndex("scans_one_queued")
+      .on(table.libraryId)
+      .where(sql`status = 'queued'`),
   ],
 );
 export type ScanRow = typeof scans.$inferSelect;

@@ -37,14 +37,18 @@ export function findImage(listing: DirectoryListing | undefined, stems: string[]
 }
 
 /** Pairs of a path relative to the directory and its file. */
-export function listFiles(listing: DirectoryListing, extensions: string[]): [name: string, file: FileEntry][] {
+export function listFiles(
+  listing: DirectoryListing,
+  extensions: string[],
+): [name: string, file: FileEntry][] {
   return [...listing.files].filter(([name]) => extensions.includes(getExtension(name)));
 }
 
 /** A cover by a usual name, or else an image named "front" or "cover", or else the directory's only image. */
 export function findCoverImage(listing: DirectoryListing): FileEntry | undefined {
   const images = listFiles(listing, ARTWORK_EXTENSIONS).filter(
-    ([name, file]) => file.sizeBytes > 0 && !/back|artist|fanart|banner|logo|^(disc|cd|cdart)$/i.test(getStem(name)),
+    ([name, file]) =>
+      file.sizeBytes > 0 && !/back|artist|fanart|banner|logo|^(disc|cd|cdart)$/i.test(getStem(name)),
   );
   if (images.length === 0) return undefined;
   return (

@@ -12,7 +12,10 @@ export interface FileFailure {
 function describeFailure(error: unknown): FileFailure {
   const { message, syscall, code, cause } = error as NodeJS.ErrnoException;
   const systemCode = syscall ? code : (cause as NodeJS.ErrnoException | undefined)?.code;
-  return { message: syscall ? `It can't be read (${code})` : message, isTransient: typeof systemCode === "string" && /^E[A-Z]+$/.test(systemCode) };
+  return {
+    message: syscall ? `It can't be read (${code})` : message,
+    isTransient: typeof systemCode === "string" && /^E[A-Z]+$/.test(systemCode),
+  };
 }
 
 /** Opens the files of one unit, and records what goes wrong instead of throwing. */
@@ -27,7 +30,10 @@ export class UnitReader {
     return join(this.rootPath, file.path);
   }
 
-  async readMedia<Result>(file: FileEntry, read: (path: string) => Promise<Result>): Promise<Result | undefined> {
+  async readMedia<Result>(
+    file: FileEntry,
+    read: (path: string) => Promise<Result>,
+  ): Promise<Result | undefined> {
     if (this.failures.has(file.path)) return undefined;
     if (file.error !== undefined || file.sizeBytes === 0) {
       this.failures.set(file.path, { message: file.error ?? "The file is empty", isTransient: false });
@@ -46,14 +52,27 @@ export class UnitReader {
     this.warnings.push({ ...failure, message: `${subject} was skipped: ${failure.message}` });
   };
 
-  async readSidecar<Result>(file: FileEntry | undefined, parse: (text: string) => Promise<Result>): Promise<Result | undefined> {
+  async readSidecar<Result>(
+    file: FileEntry | undefined,
+    parse: (text: string) => Promise<Result>,
+  ): Promise<Result | undefined> {
     if (!file) return undefined;
     return readTextFile(this.getPath(file))
       .then(parse)
       .catch((error: unknown) => this.addWarning(error, file.path));
   }
 
-  createArtwork(file: FileEntry | undefined, location: ArtworkLocation = { type: "image" }): ArtworkSource | undefined {
-    return file && { path: this.getPath(file), sizeBytes: file.sizeBytes, modifiedAtMs: file.modifiedAtMs, ...location };
+  createArtwork(
+    file: FileEntry | undefined,
+    location: ArtworkLocation = { type: "image" },
+  ): ArtworkSource | undefined {
+    return (
+      file && {
+        path: this.getPath(file),
+        sizeBytes: file.sizeBytes,
+        modifiedAtMs: file.modifiedAtMs,
+        ...location,
+      }
+    );
   }
 }

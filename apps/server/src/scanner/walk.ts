@@ -52,7 +52,9 @@ function isWithin(path: string, directory: string): boolean {
 
 function createErrorEntry(path: string, error: NodeJS.ErrnoException): FileEntry {
   const message =
-    error.code === "ENOENT" ? "The link is broken, or the name isn't valid UTF-8" : `It can't be read (${error.code})`;
+    error.code === "ENOENT"
+      ? "The link is broken, or the name isn't valid UTF-8"
+      : `It can't be read (${error.code})`;
   return { path, sizeBytes: 0, modifiedAtMs: 0, error: message };
 }
 
@@ -60,7 +62,12 @@ function examineFile(rootPath: string, path: string): Promise<FileEntry | undefi
   return new Promise((resolve) => {
     stat(`${rootPath}/${path}`, (error, stats) => {
       if (error) resolve(createErrorEntry(path, error));
-      else resolve(stats.isFile() ? { path, sizeBytes: stats.size, modifiedAtMs: Math.trunc(stats.mtimeMs) } : undefined);
+      else
+        resolve(
+          stats.isFile()
+            ? { path, sizeBytes: stats.size, modifiedAtMs: Math.trunc(stats.mtimeMs) }
+            : undefined,
+        );
     });
   });
 }
@@ -71,7 +78,8 @@ async function resolveDirectory(walk: Walk, parent: Location, entry: Dirent): Pr
   if (entry.isSymbolicLink()) {
     path = await realpath(path).catch(() => "");
     const isDirectory = path !== "" && (await getStats(path)).isDirectory();
-    if (!isDirectory || isWithin(path, walk.realRootPath) || isWithin(walk.realRootPath, path)) return undefined;
+    if (!isDirectory || isWithin(path, walk.realRootPath) || isWithin(walk.realRootPath, path))
+      return undefined;
   }
   if (isWithin(path, walk.realRootPath)) return path;
   if (walk.visitedPaths.has(path)) return undefined;
@@ -83,20 +91,28 @@ async function resolveDirectory(walk: Walk, parent: Location, entry: Dirent): Pr
 async function readDirectory(walk: Walk, listing: DirectoryListing, location: Location): Promise<Location[]> {
   const entries = await readdir(location.realPath, { withFileTypes: true });
   // An .ignore or .nomedia file hides its directory, unless it is the root.
-  if (location.segments.length > 0 && entries.some(({ name }) => name === ".ignore" || name === ".nomedia")) return [];
+  if (location.segments.length > 0 && entries.some(({ name }) => name === ".ignore" || name === ".nomedia"))
+    return [];
 
   const filePaths: string[] = [];
   const subdirectories: Location[] = [];
   const prefix = location.segments.map((segment) => `${segment}/`).join("");
   for (const entry of entries.sort((first, second) => (first.name < second.name ? -1 : 1))) {
     if (isSystemName(entry.name)) continue;
-    const realPath = entry.isDirectory() || entry.isSymbolicLink() ? await resolveDirectory(walk, location, entry) : undefined;
+    const realPath =
+      entry.isDirectory() || entry.isSymbolicLink()
+        ? await resolveDirectory(walk, location, entry)
+        : undefined;
     if (realPath === undefined) {
       if (walk.rules.extensions.has(getExtension(entry.name))) filePaths.push(prefix + entry.name);
       continue;
     }
     const child = { segments: [...location.segments, entry.name], realPath };
-    const treatment = walk.rules.classifyDirectory?.(entry.name, child.segments.length, location.segments.at(-1) ?? "");
+    const treatment = walk.rules.classifyDirectory?.(
+      entry.name,
+      child.segments.length,
+      location.segments.at(-1) ?? "",
+    );
     if (treatment === "merge") subdirectories.push(...(await readSubdirectory(walk, listing, child)));
     else if (treatment !== "skip") subdirectories.push(child);
   }
@@ -118,8 +134,18 @@ function readSubdirectory(walk: Walk, listing: DirectoryListing, location: Locat
   });
 }
 
-async function* visitDirectory(walk: Walk, location: Location, parent?: DirectoryListing): AsyncGenerator<DirectoryListing> {
-  const listing = { rootPath: walk.rootPath, segments: location.segments, parent, files: new Map(), unreadableDirectories: [] };
+async function* visitDirectory(
+  walk: Walk,
+  location: Location,
+  parent?: DirectoryListing,
+): AsyncGenerator<DirectoryListing> {
+  const listing = {
+    rootPath: walk.rootPath,
+    segments: location.segments,
+    parent,
+    files: new Map(),
+    unreadableDirectories: [],
+  };
   const subdirectories = await (parent ? readSubdirectory : readDirectory)(walk, listing, location);
   yield listing;
   for (const subdirectory of subdirectories) yield* visitDirectory(walk, subdirectory, listing);
@@ -128,5 +154,8 @@ async function* visitDirectory(walk: Walk, location: Location, parent?: Director
 /** Lists directories depth first, and opens no file. Throws only when the root can't be read. */
 export async function* walkLibrary(rootPath: string, rules: WalkRules): AsyncGenerator<DirectoryListing> {
   const realRootPath = await realpath(rootPath);
-  yield* visitDirectory({ rootPath, realRootPath, rules, visitedPaths: new Set() }, { segments: [], realPath: realRootPath });
+  yield* visitDirectory(
+    { rootPath, realRootPath, rules, visitedPaths: new Set() },
+    { segments: [], realPath: realRootPath },
+  );
 }

@@ -32,19 +32,29 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
     const pending = pendingScans.get(libraryId);
     clearTimeout(pending?.timer);
     const deadline = pending?.deadline ?? Date.now() + MAXIMUM_DELAY_MS;
-    const timer = setTimeout(() => {
-      pendingScans.delete(libraryId);
-      queueScan(database, libraryId, "watcher").catch((error: unknown) => logger.warn({ err: error, libraryId }, "Can't queue a scan"));
-    }, Math.max(Math.min(SETTLE_TIME_MS, deadline - Date.now()), 0));
+    const timer = setTimeout(
+      () => {
+        pendingScans.delete(libraryId);
+        queueScan(database, libraryId, "watcher").catch((error: unknown) =>
+          logger.warn({ err: error, libraryId }, "Can't queue a scan"),
+        );
+      },
+      Math.max(Math.min(SETTLE_TIME_MS, deadline - Date.now()), 0),
+    );
     pendingScans.set(libraryId, { timer, deadline });
   }
 
   async function subscribeToRoot(libraryId: string, rootPath: string): Promise<AsyncSubscription> {
     const { subscribe } = (await import("@parcel/watcher")).default;
     const directory = await realpath(rootPath);
-    const isRelevant = ({ path }: { path: string }): boolean => !relative(directory, path).split(sep).some(isSystemName);
+    const isRelevant = ({ path }: { path: string }): boolean =>
+      !relative(directory, path).split(sep).some(isSystemName);
     // An error means that events were dropped.
-    return subscribe(directory, (error, events) => (error || events.some(isRelevant)) && scheduleScan(libraryId), { backend: BACKEND });
+    return subscribe(
+      directory,
+      (error, events) => (error || events.some(isRelevant)) && scheduleScan(libraryId),
+      { backend: BACKEND },
+    );
   }
 
   async function updateSubscriptions(): Promise<void> {
@@ -65,19 +75,24 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
     for (const [key, subscription] of subscriptions) {
       if (roots.has(key)) continue;
       subscriptions.delete(key);
-      await subscription.unsubscribe().catch((error: Error) => logger.debug(`Can't stop a watcher: ${error.message}`));
+      await subscription
+        .unsubscribe()
+        .catch((error: Error) => logger.debug(`Can't stop a watcher: ${error.message}`));
     }
     for (const [key, { libraryId, rootPath }] of roots) {
       if (subscriptions.has(key)) continue;
       await subscribeToRoot(libraryId, rootPath).then(
         (subscription) => subscriptions.set(key, subscription),
-        (error: Error) => logger.warn(`Can't watch ${rootPath}, so only scheduled scans find its changes: ${error.message}`),
+        (error: Error) =>
+          logger.warn(`Can't watch ${rootPath}, so only scheduled scans find its changes: ${error.message}`),
       );
     }
   }
 
   function refresh(): Promise<void> {
-    return runExclusively(updateSubscriptions).catch((error: unknown) => logger.warn({ err: error }, "Can't update the watchers"));
+    return runExclusively(updateSubscriptions).catch((error: unknown) =>
+      logger.warn({ err: error }, "Can't update the watchers"),
+    );
   }
 
   const refreshTimer = setInterval(() => void refresh(), REFRESH_INTERVAL_MS).unref();

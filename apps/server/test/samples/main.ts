@@ -6,7 +6,15 @@ import { mediaFiles } from "../../src/catalog/schema";
 import { groupBy } from "../../src/scanner/group-by";
 import { getExtension } from "../../src/scanner/naming/names";
 import { createScannedLibrary, listLibraryFiles } from "../libraries";
-import { createAudio, createEpub, createJpeg, createPdf, createVideo, createZip, writeFiles } from "../media-fixtures";
+import {
+  createAudio,
+  createEpub,
+  createJpeg,
+  createPdf,
+  createVideo,
+  createZip,
+  writeFiles,
+} from "../media-fixtures";
 import { startTestServer, type TestServer } from "../test-server";
 import { checkSample, type Sample } from "./sample-checks";
 
@@ -25,20 +33,41 @@ async function createUntaggedMedia(extension: string): Promise<Buffer> {
 async function writeNamingCases(directory: string, cases: Sample[]): Promise<void> {
   for (const [extension, group] of groupBy(cases, (sample) => getExtension(sample.path))) {
     const content = await createUntaggedMedia(extension);
-    await writeFiles(directory, Object.fromEntries(group.map((sample) => [`${sample.library}/${sample.path}`, content])));
+    await writeFiles(
+      directory,
+      Object.fromEntries(group.map((sample) => [`${sample.library}/${sample.path}`, content])),
+    );
   }
 }
 
 /** An audiobook's part has no numbers of its own, so its expected disc and track must give its position. */
-async function checkPartOrder(server: TestServer, itemId: string, sample: Sample, samples: Sample[]): Promise<string[]> {
-  const parts = await server.database.select().from(mediaFiles).where(eq(mediaFiles.itemId, itemId)).orderBy(mediaFiles.startMs);
-  const getPosition = ({ expected }: Sample) => Number(expected.discNumber ?? 1) * 1000 + Number(expected.trackNumber);
-  const earlierParts = samples.filter((other) => other.expected.title === sample.expected.title && getPosition(other) < getPosition(sample));
-  return parts[earlierParts.length]?.relativePath === sample.path ? [] : [`expected part ${earlierParts.length + 1}`];
+async function checkPartOrder(
+  server: TestServer,
+  itemId: string,
+  sample: Sample,
+  samples: Sample[],
+): Promise<string[]> {
+  const parts = await server.database
+    .select()
+    .from(mediaFiles)
+    .where(eq(mediaFiles.itemId, itemId))
+    .orderBy(mediaFiles.startMs);
+  const getPosition = ({ expected }: Sample) =>
+    Number(expected.discNumber ?? 1) * 1000 + Number(expected.trackNumber);
+  const earlierParts = samples.filter(
+    (other) => other.expected.title === sample.expected.title && getPosition(other) < getPosition(sample),
+  );
+  return parts[earlierParts.length]?.relativePath === sample.path
+    ? []
+    : [`expected part ${earlierParts.length + 1}`];
 }
 
 /** Scans each library below `directory`, and returns the problems of each sample. */
-async function checkLibraries(server: TestServer, directory: string, allSamples: Sample[]): Promise<string[][]> {
+async function checkLibraries(
+  server: TestServer,
+  directory: string,
+  allSamples: Sample[],
+): Promise<string[][]> {
   const results = [];
   for (const [kind, samples] of groupBy(allSamples, ({ library }) => library)) {
     const library = await createScannedLibrary(server.admin, kind, path.join(directory, kind));
@@ -48,8 +77,13 @@ async function checkLibraries(server: TestServer, directory: string, allSamples:
       const file = files.find((candidate) => candidate.path.normalize() === sample.path.normalize());
       const { discNumber, trackNumber, ...bookFields } = sample.expected;
       const isPart = kind === "audiobooks" && trackNumber !== undefined;
-      const problems = await checkSample(server.admin, isPart ? { ...sample, expected: bookFields } : sample, file);
-      if (isPart && file?.itemId) problems.push(...(await checkPartOrder(server, file.itemId, sample, samples)));
+      const problems = await checkSample(
+        server.admin,
+        isPart ? { ...sample, expected: bookFields } : sample,
+        file,
+      );
+      if (isPart && file?.itemId)
+        problems.push(...(await checkPartOrder(server, file.itemId, sample, samples)));
       for (const problem of problems) console.log(`FAIL ${kind}/${sample.path}: ${problem}`);
       results.push(problems);
     }
@@ -66,7 +100,10 @@ if (!process.argv[2] || !existsSync(path.join(directory, "expected.json"))) {
 const server = await startTestServer();
 try {
   const samples = await readSamples(path.join(directory, "expected.json"));
-  const rootRelativeSamples = samples.map((sample) => ({ ...sample, path: sample.path.slice(sample.library.length + 1) }));
+  const rootRelativeSamples = samples.map((sample) => ({
+    ...sample,
+    path: sample.path.slice(sample.library.length + 1),
+  }));
   const results = await checkLibraries(server, directory, rootRelativeSamples);
 
   const casesPath = path.join(directory, "naming-cases.json");

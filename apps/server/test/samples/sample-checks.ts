@@ -19,9 +19,14 @@ export interface Sample {
 function compareFields(expected: Record<string, unknown>, actual: Record<string, unknown>): string[] {
   return Object.entries(expected)
     .filter(([name, value]) =>
-      name === "durationMs" ? !(Math.abs(Number(actual[name]) - Number(value)) <= DURATION_TOLERANCE_MS) : !isDeepStrictEqual(actual[name], value),
+      name === "durationMs"
+        ? !(Math.abs(Number(actual[name]) - Number(value)) <= DURATION_TOLERANCE_MS)
+        : !isDeepStrictEqual(actual[name], value),
     )
-    .map(([name, value]) => `${name}: expected ${JSON.stringify(value)}, received ${JSON.stringify(actual[name])}`);
+    .map(
+      ([name, value]) =>
+        `${name}: expected ${JSON.stringify(value)}, received ${JSON.stringify(actual[name])}`,
+    );
 }
 
 /** Of the facts in a sample's `details`, those that the catalog shows. */
@@ -32,8 +37,15 @@ function compareDetails(details: Record<string, unknown>, item: ItemDetail): str
     tocTopLevelCount: item.chapters.filter(({ depth }) => depth === 0).length,
     pageProgressionDirection: item.readingDirection,
   };
-  const problems = compareFields(Object.fromEntries(Object.entries(details).filter(([name]) => name in actual)), actual);
-  const hasCover = details.embeddedArtwork || details.coverPath || details.firstPage || ["pdf", "image"].includes(item.format ?? "");
+  const problems = compareFields(
+    Object.fromEntries(Object.entries(details).filter(([name]) => name in actual)),
+    actual,
+  );
+  const hasCover =
+    details.embeddedArtwork ||
+    details.coverPath ||
+    details.firstPage ||
+    ["pdf", "image"].includes(item.format ?? "");
   return hasCover && !item.artworkUrl ? [...problems, "artworkUrl: expected an image"] : problems;
 }
 
@@ -44,21 +56,39 @@ async function checkArtwork(admin: ApiClient, item: ItemDetail): Promise<string[
     if (status !== 200) return [`artwork: status ${status}`];
     const { width, height } = await sharp(body).metadata();
     const ratioError = Math.abs(width / height - Number(item.width) / Number(item.height));
-    if (item.kind === "image" && ratioError > 0.02) problems.push(`artwork: ${width}x${height} has another aspect ratio`);
+    if (item.kind === "image" && ratioError > 0.02)
+      problems.push(`artwork: ${width}x${height} has another aspect ratio`);
   }
   return problems;
 }
 
 /** Returns what differs from the sample's expectations. */
-export async function checkSample(admin: ApiClient, sample: Sample, file: LibraryFile | undefined): Promise<string[]> {
+export async function checkSample(
+  admin: ApiClient,
+  sample: Sample,
+  file: LibraryFile | undefined,
+): Promise<string[]> {
   const { opens = true, ignored, ...expected } = sample.expected;
   if (sample.sidecar || ignored) return file ? ["expected the file to be left out"] : [];
   if (!file) return ["the file isn't listed"];
-  if (!opens) return file.status === "unreadable" && file.error && file.itemId ? [] : ["expected a refusal with a cause"];
+  if (!opens)
+    return file.status === "unreadable" && file.error && file.itemId
+      ? []
+      : ["expected a refusal with a cause"];
   if (file.status !== "indexed" || file.error) return [`${file.status}: ${file.error}`];
 
   const item: ItemDetail = (await admin.get(`/api/items/${file.itemId}`)).body;
   const { videoCodec, audioCodec } = item.versions[0] ?? {};
-  const actual = { ...item, videoCodec, audioCodec, album: item.albumTitle, chapterCount: item.chapters.length };
-  return [...compareFields(expected, actual), ...compareDetails(sample.details ?? {}, item), ...(await checkArtwork(admin, item))];
+  const actual = {
+    ...item,
+    videoCodec,
+    audioCodec,
+    album: item.albumTitle,
+    chapterCount: item.chapters.length,
+  };
+  return [
+    ...compareFields(expected, actual),
+    ...compareDetails(sample.details ?? {}, item),
+    ...(await checkArtwork(admin, item)),
+  ];
 }

@@ -4,7 +4,7 @@ import { COMPLETED_PERCENT, createPosition, type Position } from "@mantel/contra
 const NOTICEABLE_DISTANCE_MS = 2_000;
 const MAXIMUM_END_MARGIN_MS = 10_000;
 
-export const START_POSITION: Position = { positionMs: null, locator: null, percent: 0, completed: false };
+export const START_POSITION: Position = createPosition({ percent: 0 });
 
 /** What the progress module needs to know about an item. */
 export type ProgressItem = Pick<Item, "id" | "title" | "progress">;

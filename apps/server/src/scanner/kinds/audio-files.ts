@@ -6,7 +6,8 @@ import type { UnitReader } from "../unit-reader";
 import type { FileEntry } from "../walk";
 import { getFileName, type ScanUnit } from "../works";
 
-export const AUDIO_EXTENSIONS = "mp3 flac m4a m4b aac ogg oga opus wav aiff aif aifc wma ape wv mka mpc dsf caf".split(" ");
+export const AUDIO_EXTENSIONS =
+  "mp3 flac m4a m4b aac ogg oga opus wav aiff aif aifc wma ape wv mka mpc dsf caf".split(" ");
 
 /** Pictures make up most of a tag's bytes, so only the first few files of an album or book are searched for one. */
 const COVER_SEARCH_FILE_COUNT = 3;
@@ -24,7 +25,11 @@ export function isDiscDirectory(name: string, depth: number): boolean {
 }
 
 /** Leaves out the unreadable files. */
-export async function readAudioFiles(unit: ScanUnit, reader: UnitReader, purpose: "music" | "audiobook"): Promise<AudioFile[]> {
+export async function readAudioFiles(
+  unit: ScanUnit,
+  reader: UnitReader,
+  purpose: "music" | "audiobook",
+): Promise<AudioFile[]> {
   const files: AudioFile[] = [];
   for (const entry of unit.files) {
     const description = await reader.readMedia(entry, (path) => readAudio(path, purpose));
@@ -34,7 +39,10 @@ export async function readAudioFiles(unit: ScanUnit, reader: UnitReader, purpose
   return files;
 }
 
-export async function findEmbeddedCover(files: AudioFile[], reader: UnitReader): Promise<ArtworkSource | undefined> {
+export async function findEmbeddedCover(
+  files: AudioFile[],
+  reader: UnitReader,
+): Promise<ArtworkSource | undefined> {
   for (const { entry } of files.slice(0, COVER_SEARCH_FILE_COUNT)) {
     // A file that only ffprobe can describe has no picture that the tag reader could serve.
     const cover = await readAudioCover(reader.getPath(entry)).catch(() => undefined);

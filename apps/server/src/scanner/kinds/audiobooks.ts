@@ -12,12 +12,19 @@ import { resolveMetadata } from "../precedence";
 import { ARTWORK_EXTENSIONS, findCoverImage, findImage, findSidecar, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { FileDraft, KindScanner, ScanUnit, Work } from "../works";
-import { AUDIO_EXTENSIONS, findEmbeddedCover, isDiscDirectory, readAudioFiles, type AudioFile } from "./audio-files";
+import {
+  AUDIO_EXTENSIONS,
+  findEmbeddedCover,
+  isDiscDirectory,
+  readAudioFiles,
+  type AudioFile,
+} from "./audio-files";
 import { createBookOrderKey } from "./book-order";
 
 /** By disc and track tags when they give every part a position of its own, and otherwise by file name. */
 function sortParts(parts: AudioFile[]): AudioFile[] {
-  const getPosition = ({ tags, name }: AudioFile): number => (name.discNumber ?? tags.discNumber ?? 1) * 1e7 + (tags.trackNumber ?? NaN);
+  const getPosition = ({ tags, name }: AudioFile): number =>
+    (name.discNumber ?? tags.discNumber ?? 1) * 1e7 + (tags.trackNumber ?? NaN);
   const positions = new Set(parts.map(getPosition));
   if (positions.size === parts.length && !positions.has(NaN)) {
     return parts.toSorted((first, second) => getPosition(first) - getPosition(second));
@@ -26,7 +33,11 @@ function sortParts(parts: AudioFile[]): AudioFile[] {
 }
 
 /** Lays the parts end to end. A part without chapter marks is one chapter. */
-function createTimeline(parts: AudioFile[]): { files: FileDraft[]; chapters: ChapterEntry[]; durationMs: number } {
+function createTimeline(parts: AudioFile[]): {
+  files: FileDraft[];
+  chapters: ChapterEntry[];
+  durationMs: number;
+} {
   const hasDistinctTitles = new Set(parts.map(({ tags }) => tags.title)).size === parts.length;
   const files: FileDraft[] = [];
   const chapters: ChapterEntry[] = [];
@@ -35,7 +46,9 @@ function createTimeline(parts: AudioFile[]): { files: FileDraft[]; chapters: Cha
     files.push({ entry, ...properties, startMs });
     const title = (hasDistinctTitles && tags.title) || (/\p{L}/u.test(name.title) ? name.title : "");
     const partChapters = marks.length > 0 || parts.length === 1 ? marks : [{ title, startMs: 0 }];
-    chapters.push(...partChapters.map((chapter) => ({ ...chapter, startMs: startMs + (chapter.startMs ?? 0) })));
+    chapters.push(
+      ...partChapters.map((chapter) => ({ ...chapter, startMs: startMs + (chapter.startMs ?? 0) })),
+    );
     startMs += properties.durationMs ?? 0;
   }
   return { files, chapters: chapters.slice(0, LIMITS.chapterCount), durationMs: startMs };
@@ -44,7 +57,8 @@ function createTimeline(parts: AudioFile[]): { files: FileDraft[]; chapters: Cha
 async function getEmbeddedMetadata({ tags }: AudioFile, partCount: number): Promise<Metadata> {
   const { title, albumTitle, artist, albumArtist, narrator, seriesTitle, volumeNumber, year, genres } = tags;
   // The title tag of a part names a chapter.
-  const bookTitle = partCount === 1 && title && !isGenericPartName(title) ? title : splitDiscNumber(albumTitle ?? "").title;
+  const bookTitle =
+    partCount === 1 && title && !isGenericPartName(title) ? title : splitDiscNumber(albumTitle ?? "").title;
   return {
     title: bookTitle.replace(/\s*\((un)?abridged\)$/i, ""),
     author: albumArtist ?? artist,
@@ -56,35 +70,51 @@ async function getEmbeddedMetadata({ tags }: AudioFile, partCount: number): Prom
 
 /** A directory is one book, unless the album tags of files that lie directly in it name several. */
 function groupBooks(files: AudioFile[]): NonEmptyArray<AudioFile>[] {
-  const getBookKey = ({ tags }: AudioFile): string => foldTitle(splitDiscNumber(tags.albumTitle ?? "").title.replace(/\b(part|pt|teil)\W*\d+.*/is, ""));
+  const getBookKey = ({ tags }: AudioFile): string =>
+    foldTitle(splitDiscNumber(tags.albumTitle ?? "").title.replace(/\b(part|pt|teil)\W*\d+.*/is, ""));
   const books = groupBy(files, getBookKey);
   const hasDistinctNames = new Set(files.map(({ name }) => name.trackNumber)).size === files.length;
   const isOneBook = books.has("") || hasDistinctNames || files.some(({ fileName }) => fileName.includes("/"));
   return [...(isOneBook ? groupBy(files, () => "") : books).values()];
 }
 
-async function describeBook(unit: ScanUnit, reader: UnitReader, files: NonEmptyArray<AudioFile>, isOnlyBook: boolean): Promise<Work> {
+async function describeBook(
+  unit: ScanUnit,
+  reader: UnitReader,
+  files: NonEmptyArray<AudioFile>,
+  isOnlyBook: boolean,
+): Promise<Work> {
   const parts = sortParts(files);
   const [firstPart = files[0]] = parts;
   const sidecars = isOnlyBook ? unit.sidecars : {};
   const sharesDirectory = !isOnlyBook || unit.siblingCount === 2;
-  const usesFileName = sharesDirectory || (unit.files.length === 1 && isNamedByFile(firstPart.fileName, unit.segments));
+  const usesFileName =
+    sharesDirectory || (unit.files.length === 1 && isNamedByFile(firstPart.fileName, unit.segments));
   const audiobookshelf = await reader.readSidecar(sidecars.json, parseAudiobookshelfSidecar);
   const opf = await reader.readSidecar(sidecars.opf, parseOpf);
   const overview = await reader.readSidecar(sidecars.description, convertToParagraphs);
   const narrator = await reader.readSidecar(sidecars.narrator, convertToParagraphs);
   const metadata = resolveMetadata({
-    sidecar: resolveMetadata({ sidecar: audiobookshelf?.metadata, embedded: opf, path: { overview, narrator } }),
+    sidecar: resolveMetadata({
+      sidecar: audiobookshelf?.metadata,
+      embedded: opf,
+      path: { overview, narrator },
+    }),
     embedded: await getEmbeddedMetadata(firstPart, parts.length),
     path: parseAudiobookName(usesFileName ? [...unit.segments, getStem(firstPart.fileName)] : unit.segments),
   });
   const timeline = createTimeline(parts);
-  const sidecarChapters = (audiobookshelf?.chapters ?? []).filter(({ startMs = 0 }) => startMs < timeline.durationMs);
+  const sidecarChapters = (audiobookshelf?.chapters ?? []).filter(
+    ({ startMs = 0 }) => startMs < timeline.durationMs,
+  );
   return {
     item: {
       kind: "audiobook",
       format: "audio",
-      naturalKey: createNaturalKey("audiobook", [foldTitle(metadata.title ?? ""), foldTitle(metadata.author ?? "")]),
+      naturalKey: createNaturalKey("audiobook", [
+        foldTitle(metadata.title ?? ""),
+        foldTitle(metadata.author ?? ""),
+      ]),
       metadata,
       orderKey: createBookOrderKey(metadata),
       durationMs: timeline.durationMs,
@@ -99,12 +129,14 @@ async function describeBook(unit: ScanUnit, reader: UnitReader, files: NonEmptyA
 export const audiobookScanner: KindScanner = {
   extensions: new Set([...AUDIO_EXTENSIONS, ...ARTWORK_EXTENSIONS, "json", "opf", "txt"]),
   batchSize: 200,
-  classifyDirectory: (name, depth) => (isDiscDirectory(name, depth) || (depth > 1 && /^part\s*\d+$/i.test(name)) ? "merge" : undefined),
+  classifyDirectory: (name, depth) =>
+    isDiscDirectory(name, depth) || (depth > 1 && /^part\s*\d+$/i.test(name)) ? "merge" : undefined,
 
   *planUnits(listing) {
     // Each file in the root is a book, and so is an M4B whose name has no part number.
     const isWholeBook = (name: string): boolean =>
-      listing.segments.length === 0 || (getExtension(name) === "m4b" && !name.includes("/") && !hasPartNumber(name));
+      listing.segments.length === 0 ||
+      (getExtension(name) === "m4b" && !name.includes("/") && !hasPartNumber(name));
     const books = groupBy(listFiles(listing, AUDIO_EXTENSIONS), ([name]) => (isWholeBook(name) ? name : ""));
     const ownDirectory = books.size === 1 && listing.segments.length > 0 ? listing : undefined;
     for (const [name, files] of books) {
@@ -114,8 +146,17 @@ export const audiobookScanner: KindScanner = {
         siblingCount: name === "" ? 1 : Math.min(books.size, 2),
         sidecars: {
           cover: findImage(listing, stems) ?? (ownDirectory && findCoverImage(ownDirectory)),
-          json: findSidecar(listing, stems.map((stem) => `${stem}.metadata.json`)) ?? findSidecar(ownDirectory, ["metadata.json"]),
-          opf: findSidecar(listing, stems.map((stem) => `${stem}.opf`)) ?? (ownDirectory && listFiles(ownDirectory, ["opf"])[0]?.[1]),
+          json:
+            findSidecar(
+              listing,
+              stems.map((stem) => `${stem}.metadata.json`),
+            ) ?? findSidecar(ownDirectory, ["metadata.json"]),
+          opf:
+            findSidecar(
+              listing,
+              stems.map((stem) => `${stem}.opf`),
+            ) ??
+            (ownDirectory && listFiles(ownDirectory, ["opf"])[0]?.[1]),
           description: findSidecar(ownDirectory, ["desc.txt"]),
           narrator: findSidecar(ownDirectory, ["reader.txt"]),
         },

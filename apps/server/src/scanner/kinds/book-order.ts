@@ -9,6 +9,8 @@ function formatPosition(position: number | undefined): string {
 /** Orders the books of a series by volume, issue, year and title. Those without a number come last. */
 export function createBookOrderKey({ volumeNumber, issueNumber, year, title = "" }: Metadata): string {
   const isNumbered = volumeNumber !== undefined || issueNumber !== undefined;
-  const position = isNumbered ? `${formatPosition(volumeNumber)} ${formatPosition(issueNumber)}` : `x ${year ?? "x"}`;
+  const position = isNumbered
+    ? `${formatPosition(volumeNumber)} ${formatPosition(issueNumber)}`
+    : `x ${year ?? "x"}`;
   return `${position} ${createSortTitle(title)}`;
 }

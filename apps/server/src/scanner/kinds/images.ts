@@ -52,7 +52,9 @@ export const imageScanner: KindScanner = {
           naturalKey: createNaturalKey("image", [ancestors[0]?.naturalKey, foldName(title)]),
           metadata: resolveMetadata({ embedded: { year: capturedAt?.getUTCFullYear() }, path: { title } }),
           // Scans and drawings have no capture time; they follow the photos, by name.
-          orderKey: capturedAt ? `1 ${capturedAt.toISOString()} ${createNaturalSortKey(title)}` : `2 ${createNaturalSortKey(title)}`,
+          orderKey: capturedAt
+            ? `1 ${capturedAt.toISOString()} ${createNaturalSortKey(title)}`
+            : `2 ${createNaturalSortKey(title)}`,
           artwork: reader.createArtwork(entry, getArtworkLocation(image)),
           ...{ width, height, capturedAt },
         },

@@ -8,7 +8,14 @@ import { resolveMetadata } from "../precedence";
 import { findImage, findSidecar } from "../sidecars";
 import type { FileEntry } from "../walk";
 import type { KindScanner } from "../works";
-import { indexSubtitles, isSubtitleDirectory, listVideos, readVersions, VIDEO_BATCH_SIZE, VIDEO_LIBRARY_EXTENSIONS } from "./videos";
+import {
+  indexSubtitles,
+  isSubtitleDirectory,
+  listVideos,
+  readVersions,
+  VIDEO_BATCH_SIZE,
+  VIDEO_LIBRARY_EXTENSIONS,
+} from "./videos";
 
 /** Without a year, equal titles in different directories are different movies, as home videos often are. */
 function createMovieKey({ title, year }: MovieName, segments: string[]): string {
@@ -28,7 +35,9 @@ export const movieScanner: KindScanner = {
     const { segments } = listing;
     const videos = listVideos(listing);
     const siblingCount = Math.min(videos.length, 2);
-    const movies = groupBy(videos, ([name]) => createMovieKey(parseMovieName(name, segments.at(-1), siblingCount), segments));
+    const movies = groupBy(videos, ([name]) =>
+      createMovieKey(parseMovieName(name, segments.at(-1), siblingCount), segments),
+    );
     const findSubtitles = indexSubtitles(listing);
     // A name such as poster.jpg belongs to a movie only in a directory of its own.
     const isOnlyMovie = movies.size === 1;
@@ -36,7 +45,8 @@ export const movieScanner: KindScanner = {
     for (const versions of movies.values()) {
       const names = versions.map(([name]) => name);
       const stems = [...names.map(getStem), ...(isOnlyMovie ? segments.slice(-1) : [])];
-      const addSuffixes = (suffixes: string[]): string[] => stems.flatMap((stem) => suffixes.map((suffix) => stem + suffix));
+      const addSuffixes = (suffixes: string[]): string[] =>
+        stems.flatMap((stem) => suffixes.map((suffix) => stem + suffix));
       yield {
         files: versions.map(([, file]) => file),
         siblingCount,
@@ -57,7 +67,8 @@ export const movieScanner: KindScanner = {
   async describeUnit(unit, reader) {
     const video = await readVersions(unit, reader);
     if (!video?.files[0]) return [];
-    const parseName = ({ path }: FileEntry): MovieName => parseMovieName(path, unit.segments.at(-1), unit.siblingCount ?? 1);
+    const parseName = ({ path }: FileEntry): MovieName =>
+      parseMovieName(path, unit.segments.at(-1), unit.siblingCount ?? 1);
     const { title, year } = parseName(video.files[0].entry);
     const sidecar = await reader.readSidecar(unit.sidecars.nfo, (text) => parseNfo(text, "movie"));
     return [

@@ -8,7 +8,13 @@ import { resolveMetadata } from "../precedence";
 import { ARTWORK_EXTENSIONS, findCoverImage, findImage, findSidecar, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { ItemDraft, KindScanner, ScanUnit, Work } from "../works";
-import { AUDIO_EXTENSIONS, findEmbeddedCover, isDiscDirectory, readAudioFiles, type AudioFile } from "./audio-files";
+import {
+  AUDIO_EXTENSIONS,
+  findEmbeddedCover,
+  isDiscDirectory,
+  readAudioFiles,
+  type AudioFile,
+} from "./audio-files";
 
 const BATCH_SIZE = 500;
 const VARIOUS_ARTISTS = "Various Artists";
@@ -22,9 +28,13 @@ function chooseAlbumArtist(tracks: AudioFile[], path: AlbumName): string {
   const tagged = tracks.map(({ tags }) => tags.albumArtist?.trim()).find(Boolean);
   if (tagged) return tagged;
   if (tracks.some(({ tags }) => tags.isCompilation)) return VARIOUS_ARTISTS;
-  const artists = tracks.flatMap(({ tags }) => tags.artist?.replace(/\s[([]?(feat|ft|featuring)\b.*/is, "").trim() || []);
+  const artists = tracks.flatMap(
+    ({ tags }) => tags.artist?.replace(/\s[([]?(feat|ft|featuring)\b.*/is, "").trim() || [],
+  );
   if (artists.length === 0) return path.artist ?? "Unknown Artist";
-  const majority = [...groupBy(artists, foldTitle).values()].find((group) => group.length > artists.length / 2);
+  const majority = [...groupBy(artists, foldTitle).values()].find(
+    (group) => group.length > artists.length / 2,
+  );
   return majority?.[0] ?? VARIOUS_ARTISTS;
 }
 
@@ -32,7 +42,9 @@ function chooseAlbumArtist(tracks: AudioFile[], path: AlbumName): string {
 function groupAlbums(tracks: AudioFile[], path: AlbumName): AudioFile[][] {
   // Loose tracks without an album tag stay with their own artist.
   const getKey = (track: AudioFile): string =>
-    track.tags.albumTitle ? foldTitle(getAlbumTitle(track, path)) : `/${foldTitle(chooseAlbumArtist([track], path))}`;
+    track.tags.albumTitle
+      ? foldTitle(getAlbumTitle(track, path))
+      : `/${foldTitle(chooseAlbumArtist([track], path))}`;
   return [...groupBy(tracks, getKey).values()].flatMap((group) => {
     const defaultArtist = chooseAlbumArtist(group, path);
     return [...groupBy(group, ({ tags }) => foldTitle(tags.albumArtist?.trim() || defaultArtist)).values()];
@@ -65,7 +77,12 @@ function describeTrack(track: AudioFile, path: AlbumName, album: ItemDraft, arti
     path: { ...track.name, artist: artist.metadata.title, year: path.year },
   });
   const position = `${metadata.discNumber ?? 1} ${metadata.trackNumber ?? "x"}`;
-  const keyParts = [artist.naturalKey, foldTitle(getAlbumTitle(track, path)), position, foldTitle(metadata.title ?? "")];
+  const keyParts = [
+    artist.naturalKey,
+    foldTitle(getAlbumTitle(track, path)),
+    position,
+    foldTitle(metadata.title ?? ""),
+  ];
   return {
     item: {
       kind: "track",
@@ -106,7 +123,9 @@ export const musicScanner: KindScanner = {
     const albums = groupAlbums(await readAudioFiles(unit, reader, "music"), path);
     const isOnlyAlbum = albums.length === 1;
     const cover = reader.createArtwork(unit.sidecars.cover);
-    const sidecar = await reader.readSidecar(isOnlyAlbum ? unit.sidecars.albumNfo : undefined, (text) => parseNfo(text, "album"));
+    const sidecar = await reader.readSidecar(isOnlyAlbum ? unit.sidecars.albumNfo : undefined, (text) =>
+      parseNfo(text, "album"),
+    );
     const works: Work[] = [];
     for (const tracks of albums) {
       const artist = await describeArtist(unit, reader, chooseAlbumArtist(tracks, path));

@@ -18,7 +18,14 @@ import { createBookOrderKey } from "./book-order";
 type PublicationKind = "ebook" | "comic";
 type PublicationFormat = "epub" | "pdf" | "cbz" | "cbr";
 
-const FORMATS: Record<string, PublicationFormat> = { epub: "epub", pdf: "pdf", cbz: "cbz", cbr: "cbr", zip: "cbz", rar: "cbr" };
+const FORMATS: Record<string, PublicationFormat> = {
+  epub: "epub",
+  pdf: "pdf",
+  cbz: "cbz",
+  cbr: "cbr",
+  zip: "cbz",
+  rar: "cbr",
+};
 
 interface Publication {
   format: PublicationFormat;
@@ -28,10 +35,21 @@ interface Publication {
   cover?: ArtworkLocation;
 }
 
-async function readPublication(path: string, format: PublicationFormat, reader: UnitReader): Promise<Publication> {
+async function readPublication(
+  path: string,
+  format: PublicationFormat,
+  reader: UnitReader,
+): Promise<Publication> {
   if (format === "pdf") return { format, ...(await readPdf(path)), cover: { type: "pdf-page" } };
-  const { coverEntryName, ...details } = await (format === "epub" ? readEpub : readComic)(path, reader.addWarning);
-  return { format, ...details, cover: coverEntryName ? { type: "archive-entry", entryName: coverEntryName } : undefined };
+  const { coverEntryName, ...details } = await (format === "epub" ? readEpub : readComic)(
+    path,
+    reader.addWarning,
+  );
+  return {
+    format,
+    ...details,
+    cover: coverEntryName ? { type: "archive-entry", entryName: coverEntryName } : undefined,
+  };
 }
 
 function createNumberedTitle({ seriesTitle, volumeNumber, issueNumber }: Metadata): string {
@@ -40,12 +58,19 @@ function createNumberedTitle({ seriesTitle, volumeNumber, issueNumber }: Metadat
 }
 
 /** An unreadable file still has an item, so that the reader can say why it doesn't open. */
-async function describePublication(kind: PublicationKind, unit: ScanUnit, reader: UnitReader, entry: FileEntry): Promise<Work> {
+async function describePublication(
+  kind: PublicationKind,
+  unit: ScanUnit,
+  reader: UnitReader,
+  entry: FileEntry,
+): Promise<Work> {
   const namedFormat = FORMATS[getExtension(entry.path)] ?? "cbz";
   const publication = await reader.readMedia(entry, (path) => readPublication(path, namedFormat, reader));
   const format = publication?.format ?? namedFormat;
   const metadata = resolveMetadata({
-    sidecar: (await reader.readSidecar(unit.sidecars.opf, parseOpf)) ?? (await reader.readSidecar(unit.sidecars.comicInfo, parseComicInfo)),
+    sidecar:
+      (await reader.readSidecar(unit.sidecars.opf, parseOpf)) ??
+      (await reader.readSidecar(unit.sidecars.comicInfo, parseComicInfo)),
     embedded: publication?.metadata,
     path: (kind === "comic" ? parseComicName : parseBookName)(entry.path, unit.segments),
   });
@@ -54,16 +79,24 @@ async function describePublication(kind: PublicationKind, unit: ScanUnit, reader
   const { title, author = "", seriesTitle = "", volumeNumber, issueNumber } = metadata;
   const isNumbered = seriesTitle !== "" && (volumeNumber ?? issueNumber) !== undefined;
   // A position in an EPUB means nothing in a PDF, whereas a CBZ can replace a CBR.
-  const identity = kind === "comic" && isNumbered ? [foldTitle(seriesTitle)] : [foldTitle(title), foldTitle(author)];
+  const identity =
+    kind === "comic" && isNumbered ? [foldTitle(seriesTitle)] : [foldTitle(title), foldTitle(author)];
   return {
     item: {
       kind,
       format,
-      naturalKey: createNaturalKey(kind, [format === "epub" ? "text" : "pages", ...identity, volumeNumber, issueNumber]),
+      naturalKey: createNaturalKey(kind, [
+        format === "epub" ? "text" : "pages",
+        ...identity,
+        volumeNumber,
+        issueNumber,
+      ]),
       metadata,
       orderKey: createBookOrderKey(metadata),
       pageCount: publication?.pageCount,
-      artwork: reader.createArtwork(unit.sidecars.cover) ?? (publication?.cover && reader.createArtwork(entry, publication.cover)),
+      artwork:
+        reader.createArtwork(unit.sidecars.cover) ??
+        (publication?.cover && reader.createArtwork(entry, publication.cover)),
     },
     ancestors: [],
     files: [{ entry, container: format }],
@@ -79,7 +112,8 @@ function createPublicationScanner(kind: PublicationKind, extensions: string[]): 
     *planUnits(listing) {
       const files = listFiles(listing, extensions);
       // calibre keeps the formats of one book beside one cover.jpg and one metadata.opf.
-      const ownDirectory = new Set(files.map(([name]) => foldName(getStem(name)))).size === 1 ? listing : undefined;
+      const ownDirectory =
+        new Set(files.map(([name]) => foldName(getStem(name)))).size === 1 ? listing : undefined;
       for (const [name, file] of files) {
         const stem = getStem(name);
         const sidecars = {
@@ -91,7 +125,8 @@ function createPublicationScanner(kind: PublicationKind, extensions: string[]): 
       }
     },
 
-    describeUnit: (unit, reader) => Promise.all(unit.files.map((entry) => describePublication(kind, unit, reader, entry))),
+    describeUnit: (unit, reader) =>
+      Promise.all(unit.files.map((entry) => describePublication(kind, unit, reader, entry))),
   };
 }
 

@@ -11,9 +11,15 @@ import type { UnitReader } from "../unit-reader";
 import type { DirectoryListing, FileEntry } from "../walk";
 import { getFileName, type FileDraft, type ItemDraft, type ScanUnit } from "../works";
 
-const VIDEO_EXTENSIONS = "mkv mp4 m4v mov avi webm ts m2ts mts mpg mpeg wmv flv ogv ogm 3gp divx vob rmvb".split(" ");
+const VIDEO_EXTENSIONS =
+  "mkv mp4 m4v mov avi webm ts m2ts mts mpg mpeg wmv flv ogv ogm 3gp divx vob rmvb".split(" ");
 const SUBTITLE_EXTENSIONS = Object.keys(SUBTITLE_CODECS);
-export const VIDEO_LIBRARY_EXTENSIONS = new Set([...VIDEO_EXTENSIONS, ...SUBTITLE_EXTENSIONS, ...ARTWORK_EXTENSIONS, "nfo"]);
+export const VIDEO_LIBRARY_EXTENSIONS = new Set([
+  ...VIDEO_EXTENSIONS,
+  ...SUBTITLE_EXTENSIONS,
+  ...ARTWORK_EXTENSIONS,
+  "nfo",
+]);
 export const VIDEO_BATCH_SIZE = 8;
 
 /** Past the logos and titles, and before anything that spoils the plot. */
@@ -21,11 +27,16 @@ const FRAME_POSITION = 0.2;
 const SUBTITLE_DIRECTORY_PATTERN = /^(subs|subtitles)$/i;
 
 export function isSubtitleDirectory(name: string, depth: number, parentName: string): boolean {
-  return (depth > 1 && SUBTITLE_DIRECTORY_PATTERN.test(name)) || (depth > 2 && SUBTITLE_DIRECTORY_PATTERN.test(parentName));
+  return (
+    (depth > 1 && SUBTITLE_DIRECTORY_PATTERN.test(name)) ||
+    (depth > 2 && SUBTITLE_DIRECTORY_PATTERN.test(parentName))
+  );
 }
 
 export function listVideos(listing: DirectoryListing): [name: string, file: FileEntry][] {
-  return listFiles(listing, VIDEO_EXTENSIONS).filter(([name]) => !name.includes("/") && !isExtraFile(getStem(name)));
+  return listFiles(listing, VIDEO_EXTENSIONS).filter(
+    ([name]) => !name.includes("/") && !isExtraFile(getStem(name)),
+  );
 }
 
 /** The longest of `videoStems` that starts the subtitle's name, or that names its directory below "Subs". */
@@ -36,7 +47,9 @@ function findSubtitleOwner(subtitleName: string, videoStems: Set<string>): strin
 }
 
 /** Returns a lookup of the subtitles of some videos. The directory's only work also gets those that name no video. */
-export function indexSubtitles(listing: DirectoryListing): (videoNames: string[], isOnlyWork: boolean) => FileEntry[] {
+export function indexSubtitles(
+  listing: DirectoryListing,
+): (videoNames: string[], isOnlyWork: boolean) => FileEntry[] {
   const videoStems = new Set(listFiles(listing, VIDEO_EXTENSIONS).map(([name]) => foldName(getStem(name))));
   const subtitlesByOwner = new Map<string | undefined, FileEntry[]>();
   for (const [name, file] of listFiles(listing, SUBTITLE_EXTENSIONS)) {
@@ -44,7 +57,10 @@ export function indexSubtitles(listing: DirectoryListing): (videoNames: string[]
     if (file.sizeBytes > 0) subtitlesByOwner.set(owner, [...(subtitlesByOwner.get(owner) ?? []), file]);
   }
   return (videoNames, isOnlyWork) => {
-    const owners = new Set([...videoNames.map((name) => foldName(getStem(name))), ...(isOnlyWork ? [undefined] : [])]);
+    const owners = new Set([
+      ...videoNames.map((name) => foldName(getStem(name))),
+      ...(isOnlyWork ? [undefined] : []),
+    ]);
     return [...owners].flatMap((owner) => subtitlesByOwner.get(owner) ?? []);
   };
 }
@@ -83,7 +99,10 @@ function createFileDraft(unit: ScanUnit, { entry, properties }: Version): FileDr
 }
 
 /** Probes the unit's files, which are versions of one video. Undefined when none is readable. */
-export async function readVersions(unit: ScanUnit, reader: UnitReader): Promise<VideoDescription | undefined> {
+export async function readVersions(
+  unit: ScanUnit,
+  reader: UnitReader,
+): Promise<VideoDescription | undefined> {
   const versions: Version[] = [];
   for (const entry of unit.files) {
     const version = await reader.readMedia(entry, (path) => readVersion(entry, path));
@@ -101,7 +120,17 @@ export async function readVersions(unit: ScanUnit, reader: UnitReader): Promise<
     embeddedCover:
       coverStreamIndex === undefined
         ? undefined
-        : reader.createArtwork(entry, { type: "video-frame", streamIndex: coverStreamIndex, timeMs: 0, isHdr: false }),
-    frame: reader.createArtwork(entry, { type: "video-frame", streamIndex: video.index, timeMs, isHdr: video.hdrFormat !== null }),
+        : reader.createArtwork(entry, {
+            type: "video-frame",
+            streamIndex: coverStreamIndex,
+            timeMs: 0,
+            isHdr: false,
+          }),
+    frame: reader.createArtwork(entry, {
+      type: "video-frame",
+      streamIndex: video.index,
+      timeMs,
+      isHdr: video.hdrFormat !== null,
+    }),
   };
 }

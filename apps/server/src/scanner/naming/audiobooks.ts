@@ -9,7 +9,8 @@ const TRAILING_VOLUME_PATTERN = new RegExp(String.raw`\s*[-–,]\s*${VOLUME}(?=$
 const BARE_VOLUME_PATTERN = /^(\d{1,3}(?:\.\d+)?)(?:\s*[-–]\s+|\.\s+)(?=\S)/;
 const PART_WORD = "audiobook|book|chapters?|ch|part|pt|track|cd|dis[ck]|teil|kapitel";
 const GENERIC_NAME_PATTERN = new RegExp(String.raw`^(?:${PART_WORD})?[\s._-]*[\d\s._-]*$`, "i");
-const PART_NUMBER_PATTERN = /^\d{1,3}\b|\b(?:chapter|ch|part|pt|track|cd|dis[ck]|teil|kapitel)[\s._-]*\d+|\d+\s*of\s*\d+|[\s_-]0\d+$/i;
+const PART_NUMBER_PATTERN =
+  /^\d{1,3}\b|\b(?:chapter|ch|part|pt|track|cd|dis[ck]|teil|kapitel)[\s._-]*\d+|\d+\s*of\s*\d+|[\s_-]0\d+$/i;
 
 /** True for a name such as "01", "Chapter 3" or "audiobook", which says nothing about the book. */
 export function isGenericPartName(name: string): boolean {
@@ -24,12 +25,21 @@ export function hasPartNumber(fileName: string): boolean {
 function parseBookName(rawName: string, isInSeries: boolean): Metadata & { title: string } {
   const name = splitDiscNumber(cleanName(rawName)).title || rawName;
   const narrator = /\{([^}]+)\}/.exec(name)?.[1];
-  const dated = parseDatedTitle(name.replace(/\s*(\{[^}]*\}|\[[A-Z\d]{10}\]|\((un)?abridged\))/gi, "").trim());
+  const dated = parseDatedTitle(
+    name.replace(/\s*(\{[^}]*\}|\[[A-Z\d]{10}\]|\((un)?abridged\))/gi, "").trim(),
+  );
   const volume =
     LEADING_VOLUME_PATTERN.exec(dated.title) ??
-    (isInSeries ? (TRAILING_VOLUME_PATTERN.exec(dated.title) ?? BARE_VOLUME_PATTERN.exec(dated.title)) : null);
+    (isInSeries
+      ? (TRAILING_VOLUME_PATTERN.exec(dated.title) ?? BARE_VOLUME_PATTERN.exec(dated.title))
+      : null);
   const { title, year } = parseDatedTitle(volume ? dated.title.replace(volume[0], "") : dated.title);
-  return { title: trimSeparators(title) || name, year: dated.year ?? year, narrator, volumeNumber: parseDecimal(volume?.[1]) };
+  return {
+    title: trimSeparators(title) || name,
+    year: dated.year ?? year,
+    narrator,
+    volumeNumber: parseDecimal(volume?.[1]),
+  };
 }
 
 /** `segments` are "Author/Series/Book", "Author/Book" or "Book"; the last may be a file's stem. */
@@ -53,6 +63,8 @@ export function isNamedByFile(fileName: string, directories: string[]): boolean 
   const stem = cleanName(getStem(fileName));
   if (directories.length !== 1) return directories.length === 0;
   if (isGenericPartName(stem) || !/\.m4b$/i.test(fileName)) return false;
-  const [fileKey = "", directoryKey = ""] = [stem, directories[0] ?? ""].map((name) => normalizeSearchText(name).replaceAll(" ", ""));
+  const [fileKey = "", directoryKey = ""] = [stem, directories[0] ?? ""].map((name) =>
+    normalizeSearchText(name).replaceAll(" ", ""),
+  );
   return !directoryKey.includes(fileKey) && !fileKey.includes(directoryKey);
 }

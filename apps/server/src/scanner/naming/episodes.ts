@@ -1,13 +1,25 @@
 import { normalizeSearchText } from "@mantel/contract/text";
 import { parseInteger } from "../../formats/metadata";
-import { cleanVideoName, getStem, parseBracketedYear, parseVideoName, splitReleaseDetails, trimSeparators, YEAR } from "./names";
+import {
+  cleanVideoName,
+  getStem,
+  parseBracketedYear,
+  parseVideoName,
+  splitReleaseDetails,
+  trimSeparators,
+  YEAR,
+} from "./names";
 
-const SEASON_WORD = "season|series|staffel|saison|temporada|stagione|seizoen|säsong|sæson|sesong|sezon|kausi|сезон|시즌|シーズン";
+const SEASON_WORD =
+  "season|series|staffel|saison|temporada|stagione|seizoen|säsong|sæson|sesong|sezon|kausi|сезон|시즌|シーズン";
 const SEASON_DIRECTORY_PATTERN = new RegExp(
   String.raw`^(?:(?:${SEASON_WORD}|s)\s*-?(\d{1,4})(?![\de])|第?(\d{1,2})(?:季|期|\.?\s*(?:st|nd|rd|th)?\s*(?:${SEASON_WORD}))|(\d{1,2})$)`,
   "iu",
 );
-const SEASON_SUFFIX_PATTERN = new RegExp(String.raw`[\s([-]+(?:(?:${SEASON_WORD})\s*|s(?=\d\d))(\d{1,4})(?:e\d+)?(?!\w).*$`, "iu");
+const SEASON_SUFFIX_PATTERN = new RegExp(
+  String.raw`[\s([-]+(?:(?:${SEASON_WORD})\s*|s(?=\d\d))(\d{1,4})(?:e\d+)?(?!\w).*$`,
+  "iu",
+);
 
 const WORD_START = String.raw`(?<![\p{L}\p{N}])`;
 /** A range continues without spaces ("E02-E03", "E02-03") or with its letter ("E02 - E03"); "E01 1-23-45" doesn't. */
@@ -53,10 +65,14 @@ function parseSeriesName(name: string): { title: string; year?: number } {
 }
 
 function findSeriesDirectoryIndex(directories: string[], filePrefix: string): number {
-  const seasonIndex = directories.findIndex((name, index) => index > 0 && parseSeasonDirectory(name) !== undefined);
+  const seasonIndex = directories.findIndex(
+    (name, index) => index > 0 && parseSeasonDirectory(name) !== undefined,
+  );
   if (seasonIndex > 0) return seasonIndex - 1;
   const prefix = normalizeSearchText(parseVideoName(filePrefix).title);
-  const namedIndex = directories.findIndex((name) => normalizeSearchText(parseSeriesName(name).title) === prefix);
+  const namedIndex = directories.findIndex(
+    (name) => normalizeSearchText(parseSeriesName(name).title) === prefix,
+  );
   if (namedIndex >= 0) return namedIndex;
   // The root itself is a series when it holds season directories; "24" is a title.
   const [first] = directories;
@@ -97,7 +113,12 @@ export function parseEpisodeName(fileName: string, directories: string[], rootNa
   const airDate = groups.date?.replace(/\D/g, "-");
   let episodeNumber = parseInteger(groups.episode);
   // "Season 3/305.mkv" is episode 5.
-  if (!groups.season && episodeNumber && episodeNumber > 100 && Math.trunc(episodeNumber / 100) === directorySeason) {
+  if (
+    !groups.season &&
+    episodeNumber &&
+    episodeNumber > 100 &&
+    Math.trunc(episodeNumber / 100) === directorySeason
+  ) {
     episodeNumber %= 100;
   }
   const rangeLength = Number(groups.last) - Number(groups.episode);
@@ -107,7 +128,8 @@ export function parseEpisodeName(fileName: string, directories: string[], rootNa
     seriesDirectoryIndex,
     seasonNumber: parseInteger(groups.season) ?? directorySeason ?? parseInteger(airDate) ?? 1,
     episodeNumber,
-    lastEpisodeNumber: rangeLength > 0 && rangeLength <= MAXIMUM_RANGE_LENGTH ? (episodeNumber ?? 0) + rangeLength : undefined,
+    lastEpisodeNumber:
+      rangeLength > 0 && rangeLength <= MAXIMUM_RANGE_LENGTH ? (episodeNumber ?? 0) + rangeLength : undefined,
     airDate,
     title: parseEpisodeTitle(match ? match.input.slice(match.index + match[0].length) : name),
   };

@@ -1,6 +1,7 @@
 const SYSTEM_NAME_PATTERN =
   /^(\.(?!\.\.)|@(eaDir|Recycle|Recently-Snapshot|__thumb|tmp)$|#(recycle|snapshot)$|__MACOSX$|\$RECYCLE\.BIN$|System Volume Information$|lost\+found$|_UNPACK_|_FAILED_)/i;
-const EXTRAS_DIRECTORY_PATTERN = /^(extras?|featurettes?|trailers?|samples?|behind[ ._-]?the[ ._-]?scenes|deleted[ ._-]?scenes)$/i;
+const EXTRAS_DIRECTORY_PATTERN =
+  /^(extras?|featurettes?|trailers?|samples?|behind[ ._-]?the[ ._-]?scenes|deleted[ ._-]?scenes)$/i;
 /** Directly below the root, these are more likely a genre or a title. */
 const NESTED_EXTRAS_DIRECTORY_PATTERN =
   /^(interviews|scenes|shorts|clips|others?|bonus|backdrops|extrafanart|theme-music|plex versions|bdmv|video_ts)$|\.trickplay$/i;

@@ -1,8 +1,16 @@
 import { normalizeSearchText } from "@mantel/contract/text";
 import { collapseWhitespace } from "../../formats/metadata";
-import { getStem, parseVideoName, splitReleaseDetails, trimSeparators, YEAR, type TitleAndYear } from "./names";
+import {
+  getStem,
+  parseVideoName,
+  splitReleaseDetails,
+  trimSeparators,
+  YEAR,
+  type TitleAndYear,
+} from "./names";
 
-const GENERIC_NAME_PATTERN = /^(movie|film|video|main|feature|title|(cd|dis[ck]|part))?[\s_t]*\d{0,2}$|^0{3}\d\d$/i;
+const GENERIC_NAME_PATTERN =
+  /^(movie|film|video|main|feature|title|(cd|dis[ck]|part))?[\s_t]*\d{0,2}$|^0{3}\d\d$/i;
 const BRACKETED_YEAR_PATTERN = new RegExp(String.raw`[([]${YEAR}[)\]]`);
 
 export interface MovieName {
@@ -20,14 +28,24 @@ function createVersionLabel(stem: string, suffix: string): string | undefined {
 }
 
 function isMovieDirectory(directoryName: string, directory: TitleAndYear): boolean {
-  return BRACKETED_YEAR_PATTERN.test(directoryName) || (directory.year !== undefined && directory.suffix !== "");
+  return (
+    BRACKETED_YEAR_PATTERN.test(directoryName) || (directory.year !== undefined && directory.suffix !== "")
+  );
 }
 
 /** `videoCount` is the number of videos in the file's directory, which is undefined for the root. */
-export function parseMovieName(fileName: string, directoryName: string | undefined, videoCount: number): MovieName {
+export function parseMovieName(
+  fileName: string,
+  directoryName: string | undefined,
+  videoCount: number,
+): MovieName {
   const stem = getStem(fileName);
   const file = parseVideoName(stem);
-  const fileMovie = { title: file.title, year: file.year, versionLabel: createVersionLabel(stem, file.suffix) };
+  const fileMovie = {
+    title: file.title,
+    year: file.year,
+    versionLabel: createVersionLabel(stem, file.suffix),
+  };
   if (directoryName === undefined) return fileMovie;
 
   const directory = parseVideoName(directoryName);
@@ -41,5 +59,7 @@ export function parseMovieName(fileName: string, directoryName: string | undefin
   if (videoCount === 1) return directoryMovie;
 
   const [title = "", ...labels] = file.title.split(" - ");
-  return normalizeSearchText(title) === directoryTitle ? { ...directoryMovie, versionLabel: labels.join(" - ") } : fileMovie;
+  return normalizeSearchText(title) === directoryTitle
+    ? { ...directoryMovie, versionLabel: labels.join(" - ") }
+    : fileMovie;
 }

@@ -37,7 +37,9 @@ export function cleanName(name: string): string {
 export function cleanVideoName(name: string): string {
   const untagged = name.replace(PROVIDER_TAG_PATTERN, "").trim();
   if (untagged.includes(" ")) return cleanName(untagged);
-  return cleanName(untagged).replace(/(?<![\p{L}\p{N}])(?:\p{Lu}\.){2,}|\./gu, (dots) => (dots === "." ? " " : `${dots} `));
+  return cleanName(untagged).replace(/(?<![\p{L}\p{N}])(?:\p{Lu}\.){2,}|\./gu, (dots) =>
+    dots === "." ? " " : `${dots} `,
+  );
 }
 
 /** Splits a name before the first word that describes the release. */
@@ -59,7 +61,9 @@ export interface TitleAndYear {
 
 export function parseBracketedYear(name: string): TitleAndYear {
   const [, title, year, suffix = ""] = BRACKETED_YEAR_PATTERN.exec(name) ?? [];
-  return title ? { title: trimSeparators(title) || title, year: Number(year), suffix } : { title: name, suffix: "" };
+  return title
+    ? { title: trimSeparators(title) || title, year: Number(year), suffix }
+    : { title: name, suffix: "" };
 }
 
 /** Reads "Title (2019) - 1080p" and "Title.2019.1080p". A number past next year belongs to the title. */
@@ -71,14 +75,24 @@ export function parseVideoName(rawName: string): TitleAndYear {
   const title = splitReleaseDetails(name)[0] || name;
   const latestYear = new Date().getFullYear() + 1;
   const year = [...title.matchAll(BARE_YEAR_PATTERN)].findLast((match) => Number(match[0]) <= latestYear);
-  if (!year) return { title: trimSeparators(title.replace(/\[[^\]]*\]?\s*$/, "")) || name, suffix: name.slice(title.length) };
-  return { title: trimSeparators(title.slice(0, year.index)) || name, year: Number(year[0]), suffix: name.slice(year.index + 4) };
+  if (!year)
+    return {
+      title: trimSeparators(title.replace(/\[[^\]]*\]?\s*$/, "")) || name,
+      suffix: name.slice(title.length),
+    };
+  return {
+    title: trimSeparators(title.slice(0, year.index)) || name,
+    year: Number(year[0]),
+    suffix: name.slice(year.index + 4),
+  };
 }
 
 /** Splits "Album (Disc 2)" or "CD2". */
 export function splitDiscNumber(name: string): { title: string; discNumber?: number } {
   const match = DISC_PATTERN.exec(name);
-  return match ? { title: trimSeparators(name.slice(0, match.index)), discNumber: Number(match[1]) } : { title: name };
+  return match
+    ? { title: trimSeparators(name.slice(0, match.index)), discNumber: Number(match[1]) }
+    : { title: name };
 }
 
 /** The number of a directory such as "CD1", "Disc 2 - Live" or "Title (Disc 2)". */

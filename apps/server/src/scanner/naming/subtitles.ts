@@ -38,11 +38,17 @@ function parseLanguage(token: string): string | undefined {
 export function parseSubtitleName(sidecarPath: string, videoStem: string, position: number): SubtitleStream {
   const stem = getStem(sidecarPath).normalize();
   const hasVideoName = stem.toLowerCase().startsWith(videoStem.normalize().toLowerCase());
-  const words = stem.slice(hasVideoName ? videoStem.normalize().length : 0).split(/[._\s()[\]]+/).filter((word) => /\p{L}/u.test(word));
+  const words = stem
+    .slice(hasVideoName ? videoStem.normalize().length : 0)
+    .split(/[._\s()[\]]+/)
+    .filter((word) => /\p{L}/u.test(word));
   const tokens = words.map((word) => word.toLowerCase().replace(/^-/, ""));
   // "hi" is Hindi when it stands alone, and "hearing impaired" beside another language.
-  const languageToken = tokens.find((token) => token !== "hi" && parseLanguage(token)) ?? tokens.find((token) => token === "hi");
-  const flags = tokens.filter((token) => token !== languageToken && (token === "hi" || FLAG_PATTERN.test(token)));
+  const languageToken =
+    tokens.find((token) => token !== "hi" && parseLanguage(token)) ?? tokens.find((token) => token === "hi");
+  const flags = tokens.filter(
+    (token) => token !== languageToken && (token === "hi" || FLAG_PATTERN.test(token)),
+  );
   const titleWords = words.filter((_word, index) => ![languageToken, ...flags].includes(tokens[index]));
   return {
     index: FIRST_SIDECAR_INDEX + position,

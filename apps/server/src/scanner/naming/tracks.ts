@@ -1,12 +1,23 @@
 import { parseInteger, type Metadata } from "../../formats/metadata";
-import { cleanName, getStem, parseBracketedYear, parseDiscDirectory, splitDiscNumber, trimSeparators, YEAR } from "./names";
+import {
+  cleanName,
+  getStem,
+  parseBracketedYear,
+  parseDiscDirectory,
+  splitDiscNumber,
+  trimSeparators,
+  YEAR,
+} from "./names";
 
 const TRACK_PATTERNS = [
   /^(?<disc>\d{1,2})[-.](?<track>\d{2,3})(?:[\s._-]+(?<title>.*))?$/s,
   /^(?:track\s*)?(?<track>\d{1,3})(?:(?:\s*[-–._)]\s*|\s+)(?<title>.*))?$/is,
   /\s-\s(?:(?<disc>\d{1,2})-)?(?<track>\d{2,3})(?:\s-\s|\.?\s)(?<title>.+)$/s,
 ];
-const LEADING_YEAR_PATTERN = new RegExp(String.raw`^(?:[([](${YEAR})[)\]]\s*-?|(${YEAR})\s*[-–.]\s)\s*(.+)$`, "s");
+const LEADING_YEAR_PATTERN = new RegExp(
+  String.raw`^(?:[([](${YEAR})[)\]]\s*-?|(${YEAR})\s*[-–.]\s)\s*(.+)$`,
+  "s",
+);
 
 /** `path` is a file name, possibly below a disc directory. */
 export function parseTrackName(path: string): Metadata & { title: string } {
@@ -37,9 +48,17 @@ export interface AlbumName {
 export function parseAlbumName(directories: string[]): AlbumName {
   const [albumDirectory, artistDirectory] = directories.slice(-2).reverse().map(cleanName);
   if (albumDirectory === undefined) return {};
-  const { title: name, discNumber } = splitDiscNumber(albumDirectory.replace(/\s*\[(?!\d{4}\])[^\]]*\]$/, ""));
+  const { title: name, discNumber } = splitDiscNumber(
+    albumDirectory.replace(/\s*\[(?!\d{4}\])[^\]]*\]$/, ""),
+  );
   const [prefix, ...rest] = name.split(" - ");
-  const startsWithArtist = rest.length > 0 && (artistDirectory ? prefix === artistDirectory : !/^\d{4}$/.test(prefix ?? ""));
+  const startsWithArtist =
+    rest.length > 0 && (artistDirectory ? prefix === artistDirectory : !/^\d{4}$/.test(prefix ?? ""));
   const { title, year } = parseDatedTitle(startsWithArtist ? rest.join(" - ") : name);
-  return { title: title || albumDirectory, year, discNumber, artist: startsWithArtist ? prefix : artistDirectory };
+  return {
+    title: title || albumDirectory,
+    year,
+    discNumber,
+    artist: startsWithArtist ? prefix : artistDirectory,
+  };
 }

@@ -7,5 +7,7 @@ import type { Database } from "../../database/connection";
  */
 export async function lockCatalog(transaction: Database): Promise<void> {
   // Compiling a plan takes longer than these statements run.
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('mantel.catalog')), set_config('jit', 'off', true)`);
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtext('mantel.catalog')), set_config('jit', 'off', true)`,
+  );
 }

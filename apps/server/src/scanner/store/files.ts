@@ -8,11 +8,16 @@ import type { FileEntry } from "../walk";
 import type { FileDraft } from "../works";
 import { isAnyOf } from "./upsert";
 
-export interface ScannedFile extends Pick<MediaFileRow, "rootPath" | "fingerprint" | "contentHash" | "status" | "error"> {
+export interface ScannedFile extends Pick<
+  MediaFileRow,
+  "rootPath" | "fingerprint" | "contentHash" | "status" | "error"
+> {
   entry: FileEntry;
 }
 
-export type KnownFile = Pick<MediaFileRow, "id" | "itemId" | "relativePath" | "contentHash"> & { hasMoved?: boolean };
+export type KnownFile = Pick<MediaFileRow, "id" | "itemId" | "relativePath" | "contentHash"> & {
+  hasMoved?: boolean;
+};
 
 const knownFileColumns = {
   id: mediaFiles.id,
@@ -22,22 +27,47 @@ const knownFileColumns = {
 };
 
 /** Finds the row of each file, all of one root: by its path, or else a missing file with its content. Keyed by path. */
-export async function matchFiles(database: Database, libraryId: string, files: ScannedFile[]): Promise<Map<string, KnownFile>> {
+export async function matchFiles(
+  database: Database,
+  libraryId: string,
+  files: ScannedFile[],
+): Promise<Map<string, KnownFile>> {
   const isInLibrary = eq(mediaFiles.libraryId, libraryId);
   const rowsAtPath = await database
     .select(knownFileColumns)
     .from(mediaFiles)
-    .where(and(isInLibrary, eq(mediaFiles.rootPath, files[0]?.rootPath ?? ""), isAnyOf(mediaFiles.relativePath, files.map(({ entry }) => entry.path))));
+    .where(
+      and(
+        isInLibrary,
+        eq(mediaFiles.rootPath, files[0]?.rootPath ?? ""),
+        isAnyOf(
+          mediaFiles.relativePath,
+          files.map(({ entry }) => entry.path),
+        ),
+      ),
+    );
   const matches = new Map<string, KnownFile>(rowsAtPath.map((row) => [row.relativePath, row]));
 
   const newFiles = files.filter(({ entry }) => !matches.has(entry.path));
   const missingRows = await database
     .select(knownFileColumns)
     .from(mediaFiles)
-    .where(and(isInLibrary, eq(mediaFiles.status, "missing"), isAnyOf(mediaFiles.contentHash, newFiles.map(({ contentHash }) => contentHash))))
+    .where(
+      and(
+        isInLibrary,
+        eq(mediaFiles.status, "missing"),
+        isAnyOf(
+          mediaFiles.contentHash,
+          newFiles.map(({ contentHash }) => contentHash),
+        ),
+      ),
+    )
     .orderBy(mediaFiles.relativePath);
   const matchedIds = new Set(rowsAtPath.map(({ id }) => id));
-  const candidatesByHash = groupBy(missingRows.filter(({ id }) => !matchedIds.has(id)), ({ contentHash }) => contentHash);
+  const candidatesByHash = groupBy(
+    missingRows.filter(({ id }) => !matchedIds.has(id)),
+    ({ contentHash }) => contentHash,
+  );
   for (const { entry, contentHash } of newFiles) {
     const candidates: KnownFile[] = candidatesByHash.get(contentHash) ?? [];
     // Among identical copies, the one of the same name is the one that moved.

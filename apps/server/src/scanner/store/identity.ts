@@ -49,7 +49,10 @@ function selectItems(database: Database, condition: SQL): Promise<KnownItem[]> {
   return database.select(knownItemColumns).from(items).where(condition).orderBy(items.missing, items.addedAt);
 }
 
-async function loadWithAncestors(database: Database, itemIds: (string | null)[]): Promise<Map<string | null, KnownItem>> {
+async function loadWithAncestors(
+  database: Database,
+  itemIds: (string | null)[],
+): Promise<Map<string | null, KnownItem>> {
   const itemsById = new Map<string | null, KnownItem>();
   let pendingIds = itemIds.filter(Boolean);
   while (pendingIds.length > 0) {
@@ -61,7 +64,11 @@ async function loadWithAncestors(database: Database, itemIds: (string | null)[])
 }
 
 /** Parents precede their children. */
-function buildNodes(works: Work[], getPreviousItems: (work: Work) => KnownItem[], itemsById: Map<string | null, KnownItem>): ItemNode[] {
+function buildNodes(
+  works: Work[],
+  getPreviousItems: (work: Work) => KnownItem[],
+  itemsById: Map<string | null, KnownItem>,
+): ItemNode[] {
   const nodes = new Map<string | ItemDraft, ItemNode>();
 
   function addNode(draft: ItemDraft, parent: ItemNode | undefined): ItemNode {
@@ -69,14 +76,22 @@ function buildNodes(works: Work[], getPreviousItems: (work: Work) => KnownItem[]
     const node = nodes.get(key) ?? { id: randomUUID(), draft, parent, works: [], previousItems: new Set() };
     if (node.draft !== draft) {
       const { metadata, artwork = draft.artwork, backdrop = draft.backdrop } = node.draft;
-      node.draft = { ...node.draft, artwork, backdrop, metadata: resolveMetadata({ sidecar: metadata, path: draft.metadata }) };
+      node.draft = {
+        ...node.draft,
+        artwork,
+        backdrop,
+        metadata: resolveMetadata({ sidecar: metadata, path: draft.metadata }),
+      };
     }
     nodes.set(key, node);
     return node;
   }
 
   for (const work of works) {
-    const leaf = addNode(work.item, work.ancestors.reduceRight<ItemNode | undefined>((parent, draft) => addNode(draft, parent), undefined));
+    const leaf = addNode(
+      work.item,
+      work.ancestors.reduceRight<ItemNode | undefined>((parent, draft) => addNode(draft, parent), undefined),
+    );
     leaf.works.push(work);
     for (const previousLeaf of getPreviousItems(work)) {
       let [node, previous]: [ItemNode | undefined, KnownItem | undefined] = [leaf, previousLeaf];
@@ -90,7 +105,11 @@ function buildNodes(works: Work[], getPreviousItems: (work: Work) => KnownItem[]
 }
 
 /** Those of `itemIds` that still have a file, of their own or of a descendant, other than `batchFileIds`. */
-async function findOccupiedItems(database: Database, itemIds: string[], batchFileIds: string[]): Promise<Set<string>> {
+async function findOccupiedItems(
+  database: Database,
+  itemIds: string[],
+  batchFileIds: string[],
+): Promise<Set<string>> {
   if (itemIds.length === 0) return new Set();
   const { rows } = await database.execute<{ id: string }>(sql`
     select root.id from unnest(${sql.param([...new Set(itemIds)])}::uuid[]) as root(id) where exists (
@@ -107,9 +126,17 @@ async function findOccupiedItems(database: Database, itemIds: string[], batchFil
 }
 
 /** Decides which existing item each work and each of its parents continues, so that progress and collections survive. */
-export async function identifyItems(database: Database, libraryId: string, works: Work[], knownFiles: Map<string, KnownFile>): Promise<ItemNode[]> {
+export async function identifyItems(
+  database: Database,
+  libraryId: string,
+  works: Work[],
+  knownFiles: Map<string, KnownFile>,
+): Promise<ItemNode[]> {
   const files = [...knownFiles.values()];
-  const itemsById = await loadWithAncestors(database, files.map(({ itemId }) => itemId));
+  const itemsById = await loadWithAncestors(
+    database,
+    files.map(({ itemId }) => itemId),
+  );
   const getPreviousItems = (work: Work): KnownItem[] =>
     work.files.flatMap(({ entry }) => itemsById.get(knownFiles.get(entry.path)?.itemId ?? null) ?? []);
   const nodes = buildNodes(works, getPreviousItems, itemsById);
@@ -124,19 +151,40 @@ export async function identifyItems(database: Database, libraryId: string, works
   }
 
   // 1. Unchanged: the files' previous item has the same key.
-  let unclaimed = claimItems(({ draft, previousItems }) => [...previousItems].filter(({ naturalKey }) => naturalKey === draft.naturalKey));
-  const rowsWithKey = await selectItems(database, isAnyOf(items.naturalKey, unclaimed.map(({ draft }) => draft.naturalKey)));
-  const itemsByKey = groupBy(rowsWithKey.filter((row) => row.libraryId === libraryId), ({ naturalKey }) => naturalKey);
+  let unclaimed = claimItems(({ draft, previousItems }) =>
+    [...previousItems].filter(({ naturalKey }) => naturalKey === draft.naturalKey),
+  );
+  const rowsWithKey = await selectItems(
+    database,
+    isAnyOf(
+      items.naturalKey,
+      unclaimed.map(({ draft }) => draft.naturalKey),
+    ),
+  );
+  const itemsByKey = groupBy(
+    rowsWithKey.filter((row) => row.libraryId === libraryId),
+    ({ naturalKey }) => naturalKey,
+  );
   const getItemsWithKey = ({ draft }: ItemNode): KnownItem[] => itemsByKey.get(draft.naturalKey) ?? [];
 
   // 2. Another version or child of a visible item.
-  unclaimed = claimItems((node) => getItemsWithKey(node).filter(({ kind, missing }) => isSharedKind(kind) && !missing));
-  const candidateIds = unclaimed.flatMap((node) => [...node.previousItems, ...getItemsWithKey(node)].map(({ id }) => id));
-  const occupiedIds = await findOccupiedItems(database, candidateIds, files.map(({ id }) => id));
+  unclaimed = claimItems((node) =>
+    getItemsWithKey(node).filter(({ kind, missing }) => isSharedKind(kind) && !missing),
+  );
+  const candidateIds = unclaimed.flatMap((node) =>
+    [...node.previousItems, ...getItemsWithKey(node)].map(({ id }) => id),
+  );
+  const occupiedIds = await findOccupiedItems(
+    database,
+    candidateIds,
+    files.map(({ id }) => id),
+  );
 
   // 3. Renamed or retagged: no other file is left in the previous item.
   claimItems(({ previousItems }) => [...previousItems].filter(({ id }) => !occupiedIds.has(id)));
   // 4. A replacement for an item whose files are gone.
-  claimItems((node) => getItemsWithKey(node).filter(({ id, kind }) => isSharedKind(kind) || !occupiedIds.has(id)));
+  claimItems((node) =>
+    getItemsWithKey(node).filter(({ id, kind }) => isSharedKind(kind) || !occupiedIds.has(id)),
+  );
   return nodes;
 }

@@ -6,13 +6,20 @@ import type { ItemNode } from "./identity";
 
 const BOOK_KINDS = new Set<ItemKind>(["audiobook", "ebook", "comic"]);
 
-type LayeredItem = Pick<ItemRow, "kind" | "artist" | "author" | "seriesTitle" | "scannedMetadata" | "connectedMetadata" | "edits">;
+type LayeredItem = Pick<
+  ItemRow,
+  "kind" | "artist" | "author" | "seriesTitle" | "scannedMetadata" | "connectedMetadata" | "edits"
+>;
 type ResolvedColumns = TitleKeys & Pick<ItemRow, "title" | "year" | "overview" | "genres" | "ownArtworkId">;
 
 /** The columns that follow from an item's three stored layers. */
 export function resolveItemColumns(item: LayeredItem): ResolvedColumns {
   const { kind, artist, author, seriesTitle } = item;
-  const resolved = resolveMetadata({ edits: item.edits, connected: item.connectedMetadata, sidecar: item.scannedMetadata });
+  const resolved = resolveMetadata({
+    edits: item.edits,
+    connected: item.connectedMetadata,
+    sidecar: item.scannedMetadata,
+  });
   const title = resolved.title ?? "Untitled";
   return {
     title,
@@ -20,13 +27,25 @@ export function resolveItemColumns(item: LayeredItem): ResolvedColumns {
     overview: resolved.overview ?? null,
     genres: resolved.genres ?? [],
     ownArtworkId: resolved.artworkId ?? null,
-    ...createTitleKeys({ title, artist, author: author === artist ? null : author, seriesTitle: BOOK_KINDS.has(kind) ? seriesTitle : null }),
+    ...createTitleKeys({
+      title,
+      artist,
+      author: author === artist ? null : author,
+      seriesTitle: BOOK_KINDS.has(kind) ? seriesTitle : null,
+    }),
   };
 }
 
 export type ScannedItemRow = Omit<
   ItemRow,
-  "addedAt" | "childCount" | "thumbhash" | "tint" | "linkedEditionId" | "linkMode" | "edits" | "connectedMetadata"
+  | "addedAt"
+  | "childCount"
+  | "thumbhash"
+  | "tint"
+  | "linkedEditionId"
+  | "linkMode"
+  | "edits"
+  | "connectedMetadata"
 >;
 
 export interface ScannedArtwork {
@@ -43,13 +62,20 @@ function getInheritedColumns(kind: ItemKind, parent: ScannedItemRow | undefined)
   return kind === "episode" ? { backdropId, seriesId, seriesTitle } : {};
 }
 
-export function createItemRow(libraryId: string, node: ItemNode, artwork: ScannedArtwork, parent: ScannedItemRow | undefined): ScannedItemRow {
+export function createItemRow(
+  libraryId: string,
+  node: ItemNode,
+  artwork: ScannedArtwork,
+  parent: ScannedItemRow | undefined,
+): ScannedItemRow {
   const { draft, known } = node;
   const { kind, metadata } = draft;
   const inherited = getInheritedColumns(kind, parent);
   // A file that joins a visible item adds to what the item's other files have said.
   const isJoining = known !== undefined && !known.missing && !node.previousItems.has(known);
-  const { title, year, overview, genres } = isJoining ? resolveMetadata({ sidecar: metadata, path: known.scannedMetadata }) : metadata;
+  const { title, year, overview, genres } = isJoining
+    ? resolveMetadata({ sidecar: metadata, path: known.scannedMetadata })
+    : metadata;
   const searchable = {
     kind,
     artist: metadata.artist ?? null,
@@ -57,7 +83,11 @@ export function createItemRow(libraryId: string, node: ItemNode, artwork: Scanne
     seriesTitle: inherited.seriesTitle ?? metadata.seriesTitle ?? null,
     scannedMetadata: { title, year, overview, genres, artworkId: artwork.artworkId },
   };
-  const resolved = resolveItemColumns({ ...searchable, edits: known?.edits ?? null, connectedMetadata: known?.connectedMetadata ?? null });
+  const resolved = resolveItemColumns({
+    ...searchable,
+    edits: known?.edits ?? null,
+    connectedMetadata: known?.connectedMetadata ?? null,
+  });
   return {
     id: node.id,
     libraryId,
@@ -85,7 +115,11 @@ export function createItemRow(libraryId: string, node: ItemNode, artwork: Scanne
     durationMs: draft.durationMs ?? null,
     pageCount: draft.pageCount ?? null,
     // An artist or a gallery keeps what it took from a child until that is derived again.
-    artworkId: resolved.ownArtworkId ?? inherited.artworkId ?? (kind === "artist" || kind === "gallery" ? known?.artworkId : null) ?? null,
+    artworkId:
+      resolved.ownArtworkId ??
+      inherited.artworkId ??
+      (kind === "artist" || kind === "gallery" ? known?.artworkId : null) ??
+      null,
     ownBackdropId: artwork.backdropId ?? null,
     backdropId: artwork.backdropId ?? inherited.backdropId ?? null,
   };

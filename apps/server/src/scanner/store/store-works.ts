@@ -18,15 +18,22 @@ const MAXIMUM_SUMMARIZED_CHILD_COUNT = 1000;
 const MAXIMUM_CHAPTER_TITLE_LENGTH = 500;
 
 /** The previous artwork that this batch didn't see but whose file is unchanged, as in another directory of an album. */
-async function findRetainedArtwork(database: Database, nodes: ItemNode[]): Promise<Set<string | null | undefined>> {
+async function findRetainedArtwork(
+  database: Database,
+  nodes: ItemNode[],
+): Promise<Set<string | null | undefined>> {
   const artworkIds = nodes
     .filter(({ draft }) => isSharedKind(draft.kind))
-    .flatMap(({ draft, known }) => [draft.artwork ? null : known?.scannedMetadata.artworkId, draft.backdrop ? null : known?.ownBackdropId]);
+    .flatMap(({ draft, known }) => [
+      draft.artwork ? null : known?.scannedMetadata.artworkId,
+      draft.backdrop ? null : known?.ownBackdropId,
+    ]);
   const retainedIds = new Set<string>();
   if (!artworkIds.some(Boolean)) return retainedIds;
   for (const { id, source } of await database.select().from(artwork).where(isAnyOf(artwork.id, artworkIds))) {
     const stats = await stat(source.path).catch(() => undefined);
-    if (stats?.size === source.sizeBytes && Math.trunc(stats.mtimeMs) === source.modifiedAtMs) retainedIds.add(id);
+    if (stats?.size === source.sizeBytes && Math.trunc(stats.mtimeMs) === source.modifiedAtMs)
+      retainedIds.add(id);
   }
   return retainedIds;
 }
@@ -35,7 +42,10 @@ async function storeItems(database: Database, libraryId: string, nodes: ItemNode
   const retainedIds = await findRetainedArtwork(database, nodes);
   const artworkRows = new Map<string, Artwork>();
 
-  function chooseArtworkId(source: ArtworkSource | undefined, previousId: string | null | undefined): string | undefined {
+  function chooseArtworkId(
+    source: ArtworkSource | undefined,
+    previousId: string | null | undefined,
+  ): string | undefined {
     if (!source) return previousId && retainedIds.has(previousId) ? previousId : undefined;
     const id = createDigest(JSON.stringify(source));
     artworkRows.set(id, { id, source });
@@ -53,7 +63,12 @@ async function storeItems(database: Database, libraryId: string, nodes: ItemNode
 }
 
 async function storeChapters(database: Database, leaves: ItemNode[]): Promise<void> {
-  await database.delete(chapters).where(isAnyOf(chapters.itemId, leaves.map(({ known }) => known?.id)));
+  await database.delete(chapters).where(
+    isAnyOf(
+      chapters.itemId,
+      leaves.map(({ known }) => known?.id),
+    ),
+  );
   const rows = leaves.flatMap(({ id: itemId, works }) =>
     (works[0]?.chapters ?? []).map(({ title, depth = 0, startMs = null, textLocator = null }, index) => ({
       title: title.trim().slice(0, MAXIMUM_CHAPTER_TITLE_LENGTH) || `Chapter ${index + 1}`,
@@ -64,7 +79,12 @@ async function storeChapters(database: Database, leaves: ItemNode[]): Promise<vo
 }
 
 /** Writes one batch. `files` lists all of its files, including the unreadable ones that no work has. */
-export async function storeWorks(transaction: Database, libraryId: string, works: Work[], files: ScannedFile[]): Promise<{ movedFileCount: number }> {
+export async function storeWorks(
+  transaction: Database,
+  libraryId: string,
+  works: Work[],
+  files: ScannedFile[],
+): Promise<{ movedFileCount: number }> {
   await lockCatalog(transaction);
   const knownFiles = await matchFiles(transaction, libraryId, files);
   const nodes = await identifyItems(transaction, libraryId, works, knownFiles);
@@ -73,14 +93,21 @@ export async function storeWorks(transaction: Database, libraryId: string, works
   const leaves = nodes.filter((node) => node.works.length > 0);
   await storeChapters(transaction, leaves);
   const drafts = new Map(
-    leaves.flatMap((node) => node.works.flatMap((work) => work.files.map((file) => [file.entry.path, { ...file, itemId: node.id }]))),
+    leaves.flatMap((node) =>
+      node.works.flatMap((work) => work.files.map((file) => [file.entry.path, { ...file, itemId: node.id }])),
+    ),
   );
-  const fileRows = files.map((file) => createFileRow(libraryId, file, knownFiles.get(file.entry.path), drafts.get(file.entry.path)));
+  const fileRows = files.map((file) =>
+    createFileRow(libraryId, file, knownFiles.get(file.entry.path), drafts.get(file.entry.path)),
+  );
   await upsertRows(transaction, mediaFiles, fileRows);
 
   const parentIds = nodes
-    .filter((node) => node.works.length === 0 && (node.known?.childCount ?? 0) < MAXIMUM_SUMMARIZED_CHILD_COUNT)
+    .filter(
+      (node) => node.works.length === 0 && (node.known?.childCount ?? 0) < MAXIMUM_SUMMARIZED_CHILD_COUNT,
+    )
     .map(({ id }) => id);
-  if (parentIds.length > 0) await summarizeChildren(transaction, sql`item.id = any(${sql.param(parentIds)}::uuid[])`);
+  if (parentIds.length > 0)
+    await summarizeChildren(transaction, sql`item.id = any(${sql.param(parentIds)}::uuid[])`);
   return { movedFileCount: [...knownFiles.values()].filter(({ hasMoved }) => hasMoved).length };
 }

@@ -1,0 +1,100 @@
+import type { ChapterPair, LinkMode } from "@mantel/contract/editions";
+import { and, eq, inArray, isNotNull, or, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { chapters, items, mediaFiles } from "../catalog/schema";
+import type { Database } from "../database/connection";
+import { prepareOnce } from "../database/queries";
+import { lockCatalog } from "../scanner/store/catalog-lock";
+import { alignEditions } from "./alignment";
+import { mergeProgress } from "./merge-progress";
+import { editionLinks, type EditionLinkRow, type EditionPair } from "./schema";
+
+export const IS_ACTIVE_LINK = isNotNull(editionLinks.linkMode);
+
+export function isLinkOf({ ebookId, audiobookId }: EditionPair): SQL | undefined {
+  return and(eq(editionLinks.ebookId, ebookId), eq(editionLinks.audiobookId, audiobookId));
+}
+
+/** Changes when a file or a chapter of either edition does. */
+export function selectSourceDigest(ebookId: string | PgColumn, audiobookId: string | PgColumn): SQL<string> {
+  return sql<string>`md5(concat(
+    (select string_agg(concat_ws(' ', file.size_bytes, file.modified_at_ms), ' ' order by file.id)
+      from ${mediaFiles} as file where file.item_id in (${ebookId}, ${audiobookId}) and file.status = 'indexed'),
+    (select string_agg(concat_ws(' ', chapter.title, chapter.start_ms), ' ' order by chapter.item_id, chapter.index)
+      from ${chapters} as chapter where chapter.item_id in (${ebookId}, ${audiobookId}))
+  ))`;
+}
+
+const getLinkStatement = prepareOnce((database) => {
+  const itemId = sql.placeholder("itemId");
+  return database
+    .select()
+    .from(editionLinks)
+    .where(and(IS_ACTIVE_LINK, or(eq(editionLinks.ebookId, itemId), eq(editionLinks.audiobookId, itemId))))
+    .prepare("edition_link_of_item");
+});
+
+export async function findLink(database: Database, itemId: string): Promise<EditionLinkRow | undefined> {
+  const [link] = await getLinkStatement(database).execute({ itemId });
+  return link;
+}
+
+/** Each edition keeps its copy of the progress record, so nobody loses a position. */
+export async function deactivateLinks(transaction: Database, itemIds: string[]): Promise<void> {
+  await lockCatalog(transaction);
+  const links = await transaction
+    .update(editionLinks)
+    .set({ linkMode: null })
+    .where(
+      and(
+        IS_ACTIVE_LINK,
+        or(inArray(editionLinks.ebookId, itemIds), inArray(editionLinks.audiobookId, itemIds)),
+      ),
+    )
+    .returning({ ebookId: editionLinks.ebookId, audiobookId: editionLinks.audiobookId });
+  const linkedIds = links.flatMap(({ ebookId, audiobookId }) => [ebookId, audiobookId]);
+  await transaction
+    .update(items)
+    .set({ linkedEditionId: null, linkMode: null })
+    .where(inArray(items.id, linkedIds));
+}
+
+export interface LinkSettings extends EditionPair {
+  linkMode: LinkMode;
+  isAutomatic: boolean;
+  manualPairs: ChapterPair[] | null;
+}
+
+/** Aligns and links a pair, in place of any link that either edition has. Call it under `lockCatalog`. */
+export async function saveLink(
+  transaction: Database,
+  settings: LinkSettings,
+): Promise<{ usesManualPairs: boolean }> {
+  const { ebookId, audiobookId, linkMode, isAutomatic, manualPairs } = settings;
+  const previousLink = await findLink(transaction, ebookId);
+  const wasShared = previousLink?.audiobookId === audiobookId && previousLink.linkMode === "shared";
+  const { alignment, usesManualPairs } = await alignEditions(transaction, settings, manualPairs);
+
+  await deactivateLinks(transaction, [ebookId, audiobookId]);
+  const values = {
+    linkMode,
+    isAutomatic,
+    manualPairs,
+    alignment,
+    sourceDigest: selectSourceDigest(ebookId, audiobookId),
+  };
+  await transaction
+    .insert(editionLinks)
+    .values({ ebookId, audiobookId, ...values })
+    .onConflictDoUpdate({ target: [editionLinks.ebookId, editionLinks.audiobookId], set: values });
+  await transaction
+    .update(items)
+    .set({ linkedEditionId: audiobookId, linkMode })
+    .where(eq(items.id, ebookId));
+  await transaction
+    .update(items)
+    .set({ linkedEditionId: ebookId, linkMode })
+    .where(eq(items.id, audiobookId));
+  if (linkMode === "shared" && !wasShared) await mergeProgress(transaction, settings, alignment);
+  return { usesManualPairs };
+}
