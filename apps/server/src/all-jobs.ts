@@ -1,7 +1,14 @@
 import { analyzeArtworkJob } from "./artwork/analysis-job";
 import type { Job } from "./jobs/job";
+import { PLAYBACK_JOBS } from "./playback/jobs";
 import { indexBatchJob } from "./scanner/batches";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
 
-export const ALL_JOBS: Job<never>[] = [scanLibraryJob, indexBatchJob, scheduleScansJob, analyzeArtworkJob];
+export const ALL_JOBS: Job<never>[] = [
+  scanLibraryJob,
+  indexBatchJob,
+  scheduleScansJob,
+  analyzeArtworkJob,
+  ...PLAYBACK_JOBS,
+];
