@@ -69,7 +69,7 @@ export default defineConfig(
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
   {
-    files: ["apps/mobile/{index.tsx,src/**}", "packages/contract/src/**"],
+    files: ["apps/mobile/{index.tsx,src/**/*.{ts,tsx}}", "packages/contract/src/**"],
     ignores: UNTYPED_FILES,
     rules: {
       "no-restricted-globals": [
