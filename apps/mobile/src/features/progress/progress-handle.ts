@@ -20,6 +20,8 @@ export class ProgressHandle {
   private isPlaying = false;
   private isClosed = false;
   private lastWriteTimeMs = 0;
+  /** Includes ignored ticks, which still tell where the player is. */
+  private lastTickMs = 0;
   /** Where the player is, or is seeking to. */
   private playerPosition: Position;
   /** Positions that the player may still report until its seek completes. It loads at 0. */
@@ -62,6 +64,7 @@ export class ProgressHandle {
   /** A playback tick. Ignored while paused and until a seek completes; written every 10 s. */
   reportPosition(input: PositionInput): void {
     const position = createPosition(input);
+    this.lastTickMs = position.positionMs ?? 0;
     if (!this.isPlaying || this.isFromBeforeSeek(position)) return;
     this.positionsBeforeSeekMs = [];
     this.playerPosition = position;
@@ -125,9 +128,8 @@ export class ProgressHandle {
   }
 
   private expectSeek(target: Position): void {
-    if (this.playerPosition.positionMs !== null) {
-      this.positionsBeforeSeekMs.push(this.playerPosition.positionMs);
-    }
+    // For a position without a time, such as that of an unplayed item marked done, the player is at 0.
+    this.positionsBeforeSeekMs.push(this.playerPosition.positionMs ?? 0, this.lastTickMs);
     this.playerPosition = target;
   }
 

@@ -91,6 +91,20 @@ test("a tick from before the adoption's seek is ignored", async () => {
   expect(handle.position).toEqual(createPositionAt(30));
 });
 
+test("a tick at 0 is ignored after adopting a record without a time, then one with a time", async () => {
+  const device = createDevice();
+  const { handle } = await device.startPlayer();
+  handle.reportPosition(createPositionAt(10));
+  device.record = { ...NEWER_RECORD, positionMs: null, percent: 0, completed: true };
+  await handle.checkServer();
+  device.record = createRecord(30, "2025-01-03T00:00:00.000Z");
+  await handle.checkServer();
+
+  handle.reportPosition(createPositionAt(0));
+
+  expect(handle.position).toEqual(createPositionAt(30));
+});
+
 test("a second player of the same record pauses the first, which later resumes from the shared position", async () => {
   const device = createDevice();
   const first = await device.startPlayer();
