@@ -31,10 +31,10 @@ test("a movie plays, pauses and resumes from the Continue row", async ({ openApp
   await page.getByRole("button", { name: "Close player" }).click();
 
   await page.getByRole("button", { name: "Back" }).click();
-  await page
-    .getByLabel(new RegExp(`${TITLE}.*left`))
-    .first()
-    .click();
+  // The movie's card in Continue comes before its card in the recently added row.
+  const cards = page.getByLabel(new RegExp(`${TITLE}.*left`));
+  await expect(cards).toHaveCount(2);
+  await cards.first().click();
 
   await waitForPlayback(page, 19.5 * 60);
   expect(await getVideoSeconds(page)).toBeLessThan(21 * 60);
