@@ -1,5 +1,5 @@
 import type { Page } from "@mantel/contract/common";
-import { useFocusEffect } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useCallback, useMemo, useRef, useState } from "react";
 import useSWR from "swr";
@@ -53,16 +53,17 @@ async function fetchResource<Data>(
 
 /** Refetches when the screen regains focus, and on the connection's revalidations while it has focus. */
 function useRevalidation(connection: Connection | null, mutate: () => Promise<unknown>): void {
-  const hasLostFocus = useRef(false);
+  // A screen can mount below another one, as Home does under a deep link.
+  const wasUnfocused = useRef(!useNavigation().isFocused());
   const latestMutate = useRef(mutate);
   latestMutate.current = mutate;
   useFocusEffect(
     useCallback(() => {
       const revalidate = (): void => void latestMutate.current();
-      if (hasLostFocus.current) revalidate();
+      if (wasUnfocused.current) revalidate();
       const unsubscribe = connection?.revalidations.subscribe(revalidate);
       return () => {
-        hasLostFocus.current = true;
+        wasUnfocused.current = true;
         unsubscribe?.();
       };
     }, [connection]),
