@@ -103,7 +103,7 @@ test("marking a season done can be undone", async ({ openApp, server }) => {
 
   await page.getByRole("button", { name: "Mark season done" }).click();
   await expect(page.getByRole("button", { name: "Mark season not done" })).toBeVisible();
-  await page.getByRole("button", { name: "Undo" }).click();
+  await page.getByRole("button", { name: "Undo", exact: true }).click();
 
   await expect(page.getByRole("button", { name: "Resume S2 E" })).toBeVisible();
 });

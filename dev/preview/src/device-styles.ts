@@ -13,6 +13,8 @@ export function applyDeviceStyles(device: Device): void {
   styleElement.textContent = `
     ${createInsetRule("portrait", device.portraitInsets)}
     ${createInsetRule("landscape", device.landscapeInsets)}
+    /* A covered screen keeps its size on a phone; at zero size, a list would lose its scroll position. */
+    [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
     * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
     input, textarea${device.formFactor === "tv" ? ", :focus" : ""} { outline: none; }
   `;
