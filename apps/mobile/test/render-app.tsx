@@ -10,7 +10,7 @@ import { createStoredSession } from "./stored-session";
 const ROUTES_DIRECTORY = path.join(__dirname, "../src/routes");
 
 // The first render of a route also compiles it.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 90_000 });
 
 function storeSession(platform, user) {
   const { durable, secure } = createStoredSession({
