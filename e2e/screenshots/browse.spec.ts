@@ -8,8 +8,8 @@ const DETAILS = [
   ["ebook", "A Year of Tides", "item"],
   ["audiobook", "A Year of Tides", "item"],
   ["comic", "Inspector Moth #3", "item"],
-  ["album", "After the Last Set", "album"],
-  ["artist", "Marlowe Finch", "artist"],
+  ["album", "After the Last Set", "(app)/(tabs)/(library)/album"],
+  ["artist", "Marlowe Finch", "(app)/(tabs)/(library)/artist"],
 ];
 const LIST_PATH = /\/api\/items$/;
 
@@ -125,7 +125,11 @@ for (const colorScheme of ["dark", "light"] as const) {
 
     for (const [state, simulate, expectState] of [
       ["loading", (page) => holdRequests(page, LIST_PATH), expectSkeleton],
-      ["empty", emptyLists, (page) => expect(page.getByText(/^No \w+ yet$/)).toBeVisible()],
+      [
+        "empty",
+        emptyLists,
+        (page) => expect(page.getByRole("heading", { name: /^No \w+ yet$/ })).toBeVisible(),
+      ],
       [
         "error",
         (page) => failRequests(page, LIST_PATH),
@@ -136,7 +140,8 @@ for (const colorScheme of ["dark", "light"] as const) {
         await simulate(page);
         await openApp("/library");
         for (const kind of LIBRARY_KINDS) {
-          await selectKind(page, kind);
+          // Without a fresh load, a request held for an earlier kind times out and shows the offline banner.
+          await (state === "loading" ? openRoute(page, `/library?kind=${kind}`) : selectKind(page, kind));
           await expectState(page);
           await save(page, `library-${kind}-${state}`);
         }
