@@ -1,4 +1,5 @@
-import type { ItemFormat, ItemKind, LinkMode } from "@mantel/contract/items";
+import type { LinkMode } from "@mantel/contract/editions";
+import type { ItemFormat, ItemKind } from "@mantel/contract/items";
 import type { FileStatus } from "@mantel/contract/library-management";
 import { sql } from "drizzle-orm";
 import {

@@ -2,15 +2,18 @@ import { sql } from "drizzle-orm";
 import { queueArtworkAnalysis } from "../artwork/analysis-job";
 import { deleteUnusedArtwork } from "../artwork/cleanup";
 import type { ServerContext } from "../context";
+import { updateEditionLinks } from "../editions/automatic-links";
 import type { LibraryRow } from "../libraries/schema";
 import { lockCatalog } from "./store/catalog-lock";
 import { updateDerivedFields, updateMissingItems } from "./store/derived-fields";
+import { adoptReplacements } from "./store/survivors";
 
 type CompletionStep = (context: ServerContext, library: LibraryRow) => Promise<void>;
 
 async function updateCatalog({ database }: ServerContext, library: LibraryRow): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
+    await adoptReplacements(transaction, library.id);
     const scope = sql`item.library_id = ${library.id}`;
     await updateMissingItems(transaction, scope);
     await updateDerivedFields(transaction, scope);
@@ -23,6 +26,7 @@ async function updateCatalog({ database }: ServerContext, library: LibraryRow): 
  */
 export const COMPLETION_STEPS: CompletionStep[] = [
   updateCatalog,
+  updateEditionLinks,
   deleteUnusedArtwork,
   ({ database }) => queueArtworkAnalysis(database),
 ];

@@ -1,0 +1,42 @@
+import { getCover, parseFromTokenizer, type IAudioMetadata, type IOptions } from "music-metadata";
+import {
+  AbstractRandomAccessTokenizer,
+  EndOfStreamError,
+  ReadAheadTokenizer,
+  type INormalizedReadChunkOptions,
+  type IRandomAccessFileInfo,
+} from "strtok3";
+import { withOpenFile, type ReadRange } from "./file-bytes";
+import { LIMITS } from "./limits";
+
+const READ_AHEAD = { windowSize: 32 * 1024, maxBufferSize: LIMITS.audioTagBytes };
+
+class RangeTokenizer extends AbstractRandomAccessTokenizer {
+  constructor(
+    readonly fileInfo: IRandomAccessFileInfo,
+    private readonly readRange: ReadRange,
+  ) {
+    super({ maxBufferSize: LIMITS.audioTagBytes });
+  }
+
+  protected async readAt(
+    target: Uint8Array,
+    { length, position, mayBeLess }: INormalizedReadChunkOptions,
+  ): Promise<number> {
+    const byteCount = await this.readRange(target.subarray(0, length), position);
+    if (byteCount < length && !mayBeLess) throw new EndOfStreamError();
+    return byteCount;
+  }
+}
+
+/** As music-metadata's `parseFile`, which makes a system call for every field of an MP4, but with read-ahead. */
+export function parseAudioFile(path: string, sizeBytes: number, options: IOptions): Promise<IAudioMetadata> {
+  return withOpenFile(path, (readRange) => {
+    const file = new RangeTokenizer({ path, size: sizeBytes }, readRange);
+    return parseFromTokenizer(new ReadAheadTokenizer(file, READ_AHEAD), options);
+  });
+}
+
+export async function parseAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
+  return getCover(await parseAudioFile(path, sizeBytes, { skipPostHeaders: true }))?.data;
+}
