@@ -81,7 +81,7 @@ for (const colorScheme of ["dark", "light"] as const) {
       await expectSkeleton(page);
       await save(page, "home-loading");
       await releaseRequests();
-      await expect(page.getByText("Server error, try again")).toBeVisible();
+      await expect(page.getByRole("heading", { name: "Server error, try again" })).toBeVisible();
       await save(page, "home-error");
     });
 
@@ -133,7 +133,7 @@ for (const colorScheme of ["dark", "light"] as const) {
       [
         "error",
         (page) => failRequests(page, LIST_PATH),
-        (page) => expect(page.getByText("Server error, try again")).toBeVisible(),
+        (page) => expect(page.getByRole("heading", { name: "Server error, try again" })).toBeVisible(),
       ],
     ]) {
       test(`lists in the ${state} state`, async ({ page, openApp, server }) => {
@@ -191,7 +191,7 @@ for (const colorScheme of ["dark", "light"] as const) {
       await expectSkeleton(page);
       await save(page, "detail-loading");
       await releaseRequests();
-      await expect(page.getByText("Server error, try again")).toBeVisible();
+      await expect(page.getByRole("heading", { name: "Server error, try again" })).toBeVisible();
       await save(page, "detail-error");
 
       await openRoute(page, "/item/removed");

@@ -21,7 +21,7 @@ export interface DetailProps {
 }
 
 function createProvisionalDetail(item: Item): ItemDetail {
-  return { ...item, versions: [], chapters: [], nextItem: null, unreadable: false };
+  return { ...item, versions: [], chapters: [], nextItem: null, unreadable: false, alignment: null };
 }
 
 interface DetailLoaderProps {
