@@ -47,6 +47,7 @@ export function createItemDetail(overrides: Partial<ItemDetail> = {}): ItemDetai
     chapters: [],
     nextItem: null,
     unreadable: false,
+    alignment: null,
     ...overrides,
   };
 }
@@ -55,6 +56,8 @@ export function createProgress(overrides: Partial<Progress> & { itemId: string }
   return {
     positionMs: 3_600_000,
     locator: null,
+    chapterIndex: null,
+    chapterFraction: null,
     percent: 50,
     completed: false,
     updatedAt: TIMESTAMP,
