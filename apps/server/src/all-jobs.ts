@@ -1,4 +1,5 @@
 import { analyzeArtworkJob } from "./artwork/analysis-job";
+import { dailyBackupJob } from "./backups/backups";
 import type { Job } from "./jobs/job";
 import { PLAYBACK_JOBS } from "./playback/jobs";
 import { indexBatchJob } from "./scanner/batches";
@@ -10,5 +11,5 @@ export const ALL_JOBS: Job<never>[] = [
   indexBatchJob,
   scheduleScansJob,
   analyzeArtworkJob,
-  ...PLAYBACK_JOBS,
+  dailyBackupJob, ...PLAYBACK_JOBS,
 ];

@@ -1,5 +1,6 @@
 import { mkdir } from "node:fs/promises";
 import { pino, type Logger } from "pino";
+import { createBackup } from "./backups/backups";
 import { connectDatabase, type ConnectedDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
 import type { Settings } from "./settings";
@@ -22,7 +23,7 @@ export async function openContext(settings: Settings): Promise<ServerContext> {
   const database = await connectDatabase(settings.databaseUrl, logger);
   const context = { settings, database, logger };
   try {
-    await migrateDatabase(database, logger);
+    await migrateDatabase(database, logger, () => createBackup(context, "migration"));
     return context;
   } catch (error) {
     await closeContext(context);

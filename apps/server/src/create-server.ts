@@ -1,5 +1,6 @@
 import { registerAccountRoutes } from "./accounts/routes";
 import { registerArtworkRoutes } from "./artwork/routes";
+import { registerBackupRoutes } from "./backups/routes";
 import { registerCatalogRoutes } from "./catalog/routes";
 import type { ServerContext } from "./context";
 import { registerEditionRoutes } from "./editions/routes";
@@ -7,12 +8,15 @@ import { enforceAccessLevels } from "./http/access";
 import type { App } from "./http/app";
 import { createApp } from "./http/create-app";
 import { registerLibraryRoutes } from "./libraries/routes";
+import { registerManagementRoutes } from "./management/routes";
 import { registerPlaybackRoutes } from "./playback/routes";
 import { registerProgressRoutes } from "./progress/routes";
 import { registerSystemRoutes } from "./system/routes";
 
 /** What an entry point other than the production one hands in. */
 export interface ServerExtensions {
+  /** The built management pages. Default: the output of `npm run build`. */
+  managementPagesDirectory?: string;
   /** Runs before access levels and routes are registered. */
   configureApp?: (app: App) => Promise<void> | void;
 }
@@ -30,5 +34,7 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerPlaybackRoutes(app, context);
   registerProgressRoutes(app, context);
   registerEditionRoutes(app, context);
+  registerBackupRoutes(app, context);
+  registerManagementRoutes(app, context, extensions.managementPagesDirectory);
   return app;
 }

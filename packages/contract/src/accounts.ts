@@ -38,3 +38,9 @@ export const createUserRequestSchema = z.object({
   isAdmin: z.boolean().default(false),
 });
 export type CreateUserRequest = z.infer<typeof createUserRequestSchema>;
+
+export const changePasswordRequestSchema = z.object({
+  currentPassword: loginRequestSchema.shape.password,
+  newPassword: newPasswordSchema,
+});
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;

@@ -1,10 +1,11 @@
 import type { CreateUserRequest, User } from "@mantel/contract/accounts";
 import { createNameKey } from "@mantel/contract/text";
-import { eq } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { HttpError } from "../http/errors";
 import { hashPassword, verifyPassword } from "./passwords";
-import { accounts } from "./schema";
+import { accounts, logins } from "./schema";
+import { createSecret } from "./secrets";
 
 export interface Account extends User {
   /** The libraries that the account may see; null means all of them. */
@@ -53,4 +54,15 @@ export async function findAccountByCredentials(
     return undefined;
   }
   return (await verifyPassword(row.passwordHash, password)) ? row.account : undefined;
+}
+
+/** Ends every login of the account but `keptLoginId`, whose signed URLs end all the same. */
+export async function setPassword(database: Database, accountId: string, password: string, keptLoginId?: string): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await database.transaction(async (transaction) => {
+    const isOwnLogin = eq(logins.accountId, accountId);
+    await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.id, accountId));
+    await transaction.delete(logins).where(and(isOwnLogin, keptLoginId ? ne(logins.id, keptLoginId) : undefined));
+    await transaction.update(logins).set({ signingKey: createSecret() }).where(isOwnLogin);
+  });
 }

@@ -1,12 +1,14 @@
-import { createHash, randomBytes } from "node:crypto";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "../database/connection";
 import { parseId, prepareOnce } from "../database/queries";
 import { ACCOUNT_COLUMNS, type Account } from "./accounts";
 import { accounts, logins } from "./schema";
+import { createSecret, hashSecret } from "./secrets";
 
 const LAST_USED_RESOLUTION_MS = 10 * 60_000;
+
+export const IS_UNEXPIRED = sql`coalesce(${logins.expiresAt} > now(), true)`;
 
 /** One sign-in of an account on one device. */
 export interface Login {
@@ -15,25 +17,12 @@ export interface Login {
   account: Account;
 }
 
-export function createSecret(): string {
-  return randomBytes(32).toString("base64url");
-}
-
-/** A secret has 256 random bits, so a fast hash without salt is enough. */
-export function hashSecret(secret: string): string {
-  return createHash("sha256").update(secret).digest("base64url");
-}
+type LoginDetails = Pick<typeof logins.$inferInsert, "deviceName" | "parentLoginId" | "expiresAt">;
 
 /** Returns the token, which is stored only as a hash. */
-export async function createLogin(
-  database: Database,
-  accountId: string,
-  deviceName?: string,
-): Promise<string> {
+export async function createLogin(database: Database, accountId: string, details: LoginDetails): Promise<string> {
   const token = createSecret();
-  await database
-    .insert(logins)
-    .values({ accountId, deviceName, tokenHash: hashSecret(token), signingKey: createSecret() });
+  await database.insert(logins).values({ ...details, accountId, tokenHash: hashSecret(token), signingKey: createSecret() });
   return token;
 }
 
@@ -54,7 +43,7 @@ function createLoginLookup(column: PgColumn): FindLogin {
       })
       .from(logins)
       .innerJoin(accounts, eq(accounts.id, logins.accountId))
-      .where(eq(column, sql.placeholder("value")))
+      .where(and(eq(column, sql.placeholder("value")), IS_UNEXPIRED))
       .prepare(`login_by_${column.name}`),
   );
   return async (database, value) => {

@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, text, uuid, type AnyPgColumn } from "drizzle-orm/pg-core";
 import { timestampColumn } from "../database/columns";
 
 export const accounts = pgTable("accounts", {
@@ -23,6 +23,10 @@ export const logins = pgTable(
     /** HMAC key of this login's signed URLs, which therefore end with the login. */
     signingKey: text().notNull(),
     deviceName: text(),
+    /** For a management session: the app's login that opened it, with which it ends. */
+    parentLoginId: uuid().references((): AnyPgColumn => logins.id, { onDelete: "cascade" }),
+    /** Only a management session expires. */
+    expiresAt: timestampColumn(),
     createdAt: timestampColumn().notNull().defaultNow(),
     lastUsedAt: timestampColumn().notNull().defaultNow(),
   },

@@ -1,3 +1,5 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
@@ -12,7 +14,7 @@ import type { ConnectedDatabase, Database } from "./connection";
 const MIGRATION_CONFIG = { migrationsFolder: path.join(PACKAGE_DIRECTORY, "migrations") };
 
 /** The creation time of the newest applied migration, or 0 for an empty database. */
-async function readSchemaVersion(database: Database): Promise<number> {
+export async function readSchemaVersion(database: Database): Promise<number> {
   const table = await database.execute(
     sql`select 1 where to_regclass('drizzle.__drizzle_migrations') is not null`,
   );
@@ -23,7 +25,24 @@ async function readSchemaVersion(database: Database): Promise<number> {
   return Number(rows[0]?.version ?? 0);
 }
 
-export async function migrateDatabase(database: ConnectedDatabase, logger: Logger): Promise<void> {
+/** Gives an empty database the schema that a backup was made with. Returns false for an unknown `version`. */
+export async function migrateToVersion(database: ConnectedDatabase, version: number): Promise<boolean> {
+  const journalName = "meta/_journal.json";
+  const directory = await mkdtemp(path.join(tmpdir(), "mantel-migrations-"));
+  try {
+    await cp(MIGRATION_CONFIG.migrationsFolder, directory, { recursive: true });
+    const journal = JSON.parse(await readFile(path.join(directory, journalName), "utf8")) as { entries: { when: number }[] };
+    const entries = journal.entries.filter(({ when }) => when <= version);
+    if (entries.at(-1)?.when !== version) return false;
+    await writeFile(path.join(directory, journalName), JSON.stringify({ ...journal, entries }));
+    await migrate(database, { migrationsFolder: directory });
+    return true;
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+export async function migrateDatabase(database: ConnectedDatabase, logger: Logger, createBackup: () => Promise<unknown>): Promise<void> {
   const latestVersion = Math.max(...readMigrationFiles(MIGRATION_CONFIG).map((file) => file.folderMillis));
 
   // The transaction only holds the lock, so that a server and workers that start together migrate once.
@@ -35,6 +54,7 @@ export async function migrateDatabase(database: ConnectedDatabase, logger: Logge
         "The database at DATABASE_URL was migrated by a newer Mantel. Upgrade this server, or restore an older backup.",
       );
     }
+    if (currentVersion > 0 && currentVersion < latestVersion) await createBackup();
     if (currentVersion < latestVersion) await migrate(database, MIGRATION_CONFIG);
     await migrateJobQueue({ pgPool: database.$client, logger: createJobLogger(logger) });
   });

@@ -1,3 +1,4 @@
+import { CSRF_HEADER } from "@mantel/contract/management";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import { findLoginById, findLoginByToken, type Login } from "../accounts/logins";
@@ -19,7 +20,20 @@ declare module "fastify" {
   }
 }
 
+export const MANAGEMENT_COOKIE_NAME = "mantel_management";
+
 const signedQuerySchema = z.object({ login: z.string(), signature: z.string() });
+
+async function findCookieLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
+  const token = request.cookies[MANAGEMENT_COOKIE_NAME];
+  const login = token === undefined ? undefined : await findLoginByToken(database, token);
+  if (!login?.account.isAdmin) return undefined;
+  // SameSite doesn't tell ports or subdomains apart, and a household's other applications often share the host.
+  if (request.method !== "GET" && request.method !== "HEAD" && !request.headers[CSRF_HEADER]) {
+    throw new HttpError(403, "csrf_header_required", `A request with the cookie must have the ${CSRF_HEADER} header`);
+  }
+  return login;
+}
 
 async function findRequestLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
   if (request.routeOptions.config.access === "signed") {
@@ -30,7 +44,7 @@ async function findRequestLogin(database: Database, request: FastifyRequest): Pr
     }
   }
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-  return token === undefined ? undefined : findLoginByToken(database, token);
+  return token === undefined ? findCookieLogin(database, request) : findLoginByToken(database, token);
 }
 
 export function enforceAccessLevels(app: App, database: Database): void {

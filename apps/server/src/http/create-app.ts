@@ -1,3 +1,4 @@
+import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
@@ -46,6 +47,7 @@ export async function createApp({ logger }: ServerContext): Promise<App> {
     // Signatures, not origins, guard artwork and streams.
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
+  await app.register(cookie);
   await app.register(rateLimit, { global: false });
   await app.register(swagger, {
     openapi: {

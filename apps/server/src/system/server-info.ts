@@ -14,3 +14,7 @@ export async function getServerInfo(database: Database): Promise<ServerInfo> {
   const { id, name } = getOnlyRow(await database.select().from(serverIdentity));
   return { product: "mantel", id, name, version: SERVER_VERSION };
 }
+
+export async function renameServer(database: Database, name: string): Promise<void> {
+  await database.update(serverIdentity).set({ name });
+}

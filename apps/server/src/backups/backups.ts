@@ -1,0 +1,77 @@
+import { mkdir, readdir, rename, rm, stat } from "node:fs/promises";
+import path from "node:path";
+import { BACKUP_REASONS, type Backup } from "@mantel/contract/management";
+import type { ServerContext } from "../context";
+import type { Job } from "../jobs/job";
+import type { Settings } from "../settings";
+import { writeArchive } from "./write-archive";
+
+const RETAINED_COUNT_PER_REASON = 14;
+const DAY_MS = 24 * 60 * 60_000;
+const PARTIAL_SUFFIX = ".partial";
+const FILE_NAME_PATTERN = /^(?<id>mantel-(?<date>\d{4}-\d\d-\d\d)T(?<time>\d\d-\d\d-\d\d\.\d{3})Z-(?<reason>\w+))\.zip$/;
+
+function getBackupDirectory({ dataDirectory }: Settings): string {
+  return path.join(dataDirectory, "backups");
+}
+
+export function getBackupPath(settings: Settings, backupId: string): string {
+  return path.join(getBackupDirectory(settings), `${backupId}.zip`);
+}
+
+async function listFileNames(settings: Settings): Promise<string[]> {
+  await mkdir(getBackupDirectory(settings), { recursive: true });
+  return readdir(getBackupDirectory(settings));
+}
+
+/** Newest first. */
+export async function listBackups(settings: Settings): Promise<Backup[]> {
+  const backups: Backup[] = [];
+  for (const fileName of (await listFileNames(settings)).sort().reverse()) {
+    const { id, date, time, reason: reasonName } = FILE_NAME_PATTERN.exec(fileName)?.groups ?? {};
+    const reason = BACKUP_REASONS.find((candidate) => candidate === reasonName);
+    if (!id || !time || !reason) continue;
+    const { size } = await stat(getBackupPath(settings, id));
+    backups.push({ id, reason, createdAt: `${date}T${time.replaceAll("-", ":")}Z`, sizeBytes: size });
+  }
+  return backups;
+}
+
+async function deleteOldFiles(settings: Settings, reason: Backup["reason"]): Promise<void> {
+  const backups = (await listBackups(settings)).filter((backup) => backup.reason === reason);
+  for (const { id } of backups.slice(RETAINED_COUNT_PER_REASON)) await rm(getBackupPath(settings, id));
+
+  // A killed server leaves its unfinished backup behind.
+  for (const fileName of (await listFileNames(settings)).filter((name) => name.endsWith(PARTIAL_SUFFIX))) {
+    const filePath = path.join(getBackupDirectory(settings), fileName);
+    const stats = await stat(filePath).catch(() => undefined);
+    if (stats && Date.now() - stats.mtimeMs > 60 * 60_000) await rm(filePath, { force: true });
+  }
+}
+
+export async function createBackup({ database, settings }: ServerContext, reason: Backup["reason"]): Promise<Backup> {
+  const createdAt = new Date().toISOString();
+  const id = `mantel-${createdAt.replaceAll(":", "-")}-${reason}`;
+  const backupPath = getBackupPath(settings, id);
+  await mkdir(getBackupDirectory(settings), { recursive: true });
+  try {
+    await writeArchive(database, settings.dataDirectory, backupPath + PARTIAL_SUFFIX);
+    await rename(backupPath + PARTIAL_SUFFIX, backupPath);
+  } finally {
+    await rm(backupPath + PARTIAL_SUFFIX, { force: true });
+  }
+  const { size } = await stat(backupPath);
+  await deleteOldFiles(settings, reason);
+  return { id, reason, createdAt, sizeBytes: size };
+}
+
+/** Checks hourly, so that a server that is off at night still gets one backup a day. */
+export const dailyBackupJob: Job<undefined> = {
+  name: "create_daily_backup",
+  schedule: "35 * * * *",
+  async run(context) {
+    const latest = (await listBackups(context.settings)).find(({ reason }) => reason === "daily");
+    const isDue = !latest || Date.now() - Date.parse(latest.createdAt) > DAY_MS - 30 * 60_000;
+    if (isDue) await createBackup(context, "daily");
+  },
+};

@@ -1,0 +1,78 @@
+import { createWriteStream } from "node:fs";
+import { mkdir } from "node:fs/promises";
+import path from "node:path";
+import { json } from "node:stream/consumers";
+import { pipeline } from "node:stream/promises";
+import pg from "pg";
+import { from as copyFrom } from "pg-copy-streams";
+import { openPromise as openZip, type Entry, type ZipFile } from "yauzl";
+import type { ConnectedDatabase } from "../database/connection";
+import { migrateToVersion, readSchemaVersion } from "../database/migrations";
+import { StartupError } from "../startup-error";
+import { FILE_ENTRY_PREFIX, getTableEntryName, MANIFEST_ENTRY_NAME, manifestSchema } from "./format";
+
+type Entries = Map<string, Entry>;
+
+function getEntry(entries: Entries, entryName: string): Entry {
+  const entry = entries.get(entryName);
+  if (!entry) throw new StartupError(`The file isn't a whole Mantel backup: it has no ${entryName}.`);
+  return entry;
+}
+
+/** yauzl has already refused absolute names and names with "..". */
+async function restoreFiles(zip: ZipFile, entries: Entries, dataDirectory: string): Promise<void> {
+  for (const [entryName, entry] of entries) {
+    if (!entryName.startsWith(FILE_ENTRY_PREFIX)) continue;
+    const filePath = path.join(dataDirectory, entryName.slice(FILE_ENTRY_PREFIX.length));
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await pipeline(await zip.openReadStreamPromise(entry), createWriteStream(filePath));
+  }
+}
+
+/** COPY keeps the values of a serial column without advancing its sequence. */
+async function advanceSequences(client: pg.ClientBase): Promise<void> {
+  const { rows } = await client.query<{ statement: string }>(`
+    select format('select setval(%L, max(%I)) from %I', sequence_name, column_name, table_name) as statement
+    from information_schema.columns, pg_get_serial_sequence(format('%I.%I', table_schema, table_name), column_name) as sequence_name
+    where table_schema = current_schema() and sequence_name is not null`);
+  for (const { statement } of rows) await client.query(statement);
+}
+
+async function restoreTables(database: ConnectedDatabase, zip: ZipFile, entries: Entries, tableNames: string[]): Promise<void> {
+  const client = await database.$client.connect();
+  try {
+    await client.query("begin");
+    for (const tableName of tableNames) {
+      const rows = await zip.openReadStreamPromise(getEntry(entries, getTableEntryName(tableName)));
+      await pipeline(rows, client.query(copyFrom(`copy ${pg.escapeIdentifier(tableName)} from stdin`)));
+    }
+    await advanceSequences(client);
+    await client.query("commit");
+    await client.query("analyze");
+  } finally {
+    // After a failure, closing the connection rolls back.
+    client.release(true);
+  }
+}
+
+/** Fills an empty database. A backup from an older version is migrated at the server's next start. */
+export async function restoreBackup(database: ConnectedDatabase, dataDirectory: string, backupPath: string): Promise<void> {
+  if ((await readSchemaVersion(database)) > 0) {
+    throw new StartupError("The database at DATABASE_URL isn't empty. Create a new database, and restore into that.");
+  }
+  const zip = await openZip(backupPath, { autoClose: false }).catch((error: Error) => {
+    throw new StartupError(`Can't open the backup ${backupPath}: ${error.message}`);
+  });
+  try {
+    const entries: Entries = new Map();
+    for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
+    const manifest = manifestSchema.parse(await json(await zip.openReadStreamPromise(getEntry(entries, MANIFEST_ENTRY_NAME))));
+    if (!(await migrateToVersion(database, manifest.schemaVersion))) {
+      throw new StartupError("The backup was made by a newer Mantel. Upgrade this server, then restore it.");
+    }
+    await restoreFiles(zip, entries, dataDirectory);
+    await restoreTables(database, zip, entries, manifest.tableNames);
+  } finally {
+    zip.close();
+  }
+}

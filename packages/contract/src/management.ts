@@ -1,0 +1,121 @@
+import { z } from "zod";
+import { newPasswordSchema, userSchema, usernameSchema } from "./accounts";
+import { idSchema, textSchema, timestampSchema } from "./common";
+import { itemSchema } from "./items";
+import { playbackModeSchema } from "./playback";
+
+/** A request that the management cookie authenticates must carry this header, which a form or an image can't set. */
+export const CSRF_HEADER = "x-mantel-management";
+
+/** The server's address as the client reaches it, since a proxy hides its scheme and path prefix from the server. */
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).max(2000).regex(/^[^;]*$/, "Remove the semicolon");
+
+export const serverNameSchema = textSchema.trim().min(1, "Enter a name").max(60, "Use at most 60 characters");
+
+export const setupStatusSchema = z.object({ isRequired: z.boolean() });
+
+export const setupRequestSchema = z.object({
+  code: z.string().trim().min(1, "Enter the code from the server’s log").max(100),
+  serverName: serverNameSchema,
+  username: usernameSchema,
+  password: newPasswordSchema,
+});
+export type SetupRequest = z.infer<typeof setupRequestSchema>;
+
+export const MANAGEMENT_PAGES = ["libraries", "plugins", "scans", "users"] as const;
+export type ManagementPage = (typeof MANAGEMENT_PAGES)[number];
+
+export const managementLinkRequestSchema = z.object({
+  baseUrl: baseUrlSchema,
+  page: z.enum(MANAGEMENT_PAGES).default("libraries"),
+});
+export type ManagementLinkRequest = z.infer<typeof managementLinkRequestSchema>;
+export const managementLinkSchema = z.object({ url: z.string() });
+
+export const managementLoginFieldsSchema = z.object({ baseUrl: baseUrlSchema });
+
+export const deviceSchema = z.object({
+  id: idSchema,
+  deviceName: z.string().nullable(),
+  createdAt: timestampSchema,
+  lastUsedAt: timestampSchema,
+  isCurrent: z.boolean(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const managedUserSchema = userSchema.extend({
+  /** Null means every library, also those added later. An administrator always sees every library. */
+  libraryIds: z.array(idSchema).nullable(),
+  devices: z.array(deviceSchema),
+});
+export type ManagedUser = z.infer<typeof managedUserSchema>;
+
+export const updateUserRequestSchema = z.object({
+  isAdmin: z.boolean().optional(),
+  libraryIds: z.array(idSchema).max(1000).nullish(),
+  /** Also signs the user out everywhere. */
+  password: newPasswordSchema.optional(),
+});
+export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;
+
+export const directoryListingSchema = z.object({
+  path: z.string(),
+  parentPath: z.string().nullable(),
+  directories: z.array(z.object({ name: z.string(), path: z.string() })),
+});
+export type DirectoryListing = z.infer<typeof directoryListingSchema>;
+
+const lossSchema = z.object({ itemCount: z.number(), progressCount: z.number(), editedItemCount: z.number() });
+export type Loss = z.infer<typeof lossSchema>;
+
+export const librarySummarySchema = z.object({
+  fileCount: z.number(),
+  unreadableFileCount: z.number(),
+  missingFileCount: z.number(),
+  /** What removing the library deletes. */
+  removal: lossSchema,
+  /** What purging its missing files deletes. */
+  purge: lossSchema,
+});
+export type LibrarySummary = z.infer<typeof librarySummarySchema>;
+
+/** An absent field stays as it is, and null clears it. */
+export const itemEditRequestSchema = z.object({
+  title: textSchema.trim().min(1, "Enter a title").max(500).optional(),
+  year: z.number().int().min(1, "Enter a year from 1 to 9999").max(9999, "Enter a year from 1 to 9999").nullish(),
+  overview: textSchema.trim().max(20_000).nullish(),
+  genres: z.array(textSchema.trim().min(1).max(100)).max(20).nullish(),
+});
+export type ItemEditRequest = z.infer<typeof itemEditRequestSchema>;
+
+export const managedItemSchema = itemSchema.extend({ isEdited: z.boolean(), filePaths: z.array(z.string()) });
+export type ManagedItem = z.infer<typeof managedItemSchema>;
+
+export const activePlaybackSchema = z.object({
+  id: idSchema,
+  username: z.string(),
+  deviceName: z.string().nullable(),
+  item: itemSchema,
+  percent: z.number().nullable(),
+  mode: playbackModeSchema,
+  reason: z.string().nullable(),
+});
+export type ActivePlayback = z.infer<typeof activePlaybackSchema>;
+
+export const storageUseSchema = z.object({
+  storage: z.array(z.object({ name: z.string(), sizeBytes: z.number() })),
+  /** The disk that holds the data directory. */
+  disk: z.object({ freeBytes: z.number(), totalBytes: z.number() }),
+});
+export type StorageUse = z.infer<typeof storageUseSchema>;
+
+export const BACKUP_REASONS = ["daily", "manual", "migration"] as const;
+export const backupSchema = z.object({
+  id: z.string(),
+  reason: z.enum(BACKUP_REASONS),
+  createdAt: timestampSchema,
+  sizeBytes: z.number(),
+});
+export type Backup = z.infer<typeof backupSchema>;
+
+export const serverSettingsSchema = z.object({ name: serverNameSchema });
