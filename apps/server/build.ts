@@ -4,7 +4,13 @@ import packageJson from "./package.json" with { type: "json" };
 
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["src/main.ts", "src/worker-main.ts", "src/reset-password-main.ts", "src/restore-main.ts", "src/formats/worker/decode-worker.ts"],
+  entryPoints: [
+    "src/main.ts",
+    "src/worker-main.ts",
+    "src/reset-password-main.ts",
+    "src/restore-main.ts",
+    "src/formats/worker/decode-worker.ts",
+  ],
   entryNames: "[name]",
   outdir: "dist",
   platform: "node",

@@ -11,5 +11,6 @@ export const ALL_JOBS: Job<never>[] = [
   indexBatchJob,
   scheduleScansJob,
   analyzeArtworkJob,
-  dailyBackupJob, ...PLAYBACK_JOBS,
+  dailyBackupJob,
+  ...PLAYBACK_JOBS,
 ];

@@ -14,8 +14,12 @@ try {
   const allAccounts = await context.database.select().from(accounts);
   const account = allAccounts.find(({ usernameKey }) => usernameKey === createNameKey(username));
   if (!account) {
-    const administrators = allAccounts.filter(({ isAdmin }) => isAdmin).map((administrator) => administrator.username);
-    throw new StartupError(`Usage: npm run reset-password -- USERNAME. The administrators are: ${administrators.join(", ")}.`);
+    const administrators = allAccounts
+      .filter(({ isAdmin }) => isAdmin)
+      .map((administrator) => administrator.username);
+    throw new StartupError(
+      `Usage: npm run reset-password -- USERNAME. The administrators are: ${administrators.join(", ")}.`,
+    );
   }
   // Generated rather than passed in, which would leave it in the shell's history.
   const password = createSecret().slice(0, PASSWORD_LENGTH);

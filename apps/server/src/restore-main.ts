@@ -11,7 +11,11 @@ try {
   const settings = readSettings(process.env);
   const database = await connectDatabase(settings.databaseUrl, pino({ level: settings.logLevel }));
   // npm runs scripts in the repository's root, and keeps the caller's directory in INIT_CWD.
-  await restoreBackup(database, settings.dataDirectory, path.resolve(process.env.INIT_CWD ?? ".", backupPath));
+  await restoreBackup(
+    database,
+    settings.dataDirectory,
+    path.resolve(process.env.INIT_CWD ?? ".", backupPath),
+  );
   await database.$client.end();
   console.log("The backup is restored. Start the server, and sign in again on each device.");
 } catch (error) {

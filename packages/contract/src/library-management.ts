@@ -37,10 +37,10 @@ export const managedLibrarySchema = librarySchema.extend({
 export type ManagedLibrary = z.infer<typeof managedLibrarySchema>;
 
 export const createLibraryRequestSchema = z.object({
-  name: textSchema.trim().min(1).max(80),
+  name: textSchema.trim().min(1, "Enter a name").max(80, "Use at most 80 characters"),
   kind: libraryKindSchema,
   /** Absolute directories on the server. */
-  paths: z.array(textSchema.min(1).max(1024)).min(1).max(50),
+  paths: z.array(textSchema.min(1).max(1024)).min(1, "Add at least one folder").max(50),
 });
 export type CreateLibraryRequest = z.infer<typeof createLibraryRequestSchema>;
 

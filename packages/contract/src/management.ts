@@ -8,7 +8,10 @@ import { playbackModeSchema } from "./playback";
 export const CSRF_HEADER = "x-mantel-management";
 
 /** The server's address as the client reaches it, since a proxy hides its scheme and path prefix from the server. */
-const baseUrlSchema = z.url({ protocol: /^https?$/ }).max(2000).regex(/^[^;]*$/, "Remove the semicolon");
+const baseUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .max(2000)
+  .regex(/^[^;]*$/, "Remove the semicolon");
 
 export const serverNameSchema = textSchema.trim().min(1, "Enter a name").max(60, "Use at most 60 characters");
 
@@ -65,7 +68,11 @@ export const directoryListingSchema = z.object({
 });
 export type DirectoryListing = z.infer<typeof directoryListingSchema>;
 
-const lossSchema = z.object({ itemCount: z.number(), progressCount: z.number(), editedItemCount: z.number() });
+const lossSchema = z.object({
+  itemCount: z.number(),
+  progressCount: z.number(),
+  editedItemCount: z.number(),
+});
 export type Loss = z.infer<typeof lossSchema>;
 
 export const librarySummarySchema = z.object({
@@ -82,7 +89,12 @@ export type LibrarySummary = z.infer<typeof librarySummarySchema>;
 /** An absent field stays as it is, and null clears it. */
 export const itemEditRequestSchema = z.object({
   title: textSchema.trim().min(1, "Enter a title").max(500).optional(),
-  year: z.number().int().min(1, "Enter a year from 1 to 9999").max(9999, "Enter a year from 1 to 9999").nullish(),
+  year: z
+    .number()
+    .int()
+    .min(1, "Enter a year from 1 to 9999")
+    .max(9999, "Enter a year from 1 to 9999")
+    .nullish(),
   overview: textSchema.trim().max(20_000).nullish(),
   genres: z.array(textSchema.trim().min(1).max(100)).max(20).nullish(),
 });

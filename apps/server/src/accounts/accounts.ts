@@ -57,12 +57,19 @@ export async function findAccountByCredentials(
 }
 
 /** Ends every login of the account but `keptLoginId`, whose signed URLs end all the same. */
-export async function setPassword(database: Database, accountId: string, password: string, keptLoginId?: string): Promise<void> {
+export async function setPassword(
+  database: Database,
+  accountId: string,
+  password: string,
+  keptLoginId?: string,
+): Promise<void> {
   const passwordHash = await hashPassword(password);
   await database.transaction(async (transaction) => {
     const isOwnLogin = eq(logins.accountId, accountId);
     await transaction.update(accounts).set({ passwordHash }).where(eq(accounts.id, accountId));
-    await transaction.delete(logins).where(and(isOwnLogin, keptLoginId ? ne(logins.id, keptLoginId) : undefined));
+    await transaction
+      .delete(logins)
+      .where(and(isOwnLogin, keptLoginId ? ne(logins.id, keptLoginId) : undefined));
     await transaction.update(logins).set({ signingKey: createSecret() }).where(isOwnLogin);
   });
 }

@@ -20,9 +20,15 @@ export interface Login {
 type LoginDetails = Pick<typeof logins.$inferInsert, "deviceName" | "parentLoginId" | "expiresAt">;
 
 /** Returns the token, which is stored only as a hash. */
-export async function createLogin(database: Database, accountId: string, details: LoginDetails): Promise<string> {
+export async function createLogin(
+  database: Database,
+  accountId: string,
+  details: LoginDetails,
+): Promise<string> {
   const token = createSecret();
-  await database.insert(logins).values({ ...details, accountId, tokenHash: hashSecret(token), signingKey: createSecret() });
+  await database
+    .insert(logins)
+    .values({ ...details, accountId, tokenHash: hashSecret(token), signingKey: createSecret() });
   return token;
 }
 

@@ -15,11 +15,19 @@ export interface ManagementSession {
 }
 
 /** Creates a login that expires, and puts its token in a cookie that no script can read. */
-export async function startManagementSession(database: Database, reply: FastifyReply, session: ManagementSession): Promise<void> {
+export async function startManagementSession(
+  database: Database,
+  reply: FastifyReply,
+  session: ManagementSession,
+): Promise<void> {
   const { accountId, baseUrl, parentLoginId } = session;
   const expiresAt = new Date(Date.now() + SESSION_DURATION_MS);
   await database.delete(logins).where(not(IS_UNEXPIRED));
-  const token = await createLogin(database, accountId, { deviceName: "Management pages", parentLoginId, expiresAt });
+  const token = await createLogin(database, accountId, {
+    deviceName: "Management pages",
+    parentLoginId,
+    expiresAt,
+  });
 
   const { protocol, pathname } = new URL(baseUrl);
   void reply.header("cache-control", "no-store").setCookie(MANAGEMENT_COOKIE_NAME, token, {

@@ -1,5 +1,9 @@
 import {
-  changePasswordRequestSchema, loginRequestSchema, loginResponseSchema, userSchema, type LoginRequest,
+  changePasswordRequestSchema,
+  loginRequestSchema,
+  loginResponseSchema,
+  userSchema,
+  type LoginRequest,
 } from "@mantel/contract/accounts";
 import { managementLoginFieldsSchema } from "@mantel/contract/management";
 import { createNameKey } from "@mantel/contract/text";
@@ -14,7 +18,9 @@ import { createLogin, deleteLogin } from "./logins";
 import { startManagementSession } from "./management-sessions";
 
 function registerLoginRoutes(app: App, { database }: ServerContext): void {
-  const limitAttempts = createAttemptLimit(app, (request) => createNameKey((request.body as LoginRequest).username));
+  const limitAttempts = createAttemptLimit(app, (request) =>
+    createNameKey((request.body as LoginRequest).username),
+  );
 
   function authenticateAccount(reply: FastifyReply, { username, password }: LoginRequest): Promise<Account> {
     return limitAttempts(reply, async () => {
@@ -26,10 +32,16 @@ function registerLoginRoutes(app: App, { database }: ServerContext): void {
 
   app.post(
     "/api/auth/login",
-    { config: { access: "public" }, schema: { body: loginRequestSchema, response: { 200: loginResponseSchema } } },
+    {
+      config: { access: "public" },
+      schema: { body: loginRequestSchema, response: { 200: loginResponseSchema } },
+    },
     async ({ body }, reply) => {
       const account = await authenticateAccount(reply, body);
-      return { token: await createLogin(database, account.id, { deviceName: body.deviceName }), user: account };
+      return {
+        token: await createLogin(database, account.id, { deviceName: body.deviceName }),
+        user: account,
+      };
     },
   );
 
@@ -37,7 +49,10 @@ function registerLoginRoutes(app: App, { database }: ServerContext): void {
     "/api/auth/management-login",
     {
       config: { access: "public" },
-      schema: { body: loginRequestSchema.extend(managementLoginFieldsSchema.shape), response: { 200: userSchema } },
+      schema: {
+        body: loginRequestSchema.extend(managementLoginFieldsSchema.shape),
+        response: { 200: userSchema },
+      },
     },
     async ({ body }, reply) => {
       const account = await authenticateAccount(reply, body);
@@ -59,16 +74,24 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
     return reply.code(204).send();
   });
 
-  app.get("/api/account", { config, schema: { response: { 200: userSchema } } }, (request) => request.login.account);
+  app.get(
+    "/api/account",
+    { config, schema: { response: { 200: userSchema } } },
+    (request) => request.login.account,
+  );
 
-  app.put("/api/account/password", { config, schema: { body: changePasswordRequestSchema } }, async ({ login, body }, reply) => {
-    await limitAttempts(reply, async () => {
-      // Not 401, which tells the app that its login has expired.
-      if (!(await findAccountByCredentials(database, login.account.username, body.currentPassword))) {
-        throw new HttpError(400, "wrong_password", "That isn’t your current password");
-      }
-    });
-    await setPassword(database, login.account.id, body.newPassword, login.id);
-    return reply.code(204).send();
-  });
+  app.put(
+    "/api/account/password",
+    { config, schema: { body: changePasswordRequestSchema } },
+    async ({ login, body }, reply) => {
+      await limitAttempts(reply, async () => {
+        // Not 401, which tells the app that its login has expired.
+        if (!(await findAccountByCredentials(database, login.account.username, body.currentPassword))) {
+          throw new HttpError(400, "wrong_password", "That isn’t your current password");
+        }
+      });
+      await setPassword(database, login.account.id, body.newPassword, login.id);
+      return reply.code(204).send();
+    },
+  );
 }

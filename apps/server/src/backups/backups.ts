@@ -9,7 +9,8 @@ import { writeArchive } from "./write-archive";
 const RETAINED_COUNT_PER_REASON = 14;
 const DAY_MS = 24 * 60 * 60_000;
 const PARTIAL_SUFFIX = ".partial";
-const FILE_NAME_PATTERN = /^(?<id>mantel-(?<date>\d{4}-\d\d-\d\d)T(?<time>\d\d-\d\d-\d\d\.\d{3})Z-(?<reason>\w+))\.zip$/;
+const FILE_NAME_PATTERN =
+  /^(?<id>mantel-(?<date>\d{4}-\d\d-\d\d)T(?<time>\d\d-\d\d-\d\d\.\d{3})Z-(?<reason>\w+))\.zip$/;
 
 function getBackupDirectory({ dataDirectory }: Settings): string {
   return path.join(dataDirectory, "backups");
@@ -49,7 +50,10 @@ async function deleteOldFiles(settings: Settings, reason: Backup["reason"]): Pro
   }
 }
 
-export async function createBackup({ database, settings }: ServerContext, reason: Backup["reason"]): Promise<Backup> {
+export async function createBackup(
+  { database, settings }: ServerContext,
+  reason: Backup["reason"],
+): Promise<Backup> {
   const createdAt = new Date().toISOString();
   const id = `mantel-${createdAt.replaceAll(":", "-")}-${reason}`;
   const backupPath = getBackupPath(settings, id);

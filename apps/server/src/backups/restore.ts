@@ -38,7 +38,12 @@ async function advanceSequences(client: pg.ClientBase): Promise<void> {
   for (const { statement } of rows) await client.query(statement);
 }
 
-async function restoreTables(database: ConnectedDatabase, zip: ZipFile, entries: Entries, tableNames: string[]): Promise<void> {
+async function restoreTables(
+  database: ConnectedDatabase,
+  zip: ZipFile,
+  entries: Entries,
+  tableNames: string[],
+): Promise<void> {
   const client = await database.$client.connect();
   try {
     await client.query("begin");
@@ -56,9 +61,15 @@ async function restoreTables(database: ConnectedDatabase, zip: ZipFile, entries:
 }
 
 /** Fills an empty database. A backup from an older version is migrated at the server's next start. */
-export async function restoreBackup(database: ConnectedDatabase, dataDirectory: string, backupPath: string): Promise<void> {
+export async function restoreBackup(
+  database: ConnectedDatabase,
+  dataDirectory: string,
+  backupPath: string,
+): Promise<void> {
   if ((await readSchemaVersion(database)) > 0) {
-    throw new StartupError("The database at DATABASE_URL isn't empty. Create a new database, and restore into that.");
+    throw new StartupError(
+      "The database at DATABASE_URL isn't empty. Create a new database, and restore into that.",
+    );
   }
   const zip = await openZip(backupPath, { autoClose: false }).catch((error: Error) => {
     throw new StartupError(`Can't open the backup ${backupPath}: ${error.message}`);
@@ -66,7 +77,9 @@ export async function restoreBackup(database: ConnectedDatabase, dataDirectory: 
   try {
     const entries: Entries = new Map();
     for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
-    const manifest = manifestSchema.parse(await json(await zip.openReadStreamPromise(getEntry(entries, MANIFEST_ENTRY_NAME))));
+    const manifest = manifestSchema.parse(
+      await json(await zip.openReadStreamPromise(getEntry(entries, MANIFEST_ENTRY_NAME))),
+    );
     if (!(await migrateToVersion(database, manifest.schemaVersion))) {
       throw new StartupError("The backup was made by a newer Mantel. Upgrade this server, then restore it.");
     }

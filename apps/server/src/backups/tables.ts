@@ -22,7 +22,9 @@ export async function listBackedUpTables(client: pg.ClientBase): Promise<string[
 
   const orderedNames: string[] = [];
   const isReady = ({ name, referencedNames }: Table): boolean =>
-    !EXCLUDED_TABLES.includes(name) && !orderedNames.includes(name) && referencedNames.every((referenced) => orderedNames.includes(referenced));
+    !EXCLUDED_TABLES.includes(name) &&
+    !orderedNames.includes(name) &&
+    referencedNames.every((referenced) => orderedNames.includes(referenced));
   for (let table = rows.find(isReady); table; table = rows.find(isReady)) orderedNames.push(table.name);
   return orderedNames;
 }

@@ -8,11 +8,19 @@ import { to as copyTo } from "pg-copy-streams";
 import type { ZipFile } from "yazl";
 import type { ConnectedDatabase } from "../database/connection";
 import { readSchemaVersion } from "../database/migrations";
-import { BACKED_UP_DIRECTORIES, FILE_ENTRY_PREFIX, getTableEntryName, MANIFEST_ENTRY_NAME, type Manifest } from "./format";
+import {
+  BACKED_UP_DIRECTORIES,
+  FILE_ENTRY_PREFIX,
+  getTableEntryName,
+  MANIFEST_ENTRY_NAME,
+  type Manifest,
+} from "./format";
 import { listBackedUpTables } from "./tables";
 
 async function addDataFiles(zip: ZipFile, dataDirectory: string): Promise<void> {
-  for (const directory of BACKED_UP_DIRECTORIES.map((name) => path.join(dataDirectory, name)).filter(existsSync)) {
+  for (const directory of BACKED_UP_DIRECTORIES.map((name) => path.join(dataDirectory, name)).filter(
+    existsSync,
+  )) {
     for (const entry of await readdir(directory, { recursive: true, withFileTypes: true })) {
       const filePath = path.join(entry.parentPath, entry.name);
       if (!entry.isFile() || entry.name.endsWith(".tmp")) continue;
@@ -22,7 +30,11 @@ async function addDataFiles(zip: ZipFile, dataDirectory: string): Promise<void> 
 }
 
 /** Streams one consistent snapshot while the server keeps running. */
-export async function writeArchive(database: ConnectedDatabase, dataDirectory: string, outputPath: string): Promise<void> {
+export async function writeArchive(
+  database: ConnectedDatabase,
+  dataDirectory: string,
+  outputPath: string,
+): Promise<void> {
   const { ZipFile } = await import("yazl");
   const schemaVersion = await readSchemaVersion(database);
   const client = await database.$client.connect();
@@ -38,7 +50,10 @@ export async function writeArchive(database: ConnectedDatabase, dataDirectory: s
     zip.addBuffer(Buffer.from(JSON.stringify(manifest)), MANIFEST_ENTRY_NAME);
     for (const tableName of manifest.tableNames) {
       zip.addReadStreamLazy(getTableEntryName(tableName), (provideStream) =>
-        provideStream(null, client.query(copyTo(`copy ${pg.escapeIdentifier(tableName)} to stdout`)).on("error", failArchive)),
+        provideStream(
+          null,
+          client.query(copyTo(`copy ${pg.escapeIdentifier(tableName)} to stdout`)).on("error", failArchive),
+        ),
       );
     }
     zip.end();

@@ -31,7 +31,9 @@ export async function migrateToVersion(database: ConnectedDatabase, version: num
   const directory = await mkdtemp(path.join(tmpdir(), "mantel-migrations-"));
   try {
     await cp(MIGRATION_CONFIG.migrationsFolder, directory, { recursive: true });
-    const journal = JSON.parse(await readFile(path.join(directory, journalName), "utf8")) as { entries: { when: number }[] };
+    const journal = JSON.parse(await readFile(path.join(directory, journalName), "utf8")) as {
+      entries: { when: number }[];
+    };
     const entries = journal.entries.filter(({ when }) => when <= version);
     if (entries.at(-1)?.when !== version) return false;
     await writeFile(path.join(directory, journalName), JSON.stringify({ ...journal, entries }));
@@ -42,7 +44,11 @@ export async function migrateToVersion(database: ConnectedDatabase, version: num
   }
 }
 
-export async function migrateDatabase(database: ConnectedDatabase, logger: Logger, createBackup: () => Promise<unknown>): Promise<void> {
+export async function migrateDatabase(
+  database: ConnectedDatabase,
+  logger: Logger,
+  createBackup: () => Promise<unknown>,
+): Promise<void> {
   const latestVersion = Math.max(...readMigrationFiles(MIGRATION_CONFIG).map((file) => file.folderMillis));
 
   // The transaction only holds the lock, so that a server and workers that start together migrate once.

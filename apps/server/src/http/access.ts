@@ -30,7 +30,11 @@ async function findCookieLogin(database: Database, request: FastifyRequest): Pro
   if (!login?.account.isAdmin) return undefined;
   // SameSite doesn't tell ports or subdomains apart, and a household's other applications often share the host.
   if (request.method !== "GET" && request.method !== "HEAD" && !request.headers[CSRF_HEADER]) {
-    throw new HttpError(403, "csrf_header_required", `A request with the cookie must have the ${CSRF_HEADER} header`);
+    throw new HttpError(
+      403,
+      "csrf_header_required",
+      `A request with the cookie must have the ${CSRF_HEADER} header`,
+    );
   }
   return login;
 }

@@ -39,10 +39,17 @@ export async function listPlaybacks(database: Database, login: Login): Promise<A
     .innerJoin(items, eq(items.id, playbackSessions.itemId))
     .innerJoin(logins, eq(logins.id, playbackSessions.loginId))
     .innerJoin(accounts, eq(accounts.id, logins.accountId))
-    .leftJoin(progressRecords, and(eq(progressRecords.accountId, accounts.id), eq(progressRecords.itemId, items.id)))
+    .leftJoin(
+      progressRecords,
+      and(eq(progressRecords.accountId, accounts.id), eq(progressRecords.itemId, items.id)),
+    )
     .where(and(isNull(playbackSessions.endedAt), IS_RECENTLY_ACTIVE))
     .orderBy(playbackSessions.loginId, desc(playbackSessions.createdAt));
-  const resolveItems = await preloadItems(database, login, sessions.map(({ itemId }) => itemId));
+  const resolveItems = await preloadItems(
+    database,
+    login,
+    sessions.map(({ itemId }) => itemId),
+  );
   return sessions.flatMap((session) => resolveItems([session.itemId]).map((item) => ({ ...session, item })));
 }
 
@@ -51,14 +58,20 @@ async function measureSize(entryPath: string): Promise<number> {
   const stats = await stat(entryPath).catch(() => undefined);
   if (!stats?.isDirectory()) return stats?.size ?? 0;
   let sizeBytes = 0;
-  for await (const { name } of await opendir(entryPath).catch(() => [])) sizeBytes += await measureSize(path.join(entryPath, name));
+  for await (const { name } of await opendir(entryPath).catch(() => []))
+    sizeBytes += await measureSize(path.join(entryPath, name));
   return sizeBytes;
 }
 
 export async function measureStorage({ database, settings }: ServerContext): Promise<StorageUse> {
-  const { rows } = await database.execute<{ size: string }>(sql`select pg_database_size(current_database()) as size`);
+  const { rows } = await database.execute<{ size: string }>(
+    sql`select pg_database_size(current_database()) as size`,
+  );
   const directories = await Promise.all(
-    DATA_DIRECTORIES.map(async ({ name, relativePath }) => ({ name, sizeBytes: await measureSize(path.join(settings.dataDirectory, relativePath)) })),
+    DATA_DIRECTORIES.map(async ({ name, relativePath }) => ({
+      name,
+      sizeBytes: await measureSize(path.join(settings.dataDirectory, relativePath)),
+    })),
   );
   const { bavail, blocks, bsize } = await statfs(settings.dataDirectory);
   return {

@@ -6,6 +6,9 @@ export function listNetworkAddresses({ address, port }: AddressInfo): string[] {
   const listensEverywhere = address === "0.0.0.0" || address === "::";
   return Object.values(networkInterfaces())
     .flatMap((entries) => entries ?? [])
-    .filter((entry) => entry.family === "IPv4" && !entry.internal && (listensEverywhere || entry.address === address))
+    .filter(
+      (entry) =>
+        entry.family === "IPv4" && !entry.internal && (listensEverywhere || entry.address === address),
+    )
     .map((entry) => `http://${entry.address}:${port}`);
 }

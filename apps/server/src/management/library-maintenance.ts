@@ -43,7 +43,11 @@ export async function purgeMissingFiles(context: ServerContext, libraryId: strin
     await lockCatalog(transaction);
     // Until a scan completes, a moved file counts as missing, and a parent's flag may be outdated.
     if (await hasUnfinishedChanges(transaction, libraryId)) {
-      throw new HttpError(409, "scan_unfinished", "Let a scan of this library finish first, as it may still find these files");
+      throw new HttpError(
+        409,
+        "scan_unfinished",
+        "Let a scan of this library finish first, as it may still find these files",
+      );
     }
     await transaction.delete(mediaFiles).where(hasFileStatus(libraryId, "missing"));
     await transaction.delete(items).where(isMissingItem(libraryId));

@@ -1,4 +1,8 @@
-import { managementLinkRequestSchema, managementLinkSchema, type ManagementLinkRequest } from "@mantel/contract/management";
+import {
+  managementLinkRequestSchema,
+  managementLinkSchema,
+  type ManagementLinkRequest,
+} from "@mantel/contract/management";
 import { z } from "zod";
 import { findLoginById } from "../accounts/logins";
 import { startManagementSession } from "../accounts/management-sessions";
@@ -16,7 +20,10 @@ export function registerManagementLinkRoutes(app: App, { database }: ServerConte
 
   app.post(
     "/api/admin/management-links",
-    { config: { access: "admin" }, schema: { body: managementLinkRequestSchema, response: { 201: managementLinkSchema } } },
+    {
+      config: { access: "admin" },
+      schema: { body: managementLinkRequestSchema, response: { 201: managementLinkSchema } },
+    },
     ({ login, body }, reply) => {
       const code = createSecret();
       linksByCode.set(code, { ...body, loginId: login.id });
@@ -27,7 +34,11 @@ export function registerManagementLinkRoutes(app: App, { database }: ServerConte
 
   app.get(
     "/api/auth/management-links/:code",
-    { config: { access: "public" }, exposeHeadRoute: false, schema: { params: z.object({ code: z.string() }) } },
+    {
+      config: { access: "public" },
+      exposeHeadRoute: false,
+      schema: { params: z.object({ code: z.string() }) },
+    },
     async ({ params }, reply) => {
       const link = linksByCode.get(params.code);
       linksByCode.delete(params.code);
@@ -35,7 +46,11 @@ export function registerManagementLinkRoutes(app: App, { database }: ServerConte
       // Without the cookie, the pages ask for a password.
       if (!link || !login?.account.isAdmin) return reply.redirect(PAGES_URL);
 
-      await startManagementSession(database, reply, { accountId: login.account.id, baseUrl: link.baseUrl, parentLoginId: login.id });
+      await startManagementSession(database, reply, {
+        accountId: login.account.id,
+        baseUrl: link.baseUrl,
+        parentLoginId: login.id,
+      });
       return reply.redirect(`${PAGES_URL}#/${link.page}`);
     },
   );

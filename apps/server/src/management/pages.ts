@@ -20,12 +20,20 @@ export function registerPageRoutes(app: App, directory = BUILT_PAGES_DIRECTORY):
 
   app.get("/admin/", { config, schema }, (_request, reply) => {
     const indexPath = path.join(directory, "index.html");
-    if (!existsSync(indexPath)) throw new HttpError(404, "pages_not_built", "The management pages aren't built; run npm run build");
+    if (!existsSync(indexPath))
+      throw new HttpError(404, "pages_not_built", "The management pages aren't built; run npm run build");
     return sendFile(reply, indexPath, { contentType: "text/html; charset=utf-8" });
   });
 
-  app.get("/admin/assets/:fileName", { config, schema: { ...schema, params: assetParamsSchema } }, ({ params }, reply) => {
-    const contentType = send.mime.getType(params.fileName) ?? "application/octet-stream";
-    return sendFile(reply, path.join(directory, "assets", params.fileName), { contentType, immutable: true });
-  });
+  app.get(
+    "/admin/assets/:fileName",
+    { config, schema: { ...schema, params: assetParamsSchema } },
+    ({ params }, reply) => {
+      const contentType = send.mime.getType(params.fileName) ?? "application/octet-stream";
+      return sendFile(reply, path.join(directory, "assets", params.fileName), {
+        contentType,
+        immutable: true,
+      });
+    },
+  );
 }

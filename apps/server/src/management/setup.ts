@@ -1,6 +1,11 @@
 import { randomInt } from "node:crypto";
 import { userSchema } from "@mantel/contract/accounts";
-import { managementLoginFieldsSchema, setupRequestSchema, setupStatusSchema, type SetupRequest } from "@mantel/contract/management";
+import {
+  managementLoginFieldsSchema,
+  setupRequestSchema,
+  setupStatusSchema,
+  type SetupRequest,
+} from "@mantel/contract/management";
 import { sql } from "drizzle-orm";
 import { createAccount, hasAnyAccount, type Account } from "../accounts/accounts";
 import { createAttemptLimit } from "../accounts/attempt-limit";
@@ -17,7 +22,8 @@ import { renameServer } from "../system/server-info";
 const CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789";
 
 function createSetupCode(): string {
-  const createGroup = (): string => Array.from({ length: 4 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
+  const createGroup = (): string =>
+    Array.from({ length: 4 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
   return [createGroup(), createGroup(), createGroup()].join("-");
 }
 
@@ -27,10 +33,14 @@ function hashCode(code: string): string {
 }
 
 async function assertSetupIsRequired(database: Database): Promise<void> {
-  if (await hasAnyAccount(database)) throw new HttpError(409, "already_set_up", "This server is already set up");
+  if (await hasAnyAccount(database))
+    throw new HttpError(409, "already_set_up", "This server is already set up");
 }
 
-function createFirstAccount(database: Database, { username, password, serverName }: SetupRequest): Promise<Account> {
+function createFirstAccount(
+  database: Database,
+  { username, password, serverName }: SetupRequest,
+): Promise<Account> {
   return database.transaction(async (transaction) => {
     await transaction.execute(sql`lock table ${accounts} in exclusive mode`);
     await assertSetupIsRequired(transaction);
@@ -48,7 +58,9 @@ export function registerSetupRoutes(app: App, { database, logger }: ServerContex
   app.addHook("onListen", async () => {
     if (await hasAnyAccount(database)) return;
     // Logged at every LOG_LEVEL, because the server is unusable without it.
-    logger.child({}, { level: "warn" }).warn(`To set up this server, open ${app.listeningOrigin}/admin/ and enter the code ${setupCode}`);
+    logger
+      .child({}, { level: "warn" })
+      .warn(`To set up this server, open ${app.listeningOrigin}/admin/ and enter the code ${setupCode}`);
   });
 
   app.get("/api/setup", { config, schema: { response: { 200: setupStatusSchema } } }, async () => ({
@@ -57,12 +69,22 @@ export function registerSetupRoutes(app: App, { database, logger }: ServerContex
 
   app.post(
     "/api/setup",
-    { config, schema: { body: setupRequestSchema.extend(managementLoginFieldsSchema.shape), response: { 201: userSchema } } },
+    {
+      config,
+      schema: {
+        body: setupRequestSchema.extend(managementLoginFieldsSchema.shape),
+        response: { 201: userSchema },
+      },
+    },
     async ({ body }, reply) => {
       await assertSetupIsRequired(database);
       const account = await limitAttempts(reply, () => {
         if (hashCode(body.code) !== hashCode(setupCode)) {
-          throw new HttpError(403, "wrong_setup_code", "That isn’t the code in the server’s log. Each start prints a new one.");
+          throw new HttpError(
+            403,
+            "wrong_setup_code",
+            "That isn’t the code in the server’s log. Each start prints a new one.",
+          );
         }
         return createFirstAccount(database, body);
       });

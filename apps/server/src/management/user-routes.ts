@@ -11,14 +11,22 @@ import { deleteUser, listUsers, updateUser } from "./users";
 export function registerUserRoutes(app: App, { database }: ServerContext): void {
   const config = { access: "admin" } as const;
 
-  app.get("/api/admin/users", { config, schema: { response: { 200: z.array(managedUserSchema) } } }, ({ login }) => listUsers(database, login));
-
-  app.post("/api/admin/users", { config, schema: { body: createUserRequestSchema, response: { 201: userSchema } } }, async ({ body }, reply) =>
-    reply.code(201).send(await createAccount(database, body)),
+  app.get(
+    "/api/admin/users",
+    { config, schema: { response: { 200: z.array(managedUserSchema) } } },
+    ({ login }) => listUsers(database, login),
   );
 
-  app.patch("/api/admin/users/:id", { config, schema: { params, body: updateUserRequestSchema, response: { 200: managedUserSchema } } }, (request) =>
-    updateUser(database, request.login, request.params.id, request.body),
+  app.post(
+    "/api/admin/users",
+    { config, schema: { body: createUserRequestSchema, response: { 201: userSchema } } },
+    async ({ body }, reply) => reply.code(201).send(await createAccount(database, body)),
+  );
+
+  app.patch(
+    "/api/admin/users/:id",
+    { config, schema: { params, body: updateUserRequestSchema, response: { 200: managedUserSchema } } },
+    (request) => updateUser(database, request.login, request.params.id, request.body),
   );
 
   app.delete("/api/admin/users/:id", { config, schema: { params } }, async (request, reply) => {

@@ -9,7 +9,11 @@ import { createNotFoundError, HttpError } from "../http/errors";
 import { libraries } from "../libraries/schema";
 
 async function selectUsers(database: Database, currentLogin: Login, condition?: SQL): Promise<ManagedUser[]> {
-  const users = await database.select(ACCOUNT_COLUMNS).from(accounts).where(condition).orderBy(accounts.usernameKey);
+  const users = await database
+    .select(ACCOUNT_COLUMNS)
+    .from(accounts)
+    .where(condition)
+    .orderBy(accounts.usernameKey);
   const allLogins = await database.select().from(logins).where(IS_UNEXPIRED).orderBy(desc(logins.lastUsedAt));
   return users.map((user) => ({
     ...user,
@@ -36,12 +40,19 @@ async function getUser(database: Database, currentLogin: Login, userId: string):
 }
 
 /** Rolls `change` back if it leaves no administrator. The lock keeps two from removing each other at once. */
-function keepAnAdministrator(database: Database, change: (transaction: Database) => Promise<unknown>): Promise<void> {
+function keepAnAdministrator(
+  database: Database,
+  change: (transaction: Database) => Promise<unknown>,
+): Promise<void> {
   return database.transaction(async (transaction) => {
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('mantel administrators'))`);
     await change(transaction);
     if ((await transaction.$count(accounts, eq(accounts.isAdmin, true))) === 0) {
-      throw new HttpError(409, "last_administrator", "The server needs an administrator. Make someone else one first.");
+      throw new HttpError(
+        409,
+        "last_administrator",
+        "The server needs an administrator. Make someone else one first.",
+      );
     }
   });
 }
@@ -51,12 +62,20 @@ async function assertLibrariesExist(database: Database, libraryIds: string[]): P
   if (libraryIds.some((id) => !existingIds.includes(id))) throw createNotFoundError("library");
 }
 
-export async function updateUser(database: Database, currentLogin: Login, userId: string, request: UpdateUserRequest): Promise<ManagedUser> {
+export async function updateUser(
+  database: Database,
+  currentLogin: Login,
+  userId: string,
+  request: UpdateUserRequest,
+): Promise<ManagedUser> {
   await assertLibrariesExist(database, request.libraryIds ?? []);
   await keepAnAdministrator(database, async (transaction) => {
     const user = await getUser(transaction, currentLogin, userId);
     const { isAdmin = user.isAdmin, libraryIds = user.libraryIds, password } = request;
-    await transaction.update(accounts).set({ isAdmin, libraryIds: isAdmin ? null : libraryIds }).where(eq(accounts.id, user.id));
+    await transaction
+      .update(accounts)
+      .set({ isAdmin, libraryIds: isAdmin ? null : libraryIds })
+      .where(eq(accounts.id, user.id));
     if (password !== undefined) await setPassword(transaction, user.id, password, currentLogin.id);
   });
   return getUser(database, currentLogin, userId);
@@ -64,5 +83,7 @@ export async function updateUser(database: Database, currentLogin: Login, userId
 
 export async function deleteUser(database: Database, currentLogin: Login, userId: string): Promise<void> {
   const user = await getUser(database, currentLogin, userId);
-  await keepAnAdministrator(database, (transaction) => transaction.delete(accounts).where(eq(accounts.id, user.id)));
+  await keepAnAdministrator(database, (transaction) =>
+    transaction.delete(accounts).where(eq(accounts.id, user.id)),
+  );
 }

@@ -1,0 +1,84 @@
+import type { Backup } from "@mantel/contract/management";
+import { Archive, Download, Plus } from "lucide-react";
+import type { ReactNode } from "react";
+import { BASE_URL, sendRequest } from "../../api/client";
+import { useAction, useQuery } from "../../api/queries";
+import { Button } from "../../ui/button";
+import { ErrorMessage } from "../../ui/fields";
+import { formatBytes, formatDateTime } from "../../ui/format";
+import { EmptyState, Loaded, Page, Section } from "../../ui/page";
+import { IconTile, Row } from "../../ui/row";
+
+const REASON_NAMES = { daily: "Daily", manual: "Manual", migration: "Before an upgrade" };
+
+function BackupRow({ backup }: { backup: Backup }): ReactNode {
+  return (
+    <Row
+      leading={<IconTile icon={Archive} />}
+      title={formatDateTime(backup.createdAt)}
+      subtitle={`${REASON_NAMES[backup.reason]} · ${formatBytes(backup.sizeBytes)}`}
+    >
+      <a
+        className="button secondary round"
+        aria-label="Download"
+        title="Download"
+        href={`${BASE_URL}/api/admin/backups/${backup.id}`}
+        download
+      >
+        <Download />
+      </a>
+    </Row>
+  );
+}
+
+export function BackupsPage(): ReactNode {
+  const backups = useQuery<Backup[]>("/api/admin/backups");
+  const creation = useAction();
+  const createButton = (
+    <Button
+      variant="primary"
+      icon={Plus}
+      isPending={creation.isPending}
+      onClick={() => void creation.run(() => sendRequest("POST", "/api/admin/backups"))}
+    >
+      Back up now
+    </Button>
+  );
+  return (
+    <Page
+      title="Backups"
+      description="Accounts, progress, collections, requests and corrections, saved daily and before each upgrade. Media files aren’t included."
+      actions={createButton}
+    >
+      <ErrorMessage error={creation.error} />
+      <Loaded query={backups}>
+        {(list) =>
+          list.length === 0 ? (
+            <EmptyState
+              icon={Archive}
+              title="No backups yet"
+              message="The first daily backup is made within the hour."
+            />
+          ) : (
+            <>
+              <ul className="card">
+                {list.map((backup) => (
+                  <BackupRow key={backup.id} backup={backup} />
+                ))}
+              </ul>
+              <Section title="To restore">
+                <div className="card note">
+                  <p className="secondary">
+                    Keep a downloaded copy on another disk. To use it, stop the server, point DATABASE_URL at
+                    a new, empty database, and run:
+                  </p>
+                  <code>npm run restore -- BACKUP.zip</code>
+                </div>
+              </Section>
+            </>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,128 @@
+import type { Page as ListPage } from "@mantel/contract/common";
+import type { LibraryFile, ManagedLibrary, Scan } from "@mantel/contract/library-management";
+import { useState, type ReactNode } from "react";
+import { sendRequest } from "../../api/client";
+import { useLibraryQuery, useLibrarySummary } from "../../api/libraries";
+import { Button } from "../../ui/button";
+import { Confirmation } from "../../ui/dialog";
+import { formatDateTime, joinFacts } from "../../ui/format";
+import { Loaded, Page, Pagination, Section } from "../../ui/page";
+import { Row } from "../../ui/row";
+import { LoadedLibrary } from "../libraries/loaded-library";
+import { LossDescription } from "../libraries/loss-description";
+import { ScanButton } from "./scan-button";
+import { ScanStatus } from "./scan-status";
+
+const TRIGGER_NAMES = { request: "Requested", watcher: "Files changed", schedule: "Scheduled" };
+
+function FileList({
+  library,
+  status,
+  emptyText,
+}: {
+  library: ManagedLibrary;
+  status: string;
+  emptyText: string;
+}): ReactNode {
+  const [page, setPage] = useState(1);
+  const files = useLibraryQuery<ListPage<LibraryFile>>(library, `files?status=${status}&page=${page}`);
+  return (
+    <Loaded query={files}>
+      {(list) => (
+        <>
+          <ul className="card">
+            {list.items.map((file) => (
+              <Row key={file.rootPath + file.path} title={file.path} subtitle={file.error} />
+            ))}
+            {list.totalCount === 0 && <li className="row hint">{emptyText}</li>}
+          </ul>
+          <Pagination list={list} onChange={setPage} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+function MissingFiles({ library }: { library: ManagedLibrary }): ReactNode {
+  const [isPurging, setIsPurging] = useState(false);
+  const { data: summary } = useLibrarySummary(library);
+  const purgeButton = (
+    <Button variant="text" onClick={() => setIsPurging(true)}>
+      Purge
+    </Button>
+  );
+  return (
+    <Section title="Missing files" action={summary?.missingFileCount ? purgeButton : undefined}>
+      <FileList
+        library={library}
+        status="missing"
+        emptyText="None. A file that vanishes is hidden, and keeps its progress until you purge it."
+      />
+      {isPurging && summary && (
+        <Confirmation
+          title="Purge missing files?"
+          actionLabel="Purge"
+          onClose={() => setIsPurging(false)}
+          onConfirm={() => sendRequest("DELETE", `/api/admin/libraries/${library.id}/missing-files`)}
+        >
+          <LossDescription loss={summary.purge} />
+        </Confirmation>
+      )}
+    </Section>
+  );
+}
+
+function describeChanges({ changedFileCount, unreadableFileCount, missingFileCount }: Scan): string {
+  const facts = joinFacts([
+    changedFileCount && `${changedFileCount.toLocaleString()} new or changed`,
+    unreadableFileCount && `${unreadableFileCount.toLocaleString()} unreadable`,
+    missingFileCount && `${missingFileCount.toLocaleString()} missing`,
+  ]);
+  return facts || "No changes";
+}
+
+function History({ library }: { library: ManagedLibrary }): ReactNode {
+  return (
+    <Loaded query={useLibraryQuery<Scan[]>(library, "scans")}>
+      {(scans) => (
+        <ul className="card">
+          {scans.map((storedScan) => {
+            // The library's own entry is the one that is refreshed while it runs.
+            const scan = storedScan.id === library.scan?.id ? library.scan : storedScan;
+            return (
+              <Row
+                key={scan.id}
+                title={describeChanges(scan)}
+                subtitle={`${TRIGGER_NAMES[scan.trigger]} · ${formatDateTime(scan.queuedAt)}`}
+                detail={<ScanStatus scan={scan} />}
+              />
+            );
+          })}
+          {scans.length === 0 && <li className="row hint">No scans yet.</li>}
+        </ul>
+      )}
+    </Loaded>
+  );
+}
+
+export function LibraryScansPage({ libraryId }: { libraryId: string }): ReactNode {
+  return (
+    <LoadedLibrary libraryId={libraryId}>
+      {(library) => (
+        <Page
+          title={library.name}
+          parent={{ label: "Scans", href: "/scans" }}
+          actions={<ScanButton library={library} />}
+        >
+          <Section title="Unreadable files">
+            <FileList library={library} status="unreadable" emptyText="None. Every file could be read." />
+          </Section>
+          <MissingFiles library={library} />
+          <Section title="History">
+            <History library={library} />
+          </Section>
+        </Page>
+      )}
+    </LoadedLibrary>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ManagedLibrary } from "@mantel/contract/library-management";
+import { RefreshCw, X } from "lucide-react";
+import type { ReactNode } from "react";
+import { sendRequest } from "../../api/client";
+import { isScanActive } from "../../api/libraries";
+import { useAction } from "../../api/queries";
+import { Button } from "../../ui/button";
+import { ErrorMessage } from "../../ui/fields";
+
+export function ScanButton({ library }: { library: ManagedLibrary }): ReactNode {
+  const action = useAction();
+  const { label, icon, method } = isScanActive(library.scan)
+    ? { label: "Cancel", icon: X, method: "DELETE" }
+    : { label: "Scan", icon: RefreshCw, method: "POST" };
+  return (
+    <>
+      <ErrorMessage error={action.error} />
+      <Button
+        icon={icon}
+        aria-label={`${label} ${library.name}`}
+        isPending={action.isPending}
+        onClick={() => void action.run(() => sendRequest(method, `/api/admin/libraries/${library.id}/scan`))}
+      >
+        {label}
+      </Button>
+    </>
+  );
+}

@@ -1,0 +1,231 @@
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+.grow {
+  flex: 1;
+  min-width: 0;
+}
+.actions {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+}
+.grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(300px, 100%), 1fr));
+  gap: 12px;
+}
+.columns {
+  display: grid;
+  gap: 32px;
+}
+footer {
+  display: flex;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 12px;
+  padding-top: 8px;
+}
+footer .button {
+  flex: 1;
+  min-height: 50px;
+}
+
+.logo {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  font: 400 1.75rem/1 var(--serif);
+}
+.logo img {
+  width: 34px;
+}
+.account {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+/* A phone has text tabs along the top, and a wider screen the app's sidebar. */
+.shell aside {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  border-bottom: 1px solid var(--hairline);
+  background: var(--background);
+}
+.shell aside > :not(nav),
+.shell aside nav svg {
+  display: none;
+}
+.shell aside nav {
+  display: flex;
+  gap: 22px;
+  padding: 0 var(--gutter);
+  overflow-x: auto;
+  scrollbar-width: none;
+}
+.shell aside nav a {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 12px;
+  min-height: 48px;
+  color: var(--text-secondary);
+  font-weight: 500;
+}
+.shell aside nav a[aria-current] {
+  color: var(--text);
+  font-weight: 600;
+  box-shadow: inset 0 -2px var(--accent);
+}
+
+.page {
+  display: flex;
+  flex-direction: column;
+  gap: 24px;
+  max-width: 920px;
+  margin: 0 auto;
+  padding: 24px var(--gutter) 48px;
+}
+.page > header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px 16px;
+}
+.page > header p {
+  flex-basis: 100%;
+}
+.back {
+  display: flex;
+  align-items: center;
+  align-self: start;
+  gap: 2px;
+  min-height: 44px;
+  margin: -16px 0 -24px -6px;
+  color: var(--accent);
+  font-weight: 500;
+}
+section > header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  height: 20px;
+  margin: 0 4px 8px;
+}
+
+.centered {
+  min-height: 100dvh;
+  padding: clamp(32px, 9vh, 96px) var(--gutter) 48px;
+  background: linear-gradient(var(--glow), var(--background) 420px);
+}
+.centered > .stack {
+  max-width: 440px;
+  margin: 0 auto;
+  gap: 24px;
+}
+.centered > .stack > header {
+  display: grid;
+  gap: 8px;
+  margin-top: 16px;
+}
+
+dialog {
+  width: 100%;
+  max-width: none;
+  max-height: 92dvh;
+  margin: auto 0 0;
+  padding: var(--gutter) var(--gutter) 28px;
+  border: 0;
+  border-radius: 28px 28px 0 0;
+  background: var(--surface);
+  color: inherit;
+  overscroll-behavior: contain;
+  animation: rise 320ms ease-out;
+}
+dialog::backdrop {
+  background: rgb(0 0 0 / 60%);
+}
+dialog > header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  margin-bottom: 16px;
+}
+@keyframes rise {
+  from {
+    opacity: 0;
+    transform: translateY(32px);
+  }
+}
+
+@media (min-width: 760px) {
+  :root {
+    --gutter: 32px;
+  }
+  .shell {
+    display: grid;
+    grid-template-columns: 232px minmax(0, 1fr);
+  }
+  .shell aside {
+    display: flex;
+    flex-direction: column;
+    gap: 24px;
+    height: 100dvh;
+    padding: 32px 14px 20px;
+    border-right: 1px solid var(--hairline);
+    border-bottom: 0;
+    background: color-mix(in srgb, var(--surface) 55%, var(--background));
+  }
+  .shell aside > :not(nav) {
+    display: flex;
+    padding: 0 10px;
+  }
+  .shell aside nav {
+    flex: 1;
+    flex-direction: column;
+    gap: 2px;
+    padding: 0;
+  }
+  .shell aside nav svg {
+    display: block;
+  }
+  .shell aside nav a {
+    min-height: 44px;
+    padding: 0 14px;
+    border-radius: 12px;
+    outline-offset: -2px;
+  }
+  .shell aside nav a:hover {
+    color: var(--text);
+  }
+  .shell aside nav a[aria-current] {
+    background: var(--fill);
+    box-shadow: none;
+  }
+  .shell aside nav a[aria-current] svg {
+    color: var(--accent);
+  }
+  .page {
+    padding-top: 44px;
+  }
+  .columns {
+    grid-template-columns: 200px 1fr;
+  }
+  .page footer .button {
+    flex: none;
+    min-width: 120px;
+  }
+  dialog {
+    max-width: 560px;
+    max-height: 86dvh;
+    margin: auto;
+    padding-top: 24px;
+    border-radius: 28px;
+  }
+}

@@ -1,0 +1,24 @@
+const BYTE_UNITS = ["kilobyte", "megabyte", "gigabyte", "terabyte"];
+const DATE_TIME_FORMAT = new Intl.DateTimeFormat(undefined, { dateStyle: "medium", timeStyle: "short" });
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+export function formatBytes(byteCount: number): string {
+  const unitIndex = Math.min(BYTE_UNITS.length - 1, Math.max(0, Math.floor(Math.log10(byteCount) / 3) - 1));
+  const value = byteCount / 1000 ** (unitIndex + 1);
+  return value.toLocaleString(undefined, {
+    style: "unit",
+    unit: BYTE_UNITS[unitIndex],
+    maximumFractionDigits: value < 10 ? 1 : 0,
+  });
+}
+
+export function formatDateTime(timestamp: string): string {
+  return DATE_TIME_FORMAT.format(new Date(timestamp));
+}
+
+export function joinFacts(facts: (string | number | null | undefined | false)[]): string {
+  return facts.filter(Boolean).join(" · ");
+}
