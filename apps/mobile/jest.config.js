@@ -1,5 +1,13 @@
 // These packages ship only ES modules, which jest must transform.
-const ESM_PACKAGES = ["jotai", "rettime", "until-async", "@open-draft", "lucide-react-native", "@shopify"];
+const ESM_PACKAGES = [
+  "jotai",
+  "thumbhash",
+  "rettime",
+  "until-async",
+  "@open-draft",
+  "lucide-react-native",
+  "@shopify",
+];
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -15,7 +23,7 @@ function createProject(platform) {
       "<rootDir>/test/setup/save-node-globals.js",
       ...preset.setupFiles,
       "<rootDir>/test/setup/restore-node-globals.js",
-      "<rootDir>/test/setup/complete-reanimated-mock.js",
+      "<rootDir>/test/setup/library-mocks.js",
     ],
   };
 }

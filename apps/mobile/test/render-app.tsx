@@ -10,7 +10,7 @@ import { createStoredSession } from "./stored-session";
 const ROUTES_DIRECTORY = path.join(__dirname, "../src/routes");
 
 // The first render of a route also compiles it.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 90_000 });
 
 function storeSession(platform, user) {
   const { durable, secure } = createStoredSession({
@@ -29,11 +29,10 @@ function storeSession(platform, user) {
  */
 export function renderApp(initialUrl = "/", { user = MEMBER, platform = createFakePlatform() } = {}) {
   if (user) storeSession(platform, user);
-  const result = renderRouter(ROUTES_DIRECTORY, {
-    initialUrl,
-    wrapper: ({ children }) => <AppProviders platform={platform}>{children}</AppProviders>,
-  });
-  // renderRouter installs fake timers, under which no request completes.
-  jest.useRealTimers();
-  return Object.assign(result, { platform });
+  function Wrapper({ children }) {
+    // renderRouter installs fake timers just before it renders; a timer that an effect set on them would never fire.
+    jest.useRealTimers();
+    return <AppProviders platform={platform}>{children}</AppProviders>;
+  }
+  return Object.assign(renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: Wrapper }), { platform });
 }

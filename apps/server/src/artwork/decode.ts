@@ -41,7 +41,7 @@ export async function openArtwork(
     case "archive-entry":
       return openImage(await readArchiveEntry(source.path, source.entryName));
     case "audio-cover": {
-      const cover = await readAudioCover(source.path);
+      const cover = await readAudioCover(source.path, source.sizeBytes);
       if (!cover) throw new UnreadableFileError("The file no longer holds a cover");
       return openImage(cover);
     }

@@ -3,16 +3,17 @@ import { Image, type ImageSource } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { thumbHashToApproximateAspectRatio } from "thumbhash";
 import { useArtworkSource } from "../../api/artwork";
 import { Icon } from "../../ui/icon";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { calculateTint } from "../../ui/tint";
 import { durationsMs, radii, spacing } from "../../ui/tokens";
 import { createSerifStyle } from "../../ui/typography";
 import { KIND_APPEARANCES } from "./kinds";
 
 const MINIMUM_TITLED_SIZE = 90;
+const MAXIMUM_JACKET_ASPECT_RATIO = 0.8;
 
 interface ArtworkProps {
   item: Item;
@@ -20,8 +21,6 @@ interface ArtworkProps {
   height: number;
   image?: "artwork" | "backdrop";
   radius?: number;
-  /** Shows the whole image on its tint instead of filling the frame. */
-  isUncropped?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -33,17 +32,15 @@ export function Artwork({
   height,
   image = "artwork",
   radius = radii.poster,
-  isUncropped,
   style,
   children,
 }: ArtworkProps): ReactNode {
   const theme = useTheme();
   const source = useArtworkSource(item, image, width);
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
-  const thumbhash = image === "artwork" && !isUncropped ? item.thumbhash : null;
+  const thumbhash = image === "artwork" ? item.thumbhash : null;
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : null), [thumbhash]);
-  const backgroundColor =
-    isUncropped && item.tint ? calculateTint(item.tint, theme) : theme.colors.surfaceRaised;
+  const backgroundColor = theme.colors.surfaceRaised;
   return (
     <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius, backgroundColor }, style]}>
       {source && source !== failedSource ? (
@@ -51,7 +48,7 @@ export function Artwork({
           source={source}
           placeholder={placeholder}
           placeholderContentFit="cover"
-          contentFit={isUncropped ? "contain" : "cover"}
+          contentFit="cover"
           recyclingKey={item.id}
           cachePolicy="memory-disk"
           transition={durationsMs.imageFade}
@@ -99,6 +96,13 @@ function MissingArtwork({ item, size }: { item: Item; size: number }): ReactNode
   );
 }
 
+/** True for an ebook, and for an audiobook whose cover is a jacket rather than a square sleeve. */
+export function hasJacket({ kind, thumbhash }: Item): boolean {
+  if (kind !== "audiobook" || !thumbhash) return kind === "ebook";
+  const bytes = Uint8Array.from(atob(thumbhash), (character) => character.charCodeAt(0));
+  return thumbHashToApproximateAspectRatio(bytes) < MAXIMUM_JACKET_ASPECT_RATIO;
+}
+
 const SPINE_COLORS = [
   "rgba(0,0,0,0.32)",
   "rgba(255,255,255,0.22)",
@@ -127,6 +131,7 @@ export function BookCover({ item, width }: { item: Item; width: number }): React
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
+
   outline: { borderWidth: 1 },
   missing: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
   missingTitle: { alignSelf: "stretch", paddingHorizontal: spacing.md },

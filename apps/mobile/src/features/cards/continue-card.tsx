@@ -9,7 +9,7 @@ import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { calculateBackdropTint, calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
-import { Artwork, BookCover } from "./artwork";
+import { Artwork, BookCover, hasJacket } from "./artwork";
 import { ProgressOverlay } from "./artwork-overlays";
 import { Card } from "./card";
 import { useItemNavigation } from "./item-navigation";
@@ -63,11 +63,18 @@ function CoverOnTint({ item, height }: { item: Item; height: number }): ReactNod
         colors={[calculateTint(item.tint, themes.dark), calculateBackdropTint(item.tint)]}
         style={[styles.panel, { height }]}
       >
-        {item.kind === "ebook" ? (
-          <BookCover item={item} width={coverWidth} />
-        ) : (
-          <Artwork item={item} width={coverWidth} height={coverHeight} radius={3} isUncropped />
-        )}
+        <View style={styles.cover}>
+          {hasJacket(item) ? (
+            <BookCover item={item} width={coverWidth} />
+          ) : (
+            <Artwork
+              item={item}
+              width={coverWidth}
+              height={item.kind === "audiobook" ? coverWidth : coverHeight}
+              radius={3}
+            />
+          )}
+        </View>
         <View style={styles.details}>
           <View style={styles.icons}>
             {kinds.map((kind) => (
@@ -94,6 +101,7 @@ const styles = StyleSheet.create({
     borderColor: themes.dark.colors.hairline,
     borderRadius: radii.still,
   },
+  cover: { justifyContent: "center" },
   details: { flex: 1, justifyContent: "space-between", paddingTop: 2 },
   icons: { flexDirection: "row", gap: spacing.xs + 2 },
   title: { fontSize: 17, lineHeight: 19 },

@@ -1,9 +1,13 @@
 import type { Item } from "@mantel/contract/items";
+import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { themes } from "../../ui/palettes";
 import { SHELF_HEIGHT } from "../../ui/shelf";
+import { calculateBackdropTint, calculateTint } from "../../ui/tint";
 import { radii } from "../../ui/tokens";
 import { useItemWithCurrentProgress } from "../progress/use-current-progress";
-import { Artwork, BookCover } from "./artwork";
+import { Artwork, BookCover, hasJacket } from "./artwork";
 import { ProgressOverlay } from "./artwork-overlays";
 import { Card } from "./card";
 import { useItemNavigation } from "./item-navigation";
@@ -29,13 +33,23 @@ export function ItemArtwork({
 }): ReactNode {
   const { shape } = KIND_APPEARANCES[item.kind];
   if (shape === "book") return <BookCover item={item} width={width} />;
+  if (hasJacket(item)) {
+    return (
+      <LinearGradient
+        colors={[calculateTint(item.tint, themes.dark), calculateBackdropTint(item.tint)]}
+        style={[styles.sleeve, { width, height: width }]}
+      >
+        <BookCover item={item} width={Math.round(width * 0.56)} />
+        {children}
+      </LinearGradient>
+    );
+  }
   return (
     <Artwork
       item={item}
       width={width}
       height={Math.round(width / ASPECT_RATIOS[shape])}
       radius={getArtworkRadius(item)}
-      isUncropped={item.kind === "audiobook"}
     >
       {children}
     </Artwork>
@@ -73,8 +87,12 @@ export const ItemCard = memo(function ItemCard({
       onLongPress={() => openItemActions(item)}
     >
       <ItemArtwork item={item} width={width}>
-        {libraryKind !== "music" && <ProgressOverlay item={item} />}
+        {libraryKind !== "music" && <ProgressOverlay item={item} isFlush />}
       </ItemArtwork>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  sleeve: { alignItems: "center", justifyContent: "center", overflow: "hidden", borderRadius: radii.album },
 });

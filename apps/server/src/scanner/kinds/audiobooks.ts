@@ -57,8 +57,8 @@ function createTimeline(parts: AudioFile[]): {
 async function getEmbeddedMetadata({ tags }: AudioFile, partCount: number): Promise<Metadata> {
   const { title, albumTitle, artist, albumArtist, narrator, seriesTitle, volumeNumber, year, genres } = tags;
   // The title tag of a part names a chapter.
-  const bookTitle =
-    partCount === 1 && title && !isGenericPartName(title) ? title : splitDiscNumber(albumTitle ?? "").title;
+  const isChapterTitle = partCount > 1 || !title || (isGenericPartName(title) && /\d/.test(title));
+  const bookTitle = isChapterTitle ? splitDiscNumber(albumTitle ?? "").title : title;
   return {
     title: bookTitle.replace(/\s*\((un)?abridged\)$/i, ""),
     author: albumArtist ?? artist,

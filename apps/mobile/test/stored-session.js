@@ -1,5 +1,5 @@
 /** The storage entries of an app that is signed in as `user`. Jest and the browser tests both start from them. */
-export function createStoredSession({ baseUrl, serverInfo, user, token }) {
+function createStoredSession({ baseUrl, serverInfo, user, token }) {
   const { id, name, version } = serverInfo;
   const server = {
     id,
@@ -14,3 +14,5 @@ export function createStoredSession({ baseUrl, serverInfo, user, token }) {
     secure: { [`token.${id}.${user.id}`]: token },
   };
 }
+
+module.exports = { createStoredSession };
