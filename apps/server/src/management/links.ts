@@ -28,7 +28,8 @@ export function registerManagementLinkRoutes(app: App, { database }: ServerConte
       const code = createSecret();
       linksByCode.set(code, { ...body, loginId: login.id });
       setTimeout(() => linksByCode.delete(code), LINK_LIFETIME_MS).unref();
-      return reply.code(201).send({ url: `/api/auth/management-links/${code}` });
+      void reply.code(201);
+      return { url: `/api/auth/management-links/${code}` };
     },
   );
 

@@ -1,0 +1,106 @@
+import { readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { sql } from "drizzle-orm";
+import { pino } from "pino";
+import { expect, onTestFinished, test } from "vitest";
+import { insertItem, insertLibrary, insertProgress } from "../../test/catalog-rows";
+import { createTemporaryDatabase } from "../../test/databases";
+import { createJpeg } from "../../test/media-fixtures";
+import { startSuiteServer } from "../../test/suite-server";
+import { storeArtwork } from "../artwork/stored-artwork";
+import { connectDatabase } from "../database/connection";
+import { migrateDatabase, migrateToVersion } from "../database/migrations";
+import { PACKAGE_DIRECTORY } from "../package-directory";
+import { createBackup, dailyBackupJob, getBackupPath, listBackups } from "./backups";
+import { restoreBackup } from "./restore";
+import { listBackedUpTables } from "./tables";
+
+const server = await startSuiteServer();
+const { admin, context, database } = server;
+const logger = pino({ level: "silent" });
+
+async function connectEmptyDatabase() {
+  const { url, drop } = await createTemporaryDatabase();
+  const emptyDatabase = await connectDatabase(url, logger);
+  onTestFinished(() => emptyDatabase.$client.end().then(drop));
+  return emptyDatabase;
+}
+
+async function downloadNewBackup() {
+  const { id } = (await admin.post("/api/admin/backups")).body;
+  const backupPath = path.join(server.temporaryDirectory, "download.zip");
+  await writeFile(backupPath, (await admin.get(`/api/admin/backups/${id}`)).body);
+  return backupPath;
+}
+
+async function readTables({ $client }) {
+  const tables = {};
+  for (const name of await listBackedUpTables($client)) {
+    tables[name] = (await $client.query(`select to_jsonb(row) as row from ${name} as row order by 1`)).rows;
+  }
+  return tables;
+}
+
+test("a restored backup has the same rows", async () => {
+  const { id: libraryId } = await insertLibrary(database, "series");
+  const series = await insertItem(database, { libraryId, kind: "series", title: "Tabs\tand \\ and\nlines, 灯台" });
+  const episode = await insertItem(database, { libraryId, kind: "episode", title: "One", parentId: series.id });
+  await admin.patch(`/api/admin/items/${series.id}`, { year: 1999 });
+  await insertProgress(database, { accountId: admin.id, itemId: episode.id, percent: 41.5 });
+  const restoredDatabase = await connectEmptyDatabase();
+
+  await restoreBackup(restoredDatabase, path.join(server.temporaryDirectory, "restored"), await downloadNewBackup());
+
+  expect(await readTables(restoredDatabase)).toEqual(await readTables(database));
+});
+
+test("a backup leaves out only what a sign-in or a scan rebuilds", async () => {
+  const { rows } = await database.execute(sql`select tablename from pg_tables where schemaname = 'public' order by 1`);
+  const backedUpNames = await listBackedUpTables(database.$client);
+
+  expect(rows.map(({ tablename }) => tablename).filter((name) => !backedUpNames.includes(name))).toEqual([
+    "keyframe_indexes", "logins", "playback_sessions", "scan_batches", "scans", "worker_heartbeats",
+  ]);
+});
+
+test("a restored backup has the uploaded artwork", async () => {
+  const image = await createJpeg();
+  const artworkId = await storeArtwork(context, image);
+  const dataDirectory = path.join(server.temporaryDirectory, "with-artwork");
+
+  await restoreBackup(await connectEmptyDatabase(), dataDirectory, await downloadNewBackup());
+
+  expect(await readFile(path.join(dataDirectory, "artwork", `${artworkId}.jpeg`))).toEqual(image);
+});
+
+test("a database that isn't empty is refused", async () => {
+  await expect(restoreBackup(database, server.temporaryDirectory, await downloadNewBackup())).rejects.toThrow("isn't empty");
+});
+
+test("a truncated backup is refused", async () => {
+  const backupPath = await downloadNewBackup();
+  await writeFile(backupPath, (await readFile(backupPath)).subarray(0, 500));
+
+  await expect(restoreBackup(await connectEmptyDatabase(), server.temporaryDirectory, backupPath)).rejects.toThrow("Can't open the backup");
+});
+
+test("an older database is backed up before it is migrated", async () => {
+  const olderDatabase = await connectEmptyDatabase();
+  const journal = JSON.parse(await readFile(path.join(PACKAGE_DIRECTORY, "migrations/meta/_journal.json"), "utf8"));
+  await migrateToVersion(olderDatabase, journal.entries.at(-2).when);
+
+  await migrateDatabase(olderDatabase, logger, () => createBackup({ ...context, database: olderDatabase }, "migration"));
+
+  expect((await listBackups(context.settings)).filter(({ reason }) => reason === "migration")).toHaveLength(1);
+});
+
+test("the daily job makes one backup a day, and keeps the newest 14", async () => {
+  await listBackups(context.settings);
+  for (let day = 10; day < 24; day += 1) await writeFile(getBackupPath(context.settings, `mantel-2020-01-${day}T00-00-00.000Z-daily`), "");
+
+  await dailyBackupJob.run(context);
+  await dailyBackupJob.run(context);
+
+  const dailyBackups = (await listBackups(context.settings)).filter(({ reason }) => reason === "daily");
+  expect([dailyBackups.length, dailyBackups.at(-1).createdAt]).toEqual([14, "2020-01-11T00:00:00.000Z"]);
+});
