@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
 import { createFakeVideo } from "./fake-video";
+import { createFakeWebView } from "./fake-web-view";
 
 export function createMemoryStorage() {
   const entries = new Map<string, string>();
@@ -62,6 +63,7 @@ export function createFakePlatform(overrides = {}) {
     },
     orientation: { lockLandscape: jest.fn(async () => {}), restoreDefault: jest.fn(async () => {}) },
     video: createFakeVideo(),
+    WebView: createFakeWebView(),
     ...overrides,
   };
 }

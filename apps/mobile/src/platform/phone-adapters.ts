@@ -2,6 +2,7 @@ import * as ExpoHaptics from "expo-haptics";
 import { lockAsync, OrientationLock } from "expo-screen-orientation";
 import { Dimensions } from "react-native";
 import { commonAdapters } from "./common-adapters";
+import { NativeWebView } from "./native-web-view";
 import type { Haptics, Orientation, PlatformAdapters } from "./types";
 
 const TABLET_MINIMUM_SIDE = 600;
@@ -27,5 +28,12 @@ const orientation: Orientation = {
 /** Also applies the default orientation, which the manifest can't set for phones alone. */
 export function createPhoneAdapters(): PlatformAdapters {
   void orientation.restoreDefault();
-  return { ...commonAdapters, isTelevision: false, hasNativeSheets: true, haptics, orientation };
+  return {
+    ...commonAdapters,
+    isTelevision: false,
+    hasNativeSheets: true,
+    haptics,
+    orientation,
+    WebView: NativeWebView,
+  };
 }

@@ -12,5 +12,6 @@ export function createTelevisionAdapters(): PlatformAdapters {
     durableStorage: Platform.OS === "ios" ? userDefaultsStorage : commonAdapters.durableStorage,
     haptics: inertHaptics,
     orientation: inertOrientation,
+    WebView: null,
   };
 }

@@ -1,5 +1,6 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
 import type { useVideoPlayer, VideoView } from "expo-video";
+import type { ComponentType, Ref } from "react";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
 export interface SecureStorage {
@@ -45,6 +46,26 @@ export interface Video {
   VideoView: typeof VideoView;
 }
 
+export interface WebViewHandle {
+  /** Dispatches a `message` event that a capturing listener on the page's `window` receives. */
+  postMessage: (message: string) => void;
+}
+
+export interface WebViewProps {
+  ref?: Ref<WebViewHandle>;
+  /** An `html` page has an origin of its own, stores nothing, and scrolls only its own elements. */
+  source: { url: string } | { html: string };
+  accessibilityLabel: string;
+  backgroundColor: string;
+  /** Asked before each navigation, of frames too; `false` cancels it. */
+  shouldNavigate: (url: string) => boolean;
+  /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
+  onMessage?: (message: string) => void;
+  onLoad?: () => void;
+  /** The page didn't load, or the system ended its process. Remount the view to recover. */
+  onError?: () => void;
+}
+
 /** What differs between a phone, a television, the browser preview and jest. */
 export interface PlatformAdapters {
   isTelevision: boolean;
@@ -65,4 +86,6 @@ export interface PlatformAdapters {
   haptics: Haptics;
   orientation: Orientation;
   video: Video;
+  /** Fills its parent. Null on a television. */
+  WebView: ComponentType<WebViewProps> | null;
 }

@@ -6,6 +6,7 @@ import type { Device, OrientationMessage } from "../devices";
 import { browserNetwork } from "./browser-network";
 import { createBrowserStorage } from "./browser-storage";
 import { CHROMIUM_DEVICE_PROFILE } from "./chromium-profile";
+import { IframeWebView } from "./iframe-web-view";
 
 function postOrientation(isRotated: boolean): Promise<void> {
   const message: OrientationMessage = { type: "orientation", isRotated };
@@ -40,5 +41,6 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     haptics: inertHaptics,
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
     video: { useVideoPlayer, VideoView },
+    WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }
