@@ -29,7 +29,7 @@ export function printInstructions({ host, ports }: DevSettings): void {
 Mantel is running. Press Ctrl+C to stop.
 
   Preview   http://${reachableHost}:${ports.PREVIEW_PORT}
-  Server    ${serverUrl}
+  Server    ${serverUrl}, which also has the management pages
   Sign in   ${DEMO_ADMINISTRATOR} (administrator), ${DEMO_MEMBERS.join(" or ")}, with the password ${DEMO_PASSWORD}
   Phone     ${phoneInstructions}
             docs/building.md shows how to make a debug build.

@@ -9,6 +9,7 @@ import { prepareDatabase, recordSeedHash } from "./database";
 import { ensureDemoLibrary } from "./demo-library/build-library";
 import { startDemoServer } from "./demo-server";
 import { hashSources } from "./generated-directory";
+import { ensureManagementPages } from "./management-pages";
 import { startMetro, startMetroOnDemand } from "./metro";
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY, STATE_DIRECTORY } from "./paths";
 import { assertPortsAvailable } from "./ports";
@@ -33,6 +34,7 @@ try {
     environment: { EXPO_PUBLIC_SERVER_PORT: String(ports.PORT) },
   });
   await startMetroOnDemand({ projectDirectory: MOBILE_DIRECTORY, host, port: ports.METRO_PORT });
+  await ensureManagementPages();
   server = await startDemoServer({
     DATA_DIRECTORY: path.join(STATE_DIRECTORY, "data"),
     ...process.env,

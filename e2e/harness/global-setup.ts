@@ -1,5 +1,6 @@
 import { printLibraryProgress } from "@mantel/dev/console-output";
 import { ensureDemoLibrary } from "@mantel/dev/demo-library/build-library";
+import { ensureManagementPages } from "@mantel/dev/management-pages";
 import { exitWithError } from "@mantel/server/startup-error";
 import { assertMediaToolsInstalled } from "@mantel/server/system/media-tools";
 import { runMaintenanceStatement } from "@mantel/server/test/databases";
@@ -14,6 +15,7 @@ export default async function setUpTests() {
   process.env.PREVIEW_URL ||= previewServer.url;
 
   await ensureDemoLibrary(printLibraryProgress);
+  await ensureManagementPages();
   const template = await createTemplate();
   process.env.TEMPLATE_DATABASE_NAME = template.databaseName;
   process.env.TEMPLATE_DATA_DIRECTORY = template.dataDirectory;

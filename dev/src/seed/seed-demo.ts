@@ -1,19 +1,19 @@
 import type { RunningServer } from "@mantel/server/start-server";
-import { serverIdentity } from "@mantel/server/system/schema";
 import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, seedAccounts } from "./accounts";
 import { runSignedIn } from "./api-client";
 import { backdateItems } from "./dates-added";
+import { seedEditionLinks } from "./edition-links";
 import { seedLibraries } from "./libraries";
 import { seedProgress } from "./progress";
 
 const SERVER_NAME = "Hartley House";
 
 /** Run in order. Each must also succeed on a database that it has seeded before. */
-const SEED_STEPS = [seedAccounts, seedLibraries, seedProgress];
+const SEED_STEPS = [seedAccounts, seedLibraries, seedEditionLinks, seedProgress];
 
 export async function seedDemo(server: RunningServer, baseUrl: string): Promise<void> {
-  await server.context.database.update(serverIdentity).set({ name: SERVER_NAME });
   await runSignedIn(baseUrl, { username: DEMO_ADMINISTRATOR, password: DEMO_PASSWORD }, async (client) => {
+    await client.send("PATCH", "/api/admin/server", { name: SERVER_NAME });
     for (const runStep of SEED_STEPS) await runStep(client);
   });
   await backdateItems(server.context.database);

@@ -1,19 +1,18 @@
+import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import Film from "lucide-react-native/icons/film";
 import Music from "lucide-react-native/icons/music";
 import type { ReactNode } from "react";
-import { Linking } from "react-native";
-import { activeAccountAtom, activeServerAtom } from "../../api/saved-servers";
+import { activeAccountAtom } from "../../api/saved-servers";
 import { EmptyState } from "../../ui/state-view";
 
 export function NoLibraries(): ReactNode {
   const isAdmin = useAtomValue(activeAccountAtom)?.isAdmin;
-  const baseUrl = useAtomValue(activeServerAtom)?.baseUrl;
   const managementAction = {
     label: "Open server management",
     icon: ArrowUpRight,
-    onPress: () => void Linking.openURL(`${baseUrl}/admin/`),
+    onPress: () => router.push("/management"),
   };
   return (
     <EmptyState

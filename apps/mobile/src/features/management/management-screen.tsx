@@ -1,0 +1,86 @@
+import { managementLinkSchema, type ManagementPage } from "@mantel/contract/management";
+import { Redirect } from "expo-router";
+import { useAtomValue } from "jotai";
+import Laptop from "lucide-react-native/icons/laptop";
+import { useEffect, useState, type ComponentType, type ReactNode } from "react";
+import { ActivityIndicator, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ApiError } from "../../api/errors";
+import { activeAccountAtom, activeServerAtom, useConnection } from "../../api/session";
+import { usePlatform } from "../../platform/context";
+import type { WebViewProps } from "../../platform/types";
+import { useLayout } from "../../ui/layout";
+import { BackButton, Screen } from "../../ui/screen";
+import { EmptyState } from "../../ui/state-view";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+import { QueryError } from "../shell/query-error";
+import { isServerUrl } from "./navigation-filter";
+
+interface PagesProps {
+  WebView: ComponentType<WebViewProps>;
+  baseUrl: string;
+  page: ManagementPage | undefined;
+  onRetry: () => void;
+}
+
+/** A link works once, so each mount asks for a new one, and it is never cached. */
+function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
+  const { client } = useConnection();
+  const { colors } = useTheme();
+  const [{ url, error }, setResult] = useState<{ url?: string; error?: Error }>({});
+
+  useEffect(() => {
+    client.send({ method: "POST", path: "/api/admin/management-links", body: { baseUrl, page } }, managementLinkSchema).then(
+      (link) => setResult({ url: client.resolveUrl(link.url) }),
+      (requestError: Error) => setResult({ error: requestError }),
+    );
+  }, [client, baseUrl, page]);
+
+  if (error) return <QueryError error={error} subject="its management pages" onRetry={onRetry} />;
+  if (!url) return <ActivityIndicator aria-label="Loading" color={colors.textSecondary} style={styles.fill} />;
+  return (
+    <WebView
+      source={{ url }}
+      accessibilityLabel="Server management"
+      backgroundColor={colors.background}
+      shouldNavigate={(targetUrl) => isServerUrl(targetUrl, baseUrl)}
+      onError={() => setResult({ error: new ApiError("unreachable", "The management pages didn't load") })}
+    />
+  );
+}
+
+export function ManagementScreen({ page }: { page: ManagementPage | undefined }): ReactNode {
+  const { WebView } = usePlatform();
+  const { gutter } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const account = useAtomValue(activeAccountAtom);
+  const server = useAtomValue(activeServerAtom);
+  const [attemptCount, setAttemptCount] = useState(0);
+  if (!account?.isAdmin || !server) return <Redirect href="/" />;
+
+  return (
+    <Screen style={{ paddingBottom: bottom }}>
+      <View style={[styles.header, { paddingHorizontal: gutter }]}>
+        <BackButton />
+        <View style={styles.fill}>
+          <Text role="heading" variant="section" numberOfLines={1}>Server management</Text>
+          <Text variant="footnote" color="textSecondary" numberOfLines={1}>{server.name}</Text>
+        </View>
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {WebView ? (
+          <Pages key={attemptCount} WebView={WebView} baseUrl={server.baseUrl} page={page} onRetry={() => setAttemptCount(attemptCount + 1)} />
+        ) : (
+          <EmptyState icon={Laptop} title="Open it in a browser" message={`On a phone or a computer, go to ${server.baseUrl}/admin`} />
+        )}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,16 @@
+import { execFile } from "node:child_process";
+import path from "node:path";
+import { promisify } from "node:util";
+import { ensureGeneratedDirectory, hashSources } from "./generated-directory";
+import { REPOSITORY_DIRECTORY, STATE_DIRECTORY } from "./paths";
+
+export const MANAGEMENT_PAGES_DIRECTORY = path.join(STATE_DIRECTORY, "management-pages");
+
+/** Builds the pages unless the last build is current. */
+export async function ensureManagementPages(): Promise<void> {
+  const sourceHash = await hashSources(["package-lock.json", "apps/admin/{index.html,src/**}", "packages/contract/src/**"]);
+  await ensureGeneratedDirectory(MANAGEMENT_PAGES_DIRECTORY, sourceHash, async (outputDirectory) => {
+    const buildArguments = ["run", "build", "--workspace", "@mantel/admin", "--", "--outDir", outputDirectory, "--emptyOutDir"];
+    await promisify(execFile)("npm", buildArguments, { cwd: REPOSITORY_DIRECTORY });
+  });
+}

@@ -1,0 +1,9 @@
+import type { Page } from "@playwright/test";
+import type { TestServer } from "./test-server";
+
+/** Opens the management pages at `route`, signed in as the administrator. */
+export async function openManagementPages(page: Page, server: TestServer, route: string) {
+  const { body } = await server.admin.post("/api/admin/management-links", { baseUrl: server.baseUrl });
+  await page.goto(server.baseUrl + body.url);
+  await page.goto(`${server.baseUrl}/admin/#${route}`);
+}

@@ -1,0 +1,56 @@
+import { expect, test } from "../harness";
+import { openManagementPages } from "../harness/management-pages";
+
+test("Server Management opens inside the app, already signed in", async ({ openApp }) => {
+  const page = await openApp("/management?page=users");
+
+  await expect(page.frameLocator("iframe").getByRole("listitem", { name: "jonah" })).toBeVisible();
+});
+
+test("a correction made in the pages reaches members as text", async ({ page, server }) => {
+  const movie = await server.findItem("movie", "Wickwood");
+  const title = "<img src=x onerror=alert(1)> & Wickwood";
+  await openManagementPages(page, server, `/libraries/items/${movie.id}`);
+
+  await page.getByLabel("Title").fill(title);
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText(title);
+  expect((await server.admin.get(`/api/items/${movie.id}`)).body).toMatchObject({ title, year: movie.year, genres: movie.genres });
+});
+
+test("a member's libraries are chosen in the pages", async ({ page, server }) => {
+  await openManagementPages(page, server, "/users");
+
+  await page.getByRole("listitem", { name: "ada" }).getByRole("button", { name: "Access" }).click();
+  await page.getByRole("switch", { name: /^Every library/ }).uncheck();
+  await page.getByRole("switch", { name: "Movies" }).uncheck();
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  const { body: libraries } = await (await server.signIn("ada")).get("/api/libraries");
+  expect(libraries.map(({ kind }) => kind).sort()).toEqual(["audiobooks", "books", "comics", "images", "music", "series"]);
+});
+
+test("a chapter pair is corrected in the pages", async ({ page, server }) => {
+  await openManagementPages(page, server, "/editions");
+
+  await page.getByRole("button", { name: "A Year of Tides", exact: true }).click();
+  await page.getByRole("switch", { name: /^Pair chapters by hand/ }).check();
+  await page.getByRole("combobox", { name: /Soundings/ }).selectOption({ label: "Not paired" });
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByText("8 chapters paired")).toBeVisible();
+});
+
+test("removing a library says what is lost first", async ({ page, server }) => {
+  const { libraryId } = await server.findItem("movie", "Wickwood");
+  await openManagementPages(page, server, `/libraries/${libraryId}`);
+
+  await page.getByRole("button", { name: "Remove library" }).click();
+  await expect(page.getByRole("dialog")).toContainText("12 items");
+  await page.getByRole("dialog").getByRole("button", { name: "Remove library" }).click();
+
+  await expect(page.getByRole("heading", { name: "Libraries" })).toBeVisible();
+  await expect(page.getByRole("link", { name: "Movies" })).toBeHidden();
+});
