@@ -53,7 +53,7 @@ test.describe(() => {
     await expect(page.getByText("No libraries yet")).toBeVisible();
     await saveScreenshot(page, "libraries-empty-desktop");
 
-    await failRequests(page, "**/api/admin/users");
+    await failRequests(page, /\/api\/admin\/users/);
     await page.getByRole("link", { name: "Users" }).click();
     await expect(page.getByRole("alert")).toBeVisible();
     await saveScreenshot(page, "users-error-desktop");

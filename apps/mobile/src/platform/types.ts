@@ -1,7 +1,5 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
 import type { useVideoPlayer, VideoViewProps } from "expo-video";
-import type { ComponentType } from "react";
-import type { useVideoPlayer, VideoView } from "expo-video";
 import type { ComponentType, Ref } from "react";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */

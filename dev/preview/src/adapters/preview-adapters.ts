@@ -44,7 +44,6 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
     video: { useVideoPlayer, VideoView: BrowserVideoView },
-    video: { useVideoPlayer, VideoView },
     WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }
