@@ -7,6 +7,7 @@ import { browserNetwork } from "./browser-network";
 import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
 import { CHROMIUM_DEVICE_PROFILE } from "./chromium-profile";
+import { IframeWebView } from "./iframe-web-view";
 
 function postOrientation(isRotated: boolean): Promise<void> {
   const message: OrientationMessage = { type: "orientation", isRotated };
@@ -43,5 +44,6 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
     video: { useVideoPlayer, VideoView: BrowserVideoView },
+    WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }
