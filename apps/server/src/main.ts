@@ -4,8 +4,10 @@ import { startServer } from "./start-server";
 import { exitWithError } from "./startup-error";
 
 try {
-  const server = await startServer(readSettings(process.env));
-  stopOnSignal(server.stop);
+  const startup = startServer(readSettings(process.env));
+  // The server answers requests before its job worker has started, so a signal can arrive during startup.
+  stopOnSignal(async () => (await startup).stop());
+  await startup;
 } catch (error) {
   exitWithError(error);
 }

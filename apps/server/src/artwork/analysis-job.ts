@@ -27,7 +27,9 @@ async function analyzeArtwork(
     .raw({ depth: "uchar" })
     .toBuffer({ resolveWithObject: true });
   const thumbhash = Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString("base64");
-  return { thumbhash, tint: calculateTint(data) };
+  // A hero fades from the artwork's lower half into the tint.
+  const lowerHalf = data.subarray(Math.floor(info.height / 2) * info.width * info.channels);
+  return { thumbhash, tint: calculateTint(lowerHalf) };
 }
 
 export const analyzeArtworkJob: Job<void> = {
