@@ -5,7 +5,6 @@ import { DEMO_LIBRARIES } from "../demo-library/build-library";
 import { DEMO_LIBRARY_DIRECTORY } from "../paths";
 import type { SeedClient } from "./api-client";
 
-const SCAN_TIMEOUT_MS = 300_000;
 
 async function isScanCompleted(administrator: SeedClient, library: Library): Promise<boolean> {
   const { scan } = await administrator.send<{ scan: { status: string } }>(
@@ -33,7 +32,6 @@ export async function seedLibraries(administrator: SeedClient): Promise<void> {
   for (const library of libraries) {
     await waitUntil(() => isScanCompleted(administrator, library), {
       interval: 100,
-      timeout: SCAN_TIMEOUT_MS,
     });
   }
 }

@@ -231,3 +231,5 @@ progress::-moz-progress-bar {
   gap: 16px;
   margin-top: 12px;
 }
+
+@media (max-width: 759px) { .row .wide-only { display: none; } .row .button:has(.wide-only) { width: 44px; padding: 0; } }

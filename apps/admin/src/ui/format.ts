@@ -1,5 +1,6 @@
 const BYTE_UNITS = ["kilobyte", "megabyte", "gigabyte", "terabyte"];
 const DATE_TIME_FORMAT = new Intl.DateTimeFormat(undefined, { dateStyle: "medium", timeStyle: "short" });
+const RELATIVE_TIME_FORMAT = new Intl.RelativeTimeFormat("en", { style: "short" });
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
@@ -17,6 +18,20 @@ export function formatBytes(byteCount: number): string {
 
 export function formatDateTime(timestamp: string): string {
   return DATE_TIME_FORMAT.format(new Date(timestamp));
+}
+
+/** "5 min. ago" within a day, and otherwise the date and time. */
+export function formatRecency(timestamp: string): string {
+  const minuteCount = Math.floor((Date.now() - Date.parse(timestamp)) / 60_000);
+  if (minuteCount < 1) return "just now";
+  if (minuteCount < 60) return RELATIVE_TIME_FORMAT.format(-minuteCount, "minute");
+  if (minuteCount < 24 * 60) return RELATIVE_TIME_FORMAT.format(-Math.floor(minuteCount / 60), "hour");
+  return formatDateTime(timestamp);
+}
+
+/** A zero-width space after each slash lets a path wrap between its directories. */
+export function formatPaths(paths: string[]): string {
+  return paths.join(", ").replaceAll("/", "/\u200b");
 }
 
 export function joinFacts(facts: (string | number | null | undefined | false)[]): string {

@@ -1,6 +1,7 @@
 import type { ManagedLibrary } from "@mantel/contract/library-management";
 import type { ReactNode } from "react";
 import { Link } from "wouter";
+import { formatPaths } from "../../ui/format";
 import { IconTile, Row } from "../../ui/row";
 import { ScanStatus } from "../scans/scan-status";
 import { LIBRARY_KIND_DETAILS } from "./library-kinds";
@@ -22,7 +23,7 @@ export function LibraryRow({ library, href, subtitle, children }: LibraryRowProp
           {library.name}
         </Link>
       }
-      subtitle={subtitle ?? library.paths.join(", ")}
+      subtitle={subtitle ?? formatPaths(library.paths)}
       detail={library.scan && <ScanStatus scan={library.scan} />}
     >
       {children}

@@ -21,7 +21,7 @@ export function ScanButton({ library }: { library: ManagedLibrary }): ReactNode 
         isPending={action.isPending}
         onClick={() => void action.run(() => sendRequest(method, `/api/admin/libraries/${library.id}/scan`))}
       >
-        {label}
+        <span className="wide-only">{label}</span>
       </Button>
     </>
   );

@@ -1,11 +1,11 @@
 import type { Scan } from "@mantel/contract/library-management";
 import type { ReactNode } from "react";
-import { formatCount, formatDateTime } from "../../ui/format";
+import { formatCount, formatRecency } from "../../ui/format";
 import { Status } from "../../ui/row";
 
 export function ScanStatus({ scan }: { scan: Scan }): ReactNode {
   const { processedFileCount, totalFileCount } = scan;
-  const finishTime = scan.finishedAt && formatDateTime(scan.finishedAt);
+  const finishTime = scan.finishedAt && formatRecency(scan.finishedAt);
   switch (scan.status) {
     case "queued":
       return <Status tone="info">Waiting to scan</Status>;
@@ -21,11 +21,11 @@ export function ScanStatus({ scan }: { scan: Scan }): ReactNode {
     case "completed":
       return (
         <Status tone="success">
-          Scanned {formatCount(totalFileCount, "file")} · {finishTime}
+          Scanned {formatCount(totalFileCount, "file")} {finishTime}
         </Status>
       );
     case "cancelled":
-      return <Status tone="neutral">Cancelled · {finishTime}</Status>;
+      return <Status tone="neutral">Cancelled {finishTime}</Status>;
     case "failed":
       return <Status tone="danger">Failed · {scan.error}</Status>;
   }

@@ -6,7 +6,7 @@ import { useAction } from "../../api/queries";
 import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
 import { ErrorMessage } from "../../ui/fields";
-import { formatDateTime } from "../../ui/format";
+import { formatRecency } from "../../ui/format";
 import { Row, Status } from "../../ui/row";
 
 export function DevicesDialog({ user, onClose }: { user: ManagedUser; onClose: () => void }): ReactNode {
@@ -21,7 +21,7 @@ export function DevicesDialog({ user, onClose }: { user: ManagedUser; onClose: (
               key={device.id}
               leading={<MonitorSmartphone />}
               title={device.deviceName ?? "Unnamed device"}
-              subtitle={`Last used ${formatDateTime(device.lastUsedAt)}`}
+              subtitle={`Last used ${formatRecency(device.lastUsedAt)}`}
             >
               {device.isCurrent ? (
                 <Status tone="success">This session</Status>
