@@ -110,6 +110,24 @@ CREATE TABLE "media_files" (
 	"streams" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "collection_items" (
+	"collection_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "collection_items_collection_id_item_id_pk" PRIMARY KEY("collection_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "collections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"public_id" text NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "collections_public_id" UNIQUE("account_id","public_id"),
+	CONSTRAINT "collections_name_key" UNIQUE("account_id","name_key")
+);
+--> statement-breakpoint
 CREATE TABLE "edition_links" (
 	"ebook_id" uuid NOT NULL,
 	"audiobook_id" uuid NOT NULL,
@@ -184,6 +202,19 @@ CREATE TABLE "progress_records" (
 	CONSTRAINT "progress_records_account_id_item_id_pk" PRIMARY KEY("account_id","item_id")
 );
 --> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"search_title" text COLLATE "C" NOT NULL,
+	"kind" text NOT NULL,
+	"note" text,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"release_date" date,
+	"item_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "scan_batches" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"scan_id" uuid NOT NULL,
@@ -221,6 +252,9 @@ ALTER TABLE "items" ADD CONSTRAINT "items_parent_id_items_id_fk" FOREIGN KEY ("p
 ALTER TABLE "items" ADD CONSTRAINT "items_linked_edition_id_items_id_fk" FOREIGN KEY ("linked_edition_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collections" ADD CONSTRAINT "collections_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "edition_links" ADD CONSTRAINT "edition_links_ebook_id_items_id_fk" FOREIGN KEY ("ebook_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "edition_links" ADD CONSTRAINT "edition_links_audiobook_id_items_id_fk" FOREIGN KEY ("audiobook_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keyframe_indexes" ADD CONSTRAINT "keyframe_indexes_file_id_media_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."media_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -230,6 +264,8 @@ ALTER TABLE "progress_history" ADD CONSTRAINT "progress_history_account_id_accou
 ALTER TABLE "progress_history" ADD CONSTRAINT "progress_history_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_records" ADD CONSTRAINT "progress_records_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scan_batches" ADD CONSTRAINT "scan_batches_scan_id_scans_id_fk" FOREIGN KEY ("scan_id") REFERENCES "public"."scans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_account_id_index" ON "logins" USING btree ("account_id");--> statement-breakpoint
@@ -247,6 +283,8 @@ CREATE INDEX "items_by_search_text" ON "items" USING gin ("search_text" gin_trgm
 CREATE UNIQUE INDEX "media_files_path" ON "media_files" USING btree ("library_id","root_path","relative_path");--> statement-breakpoint
 CREATE INDEX "media_files_by_item" ON "media_files" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "media_files_missing" ON "media_files" USING btree ("library_id","content_hash") WHERE status = 'missing';--> statement-breakpoint
+CREATE INDEX "collection_items_by_position" ON "collection_items" USING btree ("collection_id","position");--> statement-breakpoint
+CREATE INDEX "collection_items_by_item" ON "collection_items" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "edition_links_by_audiobook" ON "edition_links" USING btree ("audiobook_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "edition_links_one_per_ebook" ON "edition_links" USING btree ("ebook_id") WHERE link_mode is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "edition_links_one_per_audiobook" ON "edition_links" USING btree ("audiobook_id") WHERE link_mode is not null;--> statement-breakpoint
@@ -255,5 +293,7 @@ CREATE INDEX "playback_sessions_item_id_index" ON "playback_sessions" USING btre
 CREATE INDEX "progress_history_by_item" ON "progress_history" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "progress_records_by_update" ON "progress_records" USING btree ("account_id","updated_at");--> statement-breakpoint
 CREATE INDEX "progress_records_by_item" ON "progress_records" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "requests_by_account" ON "requests" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "requests_by_item" ON "requests" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "scans_by_library" ON "scans" USING btree ("library_id","queued_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "scans_one_queued" ON "scans" USING btree ("library_id") WHERE status = 'queued';

@@ -2,6 +2,7 @@ import { registerAccountRoutes } from "./accounts/routes";
 import { registerArtworkRoutes } from "./artwork/routes";
 import { registerBackupRoutes } from "./backups/routes";
 import { registerCatalogRoutes } from "./catalog/routes";
+import { registerCollectionRoutes } from "./collections/routes";
 import type { ServerContext } from "./context";
 import { registerEditionRoutes } from "./editions/routes";
 import { enforceAccessLevels } from "./http/access";
@@ -11,6 +12,7 @@ import { registerLibraryRoutes } from "./libraries/routes";
 import { registerManagementRoutes } from "./management/routes";
 import { registerPlaybackRoutes } from "./playback/routes";
 import { registerProgressRoutes } from "./progress/routes";
+import { registerRequestRoutes } from "./requests/routes";
 import { registerSystemRoutes } from "./system/routes";
 
 /** What an entry point other than the production one hands in. */
@@ -34,6 +36,8 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerPlaybackRoutes(app, context);
   registerProgressRoutes(app, context);
   registerEditionRoutes(app, context);
+  registerCollectionRoutes(app, context);
+  registerRequestRoutes(app, context);
   registerBackupRoutes(app, context);
   registerManagementRoutes(app, context, extensions.managementPagesDirectory);
   return app;

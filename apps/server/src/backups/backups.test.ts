@@ -47,6 +47,9 @@ test("a restored backup has the same rows", async () => {
   const episode = await insertItem(database, { libraryId, kind: "episode", title: "One", parentId: series.id });
   await admin.patch(`/api/admin/items/${series.id}`, { year: 1999 });
   await insertProgress(database, { accountId: admin.id, itemId: episode.id, percent: 41.5 });
+  await admin.post("/api/collections", { name: "Weekend", itemIds: [episode.id, series.id] });
+  const request = (await admin.post("/api/requests", { title: "One", kind: "episode", note: "Please" })).body;
+  await admin.patch(`/api/requests/${request.id}`, { status: "approved", releaseDate: "2027-03-12" });
   const restoredDatabase = await connectEmptyDatabase();
 
   await restoreBackup(restoredDatabase, path.join(server.temporaryDirectory, "restored"), await downloadNewBackup());

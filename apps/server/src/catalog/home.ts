@@ -5,6 +5,7 @@ import { COMPLETED_PERCENT, CONTINUE_MINIMUM_PERCENT } from "@mantel/contract/pr
 import { and, desc, eq, gte, inArray, lt, not, sql } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
+import { listCollections } from "../collections/collections";
 import type { Database } from "../database/connection";
 import { prepareOnce } from "../database/queries";
 import { progressRecords } from "../progress/schema";
@@ -109,10 +110,11 @@ function isUnstarted({ progress }: Item): boolean {
 }
 
 export async function getHome(database: Database, login: Login): Promise<Home> {
-  const [continueIds, nextEpisodeIds, recentRows] = await Promise.all([
+  const [continueIds, nextEpisodeIds, recentRows, collections] = await Promise.all([
     listContinueIds(database, login.account),
     listNextEpisodeIds(database, login.account),
     listRecentIds(database, login.account),
+    listCollections(database, login),
   ]);
   const recentIds = recentRows.flatMap(({ itemIds }) => itemIds);
   const resolveItems = await preloadItems(database, login, [...continueIds, ...nextEpisodeIds, ...recentIds]);
@@ -120,6 +122,6 @@ export async function getHome(database: Database, login: Login): Promise<Home> {
     continueItems: resolveItems(continueIds).filter(isLastUsedEdition),
     nextEpisodes: resolveItems(nextEpisodeIds).filter(isUnstarted),
     recentlyAdded: recentRows.map(({ library, itemIds }) => ({ library, items: resolveItems(itemIds) })),
-    collections: [],
+    collections,
   };
 }

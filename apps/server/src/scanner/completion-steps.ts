@@ -4,6 +4,7 @@ import { deleteUnusedArtwork } from "../artwork/cleanup";
 import type { ServerContext } from "../context";
 import { updateEditionLinks } from "../editions/automatic-links";
 import type { LibraryRow } from "../libraries/schema";
+import { fulfilRequests } from "../requests/fulfilment";
 import { lockCatalog } from "./store/catalog-lock";
 import { updateDerivedFields, updateMissingItems } from "./store/derived-fields";
 import { adoptReplacements } from "./store/survivors";
@@ -27,6 +28,7 @@ async function updateCatalog({ database }: ServerContext, library: LibraryRow): 
 export const COMPLETION_STEPS: CompletionStep[] = [
   updateCatalog,
   updateEditionLinks,
+  ({ database }) => fulfilRequests(database),
   deleteUnusedArtwork,
   ({ database }) => queueArtworkAnalysis(database),
 ];

@@ -33,6 +33,7 @@ export async function adoptReplacements(database: Database, libraryId: string): 
         and exists (select from media_files where item_id = copy.id and status = 'indexed')
         and copy.added_at > greatest(original.added_at, now() - interval '1 day') and copy.edits is null
         and not exists (select from progress_records where item_id = copy.id)
+        and not exists (select from collection_items where item_id = copy.id)
       order by original.id, copy.added_at desc
     )
     update media_files as file set item_id = replacements.original_id, fingerprint = ${outdatedFingerprint}

@@ -1,0 +1,78 @@
+import type { MediaRequest, NewRequest, RequestUpdate } from "@mantel/contract/requests";
+import { and, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
+import type { Account } from "../accounts/accounts";
+import type { Login } from "../accounts/logins";
+import { accounts } from "../accounts/schema";
+import { preloadItems } from "../catalog/item-selection";
+import { createTitleKeys } from "../catalog/sort-keys";
+import type { Database } from "../database/connection";
+import { getOnlyRow, parseId } from "../database/queries";
+import { createNotFoundError } from "../http/errors";
+import { fulfilRequests } from "./fulfilment";
+import { requests } from "./schema";
+
+/** An administrator sees every request, and a member only their own. */
+function isRequestVisible(account: Account): SQL | undefined {
+  return account.isAdmin ? undefined : eq(requests.accountId, account.id);
+}
+
+function hasRequestId(requestId: string): SQL {
+  return eq(requests.id, parseId(requestId));
+}
+
+export async function listRequests(database: Database, login: Login, filter?: SQL): Promise<MediaRequest[]> {
+  const rows = await database
+    .select({ ...getTableColumns(requests), username: accounts.username })
+    .from(requests)
+    .innerJoin(accounts, eq(accounts.id, requests.accountId))
+    .where(and(isRequestVisible(login.account), filter))
+    .orderBy(desc(requests.createdAt), requests.id);
+  const itemIds = rows.flatMap(({ itemId }) => itemId ?? []);
+  const resolveItems = await preloadItems(database, login, itemIds);
+  return rows.map((row) => {
+    const [item = null] = resolveItems(row.itemId === null ? [] : [row.itemId]);
+    return { ...row, createdAt: row.createdAt.toISOString(), itemId: item?.id ?? null, item };
+  });
+}
+
+export async function getRequest(database: Database, login: Login, requestId: string): Promise<MediaRequest> {
+  const [request] = await listRequests(database, login, hasRequestId(requestId));
+  if (!request) throw createNotFoundError("request");
+  return request;
+}
+
+export async function createRequest(
+  database: Database,
+  login: Login,
+  { title, kind, note }: NewRequest,
+): Promise<MediaRequest> {
+  const { searchTitle } = createTitleKeys({ title });
+  const rows = await database
+    .insert(requests)
+    .values({ accountId: login.account.id, title, searchTitle, kind, note: note || null })
+    .returning({ id: requests.id });
+  return getRequest(database, login, getOnlyRow(rows).id);
+}
+
+/** The caller checks that `login` is an administrator's. */
+export async function updateRequest(
+  database: Database,
+  login: Login,
+  requestId: string,
+  { status, releaseDate }: RequestUpdate,
+): Promise<MediaRequest> {
+  if (status !== undefined || releaseDate !== undefined) {
+    const itemId = status === undefined || status === "available" ? undefined : null;
+    await database.update(requests).set({ status, releaseDate, itemId }).where(hasRequestId(requestId));
+    await fulfilRequests(database);
+  }
+  return getRequest(database, login, requestId);
+}
+
+export async function deleteRequest(database: Database, account: Account, requestId: string): Promise<void> {
+  const deletedRows = await database
+    .delete(requests)
+    .where(and(hasRequestId(requestId), isRequestVisible(account)))
+    .returning({ id: requests.id });
+  if (deletedRows.length === 0) throw createNotFoundError("request");
+}
