@@ -3,6 +3,7 @@ import { readSettings } from "@mantel/server/settings";
 import { startServer, type RunningServer } from "@mantel/server/start-server";
 import { MANAGEMENT_PAGES_DIRECTORY } from "./management-pages";
 import { DEMO_ADMINISTRATOR, DEMO_PASSWORD } from "./seed/accounts";
+import { standInDownloadsPlugin } from "./stand-in-downloads";
 
 /** The production server, with the demo administrator and the CORS headers that the preview's origin needs. */
 export function startDemoServer(environment: Record<string, string | undefined>): Promise<RunningServer> {
@@ -13,6 +14,7 @@ export function startDemoServer(environment: Record<string, string | undefined>)
     ADMIN_PASSWORD: DEMO_PASSWORD,
   });
   return startServer(settings, {
+    plugins: [standInDownloadsPlugin],
     managementPagesDirectory: MANAGEMENT_PAGES_DIRECTORY,
     async configureApp(app) {
       // The preview's stand-in for the WebView is an iframe, which the production headers forbid.

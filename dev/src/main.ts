@@ -13,7 +13,8 @@ import { ensureManagementPages } from "./management-pages";
 import { startMetro, startMetroOnDemand } from "./metro";
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY, STATE_DIRECTORY } from "./paths";
 import { assertPortsAvailable } from "./ports";
-import { seedDemo } from "./seed/seed-demo";
+import { enableDownloads } from "./seed/downloads";
+import { runAsAdministrator, seedDemo } from "./seed/seed-demo";
 import { readDevSettings } from "./settings";
 
 let server: RunningServer | undefined;
@@ -45,7 +46,11 @@ try {
   const seedHash = libraryHash + (await hashSources(["dev/src/seed", "apps/server/src/scanner"]));
   if (seedHash !== recordedSeedHash) {
     console.log("Scanning the demo library");
-    await seedDemo(server, `http://${getReachableHost(host)}:${ports.PORT}`);
+    const baseUrl = `http://${getReachableHost(host)}:${ports.PORT}`;
+    await seedDemo(server, baseUrl);
+    await runAsAdministrator(baseUrl, (client) =>
+      enableDownloads(client, path.join(STATE_DIRECTORY, "downloads")),
+    );
     await recordSeedHash(databaseName, seedHash);
   }
 

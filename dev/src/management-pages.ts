@@ -8,9 +8,22 @@ export const MANAGEMENT_PAGES_DIRECTORY = path.join(STATE_DIRECTORY, "management
 
 /** Builds the pages unless the last build is current. */
 export async function ensureManagementPages(): Promise<void> {
-  const sourceHash = await hashSources(["package-lock.json", "apps/admin/{index.html,src/**}", "packages/contract/src/**"]);
+  const sourceHash = await hashSources([
+    "package-lock.json",
+    "apps/admin/{index.html,src/**}",
+    "packages/contract/src/**",
+  ]);
   await ensureGeneratedDirectory(MANAGEMENT_PAGES_DIRECTORY, sourceHash, async (outputDirectory) => {
-    const buildArguments = ["run", "build", "--workspace", "@mantel/admin", "--", "--outDir", outputDirectory, "--emptyOutDir"];
+    const buildArguments = [
+      "run",
+      "build",
+      "--workspace",
+      "@mantel/admin",
+      "--",
+      "--outDir",
+      outputDirectory,
+      "--emptyOutDir",
+    ];
     await promisify(execFile)("npm", buildArguments, { cwd: REPOSITORY_DIRECTORY });
   });
 }

@@ -8,7 +8,6 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import waitUntil from "p-wait-for";
 
-
 async function startTemporaryServer(templateName?: string, templateDataDirectory?: string) {
   const database = await createTemporaryDatabase(templateName);
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "mantel-e2e-"));

@@ -1,5 +1,5 @@
 import type { ServerInfo, User } from "@mantel/contract/accounts";
-import { Activity, Archive, BookHeadphones, Library, ScanSearch, Server, Users } from "lucide-react";
+import { Activity, Archive, Blocks, BookHeadphones, Library, ScanSearch, Server, Users } from "lucide-react";
 import type { ReactNode } from "react";
 import { Link, Redirect, Route, Switch, useLocation } from "wouter";
 import { useQuery } from "./api/queries";
@@ -9,6 +9,7 @@ import { EditionsPage } from "./pages/editions/editions-page";
 import { ItemPage } from "./pages/items/item-page";
 import { LibrariesPage } from "./pages/libraries/libraries-page";
 import { LibraryPage } from "./pages/libraries/library-page";
+import { PluginsPage } from "./pages/plugins/plugins-page";
 import { LibraryScansPage } from "./pages/scans/library-scans-page";
 import { ScansPage } from "./pages/scans/scans-page";
 import { ServerPage } from "./pages/server/server-page";
@@ -18,6 +19,7 @@ import { Logo } from "./ui/logo";
 const DESTINATIONS = [
   { path: "/libraries", label: "Libraries", icon: Library, component: LibrariesPage },
   { path: "/scans", label: "Scans", icon: ScanSearch, component: ScansPage },
+  { path: "/plugins", label: "Plugins", icon: Blocks, component: PluginsPage },
   { path: "/users", label: "Users", icon: Users, component: UsersPage },
   { path: "/editions", label: "Editions", icon: BookHeadphones, component: EditionsPage },
   { path: "/activity", label: "Activity", icon: Activity, component: ActivityPage },

@@ -22,6 +22,18 @@ CREATE TABLE "logins" (
 	CONSTRAINT "logins_token_hash" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "acquisitions" (
+	"request_id" uuid PRIMARY KEY NOT NULL,
+	"plugin_id" text NOT NULL,
+	"candidate_id" text,
+	"reference" text,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"percent" double precision,
+	"error" text,
+	"release_date" date,
+	"next_check_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "artwork" (
 	"id" text PRIMARY KEY NOT NULL,
 	"source" jsonb NOT NULL,
@@ -128,6 +140,22 @@ CREATE TABLE "collections" (
 	CONSTRAINT "collections_name_key" UNIQUE("account_id","name_key")
 );
 --> statement-breakpoint
+CREATE TABLE "connected_artwork" (
+	"reference_digest" text PRIMARY KEY NOT NULL,
+	"artwork_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "connected_libraries" (
+	"library_id" uuid PRIMARY KEY NOT NULL,
+	"plugin_id" text NOT NULL,
+	"remote_library_id" text NOT NULL,
+	"remote_path" text NOT NULL,
+	"local_path" text NOT NULL,
+	"synced_at" timestamp (3) with time zone,
+	"matched_item_count" integer DEFAULT 0 NOT NULL,
+	"error" text
+);
+--> statement-breakpoint
 CREATE TABLE "edition_links" (
 	"ebook_id" uuid NOT NULL,
 	"audiobook_id" uuid NOT NULL,
@@ -166,6 +194,12 @@ CREATE TABLE "playback_sessions" (
 	"start_position_ms" bigint NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "plugin_configurations" (
+	"plugin_id" text PRIMARY KEY NOT NULL,
+	"settings" jsonb NOT NULL,
+	"last_error" text
 );
 --> statement-breakpoint
 CREATE TABLE "progress_history" (
@@ -246,6 +280,7 @@ CREATE TABLE "server_identity" (
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_parent_login_id_logins_id_fk" FOREIGN KEY ("parent_login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acquisitions" ADD CONSTRAINT "acquisitions_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chapters" ADD CONSTRAINT "chapters_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_parent_id_items_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +290,7 @@ ALTER TABLE "media_files" ADD CONSTRAINT "media_files_item_id_items_id_fk" FOREI
 ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connected_libraries" ADD CONSTRAINT "connected_libraries_library_id_libraries_id_fk" FOREIGN KEY ("library_id") REFERENCES "public"."libraries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "edition_links" ADD CONSTRAINT "edition_links_ebook_id_items_id_fk" FOREIGN KEY ("ebook_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "edition_links" ADD CONSTRAINT "edition_links_audiobook_id_items_id_fk" FOREIGN KEY ("audiobook_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keyframe_indexes" ADD CONSTRAINT "keyframe_indexes_file_id_media_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."media_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -5,6 +5,8 @@ import { PLAYBACK_JOBS } from "./playback/jobs";
 import { indexBatchJob } from "./scanner/batches";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
+import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./acquisition/jobs";
+import { scheduleSyncsJob, syncLibraryJob } from "./connected-libraries/sync";
 
 export const ALL_JOBS: Job<never>[] = [
   scanLibraryJob,
@@ -12,5 +14,9 @@ export const ALL_JOBS: Job<never>[] = [
   scheduleScansJob,
   analyzeArtworkJob,
   dailyBackupJob,
+  syncLibraryJob,
+  scheduleSyncsJob,
+  advanceDownloadsJob,
+  scheduleDownloadCheckJob,
   ...PLAYBACK_JOBS,
 ];

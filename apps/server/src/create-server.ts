@@ -14,9 +14,13 @@ import { registerPlaybackRoutes } from "./playback/routes";
 import { registerProgressRoutes } from "./progress/routes";
 import { registerRequestRoutes } from "./requests/routes";
 import { registerSystemRoutes } from "./system/routes";
+import { registerSuggestionRoutes } from "./acquisition/routes";
+import type { Plugin } from "./plugins/plugin";
+import { registerPluginRoutes } from "./plugins/routes";
 
 /** What an entry point other than the production one hands in. */
 export interface ServerExtensions {
+  plugins?: Plugin[];
   /** The built management pages. Default: the output of `npm run build`. */
   managementPagesDirectory?: string;
   /** Runs before access levels and routes are registered. */
@@ -38,6 +42,8 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerEditionRoutes(app, context);
   registerCollectionRoutes(app, context);
   registerRequestRoutes(app, context);
+  registerPluginRoutes(app, context);
+  registerSuggestionRoutes(app, context);
   registerBackupRoutes(app, context);
   registerManagementRoutes(app, context, extensions.managementPagesDirectory);
   return app;

@@ -40,7 +40,7 @@ export async function startServer(
   settings: Settings,
   extensions: ServerExtensions = {},
 ): Promise<RunningServer> {
-  const context = await openContext(settings);
+  const context = await openContext(settings, extensions.plugins);
   const cleanupSteps: (() => PromiseLike<unknown>)[] = [() => closeContext(context)];
   const stop = async (): Promise<void> => {
     for (const runStep of cleanupSteps.splice(0).reverse()) await runStep();

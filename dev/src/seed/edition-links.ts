@@ -6,7 +6,13 @@ const SEPARATE_PAIR_TITLE = "The Night Orchard";
 /** The scan has linked every pair in shared mode. */
 export async function seedEditionLinks(administrator: SeedClient): Promise<void> {
   const links = await administrator.send<EditionLink[]>("GET", "/api/admin/edition-links");
-  for (const { ebookId, audiobookId } of links.filter(({ ebookTitle }) => ebookTitle === SEPARATE_PAIR_TITLE)) {
-    await administrator.send("PUT", "/api/admin/edition-links", { ebookId, audiobookId, linkMode: "separate" });
+  for (const { ebookId, audiobookId } of links.filter(
+    ({ ebookTitle }) => ebookTitle === SEPARATE_PAIR_TITLE,
+  )) {
+    await administrator.send("PUT", "/api/admin/edition-links", {
+      ebookId,
+      audiobookId,
+      linkMode: "separate",
+    });
   }
 }

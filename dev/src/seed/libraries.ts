@@ -5,7 +5,6 @@ import { DEMO_LIBRARIES } from "../demo-library/build-library";
 import { DEMO_LIBRARY_DIRECTORY } from "../paths";
 import type { SeedClient } from "./api-client";
 
-
 async function isScanCompleted(administrator: SeedClient, library: Library): Promise<boolean> {
   const { scan } = await administrator.send<{ scan: { status: string } }>(
     "GET",

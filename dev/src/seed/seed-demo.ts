@@ -1,6 +1,6 @@
 import type { RunningServer } from "@mantel/server/start-server";
 import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, seedAccounts } from "./accounts";
-import { runSignedIn } from "./api-client";
+import { runSignedIn, type SeedClient } from "./api-client";
 import { backdateItems } from "./dates-added";
 import { seedEditionLinks } from "./edition-links";
 import { seedLibraries } from "./libraries";
@@ -11,8 +11,15 @@ const SERVER_NAME = "Hartley House";
 /** Run in order. Each must also succeed on a database that it has seeded before. */
 const SEED_STEPS = [seedAccounts, seedLibraries, seedEditionLinks, seedProgress];
 
+export function runAsAdministrator(
+  baseUrl: string,
+  action: (client: SeedClient) => Promise<void>,
+): Promise<void> {
+  return runSignedIn(baseUrl, { username: DEMO_ADMINISTRATOR, password: DEMO_PASSWORD }, action);
+}
+
 export async function seedDemo(server: RunningServer, baseUrl: string): Promise<void> {
-  await runSignedIn(baseUrl, { username: DEMO_ADMINISTRATOR, password: DEMO_PASSWORD }, async (client) => {
+  await runAsAdministrator(baseUrl, async (client) => {
     await client.send("PATCH", "/api/admin/server", { name: SERVER_NAME });
     for (const runStep of SEED_STEPS) await runStep(client);
   });

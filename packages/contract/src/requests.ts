@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { idSchema, textSchema, timestampSchema } from "./common";
 import { itemKindSchema, itemSchema } from "./items";
+import { acquisitionSchema, suggestionReferenceSchema } from "./plugins";
 
 export const REQUEST_STATUSES = ["pending", "approved", "available", "declined"] as const;
 const requestStatusSchema = z.enum(REQUEST_STATUSES);
@@ -23,6 +24,8 @@ export const mediaRequestSchema = z.object({
   /** The item that made the request available; null also when the viewer may not see it. */
   itemId: idSchema.nullable(),
   item: itemSchema.nullable(),
+  /** While the request is approved and a plugin is getting it. */
+  acquisition: acquisitionSchema.nullish(),
 });
 export type MediaRequest = z.infer<typeof mediaRequestSchema>;
 
@@ -33,6 +36,8 @@ export const newRequestSchema = z.object({
   title: textSchema.trim().min(1, "Enter a title").max(200, "Use at most 200 characters"),
   kind: itemKindSchema,
   note: textSchema.trim().max(1000, "Use at most 1,000 characters").nullish(),
+  /** The suggestion that the title came from. */
+  suggestion: suggestionReferenceSchema.nullish(),
 });
 export type NewRequest = z.infer<typeof newRequestSchema>;
 

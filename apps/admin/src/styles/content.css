@@ -54,13 +54,16 @@ button.row:hover {
   height: min(300px, 38dvh);
   overflow-y: auto;
 }
-.user,
+.panel,
 .note {
   display: grid;
   gap: 16px;
   padding: 16px;
 }
-.user > .actions > :first-child {
+.panel > .actions {
+  align-self: end;
+}
+.panel > .actions > :first-child {
   flex: 1;
 }
 .note code {

@@ -232,4 +232,12 @@ progress::-moz-progress-bar {
   margin-top: 12px;
 }
 
-@media (max-width: 759px) { .row .wide-only { display: none; } .row .button:has(.wide-only) { width: 44px; padding: 0; } }
+@media (max-width: 759px) {
+  .row .wide-only {
+    display: none;
+  }
+  .row .button:has(.wide-only) {
+    width: 44px;
+    padding: 0;
+  }
+}

@@ -6,7 +6,7 @@ import type { Logger } from "pino";
 import { StartupError } from "../startup-error";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const MAXIMUM_CONNECTION_COUNT = 12;
+const MAXIMUM_CONNECTION_COUNT = 16;
 
 /** The connection pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;

@@ -10,6 +10,8 @@ export interface Job<Payload> {
   name: string;
   /** A crontab time pattern, in UTC, for a job that also runs on a schedule without a payload. */
   schedule?: string;
+  /** Runs in a pool of its own, so that it never keeps a scan waiting. Give it a `queueName`. */
+  isBackground?: boolean;
   /** `abortSignal` fires when the process shuts down. */
   run: (context: ServerContext, payload: Payload, abortSignal: AbortSignal) => Promise<void>;
 }

@@ -6,6 +6,8 @@ import type { Job } from "./job";
 import { createJobLogger } from "./job-logger";
 
 const CONCURRENT_JOB_COUNT = 4;
+/** One for each queue of background jobs. */
+const CONCURRENT_BACKGROUND_JOB_COUNT = 4;
 
 export interface JobWorker {
   stop: () => Promise<void>;
@@ -20,7 +22,11 @@ function createTaskList(context: ServerContext, jobs: Job<never>[]): TaskList {
   return taskList;
 }
 
-export async function startJobWorker(context: ServerContext, jobs: Job<never>[]): Promise<JobWorker> {
+async function startPool(
+  context: ServerContext,
+  jobs: Job<never>[],
+  concurrency: number,
+): Promise<JobWorker> {
   const { database, logger } = context;
   let poolId = "";
   const events = new EventEmitter() as WorkerEvents;
@@ -29,7 +35,7 @@ export async function startJobWorker(context: ServerContext, jobs: Job<never>[])
   const runner = await run({
     pgPool: database.$client,
     logger: createJobLogger(logger),
-    concurrency: CONCURRENT_JOB_COUNT,
+    concurrency,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
     events,
@@ -51,4 +57,20 @@ export async function startJobWorker(context: ServerContext, jobs: Job<never>[])
       clearInterval(heartbeatTimer);
     },
   };
+}
+
+export async function startJobWorker(context: ServerContext, jobs: Job<never>[]): Promise<JobWorker> {
+  const pools = await Promise.all([
+    startPool(
+      context,
+      jobs.filter(({ isBackground }) => !isBackground),
+      CONCURRENT_JOB_COUNT,
+    ),
+    startPool(
+      context,
+      jobs.filter(({ isBackground }) => isBackground),
+      CONCURRENT_BACKGROUND_JOB_COUNT,
+    ),
+  ]);
+  return { stop: async () => void (await Promise.all(pools.map((pool) => pool.stop()))) };
 }

@@ -7,6 +7,7 @@ import {
   updateLibraryRequestSchema,
 } from "@mantel/contract/library-management";
 import { z } from "zod";
+import { registerConnectedLibraryRoutes } from "../connected-libraries/routes";
 import type { ServerContext } from "../context";
 import { idParamsSchema as params, type App } from "../http/app";
 import { queueScan } from "../scanner/scan-jobs";
@@ -109,4 +110,5 @@ export function registerLibraryRoutes(app: App, context: ServerContext): void {
   });
 
   registerScanRoutes(app, context);
+  registerConnectedLibraryRoutes(app, context, () => void watcher.refresh());
 }

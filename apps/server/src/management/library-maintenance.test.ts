@@ -14,7 +14,10 @@ const VIDEO = await createVideo();
 
 async function createMovies() {
   const directory = path.join(server.temporaryDirectory, randomUUID());
-  await writeFiles(directory, { "Kept (2001).mkv": VIDEO, "Lost (2002).mkv": Buffer.concat([VIDEO, Buffer.alloc(1)]) });
+  await writeFiles(directory, {
+    "Kept (2001).mkv": VIDEO,
+    "Lost (2002).mkv": Buffer.concat([VIDEO, Buffer.alloc(1)]),
+  });
   const { id: libraryId } = await createScannedLibrary(admin, "movies", directory);
   const [kept, lost] = (await admin.get(`/api/items?libraryId=${libraryId}`)).body.items;
   return { directory, libraryId, kept, lost };
@@ -29,10 +32,15 @@ test("an edit survives a rescan, while other fields follow the files", async () 
   const { directory, libraryId, kept } = await createMovies();
   await admin.patch(`/api/admin/items/${kept.id}`, { title: "Corrected" });
 
-  await writeFiles(directory, { "Kept (2001).nfo": "<movie><title>From NFO</title><plot>A plot.</plot></movie>" });
+  await writeFiles(directory, {
+    "Kept (2001).nfo": "<movie><title>From NFO</title><plot>A plot.</plot></movie>",
+  });
   await rescanLibrary(admin, libraryId);
 
-  expect((await admin.get(`/api/items/${kept.id}`)).body).toMatchObject({ title: "Corrected", overview: "A plot." });
+  expect((await admin.get(`/api/items/${kept.id}`)).body).toMatchObject({
+    title: "Corrected",
+    overview: "A plot.",
+  });
 });
 
 test("removing the edits restores the scanned values", async () => {
@@ -49,7 +57,10 @@ test("uploaded artwork is served", async () => {
 
   const { artworkUrl } = await (await uploadArtwork(kept, await createJpeg("red", 40, 60))).json();
 
-  expect(await sharp((await server.anonymous.get(artworkUrl)).body).metadata()).toMatchObject({ width: 40, height: 60 });
+  expect(await sharp((await server.anonymous.get(artworkUrl)).body).metadata()).toMatchObject({
+    width: 40,
+    height: 60,
+  });
 });
 
 test("an upload that isn't an image gets 400", async () => {
@@ -60,13 +71,20 @@ test("an upload that isn't an image gets 400", async () => {
 
 test("the summary counts what a purge would delete", async () => {
   const { directory, libraryId, lost } = await createMovies();
-  await admin.put(`/api/progress/${lost.id}`, { percent: 50, clientSessionStartedAt: new Date(0).toISOString() });
+  await admin.put(`/api/progress/${lost.id}`, {
+    percent: 50,
+    clientSessionStartedAt: new Date(0).toISOString(),
+  });
   await rm(path.join(directory, "Lost (2002).mkv"));
   await rescanLibrary(admin, libraryId);
 
   const { body } = await admin.get(`/api/admin/libraries/${libraryId}/summary`);
 
-  expect(body).toMatchObject({ missingFileCount: 1, removal: { itemCount: 2 }, purge: { itemCount: 1, progressCount: 1 } });
+  expect(body).toMatchObject({
+    missingFileCount: 1,
+    removal: { itemCount: 2 },
+    purge: { itemCount: 1, progressCount: 1 },
+  });
 });
 
 test("a purge forgets only the missing files", async () => {
@@ -96,6 +114,13 @@ test("activity names who plays what, in which mode and why, until the session en
   const whilePlaying = (await admin.get("/api/admin/playbacks")).body;
   await member.delete(`/api/playback-sessions/${session.id}`);
 
-  expect(whilePlaying).toMatchObject([{ username: "ada", item: { title: "Kept" }, mode: "remux", reason: "The device doesn't play the mkv container" }]);
+  expect(whilePlaying).toMatchObject([
+    {
+      username: "ada",
+      item: { title: "Kept" },
+      mode: "remux",
+      reason: "The device doesn't play the mkv container",
+    },
+  ]);
   expect((await admin.get("/api/admin/playbacks")).body).toEqual([]);
 });

@@ -29,7 +29,9 @@ test("a link leads to its page with a relative redirect", async () => {
 test("the cookie is HttpOnly, SameSite and limited to the address that the app uses", async () => {
   const response = await openLink(await createLink(server.admin, "https://home.example/media"));
 
-  expect(response.headers.get("set-cookie")).toMatch(/; Path=\/media\/api; HttpOnly; Secure; SameSite=Strict$/);
+  expect(response.headers.get("set-cookie")).toMatch(
+    /; Path=\/media\/api; HttpOnly; Secure; SameSite=Strict$/,
+  );
 });
 
 test("a link works once", async () => {
@@ -45,9 +47,13 @@ test("the cookie authenticates a read", async () => {
 
 test("a write with the cookie needs the CSRF header", async () => {
   const cookie = await obtainCookie();
-  const renameServer = (headers) => anonymous.sendRequest("PATCH", "/api/admin/server", { name: "Home" }, headers);
+  const renameServer = (headers) =>
+    anonymous.sendRequest("PATCH", "/api/admin/server", { name: "Home" }, headers);
 
-  const statuses = [(await renameServer({ cookie })).status, (await renameServer({ cookie, [CSRF_HEADER]: "1" })).status];
+  const statuses = [
+    (await renameServer({ cookie })).status,
+    (await renameServer({ cookie, [CSRF_HEADER]: "1" })).status,
+  ];
 
   expect(statuses).toEqual([403, 200]);
 });
@@ -64,7 +70,10 @@ test("the cookie ends when the app signs out", async () => {
 test("the cookie ends when it expires", async () => {
   const cookie = await obtainCookie();
 
-  await server.database.update(logins).set({ expiresAt: new Date(0) }).where(isNotNull(logins.expiresAt));
+  await server.database
+    .update(logins)
+    .set({ expiresAt: new Date(0) })
+    .where(isNotNull(logins.expiresAt));
 
   expect(await getUsersStatus(cookie)).toBe(401);
 });
@@ -82,13 +91,23 @@ test("the cookie ends when its account stops being an administrator", async () =
 test("a member can't sign in to the pages", async () => {
   const { username } = await server.createMember();
 
-  const response = await anonymous.post("/api/auth/management-login", { username, password: TEST_PASSWORD, baseUrl: server.baseUrl });
+  const response = await anonymous.post("/api/auth/management-login", {
+    username,
+    password: TEST_PASSWORD,
+    baseUrl: server.baseUrl,
+  });
 
   expect([response.status, response.headers.get("set-cookie")]).toEqual([403, null]);
 });
 
 test("setup is refused once an account exists", async () => {
-  const request = { code: "any", serverName: "Home", username: "second", password: TEST_PASSWORD, baseUrl: server.baseUrl };
+  const request = {
+    code: "any",
+    serverName: "Home",
+    username: "second",
+    password: TEST_PASSWORD,
+    baseUrl: server.baseUrl,
+  };
 
   expect((await anonymous.post("/api/setup", request)).status).toBe(409);
 });

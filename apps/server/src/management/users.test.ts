@@ -10,7 +10,10 @@ const updateUser = (user, change) => admin.patch(`/api/admin/users/${user.id}`, 
 const getHomeStatus = async (client) => (await client.get("/api/home")).status;
 
 test("the last administrator can't be demoted", async () => {
-  expect(await updateUser(admin, { isAdmin: false })).toMatchObject({ status: 409, body: { error: { code: "last_administrator" } } });
+  expect(await updateUser(admin, { isAdmin: false })).toMatchObject({
+    status: 409,
+    body: { error: { code: "last_administrator" } },
+  });
 });
 
 test("the last administrator can't be deleted", async () => {
@@ -35,10 +38,17 @@ test("a reset password signs the user out", async () => {
 
 test("revoking a device leaves the user's other devices", async () => {
   const phone = await server.createMember();
-  await anonymous.post("/api/auth/login", { username: phone.username, password: TEST_PASSWORD, deviceName: "Tablet" });
-  const listDevices = async () => (await admin.get("/api/admin/users")).body.find(({ id }) => id === phone.id).devices;
+  await anonymous.post("/api/auth/login", {
+    username: phone.username,
+    password: TEST_PASSWORD,
+    deviceName: "Tablet",
+  });
+  const listDevices = async () =>
+    (await admin.get("/api/admin/users")).body.find(({ id }) => id === phone.id).devices;
 
-  await admin.delete(`/api/admin/devices/${(await listDevices()).find(({ deviceName }) => deviceName === "Tablet").id}`);
+  await admin.delete(
+    `/api/admin/devices/${(await listDevices()).find(({ deviceName }) => deviceName === "Tablet").id}`,
+  );
 
   expect(await listDevices()).toMatchObject([{ deviceName: null }]);
 });
@@ -68,7 +78,10 @@ test("changing one's own password keeps this login and ends the others", async (
 test("changing one's own password needs the current one", async () => {
   const member = await server.createMember();
 
-  const response = await member.put("/api/account/password", { currentPassword: "wrong", newPassword: "a new password" });
+  const response = await member.put("/api/account/password", {
+    currentPassword: "wrong",
+    newPassword: "a new password",
+  });
 
   expect(response).toMatchObject({ status: 400, body: { error: { code: "wrong_password" } } });
 });

@@ -1,12 +1,15 @@
+import { randomUUID } from "node:crypto";
 import type { MediaRequest, NewRequest, RequestUpdate } from "@mantel/contract/requests";
 import { and, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import { accounts } from "../accounts/schema";
+import { restartDownload } from "../acquisition/jobs";
+import { acquisitions } from "../acquisition/schema";
 import { preloadItems } from "../catalog/item-selection";
 import { createTitleKeys } from "../catalog/sort-keys";
 import type { Database } from "../database/connection";
-import { getOnlyRow, parseId } from "../database/queries";
+import { parseId } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
 import { fulfilRequests } from "./fulfilment";
 import { requests } from "./schema";
@@ -22,16 +25,24 @@ function hasRequestId(requestId: string): SQL {
 
 export async function listRequests(database: Database, login: Login, filter?: SQL): Promise<MediaRequest[]> {
   const rows = await database
-    .select({ ...getTableColumns(requests), username: accounts.username })
+    .select({ ...getTableColumns(requests), username: accounts.username, acquisition: acquisitions })
     .from(requests)
     .innerJoin(accounts, eq(accounts.id, requests.accountId))
+    .leftJoin(acquisitions, eq(acquisitions.requestId, requests.id))
     .where(and(isRequestVisible(login.account), filter))
     .orderBy(desc(requests.createdAt), requests.id);
   const itemIds = rows.flatMap(({ itemId }) => itemId ?? []);
   const resolveItems = await preloadItems(database, login, itemIds);
   return rows.map((row) => {
     const [item = null] = resolveItems(row.itemId === null ? [] : [row.itemId]);
-    return { ...row, createdAt: row.createdAt.toISOString(), itemId: item?.id ?? null, item };
+    return {
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+      itemId: item?.id ?? null,
+      item,
+      releaseDate: row.releaseDate ?? row.acquisition?.releaseDate ?? null,
+      acquisition: row.status === "approved" ? row.acquisition : null,
+    };
   });
 }
 
@@ -44,14 +55,17 @@ export async function getRequest(database: Database, login: Login, requestId: st
 export async function createRequest(
   database: Database,
   login: Login,
-  { title, kind, note }: NewRequest,
+  { title, kind, note, suggestion }: NewRequest,
 ): Promise<MediaRequest> {
   const { searchTitle } = createTitleKeys({ title });
-  const rows = await database
-    .insert(requests)
-    .values({ accountId: login.account.id, title, searchTitle, kind, note: note || null })
-    .returning({ id: requests.id });
-  return getRequest(database, login, getOnlyRow(rows).id);
+  const requestId = randomUUID();
+  await database.transaction(async (transaction) => {
+    await transaction
+      .insert(requests)
+      .values({ id: requestId, accountId: login.account.id, title, searchTitle, kind, note: note || null });
+    if (suggestion) await transaction.insert(acquisitions).values({ requestId, ...suggestion });
+  });
+  return getRequest(database, login, requestId);
 }
 
 /** The caller checks that `login` is an administrator's. */
@@ -65,6 +79,7 @@ export async function updateRequest(
     const itemId = status === undefined || status === "available" ? undefined : null;
     await database.update(requests).set({ status, releaseDate, itemId }).where(hasRequestId(requestId));
     await fulfilRequests(database);
+    if (status === "approved") await restartDownload(database, parseId(requestId));
   }
   return getRequest(database, login, requestId);
 }

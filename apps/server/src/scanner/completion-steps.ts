@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { queueArtworkAnalysis } from "../artwork/analysis-job";
 import { deleteUnusedArtwork } from "../artwork/cleanup";
+import { queueSyncs } from "../connected-libraries/sync";
 import type { ServerContext } from "../context";
 import { updateEditionLinks } from "../editions/automatic-links";
 import type { LibraryRow } from "../libraries/schema";
@@ -29,6 +30,7 @@ export const COMPLETION_STEPS: CompletionStep[] = [
   updateCatalog,
   updateEditionLinks,
   ({ database }) => fulfilRequests(database),
+  ({ database }, library) => queueSyncs(database, library.id),
   deleteUnusedArtwork,
   ({ database }) => queueArtworkAnalysis(database),
 ];

@@ -25,7 +25,7 @@ function UserCard({ user }: { user: ManagedUser }): ReactNode {
   const [openDialog, setOpenDialog] = useState<"access" | "devices" | "password" | "delete">();
   const onClose = (): void => setOpenDialog(undefined);
   return (
-    <li className="card user" aria-label={user.username}>
+    <li className="card panel" aria-label={user.username}>
       <div className="account">
         <span className={user.isAdmin ? "avatar" : "avatar member"}>{[...user.username][0]}</span>
         <span className="grow">

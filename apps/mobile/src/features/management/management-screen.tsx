@@ -33,14 +33,20 @@ function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
   const [{ url, error }, setResult] = useState<{ url?: string; error?: Error }>({});
 
   useEffect(() => {
-    client.send({ method: "POST", path: "/api/admin/management-links", body: { baseUrl, page } }, managementLinkSchema).then(
-      (link) => setResult({ url: client.resolveUrl(link.url) }),
-      (requestError: Error) => setResult({ error: requestError }),
-    );
+    client
+      .send(
+        { method: "POST", path: "/api/admin/management-links", body: { baseUrl, page } },
+        managementLinkSchema,
+      )
+      .then(
+        (link) => setResult({ url: client.resolveUrl(link.url) }),
+        (requestError: Error) => setResult({ error: requestError }),
+      );
   }, [client, baseUrl, page]);
 
   if (error) return <QueryError error={error} subject="its management pages" onRetry={onRetry} />;
-  if (!url) return <ActivityIndicator aria-label="Loading" color={colors.textSecondary} style={styles.fill} />;
+  if (!url)
+    return <ActivityIndicator aria-label="Loading" color={colors.textSecondary} style={styles.fill} />;
   return (
     <WebView
       source={{ url }}
@@ -66,15 +72,29 @@ export function ManagementScreen({ page }: { page: ManagementPage | undefined })
       <View style={[styles.header, { paddingHorizontal: gutter }]}>
         <BackButton />
         <View style={styles.fill}>
-          <Text role="heading" variant="section" numberOfLines={1}>Server management</Text>
-          <Text variant="footnote" color="textSecondary" numberOfLines={1}>{server.name}</Text>
+          <Text role="heading" variant="section" numberOfLines={1}>
+            Server management
+          </Text>
+          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+            {server.name}
+          </Text>
         </View>
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {WebView ? (
-          <Pages key={attemptCount} WebView={WebView} baseUrl={server.baseUrl} page={page} onRetry={() => setAttemptCount(attemptCount + 1)} />
+          <Pages
+            key={attemptCount}
+            WebView={WebView}
+            baseUrl={server.baseUrl}
+            page={page}
+            onRetry={() => setAttemptCount(attemptCount + 1)}
+          />
         ) : (
-          <EmptyState icon={Laptop} title="Open it in a browser" message={`On a phone or a computer, go to ${server.baseUrl}/admin`} />
+          <EmptyState
+            icon={Laptop}
+            title="Open it in a browser"
+            message={`On a phone or a computer, go to ${server.baseUrl}/admin`}
+          />
         )}
       </KeyboardAvoidingView>
     </Screen>

@@ -33,6 +33,7 @@ async function saveKeyframes(
 
 export const indexKeyframesJob: Job<{ fileId: string }> = {
   name: "index_keyframes",
+  isBackground: true,
   async run({ database }, { fileId }, abortSignal) {
     const [file] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, fileId));
     if (!file?.streams?.video) return;

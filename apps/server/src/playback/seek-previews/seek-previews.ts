@@ -74,6 +74,7 @@ async function* readFrames(stream: AsyncIterable<Buffer>, frameBytes: number): A
 
 export const createSeekPreviewsJob: Job<{ fileId: string }> = {
   name: "create_seek_previews",
+  isBackground: true,
   async run({ database, settings }, { fileId }, abortSignal) {
     const [file] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, fileId));
     const video = file?.streams?.video;
