@@ -2,6 +2,9 @@ import { rm } from "node:fs/promises";
 import { build } from "esbuild";
 import packageJson from "./package.json" with { type: "json" };
 
+/** The contract is TypeScript source. The others have hundreds of modules, which take most of the start time. */
+const BUNDLED_PACKAGES = ["@mantel/contract", "drizzle-orm", "fastify-type-provider-zod", "zod"];
+
 await rm("dist", { recursive: true, force: true });
 await build({
   entryPoints: [
@@ -18,6 +21,5 @@ await build({
   format: "esm",
   bundle: true,
   splitting: true,
-  // Workspace packages are TypeScript source, so only they are bundled.
-  external: Object.keys(packageJson.dependencies).filter((name) => !name.startsWith("@mantel/")),
+  external: Object.keys(packageJson.dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
 });

@@ -177,6 +177,7 @@ CREATE TABLE "libraries" (
 	"name" text NOT NULL,
 	"kind" text NOT NULL,
 	"paths" text[] NOT NULL,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -313,8 +314,10 @@ CREATE INDEX "items_by_series" ON "items" USING btree ("series_id") WHERE series
 CREATE INDEX "items_by_linked_edition" ON "items" USING btree ("linked_edition_id") WHERE linked_edition_id is not null;--> statement-breakpoint
 CREATE INDEX "items_by_title" ON "items" USING btree ("library_id","kind","sort_title","id") WHERE not missing;--> statement-breakpoint
 CREATE INDEX "items_by_date_added" ON "items" USING btree ("library_id","kind","added_at","id") WHERE not missing;--> statement-breakpoint
-CREATE INDEX "items_by_year" ON "items" USING btree ("library_id","kind","year","id") WHERE not missing;--> statement-breakpoint
-CREATE INDEX "items_by_search_title" ON "items" USING btree ("search_title");--> statement-breakpoint
+CREATE INDEX "items_by_year" ON "items" USING btree ("library_id","kind","year","sort_title","id") WHERE not missing;--> statement-breakpoint
+CREATE INDEX "items_by_year_descending" ON "items" USING btree ("library_id","kind","year" DESC NULLS LAST,"sort_title","id") WHERE not missing;--> statement-breakpoint
+CREATE INDEX "items_by_search_title" ON "items" USING btree ("search_title","kind","library_id","id") WHERE not missing;--> statement-breakpoint
+CREATE INDEX "items_by_genre" ON "items" USING gin ("genres") WHERE kind not in ('track', 'episode', 'image');--> statement-breakpoint
 CREATE INDEX "items_by_search_text" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "media_files_path" ON "media_files" USING btree ("library_id","root_path","relative_path");--> statement-breakpoint
 CREATE INDEX "media_files_by_item" ON "media_files" USING btree ("item_id");--> statement-breakpoint
@@ -327,7 +330,8 @@ CREATE UNIQUE INDEX "edition_links_one_per_audiobook" ON "edition_links" USING b
 CREATE INDEX "playback_sessions_login_id_index" ON "playback_sessions" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "playback_sessions_item_id_index" ON "playback_sessions" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "progress_history_by_item" ON "progress_history" USING btree ("item_id");--> statement-breakpoint
-CREATE INDEX "progress_records_by_update" ON "progress_records" USING btree ("account_id","updated_at");--> statement-breakpoint
+CREATE INDEX "progress_records_unfinished" ON "progress_records" USING btree ("account_id","updated_at") WHERE not completed;--> statement-breakpoint
+CREATE INDEX "progress_records_completed" ON "progress_records" USING btree ("account_id","item_id") WHERE completed;--> statement-breakpoint
 CREATE INDEX "progress_records_by_item" ON "progress_records" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "requests_by_account" ON "requests" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "requests_by_item" ON "requests" USING btree ("item_id");--> statement-breakpoint

@@ -7,6 +7,7 @@ import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
 import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./acquisition/jobs";
 import { scheduleSyncsJob, syncLibraryJob } from "./connected-libraries/sync";
+import { updateStatisticsJob } from "./catalog/statistics";
 
 export const ALL_JOBS: Job<never>[] = [
   scanLibraryJob,
@@ -14,6 +15,7 @@ export const ALL_JOBS: Job<never>[] = [
   scheduleScansJob,
   analyzeArtworkJob,
   dailyBackupJob,
+  updateStatisticsJob,
   syncLibraryJob,
   scheduleSyncsJob,
   advanceDownloadsJob,

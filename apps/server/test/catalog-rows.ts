@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { LibraryKind } from "@mantel/contract/libraries";
+import { markLibraryChanged } from "../src/catalog/revision-cache";
 import { items } from "../src/catalog/schema";
 import { createTitleKeys } from "../src/catalog/sort-keys";
 import type { Database } from "../src/database/connection";
@@ -21,7 +22,10 @@ export async function insertItems(database: Database, values: ItemValues[]) {
     ...createTitleKeys(value),
     ...value,
   }));
-  return database.insert(items).values(rows).returning();
+  const insertedRows = await database.insert(items).values(rows).returning();
+  for (const libraryId of new Set(rows.map((row) => row.libraryId)))
+    await markLibraryChanged(database, libraryId);
+  return insertedRows;
 }
 
 export async function insertItem(database: Database, values: ItemValues) {

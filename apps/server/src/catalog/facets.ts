@@ -1,23 +1,22 @@
 import { PAGE_SIZE, type Page } from "@mantel/contract/common";
 import type { ItemGroup, ItemGroupQuery } from "@mantel/contract/items";
+import type { Library } from "@mantel/contract/libraries";
 import { and, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import type { Database } from "../database/connection";
 import { preloadItems } from "./item-selection";
 import { hasPrimaryKind, isInLibraries, selectLibraries, type LibraryFilter } from "./library-filter";
+import { createRevisionCache } from "./revision-cache";
 import { items } from "./schema";
 import { createNaturalSortKey, createSortTitle } from "./sort-keys";
 import { isItemVisible } from "./visibility";
 
 const COVER_ITEM_COUNT = 3;
 
-async function createGridFilter(
-  database: Database,
-  account: Account,
-  filter: LibraryFilter,
-): Promise<SQL | undefined> {
-  const selectedLibraries = await selectLibraries(database, account, filter);
+const getCachedGenres = createRevisionCache<string[]>();
+
+function createGridFilter(account: Account, selectedLibraries: Library[]): SQL | undefined {
   return and(isItemVisible(account), isInLibraries(selectedLibraries), hasPrimaryKind(selectedLibraries));
 }
 
@@ -26,11 +25,14 @@ export async function listGenres(
   account: Account,
   filter: LibraryFilter,
 ): Promise<string[]> {
-  const rows = await database
-    .selectDistinct({ genre: sql<string>`unnest(${items.genres})` })
-    .from(items)
-    .where(await createGridFilter(database, account, filter));
-  return rows.map(({ genre }) => genre).sort(new Intl.Collator("en").compare);
+  const selectedLibraries = await selectLibraries(database, account, filter);
+  return getCachedGenres(selectedLibraries, null, async () => {
+    const rows = await database
+      .selectDistinct({ genre: sql<string>`unnest(${items.genres})` })
+      .from(items)
+      .where(createGridFilter(account, selectedLibraries));
+    return rows.map(({ genre }) => genre).sort(new Intl.Collator("en").compare);
+  });
 }
 
 export async function listItemGroups(
@@ -48,7 +50,12 @@ export async function listItemGroups(
       >`(array_agg(${items.id} order by ${items.orderKey}, ${items.sortTitle}))[1:${COVER_ITEM_COUNT}]`,
     })
     .from(items)
-    .where(and(await createGridFilter(database, login.account, query), isNotNull(nameColumn)))
+    .where(
+      and(
+        createGridFilter(login.account, await selectLibraries(database, login.account, query)),
+        isNotNull(nameColumn),
+      ),
+    )
     .groupBy(nameColumn)
     .orderBy(nameColumn);
 

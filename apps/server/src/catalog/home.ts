@@ -2,7 +2,7 @@ import type { Home } from "@mantel/contract/home";
 import { PRIMARY_ITEM_KINDS, type Item } from "@mantel/contract/items";
 import type { Library } from "@mantel/contract/libraries";
 import { COMPLETED_PERCENT, CONTINUE_MINIMUM_PERCENT } from "@mantel/contract/progress";
-import { and, desc, eq, gte, inArray, lt, not, sql } from "drizzle-orm";
+import { and, desc, eq, gte, inArray, isNotNull, lt, not, sql } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import { listCollections } from "../collections/collections";
@@ -44,7 +44,7 @@ const getWatchedSeriesStatement = prepareOnce((database) =>
     .select({ id: sql<string>`${items.seriesId}` })
     .from(items)
     .innerJoin(progressRecords, isProgressOfItem(VIEWER_PLACEHOLDERS))
-    .where(and(isItemVisible(VIEWER_PLACEHOLDERS), eq(items.kind, "episode"), progressRecords.completed))
+    .where(and(isItemVisible(VIEWER_PLACEHOLDERS), isNotNull(items.seriesId), progressRecords.completed))
     .groupBy(items.seriesId)
     .orderBy(sql`max(${progressRecords.updatedAt}) desc`)
     .limit(WATCHED_SERIES_COUNT)

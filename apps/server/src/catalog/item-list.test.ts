@@ -177,3 +177,26 @@ test("a comic's detail names the next issue", async () => {
 
   expect((await admin.get(`/api/items/${rows[0].id}`)).body.nextItem.title).toBe("#2");
 });
+
+test("the total follows the library and the account's progress", async () => {
+  const { libraryId, rows } = await createLibrary([{ title: "First" }]);
+  const getTotal = async () =>
+    (await admin.get(`/api/items?libraryId=${libraryId}&unwatched=true`)).body.totalCount;
+  const totals = [await getTotal()];
+
+  await insertItem(database, { libraryId, title: "Second" });
+  totals.push(await getTotal());
+  await insertProgress(database, { accountId: admin.id, itemId: rows[0].id, percent: 100 });
+  totals.push(await getTotal());
+
+  expect(totals).toEqual([1, 2, 1]);
+});
+
+test("the genres follow an administrator's edit", async () => {
+  const { libraryId, rows } = await createLibrary([{ title: "A", genres: ["Drama"] }]);
+  await admin.get(`/api/genres?libraryId=${libraryId}`);
+
+  await admin.patch(`/api/admin/items/${rows[0].id}`, { genres: ["Comedy"] });
+
+  expect((await admin.get(`/api/genres?libraryId=${libraryId}`)).body).toEqual(["Comedy"]);
+});

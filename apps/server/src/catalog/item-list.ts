@@ -1,47 +1,16 @@
 import { PAGE_SIZE, type Page } from "@mantel/contract/common";
 import type { Item, ItemQuery } from "@mantel/contract/items";
-import type { Library } from "@mantel/contract/libraries";
-import { and, arrayOverlaps, asc, desc, eq, ne, sql, type SQL } from "drizzle-orm";
-import type { Account } from "../accounts/accounts";
+import { and, asc, desc, not, sql, type SQL } from "drizzle-orm";
 import type { Login } from "../accounts/logins";
 import type { Database } from "../database/connection";
-import { parseId } from "../database/queries";
-import { progressRecords } from "../progress/schema";
-import { isProgressOfItem, loadItems, selectUnwatchedEpisodes } from "./item-selection";
-import { hasPrimaryKind, isInLibraries, selectLibraries } from "./library-filter";
+import { createCatalogFilter, isWatched } from "./item-filters";
+import { loadItems } from "./item-selection";
+import { selectLibraries } from "./library-filter";
+import { createRevisionCache } from "./revision-cache";
 import { items } from "./schema";
-import { findWithTypoFallback, orderByRelevance } from "./search-conditions";
-import { isItemVisible } from "./visibility";
+import { findMatches, orderByRelevance } from "./search-conditions";
 
-function createKindCondition(query: ItemQuery, selectedLibraries: Library[]): SQL | undefined {
-  if (query.kind) return eq(items.kind, query.kind);
-  if (query.parentId !== undefined) return undefined;
-  if (query.q) return ne(items.kind, "season");
-  // A nested gallery is listed inside its parent.
-  return and(
-    hasPrimaryKind(selectedLibraries),
-    sql`(${items.kind} <> 'gallery' or ${items.parentId} is null)`,
-  );
-}
-
-function isUnwatched(account: Account): SQL {
-  return sql`not exists (select from ${progressRecords} where ${isProgressOfItem(account)} and ${progressRecords.completed})
-    and (${items.kind} not in ('series', 'season') or exists (${selectUnwatchedEpisodes(account)}))`;
-}
-
-function createFilter(account: Account, query: ItemQuery, selectedLibraries: Library[]): SQL | undefined {
-  const genres = [query.genre ?? []].flat().filter(Boolean);
-  return and(
-    isItemVisible(account),
-    isInLibraries(selectedLibraries),
-    createKindCondition(query, selectedLibraries),
-    query.parentId === undefined ? undefined : eq(items.parentId, parseId(query.parentId)),
-    query.author ? eq(items.author, query.author) : undefined,
-    query.seriesTitle ? eq(items.seriesTitle, query.seriesTitle) : undefined,
-    genres.length > 0 ? arrayOverlaps(items.genres, genres) : undefined,
-    query.unwatched ? isUnwatched(account) : undefined,
-  );
-}
+const getCachedCount = createRevisionCache<number>();
 
 /** Every order ends with the ID, so that pages neither repeat nor skip items that tie. */
 function createOrder({ sort, order, q, parentId, seriesTitle }: ItemQuery): SQL[] {
@@ -55,30 +24,45 @@ function createOrder({ sort, order, q, parentId, seriesTitle }: ItemQuery): SQL[
 }
 
 export async function listItems(database: Database, login: Login, query: ItemQuery): Promise<Page<Item>> {
-  const filter = createFilter(login.account, query, await selectLibraries(database, login.account, query));
+  const { page, sort, order, unwatched, ...catalogParameters } = query;
+  const selectedLibraries = await selectLibraries(database, login.account, query);
+  const catalogFilter = createCatalogFilter(login.account, query, selectedLibraries);
+  const watchedCondition = unwatched ? isWatched(login.account, selectedLibraries) : undefined;
+  const filter = and(catalogFilter, watchedCondition && not(watchedCondition));
 
-  const selectPage = async (searchCondition?: SQL): Promise<{ itemIds: string[]; totalCount: number }> => {
-    const condition = and(filter, searchCondition);
-    const [rows, totalCount] = await Promise.all([
-      database
-        .select({ id: items.id })
-        .from(items)
-        .where(condition)
-        .orderBy(...createOrder(query))
-        .limit(PAGE_SIZE)
-        .offset((query.page - 1) * PAGE_SIZE),
-      database.$count(items, condition),
+  function selectPage(
+    condition: SQL | undefined,
+    matchCount: SQL<number>,
+  ): Promise<{ id: string; matchCount: number }[]> {
+    return database
+      .select({ id: items.id, matchCount })
+      .from(items)
+      .where(condition)
+      .orderBy(...createOrder(query))
+      .limit(PAGE_SIZE)
+      .offset((page - 1) * PAGE_SIZE);
+  }
+
+  /** An index gives the page, and counting the whole library would take several times as long. */
+  async function browseItems(): Promise<{ itemIds: string[]; totalCount: number }> {
+    const [rows, catalogCount, watchedCount] = await Promise.all([
+      selectPage(filter, sql`0`),
+      getCachedCount(selectedLibraries, catalogParameters, () => database.$count(items, catalogFilter)),
+      watchedCondition ? database.$count(items, and(catalogFilter, watchedCondition)) : 0,
     ]);
-    return { itemIds: rows.map(({ id }) => id), totalCount };
-  };
+    return { itemIds: rows.map(({ id }) => id), totalCount: catalogCount - watchedCount };
+  }
 
-  const { itemIds, totalCount } = query.q
-    ? await findWithTypoFallback(query.q, selectPage)
-    : await selectPage();
-  return {
-    items: await loadItems(database, login, itemIds),
-    page: query.page,
-    pageSize: PAGE_SIZE,
-    totalCount,
-  };
+  /** Ranking visits every match, so it counts them too. */
+  async function searchItems(
+    searchCondition: SQL | undefined,
+  ): Promise<{ itemIds: string[]; totalCount: number }> {
+    const condition = and(filter, searchCondition);
+    const rows = await selectPage(condition, sql`(count(*) over ())::int`);
+    const totalCount = rows[0]?.matchCount ?? (page > 1 ? await database.$count(items, condition) : 0);
+    return { itemIds: rows.map(({ id }) => id), totalCount };
+  }
+
+  const { itemIds, totalCount } = await (query.q ? findMatches(query.q, searchItems) : browseItems());
+  return { items: await loadItems(database, login, itemIds), page, pageSize: PAGE_SIZE, totalCount };
 }

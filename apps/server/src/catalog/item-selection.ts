@@ -28,7 +28,20 @@ export function selectUnwatchedEpisodes(viewer: Viewer): SQL {
       )`;
 }
 
-const { scannedMetadata, connectedMetadata, edits, ...publicColumns } = getTableColumns(items);
+const {
+  scannedMetadata,
+  connectedMetadata,
+  edits,
+  naturalKey,
+  sortTitle,
+  orderKey,
+  searchTitle,
+  searchText,
+  ownArtworkId,
+  ownBackdropId,
+  missing,
+  ...publicColumns
+} = getTableColumns(items);
 
 const getItemsStatement = prepareOnce((database) =>
   database

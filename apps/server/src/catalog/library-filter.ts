@@ -5,7 +5,7 @@ import type { Account } from "../accounts/accounts";
 import type { Database } from "../database/connection";
 import { createNotFoundError } from "../http/errors";
 import { items } from "./schema";
-import { listVisibleLibraries } from "./visibility";
+import { listVisibleLibraries, type VisibleLibrary } from "./visibility";
 
 export interface LibraryFilter {
   libraryId?: string;
@@ -16,7 +16,7 @@ export async function selectLibraries(
   database: Database,
   account: Account,
   filter: LibraryFilter,
-): Promise<Library[]> {
+): Promise<VisibleLibrary[]> {
   const { libraryId, libraryKind } = filter;
   const visibleLibraries = await listVisibleLibraries(database, account);
   const identifiedLibraries = visibleLibraries.filter(

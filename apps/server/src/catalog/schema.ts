@@ -112,10 +112,19 @@ export const items = pgTable(
     index("items_by_date_added")
       .on(table.libraryId, table.kind, table.addedAt, table.id)
       .where(sql`not missing`),
+    // Items without a year come last in both directions, so each has its own index.
     index("items_by_year")
-      .on(table.libraryId, table.kind, table.year, table.id)
+      .on(table.libraryId, table.kind, table.year, table.sortTitle, table.id)
       .where(sql`not missing`),
-    index("items_by_search_title").on(table.searchTitle),
+    index("items_by_year_descending")
+      .on(table.libraryId, table.kind, table.year.desc().nullsLast(), table.sortTitle, table.id)
+      .where(sql`not missing`),
+    index("items_by_search_title")
+      .on(table.searchTitle, table.kind, table.libraryId, table.id)
+      .where(sql`not missing`),
+    index("items_by_genre")
+      .using("gin", table.genres)
+      .where(sql`kind not in ('track', 'episode', 'image')`),
     index("items_by_search_text").using("gin", table.searchText.op("gin_trgm_ops")),
   ],
 );

@@ -3,12 +3,15 @@ import { and, asc, like, or, sql, type SQL } from "drizzle-orm";
 import { items } from "./schema";
 import { allowsTypo, createTypoPatterns } from "./typos";
 
+const TRIGRAM_LENGTH = 3;
+/** When this many titles start with a query of one or two letters, nobody scrolls on to the other matches. */
+const SUFFICIENT_PREFIX_MATCH_COUNT = 300;
 const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 
 /** A normalized term holds only letters, digits and marks, so it has no LIKE wildcard to escape. */
 function matchTerm(term: string): SQL {
   // One or two letters match only the start of a word, which the trigram index can answer.
-  const matchesAnywhere = term.length >= 3 || UNSPACED_SCRIPT_PATTERN.test(term);
+  const matchesAnywhere = term.length >= TRIGRAM_LENGTH || UNSPACED_SCRIPT_PATTERN.test(term);
   return like(items.searchText, matchesAnywhere ? `%${term}%` : `% ${term}%`);
 }
 
@@ -21,12 +24,17 @@ function matchTermWithTypo(term: string): SQL | undefined {
 }
 
 /** Runs `find` with the condition for `q` as typed and, if nothing matches, with one that tolerates typos. */
-export async function findWithTypoFallback<Result extends { totalCount: number }>(
+export async function findMatches<Result extends { totalCount: number }>(
   q: string,
   find: (searchCondition: SQL | undefined) => Promise<Result>,
 ): Promise<Result> {
   const phrase = normalizeSearchText(q);
   if (phrase === "") return find(sql`strpos(${items.title}, ${q}) > 0`);
+
+  if (phrase.length < TRIGRAM_LENGTH) {
+    const prefixResult = await find(like(items.searchTitle, `${phrase}%`));
+    if (prefixResult.totalCount >= SUFFICIENT_PREFIX_MATCH_COUNT) return prefixResult;
+  }
 
   const terms = phrase.split(" ");
   const exactResult = await find(and(...terms.map(matchTerm)));
@@ -47,5 +55,5 @@ export function rankMatch(q: string): SQL<number> {
 }
 
 export function orderByRelevance(q: string): SQL[] {
-  return [rankMatch(q), asc(items.sortTitle), asc(items.id)];
+  return [rankMatch(q), asc(items.searchTitle), asc(items.id)];
 }

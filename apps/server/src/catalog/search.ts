@@ -4,7 +4,7 @@ import type { Login } from "../accounts/logins";
 import type { Database } from "../database/connection";
 import { preloadItems } from "./item-selection";
 import { items } from "./schema";
-import { findWithTypoFallback, orderByRelevance, rankMatch } from "./search-conditions";
+import { findMatches, orderByRelevance, rankMatch } from "./search-conditions";
 import { isItemVisible } from "./visibility";
 
 const RESULTS_PER_KIND = 12;
@@ -29,10 +29,10 @@ export async function searchAllKinds(database: Database, login: Login, q: string
       .where(and(filter, searchCondition))
       .groupBy(items.kind)
       .orderBy(sql`min(${rankMatch(q)})`, items.kind);
-    return { groups, totalCount: groups.length };
+    return { groups, totalCount: groups.reduce((total, { matchCount }) => total + matchCount, 0) };
   };
 
-  const { groups } = await findWithTypoFallback(q, selectGroups);
+  const { groups } = await findMatches(q, selectGroups);
   const resolveItems = await preloadItems(
     database,
     login,

@@ -8,6 +8,10 @@ import { createNotFoundError } from "../http/errors";
 import { libraries } from "../libraries/schema";
 import { items, mediaFiles, type ItemRow, type MediaFileRow } from "./schema";
 
+export interface VisibleLibrary extends Library {
+  revision: string;
+}
+
 /** An account, or placeholders for one in a prepared statement. */
 export interface Viewer {
   id: string | Placeholder;
@@ -36,14 +40,14 @@ export function isItemVisible(viewer: Viewer): SQL {
 
 const getLibrariesStatement = prepareOnce((database) =>
   database
-    .select({ id: libraries.id, name: libraries.name, kind: libraries.kind })
+    .select({ id: libraries.id, name: libraries.name, kind: libraries.kind, revision: libraries.revision })
     .from(libraries)
     .where(isLibraryVisible(VIEWER_PLACEHOLDERS, libraries.id))
     .orderBy(libraries.createdAt, libraries.id)
     .prepare("visible_libraries"),
 );
 
-export function listVisibleLibraries(database: Database, account: Account): Promise<Library[]> {
+export function listVisibleLibraries(database: Database, account: Account): Promise<VisibleLibrary[]> {
   return getLibrariesStatement(database).execute(bindViewer(account));
 }
 

@@ -6,6 +6,9 @@ import type { Logger } from "pino";
 import { StartupError } from "../startup-error";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 10 * 60_000;
+/** Compiling a plan or starting parallel workers takes longer than these queries run, and indexes are cached. */
+const SESSION_SETTINGS = "set jit = off; set max_parallel_workers_per_gather = 0; set random_page_cost = 1.1";
 const MAXIMUM_CONNECTION_COUNT = 16;
 
 /** The connection pool or a transaction. */
@@ -29,6 +32,10 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     connectionString: databaseUrl,
     max: MAXIMUM_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A new connection must plan every prepared statement again.
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, which its types omit
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   // Without both listeners, a PostgreSQL restart would be an uncaught exception. The pool reconnects by itself.
   const logConnectionError = (error: Error): void =>

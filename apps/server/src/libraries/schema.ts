@@ -8,6 +8,8 @@ export const libraries = pgTable("libraries", {
   kind: text().$type<LibraryKind>().notNull(),
   /** Absolute root directories. */
   paths: text().array().notNull(),
+  /** Changes with the library's items; see `markLibraryChanged`. */
+  revision: uuid().notNull().defaultRandom(),
   createdAt: timestampColumn().notNull().defaultNow(),
 });
 export type LibraryRow = typeof libraries.$inferSelect;

@@ -1,4 +1,5 @@
 import type { HistoryEntry } from "@mantel/contract/progress";
+import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -44,7 +45,12 @@ export const progressRecords = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.itemId] }),
-    index("progress_records_by_update").on(table.accountId, table.updatedAt),
+    index("progress_records_unfinished")
+      .on(table.accountId, table.updatedAt)
+      .where(sql`not completed`),
+    index("progress_records_completed")
+      .on(table.accountId, table.itemId)
+      .where(sql`completed`),
     index("progress_records_by_item").on(table.itemId),
   ],
 );

@@ -9,12 +9,15 @@ import { fulfilRequests } from "../requests/fulfilment";
 import { lockCatalog } from "./store/catalog-lock";
 import { updateDerivedFields, updateMissingItems } from "./store/derived-fields";
 import { adoptReplacements } from "./store/survivors";
+import { markLibraryChanged } from "../catalog/revision-cache";
+import { queueStatisticsUpdate } from "../catalog/statistics";
 
 type CompletionStep = (context: ServerContext, library: LibraryRow) => Promise<void>;
 
 async function updateCatalog({ database }: ServerContext, library: LibraryRow): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
+    await markLibraryChanged(transaction, library.id);
     await adoptReplacements(transaction, library.id);
     const scope = sql`item.library_id = ${library.id}`;
     await updateMissingItems(transaction, scope);
@@ -33,4 +36,5 @@ export const COMPLETION_STEPS: CompletionStep[] = [
   ({ database }, library) => queueSyncs(database, library.id),
   deleteUnusedArtwork,
   ({ database }) => queueArtworkAnalysis(database),
+  ({ database }) => queueStatisticsUpdate(database),
 ];

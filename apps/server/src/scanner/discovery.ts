@@ -12,6 +12,7 @@ import { lockCatalog } from "./store/catalog-lock";
 import { markSurvivorsOutdated } from "./store/survivors";
 import { walkLibrary } from "./walk";
 import type { KindScanner, ScanUnit } from "./works";
+import { markLibraryChanged } from "../catalog/revision-cache";
 
 /** A file that was written more recently than this may still be growing. */
 export const SETTLE_TIME_MS = 5000;
@@ -65,6 +66,7 @@ async function markMissing(
   await assertRootsAvailable(database, library);
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
+    await markLibraryChanged(transaction, library.id);
     const isUnseen = and(
       isPresentFileOf(library),
       sql`${mediaFiles.fingerprint} in (select unnest(${sql.param(fingerprints)}::text[]))`,

@@ -6,6 +6,7 @@ import { createNotFoundError } from "../http/errors";
 import { lockCatalog } from "./store/catalog-lock";
 import { updateDerivedFields } from "./store/derived-fields";
 import { resolveItemColumns } from "./store/item-rows";
+import { markLibraryChanged } from "../catalog/revision-cache";
 
 /** The item, its ancestors, and the descendants that can inherit from it or from them. */
 async function listRelatedItemIds(database: Database, itemId: string): Promise<string[]> {
@@ -38,6 +39,7 @@ export async function updateMetadataLayer(
       .from(items)
       .where(eq(items.id, parseId(itemId)));
     if (!item) throw createNotFoundError("item");
+    await markLibraryChanged(transaction, item.libraryId);
     const layer = { [layerName]: change && { ...item[layerName], ...change } };
     const resolved = resolveItemColumns({ ...item, ...layer });
     await transaction

@@ -6,8 +6,5 @@ import type { Database } from "../../database/connection";
  * must not both create it, and bulk updates in different row orders would deadlock.
  */
 export async function lockCatalog(transaction: Database): Promise<void> {
-  // Compiling a plan takes longer than these statements run.
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtext('mantel.catalog')), set_config('jit', 'off', true)`,
-  );
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('mantel.catalog'))`);
 }

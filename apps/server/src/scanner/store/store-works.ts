@@ -12,6 +12,7 @@ import { createFileRow, matchFiles, type ScannedFile } from "./files";
 import { identifyItems, isSharedKind, type ItemNode } from "./identity";
 import { createItemRow, type ScannedItemRow } from "./item-rows";
 import { isAnyOf, upsertRows } from "./upsert";
+import { markLibraryChanged } from "../../catalog/revision-cache";
 
 /** Counting a larger parent's children in every batch would be quadratic, so it waits for the scan's end. */
 const MAXIMUM_SUMMARIZED_CHILD_COUNT = 1000;
@@ -86,6 +87,7 @@ export async function storeWorks(
   files: ScannedFile[],
 ): Promise<{ movedFileCount: number }> {
   await lockCatalog(transaction);
+  await markLibraryChanged(transaction, libraryId);
   const knownFiles = await matchFiles(transaction, libraryId, files);
   const nodes = await identifyItems(transaction, libraryId, works, knownFiles);
   await storeItems(transaction, libraryId, nodes);

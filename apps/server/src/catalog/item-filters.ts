@@ -1,0 +1,52 @@
+import type { ItemQuery } from "@mantel/contract/items";
+import type { Library } from "@mantel/contract/libraries";
+import { and, arrayOverlaps, eq, isNull, ne, or, sql, type SQL } from "drizzle-orm";
+import type { Account } from "../accounts/accounts";
+import { parseId } from "../database/queries";
+import { progressRecords } from "../progress/schema";
+import { isProgressOfItem, selectUnwatchedEpisodes } from "./item-selection";
+import { hasPrimaryKind, isInLibraries } from "./library-filter";
+import { items } from "./schema";
+import { isItemVisible } from "./visibility";
+
+// A clause that can't apply to the selected libraries is left out, so that an index alone answers the query.
+
+function hasLibraryKind(selectedLibraries: Library[], kind: Library["kind"]): boolean {
+  return selectedLibraries.some((library) => library.kind === kind);
+}
+
+function createKindCondition(query: ItemQuery, selectedLibraries: Library[]): SQL | undefined {
+  if (query.kind) return eq(items.kind, query.kind);
+  if (query.parentId !== undefined) return undefined;
+  if (query.q) return ne(items.kind, "season");
+  // A nested gallery is listed inside its parent.
+  const isTopLevel = hasLibraryKind(selectedLibraries, "images")
+    ? or(ne(items.kind, "gallery"), isNull(items.parentId))
+    : undefined;
+  return and(hasPrimaryKind(selectedLibraries), isTopLevel);
+}
+
+/** Every filter of `query` but `unwatched` and the search terms. */
+export function createCatalogFilter(
+  account: Account,
+  query: ItemQuery,
+  selectedLibraries: Library[],
+): SQL | undefined {
+  const genres = [query.genre ?? []].flat().filter(Boolean);
+  return and(
+    isItemVisible(account),
+    isInLibraries(selectedLibraries),
+    createKindCondition(query, selectedLibraries),
+    query.parentId === undefined ? undefined : eq(items.parentId, parseId(query.parentId)),
+    query.author ? eq(items.author, query.author) : undefined,
+    query.seriesTitle ? eq(items.seriesTitle, query.seriesTitle) : undefined,
+    genres.length > 0 ? arrayOverlaps(items.genres, genres) : undefined,
+  );
+}
+
+/** A series or a season is watched when all its episodes are. */
+export function isWatched(account: Account, selectedLibraries: Library[]): SQL {
+  const isCompleted = sql`exists (select from ${progressRecords} where ${isProgressOfItem(account)} and ${progressRecords.completed})`;
+  if (!hasLibraryKind(selectedLibraries, "series")) return isCompleted;
+  return sql`(case when ${items.kind} in ('series', 'season') then not exists (${selectUnwatchedEpisodes(account)}) else ${isCompleted} end)`;
+}
