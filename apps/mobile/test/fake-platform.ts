@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
 import { createFakeVideo } from "./fake-video";
+import { createFakeWebView } from "./fake-web-view";
 
 export function createMemoryStorage() {
   const entries = new Map<string, string>();
@@ -64,6 +65,7 @@ export function createFakePlatform(overrides = {}) {
     // Keeps a player's controls from hiding during a slow test.
     isScreenReaderEnabled: async () => true,
     video: createFakeVideo(),
+    WebView: createFakeWebView(),
     ...overrides,
   };
 }
