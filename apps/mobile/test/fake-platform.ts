@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
+import { createFakeAudio } from "./fake-audio";
 import { createFakeVideo } from "./fake-video";
 import { createFakeWebView } from "./fake-web-view";
 
@@ -64,6 +65,7 @@ export function createFakePlatform(overrides = {}) {
     orientation: { lockLandscape: jest.fn(async () => {}), restoreDefault: jest.fn(async () => {}) },
     // Keeps a player's controls from hiding during a slow test.
     isScreenReaderEnabled: async () => true,
+    audio: createFakeAudio(),
     video: createFakeVideo(),
     WebView: createFakeWebView(),
     ...overrides,

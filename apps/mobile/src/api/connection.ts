@@ -19,6 +19,8 @@ export interface Connection {
   createId: () => string;
   /** Emit to make the focused screen refetch; other screens refetch when they gain focus. */
   revalidations: Emitter<void>;
+  /** Emits before a sign-out, while a last write can still reach the server. */
+  signOuts: Emitter<void>;
   /** True while the last request got no response. */
   isOffline: () => boolean;
   subscribeToReachability: (listener: () => void) => () => void;
@@ -76,6 +78,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     storage,
     pendingWrites,
     revalidations,
+    signOuts: createEmitter(),
     responseCache: createResponseCache(responseStorage),
     preferences: createPreferenceStore(storage),
     createId: createRandomId,

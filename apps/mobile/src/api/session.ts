@@ -85,6 +85,7 @@ export const saveLoginAtom = atom(null, (_get, set, serverId: string, { token, u
 /** Revokes the token if the server is reachable, and clears all of the account's data, unsent writes too. */
 export const signOutAtom = atom(null, async (get, set, reference: AccountReference) => {
   const connection = set(openConnectionAtom, reference);
+  connection.signOuts.emit();
   await connection.pendingWrites.flush();
   const revocation = connection.client.send({ method: "POST", path: "/api/auth/logout" }, z.unknown());
 

@@ -1,6 +1,8 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { randomUUID } from "expo-crypto";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { AccessibilityInfo, Platform } from "react-native";
+import type { Audio } from "./audio-types";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
 import { network } from "./network";
 import { createSqliteStorage, secureStorage } from "./storage";
@@ -22,5 +24,7 @@ export const commonAdapters = {
   cacheStorage: createSqliteStorage("cache.db"),
   network,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  // The package's types lack the event that the patch adds.
+  audio: { createAudioPlayer: createAudioPlayer as Audio["createAudioPlayer"], setAudioModeAsync },
   video: { useVideoPlayer, VideoView },
 } satisfies Partial<PlatformAdapters>;

@@ -86,6 +86,7 @@ export interface PlatformAdapters {
   haptics: Haptics;
   orientation: Orientation;
   isScreenReaderEnabled: () => Promise<boolean>;
+  audio: Audio;
   video: Video;
   /** Fills its parent. Null on a television. */
   WebView: ComponentType<WebViewProps> | null;

@@ -10,6 +10,7 @@ import {
   searchResultsSchema,
 } from "@mantel/contract/items";
 import { librarySchema } from "@mantel/contract/libraries";
+import { trackListSchema, trackQuerySchema } from "@mantel/contract/tracks";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import { idParamsSchema, type App } from "../http/app";
@@ -18,6 +19,7 @@ import { getHome } from "./home";
 import { getItemDetail } from "./item-detail";
 import { listItems } from "./item-list";
 import { searchAllKinds } from "./search";
+import { listTracks } from "./tracks";
 import { listVisibleLibraries } from "./visibility";
 
 export function registerCatalogRoutes(app: App, { database }: ServerContext): void {
@@ -41,6 +43,12 @@ export function registerCatalogRoutes(app: App, { database }: ServerContext): vo
     "/api/items/:id",
     { config, schema: { params: idParamsSchema, response: { 200: itemDetailSchema } } },
     (request) => getItemDetail(database, request.login, request.params.id),
+  );
+
+  app.get(
+    "/api/tracks",
+    { config, schema: { querystring: trackQuerySchema, response: { 200: trackListSchema } } },
+    (request) => listTracks(database, request.login, request.query),
   );
 
   app.get(

@@ -3,6 +3,7 @@ import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobil
 import { useVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
+import { browserAudio } from "./browser-audio";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
@@ -43,6 +44,7 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
+    audio: browserAudio,
     video: { useVideoPlayer, VideoView: BrowserVideoView },
     WebView: device.formFactor === "tv" ? null : IframeWebView,
   };

@@ -15,8 +15,13 @@ import { KIND_APPEARANCES } from "./kinds";
 const MINIMUM_TITLED_SIZE = 90;
 const MAXIMUM_JACKET_ASPECT_RATIO = 0.8;
 
+export type ArtworkItem = Pick<
+  Item,
+  "id" | "kind" | "title" | "artworkUrl" | "backdropUrl" | "artworkVersion" | "thumbhash"
+>;
+
 interface ArtworkProps {
-  item: Item;
+  item: ArtworkItem;
   width: number;
   height: number;
   image?: "artwork" | "backdrop";
@@ -70,7 +75,7 @@ export function Artwork({
   );
 }
 
-function MissingArtwork({ item, size }: { item: Item; size: number }): ReactNode {
+function MissingArtwork({ item, size }: { item: ArtworkItem; size: number }): ReactNode {
   const { colors } = useTheme();
   const fontSize = Math.min(26, size * 0.16);
   return (
@@ -97,7 +102,7 @@ function MissingArtwork({ item, size }: { item: Item; size: number }): ReactNode
 }
 
 /** True for an ebook, and for an audiobook whose cover is a jacket rather than a square sleeve. */
-export function hasJacket({ kind, thumbhash }: Item): boolean {
+export function hasJacket({ kind, thumbhash }: ArtworkItem): boolean {
   if (kind !== "audiobook" || !thumbhash) return kind === "ebook";
   const bytes = Uint8Array.from(atob(thumbhash), (character) => character.charCodeAt(0));
   return thumbHashToApproximateAspectRatio(bytes) < MAXIMUM_JACKET_ASPECT_RATIO;
@@ -112,7 +117,7 @@ const SPINE_COLORS = [
 ] as const;
 
 /** A 2:3 jacket with a spine and a shadow. */
-export function BookCover({ item, width }: { item: Item; width: number }): ReactNode {
+export function BookCover({ item, width }: { item: ArtworkItem; width: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.jacket, { width, boxShadow: `2px 3px ${width / 12}px ${colors.shadow}` }]}>

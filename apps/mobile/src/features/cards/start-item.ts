@@ -8,6 +8,7 @@ import Play from "lucide-react-native/icons/play";
 import { getErrorMessage } from "../../api/errors";
 import { useConnection } from "../../api/session";
 import { useToast } from "../../ui/toast";
+import { useAudioEngine } from "../audio/use-audio-engine";
 import { getItemHref } from "./item-navigation";
 import { getProgressFraction } from "./item-text";
 
@@ -23,6 +24,7 @@ interface StartOptions {
 /** The one path by which Play, Read, Listen and Shuffle start an item. */
 export function useStartItem(): (item: Item, options?: StartOptions) => void {
   const { client } = useConnection();
+  const audio = useAudioEngine();
   const showToast = useToast();
 
   async function startNextEpisode(parentId: string): Promise<void> {
@@ -35,7 +37,7 @@ export function useStartItem(): (item: Item, options?: StartOptions) => void {
     }
   }
 
-  function startItem(item: Item, { fromStart, versionId, chapterIndex }: StartOptions = {}): void {
+  function startItem(item: Item, { fromStart, versionId, shuffle, chapterIndex }: StartOptions = {}): void {
     const params = { id: item.id, fromStart: fromStart ? "true" : undefined };
     switch (item.kind) {
       case "movie":
@@ -53,8 +55,10 @@ export function useStartItem(): (item: Item, options?: StartOptions) => void {
       case "artist":
       case "album":
       case "track":
+        return void audio.playMusic(item, { shuffle });
       case "audiobook":
-        return showToast({ message: "This version can’t play audio" });
+        audio.playAudiobook(item, { positionMs: fromStart ? 0 : undefined, chapterIndex });
+        return router.push("/player");
     }
   }
 

@@ -9,6 +9,8 @@ import { IconButton } from "../../ui/button";
 import { SectionHeader } from "../../ui/section-header";
 import { EmptyState } from "../../ui/state-view";
 import { spacing } from "../../ui/tokens";
+import { useIsCurrentTrack } from "../audio/audio-state";
+import { PlayingMark } from "../audio/playing-mark";
 import { RowsSkeleton } from "../cards/card-skeletons";
 import { useItemNavigation } from "../cards/item-navigation";
 import { PagedList } from "../cards/paged-list";
@@ -71,10 +73,13 @@ function AlbumDetail({ item: album }: DetailProps): ReactNode {
 function TrackRow({ track, albumArtist }: { track: Item; albumArtist: string | null }): ReactNode {
   const startItem = useStartItem();
   const { openItemActions } = useItemNavigation();
+  const isCurrent = useIsCurrentTrack(track.id);
   const openActions = (): void => openItemActions(track);
   return (
     <NumberedRow
       number={track.trackNumber}
+      isCurrent={isCurrent}
+      leading={isCurrent && <PlayingMark />}
       title={track.title}
       subtitle={track.artist === albumArtist ? null : track.artist}
       duration={track.durationMs === null ? null : formatTimecode(track.durationMs)}

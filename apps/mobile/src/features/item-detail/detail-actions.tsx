@@ -7,6 +7,7 @@ import { Button, IconButton } from "../../ui/button";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
+import { AddToQueueButton } from "../audio/queue-actions";
 import { formatRemaining, getProgressFraction } from "../cards/item-text";
 import { getStartButton, useStartItem } from "../cards/start-item";
 import { ActionRow } from "./detail-frame";
@@ -42,6 +43,7 @@ export function MusicActions({ item }: { item: Item }): ReactNode {
         onPress={() => startItem(item, { shuffle: true })}
         style={styles.fill}
       />
+      <AddToQueueButton item={item} />
     </ActionRow>
   );
 }

@@ -11,6 +11,7 @@ import { View } from "react-native";
 import { ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
+import { useQueueActions } from "../audio/queue-actions";
 import { useItemNavigation } from "../cards/item-navigation";
 import { ItemThumbnail } from "../cards/item-row";
 import {
@@ -37,6 +38,7 @@ function useItemActions(item: Item, isOverDetail: boolean): ItemAction[] {
   const startItem = useStartItem();
   const { openItem } = useItemNavigation();
   const { removeFromContinue } = useProgressActions();
+  const getQueueActions = useQueueActions();
   const getDoneAction = useDoneAction();
   const { libraryKind } = KIND_APPEARANCES[item.kind];
   const keepsProgress = libraryKind !== "music" && libraryKind !== "images";
@@ -52,6 +54,7 @@ function useItemActions(item: Item, isOverDetail: boolean): ItemAction[] {
       onPress: () => startItem(item, { fromStart: true }),
     },
     hasTracks && { label: "Shuffle", icon: Shuffle, onPress: () => startItem(item, { shuffle: true }) },
+    ...(libraryKind === "music" ? getQueueActions(item) : []),
     hasDetail && !isOverDetail && { label: "Details", icon: Info, onPress: () => openItem(item) },
     keepsProgress && getDoneAction(item),
     isStarted && { label: "Remove from Continue", icon: EyeOff, onPress: () => removeFromContinue(item) },

@@ -12,6 +12,8 @@ interface NumberedRowProps {
   subtitle?: string | null;
   duration: string | null;
   isCurrent?: boolean;
+  /** Replaces the number. */
+  leading?: ReactNode;
   trailing?: ReactNode;
   onPress: () => void;
   onLongPress?: () => void;
@@ -24,6 +26,7 @@ export function NumberedRow({
   subtitle,
   duration,
   isCurrent,
+  leading,
   trailing,
   onPress,
   onLongPress,
@@ -35,20 +38,23 @@ export function NumberedRow({
       <Pressable
         role="button"
         label={[title, subtitle, duration].filter(Boolean).join(", ")}
+        aria-selected={isCurrent}
         focusEffect="highlight"
         onPress={onPress}
         onLongPress={onLongPress}
         style={styles.main}
       >
-        <Text
-          variant="footnote"
-          color={isCurrent ? "accent" : "textSecondary"}
-          align="center"
-          tabular
-          style={styles.number}
-        >
-          {number}
-        </Text>
+        {leading || (
+          <Text
+            variant="footnote"
+            color={isCurrent ? "accent" : "textSecondary"}
+            align="center"
+            tabular
+            style={styles.number}
+          >
+            {number}
+          </Text>
+        )}
         <View style={styles.texts}>
           <Text variant="bodyMedium" color={isCurrent ? "accent" : "text"} numberOfLines={2}>
             {title}

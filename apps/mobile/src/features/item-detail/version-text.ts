@@ -14,7 +14,7 @@ const CODEC_NAMES: Record<string, string> = {
 };
 const CHANNEL_LAYOUTS: Record<number, string> = { 1: "mono", 2: "stereo", 6: "5.1", 8: "7.1" };
 
-function formatCodec(codec: string | null): string | null {
+export function formatCodec(codec: string | null): string | null {
   if (codec?.startsWith("pcm_")) return "PCM";
   return codec && (CODEC_NAMES[codec] ?? codec.toUpperCase());
 }

@@ -6,9 +6,10 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { IconButton } from "../../ui/button";
 import { Chip, ChipRow } from "../../ui/chip";
+import { ShuffleLibraryButton } from "../audio/queue-actions";
 import { LIBRARY_KIND_LABELS } from "../cards/kinds";
 import { useLibraryView } from "./library-navigation";
-import { BROWSE_OPTIONS, SORT_LABELS, UNWATCHED_LABELS } from "./library-view";
+import { BROWSE_OPTIONS, getLibraryFilter, SORT_LABELS, UNWATCHED_LABELS } from "./library-view";
 
 interface LibraryToolbarProps {
   kind: LibraryKind;
@@ -35,6 +36,7 @@ export function LibraryToolbar({ kind, libraries, onSearch }: LibraryToolbarProp
         iconSize={16}
         onPress={onSearch}
       />
+      {kind === "music" && <ShuffleLibraryButton filter={getLibraryFilter(kind, view, libraries)} />}
       {libraries.length > 1 && (
         <Chip
           label={libraryName}

@@ -6,6 +6,7 @@ import { PlatformContext } from "../../platform/context";
 import type { PlatformAdapters } from "../../platform/types";
 import { ThemeProvider } from "../../ui/theme";
 import { fontAssets } from "../../ui/typography";
+import { AudioHost } from "../audio/use-audio-engine";
 
 interface AppProvidersProps {
   platform: PlatformAdapters;
@@ -19,6 +20,7 @@ export function AppProviders({ platform, children }: AppProvidersProps): ReactNo
   return (
     <PlatformContext value={platform}>
       <ApiProvider>
+        <AudioHost />
         <ThemeProvider name={platform.isTelevision ? "dark" : "system"}>
           <GestureHandlerRootView>{children}</GestureHandlerRootView>
         </ThemeProvider>

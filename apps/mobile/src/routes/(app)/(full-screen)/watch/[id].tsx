@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { usePauseAudio } from "../../../../features/audio/use-audio-engine";
 import { VideoPlayerScreen } from "../../../../features/video-player/video-player-screen";
 
 export default function WatchRoute(): ReactNode {
+  usePauseAudio();
   const { id, versionId, fromStart } = useLocalSearchParams<{
     id: string;
     versionId?: string;

@@ -1,0 +1,139 @@
+import { useAtomValue } from "jotai";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useItem } from "../../api/items";
+import { IconButton } from "../../ui/button";
+import { useBottomInset, useLayout } from "../../ui/layout";
+import { Text } from "../../ui/text";
+import { radii, spacing } from "../../ui/tokens";
+import { Artwork, BookCover, hasJacket, type ArtworkItem } from "../cards/artwork";
+import { useItemNavigation } from "../cards/item-navigation";
+import { joinFacts } from "../cards/item-text";
+import { AdoptionNotice } from "../progress/adoption-notice";
+import { AudioScrubber, StreamBadge } from "./audio-scrubber";
+import { bookAtom, chapterAtom, nowPlayingAtom, type NowPlaying, type OpenBook } from "./audio-state";
+import { TransportControls } from "./controls";
+import { NothingPlaying } from "./nothing-playing";
+import { PlayerFrame } from "./player-frame";
+import { PlayerOptions } from "./player-options";
+
+const MAXIMUM_COLUMN_WIDTH = 520;
+
+/** As large as the space that the controls leave. */
+function PlayerArtwork({ item }: { item: ArtworkItem }): ReactNode {
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const side = Math.floor(Math.min(width, height));
+  const cover = hasJacket(item) ? (
+    <BookCover item={item} width={Math.floor(Math.min(width, height / 1.5))} />
+  ) : (
+    <View style={styles.sleeve}>
+      <Artwork item={item} width={side} height={side} radius={radii.still} />
+    </View>
+  );
+  return (
+    <View style={styles.artworkArea} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <View style={styles.artwork}>{side > 0 && cover}</View>
+    </View>
+  );
+}
+
+function MoreButton({ itemId }: { itemId: string }): ReactNode {
+  const item = useItem(itemId).data;
+  const { openItemActions } = useItemNavigation();
+  return (
+    <IconButton
+      label="More actions"
+      icon={Ellipsis}
+      variant="plain"
+      onPress={() => item && openItemActions(item, "detail")}
+    />
+  );
+}
+
+function PlayerTitles({ nowPlaying }: { nowPlaying: NowPlaying }): ReactNode {
+  const chapterCount = useAtomValue(bookAtom)?.chapters.length ?? 0;
+  const chapter = useAtomValue(chapterAtom);
+  const chapterNumber = chapter && chapterCount > 1 && `Chapter ${chapter.index + 1} of ${chapterCount}`;
+  return (
+    <View>
+      <Text role="heading" variant="title" numberOfLines={2}>
+        {nowPlaying.title}
+      </Text>
+      <View style={styles.byline}>
+        <Text color="textSecondary" numberOfLines={1} style={styles.fill}>
+          {joinFacts(chapterNumber, nowPlaying.artist)}
+        </Text>
+        {nowPlaying.isBook && <StreamBadge />}
+      </View>
+    </View>
+  );
+}
+
+interface AudioPlayerScreenProps {
+  /** Draws a button under an audiobook's transport controls. */
+  renderBookAction?: (book: OpenBook) => ReactNode;
+}
+
+export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps): ReactNode {
+  const nowPlaying = useAtomValue(nowPlayingAtom);
+  const book = useAtomValue(bookAtom);
+  const isShort = useLayout().height < 700;
+  const paddingBottom = useBottomInset() + (isShort ? spacing.md : spacing.xl);
+  if (!nowPlaying) {
+    return (
+      <PlayerFrame artworkColor={null} closeLabel="Close player">
+        <NothingPlaying title="Nothing is playing" />
+      </PlayerFrame>
+    );
+  }
+  const title = (
+    <>
+      <Text variant="overline" color="textSecondary">
+        {book ? "Audiobook" : "Playing from"}
+      </Text>
+      <Text variant="label" weight="semibold" numberOfLines={1}>
+        {nowPlaying.source.title}
+      </Text>
+    </>
+  );
+  return (
+    <PlayerFrame
+      artworkColor={nowPlaying.source.tint}
+      closeLabel="Close player"
+      title={title}
+      action={<MoreButton itemId={nowPlaying.itemId} />}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.column, { paddingBottom, gap: isShort ? spacing.sm : spacing.xl }]}
+      >
+        <PlayerArtwork item={nowPlaying.source} />
+        <View>
+          <PlayerTitles nowPlaying={nowPlaying} />
+          <AudioScrubber nowPlaying={nowPlaying} />
+        </View>
+        <TransportControls isBook={nowPlaying.isBook} />
+        {book && renderBookAction?.(book)}
+        <PlayerOptions />
+        {book && <AdoptionNotice item={book.item} handle={book.progress} style={styles.notice} />}
+      </ScrollView>
+    </PlayerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAXIMUM_COLUMN_WIDTH,
+    paddingHorizontal: spacing.xxl,
+  },
+  artworkArea: { flex: 1, minHeight: 120, marginTop: spacing.md, marginBottom: spacing.xs },
+  artwork: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+  sleeve: { borderRadius: radii.still, boxShadow: "0 18px 44px rgba(0,0,0,0.45)" },
+  byline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  notice: { position: "absolute", top: spacing.sm },
+});

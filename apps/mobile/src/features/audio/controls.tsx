@@ -1,0 +1,137 @@
+import { useAtomValue } from "jotai";
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import Repeat from "lucide-react-native/icons/repeat";
+import Repeat1 from "lucide-react-native/icons/repeat-1";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Shuffle from "lucide-react-native/icons/shuffle";
+import SkipBack from "lucide-react-native/icons/skip-back";
+import SkipForward from "lucide-react-native/icons/skip-forward";
+import type { ComponentProps, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../ui/button";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { isPlayingAtom, isShuffledAtom, repeatModeAtom } from "./audio-state";
+import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "./engine/audio-engine";
+import { useAudioEngine } from "./use-audio-engine";
+
+type ButtonProps = ComponentProps<typeof IconButton>;
+type ButtonLook = Pick<ButtonProps, "variant" | "size" | "iconSize">;
+
+const NEXT_REPEAT_MODES = { off: "all", all: "one", one: "off" } as const;
+
+export function PlayButton(look: ButtonLook): ReactNode {
+  const engine = useAudioEngine();
+  const isPlaying = useAtomValue(isPlayingAtom);
+  return (
+    <IconButton
+      {...look}
+      label={isPlaying ? "Pause" : "Play"}
+      icon={isPlaying ? Pause : Play}
+      iconFilled
+      onPress={() => engine.togglePlayback()}
+    />
+  );
+}
+
+/** A plain toggle shows a dot when it is on, so that colour isn't the only sign. */
+function ModeButton({ isOn, variant, ...props }: ButtonProps & { isOn: boolean }): ReactNode {
+  const { colors } = useTheme();
+  if (variant !== "plain")
+    return <IconButton {...props} iconSize={18} variant={isOn ? "primary" : "secondary"} />;
+  return (
+    <View>
+      <IconButton {...props} variant="plain" iconSize={22} color={isOn ? "accent" : "textSecondary"} />
+      {isOn && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+    </View>
+  );
+}
+
+export function ShuffleButton(look: ButtonLook): ReactNode {
+  const engine = useAudioEngine();
+  const isShuffled = useAtomValue(isShuffledAtom);
+  return (
+    <ModeButton
+      {...look}
+      label={`Shuffle: ${isShuffled ? "on" : "off"}`}
+      icon={Shuffle}
+      isOn={isShuffled}
+      onPress={() => engine.setShuffled(!isShuffled)}
+    />
+  );
+}
+
+export function RepeatButton(look: ButtonLook): ReactNode {
+  const engine = useAudioEngine();
+  const repeatMode = useAtomValue(repeatModeAtom);
+  return (
+    <ModeButton
+      {...look}
+      label={`Repeat: ${repeatMode}`}
+      icon={repeatMode === "one" ? Repeat1 : Repeat}
+      isOn={repeatMode !== "off"}
+      onPress={() => engine.setRepeatMode(NEXT_REPEAT_MODES[repeatMode])}
+    />
+  );
+}
+
+export function SeekButton({ offsetMs, iconSize = 32 }: { offsetMs: number; iconSize?: number }): ReactNode {
+  const engine = useAudioEngine();
+  const seconds = Math.abs(offsetMs) / 1000;
+  return (
+    <View>
+      <IconButton
+        label={`${offsetMs < 0 ? "Back" : "Forward"} ${seconds} seconds`}
+        icon={offsetMs < 0 ? RotateCcw : RotateCw}
+        variant="plain"
+        iconSize={iconSize}
+        onPress={() => engine.seekBy(offsetMs)}
+      />
+      <View aria-hidden style={styles.seconds}>
+        <Text variant="micro" weight="semibold" allowFontScaling={false} style={{ fontSize: iconSize / 3 }}>
+          {seconds}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function TransportControls({ isBook }: { isBook: boolean }): ReactNode {
+  const engine = useAudioEngine();
+  const noun = isBook ? "chapter" : "song";
+  const skipLook = { variant: "plain", iconFilled: true, iconSize: isBook ? 22 : 28 } as const;
+  const previousButton = (
+    <IconButton
+      {...skipLook}
+      label={`Previous ${noun}`}
+      icon={SkipBack}
+      onPress={() => engine.skipToPrevious()}
+    />
+  );
+  const nextButton = (
+    <IconButton {...skipLook} label={`Next ${noun}`} icon={SkipForward} onPress={() => engine.skipToNext()} />
+  );
+  return (
+    <View style={styles.transport}>
+      {isBook ? previousButton : <ShuffleButton variant="plain" />}
+      {isBook ? <SeekButton offsetMs={-SKIP_BACK_MS} /> : previousButton}
+      <PlayButton variant="primary" size={74} iconSize={30} />
+      {isBook ? <SeekButton offsetMs={SKIP_FORWARD_MS} /> : nextButton}
+      {isBook ? nextButton : <RepeatButton variant="plain" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  transport: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  dot: { position: "absolute", bottom: 0, alignSelf: "center", width: 4, height: 4, borderRadius: 2 },
+  seconds: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,109 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import SkipForward from "lucide-react-native/icons/skip-forward";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../ui/button";
+import { themes } from "../../ui/palettes";
+import { Pressable } from "../../ui/pressable";
+import { Text } from "../../ui/text";
+import { ThemeProvider } from "../../ui/theme";
+import { calculateTint } from "../../ui/tint";
+import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { Artwork } from "../cards/artwork";
+import { isPlayingAtom, nowPlayingAtom, positionMsAtom, type NowPlaying } from "./audio-state";
+import { PlayButton, SeekButton } from "./controls";
+import { SKIP_BACK_MS } from "./engine/audio-engine";
+import { useAudioEngine } from "./use-audio-engine";
+
+function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlaying }): ReactNode {
+  const fraction = (useAtomValue(positionMsAtom) - startMs) / Math.max(1, endMs - startMs);
+  return (
+    <View style={styles.track}>
+      <View style={[styles.line, { width: `${Math.min(1, fraction) * 100}%` }]} />
+    </View>
+  );
+}
+
+function SecondaryButton({ isBook }: { isBook: boolean }): ReactNode {
+  const engine = useAudioEngine();
+  const isPlaying = useAtomValue(isPlayingAtom);
+  if (!isBook)
+    return (
+      <IconButton
+        label="Next song"
+        icon={SkipForward}
+        iconFilled
+        variant="plain"
+        onPress={() => engine.skipToNext()}
+      />
+    );
+  if (isPlaying) return <SeekButton offsetMs={-SKIP_BACK_MS} iconSize={26} />;
+  return (
+    <IconButton label="Close audiobook" icon={X} variant="plain" onPress={() => engine.closeAudiobook()} />
+  );
+}
+
+/** `isCompact` fits a sidebar by leaving out the second button. */
+export function MiniPlayer({ isCompact }: { isCompact?: boolean }): ReactNode {
+  const nowPlaying = useAtomValue(nowPlayingAtom);
+  if (!nowPlaying) return null;
+  const { title, artist, source, isBook } = nowPlaying;
+  const subtitle = isBook && source.title !== title ? source.title : artist;
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  return (
+    <ThemeProvider name="dark">
+      <View
+        testID="mini-player"
+        style={[styles.card, { backgroundColor: calculateTint(source.tint, themes.dark) }]}
+      >
+        <Pressable
+          role="button"
+          label={`Open player: ${title}`}
+          focusEffect="highlight"
+          onPress={() => router.push("/player")}
+          style={styles.main}
+        >
+          <Artwork item={source} width={40} height={40} radius={radii.album} />
+          <View style={styles.texts}>
+            <Text {...textProps} variant="label" weight="semibold">
+              {title}
+            </Text>
+            <Text {...textProps} variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          </View>
+        </Pressable>
+        <PlayButton variant="plain" />
+        {!isCompact && <SecondaryButton isBook={isBook} />}
+        <ProgressLine nowPlaying={nowPlaying} />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginHorizontal: spacing.sm,
+    marginBottom: 6,
+    paddingRight: spacing.xs,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: themes.dark.colors.hairline,
+    boxShadow: "0 6px 20px rgba(0,0,0,0.3)",
+  },
+  main: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    padding: spacing.sm,
+    paddingRight: 0,
+  },
+  texts: { flex: 1 },
+  track: { position: "absolute", left: spacing.md, right: spacing.md, bottom: 0, pointerEvents: "none" },
+  line: { height: 2, borderRadius: 1, backgroundColor: themes.dark.colors.accent },
+});

@@ -1,0 +1,80 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import List from "lucide-react-native/icons/list";
+import ListMusic from "lucide-react-native/icons/list-music";
+import Moon from "lucide-react-native/icons/moon";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button, IconButton } from "../../ui/button";
+import { spacing } from "../../ui/tokens";
+import { formatTimecode } from "../progress/format-position";
+import {
+  bookAtom,
+  nowPlayingAtom,
+  positionMsAtom,
+  sleepTimerAtom,
+  speedAtom,
+  type SleepTimer,
+} from "./audio-state";
+import { formatSpeed } from "./audio-text";
+
+const PILL_PROPS = { variant: "secondary", size: "medium" } as const;
+const openSleepTimer = (): void => router.push("/sleep-timer");
+
+function SleepCountdown({ timer }: { timer: SleepTimer }): ReactNode {
+  const positionMs = useAtomValue(positionMsAtom);
+  const endMs = useAtomValue(nowPlayingAtom)?.endMs ?? 0;
+  const speed = useAtomValue(speedAtom);
+  const label = formatTimecode(
+    timer.type === "deadline" ? timer.deadlineMs - Date.now() : (endMs - positionMs) / speed,
+  );
+  return (
+    <Button
+      size="medium"
+      icon={Moon}
+      label={label}
+      accessibilityLabel={`Sleep timer: ${label} left`}
+      onPress={openSleepTimer}
+    />
+  );
+}
+
+/** The player's last row: speed, chapters or queue, and the sleep timer. */
+export function PlayerOptions(): ReactNode {
+  const speed = formatSpeed(useAtomValue(speedAtom));
+  const book = useAtomValue(bookAtom);
+  const sleepTimer = useAtomValue(sleepTimerAtom);
+  return (
+    <View style={styles.row}>
+      <Button
+        {...PILL_PROPS}
+        label={speed}
+        accessibilityLabel={`Speed: ${speed}`}
+        onPress={() => router.push("/audio-speed")}
+      />
+      {sleepTimer ? (
+        <SleepCountdown timer={sleepTimer} />
+      ) : (
+        <IconButton label="Sleep timer" icon={Moon} iconSize={18} onPress={openSleepTimer} />
+      )}
+      <View style={styles.list}>
+        {!book && (
+          <Button {...PILL_PROPS} label="Queue" icon={ListMusic} onPress={() => router.push("/queue")} />
+        )}
+        {book && book.chapters.length > 1 && (
+          <Button
+            {...PILL_PROPS}
+            label="Chapters"
+            icon={List}
+            onPress={() => router.push("/audio-chapters")}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  list: { flexGrow: 1, alignItems: "flex-end" },
+});

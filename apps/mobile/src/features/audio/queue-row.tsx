@@ -1,0 +1,123 @@
+import Menu from "lucide-react-native/icons/menu";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { memo, type ReactNode } from "react";
+import { Pressable as NativePressable, StyleSheet, View } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { Icon } from "../../ui/icon";
+import { Pressable } from "../../ui/pressable";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { Artwork } from "../cards/artwork";
+import type { QueueEntry } from "./queue";
+import { useAudioEngine } from "./use-audio-engine";
+
+const REMOVE_COLOR = "#B3261E";
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+
+export function EntrySummary({
+  entry,
+  artworkSize,
+  children,
+}: {
+  entry: QueueEntry;
+  artworkSize: number;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <>
+      <Artwork item={entry.album} width={artworkSize} height={artworkSize} radius={radii.album} />
+      <View style={styles.fill}>
+        {children}
+        <Text {...TEXT_PROPS} variant="bodyMedium">
+          {entry.title}
+        </Text>
+        <Text {...TEXT_PROPS} variant="footnote" color="textSecondary">
+          {entry.artist}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+interface QueueRowProps {
+  entry: QueueEntry;
+  /** Among the songs that are up next. */
+  index: number;
+  isDragged: boolean;
+  onDragStart: () => void;
+}
+
+export const QueueRow = memo(function QueueRow({
+  entry,
+  index,
+  isDragged,
+  onDragStart,
+}: QueueRowProps): ReactNode {
+  const engine = useAudioEngine();
+  const { colors } = useTheme();
+  const remove = (): void => engine.removeQueueEntry(entry.key);
+  const upwardActions = [
+    { name: "playNext", label: "Play next", run: () => engine.moveQueueEntry(entry.key, -index) },
+    { name: "moveUp", label: "Move up", run: () => engine.moveQueueEntry(entry.key, -1) },
+  ];
+  const actions = [
+    ...(index > 0 ? upwardActions : []),
+    { name: "moveDown", label: "Move down", run: () => engine.moveQueueEntry(entry.key, 1) },
+    { name: "remove", label: "Remove", run: remove },
+  ];
+  return (
+    <Swipeable
+      enabled={!isDragged}
+      overshootRight={false}
+      renderRightActions={() => (
+        <Pressable role="button" label={`Remove ${entry.title}`} onPress={remove} style={styles.remove}>
+          <Icon icon={Trash2} size={18} />
+          <Text {...TEXT_PROPS} variant="caption" weight="semibold">
+            Remove
+          </Text>
+        </Pressable>
+      )}
+    >
+      <View style={[styles.row, { backgroundColor: isDragged ? colors.surfaceRaised : colors.background }]}>
+        <Pressable
+          role="button"
+          label={[entry.title, entry.artist].filter(Boolean).join(", ")}
+          focusEffect="highlight"
+          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+          }
+          onPress={() => engine.playQueueEntry(entry.key)}
+          onLongPress={onDragStart}
+          style={styles.main}
+        >
+          <EntrySummary entry={entry} artworkSize={46} />
+        </Pressable>
+        <NativePressable
+          aria-hidden
+          focusable={false}
+          testID={`drag-handle-${index}`}
+          onPressIn={onDragStart}
+          style={styles.handle}
+        >
+          <Icon icon={Menu} color="textSecondary" />
+        </NativePressable>
+      </View>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row", height: 62 },
+  main: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, paddingLeft: spacing.xl },
+  handle: { width: 64, alignItems: "center", justifyContent: "center" },
+  remove: {
+    width: 88,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    backgroundColor: REMOVE_COLOR,
+  },
+});

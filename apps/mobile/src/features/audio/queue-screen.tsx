@@ -1,0 +1,167 @@
+import { useAtomValue } from "jotai";
+import Play from "lucide-react-native/icons/play";
+import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
+import { usePlatform } from "../../platform/context";
+import { Button, IconButton } from "../../ui/button";
+import { useBottomInset } from "../../ui/layout";
+import { themes } from "../../ui/palettes";
+import { Text } from "../../ui/text";
+import { radii, spacing } from "../../ui/tokens";
+import { formatCount, formatDuration, joinFacts, KIND_NOUNS } from "../cards/item-text";
+import { bookAtom, currentEntryAtom, isPlayingAtom, queueAtom } from "./audio-state";
+import { PlayButton, RepeatButton, ShuffleButton } from "./controls";
+import { NothingPlaying } from "./nothing-playing";
+import { PlayerFrame } from "./player-frame";
+import { PlayingMark } from "./playing-mark";
+import type { QueueEntry } from "./queue";
+import { EntrySummary, QueueRow } from "./queue-row";
+import { useAudioEngine } from "./use-audio-engine";
+
+/** The list compares all of its keys on each render, so a long queue is handed over as it is scrolled. */
+const PAGE_SIZE = 100;
+/** Leaves a shorter movement to scrolling and to a row's swipe. */
+const DRAG_ACTIVATION_DISTANCE = 12;
+
+const getRowKey = ({ key }: QueueEntry): string => `entry-${key}`;
+
+function renderRow({ item, getIndex, isActive, drag }: RenderItemParams<QueueEntry>): ReactNode {
+  return <QueueRow entry={item} index={getIndex() ?? 0} isDragged={isActive} onDragStart={drag} />;
+}
+
+function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
+  const engine = useAudioEngine();
+  const hasBook = useAtomValue(bookAtom) !== null;
+  const isPlaying = useAtomValue(isPlayingAtom) && !hasBook;
+  return (
+    <View testID="current-entry" style={styles.card}>
+      <EntrySummary entry={entry} artworkSize={64}>
+        <View style={styles.status}>
+          {isPlaying && <PlayingMark size={14} />}
+          <Text variant="overline" color="textSecondary">
+            {isPlaying ? "Now playing" : "Paused"}
+          </Text>
+        </View>
+      </EntrySummary>
+      {hasBook ? (
+        <IconButton
+          label="Play"
+          icon={Play}
+          iconFilled
+          variant="primary"
+          onPress={() => engine.playQueueEntry(entry.key)}
+        />
+      ) : (
+        <PlayButton variant="primary" />
+      )}
+    </View>
+  );
+}
+
+function UpcomingEntries(): ReactNode {
+  const engine = useAudioEngine();
+  const { haptics } = usePlatform();
+  const { entries, currentIndex } = useAtomValue(queueAtom);
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const upcomingEntries = useMemo(() => entries.slice(currentIndex + 1), [entries, currentIndex]);
+  const rows = useMemo(() => upcomingEntries.slice(0, rowCount), [upcomingEntries, rowCount]);
+  const durationMs = upcomingEntries.reduce((sum, entry) => sum + (entry.durationMs ?? 0), 0);
+  const paddingBottom = useBottomInset() + spacing.lg;
+  return (
+    <>
+      <View style={styles.heading}>
+        <View style={styles.fill}>
+          <Text role="heading" variant="section">
+            Up next
+          </Text>
+          <Text variant="footnote" color="textSecondary">
+            {rows.length > 0
+              ? joinFacts(formatCount(upcomingEntries.length, KIND_NOUNS.track), formatDuration(durationMs))
+              : "Nothing after this song"}
+          </Text>
+        </View>
+        <ShuffleButton />
+        <RepeatButton />
+      </View>
+      <DraggableFlatList
+        data={rows}
+        extraData={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        windowSize={5}
+        onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
+        onDragBegin={haptics.signalImpact}
+        onPlaceholderIndexChange={haptics.signalSelection}
+        onDragEnd={({ from, to }) => {
+          const entry = rows[from];
+          if (entry && to >= 0 && to !== from) engine.moveQueueEntry(entry.key, to - from);
+        }}
+        containerStyle={styles.fill}
+        style={styles.fill}
+        contentContainerStyle={{ paddingTop: spacing.sm, paddingBottom }}
+      />
+    </>
+  );
+}
+
+export function QueueScreen(): ReactNode {
+  const engine = useAudioEngine();
+  const entry = useAtomValue(currentEntryAtom);
+  return (
+    <PlayerFrame
+      artworkColor={entry?.album.tint}
+      tintExtent={0.32}
+      closeLabel="Close queue"
+      title={
+        <Text role="heading" variant="button">
+          Queue
+        </Text>
+      }
+      action={
+        entry && (
+          <Button
+            variant="text"
+            label="Clear"
+            accessibilityLabel="Clear queue"
+            onPress={() => engine.clearQueue()}
+          />
+        )
+      }
+    >
+      {entry ? (
+        <View style={styles.column}>
+          <CurrentEntryCard entry={entry} />
+          <UpcomingEntries />
+        </View>
+      ) : (
+        <NothingPlaying title="Your queue is empty" />
+      )}
+    </PlayerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: 640 },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    marginHorizontal: spacing.xl,
+    marginTop: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: themes.dark.colors.surfaceTranslucent,
+  },
+  status: { flexDirection: "row", alignItems: "center", gap: spacing.xs, marginBottom: 2 },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,45 @@
+import { useAtomValue } from "jotai";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon } from "../../ui/icon";
+import { ListRow } from "../../ui/list";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
+import { bookAtom, sleepTimerAtom } from "./audio-state";
+import { useAudioEngine } from "./use-audio-engine";
+
+const MINUTE_OPTIONS = [5, 15, 30, 45, 60];
+
+export function SleepTimerSheet(): ReactNode {
+  const engine = useAudioEngine();
+  const timer = useAtomValue(sleepTimerAtom);
+  const isBook = useAtomValue(bookAtom) !== null;
+  const selectedLength = timer?.type === "deadline" ? timer.minutes : (timer?.type ?? null);
+  const options = [
+    { title: "Off", length: null },
+    ...MINUTE_OPTIONS.map((minutes) => ({ title: `${minutes} minutes`, length: minutes })),
+    { title: isBook ? "End of chapter" : "End of song", length: "chapterEnd" as const },
+  ];
+  return (
+    <Sheet title="Sleep timer">
+      <View role="radiogroup">
+        {options.map(({ title, length }) => (
+          <ListRow
+            key={title}
+            isFlush
+            role="radio"
+            title={title}
+            aria-checked={length === selectedLength}
+            tone={length === selectedLength ? "accent" : "text"}
+            trailing={length === selectedLength ? <Icon icon={Check} color="accent" /> : null}
+            onPress={() => {
+              engine.setSleepTimer(length);
+              goBack();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { AudioPlayerScreen as default } from "../../../features/audio/audio-player-screen";

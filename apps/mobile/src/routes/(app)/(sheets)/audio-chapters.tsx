@@ -1,0 +1,1 @@
+export { ChaptersSheet as default } from "../../../features/audio/chapters-sheet";

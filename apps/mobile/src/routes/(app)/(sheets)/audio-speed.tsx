@@ -1,0 +1,1 @@
+export { SpeedSheet as default } from "../../../features/audio/speed-sheet";

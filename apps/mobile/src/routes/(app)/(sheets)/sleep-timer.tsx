@@ -1,0 +1,1 @@
+export { SleepTimerSheet as default } from "../../../features/audio/sleep-timer-sheet";
