@@ -1,6 +1,7 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
 import type { useVideoPlayer, VideoViewProps } from "expo-video";
 import type { ComponentType, Ref } from "react";
+import type { Audio } from "./audio-types";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
 export interface SecureStorage {

@@ -138,11 +138,11 @@ export class AudioOutput {
       source.phase = "ready";
       return this.startPlayer();
     }
-    if (source.phase === "seeking") return;
     if (status.didJustFinish) {
       this.unload();
       return this.listener.onFinish();
     }
+    if (source.phase === "seeking") return;
     this.listener.onBufferingChange(status.isBuffering);
     this.listener.onPosition(Math.round(status.currentTime * 1000));
     if (source === this.source) this.followPlayer(status);
