@@ -15,6 +15,8 @@ export function applyDeviceStyles(device: Device): void {
     ${createInsetRule("landscape", device.landscapeInsets)}
     /* A covered screen keeps its size on a phone; at zero size, a list would lose its scroll position. */
     [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+    /* A browser would take the touch for scrolling and cancel the drag. */
+    [data-testid^="drag-handle"] { touch-action: none; }
     * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
     input, textarea${device.formFactor === "tv" ? ", :focus" : ""} { outline: none; }
   `;

@@ -11,7 +11,13 @@ const { id: libraryId } = await insertLibrary(database, "music");
 const artist = await insertItem(database, { libraryId, kind: "artist", title: "Artist" });
 const [laterAlbum, earlierAlbum] = await insertItems(
   database,
-  ["2020", "1990"].map((title) => ({ libraryId, kind: "album", parentId: artist.id, title, orderKey: title })),
+  ["2020", "1990"].map((title) => ({
+    libraryId,
+    kind: "album",
+    parentId: artist.id,
+    title,
+    orderKey: title,
+  })),
 );
 const [track] = await insertItems(
   database,
@@ -38,8 +44,8 @@ test.each([
 });
 
 test("a member gets no tracks from a library that is hidden from them", async () => {
-  const member = await server.createMember("restricted");
-  await database.update(accounts).set({ libraryIds: [] }).where(eq(accounts.username, "restricted"));
+  const member = await server.createMember();
+  await database.update(accounts).set({ libraryIds: [] }).where(eq(accounts.id, member.id));
 
   expect(await listTitles("", member)).toEqual([]);
   expect((await member.get(`/api/tracks?itemId=${artist.id}`)).status).toBe(404);

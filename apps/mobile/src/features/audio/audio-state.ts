@@ -6,6 +6,7 @@ import type { RepeatMode } from "../../platform/audio-types";
 import type { ArtworkItem } from "../cards/artwork";
 import type { ProgressHandle } from "../progress/progress-handle";
 import { EMPTY_QUEUE, getCurrentEntry } from "./queue";
+import type { SleepTimer } from "./sleep-timer";
 import { findSpan, type AudioChapter } from "./timeline";
 
 // Only the engine writes these atoms.
@@ -15,8 +16,6 @@ export interface OpenBook {
   chapters: AudioChapter[];
   progress: ProgressHandle;
 }
-
-export type SleepTimer = { type: "deadline"; minutes: number; deadlineMs: number } | { type: "chapterEnd" };
 
 export interface NowPlaying {
   itemId: string;

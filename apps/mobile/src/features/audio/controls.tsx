@@ -14,7 +14,7 @@ import { IconButton } from "../../ui/button";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { isPlayingAtom, isShuffledAtom, repeatModeAtom } from "./audio-state";
-import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "./engine/audio-engine";
+import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "./timeline";
 import { useAudioEngine } from "./use-audio-engine";
 
 type ButtonProps = ComponentProps<typeof IconButton>;
@@ -77,7 +77,7 @@ export function RepeatButton(look: ButtonLook): ReactNode {
   );
 }
 
-export function SeekButton({ offsetMs, iconSize = 32 }: { offsetMs: number; iconSize?: number }): ReactNode {
+export function SeekButton({ offsetMs, iconSize = 34 }: { offsetMs: number; iconSize?: number }): ReactNode {
   const engine = useAudioEngine();
   const seconds = Math.abs(offsetMs) / 1000;
   return (
@@ -90,7 +90,7 @@ export function SeekButton({ offsetMs, iconSize = 32 }: { offsetMs: number; icon
         onPress={() => engine.seekBy(offsetMs)}
       />
       <View aria-hidden style={styles.seconds}>
-        <Text variant="micro" weight="semibold" allowFontScaling={false} style={{ fontSize: iconSize / 3 }}>
+        <Text variant="micro" weight="semibold" allowFontScaling={false} style={{ fontSize: iconSize * 0.3 }}>
           {seconds}
         </Text>
       </View>

@@ -14,7 +14,7 @@ import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
 import { Artwork } from "../cards/artwork";
 import { isPlayingAtom, nowPlayingAtom, positionMsAtom, type NowPlaying } from "./audio-state";
 import { PlayButton, SeekButton } from "./controls";
-import { SKIP_BACK_MS } from "./engine/audio-engine";
+import { SKIP_BACK_MS } from "./timeline";
 import { useAudioEngine } from "./use-audio-engine";
 
 function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlaying }): ReactNode {

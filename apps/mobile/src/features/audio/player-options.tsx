@@ -8,15 +8,9 @@ import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../ui/button";
 import { spacing } from "../../ui/tokens";
 import { formatTimecode } from "../progress/format-position";
-import {
-  bookAtom,
-  nowPlayingAtom,
-  positionMsAtom,
-  sleepTimerAtom,
-  speedAtom,
-  type SleepTimer,
-} from "./audio-state";
+import { bookAtom, nowPlayingAtom, positionMsAtom, sleepTimerAtom, speedAtom } from "./audio-state";
 import { formatSpeed } from "./audio-text";
+import type { SleepTimer } from "./sleep-timer";
 
 const PILL_PROPS = { variant: "secondary", size: "medium" } as const;
 const openSleepTimer = (): void => router.push("/sleep-timer");

@@ -1,6 +1,6 @@
 import Menu from "lucide-react-native/icons/menu";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { memo, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { Pressable as NativePressable, StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "../../ui/icon";
@@ -56,6 +56,7 @@ export const QueueRow = memo(function QueueRow({
 }: QueueRowProps): ReactNode {
   const engine = useAudioEngine();
   const { colors } = useTheme();
+  const [isSwiped, setIsSwiped] = useState(false);
   const remove = (): void => engine.removeQueueEntry(entry.key);
   const upwardActions = [
     { name: "playNext", label: "Play next", run: () => engine.moveQueueEntry(entry.key, -index) },
@@ -70,6 +71,8 @@ export const QueueRow = memo(function QueueRow({
     <Swipeable
       enabled={!isDragged}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <Pressable role="button" label={`Remove ${entry.title}`} onPress={remove} style={styles.remove}>
           <Icon icon={Trash2} size={18} />
@@ -88,8 +91,8 @@ export const QueueRow = memo(function QueueRow({
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ name }) => name === nativeEvent.actionName)?.run()
           }
-          onPress={() => engine.playQueueEntry(entry.key)}
-          onLongPress={onDragStart}
+          onPress={isSwiped ? undefined : () => engine.playQueueEntry(entry.key)}
+          onLongPress={isSwiped ? undefined : onDragStart}
           style={styles.main}
         >
           <EntrySummary entry={entry} artworkSize={46} />

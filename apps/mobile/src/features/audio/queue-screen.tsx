@@ -22,7 +22,7 @@ import { useAudioEngine } from "./use-audio-engine";
 /** The list compares all of its keys on each render, so a long queue is handed over as it is scrolled. */
 const PAGE_SIZE = 100;
 /** Leaves a shorter movement to scrolling and to a row's swipe. */
-const DRAG_ACTIVATION_DISTANCE = 12;
+const DRAG_ACTIVATION_DISTANCE = 16;
 
 const getRowKey = ({ key }: QueueEntry): string => `entry-${key}`;
 
@@ -66,6 +66,9 @@ function UpcomingEntries(): ReactNode {
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const upcomingEntries = useMemo(() => entries.slice(currentIndex + 1), [entries, currentIndex]);
   const rows = useMemo(() => upcomingEntries.slice(0, rowCount), [upcomingEntries, rowCount]);
+  const [draggedRows, setDraggedRows] = useState<QueueEntry[] | null>(null);
+  // The scroll view's gesture handler could otherwise claim a drag. New rows end a drag without onDragEnd.
+  const scrollHandlerProps = { enabled: draggedRows !== rows };
   const durationMs = upcomingEntries.reduce((sum, entry) => sum + (entry.durationMs ?? 0), 0);
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
@@ -85,6 +88,7 @@ function UpcomingEntries(): ReactNode {
         <RepeatButton />
       </View>
       <DraggableFlatList
+        {...scrollHandlerProps}
         data={rows}
         extraData={rows}
         keyExtractor={getRowKey}
@@ -92,9 +96,13 @@ function UpcomingEntries(): ReactNode {
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         windowSize={5}
         onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
-        onDragBegin={haptics.signalImpact}
+        onDragBegin={() => {
+          setDraggedRows(rows);
+          haptics.signalImpact();
+        }}
         onPlaceholderIndexChange={haptics.signalSelection}
         onDragEnd={({ from, to }) => {
+          setDraggedRows(null);
           const entry = rows[from];
           if (entry && to >= 0 && to !== from) engine.moveQueueEntry(entry.key, to - from);
         }}

@@ -8,6 +8,9 @@ export interface AudioChapter {
   endMs: number;
 }
 
+export const SKIP_BACK_MS = 15_000;
+export const SKIP_FORWARD_MS = 30_000;
+
 const MINUTE_MS = 60_000;
 /** Longest pause first. */
 const REWINDS = [

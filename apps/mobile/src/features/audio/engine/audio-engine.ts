@@ -6,7 +6,7 @@ import { buildPath } from "../../../api/client";
 import { getErrorMessage } from "../../../api/errors";
 import type { Preference } from "../../../api/preference-store";
 import { activeConnectionAtom } from "../../../api/session";
-import type { RemoteCommand, RepeatMode } from "../../../platform/audio-types";
+import type { RepeatMode } from "../../../platform/audio-types";
 import type { PlatformAdapters } from "../../../platform/types";
 import { showToastAtom } from "../../../ui/toast";
 import { formatCount, KIND_NOUNS } from "../../cards/item-text";
@@ -35,14 +35,13 @@ import {
   type QueuePlacement,
   type QueueTrack,
 } from "../queue";
+import { createSleepTimer, isSleepTimerDue, type SleepLength } from "../sleep-timer";
 import { AudioOutput } from "./audio-output";
 import { BookPlayback, type BookStart } from "./book-playback";
 import { MusicPlayback } from "./music-playback";
 import type { Playback, PlaybackContext, Store } from "./playback";
+import { runRemoteCommand } from "./remote-commands";
 import { SystemControls } from "./system-controls";
-
-export const SKIP_BACK_MS = 15_000;
-export const SKIP_FORWARD_MS = 30_000;
 
 const REPEAT_MODE: Preference<RepeatMode> = {
   key: "audio.repeatMode",
@@ -76,7 +75,7 @@ export class AudioEngine {
         this.advancePlayback(() => this.playback?.handlePosition(positionMs), false),
       onFinish: () => this.advancePlayback(() => this.playback?.handleFinish(), true),
       onError: () => this.playback?.handleError(),
-      onRemoteCommand: (command) => this.handleRemoteCommand(command),
+      onRemoteCommand: (command) => runRemoteCommand(this, command, Boolean(this.account?.book)),
     });
     this.systemControls = new SystemControls(() => this.output.player);
   }
@@ -216,12 +215,8 @@ export class AudioEngine {
     this.applySpeed();
   }
 
-  setSleepTimer(length: number | "chapterEnd" | null): void {
-    const timer =
-      typeof length === "number"
-        ? ({ type: "deadline", minutes: length, deadlineMs: Date.now() + length * 60_000 } as const)
-        : length && { type: length };
-    this.store.set(sleepTimerAtom, timer);
+  setSleepTimer(length: SleepLength | null): void {
+    this.store.set(sleepTimerAtom, length === null ? null : createSleepTimer(length));
   }
 
   private openAccount(): void {
@@ -310,15 +305,10 @@ export class AudioEngine {
     this.store.set(isPlayingAtom, isPlaying);
     if (!isPlaying) return this.playback?.handlePause();
     if (!this.playback) return this.output.pause();
-    if (this.hasSleepDeadlinePassed()) this.store.set(sleepTimerAtom, null);
+    if (isSleepTimerDue(this.store.get(sleepTimerAtom), false)) this.store.set(sleepTimerAtom, null);
     this.store.set(failureAtom, null);
     this.updateSystemControls();
     this.playback.handlePlay();
-  }
-
-  private hasSleepDeadlinePassed(): boolean {
-    const timer = this.store.get(sleepTimerAtom);
-    return timer?.type === "deadline" && Date.now() >= timer.deadlineMs;
   }
 
   /** Applies a player event, then does the work of the timers that Android stops in the background. */
@@ -329,25 +319,9 @@ export class AudioEngine {
     const hasChapterEnded = previousChapter
       ? this.store.get(positionMsAtom) >= previousChapter.endMs
       : isEndOfFile;
-    const isChapterTimerDue = hasChapterEnded && this.store.get(sleepTimerAtom)?.type === "chapterEnd";
-    if (!isChapterTimerDue && !this.hasSleepDeadlinePassed()) return;
+    if (!isSleepTimerDue(this.store.get(sleepTimerAtom), hasChapterEnded)) return;
     this.store.set(sleepTimerAtom, null);
     if (this.output.isPlaying) this.output.pause();
-  }
-
-  private handleRemoteCommand(command: RemoteCommand): void {
-    // On a book, a slip on the headphones' button shouldn't lose the position by a whole chapter.
-    const isBook = Boolean(this.account?.book);
-    const handlers: Record<RemoteCommand, () => void> = {
-      next: () => (isBook ? this.seekBy(SKIP_FORWARD_MS) : this.skipToNext()),
-      previous: () => (isBook ? this.seekBy(-SKIP_BACK_MS) : this.skipToPrevious()),
-      shuffleOn: () => this.setShuffled(true),
-      shuffleOff: () => this.setShuffled(false),
-      repeatOff: () => this.setRepeatMode("off"),
-      repeatAll: () => this.setRepeatMode("all"),
-      repeatOne: () => this.setRepeatMode("one"),
-    };
-    handlers[command]();
   }
 
   /** A restored queue doesn't take the lock screen until it plays. */
