@@ -104,6 +104,7 @@ describe("system controls", () => {
 
   test("seek while paused writes the book's position", async () => {
     const { engine, player, store, waitForWrite } = await playBook();
+    await player.emitTick(101);
     engine.pause();
     await player.seekTo(400);
     await waitForWrite(400_000);
@@ -187,6 +188,15 @@ describe("with timers stopped", () => {
       expect(player.playing).toBe(isPlaying);
     },
   );
+});
+
+test("a late status from before a seek doesn't move a paused book back", async () => {
+  const { engine, player, store, waitForWrite } = await playBook();
+  engine.pause();
+  engine.seekTo(400_000);
+  await waitForWrite(400_000);
+  await player.emitTick(100);
+  expect(store.get(positionMsAtom)).toBe(400_000);
 });
 
 test("a tick doesn't notify readers of what is playing", async () => {

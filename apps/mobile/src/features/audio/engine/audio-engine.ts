@@ -1,8 +1,7 @@
 import type { Item } from "@mantel/contract/items";
-import { trackListSchema, type TrackQuery } from "@mantel/contract/tracks";
+import type { TrackQuery } from "@mantel/contract/tracks";
 import { AppState } from "react-native";
 import { z } from "zod";
-import { buildPath } from "../../../api/client";
 import { getErrorMessage } from "../../../api/errors";
 import type { Preference } from "../../../api/preference-store";
 import { activeConnectionAtom } from "../../../api/session";
@@ -25,7 +24,6 @@ import {
 } from "../audio-state";
 import {
   addTracks,
-  createQueue,
   EMPTY_QUEUE,
   moveEntry,
   removeEntries,
@@ -40,6 +38,7 @@ import { AudioOutput } from "./audio-output";
 import { BookPlayback, type BookStart } from "./book-playback";
 import { MusicPlayback } from "./music-playback";
 import type { Playback, PlaybackContext, Store } from "./playback";
+import { createStartQueue, fetchQueueTracks } from "./queue-source";
 import { runRemoteCommand } from "./remote-commands";
 import { SystemControls } from "./system-controls";
 
@@ -264,13 +263,9 @@ export class AudioEngine {
     const { account } = this;
     if (!account) return null;
     try {
-      const groups = await account.context.connection.client.get(
-        buildPath("/api/tracks", query),
-        trackListSchema,
-      );
+      const tracks = await fetchQueueTracks(account.context.connection.client, query);
       if (account !== this.account) return null;
-      if (groups.length > 0)
-        return groups.flatMap(({ album, tracks }) => tracks.map((track) => ({ ...track, album })));
+      if (tracks.length > 0) return tracks;
       this.store.set(showToastAtom, { message: "There are no songs to play" });
     } catch (error) {
       this.store.set(showToastAtom, { message: getErrorMessage(error) });
@@ -282,16 +277,8 @@ export class AudioEngine {
     const startCount = ++this.startCount;
     const tracks = await this.fetchTracks(query);
     if (!tracks || startCount !== this.startCount) return;
-    const requestedIndex = Math.max(
-      0,
-      tracks.findIndex(({ id }) => id === firstTrackId),
-    );
-    const queue = createQueue(
-      tracks,
-      isShuffled ? Math.floor(Math.random() * tracks.length) : requestedIndex,
-    );
     this.closeAudiobook();
-    this.account?.music.startQueue(isShuffled ? shuffleQueue(queue) : queue);
+    this.account?.music.startQueue(createStartQueue(tracks, isShuffled, firstTrackId));
     this.play();
   }
 

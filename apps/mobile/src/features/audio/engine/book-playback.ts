@@ -39,6 +39,8 @@ export class BookPlayback implements Playback {
   private session: PlaybackSession | null = null;
   private parts: Part[] = [];
   private loadedPart: Part | undefined;
+  /** False from a seek until the player reports its target, so that a late status isn't taken for a seek. */
+  private isSeekConfirmed = false;
   private isOpening = false;
   private isReleased = false;
   private pausedAtMs: number | null = null;
@@ -103,9 +105,12 @@ export class BookPlayback implements Playback {
   handlePosition(filePositionMs: number): void {
     const positionMs = (this.loadedPart?.startMs ?? 0) + filePositionMs;
     const position = createTimePosition(positionMs, this.durationMs);
+    const isJump = Math.abs(positionMs - this.positionMs) > REMOTE_SEEK_THRESHOLD_MS;
+    if (!isJump) this.isSeekConfirmed = true;
     if (this.context.output.isPlaying) {
       this.progress.reportPosition(position);
-    } else if (Math.abs(positionMs - this.positionMs) > REMOTE_SEEK_THRESHOLD_MS) {
+    } else if (isJump) {
+      if (!this.isSeekConfirmed) return;
       this.progress.reportSeek(position);
       this.progress.flush();
     }
@@ -154,6 +159,7 @@ export class BookPlayback implements Playback {
   private movePlayer(positionMs: number): void {
     const { store, output, connection } = this.context;
     store.set(positionMsAtom, positionMs);
+    this.isSeekConfirmed = false;
     const part = findSpan(this.parts, positionMs);
     if (!part) return;
     if (part === this.loadedPart && output.hasSource) return output.seek(positionMs - part.startMs);
