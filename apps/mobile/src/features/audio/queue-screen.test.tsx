@@ -5,6 +5,11 @@ import { ALBUM, mockAudioServer } from "../../../test/mock-audio-server";
 import { mockCatalog } from "../../../test/mock-server";
 import { renderApp } from "../../../test/render-app";
 
+// Jest resolves the compiled copy, whose callbacks the worklet plugin misses. Metro resolves the source.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 test("a screen reader's Move up changes what plays next", async () => {
   mockCatalog([createItemDetail(ALBUM)]);
   mockAudioServer();
