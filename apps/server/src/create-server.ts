@@ -2,6 +2,7 @@ import { registerAccountRoutes } from "./accounts/routes";
 import { registerArtworkRoutes } from "./artwork/routes";
 import { registerBackupRoutes } from "./backups/routes";
 import { registerCatalogRoutes } from "./catalog/routes";
+import { registerCollectionRoutes } from "./collections/routes";
 import type { ServerContext } from "./context";
 import { registerEditionRoutes } from "./editions/routes";
 import { enforceAccessLevels } from "./http/access";
@@ -11,10 +12,15 @@ import { registerLibraryRoutes } from "./libraries/routes";
 import { registerManagementRoutes } from "./management/routes";
 import { registerPlaybackRoutes } from "./playback/routes";
 import { registerProgressRoutes } from "./progress/routes";
+import { registerRequestRoutes } from "./requests/routes";
 import { registerSystemRoutes } from "./system/routes";
+import { registerSuggestionRoutes } from "./acquisition/routes";
+import type { Plugin } from "./plugins/plugin";
+import { registerPluginRoutes } from "./plugins/routes";
 
 /** What an entry point other than the production one hands in. */
 export interface ServerExtensions {
+  plugins?: Plugin[];
   /** The built management pages. Default: the output of `npm run build`. */
   managementPagesDirectory?: string;
   /** Runs before access levels and routes are registered. */
@@ -34,6 +40,10 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerPlaybackRoutes(app, context);
   registerProgressRoutes(app, context);
   registerEditionRoutes(app, context);
+  registerCollectionRoutes(app, context);
+  registerRequestRoutes(app, context);
+  registerPluginRoutes(app, context);
+  registerSuggestionRoutes(app, context);
   registerBackupRoutes(app, context);
   registerManagementRoutes(app, context, extensions.managementPagesDirectory);
   return app;
