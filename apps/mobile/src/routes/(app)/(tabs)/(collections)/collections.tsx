@@ -1,1 +1,1 @@
-export { CollectionsScreen as default } from "../../../../features/shell/collections-screen";
+export { CollectionsScreen as default } from "../../../../features/collections/collections-screen";

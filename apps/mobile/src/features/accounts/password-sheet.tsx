@@ -1,0 +1,86 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { changePasswordRequestSchema } from "@mantel/contract/accounts";
+import type { ReactNode } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { z } from "zod";
+import { ApiError, getErrorMessage } from "../../api/errors";
+import { useConnection } from "../../api/session";
+import { SheetButtons } from "../../ui/confirmation-sheet";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
+import { FieldError, TextField } from "../../ui/text-field";
+import { useToast } from "../../ui/toast";
+
+const formSchema = changePasswordRequestSchema
+  .extend({ repeatedPassword: z.string() })
+  .refine(({ newPassword, repeatedPassword }) => newPassword === repeatedPassword, {
+    path: ["repeatedPassword"],
+    message: "The two passwords differ",
+  });
+type PasswordForm = z.infer<typeof formSchema>;
+
+const FIELDS = [
+  { name: "currentPassword", label: "Current password", autoComplete: "current-password" },
+  { name: "newPassword", label: "New password", autoComplete: "new-password" },
+  { name: "repeatedPassword", label: "Repeat new password", autoComplete: "new-password" },
+] as const;
+
+export function PasswordSheet(): ReactNode {
+  const { client, revalidations } = useConnection();
+  const showToast = useToast();
+  const form = useForm<PasswordForm>({
+    resolver: zodResolver(formSchema),
+    defaultValues: { currentPassword: "", newPassword: "", repeatedPassword: "" },
+  });
+  const { errors, isSubmitting } = form.formState;
+
+  async function changePassword({ currentPassword, newPassword }: PasswordForm): Promise<void> {
+    const body = { currentPassword, newPassword };
+    try {
+      await client.send({ method: "PUT", path: "/api/account/password", body }, z.unknown());
+    } catch (error) {
+      const isWrongPassword = error instanceof ApiError && error.code === "wrong_password";
+      return form.setError(isWrongPassword ? "currentPassword" : "root", { message: getErrorMessage(error) });
+    }
+    // The change ended this login's signed URLs. Other screens refetch theirs when they gain focus.
+    revalidations.emit();
+    goBack();
+    showToast({ message: "Password changed" });
+  }
+  const submit = (): void => void form.handleSubmit(changePassword)();
+
+  return (
+    <Sheet
+      title="Change password"
+      subtitle="Your other devices will need the new one"
+      footer={<SheetButtons label="Save" isLoading={isSubmitting} onPress={submit} />}
+    >
+      {FIELDS.map(({ name, ...inputProps }, index) => {
+        const nextName = FIELDS[index + 1]?.name;
+        return (
+          <Controller
+            key={name}
+            control={form.control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <TextField
+                {...inputProps}
+                ref={field.ref}
+                value={field.value}
+                onChangeText={field.onChange}
+                onSubmitEditing={nextName ? () => form.setFocus(nextName) : submit}
+                error={fieldState.error?.message}
+                secureTextEntry
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint={nextName ? "next" : "done"}
+                submitBehavior="submit"
+              />
+            )}
+          />
+        );
+      })}
+      {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
+    </Sheet>
+  );
+}

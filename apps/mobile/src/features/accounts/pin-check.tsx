@@ -1,0 +1,36 @@
+import { useSyncExternalStore, type ReactNode } from "react";
+import { MAXIMUM_PIN_ATTEMPT_COUNT, type PinStore } from "../../api/pin-store";
+import { usePlatform } from "../../platform/context";
+import { Text } from "../../ui/text";
+import { formatCount } from "../cards/item-text";
+import { PinPad } from "./pin-pad";
+
+interface PinCheckProps {
+  pinStore: PinStore;
+  prompt: string;
+  /** Returns whether the PIN was right. */
+  onSubmit: (pin: string) => boolean;
+}
+
+/** Asks for an account's PIN, and says how many attempts are left. */
+export function PinCheck({ pinStore, prompt, onSubmit }: PinCheckProps): ReactNode {
+  const { haptics } = usePlatform();
+  const remainingCount = useSyncExternalStore(pinStore.subscribe, pinStore.getRemainingAttemptCount);
+  if (remainingCount <= 0) {
+    return (
+      <Text role="alert" color="danger" align="center">
+        Too many wrong PINs. Sign in with the password to continue.
+      </Text>
+    );
+  }
+  const hasFailed = remainingCount < MAXIMUM_PIN_ATTEMPT_COUNT;
+  return (
+    <PinPad
+      prompt={prompt}
+      error={hasFailed ? `Wrong PIN. ${formatCount(remainingCount, ["try", "tries"])} left.` : null}
+      onComplete={(pin) => {
+        if (!onSubmit(pin)) haptics.signalError();
+      }}
+    />
+  );
+}

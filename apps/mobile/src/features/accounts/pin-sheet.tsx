@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from "react";
+import { useConnection } from "../../api/session";
+import { Button } from "../../ui/button";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
+import { Text } from "../../ui/text";
+import { useToast } from "../../ui/toast";
+import { PinCheck } from "./pin-check";
+import { PinPad } from "./pin-pad";
+
+/** Asks for a new PIN twice. */
+function NewPinPad({ onChoose }: { onChoose: (pin: string) => void }): ReactNode {
+  const [firstPin, setFirstPin] = useState<string | null>(null);
+  const [hasMismatch, setHasMismatch] = useState(false);
+
+  function acceptPin(pin: string): void {
+    if (pin === firstPin) return onChoose(pin);
+    setHasMismatch(firstPin !== null);
+    setFirstPin(firstPin === null ? pin : null);
+  }
+
+  return (
+    <PinPad
+      prompt={firstPin === null ? "Choose a new PIN" : "Enter it once more"}
+      error={hasMismatch ? "Those didn’t match. Start again." : null}
+      onComplete={acceptPin}
+    />
+  );
+}
+
+/** Sets, changes or removes the active account's PIN. The current PIN comes first. */
+export function PinSheet(): ReactNode {
+  const { pinStore } = useConnection();
+  const showToast = useToast();
+  const [hadPin] = useState(pinStore.isSet);
+  const [isVerified, setIsVerified] = useState(!hadPin);
+
+  function verifyPin(pin: string): boolean {
+    const isCorrect = pinStore.verify(pin);
+    setIsVerified(isCorrect);
+    return isCorrect;
+  }
+
+  function savePin(pin: string | null): void {
+    pinStore.set(pin);
+    goBack();
+    showToast({ message: pin === null ? "PIN turned off" : "PIN saved" });
+  }
+
+  return (
+    <Sheet title={hadPin ? "Change PIN" : "Set a PIN"} subtitle="Needed to open your account on this device">
+      {isVerified ? (
+        <NewPinPad onChoose={savePin} />
+      ) : (
+        <PinCheck pinStore={pinStore} prompt="Enter your current PIN" onSubmit={verifyPin} />
+      )}
+      {hadPin && isVerified && <Button label="Turn off PIN" variant="danger" onPress={() => savePin(null)} />}
+      {!isVerified && (
+        <Text variant="footnote" color="textSecondary" align="center">
+          Forgot it? Signing out removes the PIN.
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { useSetAtom } from "jotai";
+import { useEffect, type ReactNode } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+import type { SavedAccount } from "../../api/saved-servers";
+import { cancelSelectionAtom, unlockAccountAtom } from "../../api/session";
+import { useSavedConnection } from "../../api/use-saved-connection";
+import { Avatar } from "../../ui/avatar";
+import { Button } from "../../ui/button";
+import { BackButton, ScreenScrollView } from "../../ui/screen";
+import { Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
+import { PinCheck } from "./pin-check";
+
+interface UnlockViewProps {
+  serverId: string;
+  account: SavedAccount;
+  onUsePassword: () => void;
+}
+
+/** Stands between selecting a saved account and using it. An account without a PIN passes at once. */
+export function UnlockView({ serverId, account, onUsePassword }: UnlockViewProps): ReactNode {
+  const { pinStore } = useSavedConnection({ serverId, accountId: account.id });
+  const unlockAccount = useSetAtom(unlockAccountAtom);
+  const cancelSelection = useSetAtom(cancelSelectionAtom);
+  const hasPin = pinStore.isSet();
+
+  useEffect(() => {
+    if (!hasPin) return void unlockAccount(null);
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      cancelSelection();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [hasPin, unlockAccount, cancelSelection]);
+
+  if (!hasPin) return null;
+  return (
+    <ScreenScrollView>
+      <View style={styles.backRow}>
+        <BackButton onPress={cancelSelection} />
+      </View>
+      <View style={styles.column}>
+        <Avatar name={account.username} size={72} />
+        <Text role="heading" variant="title" align="center">
+          {account.username}
+        </Text>
+        <PinCheck pinStore={pinStore} prompt="Enter your PIN" onSubmit={unlockAccount} />
+        <Button label="Use password instead" variant="text" onPress={onUsePassword} style={styles.password} />
+      </View>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  backRow: { flexDirection: "row", marginLeft: -6, paddingTop: spacing.xs },
+  column: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  password: { marginTop: spacing.lg },
+});

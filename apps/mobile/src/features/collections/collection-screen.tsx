@@ -1,0 +1,129 @@
+import type { Collection } from "@mantel/contract/collections";
+import type { Item } from "@mantel/contract/items";
+import { useIsFocused } from "expo-router";
+import CircleMinus from "lucide-react-native/icons/circle-minus";
+import { useEffect, useRef, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../ui/button";
+import { useLayout } from "../../ui/layout";
+import { goBack } from "../../ui/navigation";
+import { BackButton, Screen, ScreenHeader } from "../../ui/screen";
+import { Text } from "../../ui/text";
+import { useToast } from "../../ui/toast";
+import { COMPACT_FONT_SCALE, MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
+import { TopBar, useScrollThreshold } from "../../ui/top-bar";
+import { RowsSkeleton } from "../cards/card-skeletons";
+import { ItemRow } from "../cards/item-row";
+import { PagedList } from "../cards/paged-list";
+import { NotFoundScreen } from "../shell/not-found-screen";
+import { QueryError } from "../shell/query-error";
+import { CollectionHeader } from "./collection-header";
+import { useCollectionItems, useCollections, useEditCollection } from "./use-collections";
+
+/** The scroll offset at which the header's title nears the top bar. */
+const TITLE_OFFSET = 200;
+const SKELETON = <RowsSkeleton width={52} height={78} />;
+
+interface CollectionDetailProps {
+  collection: Collection;
+  refreshCollections: () => Promise<unknown>;
+}
+
+function CollectionDetail({ collection, refreshCollections }: CollectionDetailProps): ReactNode {
+  const items = useCollectionItems(collection);
+  const editCollection = useEditCollection();
+  const showToast = useToast();
+  const { gutter } = useLayout();
+  const [isScrolled, onScroll] = useScrollThreshold(TITLE_OFFSET);
+
+  function removeItem(item: Item): void {
+    const { id: collectionId, itemIds } = collection;
+    const beforeItemId = itemIds[itemIds.indexOf(item.id) + 1];
+    editCollection({ action: "removeItem", collectionId, itemId: item.id });
+    showToast({
+      message: `Removed “${item.title}”`,
+      action: {
+        label: "Undo",
+        onPress: () => editCollection({ action: "addItem", collectionId, item, beforeItemId }),
+      },
+    });
+  }
+
+  return (
+    <Screen isFullBleed>
+      <TopBar isOpaque={isScrolled} isOverArtwork={false} paddingHorizontal={14}>
+        <BackButton />
+        {isScrolled && (
+          <Text
+            variant="button"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.barTitle}
+          >
+            {collection.name}
+          </Text>
+        )}
+      </TopBar>
+      <PagedList
+        query={{ ...items, refresh: () => Promise.all([refreshCollections(), items.refresh()]) }}
+        subject="this collection"
+        skeleton={SKELETON}
+        onScroll={onScroll}
+        scrollEventThrottle={32}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={<CollectionHeader collection={collection} />}
+        renderItem={({ item }) => (
+          <View style={[styles.row, { paddingRight: gutter - spacing.md }]}>
+            <View style={styles.item}>
+              <ItemRow item={item} hasChevron={false} />
+            </View>
+            <IconButton
+              label={`Remove ${item.title}`}
+              icon={CircleMinus}
+              variant="plain"
+              color="textSecondary"
+              onPress={() => removeItem(item)}
+            />
+          </View>
+        )}
+        emptyState={
+          collection.itemIds.length === 0 && (
+            <Text color="textSecondary" align="center" style={styles.emptyMessage}>
+              Nothing here yet. Press and hold any title, then choose Add to collection.
+            </Text>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+export function CollectionScreen({ collectionId }: { collectionId: string }): ReactNode {
+  const { data, error, refresh } = useCollections();
+  const collection = data?.find(({ id }) => id === collectionId);
+  const isFocused = useIsFocused();
+  const wasShown = useRef(false);
+  if (collection) wasShown.current = true;
+  const wasDeleted = wasShown.current && !collection;
+  useEffect(() => {
+    if (wasDeleted && isFocused) goBack();
+  }, [wasDeleted, isFocused]);
+
+  if (collection) return <CollectionDetail collection={collection} refreshCollections={refresh} />;
+  if (wasDeleted) return <Screen>{null}</Screen>;
+  if (data) return <NotFoundScreen />;
+  return (
+    <Screen>
+      <ScreenHeader title="Collection" hasBackButton />
+      {error ? <QueryError error={error} subject="this collection" onRetry={refresh} /> : SKELETON}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  barTitle: { flex: 1, marginRight: MINIMUM_TARGET_SIZE + spacing.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  item: { flex: 1 },
+  emptyMessage: { alignSelf: "center", maxWidth: 290, paddingVertical: spacing.xxxl },
+});

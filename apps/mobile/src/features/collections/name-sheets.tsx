@@ -1,0 +1,104 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  MAXIMUM_COLLECTION_NAME_LENGTH,
+  NAME_TAKEN_MESSAGE,
+  renameCollectionSchema,
+} from "@mantel/contract/collections";
+import { useAtomValue } from "jotai";
+import { useState, type ReactNode } from "react";
+import { useController, useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { activeAccountAtom } from "../../api/saved-servers";
+import { useConnection } from "../../api/session";
+import { SheetButtons } from "../../ui/confirmation-sheet";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
+import { Text } from "../../ui/text";
+import { TextField } from "../../ui/text-field";
+import { spacing } from "../../ui/tokens";
+import { usePressedItem } from "../cards/item-navigation";
+import { isNameTaken } from "./collection-edits";
+import type { CollectionReference } from "./collection-navigation";
+import { useCollections, useEditCollection } from "./use-collections";
+
+interface NameSheetProps {
+  title: string;
+  actionLabel: string;
+  /** The collection that is being named. It doesn't conflict with itself. */
+  collection: CollectionReference;
+  onSave: (name: string) => void;
+}
+
+function NameSheet({ title, actionLabel, collection, onSave }: NameSheetProps): ReactNode {
+  const collections = useCollections().data ?? [];
+  const form = useForm({
+    resolver: zodResolver(renameCollectionSchema),
+    defaultValues: { name: collection.name },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: "name" });
+  const isTaken = isNameTaken(collections, field.value, collection.id);
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
+
+  function submit(): void {
+    if (isTaken || isSubmitting || isSubmitSuccessful) return;
+    void form.handleSubmit(({ name }) => {
+      if (name !== collection.name) onSave(name);
+      goBack();
+    })();
+  }
+
+  return (
+    <Sheet title={title} footer={<SheetButtons label={actionLabel} disabled={isTaken} onPress={submit} />}>
+      <TextField
+        label="Name"
+        autoFocus
+        selectTextOnFocus
+        value={field.value}
+        onChangeText={field.onChange}
+        onSubmitEditing={submit}
+        submitBehavior="submit"
+        enterKeyHint="done"
+        error={isTaken ? NAME_TAKEN_MESSAGE : fieldState.error?.message}
+        trailing={
+          <Text variant="caption" color="textSecondary" tabular style={styles.counter}>
+            {`${[...field.value.trim()].length}/${MAXIMUM_COLLECTION_NAME_LENGTH}`}
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}
+
+/** With `itemId`, the new collection starts with that item. */
+export function NewCollectionSheet({ itemId = "" }: { itemId?: string }): ReactNode {
+  const { createId } = useConnection();
+  const [collectionId] = useState(() => createId());
+  const accountId = useAtomValue(activeAccountAtom)?.id ?? "";
+  const item = usePressedItem(itemId);
+  const editCollection = useEditCollection();
+  return (
+    <NameSheet
+      title="New collection"
+      actionLabel="Create"
+      collection={{ id: collectionId, name: "" }}
+      onSave={(name) => {
+        editCollection({ action: "create", collectionId, name, accountId, createdAt: new Date().toISOString() });
+        if (item) editCollection({ action: "addItem", collectionId, item });
+      }}
+    />
+  );
+}
+
+export function RenameCollectionSheet(collection: CollectionReference): ReactNode {
+  const editCollection = useEditCollection();
+  return (
+    <NameSheet
+      title="Rename collection"
+      actionLabel="Save"
+      collection={collection}
+      onSave={(name) => editCollection({ action: "rename", collectionId: collection.id, name })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ counter: { paddingRight: spacing.md } });

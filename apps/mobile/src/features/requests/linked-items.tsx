@@ -1,0 +1,29 @@
+import type { Item } from "@mantel/contract/items";
+import type { ReactNode } from "react";
+import { ListGroup, ListRow } from "../../ui/list";
+import { goBack } from "../../ui/navigation";
+import { useItemNavigation } from "../cards/item-navigation";
+import { ItemThumbnail } from "../cards/item-row";
+import { formatByline, getKindLabel, joinFacts } from "../cards/item-text";
+
+/** Items of the library inside a request's sheet. Pressing one closes the sheet and opens the item. */
+export function LinkedItems({ title, items }: { title: string; items: Item[] }): ReactNode {
+  const { openItem } = useItemNavigation();
+  if (items.length === 0) return null;
+  return (
+    <ListGroup title={title} isTranslucent>
+      {items.map((item) => (
+        <ListRow
+          key={item.id}
+          title={item.title}
+          subtitle={joinFacts(getKindLabel(item.kind), formatByline(item))}
+          leading={<ItemThumbnail item={item} />}
+          onPress={() => {
+            goBack();
+            openItem(item);
+          }}
+        />
+      ))}
+    </ListGroup>
+  );
+}

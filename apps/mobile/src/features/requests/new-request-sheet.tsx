@@ -1,0 +1,106 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { newRequestSchema, type NewRequest } from "@mantel/contract/requests";
+import { atom, useAtomValue } from "jotai";
+import { useEffect, type ReactNode } from "react";
+import { useController, useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { getErrorMessage } from "../../api/errors";
+import { activeConnectionAtom } from "../../api/session";
+import { Button } from "../../ui/button";
+import { Chip } from "../../ui/chip";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
+import { Text } from "../../ui/text";
+import { FieldError, TextField } from "../../ui/text-field";
+import { useToast } from "../../ui/toast";
+import { spacing } from "../../ui/tokens";
+import { LinkedItems } from "./linked-items";
+import { getRequestKindLabel, REQUEST_KINDS } from "./request-text";
+import { useOwnedItems } from "./use-owned-items";
+import { useRequestActions } from "./use-requests";
+
+const EMPTY_REQUEST: NewRequest = { title: "", kind: "movie", note: "" };
+
+/** What was typed and not sent, so that dismissing the sheet loses nothing. It starts empty for each account. */
+const draftAtom = atom((get) => {
+  get(activeConnectionAtom);
+  return { values: EMPTY_REQUEST };
+});
+
+export function NewRequestSheet(): ReactNode {
+  const draft = useAtomValue(draftAtom);
+  const { createRequest } = useRequestActions();
+  const showToast = useToast();
+  const form = useForm<NewRequest>({ resolver: zodResolver(newRequestSchema), defaultValues: draft.values });
+  const { field: title } = useController({ control: form.control, name: "title" });
+  const { field: kind } = useController({ control: form.control, name: "kind" });
+  const { field: note } = useController({ control: form.control, name: "note" });
+  const { errors, isSubmitting } = form.formState;
+  const ownedItems = useOwnedItems(title.value);
+  useEffect(() => {
+    draft.values = { title: title.value, kind: kind.value, note: note.value };
+  }, [draft, title.value, kind.value, note.value]);
+
+  async function sendRequest(request: NewRequest): Promise<void> {
+    try {
+      await createRequest(request);
+      draft.values = EMPTY_REQUEST;
+      goBack();
+      showToast({ message: "Request sent" });
+    } catch (error) {
+      form.setError("root", { message: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <Sheet
+      title="New request"
+      footer={
+        <>
+          {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
+          <Button label="Send request" isLoading={isSubmitting} onPress={() => void form.handleSubmit(sendRequest)()} />
+        </>
+      }
+    >
+      <TextField
+        ref={title.ref}
+        label="Title"
+        autoFocus
+        autoCapitalize="words"
+        value={title.value}
+        onChangeText={title.onChange}
+        error={errors.title?.message}
+      />
+      <LinkedItems title="Already in your library" items={ownedItems} />
+      <View style={styles.kindField}>
+        <Text variant="label" color="textSecondary" aria-hidden>
+          Kind
+        </Text>
+        <View role="radiogroup" aria-label="Kind" style={styles.kinds}>
+          {REQUEST_KINDS.map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={getRequestKindLabel(value)}
+              isSelected={value === kind.value}
+              onPress={() => kind.onChange(value)}
+            />
+          ))}
+        </View>
+      </View>
+      <TextField
+        ref={note.ref}
+        label="Note (optional)"
+        multiline
+        value={note.value ?? ""}
+        onChangeText={note.onChange}
+        error={errors.note?.message}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  kindField: { gap: spacing.sm },
+  kinds: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

@@ -1,0 +1,131 @@
+import type { MediaRequest, RequestUpdate } from "@mantel/contract/requests";
+import { useAtomValue } from "jotai";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { getErrorMessage } from "../../api/errors";
+import { activeAccountAtom } from "../../api/saved-servers";
+import { useAction } from "../../api/use-action";
+import { Button } from "../../ui/button";
+import { ConfirmationSheet } from "../../ui/confirmation-sheet";
+import { goBack } from "../../ui/navigation";
+import { SegmentedControl } from "../../ui/segmented-control";
+import { Sheet } from "../../ui/sheet";
+import { Text } from "../../ui/text";
+import { FieldError } from "../../ui/text-field";
+import { spacing } from "../../ui/tokens";
+import { DateField } from "./date-field";
+import { LinkedItems } from "./linked-items";
+import { getRequestKindLabel, STATUS_OPTIONS } from "./request-text";
+import { StatusLine } from "./status-line";
+import { useRequestActions, useRequests } from "./use-requests";
+
+interface RequestProps {
+  request: MediaRequest;
+  onWithdraw: () => void;
+}
+
+function RequestSummary({ request, byline }: { request: MediaRequest; byline: string }): ReactNode {
+  return (
+    <>
+      <View>
+        <Text variant="button">{request.title}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {`${getRequestKindLabel(request.kind)} · requested by ${byline}`}
+        </Text>
+        {request.note && <Text style={styles.note}>{`“${request.note}”`}</Text>}
+      </View>
+      <LinkedItems title="In your library" items={request.item ? [request.item] : []} />
+    </>
+  );
+}
+
+function MemberSheet({ request, onWithdraw }: RequestProps): ReactNode {
+  const label = request.status === "pending" || request.status === "approved" ? "Withdraw" : "Remove";
+  return (
+    <Sheet title="Your request" footer={<Button label={`${label} request`} variant="danger" onPress={onWithdraw} />}>
+      <RequestSummary request={request} byline="you" />
+      <StatusLine request={request} />
+    </Sheet>
+  );
+}
+
+function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
+  const { updateRequest } = useRequestActions();
+  // Only what was touched is sent, so that a status which a scan has set meanwhile stays.
+  const [update, setUpdate] = useState<RequestUpdate>({});
+  const { status = request.status, releaseDate = request.releaseDate } = update;
+  const save = useAction(() => updateRequest(request.id, update).then(goBack));
+  return (
+    <Sheet
+      title="Edit request"
+      footer={
+        <>
+          {save.errorMessage && <FieldError message={save.errorMessage} />}
+          <View style={styles.buttons}>
+            <Button label="Delete" variant="danger" onPress={onWithdraw} />
+            <Button label="Save" isLoading={save.isRunning} onPress={save.run} style={styles.fill} />
+          </View>
+        </>
+      }
+    >
+      <RequestSummary request={request} byline={request.username} />
+      <View style={styles.field}>
+        <Text variant="label" color="textSecondary" aria-hidden>
+          Status
+        </Text>
+        <SegmentedControl
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={(value) => setUpdate({ ...update, status: value })}
+        />
+      </View>
+      <DateField
+        label="Release date"
+        value={releaseDate}
+        onChange={(value) => setUpdate({ ...update, releaseDate: value })}
+      />
+    </Sheet>
+  );
+}
+
+function WithdrawalSheet({ request }: { request: MediaRequest }): ReactNode {
+  const { withdrawRequest } = useRequestActions();
+  const withdrawal = useAction(() => withdrawRequest(request.id).then(goBack));
+  return (
+    <ConfirmationSheet
+      title="Remove this request?"
+      message={`“${request.title}” leaves the list of requests. Nothing leaves your library.`}
+      action={{ label: "Remove", isLoading: withdrawal.isRunning, onPress: withdrawal.run }}
+    >
+      {withdrawal.errorMessage && <FieldError message={withdrawal.errorMessage} />}
+    </ConfirmationSheet>
+  );
+}
+
+export function RequestSheet({ requestId }: { requestId: string }): ReactNode {
+  const { data, error } = useRequests();
+  const isAdmin = useAtomValue(activeAccountAtom)?.isAdmin;
+  // A copy, as the request leaves the list while the sheet is still closing.
+  const [requestToWithdraw, setRequestToWithdraw] = useState<MediaRequest | null>(null);
+  const request = data?.find(({ id }) => id === requestId);
+
+  if (requestToWithdraw) return <WithdrawalSheet request={requestToWithdraw} />;
+  if (request) {
+    const RoleSheet = isAdmin ? AdministratorSheet : MemberSheet;
+    return <RoleSheet request={request} onWithdraw={() => setRequestToWithdraw(request)} />;
+  }
+  const loadingText = error ? getErrorMessage(error) : "Loading…";
+  return (
+    <Sheet title="Request">
+      <Text color="textSecondary">{data ? "This request has been withdrawn." : loadingText}</Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  note: { marginTop: spacing.sm },
+  field: { gap: spacing.sm },
+  buttons: { flexDirection: "row", gap: 10, paddingTop: spacing.xs },
+});

@@ -1,0 +1,43 @@
+import type { MediaRequest, RequestStatus } from "@mantel/contract/requests";
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Clock from "lucide-react-native/icons/clock";
+import ThumbsUp from "lucide-react-native/icons/thumbs-up";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../../ui/icon";
+import type { ColorName } from "../../ui/palettes";
+import { Text } from "../../ui/text";
+import { formatRelease, STATUS_LABELS } from "./request-text";
+
+const STATUS_APPEARANCES: Record<RequestStatus, { icon: LucideIcon; color: ColorName }> = {
+  pending: { icon: Clock, color: "textSecondary" },
+  approved: { icon: ThumbsUp, color: "info" },
+  available: { icon: CircleCheck, color: "success" },
+  declined: { icon: CircleAlert, color: "danger" },
+};
+
+/** Null once the date no longer matters. */
+export function describeRelease({ status, releaseDate }: MediaRequest): string | null {
+  return releaseDate && (status === "pending" || status === "approved") ? formatRelease(releaseDate) : null;
+}
+
+export function StatusLine({ request }: { request: MediaRequest }): ReactNode {
+  const { icon, color } = STATUS_APPEARANCES[request.status];
+  const releaseText = describeRelease(request);
+  return (
+    <View style={styles.line}>
+      <Icon icon={icon} size={14} color={color} strokeWidth={2.1} />
+      <Text variant="label" color={color} style={styles.text}>
+        {STATUS_LABELS[request.status]}
+        {releaseText && <Text variant="footnote" color="textSecondary">{` · ${releaseText}`}</Text>}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: 5, marginTop: 3 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { Image } from "expo-image";
+import { useFocusEffect } from "expo-router";
+import { atom, useSetAtom } from "jotai";
+import HardDrive from "lucide-react-native/icons/hard-drive";
+import { useCallback, useState, type ReactNode } from "react";
+import { platformAtom, savedServersAtom } from "../../api/saved-servers";
+import { openConnectionAtom } from "../../api/session";
+import { useAction } from "../../api/use-action";
+import { ListRow } from "../../ui/list";
+import { useToast } from "../../ui/toast";
+
+const openAllConnectionsAtom = atom(null, (get, set) =>
+  get(savedServersAtom).flatMap(({ id: serverId, accounts }) =>
+    accounts.map(({ id: accountId }) => set(openConnectionAtom, { serverId, accountId })),
+  ),
+);
+
+const measureCacheAtom = atom(null, async (get, set) => {
+  const { files, getImageCacheSizeBytes } = get(platformAtom);
+  let sizeBytes = getImageCacheSizeBytes();
+  for (const { key, responseCache } of set(openAllConnectionsAtom)) {
+    sizeBytes += responseCache.getSize() + (await files.getSizeBytes(key));
+  }
+  return sizeBytes;
+});
+
+/** Removes only what the server can send again. Pending writes and settings are in durable storage. */
+const clearCacheAtom = atom(null, async (get, set) => {
+  for (const { key, responseCache } of set(openAllConnectionsAtom)) {
+    responseCache.clear();
+    await get(platformAtom).files.removeDirectory(key);
+  }
+  await Image.clearDiskCache();
+});
+
+function formatSize(sizeBytes: number): string {
+  if (sizeBytes >= 1e9) return `${(sizeBytes / 1e9).toFixed(1)} GB`;
+  return sizeBytes >= 1e6 ? `${Math.round(sizeBytes / 1e6)} MB` : `${Math.ceil(sizeBytes / 1e3)} KB`;
+}
+
+export function CacheRow(): ReactNode {
+  const measureCache = useSetAtom(measureCacheAtom);
+  const clearCache = useSetAtom(clearCacheAtom);
+  const showToast = useToast();
+  const [sizeBytes, setSizeBytes] = useState<number | null>(null);
+  useFocusEffect(useCallback(() => void measureCache().then(setSizeBytes), [measureCache]));
+
+  const clearing = useAction(async () => {
+    await clearCache();
+    setSizeBytes(await measureCache());
+    showToast({ message: "Cache cleared" });
+  });
+
+  return (
+    <ListRow
+      title="Clear cache"
+      subtitle={clearing.errorMessage ?? undefined}
+      icon={HardDrive}
+      value={sizeBytes === null ? undefined : formatSize(sizeBytes)}
+      trailing={null}
+      disabled={clearing.isRunning}
+      onPress={clearing.run}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
+import Inbox from "lucide-react-native/icons/inbox";
+import Library from "lucide-react-native/icons/library";
+import ListMusic from "lucide-react-native/icons/list-music";
+import Puzzle from "lucide-react-native/icons/puzzle";
+import ScanSearch from "lucide-react-native/icons/scan-search";
+import Settings from "lucide-react-native/icons/settings";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { activeAccountAtom, activeServerAtom } from "../../api/saved-servers";
+import { Avatar } from "../../ui/avatar";
+import { Chip } from "../../ui/chip";
+import { Icon } from "../../ui/icon";
+import { ListGroup, ListRow } from "../../ui/list";
+import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
+import { Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
+import { useAccountRefresh } from "../accounts/use-account-refresh";
+import { useQueueLength } from "../audio/audio-state";
+import { formatCount, KIND_NOUNS } from "../cards/item-text";
+import { useRequests } from "../requests/use-requests";
+
+const MANAGEMENT_LINKS = [
+  { page: "libraries", title: "Libraries", icon: Library },
+  { page: "plugins", title: "Plugins", icon: Puzzle },
+  { page: "scans", title: "Scans", icon: ScanSearch },
+  { page: "users", title: "Users", icon: Users },
+];
+
+function ManagementLinks(): ReactNode {
+  return (
+    <ListGroup title="Server management" footer="Opens your server’s own pages inside Mantel.">
+      {MANAGEMENT_LINKS.map(({ page, ...row }) => (
+        <ListRow
+          key={page}
+          {...row}
+          trailing={<Icon icon={ArrowUpRight} size={17} color="textTertiary" />}
+          onPress={() => router.push(`/management?page=${page}`)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function MoreScreen(): ReactNode {
+  useAccountRefresh();
+  const account = useAtomValue(activeAccountAtom);
+  const server = useAtomValue(activeServerAtom);
+  const pendingCount = useRequests().data?.filter(({ status }) => status === "pending").length;
+  const queueLength = useQueueLength();
+  if (!account || !server) return null;
+  return (
+    <Screen>
+      <ScreenHeader title="More" />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <ListGroup>
+          <View style={styles.account}>
+            <Avatar name={account.username} size={52} />
+            <View style={styles.accountText}>
+              <Text variant="section">{account.username}</Text>
+              <Text variant="footnote" color="textSecondary">
+                {account.isAdmin ? "Administrator" : "Member"} · {server.name}
+              </Text>
+            </View>
+            <Chip label="Switch" accessibilityLabel="Switch account" onPress={() => router.push("/switch-account")} />
+          </View>
+        </ListGroup>
+        <ListGroup>
+          <ListRow
+            title="Requests"
+            icon={Inbox}
+            value={pendingCount ? `${pendingCount} pending` : undefined}
+            onPress={() => router.push("/requests")}
+          />
+          <ListRow
+            title="Queue"
+            icon={ListMusic}
+            value={queueLength > 0 ? formatCount(queueLength, KIND_NOUNS.track) : undefined}
+            onPress={() => router.push("/queue")}
+          />
+          <ListRow title="Settings" icon={Settings} onPress={() => router.push("/settings")} />
+        </ListGroup>
+        {account.isAdmin && (
+          <View style={styles.management}>
+            <ManagementLinks />
+          </View>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  account: { flexDirection: "row", alignItems: "center", gap: 14, padding: spacing.lg },
+  accountText: { flex: 1 },
+  management: { marginTop: spacing.sm },
+});

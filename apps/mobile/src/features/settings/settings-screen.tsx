@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Lock from "lucide-react-native/icons/lock";
+import LogOut from "lucide-react-native/icons/log-out";
+import { useSyncExternalStore, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { savedStateAtom } from "../../api/saved-servers";
+import { useConnection } from "../../api/session";
+import { usePlatform } from "../../platform/context";
+import { ListGroup, ListRow } from "../../ui/list";
+import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
+import { spacing } from "../../ui/tokens";
+import { AccountList } from "../accounts/account-list";
+import { CacheRow } from "./cache-row";
+import { ChoiceRow } from "./choice-views";
+
+export function SettingsScreen(): ReactNode {
+  const { isTelevision } = usePlatform();
+  const { pinStore } = useConnection();
+  const hasPin = useSyncExternalStore(pinStore.subscribe, pinStore.isSet);
+  const { activeServerId: serverId, activeAccountId: accountId } = useAtomValue(savedStateAtom);
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" hasBackButton />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <AccountList />
+        <ListGroup title="Playback">
+          <ChoiceRow name="subtitle-language" />
+          <ChoiceRow name="audio-language" />
+          {!isTelevision && <ChoiceRow name="cellular-quality" />}
+        </ListGroup>
+        <ListGroup title="Your account">
+          <ListRow title="PIN" icon={Lock} value={hasPin ? "On" : "Off"} onPress={() => router.push("/pin")} />
+          <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
+        </ListGroup>
+        <ListGroup title="This device" footer="Clearing the cache keeps changes that are waiting to sync.">
+          {!isTelevision && <ChoiceRow name="appearance" />}
+          <CacheRow />
+        </ListGroup>
+        <ListGroup>
+          <ListRow
+            title="Sign out"
+            icon={LogOut}
+            tone="danger"
+            trailing={null}
+            onPress={() => router.push({ pathname: "/sign-out", params: { serverId, accountId } })}
+          />
+        </ListGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.xxl, paddingTop: spacing.sm } });

@@ -1,0 +1,1 @@
+export { NewRequestSheet as default } from "../../../features/requests/new-request-sheet";

@@ -1,0 +1,1 @@
+export { PasswordSheet as default } from "../../../features/accounts/password-sheet";

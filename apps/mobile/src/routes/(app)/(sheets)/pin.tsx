@@ -1,0 +1,1 @@
+export { PinSheet as default } from "../../../features/accounts/pin-sheet";

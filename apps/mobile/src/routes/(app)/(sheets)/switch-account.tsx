@@ -1,0 +1,1 @@
+export { SwitchAccountSheet as default } from "../../../features/accounts/account-list";
