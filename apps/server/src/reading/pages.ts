@@ -1,0 +1,68 @@
+import { getAbsolutePath } from "../catalog/media-files";
+import type { MediaFileRow } from "../catalog/schema";
+import { withArchive } from "../formats/archive";
+import { listComicPages } from "../formats/comic";
+import { openImage, readImage } from "../formats/image";
+import { readPdf, renderPdfPage } from "../formats/pdf";
+import { createNotFoundError } from "../http/errors";
+
+const MAXIMUM_WIDTH = 4096;
+/** The limit of many GPUs' textures. */
+const MAXIMUM_HEIGHT = 16_383;
+const QUALITY = 88;
+const MEASURING_WIDTH = 200;
+const DEFAULT_ASPECT_RATIO = 2 / 3;
+/** Every client decodes these. */
+const PASS_THROUGH_FORMATS = ["jpeg", "png", "webp", "gif"];
+
+export interface PageImage {
+  bytes: Buffer;
+  contentType: string;
+}
+
+export async function renderPdfPageImage(path: string, index: number, width: number): Promise<PageImage> {
+  const image = await renderPdfPage(path, index, Math.min(width, MAXIMUM_WIDTH));
+  return { bytes: await image.jpeg({ quality: QUALITY }).toBuffer(), contentType: "image/jpeg" };
+}
+
+/** A page that is at most `width` pixels wide is sent as it is stored. */
+export async function readComicPageImage(path: string, index: number, width: number): Promise<PageImage> {
+  const bytes = await withArchive(path, (archive) => {
+    const page = listComicPages(archive)[index];
+    if (!page) throw createNotFoundError("page");
+    return archive.readEntry(page);
+  });
+  const original = await readImage(bytes);
+  const size = { width: Math.min(width, MAXIMUM_WIDTH), height: MAXIMUM_HEIGHT };
+  if (PASS_THROUGH_FORMATS.includes(original.format) && original.width <= size.width && original.height <= size.height) {
+    return { bytes, contentType: `image/${original.format}` };
+  }
+  const image = (await openImage(bytes)).resize({ ...size, fit: "inside", withoutEnlargement: true });
+  return {
+    bytes: await image.flatten({ background: "white" }).jpeg({ quality: QUALITY }).toBuffer(),
+    contentType: "image/jpeg",
+  };
+}
+
+/** Measures the second page, since a cover often differs. A damaged page doesn't make the file unreadable. */
+export async function describePages(file: MediaFileRow): Promise<{ count: number; aspectRatio: number }> {
+  const path = getAbsolutePath(file);
+  const calculateAspectRatio = (size: Promise<{ width: number; height: number }>): Promise<number> =>
+    size.then(({ width, height }) => width / height).catch(() => DEFAULT_ASPECT_RATIO);
+
+  if (file.container === "pdf") {
+    const { pageCount } = await readPdf(path);
+    const image = renderPdfPage(path, Math.min(1, pageCount - 1), MEASURING_WIDTH);
+    return { count: pageCount, aspectRatio: await calculateAspectRatio(image.then((page) => page.metadata())) };
+  }
+  return withArchive(path, async (archive) => {
+    const pages = listComicPages(archive);
+    const page = pages[Math.min(1, pages.length - 1)];
+    // An entry of a solid RAR can cost as much as the whole archive.
+    const canMeasure = page && archive.format === "zip";
+    return {
+      count: pages.length,
+      aspectRatio: canMeasure ? await calculateAspectRatio(archive.readEntry(page).then(readImage)) : DEFAULT_ASPECT_RATIO,
+    };
+  });
+}

@@ -1,0 +1,122 @@
+import { finished } from "node:stream/promises";
+import { pageTextSchema, readingManifestSchema } from "@mantel/contract/reading";
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
+import { getAbsolutePath, listPresentFiles } from "../catalog/media-files";
+import type { ItemRow, MediaFileRow } from "../catalog/schema";
+import { getVisibleItemRow } from "../catalog/visibility";
+import type { ServerContext } from "../context";
+import { withArchive } from "../formats/archive";
+import { listComicPages } from "../formats/comic";
+import { UnreadableFileError } from "../formats/limits";
+import { readPdfPageText } from "../formats/pdf";
+import { idParamsSchema, type App } from "../http/app";
+import { createNotFoundError, HttpError } from "../http/errors";
+import { sendFile } from "../http/send-file";
+import { createSignedUrl } from "../http/signed-urls";
+import { getFileRevision } from "../playback/file-revision";
+import { createPageArchive, getReadablePath } from "./page-archive";
+import { describePages, readComicPageImage, renderPdfPageImage } from "./pages";
+
+const DEFAULT_WIDTH = 1600;
+const COMIC_CONTENT_TYPE = "application/vnd.comicbook+zip";
+const CONTENT_TYPES: Record<string, string> = { epub: "application/epub+zip", pdf: "application/pdf" };
+
+const pageParamsSchema = z.object({ id: z.string(), index: z.coerce.number().int().min(0) });
+const pageQuerySchema = z.object({
+  width: z.coerce.number().int().positive().default(DEFAULT_WIDTH),
+  revision: z.string().optional(),
+});
+
+function isComic({ container }: MediaFileRow): boolean {
+  return container === "cbz" || container === "cbr";
+}
+
+function assertPageExists({ pageCount, format }: ItemRow, index: number): void {
+  if (format === "epub" || index >= (pageCount ?? 0)) throw createNotFoundError("page");
+}
+
+export function registerReadingRoutes(app: App, { database, settings }: ServerContext): void {
+  /** Calls `read` with the file of the requested book or comic. A failure to read it gives 422. */
+  async function withPublication<Result>(
+    { login, params, log }: FastifyRequest<{ Params: { id: string } }>,
+    read: (file: MediaFileRow, item: ItemRow) => Promise<Result>,
+  ): Promise<Result> {
+    const item = await getVisibleItemRow(database, login.account, params.id);
+    if (item.kind !== "ebook" && item.kind !== "comic") throw createNotFoundError("file");
+    const file = (await listPresentFiles(database, item.id)).find(({ status }) => status === "indexed");
+    try {
+      if (!file) throw new UnreadableFileError("The last scan couldn't read the file");
+      return await read(file, item);
+    } catch (error) {
+      // An error of a system call, such as a full disk, says nothing about the file's content.
+      if (error instanceof HttpError || (error instanceof Error && "syscall" in error)) throw error;
+      log.warn({ err: error, itemId: item.id }, "Can't read a publication");
+      throw new HttpError(422, "unreadable_file", "This file can't be opened");
+    }
+  }
+
+  app.get(
+    "/api/items/:id/reading",
+    { config: { access: "member" }, schema: { params: idParamsSchema, response: { 200: readingManifestSchema } } },
+    (request) =>
+      withPublication(request, async (file, { id }) => {
+        const revision = getFileRevision(file);
+        const createUrl = (path: string): string => createSignedUrl(request.login, `/api/items/${id}/${path}`);
+        const urlTemplate = `${createUrl("pages/{index}")}&revision=${revision}`;
+        return {
+          revision,
+          downloadUrl: createUrl(isComic(file) ? "pages" : "file"),
+          pages: file.container === "epub" ? null : { ...(await describePages(file)), urlTemplate },
+        };
+      }),
+  );
+
+  app.get("/api/items/:id/file", { config: { access: "signed" }, schema: { params: idParamsSchema } }, (request, reply) =>
+    withPublication(request, async (file) =>
+      sendFile(reply, await getReadablePath(settings, file), {
+        contentType: CONTENT_TYPES[file.container ?? ""] ?? COMIC_CONTENT_TYPE,
+      }),
+    ),
+  );
+
+  // A comic's own entry names may be in an encoding that a phone can't unpack, so these are renamed.
+  app.get("/api/items/:id/pages", { config: { access: "signed" }, schema: { params: idParamsSchema } }, (request, reply) =>
+    withPublication(request, async (file) => {
+      if (!isComic(file)) throw createNotFoundError("comic");
+      await withArchive(await getReadablePath(settings, file), async (archive) => {
+        void reply.type(COMIC_CONTENT_TYPE).send(createPageArchive(listComicPages(archive), archive.readEntry));
+        // The archive stays open until the response ends, or the client leaves.
+        await Promise.allSettled([finished(reply.raw)]);
+      });
+      return reply;
+    }),
+  );
+
+  app.get(
+    "/api/items/:id/pages/:index",
+    { config: { access: "signed" }, schema: { params: pageParamsSchema, querystring: pageQuerySchema } },
+    (request, reply) =>
+      withPublication(request, async (file, item) => {
+        const { params, query } = request;
+        assertPageExists(item, params.index);
+        const readPage = isComic(file) ? readComicPageImage : renderPdfPageImage;
+        const { bytes, contentType } = await readPage(await getReadablePath(settings, file), params.index, query.width);
+        const isImmutable = query.revision === getFileRevision(file);
+        return reply
+          .type(contentType)
+          .header("cache-control", isImmutable ? "private, max-age=31536000, immutable" : "private, no-cache")
+          .send(bytes);
+      }),
+  );
+
+  app.get(
+    "/api/items/:id/pages/:index/text",
+    { config: { access: "member" }, schema: { params: pageParamsSchema, response: { 200: pageTextSchema } } },
+    (request) =>
+      withPublication(request, async (file, item) => {
+        assertPageExists(item, request.params.index);
+        return { text: isComic(file) ? "" : await readPdfPageText(getAbsolutePath(file), request.params.index) };
+      }),
+  );
+}
