@@ -8,8 +8,8 @@ const DETAILS = [
   ["ebook", "A Year of Tides", "item"],
   ["audiobook", "A Year of Tides", "item"],
   ["comic", "Inspector Moth #3", "item"],
-  ["album", "After the Last Set", "album"],
-  ["artist", "Marlowe Finch", "artist"],
+  ["album", "After the Last Set", "(app)/(tabs)/(library)/album"],
+  ["artist", "Marlowe Finch", "(app)/(tabs)/(library)/artist"],
 ];
 const LIST_PATH = /\/api\/items$/;
 
@@ -81,7 +81,7 @@ for (const colorScheme of ["dark", "light"] as const) {
       await expectSkeleton(page);
       await save(page, "home-loading");
       await releaseRequests();
-      await expect(page.getByText("Server error, try again")).toBeVisible();
+      await expect(page.getByRole("heading", { name: "Server error, try again" })).toBeVisible();
       await save(page, "home-error");
     });
 
@@ -125,18 +125,23 @@ for (const colorScheme of ["dark", "light"] as const) {
 
     for (const [state, simulate, expectState] of [
       ["loading", (page) => holdRequests(page, LIST_PATH), expectSkeleton],
-      ["empty", emptyLists, (page) => expect(page.getByText(/^No \w+ yet$/)).toBeVisible()],
+      [
+        "empty",
+        emptyLists,
+        (page) => expect(page.getByRole("heading", { name: /^No \w+ yet$/ })).toBeVisible(),
+      ],
       [
         "error",
         (page) => failRequests(page, LIST_PATH),
-        (page) => expect(page.getByText("Server error, try again")).toBeVisible(),
+        (page) => expect(page.getByRole("heading", { name: "Server error, try again" })).toBeVisible(),
       ],
     ]) {
       test(`lists in the ${state} state`, async ({ page, openApp, server }) => {
         await simulate(page);
         await openApp("/library");
         for (const kind of LIBRARY_KINDS) {
-          await selectKind(page, kind);
+          // Without a fresh load, a request held for an earlier kind times out and shows the offline banner.
+          await (state === "loading" ? openRoute(page, `/library?kind=${kind}`) : selectKind(page, kind));
           await expectState(page);
           await save(page, `library-${kind}-${state}`);
         }
@@ -186,7 +191,7 @@ for (const colorScheme of ["dark", "light"] as const) {
       await expectSkeleton(page);
       await save(page, "detail-loading");
       await releaseRequests();
-      await expect(page.getByText("Server error, try again")).toBeVisible();
+      await expect(page.getByRole("heading", { name: "Server error, try again" })).toBeVisible();
       await save(page, "detail-error");
 
       await openRoute(page, "/item/removed");

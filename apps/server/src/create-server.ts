@@ -9,6 +9,8 @@ import { createApp } from "./http/create-app";
 import { registerLibraryRoutes } from "./libraries/routes";
 import { registerPlaybackRoutes } from "./playback/routes";
 import { registerProgressRoutes } from "./progress/routes";
+import { registerGalleryRoutes } from "./reading/gallery-routes";
+import { registerReadingRoutes } from "./reading/routes";
 import { registerSystemRoutes } from "./system/routes";
 
 /** What an entry point other than the production one hands in. */
@@ -29,6 +31,8 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerLibraryRoutes(app, context);
   registerPlaybackRoutes(app, context);
   registerProgressRoutes(app, context);
+  registerReadingRoutes(app, context);
+  registerGalleryRoutes(app, context);
   registerEditionRoutes(app, context);
   return app;
 }

@@ -1,5 +1,5 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
-import type { useVideoPlayer, VideoView } from "expo-video";
+import type { useVideoPlayer, VideoViewProps } from "expo-video";
 import type { ComponentType, Ref } from "react";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
@@ -43,7 +43,7 @@ export interface Orientation {
 
 export interface Video {
   useVideoPlayer: typeof useVideoPlayer;
-  VideoView: typeof VideoView;
+  VideoView: ComponentType<VideoViewProps>;
 }
 
 export interface WebViewHandle {
@@ -85,6 +85,7 @@ export interface PlatformAdapters {
   network: Network;
   haptics: Haptics;
   orientation: Orientation;
+  isScreenReaderEnabled: () => Promise<boolean>;
   video: Video;
   /** Fills its parent. Null on a television. */
   WebView: ComponentType<WebViewProps> | null;

@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { and, eq, or, sql } from "drizzle-orm";
+import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { items } from "../catalog/schema";
 import { bindViewer, isItemVisible, VIEWER_PLACEHOLDERS } from "../catalog/visibility";
@@ -8,11 +9,11 @@ import { parseId, prepareOnce } from "../database/queries";
 import type { App } from "../http/app";
 import { createNotFoundError, HttpError } from "../http/errors";
 import { createRendition, getRendition } from "./renditions";
-import { artwork } from "./schema";
+import { artwork, type Artwork } from "./schema";
 
 const DEFAULT_WIDTH = 1280;
 
-const artworkRouteSchema = {
+export const artworkRouteSchema = {
   params: z.object({ id: z.string(), artworkId: z.string().regex(/^[\w-]+$/) }),
   querystring: z.object({ width: z.coerce.number().positive().default(DEFAULT_WIDTH) }),
 };
@@ -32,11 +33,25 @@ const getArtworkStatement = prepareOnce((database) =>
     .prepare("artwork_of_item"),
 );
 
+export async function sendRendition(context: ServerContext, reply: FastifyReply, row: Artwork, width: number): Promise<FastifyReply> {
+      const rendition = getRendition(context.settings.dataDirectory, row, width);
+      const bytes = await readFile(rendition.path)
+        .catch(() => createRendition(context, row, rendition))
+        .catch((error: unknown) => {
+          reply.log.warn({ err: error, path: row.source.path }, "Can't decode artwork");
+          throw new HttpError(422, "unreadable_file", "This image can't be opened");
+        });
+      return reply
+        .type(rendition.contentType)
+        .header("cache-control", "private, max-age=31536000, immutable")
+        .send(bytes);
+}
+
 export function registerArtworkRoutes(app: App, context: ServerContext): void {
   app.get(
     "/api/items/:id/artwork/:artworkId",
     { config: { access: "signed" }, schema: artworkRouteSchema },
-    async ({ login, params, query, log }, reply) => {
+    async ({ login, params, query }, reply) => {
       const [row] = await getArtworkStatement(context.database).execute({
         ...bindViewer(login.account),
         itemId: parseId(params.id),
@@ -44,17 +59,7 @@ export function registerArtworkRoutes(app: App, context: ServerContext): void {
       });
       if (!row) throw createNotFoundError("artwork");
 
-      const rendition = getRendition(context.settings.dataDirectory, row, query.width);
-      const bytes = await readFile(rendition.path)
-        .catch(() => createRendition(context, row, rendition))
-        .catch((error: unknown) => {
-          log.warn({ err: error, path: row.source.path }, "Can't decode artwork");
-          throw new HttpError(422, "unreadable_file", "This image can't be opened");
-        });
-      return reply
-        .type(rendition.contentType)
-        .header("cache-control", "private, max-age=31536000, immutable")
-        .send(bytes);
+      return sendRendition(context, reply, row, query.width);
     },
   );
 }
