@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
+import { createFakeFiles } from "./fake-files";
 import { createFakeVideo } from "./fake-video";
 import { createFakeWebView } from "./fake-web-view";
 
@@ -65,6 +66,8 @@ export function createFakePlatform(overrides = {}) {
     // Keeps a player's controls from hiding during a slow test.
     isScreenReaderEnabled: async () => true,
     video: createFakeVideo(),
+    files: createFakeFiles(),
+    unzip: jest.fn(async () => {}),
     WebView: createFakeWebView(),
     ...overrides,
   };

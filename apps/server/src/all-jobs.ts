@@ -1,6 +1,7 @@
 import { analyzeArtworkJob } from "./artwork/analysis-job";
 import type { Job } from "./jobs/job";
 import { PLAYBACK_JOBS } from "./playback/jobs";
+import { deleteUnusedComicsJob } from "./reading/page-archive";
 import { indexBatchJob } from "./scanner/batches";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
@@ -10,5 +11,6 @@ export const ALL_JOBS: Job<never>[] = [
   indexBatchJob,
   scheduleScansJob,
   analyzeArtworkJob,
+  deleteUnusedComicsJob,
   ...PLAYBACK_JOBS,
 ];

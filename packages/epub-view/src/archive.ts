@@ -21,7 +21,9 @@ function decodeText(bytes: Uint8Array): string {
   const header = strFromU8(bytes.subarray(0, 100), true);
   if (header.startsWith("\xff\xfe")) return new TextDecoder("utf-16le").decode(bytes);
   if (header.startsWith("\xfe\xff")) return new TextDecoder("utf-16be").decode(bytes);
-  const encoding = /^<\?xml[^>]*encoding=["']((?:iso-8859|windows)-\d+|shift_jis|gb\w+|big5)/i.exec(header)?.[1];
+  const encoding = /^<\?xml[^>]*encoding=["']((?:iso-8859|windows)-\d+|shift_jis|gb\w+|big5)/i.exec(
+    header,
+  )?.[1];
   return new TextDecoder(encoding).decode(bytes).trimStart();
 }
 
@@ -40,7 +42,9 @@ export function openArchive(bytes: Uint8Array): Archive {
   function readEntry(path: string): Uint8Array<ArrayBuffer> | undefined {
     const entry = entries.get(createPathKey(path));
     if (!entry) return undefined;
-    return unzipSync(bytes, { filter: ({ name }) => name === entry.name })[entry.name] as Uint8Array<ArrayBuffer>;
+    return unzipSync(bytes, { filter: ({ name }) => name === entry.name })[
+      entry.name
+    ] as Uint8Array<ArrayBuffer>;
   }
 
   return {

@@ -36,7 +36,11 @@ export function getElementKey(element: Element): string | undefined {
   return id === null ? undefined : createPathKey(id);
 }
 
-function readText(archive: Archive, path: string, mediaType: string): Pick<BookSection, "text" | "offsetsById"> {
+function readText(
+  archive: Archive,
+  path: string,
+  mediaType: string,
+): Pick<BookSection, "text" | "offsetsById"> {
   const offsetsById = new Map<string, number>();
   let text = "";
   const source = mediaType.startsWith("image/") ? "" : (archive.loadText(path) ?? "");
@@ -83,7 +87,11 @@ export async function openBook(bytes: Uint8Array): Promise<Book> {
 }
 
 /** The next or previous section in reading order, which leaves out those marked `linear="no"`. */
-export function findAdjacentSection(book: Book, { index }: BookSection, step: 1 | -1): BookSection | undefined {
+export function findAdjacentSection(
+  book: Book,
+  { index }: BookSection,
+  step: 1 | -1,
+): BookSection | undefined {
   const candidates = step === 1 ? book.sections.slice(index + 1) : book.sections.slice(0, index).reverse();
   return candidates.find(({ source }) => source.linear !== "no");
 }

@@ -35,5 +35,8 @@ export const FONT_FACE_RULES = FACES.map(([family, weight, style, latin, latinEx
   const formatRule = (bytes: FontBytes, unicodeRange: string): string =>
     `@font-face { font-family: "${family}"; font-weight: ${weight}; font-style: ${style};
       src: url(${URL.createObjectURL(new Blob([bytes]))}); unicode-range: ${unicodeRange} }`;
-  return formatRule(latinExtended, "U+100-2FF, U+1E00-1EFF") + formatRule(latin, "U+0-FF, U+131, U+152-153, U+2000-2215");
+  return (
+    formatRule(latinExtended, "U+100-2FF, U+1E00-1EFF") +
+    formatRule(latin, "U+0-FF, U+131, U+152-153, U+2000-2215")
+  );
 }).join("");

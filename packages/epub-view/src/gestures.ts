@@ -25,7 +25,9 @@ export function listenForGestures(document: Document, listener: GestureListener)
     if (hasSelection()) return;
     const frame = document.defaultView === window ? null : document.defaultView?.frameElement;
     const bounds = frame?.getBoundingClientRect();
-    listener.onTap(frame && bounds ? bounds.left + (event.clientX * bounds.width) / frame.clientWidth : event.clientX);
+    listener.onTap(
+      frame && bounds ? bounds.left + (event.clientX * bounds.width) / frame.clientWidth : event.clientX,
+    );
   });
 
   document.addEventListener("touchstart", ({ touches }) => {
@@ -42,7 +44,8 @@ export function listenForGestures(document: Document, listener: GestureListener)
   });
 
   function endTouch({ type }: Event): void {
-    if (type === "touchend" && Math.abs(dragOffset) >= SWIPE_DISTANCE) listener.onSwipe(dragOffset < 0 ? "right" : "left");
+    if (type === "touchend" && Math.abs(dragOffset) >= SWIPE_DISTANCE)
+      listener.onSwipe(dragOffset < 0 ? "right" : "left");
     else if (dragOffset !== 0) listener.onDrag(0);
     dragOffset = 0;
   }

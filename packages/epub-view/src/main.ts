@@ -51,7 +51,11 @@ async function runCommand(command: Command): Promise<void> {
       return reader?.applyAppearance(command.appearance);
     case "search":
       if (!reader) return;
-      return postEvent({ type: "searched", query: command.query, ...searchBook(reader.book, reader.positions, command.query) });
+      return postEvent({
+        type: "searched",
+        query: command.query,
+        ...searchBook(reader.book, reader.positions, command.query),
+      });
   }
 }
 
@@ -62,6 +66,7 @@ window.addEventListener(
   { capture: true },
 );
 window.addEventListener("resize", () => {
-  if (document.body.clientWidth > 0 && document.body.clientHeight > 0) enqueue(() => reader?.applyAppearance());
+  if (document.body.clientWidth > 0 && document.body.clientHeight > 0)
+    enqueue(() => reader?.applyAppearance());
 });
 window.addEventListener("load", () => postEvent({ type: "ready" }));

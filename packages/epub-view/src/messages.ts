@@ -67,6 +67,7 @@ export const pageEventSchema = z.discriminatedUnion("type", [
     isUserAction: z.boolean(),
   }),
   z.object({ type: z.literal("centerTapped") }),
+  z.object({ type: z.literal("pageTurned") }),
   z.object({ type: z.literal("linkFollowed"), origin: bookPositionSchema }),
   z.object({ type: z.literal("externalLinkTapped"), url: z.string() }),
   z.object({

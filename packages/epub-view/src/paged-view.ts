@@ -39,7 +39,9 @@ export class PagedView implements View {
     const { frame, pageIndex } = this;
     if (!frame) return;
     const isInSection = pageIndex + step >= 0 && pageIndex + step < frame.pageCount;
-    const adjacentSection = isInSection ? undefined : findAdjacentSection(this.host.book, frame.section, step);
+    const adjacentSection = isInSection
+      ? undefined
+      : findAdjacentSection(this.host.book, frame.section, step);
     if (adjacentSection) {
       await this.showPage(adjacentSection, ({ pageCount }) => (step === 1 ? 0 : pageCount - 1));
       this.frame?.element.animate({ opacity: [0, 1] }, TURN_TIMING);
@@ -76,7 +78,9 @@ export class PagedView implements View {
     const distance = this.pageIndex * pageLength;
     const x = { right: -distance, left: distance + pageLength - length, down: 0 }[flow] + dragOffset;
     const canSlide = isAnimated && flow !== "down" && !matchMedia("(prefers-reduced-motion: reduce)").matches;
-    element.style.transition = canSlide ? `transform ${TURN_TIMING.duration}ms ${TURN_TIMING.easing}` : "none";
+    element.style.transition = canSlide
+      ? `transform ${TURN_TIMING.duration}ms ${TURN_TIMING.easing}`
+      : "none";
     element.style.transform = `translate(${x}px, ${flow === "down" ? -distance : 0}px)`;
   }
 }

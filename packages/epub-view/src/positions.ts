@@ -47,7 +47,8 @@ export class Positions {
   }
 
   resolveTarget({ locator, chapterIndex, chapterFraction, percent }: Target): Anchor {
-    const estimate = this.resolveChapter(chapterIndex ?? -1, chapterFraction ?? 0) ?? this.resolvePercent(percent);
+    const estimate =
+      this.resolveChapter(chapterIndex ?? -1, chapterFraction ?? 0) ?? this.resolvePercent(percent);
     return (locator ? this.resolveCfi(locator, estimate) : undefined) ?? estimate;
   }
 
@@ -90,7 +91,9 @@ export class Positions {
   }
 
   listChapterPercents(): number[] {
-    return this.chapters.map((chapter) => (chapter ? this.calculatePercent(chapter.section, chapter.offset) : 100));
+    return this.chapters.map((chapter) =>
+      chapter ? this.calculatePercent(chapter.section, chapter.offset) : 100,
+    );
   }
 
   /** The chapter that starts last at or before the point. Sections are compared first, as they may have no text. */
@@ -107,10 +110,12 @@ export class Positions {
 
   /** In the book's text offsets. A null `chapterIndex` gives the text before the first chapter. */
   getChapterRange(chapterIndex: number | null): { start: number; end: number } {
-    const getStart = (chapter?: MeasuredAnchor): number =>
-      chapter ? chapter.section.textStart + chapter.offset : this.book.textLength;
-    const start = chapterIndex === null ? 0 : getStart(this.chapters[chapterIndex]);
-    return { start, end: Math.max(start, getStart(this.chapters[(chapterIndex ?? -1) + 1])) };
+    const { textLength } = this.book;
+    const starts = this.chapters.map((chapter) =>
+      chapter ? chapter.section.textStart + chapter.offset : textLength,
+    );
+    const start = starts[chapterIndex ?? -1] ?? 0;
+    return { start, end: Math.min(textLength, ...starts.filter((offset) => offset > start)) };
   }
 
   private resolveChapter(chapterIndex: number, fraction: number): MeasuredAnchor | undefined {

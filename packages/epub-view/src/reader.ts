@@ -78,12 +78,16 @@ export class Reader implements ViewHost {
       this.positions.describeRange(section, document, start.frame.findRange(start.distance)),
     );
     this.reportLocation(true);
+    this.postEvent({ type: "pageTurned" });
   }
 
   highlightParagraph(): void {
     const document = this.findAnchorFrame()?.document;
     if (!document) return;
-    const { startContainer } = findTextOffset(document, getTextOffset(document, this.anchor.createRange(document)));
+    const { startContainer } = findTextOffset(
+      document,
+      getTextOffset(document, this.anchor.createRange(document)),
+    );
     const element = isText(startContainer) ? startContainer.parentElement : null;
     const paragraph = element?.closest("p, li, dd, td, h1, h2, h3, h4, h5, h6, div");
     paragraph?.animate({ boxShadow: [HIGHLIGHT_SHADOW, HIGHLIGHT_SHADOW, "none"] }, HIGHLIGHT_DURATION_MS);
@@ -115,11 +119,14 @@ export class Reader implements ViewHost {
     const endDistance = frame.measureDistance(findTextOffset(frame.document, Math.max(0, endOffset - 1)));
     const charactersPerPage = Math.max(textLength / Math.max(1, frame.pageCount), 500);
     const laterPageCount = Math.ceil(Math.max(0, endOffset - textLength) / charactersPerPage);
-    return Math.max(0, getPageIndex(endDistance) - getPageIndex(frame.measureDistance(range))) + laterPageCount;
+    return (
+      Math.max(0, getPageIndex(endDistance) - getPageIndex(frame.measureDistance(range))) + laterPageCount
+    );
   }
 
   private async followLink(href: string, section: BookSection): Promise<void> {
-    if (/^[a-z][\w+.-]*:/i.test(href.trim())) return this.postEvent({ type: "externalLinkTapped", url: href.trim() });
+    if (/^[a-z][\w+.-]*:/i.test(href.trim()))
+      return this.postEvent({ type: "externalLinkTapped", url: href.trim() });
     const anchor = this.positions.resolveHref(section.source.resolveHref(href));
     const origin = this.position;
     if (!anchor || !origin) return;

@@ -17,7 +17,8 @@ export class ScrollView implements View {
   private reportedScrollTop = 0;
 
   constructor(private readonly host: ViewHost) {
-    this.container.style.cssText = "position: relative; height: 100%; overflow: hidden auto; overflow-anchor: none; scrollbar-width: none";
+    this.container.style.cssText =
+      "position: relative; height: 100%; overflow: hidden auto; overflow-anchor: none; scrollbar-width: none";
     this.container.addEventListener("scroll", () => {
       host.enqueue(() => this.fillAfter());
       clearTimeout(this.idleTimer);
@@ -79,7 +80,10 @@ export class ScrollView implements View {
       this.reportedScrollTop = this.container.scrollTop;
       this.host.reportMove();
     }
-    const [top, bottom] = [-1, 1].map((sign) => this.container.scrollTop + sign * 3 * this.bufferLength) as [number, number];
+    const [top, bottom] = [-1, 1].map((sign) => this.container.scrollTop + sign * 3 * this.bufferLength) as [
+      number,
+      number,
+    ];
     const distantFrames = this.frames.filter(
       ({ element, length }) => element.offsetTop + length < top || element.offsetTop > bottom,
     );

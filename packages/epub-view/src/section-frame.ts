@@ -15,7 +15,10 @@ function readFixedSize(document: Document): Viewport | undefined {
   const viewBox = document.querySelector("svg")?.viewBox.baseVal;
   const image = document.querySelector("img");
   const candidates = [
-    { width: Number(/width\s*=\s*(\d+)/.exec(meta)?.[1]), height: Number(/height\s*=\s*(\d+)/.exec(meta)?.[1]) },
+    {
+      width: Number(/width\s*=\s*(\d+)/.exec(meta)?.[1]),
+      height: Number(/height\s*=\s*(\d+)/.exec(meta)?.[1]),
+    },
     { width: viewBox?.width ?? 0, height: viewBox?.height ?? 0 },
     { width: image?.naturalWidth ?? 0, height: image?.naturalHeight ?? 0 },
   ];
@@ -94,7 +97,8 @@ export class SectionFrame {
     this.pageLength = this.flow === "down" ? viewport.height : viewport.width;
     if (this.section.isFixedLayout) return this.fitFixedPage(viewport, isPaged);
 
-    this.style.textContent = formatTypographyRules(appearance) + formatLayoutRules(appearance, viewport, this.isVertical);
+    this.style.textContent =
+      formatTypographyRules(appearance) + formatLayoutRules(appearance, viewport, this.isVertical);
     this.resize(viewport, viewport);
     // Measuring forces a layout, which starts to load the fonts that the text uses.
     this.measureLength(isPaged);
@@ -120,7 +124,8 @@ export class SectionFrame {
 
   /** A range before the first character or picture that reaches past `distance`. */
   findRange(distance: number): Range {
-    const isPast = (target: Range | Element): boolean => (this.measureExtent(target)?.end ?? 0) > distance + 1;
+    const isPast = (target: Range | Element): boolean =>
+      (this.measureExtent(target)?.end ?? 0) > distance + 1;
     const isFirstPage = distance <= 0 || this.section.isFixedLayout;
     let lastRange = createCollapsedRange(getContentRoot(this.document));
     for (const node of isFirstPage ? [] : this.walkLeaves()) {
@@ -159,11 +164,17 @@ export class SectionFrame {
     });
     // After a hyphen at a column's end, a character's first rectangle is the hyphen's.
     const lastExtent = extents.at(-1);
-    return lastExtent && { start: lastExtent.start, end: extents.reduce((maximum, { end }) => Math.max(maximum, end), 0) };
+    return (
+      lastExtent && {
+        start: lastExtent.start,
+        end: extents.reduce((maximum, { end }) => Math.max(maximum, end), 0),
+      }
+    );
   }
 
   private measureLength(isPaged: boolean): number {
-    if (!isPaged && !this.isVertical) return Math.ceil(this.document.documentElement.getBoundingClientRect().height);
+    if (!isPaged && !this.isVertical)
+      return Math.ceil(this.document.documentElement.getBoundingClientRect().height);
     const contents = new Range();
     contents.selectNodeContents(getContentRoot(this.document));
     const contentLength = this.measureExtent(contents)?.end ?? 0;
@@ -177,7 +188,10 @@ export class SectionFrame {
     const [left, top] = [(viewport.width - size.width * scale) / 2, (height - size.height * scale) / 2];
     this.length = isPaged ? this.pageLength : height;
     this.resize({ ...viewport, height }, size);
-    Object.assign(this.iframe.style, { background: "white", transform: `translate(${left}px, ${top}px) scale(${scale})` });
+    Object.assign(this.iframe.style, {
+      background: "white",
+      transform: `translate(${left}px, ${top}px) scale(${scale})`,
+    });
   }
 
   private resize(elementSize: Viewport, iframeSize: Viewport): void {

@@ -45,18 +45,26 @@ export function formatTypographyRules({ fontFamily, fontSize, lineSpacing, color
     rules.push(formatImportantRule(`:where(${selector})`, { "font-family": fontStack }));
   }
   if (fontFamily === "literata") {
-    rules.push(formatImportantRule("h1, h1 *", { "font-family": '"Instrument Serif", serif', "font-weight": 400 }));
+    rules.push(
+      formatImportantRule("h1, h1 *", { "font-family": '"Instrument Serif", serif', "font-weight": 400 }),
+    );
   }
   return rules.join("\n");
 }
 
 /** Horizontal text flows into columns when paged. Vertical text always does, and its columns stack downwards. */
-export function formatLayoutRules(appearance: Appearance, { width, height }: Viewport, isVertical: boolean): string {
+export function formatLayoutRules(
+  appearance: Appearance,
+  { width, height }: Viewport,
+  isVertical: boolean,
+): string {
   const isPaged = appearance.mode === "paged";
   const columnCount = isPaged && !isVertical && width >= TWO_COLUMN_MINIMUM_WIDTH ? 2 : 1;
   const lineWidth = Math.min(width / columnCount, MAXIMUM_LINE_WIDTH_EM * appearance.fontSize + 96);
   const sidePadding =
-    appearance.margin + (isVertical ? 0 : (width / columnCount - lineWidth) / 2) + (columnCount - 1) * COLUMN_CLEARANCE;
+    appearance.margin +
+    (isVertical ? 0 : (width / columnCount - lineWidth) / 2) +
+    (columnCount - 1) * COLUMN_CLEARANCE;
   const topPadding = isVertical ? VERTICAL_TEXT_PADDING : 0;
   const columnGap = 2 * (isVertical ? topPadding : sidePadding);
   const columnWidth = Math.floor((isVertical ? height : width / columnCount) - columnGap);
@@ -77,7 +85,13 @@ export function formatLayoutRules(appearance: Appearance, { width, height }: Vie
       "column-gap": `${columnGap}px`,
       "column-fill": "auto",
     }),
-    formatImportantRule("body", { ...unconstrainedSize, margin: 0, padding: 0, width: "auto", height: "auto" }),
+    formatImportantRule("body", {
+      ...unconstrainedSize,
+      margin: 0,
+      padding: 0,
+      width: "auto",
+      height: "auto",
+    }),
     formatImportantRule("img, svg, video", {
       "max-width": isVertical ? `${width - 2 * sidePadding}px` : "100%",
       "max-height": `${height - 2 * topPadding - appearance.fontSize}px`,

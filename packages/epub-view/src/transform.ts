@@ -44,7 +44,8 @@ function adaptDocument(source: string, mediaType: string, isReflowable: boolean)
     for (const name of ["http-equiv", "src", "srcdoc"]) element.removeAttribute(name);
   }
   if (isReflowable) {
-    for (const style of document.querySelectorAll("style")) style.textContent = adaptStyles(style.textContent);
+    for (const style of document.querySelectorAll("style"))
+      style.textContent = adaptStyles(style.textContent);
     for (const element of document.querySelectorAll("[style]")) {
       element.setAttribute("style", adaptStyles(element.getAttribute("style") ?? ""));
     }

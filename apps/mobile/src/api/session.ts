@@ -92,8 +92,12 @@ export const signOutAtom = atom(null, async (get, set, reference: AccountReferen
     accounts: accounts.filter(({ id }) => id !== reference.accountId),
   }));
   get(connectionsAtom).delete(connection.key);
+  const bookRemoval = get(platformAtom).files.removeDirectory(connection.key);
   // Signing out must work offline, so a failed revocation isn't an error.
-  await Promise.all([Promise.allSettled([revocation, Image.clearDiskCache()]), connection.destroy()]);
+  await Promise.all([
+    Promise.allSettled([revocation, bookRemoval, Image.clearDiskCache()]),
+    connection.destroy(),
+  ]);
 });
 
 /** The active account's connection. A screen that is closing after a sign-out keeps its last one. */

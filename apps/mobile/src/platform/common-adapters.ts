@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { AccessibilityInfo, Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
+import { files } from "./files";
 import { network } from "./network";
 import { createSqliteStorage, secureStorage } from "./storage";
 import type { PlatformAdapters } from "./types";
@@ -20,6 +21,7 @@ export const commonAdapters = {
   secureStorage,
   durableStorage: createSqliteStorage("durable.db"),
   cacheStorage: createSqliteStorage("cache.db"),
+  files,
   network,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   video: { useVideoPlayer, VideoView },

@@ -4,6 +4,7 @@ import { Dimensions } from "react-native";
 import { commonAdapters } from "./common-adapters";
 import { NativeWebView } from "./native-web-view";
 import type { Haptics, Orientation, PlatformAdapters } from "./types";
+import { unzip } from "./zip";
 
 const TABLET_MINIMUM_SIDE = 600;
 
@@ -34,6 +35,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     hasNativeSheets: true,
     haptics,
     orientation,
+    unzip,
     WebView: NativeWebView,
   };
 }

@@ -12,6 +12,7 @@ export function createTelevisionAdapters(): PlatformAdapters {
     durableStorage: Platform.OS === "ios" ? userDefaultsStorage : commonAdapters.durableStorage,
     haptics: inertHaptics,
     orientation: inertOrientation,
+    unzip: null,
     WebView: null,
   };
 }

@@ -46,6 +46,26 @@ export interface Video {
   VideoView: ComponentType<VideoViewProps>;
 }
 
+/**
+ * The cache of books and comics, which the system may purge. Paths are relative to it and start with
+ * `Connection.key`, so that key is the directory of everything that one account has cached.
+ */
+export interface Files {
+  exists: (path: string) => Promise<boolean>;
+  /** The file appears only once it is complete. Rejects on a status other than 2xx. */
+  download: (url: string, path: string, signal: AbortSignal) => Promise<void>;
+  readBase64: (path: string) => Promise<string>;
+  /** URIs that an image can load, sorted by file name. Empty when the directory doesn't exist. */
+  listUris: (directoryPath: string) => Promise<string[]>;
+  getSizeBytes: (directoryPath: string) => Promise<number>;
+  removeDirectory: (directoryPath: string) => Promise<void>;
+  /** Reads a file that is bundled with the app. */
+  readAssetText: (assetId: number) => Promise<string>;
+}
+
+/** Replaces an archive in `Files` with a directory of its entries, which appears only once it is complete. */
+export type Unzip = (archivePath: string, directoryPath: string) => Promise<void>;
+
 export interface WebViewHandle {
   /** Dispatches a `message` event that a capturing listener on the page's `window` receives. */
   postMessage: (message: string) => void;
@@ -87,6 +107,9 @@ export interface PlatformAdapters {
   orientation: Orientation;
   isScreenReaderEnabled: () => Promise<boolean>;
   video: Video;
+  files: Files;
+  /** Null on a television. */
+  unzip: Unzip | null;
   /** Fills its parent. Null on a television. */
   WebView: ComponentType<WebViewProps> | null;
 }

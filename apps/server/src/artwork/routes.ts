@@ -33,18 +33,23 @@ const getArtworkStatement = prepareOnce((database) =>
     .prepare("artwork_of_item"),
 );
 
-export async function sendRendition(context: ServerContext, reply: FastifyReply, row: Artwork, width: number): Promise<FastifyReply> {
-      const rendition = getRendition(context.settings.dataDirectory, row, width);
-      const bytes = await readFile(rendition.path)
-        .catch(() => createRendition(context, row, rendition))
-        .catch((error: unknown) => {
-          reply.log.warn({ err: error, path: row.source.path }, "Can't decode artwork");
-          throw new HttpError(422, "unreadable_file", "This image can't be opened");
-        });
-      return reply
-        .type(rendition.contentType)
-        .header("cache-control", "private, max-age=31536000, immutable")
-        .send(bytes);
+export async function sendRendition(
+  context: ServerContext,
+  reply: FastifyReply,
+  row: Artwork,
+  width: number,
+): Promise<FastifyReply> {
+  const rendition = getRendition(context.settings.dataDirectory, row, width);
+  const bytes = await readFile(rendition.path)
+    .catch(() => createRendition(context, row, rendition))
+    .catch((error: unknown) => {
+      reply.log.warn({ err: error, path: row.source.path }, "Can't decode artwork");
+      throw new HttpError(422, "unreadable_file", "This image can't be opened");
+    });
+  return reply
+    .type(rendition.contentType)
+    .header("cache-control", "private, max-age=31536000, immutable")
+    .send(bytes);
 }
 
 export function registerArtworkRoutes(app: App, context: ServerContext): void {

@@ -48,7 +48,12 @@ export function registerGalleryRoutes(app: App, context: ServerContext): void {
         .from(items)
         .innerJoin(artwork, eq(artwork.id, params.artworkId))
         // The expression is that of the `items_by_artwork` index.
-        .where(and(sql`coalesce(${items.artworkId}, ${items.backdropId}) = ${params.artworkId}`, isPhotoOfGallery(login.account, params.id)))
+        .where(
+          and(
+            sql`coalesce(${items.artworkId}, ${items.backdropId}) = ${params.artworkId}`,
+            isPhotoOfGallery(login.account, params.id),
+          ),
+        )
         .limit(1);
       if (!row) throw createNotFoundError("photo");
       return sendRendition(context, reply, row, query.width);

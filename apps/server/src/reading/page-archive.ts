@@ -47,9 +47,15 @@ async function convertRar(rarPath: string, cacheDirectory: string, outputPath: s
   await mkdir(cacheDirectory, { recursive: true });
   const temporaryDirectory = await mkdtemp(join(cacheDirectory, "unpacking-"));
   try {
-    await extractRarEntries(rarPath, pages.map(({ name }) => name), temporaryDirectory);
+    await extractRarEntries(
+      rarPath,
+      pages.map(({ name }) => name),
+      temporaryDirectory,
+    );
     const temporaryPath = join(temporaryDirectory, "pages.cbz");
-    const archive = createPageArchive(pages, (_page, index) => readFile(join(temporaryDirectory, String(index))));
+    const archive = createPageArchive(pages, (_page, index) =>
+      readFile(join(temporaryDirectory, String(index))),
+    );
     await pipeline(archive, createWriteStream(temporaryPath));
     await rename(temporaryPath, outputPath);
   } finally {
@@ -83,7 +89,8 @@ export const deleteUnusedComicsJob: Job<undefined> = {
     await mkdir(cacheDirectory, { recursive: true });
     for (const name of await readdir(cacheDirectory)) {
       const path = join(cacheDirectory, name);
-      if ((await stat(path)).atimeMs < Date.now() - UNUSED_LIFETIME_MS) await rm(path, { recursive: true, force: true });
+      if ((await stat(path)).atimeMs < Date.now() - UNUSED_LIFETIME_MS)
+        await rm(path, { recursive: true, force: true });
     }
   },
 };

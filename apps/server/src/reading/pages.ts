@@ -34,7 +34,11 @@ export async function readComicPageImage(path: string, index: number, width: num
   });
   const original = await readImage(bytes);
   const size = { width: Math.min(width, MAXIMUM_WIDTH), height: MAXIMUM_HEIGHT };
-  if (PASS_THROUGH_FORMATS.includes(original.format) && original.width <= size.width && original.height <= size.height) {
+  if (
+    PASS_THROUGH_FORMATS.includes(original.format) &&
+    original.width <= size.width &&
+    original.height <= size.height
+  ) {
     return { bytes, contentType: `image/${original.format}` };
   }
   const image = (await openImage(bytes)).resize({ ...size, fit: "inside", withoutEnlargement: true });
@@ -53,7 +57,10 @@ export async function describePages(file: MediaFileRow): Promise<{ count: number
   if (file.container === "pdf") {
     const { pageCount } = await readPdf(path);
     const image = renderPdfPage(path, Math.min(1, pageCount - 1), MEASURING_WIDTH);
-    return { count: pageCount, aspectRatio: await calculateAspectRatio(image.then((page) => page.metadata())) };
+    return {
+      count: pageCount,
+      aspectRatio: await calculateAspectRatio(image.then((page) => page.metadata())),
+    };
   }
   return withArchive(path, async (archive) => {
     const pages = listComicPages(archive);
@@ -62,7 +69,9 @@ export async function describePages(file: MediaFileRow): Promise<{ count: number
     const canMeasure = page && archive.format === "zip";
     return {
       count: pages.length,
-      aspectRatio: canMeasure ? await calculateAspectRatio(archive.readEntry(page).then(readImage)) : DEFAULT_ASPECT_RATIO,
+      aspectRatio: canMeasure
+        ? await calculateAspectRatio(archive.readEntry(page).then(readImage))
+        : DEFAULT_ASPECT_RATIO,
     };
   });
 }

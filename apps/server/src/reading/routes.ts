@@ -58,11 +58,15 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
 
   app.get(
     "/api/items/:id/reading",
-    { config: { access: "member" }, schema: { params: idParamsSchema, response: { 200: readingManifestSchema } } },
+    {
+      config: { access: "member" },
+      schema: { params: idParamsSchema, response: { 200: readingManifestSchema } },
+    },
     (request) =>
       withPublication(request, async (file, { id }) => {
         const revision = getFileRevision(file);
-        const createUrl = (path: string): string => createSignedUrl(request.login, `/api/items/${id}/${path}`);
+        const createUrl = (path: string): string =>
+          createSignedUrl(request.login, `/api/items/${id}/${path}`);
         const urlTemplate = `${createUrl("pages/{index}")}&revision=${revision}`;
         return {
           revision,
@@ -72,25 +76,33 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
       }),
   );
 
-  app.get("/api/items/:id/file", { config: { access: "signed" }, schema: { params: idParamsSchema } }, (request, reply) =>
-    withPublication(request, async (file) =>
-      sendFile(reply, await getReadablePath(settings, file), {
-        contentType: CONTENT_TYPES[file.container ?? ""] ?? COMIC_CONTENT_TYPE,
-      }),
-    ),
+  app.get(
+    "/api/items/:id/file",
+    { config: { access: "signed" }, schema: { params: idParamsSchema } },
+    (request, reply) =>
+      withPublication(request, async (file) =>
+        sendFile(reply, await getReadablePath(settings, file), {
+          contentType: CONTENT_TYPES[file.container ?? ""] ?? COMIC_CONTENT_TYPE,
+        }),
+      ),
   );
 
   // A comic's own entry names may be in an encoding that a phone can't unpack, so these are renamed.
-  app.get("/api/items/:id/pages", { config: { access: "signed" }, schema: { params: idParamsSchema } }, (request, reply) =>
-    withPublication(request, async (file) => {
-      if (!isComic(file)) throw createNotFoundError("comic");
-      await withArchive(await getReadablePath(settings, file), async (archive) => {
-        void reply.type(COMIC_CONTENT_TYPE).send(createPageArchive(listComicPages(archive), archive.readEntry));
-        // The archive stays open until the response ends, or the client leaves.
-        await Promise.allSettled([finished(reply.raw)]);
-      });
-      return reply;
-    }),
+  app.get(
+    "/api/items/:id/pages",
+    { config: { access: "signed" }, schema: { params: idParamsSchema } },
+    (request, reply) =>
+      withPublication(request, async (file) => {
+        if (!isComic(file)) throw createNotFoundError("comic");
+        await withArchive(await getReadablePath(settings, file), async (archive) => {
+          void reply
+            .type(COMIC_CONTENT_TYPE)
+            .send(createPageArchive(listComicPages(archive), archive.readEntry));
+          // The archive stays open until the response ends, or the client leaves.
+          await Promise.allSettled([finished(reply.raw)]);
+        });
+        return reply;
+      }),
   );
 
   app.get(
@@ -101,7 +113,11 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
         const { params, query } = request;
         assertPageExists(item, params.index);
         const readPage = isComic(file) ? readComicPageImage : renderPdfPageImage;
-        const { bytes, contentType } = await readPage(await getReadablePath(settings, file), params.index, query.width);
+        const { bytes, contentType } = await readPage(
+          await getReadablePath(settings, file),
+          params.index,
+          query.width,
+        );
         const isImmutable = query.revision === getFileRevision(file);
         return reply
           .type(contentType)
@@ -116,7 +132,9 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
     (request) =>
       withPublication(request, async (file, item) => {
         assertPageExists(item, request.params.index);
-        return { text: isComic(file) ? "" : await readPdfPageText(getAbsolutePath(file), request.params.index) };
+        return {
+          text: isComic(file) ? "" : await readPdfPageText(getAbsolutePath(file), request.params.index),
+        };
       }),
   );
 }

@@ -3,6 +3,7 @@ import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobil
 import { useVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
+import { browserFiles, unzipBrowserFile } from "./browser-files";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
@@ -44,6 +45,8 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
     video: { useVideoPlayer, VideoView: BrowserVideoView },
+    files: browserFiles,
+    unzip: device.formFactor === "tv" ? null : unzipBrowserFile,
     WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }

@@ -27,7 +27,7 @@ export function getItemHref({ id, kind, parentId, seriesId }: Item): Href {
     case "gallery":
       return `/gallery/${id}`;
     case "image":
-      return `/gallery/${parentId}?imageId=${id}`;
+      return `/photos/${parentId}?imageId=${id}`;
     case "season":
       return `/item/${seriesId}?seasonId=${id}`;
     default:

@@ -1,0 +1,156 @@
+import type { Item } from "@mantel/contract/items";
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Images from "lucide-react-native/icons/images";
+import { useEffect, useMemo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useItemPages } from "../../api/items";
+import { usePhotoList } from "../../api/reading";
+import { IconButton } from "../../ui/button";
+import { useBottomInset, useLayout, type FormFactor } from "../../ui/layout";
+import { Pressable } from "../../ui/pressable";
+import { BackButton, Screen, ScreenHeader } from "../../ui/screen";
+import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
+import { EmptyState } from "../../ui/state-view";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+import { TOP_BAR_HEIGHT, TopBar, useScrollThreshold } from "../../ui/top-bar";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CardRow } from "../cards/card-row";
+import { ItemCard } from "../cards/item-card";
+import { useItemNavigation } from "../cards/item-navigation";
+import { formatCount, joinFacts, KIND_NOUNS } from "../cards/item-text";
+import type { DetailProps } from "../item-detail/detail-loader";
+import { QueryError } from "../shell/query-error";
+import { justifyRows, type JustifiedRow } from "./justified-rows";
+import { PhotoImage, type Photo } from "./photo-image";
+
+const GAP = 2;
+const ROW_HEIGHTS: Record<FormFactor, number> = { phone: 160, tablet: 200, television: 140 };
+
+function PhotoRow({
+  row,
+  galleryId,
+  urlTemplate,
+}: {
+  row: JustifiedRow<Photo>;
+  galleryId: string;
+  urlTemplate: string;
+}): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      {row.tiles.map(({ photo, width }, columnIndex) => (
+        // Keyed by column, so that a recycled row reuses its views.
+        <Pressable
+          key={columnIndex}
+          role="button"
+          label={photo.title}
+          focusRadius={0}
+          onPress={() => router.push(`/photos/${galleryId}?imageId=${photo.id}`)}
+          onLongPress={() => router.push(`/item-actions/${photo.id}`)}
+        >
+          <PhotoImage
+            photo={photo}
+            urlTemplate={urlTemplate}
+            displayWidth={Math.max(width, row.height * photo.aspectRatio)}
+            style={{ width, height: row.height, backgroundColor: colors.surfaceRaised }}
+          />
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+function useNestedGalleries(parentId: string): Item[] | undefined {
+  const { data, error, loadMore } = useItemPages({ parentId, kind: "gallery" });
+  useEffect(() => {
+    if (!error) loadMore();
+  }, [error, loadMore]);
+  return data;
+}
+
+export function GalleryScreen({ item }: DetailProps): ReactNode {
+  const { width, formFactor } = useLayout();
+  const { top } = useSafeAreaInsets();
+  const { openItemActions } = useItemNavigation();
+  const [isScrolled, handleScroll] = useScrollThreshold(TOP_BAR_HEIGHT);
+  const { data: photoList, error, refresh } = usePhotoList(item.id, item.childCount);
+  const galleries = useNestedGalleries(item.id);
+  const targetHeight = ROW_HEIGHTS[formFactor];
+  const rows = useMemo(
+    () => justifyRows(photoList?.photos ?? [], { width, targetHeight, gap: GAP }),
+    [photoList, width, targetHeight],
+  );
+  const photoCount = photoList?.photos.length ?? item.childCount;
+  const subtitle = joinFacts(
+    item.year,
+    photoCount > 0 && formatCount(photoCount, KIND_NOUNS.image),
+    galleries && galleries.length > 0 && formatCount(galleries.length, KIND_NOUNS.gallery),
+  );
+
+  function renderEmptyState(): ReactNode {
+    if (error) return <QueryError error={error} subject="these photos" onRetry={refresh} />;
+    if (photoList && galleries?.length === 0) {
+      return (
+        <EmptyState
+          icon={Images}
+          title="No photos here"
+          message="Photos added to this folder appear after the next scan."
+        />
+      );
+    }
+    return (
+      !photoList && (
+        <SkeletonGroup style={styles.skeleton}>
+          {[0, 1, 2].map((index) => (
+            <Skeleton key={index} height={targetHeight} radius={0} />
+          ))}
+        </SkeletonGroup>
+      )
+    );
+  }
+
+  return (
+    <Screen isFullBleed>
+      <TopBar isOpaque={isScrolled} isOverArtwork={false} paddingHorizontal={14}>
+        <BackButton />
+        {isScrolled && (
+          <Text variant="button" numberOfLines={1} style={styles.barTitle}>
+            {item.title}
+          </Text>
+        )}
+        <IconButton label="More" icon={Ellipsis} onPress={() => openItemActions(item, "detail")} />
+      </TopBar>
+      <FlashList
+        data={rows}
+        onScroll={handleScroll}
+        renderItem={({ item: row }) => (
+          <PhotoRow row={row} galleryId={item.id} urlTemplate={photoList?.urlTemplate ?? ""} />
+        )}
+        contentContainerStyle={{ paddingBottom: useBottomInset() }}
+        ListEmptyComponent={<>{renderEmptyState()}</>}
+        ListHeaderComponent={
+          <View style={[styles.header, { paddingTop: top + TOP_BAR_HEIGHT - spacing.sm }]}>
+            <ScreenHeader title={item.title} subtitle={subtitle} />
+            <CardRow
+              title="Galleries"
+              entries={galleries ?? []}
+              shape="square"
+              renderCard={(gallery, cardWidth) => <ItemCard item={gallery} width={cardWidth} />}
+            />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.lg },
+  barTitle: { flexShrink: 1 },
+  row: { flexDirection: "row", gap: GAP, paddingBottom: GAP },
+  skeleton: { gap: GAP },
+});

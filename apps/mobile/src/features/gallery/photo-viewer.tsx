@@ -1,0 +1,136 @@
+import type { PhotoList } from "@mantel/contract/reading";
+import { router } from "expo-router";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { hasStatus } from "../../api/errors";
+import { useItem } from "../../api/items";
+import { usePhotoList } from "../../api/reading";
+import { IconButton } from "../../ui/button";
+import { useLayout } from "../../ui/layout";
+import { goBack } from "../../ui/navigation";
+import { ThemeProvider } from "../../ui/theme";
+import { ReaderFooter, ReaderHeader, ReaderSurface, VIEWER_BACKGROUND } from "../reader/reader-chrome";
+import { StateScreen } from "../reader/reader-states";
+import { ZoomPager } from "../reader/zoom-pager";
+import { NotFoundScreen } from "../shell/not-found-screen";
+import { QueryError } from "../shell/query-error";
+import { Filmstrip } from "./filmstrip";
+import { PhotoImage, type Photo } from "./photo-image";
+
+const CLOSE_DISTANCE = 110;
+/** The resolution of a zoomed photo, as a multiple of its fitted size. */
+const ZOOMED_SCALE = 4;
+
+export function PhotoViewerScreen({
+  galleryId,
+  imageId,
+}: {
+  galleryId: string;
+  imageId?: string;
+}): ReactNode {
+  const { data: gallery } = useItem(galleryId);
+  const { data: photoList, error, refresh } = usePhotoList(galleryId, gallery?.childCount);
+  if (hasStatus(error, 404) || photoList?.photos.length === 0) return <NotFoundScreen />;
+  return (
+    <ThemeProvider name="dark">
+      {photoList ? (
+        <PhotoViewer title={gallery?.title ?? ""} photoList={photoList} initialPhotoId={imageId} />
+      ) : (
+        <StateScreen>
+          {error && <QueryError error={error} subject="these photos" onRetry={refresh} />}
+        </StateScreen>
+      )}
+    </ThemeProvider>
+  );
+}
+
+interface PhotoViewerProps {
+  title: string;
+  photoList: PhotoList;
+  initialPhotoId: string | undefined;
+}
+
+function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): ReactNode {
+  const { photos, urlTemplate } = photoList;
+  const { width, height } = useLayout();
+  // The ID, not the index, so that a refreshed list keeps showing the same photo.
+  const [photoId, setPhotoId] = useState(initialPhotoId);
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const isClosing = useSharedValue(false);
+  const index = Math.max(
+    0,
+    photos.findIndex(({ id }) => id === photoId),
+  );
+
+  /** Does nothing past either end. */
+  function showPhoto(photoIndex: number): void {
+    setPhotoId(photos[photoIndex]?.id ?? photoId);
+  }
+
+  function closeAfterPull({ translateY, released }: { translateY: number; released: boolean }): void {
+    "worklet";
+    if (!released || translateY < CLOSE_DISTANCE || isClosing.get()) return;
+    isClosing.set(true);
+    scheduleOnRN(goBack);
+  }
+
+  function renderPhoto(photo: Photo, isZoomed: boolean): ReactElement {
+    const photoWidth = Math.min(width, height * photo.aspectRatio);
+    const imageProps = { photo, urlTemplate, style: StyleSheet.absoluteFill };
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={photo.title}
+        aria-hidden={photo !== photos[index]}
+        style={{ width: photoWidth, height: photoWidth / photo.aspectRatio }}
+      >
+        <PhotoImage {...imageProps} displayWidth={photoWidth} />
+        {isZoomed && (
+          <PhotoImage
+            {...imageProps}
+            displayWidth={photoWidth * ZOOMED_SCALE}
+            hasPlaceholder={false}
+            allowDownscaling={false}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <ReaderSurface backgroundColor={VIEWER_BACKGROUND}>
+      <ZoomPager
+        slides={photos}
+        index={index}
+        renderSlide={renderPhoto}
+        onIndexChange={showPhoto}
+        onTap={() => setAreControlsVisible(!areControlsVisible)}
+        onVerticalPull={closeAfterPull}
+      />
+      {areControlsVisible && (
+        <>
+          <ReaderHeader
+            isOverImage
+            title={title}
+            subtitle={`${index + 1} of ${photos.length}`}
+            actionCount={1}
+          >
+            <IconButton
+              label="More"
+              icon={Ellipsis}
+              variant="plain"
+              onPress={() => router.push(`/item-actions/${photos[index]?.id}`)}
+            />
+          </ReaderHeader>
+          <ReaderFooter isOverImage>
+            <Filmstrip photoList={photoList} index={index} onSelect={showPhoto} />
+          </ReaderFooter>
+        </>
+      )}
+    </ReaderSurface>
+  );
+}

@@ -1,0 +1,147 @@
+import type { ItemDetail } from "@mantel/contract/items";
+import { router } from "expo-router";
+import ALargeSmall from "lucide-react-native/icons/a-large-small";
+import List from "lucide-react-native/icons/list";
+import Search from "lucide-react-native/icons/search";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../../../ui/button";
+import { Pressable } from "../../../ui/pressable";
+import { Text } from "../../../ui/text";
+import { COMPACT_FONT_SCALE, spacing } from "../../../ui/tokens";
+import { formatCount, joinFacts } from "../../cards/item-text";
+import { HEADER_HEIGHT, PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
+import type { EpubPage } from "./use-epub-page";
+
+export const RUNNING_FOOTER_HEIGHT = 30;
+
+interface EpubControlsProps {
+  item: ItemDetail;
+  page: EpubPage;
+  action: ReactNode;
+}
+
+function formatPercent(percent: number): string {
+  return `${Math.floor(percent)}%`;
+}
+
+function formatRemainingPages({ events: { located } }: EpubPage): string {
+  if (!located) return "";
+  if (located.position.percent === 100) return "The end";
+  if (located.position.chapterIndex === null) return "";
+  const pageCount = located.remainingPageCount;
+  return pageCount === 0
+    ? "Last page in chapter"
+    : `${formatCount(pageCount, ["page", "pages"])} left in chapter`;
+}
+
+export function EpubControls({ item, page, action }: EpubControlsProps): ReactNode {
+  const { opened, located } = page.events;
+
+  function describePercent(percent: number, isPreview: boolean): [string, string] {
+    const chapterIndex = isPreview
+      ? opened?.chapterPercents.findLastIndex((chapterPercent) => chapterPercent <= percent)
+      : located?.position.chapterIndex;
+    const chapterTitle = item.chapters[chapterIndex ?? -1]?.title;
+    return [joinFacts(formatPercent(percent), chapterTitle), isPreview ? "" : formatRemainingPages(page)];
+  }
+
+  return (
+    <>
+      <ReaderHeader title={item.title} actionCount={3}>
+        {opened && (
+          <>
+            <IconButton
+              label="Search in book"
+              icon={Search}
+              iconSize={19}
+              variant="plain"
+              onPress={() => router.push("/reader-search")}
+            />
+            {item.chapters.length > 0 && (
+              <IconButton
+                label="Contents"
+                icon={List}
+                variant="plain"
+                onPress={() => router.push("/reader-contents")}
+              />
+            )}
+            <IconButton
+              label="Reading settings"
+              icon={ALargeSmall}
+              iconSize={24}
+              variant="plain"
+              onPress={() => router.push("/reader-text-settings")}
+            />
+          </>
+        )}
+      </ReaderHeader>
+      {opened && located && (
+        <ReaderFooter>
+          <PositionSlider
+            label="Position in book"
+            value={located.position.percent}
+            maximum={100}
+            isRightToLeft={opened.isRightToLeft}
+            describeValue={describePercent}
+            onCommit={(percent) => page.goTo({ percent })}
+          >
+            {action}
+          </PositionSlider>
+        </ReaderFooter>
+      )}
+    </>
+  );
+}
+
+/** What stays on the page while the controls are hidden. A screen reader turns pages through its actions. */
+export function RunningHeads({
+  item,
+  page,
+  onPress,
+}: Omit<EpubControlsProps, "action"> & { onPress: () => void }): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const position = page.events.located?.position;
+  const textProps = {
+    variant: "caption",
+    color: "textTertiary",
+    numberOfLines: 1,
+    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+  } as const;
+  return (
+    <>
+      <Pressable
+        role="button"
+        label="Show controls"
+        onPress={onPress}
+        accessibilityActions={[
+          { name: "nextPage", label: "Next page" },
+          { name: "previousPage", label: "Previous page" },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          page.turnPage(nativeEvent.actionName === "nextPage" ? 1 : -1)
+        }
+        style={[styles.line, { top, height: HEADER_HEIGHT }]}
+      >
+        <Text {...textProps}>{item.chapters[position?.chapterIndex ?? -1]?.title ?? item.title}</Text>
+      </Pressable>
+      <View style={[styles.line, { bottom, height: RUNNING_FOOTER_HEIGHT }]}>
+        <Text {...textProps} tabular>
+          {position && joinFacts(formatPercent(position.percent), formatRemainingPages(page))}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: spacing.huge,
+  },
+});

@@ -1,0 +1,190 @@
+import type { ReadingManifest } from "@mantel/contract/reading";
+import type { BookPosition, PageEvent } from "@mantel/epub-view/messages";
+import { router } from "expo-router";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import X from "lucide-react-native/icons/x";
+import { useMemo, useState, type ComponentType, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePlatform } from "../../../platform/context";
+import type { WebViewProps } from "../../../platform/types";
+import { Button, IconButton } from "../../../ui/button";
+import { themes } from "../../../ui/palettes";
+import { Screen } from "../../../ui/screen";
+import { EmptyState, ErrorState } from "../../../ui/state-view";
+import { ThemeProvider } from "../../../ui/theme";
+import { AdoptionNotice } from "../../progress/adoption-notice";
+import { usePublishReader, type ActiveReader } from "../active-reader";
+import { READER_THEME_NAMES } from "../preferences";
+import { HEADER_HEIGHT, NoticeArea, ReaderSurface } from "../reader-chrome";
+import { BACK_ACTION, PageSkeleton, StateScreen, UnreadableScreen } from "../reader-states";
+import type { ReaderProps } from "../use-reading-progress";
+import { EpubControls, RUNNING_FOOTER_HEIGHT, RunningHeads } from "./epub-controls";
+import { useEpubPage } from "./use-epub-page";
+import { useEpubSource } from "./use-epub-source";
+import { useTextSettings } from "./use-text-settings";
+
+type EpubReaderProps = ReaderProps & { manifest: ReadingManifest };
+
+/** The book's documents are blob: frames; nothing else may load. */
+function isPageUrl(url: string): boolean {
+  return /^(blob|about):/.test(url);
+}
+
+export function EpubReader(props: EpubReaderProps): ReactNode {
+  const { WebView } = usePlatform();
+  const [attemptCount, setAttemptCount] = useState(0);
+  if (!WebView) {
+    return (
+      <Screen>
+        <EmptyState
+          icon={Smartphone}
+          title="Read it on a phone or tablet"
+          message="Open Mantel there, and this book will be waiting."
+          action={BACK_ACTION}
+        />
+      </Screen>
+    );
+  }
+  // After a restart, as when the system has ended the WebView's process, the stored position applies.
+  const startProps = attemptCount > 0 && { fromStart: false, chapterIndex: undefined };
+  return (
+    <EpubView
+      key={attemptCount}
+      {...props}
+      {...startProps}
+      WebView={WebView}
+      onRestart={() => setAttemptCount(attemptCount + 1)}
+    />
+  );
+}
+
+function EpubView({
+  manifest,
+  WebView,
+  onRestart,
+  ...props
+}: EpubReaderProps & { WebView: ComponentType<WebViewProps>; onRestart: () => void }): ReactNode {
+  const { item } = props;
+  const insets = useSafeAreaInsets();
+  const { settings, theme } = useTextSettings();
+  const themeName = READER_THEME_NAMES[theme];
+  const { background, text, accent } = themes[themeName].colors;
+  const appearance = useMemo(
+    () => ({ ...settings, colors: { background, text, accent } }),
+    [settings, background, text, accent],
+  );
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const [linkOrigins, setLinkOrigins] = useState<BookPosition[]>([]);
+  const [hasWebViewFailed, setHasWebViewFailed] = useState(false);
+  const source = useEpubSource(item.id, manifest);
+
+  function handleEvent(event: PageEvent): void {
+    if (event.type === "centerTapped") setAreControlsVisible((isVisible) => !isVisible);
+    if (event.type === "pageTurned") setAreControlsVisible(false);
+    if (event.type === "linkFollowed") setLinkOrigins((origins) => [...origins, event.origin]);
+    if (event.type === "externalLinkTapped")
+      router.push({ pathname: "/reader-link", params: { url: event.url } });
+  }
+
+  const page = useEpubPage(props, source === "failed" ? null : source, appearance, handleEvent);
+  const { goTo, search } = page;
+  const { opened, located, searched, failed } = page.events;
+  const chapterIndex = located?.position.chapterIndex ?? null;
+  const reader = useMemo<ActiveReader>(
+    () => ({
+      item,
+      themeName,
+      chapterIndex,
+      chapterLabels: opened?.chapterPercents.map((percent) => `${Math.floor(percent)}%`) ?? [],
+      goToChapter: (index) => goTo({ chapterIndex: index, percent: 0 }),
+      search: {
+        result: searched ?? null,
+        start: search,
+        goToMatch: ({ percent }) => goTo({ percent }, { shouldHighlight: true }),
+      },
+    }),
+    [item, themeName, chapterIndex, opened, searched, goTo, search],
+  );
+  usePublishReader(reader);
+
+  if (failed) return <UnreadableScreen />;
+  if (source === "failed" || hasWebViewFailed) {
+    return (
+      <StateScreen>
+        <ErrorState
+          icon={CloudOff}
+          title="This book didn’t load"
+          message="Check your connection, and that this device has free space."
+          onRetry={onRestart}
+        />
+      </StateScreen>
+    );
+  }
+
+  const linkOrigin = linkOrigins.at(-1);
+  return (
+    <ThemeProvider name={themeName}>
+      <ReaderSurface backgroundColor={background}>
+        <View
+          style={[
+            styles.page,
+            { marginTop: insets.top + HEADER_HEIGHT, marginBottom: insets.bottom + RUNNING_FOOTER_HEIGHT },
+          ]}
+        >
+          {source && (
+            <WebView
+              ref={page.webViewRef}
+              source={source.page}
+              accessibilityLabel={item.title}
+              backgroundColor={background}
+              shouldNavigate={isPageUrl}
+              onMessage={page.handleMessage}
+              onError={opened ? onRestart : () => setHasWebViewFailed(true)}
+            />
+          )}
+          {!opened && (
+            <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]}>
+              <PageSkeleton />
+            </View>
+          )}
+        </View>
+        {areControlsVisible ? (
+          <EpubControls item={item} page={page} action={reader.action} />
+        ) : (
+          <RunningHeads item={item} page={page} onPress={() => setAreControlsVisible(true)} />
+        )}
+        {linkOrigin && (
+          <View style={[styles.returnRow, { bottom: insets.bottom + 72 }]}>
+            <Button
+              label="Back to where you were"
+              icon={Undo2}
+              size="medium"
+              onPress={() => {
+                goTo(linkOrigin);
+                setLinkOrigins(linkOrigins.slice(0, -1));
+              }}
+            />
+            <IconButton
+              label="Stay here"
+              icon={X}
+              iconSize={18}
+              variant="primary"
+              onPress={() => setLinkOrigins([])}
+            />
+          </View>
+        )}
+        <NoticeArea>
+          {page.progressHandle && <AdoptionNotice item={item} handle={page.progressHandle} />}
+        </NoticeArea>
+      </ReaderSurface>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  returnRow: { position: "absolute", alignSelf: "center", flexDirection: "row", gap: 6 },
+});

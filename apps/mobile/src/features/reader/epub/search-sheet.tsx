@@ -1,0 +1,72 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { Divider } from "../../../ui/list";
+import { goBack } from "../../../ui/navigation";
+import { Pressable } from "../../../ui/pressable";
+import { SearchField, useSearchQuery } from "../../../ui/search-field";
+import { Sheet } from "../../../ui/sheet";
+import { Text } from "../../../ui/text";
+import { spacing } from "../../../ui/tokens";
+import { formatCount, joinFacts } from "../../cards/item-text";
+import type { SearchResult } from "../active-reader";
+import type { ReaderSheetProps } from "../reader-sheet-frame";
+
+function summarizeResult({ query, matches, hasMore }: SearchResult): string {
+  if (matches.length === 0) return `Nothing in this book matches “${query}”.`;
+  return hasMore ? `The first ${matches.length} matches` : formatCount(matches.length, ["match", "matches"]);
+}
+
+export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): ReactNode {
+  const [text, setText] = useState(search?.result?.query ?? "");
+  const query = useSearchQuery(text);
+  const startSearch = search?.start;
+  const result = search?.result?.query ? search.result : null;
+  useEffect(() => startSearch?.(query), [query, startSearch]);
+
+  return (
+    <Sheet title="Search" hasOwnList>
+      <SearchField label="Word or phrase" value={text} onChange={setText} autoFocus={!result} />
+      <FlatList
+        data={result?.matches}
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <Text role="status" variant="footnote" color="textSecondary" style={styles.summary}>
+            {result ? summarizeResult(result) : `Find a name, a word or a line in ${item.title}.`}
+          </Text>
+        }
+        renderItem={({ item: match }) => (
+          <Pressable
+            role="button"
+            label={match.textBefore + match.text + match.textAfter}
+            onPress={() => {
+              search?.goToMatch(match);
+              goBack();
+            }}
+            style={styles.match}
+          >
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {joinFacts(`${Math.floor(match.percent)}%`, item.chapters[match.chapterIndex ?? -1]?.title)}
+            </Text>
+            <Text numberOfLines={2}>
+              {match.textBefore}
+              <Text weight="semibold" color="accent">
+                {match.text}
+              </Text>
+              {match.textAfter}
+            </Text>
+          </Pressable>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.xl },
+  summary: { paddingTop: spacing.md },
+  match: { gap: 2, paddingVertical: spacing.md },
+});

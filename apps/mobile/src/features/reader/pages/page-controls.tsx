@@ -1,0 +1,81 @@
+import type { ItemDetail } from "@mantel/contract/items";
+import { router } from "expo-router";
+import BookOpen from "lucide-react-native/icons/book-open";
+import List from "lucide-react-native/icons/list";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import type { ReactNode } from "react";
+import { Button, IconButton } from "../../../ui/button";
+import { formatCount } from "../../cards/item-text";
+import { PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
+
+interface PageControlsProps {
+  item: ItemDetail;
+  pageCount: number;
+  /** The one or two pages on the screen. */
+  pageIndexes: number[];
+  isRightToLeft: boolean;
+  action: ReactNode;
+  onSeek: (pageIndex: number) => void;
+}
+
+export function PageControls({
+  item,
+  pageCount,
+  pageIndexes,
+  isRightToLeft,
+  action,
+  onSeek,
+}: PageControlsProps): ReactNode {
+  const { nextItem } = item;
+  const lastIndex = pageIndexes.at(-1) ?? 0;
+
+  function describePage(pageIndex: number, isPreview: boolean): [string, string] {
+    const pageNumbers = (isPreview ? [pageIndex] : pageIndexes).map((index) => index + 1);
+    const remainingCount = pageCount - pageIndex - 1;
+    return [
+      `${pageNumbers.length > 1 ? "Pages" : "Page"} ${pageNumbers.join("–")} of ${pageCount}`,
+      remainingCount === 0 ? "The end" : `${formatCount(remainingCount, ["page", "pages"])} left`,
+    ];
+  }
+
+  return (
+    <>
+      <ReaderHeader isOverImage title={item.title} subtitle={item.format?.toUpperCase()} actionCount={2}>
+        {item.chapters.length > 0 && (
+          <IconButton
+            label="Contents"
+            icon={List}
+            variant="plain"
+            onPress={() => router.push("/reader-contents")}
+          />
+        )}
+        <IconButton
+          label="Reading settings"
+          icon={SlidersHorizontal}
+          variant="plain"
+          onPress={() => router.push("/reader-page-settings")}
+        />
+      </ReaderHeader>
+      <ReaderFooter isOverImage>
+        <PositionSlider
+          label="Page"
+          value={lastIndex}
+          maximum={pageCount - 1}
+          step={1}
+          isRightToLeft={isRightToLeft}
+          describeValue={describePage}
+          onCommit={onSeek}
+        >
+          {action}
+          {nextItem && lastIndex === pageCount - 1 && (
+            <Button
+              label={`Next: ${nextItem.title}`}
+              icon={BookOpen}
+              onPress={() => router.replace(`/read/${nextItem.id}`)}
+            />
+          )}
+        </PositionSlider>
+      </ReaderFooter>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { Image } from "expo-image";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useIsOffline } from "../../../api/reachability";
+import { usePageText } from "../../../api/reading";
+import { Icon } from "../../../ui/icon";
+import { Text } from "../../../ui/text";
+import { useTheme } from "../../../ui/theme";
+import { spacing } from "../../../ui/tokens";
+import type { GetPageSources } from "./use-page-sources";
+
+/** The resolution of a zoomed page, as a multiple of its fitted size. */
+const ZOOMED_SCALE = 3;
+
+/** What the paged and the scrolling view both need to draw pages. */
+export interface PageSet {
+  count: number;
+  getSources: GetPageSources;
+  getAspectRatio: (pageIndex: number) => number;
+  reportAspectRatio: (pageIndex: number, aspectRatio: number) => void;
+  /** Set for a PDF, whose pages have text for screen readers. */
+  textItemId: string | null;
+}
+
+interface PageImageProps {
+  pages: PageSet;
+  pageIndex: number;
+  width: number;
+  isCurrent: boolean;
+  isZoomed: boolean;
+}
+
+export function PageImage({ pages, pageIndex, width, isCurrent, isZoomed }: PageImageProps): ReactNode {
+  const isOffline = useIsOffline();
+  // A failure counts only until reachability changes, so the page loads again once the server is back.
+  const [failure, setFailure] = useState({ isOffline, uris: [] as (string | undefined)[] });
+  const failedUris = failure.isOffline === isOffline ? failure.uris : [];
+  const { colors } = useTheme();
+  const pageText = usePageText(isCurrent ? pages.textItemId : null, pageIndex);
+  const findSource = (displayWidth: number): ReturnType<GetPageSources>[number] | undefined =>
+    pages.getSources(pageIndex, displayWidth).find(({ uri }) => !failedUris.includes(uri));
+  const source = findSource(width);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={pageText ? `Page ${pageIndex + 1}. ${pageText}` : `Page ${pageIndex + 1}`}
+      aria-hidden={!isCurrent}
+      style={[
+        styles.page,
+        { width, height: width / pages.getAspectRatio(pageIndex), backgroundColor: colors.surface },
+      ]}
+    >
+      {source ? (
+        <>
+          <Text variant="title" color="textTertiary">
+            {pageIndex + 1}
+          </Text>
+          <Image
+            source={source}
+            contentFit="contain"
+            priority={isCurrent ? "high" : "low"}
+            onLoad={({ source: size }) => pages.reportAspectRatio(pageIndex, size.width / size.height)}
+            onError={() => setFailure({ isOffline, uris: [...failedUris, source.uri] })}
+            style={styles.image}
+          />
+          {isZoomed && (
+            <Image
+              source={findSource(width * ZOOMED_SCALE)}
+              contentFit="contain"
+              allowDownscaling={false}
+              style={styles.image}
+            />
+          )}
+        </>
+      ) : (
+        <>
+          <Icon icon={ImageOff} size={28} color="textTertiary" />
+          <Text color="textSecondary" align="center">
+            {isOffline ? "This page will load when you’re back online" : "This page didn’t load"}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { alignItems: "center", justifyContent: "center", gap: spacing.md },
+  image: { position: "absolute", width: "100%", height: "100%" },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { hasStatus } from "../../api/errors";
+import { useItem } from "../../api/items";
+import { useReadingManifest } from "../../api/reading";
+import { NotFoundScreen } from "../shell/not-found-screen";
+import { QueryError } from "../shell/query-error";
+import { EpubReader } from "./epub/epub-reader";
+import { PageReader } from "./pages/page-reader";
+import { PageSkeleton, StateScreen, UnreadableScreen } from "./reader-states";
+import type { ReaderProps } from "./use-reading-progress";
+
+export function ReaderScreen({
+  itemId,
+  ...props
+}: Omit<ReaderProps, "item"> & { itemId: string }): ReactNode {
+  const itemQuery = useItem(itemId);
+  const manifestQuery = useReadingManifest(itemId);
+  const { data: item } = itemQuery;
+  const { data: manifest } = manifestQuery;
+  const error = itemQuery.error ?? manifestQuery.error;
+
+  if (item?.unreadable || hasStatus(manifestQuery.error, 422)) return <UnreadableScreen />;
+  if (hasStatus(error, 404)) return <NotFoundScreen />;
+  if (!item || !manifest) {
+    const retry = (): unknown => Promise.all([itemQuery.refresh(), manifestQuery.refresh()]);
+    return (
+      <StateScreen>
+        {error ? <QueryError error={error} subject="this book" onRetry={retry} /> : <PageSkeleton />}
+      </StateScreen>
+    );
+  }
+  const key = `${item.id}/${manifest.revision}`;
+  return manifest.pages ? (
+    <PageReader key={key} {...props} item={item} manifest={manifest} pages={manifest.pages} />
+  ) : (
+    <EpubReader key={key} {...props} item={item} manifest={manifest} />
+  );
+}

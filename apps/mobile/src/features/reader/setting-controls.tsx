@@ -1,0 +1,30 @@
+import BookOpen from "lucide-react-native/icons/book-open";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { goBack } from "../../ui/navigation";
+import { SegmentedControl } from "../../ui/segmented-control";
+import { Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
+
+export const DONE_ACTION = { label: "Done", onPress: goBack };
+
+export const MODE_OPTIONS = [
+  { value: "paged", label: "Paged", icon: BookOpen },
+  { value: "scroll", label: "Scroll", icon: ScrollText },
+] as const;
+
+export function ChoiceSetting<Value extends string>(
+  props: Parameters<typeof SegmentedControl<Value>>[0],
+): ReactNode {
+  return (
+    <View style={styles.setting}>
+      <Text aria-hidden variant="overline" color="textSecondary">
+        {props.label}
+      </Text>
+      <SegmentedControl {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ setting: { gap: spacing.sm } });

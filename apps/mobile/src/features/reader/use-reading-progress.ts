@@ -1,0 +1,61 @@
+import type { ItemDetail } from "@mantel/contract/items";
+import { COMPLETED_PERCENT, type Position, type PositionInput } from "@mantel/contract/progress";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { START_POSITION } from "../progress/positions";
+import type { ProgressHandle } from "../progress/progress-handle";
+import { useProgressHandle } from "../progress/use-progress-handle";
+
+const WRITE_DELAY_MS = 5000;
+
+export interface ReaderProps {
+  item: ItemDetail;
+  fromStart: boolean;
+  /** Opens at this chapter instead of the stored position. */
+  chapterIndex: number | undefined;
+}
+
+interface ReadingProgress {
+  handle: ProgressHandle | null;
+  /** True once the server has been checked. `handle.position` is then the position to open at. */
+  isReady: boolean;
+  reportPosition: (position: PositionInput) => void;
+}
+
+/** A book that was marked done, or read to its last page, opens at its start. */
+function isFinished({ completed, percent }: Position): boolean {
+  return completed && (percent < COMPLETED_PERCENT || percent >= 100);
+}
+
+export function useReadingProgress(
+  { item, fromStart, chapterIndex }: ReaderProps,
+  onSeek: (position: Position) => void,
+): ReadingProgress {
+  const handle = useProgressHandle(item, { onSeek, onPause: () => {} });
+  const [isReady, setIsReady] = useState(false);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => {
+    let isMounted = true;
+    void handle?.ready.then((position) => {
+      if (!isMounted) return;
+      if (chapterIndex === undefined && (fromStart || isFinished(position))) handle.jumpTo(START_POSITION);
+      setIsReady(true);
+    });
+    // Closing the handle writes the position.
+    return () => {
+      isMounted = false;
+      clearTimeout(timer.current);
+    };
+  }, [handle, fromStart, chapterIndex]);
+
+  const reportPosition = useCallback(
+    (position: PositionInput) => {
+      handle?.reportSeek(position);
+      clearTimeout(timer.current);
+      timer.current = setTimeout(() => handle?.flush(), WRITE_DELAY_MS);
+    },
+    [handle],
+  );
+
+  return { handle, isReady, reportPosition };
+}

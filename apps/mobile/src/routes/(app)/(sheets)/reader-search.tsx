@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { SearchSheet } from "../../../features/reader/epub/search-sheet";
+import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
+
+export default function ReaderSearchRoute(): ReactNode {
+  return <ReaderSheetFrame component={SearchSheet} />;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { TextSettingsSheet } from "../../../features/reader/epub/text-settings-sheet";
+import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
+
+export default function ReaderTextSettingsRoute(): ReactNode {
+  return <ReaderSheetFrame component={TextSettingsSheet} />;
+}
