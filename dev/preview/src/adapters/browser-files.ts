@@ -8,7 +8,8 @@ async function listPaths(directoryPath: string): Promise<string[]> {
 }
 
 async function listBlobs(directoryPath: string): Promise<Blob[]> {
-  return getMany<Blob>(await listPaths(directoryPath));
+  const blobs = await getMany<Blob>(await listPaths(directoryPath));
+  return blobs.filter((blob) => blob !== undefined);
 }
 
 async function readBlob(path: string): Promise<Blob> {
