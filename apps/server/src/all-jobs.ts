@@ -1,4 +1,5 @@
 import { analyzeArtworkJob } from "./artwork/analysis-job";
+import { dailyBackupJob } from "./backups/backups";
 import type { Job } from "./jobs/job";
 import { PLAYBACK_JOBS } from "./playback/jobs";
 import { deleteUnusedComicsJob } from "./reading/page-archive";
@@ -12,5 +13,6 @@ export const ALL_JOBS: Job<never>[] = [
   scheduleScansJob,
   analyzeArtworkJob,
   deleteUnusedComicsJob,
+  dailyBackupJob,
   ...PLAYBACK_JOBS,
 ];
