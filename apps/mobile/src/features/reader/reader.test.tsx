@@ -1,0 +1,67 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { http, HttpResponse } from "msw";
+import { AppState } from "react-native";
+import { createFakePlatform } from "../../../test/fake-platform";
+import { createItemDetail, createProgress, SERVER_URL } from "../../../test/fixtures";
+import { mockCatalog, mockGet, mockServer } from "../../../test/mock-server";
+import { renderApp } from "../../../test/render-app";
+
+const BOOK = createItemDetail({ id: "book", kind: "ebook", format: "epub", progress: null });
+const POSITION = { locator: "epubcfi(/6/4!/4/2)", percent: 40, chapterIndex: 1, chapterFraction: 0.5 };
+
+let writes;
+
+beforeEach(() => {
+  writes = [];
+  mockCatalog([BOOK]);
+  mockGet("/api/items/book/reading", { revision: "1", downloadUrl: "/api/items/book/file", pages: null });
+  mockServer.use(
+    http.get(`${SERVER_URL}/api/items/book/file`, () => HttpResponse.text("archive")),
+    http.put(`${SERVER_URL}/api/progress/book`, async ({ request }) => {
+      writes.push(await request.json());
+      return HttpResponse.json(createProgress({ itemId: "book", ...writes.at(-1) }));
+    }),
+  );
+});
+
+async function openBook() {
+  const { WebView } = renderApp("/read/book").platform;
+  const emitEvent = (event) => act(() => WebView.props.onMessage(JSON.stringify(event)));
+  await screen.findByTestId("web-view");
+  emitEvent({ type: "ready" });
+  await waitFor(() => expect(WebView.messages.at(-1)).toContain(`"type":"open"`));
+  emitEvent({ type: "opened", chapterPercents: [], isRightToLeft: false });
+  return { WebView, emitEvent };
+}
+
+test("a page turn, but not a relayout, is written when the app goes to the background", async () => {
+  const addListener = jest.spyOn(AppState, "addEventListener");
+  const { emitEvent } = await openBook();
+  emitEvent({ type: "located", position: POSITION, remainingPageCount: 2, isUserAction: true });
+  emitEvent({ type: "located", position: { ...POSITION, percent: 39 }, remainingPageCount: 3, isUserAction: false });
+  expect(writes).toEqual([]);
+
+  act(() => addListener.mock.calls.forEach(([, listener]) => listener("background")));
+
+  await waitFor(() => expect(writes).toMatchObject([POSITION]));
+});
+
+test("the WebView navigates only to the book's own documents", async () => {
+  const { shouldNavigate } = (await openBook()).WebView.props;
+
+  const urls = ["blob:https://page.invalid/1", "https://publisher.invalid/", "file:///book"];
+
+  expect(urls.map(shouldNavigate)).toEqual([true, false, false]);
+});
+
+test("a book that the page can't parse is refused", async () => {
+  (await openBook()).emitEvent({ type: "failed", message: "Failed to load container file" });
+
+  expect(screen.getByText("This file can’t be opened")).toBeTruthy();
+});
+
+test("a device without a WebView points to a phone or tablet", async () => {
+  renderApp("/read/book", { platform: createFakePlatform({ WebView: null }) });
+
+  expect(await screen.findByText("Read it on a phone or tablet")).toBeTruthy();
+});
