@@ -13,6 +13,8 @@ import { registerManagementRoutes } from "./management/routes";
 import { registerPlaybackRoutes } from "./playback/routes";
 import { registerProgressRoutes } from "./progress/routes";
 import { registerRequestRoutes } from "./requests/routes";
+import { registerGalleryRoutes } from "./reading/gallery-routes";
+import { registerReadingRoutes } from "./reading/routes";
 import { registerSystemRoutes } from "./system/routes";
 
 /** What an entry point other than the production one hands in. */
@@ -35,6 +37,8 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerLibraryRoutes(app, context);
   registerPlaybackRoutes(app, context);
   registerProgressRoutes(app, context);
+  registerReadingRoutes(app, context);
+  registerGalleryRoutes(app, context);
   registerEditionRoutes(app, context);
   registerCollectionRoutes(app, context);
   registerRequestRoutes(app, context);

@@ -1,0 +1,84 @@
+import { scanFiles } from "@mantel/server/test/scanned-library";
+import { expect, refuseRequests, test } from "../harness";
+import { dragMouse, setSlider, tapPage } from "../harness/reader";
+
+const getPage = (page, pageNumber) => page.getByRole("img", { name: new RegExp(`^Page ${pageNumber}(\\.|$)`) });
+
+async function openItem({ server, openApp }, kind, title, options = {}) {
+  const item = await server.findItem(kind, title);
+  const page = await openApp(`/read/${item.id}`, options);
+  await expect(getPage(page, 1)).toBeInViewport();
+  return { item, page };
+}
+
+test("a comic turns by swipe and tap in either direction, and saves its page on exit", async ({ server, openApp }) => {
+  const { item, page } = await openItem({ server, openApp }, "comic", "Inspector Moth #1");
+  await dragMouse(page, [350, 400], [40, 400]);
+  await expect(getPage(page, 2)).toBeInViewport();
+
+  await tapPage(page, "center");
+  await page.getByRole("button", { name: "Reading settings" }).click();
+  await page.getByRole("radio", { name: "Right to left" }).click();
+  await page.getByRole("button", { name: "Done" }).click();
+  await tapPage(page, "left");
+  await expect(getPage(page, 3)).toBeInViewport();
+
+  await tapPage(page, "center");
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect.poll(async () => (await server.admin.get(`/api/progress/${item.id}`)).body).toMatchObject({ locator: "2", percent: 25 });
+});
+
+test("a cached comic opens offline, and its last page offers the next issue", async ({ server, openApp }) => {
+  const { page } = await openItem({ server, openApp }, "comic", "Inspector Moth #1");
+  await expect(getPage(page, 1).locator("img").last()).toHaveAttribute("src", /^blob:/);
+
+  await refuseRequests(page);
+  await page.reload();
+  await expect(getPage(page, 1)).toBeInViewport();
+  await setSlider(page, "Page", 1);
+
+  await expect(getPage(page, 12).locator("img").last()).not.toHaveJSProperty("naturalWidth", 0);
+  await expect(page.getByRole("button", { name: "Next: Inspector Moth #2" })).toBeVisible();
+});
+
+test("a zoomed PDF page loads at a higher resolution, paged and scrolling", async ({ server, openApp }) => {
+  const { page } = await openItem({ server, openApp }, "ebook", "An Atlas of Ferns");
+  const measureZoomedPage = () =>
+    getPage(page, 1).evaluate((element) => ({
+      isEnlarged: element.getBoundingClientRect().width > 2 * innerWidth,
+      pixelWidth: Math.max(...[...element.querySelectorAll("img")].map(({ naturalWidth }) => naturalWidth)),
+    }));
+
+  await page.mouse.dblclick(195, 400, { delay: 40 });
+  await expect.poll(measureZoomedPage).toEqual({ isEnlarged: true, pixelWidth: 1200 });
+
+  await page.getByRole("button", { name: "Reading settings" }).click();
+  await page.getByRole("radio", { name: "Scroll" }).click();
+  await page.getByRole("button", { name: "Done" }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await page.mouse.dblclick(195, 300, { delay: 40 });
+  await expect.poll(measureZoomedPage).toEqual({ isEnlarged: true, pixelWidth: 1200 });
+});
+
+test("a damaged file says so and offers Back", async ({ server, openApp }) => {
+  const library = await scanFiles(server, "comics", { "Damaged.cbz": "not an archive" });
+
+  const page = await openApp(`/read/${(await library.getItemOfFile("Damaged.cbz")).id}`);
+
+  await expect(page.getByRole("heading", { name: "This file can’t be opened" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Back" })).toBeVisible();
+});
+
+test("the photo viewer swipes to the next photo, and closes on a swipe down", async ({ server, openApp }) => {
+  const gallery = await server.findItem("gallery", "Summer in the North");
+  const { photos } = (await server.admin.get(`/api/items/${gallery.id}/photos`)).body;
+  const page = await openApp(`/gallery/${gallery.id}`);
+  await page.getByRole("button", { name: photos[1].title, exact: true }).click();
+  await expect(page.getByText(`2 of ${photos.length}`)).toBeVisible();
+
+  await dragMouse(page, [350, 400], [40, 400]);
+  await expect(page.getByText(`3 of ${photos.length}`)).toBeVisible();
+  await dragMouse(page, [200, 300], [200, 600]);
+
+  await expect(page).toHaveURL(new RegExp(`/gallery/${gallery.id}`));
+});
