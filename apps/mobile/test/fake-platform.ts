@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
 import { createFakeFiles } from "./fake-files";
+import { createFakeAudio } from "./fake-audio";
 import { createFakeVideo } from "./fake-video";
 import { createFakeWebView } from "./fake-web-view";
 
@@ -65,6 +66,7 @@ export function createFakePlatform(overrides = {}) {
     orientation: { lockLandscape: jest.fn(async () => {}), restoreDefault: jest.fn(async () => {}) },
     // Keeps a player's controls from hiding during a slow test.
     isScreenReaderEnabled: async () => true,
+    audio: createFakeAudio(),
     video: createFakeVideo(),
     files: createFakeFiles(),
     unzip: jest.fn(async () => {}),

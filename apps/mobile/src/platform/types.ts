@@ -1,6 +1,7 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
 import type { useVideoPlayer, VideoViewProps } from "expo-video";
 import type { ComponentType, Ref } from "react";
+import type { Audio } from "./audio-types";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
 export interface SecureStorage {
@@ -106,6 +107,7 @@ export interface PlatformAdapters {
   haptics: Haptics;
   orientation: Orientation;
   isScreenReaderEnabled: () => Promise<boolean>;
+  audio: Audio;
   video: Video;
   files: Files;
   /** Null on a television. */

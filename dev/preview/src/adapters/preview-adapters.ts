@@ -4,6 +4,7 @@ import { useVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
 import { browserFiles, unzipBrowserFile } from "./browser-files";
+import { browserAudio } from "./browser-audio";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
@@ -44,6 +45,7 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
+    audio: browserAudio,
     video: { useVideoPlayer, VideoView: BrowserVideoView },
     files: browserFiles,
     unzip: device.formFactor === "tv" ? null : unzipBrowserFile,
