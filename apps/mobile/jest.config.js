@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   "@open-draft",
   "lucide-react-native",
   "@shopify",
+  "@noble",
 ];
 
 function createProject(platform) {

@@ -5,6 +5,7 @@ import { startTestServer, type TestServer } from "./test-server";
 export { DEMO_PASSWORD } from "@mantel/dev/seed/accounts";
 export { expect } from "@playwright/test";
 export { pressButton, waitForAudio } from "./audio";
+export { enterPin, openAccountSwitcher, submitSignIn } from "./accounts";
 export { delayRequests, failRequests, holdRequests, refuseRequests } from "./network-faults";
 export { saveScreenshot } from "./screenshots";
 export { getVideoSeconds, pauseVideo, scrubTo, waitForPlayback } from "./video";

@@ -56,6 +56,8 @@ export function createFakePlatform(overrides = {}) {
     secureStorage: createFakeSecureStorage(),
     durableStorage: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
+    getImageCacheSizeBytes: () => 0,
+    setColorScheme: jest.fn(),
     network: createFakeNetwork(),
     haptics: {
       signalSelection: jest.fn(),

@@ -3,8 +3,8 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from "
 import { SWRConfig, type SWRConfiguration } from "swr";
 import { usePlatform } from "../platform/context";
 import type { PlatformAdapters } from "../platform/types";
-import { providedPlatformAtom, savedStateAtom } from "./saved-servers";
-import { activeConnectionAtom, openConnectionAtom, refreshServerAtom } from "./session";
+import { providedPlatformAtom } from "./saved-servers";
+import { activeConnectionAtom, refreshServerAtom, unlockAccountAtom } from "./session";
 import { startSynchronization } from "./synchronization";
 
 /** SWR's own triggers need a browser; `startSynchronization` and `useRevalidation` replace them. */
@@ -19,8 +19,7 @@ const SWR_CONFIGURATION = {
 function createSessionStore(platform: PlatformAdapters): ReturnType<typeof createStore> {
   const store = createStore();
   store.set(providedPlatformAtom, platform);
-  const { activeServerId: serverId, activeAccountId: accountId } = store.get(savedStateAtom);
-  if (serverId && accountId) store.set(openConnectionAtom, { serverId, accountId });
+  store.set(unlockAccountAtom, null);
   return store;
 }
 

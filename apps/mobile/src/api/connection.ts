@@ -2,6 +2,7 @@ import type { KeyValueStorage, PlatformAdapters } from "../platform/types";
 import { createApiClient, type ApiClient, type ApiClientOptions } from "./client";
 import { createEmitter, type Emitter } from "./emitter";
 import { createPendingWriteQueue, type PendingWriteQueue } from "./pending-writes";
+import { createPinStore, type PinStore } from "./pin-store";
 import { createPreferenceStore, type PreferenceStore } from "./preference-store";
 import { createResponseCache, type ResponseCache } from "./response-cache";
 import { createScopedStorage } from "./storage";
@@ -16,6 +17,7 @@ export interface Connection {
   responseCache: ResponseCache;
   preferences: PreferenceStore;
   pendingWrites: PendingWriteQueue;
+  pinStore: PinStore;
   createId: () => string;
   /** Emit to make the focused screen refetch; other screens refetch when they gain focus. */
   revalidations: Emitter<void>;
@@ -44,6 +46,7 @@ export function createConnection(options: ConnectionOptions): Connection {
   const { secureStorage, durableStorage, cacheStorage, createRandomId } = options.platform;
   const key = getConnectionKey(options.serverId, options.accountId);
   const tokenKey = `token.${key}`;
+  const pinKey = `pin.${key}`;
   const storage = createScopedStorage(durableStorage, `accounts/${key}`);
   const responseStorage = createScopedStorage(cacheStorage, `responses/${key}`);
   const revalidations = createEmitter();
@@ -80,6 +83,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     revalidations,
     signOuts: createEmitter(),
     responseCache: createResponseCache(responseStorage),
+    pinStore: createPinStore(options.platform, pinKey),
     preferences: createPreferenceStore(storage),
     createId: createRandomId,
     isOffline: () => isOffline,
@@ -94,6 +98,7 @@ export function createConnection(options: ConnectionOptions): Connection {
       storage.destroy();
       responseStorage.destroy();
       await secureStorage.removeItem(tokenKey);
+      await secureStorage.removeItem(pinKey);
     },
   };
 }

@@ -18,6 +18,8 @@ const pendingWriteSchema = z.object({
     path: z.string(),
     body: z.unknown().optional(),
   }),
+  /** The owner's own data, such as what it shows until the write is sent. It isn't sent. */
+  context: z.unknown().optional(),
   /** Shown to the user if the server refuses the write, such as `Rename “Weekend”`. */
   description: z.string(),
   /** A new write replaces the queued one that has the same key. */

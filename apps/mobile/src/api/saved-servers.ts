@@ -69,6 +69,15 @@ export const updateServerAtom = atom(
   },
 );
 
+export const updateAccountAtom = atom(
+  null,
+  (_get, set, serverId: string, accountId: string, update: Partial<SavedAccount>) => {
+    set(updateServerAtom, serverId, ({ accounts }) => ({
+      accounts: accounts.map((account) => (account.id === accountId ? { ...account, ...update } : account)),
+    }));
+  },
+);
+
 /** The server that Sign In and every signed-in screen talk to. */
 export const activeServerAtom = atom(
   (get) => get(savedServersAtom).find(({ id }) => id === get(savedStateAtom).activeServerId) ?? null,
@@ -80,8 +89,17 @@ export const selectedAccountAtom = atom(
     get(activeServerAtom)?.accounts.find(({ id }) => id === get(savedStateAtom).activeAccountId) ?? null,
 );
 
-/** Null when nobody is signed in. */
+/** Whether the selected account has passed its PIN, or has none. It isn't stored, so a restart asks again. */
+export const isUnlockedAtom = atom(false);
+
+/** The selected account while it has a login and waits to be unlocked. */
+export const lockedAccountAtom = atom((get) => {
+  const account = get(selectedAccountAtom);
+  return account?.isSignedIn && !get(isUnlockedAtom) ? account : null;
+});
+
+/** Null when nobody is signed in and unlocked. Every signed-in route depends on it. */
 export const activeAccountAtom = atom((get) => {
   const account = get(selectedAccountAtom);
-  return account?.isSignedIn ? account : null;
+  return account?.isSignedIn && get(isUnlockedAtom) ? account : null;
 });

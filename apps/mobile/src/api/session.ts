@@ -7,9 +7,11 @@ import { createConnection, getConnectionKey, type Connection } from "./connectio
 import {
   activeAccountAtom,
   activeServerAtom,
+  isUnlockedAtom,
   platformAtom,
   savedServersAtom,
   savedStateAtom,
+  updateAccountAtom,
   updateServerAtom,
 } from "./saved-servers";
 
@@ -31,12 +33,7 @@ export const openConnectionAtom = atom(null, (get, set, { serverId, accountId }:
       accountId,
       platform: get(platformAtom),
       getBaseUrl: () => get(savedServersAtom).find(({ id }) => id === serverId)?.baseUrl ?? "",
-      onUnauthorized: () =>
-        set(updateServerAtom, serverId, ({ accounts }) => ({
-          accounts: accounts.map((account) =>
-            account.id === accountId ? { ...account, isSignedIn: false } : account,
-          ),
-        })),
+      onUnauthorized: () => set(updateAccountAtom, serverId, accountId, { isSignedIn: false }),
     });
   connections.set(connection.key, connection);
   return connection;
@@ -62,24 +59,78 @@ export const refreshServerAtom = atom(null, (_get, set, { id, name, version }: S
   set(updateServerAtom, id, () => ({ name, version, lastReachableAt: new Date().toISOString() }));
 });
 
-/** Makes a server active with no account, which leads to Sign In. Its accounts stay saved. */
-export const selectServerAtom = atom(null, (_get, set, serverId: string) => {
-  set(savedStateAtom, { activeServerId: serverId, activeAccountId: null });
+/** Removes a saved server that has no accounts left. */
+export const forgetServerAtom = atom(null, (get, set, serverId: string) => {
+  const servers = get(savedServersAtom).filter(({ id, accounts }) => id !== serverId || accounts.length > 0);
+  set(savedStateAtom, { servers });
 });
 
-export const selectAccountAtom = atom(null, (_get, set, reference: AccountReference) => {
-  set(openConnectionAtom, reference);
-  set(savedStateAtom, { activeServerId: reference.serverId, activeAccountId: reference.accountId });
+/** The account that was in use before the current selection, to which `cancelSelectionAtom` returns. */
+const previousAccountAtom = atom<AccountReference | null>(null);
+
+/** Every change of selection locks, which also closes the previous account's screens. */
+const changeSelectionAtom = atom(null, (get, set, serverId: string | null, accountId: string | null) => {
+  const server = get(activeServerAtom);
+  const account = get(activeAccountAtom);
+  set(previousAccountAtom, server && account && { serverId: server.id, accountId: account.id });
+  set(isUnlockedAtom, false);
+  set(savedStateAtom, { activeServerId: serverId, activeAccountId: accountId });
 });
 
-/** Stores a new login and makes its account active. */
-export const saveLoginAtom = atom(null, (_get, set, serverId: string, { token, user }: LoginResponse) => {
-  const reference = { serverId, accountId: user.id };
-  set(openConnectionAtom, reference).setToken(token);
-  set(updateServerAtom, serverId, ({ accounts }) => ({
-    accounts: [...accounts.filter(({ id }) => id !== user.id), { ...user, isSignedIn: true }],
-  }));
-  set(selectAccountAtom, reference);
+/** Leads to the server's Sign In, or with null to Server Connect. Every account stays saved. */
+export const selectServerAtom = atom(null, (_get, set, serverId: string | null) => {
+  set(changeSelectionAtom, serverId, null);
+});
+
+/** Starts a switch to a saved account. It becomes active through `unlockAccountAtom` or its password. */
+export const selectAccountAtom = atom(null, (_get, set, { serverId, accountId }: AccountReference) => {
+  set(changeSelectionAtom, serverId, accountId);
+});
+
+/** Returns to the account that was in use, which asks for its own PIN, or else to Sign In. */
+export const cancelSelectionAtom = atom(null, (get, set) => {
+  const previous = get(previousAccountAtom);
+  if (previous) set(selectAccountAtom, previous);
+  else set(selectServerAtom, get(savedStateAtom).activeServerId);
+});
+
+/** Whether `cancelSelectionAtom` leads back into an account. */
+export const hasPreviousAccountAtom = atom((get) => get(previousAccountAtom) !== null);
+
+/** Makes the selected account active if it has no PIN or `pin` is right, and returns whether it did. */
+export const unlockAccountAtom = atom(null, (get, set, pin: string | null) => {
+  const { activeServerId: serverId, activeAccountId: accountId } = get(savedStateAtom);
+  if (!serverId || !accountId) return false;
+  const { pinStore } = set(openConnectionAtom, { serverId, accountId });
+  const isUnlocked = !pinStore.isSet() || (pin !== null && pinStore.verify(pin));
+  set(isUnlockedAtom, isUnlocked);
+  return isUnlocked;
+});
+
+/** Ends the connection's current token. It never rejects, as signing out must work offline. */
+async function revokeLogin({ client }: Connection): Promise<void> {
+  await Promise.allSettled([client.send({ method: "POST", path: "/api/auth/logout" }, z.unknown())]);
+}
+
+/** Stores a new login and makes its account active. The password stands in for the PIN. */
+export const saveLoginAtom = atom(null, (get, set, serverId: string, { token, user }: LoginResponse) => {
+  const connection = set(openConnectionAtom, { serverId, accountId: user.id });
+  const server = get(savedServersAtom).find(({ id }) => id === serverId);
+  const savedAccount = server?.accounts.find(({ id }) => id === user.id);
+  if (savedAccount?.isSignedIn) void revokeLogin(connection);
+  connection.setToken(token);
+
+  const account = { ...user, isSignedIn: true };
+  if (savedAccount) {
+    connection.pinStore.resetAttempts();
+    set(updateAccountAtom, serverId, user.id, account);
+  } else {
+    // The iOS Keychain outlives an uninstallation, so a new account could find an old PIN.
+    if (connection.pinStore.isSet()) connection.pinStore.set(null);
+    set(updateServerAtom, serverId, ({ accounts }) => ({ accounts: [...accounts, account] }));
+  }
+  set(changeSelectionAtom, serverId, user.id);
+  set(isUnlockedAtom, true);
 });
 
 /** Revokes the token if the server is reachable, and clears all of the account's data, unsent writes too. */
@@ -87,14 +138,14 @@ export const signOutAtom = atom(null, async (get, set, reference: AccountReferen
   const connection = set(openConnectionAtom, reference);
   connection.signOuts.emit();
   await connection.pendingWrites.flush();
-  const revocation = connection.client.send({ method: "POST", path: "/api/auth/logout" }, z.unknown());
+  const revocation = revokeLogin(connection);
 
+  set(previousAccountAtom, null);
   set(updateServerAtom, reference.serverId, ({ accounts }) => ({
     accounts: accounts.filter(({ id }) => id !== reference.accountId),
   }));
   get(connectionsAtom).delete(connection.key);
   const bookRemoval = get(platformAtom).files.removeDirectory(connection.key);
-  // Signing out must work offline, so a failed revocation isn't an error.
   await Promise.all([
     Promise.allSettled([revocation, bookRemoval, Image.clearDiskCache()]),
     connection.destroy(),

@@ -1,10 +1,11 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { randomUUID } from "expo-crypto";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo, Appearance, Platform } from "react-native";
 import type { Audio } from "./audio-types";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
 import { files } from "./files";
+import { getImageCacheSizeBytes } from "./image-cache";
 import { network } from "./network";
 import { createSqliteStorage, secureStorage } from "./storage";
 import type { PlatformAdapters } from "./types";
@@ -24,6 +25,8 @@ export const commonAdapters = {
   durableStorage: createSqliteStorage("durable.db"),
   cacheStorage: createSqliteStorage("cache.db"),
   files,
+  getImageCacheSizeBytes,
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   network,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   // The package's types lack the event that the patch adds.

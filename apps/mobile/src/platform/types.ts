@@ -103,6 +103,10 @@ export interface PlatformAdapters {
   durableStorage: KeyValueStorage;
   /** Server responses; the system may purge it. */
   cacheStorage: KeyValueStorage;
+  /** The disk space that expo-image uses for artwork. */
+  getImageCacheSizeBytes: () => number;
+  /** For the views that the system draws, such as sheets and the keyboard. */
+  setColorScheme: (scheme: "light" | "dark" | "unspecified") => void;
   network: Network;
   haptics: Haptics;
   orientation: Orientation;

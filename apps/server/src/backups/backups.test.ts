@@ -43,8 +43,17 @@ async function readTables({ $client }) {
 
 test("a restored backup has the same rows", async () => {
   const { id: libraryId } = await insertLibrary(database, "series");
-  const series = await insertItem(database, { libraryId, kind: "series", title: "Tabs\tand \\ and\nlines, 灯台" });
-  const episode = await insertItem(database, { libraryId, kind: "episode", title: "One", parentId: series.id });
+  const series = await insertItem(database, {
+    libraryId,
+    kind: "series",
+    title: "Tabs\tand \\ and\nlines, 灯台",
+  });
+  const episode = await insertItem(database, {
+    libraryId,
+    kind: "episode",
+    title: "One",
+    parentId: series.id,
+  });
   await admin.patch(`/api/admin/items/${series.id}`, { year: 1999 });
   await insertProgress(database, { accountId: admin.id, itemId: episode.id, percent: 41.5 });
   await admin.post("/api/collections", { name: "Weekend", itemIds: [episode.id, series.id] });
@@ -52,17 +61,28 @@ test("a restored backup has the same rows", async () => {
   await admin.patch(`/api/requests/${request.id}`, { status: "approved", releaseDate: "2027-03-12" });
   const restoredDatabase = await connectEmptyDatabase();
 
-  await restoreBackup(restoredDatabase, path.join(server.temporaryDirectory, "restored"), await downloadNewBackup());
+  await restoreBackup(
+    restoredDatabase,
+    path.join(server.temporaryDirectory, "restored"),
+    await downloadNewBackup(),
+  );
 
   expect(await readTables(restoredDatabase)).toEqual(await readTables(database));
 });
 
 test("a backup leaves out only what a sign-in or a scan rebuilds", async () => {
-  const { rows } = await database.execute(sql`select tablename from pg_tables where schemaname = 'public' order by 1`);
+  const { rows } = await database.execute(
+    sql`select tablename from pg_tables where schemaname = 'public' order by 1`,
+  );
   const backedUpNames = await listBackedUpTables(database.$client);
 
   expect(rows.map(({ tablename }) => tablename).filter((name) => !backedUpNames.includes(name))).toEqual([
-    "keyframe_indexes", "logins", "playback_sessions", "scan_batches", "scans", "worker_heartbeats",
+    "keyframe_indexes",
+    "logins",
+    "playback_sessions",
+    "scan_batches",
+    "scans",
+    "worker_heartbeats",
   ]);
 });
 
@@ -77,29 +97,40 @@ test("a restored backup has the uploaded artwork", async () => {
 });
 
 test("a database that isn't empty is refused", async () => {
-  await expect(restoreBackup(database, server.temporaryDirectory, await downloadNewBackup())).rejects.toThrow("isn't empty");
+  await expect(restoreBackup(database, server.temporaryDirectory, await downloadNewBackup())).rejects.toThrow(
+    "isn't empty",
+  );
 });
 
 test("a truncated backup is refused", async () => {
   const backupPath = await downloadNewBackup();
   await writeFile(backupPath, (await readFile(backupPath)).subarray(0, 500));
 
-  await expect(restoreBackup(await connectEmptyDatabase(), server.temporaryDirectory, backupPath)).rejects.toThrow("Can't open the backup");
+  await expect(
+    restoreBackup(await connectEmptyDatabase(), server.temporaryDirectory, backupPath),
+  ).rejects.toThrow("Can't open the backup");
 });
 
 test("an older database is backed up before it is migrated", async () => {
   const olderDatabase = await connectEmptyDatabase();
-  const journal = JSON.parse(await readFile(path.join(PACKAGE_DIRECTORY, "migrations/meta/_journal.json"), "utf8"));
+  const journal = JSON.parse(
+    await readFile(path.join(PACKAGE_DIRECTORY, "migrations/meta/_journal.json"), "utf8"),
+  );
   await migrateToVersion(olderDatabase, journal.entries.at(-2).when);
 
-  await migrateDatabase(olderDatabase, logger, () => createBackup({ ...context, database: olderDatabase }, "migration"));
+  await migrateDatabase(olderDatabase, logger, () =>
+    createBackup({ ...context, database: olderDatabase }, "migration"),
+  );
 
-  expect((await listBackups(context.settings)).filter(({ reason }) => reason === "migration")).toHaveLength(1);
+  expect((await listBackups(context.settings)).filter(({ reason }) => reason === "migration")).toHaveLength(
+    1,
+  );
 });
 
 test("the daily job makes one backup a day, and keeps the newest 14", async () => {
   await listBackups(context.settings);
-  for (let day = 10; day < 24; day += 1) await writeFile(getBackupPath(context.settings, `mantel-2020-01-${day}T00-00-00.000Z-daily`), "");
+  for (let day = 10; day < 24; day += 1)
+    await writeFile(getBackupPath(context.settings, `mantel-2020-01-${day}T00-00-00.000Z-daily`), "");
 
   await dailyBackupJob.run(context);
   await dailyBackupJob.run(context);

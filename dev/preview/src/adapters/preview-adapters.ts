@@ -40,6 +40,9 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     secureStorage: createSecureStorage(),
     durableStorage: createBrowserStorage("durable"),
     cacheStorage: createBrowserStorage("cache"),
+    // A page can't measure the browser's cache, and has no system views to recolour.
+    getImageCacheSizeBytes: () => 0,
+    setColorScheme() {},
     network: browserNetwork,
     haptics: inertHaptics,
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,

@@ -17,7 +17,10 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
   const isActive = useConnection() === connection;
   const server = useAtomValue(savedServersAtom).find(({ id }) => id === reference.serverId);
   const [account] = useState(server?.accounts.find(({ id }) => id === reference.accountId));
-  const { writes } = useSyncExternalStore(connection.pendingWrites.subscribe, connection.pendingWrites.getState);
+  const { writes } = useSyncExternalStore(
+    connection.pendingWrites.subscribe,
+    connection.pendingWrites.getState,
+  );
   const isOffline = useSyncExternalStore(connection.subscribeToReachability, connection.isOffline);
   const { mutate } = useSWRConfig();
   const signOutAccount = useSetAtom(signOutAtom);

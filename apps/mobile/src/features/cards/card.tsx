@@ -17,6 +17,8 @@ interface CardProps {
   isCentered?: boolean;
   /** Extra space below the artwork, for a shelf. */
   captionOffset?: number;
+  /** Space beside the caption, for a button. */
+  captionInset?: number;
   /** The artwork. */
   children: ReactNode;
 }
@@ -31,6 +33,7 @@ export function Card({
   titleLineCount = 1,
   isCentered,
   captionOffset = 0,
+  captionInset,
   children,
   onPress,
   onLongPress,
@@ -54,7 +57,7 @@ export function Card({
             {children}
             {isFocused && <FocusRing radius={radius} />}
           </View>
-          <View style={[styles.caption, { marginTop: captionOffset }]}>
+          <View style={[styles.caption, { marginTop: captionOffset, paddingRight: captionInset }]}>
             <Text variant="label" numberOfLines={titleLineCount} align={align}>
               {title}
             </Text>

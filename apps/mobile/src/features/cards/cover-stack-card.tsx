@@ -1,15 +1,15 @@
-import type { Collection } from "@mantel/contract/collections";
 import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
-import { router } from "expo-router";
+import Layers from "lucide-react-native/icons/layers";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Icon } from "../../ui/icon";
 import { themes } from "../../ui/palettes";
+import { ThemeProvider } from "../../ui/theme";
 import { calculateBackdropTint, calculateTint } from "../../ui/tint";
 import { radii } from "../../ui/tokens";
 import { Artwork } from "./artwork";
 import { Card } from "./card";
-import { formatCount } from "./item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES } from "./kinds";
 
 /** Fractions of the card's width, for the first, second and third cover. */
@@ -23,8 +23,14 @@ const PAIR_SLOTS = [
   { center: 0.67, width: 0.35 },
 ];
 
+interface CoverStackProps {
+  items: Item[];
+  width: number;
+  radius?: number;
+}
+
 /** Up to three overlapping covers on a shelf, on the tint of the first. */
-function CoverStack({ items, width }: { items: Item[]; width: number }): ReactNode {
+export function CoverStack({ items, width, radius = radii.input }: CoverStackProps): ReactNode {
   const tint = items[0]?.tint;
   const shelfHeight = Math.round(width * 0.085);
   const slots = items.length === 2 ? PAIR_SLOTS : COVER_SLOTS;
@@ -32,9 +38,17 @@ function CoverStack({ items, width }: { items: Item[]; width: number }): ReactNo
     <LinearGradient
       aria-hidden
       colors={[calculateTint(tint, themes.dark), calculateBackdropTint(tint)]}
-      style={[styles.stack, { width, height: Math.round(width / ASPECT_RATIOS.collection) }]}
+      style={[
+        styles.stack,
+        { width, height: Math.round(width / ASPECT_RATIOS.collection), borderRadius: radius },
+      ]}
     >
       <View style={[styles.shelf, { height: shelfHeight }]} />
+      {items.length === 0 && (
+        <ThemeProvider name="dark">
+          <Icon icon={Layers} size={width * 0.2} color="textTertiary" strokeWidth={1.4} />
+        </ThemeProvider>
+      )}
       {slots.map((slot, index) => {
         const item = items[index];
         if (!item) return null;
@@ -70,7 +84,9 @@ interface CoverStackCardProps {
   subtitle: string;
   items: Item[];
   width: number;
+  captionInset?: number;
   onPress: () => void;
+  onLongPress?: () => void;
 }
 
 export function CoverStackCard({ items, ...props }: CoverStackCardProps): ReactNode {
@@ -81,20 +97,8 @@ export function CoverStackCard({ items, ...props }: CoverStackCardProps): ReactN
   );
 }
 
-export function CollectionCard({ collection, width }: { collection: Collection; width: number }): ReactNode {
-  return (
-    <CoverStackCard
-      title={collection.name}
-      subtitle={formatCount(collection.itemIds.length, ["item", "items"])}
-      items={collection.coverItems}
-      width={width}
-      onPress={() => router.push(`/collection/${collection.id}`)}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  stack: { overflow: "hidden", borderRadius: radii.input },
+  stack: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
   shelf: {
     position: "absolute",
     left: 0,

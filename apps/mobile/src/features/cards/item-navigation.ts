@@ -38,6 +38,7 @@ export function getItemHref({ id, kind, parentId, seriesId }: Item): Href {
 interface ItemNavigation {
   openItem: (item: Item) => void;
   openItemActions: (item: Item, origin?: "detail") => void;
+  openAddToCollection: (item: Item) => void;
 }
 
 export function useItemNavigation(): ItemNavigation {
@@ -48,6 +49,10 @@ export function useItemNavigation(): ItemNavigation {
       openItem(item) {
         pressedItems.set(item.id, item);
         router.push(getItemHref(item));
+      },
+      openAddToCollection(item) {
+        pressedItems.set(item.id, item);
+        router.push(`/add-to-collection/${item.id}`);
       },
       openItemActions(item, origin) {
         pressedItems.set(item.id, item);

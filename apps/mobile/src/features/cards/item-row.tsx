@@ -42,8 +42,14 @@ function HighlightedTitle({ title, highlight }: { title: string; highlight: stri
   );
 }
 
+interface ItemRowProps {
+  item: Item;
+  highlight?: string;
+  hasChevron?: boolean;
+}
+
 /** An item of any kind in a mixed list. `highlight` colours its first occurrence in the title. */
-export function ItemRow({ item, highlight = "" }: { item: Item; highlight?: string }): ReactNode {
+export function ItemRow({ item, highlight = "", hasChevron = true }: ItemRowProps): ReactNode {
   const { openItem, openItemActions } = useItemNavigation();
   const { gutter } = useLayout();
   const subtitle = joinFacts(getKindLabel(item.kind), formatByline(item));
@@ -65,7 +71,7 @@ export function ItemRow({ item, highlight = "" }: { item: Item; highlight?: stri
           {subtitle}
         </Text>
       </View>
-      <Icon icon={ChevronRight} size={17} color="textTertiary" />
+      {hasChevron && <Icon icon={ChevronRight} size={17} color="textTertiary" />}
     </Pressable>
   );
 }

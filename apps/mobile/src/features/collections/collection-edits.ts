@@ -18,7 +18,11 @@ export const collectionEditSchema = z.discriminatedUnion("action", [
   }),
   targetSchema.extend({ action: z.literal("rename"), name: z.string() }),
   targetSchema.extend({ action: z.literal("delete") }),
-  targetSchema.extend({ action: z.literal("addItem"), item: itemSchema, beforeItemId: z.string().optional() }),
+  targetSchema.extend({
+    action: z.literal("addItem"),
+    item: itemSchema,
+    beforeItemId: z.string().optional(),
+  }),
   targetSchema.extend({ action: z.literal("removeItem"), itemId: z.string() }),
 ]);
 export type CollectionEdit = z.infer<typeof collectionEditSchema>;

@@ -58,5 +58,11 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
 const styles = StyleSheet.create({
   header: { alignItems: "center", paddingBottom: spacing.md },
   cover: { marginBottom: spacing.lg, borderRadius: radii.input },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 10, marginTop: spacing.md },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 10,
+    marginTop: spacing.md,
+  },
 });

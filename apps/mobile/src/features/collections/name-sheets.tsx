@@ -82,7 +82,13 @@ export function NewCollectionSheet({ itemId = "" }: { itemId?: string }): ReactN
       actionLabel="Create"
       collection={{ id: collectionId, name: "" }}
       onSave={(name) => {
-        editCollection({ action: "create", collectionId, name, accountId, createdAt: new Date().toISOString() });
+        editCollection({
+          action: "create",
+          collectionId,
+          name,
+          accountId,
+          createdAt: new Date().toISOString(),
+        });
         if (item) editCollection({ action: "addItem", collectionId, item });
       }}
     />

@@ -35,7 +35,11 @@ export function useEditCollection(): (edit: CollectionEdit) => void {
 export function useCollectionItems({ id, itemIds, coverItems }: Collection): PagedQuery<Item> {
   const edits = usePendingEdits();
   const isOnServer = !edits.some((edit) => edit.action === "create" && edit.collectionId === id);
-  const pages = usePagedQuery(isOnServer ? `${COLLECTIONS_PATH}/${id}/items` : null, itemPageSchema, getItemId);
+  const pages = usePagedQuery(
+    isOnServer ? `${COLLECTIONS_PATH}/${id}/items` : null,
+    itemPageSchema,
+    getItemId,
+  );
   // An added item stays known between the server's answer and the next fetch of its page.
   const [itemsById] = useState(() => new Map<string, Item>());
 

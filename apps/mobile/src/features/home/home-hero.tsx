@@ -14,6 +14,7 @@ import { useItemNavigation } from "../cards/item-navigation";
 import { formatFacts } from "../cards/item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES } from "../cards/kinds";
 import { getStartButton, useStartItem } from "../cards/start-item";
+import { AddToCollectionButton } from "../collections/add-to-collection-button";
 
 /** Below the safe area. */
 export const HERO_HEIGHT = 384;
@@ -88,6 +89,7 @@ function HeroPage({ item }: { item: Item }): ReactNode {
           onPress={() => startItem(item)}
           style={styles.start}
         />
+        <AddToCollectionButton item={item} label={`Add ${item.title} to a collection`} />
         <IconButton label={`Details of ${item.title}`} icon={Info} onPress={() => openItem(item)} />
       </View>
     </BackdropHero>

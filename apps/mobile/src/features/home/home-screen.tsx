@@ -22,9 +22,9 @@ import { radii, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT, TopBar, useScrollThreshold } from "../../ui/top-bar";
 import { CardRow } from "../cards/card-row";
 import { ContinueCard } from "../cards/continue-card";
-import { CollectionCard } from "../cards/cover-stack-card";
 import { ItemCard } from "../cards/item-card";
 import { KIND_APPEARANCES } from "../cards/kinds";
+import { CollectionsRow } from "../collections/collections-row";
 import { getKindTabs, openLibraryKind, useOpenRecentlyAdded } from "../library/library-navigation";
 import { useContinueItems } from "../progress/use-current-progress";
 import { NoLibraries } from "../shell/no-libraries";
@@ -118,15 +118,7 @@ export function HomeScreen(): ReactNode {
           ) : null
         }
         ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={
-          <CardRow
-            title="Collections"
-            entries={home?.collections ?? []}
-            shape="collection"
-            renderCard={(collection, width) => <CollectionCard collection={collection} width={width} />}
-            onSeeAll={() => router.navigate("/(app)/(tabs)/(collections)/collections")}
-          />
-        }
+        ListFooterComponent={sections.length > 0 ? <CollectionsRow /> : null}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { Item } from "@mantel/contract/items";
+import Plus from "lucide-react-native/icons/plus";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import type { ReactNode } from "react";
@@ -8,6 +9,7 @@ import { ProgressBar } from "../../ui/progress-bar";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { AddToQueueButton } from "../audio/queue-actions";
+import { useItemNavigation } from "../cards/item-navigation";
 import { formatRemaining, getProgressFraction } from "../cards/item-text";
 import { getStartButton, useStartItem } from "../cards/start-item";
 import { ActionRow } from "./detail-frame";
@@ -51,9 +53,18 @@ export function MusicActions({ item }: { item: Item }): ReactNode {
 /** The row of quieter actions on a movie, an episode or a book. */
 export function SecondaryActions({ item }: { item: Item }): ReactNode {
   const getDoneAction = useDoneAction();
+  const { openAddToCollection } = useItemNavigation();
   return (
     <ActionRow>
       <Button {...getDoneAction(item)} variant="secondary" size="medium" style={styles.grow} />
+      <Button
+        label="Add to collection"
+        icon={Plus}
+        variant="secondary"
+        size="medium"
+        onPress={() => openAddToCollection(item)}
+        style={styles.grow}
+      />
     </ActionRow>
   );
 }

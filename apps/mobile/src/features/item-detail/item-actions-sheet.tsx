@@ -4,6 +4,7 @@ import type { LucideIcon } from "lucide-react-native";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import History from "lucide-react-native/icons/history";
 import Info from "lucide-react-native/icons/info";
+import Plus from "lucide-react-native/icons/plus";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import type { ReactNode } from "react";
@@ -36,7 +37,7 @@ interface ItemAction {
 
 function useItemActions(item: Item, isOverDetail: boolean): ItemAction[] {
   const startItem = useStartItem();
-  const { openItem } = useItemNavigation();
+  const { openItem, openAddToCollection } = useItemNavigation();
   const { removeFromContinue } = useProgressActions();
   const getQueueActions = useQueueActions();
   const getDoneAction = useDoneAction();
@@ -56,6 +57,7 @@ function useItemActions(item: Item, isOverDetail: boolean): ItemAction[] {
     hasTracks && { label: "Shuffle", icon: Shuffle, onPress: () => startItem(item, { shuffle: true }) },
     ...(libraryKind === "music" ? getQueueActions(item) : []),
     hasDetail && !isOverDetail && { label: "Details", icon: Info, onPress: () => openItem(item) },
+    { label: "Add to collection", icon: Plus, onPress: () => openAddToCollection(item) },
     keepsProgress && getDoneAction(item),
     isStarted && { label: "Remove from Continue", icon: EyeOff, onPress: () => removeFromContinue(item) },
     keepsProgress &&

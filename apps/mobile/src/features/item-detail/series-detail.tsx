@@ -14,6 +14,7 @@ import { formatEpisodeCode, formatLength, isCompleted, joinFacts } from "../card
 import { ASPECT_RATIOS } from "../cards/kinds";
 import { PagedList } from "../cards/paged-list";
 import { getStartButton, useStartItem } from "../cards/start-item";
+import { AddToCollectionButton } from "../collections/add-to-collection-button";
 import { ActionRow, DetailBody, DetailFrame } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import type { DetailProps } from "./detail-loader";
@@ -53,6 +54,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             style={styles.fill}
           />
           <IconButton {...getDoneAction(series)} size={50} />
+          <AddToCollectionButton item={series} size={50} />
         </ActionRow>
       </DetailHero>
       <DetailBody>

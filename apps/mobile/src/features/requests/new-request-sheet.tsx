@@ -58,7 +58,11 @@ export function NewRequestSheet(): ReactNode {
       footer={
         <>
           {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
-          <Button label="Send request" isLoading={isSubmitting} onPress={() => void form.handleSubmit(sendRequest)()} />
+          <Button
+            label="Send request"
+            isLoading={isSubmitting}
+            onPress={() => void form.handleSubmit(sendRequest)()}
+          />
         </>
       }
     >

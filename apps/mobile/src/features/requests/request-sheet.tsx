@@ -42,7 +42,10 @@ function RequestSummary({ request, byline }: { request: MediaRequest; byline: st
 function MemberSheet({ request, onWithdraw }: RequestProps): ReactNode {
   const label = request.status === "pending" || request.status === "approved" ? "Withdraw" : "Remove";
   return (
-    <Sheet title="Your request" footer={<Button label={`${label} request`} variant="danger" onPress={onWithdraw} />}>
+    <Sheet
+      title="Your request"
+      footer={<Button label={`${label} request`} variant="danger" onPress={onWithdraw} />}
+    >
       <RequestSummary request={request} byline="you" />
       <StatusLine request={request} />
     </Sheet>

@@ -33,13 +33,25 @@ export function RequestsScreen(): ReactNode {
         title="Requests"
         hasBackButton
         trailing={
-          <Button label="New" accessibilityLabel="New request" icon={Plus} size="medium" onPress={openNewRequest} />
+          <Button
+            label="New"
+            accessibilityLabel="New request"
+            icon={Plus}
+            size="medium"
+            onPress={openNewRequest}
+          />
         }
       />
       <View role="radiogroup" aria-label="Filter by status" style={styles.filters}>
         <ChipRow>
           {FILTERS.map(({ value, label }) => (
-            <Chip key={label} role="radio" label={label} isSelected={value === status} onPress={() => setStatus(value)} />
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              isSelected={value === status}
+              onPress={() => setStatus(value)}
+            />
           ))}
         </ChipRow>
       </View>

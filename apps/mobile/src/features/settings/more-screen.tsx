@@ -65,7 +65,11 @@ export function MoreScreen(): ReactNode {
                 {account.isAdmin ? "Administrator" : "Member"} · {server.name}
               </Text>
             </View>
-            <Chip label="Switch" accessibilityLabel="Switch account" onPress={() => router.push("/switch-account")} />
+            <Chip
+              label="Switch"
+              accessibilityLabel="Switch account"
+              onPress={() => router.push("/switch-account")}
+            />
           </View>
         </ListGroup>
         <ListGroup>

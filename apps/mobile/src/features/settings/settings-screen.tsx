@@ -31,7 +31,12 @@ export function SettingsScreen(): ReactNode {
           {!isTelevision && <ChoiceRow name="cellular-quality" />}
         </ListGroup>
         <ListGroup title="Your account">
-          <ListRow title="PIN" icon={Lock} value={hasPin ? "On" : "Off"} onPress={() => router.push("/pin")} />
+          <ListRow
+            title="PIN"
+            icon={Lock}
+            value={hasPin ? "On" : "Off"}
+            onPress={() => router.push("/pin")}
+          />
           <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
         </ListGroup>
         <ListGroup title="This device" footer="Clearing the cache keeps changes that are waiting to sync.">

@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ApiProvider } from "../../api/api-provider";
 import { PlatformContext } from "../../platform/context";
 import type { PlatformAdapters } from "../../platform/types";
-import { ThemeProvider } from "../../ui/theme";
 import { fontAssets } from "../../ui/typography";
+import { AppearanceProvider } from "../settings/appearance";
 import { AudioHost } from "../audio/use-audio-engine";
 
 interface AppProvidersProps {
@@ -21,9 +21,9 @@ export function AppProviders({ platform, children }: AppProvidersProps): ReactNo
     <PlatformContext value={platform}>
       <ApiProvider>
         <AudioHost />
-        <ThemeProvider name={platform.isTelevision ? "dark" : "system"}>
+        <AppearanceProvider>
           <GestureHandlerRootView>{children}</GestureHandlerRootView>
-        </ThemeProvider>
+        </AppearanceProvider>
       </ApiProvider>
     </PlatformContext>
   );

@@ -4,6 +4,7 @@ import { usePlatform } from "../../platform/context";
 import { getSheetOptions } from "../../ui/sheet";
 import { useTheme } from "../../ui/theme";
 import { ToastHost } from "../../ui/toast";
+import { useCollectionResults } from "../collections/use-collection-results";
 import { BannerFrame } from "./banner-frame";
 
 const isSheet = (routeName: string): boolean => routeName.startsWith("(sheets)/");
@@ -21,6 +22,7 @@ const FULL_SCREEN_OPTIONS = {
 export function AppStack(): ReactNode {
   const { hasNativeSheets } = usePlatform();
   const { colors } = useTheme();
+  useCollectionResults();
 
   function getOptions(routeName: string): NativeStackNavigationOptions {
     if (isSheet(routeName)) {

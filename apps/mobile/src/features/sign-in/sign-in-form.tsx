@@ -1,31 +1,35 @@
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { selectedAccountAtom, type SavedAccount, type SavedServer } from "../../api/saved-servers";
-import { selectAccountAtom } from "../../api/session";
-import { Avatar } from "../../ui/avatar";
 import { Button, IconButton } from "../../ui/button";
-import { ListGroup, ListRow } from "../../ui/list";
+import { ListGroup } from "../../ui/list";
 import { Text } from "../../ui/text";
 import { FieldError, TextField } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
+import { AccountRow } from "../accounts/account-row";
 import { useSignInForm } from "./use-sign-in-form";
 
-export function SignInForm({ server }: { server: SavedServer }): ReactNode {
+interface SignInFormProps {
+  server: SavedServer;
+  /** Called when a saved account that needs no password is chosen. */
+  onChooseAccount: (account: SavedAccount) => void;
+}
+
+export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactNode {
   const selectedAccount = useAtomValue(selectedAccountAtom);
-  const selectAccount = useSetAtom(selectAccountAtom);
   const expiredAccount = selectedAccount?.isSignedIn === false ? selectedAccount : null;
-  const { form, submit } = useSignInForm(server, expiredAccount?.username ?? "");
+  const { form, submit } = useSignInForm(server, selectedAccount?.username ?? "");
   const { field: username } = useController({ control: form.control, name: "username" });
   const { field: password } = useController({ control: form.control, name: "password" });
   const { errors, isSubmitting } = form.formState;
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
   function chooseAccount(account: SavedAccount): void {
-    if (account.isSignedIn) return selectAccount({ serverId: server.id, accountId: account.id });
+    if (account.isSignedIn) return onChooseAccount(account);
     form.setValue("username", account.username);
     form.setFocus("password");
   }
@@ -77,11 +81,10 @@ export function SignInForm({ server }: { server: SavedServer }): ReactNode {
       {server.accounts.length > 0 && (
         <ListGroup title="Saved accounts">
           {server.accounts.map((account) => (
-            <ListRow
+            <AccountRow
               key={account.id}
-              leading={<Avatar name={account.username} />}
-              title={account.username}
-              subtitle={account.isSignedIn ? undefined : "Password needed"}
+              serverId={server.id}
+              account={account}
               onPress={() => chooseAccount(account)}
             />
           ))}

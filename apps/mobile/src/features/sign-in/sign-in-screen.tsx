@@ -1,41 +1,71 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
-import { useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import Server from "lucide-react-native/icons/server";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { activeServerAtom } from "../../api/saved-servers";
+import { activeServerAtom, lockedAccountAtom } from "../../api/saved-servers";
+import { cancelSelectionAtom, hasPreviousAccountAtom, selectAccountAtom } from "../../api/session";
 import { Icon } from "../../ui/icon";
 import { BackButton, FormScrollView, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
+import { UnlockView } from "../accounts/unlock-view";
 import { SignInForm } from "./sign-in-form";
 
 export function SignInScreen(): ReactNode {
   const server = useAtomValue(activeServerAtom);
   const { colors, isDark } = useTheme();
+  const lockedAccount = useAtomValue(lockedAccountAtom);
+  const hasPreviousAccount = useAtomValue(hasPreviousAccountAtom);
+  const selectAccount = useSetAtom(selectAccountAtom);
+  const cancelSelection = useSetAtom(cancelSelectionAtom);
+  const [isUsingPassword, setIsUsingPassword] = useState(false);
   if (!server) return null;
+
+  function leaveForm(): void {
+    if (isUsingPassword) setIsUsingPassword(false);
+    else if (hasPreviousAccount) cancelSelection();
+    else router.dismissTo("/connect");
+  }
+
   return (
     <Screen>
       <LinearGradient colors={[isDark ? "#3A2410" : "#F6DFC0", colors.background]} style={styles.gradient} />
-      <FormScrollView>
-        <View style={styles.backRow}>
-          <BackButton onPress={() => router.dismissTo("/connect")} />
-        </View>
-        <View style={styles.column}>
-          <Text role="heading" variant="display">
-            Sign in
-          </Text>
-          <View style={styles.serverRow}>
-            <Icon icon={Server} size={16} color="textSecondary" />
-            <Text color="textSecondary" style={styles.serverName}>
-              {`${server.name} · Version ${server.version}`}
-            </Text>
+      {lockedAccount && !isUsingPassword ? (
+        <UnlockView
+          key={lockedAccount.id}
+          serverId={server.id}
+          account={lockedAccount}
+          onUsePassword={() => setIsUsingPassword(true)}
+        />
+      ) : (
+        <FormScrollView>
+          <View style={styles.backRow}>
+            <BackButton onPress={leaveForm} />
           </View>
-          <SignInForm key={server.id} server={server} />
-        </View>
-      </FormScrollView>
+          <View style={styles.column}>
+            <Text role="heading" variant="display">
+              Sign in
+            </Text>
+            <View style={styles.serverRow}>
+              <Icon icon={Server} size={16} color="textSecondary" />
+              <Text color="textSecondary" style={styles.serverName}>
+                {`${server.name} · Version ${server.version}`}
+              </Text>
+            </View>
+            <SignInForm
+              key={server.id}
+              server={server}
+              onChooseAccount={({ id }) => {
+                setIsUsingPassword(false);
+                selectAccount({ serverId: server.id, accountId: id });
+              }}
+            />
+          </View>
+        </FormScrollView>
+      )}
     </Screen>
   );
 }

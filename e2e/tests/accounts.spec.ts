@@ -1,0 +1,120 @@
+import {
+  DEMO_PASSWORD,
+  enterPin,
+  expect,
+  openAccountSwitcher,
+  refuseRequests,
+  submitSignIn,
+  test,
+} from "../harness";
+
+const getButton = (page, name) => page.getByRole("button", { name });
+const readStorage = (page) => page.evaluate(() => ({ ...localStorage }));
+
+/** Leaves the administrator saved with PIN 2468, and a member in use. */
+async function openWithProtectedAdministrator(openApp) {
+  const page = await openApp("/settings");
+  await getButton(page, "PIN, Off").click();
+  await enterPin(page, "24682468");
+  await getButton(page, "Add account").click();
+  await submitSignIn(page, "jonah");
+  await openAccountSwitcher(page);
+  await getButton(page, /^maya/).click();
+  await expect(page.getByText("Enter your PIN")).toBeVisible();
+  return page;
+}
+
+test("switching to an account needs its PIN, and switching back to one without needs nothing", async ({
+  openApp,
+}) => {
+  const page = await openWithProtectedAdministrator(openApp);
+
+  await enterPin(page, "1111");
+  await expect(page.getByText("Wrong PIN. 4 tries left.")).toBeVisible();
+  await enterPin(page, "2468");
+  await expect(getButton(page, "Account, maya")).toBeVisible();
+  await openAccountSwitcher(page);
+  await getButton(page, /^jonah/).click();
+
+  await expect(getButton(page, "Account, jonah")).toBeVisible();
+});
+
+test("after five wrong PINs, a restart and a link don't help, and the password does", async ({ openApp }) => {
+  const page = await openWithProtectedAdministrator(openApp);
+
+  await enterPin(page, "1111".repeat(5));
+  await page.goto(`${process.env.PREVIEW_URL}/management`);
+  await expect(page.getByText("Too many wrong PINs")).toBeVisible();
+  await getButton(page, "Back").click();
+  await getButton(page, /^maya/).click();
+  await expect(page.getByText("Too many wrong PINs")).toBeVisible();
+  await getButton(page, "Use password instead").click();
+
+  await submitSignIn(page, "maya");
+});
+
+async function openWithPendingWrite(openApp) {
+  const page = await openApp("/collections");
+  await getButton(page, "New collection").click();
+  const reconnect = await refuseRequests(page, /\/api\/collections/);
+  await page.getByRole("textbox", { name: "Name" }).fill("Unsent");
+  await page.keyboard.press("Enter");
+  await page.getByRole("tab", { name: "More" }).click();
+  await getButton(page, "Settings").click();
+  return { page, reconnect };
+}
+
+test("signing out warns of unsynced changes, revokes the token and clears the account's data", async ({
+  server,
+  openApp,
+}) => {
+  const { page } = await openWithPendingWrite(openApp);
+
+  await getButton(page, "Sign out").click();
+  await expect(page.getByText("1 change hasn’t reached the server, and will be lost.")).toBeVisible();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+
+  await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+  await expect.poll(async () => (await server.admin.get("/api/account")).status).toBe(401);
+  expect(Object.keys(await readStorage(page)).filter((key) => key.includes(server.admin.user.id))).toEqual(
+    [],
+  );
+});
+
+test("clearing the cache keeps a pending write", async ({ server, openApp }) => {
+  const { page, reconnect } = await openWithPendingWrite(openApp);
+
+  await getButton(page, /^Clear cache, [1-9]/).click();
+  await expect(page.getByText("Cache cleared")).toBeVisible();
+  await page.reload();
+  await reconnect();
+
+  await expect.poll(async () => (await server.admin.get("/api/collections")).body[0].name).toBe("Unsent");
+});
+
+test("a new server address keeps the login", async ({ server, openApp }) => {
+  const page = await openApp("/settings");
+  const address = server.baseUrl.replace("127.0.0.1", "localhost");
+
+  await getButton(page, /^Server, /).click();
+  await page.getByRole("textbox", { name: "Server address" }).fill(address);
+  await getButton(page, "Save").click();
+  await expect(getButton(page, /^Server, localhost/)).toBeVisible();
+  const response = page.waitForResponse(`${address}/api/collections`);
+  await page.getByRole("tab", { name: "Collections" }).click();
+
+  expect((await response).status()).toBe(200);
+});
+
+test("a changed password signs in", async ({ server, openApp }) => {
+  const page = await openApp("/settings");
+
+  await getButton(page, "Change password").click();
+  await page.getByLabel("Current password").fill(DEMO_PASSWORD);
+  await page.getByLabel("New password", { exact: true }).fill("a longer secret");
+  await page.getByLabel("Repeat new password").fill("a longer secret");
+  await getButton(page, "Save").click();
+
+  await expect(page.getByText("Password changed")).toBeVisible();
+  expect((await server.signIn("maya", "a longer secret")).user.username).toBe("maya");
+});
