@@ -47,7 +47,8 @@ for (const [suffix, options] of VARIANTS) {
     await pressButton(page, /^Polar Station/);
     await captureWithText(page, "Edit request", `request-edit${suffix}`);
     await pressButton(page, /^Release date/);
-    await captureWithText(page, "Mo", `request-calendar${suffix}`);
+    await captureWithText(page, "Remove date", `request-calendar${suffix}`);
+    await pressButton(page, "Cancel");
     await pressButton(page, "Close");
     await pressButton(page, "New request");
     await page.getByRole("textbox", { name: "Title" }).fill("The Night Orchard");

@@ -118,3 +118,12 @@ test("a changed password signs in", async ({ server, openApp }) => {
   await expect(page.getByText("Password changed")).toBeVisible();
   expect((await server.signIn("maya", "a longer secret")).user.username).toBe("maya");
 });
+
+test("cancelling a new server returns to the account", async ({ openApp }) => {
+  const page = await openApp("/settings");
+
+  await getButton(page, "Add another server").click();
+  await getButton(page, "Cancel").click();
+
+  await expect(getButton(page, "Account, maya")).toBeVisible();
+});

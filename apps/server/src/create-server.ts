@@ -16,9 +16,13 @@ import { registerRequestRoutes } from "./requests/routes";
 import { registerGalleryRoutes } from "./reading/gallery-routes";
 import { registerReadingRoutes } from "./reading/routes";
 import { registerSystemRoutes } from "./system/routes";
+import { registerSuggestionRoutes } from "./acquisition/routes";
+import type { Plugin } from "./plugins/plugin";
+import { registerPluginRoutes } from "./plugins/routes";
 
 /** What an entry point other than the production one hands in. */
 export interface ServerExtensions {
+  plugins?: Plugin[];
   /** The built management pages. Default: the output of `npm run build`. */
   managementPagesDirectory?: string;
   /** Runs before access levels and routes are registered. */
@@ -42,6 +46,8 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerEditionRoutes(app, context);
   registerCollectionRoutes(app, context);
   registerRequestRoutes(app, context);
+  registerPluginRoutes(app, context);
+  registerSuggestionRoutes(app, context);
   registerBackupRoutes(app, context);
   registerManagementRoutes(app, context, extensions.managementPagesDirectory);
   return app;

@@ -1,7 +1,10 @@
 import type { RunningServer } from "@mantel/server/start-server";
 import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, seedAccounts } from "./accounts";
 import { runSignedIn, type SeedClient } from "./api-client";
+<<<<<<< HEAD
 import { seedCollections } from "./collections";
+=======
+>>>>>>> main
 import { backdateItems } from "./dates-added";
 import { seedEditionLinks } from "./edition-links";
 import { seedLibraries } from "./libraries";
@@ -20,8 +23,15 @@ const SEED_STEPS: ((administrator: SeedClient, baseUrl: string) => Promise<void>
   seedRequests,
 ];
 
+export function runAsAdministrator(
+  baseUrl: string,
+  action: (client: SeedClient) => Promise<void>,
+): Promise<void> {
+  return runSignedIn(baseUrl, { username: DEMO_ADMINISTRATOR, password: DEMO_PASSWORD }, action);
+}
+
 export async function seedDemo(server: RunningServer, baseUrl: string): Promise<void> {
-  await runSignedIn(baseUrl, { username: DEMO_ADMINISTRATOR, password: DEMO_PASSWORD }, async (client) => {
+  await runAsAdministrator(baseUrl, async (client) => {
     await client.send("PATCH", "/api/admin/server", { name: SERVER_NAME });
     for (const runStep of SEED_STEPS) await runStep(client, baseUrl);
   });

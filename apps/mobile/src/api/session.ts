@@ -72,9 +72,14 @@ const previousAccountAtom = atom<AccountReference | null>(null);
 const changeSelectionAtom = atom(null, (get, set, serverId: string | null, accountId: string | null) => {
   const server = get(activeServerAtom);
   const account = get(activeAccountAtom);
-  set(previousAccountAtom, server && account && { serverId: server.id, accountId: account.id });
+  if (server && account) set(previousAccountAtom, { serverId: server.id, accountId: account.id });
   set(isUnlockedAtom, false);
   set(savedStateAtom, { activeServerId: serverId, activeAccountId: accountId });
+});
+
+const completeSelectionAtom = atom(null, (_get, set) => {
+  set(previousAccountAtom, null);
+  set(isUnlockedAtom, true);
 });
 
 /** Leads to the server's Sign In, or with null to Server Connect. Every account stays saved. */
@@ -90,6 +95,7 @@ export const selectAccountAtom = atom(null, (_get, set, { serverId, accountId }:
 /** Returns to the account that was in use, which asks for its own PIN, or else to Sign In. */
 export const cancelSelectionAtom = atom(null, (get, set) => {
   const previous = get(previousAccountAtom);
+  set(previousAccountAtom, null);
   if (previous) set(selectAccountAtom, previous);
   else set(selectServerAtom, get(savedStateAtom).activeServerId);
 });
@@ -103,7 +109,7 @@ export const unlockAccountAtom = atom(null, (get, set, pin: string | null) => {
   if (!serverId || !accountId) return false;
   const { pinStore } = set(openConnectionAtom, { serverId, accountId });
   const isUnlocked = !pinStore.isSet() || (pin !== null && pinStore.verify(pin));
-  set(isUnlockedAtom, isUnlocked);
+  if (isUnlocked) set(completeSelectionAtom);
   return isUnlocked;
 });
 
@@ -130,7 +136,7 @@ export const saveLoginAtom = atom(null, (get, set, serverId: string, { token, us
     set(updateServerAtom, serverId, ({ accounts }) => ({ accounts: [...accounts, account] }));
   }
   set(changeSelectionAtom, serverId, user.id);
-  set(isUnlockedAtom, true);
+  set(completeSelectionAtom);
 });
 
 /** Revokes the token if the server is reachable, and clears all of the account's data, unsent writes too. */
@@ -140,7 +146,6 @@ export const signOutAtom = atom(null, async (get, set, reference: AccountReferen
   await connection.pendingWrites.flush();
   const revocation = revokeLogin(connection);
 
-  set(previousAccountAtom, null);
   set(updateServerAtom, reference.serverId, ({ accounts }) => ({
     accounts: accounts.filter(({ id }) => id !== reference.accountId),
   }));

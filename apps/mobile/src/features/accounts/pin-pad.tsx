@@ -13,6 +13,11 @@ import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
 const DIGIT_ROWS = ["123", "456", "789"];
 const COMPACT_HEIGHT = 700;
 
+/** True on a small phone and on a television, where the full-size pad wouldn't fit. */
+export function useIsCompactHeight(): boolean {
+  return useLayout().height < COMPACT_HEIGHT;
+}
+
 interface PinPadProps {
   prompt: string;
   /** Replaces the prompt until the next digit. */
@@ -25,7 +30,7 @@ interface PinPadProps {
 export function PinPad({ prompt, error, onComplete }: PinPadProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
-  const keySize = useLayout().height < COMPACT_HEIGHT ? 52 : 68;
+  const keySize = useIsCompactHeight() ? 52 : 68;
   const [digits, setDigits] = useState("");
   const visibleError = digits === "" ? error : null;
 

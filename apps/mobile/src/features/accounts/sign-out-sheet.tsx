@@ -38,7 +38,7 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
   return (
     <ConfirmationSheet
       title={`Sign out ${account.username}?`}
-      message="This device forgets the account, with its PIN, settings and saved lists. Everything on the server stays."
+      message="This device forgets the account, its PIN and its settings. Nothing on the server is deleted."
       action={{ label: "Sign out", isLoading: signOut.isRunning, onPress: signOut.run }}
     >
       {writes.length > 0 && <FieldError message={`${unsyncedText} reached the server, and will be lost.`} />}

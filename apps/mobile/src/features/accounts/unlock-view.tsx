@@ -1,15 +1,17 @@
 import { useSetAtom } from "jotai";
 import { useEffect, type ReactNode } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { SavedAccount } from "../../api/saved-servers";
 import { cancelSelectionAtom, unlockAccountAtom } from "../../api/session";
 import { useSavedConnection } from "../../api/use-saved-connection";
 import { Avatar } from "../../ui/avatar";
+import { useBackAction } from "../../ui/back-action";
 import { Button } from "../../ui/button";
 import { BackButton, ScreenScrollView } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { PinCheck } from "./pin-check";
+import { useIsCompactHeight } from "./pin-pad";
 
 interface UnlockViewProps {
   serverId: string;
@@ -22,16 +24,13 @@ export function UnlockView({ serverId, account, onUsePassword }: UnlockViewProps
   const { pinStore } = useSavedConnection({ serverId, accountId: account.id });
   const unlockAccount = useSetAtom(unlockAccountAtom);
   const cancelSelection = useSetAtom(cancelSelectionAtom);
+  const isCompact = useIsCompactHeight();
   const hasPin = pinStore.isSet();
 
   useEffect(() => {
-    if (!hasPin) return void unlockAccount(null);
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      cancelSelection();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [hasPin, unlockAccount, cancelSelection]);
+    if (!hasPin) unlockAccount(null);
+  }, [hasPin, unlockAccount]);
+  useBackAction(cancelSelection);
 
   if (!hasPin) return null;
   return (
@@ -40,12 +39,17 @@ export function UnlockView({ serverId, account, onUsePassword }: UnlockViewProps
         <BackButton onPress={cancelSelection} />
       </View>
       <View style={styles.column}>
-        <Avatar name={account.username} size={72} />
+        <Avatar name={account.username} size={isCompact ? 44 : 72} />
         <Text role="heading" variant="title" align="center">
           {account.username}
         </Text>
         <PinCheck pinStore={pinStore} prompt="Enter your PIN" onSubmit={unlockAccount} />
-        <Button label="Use password instead" variant="text" onPress={onUsePassword} style={styles.password} />
+        <Button
+          label="Use password instead"
+          variant="text"
+          onPress={onUsePassword}
+          style={!isCompact && styles.password}
+        />
       </View>
     </ScreenScrollView>
   );

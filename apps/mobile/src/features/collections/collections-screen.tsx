@@ -33,7 +33,7 @@ export function CollectionsScreen(): ReactNode {
           <EmptyState
             icon={Layers}
             title="No collections yet"
-            message="Keep movies, music and books that belong together on one shelf. Only you see it."
+            message="Keep movies, music and books that belong together on one shelf."
             action={{ label: "Start a collection", icon: Plus, onPress: openNewCollection }}
           />
         }

@@ -93,6 +93,6 @@ export function ActionRow({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { gap: spacing.lg, paddingTop: spacing.xs },
-  actions: { flexDirection: "row", alignItems: "center", gap: 10 },
+  actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
   error: { alignItems: "center", gap: spacing.md, padding: spacing.xxxl },
 });

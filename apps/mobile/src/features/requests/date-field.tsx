@@ -1,32 +1,25 @@
 import CalendarIcon from "lucide-react-native/icons/calendar";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useBackAction } from "../../ui/back-action";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { Pressable } from "../../ui/pressable";
+import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { Calendar } from "./calendar";
 import { formatDate } from "./calendar-dates";
 
-interface DateFieldProps {
+interface DateProps {
   label: string;
   value: string | null;
-  onChange: (date: string | null) => void;
 }
 
-/** Shows an optional date, and unfolds a calendar to change it. */
-export function DateField({ label, value, onChange }: DateFieldProps): ReactNode {
+export function DateField({ label, value, onPress }: DateProps & { onPress: () => void }): ReactNode {
   const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
   const valueText = value ? formatDate(value) : "Not set";
-
-  function chooseDate(date: string | null): void {
-    onChange(date);
-    setIsExpanded(false);
-  }
-
   return (
     <View style={styles.field}>
       <Text variant="label" color="textSecondary" aria-hidden>
@@ -35,20 +28,37 @@ export function DateField({ label, value, onChange }: DateFieldProps): ReactNode
       <Pressable
         role="button"
         label={`${label}, ${valueText}`}
-        aria-expanded={isExpanded}
         focusEffect="highlight"
         focusRadius={radii.input}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={[styles.frame, { borderColor: isExpanded ? colors.accent : colors.inputBorder }]}
+        onPress={onPress}
+        style={[styles.frame, { borderColor: colors.inputBorder }]}
       >
         <Text color={value ? "text" : "textTertiary"} style={styles.value}>
           {valueText}
         </Text>
         <Icon icon={CalendarIcon} color="textSecondary" />
       </Pressable>
-      {isExpanded && <Calendar value={value} onChange={chooseDate} />}
-      {isExpanded && value && <Button label="Remove date" variant="text" onPress={() => chooseDate(null)} />}
     </View>
+  );
+}
+
+interface DatePickerProps extends DateProps {
+  /** Null removes the date. */
+  onChange: (date: string | null) => void;
+  onCancel: () => void;
+}
+
+/** Takes the place of a sheet's form, so that a whole month fits on a small phone. */
+export function DatePicker({ label, value, onChange, onCancel }: DatePickerProps): ReactNode {
+  useBackAction(onCancel);
+  return (
+    <Sheet
+      title={label}
+      action={{ label: "Cancel", onPress: onCancel }}
+      footer={value && <Button label="Remove date" variant="secondary" onPress={() => onChange(null)} />}
+    >
+      <Calendar value={value} onChange={onChange} />
+    </Sheet>
   );
 }
 

@@ -3,22 +3,20 @@ import { newRequestSchema, type NewRequest } from "@mantel/contract/requests";
 import { atom, useAtomValue } from "jotai";
 import { useEffect, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../api/errors";
 import { activeConnectionAtom } from "../../api/session";
 import { Button } from "../../ui/button";
-import { Chip } from "../../ui/chip";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { Text } from "../../ui/text";
 import { FieldError, TextField } from "../../ui/text-field";
 import { useToast } from "../../ui/toast";
-import { spacing } from "../../ui/tokens";
 import { LinkedItems } from "./linked-items";
+import { OptionField } from "./option-field";
 import { getRequestKindLabel, REQUEST_KINDS } from "./request-text";
 import { useOwnedItems } from "./use-owned-items";
 import { useRequestActions } from "./use-requests";
 
+const KIND_OPTIONS = REQUEST_KINDS.map((value) => ({ value, label: getRequestKindLabel(value) }));
 const EMPTY_REQUEST: NewRequest = { title: "", kind: "movie", note: "" };
 
 /** What was typed and not sent, so that dismissing the sheet loses nothing. It starts empty for each account. */
@@ -76,22 +74,7 @@ export function NewRequestSheet(): ReactNode {
         error={errors.title?.message}
       />
       <LinkedItems title="Already in your library" items={ownedItems} />
-      <View style={styles.kindField}>
-        <Text variant="label" color="textSecondary" aria-hidden>
-          Kind
-        </Text>
-        <View role="radiogroup" aria-label="Kind" style={styles.kinds}>
-          {REQUEST_KINDS.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={getRequestKindLabel(value)}
-              isSelected={value === kind.value}
-              onPress={() => kind.onChange(value)}
-            />
-          ))}
-        </View>
-      </View>
+      <OptionField label="Kind" options={KIND_OPTIONS} value={kind.value} onChange={kind.onChange} />
       <TextField
         ref={note.ref}
         label="Note (optional)"
@@ -103,8 +86,3 @@ export function NewRequestSheet(): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  kindField: { gap: spacing.sm },
-  kinds: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-});

@@ -8,13 +8,13 @@ import { useAction } from "../../api/use-action";
 import { Button } from "../../ui/button";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
-import { SegmentedControl } from "../../ui/segmented-control";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
-import { DateField } from "./date-field";
+import { DateField, DatePicker } from "./date-field";
 import { LinkedItems } from "./linked-items";
+import { OptionField } from "./option-field";
 import { getRequestKindLabel, STATUS_OPTIONS } from "./request-text";
 import { StatusLine } from "./status-line";
 import { useRequestActions, useRequests } from "./use-requests";
@@ -58,6 +58,21 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
   const [update, setUpdate] = useState<RequestUpdate>({});
   const { status = request.status, releaseDate = request.releaseDate } = update;
   const save = useAction(() => updateRequest(request.id, update).then(goBack));
+  const [isPickingDate, setIsPickingDate] = useState(false);
+
+  if (isPickingDate) {
+    return (
+      <DatePicker
+        label="Release date"
+        value={releaseDate}
+        onCancel={() => setIsPickingDate(false)}
+        onChange={(value) => {
+          setUpdate({ ...update, releaseDate: value });
+          setIsPickingDate(false);
+        }}
+      />
+    );
+  }
   return (
     <Sheet
       title="Edit request"
@@ -72,22 +87,13 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
       }
     >
       <RequestSummary request={request} byline={request.username} />
-      <View style={styles.field}>
-        <Text variant="label" color="textSecondary" aria-hidden>
-          Status
-        </Text>
-        <SegmentedControl
-          label="Status"
-          options={STATUS_OPTIONS}
-          value={status}
-          onChange={(value) => setUpdate({ ...update, status: value })}
-        />
-      </View>
-      <DateField
-        label="Release date"
-        value={releaseDate}
-        onChange={(value) => setUpdate({ ...update, releaseDate: value })}
+      <OptionField
+        label="Status"
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={(value) => setUpdate({ ...update, status: value })}
       />
+      <DateField label="Release date" value={releaseDate} onPress={() => setIsPickingDate(true)} />
     </Sheet>
   );
 }
@@ -129,6 +135,5 @@ export function RequestSheet({ requestId }: { requestId: string }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   note: { marginTop: spacing.sm },
-  field: { gap: spacing.sm },
   buttons: { flexDirection: "row", gap: 10, paddingTop: spacing.xs },
 });

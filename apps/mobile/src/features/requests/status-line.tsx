@@ -28,7 +28,9 @@ export function StatusLine({ request }: { request: MediaRequest }): ReactNode {
   const releaseText = describeRelease(request);
   return (
     <View style={styles.line}>
-      <Icon icon={icon} size={14} color={color} strokeWidth={2.1} />
+      <View style={styles.icon}>
+        <Icon icon={icon} size={14} color={color} strokeWidth={2.1} />
+      </View>
       <Text variant="label" color={color} style={styles.text}>
         {STATUS_LABELS[request.status]}
         {releaseText && <Text variant="footnote" color="textSecondary">{` · ${releaseText}`}</Text>}
@@ -38,6 +40,7 @@ export function StatusLine({ request }: { request: MediaRequest }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: 5, marginTop: 3 },
+  line: { flexDirection: "row", gap: 5, marginTop: 3 },
+  icon: { paddingTop: 2 },
   text: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { activeAccountAtom, activeServerAtom } from "../../api/saved-servers";
+import { activeAccountAtom, activeServerAtom, savedServersAtom } from "../../api/saved-servers";
 import { Avatar } from "../../ui/avatar";
 import { Chip } from "../../ui/chip";
 import { Icon } from "../../ui/icon";
@@ -49,6 +49,7 @@ export function MoreScreen(): ReactNode {
   useAccountRefresh();
   const account = useAtomValue(activeAccountAtom);
   const server = useAtomValue(activeServerAtom);
+  const serverCount = useAtomValue(savedServersAtom).length;
   const pendingCount = useRequests().data?.filter(({ status }) => status === "pending").length;
   const queueLength = useQueueLength();
   if (!account || !server) return null;
@@ -62,8 +63,13 @@ export function MoreScreen(): ReactNode {
             <View style={styles.accountText}>
               <Text variant="section">{account.username}</Text>
               <Text variant="footnote" color="textSecondary">
-                {account.isAdmin ? "Administrator" : "Member"} · {server.name}
+                {account.isAdmin ? "Administrator" : "Member"}
               </Text>
+              {serverCount > 1 && (
+                <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+                  {server.name}
+                </Text>
+              )}
             </View>
             <Chip
               label="Switch"

@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactNode {
           />
           <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
         </ListGroup>
-        <ListGroup title="This device" footer="Clearing the cache keeps changes that are waiting to sync.">
+        <ListGroup title="This device" footer="Changes that are waiting to sync are kept.">
           {!isTelevision && <ChoiceRow name="appearance" />}
           <CacheRow />
         </ListGroup>

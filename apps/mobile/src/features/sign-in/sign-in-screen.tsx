@@ -6,6 +6,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { activeServerAtom, lockedAccountAtom } from "../../api/saved-servers";
 import { cancelSelectionAtom, hasPreviousAccountAtom, selectAccountAtom } from "../../api/session";
+import { useBackAction } from "../../ui/back-action";
 import { Icon } from "../../ui/icon";
 import { BackButton, FormScrollView, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
@@ -22,13 +23,14 @@ export function SignInScreen(): ReactNode {
   const selectAccount = useSetAtom(selectAccountAtom);
   const cancelSelection = useSetAtom(cancelSelectionAtom);
   const [isUsingPassword, setIsUsingPassword] = useState(false);
-  if (!server) return null;
 
   function leaveForm(): void {
     if (isUsingPassword) setIsUsingPassword(false);
     else if (hasPreviousAccount) cancelSelection();
     else router.dismissTo("/connect");
   }
+  useBackAction(isUsingPassword || hasPreviousAccount ? leaveForm : null);
+  if (!server) return null;
 
   return (
     <Screen>
