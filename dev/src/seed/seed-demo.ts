@@ -1,10 +1,7 @@
 import type { RunningServer } from "@mantel/server/start-server";
 import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, seedAccounts } from "./accounts";
 import { runSignedIn, type SeedClient } from "./api-client";
-<<<<<<< HEAD
 import { seedCollections } from "./collections";
-=======
->>>>>>> main
 import { backdateItems } from "./dates-added";
 import { seedEditionLinks } from "./edition-links";
 import { seedLibraries } from "./libraries";
