@@ -51,7 +51,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             {...startButton}
             label={`${startButton.label} ${formatEpisodeCode(startTarget)}`.trim()}
             onPress={() => startItem(startTarget)}
-            style={styles.fill}
+            style={[styles.fill, { paddingHorizontal: spacing.sm }]}
           />
           <IconButton {...getDoneAction(series)} size={50} />
           <AddToCollectionButton item={series} size={50} />

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { activeServerAtom } from "../../api/saved-servers";
+import { activeServerAtom, lockedAccountAtom } from "../../api/saved-servers";
 import { activeConnectionAtom } from "../../api/session";
 import { useTheme } from "../../ui/theme";
 
@@ -9,6 +9,7 @@ import { useTheme } from "../../ui/theme";
 export function RootStack(): ReactNode {
   const isSignedIn = useAtomValue(activeConnectionAtom) !== null;
   const hasServer = Boolean(useAtomValue(activeServerAtom));
+  const isLocked = useAtomValue(lockedAccountAtom) !== null;
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (
@@ -22,7 +23,7 @@ export function RootStack(): ReactNode {
         <Stack.Protected guard={!isSignedIn && hasServer}>
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
+        <Stack.Protected guard={!isSignedIn && !isLocked}>
           <Stack.Screen name="connect" />
         </Stack.Protected>
       </Stack>
