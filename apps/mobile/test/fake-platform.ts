@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
+import { createFakeFiles } from "./fake-files";
 import { createFakeAudio } from "./fake-audio";
 import { createFakeVideo } from "./fake-video";
 import { createFakeWebView } from "./fake-web-view";
@@ -55,6 +56,8 @@ export function createFakePlatform(overrides = {}) {
     secureStorage: createFakeSecureStorage(),
     durableStorage: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
+    getImageCacheSizeBytes: () => 0,
+    setColorScheme: jest.fn(),
     network: createFakeNetwork(),
     haptics: {
       signalSelection: jest.fn(),
@@ -67,6 +70,8 @@ export function createFakePlatform(overrides = {}) {
     isScreenReaderEnabled: async () => true,
     audio: createFakeAudio(),
     video: createFakeVideo(),
+    files: createFakeFiles(),
+    unzip: jest.fn(async () => {}),
     WebView: createFakeWebView(),
     ...overrides,
   };

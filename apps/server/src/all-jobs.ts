@@ -2,6 +2,7 @@ import { analyzeArtworkJob } from "./artwork/analysis-job";
 import { dailyBackupJob } from "./backups/backups";
 import type { Job } from "./jobs/job";
 import { PLAYBACK_JOBS } from "./playback/jobs";
+import { deleteUnusedComicsJob } from "./reading/page-archive";
 import { indexBatchJob } from "./scanner/batches";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
@@ -14,6 +15,7 @@ export const ALL_JOBS: Job<never>[] = [
   indexBatchJob,
   scheduleScansJob,
   analyzeArtworkJob,
+  deleteUnusedComicsJob,
   dailyBackupJob,
   updateStatisticsJob,
   syncLibraryJob,

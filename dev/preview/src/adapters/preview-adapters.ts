@@ -3,6 +3,7 @@ import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobil
 import { useVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
+import { browserFiles, unzipBrowserFile } from "./browser-files";
 import { browserAudio } from "./browser-audio";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView } from "./browser-video-view";
@@ -39,6 +40,9 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     secureStorage: createSecureStorage(),
     durableStorage: createBrowserStorage("durable"),
     cacheStorage: createBrowserStorage("cache"),
+    // A page can't measure the browser's cache, and has no system views to recolour.
+    getImageCacheSizeBytes: () => 0,
+    setColorScheme() {},
     network: browserNetwork,
     haptics: inertHaptics,
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
@@ -46,6 +50,8 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     isScreenReaderEnabled: () => Promise.resolve(false),
     audio: browserAudio,
     video: { useVideoPlayer, VideoView: BrowserVideoView },
+    files: browserFiles,
+    unzip: device.formFactor === "tv" ? null : unzipBrowserFile,
     WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }

@@ -4,9 +4,15 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Server from "lucide-react-native/icons/server";
 import { useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { activeServerAtom, savedServersAtom } from "../../api/saved-servers";
-import { saveServerAtom, selectServerAtom } from "../../api/session";
+import { savedServersAtom } from "../../api/saved-servers";
+import {
+  cancelSelectionAtom,
+  hasPreviousAccountAtom,
+  saveServerAtom,
+  selectServerAtom,
+} from "../../api/session";
 import { usePlatform } from "../../platform/context";
+import { useBackAction } from "../../ui/back-action";
 import { Button } from "../../ui/button";
 import { ListGroup, ListRow } from "../../ui/list";
 import { TextField } from "../../ui/text-field";
@@ -17,10 +23,12 @@ import { ServerCheckCard } from "./server-check-card";
 export function ConnectForm(): ReactNode {
   const { suggestedServerAddress, haptics } = usePlatform();
   const savedServers = useAtomValue(savedServersAtom);
-  const activeServer = useAtomValue(activeServerAtom);
   const saveServer = useSetAtom(saveServerAtom);
   const selectServer = useSetAtom(selectServerAtom);
-  const [address, setAddress] = useState(activeServer ? "" : (suggestedServerAddress ?? ""));
+  const hasPreviousAccount = useAtomValue(hasPreviousAccountAtom);
+  const cancelSelection = useSetAtom(cancelSelectionAtom);
+  useBackAction(hasPreviousAccount ? cancelSelection : null);
+  const [address, setAddress] = useState(savedServers.length > 0 ? "" : (suggestedServerAddress ?? ""));
   // By address, so that a slow answer is never shown for an address that was edited meanwhile.
   const [checks, setChecks] = useState(new Map<string, ServerCheck | "checking">());
   const checkState = checks.get(address);
@@ -67,6 +75,7 @@ export function ConnectForm(): ReactNode {
         onPress={() => void submit()}
         style={styles.button}
       />
+      {hasPreviousAccount && <Button label="Cancel" variant="text" onPress={cancelSelection} />}
       {savedServers.length > 0 && (
         <ListGroup title="Saved servers">
           {savedServers.map(({ id, name, baseUrl }) => (

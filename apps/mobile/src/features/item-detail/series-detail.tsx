@@ -14,6 +14,7 @@ import { formatEpisodeCode, formatLength, isCompleted, joinFacts } from "../card
 import { ASPECT_RATIOS } from "../cards/kinds";
 import { PagedList } from "../cards/paged-list";
 import { getStartButton, useStartItem } from "../cards/start-item";
+import { AddToCollectionButton } from "../collections/add-to-collection-button";
 import { ActionRow, DetailBody, DetailFrame } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import type { DetailProps } from "./detail-loader";
@@ -50,9 +51,10 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             {...startButton}
             label={`${startButton.label} ${formatEpisodeCode(startTarget)}`.trim()}
             onPress={() => startItem(startTarget)}
-            style={styles.fill}
+            style={[styles.fill, { paddingHorizontal: spacing.sm }]}
           />
           <IconButton {...getDoneAction(series)} size={50} />
+          <AddToCollectionButton item={series} size={50} />
         </ActionRow>
       </DetailHero>
       <DetailBody>
