@@ -2,6 +2,7 @@ import { createZip } from "@mantel/server/test/media-fixtures";
 import { scanFiles } from "@mantel/server/test/scanned-library";
 import { expect, type Page } from "@playwright/test";
 
+const DRAG_STEP_COUNT = 5;
 const SENTENCE = "The tide went out past the marker posts and left the boats leaning on the sand.";
 
 /** Paragraphs that start with "LABEL1.", "LABEL2." and so on. */
@@ -64,10 +65,14 @@ export async function setSlider(page: Page, name: string, fraction: number) {
   await slider.click({ position: { x: Math.min(width - 1, Math.max(1, width * fraction)), y: height / 2 } });
 }
 
-/** In steps, so that gesture handlers see a drag. */
+/** Over several frames, so that gesture handlers see a velocity. */
 export async function dragMouse(page: Page, [fromX, fromY]: number[], [toX, toY]: number[]) {
   await page.mouse.move(fromX, fromY);
   await page.mouse.down();
-  await page.mouse.move(toX, toY, { steps: 8 });
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    const fraction = step / DRAG_STEP_COUNT;
+    await page.mouse.move(fromX + (toX - fromX) * fraction, fromY + (toY - fromY) * fraction, { steps: 3 });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
   await page.mouse.up();
 }

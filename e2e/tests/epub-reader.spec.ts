@@ -149,6 +149,16 @@ test("links, Contents and search move through the book", async ({ server, openAp
   });
 });
 
+test("an endnote doesn't complete the book", async ({ server, openApp }) => {
+  const { page, getProgress } = await openBook({ server, openApp }, { query: "?chapterIndex=0" });
+  await getSection(page).getByRole("link", { name: "1" }).click();
+  await expectParagraph(page, "Footnote");
+
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+
+  await expect.poll(getProgress).toMatchObject({ chapterIndex: 0, completed: false });
+});
+
 test("a book's scripts don't run and its remote resources don't load", async ({ server, openApp }) => {
   let connectionCount = 0;
   const remoteServer = createServer((_, response) => response.end()).on("connection", () => connectionCount++);

@@ -49,6 +49,7 @@ test("a zoomed PDF page loads at a higher resolution, paged and scrolling", asyn
       pixelWidth: Math.max(...[...element.querySelectorAll("img")].map(({ naturalWidth }) => naturalWidth)),
     }));
 
+  await expect.poll(measureZoomedPage).toEqual({ isEnlarged: false, pixelWidth: 400 });
   await page.mouse.dblclick(195, 400, { delay: 40 });
   await expect.poll(measureZoomedPage).toEqual({ isEnlarged: true, pixelWidth: 1200 });
 

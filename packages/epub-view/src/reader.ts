@@ -10,6 +10,8 @@ import { findTextOffset, getTextOffset, isText } from "./text-offsets";
 import type { View, ViewHost } from "./view";
 
 const TAP_ZONE_FRACTION = 0.28;
+/** A note at the end of the book would complete it, so a link and this many moves after it aren't progress. */
+const MOVES_AFTER_LINK_COUNT = 2;
 const HIGHLIGHT_DURATION_MS = 3000;
 // A shadow, because the theme's rules make every background transparent.
 const HIGHLIGHT_SHADOW = "inset 0 0 0 2000px rgba(244, 178, 102, 0.35)";
@@ -23,6 +25,7 @@ export class Reader implements ViewHost {
   private view: View;
   private anchor: Anchor;
   private position: BookPosition | undefined;
+  private unreportedMoveCount = 0;
 
   constructor(
     readonly book: Book,
@@ -50,6 +53,7 @@ export class Reader implements ViewHost {
 
   async goTo(anchor: Anchor, isUserAction: boolean): Promise<void> {
     this.anchor = anchor;
+    if (isUserAction) this.unreportedMoveCount = 0;
     await this.view.goTo(anchor);
     this.reportLocation(isUserAction);
   }
@@ -77,7 +81,8 @@ export class Reader implements ViewHost {
     this.anchor = this.positions.resolveTarget(
       this.positions.describeRange(section, document, start.frame.findRange(start.distance)),
     );
-    this.reportLocation(true);
+    this.reportLocation(this.unreportedMoveCount === 0);
+    this.unreportedMoveCount = Math.max(0, this.unreportedMoveCount - 1);
     this.postEvent({ type: "pageTurned" });
   }
 
@@ -130,7 +135,8 @@ export class Reader implements ViewHost {
     const anchor = this.positions.resolveHref(section.source.resolveHref(href));
     const origin = this.position;
     if (!anchor || !origin) return;
-    await this.goTo(anchor, true);
+    await this.goTo(anchor, false);
+    this.unreportedMoveCount = MOVES_AFTER_LINK_COUNT;
     this.highlightParagraph();
     this.postEvent({ type: "linkFollowed", origin });
   }

@@ -9,6 +9,8 @@ const REM_BY_KEYWORD: Record<string, number> = {
   "x-large": 1.5,
   "xx-large": 2,
 };
+/** Also matches the `font` shorthand, where keywords and a weight may precede the size. */
+const ABSOLUTE_FONT_SIZE_PATTERN = /(font(?:-size)?\s*:\s*(?:[\w-]+\s+){0,4}?)([\d.]+)(px|pt)/gi;
 const DOCUMENT_TYPES = ["application/xhtml+xml", "text/html", "image/svg+xml"];
 
 /** Falls back to the HTML parser for malformed XHTML, as foliate-js does for the documents that it loads. */
@@ -24,8 +26,8 @@ export function parseDocument(source: string, mediaType: string): Document {
 function adaptStyles(css: string): string {
   return css
     .replace(/(?<=^|[{\s;])-epub-/gi, "")
-    .replace(/font-size\s*:\s*([\d.]+)(px|pt)/gi, (_, size: string, unit: string) => {
-      return `font-size: ${Number(size) / (unit === "pt" ? POINTS_PER_REM : PIXELS_PER_REM)}rem`;
+    .replace(ABSOLUTE_FONT_SIZE_PATTERN, (_, prefix: string, size: string, unit: string) => {
+      return `${prefix}${Number(size) / (unit === "pt" ? POINTS_PER_REM : PIXELS_PER_REM)}rem`;
     })
     .replace(/font-size\s*:\s*((?:x+-)?(?:small|large)|medium)\b/g, (_, keyword: string) => {
       return `font-size: ${REM_BY_KEYWORD[keyword] ?? 1}rem`;

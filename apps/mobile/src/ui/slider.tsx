@@ -21,6 +21,8 @@ interface SliderProps {
   /** `value` as a screen reader says it, such as "18 points". */
   valueText: string;
   bufferedValue?: number;
+  /** Puts `minimum` at the right end. */
+  isRightToLeft?: boolean;
   /** Called while dragging, for a preview. */
   onChange?: (value: number) => void;
   /** Called on release, on a tap and on a screen-reader adjustment. */
@@ -38,6 +40,7 @@ export function Slider({
   accessibilityStep = step ?? (maximum - minimum) / 20,
   valueText,
   bufferedValue = minimum,
+  isRightToLeft = false,
   onChange,
   onCommit,
   style,
@@ -64,7 +67,8 @@ export function Slider({
 
   const moveThumb = ({ x }: { x: number }): void => {
     "worklet";
-    const nextValue = snapValue(minimum + (x / trackWidth.get()) * (maximum - minimum));
+    const fraction = isRightToLeft ? 1 - x / trackWidth.get() : x / trackWidth.get();
+    const nextValue = snapValue(minimum + fraction * (maximum - minimum));
     if (nextValue === displayedValue.get()) return;
     displayedValue.set(nextValue);
     if (onChange) scheduleOnRN(onChange, nextValue);
@@ -110,7 +114,7 @@ export function Slider({
         onLayout={({ nativeEvent }) => trackWidth.set(Math.max(1, nativeEvent.layout.width))}
         style={[styles.target, style]}
       >
-        <View style={[styles.track, { backgroundColor: colors.track }]}>
+        <View style={[styles.track, isRightToLeft && styles.mirrored, { backgroundColor: colors.track }]}>
           <View
             style={[
               styles.fill,
@@ -128,6 +132,7 @@ export function Slider({
 const styles = StyleSheet.create({
   target: { height: MINIMUM_TARGET_SIZE, justifyContent: "center" },
   track: { height: TRACK_HEIGHT, borderRadius: radii.round, pointerEvents: "none" },
+  mirrored: { transform: [{ scaleX: -1 }] },
   fill: { position: "absolute", height: TRACK_HEIGHT, borderRadius: radii.round },
   thumb: {
     position: "absolute",

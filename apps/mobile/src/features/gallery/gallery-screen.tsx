@@ -5,6 +5,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Images from "lucide-react-native/icons/images";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useItemPages } from "../../api/items";
 import { usePhotoList } from "../../api/reading";
 import { IconButton } from "../../ui/button";
@@ -17,7 +18,6 @@ import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT, TopBar, useScrollThreshold } from "../../ui/top-bar";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CardRow } from "../cards/card-row";
 import { ItemCard } from "../cards/item-card";
 import { useItemNavigation } from "../cards/item-navigation";
@@ -149,7 +149,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.lg },
+  header: { gap: spacing.sm, paddingBottom: spacing.lg },
   barTitle: { flexShrink: 1 },
   row: { flexDirection: "row", gap: GAP, paddingBottom: GAP },
   skeleton: { gap: GAP },

@@ -59,7 +59,7 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
   // The ID, not the index, so that a refreshed list keeps showing the same photo.
   const [photoId, setPhotoId] = useState(initialPhotoId);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
-  const isClosing = useSharedValue(false);
+  const pullDistance = useSharedValue(0);
   const index = Math.max(
     0,
     photos.findIndex(({ id }) => id === photoId),
@@ -72,9 +72,9 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
 
   function closeAfterPull({ translateY, released }: { translateY: number; released: boolean }): void {
     "worklet";
-    if (!released || translateY < CLOSE_DISTANCE || isClosing.get()) return;
-    isClosing.set(true);
-    scheduleOnRN(goBack);
+    // After the release, `translateY` is already on its way back to 0.
+    if (released && pullDistance.get() >= CLOSE_DISTANCE) scheduleOnRN(goBack);
+    pullDistance.set(released ? 0 : translateY);
   }
 
   function renderPhoto(photo: Photo, isZoomed: boolean): ReactElement {

@@ -14,7 +14,7 @@ import { COMPACT_FONT_SCALE, durationsMs, MINIMUM_TARGET_SIZE, spacing } from ".
 export const HEADER_HEIGHT = 50;
 /** Behind pages and photos, in both themes. */
 export const VIEWER_BACKGROUND = "#000000";
-const VIEWER_BAR_BACKGROUND = "rgba(0,0,0,0.82)";
+const VIEWER_BAR_BACKGROUND = "rgba(0,0,0,0.92)";
 const MAXIMUM_FOOTER_WIDTH = 640;
 
 /** The root of a full-screen reader or viewer. */
@@ -128,7 +128,6 @@ interface PositionSliderProps {
 }
 
 export function PositionSlider({
-  isRightToLeft,
   describeValue,
   onCommit,
   children,
@@ -147,7 +146,6 @@ export function PositionSlider({
             setPreviewValue(null);
             onCommit(value);
           }}
-          style={isRightToLeft && styles.mirrored}
         />
         <View style={styles.captions}>
           <Text
@@ -187,7 +185,6 @@ const styles = StyleSheet.create({
   titles: { flexShrink: 1 },
   footer: { position: "absolute", bottom: 0, left: 0, right: 0, borderTopWidth: 1 },
   position: { alignSelf: "center", width: "100%", maxWidth: MAXIMUM_FOOTER_WIDTH, gap: spacing.md },
-  mirrored: { transform: [{ scaleX: -1 }] },
   captions: { flexDirection: "row", gap: spacing.lg, marginTop: -spacing.sm, pointerEvents: "none" },
   leadingCaption: { flex: 1 },
   notices: {

@@ -44,11 +44,15 @@ export function ZoomPager<Slide>({
     gallery.current?.setIndex(index);
   }, [index]);
 
+  // The gallery keeps calling the `onIndexChange` of its first render.
+  const latestOnIndexChange = useRef(onIndexChange);
+  latestOnIndexChange.current = onIndexChange;
+
   function handleIndexChange(nextIndex: number): void {
     if (nextIndex === shownIndex.current) return requestedIndexes.current.clear();
     if (requestedIndexes.current.has(nextIndex)) return;
     shownIndex.current = nextIndex;
-    onIndexChange(nextIndex);
+    latestOnIndexChange.current(nextIndex);
   }
 
   return (

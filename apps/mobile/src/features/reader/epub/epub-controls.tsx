@@ -14,7 +14,8 @@ import { formatCount, joinFacts } from "../../cards/item-text";
 import { HEADER_HEIGHT, PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
 import type { EpubPage } from "./use-epub-page";
 
-export const RUNNING_FOOTER_HEIGHT = 30;
+/** That of the position slider, so that it covers no text. */
+export const RUNNING_FOOTER_HEIGHT = 54;
 
 interface EpubControlsProps {
   item: ItemDetail;

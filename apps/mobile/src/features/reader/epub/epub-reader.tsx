@@ -15,6 +15,7 @@ import { themes } from "../../../ui/palettes";
 import { Screen } from "../../../ui/screen";
 import { EmptyState, ErrorState } from "../../../ui/state-view";
 import { ThemeProvider } from "../../../ui/theme";
+import { spacing } from "../../../ui/tokens";
 import { AdoptionNotice } from "../../progress/adoption-notice";
 import { usePublishReader, type ActiveReader } from "../active-reader";
 import { READER_THEME_NAMES } from "../preferences";
@@ -77,14 +78,15 @@ function EpubView({
     [settings, background, text, accent],
   );
   const [areControlsVisible, setAreControlsVisible] = useState(true);
-  const [linkOrigins, setLinkOrigins] = useState<BookPosition[]>([]);
+  const [linkOrigin, setLinkOrigin] = useState<BookPosition | null>(null);
   const [hasWebViewFailed, setHasWebViewFailed] = useState(false);
   const source = useEpubSource(item.id, manifest);
 
   function handleEvent(event: PageEvent): void {
     if (event.type === "centerTapped") setAreControlsVisible((isVisible) => !isVisible);
     if (event.type === "pageTurned") setAreControlsVisible(false);
-    if (event.type === "linkFollowed") setLinkOrigins((origins) => [...origins, event.origin]);
+    if (event.type === "linkFollowed") setLinkOrigin((origin) => origin ?? event.origin);
+    if (event.type === "located" && event.isUserAction) setLinkOrigin(null);
     if (event.type === "externalLinkTapped")
       router.push({ pathname: "/reader-link", params: { url: event.url } });
   }
@@ -124,14 +126,13 @@ function EpubView({
     );
   }
 
-  const linkOrigin = linkOrigins.at(-1);
   return (
     <ThemeProvider name={themeName}>
       <ReaderSurface backgroundColor={background}>
         <View
           style={[
             styles.page,
-            { marginTop: insets.top + HEADER_HEIGHT, marginBottom: insets.bottom + RUNNING_FOOTER_HEIGHT },
+            { marginTop: insets.top + HEADER_HEIGHT + spacing.sm, marginBottom: Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT },
           ]}
         >
           {source && (
@@ -156,23 +157,20 @@ function EpubView({
         ) : (
           <RunningHeads item={item} page={page} onPress={() => setAreControlsVisible(true)} />
         )}
-        {linkOrigin && (
-          <View style={[styles.returnRow, { bottom: insets.bottom + 72 }]}>
+        {linkOrigin && located && (
+          <View style={[styles.returnRow, { bottom: Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT + spacing.md }]}>
             <Button
               label="Back to where you were"
               icon={Undo2}
               size="medium"
-              onPress={() => {
-                goTo(linkOrigin);
-                setLinkOrigins(linkOrigins.slice(0, -1));
-              }}
+              onPress={() => goTo(linkOrigin)}
             />
             <IconButton
               label="Stay here"
               icon={X}
               iconSize={18}
               variant="primary"
-              onPress={() => setLinkOrigins([])}
+              onPress={() => goTo(located.position)}
             />
           </View>
         )}

@@ -2,7 +2,9 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type NativeScrollEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../../ui/layout";
+import { HEADER_HEIGHT } from "../reader-chrome";
 import { PageImage, type PageSet } from "./page-image";
 import { useListZoom } from "./use-list-zoom";
 
@@ -30,7 +32,9 @@ export function ScrollingPages({
   const { zoomGesture, scrollGesture, zoomStyle, isZoomed } = useListZoom(onTap);
   const list = useRef<FlatList>(null);
   const [initialIndex] = useState(pageIndex);
-  const shown = useRef({ pageIndex, width });
+  const shown = useRef({ pageIndex, width, isRequested: pageIndex > 0 });
+  // Row offsets leave this out, so a page that is scrolled to starts under the header.
+  const paddingTop = useSafeAreaInsets().top + HEADER_HEIGHT;
   const pageWidth = Math.min(width, MAXIMUM_PAGE_WIDTH);
 
   const rows = useMemo(() => {
@@ -44,15 +48,17 @@ export function ScrollingPages({
 
   useEffect(() => {
     if (shown.current.pageIndex === pageIndex && shown.current.width === width) return;
-    shown.current = { pageIndex, width };
+    shown.current = { pageIndex, width, isRequested: true };
     list.current?.scrollToIndex({ index: pageIndex, animated: false });
   }, [pageIndex, width]);
 
   function handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
-    const isAtEnd = contentOffset.y + height >= contentSize.height - 1;
-    const shownRow = rows[shown.current.pageIndex];
-    // A scroll to the start of the shown page is the requested one, not the user's.
-    if (shownRow && Math.abs(contentOffset.y - shownRow.offset) < 1) return;
+    const maximumOffset = contentSize.height - height;
+    const requestedOffset = Math.min(rows[shown.current.pageIndex]?.offset ?? 0, maximumOffset);
+    // Only the user's scrolling changes the page.
+    if (shown.current.isRequested && Math.abs(contentOffset.y - requestedOffset) < 2) return;
+    shown.current.isRequested = false;
+    const isAtEnd = contentOffset.y >= maximumOffset - 1;
     const readingLine = contentOffset.y + height * READING_LINE_FRACTION;
     const nextIndex = isAtEnd
       ? pages.count - 1
@@ -83,7 +89,7 @@ export function ScrollingPages({
               scrollEventThrottle={100}
               showsVerticalScrollIndicator={false}
               onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, { paddingTop }]}
               renderItem={({ item: { index, length } }) => (
                 <View style={[styles.row, { height: length }]}>
                   <PageImage
