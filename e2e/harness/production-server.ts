@@ -47,9 +47,13 @@ export async function startProxy(targetUrl: string, prefix: string) {
     }
     if (request.method === "OPTIONS") return response.writeHead(204, corsHeaders).end();
     const { method, headers } = request;
-    const forwarded = sendRequest(targetUrl + request.url.slice(prefix.length), { method, headers }, (reply) => {
-      reply.pipe(response.writeHead(reply.statusCode, { ...reply.headers, ...corsHeaders }));
-    });
+    const forwarded = sendRequest(
+      targetUrl + request.url.slice(prefix.length),
+      { method, headers },
+      (reply) => {
+        reply.pipe(response.writeHead(reply.statusCode, { ...reply.headers, ...corsHeaders }));
+      },
+    );
     request.pipe(forwarded.on("error", () => response.destroy()));
   });
   await once(proxy.listen(0, "127.0.0.1"), "listening");

@@ -11,7 +11,10 @@ const PASSWORD = "a long password";
 const test = baseTest.extend({
   production: async ({ server: { temporaryDirectory } }, use) => {
     const database = await createTemporaryDatabase();
-    const environment = { DATABASE_URL: database.url, DATA_DIRECTORY: path.join(temporaryDirectory, "production") };
+    const environment = {
+      DATABASE_URL: database.url,
+      DATA_DIRECTORY: path.join(temporaryDirectory, "production"),
+    };
     const production = await startProductionServer(environment);
     await use({ ...production, environment });
     expect(await production.stop(), "exit code after SIGTERM").toBe(0);
@@ -20,7 +23,11 @@ const test = baseTest.extend({
 });
 
 function runScript(scriptArguments, environment = {}) {
-  return execFileSync("npm", ["run", "--silent", ...scriptArguments], { cwd: REPOSITORY_DIRECTORY, env: { ...process.env, ...environment }, encoding: "utf8" });
+  return execFileSync("npm", ["run", "--silent", ...scriptArguments], {
+    cwd: REPOSITORY_DIRECTORY,
+    env: { ...process.env, ...environment },
+    encoding: "utf8",
+  });
 }
 
 // One worker builds once, and no test starts while another's build replaces the files.
@@ -78,7 +85,11 @@ async function playAsMember(app, baseUrl) {
 }
 
 for (const prefix of ["", "/media"]) {
-  test(`a new server is set up, and its member plays a movie, at the path "${prefix}/"`, async ({ page, production, openSecondApp }) => {
+  test(`a new server is set up, and its member plays a movie, at the path "${prefix}/"`, async ({
+    page,
+    production,
+    openSecondApp,
+  }) => {
     const proxy = await startProxy(production.baseUrl, prefix);
 
     await setUpServer(page, prefix ? proxy.baseUrl : production.baseUrl, await readSetupCode(production));
@@ -95,7 +106,13 @@ for (const prefix of ["", "/media"]) {
 
 async function postSetup(production, code) {
   const { baseUrl } = production;
-  return createApiClient(baseUrl).post("/api/setup", { code, serverName: "Home", username: "maya", password: PASSWORD, baseUrl });
+  return createApiClient(baseUrl).post("/api/setup", {
+    code,
+    serverName: "Home",
+    username: "maya",
+    password: PASSWORD,
+    baseUrl,
+  });
 }
 
 test("setup refuses a wrong code", async ({ production }) => {
@@ -105,7 +122,13 @@ test("setup refuses a wrong code", async ({ production }) => {
 test("the reset-password command gives an administrator a working password", async ({ production }) => {
   await postSetup(production, await readSetupCode(production));
 
-  const password = runScript(["reset-password", "--", "Maya"], production.environment).trim().split(" ").at(-1);
+  const password = runScript(["reset-password", "--", "Maya"], production.environment)
+    .trim()
+    .split(" ")
+    .at(-1);
 
-  expect((await createApiClient(production.baseUrl).post("/api/auth/login", { username: "maya", password })).status).toBe(200);
+  expect(
+    (await createApiClient(production.baseUrl).post("/api/auth/login", { username: "maya", password }))
+      .status,
+  ).toBe(200);
 });

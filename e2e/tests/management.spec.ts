@@ -16,7 +16,11 @@ test("a correction made in the pages reaches members as text", async ({ page, se
   await page.getByRole("button", { name: "Save" }).click();
 
   await expect(page.getByRole("heading", { level: 1 })).toHaveText(title);
-  expect((await server.admin.get(`/api/items/${movie.id}`)).body).toMatchObject({ title, year: movie.year, genres: movie.genres });
+  expect((await server.admin.get(`/api/items/${movie.id}`)).body).toMatchObject({
+    title,
+    year: movie.year,
+    genres: movie.genres,
+  });
 });
 
 test("a member's libraries are chosen in the pages", async ({ page, server }) => {
@@ -29,7 +33,14 @@ test("a member's libraries are chosen in the pages", async ({ page, server }) =>
 
   await expect(page.getByRole("dialog")).toBeHidden();
   const { body: libraries } = await (await server.signIn("ada")).get("/api/libraries");
-  expect(libraries.map(({ kind }) => kind).sort()).toEqual(["audiobooks", "books", "comics", "images", "music", "series"]);
+  expect(libraries.map(({ kind }) => kind).sort()).toEqual([
+    "audiobooks",
+    "books",
+    "comics",
+    "images",
+    "music",
+    "series",
+  ]);
 });
 
 test("a chapter pair is corrected in the pages", async ({ page, server }) => {

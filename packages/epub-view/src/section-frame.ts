@@ -117,7 +117,8 @@ export class SectionFrame {
       const searchStart = isStartNode ? range.startOffset : 0;
       const index = isText(node) ? searchStart + Math.max(0, node.data.slice(searchStart).search(/\S/)) : 0;
       const extent = this.measureExtent(isText(node) ? createCharacterRange(node, index) : node);
-      if (extent) return extent.start;
+      // Text for screen readers alone is often positioned outside the page.
+      if (extent && extent.end > 0) return extent.start;
     }
     return range.startContainer === getContentRoot(this.document) ? 0 : this.length - 1;
   }

@@ -39,6 +39,7 @@ export function formatTypographyRules({ fontFamily, fontSize, lineSpacing, color
     formatImportantRule("body, p, li, dd, div, blockquote", { "line-height": lineSpacing }),
     formatImportantRule("pre", { "white-space": "pre-wrap" }),
     ":where(h1, h2, h3) { line-height: 1.2 }",
+    ":where(p) { -webkit-hyphens: auto; hyphens: auto; hyphenate-limit-chars: 8 4 3 }",
   ];
   if (fontStack) {
     const selector = "body, body :not(pre, code, kbd, samp, pre *, code *, svg *, math, math *)";

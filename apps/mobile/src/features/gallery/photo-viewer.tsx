@@ -3,8 +3,6 @@ import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 import { hasStatus } from "../../api/errors";
 import { useItem } from "../../api/items";
 import { usePhotoList } from "../../api/reading";
@@ -20,7 +18,6 @@ import { QueryError } from "../shell/query-error";
 import { Filmstrip } from "./filmstrip";
 import { PhotoImage, type Photo } from "./photo-image";
 
-const CLOSE_DISTANCE = 110;
 /** The resolution of a zoomed photo, as a multiple of its fitted size. */
 const ZOOMED_SCALE = 4;
 
@@ -59,7 +56,6 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
   // The ID, not the index, so that a refreshed list keeps showing the same photo.
   const [photoId, setPhotoId] = useState(initialPhotoId);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
-  const pullDistance = useSharedValue(0);
   const index = Math.max(
     0,
     photos.findIndex(({ id }) => id === photoId),
@@ -68,13 +64,6 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
   /** Does nothing past either end. */
   function showPhoto(photoIndex: number): void {
     setPhotoId(photos[photoIndex]?.id ?? photoId);
-  }
-
-  function closeAfterPull({ translateY, released }: { translateY: number; released: boolean }): void {
-    "worklet";
-    // After the release, `translateY` is already on its way back to 0.
-    if (released && pullDistance.get() >= CLOSE_DISTANCE) scheduleOnRN(goBack);
-    pullDistance.set(released ? 0 : translateY);
   }
 
   function renderPhoto(photo: Photo, isZoomed: boolean): ReactElement {
@@ -109,7 +98,7 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
         renderSlide={renderPhoto}
         onIndexChange={showPhoto}
         onTap={() => setAreControlsVisible(!areControlsVisible)}
-        onVerticalPull={closeAfterPull}
+        onPullDown={goBack}
       />
       {areControlsVisible && (
         <>

@@ -132,7 +132,10 @@ function EpubView({
         <View
           style={[
             styles.page,
-            { marginTop: insets.top + HEADER_HEIGHT + spacing.sm, marginBottom: Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT },
+            {
+              marginTop: insets.top + HEADER_HEIGHT + spacing.sm,
+              marginBottom: Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT,
+            },
           ]}
         >
           {source && (
@@ -158,7 +161,12 @@ function EpubView({
           <RunningHeads item={item} page={page} onPress={() => setAreControlsVisible(true)} />
         )}
         {linkOrigin && located && (
-          <View style={[styles.returnRow, { bottom: Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT + spacing.md }]}>
+          <View
+            style={[
+              styles.returnRow,
+              { bottom: Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT + spacing.md },
+            ]}
+          >
             <Button
               label="Back to where you were"
               icon={Undo2}
