@@ -119,6 +119,7 @@ export class Reader implements ViewHost {
   /** Exact within the frame's section. The chapter's text in later sections is estimated at this one's density. */
   private countRemainingPages(frame: SectionFrame, range: Range, chapterIndex: number | null): number {
     const { textStart, textLength } = frame.section;
+    if (textLength === 0) return 0;
     const endOffset = this.positions.getChapterRange(chapterIndex).end - textStart;
     const getPageIndex = (distance: number): number => Math.floor((distance + 1) / frame.pageLength);
     const endDistance = frame.measureDistance(findTextOffset(frame.document, Math.max(0, endOffset - 1)));
