@@ -35,13 +35,14 @@ for (const { name: viewName, viewport, colorScheme } of VIEWS) {
     await capturePage("sign-in", "/");
     await openManagementPages(page, server, "/");
     await capturePage("activity", "/activity");
-    for (const name of ["libraries", "scans", "users", "editions", "backups", "server"])
+    for (const name of ["libraries", "scans", "plugins", "users", "editions", "backups", "server"])
       await capturePage(name, `/${name}`);
     await capturePage("library", `/libraries/${movie.libraryId}`);
     await capturePage("library-scans", `/scans/${movie.libraryId}`);
     await capturePage("item", `/libraries/items/${movie.id}`);
     await capturePage("new-library", "/libraries", "New library");
     await capturePage("remove-library", `/libraries/${movie.libraryId}`, "Remove library");
+    await capturePage("plugin-settings", "/plugins", "Set up");
     await capturePage("user-access", "/users", "Access");
     await capturePage("chapter-pairs", "/editions", "A Year of Tides");
   });

@@ -6,6 +6,8 @@ import { deleteUnusedComicsJob } from "./reading/page-archive";
 import { indexBatchJob } from "./scanner/batches";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
+import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./acquisition/jobs";
+import { scheduleSyncsJob, syncLibraryJob } from "./connected-libraries/sync";
 
 export const ALL_JOBS: Job<never>[] = [
   scanLibraryJob,
@@ -14,5 +16,9 @@ export const ALL_JOBS: Job<never>[] = [
   analyzeArtworkJob,
   deleteUnusedComicsJob,
   dailyBackupJob,
+  syncLibraryJob,
+  scheduleSyncsJob,
+  advanceDownloadsJob,
+  scheduleDownloadCheckJob,
   ...PLAYBACK_JOBS,
 ];

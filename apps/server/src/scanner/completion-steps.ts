@@ -1,9 +1,11 @@
 import { sql } from "drizzle-orm";
 import { queueArtworkAnalysis } from "../artwork/analysis-job";
 import { deleteUnusedArtwork } from "../artwork/cleanup";
+import { queueSyncs } from "../connected-libraries/sync";
 import type { ServerContext } from "../context";
 import { updateEditionLinks } from "../editions/automatic-links";
 import type { LibraryRow } from "../libraries/schema";
+import { fulfilRequests } from "../requests/fulfilment";
 import { lockCatalog } from "./store/catalog-lock";
 import { updateDerivedFields, updateMissingItems } from "./store/derived-fields";
 import { adoptReplacements } from "./store/survivors";
@@ -27,6 +29,8 @@ async function updateCatalog({ database }: ServerContext, library: LibraryRow): 
 export const COMPLETION_STEPS: CompletionStep[] = [
   updateCatalog,
   updateEditionLinks,
+  ({ database }) => fulfilRequests(database),
+  ({ database }, library) => queueSyncs(database, library.id),
   deleteUnusedArtwork,
   ({ database }) => queueArtworkAnalysis(database),
 ];
