@@ -11,7 +11,6 @@ function createRangeSchema({ minimum, maximum }: { minimum: number; maximum: num
 }
 
 const readingModeSchema = z.enum(["paged", "scroll"]);
-export type ReadingMode = z.infer<typeof readingModeSchema>;
 
 const textSettingsSchema = z.object({
   fontFamily: z.enum(["literata", "inter", "atkinson", "publisher"]),
