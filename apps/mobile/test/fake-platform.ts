@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
 import { createFakeAudio } from "./fake-audio";
+import { createFakeFiles } from "./fake-files";
 import { createFakeVideo } from "./fake-video";
 import { createFakeWebView } from "./fake-web-view";
 
@@ -67,6 +68,8 @@ export function createFakePlatform(overrides = {}) {
     isScreenReaderEnabled: async () => true,
     audio: createFakeAudio(),
     video: createFakeVideo(),
+    files: createFakeFiles(),
+    unzip: jest.fn(async () => {}),
     WebView: createFakeWebView(),
     ...overrides,
   };

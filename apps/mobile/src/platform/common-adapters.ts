@@ -4,6 +4,7 @@ import { useVideoPlayer, VideoView } from "expo-video";
 import { AccessibilityInfo, Platform } from "react-native";
 import type { Audio } from "./audio-types";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
+import { files } from "./files";
 import { network } from "./network";
 import { createSqliteStorage, secureStorage } from "./storage";
 import type { PlatformAdapters } from "./types";
@@ -22,6 +23,7 @@ export const commonAdapters = {
   secureStorage,
   durableStorage: createSqliteStorage("durable.db"),
   cacheStorage: createSqliteStorage("cache.db"),
+  files,
   network,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   // The package's types lack the event that the patch adds.

@@ -4,6 +4,7 @@ import { useVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
 import { browserAudio } from "./browser-audio";
+import { browserFiles, unzipBrowserFile } from "./browser-files";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
@@ -46,6 +47,8 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     isScreenReaderEnabled: () => Promise.resolve(false),
     audio: browserAudio,
     video: { useVideoPlayer, VideoView: BrowserVideoView },
+    files: browserFiles,
+    unzip: device.formFactor === "tv" ? null : unzipBrowserFile,
     WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }
