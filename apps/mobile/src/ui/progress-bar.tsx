@@ -8,10 +8,12 @@ interface ProgressBarProps {
   /** Ascending fractions between 0 and 1 at which the bar is split, such as chapter starts. */
   boundaries?: number[];
   height?: number;
+  /** Between segments. */
+  gap?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ fraction, boundaries = [], height = 4, style }: ProgressBarProps): ReactNode {
+export function ProgressBar({ fraction, boundaries = [], height = 4, gap = 3, style }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -20,7 +22,7 @@ export function ProgressBar({ fraction, boundaries = [], height = 4, style }: Pr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      style={[styles.bar, style]}
+      style={[styles.bar, { gap }, style]}
     >
       {[0, ...boundaries].map((start, index) => {
         const length = (boundaries[index] ?? 1) - start;
@@ -36,6 +38,6 @@ export function ProgressBar({ fraction, boundaries = [], height = 4, style }: Pr
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", gap: 3 },
+  bar: { flexDirection: "row" },
   segment: { borderRadius: 3, overflow: "hidden" },
 });

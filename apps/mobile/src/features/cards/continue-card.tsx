@@ -16,6 +16,8 @@ import { useItemNavigation } from "./item-navigation";
 import { formatEpisodeCode, formatRemaining, getProgressFraction, joinFacts } from "./item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES } from "./kinds";
 import { useStartItem } from "./start-item";
+import { useItem } from "../../api/items";
+import { calculateChapterProgress } from "./chapter-progress";
 
 const COVER_INSET = 9;
 
@@ -55,6 +57,9 @@ function CoverOnTint({ item, height }: { item: Item; height: number }): ReactNod
   const fraction = getProgressFraction(item);
   const coverHeight = height - 2 * COVER_INSET;
   const coverWidth = Math.round(coverHeight * ASPECT_RATIOS.book);
+  // A shared pair shows its chapters, which only the detail has.
+  const { data: detail } = useItem(item.linkMode === "shared" ? item.id : null);
+  const chapters = detail && calculateChapterProgress({ ...detail, progress: item.progress });
   const kinds = item.linkMode === "shared" ? (["ebook", "audiobook"] as const) : [item.kind];
   return (
     <ThemeProvider name="artwork">
@@ -82,9 +87,9 @@ function CoverOnTint({ item, height }: { item: Item; height: number }): ReactNod
             ))}
           </View>
           <Text variant="cardTitle" numberOfLines={2} allowFontScaling={false} style={styles.title}>
-            {item.title}
+            {chapters?.currentChapter?.title ?? item.title}
           </Text>
-          {fraction !== null && <ProgressBar fraction={fraction} height={3} />}
+          {fraction !== null && <ProgressBar fraction={fraction} boundaries={chapters?.boundaries} height={3} gap={1} />}
         </View>
       </LinearGradient>
     </ThemeProvider>

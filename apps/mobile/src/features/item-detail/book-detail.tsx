@@ -10,7 +10,7 @@ import { KIND_APPEARANCES } from "../cards/kinds";
 import { PagedList } from "../cards/paged-list";
 import { useStartItem } from "../cards/start-item";
 import { BookProgressCard } from "./book-progress-card";
-import { calculateChapterProgress } from "./chapter-progress";
+import { calculateChapterProgress } from "../cards/chapter-progress";
 import { SecondaryActions } from "./detail-actions";
 import { DetailBody, DetailFrame, ScrollingDetail } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
@@ -67,7 +67,7 @@ export function BookDetail({ item, query }: DetailProps): ReactNode {
 export function AudiobookDetail({ item, query }: DetailProps): ReactNode {
   const startItem = useStartItem();
   const { chapters, durationMs } = item;
-  const { currentChapter } = calculateChapterProgress(item, chapters, durationMs);
+  const { currentChapter } = calculateChapterProgress(item);
   return (
     <DetailFrame item={item}>
       {(scrollProps) => (

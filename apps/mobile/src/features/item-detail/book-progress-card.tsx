@@ -5,7 +5,6 @@ import Headphones from "lucide-react-native/icons/headphones";
 import Link from "lucide-react-native/icons/link-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useItem } from "../../api/items";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { ProgressBar } from "../../ui/progress-bar";
@@ -14,7 +13,8 @@ import { FieldError } from "../../ui/text-field";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { formatRemaining, getProgressFraction, isCompleted } from "../cards/item-text";
-import { calculateChapterProgress } from "./chapter-progress";
+import { calculateChapterProgress } from "../cards/chapter-progress";
+import { isMappingApproximate } from "../editions/approximate-notice";
 import { StartActions } from "./detail-actions";
 
 const OTHER_EDITIONS = {
@@ -26,12 +26,7 @@ const OTHER_EDITIONS = {
 export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
   const { colors } = useTheme();
   const isShared = item.linkMode === "shared";
-  const narration = useItem(item.kind === "ebook" && isShared ? item.linkedEditionId : null).data;
-  const { boundaries, currentChapter } = calculateChapterProgress(
-    item,
-    item.chapters,
-    narration?.durationMs ?? item.durationMs,
-  );
+  const { boundaries, currentChapter } = calculateChapterProgress(item);
   const otherEdition = OTHER_EDITIONS[item.kind === "ebook" ? "ebook" : "audiobook"];
   const fraction = isCompleted(item) ? 1 : getProgressFraction(item);
 
@@ -63,7 +58,7 @@ export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
             <View style={styles.line}>
               <Icon icon={Link} size={14} color="textSecondary" />
               <Text variant="caption" color="textSecondary" style={styles.fill}>
-                Your place is shared with the {otherEdition.name}
+                {isMappingApproximate(item) ? "Your approximate place" : "Your place"} is shared with the {otherEdition.name}
               </Text>
             </View>
           )}

@@ -1,4 +1,5 @@
-import type { Item } from "@mantel/contract/items";
+import type { Item, ItemDetail } from "@mantel/contract/items";
+import { deriveSharedPosition } from "@mantel/contract/position-mapping";
 import { COMPLETED_PERCENT, createPosition, type Position } from "@mantel/contract/progress";
 
 const NOTICEABLE_DISTANCE_MS = 2_000;
@@ -7,11 +8,21 @@ const MAXIMUM_END_MARGIN_MS = 10_000;
 export const START_POSITION: Position = createPosition({ percent: 0 });
 
 /** What the progress module needs to know about an item. */
-export type ProgressItem = Pick<Item, "id" | "title" | "progress">;
+export type ProgressItem = Pick<Item, "id" | "title" | "progress"> &
+  Partial<Pick<ItemDetail, "kind" | "linkMode" | "linkedEditionId" | "alignment">>;
 
 /** Items with the same key share one progress record, and so one session. */
-export function getProgressRecordKey(item: Pick<ProgressItem, "id">): string {
-  return item.id;
+export function getProgressRecordKey(item: ProgressItem): string {
+  return (isSharedEbook(item) && item.linkedEditionId) || item.id;
+}
+
+function isSharedEbook({ kind, linkMode }: ProgressItem): boolean {
+  return kind === "ebook" && linkMode === "shared";
+}
+
+/** A shared pair's position always has `positionMs`, which is all that the player needs, so only the reader maps. */
+export function completePosition(item: ProgressItem, position: Position): Position {
+  return isSharedEbook(item) && item.alignment ? deriveSharedPosition(item.alignment, position, "ebook") : position;
 }
 
 /** Clamps `positionMs` to the item, because players overshoot its end by a few frames. */

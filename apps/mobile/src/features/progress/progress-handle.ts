@@ -1,5 +1,5 @@
 import { createPosition, type Position, type PositionInput } from "@mantel/contract/progress";
-import { isNoticeableJump, type ProgressItem } from "./positions";
+import { completePosition, isNoticeableJump, type ProgressItem } from "./positions";
 import type { ProgressSession, SessionEvent } from "./progress-session";
 
 const WRITE_INTERVAL_MS = 10_000;
@@ -34,13 +34,13 @@ export class ProgressHandle {
     private readonly listener: ProgressListener,
     private readonly getTimeMs: () => number,
   ) {
-    this.playerPosition = session.state.position;
+    this.playerPosition = this.position;
     this.unsubscribe = session.events.subscribe((event) => this.handleSessionEvent(event));
-    this.ready = session.checkServer(item).then(() => session.state.position);
+    this.ready = session.checkServer(item).then(() => this.position);
   }
 
   get position(): Position {
-    return this.session.state.position;
+    return completePosition(this.item, this.session.state.position);
   }
 
   /** Call it before the player loads a source again, which resets it to 0. Returns the position to seek to. */
@@ -80,7 +80,7 @@ export class ProgressHandle {
   reportSeek(input: PositionInput): void {
     if (this.isClosed) return;
     this.session.events.emit({ type: "activated", source: this });
-    this.expectSeek(createPosition(input));
+    this.expectSeek(completePosition(this.item, createPosition(input)));
     this.session.setPosition(this.playerPosition);
   }
 

@@ -1,6 +1,7 @@
 import type { ItemDetail } from "@mantel/contract/items";
-import { COMPLETED_PERCENT, type Position, type PositionInput } from "@mantel/contract/progress";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { deriveTextPosition } from "@mantel/contract/position-mapping";
+import { COMPLETED_PERCENT, createPosition, type Position, type PositionInput } from "@mantel/contract/progress";
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { START_POSITION } from "../progress/positions";
 import type { ProgressHandle } from "../progress/progress-handle";
 import { useProgressHandle } from "../progress/use-progress-handle";
@@ -12,6 +13,8 @@ export interface ReaderProps {
   fromStart: boolean;
   /** Opens at this chapter instead of the stored position. */
   chapterIndex: number | undefined;
+  /** Opens at the text that the linked audiobook narrates at this time. */
+  audioPositionMs: number | undefined;
 }
 
 interface ReadingProgress {
@@ -27,18 +30,26 @@ function isFinished({ completed, percent }: Position): boolean {
 }
 
 export function useReadingProgress(
-  { item, fromStart, chapterIndex }: ReaderProps,
+  { item, fromStart, chapterIndex, audioPositionMs }: ReaderProps,
   onSeek: (position: Position) => void,
 ): ReadingProgress {
   const handle = useProgressHandle(item, { onSeek, onPause: () => {} });
   const [isReady, setIsReady] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  const chooseStartPosition = useEffectEvent((storedPosition: Position): Position | undefined => {
+    if (audioPositionMs !== undefined && item.alignment) {
+      return deriveTextPosition(item.alignment, createPosition({ positionMs: audioPositionMs, percent: 0 }));
+    }
+    return chapterIndex === undefined && (fromStart || isFinished(storedPosition)) ? START_POSITION : undefined;
+  });
+
   useEffect(() => {
     let isMounted = true;
     void handle?.ready.then((position) => {
       if (!isMounted) return;
-      if (chapterIndex === undefined && (fromStart || isFinished(position))) handle.jumpTo(START_POSITION);
+      const startPosition = chooseStartPosition(position);
+      if (startPosition) handle.jumpTo(startPosition);
       setIsReady(true);
     });
     // Closing the handle writes the position.
@@ -46,7 +57,7 @@ export function useReadingProgress(
       isMounted = false;
       clearTimeout(timer.current);
     };
-  }, [handle, fromStart, chapterIndex]);
+  }, [handle]);
 
   const reportPosition = useCallback(
     (position: PositionInput) => {

@@ -16,6 +16,7 @@ import { Screen } from "../../../ui/screen";
 import { EmptyState, ErrorState } from "../../../ui/state-view";
 import { ThemeProvider } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
+import { ListenFromHere } from "../../editions/listen-from-here";
 import { AdoptionNotice } from "../../progress/adoption-notice";
 import { usePublishReader, type ActiveReader } from "../active-reader";
 import { READER_THEME_NAMES } from "../preferences";
@@ -50,7 +51,7 @@ export function EpubReader(props: EpubReaderProps): ReactNode {
     );
   }
   // After a restart, as when the system has ended the WebView's process, the stored position applies.
-  const startProps = attemptCount > 0 && { fromStart: false, chapterIndex: undefined };
+  const startProps = attemptCount > 0 && { fromStart: false, chapterIndex: undefined, audioPositionMs: undefined };
   return (
     <EpubView
       key={attemptCount}
@@ -102,13 +103,14 @@ function EpubView({
       chapterIndex,
       chapterLabels: opened?.chapterPercents.map((percent) => `${Math.floor(percent)}%`) ?? [],
       goToChapter: (index) => goTo({ chapterIndex: index, percent: 0 }),
+      action: item.alignment && located && <ListenFromHere item={item} position={located.position} />,
       search: {
         result: searched ?? null,
         start: search,
         goToMatch: ({ percent }) => goTo({ percent }, { shouldHighlight: true }),
       },
     }),
-    [item, themeName, chapterIndex, opened, searched, goTo, search],
+    [item, themeName, chapterIndex, opened, located, searched, goTo, search],
   );
   usePublishReader(reader);
 

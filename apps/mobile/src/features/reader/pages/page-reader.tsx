@@ -2,6 +2,7 @@ import type { ReadingManifest } from "@mantel/contract/reading";
 import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from "react";
 import { ThemeProvider } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
+import { ListenFromHere } from "../../editions/listen-from-here";
 import { AdoptionNotice } from "../../progress/adoption-notice";
 import { usePublishReader, type ActiveReader } from "../active-reader";
 import { NoticeArea, ReaderSurface, VIEWER_BACKGROUND } from "../reader-chrome";
@@ -67,6 +68,7 @@ export function PageReader({
       chapterIndex: chapterIndex < 0 ? null : chapterIndex,
       chapterLabels: chapterPageIndexes.map((index) => String(index + 1)),
       goToChapter: (index) => goToPage(chapterPageIndexes[index] ?? 0),
+      action: item.alignment && <ListenFromHere item={item} position={{ locator: String(pageIndex ?? 0), percent: 0 }} />,
     };
   }, [item, pageIndex, goToPage]);
   usePublishReader(reader);

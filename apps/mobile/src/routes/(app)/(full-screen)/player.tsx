@@ -1,1 +1,7 @@
-export { AudioPlayerScreen as default } from "../../../features/audio/audio-player-screen";
+import type { ReactNode } from "react";
+import { AudioPlayerScreen } from "../../../features/audio/audio-player-screen";
+import { ReadFromHere } from "../../../features/editions/read-from-here";
+
+export default function PlayerRoute(): ReactNode {
+  return <AudioPlayerScreen renderBookAction={({ item }) => <ReadFromHere audiobook={item} />} />;
+}
