@@ -86,6 +86,15 @@ test("the position survives new settings, a rotation and a restart without the s
   const { page } = await openBook({ server, openApp }, { query: "?chapterIndex=2" });
   await tapPage(page, "right");
   await page.getByRole("button", { name: "Show controls" }).click();
+  // While the page slides, the previous page's paragraphs are still visible.
+  await expect
+    .poll(() =>
+      page
+        .frameLocator("iframe")
+        .locator("body")
+        .evaluate(() => document.getAnimations().length),
+    )
+    .toBe(0);
   const [paragraph] = await listVisibleParagraphs(page);
   expect(paragraph).not.toBe("D1");
 
@@ -98,7 +107,8 @@ test("the position survives new settings, a rotation and a restart without the s
   await expectParagraph(page, paragraph);
 
   await refuseRequests(page);
-  await page.reload();
+  // Without `chapterIndex`, as Resume opens it.
+  await page.goto(page.url().split("?")[0]);
   await waitForBook(page);
   await expectParagraph(page, paragraph);
   await expect(getSection(page).locator("html")).toHaveCSS("font-size", "32px");
