@@ -37,12 +37,15 @@ export class FakeVideoPlayer {
     this.currentTime += seconds;
   }
 
+  /** Returning false makes the source fail to load. */
+  canPlay = (_source) => true;
+
   async replaceAsync(source) {
     this.source = source;
     this.currentTime = 0;
     this.setStatus(source ? "loading" : "idle");
     await Promise.resolve();
-    if (source) this.setStatus("readyToPlay");
+    if (source) this.setStatus(this.canPlay(source) ? "readyToPlay" : "error");
   }
 
   advanceTo(seconds) {
@@ -78,5 +81,11 @@ export function createFakeVideo() {
     return player;
   }
 
-  return { players, useVideoPlayer, VideoView: () => <View testID="video-view" /> };
+  return {
+    players,
+    useVideoPlayer,
+    VideoView: () => <View testID="video-view" />,
+    isPictureInPictureSupported: () => true,
+    AirPlayButton: null,
+  };
 }

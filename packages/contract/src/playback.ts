@@ -41,7 +41,10 @@ export const playbackRequestSchema = z.object({
   /** BCP 47 or ISO 639-2 codes. */
   audioLanguage: languageSchema.nullish(),
   subtitleLanguage: languageSchema.nullish(),
+  /** Also limits the width to 16:9 of it, so that 720 turns a cropped 1920 × 800 into 1280 × 532. */
   maxHeight: z.number().int().min(16).optional(),
+  /** Re-encodes the video although the profile allows it, after the device failed to decode it. */
+  forceTranscode: z.boolean().optional(),
   /** Bits per second. */
   maxBitrate: z.number().int().min(32_000).optional(),
   /** Where the player will seek first, so that ffmpeg needn't start twice. */

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { useVideoPlayer, VideoView } from "expo-video";
+import { isPictureInPictureSupported, useVideoPlayer, VideoAirPlayButton, VideoView } from "expo-video";
 import { AccessibilityInfo, Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
 import { network } from "./network";
@@ -22,5 +22,10 @@ export const commonAdapters = {
   cacheStorage: createSqliteStorage("cache.db"),
   network,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
-  video: { useVideoPlayer, VideoView },
+  video: {
+    useVideoPlayer,
+    VideoView,
+    isPictureInPictureSupported,
+    AirPlayButton: Platform.OS === "ios" && !Platform.isTV ? VideoAirPlayButton : null,
+  },
 } satisfies Partial<PlatformAdapters>;

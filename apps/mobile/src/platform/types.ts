@@ -1,5 +1,5 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
-import type { useVideoPlayer, VideoViewProps } from "expo-video";
+import type { useVideoPlayer, VideoAirPlayButtonProps, VideoView, VideoViewProps } from "expo-video";
 import type { ComponentType, Ref } from "react";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
@@ -41,9 +41,14 @@ export interface Orientation {
   restoreDefault: () => Promise<void>;
 }
 
+export type VideoViewHandle = VideoView;
+
 export interface Video {
   useVideoPlayer: typeof useVideoPlayer;
-  VideoView: ComponentType<VideoViewProps>;
+  VideoView: ComponentType<VideoViewProps & { ref?: Ref<VideoViewHandle> }>;
+  isPictureInPictureSupported: () => boolean;
+  /** Null except on iPhone and iPad. */
+  AirPlayButton: ComponentType<VideoAirPlayButtonProps> | null;
 }
 
 export interface WebViewHandle {

@@ -43,7 +43,12 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
-    video: { useVideoPlayer, VideoView: BrowserVideoView },
+    video: {
+      useVideoPlayer,
+      VideoView: BrowserVideoView,
+      isPictureInPictureSupported: () => document.pictureInPictureEnabled,
+      AirPlayButton: null,
+    },
     WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }

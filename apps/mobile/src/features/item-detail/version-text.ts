@@ -24,7 +24,7 @@ export function formatAudio(codec: string | null, channelCount: number | null): 
 }
 
 /** A cropped film is named after its width: 1920×800 is 1080p. */
-export function formatResolution({ width, height }: MediaVersion): string | null {
+export function formatResolution({ width, height }: Pick<MediaVersion, "width" | "height">): string | null {
   if (!width || !height) return null;
   const lineCount = Math.max(Math.min(width, height), (Math.max(width, height) * 9) / 16);
   if (lineCount >= 2000) return "4K";

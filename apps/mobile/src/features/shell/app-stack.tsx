@@ -7,6 +7,7 @@ import { ToastHost } from "../../ui/toast";
 import { BannerFrame } from "./banner-frame";
 
 const isSheet = (routeName: string): boolean => routeName.startsWith("(sheets)/");
+const isPanel = (routeName: string): boolean => routeName.startsWith("(full-screen)/(panels)/");
 const isFullScreen = (routeName: string): boolean => routeName.startsWith("(full-screen)/");
 
 const FULL_SCREEN_OPTIONS = {
@@ -16,13 +17,15 @@ const FULL_SCREEN_OPTIONS = {
 
 /**
  * The stack of every route that needs an account. A route's directory decides how it is presented:
- * `(sheets)` holds sheets, `(full-screen)` holds players and readers, and any other route is pushed.
+ * `(sheets)` holds sheets, `(full-screen)` holds players and readers, its `(panels)` lie over them, and
+ * any other route is pushed.
  */
 export function AppStack(): ReactNode {
   const { hasNativeSheets } = usePlatform();
   const { colors } = useTheme();
 
   function getOptions(routeName: string): NativeStackNavigationOptions {
+    if (isPanel(routeName)) return getSheetOptions(false);
     if (isSheet(routeName)) {
       return { contentStyle: { backgroundColor: colors.surface }, ...getSheetOptions(hasNativeSheets) };
     }

@@ -1,17 +1,23 @@
 import type { ItemDetail } from "@mantel/contract/items";
-import type { PlaybackMode, PlaybackSession } from "@mantel/contract/playback";
+import type { PlaybackMode, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ColorName } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { describeAudioTrack, describeResolution, describeSubtitleTrack, formatSpeed } from "./stream-text";
+import {
+  describeAudio,
+  describeResolution,
+  formatSpeed,
+  formatSubtitleName,
+  MODE_NAMES,
+} from "./stream-text";
 
-const MODES: Record<PlaybackMode, { value: string; dotColor: ColorName }> = {
-  direct: { value: "Direct", dotColor: "success" },
-  remux: { value: "Remux", dotColor: "info" },
-  transcode: { value: "Transcode", dotColor: "accent" },
+const MODE_COLORS: Record<PlaybackMode, ColorName> = {
+  direct: "success",
+  remux: "info",
+  transcode: "accent",
 };
 
 function Fact({ label, value, dotColor }: { label: string; value: string; dotColor?: ColorName }): ReactNode {
@@ -34,17 +40,21 @@ function Fact({ label, value, dotColor }: { label: string; value: string; dotCol
 interface PausedFactsProps {
   item: ItemDetail;
   session: PlaybackSession;
+  subtitle: SubtitleTrack | undefined;
   speed: number;
 }
 
-export function PausedFacts({ item, session, speed }: PausedFactsProps): ReactNode {
+export function PausedFacts({ item, session, subtitle, speed }: PausedFactsProps): ReactNode {
   const version = item.versions.find(({ id }) => id === session.versionId);
   return (
     <View style={styles.facts}>
-      <Fact label="Stream" {...MODES[session.mode]} />
-      <Fact label="Resolution" value={describeResolution(version)} />
-      <Fact label="Audio" value={describeAudioTrack(session)} />
-      <Fact label="Subtitles" value={describeSubtitleTrack(session)} />
+      <Fact label="Stream" value={MODE_NAMES[session.mode]} dotColor={MODE_COLORS[session.mode]} />
+      <Fact label="Resolution" value={describeResolution(session, version)} />
+      <Fact label="Audio" value={describeAudio(session)} />
+      <Fact
+        label="Subtitles"
+        value={subtitle ? formatSubtitleName(subtitle, session.subtitleTracks.indexOf(subtitle)) : "Off"}
+      />
       <Fact label="Speed" value={formatSpeed(speed)} />
     </View>
   );

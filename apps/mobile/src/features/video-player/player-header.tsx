@@ -6,7 +6,14 @@ import { goBack } from "../../ui/navigation";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 
-export function PlayerHeader({ title, subtitle }: { title?: string; subtitle?: string }): ReactNode {
+interface PlayerHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** Actions at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <IconButton label="Close player" icon={X} variant="overlay" onPress={goBack} />
@@ -22,6 +29,7 @@ export function PlayerHeader({ title, subtitle }: { title?: string; subtitle?: s
           </Text>
         ) : null}
       </View>
+      {children}
     </View>
   );
 }

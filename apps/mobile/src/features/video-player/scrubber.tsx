@@ -1,3 +1,4 @@
+import type { SeekPreviews } from "@mantel/contract/playback";
 import { useEventListener } from "expo";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -5,51 +6,53 @@ import { Slider } from "../../ui/slider";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { formatTimecode } from "../progress/format-position";
+import { SeekPreview } from "./seek-preview";
+import { usePositionValue } from "./use-position";
 import type { VideoPlayback } from "./use-video-playback";
 
 const ACCESSIBILITY_STEP_MS = 30_000;
 
 interface ScrubberProps {
   playback: VideoPlayback;
-  onInteraction: () => void;
+  previews: SeekPreviews | null | undefined;
+  onScrubbingChange: (isScrubbing: boolean) => void;
 }
 
-/** The only component that renders on a playback tick. */
-export function Scrubber({ playback, onInteraction }: ScrubberProps): ReactNode {
-  const { player, progress, durationMs, seekTo } = playback;
-  const [bufferedMs, setBufferedMs] = useState(0);
+export function Scrubber({ playback, previews, onScrubbingChange }: ScrubberProps): ReactNode {
+  const { player, durationMs, seekTo } = playback;
+  const [bufferedSeconds, setBufferedSeconds] = useState(0);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
-  const [, setPlayerSeconds] = useState(0);
-  useEventListener(player, "timeUpdate", ({ currentTime, bufferedPosition }) => {
-    setPlayerSeconds(currentTime);
-    setBufferedMs(bufferedPosition * 1000);
-  });
+  const elapsedSeconds = usePositionValue(playback, (valueMs) => Math.floor(valueMs / 1000));
+  useEventListener(player, "timeUpdate", (event) => setBufferedSeconds(Math.floor(event.bufferedPosition)));
 
-  // Unlike the player's time, this position doesn't jump back while a seek or a load is under way.
-  const positionMs = draggedMs ?? progress?.position.positionMs ?? 0;
+  const positionMs = draggedMs ?? elapsedSeconds * 1000;
   return (
     <View style={styles.row}>
       <Text variant="label" tabular testID="elapsed-time">
         {formatTimecode(positionMs)}
       </Text>
-      <Slider
-        label="Position"
-        value={positionMs}
-        maximum={durationMs}
-        bufferedValue={bufferedMs}
-        accessibilityStep={ACCESSIBILITY_STEP_MS}
-        valueText={`${formatTimecode(positionMs)} of ${formatTimecode(durationMs)}`}
-        onChange={(valueMs) => {
-          setDraggedMs(valueMs);
-          onInteraction();
-        }}
-        onCommit={(valueMs) => {
-          seekTo(valueMs);
-          setDraggedMs(null);
-          onInteraction();
-        }}
-        style={styles.slider}
-      />
+      <View style={styles.track}>
+        <Slider
+          label="Position"
+          value={positionMs}
+          maximum={durationMs}
+          bufferedValue={bufferedSeconds * 1000}
+          accessibilityStep={ACCESSIBILITY_STEP_MS}
+          valueText={`${formatTimecode(positionMs)} of ${formatTimecode(durationMs)}`}
+          onChange={(valueMs) => {
+            setDraggedMs(valueMs);
+            onScrubbingChange(true);
+          }}
+          onCommit={(valueMs) => {
+            seekTo(valueMs);
+            setDraggedMs(null);
+            onScrubbingChange(false);
+          }}
+        />
+        {draggedMs !== null && (
+          <SeekPreview previews={previews} positionMs={draggedMs} durationMs={durationMs} />
+        )}
+      </View>
       <Text variant="label" tabular>
         {`−${formatTimecode(durationMs - positionMs)}`}
       </Text>
@@ -59,5 +62,5 @@ export function Scrubber({ playback, onInteraction }: ScrubberProps): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-  slider: { flex: 1 },
+  track: { flex: 1 },
 });

@@ -1,51 +1,54 @@
 import type { MediaVersion } from "@mantel/contract/items";
-import type { PlaybackSession } from "@mantel/contract/playback";
+import type { AudioTrack, PlaybackMode, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
 import { joinFacts } from "../cards/item-text";
 import { formatAudio, formatResolution } from "../item-detail/version-text";
 
-/** Hermes has no `Intl.DisplayNames`. The codes are ISO 639-1, 639-2/B and 639-2/T. */
-const LANGUAGE_CODES: Record<string, string[]> = {
-  Arabic: ["ar", "ara"],
-  Chinese: ["zh", "chi", "zho"],
-  Danish: ["da", "dan"],
-  Dutch: ["nl", "dut", "nld"],
-  English: ["en", "eng"],
-  Finnish: ["fi", "fin"],
-  French: ["fr", "fre", "fra"],
-  German: ["de", "ger", "deu"],
-  Hindi: ["hi", "hin"],
-  Italian: ["it", "ita"],
-  Japanese: ["ja", "jpn"],
-  Korean: ["ko", "kor"],
-  Norwegian: ["no", "nor", "nb", "nob"],
-  Polish: ["pl", "pol"],
-  Portuguese: ["pt", "por"],
-  Russian: ["ru", "rus"],
-  Spanish: ["es", "spa"],
-  Swedish: ["sv", "swe"],
-  Turkish: ["tr", "tur"],
+export const MODE_NAMES: Record<PlaybackMode, string> = {
+  direct: "Direct",
+  remux: "Remux",
+  transcode: "Transcode",
 };
 
-function getLanguageName(code: string | null): string | null {
-  if (!code || code === "und") return null;
-  const entry = Object.entries(LANGUAGE_CODES).find(([, codes]) => codes.includes(code.toLowerCase()));
-  return entry?.[0] ?? code.toUpperCase();
+/** What the device receives, and the source's resolution when that is higher. */
+export function describeResolution({ video }: PlaybackSession, version: MediaVersion | undefined): string {
+  if (!video) return "Unknown";
+  const resolution = formatResolution(video);
+  const sourceResolution = version && formatResolution(version);
+  return sourceResolution && sourceResolution !== resolution
+    ? joinFacts(resolution, `from ${sourceResolution}`)
+    : joinFacts(video.hdr ? `${resolution} HDR` : resolution, `${video.width} × ${video.height}`);
 }
 
-export function describeResolution(version: MediaVersion | undefined): string {
-  if (!version?.width || !version.height) return "Unknown";
-  return joinFacts(formatResolution(version), `${version.width} × ${version.height}`);
-}
-
-export function describeAudioTrack({ audioTracks, audioTrack }: PlaybackSession): string {
+export function describeAudio({ audioTracks, audioTrack, audio }: PlaybackSession): string {
   const track = audioTracks.find(({ index }) => index === audioTrack);
-  if (!track) return "None";
-  return joinFacts(getLanguageName(track.language), formatAudio(track.codec, track.channelCount));
+  return audio ? joinFacts(track?.languageName, formatAudio(audio.codec, audio.channelCount)) : "None";
 }
 
-export function describeSubtitleTrack({ subtitleTracks, subtitleTrack }: PlaybackSession): string {
-  const track = subtitleTracks.find(({ index }) => index === subtitleTrack);
-  return track ? (getLanguageName(track.language) ?? "On") : "Off";
+export function formatTrackName(track: AudioTrack | SubtitleTrack, listIndex: number): string {
+  return track.languageName ?? track.title ?? `Track ${listIndex + 1}`;
+}
+
+/** The track's own title, unless the name already shows it. */
+function getExtraTitle({ title, languageName }: AudioTrack | SubtitleTrack): string | null {
+  return languageName && title !== languageName ? title : null;
+}
+
+export function formatAudioDetails(track: AudioTrack): string {
+  return joinFacts(
+    getExtraTitle(track),
+    formatAudio(track.codec, track.channelCount),
+    track.lossless && "Lossless",
+  );
+}
+
+export function formatSubtitleName(track: SubtitleTrack, listIndex: number): string {
+  const name = formatTrackName(track, listIndex);
+  if (track.isForced) return `${name} (Forced)`;
+  return track.isHearingImpaired ? `${name} (SDH)` : name;
+}
+
+export function formatSubtitleDetails(track: SubtitleTrack): string {
+  return joinFacts(getExtraTitle(track), !track.url && "Needs a transcode");
 }
 
 export function formatSpeed(speed: number): string {

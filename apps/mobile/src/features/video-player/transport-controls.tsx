@@ -10,7 +10,7 @@ import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import type { VideoPlayback } from "./use-video-playback";
 
-const SKIP_SECONDS = 10;
+export const SKIP_SECONDS = 10;
 const PLAY_BUTTON_SIZE = 68;
 
 function SkipButton(props: { label: string; icon: LucideIcon; onPress: () => void }): ReactNode {
@@ -24,13 +24,19 @@ function SkipButton(props: { label: string; icon: LucideIcon; onPress: () => voi
   );
 }
 
+export function BufferingIndicator(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator aria-label="Loading video" size="large" color={colors.text} style={styles.spinner} />
+  );
+}
+
 interface TransportControlsProps {
   playback: VideoPlayback;
   onInteraction: () => void;
 }
 
 export function TransportControls({ playback, onInteraction }: TransportControlsProps): ReactNode {
-  const { colors } = useTheme();
   const { state, seekBy, togglePlayback } = playback;
 
   function skip(seconds: number): void {
@@ -46,12 +52,7 @@ export function TransportControls({ playback, onInteraction }: TransportControls
         onPress={() => skip(-SKIP_SECONDS)}
       />
       {state === "loading" ? (
-        <ActivityIndicator
-          aria-label="Loading video"
-          size="large"
-          color={colors.text}
-          style={styles.spinner}
-        />
+        <BufferingIndicator />
       ) : (
         <IconButton
           label={state === "playing" ? "Pause" : state === "ended" ? "Play again" : "Play"}
@@ -79,5 +80,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 44, pointerEvents: "box-none" },
   centered: { alignItems: "center", justifyContent: "center" },
   skipAmount: { position: "absolute", fontSize: 10, pointerEvents: "none" },
-  spinner: { width: PLAY_BUTTON_SIZE, height: PLAY_BUTTON_SIZE },
+  spinner: {
+    width: PLAY_BUTTON_SIZE,
+    height: PLAY_BUTTON_SIZE,
+    borderRadius: PLAY_BUTTON_SIZE / 2,
+    backgroundColor: "rgba(12,11,13,0.55)",
+  },
 });

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { usePlatform } from "../../platform/context";
+import type { PlaybackState } from "./use-video-playback";
 
 const HIDE_DELAY_MS = 3_500;
 
@@ -10,25 +11,29 @@ interface ControlsVisibility {
   toggle: () => void;
 }
 
-/** The controls hide only during playback, and never by themselves while a screen reader is on. */
-export function useControlsVisibility(isPlaying: boolean): ControlsVisibility {
+/**
+ * The controls hide by themselves only during playback, and never while scrubbing or with a screen reader.
+ * Pausing shows them; buffering doesn't.
+ */
+export function useControlsVisibility(state: PlaybackState, isScrubbing: boolean): ControlsVisibility {
   const { isScreenReaderEnabled } = usePlatform();
   // A new object for every interaction restarts the timer.
   const [visibility, setVisibility] = useState({ isShown: true });
 
   useEffect(() => {
-    if (!isPlaying || !visibility.isShown) return;
+    if (state !== "playing" || isScrubbing || !visibility.isShown) return;
     const timer = setTimeout(() => {
       void isScreenReaderEnabled().then((isEnabled) => {
         if (!isEnabled) setVisibility({ isShown: false });
       });
     }, HIDE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isPlaying, visibility, isScreenReaderEnabled]);
+  }, [state, isScrubbing, visibility, isScreenReaderEnabled]);
 
+  const isStopped = state === "paused" || state === "ended";
   return {
-    isVisible: visibility.isShown || !isPlaying,
+    isVisible: visibility.isShown || isStopped,
     show: () => setVisibility({ isShown: true }),
-    toggle: () => setVisibility({ isShown: !visibility.isShown }),
+    toggle: () => setVisibility({ isShown: !visibility.isShown || isStopped }),
   };
 }

@@ -2,98 +2,130 @@ import type { ItemDetail } from "@mantel/contract/items";
 import type { PlaybackSession } from "@mantel/contract/playback";
 import { useEventListener } from "expo";
 import type { VideoPlayer } from "expo-video";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useConnection } from "../../api/session";
 import { usePlatform } from "../../platform/context";
 import { createTimePosition, shouldStartOver } from "../progress/positions";
 import type { ProgressHandle } from "../progress/progress-handle";
 import { useProgressHandle } from "../progress/use-progress-handle";
+import type { PlayerFailure } from "./recovery";
 
-const TICK_INTERVAL_SECONDS = 0.25;
+/** Subtitles change on ticks. */
+const TICK_INTERVAL_SECONDS = 0.1;
+const STALL_TIMEOUT_MS = 30_000;
 
-export type PlaybackState = "loading" | "playing" | "paused" | "ended" | "failed";
+export type PlaybackState = "loading" | "playing" | "paused" | "ended";
 
 export interface VideoPlayback {
   player: VideoPlayer;
   progress: ProgressHandle | null;
   state: PlaybackState;
+  /** Set until the next `unload`. */
+  failure: PlayerFailure | null;
   durationMs: number;
+  speed: number;
+  setSpeed: (speed: number) => void;
   togglePlayback: () => void;
+  /** Unlike the player's time, this doesn't jump back while a seek or a load is under way. */
+  getPositionMs: () => number;
   seekTo: (positionMs: number) => void;
   seekBy: (offsetMs: number) => void;
+  /** Waits for the account's position, and applies `fromStart` the first time. */
+  resolveStartPositionMs: () => Promise<number>;
+  /** Continues at the current position, and stays paused if the viewer had paused. */
+  load: (session: PlaybackSession, signal: AbortSignal) => Promise<void>;
+  unload: () => void;
 }
 
-/** Loads `session` into a player at the account's position, and reports what the player does to progress. */
-export function useVideoPlayback(
-  item: ItemDetail,
-  session: PlaybackSession | undefined,
-  fromStart: boolean,
-): VideoPlayback {
+/** Owns the player, and reports what it does to progress. `usePlaybackSession` supplies its streams. */
+export function useVideoPlayback(item: ItemDetail, fromStart: boolean): VideoPlayback {
   const { client } = useConnection();
   const player = usePlatform().video.useVideoPlayer(null, (createdPlayer) => {
     createdPlayer.timeUpdateEventInterval = TICK_INTERVAL_SECONDS;
+    createdPlayer.keepScreenOnWhilePlaying = true;
   });
-  const [status, setStatus] = useState(player.status);
+  const [isBuffering, setIsBuffering] = useState(true);
   const [isPlaying, setIsPlaying] = useState(false);
-  const [hasEnded, setHasEnded] = useState(false);
+  // A new object for every seek, so that a paused player's position is drawn again.
+  const [{ hasEnded }, setTimeline] = useState({ hasEnded: false });
+  const [failure, setFailure] = useState<PlayerFailure | null>(null);
   const [durationMs, setDurationMs] = useState(item.durationMs ?? 0);
-  const hasLoadedOnce = useRef(false);
+  const [speed, setSpeed] = useState(1);
+  const sourcePhase = useRef<"none" | "opening" | "open">("none");
+  /** The viewer's intent, which outlasts buffering and a change of stream. */
+  const shouldPlay = useRef(true);
+  const hasStartPosition = useRef(false);
 
   function movePlayer(positionMs: number): void {
-    setHasEnded(false);
+    setTimeline({ hasEnded: false });
     player.currentTime = positionMs / 1000;
+  }
+
+  function setShouldPlay(value: boolean): void {
+    shouldPlay.current = value;
+    if (value) player.play();
+    else player.pause();
   }
 
   const progress = useProgressHandle(item, {
     onSeek: ({ positionMs }) => movePlayer(positionMs ?? 0),
-    onPause: () => player.pause(),
+    onPause: () => setShouldPlay(false),
   });
-
-  const loadStream = useEffectEvent(async (handle: ProgressHandle, url: string, signal: AbortSignal) => {
-    const savedPosition = await handle.ready;
-    if (signal.aborted) return;
-    if (!hasLoadedOnce.current && (fromStart || shouldStartOver(savedPosition, durationMs))) {
-      handle.jumpTo(createTimePosition(0, durationMs));
-    }
-    hasLoadedOnce.current = true;
-    handle.prepareLoad();
-    setStatus("loading");
-    await player.replaceAsync({ uri: client.resolveUrl(url) });
-    if (signal.aborted) return;
-    movePlayer(handle.position.positionMs ?? 0);
-    player.play();
-  });
-
-  useEffect(() => {
-    if (!progress || !session) return;
-    const controller = new AbortController();
-    loadStream(progress, session.streamUrl, controller.signal).catch(() => setStatus("error"));
-    return () => controller.abort();
-  }, [progress, session]);
+  const getPositionMs = (): number => progress?.position.positionMs ?? 0;
 
   /** A player that is loading or has failed reports 0, which isn't a position. */
   function reportPlayerPosition(): void {
-    if (player.status !== "readyToPlay" || !Number.isFinite(player.currentTime)) return;
+    const isReady = sourcePhase.current === "open" && player.status === "readyToPlay";
+    if (!isReady || !Number.isFinite(player.currentTime)) return;
     progress?.reportPosition(createTimePosition(player.currentTime * 1000, durationMs));
   }
 
   useEventListener(player, "timeUpdate", reportPlayerPosition);
-  useEventListener(player, "statusChange", (event) => {
-    setStatus(event.status);
-    if (event.status === "error") progress?.reportPause();
+  useEventListener(player, "sourceLoad", ({ availableVideoTracks: tracks }) => {
+    // The app draws subtitles; the player would add a track that the file flags as default.
+    player.subtitleTrack = null;
+    // Media3 plays the sound alone, without an error, when it has no decoder for the picture.
+    if (tracks.length > 0 && tracks.every(({ isSupported }) => !isSupported)) setFailure("unsupported");
+  });
+  useEventListener(player, "statusChange", ({ status }) => {
+    if (sourcePhase.current === "none") return;
+    if (status === "readyToPlay") sourcePhase.current = "open";
+    if (status === "error") setFailure("error");
+    // Media3 is idle at the end of a stream.
+    setIsBuffering(status === "loading" || status === "error" || sourcePhase.current !== "open");
     if (player.duration > 0 && Number.isFinite(player.duration)) setDurationMs(player.duration * 1000);
   });
   useEventListener(player, "playingChange", (event) => {
+    // The system's controls and interruptions change the intent too; a native player also stops to buffer.
+    if (sourcePhase.current === "open" && (event.isPlaying || player.status === "readyToPlay")) {
+      shouldPlay.current = event.isPlaying;
+    }
     setIsPlaying(event.isPlaying);
-    if (event.isPlaying) return void progress?.reportPlay();
+    if (event.isPlaying && shouldPlay.current) return void progress?.reportPlay();
     reportPlayerPosition();
     progress?.reportPause();
   });
   useEventListener(player, "playToEnd", () => {
-    setHasEnded(true);
+    // Media3 also reports the end of an empty playlist.
+    if (sourcePhase.current !== "open") return;
+    setTimeline({ hasEnded: true });
     progress?.reportSeek(createTimePosition(durationMs, durationMs));
     progress?.reportPause();
   });
+
+  // On iOS, setting the rate resumes a paused player, so the speed waits for playback.
+  useEffect(() => {
+    if (isPlaying && player.playing) player.playbackRate = speed;
+  }, [player, speed, isPlaying, isBuffering]);
+
+  // AVPlayer can wait for a lost connection without ever reporting an error.
+  useEffect(() => {
+    if (!isBuffering || hasEnded) return;
+    const timer = setInterval(() => {
+      if (sourcePhase.current === "open") setFailure("stalled");
+    }, STALL_TIMEOUT_MS);
+    return () => clearInterval(timer);
+  }, [isBuffering, hasEnded]);
 
   function seekTo(positionMs: number): void {
     const position = createTimePosition(positionMs, durationMs);
@@ -103,23 +135,62 @@ export function useVideoPlayback(
   }
 
   function getState(): PlaybackState {
-    if (status === "error") return "failed";
     if (hasEnded) return "ended";
-    if (status !== "readyToPlay") return "loading";
+    if (isBuffering || failure) return "loading";
     return isPlaying ? "playing" : "paused";
   }
 
   return {
     player,
     progress,
+    failure,
     durationMs,
+    speed,
+    setSpeed,
+    getPositionMs,
     seekTo,
     state: getState(),
-    seekBy: (offsetMs) => seekTo((progress?.position.positionMs ?? 0) + offsetMs),
+    seekBy: (offsetMs) => seekTo(getPositionMs() + offsetMs),
     togglePlayback() {
       if (hasEnded) seekTo(0);
-      if (isPlaying && !hasEnded) player.pause();
-      else player.play();
+      setShouldPlay(hasEnded || !isPlaying);
+    },
+    async resolveStartPositionMs() {
+      const savedPosition = await progress?.ready;
+      if (savedPosition && !hasStartPosition.current) {
+        hasStartPosition.current = true;
+        if (fromStart || shouldStartOver(savedPosition, durationMs)) {
+          progress?.jumpTo(createTimePosition(0, durationMs));
+        }
+      }
+      return getPositionMs();
+    },
+    async load({ streamUrl, mode }, signal) {
+      progress?.prepareLoad();
+      sourcePhase.current = "opening";
+      try {
+        await player.replaceAsync({
+          uri: client.resolveUrl(streamUrl),
+          contentType: mode === "direct" ? "progressive" : "hls",
+          metadata: { title: item.title, artist: item.seriesTitle ?? undefined },
+        });
+        if (signal.aborted) return;
+        movePlayer(getPositionMs());
+        setShouldPlay(shouldPlay.current);
+      } catch {
+        if (!signal.aborted) setFailure("error");
+      }
+    },
+    unload() {
+      if (sourcePhase.current === "none") return;
+      sourcePhase.current = "none";
+      progress?.reportPause();
+      player.pause();
+      // A player that kept buffering would start the ended session's ffmpeg again.
+      void player.replaceAsync(null);
+      setFailure(null);
+      setIsPlaying(false);
+      setIsBuffering(true);
     },
   };
 }

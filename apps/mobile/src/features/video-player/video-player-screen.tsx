@@ -1,17 +1,24 @@
 import type { ItemDetail } from "@mantel/contract/items";
+import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, Platform, StyleSheet, View } from "react-native";
 import { useItem } from "../../api/items";
 import { usePlatform } from "../../platform/context";
 import { themes } from "../../ui/palettes";
 import { ThemeProvider } from "../../ui/theme";
+import { UpNext } from "./next-episode";
+import { usePublishedPlayer } from "./panels/active-player";
 import { PlaybackError } from "./playback-error";
 import { PlayerControls } from "./player-controls";
 import { PlayerFrame } from "./player-frame";
 import { PlayerHeader } from "./player-header";
+import { usePictureInPicture } from "./use-picture-in-picture";
 import { usePlaybackSession } from "./use-playback-session";
+import { useRecovery } from "./use-recovery";
 import { useVideoPlayback } from "./use-video-playback";
+
+const IMMERSIVE_OPTIONS = { autoHideHomeIndicator: true, navigationBarHidden: true };
 
 interface PlaybackOptions {
   versionId: string | undefined;
@@ -20,17 +27,39 @@ interface PlaybackOptions {
 
 function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: ItemDetail }): ReactNode {
   const { VideoView } = usePlatform().video;
-  const { session, error, retry } = usePlaybackSession(item.id, versionId);
-  const playback = useVideoPlayback(item, session, fromStart);
-  const hasFailed = session ? playback.state === "failed" : error !== undefined;
+  const playback = useVideoPlayback(item, fromStart);
+  const stream = usePlaybackSession(item, versionId, playback);
+  const { hasFailed, retry } = useRecovery(playback, stream);
+  const pictureInPicture = usePictureInPicture(playback.state === "playing");
+  usePublishedPlayer({ item, playback, stream });
+
+  function renderOverlay(): ReactNode {
+    if (hasFailed) return <PlaybackError error={stream.error} onRetry={retry} />;
+    // Android shrinks the whole screen into the picture-in-picture window.
+    if (pictureInPicture.isActive && Platform.OS === "android") return null;
+    if (playback.state === "ended" && item.nextItem)
+      return <UpNext nextItem={item.nextItem} playback={playback} />;
+    return (
+      <PlayerControls
+        item={item}
+        playback={playback}
+        stream={stream}
+        onPictureInPicture={pictureInPicture.start}
+      />
+    );
+  }
+
   return (
     <>
-      <VideoView player={playback.player} nativeControls={false} playsInline style={styles.video} />
-      {hasFailed ? (
-        <PlaybackError error={error} onRetry={retry} />
-      ) : (
-        <PlayerControls item={item} session={session} playback={playback} />
-      )}
+      <VideoView
+        {...pictureInPicture.viewProps}
+        player={playback.player}
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        playsInline
+        style={styles.video}
+      />
+      {renderOverlay()}
     </>
   );
 }
@@ -48,6 +77,7 @@ export function VideoPlayerScreen({ itemId, ...options }: PlaybackOptions & { it
     <ThemeProvider name="artwork">
       <View style={styles.screen}>
         <StatusBar hidden />
+        <Stack.Screen options={IMMERSIVE_OPTIONS} />
         {item ? (
           <ItemPlayer key={item.id} item={item} {...options} />
         ) : error ? (

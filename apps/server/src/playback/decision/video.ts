@@ -11,6 +11,10 @@ function getProfileScale({ width, height }: VideoStream, profile: DeviceProfile)
   return Math.min(profile.maxWidth / Math.max(width, height), profile.maxHeight / Math.min(width, height));
 }
 
+function getQualityScale({ width, height }: VideoStream, maxHeight = Infinity): number {
+  return Math.min(maxHeight / height, Math.ceil((maxHeight * 16) / 9) / width);
+}
+
 function supportsBitDepth({ codec, bitDepth }: VideoStream, profile: DeviceProfile): boolean {
   if (bitDepth <= 8) return true;
   return bitDepth <= 10 && (profile.tenBitVideoCodecs?.includes(codec) ?? codec !== "h264");
@@ -19,8 +23,9 @@ function supportsBitDepth({ codec, bitDepth }: VideoStream, profile: DeviceProfi
 /** Why the device can't take the video stream in any container, if it can't. */
 export function findVideoProblem(
   video: VideoStream,
-  { profile, maxHeight }: PlaybackRequest,
+  { profile, maxHeight, forceTranscode }: PlaybackRequest,
 ): string | undefined {
+  if (forceTranscode) return "The device couldn't decode the original";
   if (!profile.videoCodecs.includes(video.codec)) return `The device doesn't decode ${video.codec} video`;
   if (!supportsBitDepth(video, profile))
     return `The device doesn't decode ${video.bitDepth}-bit ${video.codec}`;
@@ -33,7 +38,7 @@ export function findVideoProblem(
   if (video.interlaced && profile.interlaced === false) return "The device doesn't deinterlace";
   if (getProfileScale(video, profile) < 1)
     return `${video.width} × ${video.height} exceeds the device's resolution`;
-  if (maxHeight !== undefined && video.height > maxHeight) return `Quality is limited to ${maxHeight}p`;
+  if (getQualityScale(video, maxHeight) < 1) return `Quality is limited to ${maxHeight}p`;
   return undefined;
 }
 
@@ -58,7 +63,7 @@ export function planVideoEncoding(
   const scale = Math.min(
     1,
     getProfileScale(video, request.profile),
-    (request.maxHeight ?? Infinity) / video.height,
+    getQualityScale(video, request.maxHeight),
   );
   const width = roundDownToEven(video.width * scale);
   const height = roundDownToEven(video.height * scale);

@@ -1,0 +1,107 @@
+import type { Item } from "@mantel/contract/items";
+import { router } from "expo-router";
+import Play from "lucide-react-native/icons/play";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import SkipForward from "lucide-react-native/icons/skip-forward";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Button } from "../../ui/button";
+import { useLayout } from "../../ui/layout";
+import { Text } from "../../ui/text";
+import { radii, spacing } from "../../ui/tokens";
+import { Artwork } from "../cards/artwork";
+import { formatEpisodeCode, formatLength, joinFacts } from "../cards/item-text";
+import { PlayerFrame } from "./player-frame";
+import { PlayerHeader } from "./player-header";
+import { usePositionValue } from "./use-position";
+import type { VideoPlayback } from "./use-video-playback";
+
+const CREDITS_DURATION_MS = 30_000;
+/** Leaving within this share of the end still completes the episode. */
+const CREDITS_FRACTION = 0.04;
+
+interface NextEpisodeProps {
+  nextItem: Item;
+  playback: VideoPlayback;
+}
+
+/** Keeps the route, so that the phone stays in landscape and Back still leaves the player. */
+function playEpisode({ id }: Item): void {
+  router.setParams({ id, versionId: undefined, fromStart: undefined });
+}
+
+/** Appears during the closing credits. */
+export function NextEpisodeButton({ nextItem, playback }: NextEpisodeProps): ReactNode {
+  const { durationMs } = playback;
+  const creditsStartMs = durationMs - Math.min(CREDITS_DURATION_MS, durationMs * CREDITS_FRACTION);
+  if (!usePositionValue(playback, (positionMs) => positionMs > creditsStartMs)) return null;
+  return (
+    <Button
+      label="Next episode"
+      icon={SkipForward}
+      iconFilled
+      size="medium"
+      onPress={() => playEpisode(nextItem)}
+      style={styles.button}
+    />
+  );
+}
+
+export function UpNext({ nextItem, playback }: NextEpisodeProps): ReactNode {
+  const stillWidth = Math.min(400, Math.round(useLayout().width * 0.34));
+  return (
+    <>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+        <Artwork item={nextItem} width={stillWidth} height={(stillWidth * 9) / 16} radius={radii.card} />
+        <View style={styles.texts}>
+          <Text variant="overline" color="accent">
+            {joinFacts("Up next", formatEpisodeCode(nextItem), formatLength(nextItem))}
+          </Text>
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {nextItem.title}
+          </Text>
+          {nextItem.overview ? (
+            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+              {nextItem.overview}
+            </Text>
+          ) : null}
+          <View style={styles.actions}>
+            <Button
+              label="Play"
+              accessibilityLabel="Play next episode"
+              icon={Play}
+              iconFilled
+              size="medium"
+              onPress={() => playEpisode(nextItem)}
+            />
+            <Button
+              label="Watch again"
+              icon={RotateCcw}
+              variant="secondary"
+              size="medium"
+              onPress={playback.togglePlayback}
+            />
+          </View>
+        </View>
+      </ScrollView>
+      <PlayerFrame>
+        <PlayerHeader />
+      </PlayerFrame>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: "flex-end", marginBottom: spacing.sm },
+  scrim: { position: "absolute", inset: 0, backgroundColor: "rgba(12,11,13,0.86)" },
+  content: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xxl,
+    padding: spacing.xxxl,
+  },
+  texts: { flexShrink: 1, maxWidth: 340, gap: 6 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
+});

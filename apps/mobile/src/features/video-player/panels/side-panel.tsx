@@ -1,0 +1,63 @@
+import { Redirect } from "expo-router";
+import { useAtomValue } from "jotai";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../../../ui/button";
+import { useLayout } from "../../../ui/layout";
+import { goBack } from "../../../ui/navigation";
+import { Text } from "../../../ui/text";
+import { ThemeProvider } from "../../../ui/theme";
+import { spacing } from "../../../ui/tokens";
+import { activePlayerAtom, type ActivePlayer } from "./active-player";
+
+const PANEL_WIDTH = 480;
+
+interface SidePanelProps {
+  title: string;
+  children: (activePlayer: ActivePlayer) => ReactNode;
+}
+
+/** A route's content at the right edge of the player, which keeps playing beside it. */
+export function SidePanel({ title, children }: SidePanelProps): ReactNode {
+  const activePlayer = useAtomValue(activePlayerAtom);
+  const { top, right, bottom } = useSafeAreaInsets();
+  const { width, gutter } = useLayout();
+  if (!activePlayer) return <Redirect href="/" />;
+  const panelStyle = {
+    width: Math.min(width, PANEL_WIDTH),
+    paddingTop: top + spacing.lg,
+    paddingRight: Math.max(right, gutter),
+    paddingBottom: bottom,
+  };
+  return (
+    <ThemeProvider name="dark">
+      <View style={styles.screen}>
+        <Pressable accessible={false} focusable={false} onPress={goBack} style={styles.backdrop} />
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={goBack}
+          style={[styles.panel, panelStyle]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="sheetTitle" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon={X} onPress={goBack} />
+          </View>
+          {children(activePlayer)}
+        </View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: "row" },
+  backdrop: { flex: 1 },
+  panel: { paddingLeft: spacing.xl, backgroundColor: "rgba(18,16,20,0.96)" },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  title: { flex: 1, paddingLeft: spacing.md },
+});

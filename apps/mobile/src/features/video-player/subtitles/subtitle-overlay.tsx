@@ -1,0 +1,82 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, Text as NativeText, View } from "react-native";
+import { useLayout } from "../../../ui/layout";
+import { Text } from "../../../ui/text";
+import { COMPACT_FONT_SCALE, radii, spacing } from "../../../ui/tokens";
+import { fontFamilies } from "../../../ui/typography";
+import { usePositionValue } from "../use-position";
+import type { VideoPlayback } from "../use-video-playback";
+import { useCues } from "./use-cues";
+import { getTextAt, splitIntoSpans } from "./webvtt";
+
+const FONT_SIZE_PER_PICTURE_HEIGHT = 0.046;
+const MINIMUM_FONT_SIZE = 16;
+const LOADING_NOTICE_DELAY_MS = 1_500;
+const NOTICE_DURATION_MS = 6_000;
+
+function Notice({ message, delayMs }: { message: string; delayMs: number }): ReactNode {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timers = [
+      setTimeout(() => setIsVisible(true), delayMs),
+      setTimeout(() => setIsVisible(false), delayMs + NOTICE_DURATION_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [delayMs]);
+  if (!isVisible) return null;
+  return (
+    <Text role="status" variant="label" color="textSecondary" style={styles.box}>
+      {message}
+    </Text>
+  );
+}
+
+interface SubtitleOverlayProps {
+  url: string;
+  playback: VideoPlayback;
+  /** The height of the controls at the bottom of the screen, or 0. */
+  coveredHeight: number;
+}
+
+export function SubtitleOverlay({ url, playback, coveredHeight }: SubtitleOverlayProps): ReactNode {
+  const { width, height, gutter } = useLayout();
+  const cues = useCues(url);
+  const text = usePositionValue(playback, (positionMs) => getTextAt(cues ?? [], positionMs));
+  const pictureHeight = Math.min(height, (width * 9) / 16);
+  const fontSize = Math.max(MINIMUM_FONT_SIZE, Math.round(pictureHeight * FONT_SIZE_PER_PICTURE_HEIGHT));
+  const bottom = Math.max(coveredHeight, (height - pictureHeight) / 2 + pictureHeight * 0.08);
+  return (
+    <View style={[styles.overlay, { bottom, paddingHorizontal: gutter * 3 }]}>
+      {cues === undefined && <Notice message="Preparing subtitles…" delayMs={LOADING_NOTICE_DELAY_MS} />}
+      {cues === null && <Notice message="These subtitles can’t be read" delayMs={0} />}
+      {text !== "" && (
+        <Text
+          testID="subtitle"
+          weight="medium"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={[styles.box, { fontSize, lineHeight: Math.round(fontSize * 1.3) }]}
+        >
+          {splitIntoSpans(text).map((span, index) => (
+            <NativeText key={index} style={[span.isItalic && styles.italic, span.isBold && styles.bold]}>
+              {span.text}
+            </NativeText>
+          ))}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "none" },
+  box: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.poster,
+    overflow: "hidden",
+    backgroundColor: "rgba(12,11,13,0.72)",
+  },
+  italic: { fontStyle: "italic" },
+  bold: { fontFamily: fontFamilies.semibold },
+});

@@ -1,0 +1,39 @@
+import type { VideoViewProps } from "expo-video";
+import { useRef, useState, type Ref } from "react";
+import { usePlatform } from "../../platform/context";
+import type { VideoViewHandle } from "../../platform/types";
+import { useToast } from "../../ui/toast";
+
+interface PictureInPicture {
+  isActive: boolean;
+  /** Undefined where the device has none. */
+  start: (() => void) | undefined;
+  viewProps: VideoViewProps & { ref: Ref<VideoViewHandle> };
+}
+
+/** Leaving the app during playback also starts picture in picture. */
+export function usePictureInPicture(isPlaying: boolean): PictureInPicture {
+  const { video, isTelevision } = usePlatform();
+  const showToast = useToast();
+  const viewRef = useRef<VideoViewHandle>(null);
+  const [isSupported] = useState(() => !isTelevision && video.isPictureInPictureSupported());
+  const [isActive, setIsActive] = useState(false);
+
+  function start(): void {
+    viewRef.current
+      ?.startPictureInPicture()
+      .catch(() => showToast({ message: "Picture in picture isn’t available right now" }));
+  }
+
+  return {
+    isActive,
+    start: isSupported ? start : undefined,
+    viewProps: {
+      ref: viewRef,
+      allowsPictureInPicture: isSupported,
+      startsPictureInPictureAutomatically: isSupported && isPlaying,
+      onPictureInPictureStart: () => setIsActive(true),
+      onPictureInPictureStop: () => setIsActive(false),
+    },
+  };
+}

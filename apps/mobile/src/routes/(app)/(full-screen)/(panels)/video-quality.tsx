@@ -1,0 +1,1 @@
+export { QualityPanel as default } from "../../../../features/video-player/panels/quality-panel";

@@ -1,0 +1,1 @@
+export { TracksPanel as default } from "../../../../features/video-player/panels/tracks-panel";
