@@ -98,7 +98,7 @@ test("changing tracks, quality and speed keeps the position", async ({ openApp, 
     .getByRole("radiogroup", { name: "Subtitles" })
     .getByRole("radio", { name: /^French/ })
     .click();
-  await page.goBack();
+  await pressButton(page, "Close");
   await expect(getFact(page, "Stream")).toContainText("Remux");
   await pressButton(page, "Quality");
   await page.getByRole("radio", { name: /^480p/ }).click();

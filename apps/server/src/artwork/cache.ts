@@ -1,27 +1,9 @@
-import { randomUUID } from "node:crypto";
-import { mkdir, rename, rm, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
+import { writeFileAtomically } from "../formats/atomic-write";
 
 /** Holds every rendition of one artwork, and may be deleted at any time. */
 export function getCacheDirectory(dataDirectory: string, artworkId: string): string {
   return join(dataDirectory, "cache", "artwork", artworkId.slice(0, 2), artworkId);
-}
-
-/** A reader finds the whole file or none. */
-export async function writeFileAtomically(
-  path: string,
-  bytes: Uint8Array,
-  options?: { flush: boolean },
-): Promise<void> {
-  const temporaryPath = `${path}.${randomUUID()}.tmp`;
-  await mkdir(dirname(path), { recursive: true });
-  try {
-    await writeFile(temporaryPath, bytes, options);
-    await rename(temporaryPath, path);
-  } catch (error) {
-    await rm(temporaryPath, { force: true });
-    throw error;
-  }
 }
 
 const pendingResults = new Map<string, Promise<Buffer>>();

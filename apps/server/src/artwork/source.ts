@@ -1,8 +1,10 @@
+import type { FrameSelection } from "../formats/video-frame";
+
 /** Where in a file an image lies. */
 export type ArtworkLocation =
   | { type: "image" | "animation" | "heic" | "audio-cover" | "pdf-page" | "stored" }
   | { type: "archive-entry"; entryName: string }
-  | { type: "video-frame"; streamIndex: number; timeMs: number; isHdr: boolean };
+  | ({ type: "video-frame" } & FrameSelection);
 
 /** An artwork's ID is a digest of this, so it changes when the file does. */
 export type ArtworkSource = ArtworkLocation & {

@@ -4,7 +4,7 @@ import { openImage, readImage } from "../formats/image";
 import { UnreadableFileError } from "../formats/limits";
 import { createDigest } from "../scanner/natural-keys";
 import { queueArtworkAnalysis } from "./analysis-job";
-import { writeFileAtomically } from "./cache";
+import { writeFileAtomically } from "../formats/atomic-write";
 import { artwork } from "./schema";
 
 /**

@@ -3,7 +3,7 @@ import type { MediaVersion } from "@mantel/contract/items";
 import { and, eq, ne, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { prepareOnce } from "../database/queries";
-import type { AudioStream } from "./media-streams";
+import { findDefaultAudio } from "./media-streams";
 import { mediaFiles, type MediaFileRow } from "./schema";
 
 const getFilesStatement = prepareOnce((database) =>
@@ -29,14 +29,9 @@ export function getAbsolutePath(file: Pick<MediaFileRow, "rootPath" | "relativeP
   return path.join(file.rootPath, file.relativePath);
 }
 
-export function getDefaultAudioStream(file: MediaFileRow): AudioStream | undefined {
-  const audioStreams = file.streams?.audio ?? [];
-  return audioStreams.find(({ isDefault }) => isDefault) ?? audioStreams[0];
-}
-
 export function serializeVersion(itemId: string, file: MediaFileRow): MediaVersion {
   const video = file.streams?.video;
-  const audio = getDefaultAudioStream(file);
+  const audio = findDefaultAudio(file.streams?.audio ?? []);
   return {
     id: file.id,
     itemId,

@@ -46,6 +46,8 @@ export interface SubtitleStream {
   codec: string;
   /** Set for a sidecar file: its name in the video's directory, or below it. */
   sidecarPath: string | null;
+  /** Which track of a VobSub sidecar, which can hold several languages. */
+  sidecarStreamIndex?: number;
   language: string | null;
   title: string | null;
   isDefault: boolean;
@@ -62,4 +64,9 @@ export interface MediaStreams {
   video: VideoStream | null;
   audio: AudioStream[];
   subtitles: SubtitleStream[];
+}
+
+/** The track that a player picks by itself. */
+export function findDefaultAudio(audioStreams: AudioStream[]): AudioStream | undefined {
+  return audioStreams.find(({ isDefault }) => isDefault) ?? audioStreams[0];
 }

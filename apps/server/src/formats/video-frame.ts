@@ -1,15 +1,15 @@
+import type { VideoStream } from "../catalog/media-streams";
 import { createInputArguments, runMediaTool } from "./ffmpeg";
 import { UnreadableFileError } from "./limits";
+import { createToneMapFilter } from "./tone-map";
 
 export interface FrameSelection {
   streamIndex: number;
   timeMs: number;
-  isHdr: boolean;
+  hdrFormat: VideoStream["hdrFormat"];
 }
 
 const SCALE_FILTER = "scale='min(1920,iw*sar)':'ow/dar',setsar=1";
-const TONE_MAP_FILTER =
-  "zscale=transfer=linear:npl=100,format=gbrpf32le,zscale=primaries=bt709,tonemap=hable:desat=0,zscale=transfer=bt709:matrix=bt709:range=tv,format=yuv420p";
 
 function extractFrameAt(path: string, streamIndex: number, timeMs: number, filter: string): Promise<Buffer> {
   return runMediaTool("ffmpeg", [
@@ -23,8 +23,8 @@ function extractFrameAt(path: string, streamIndex: number, timeMs: number, filte
 
 /** A JPEG of the keyframe before `timeMs`. */
 export async function extractVideoFrame(path: string, selection: FrameSelection): Promise<Buffer> {
-  const { streamIndex, timeMs, isHdr } = selection;
-  const filter = isHdr ? `${SCALE_FILTER},${TONE_MAP_FILTER}` : SCALE_FILTER;
+  const { streamIndex, timeMs, hdrFormat } = selection;
+  const filter = hdrFormat ? `${SCALE_FILTER},${createToneMapFilter(hdrFormat)}` : SCALE_FILTER;
   const frame = await extractFrameAt(path, streamIndex, timeMs, filter).catch(() => undefined);
   if (frame?.length) return frame;
   // A file without an index may not seek, and some ffmpeg builds lack zscale.

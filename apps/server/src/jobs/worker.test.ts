@@ -1,5 +1,6 @@
+import { once } from "node:events";
 import { sql } from "drizzle-orm";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { startSuiteServer } from "../../test/suite-server";
 import { recordHeartbeat, unlockAbandonedJobs } from "./abandoned-jobs";
 import { enqueueJob } from "./job";
@@ -28,6 +29,22 @@ test("a worker runs an enqueued job with its payload", async () => {
   await enqueueJob(database, job, { libraryId: "library-1" });
 
   await expect.poll(() => payloads, { timeout: 20_000 }).toEqual([{ libraryId: "library-1" }]);
+});
+
+test("a job that shutdown aborts isn't logged as an error", async () => {
+  const logger = { error: vi.fn(), warn: vi.fn(), debug: vi.fn(), trace: vi.fn() };
+  const run = vi.fn((_context, _payload, abortSignal) =>
+    once(abortSignal, "abort").then(() => abortSignal.throwIfAborted()),
+  );
+  const job = { name: "wait_for_shutdown", run };
+  const worker = await startJobWorker({ ...server.context, logger }, [job]);
+  await enqueueJob(database, job, {});
+  await expect.poll(() => run.mock.calls, { timeout: 20_000 }).toHaveLength(1);
+
+  await worker.stop();
+
+  expect(logger.debug).toHaveBeenCalledWith(expect.stringContaining("Failed task"));
+  expect(logger.error).not.toHaveBeenCalled();
 });
 
 test("the job of a pool without a heartbeat is unlocked", async () => {

@@ -22,13 +22,14 @@ function createTaskList(context: ServerContext, jobs: Job<never>[]): TaskList {
 
 export async function startJobWorker(context: ServerContext, jobs: Job<never>[]): Promise<JobWorker> {
   const { database, logger } = context;
+  const shutdown = new AbortController();
   let poolId = "";
   const events = new EventEmitter() as WorkerEvents;
   events.on("pool:create", ({ workerPool }) => (poolId = workerPool.id));
 
   const runner = await run({
     pgPool: database.$client,
-    logger: createJobLogger(logger),
+    logger: createJobLogger(logger, shutdown.signal),
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
@@ -47,6 +48,7 @@ export async function startJobWorker(context: ServerContext, jobs: Job<never>[])
 
   return {
     async stop() {
+      shutdown.abort();
       await runner.stop();
       clearInterval(heartbeatTimer);
     },

@@ -1,5 +1,4 @@
-import { randomUUID } from "node:crypto";
-import { mkdir, readdir, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, readdir, rm } from "node:fs/promises";
 import path from "node:path";
 import { eq, sql } from "drizzle-orm";
 import { mediaFiles, type MediaFileRow } from "../catalog/schema";
@@ -19,17 +18,6 @@ function getDirectoryName(file: MediaFileRow): string {
 /** Where a video's extracted subtitles and seek previews are cached. */
 export function getDerivedPath(settings: Settings, file: MediaFileRow, fileName: string): string {
   return path.join(getRootDirectory(settings), getDirectoryName(file), fileName);
-}
-
-export async function writeDerivedFile(filePath: string, data: Buffer | string): Promise<void> {
-  const temporaryPath = `${filePath}.${randomUUID()}`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  try {
-    await writeFile(temporaryPath, data);
-    await rename(temporaryPath, filePath);
-  } finally {
-    await rm(temporaryPath, { force: true });
-  }
 }
 
 export const deleteOutdatedDerivedFilesJob: Job<undefined> = {

@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { stat } from "node:fs/promises";
 import path from "node:path";
 import { mediaFiles } from "../../src/catalog/schema";
@@ -64,4 +65,12 @@ export async function insertMediaItem(server: TestServer, filePath: string, side
 
 export async function createMediaItem(server: TestServer, fileName: string, ffmpegArguments: string[]) {
   return insertMediaItem(server, await encodeFile(server, fileName, ffmpegArguments));
+}
+
+/** The ffmpeg processes that are making HLS segments from `filePath`. */
+export function listStreamingProcessIds(filePath: string) {
+  const lines = execFileSync("ps", ["-A", "-ww", "-o", "pid=,args="], { encoding: "utf8" }).split("\n");
+  return lines
+    .filter((line) => line.includes(filePath) && line.includes("delay_moov"))
+    .map((line) => parseInt(line));
 }

@@ -1,5 +1,5 @@
 import type { DeviceProfile, PlaybackRequest } from "@mantel/contract/playback";
-import type { AudioStream, MediaStreams } from "../../catalog/media-streams";
+import { findDefaultAudio, type AudioStream, type MediaStreams } from "../../catalog/media-streams";
 import { HttpError } from "../../http/errors";
 import type { PlaybackPlan } from "../plan";
 import {
@@ -8,7 +8,7 @@ import {
   isAudioCodecPlayableInHls,
   planAudioEncoding,
 } from "./audio";
-import { chooseAudio, chooseSubtitle, findDefaultAudio, isTextSubtitle } from "./tracks";
+import { chooseAudio, chooseSubtitle, isTextSubtitle } from "./tracks";
 import { findVideoProblem, findVideoRemuxProblem, planVideoEncoding } from "./video";
 
 /** The share of a bitrate limit that audio may take beside video. */

@@ -1,7 +1,7 @@
 const LANGUAGE_NAMES = new Intl.DisplayNames("en", { type: "language", fallback: "none" });
 
 /** Canonicalization turns both ISO 639-2 forms, such as `ger` and `deu`, into `de`. */
-function parseLocale(language: string | null | undefined): Intl.Locale | undefined {
+export function parseLocale(language: string | null | undefined): Intl.Locale | undefined {
   try {
     return language ? new Intl.Locale(language) : undefined;
   } catch {

@@ -1,5 +1,10 @@
 import type { PlaybackRequest } from "@mantel/contract/playback";
-import type { AudioStream, MediaStreams, SubtitleStream } from "../../catalog/media-streams";
+import {
+  findDefaultAudio,
+  type AudioStream,
+  type MediaStreams,
+  type SubtitleStream,
+} from "../../catalog/media-streams";
 import { HttpError } from "../../http/errors";
 import { isSameLanguage } from "./languages";
 
@@ -29,11 +34,6 @@ function getTrack<Track extends { index: number }>(
     "invalid_track",
     `${parameterName} must be one of [${validIndexes}], received ${index}`,
   );
-}
-
-/** The track that a player picks by itself. */
-export function findDefaultAudio(audioStreams: AudioStream[]): AudioStream | undefined {
-  return audioStreams.find(({ isDefault }) => isDefault) ?? audioStreams[0];
 }
 
 export function chooseAudio(streams: MediaStreams, request: PlaybackRequest): AudioStream | undefined {

@@ -1,10 +1,15 @@
-import { execFileSync } from "node:child_process";
 import { readdir, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import { eq } from "drizzle-orm";
 import { afterEach, expect, onTestFinished, test } from "vitest";
 import { listPackets, openHlsStream } from "../../../test/playback/hls-client";
-import { createSignalInputs, encodeFile, HLS_PROFILE, insertMediaItem } from "../../../test/playback/videos";
+import {
+  createSignalInputs,
+  encodeFile,
+  HLS_PROFILE,
+  insertMediaItem,
+  listStreamingProcessIds,
+} from "../../../test/playback/videos";
 import { startSuiteServer } from "../../../test/suite-server";
 import { accounts } from "../../accounts/schema";
 import { startServer } from "../../start-server";
@@ -33,13 +38,6 @@ async function startPlayback(client, request = {}) {
   const { body } = await client.post(`/api/playback/${itemId}`, { profile: HLS_PROFILE, ...request });
   openSessions.push({ client, id: body.id });
   return { ...body, ...(await openHlsStream(server.baseUrl, body.streamUrl)) };
-}
-
-function listStreamingProcessIds() {
-  const lines = execFileSync("ps", ["-A", "-ww", "-o", "pid=,args="], { encoding: "utf8" }).split("\n");
-  return lines
-    .filter((line) => line.includes(moviePath) && line.includes("delay_moov"))
-    .map((line) => parseInt(line));
 }
 
 test("the media playlist is a complete VOD playlist", async () => {
@@ -72,7 +70,7 @@ test("ending a session stops ffmpeg and deletes its segments", async () => {
 
   await server.admin.delete(`/api/playback-sessions/${playback.id}`);
 
-  await expect.poll(listStreamingProcessIds, POLL).toEqual([]);
+  await expect.poll(() => listStreamingProcessIds(moviePath), POLL).toEqual([]);
   expect(await readdir(cacheDirectory)).toEqual([]);
 });
 
@@ -122,14 +120,14 @@ test("a device's new transcode replaces its abandoned one at the limit", async (
 
   await (await startPlayback(server.admin, TRANSCODE)).fetchSegment(0);
 
-  await expect.poll(() => listStreamingProcessIds().length, POLL).toBe(1);
+  await expect.poll(() => listStreamingProcessIds(moviePath).length, POLL).toBe(1);
 });
 
 test("playback continues after ffmpeg crashes", async () => {
   const playback = await startPlayback(server.admin);
   await playback.fetchSegment(0);
 
-  for (const processId of listStreamingProcessIds()) process.kill(processId, "SIGKILL");
+  for (const processId of listStreamingProcessIds(moviePath)) process.kill(processId, "SIGKILL");
 
   for (let index = 1; index < 40; index += 1)
     expect((await playback.fetchSegment(index)).length).toBeGreaterThan(0);

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
-import { mkdir, rename, rm, writeFile } from "node:fs/promises";
-import { randomUUID } from "node:crypto";
+import { rm } from "node:fs/promises";
 import path from "node:path";
+import { writeFileAtomically } from "../../formats/atomic-write";
 import { HttpError } from "../../http/errors";
 
 /** Segment files of all streams. Past its size limit, the least recently used ones are deleted. */
@@ -42,14 +42,7 @@ export class SegmentCache {
     }
 
     // A stopped run and its successor can write the same segment at once.
-    const temporaryPath = `${filePath}.${randomUUID()}`;
-    try {
-      await mkdir(this.directory, { recursive: true });
-      await writeFile(temporaryPath, Buffer.concat(chunks));
-      await rename(temporaryPath, filePath);
-    } finally {
-      await rm(temporaryPath, { force: true });
-    }
+    await writeFileAtomically(filePath, Buffer.concat(chunks));
     this.totalBytes += size - (this.sizesByPath.get(filePath) ?? 0);
     this.sizesByPath.set(filePath, size);
   }

@@ -34,7 +34,10 @@ export function createVideoFilterGraph(options: VideoFilterOptions): string {
   if (!burnedSubtitle) return `${picture},${outputFilter}[video]`;
 
   // The subtitle's canvas keeps the uncropped shape, so it is fitted inside the picture instead of covering it.
-  const subtitleInput = burnedSubtitle.sidecarPath === null ? `0:${burnedSubtitle.index}` : "1:s:0";
+  const subtitleInput =
+    burnedSubtitle.sidecarPath === null
+      ? `0:${burnedSubtitle.index}`
+      : `1:s:${burnedSubtitle.sidecarStreamIndex ?? 0}`;
   return [
     `${picture}[picture]`,
     `[${subtitleInput}]scale=${width}:${height}:force_original_aspect_ratio=decrease[subtitle]`,

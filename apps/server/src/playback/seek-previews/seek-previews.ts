@@ -7,13 +7,14 @@ import { getAbsolutePath } from "../../catalog/media-files";
 import type { VideoStream } from "../../catalog/media-streams";
 import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
+import { writeFileAtomically } from "../../formats/atomic-write";
 import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 import { createToneMapFilter } from "../../formats/tone-map";
 import { createSignedUrl } from "../../http/signed-urls";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
 import type { Settings } from "../../settings";
-import { getDerivedPath, writeDerivedFile } from "../derived-files";
+import { getDerivedPath } from "../derived-files";
 
 const INTERVAL_SECONDS = 10;
 const LONGER_SIDE_PIXELS = 240;
@@ -91,14 +92,14 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
 
     let sheetIndex = 0;
     for await (const pixels of readFrames(ffmpeg.stdout, raw.width * raw.height * CHANNEL_COUNT)) {
-      await writeDerivedFile(
+      await writeFileAtomically(
         getSheetPath(settings, file, sheetIndex),
         await sharp(pixels, { raw }).jpeg({ quality: 70 }).toBuffer(),
       );
       sheetIndex += 1;
     }
     await ffmpeg.waitForExit();
-    await writeDerivedFile(getCompletionPath(settings, file), "");
+    await writeFileAtomically(getCompletionPath(settings, file), "");
   },
 };
 

@@ -3,12 +3,13 @@ import { readFile } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
 import { getAbsolutePath } from "../../catalog/media-files";
 import type { MediaFileRow } from "../../catalog/schema";
+import { writeFileAtomically } from "../../formats/atomic-write";
 import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 import { UnreadableFileError } from "../../formats/limits";
 import type { Settings } from "../../settings";
 import { isTextSubtitle } from "../decision/tracks";
-import { getDerivedPath, writeDerivedFile } from "../derived-files";
+import { getDerivedPath } from "../derived-files";
 import { MAXIMUM_SUBTITLE_BYTES } from "./sidecar";
 
 const FIRST_EXTRA_DESCRIPTOR = 3;
@@ -46,7 +47,7 @@ async function extractAllSubtitles(
     throw new UnreadableFileError("The embedded subtitles can't be extracted", { cause: error });
   });
   for (const [outputIndex, { index }] of subtitles.entries()) {
-    await writeDerivedFile(getSubtitlePath(settings, file, index), outputs[outputIndex] ?? "");
+    await writeFileAtomically(getSubtitlePath(settings, file, index), outputs[outputIndex] ?? "");
   }
 }
 

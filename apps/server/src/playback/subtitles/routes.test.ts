@@ -24,10 +24,10 @@ async function listTracks(itemId) {
   ).body.subtitleTracks;
 }
 
-async function fetchSidecar(fileName, content) {
+async function fetchSidecar(fileName, content, language = null) {
   await writeFile(path.join(server.temporaryDirectory, fileName), content);
   const [track] = await listTracks(
-    await insertMediaItem(server, videoPath, [{ codec: "subrip", sidecarPath: fileName }]),
+    await insertMediaItem(server, videoPath, [{ codec: "subrip", sidecarPath: fileName, language }]),
   );
   return server.anonymous.get(track.url);
 }
@@ -46,6 +46,24 @@ test.each([
   ["WebVTT", createExpectedVtt(FRENCH_LINE), FRENCH_LINE],
 ])("a sidecar in %s is served as WebVTT", async (name, content, expectedLine) => {
   expect(String((await fetchSidecar(`${name}.srt`, content)).body)).toBe(createExpectedVtt(expectedLine));
+});
+
+test.each([
+  ["fr", "windows-1252", "Où ça ? Très près."],
+  ["es", "windows-1252", "¿Mañana, señor?"],
+  ["sv", "windows-1252", "Nej då, på ön."],
+  ["cze", "windows-1250", "Přijď večer."],
+  ["ru", "windows-1251", "Да."],
+  ["tr", "windows-1254", "Işık değil."],
+  ["fr", "utf-16", "Où ça ?"],
+])("a short %s sidecar in %s is decoded by its language", async (language, encoding, line) => {
+  const response = await fetchSidecar(
+    `${language}-${encoding}.srt`,
+    iconv.encode(createSrt(line), encoding),
+    language,
+  );
+
+  expect(String(response.body)).toBe(createExpectedVtt(line));
 });
 
 test("a sidecar without cues gets 422 with the cause", async () => {

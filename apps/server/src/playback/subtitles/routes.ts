@@ -36,7 +36,10 @@ export function registerSubtitleRoutes(app: App, { database, settings }: ServerC
       const conversion =
         subtitle.sidecarPath === null
           ? readEmbeddedSubtitle(file, subtitle.index)
-          : convertSidecarSubtitle(path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath));
+          : convertSidecarSubtitle(
+              path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath),
+              subtitle.language,
+            );
       const webVtt = await conversion.catch(rethrowAsHttpError);
       return reply.type("text/vtt; charset=utf-8").header("cache-control", "private, no-cache").send(webVtt);
     },

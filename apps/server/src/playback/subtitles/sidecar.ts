@@ -3,6 +3,7 @@ import { text } from "node:stream/consumers";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 import { enforceLimit, UnreadableFileError } from "../../formats/limits";
 import { decodeText } from "../../formats/text";
+import { listLegacyEncodings } from "./encodings";
 
 export const MAXIMUM_SUBTITLE_BYTES = 32 * 1024 * 1024;
 
@@ -13,9 +14,9 @@ function detectFormat(subtitleText: string): string {
 }
 
 /** Converts an SRT, ASS or WebVTT file in any common encoding to WebVTT. */
-export async function convertSidecarSubtitle(filePath: string): Promise<string> {
+export async function convertSidecarSubtitle(filePath: string, language: string | null): Promise<string> {
   enforceLimit("The subtitle file's size in bytes", (await stat(filePath)).size, MAXIMUM_SUBTITLE_BYTES);
-  const decodedText = await decodeText(await readFile(filePath));
+  const decodedText = await decodeText(await readFile(filePath), listLegacyEncodings(language));
   const input = decodedText.trimStart().replace(/[ \t]*(\r+\n|\r|\n)/g, "\n");
 
   const ffmpeg = startMediaProcess(

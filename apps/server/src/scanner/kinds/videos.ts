@@ -3,10 +3,16 @@ import type { VideoStream } from "../../catalog/media-streams";
 import { UnreadableFileError } from "../../formats/limits";
 import type { ChapterEntry } from "../../formats/metadata";
 import { probeMedia, type ProbeResult } from "../../formats/probe";
+import { parseVobSubLanguages } from "../../formats/vobsub";
 import { isExtraFile } from "../naming/ignored";
-import { getStem } from "../naming/names";
-import { parseSubtitleName, SUBTITLE_CODECS } from "../naming/subtitles";
-import { ARTWORK_EXTENSIONS, foldName, listFiles } from "../sidecars";
+import { getExtension, getStem } from "../naming/names";
+import {
+  FIRST_SIDECAR_INDEX,
+  parseSubtitleName,
+  SUBTITLE_CODECS,
+  type SidecarTrack,
+} from "../naming/subtitles";
+import { ARTWORK_EXTENSIONS, findSidecar, foldName, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { DirectoryListing, FileEntry } from "../walk";
 import { getFileName, type FileDraft, type ItemDraft, type ScanUnit } from "../works";
@@ -19,6 +25,8 @@ export const VIDEO_LIBRARY_EXTENSIONS = new Set([
   ...SUBTITLE_EXTENSIONS,
   ...ARTWORK_EXTENSIONS,
   "nfo",
+  // The pictures of a VobSub index.
+  "sub",
 ]);
 export const VIDEO_BATCH_SIZE = 8;
 
@@ -54,7 +62,9 @@ export function indexSubtitles(
   const subtitlesByOwner = new Map<string | undefined, FileEntry[]>();
   for (const [name, file] of listFiles(listing, SUBTITLE_EXTENSIONS)) {
     const owner = findSubtitleOwner(name, videoStems);
-    if (file.sizeBytes > 0) subtitlesByOwner.set(owner, [...(subtitlesByOwner.get(owner) ?? []), file]);
+    const isComplete = getExtension(name) !== "idx" || findSidecar(listing, [name.replace(/idx$/i, "sub")]);
+    if (file.sizeBytes > 0 && isComplete)
+      subtitlesByOwner.set(owner, [...(subtitlesByOwner.get(owner) ?? []), file]);
   }
   return (videoNames, isOnlyWork) => {
     const owners = new Set([
@@ -86,14 +96,41 @@ async function readVersion(entry: FileEntry, path: string): Promise<Version> {
   return { ...probe, entry, video };
 }
 
-function createFileDraft(unit: ScanUnit, { entry, properties }: Version): FileDraft {
+/** One track per file, except that a VobSub index has one per language. */
+async function readSidecarTracks(
+  file: FileEntry,
+  stream: SidecarTrack,
+  reader: UnitReader,
+): Promise<SidecarTrack[]> {
+  if (stream.codec !== SUBTITLE_CODECS.idx) return [stream];
+  const languages =
+    (await reader.readSidecar(file, (text) => Promise.resolve(parseVobSubLanguages(text)))) ?? [];
+  // Tools write "en" by default, so a single track's file name is the better source.
+  const namedLanguage = languages.length === 1 ? stream.language : null;
+  return languages.map((language, sidecarStreamIndex) => ({
+    ...stream,
+    language: namedLanguage ?? language,
+    sidecarStreamIndex,
+  }));
+}
+
+async function createFileDraft(
+  unit: ScanUnit,
+  { entry, properties }: Version,
+  reader: UnitReader,
+): Promise<FileDraft> {
   const stem = getStem(entry.path);
   const videoStems = new Set(unit.files.map(({ path }) => foldName(getStem(path))));
-  const sidecarStreams = (unit.subtitles ?? [])
-    .map((subtitle) => getFileName(unit, subtitle))
-    .filter((name) => (findSubtitleOwner(name, videoStems) ?? foldName(stem)) === foldName(stem))
-    .sort()
-    .map((name, position) => parseSubtitleName(name, stem, position));
+  const tracksByFile = await Promise.all(
+    (unit.subtitles ?? [])
+      .map((file) => ({ file, name: getFileName(unit, file) }))
+      .filter(({ name }) => (findSubtitleOwner(name, videoStems) ?? foldName(stem)) === foldName(stem))
+      .sort((first, second) => (first.name < second.name ? -1 : 1))
+      .map(({ file, name }) => readSidecarTracks(file, parseSubtitleName(name, stem), reader)),
+  );
+  const sidecarStreams = tracksByFile
+    .flat()
+    .map((track, position) => ({ ...track, index: FIRST_SIDECAR_INDEX + position }));
   const subtitles = [...properties.streams.subtitles, ...sidecarStreams];
   return { ...properties, entry, streams: { ...properties.streams, subtitles } };
 }
@@ -114,7 +151,7 @@ export async function readVersions(
   const { entry, video, properties, coverStreamIndex } = best;
   const timeMs = Math.round((properties.durationMs ?? 0) * FRAME_POSITION);
   return {
-    files: versions.map((version) => createFileDraft(unit, version)),
+    files: await Promise.all(versions.map((version) => createFileDraft(unit, version, reader))),
     fields: { format: "video", durationMs: properties.durationMs, width: video.width, height: video.height },
     chapters: best.chapters,
     embeddedCover:
@@ -124,13 +161,13 @@ export async function readVersions(
             type: "video-frame",
             streamIndex: coverStreamIndex,
             timeMs: 0,
-            isHdr: false,
+            hdrFormat: null,
           }),
     frame: reader.createArtwork(entry, {
       type: "video-frame",
       streamIndex: video.index,
       timeMs,
-      isHdr: video.hdrFormat !== null,
+      hdrFormat: video.hdrFormat,
     }),
   };
 }

@@ -6,10 +6,13 @@ export const SUBTITLE_CODECS: Record<string, string> = {
   vtt: "webvtt",
   ass: "ass",
   ssa: "ass",
+  idx: "dvd_subtitle",
   sup: "hdmv_pgs_subtitle",
 };
-const FIRST_SIDECAR_INDEX = 1000;
+export const FIRST_SIDECAR_INDEX = 1000;
 const FLAG_PATTERN = /^(forced|foreign|default|sdh|cc)$/;
+
+export type SidecarTrack = Omit<SubtitleStream, "index">;
 
 let languageCodes: Map<string, string> | undefined;
 
@@ -35,7 +38,7 @@ function parseLanguage(token: string): string | undefined {
 }
 
 /** Reads the tokens that follow the video's name, as in "Movie.en.forced.srt" or "Subs/2_English.srt". */
-export function parseSubtitleName(sidecarPath: string, videoStem: string, position: number): SubtitleStream {
+export function parseSubtitleName(sidecarPath: string, videoStem: string): SidecarTrack {
   const stem = getStem(sidecarPath).normalize();
   const hasVideoName = stem.toLowerCase().startsWith(videoStem.normalize().toLowerCase());
   const words = stem
@@ -51,7 +54,6 @@ export function parseSubtitleName(sidecarPath: string, videoStem: string, positi
   );
   const titleWords = words.filter((_word, index) => ![languageToken, ...flags].includes(tokens[index]));
   return {
-    index: FIRST_SIDECAR_INDEX + position,
     codec: SUBTITLE_CODECS[getExtension(sidecarPath)] ?? "unknown",
     sidecarPath,
     language: (languageToken && parseLanguage(languageToken)) ?? null,

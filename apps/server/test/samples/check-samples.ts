@@ -1,7 +1,9 @@
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
+import type { DeviceProfile } from "@mantel/contract/playback";
 import { eq } from "drizzle-orm";
+import { getAbsolutePath } from "../../src/catalog/media-files";
 import { mediaFiles } from "../../src/catalog/schema";
 import { groupBy } from "../../src/scanner/group-by";
 import { getExtension } from "../../src/scanner/naming/names";
@@ -16,6 +18,8 @@ import {
   writeFiles,
 } from "../media-fixtures";
 import { startTestServer, type TestServer } from "../test-server";
+import { checkAlignments } from "./edition-checks";
+import { checkPlayback } from "./playback-checks";
 import { checkSample, type Sample } from "./sample-checks";
 
 async function readSamples(filePath: string): Promise<Sample[]> {
@@ -91,29 +95,45 @@ async function checkLibraries(
   return results;
 }
 
-const directory = path.resolve(process.env.INIT_CWD ?? ".", process.argv[2] ?? "");
-if (!process.argv[2] || !existsSync(path.join(directory, "expected.json"))) {
-  console.error("Usage: npm run test:samples -- DIRECTORY, where DIRECTORY holds expected.json");
-  process.exit(2);
+/** Returns the problems of each check of the streams, subtitles and chapter alignments of scanned samples. */
+async function checkContents(server: TestServer, samples: Sample[], profiles: Record<string, DeviceProfile>) {
+  const results = [];
+  for (const file of await server.database
+    .select()
+    .from(mediaFiles)
+    .where(eq(mediaFiles.status, "indexed"))) {
+    const fileResults = [
+      ...(file.streams?.video ? await checkPlayback(server, file, samples, profiles) : []),
+      ...(getExtension(file.relativePath) === "epub" ? await checkAlignments(getAbsolutePath(file)) : []),
+    ];
+    for (const problem of fileResults.flat()) console.log(`FAIL ${file.relativePath}: ${problem}`);
+    results.push(...fileResults);
+  }
+  return results;
 }
 
-const server = await startTestServer();
-try {
-  const samples = await readSamples(path.join(directory, "expected.json"));
-  const rootRelativeSamples = samples.map((sample) => ({
-    ...sample,
-    path: sample.path.slice(sample.library.length + 1),
-  }));
-  const results = await checkLibraries(server, directory, rootRelativeSamples);
+/** Prints each problem, and returns the problems of each check. */
+export async function checkSamples(
+  directory: string,
+  profiles: Record<string, DeviceProfile>,
+): Promise<string[][]> {
+  const server = await startTestServer();
+  try {
+    const samples = await readSamples(path.join(directory, "expected.json"));
+    const rootRelativeSamples = samples.map((sample) => ({
+      ...sample,
+      path: sample.path.slice(sample.library.length + 1),
+    }));
+    const results = await checkLibraries(server, directory, rootRelativeSamples);
+    results.push(...(await checkContents(server, rootRelativeSamples, profiles)));
 
-  const casesPath = path.join(directory, "naming-cases.json");
-  const cases = existsSync(casesPath) ? await readSamples(casesPath) : [];
-  await writeNamingCases(server.temporaryDirectory, cases);
-  results.push(...(await checkLibraries(server, server.temporaryDirectory, cases)));
+    const casesPath = path.join(directory, "naming-cases.json");
+    const cases = existsSync(casesPath) ? await readSamples(casesPath) : [];
+    await writeNamingCases(server.temporaryDirectory, cases);
+    results.push(...(await checkLibraries(server, server.temporaryDirectory, cases)));
 
-  const failedCount = results.filter((problems) => problems.length > 0).length;
-  console.log(`${results.length - failedCount} passed, ${failedCount} failed`);
-  process.exitCode = failedCount > 0 ? 1 : 0;
-} finally {
-  await server.stop();
+    return results;
+  } finally {
+    await server.stop();
+  }
 }
