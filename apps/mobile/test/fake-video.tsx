@@ -37,8 +37,7 @@ export class FakeVideoPlayer {
     this.currentTime += seconds;
   }
 
-  /** Returning false makes the source fail to load. */
-  canPlay = (_source) => true;
+  constructor(private readonly canPlay) {}
 
   async replaceAsync(source) {
     this.source = source;
@@ -72,7 +71,7 @@ export function createFakeVideo() {
 
   function useVideoPlayer(source, setUpPlayer?) {
     const [player] = useState(() => {
-      const createdPlayer = new FakeVideoPlayer();
+      const createdPlayer = new FakeVideoPlayer((candidate) => video.canPlay(candidate));
       players.push(createdPlayer);
       setUpPlayer?.(createdPlayer);
       if (source) void createdPlayer.replaceAsync(source);
@@ -81,11 +80,14 @@ export function createFakeVideo() {
     return player;
   }
 
-  return {
+  const video = {
     players,
+    /** Replace it to make a source fail to load. */
+    canPlay: () => true,
     useVideoPlayer,
     VideoView: () => <View testID="video-view" />,
     isPictureInPictureSupported: () => true,
     AirPlayButton: null,
   };
+  return video;
 }

@@ -44,12 +44,16 @@ export function PlayerControls({
   const { session, subtitle } = stream;
   const [isScrubbing, setIsScrubbing] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  const controls = useControlsVisibility(state, isScrubbing);
+  // Buffering after a seek leaves a paused player's overlay in place.
+  const [isPaused, setIsPaused] = useState(false);
+  if (state !== "loading" && isPaused !== (state === "paused")) setIsPaused(!isPaused);
+  const controls = useControlsVisibility(isPaused ? "paused" : state, isScrubbing);
   // A panel takes the focus, and leaves the picture clear beside it.
-  const isVisible = useIsFocused() && controls.isVisible;
+  const isFocused = useIsFocused();
+  const isVisible = isFocused && controls.isVisible;
   const bottomInset = useSafeAreaInsets().bottom + spacing.lg;
   // The paused overlay leaves no room for a cue on a phone.
-  const showsCues = !isScrubbing && !(isVisible && state === "paused");
+  const showsCues = isFocused && !isScrubbing && !isPaused;
 
   return (
     <>
@@ -97,7 +101,7 @@ export function PlayerControls({
                   controls.show();
                 }}
               />
-              {state === "paused" && session && (
+              {isPaused && session && (
                 <PausedFacts item={item} session={session} subtitle={subtitle} speed={speed} />
               )}
             </View>

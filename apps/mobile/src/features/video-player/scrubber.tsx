@@ -11,6 +11,7 @@ import { usePositionValue } from "./use-position";
 import type { VideoPlayback } from "./use-video-playback";
 
 const ACCESSIBILITY_STEP_MS = 30_000;
+const DIGIT_WIDTH = 8;
 
 interface ScrubberProps {
   playback: VideoPlayback;
@@ -26,9 +27,11 @@ export function Scrubber({ playback, previews, onScrubbingChange }: ScrubberProp
   useEventListener(player, "timeUpdate", (event) => setBufferedSeconds(Math.floor(event.bufferedPosition)));
 
   const positionMs = draggedMs ?? elapsedSeconds * 1000;
+  // The track mustn't change its width under the finger as the times gain digits.
+  const timeWidth = formatTimecode(durationMs).length * DIGIT_WIDTH;
   return (
     <View style={styles.row}>
-      <Text variant="label" tabular testID="elapsed-time">
+      <Text variant="label" tabular testID="elapsed-time" style={{ minWidth: timeWidth }}>
         {formatTimecode(positionMs)}
       </Text>
       <View style={styles.track}>
@@ -53,7 +56,7 @@ export function Scrubber({ playback, previews, onScrubbingChange }: ScrubberProp
           <SeekPreview previews={previews} positionMs={draggedMs} durationMs={durationMs} />
         )}
       </View>
-      <Text variant="label" tabular>
+      <Text variant="label" tabular align="right" style={{ minWidth: timeWidth + DIGIT_WIDTH }}>
         {`−${formatTimecode(durationMs - positionMs)}`}
       </Text>
     </View>

@@ -82,6 +82,7 @@ export function useVideoPlayback(item: ItemDetail, fromStart: boolean): VideoPla
 
   useEventListener(player, "timeUpdate", reportPlayerPosition);
   useEventListener(player, "sourceLoad", ({ availableVideoTracks: tracks }) => {
+    if (sourcePhase.current === "none") return;
     // The app draws subtitles; the player would add a track that the file flags as default.
     player.subtitleTrack = null;
     // Media3 plays the sound alone, without an error, when it has no decoder for the picture.

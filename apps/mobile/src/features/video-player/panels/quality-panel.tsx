@@ -12,7 +12,9 @@ const SPEED_OPTIONS = [0.5, 0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, labe
 
 function QualityAndSpeed({ item, playback, stream }: ActivePlayer): ReactNode {
   const { session, choices, quality: selectedQuality = "original" } = stream;
-  const version = item.versions.find(({ id }) => id === choices.versionId) ?? item.versions[0];
+  // Under a limit, the server may have chosen a smaller version than the one that "Original" would play.
+  const versionId = selectedQuality === "original" ? session?.versionId : choices.versionId;
+  const version = item.versions.find(({ id }) => id === versionId) ?? item.versions[0];
   const options = session ? listQualityOptions(version, selectedQuality, session) : [];
   return (
     <>
