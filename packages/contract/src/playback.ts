@@ -47,7 +47,7 @@ export const playbackRequestSchema = z.object({
   forceTranscode: z.boolean().optional(),
   /** Bits per second. */
   maxBitrate: z.number().int().min(32_000).optional(),
-  /** Where the player will seek first, so that ffmpeg needn't start twice. */
+  /** Where the player will seek first, so that ffmpeg needn't start twice. For a video, it starts there at once. */
   startPositionMs: z.number().min(0).optional(),
 });
 export type PlaybackRequest = z.infer<typeof playbackRequestSchema>;

@@ -64,6 +64,13 @@ test("ffmpeg waits 30 s ahead of the viewer", async () => {
   );
 });
 
+test("a request with startPositionMs starts ffmpeg there before any segment is requested", async () => {
+  const { id, segments } = await startPlayback(server.admin, { startPositionMs: 300_000 });
+  const expectedIndex = segments.findLastIndex(({ startSeconds }) => startSeconds <= 300);
+
+  await expect.poll(() => readdir(cacheDirectory), POLL).toContain(`${id}-part0_${expectedIndex}.mp4`);
+});
+
 test("ending a session stops ffmpeg and deletes its segments", async () => {
   const playback = await startPlayback(server.admin);
   await playback.fetchSegment(0);

@@ -39,6 +39,7 @@ test.each([
     `\uFEFF${createSrt(FRENCH_LINE).replaceAll("\n", " \r\n")}`,
     FRENCH_LINE,
   ],
+  ["SRT with a NUL", createSrt(FRENCH_LINE.replace(" ", " \0")), FRENCH_LINE],
   ["UTF-16 SRT", iconv.encode(createSrt(FRENCH_LINE), "utf-16"), FRENCH_LINE],
   ["Windows-1252 SRT", iconv.encode(createSrt(FRENCH_LINE), "windows-1252"), FRENCH_LINE],
   ["Windows-1251 SRT", iconv.encode(createSrt(RUSSIAN_LINE), "windows-1251"), RUSSIAN_LINE],

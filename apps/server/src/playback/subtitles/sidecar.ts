@@ -17,7 +17,11 @@ function detectFormat(subtitleText: string): string {
 export async function convertSidecarSubtitle(filePath: string, language: string | null): Promise<string> {
   enforceLimit("The subtitle file's size in bytes", (await stat(filePath)).size, MAXIMUM_SUBTITLE_BYTES);
   const decodedText = await decodeText(await readFile(filePath), listLegacyEncodings(language));
-  const input = decodedText.trimStart().replace(/[ \t]*(\r+\n|\r|\n)/g, "\n");
+  // ffmpeg stops reading at a NUL.
+  const input = decodedText
+    .replaceAll("\0", "")
+    .trimStart()
+    .replace(/[ \t]*(\r+\n|\r|\n)/g, "\n");
 
   const ffmpeg = startMediaProcess(
     "ffmpeg",
