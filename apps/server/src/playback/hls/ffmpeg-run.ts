@@ -54,7 +54,11 @@ export class FfmpegRun {
   /** Resolves once the run has stored the segment, skipped it or ended. */
   async waitForSegment(index: number, abortSignal: AbortSignal): Promise<void> {
     this.noteRequest(index);
-    while (this.willStoreSoon(index)) await once(this.events, "progress", { signal: abortSignal });
+    while (this.willStoreSoon(index)) {
+      await once(this.events, "progress", { signal: abortSignal });
+      // A concurrent request for an earlier segment may have throttled the run before it reached `index`.
+      this.noteRequest(index);
+    }
   }
 
   stop(): void {
