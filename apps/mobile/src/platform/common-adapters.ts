@@ -1,6 +1,8 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { randomUUID } from "expo-crypto";
 import { isPictureInPictureSupported, useVideoPlayer, VideoAirPlayButton, VideoView } from "expo-video";
 import { AccessibilityInfo, Platform } from "react-native";
+import type { Audio } from "./audio-types";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
 import { network } from "./network";
 import { createSqliteStorage, secureStorage } from "./storage";
@@ -28,4 +30,6 @@ export const commonAdapters = {
     isPictureInPictureSupported,
     AirPlayButton: Platform.OS === "ios" && !Platform.isTV ? VideoAirPlayButton : null,
   },
+  // The package's types lack the event that the patch adds.
+  audio: { createAudioPlayer: createAudioPlayer as Audio["createAudioPlayer"], setAudioModeAsync },
 } satisfies Partial<PlatformAdapters>;

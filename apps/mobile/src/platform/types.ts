@@ -1,6 +1,7 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
 import type { useVideoPlayer, VideoAirPlayButtonProps, VideoView, VideoViewProps } from "expo-video";
 import type { ComponentType, Ref } from "react";
+import type { Audio } from "./audio-types";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
 export interface SecureStorage {
@@ -91,6 +92,7 @@ export interface PlatformAdapters {
   haptics: Haptics;
   orientation: Orientation;
   isScreenReaderEnabled: () => Promise<boolean>;
+  audio: Audio;
   video: Video;
   /** Fills its parent. Null on a television. */
   WebView: ComponentType<WebViewProps> | null;

@@ -3,6 +3,7 @@ import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobil
 import { useVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
+import { browserAudio } from "./browser-audio";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
@@ -49,6 +50,7 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
       isPictureInPictureSupported: () => document.pictureInPictureEnabled,
       AirPlayButton: null,
     },
+    audio: browserAudio,
     WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }
