@@ -37,12 +37,14 @@ export class FakeVideoPlayer {
     this.currentTime += seconds;
   }
 
+  constructor(private readonly canPlay) {}
+
   async replaceAsync(source) {
     this.source = source;
     this.currentTime = 0;
     this.setStatus(source ? "loading" : "idle");
     await Promise.resolve();
-    if (source) this.setStatus("readyToPlay");
+    if (source) this.setStatus(this.canPlay(source) ? "readyToPlay" : "error");
   }
 
   advanceTo(seconds) {
@@ -69,7 +71,7 @@ export function createFakeVideo() {
 
   function useVideoPlayer(source, setUpPlayer?) {
     const [player] = useState(() => {
-      const createdPlayer = new FakeVideoPlayer();
+      const createdPlayer = new FakeVideoPlayer((candidate) => video.canPlay(candidate));
       players.push(createdPlayer);
       setUpPlayer?.(createdPlayer);
       if (source) void createdPlayer.replaceAsync(source);
@@ -78,5 +80,14 @@ export function createFakeVideo() {
     return player;
   }
 
-  return { players, useVideoPlayer, VideoView: () => <View testID="video-view" /> };
+  const video = {
+    players,
+    /** Replace it to make a source fail to load. */
+    canPlay: () => true,
+    useVideoPlayer,
+    VideoView: () => <View testID="video-view" />,
+    isPictureInPictureSupported: () => true,
+    AirPlayButton: null,
+  };
+  return video;
 }

@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { randomUUID } from "expo-crypto";
-import { useVideoPlayer, VideoView } from "expo-video";
+import { isPictureInPictureSupported, useVideoPlayer, VideoAirPlayButton, VideoView } from "expo-video";
 import { AccessibilityInfo, Platform } from "react-native";
 import type { Audio } from "./audio-types";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
@@ -26,7 +26,12 @@ export const commonAdapters = {
   files,
   network,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  video: {
+    useVideoPlayer,
+    VideoView,
+    isPictureInPictureSupported,
+    AirPlayButton: Platform.OS === "ios" && !Platform.isTV ? VideoAirPlayButton : null,
+  },
   // The package's types lack the event that the patch adds.
   audio: { createAudioPlayer: createAudioPlayer as Audio["createAudioPlayer"], setAudioModeAsync },
-  video: { useVideoPlayer, VideoView },
 } satisfies Partial<PlatformAdapters>;

@@ -45,8 +45,13 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
+    video: {
+      useVideoPlayer,
+      VideoView: BrowserVideoView,
+      isPictureInPictureSupported: () => document.pictureInPictureEnabled,
+      AirPlayButton: null,
+    },
     audio: browserAudio,
-    video: { useVideoPlayer, VideoView: BrowserVideoView },
     files: browserFiles,
     unzip: device.formFactor === "tv" ? null : unzipBrowserFile,
     WebView: device.formFactor === "tv" ? null : IframeWebView,

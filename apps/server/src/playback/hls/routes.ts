@@ -2,44 +2,21 @@ import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
-import { getAbsolutePath } from "../../catalog/media-files";
-import type { MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
 import type { App } from "../../http/app";
 import { createNotFoundError } from "../../http/errors";
 import { sendFile } from "../../http/send-file";
 import { createSignedQuery } from "../../http/signed-urls";
-import { getTimelineOriginMs } from "../file-revision";
-import { getKeyframeTimes } from "../keyframes/keyframe-index";
-import type { PlaybackPlan } from "../plan";
 import { getSessionPart } from "../sessions";
-import type { StreamSource } from "./ffmpeg-arguments";
 import type { HlsStream } from "./hls-stream";
 import { createMasterPlaylist, createMediaPlaylist } from "./playlists";
 import { INIT_SEGMENT_INDEX } from "./segmenter";
-import { calculateBoundaries, findSegmentIndex } from "./segments";
+import { openSessionStream } from "./session-stream";
 import type { StreamRegistry } from "./stream-registry";
 
 const indexSchema = z.coerce.number().int().min(0).max(1_000_000);
 const partParamsSchema = z.object({ id: z.string(), partIndex: indexSchema });
 type PartRequest = FastifyRequest<{ Params: z.infer<typeof partParamsSchema> }>;
-
-async function createStreamSource(
-  context: ServerContext,
-  file: MediaFileRow,
-  plan: PlaybackPlan,
-): Promise<StreamSource> {
-  const originMs = getTimelineOriginMs(file);
-  const keyframeTimesMs = plan.video && !plan.video.encoding ? await getKeyframeTimes(context, file) : [];
-  const keyframeSeconds = keyframeTimesMs.map((timeMs) => (timeMs - originMs) / 1000);
-  return {
-    filePath: getAbsolutePath(file),
-    container: file.container ?? "",
-    originSeconds: originMs / 1000,
-    plan,
-    boundaries: calculateBoundaries(plan, (file.durationMs ?? 0) / 1000, keyframeSeconds),
-  };
-}
 
 /** A two-hour playlist has thousands of nearly equal lines. */
 async function sendPlaylist(reply: FastifyReply, playlist: string): Promise<FastifyReply> {
@@ -54,20 +31,8 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   const prefix = "/api/playback-sessions/:id/hls/:partIndex";
   const options = { config: { access: "signed" }, schema: { params: partParamsSchema } } as const;
 
-  async function openStream({ login, params }: PartRequest): Promise<HlsStream> {
-    const { file, plan, startPositionMs } = await getSessionPart(
-      context.database,
-      login,
-      params.id,
-      params.partIndex,
-    );
-    const streamId = `${params.id}-part${params.partIndex}`;
-    const openedStream = registry.findStream(streamId);
-    if (openedStream) return openedStream;
-
-    const source = await createStreamSource(context, file, plan);
-    const startIndex = findSegmentIndex(source.boundaries, (startPositionMs - file.startMs) / 1000);
-    return registry.openStream(streamId, login.id, source, startIndex);
+  function openStream({ login, params }: PartRequest): Promise<HlsStream> {
+    return openSessionStream(context, registry, login, params.id, params.partIndex);
   }
 
   async function sendSegment(
