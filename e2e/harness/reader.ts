@@ -6,7 +6,10 @@ const SENTENCE = "The tide went out past the marker posts and left the boats lea
 
 /** Paragraphs that start with "LABEL1.", "LABEL2." and so on. */
 export function formatParagraphs(label: string, count: number) {
-  return Array.from({ length: count }, (_, index) => `<p>${label}${index + 1}. ${SENTENCE} ${SENTENCE}</p>`).join("");
+  return Array.from(
+    { length: count },
+    (_, index) => `<p>${label}${index + 1}. ${SENTENCE} ${SENTENCE}</p>`,
+  ).join("");
 }
 
 /** Adds an EPUB. `bodies` maps document names to their markup, and `contents` maps chapter titles to hrefs. */

@@ -30,14 +30,19 @@ for (const device of ["phone", "tablet"] as const) {
   });
 
   test(`comic and PDF on a ${device}`, async ({ openApp, server }) => {
-    const page = await openApp(`/read/${(await server.findItem("comic", "Inspector Moth #2")).id}`, { device });
+    const page = await openApp(`/read/${(await server.findItem("comic", "Inspector Moth #2")).id}`, {
+      device,
+    });
     await expect(page.getByRole("img", { name: "Page 1" })).toBeVisible();
     await setSlider(page, "Page", 0.6);
     await saveScreenshot(page, "comic");
     await setSlider(page, "Page", 1);
     await saveScreenshot(page, "comic-end");
 
-    await page.goto(new URL(`/read/${(await server.findItem("ebook", "An Atlas of Ferns")).id}?chapterIndex=1`, page.url()).href);
+    await page.goto(
+      new URL(`/read/${(await server.findItem("ebook", "An Atlas of Ferns")).id}?chapterIndex=1`, page.url())
+        .href,
+    );
     await press(page, "Contents");
     await saveScreenshot(page, "pdf-contents");
     await press(page, "Close");
@@ -80,7 +85,9 @@ test("reader states", async ({ openApp, server }) => {
   await saveScreenshot(page, "reader-unreadable");
 
   await refuseRequests(page, /\/file$/);
-  await page.goto(new URL(`/read/${(await server.findItem("ebook", "A Year of Tides")).id}`, page.url()).href);
+  await page.goto(
+    new URL(`/read/${(await server.findItem("ebook", "A Year of Tides")).id}`, page.url()).href,
+  );
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
   await saveScreenshot(page, "reader-download-failed");
 });

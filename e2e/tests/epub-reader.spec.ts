@@ -1,7 +1,15 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { expect, refuseRequests, test } from "../harness";
-import { addBook, formatParagraphs, getSection, listVisibleParagraphs, setSlider, tapPage, waitForBook } from "../harness/reader";
+import {
+  addBook,
+  formatParagraphs,
+  getSection,
+  listVisibleParagraphs,
+  setSlider,
+  tapPage,
+  waitForBook,
+} from "../harness/reader";
 
 test.use({ serverContents: "empty", hasTouch: true });
 
@@ -17,7 +25,8 @@ const CONTENTS = { One: "first", Two: "first#two", Three: "last" };
 async function openBook({ server, openApp }, { query = "", position = null, device = "phone" } = {}) {
   const book = await addBook(server, BODIES, CONTENTS);
   const progressPath = `/api/progress/${book.id}`;
-  if (position) await server.admin.put(progressPath, { ...position, clientSessionStartedAt: new Date(0).toISOString() });
+  if (position)
+    await server.admin.put(progressPath, { ...position, clientSessionStartedAt: new Date(0).toISOString() });
   const page = await openApp(`/read/${book.id}${query}`, { device });
   await waitForBook(page);
   return { page, getProgress: async () => (await server.admin.get(progressPath)).body };
@@ -30,7 +39,9 @@ test("each setting changes the rendered page", async ({ server, openApp }) => {
   const paragraph = getSection(page).locator("p").first();
   const measureLeft = () => paragraph.evaluate((element) => element.getBoundingClientRect().left);
   const listLoadedFonts = () =>
-    paragraph.evaluate(() => [...document.fonts].filter(({ status }) => status === "loaded").map(({ family }) => family));
+    paragraph.evaluate(() =>
+      [...document.fonts].filter(({ status }) => status === "loaded").map(({ family }) => family),
+    );
   await page.getByRole("button", { name: "Reading settings" }).click();
 
   await test.step("font", async () => {
@@ -57,7 +68,10 @@ test("each setting changes the rendered page", async ({ server, openApp }) => {
   await test.step("theme", async () => {
     await page.getByRole("radio", { name: "Sepia" }).click();
     await expect(paragraph).toHaveCSS("color", "rgb(58, 44, 28)");
-    await expect(page.frameLocator("iframe").locator("body")).toHaveCSS("background-color", "rgb(244, 234, 213)");
+    await expect(page.frameLocator("iframe").locator("body")).toHaveCSS(
+      "background-color",
+      "rgb(244, 234, 213)",
+    );
   });
   await test.step("layout", async () => {
     await page.getByRole("radio", { name: "Scroll" }).click();
@@ -65,7 +79,10 @@ test("each setting changes the rendered page", async ({ server, openApp }) => {
   });
 });
 
-test("the position survives new settings, a rotation and a restart without the server", async ({ server, openApp }) => {
+test("the position survives new settings, a rotation and a restart without the server", async ({
+  server,
+  openApp,
+}) => {
   const { page } = await openBook({ server, openApp }, { query: "?chapterIndex=2" });
   await tapPage(page, "right");
   await page.getByRole("button", { name: "Show controls" }).click();
@@ -87,7 +104,10 @@ test("the position survives new settings, a rotation and a restart without the s
   await expect(getSection(page).locator("html")).toHaveCSS("font-size", "32px");
 });
 
-test("a position from the audiobook opens at its highlighted paragraph, and a swipe saves a new one", async ({ server, openApp }) => {
+test("a position from the audiobook opens at its highlighted paragraph, and a swipe saves a new one", async ({
+  server,
+  openApp,
+}) => {
   const position = { chapterIndex: 1, chapterFraction: 0.51, percent: 5 };
   const { page, getProgress } = await openBook({ server, openApp }, { position });
   await expect(getSection(page).getByText("C11.")).toHaveCSS("box-shadow", /inset/);
@@ -98,7 +118,9 @@ test("a position from the audiobook opens at its highlighted paragraph, and a sw
     await session.send("Input.dispatchTouchEvent", { type, touchPoints: x ? [{ x, y: 400 }] : [] });
   }
 
-  await expect.poll(getProgress).toMatchObject({ locator: expect.stringMatching(/^epubcfi\(\/6\/4!/), chapterIndex: 1 });
+  await expect
+    .poll(getProgress)
+    .toMatchObject({ locator: expect.stringMatching(/^epubcfi\(\/6\/4!/), chapterIndex: 1 });
   const firstNumber = Number((await listVisibleParagraphs(page))[0].slice(1));
   expect(firstNumber).toBeGreaterThan(11);
   expect((await getProgress()).chapterFraction).toBeCloseTo((10 + firstNumber - 0.5) / 40, 1);
@@ -151,7 +173,10 @@ test("links, Contents and search move through the book", async ({ server, openAp
 
 test("a book's scripts don't run and its remote resources don't load", async ({ server, openApp }) => {
   let connectionCount = 0;
-  const remoteServer = createServer((_, response) => response.end()).on("connection", () => connectionCount++);
+  const remoteServer = createServer((_, response) => response.end()).on(
+    "connection",
+    () => connectionCount++,
+  );
   await once(remoteServer.listen(0, "127.0.0.1"), "listening");
   const url = `http://127.0.0.1:${remoteServer.address().port}/`;
   const book = await addBook(server, {

@@ -2,7 +2,8 @@ import { scanFiles } from "@mantel/server/test/scanned-library";
 import { expect, refuseRequests, test } from "../harness";
 import { dragMouse, setSlider, tapPage } from "../harness/reader";
 
-const getPage = (page, pageNumber) => page.getByRole("img", { name: new RegExp(`^Page ${pageNumber}(\\.|$)`) });
+const getPage = (page, pageNumber) =>
+  page.getByRole("img", { name: new RegExp(`^Page ${pageNumber}(\\.|$)`) });
 
 async function openItem({ server, openApp }, kind, title, options = {}) {
   const item = await server.findItem(kind, title);
@@ -11,7 +12,10 @@ async function openItem({ server, openApp }, kind, title, options = {}) {
   return { item, page };
 }
 
-test("a comic turns by swipe and tap in either direction, and saves its page on exit", async ({ server, openApp }) => {
+test("a comic turns by swipe and tap in either direction, and saves its page on exit", async ({
+  server,
+  openApp,
+}) => {
   const { item, page } = await openItem({ server, openApp }, "comic", "Inspector Moth #1");
   await dragMouse(page, [350, 400], [40, 400]);
   await expect(getPage(page, 2)).toBeInViewport();
@@ -25,7 +29,9 @@ test("a comic turns by swipe and tap in either direction, and saves its page on 
 
   await tapPage(page, "center");
   await page.getByRole("button", { name: "Back" }).click();
-  await expect.poll(async () => (await server.admin.get(`/api/progress/${item.id}`)).body).toMatchObject({ locator: "2", percent: 25 });
+  await expect
+    .poll(async () => (await server.admin.get(`/api/progress/${item.id}`)).body)
+    .toMatchObject({ locator: "2", percent: 25 });
 });
 
 test("a cached comic opens offline, and its last page offers the next issue", async ({ server, openApp }) => {

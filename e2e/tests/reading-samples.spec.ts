@@ -21,11 +21,16 @@ async function checkSample(page, item, expected, saveCapture) {
     await setSlider(page, "Position in book", 0.5);
     await expect(page.getByRole("slider")).not.toHaveAttribute("aria-valuenow", "0");
   } else {
-    const image = page.getByRole("img", { name: item.kind === "image" ? item.title : /^Page 1/ }).locator('img[src^="http"]').last();
+    const image = page
+      .getByRole("img", { name: item.kind === "image" ? item.title : /^Page 1/ })
+      .locator('img[src^="http"]')
+      .last();
     await expect.poll(() => image.evaluate(({ naturalWidth }) => naturalWidth)).toBeGreaterThan(0);
     if (expected.pageCount) await expect(page.getByText(`Page 1 of ${expected.pageCount}`)).toBeVisible();
     if (expected.width) {
-      const aspectRatio = await image.evaluate(({ naturalWidth, naturalHeight }) => naturalWidth / naturalHeight);
+      const aspectRatio = await image.evaluate(
+        ({ naturalWidth, naturalHeight }) => naturalWidth / naturalHeight,
+      );
       expect(aspectRatio).toBeCloseTo(expected.width / expected.height, 1);
     }
   }
@@ -43,7 +48,11 @@ for (const kind of ["books", "comics", "images"] as const) {
     for (const sample of samples.filter((candidate) => candidate.library === kind)) {
       const { itemId } = files.find((file) => `${kind}/${file.path}`.normalize() === sample.path.normalize());
       const item = (await server.admin.get(`/api/items/${itemId}`)).body;
-      const saveCapture = (name) => page.screenshot({ path: testInfo.outputPath(`${path.basename(sample.path)}-${name}.png`), animations: "disabled" });
+      const saveCapture = (name) =>
+        page.screenshot({
+          path: testInfo.outputPath(`${path.basename(sample.path)}-${name}.png`),
+          animations: "disabled",
+        });
       await test.step(sample.path, () => checkSample(page, item, sample.expected, saveCapture));
     }
   });

@@ -2,14 +2,26 @@ import { http, HttpResponse } from "msw";
 import { createItem, createItemDetail, createProgress, SERVER_URL } from "./fixtures";
 import { createErrorResponse, mockGet, mockServer } from "./mock-server";
 
-export const ALBUM = createItem({ id: "album", kind: "album", title: "Long Wave", artworkUrl: "/cover?signature=1" });
+export const ALBUM = createItem({
+  id: "album",
+  kind: "album",
+  title: "Long Wave",
+  artworkUrl: "/cover?signature=1",
+});
 /** Two files of 10 minutes, with a chapter every 5 minutes. */
 export const BOOK = createItemDetail({
   id: "book",
   kind: "audiobook",
   title: "Tides",
   durationMs: 1_200_000,
-  chapters: ["Neap", "Ebb", "Slack", "Flood"].map((title, index) => ({ itemId: "book", index, title, depth: 0, startMs: index * 300_000, textLocator: null })),
+  chapters: ["Neap", "Ebb", "Slack", "Flood"].map((title, index) => ({
+    itemId: "book",
+    index,
+    title,
+    depth: 0,
+    startMs: index * 300_000,
+    textLocator: null,
+  })),
 });
 
 /** Serves `ALBUM` and `BOOK`. The track "missing" is refused, and the fake player fails on "corrupt". */
@@ -23,11 +35,25 @@ export function mockAudioServer(trackIds = ["one", "two", "three"]) {
     http.post(`${SERVER_URL}/api/playback/:id`, async ({ params: { id }, request }) => {
       playbackRequests.push({ id, ...(await request.json()) });
       if (id === "missing") return createErrorResponse(404, "item_not_found");
-      const parts = [0, 1].map((index) => ({ mode: "direct", streamUrl: `/part${index}`, startMs: index * 600_000 }));
+      const parts = [0, 1].map((index) => ({
+        mode: "direct",
+        streamUrl: `/part${index}`,
+        startMs: index * 600_000,
+      }));
       return HttpResponse.json({
-        id: "session", itemId: id, versionId: "version", mode: "direct", streamUrl: `/${id}`, reason: null, video: null,
+        id: "session",
+        itemId: id,
+        versionId: "version",
+        mode: "direct",
+        streamUrl: `/${id}`,
+        reason: null,
+        video: null,
         audio: { codec: "flac", channelCount: 2, lossless: true, reencoded: false },
-        audioTrack: 0, subtitleTrack: null, audioTracks: [], subtitleTracks: [], seekPreviews: null,
+        audioTrack: 0,
+        subtitleTrack: null,
+        audioTracks: [],
+        subtitleTracks: [],
+        seekPreviews: null,
         parts: id === "book" ? parts : undefined,
       });
     }),

@@ -11,7 +11,13 @@ const { id: libraryId } = await insertLibrary(database, "music");
 const artist = await insertItem(database, { libraryId, kind: "artist", title: "Artist" });
 const [laterAlbum, earlierAlbum] = await insertItems(
   database,
-  ["2020", "1990"].map((title) => ({ libraryId, kind: "album", parentId: artist.id, title, orderKey: title })),
+  ["2020", "1990"].map((title) => ({
+    libraryId,
+    kind: "album",
+    parentId: artist.id,
+    title,
+    orderKey: title,
+  })),
 );
 const [track] = await insertItems(
   database,

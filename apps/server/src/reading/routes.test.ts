@@ -11,7 +11,9 @@ import { deleteUnusedComicsJob } from "./page-archive";
 
 const server = await startSuiteServer();
 const { admin, anonymous } = server;
-const [first, second, third] = await Promise.all([100, 200, 300].map((width) => createJpeg("teal", width, 400)));
+const [first, second, third] = await Promise.all(
+  [100, 200, 300].map((width) => createJpeg("teal", width, 400)),
+);
 const PAGES = { "p10.jpg": third, "p2.jpg": second, "__MACOSX/._p1.jpg": first, "p1.jpg": first };
 const epub = await createEpub();
 const library = await scanFiles(server, "books", {
@@ -38,7 +40,9 @@ async function readZip(bytes) {
 test.each(["Zip.cbz", "Rar.cbr"])("%s serves its pages in natural order", async (name) => {
   const itemPath = await getItemPath(name);
 
-  const widths = await Promise.all([0, 1, 2].map((index) => measureWidth(admin.get(`${itemPath}/pages/${index}`))));
+  const widths = await Promise.all(
+    [0, 1, 2].map((index) => measureWidth(admin.get(`${itemPath}/pages/${index}`))),
+  );
 
   expect(widths).toEqual([100, 200, 300]);
 });
@@ -49,7 +53,11 @@ test.each([
 ])("%s downloads from /%s as a CBZ of its pages", async (name, route) => {
   const { body } = await admin.get(`${await getItemPath(name)}/${route}`);
 
-  expect(await readZip(body)).toEqual([["00000.jpg", first], ["00001.jpg", second], ["00002.jpg", third]]);
+  expect(await readZip(body)).toEqual([
+    ["00000.jpg", first],
+    ["00001.jpg", second],
+    ["00002.jpg", third],
+  ]);
 });
 
 test("a RAR is unpacked once, and kept until it has been unused for a week", async () => {
@@ -107,13 +115,21 @@ test("a file that was damaged after the scan is unreadable", async () => {
 });
 
 test("a gallery's signature opens its own photos and no others", async () => {
-  const images = await scanFiles(server, "images", { "Trip/10.jpg": second, "Trip/2.jpg": first, "Other/1.jpg": third });
-  const getPhotoList = async (name) => (await admin.get(`/api/items/${(await images.getItemOfFile(name)).parentId}/photos`)).body;
+  const images = await scanFiles(server, "images", {
+    "Trip/10.jpg": second,
+    "Trip/2.jpg": first,
+    "Other/1.jpg": third,
+  });
+  const getPhotoList = async (name) =>
+    (await admin.get(`/api/items/${(await images.getItemOfFile(name)).parentId}/photos`)).body;
   const { urlTemplate, photos } = await getPhotoList("Trip/2.jpg");
   const [otherPhoto] = (await getPhotoList("Other/1.jpg")).photos;
   const getPhoto = ({ artworkId }) => anonymous.get(urlTemplate.replace("{artworkId}", artworkId));
 
-  expect(photos).toMatchObject([{ title: "2", aspectRatio: 0.25 }, { title: "10", aspectRatio: 0.5 }]);
+  expect(photos).toMatchObject([
+    { title: "2", aspectRatio: 0.25 },
+    { title: "10", aspectRatio: 0.5 },
+  ]);
   expect(await measureWidth(getPhoto(photos[1]))).toBe(200);
   expect((await getPhoto(otherPhoto)).status).toBe(404);
 });

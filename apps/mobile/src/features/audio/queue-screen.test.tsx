@@ -13,7 +13,9 @@ test("a screen reader's Move up changes what plays next", async () => {
   await waitFor(() => expect(player.playing).toBe(true));
   act(() => router.push("/queue"));
 
-  fireEvent(await screen.findByLabelText("three, Halcyon"), "accessibilityAction", { nativeEvent: { actionName: "moveUp" } });
+  fireEvent(await screen.findByLabelText("three, Halcyon"), "accessibilityAction", {
+    nativeEvent: { actionName: "moveUp" },
+  });
   await act(() => player.emitFinish());
 
   await waitFor(() => expect(player.uri).toMatch(/three$/));

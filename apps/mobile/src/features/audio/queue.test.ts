@@ -2,11 +2,26 @@ import fc from "fast-check";
 import { createMemoryStorage } from "../../../test/fake-platform";
 import { createItem } from "../../../test/fixtures";
 import { readQueue, writeQueueCursor, writeQueueEntries } from "./engine/queue-storage";
-import { addTracks, createQueue, getAdjacentIndex, getCurrentEntry, moveEntry, removeEntries, shuffleQueue, unshuffleQueue } from "./queue";
+import {
+  addTracks,
+  createQueue,
+  getAdjacentIndex,
+  getCurrentEntry,
+  moveEntry,
+  removeEntries,
+  shuffleQueue,
+  unshuffleQueue,
+} from "./queue";
 
 const album = createItem({ kind: "album" });
 const createTracks = (count) =>
-  Array.from({ length: count }, (_, index) => ({ id: `track-${index}`, title: "Song", artist: null, durationMs: 1000, album }));
+  Array.from({ length: count }, (_, index) => ({
+    id: `track-${index}`,
+    title: "Song",
+    artist: null,
+    durationMs: 1000,
+    album,
+  }));
 const getKeys = (queue) => queue.entries.map(({ key }) => key);
 const sortKeys = (keys) => [...keys].sort((left, right) => left - right);
 const checkProperty = (...parameters) => fc.assert(fc.property(...parameters), { seed: 6 });
@@ -17,13 +32,23 @@ const shuffleArbitrary = fc
 const editArbitrary = fc.oneof(
   shuffleArbitrary,
   fc.constant(unshuffleQueue),
-  fc.tuple(fc.nat(3), fc.constantFrom("next", "last")).map(([count, placement]) => (queue) => addTracks(queue, createTracks(count), placement)),
-  fc.tuple(fc.nat(15), fc.integer({ min: -15, max: 15 })).map(([key, offset]) => (queue) => moveEntry(queue, key, offset)),
+  fc.tuple(fc.nat(3), fc.constantFrom("next", "last")).map(
+    ([count, placement]) =>
+      (queue) =>
+        addTracks(queue, createTracks(count), placement),
+  ),
+  fc.tuple(fc.nat(15), fc.integer({ min: -15, max: 15 })).map(
+    ([key, offset]) =>
+      (queue) =>
+        moveEntry(queue, key, offset),
+  ),
   fc.nat(15).map((removedKey) => (queue) => removeEntries(queue, (key) => key === removedKey)),
 );
 const queueArbitrary = fc
   .tuple(fc.integer({ min: 1, max: 12 }), fc.nat(), fc.array(editArbitrary))
-  .map(([count, index, edits]) => edits.reduce((queue, edit) => edit(queue), createQueue(createTracks(count), index % count)));
+  .map(([count, index, edits]) =>
+    edits.reduce((queue, edit) => edit(queue), createQueue(createTracks(count), index % count)),
+  );
 
 test("no edit changes the current entry", () => {
   checkProperty(queueArbitrary, editArbitrary, (queue, edit) => {
@@ -62,10 +87,18 @@ test("a stored queue is read back unchanged", () => {
     writeQueueEntries(storage, queue, Infinity);
     writeQueueCursor(storage, queue, 500);
     const { queue: readBack, positionMs } = readQueue(storage);
-    expect([getKeys(readBack), readBack.currentIndex, readBack.unshuffledKeys, positionMs]).toEqual([getKeys(queue), queue.currentIndex, queue.unshuffledKeys, 500]);
+    expect([getKeys(readBack), readBack.currentIndex, readBack.unshuffledKeys, positionMs]).toEqual([
+      getKeys(queue),
+      queue.currentIndex,
+      queue.unshuffledKeys,
+      500,
+    ]);
   });
 });
 
-test.each([["off", null], ["all", 0]])("with repeat %s, the index after the last is %s", (repeatMode, expectedIndex) => {
+test.each([
+  ["off", null],
+  ["all", 0],
+])("with repeat %s, the index after the last is %s", (repeatMode, expectedIndex) => {
   expect(getAdjacentIndex(createQueue(createTracks(3), 2), 1, repeatMode)).toBe(expectedIndex);
 });

@@ -38,7 +38,12 @@ test("a page turn, but not a relayout, is written when the app goes to the backg
   const addListener = jest.spyOn(AppState, "addEventListener");
   const { emitEvent } = await openBook();
   emitEvent({ type: "located", position: POSITION, remainingPageCount: 2, isUserAction: true });
-  emitEvent({ type: "located", position: { ...POSITION, percent: 39 }, remainingPageCount: 3, isUserAction: false });
+  emitEvent({
+    type: "located",
+    position: { ...POSITION, percent: 39 },
+    remainingPageCount: 3,
+    isUserAction: false,
+  });
   expect(writes).toEqual([]);
 
   act(() => addListener.mock.calls.forEach(([, listener]) => listener("background")));

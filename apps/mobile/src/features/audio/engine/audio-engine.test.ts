@@ -8,13 +8,24 @@ import { ALBUM, BOOK, mockAudioServer } from "../../../../test/mock-audio-server
 import { mockServer } from "../../../../test/mock-server";
 import { providedPlatformAtom } from "../../../api/saved-servers";
 import { saveLoginAtom, saveServerAtom, signOutAtom } from "../../../api/session";
-import { currentEntryAtom, failureAtom, isPlayingAtom, isShuffledAtom, nowPlayingAtom, positionMsAtom, queueAtom, repeatModeAtom } from "../audio-state";
+import {
+  currentEntryAtom,
+  failureAtom,
+  isPlayingAtom,
+  isShuffledAtom,
+  nowPlayingAtom,
+  positionMsAtom,
+  queueAtom,
+  repeatModeAtom,
+} from "../audio-state";
 import { AudioEngine } from "./audio-engine";
 
 jest.mock("expo-image", () => ({ Image: { clearDiskCache: async () => true } }));
 
 // As on Android in the background, no timer ever fires; only the clock advances.
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "performance"] }));
+beforeEach(() =>
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "performance"] }),
+);
 const advanceClock = (durationMs) => jest.setSystemTime(Date.now() + durationMs);
 
 async function waitUntil(condition) {
@@ -37,7 +48,8 @@ function startEngine({ trackIds = undefined, platform = createFakePlatform() } =
   const { player } = platform.audio;
   const server = mockAudioServer(trackIds);
   const waitForFile = (name) => waitUntil(() => player.playing && player.uri === `${SERVER_URL}/${name}`);
-  const waitForWrite = (positionMs) => waitUntil(() => server.progressWrites.at(-1)?.positionMs === positionMs);
+  const waitForWrite = (positionMs) =>
+    waitUntil(() => server.progressWrites.at(-1)?.positionMs === positionMs);
   return { ...server, store, engine, platform, player, signIn, waitForFile, waitForWrite };
 }
 
@@ -59,7 +71,12 @@ async function playBook(positionMs = 100_000) {
 describe("system controls", () => {
   test("show the song and its artwork", async () => {
     const { player } = await playAlbum();
-    expect(player.metadata).toEqual({ title: "one", artist: "Halcyon", albumTitle: "Long Wave", artworkUrl: `${SERVER_URL}/cover?signature=1&width=720` });
+    expect(player.metadata).toEqual({
+      title: "one",
+      artist: "Halcyon",
+      albumTitle: "Long Wave",
+      artworkUrl: `${SERVER_URL}/cover?signature=1&width=720`,
+    });
   });
 
   test("follow the chapter", async () => {
@@ -93,14 +110,20 @@ describe("system controls", () => {
     expect(store.get(positionMsAtom)).toBe(400_000);
   });
 
-  test.each([[["next"], "two"], [["next", "next", "previous"], "two"]])("%j plays track %s", async (commands, expectedId) => {
+  test.each([
+    [["next"], "two"],
+    [["next", "next", "previous"], "two"],
+  ])("%j plays track %s", async (commands, expectedId) => {
     const { player, store, waitForFile } = await playAlbum();
     commands.forEach(player.emitRemoteCommand);
     await waitForFile(expectedId);
     expect(store.get(currentEntryAtom).id).toBe(expectedId);
   });
 
-  test.each([["next", 130], ["previous", 85]])("%s moves a book to %d s", async (command, expectedSeconds) => {
+  test.each([
+    ["next", 130],
+    ["previous", 85],
+  ])("%s moves a book to %d s", async (command, expectedSeconds) => {
     const { player } = await playBook();
     player.emitRemoteCommand(command);
     expect(player.currentTime).toBe(expectedSeconds);
@@ -120,7 +143,9 @@ describe("system controls", () => {
   });
 
   test("are activated only once without the patch", async () => {
-    const { engine, player, waitForFile } = await playAlbum({ platform: createFakePlatform({ audio: createFakeAudio({ isPatched: false }) }) });
+    const { engine, player, waitForFile } = await playAlbum({
+      platform: createFakePlatform({ audio: createFakeAudio({ isPatched: false }) }),
+    });
     engine.playAudiobook(BOOK);
     await waitForFile("part0");
     expect(player.setActiveForLockScreen).toHaveBeenCalledTimes(1);
@@ -152,13 +177,16 @@ describe("with timers stopped", () => {
     [15, 15 * 60_000, 200, false],
     ["chapterEnd", 0, 299, true],
     ["chapterEnd", 0, 300.2, false],
-  ])("a sleep timer of %s, after %d ms and at %d s, leaves playing %s", async (length, elapsedMs, seconds, isPlaying) => {
-    const { engine, player } = await playBook();
-    engine.setSleepTimer(length);
-    advanceClock(elapsedMs);
-    await player.emitTick(seconds);
-    expect(player.playing).toBe(isPlaying);
-  });
+  ])(
+    "a sleep timer of %s, after %d ms and at %d s, leaves playing %s",
+    async (length, elapsedMs, seconds, isPlaying) => {
+      const { engine, player } = await playBook();
+      engine.setSleepTimer(length);
+      advanceClock(elapsedMs);
+      await player.emitTick(seconds);
+      expect(player.playing).toBe(isPlaying);
+    },
+  );
 });
 
 test("a tick doesn't notify readers of what is playing", async () => {
@@ -195,7 +223,11 @@ test("the queue is restored, paused, after a restart", async () => {
   const { platform, player } = await playAlbum();
   await player.emitTick(42);
   const { store } = startEngine({ platform: { ...platform, audio: createFakeAudio() } });
-  expect([store.get(queueAtom).entries.length, store.get(positionMsAtom), store.get(isPlayingAtom)]).toEqual([3, 42_000, false]);
+  expect([store.get(queueAtom).entries.length, store.get(positionMsAtom), store.get(isPlayingAtom)]).toEqual([
+    3,
+    42_000,
+    false,
+  ]);
 });
 
 test("the queue carries on where it was after an audiobook", async () => {
