@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
-import { createFakeFiles } from "./fake-files";
 import { createFakeAudio } from "./fake-audio";
+import { createFakeFiles } from "./fake-files";
 import { createFakeVideo } from "./fake-video";
 import { createFakeWebView } from "./fake-web-view";
 

@@ -28,13 +28,14 @@ async function startPool(
   concurrency: number,
 ): Promise<JobWorker> {
   const { database, logger } = context;
+  const shutdown = new AbortController();
   let poolId = "";
   const events = new EventEmitter() as WorkerEvents;
   events.on("pool:create", ({ workerPool }) => (poolId = workerPool.id));
 
   const runner = await run({
     pgPool: database.$client,
-    logger: createJobLogger(logger),
+    logger: createJobLogger(logger, shutdown.signal),
     concurrency,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
@@ -53,6 +54,7 @@ async function startPool(
 
   return {
     async stop() {
+      shutdown.abort();
       await runner.stop();
       clearInterval(heartbeatTimer);
     },

@@ -3,8 +3,8 @@ import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobil
 import { useVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
-import { browserFiles, unzipBrowserFile } from "./browser-files";
 import { browserAudio } from "./browser-audio";
+import { browserFiles, unzipBrowserFile } from "./browser-files";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
@@ -48,8 +48,13 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     orientation: device.formFactor === "phone" ? frameOrientation : inertOrientation,
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
+    video: {
+      useVideoPlayer,
+      VideoView: BrowserVideoView,
+      isPictureInPictureSupported: () => document.pictureInPictureEnabled,
+      AirPlayButton: null,
+    },
     audio: browserAudio,
-    video: { useVideoPlayer, VideoView: BrowserVideoView },
     files: browserFiles,
     unzip: device.formFactor === "tv" ? null : unzipBrowserFile,
     WebView: device.formFactor === "tv" ? null : IframeWebView,

@@ -8,6 +8,7 @@ import { useCollectionResults } from "../collections/use-collection-results";
 import { BannerFrame } from "./banner-frame";
 
 const isSheet = (routeName: string): boolean => routeName.startsWith("(sheets)/");
+const isPanel = (routeName: string): boolean => routeName.startsWith("(full-screen)/(panels)/");
 const isFullScreen = (routeName: string): boolean => routeName.startsWith("(full-screen)/");
 
 const FULL_SCREEN_OPTIONS = {
@@ -17,7 +18,8 @@ const FULL_SCREEN_OPTIONS = {
 
 /**
  * The stack of every route that needs an account. A route's directory decides how it is presented:
- * `(sheets)` holds sheets, `(full-screen)` holds players and readers, and any other route is pushed.
+ * `(sheets)` holds sheets, `(full-screen)` holds players and readers, its `(panels)` lie over them, and
+ * any other route is pushed.
  */
 export function AppStack(): ReactNode {
   const { hasNativeSheets } = usePlatform();
@@ -25,6 +27,7 @@ export function AppStack(): ReactNode {
   useCollectionResults();
 
   function getOptions(routeName: string): NativeStackNavigationOptions {
+    if (isPanel(routeName)) return getSheetOptions(false);
     if (isSheet(routeName)) {
       return { contentStyle: { backgroundColor: colors.surface }, ...getSheetOptions(hasNativeSheets) };
     }
