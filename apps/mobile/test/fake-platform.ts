@@ -49,6 +49,7 @@ function createFakeNetwork() {
 export function createFakePlatform(overrides = {}) {
   return {
     isTelevision: false,
+    remote: null,
     hasNativeSheets: true,
     deviceName: "Test phone",
     deviceProfile: Platform.OS === "ios" ? APPLE_DEVICE_PROFILE : ANDROID_DEVICE_PROFILE,

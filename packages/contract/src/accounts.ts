@@ -44,3 +44,25 @@ export const changePasswordRequestSchema = z.object({
   newPassword: newPasswordSchema,
 });
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+
+export const DEVICE_CODE_LENGTH = 6;
+
+export const deviceCodeRequestSchema = loginRequestSchema.pick({ deviceName: true });
+
+/** A television displays `code` and keeps `secret`, with which it polls for its login. */
+export const deviceCodeSchema = z.object({ code: z.string(), secret: z.string() });
+export type DeviceCode = z.infer<typeof deviceCodeSchema>;
+
+export const deviceCodePollSchema = z.object({ secret: z.string().max(100) });
+
+/** `login` is null until the code has been approved. */
+export const deviceCodeStatusSchema = z.object({ login: loginResponseSchema.nullable() });
+
+export const deviceCodeApprovalSchema = z.object({
+  code: z
+    .string()
+    .max(100)
+    .overwrite((code) => code.replace(/[\s-]/g, ""))
+    .regex(new RegExp(`^\\d{${DEVICE_CODE_LENGTH}}$`), `Enter the ${DEVICE_CODE_LENGTH} digits on the TV`),
+});
+export type DeviceCodeApproval = z.infer<typeof deviceCodeApprovalSchema>;

@@ -32,6 +32,7 @@ export function createPhoneAdapters(): PlatformAdapters {
   return {
     ...commonAdapters,
     isTelevision: false,
+    remote: null,
     hasNativeSheets: true,
     haptics,
     orientation,

@@ -2,6 +2,7 @@ import type { DeviceProfile } from "@mantel/contract/playback";
 import type { useVideoPlayer, VideoAirPlayButtonProps, VideoView, VideoViewProps } from "expo-video";
 import type { ComponentType, Ref } from "react";
 import type { Audio } from "./audio-types";
+import type { Remote } from "./remote-types";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
 export interface SecureStorage {
@@ -95,6 +96,8 @@ export interface WebViewProps {
 /** What differs between a phone, a television, the browser preview and jest. */
 export interface PlatformAdapters {
   isTelevision: boolean;
+  /** Null unless `isTelevision`. */
+  remote: Remote | null;
   /** Whether the system presents `formSheet` routes. Otherwise the app draws the scrim and the panel. */
   hasNativeSheets: boolean;
   /** Shown to administrators in an account's list of devices. */

@@ -52,6 +52,7 @@ export function Button({
   const { colors } = useTheme();
   return (
     <Pressable
+      focusPriority={variant === "primary" ? "high" : "normal"}
       {...props}
       role="button"
       label={accessibilityLabel ?? label}
@@ -121,6 +122,7 @@ export function IconButton({
   const { colors } = useTheme();
   return (
     <Pressable
+      focusPriority={variant === "primary" ? "high" : "normal"}
       {...props}
       role="button"
       compactSize={Math.min(size, 44)}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import {
   Pressable as NativePressable,
   StyleSheet,
@@ -15,6 +15,9 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { usePlatform } from "../platform/context";
+import type { Remote } from "../platform/remote-types";
+import type { FocusPriority } from "./focus/focus-manager";
+import { useFocusTarget } from "./focus/use-focus-target";
 import { useTheme } from "./theme";
 import { durationsMs, MINIMUM_TARGET_SIZE, radii } from "./tokens";
 
@@ -22,6 +25,8 @@ const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
 const PRESSED_SCALE = 0.97;
 const FOCUSED_SCALE = 1.08;
+/** tvOS's parallax would overwrite the animated transform. */
+const NO_PARALLAX = { enabled: false };
 const RING_WIDTH = 3;
 const RING_OFFSET = RING_WIDTH + 2;
 
@@ -31,6 +36,7 @@ export interface PressableProps extends Omit<
   NativePressableProps,
   "children" | "style" | "role" | "hitSlop"
 > {
+  ref?: Ref<View | null>;
   /** What a screen reader announces. */
   label: string;
   role: Role;
@@ -38,9 +44,11 @@ export interface PressableProps extends Omit<
   compactSize?: number;
   /**
    * On a television: `ring` scales and outlines the control, `scale` only scales it (the control inverts or
-   * draws its own `FocusRing`), and `highlight` fills a full-width row.
+   * draws its own `FocusRing`), `highlight` fills a full-width row, and `none` leaves it all to the control.
    */
-  focusEffect?: "ring" | "scale" | "highlight";
+  focusEffect?: "ring" | "scale" | "highlight" | "none";
+  /** `hasTVPreferredFocus` outranks it. Default: `high` for a checked radio, else `normal`. */
+  focusPriority?: FocusPriority;
   focusRadius?: number;
   style?: ByFocus<StyleProp<ViewStyle>>;
   children?: ByFocus<ReactNode>;
@@ -52,7 +60,46 @@ export function FocusRing({ radius }: { radius: number }): ReactNode {
 }
 
 /** Every control goes through this, so that press feedback, target size and television focus agree. */
-export function Pressable({
+export function Pressable({ focusPriority, ...props }: PressableProps): ReactNode {
+  const { remote } = usePlatform();
+  if (!remote) return <BasePressable {...props} />;
+  const defaultPriority = props.role === "radio" && props["aria-checked"] ? "high" : "normal";
+  const priority = props.hasTVPreferredFocus ? "preferred" : (focusPriority ?? defaultPriority);
+  return <RemotePressable {...props} remote={remote} priority={props.disabled ? "none" : priority} />;
+}
+
+interface RemotePressableProps extends PressableProps {
+  remote: Remote;
+  priority: FocusPriority;
+}
+
+function RemotePressable({ remote, priority, ref, ...props }: RemotePressableProps): ReactNode {
+  const view = useRef<View>(null);
+  const [wasFocused, setWasFocused] = useState(false);
+  const target = useFocusTarget(remote, priority, () => view.current && remote.requestFocus(view.current));
+  useImperativeHandle<View | null, View | null>(ref, () => view.current, []);
+  return (
+    <BasePressable
+      {...props}
+      ref={view}
+      focusable={target.isFocusable}
+      // While this prop is set, tvOS requests focus again on every update of the view.
+      hasTVPreferredFocus={priority === "preferred" && target.isFocusable && !wasFocused}
+      tvParallaxProperties={NO_PARALLAX}
+      onFocus={(event) => {
+        setWasFocused(true);
+        target.recordFocus();
+        props.onFocus?.(event);
+      }}
+      onPress={(event) => {
+        target.confirmFocus();
+        props.onPress?.(event);
+      }}
+    />
+  );
+}
+
+function BasePressable({
   label,
   compactSize = MINIMUM_TARGET_SIZE,
   focusEffect = "ring",
@@ -80,7 +127,7 @@ export function Pressable({
   function updateFocus(hasFocus: boolean): void {
     if (!isTelevision) return;
     setIsFocused(hasFocus);
-    const scale = hasFocus && focusEffect !== "highlight" ? FOCUSED_SCALE : 1;
+    const scale = hasFocus && (focusEffect === "ring" || focusEffect === "scale") ? FOCUSED_SCALE : 1;
     focusScale.set(withTiming(scale, { duration: durationsMs.focus }));
   }
 

@@ -50,7 +50,16 @@ export function BackButton({
   variant?: "overlay" | "plain";
   onPress?: () => void;
 }): ReactNode {
-  return <IconButton label="Back" icon={ChevronLeft} iconSize={22} variant={variant} onPress={onPress} />;
+  return (
+    <IconButton
+      label="Back"
+      icon={ChevronLeft}
+      iconSize={22}
+      focusPriority="low"
+      variant={variant}
+      onPress={onPress}
+    />
+  );
 }
 
 interface ScreenHeaderProps {

@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
+  Platform,
   Pressable as NativePressable,
   ScrollView,
   StyleSheet,
@@ -13,6 +14,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePlatform } from "../platform/context";
 import { Button, IconButton } from "./button";
+import { FocusGuide, TRAP_ALL_DIRECTIONS } from "./focus/focus-guide";
 import { useLayout } from "./layout";
 import { goBack } from "./navigation";
 import { Text } from "./text";
@@ -27,7 +29,8 @@ export function getSheetOptions(hasNativeSheets: boolean): NativeStackNavigation
   return hasNativeSheets
     ? { presentation: "formSheet", sheetAllowedDetents: "fitToContents", sheetCornerRadius: radii.sheet }
     : {
-        presentation: "transparentModal",
+        // tvOS focuses a view on request only inside the root view, which a plain modal is outside of.
+        presentation: Platform.isTV ? "containedTransparentModal" : "transparentModal",
         animation: "fade",
         contentStyle: { backgroundColor: "transparent" },
       };
@@ -57,10 +60,12 @@ export function Sheet({
   hasOwnList,
   children,
 }: SheetProps): ReactNode {
-  const { hasNativeSheets } = usePlatform();
+  const { hasNativeSheets, isTelevision } = usePlatform();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * MAXIMUM_HEIGHT_FRACTION;
+  const windowHeight = useWindowDimensions().height;
+  const canvasHeight = useLayout().height;
+  const maxHeight = (isTelevision ? canvasHeight : windowHeight) * MAXIMUM_HEIGHT_FRACTION;
   const panel = (
     <View
       collapsable={false}
@@ -70,7 +75,7 @@ export function Sheet({
         hasOwnList && { height: maxHeight * 0.85 },
       ]}
     >
-      <View style={[styles.grabber, { backgroundColor: colors.track }]} />
+      <View style={[styles.grabber, !isTelevision && { backgroundColor: colors.track }]} />
       <View style={[styles.header, leading !== undefined && styles.tallHeader]}>
         {leading}
         <View style={styles.fill}>
@@ -84,9 +89,9 @@ export function Sheet({
           ) : null}
         </View>
         {action ? (
-          <Button variant="text" {...action} style={styles.action} />
+          <Button variant="text" {...action} focusPriority="low" style={styles.action} />
         ) : (
-          <IconButton label="Close" icon={X} onPress={goBack} />
+          <IconButton label="Close" icon={X} focusPriority="low" onPress={goBack} />
         )}
       </View>
       {hasOwnList ? (
@@ -125,6 +130,7 @@ function SheetOverlay({ title, children }: { title: string; children: ReactNode 
         aria-label="Dismiss"
         role="button"
         focusable={false}
+        tabIndex={-1}
         onPress={goBack}
         style={StyleSheet.absoluteFill}
       />
@@ -134,7 +140,9 @@ function SheetOverlay({ title, children }: { title: string; children: ReactNode 
         aria-label={title}
         style={[styles.frame, isDialog && styles.dialog, entranceStyle]}
       >
-        {children}
+        <FocusGuide {...TRAP_ALL_DIRECTIONS} style={styles.panel}>
+          {children}
+        </FocusGuide>
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -1,8 +1,11 @@
 import { useEffect, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { usePlatform } from "../platform/context";
+import { RemoteSlider } from "./focus/remote-slider";
+import { FocusRing } from "./pressable";
 import { useTheme } from "./theme";
 import { durationsMs, MINIMUM_TARGET_SIZE, radii } from "./tokens";
 
@@ -18,6 +21,11 @@ interface SliderProps {
   step?: number;
   /** The change for one screen-reader swipe. Default: `step`, or a twentieth of the range. */
   accessibilityStep?: number;
+  /** The change for one arrow key of a remote. Default: `accessibilityStep`. */
+  remoteStep?: number;
+  hasTVPreferredFocus?: boolean;
+  /** Called for the Select key of a remote. */
+  onSelect?: () => void;
   /** `value` as a screen reader says it, such as "18 points". */
   valueText: string;
   bufferedValue?: number;
@@ -38,6 +46,9 @@ export function Slider({
   maximum,
   step,
   accessibilityStep = step ?? (maximum - minimum) / 20,
+  remoteStep = accessibilityStep,
+  hasTVPreferredFocus,
+  onSelect,
   valueText,
   bufferedValue = minimum,
   isRightToLeft = false,
@@ -46,6 +57,7 @@ export function Slider({
   style,
 }: SliderProps): ReactNode {
   const { colors } = useTheme();
+  const { remote } = usePlatform();
   const trackWidth = useSharedValue(1);
   const displayedValue = useSharedValue(value);
   const isDragging = useSharedValue(false);
@@ -96,34 +108,61 @@ export function Slider({
     ],
   }));
 
+  const viewProps: Omit<ViewProps, "hitSlop"> = {
+    "aria-valuemin": 0,
+    "aria-valuemax": 100,
+    "aria-valuenow": Math.round(calculateFraction(value) * 100),
+    "aria-valuetext": valueText,
+    accessibilityActions: [{ name: "increment" }, { name: "decrement" }],
+    onAccessibilityAction({ nativeEvent }) {
+      const direction = nativeEvent.actionName === "increment" ? 1 : -1;
+      onCommit(snapValue(value + direction * accessibilityStep));
+    },
+    onLayout: ({ nativeEvent }) => trackWidth.set(Math.max(1, nativeEvent.layout.width)),
+    style: [styles.target, style],
+  };
+
+  const renderTrack = (isFocused: boolean): ReactNode => (
+    <View style={[styles.track, isRightToLeft && styles.mirrored, { backgroundColor: colors.track }]}>
+      <View
+        style={[
+          styles.fill,
+          { width: `${calculateFraction(bufferedValue) * 100}%`, backgroundColor: colors.track },
+        ]}
+      />
+      <Animated.View style={[styles.fill, { backgroundColor: colors.accent }, fillStyle]} />
+      <Animated.View style={[styles.thumb, { backgroundColor: colors.text }, thumbStyle]}>
+        {isFocused && <FocusRing radius={radii.round} />}
+      </Animated.View>
+    </View>
+  );
+
+  if (remote) {
+    return (
+      <RemoteSlider
+        {...viewProps}
+        {...{ label, value, hasTVPreferredFocus, onSelect }}
+        addSteps={(startValue, stepCount) =>
+          snapValue(startValue + stepCount * (isRightToLeft ? -remoteStep : remoteStep))
+        }
+        onPreview={(previewValue) => {
+          isDragging.set(true);
+          displayedValue.set(previewValue);
+          onChange?.(previewValue);
+        }}
+        onCommit={(committedValue) => {
+          isDragging.set(false);
+          onCommit(committedValue);
+        }}
+      >
+        {renderTrack}
+      </RemoteSlider>
+    );
+  }
   return (
     <GestureDetector gesture={panGesture}>
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(calculateFraction(value) * 100)}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const direction = nativeEvent.actionName === "increment" ? 1 : -1;
-          onCommit(snapValue(value + direction * accessibilityStep));
-        }}
-        onLayout={({ nativeEvent }) => trackWidth.set(Math.max(1, nativeEvent.layout.width))}
-        style={[styles.target, style]}
-      >
-        <View style={[styles.track, isRightToLeft && styles.mirrored, { backgroundColor: colors.track }]}>
-          <View
-            style={[
-              styles.fill,
-              { width: `${calculateFraction(bufferedValue) * 100}%`, backgroundColor: colors.track },
-            ]}
-          />
-          <Animated.View style={[styles.fill, { backgroundColor: colors.accent }, fillStyle]} />
-          <Animated.View style={[styles.thumb, { backgroundColor: colors.text }, thumbStyle]} />
-        </View>
+      <View accessible role="slider" aria-label={label} {...viewProps}>
+        {renderTrack(false)}
       </View>
     </GestureDetector>
   );

@@ -1,6 +1,8 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { usePlatform, useRemote } from "../platform/context";
+import { useFocusTarget } from "./focus/use-focus-target";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { useTheme } from "./theme";
@@ -11,11 +13,38 @@ interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** Focusing a field opens a television's keyboard, so the focus manager records it but never chooses it. */
+function RemoteTextInput({ onFocus, ...props }: InputProps): ReactNode {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const target = useFocusTarget(useRemote(), "none", () => {});
+  return (
+    <TextInput
+      {...props}
+      onFocus={(event) => {
+        setIsFocused(true);
+        target.recordFocus();
+        target.confirmFocus();
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        props.onBlur?.(event);
+      }}
+      style={[
+        props.style,
+        isFocused && props.role === "searchbox" && { borderBottomWidth: 2, borderColor: colors.accent },
+      ]}
+    />
+  );
+}
+
 /** Themed text entry without a frame, for a field that draws its own. */
 export function Input({ style, ...props }: InputProps): ReactNode {
   const { colors, isDark } = useTheme();
+  const Field = usePlatform().remote ? RemoteTextInput : TextInput;
   return (
-    <TextInput
+    <Field
       placeholderTextColor={colors.textTertiary}
       selectionColor={colors.accent}
       keyboardAppearance={isDark ? "dark" : "light"}

@@ -14,6 +14,7 @@ import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
 import { findAccountByCredentials, setPassword, type Account } from "./accounts";
 import { createAttemptLimit } from "./attempt-limit";
+import { registerDeviceCodeRoutes } from "./device-codes";
 import { createLogin, deleteLogin } from "./logins";
 import { startManagementSession } from "./management-sessions";
 
@@ -68,6 +69,7 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
   const config = { access: "member" } as const;
   const limitAttempts = createAttemptLimit(app, (request) => request.login.account.id);
   registerLoginRoutes(app, context);
+  registerDeviceCodeRoutes(app, context);
 
   app.post("/api/auth/logout", { config }, async (request, reply) => {
     await deleteLogin(database, request.login.id);

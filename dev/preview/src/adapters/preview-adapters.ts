@@ -10,6 +10,7 @@ import { BrowserVideoView } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
 import { CHROMIUM_DEVICE_PROFILE } from "./chromium-profile";
 import { IframeWebView } from "./iframe-web-view";
+import { createKeyboardRemote } from "./keyboard-remote";
 
 function postOrientation(isRotated: boolean): Promise<void> {
   const message: OrientationMessage = { type: "orientation", isRotated };
@@ -31,6 +32,7 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
   const serverPort = process.env.EXPO_PUBLIC_SERVER_PORT;
   return {
     isTelevision: device.formFactor === "tv",
+    remote: device.formFactor === "tv" ? createKeyboardRemote() : null,
     hasNativeSheets: false,
     deviceName: `Preview (${device.label})`,
     deviceProfile: CHROMIUM_DEVICE_PROFILE,

@@ -45,6 +45,7 @@ export function Card({
       role="button"
       label={[title, subtitle, status].filter(Boolean).join(", ")}
       focusEffect="scale"
+      focusPriority="high"
       onPress={onPress}
       onLongPress={onLongPress}
       accessibilityActions={onLongPress ? [{ name: "longpress", label: "More actions" }] : undefined}

@@ -1,0 +1,102 @@
+import type { Remote } from "../../platform/remote-types";
+
+/**
+ * Which control a screen focuses when the viewer hasn't used any of its controls. `low` is for Back, Close
+ * and the rail, which focus never returns to while another control exists; `none` is never chosen.
+ */
+export type FocusPriority = "none" | "low" | "normal" | "high" | "preferred";
+
+const PRIORITY_RANKS: Record<FocusPriority, number> = { none: 0, low: 1, normal: 2, high: 3, preferred: 4 };
+
+export interface FocusTarget {
+  priority: FocusPriority;
+  /** The sequence number of the viewer's last use of the control, or 0. */
+  lastUse: number;
+  requestFocus: () => void;
+}
+
+function calculateRank({ priority, lastUse }: FocusTarget): number {
+  const rank = PRIORITY_RANKS[priority];
+  return lastUse > 0 && rank >= PRIORITY_RANKS.normal ? PRIORITY_RANKS.preferred + lastUse : rank;
+}
+
+/**
+ * Assigns focus when the focused control leaves or its route is covered: to the control that was used last,
+ * else to the first of the highest priority. The assignment is provisional until the viewer presses a key, so
+ * a page that is still loading hands it on to its content and never takes it from the viewer afterwards.
+ */
+export class FocusManager {
+  readonly #targets = new Set<FocusTarget>();
+  readonly #listeners = new Set<() => void>();
+  #focusedTarget: FocusTarget | null = null;
+  #isProvisional = true;
+  #useCount = 0;
+  #assignmentTimer: ReturnType<typeof setTimeout> | undefined;
+
+  isProvisional = (): boolean => this.#isProvisional;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  };
+
+  /** Returns the function that removes `target`. */
+  addTarget(target: FocusTarget): () => void {
+    this.#targets.add(target);
+    this.#scheduleAssignment();
+    return () => {
+      this.#targets.delete(target);
+      if (target !== this.#focusedTarget) return;
+      this.#focusedTarget = null;
+      this.reassignFocus();
+    };
+  }
+
+  recordFocus(target: FocusTarget): void {
+    if (!this.#targets.has(target)) return;
+    this.#focusedTarget = target;
+    if (!this.#isProvisional) target.lastUse = ++this.#useCount;
+  }
+
+  /** The viewer has moved focus or used the focused control. */
+  confirmFocus(): void {
+    if (!this.#focusedTarget) return;
+    this.#focusedTarget.lastUse = ++this.#useCount;
+    this.#setProvisional(false);
+  }
+
+  reassignFocus(): void {
+    this.#setProvisional(true);
+    this.#scheduleAssignment();
+  }
+
+  #setProvisional(isProvisional: boolean): void {
+    if (isProvisional === this.#isProvisional) return;
+    this.#isProvisional = isProvisional;
+    for (const listener of this.#listeners) listener();
+  }
+
+  /** Runs once after a commit, when all of its controls have been added. */
+  #scheduleAssignment(): void {
+    if (!this.#isProvisional) return;
+    clearTimeout(this.#assignmentTimer);
+    this.#assignmentTimer = setTimeout(() => this.#assignFocus());
+  }
+
+  #assignFocus(): void {
+    if (!this.#isProvisional) return;
+    const [target] = [...this.#targets].sort((first, second) => calculateRank(second) - calculateRank(first));
+    if (target && target.priority !== "none") target.requestFocus();
+  }
+}
+
+const managers = new WeakMap<Remote, FocusManager>();
+
+export function getFocusManager(remote: Remote): FocusManager {
+  const existingManager = managers.get(remote);
+  if (existingManager) return existingManager;
+  const manager = new FocusManager();
+  remote.addKeyListener((key) => key !== "playPause" && manager.confirmFocus());
+  managers.set(remote, manager);
+  return manager;
+}
