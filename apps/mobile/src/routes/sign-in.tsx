@@ -1,1 +1,8 @@
-export { SignInScreen as default } from "../features/sign-in/sign-in-screen";
+import type { ReactNode } from "react";
+import { SignInScreen } from "../features/sign-in/sign-in-screen";
+import { TelevisionSignInScreen } from "../features/television/television-sign-in-screen";
+import { usePlatform } from "../platform/context";
+
+export default function SignInRoute(): ReactNode {
+  return usePlatform().isTelevision ? <TelevisionSignInScreen /> : <SignInScreen />;
+}

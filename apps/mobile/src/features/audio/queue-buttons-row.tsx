@@ -1,0 +1,47 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../ui/button";
+import { Pressable } from "../../ui/pressable";
+import { radii, spacing } from "../../ui/tokens";
+import type { QueueEntry } from "./queue";
+import { EntrySummary } from "./queue-row";
+import { useAudioEngine } from "./use-audio-engine";
+
+const BUTTON_LOOK = { variant: "plain", iconSize: 18, color: "textSecondary" } as const;
+
+/** A row of the queue for a remote, which can neither drag nor swipe. `index` counts the songs that are up next. */
+export function QueueButtonsRow({ entry, index }: { entry: QueueEntry; index: number }): ReactNode {
+  const engine = useAudioEngine();
+  const { key, title, artist } = entry;
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        label={[title, artist].filter(Boolean).join(", ")}
+        focusEffect="highlight"
+        focusRadius={radii.still}
+        onPress={() => engine.playQueueEntry(key)}
+        style={styles.main}
+      >
+        <EntrySummary entry={entry} artworkSize={40} />
+      </Pressable>
+      <IconButton
+        {...BUTTON_LOOK}
+        label={`Move ${title} up`}
+        icon={ArrowUp}
+        // Disabling the button would take the focus from a song that has just reached the top.
+        onPress={() => index > 0 && engine.moveQueueEntry(key, -1)}
+      />
+      <IconButton {...BUTTON_LOOK} label={`Move ${title} down`} icon={ArrowDown} onPress={() => engine.moveQueueEntry(key, 1)} />
+      <IconButton {...BUTTON_LOOK} label={`Remove ${title}`} icon={Trash2} onPress={() => engine.removeQueueEntry(key)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xl },
+  main: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.sm },
+});

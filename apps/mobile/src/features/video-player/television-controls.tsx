@@ -1,0 +1,167 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useIsFocused } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import AudioLines from "lucide-react-native/icons/audio-lines";
+import Captions from "lucide-react-native/icons/captions";
+import Gauge from "lucide-react-native/icons/gauge";
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackAction } from "../../ui/back-action";
+import { RemoteSurface } from "../../ui/focus/remote-surface";
+import { useRemoteKeys } from "../../ui/focus/use-remote-keys";
+import { Icon } from "../../ui/icon";
+import { Pressable } from "../../ui/pressable";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
+import { formatByline, joinFacts } from "../cards/item-text";
+import { AdoptionNotice } from "../progress/adoption-notice";
+import { NextEpisodeButton } from "./next-episode";
+import { openPanel, type ActivePlayer } from "./panels/active-player";
+import { PausedFacts } from "./paused-facts";
+import { PlayerFrame } from "./player-frame";
+import { Scrubber } from "./scrubber";
+import { SubtitleOverlay } from "./subtitles/subtitle-overlay";
+import { BufferingIndicator, SKIP_SECONDS } from "./transport-controls";
+import { useControlsVisibility, useIsPaused } from "./use-controls-visibility";
+
+const SCRIM_COLORS = ["#0C0B0D00", "#0C0B0DC2", "#0C0B0DEB"] as const;
+const SCRIM_LOCATIONS = [0.3, 0.64, 1] as const;
+
+interface ActionButtonProps {
+  label: string;
+  icon: LucideIcon;
+  iconFilled?: boolean;
+  onPress: () => void;
+}
+
+/** A disc that opens into a labelled pill while it has focus. */
+function ActionButton({ label, icon, iconFilled, onPress }: ActionButtonProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      label={label}
+      focusEffect="scale"
+      onPress={onPress}
+      style={(isFocused) => [
+        styles.action,
+        isFocused ? [styles.focusedAction, { backgroundColor: colors.text }] : { backgroundColor: colors.fill },
+      ]}
+    >
+      {(isFocused) => (
+        <>
+          <Icon icon={icon} size={18} filled={iconFilled} color={isFocused ? "textInverse" : "text"} />
+          {isFocused && (
+            <Text variant="bodyMedium" weight="semibold" color="textInverse">
+              {label}
+            </Text>
+          )}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+function Actions({ isPaused, onTogglePlayback }: { isPaused: boolean; onTogglePlayback: () => void }): ReactNode {
+  return (
+    <View style={styles.actions}>
+      <ActionButton label={isPaused ? "Play" : "Pause"} icon={isPaused ? Play : Pause} iconFilled onPress={onTogglePlayback} />
+      <ActionButton label="Audio" icon={AudioLines} onPress={() => openPanel("tracks", "audio")} />
+      <ActionButton label="Subtitles" icon={Captions} onPress={() => openPanel("tracks", "subtitles")} />
+      <ActionButton label="Quality" icon={SlidersHorizontal} onPress={() => openPanel("quality", "quality")} />
+      <ActionButton label="Speed" icon={Gauge} onPress={() => openPanel("quality", "speed")} />
+    </View>
+  );
+}
+
+/** The player's overlay for a remote. Select and play/pause toggle playback; left and right seek. */
+export function TelevisionControls({ item, playback, stream }: ActivePlayer): ReactNode {
+  const { state, speed, progress, togglePlayback } = playback;
+  const { session, subtitle } = stream;
+  const [isScrubbing, setIsScrubbing] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isPaused = useIsPaused(state);
+  // Under a panel the controls stay mounted, so that focus returns to the button that opened it.
+  const isCovered = !useIsFocused();
+  const controls = useControlsVisibility(isPaused ? "paused" : state, isScrubbing || isCovered);
+  const { bottom } = useSafeAreaInsets();
+
+  useRemoteKeys((key) => {
+    if (key === "playPause") togglePlayback();
+    controls.show();
+  });
+  useBackAction(controls.isVisible && state === "playing" ? controls.toggle : null);
+
+  function toggleAndShow(): void {
+    togglePlayback();
+    controls.show();
+  }
+
+  return (
+    <>
+      {controls.isVisible ? (
+        !isCovered && <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.layer} />
+      ) : (
+        <RemoteSurface
+          label="Pause"
+          onStep={(step) => playback.seekBy(step * SKIP_SECONDS * 1000)}
+          onShowControls={controls.show}
+          onSelect={toggleAndShow}
+        />
+      )}
+      {subtitle?.url && (
+        <View style={[styles.layer, (isCovered || isScrubbing) && styles.invisible]}>
+          <SubtitleOverlay
+            key={subtitle.url}
+            url={subtitle.url}
+            playback={playback}
+            coveredHeight={controls.isVisible ? bottom + spacing.lg + footerHeight : 0}
+          />
+        </View>
+      )}
+      <View style={[styles.layer, styles.center]}>{state === "loading" && <BufferingIndicator />}</View>
+      <PlayerFrame>
+        {progress && <AdoptionNotice item={item} handle={progress} />}
+        {controls.isVisible && (
+          <View
+            style={[styles.footer, isCovered && styles.invisible]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {item.nextItem && <NextEpisodeButton nextItem={item.nextItem} playback={playback} />}
+            <View style={[styles.titleRow, isScrubbing && styles.dimmed]}>
+              <View style={styles.titles}>
+                <Text variant="overline" color="textSecondary" numberOfLines={1}>
+                  {joinFacts(isPaused && "Paused", formatByline(item))}
+                </Text>
+                <Text role="heading" variant="displayLarge" numberOfLines={1}>
+                  {item.title}
+                </Text>
+              </View>
+              {session && <Actions isPaused={isPaused || state === "ended"} onTogglePlayback={toggleAndShow} />}
+            </View>
+            <Scrubber playback={playback} previews={session?.seekPreviews} onScrubbingChange={setIsScrubbing} />
+            {isPaused && session && <PausedFacts item={item} session={session} subtitle={subtitle} speed={speed} />}
+          </View>
+        )}
+      </PlayerFrame>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
+  center: { alignItems: "center", justifyContent: "center" },
+  invisible: { opacity: 0 },
+  dimmed: { opacity: 0.15 },
+  footer: { marginTop: "auto", marginBottom: -spacing.sm },
+  titleRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xxl },
+  titles: { flex: 1, gap: 2 },
+  actions: { flexDirection: "row", gap: 10, marginBottom: spacing.xs },
+  action: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm, borderRadius: radii.round },
+  focusedAction: { marginHorizontal: spacing.xs, paddingHorizontal: spacing.lg },
+});

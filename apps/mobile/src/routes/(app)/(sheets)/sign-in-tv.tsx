@@ -1,0 +1,1 @@
+export { ApproveCodeSheet as default } from "../../../features/television/approve-code-sheet";
