@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import type { ItemKind } from "@mantel/contract/items";
+import type { Suggestion } from "@mantel/contract/plugins";
 import { newRequestSchema, type NewRequest } from "@mantel/contract/requests";
 import { atom, useAtomValue } from "jotai";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { getErrorMessage } from "../../api/errors";
 import { activeConnectionAtom } from "../../api/session";
@@ -13,6 +15,7 @@ import { useToast } from "../../ui/toast";
 import { LinkedItems } from "./linked-items";
 import { OptionField } from "./option-field";
 import { getRequestKindLabel, REQUEST_KINDS } from "./request-text";
+import { formatRequestTitle, Suggestions } from "./suggestions";
 import { useOwnedItems } from "./use-owned-items";
 import { useRequestActions } from "./use-requests";
 
@@ -35,13 +38,22 @@ export function NewRequestSheet(): ReactNode {
   const { field: note } = useController({ control: form.control, name: "note" });
   const { errors, isSubmitting } = form.formState;
   const ownedItems = useOwnedItems(title.value);
+  const [choice, setChoice] = useState<{ suggestion: Suggestion; kind: ItemKind } | null>(null);
+  // Editing the title or the kind returns to free text.
+  const isChoiceCurrent = choice?.kind === kind.value && formatRequestTitle(choice.suggestion, choice.kind) === title.value;
+  const suggestion = isChoiceCurrent ? choice.suggestion : null;
+
+  function selectSuggestion(selected: Suggestion | null): void {
+    setChoice(selected && { suggestion: selected, kind: kind.value });
+    if (selected) title.onChange(formatRequestTitle(selected, kind.value));
+  }
   useEffect(() => {
     draft.values = { title: title.value, kind: kind.value, note: note.value };
   }, [draft, title.value, kind.value, note.value]);
 
   async function sendRequest(request: NewRequest): Promise<void> {
     try {
-      await createRequest(request);
+      await createRequest({ ...request, suggestion });
       draft.values = EMPTY_REQUEST;
       goBack();
       showToast({ message: "Request sent" });
@@ -74,6 +86,7 @@ export function NewRequestSheet(): ReactNode {
         error={errors.title?.message}
       />
       <LinkedItems title="Already in your library" items={ownedItems} />
+      <Suggestions kind={kind.value} typedTitle={title.value} selected={suggestion} onSelect={selectSuggestion} />
       <OptionField label="Kind" options={KIND_OPTIONS} value={kind.value} onChange={kind.onChange} />
       <TextField
         ref={note.ref}

@@ -15,6 +15,7 @@ import { radii, spacing } from "../../ui/tokens";
 import { Artwork } from "../cards/artwork";
 import { joinFacts } from "../cards/item-text";
 import { KIND_APPEARANCES } from "../cards/kinds";
+import { describeDownload, DownloadStatus } from "./download-status";
 import { getRequestKindLabel, STATUS_LABELS } from "./request-text";
 import { describeRelease, StatusLine } from "./status-line";
 
@@ -31,7 +32,7 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
   const { colors } = useTheme();
   const { gutter } = useLayout();
   const isAdmin = useAtomValue(activeAccountAtom)?.isAdmin;
-  const { id, title, kind, username, note, status, item } = request;
+  const { id, title, kind, username, note, status, item, acquisition } = request;
   const subtitle = joinFacts(getRequestKindLabel(kind), isAdmin && username, note && `“${note}”`);
   return (
     <View
@@ -44,7 +45,7 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
       {!isFirst && <Divider />}
       <Pressable
         role="button"
-        label={[title, subtitle, STATUS_LABELS[status], describeRelease(request)].filter(Boolean).join(", ")}
+        label={[title, subtitle, STATUS_LABELS[status], describeRelease(request), acquisition && describeDownload(acquisition)].filter(Boolean).join(", ")}
         focusEffect="highlight"
         focusRadius={radii.card}
         onPress={() => router.push(`/request/${id}`)}
@@ -65,6 +66,7 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
             {subtitle}
           </Text>
           <StatusLine request={request} />
+{acquisition && <DownloadStatus acquisition={acquisition} />}
         </View>
         <Icon icon={ChevronRight} size={17} color="textTertiary" />
       </Pressable>

@@ -13,11 +13,12 @@ import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
 import { DateField, DatePicker } from "./date-field";
+import { DownloadStatus } from "./download-status";
 import { LinkedItems } from "./linked-items";
 import { OptionField } from "./option-field";
 import { getRequestKindLabel, STATUS_OPTIONS } from "./request-text";
 import { StatusLine } from "./status-line";
-import { useRequestActions, useRequests } from "./use-requests";
+import { useLiveRequests, useRequestActions } from "./use-requests";
 
 interface RequestProps {
   request: MediaRequest;
@@ -33,6 +34,7 @@ function RequestSummary({ request, byline }: { request: MediaRequest; byline: st
           {`${getRequestKindLabel(request.kind)} · requested by ${byline}`}
         </Text>
         {request.note && <Text style={styles.note}>{`“${request.note}”`}</Text>}
+        {request.acquisition && <DownloadStatus acquisition={request.acquisition} />}
       </View>
       <LinkedItems title="In your library" items={request.item ? [request.item] : []} />
     </>
@@ -58,6 +60,8 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
   const [update, setUpdate] = useState<RequestUpdate>({});
   const { status = request.status, releaseDate = request.releaseDate } = update;
   const save = useAction(() => updateRequest(request.id, update).then(goBack));
+  const retry = useAction(() => updateRequest(request.id, { status: "approved" }));
+  const errorMessage = save.errorMessage ?? retry.errorMessage;
   const [isPickingDate, setIsPickingDate] = useState(false);
 
   if (isPickingDate) {
@@ -78,7 +82,7 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
       title="Edit request"
       footer={
         <>
-          {save.errorMessage && <FieldError message={save.errorMessage} />}
+          {errorMessage && <FieldError message={errorMessage} />}
           <View style={styles.buttons}>
             <Button label="Delete" variant="danger" onPress={onWithdraw} />
             <Button label="Save" isLoading={save.isRunning} onPress={save.run} style={styles.fill} />
@@ -87,6 +91,9 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
       }
     >
       <RequestSummary request={request} byline={request.username} />
+      {request.acquisition?.state === "failed" && (
+        <Button label="Try the download again" variant="secondary" size="medium" isLoading={retry.isRunning} onPress={retry.run} />
+      )}
       <OptionField
         label="Status"
         options={STATUS_OPTIONS}
@@ -113,7 +120,7 @@ function WithdrawalSheet({ request }: { request: MediaRequest }): ReactNode {
 }
 
 export function RequestSheet({ requestId }: { requestId: string }): ReactNode {
-  const { data, error } = useRequests();
+  const { data, error } = useLiveRequests();
   const isAdmin = useAtomValue(activeAccountAtom)?.isAdmin;
   // A copy, as the request leaves the list while the sheet is still closing.
   const [requestToWithdraw, setRequestToWithdraw] = useState<MediaRequest | null>(null);

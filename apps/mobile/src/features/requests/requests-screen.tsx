@@ -13,12 +13,12 @@ import { RowsSkeleton } from "../cards/card-skeletons";
 import { PagedList } from "../cards/paged-list";
 import { RequestRow, THUMBNAIL_SIZE } from "./request-row";
 import { STATUS_OPTIONS } from "./request-text";
-import { useRequests } from "./use-requests";
+import { useLiveRequests } from "./use-requests";
 
 const FILTERS = [{ value: null, label: "All" }, ...STATUS_OPTIONS];
 
 export function RequestsScreen(): ReactNode {
-  const query = useRequests();
+  const query = useLiveRequests();
   const [status, setStatus] = useState<RequestStatus | null>(null);
   const requests = query.data?.filter((request) => status === null || request.status === status);
 

@@ -5,16 +5,33 @@ import {
   type NewRequest,
   type RequestUpdate,
 } from "@mantel/contract/requests";
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
 import { useSWRConfig } from "swr";
 import { z } from "zod";
 import { hasStatus } from "../../api/errors";
 import { useQuery, type Query } from "../../api/query";
 import { useConnection } from "../../api/session";
 
+const REFRESH_INTERVAL_MS = 3000;
 const REQUESTS_PATH = "/api/requests";
 
 export function useRequests(): Query<MediaRequest[]> {
   return useQuery(REQUESTS_PATH, mediaRequestListSchema);
+}
+
+/** `useRequests`, refreshed while the screen has focus and a download may be advancing. */
+export function useLiveRequests(): Query<MediaRequest[]> {
+  const query = useRequests();
+  const { refresh } = query;
+  const hasApprovedRequest = query.data?.some(({ status }) => status === "approved");
+  useFocusEffect(
+    useCallback(() => {
+      const timer = hasApprovedRequest ? setInterval(() => void refresh(), REFRESH_INTERVAL_MS) : undefined;
+      return () => clearInterval(timer);
+    }, [hasApprovedRequest, refresh]),
+  );
+  return query;
 }
 
 /** Each needs the server, and rejects with an `ApiError`. */

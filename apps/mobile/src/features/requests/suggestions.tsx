@@ -1,0 +1,59 @@
+import type { ItemKind } from "@mantel/contract/items";
+import { suggestionSchema, type Suggestion } from "@mantel/contract/plugins";
+import Check from "lucide-react-native/icons/check";
+import { useEffect, useState, type ReactNode } from "react";
+import { z } from "zod";
+import { buildPath } from "../../api/client";
+import { useQuery } from "../../api/query";
+import { Icon } from "../../ui/icon";
+import { ListGroup, ListRow } from "../../ui/list";
+import { joinFacts } from "../cards/item-text";
+
+/** Each search reaches another application, so it waits for a pause in typing. */
+const SEARCH_DELAY_MS = 400;
+const VISIBLE_SUGGESTION_COUNT = 4;
+const suggestionListSchema = z.array(suggestionSchema);
+
+/** A movie's file states its year, which tells a remake from the original when the request is fulfilled. */
+export function formatRequestTitle({ title, year }: Suggestion, kind: ItemKind): string {
+  return kind === "movie" && year ? `${title} (${year})` : title;
+}
+
+function useSuggestions(kind: ItemKind, typedTitle: string): Suggestion[] {
+  const [q, setQuery] = useState("");
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(typedTitle.trim().slice(0, 200)), SEARCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [typedTitle]);
+  const path = q.length >= 2 ? buildPath("/api/request-suggestions", { kind, q }) : null;
+  return useQuery(path, suggestionListSchema, { isPersisted: false }).data ?? [];
+}
+
+interface SuggestionsProps {
+  kind: ItemKind;
+  typedTitle: string;
+  selected: Suggestion | null;
+  onSelect: (suggestion: Suggestion | null) => void;
+}
+
+/** Titles that the server can download. Draws nothing when there are none, as free text works too. */
+export function Suggestions({ kind, typedTitle, selected, onSelect }: SuggestionsProps): ReactNode {
+  const matches = useSuggestions(kind, selected ? "" : typedTitle);
+  const suggestions = selected ? [selected] : matches.slice(0, VISIBLE_SUGGESTION_COUNT);
+  if (suggestions.length === 0) return null;
+  return (
+    <ListGroup title={selected ? "Downloads once approved" : "Is it one of these?"} isTranslucent>
+      {suggestions.map((suggestion) => (
+        <ListRow
+          key={`${suggestion.pluginId} ${suggestion.candidateId}`}
+          role="radio"
+          aria-checked={suggestion === selected}
+          title={suggestion.title}
+          subtitle={joinFacts(suggestion.year && String(suggestion.year), suggestion.creator) || undefined}
+          trailing={selected && <Icon icon={Check} color="accent" />}
+          onPress={() => onSelect(selected ? null : suggestion)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
