@@ -30,7 +30,7 @@ function MappingForm({
   onClose,
 }: ConnectDialogProps & { library: RemoteLibrary }): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [rootPath] = library.paths;
+  const [rootPath = ""] = library.paths;
   const form = useForm({
     resolver: zodResolver(connectLibraryRequestSchema),
     defaultValues: {
