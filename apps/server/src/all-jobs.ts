@@ -8,6 +8,7 @@ import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
 import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./acquisition/jobs";
 import { scheduleSyncsJob, syncLibraryJob } from "./connected-libraries/sync";
+import { updateStatisticsJob } from "./catalog/statistics";
 
 export const ALL_JOBS: Job<never>[] = [
   scanLibraryJob,
@@ -16,6 +17,7 @@ export const ALL_JOBS: Job<never>[] = [
   analyzeArtworkJob,
   deleteUnusedComicsJob,
   dailyBackupJob,
+  updateStatisticsJob,
   syncLibraryJob,
   scheduleSyncsJob,
   advanceDownloadsJob,

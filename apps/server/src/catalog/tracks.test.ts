@@ -44,8 +44,8 @@ test.each([
 });
 
 test("a member gets no tracks from a library that is hidden from them", async () => {
-  const member = await server.createMember("restricted");
-  await database.update(accounts).set({ libraryIds: [] }).where(eq(accounts.username, "restricted"));
+  const member = await server.createMember();
+  await database.update(accounts).set({ libraryIds: [] }).where(eq(accounts.id, member.id));
 
   expect(await listTitles("", member)).toEqual([]);
   expect((await member.get(`/api/tracks?itemId=${artist.id}`)).status).toBe(404);
