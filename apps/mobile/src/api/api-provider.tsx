@@ -3,8 +3,8 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from "
 import { SWRConfig, type SWRConfiguration } from "swr";
 import { usePlatform } from "../platform/context";
 import type { PlatformAdapters } from "../platform/types";
-import { providedPlatformAtom } from "./saved-servers";
-import { activeConnectionAtom, refreshServerAtom, unlockAccountAtom } from "./session";
+import { providedPlatformAtom, savedStateAtom } from "./saved-servers";
+import { activeConnectionAtom, refreshServerAtom, selectServerAtom, unlockAccountAtom } from "./session";
 import { startSynchronization } from "./synchronization";
 
 /** SWR's own triggers need a browser; `startSynchronization` and `useRevalidation` replace them. */
@@ -19,7 +19,11 @@ const SWR_CONFIGURATION = {
 function createSessionStore(platform: PlatformAdapters): ReturnType<typeof createStore> {
   const store = createStore();
   store.set(providedPlatformAtom, platform);
-  store.set(unlockAccountAtom, null);
+  const { servers, activeServerId } = store.get(savedStateAtom);
+  // A television that several people share starts at its profile picker.
+  const isShared = platform.isTelevision && servers.flatMap(({ accounts }) => accounts).length > 1;
+  if (isShared) store.set(selectServerAtom, activeServerId);
+  else store.set(unlockAccountAtom, null);
   return store;
 }
 

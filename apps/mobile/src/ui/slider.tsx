@@ -108,7 +108,7 @@ export function Slider({
     ],
   }));
 
-  const viewProps: Omit<ViewProps, "hitSlop"> = {
+  const viewProps = {
     "aria-valuemin": 0,
     "aria-valuemax": 100,
     "aria-valuenow": Math.round(calculateFraction(value) * 100),
@@ -120,7 +120,7 @@ export function Slider({
     },
     onLayout: ({ nativeEvent }) => trackWidth.set(Math.max(1, nativeEvent.layout.width)),
     style: [styles.target, style],
-  };
+  } satisfies ViewProps;
 
   const renderTrack = (isFocused: boolean): ReactNode => (
     <View style={[styles.track, isRightToLeft && styles.mirrored, { backgroundColor: colors.track }]}>

@@ -3,6 +3,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useItem } from "../../api/items";
+import { usePlatform } from "../../platform/context";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
@@ -78,6 +79,7 @@ interface AudioPlayerScreenProps {
 export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps): ReactNode {
   const nowPlaying = useAtomValue(nowPlayingAtom);
   const book = useAtomValue(bookAtom);
+  const { isTelevision } = usePlatform();
   const isShort = useLayout().height < 700;
   const paddingBottom = useBottomInset() + (isShort ? spacing.md : spacing.xl);
   if (!nowPlaying) {
@@ -87,6 +89,18 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
       </PlayerFrame>
     );
   }
+  const controls = (
+    <>
+      <View>
+        <PlayerTitles nowPlaying={nowPlaying} />
+        <AudioScrubber nowPlaying={nowPlaying} />
+      </View>
+      <TransportControls isBook={nowPlaying.isBook} />
+      {book && renderBookAction?.(book)}
+      <PlayerOptions />
+      {book && <AdoptionNotice item={book.item} handle={book.progress} style={styles.notice} />}
+    </>
+  );
   const title = (
     <>
       <Text variant="overline" color="textSecondary">
@@ -104,20 +118,20 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
       title={title}
       action={<MoreButton itemId={nowPlaying.itemId} />}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.column, { paddingBottom, gap: isShort ? spacing.sm : spacing.xl }]}
-      >
-        <PlayerArtwork item={nowPlaying.source} />
-        <View>
-          <PlayerTitles nowPlaying={nowPlaying} />
-          <AudioScrubber nowPlaying={nowPlaying} />
+      {isTelevision ? (
+        <View style={[styles.sideBySide, { paddingBottom }]}>
+          <PlayerArtwork item={nowPlaying.source} />
+          <View style={styles.controlsColumn}>{controls}</View>
         </View>
-        <TransportControls isBook={nowPlaying.isBook} />
-        {book && renderBookAction?.(book)}
-        <PlayerOptions />
-        {book && <AdoptionNotice item={book.item} handle={book.progress} style={styles.notice} />}
-      </ScrollView>
+      ) : (
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.column, { paddingBottom, gap: isShort ? spacing.sm : spacing.xl }]}
+        >
+          <PlayerArtwork item={nowPlaying.source} />
+          {controls}
+        </ScrollView>
+      )}
     </PlayerFrame>
   );
 }
@@ -131,6 +145,8 @@ const styles = StyleSheet.create({
     maxWidth: MAXIMUM_COLUMN_WIDTH,
     paddingHorizontal: spacing.xxl,
   },
+  sideBySide: { flex: 1, flexDirection: "row", gap: 56, paddingHorizontal: 72 },
+  controlsColumn: { width: 420, justifyContent: "center", gap: spacing.xl },
   artworkArea: { flex: 1, minHeight: 120, marginTop: spacing.md, marginBottom: spacing.xs },
   artwork: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
   sleeve: { borderRadius: radii.still, boxShadow: "0 18px 44px rgba(0,0,0,0.45)" },

@@ -71,6 +71,7 @@ export function AudioScrubber({ nowPlaying: { startMs, endMs } }: { nowPlaying: 
         maximum={endMs}
         accessibilityStep={ACCESSIBILITY_STEP_MS}
         valueText={`${elapsedTime} of ${formatTimecode(endMs - startMs)}`}
+        onSelect={() => engine.togglePlayback()}
         onChange={setDraggedMs}
         onCommit={(targetMs) => {
           engine.seekTo(Math.round(targetMs));

@@ -4,6 +4,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../ui/button";
+import { useLayout } from "../../ui/layout";
 import { goBack } from "../../ui/navigation";
 import { themes } from "../../ui/palettes";
 import { Screen } from "../../ui/screen";
@@ -38,6 +39,7 @@ export function PlayerFrame({
   action,
   children,
 }: PlayerFrameProps): ReactNode {
+  const { formFactor, gutter } = useLayout();
   const tint = calculateTint(artworkColor, themes.dark);
   return (
     <ThemeProvider name="dark">
@@ -48,13 +50,14 @@ export function PlayerFrame({
           locations={[0, tintExtent]}
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.header}>
+        <View style={[styles.header, formFactor === "television" && { paddingHorizontal: gutter }]}>
           <View style={styles.side}>
             <IconButton
               label={closeLabel}
               icon={ChevronDown}
               iconSize={24}
               variant="plain"
+              focusPriority="low"
               onPress={goBack}
             />
           </View>

@@ -3,7 +3,9 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useRemote } from "../../platform/context";
 import { IconButton } from "../../ui/button";
+import { getFocusManager } from "../../ui/focus/focus-manager";
 import { Pressable } from "../../ui/pressable";
 import { radii, spacing } from "../../ui/tokens";
 import type { QueueEntry } from "./queue";
@@ -16,6 +18,14 @@ const BUTTON_LOOK = { variant: "plain", iconSize: 18, color: "textSecondary" } a
 export function QueueButtonsRow({ entry, index }: { entry: QueueEntry; index: number }): ReactNode {
   const engine = useAudioEngine();
   const { key, title, artist } = entry;
+  const focusManager = getFocusManager(useRemote());
+
+  function moveEntry(offset: number): void {
+    engine.moveQueueEntry(key, offset);
+    // A native view loses focus when its parent reorders it.
+    focusManager.reassignFocus();
+  }
+
   return (
     <View style={styles.row}>
       <Pressable
@@ -33,15 +43,31 @@ export function QueueButtonsRow({ entry, index }: { entry: QueueEntry; index: nu
         label={`Move ${title} up`}
         icon={ArrowUp}
         // Disabling the button would take the focus from a song that has just reached the top.
-        onPress={() => index > 0 && engine.moveQueueEntry(key, -1)}
+        onPress={() => index > 0 && moveEntry(-1)}
       />
-      <IconButton {...BUTTON_LOOK} label={`Move ${title} down`} icon={ArrowDown} onPress={() => engine.moveQueueEntry(key, 1)} />
-      <IconButton {...BUTTON_LOOK} label={`Remove ${title}`} icon={Trash2} onPress={() => engine.removeQueueEntry(key)} />
+      <IconButton
+        {...BUTTON_LOOK}
+        label={`Move ${title} down`}
+        icon={ArrowDown}
+        onPress={() => moveEntry(1)}
+      />
+      <IconButton
+        {...BUTTON_LOOK}
+        label={`Remove ${title}`}
+        icon={Trash2}
+        onPress={() => engine.removeQueueEntry(key)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xl },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xl,
+  },
   main: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 import Play from "lucide-react-native/icons/play";
 import { useMemo, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import { usePlatform } from "../../platform/context";
 import { Button, IconButton } from "../../ui/button";
@@ -16,6 +16,7 @@ import { NothingPlaying } from "./nothing-playing";
 import { PlayerFrame } from "./player-frame";
 import { PlayingMark } from "./playing-mark";
 import type { QueueEntry } from "./queue";
+import { QueueButtonsRow } from "./queue-buttons-row";
 import { EntrySummary, QueueRow } from "./queue-row";
 import { useAudioEngine } from "./use-audio-engine";
 
@@ -61,7 +62,7 @@ function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
 
 function UpcomingEntries(): ReactNode {
   const engine = useAudioEngine();
-  const { haptics } = usePlatform();
+  const { haptics, isTelevision } = usePlatform();
   const { entries, currentIndex } = useAtomValue(queueAtom);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const upcomingEntries = useMemo(() => entries.slice(currentIndex + 1), [entries, currentIndex]);
@@ -87,29 +88,39 @@ function UpcomingEntries(): ReactNode {
         <ShuffleButton />
         <RepeatButton />
       </View>
-      <DraggableFlatList
-        {...scrollHandlerProps}
-        data={rows}
-        extraData={rows}
-        keyExtractor={getRowKey}
-        renderItem={renderRow}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
-        windowSize={5}
-        onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
-        onDragBegin={() => {
-          setDraggedRows(rows);
-          haptics.signalImpact();
-        }}
-        onPlaceholderIndexChange={haptics.signalSelection}
-        onDragEnd={({ from, to }) => {
-          setDraggedRows(null);
-          const entry = rows[from];
-          if (entry && to >= 0 && to !== from) engine.moveQueueEntry(entry.key, to - from);
-        }}
-        containerStyle={styles.fill}
-        style={styles.fill}
-        contentContainerStyle={{ paddingTop: spacing.sm, paddingBottom }}
-      />
+      {isTelevision ? (
+        <FlatList
+          data={upcomingEntries}
+          keyExtractor={getRowKey}
+          renderItem={({ item, index }) => <QueueButtonsRow entry={item} index={index} />}
+          windowSize={5}
+          contentContainerStyle={{ paddingBottom }}
+        />
+      ) : (
+        <DraggableFlatList
+          {...scrollHandlerProps}
+          data={rows}
+          extraData={rows}
+          keyExtractor={getRowKey}
+          renderItem={renderRow}
+          activationDistance={DRAG_ACTIVATION_DISTANCE}
+          windowSize={5}
+          onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
+          onDragBegin={() => {
+            setDraggedRows(rows);
+            haptics.signalImpact();
+          }}
+          onPlaceholderIndexChange={haptics.signalSelection}
+          onDragEnd={({ from, to }) => {
+            setDraggedRows(null);
+            const entry = rows[from];
+            if (entry && to >= 0 && to !== from) engine.moveQueueEntry(entry.key, to - from);
+          }}
+          containerStyle={styles.fill}
+          style={styles.fill}
+          contentContainerStyle={{ paddingTop: spacing.sm, paddingBottom }}
+        />
+      )}
     </>
   );
 }

@@ -1,12 +1,17 @@
 import type { PhotoList } from "@mantel/contract/reading";
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Play from "lucide-react-native/icons/play";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { hasStatus } from "../../api/errors";
 import { useItem } from "../../api/items";
 import { usePhotoList } from "../../api/reading";
+import { usePlatform } from "../../platform/context";
+import { useBackAction } from "../../ui/back-action";
 import { IconButton } from "../../ui/button";
+import { RemoteSurface } from "../../ui/focus/remote-surface";
+import { useRemoteKeys } from "../../ui/focus/use-remote-keys";
 import { useLayout } from "../../ui/layout";
 import { goBack } from "../../ui/navigation";
 import { ThemeProvider } from "../../ui/theme";
@@ -17,6 +22,7 @@ import { NotFoundScreen } from "../shell/not-found-screen";
 import { QueryError } from "../shell/query-error";
 import { Filmstrip } from "./filmstrip";
 import { PhotoImage, type Photo } from "./photo-image";
+import { useSlideshow } from "./use-slideshow";
 
 /** The resolution of a zoomed photo, as a multiple of its fitted size. */
 const ZOOMED_SCALE = 4;
@@ -55,7 +61,9 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
   const { width, height } = useLayout();
   // The ID, not the index, so that a refreshed list keeps showing the same photo.
   const [photoId, setPhotoId] = useState(initialPhotoId);
-  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const { isTelevision } = usePlatform();
+  const [areControlsVisible, setAreControlsVisible] = useState(!isTelevision);
+  const [isSlideshowRunning, setIsSlideshowRunning] = useState(false);
   const index = Math.max(
     0,
     photos.findIndex(({ id }) => id === photoId),
@@ -65,6 +73,20 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
   function showPhoto(photoIndex: number): void {
     setPhotoId(photos[photoIndex]?.id ?? photoId);
   }
+
+  function toggleControls(): void {
+    setAreControlsVisible(!areControlsVisible);
+    setIsSlideshowRunning(false);
+  }
+
+  function toggleSlideshow(): void {
+    setAreControlsVisible(isSlideshowRunning);
+    setIsSlideshowRunning(!isSlideshowRunning);
+  }
+
+  useSlideshow(isSlideshowRunning, index, () => showPhoto((index + 1) % photos.length));
+  useRemoteKeys((key) => key === "playPause" && toggleSlideshow());
+  useBackAction(isTelevision && areControlsVisible ? toggleControls : null);
 
   function renderPhoto(photo: Photo, isZoomed: boolean): ReactElement {
     const photoWidth = Math.min(width, height * photo.aspectRatio);
@@ -97,17 +119,34 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
         index={index}
         renderSlide={renderPhoto}
         onIndexChange={showPhoto}
-        onTap={() => setAreControlsVisible(!areControlsVisible)}
+        onTap={toggleControls}
         onPullDown={goBack}
       />
+      {isTelevision && !areControlsVisible && (
+        <RemoteSurface
+          label="Show controls"
+          caption={
+            isSlideshowRunning ? "Slideshow" : `${index + 1} of ${photos.length} · Select for the slideshow`
+          }
+          onStep={(step) => showPhoto(index + step)}
+          onShowControls={toggleControls}
+        />
+      )}
       {areControlsVisible && (
         <>
           <ReaderHeader
             isOverImage
             title={title}
             subtitle={`${index + 1} of ${photos.length}`}
-            actionCount={1}
+            actionCount={2}
           >
+            <IconButton
+              label="Slideshow"
+              icon={Play}
+              variant="plain"
+              hasTVPreferredFocus
+              onPress={toggleSlideshow}
+            />
             <IconButton
               label="More"
               icon={Ellipsis}

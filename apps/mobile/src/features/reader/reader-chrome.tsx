@@ -140,6 +140,7 @@ export function PositionSlider({
       <View>
         <Slider
           {...props}
+          hasTVPreferredFocus
           valueText={leadingCaption}
           onChange={setPreviewValue}
           onCommit={(value) => {

@@ -2,15 +2,18 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import Inbox from "lucide-react-native/icons/inbox";
+import Laptop from "lucide-react-native/icons/laptop";
 import Library from "lucide-react-native/icons/library";
 import ListMusic from "lucide-react-native/icons/list-music";
 import Puzzle from "lucide-react-native/icons/puzzle";
 import ScanSearch from "lucide-react-native/icons/scan-search";
 import Settings from "lucide-react-native/icons/settings";
+import Tv from "lucide-react-native/icons/tv";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { activeAccountAtom, activeServerAtom, savedServersAtom } from "../../api/saved-servers";
+import { usePlatform } from "../../platform/context";
 import { Avatar } from "../../ui/avatar";
 import { Chip } from "../../ui/chip";
 import { Icon } from "../../ui/icon";
@@ -31,6 +34,19 @@ const MANAGEMENT_LINKS = [
 ];
 
 function ManagementLinks(): ReactNode {
+  const baseUrl = useAtomValue(activeServerAtom)?.baseUrl;
+  if (!usePlatform().WebView) {
+    return (
+      <ListGroup title="Server management">
+        <ListRow
+          title="Open it in a browser"
+          subtitle={`${baseUrl}/admin`}
+          icon={Laptop}
+          onPress={() => router.push("/management")}
+        />
+      </ListGroup>
+    );
+  }
   return (
     <ListGroup title="Server management" footer="Opens your server’s own pages inside Mantel.">
       {MANAGEMENT_LINKS.map(({ page, ...row }) => (
@@ -47,6 +63,7 @@ function ManagementLinks(): ReactNode {
 
 export function MoreScreen(): ReactNode {
   useAccountRefresh();
+  const { isTelevision } = usePlatform();
   const account = useAtomValue(activeAccountAtom);
   const server = useAtomValue(activeServerAtom);
   const serverCount = useAtomValue(savedServersAtom).length;
@@ -91,6 +108,9 @@ export function MoreScreen(): ReactNode {
             value={queueLength > 0 ? formatCount(queueLength, KIND_NOUNS.track) : undefined}
             onPress={() => router.push("/queue")}
           />
+          {!isTelevision && (
+            <ListRow title="Sign in a TV" icon={Tv} onPress={() => router.push("/sign-in-tv")} />
+          )}
           <ListRow title="Settings" icon={Settings} onPress={() => router.push("/settings")} />
         </ListGroup>
         {account.isAdmin && (

@@ -15,8 +15,8 @@ import { useSignInForm } from "./use-sign-in-form";
 
 interface SignInFormProps {
   server: SavedServer;
-  /** Called when a saved account that needs no password is chosen. */
-  onChooseAccount: (account: SavedAccount) => void;
+  /** Called when a saved account that needs no password is chosen. Without it, none are listed. */
+  onChooseAccount?: (account: SavedAccount) => void;
 }
 
 export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactNode {
@@ -29,7 +29,7 @@ export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactN
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
   function chooseAccount(account: SavedAccount): void {
-    if (account.isSignedIn) return onChooseAccount(account);
+    if (account.isSignedIn) return onChooseAccount?.(account);
     form.setValue("username", account.username);
     form.setFocus("password");
   }
@@ -78,7 +78,7 @@ export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactN
       />
       {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
       <Button label="Sign in" isLoading={isSubmitting} onPress={submit} style={styles.button} />
-      {server.accounts.length > 0 && (
+      {onChooseAccount && server.accounts.length > 0 && (
         <ListGroup title="Saved accounts">
           {server.accounts.map((account) => (
             <AccountRow

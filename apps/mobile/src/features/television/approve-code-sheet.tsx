@@ -62,4 +62,6 @@ export function ApproveCodeSheet(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ code: { minHeight: 60, fontSize: 26, letterSpacing: 4, textAlign: "center" } });
+const styles = StyleSheet.create({
+  code: { minHeight: 60, fontSize: 26, letterSpacing: 4, textAlign: "center" },
+});

@@ -12,11 +12,20 @@ import { useDeviceCode } from "./use-device-code";
 function CodeDigits({ code }: { code: string | null }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View accessible role="img" aria-label={code ? `Code ${[...code].join(" ")}` : "Getting a code"} style={styles.code}>
+    <View
+      accessible
+      role="img"
+      aria-label={code ? `Code ${[...code].join(" ")}` : "Getting a code"}
+      style={styles.code}
+    >
       {Array.from({ length: DEVICE_CODE_LENGTH }, (_, index) => (
         <View
           key={index}
-          style={[styles.cell, index === DEVICE_CODE_LENGTH / 2 && styles.secondHalf, { backgroundColor: colors.fill }]}
+          style={[
+            styles.cell,
+            index === DEVICE_CODE_LENGTH / 2 && styles.secondHalf,
+            { backgroundColor: colors.fill },
+          ]}
         >
           <Text weight="semibold" tabular allowFontScaling={false} style={styles.digit}>
             {code?.[index]}
@@ -51,7 +60,13 @@ export function CodeSignIn({ server, onUsePassword, onBack }: CodeSignInProps): 
         {errorMessage ?? "Waiting for your phone. The code renews itself every five minutes."}
       </Text>
       <View style={styles.actions}>
-        <Button label="Use a password" icon={Keyboard} variant="secondary" size="medium" onPress={onUsePassword} />
+        <Button
+          label="Use a password"
+          icon={Keyboard}
+          variant="secondary"
+          size="medium"
+          onPress={onUsePassword}
+        />
         <Button label="Back" variant="secondary" size="medium" onPress={onBack} />
       </View>
     </View>
@@ -59,7 +74,13 @@ export function CodeSignIn({ server, onUsePassword, onBack }: CodeSignInProps): 
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm, paddingTop: spacing.xxl },
+  column: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingTop: spacing.xxl,
+  },
   code: { flexDirection: "row", gap: 10, marginTop: spacing.xxl, marginBottom: spacing.md },
   cell: { width: 66, height: 86, alignItems: "center", justifyContent: "center", borderRadius: radii.input },
   secondHalf: { marginLeft: spacing.lg },

@@ -46,7 +46,12 @@ function Tile({ name, note, hasPin, onPress, children }: TileProps): ReactNode {
           </View>
           <View style={styles.name}>
             {hasPin && <Icon icon={Lock} size={14} color="textSecondary" />}
-            <Text variant="section" color={isFocused ? "text" : "textSecondary"} numberOfLines={1} style={styles.shrink}>
+            <Text
+              variant="section"
+              color={isFocused ? "text" : "textSecondary"}
+              numberOfLines={1}
+              style={styles.shrink}
+            >
               {name}
             </Text>
           </View>

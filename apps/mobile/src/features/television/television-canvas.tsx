@@ -3,6 +3,7 @@ import { useEffect, useMemo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { useRemote } from "../../platform/context";
+import { usePlayPauseKey } from "../audio/use-play-pause-key";
 
 /** Android TV's width in points. Apple TV reports 1920. */
 const CANVAS_WIDTH = 960;
@@ -22,6 +23,7 @@ export function TelevisionCanvas({ children }: { children: ReactNode }): ReactNo
   const scale = width / CANVAS_WIDTH;
   const frame = useMemo(() => ({ x: 0, y: 0, width: CANVAS_WIDTH, height: height / scale }), [height, scale]);
   useRouterBackKey();
+  usePlayPauseKey();
   return (
     <View style={styles.display}>
       <View style={{ width: frame.width, height: frame.height, transform: [{ scale }] }}>

@@ -2,7 +2,12 @@ import { router } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { activeServerAtom, savedServersAtom, selectedAccountAtom, type SavedServer } from "../../api/saved-servers";
+import {
+  activeServerAtom,
+  savedServersAtom,
+  selectedAccountAtom,
+  type SavedServer,
+} from "../../api/saved-servers";
 import { cancelSelectionAtom, hasPreviousAccountAtom, selectServerAtom } from "../../api/session";
 import { useBackAction } from "../../ui/back-action";
 import { FormScrollView } from "../../ui/screen";
@@ -57,7 +62,11 @@ function SignInSteps({ server }: { server: SavedServer }): ReactNode {
 export function TelevisionSignInScreen(): ReactNode {
   const server = useAtomValue(activeServerAtom);
   const account = useAtomValue(selectedAccountAtom);
-  return <WelcomeFrame>{server && <SignInSteps key={`${server.id}/${account?.id}`} server={server} />}</WelcomeFrame>;
+  return (
+    <WelcomeFrame>
+      {server && <SignInSteps key={`${server.id}/${account?.id}`} server={server} />}
+    </WelcomeFrame>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ import { Scrubber } from "./scrubber";
 import { SubtitleOverlay } from "./subtitles/subtitle-overlay";
 import { TapSurface } from "./tap-surface";
 import { BufferingIndicator, TransportControls } from "./transport-controls";
-import { useControlsVisibility } from "./use-controls-visibility";
+import { useControlsVisibility, useIsPaused } from "./use-controls-visibility";
 import type { VideoPlayback } from "./use-video-playback";
 
 /** At least 72% behind the header and the facts, so that they are readable over a white frame. */
@@ -44,9 +44,7 @@ export function PlayerControls({
   const { session, subtitle } = stream;
   const [isScrubbing, setIsScrubbing] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  // Buffering after a seek leaves a paused player's overlay in place.
-  const [isPaused, setIsPaused] = useState(false);
-  if (state !== "loading" && isPaused !== (state === "paused")) setIsPaused(!isPaused);
+  const isPaused = useIsPaused(state);
   const controls = useControlsVisibility(isPaused ? "paused" : state, isScrubbing);
   // A panel takes the focus, and leaves the picture clear beside it.
   const isFocused = useIsFocused();

@@ -16,7 +16,7 @@ interface PlayerHeaderProps {
 export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <IconButton label="Close player" icon={X} variant="overlay" onPress={goBack} />
+      <IconButton label="Close player" icon={X} variant="overlay" focusPriority="low" onPress={goBack} />
       <View style={styles.texts}>
         {title ? (
           <Text role="heading" variant="sheetTitle" numberOfLines={1}>

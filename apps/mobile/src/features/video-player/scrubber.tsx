@@ -7,6 +7,7 @@ import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { formatTimecode } from "../progress/format-position";
 import { SeekPreview } from "./seek-preview";
+import { SKIP_SECONDS } from "./transport-controls";
 import { usePositionValue } from "./use-position";
 import type { VideoPlayback } from "./use-video-playback";
 
@@ -41,6 +42,9 @@ export function Scrubber({ playback, previews, onScrubbingChange }: ScrubberProp
           maximum={durationMs}
           bufferedValue={bufferedSeconds * 1000}
           accessibilityStep={ACCESSIBILITY_STEP_MS}
+          remoteStep={SKIP_SECONDS * 1000}
+          hasTVPreferredFocus
+          onSelect={playback.togglePlayback}
           valueText={`${formatTimecode(positionMs)} of ${formatTimecode(durationMs)}`}
           onChange={(valueMs) => {
             setDraggedMs(valueMs);

@@ -50,7 +50,9 @@ function ActionButton({ label, icon, iconFilled, onPress }: ActionButtonProps): 
       onPress={onPress}
       style={(isFocused) => [
         styles.action,
-        isFocused ? [styles.focusedAction, { backgroundColor: colors.text }] : { backgroundColor: colors.fill },
+        isFocused
+          ? [styles.focusedAction, { backgroundColor: colors.text }]
+          : { backgroundColor: colors.fill },
       ]}
     >
       {(isFocused) => (
@@ -67,13 +69,28 @@ function ActionButton({ label, icon, iconFilled, onPress }: ActionButtonProps): 
   );
 }
 
-function Actions({ isPaused, onTogglePlayback }: { isPaused: boolean; onTogglePlayback: () => void }): ReactNode {
+function Actions({
+  isPaused,
+  onTogglePlayback,
+}: {
+  isPaused: boolean;
+  onTogglePlayback: () => void;
+}): ReactNode {
   return (
     <View style={styles.actions}>
-      <ActionButton label={isPaused ? "Play" : "Pause"} icon={isPaused ? Play : Pause} iconFilled onPress={onTogglePlayback} />
+      <ActionButton
+        label={isPaused ? "Play" : "Pause"}
+        icon={isPaused ? Play : Pause}
+        iconFilled
+        onPress={onTogglePlayback}
+      />
       <ActionButton label="Audio" icon={AudioLines} onPress={() => openPanel("tracks", "audio")} />
       <ActionButton label="Subtitles" icon={Captions} onPress={() => openPanel("tracks", "subtitles")} />
-      <ActionButton label="Quality" icon={SlidersHorizontal} onPress={() => openPanel("quality", "quality")} />
+      <ActionButton
+        label="Quality"
+        icon={SlidersHorizontal}
+        onPress={() => openPanel("quality", "quality")}
+      />
       <ActionButton label="Speed" icon={Gauge} onPress={() => openPanel("quality", "speed")} />
     </View>
   );
@@ -105,7 +122,9 @@ export function TelevisionControls({ item, playback, stream }: ActivePlayer): Re
   return (
     <>
       {controls.isVisible ? (
-        !isCovered && <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.layer} />
+        !isCovered && (
+          <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.layer} />
+        )
       ) : (
         <RemoteSurface
           label="Pause"
@@ -142,10 +161,18 @@ export function TelevisionControls({ item, playback, stream }: ActivePlayer): Re
                   {item.title}
                 </Text>
               </View>
-              {session && <Actions isPaused={isPaused || state === "ended"} onTogglePlayback={toggleAndShow} />}
+              {session && (
+                <Actions isPaused={isPaused || state === "ended"} onTogglePlayback={toggleAndShow} />
+              )}
             </View>
-            <Scrubber playback={playback} previews={session?.seekPreviews} onScrubbingChange={setIsScrubbing} />
-            {isPaused && session && <PausedFacts item={item} session={session} subtitle={subtitle} speed={speed} />}
+            <Scrubber
+              playback={playback}
+              previews={session?.seekPreviews}
+              onScrubbingChange={setIsScrubbing}
+            />
+            {isPaused && session && (
+              <PausedFacts item={item} session={session} subtitle={subtitle} speed={speed} />
+            )}
           </View>
         )}
       </PlayerFrame>
@@ -162,6 +189,12 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xxl },
   titles: { flex: 1, gap: 2 },
   actions: { flexDirection: "row", gap: 10, marginBottom: spacing.xs },
-  action: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm, borderRadius: radii.round },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    borderRadius: radii.round,
+  },
   focusedAction: { marginHorizontal: spacing.xs, paddingHorizontal: spacing.lg },
 });

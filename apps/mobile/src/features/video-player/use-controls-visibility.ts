@@ -37,3 +37,10 @@ export function useControlsVisibility(state: PlaybackState, isScrubbing: boolean
     toggle: () => setVisibility({ isShown: !visibility.isShown || isStopped }),
   };
 }
+
+/** Buffering after a seek leaves a paused player's overlay in place. */
+export function useIsPaused(state: PlaybackState): boolean {
+  const [isPaused, setIsPaused] = useState(false);
+  if (state !== "loading" && isPaused !== (state === "paused")) setIsPaused(!isPaused);
+  return isPaused;
+}

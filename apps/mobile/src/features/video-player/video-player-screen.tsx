@@ -13,6 +13,7 @@ import { PlaybackError } from "./playback-error";
 import { PlayerControls } from "./player-controls";
 import { PlayerFrame } from "./player-frame";
 import { PlayerHeader } from "./player-header";
+import { TelevisionControls } from "./television-controls";
 import { usePictureInPicture } from "./use-picture-in-picture";
 import { usePlaybackSession } from "./use-playback-session";
 import { useRecovery } from "./use-recovery";
@@ -26,7 +27,7 @@ interface PlaybackOptions {
 }
 
 function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: ItemDetail }): ReactNode {
-  const { VideoView } = usePlatform().video;
+  const { video, isTelevision } = usePlatform();
   const playback = useVideoPlayback(item, fromStart);
   const stream = usePlaybackSession(item, versionId, playback);
   const { hasFailed, retry } = useRecovery(playback, stream);
@@ -39,6 +40,7 @@ function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: It
     if (pictureInPicture.isActive && Platform.OS === "android") return null;
     if (playback.state === "ended" && item.nextItem)
       return <UpNext nextItem={item.nextItem} playback={playback} />;
+    if (isTelevision) return <TelevisionControls item={item} playback={playback} stream={stream} />;
     return (
       <PlayerControls
         item={item}
@@ -51,7 +53,7 @@ function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: It
 
   return (
     <>
-      <VideoView
+      <video.VideoView
         {...pictureInPicture.viewProps}
         player={playback.player}
         nativeControls={false}

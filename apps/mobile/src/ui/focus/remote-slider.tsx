@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import type { ViewProps } from "react-native";
-import { Pressable } from "../pressable";
+import { Pressable, type PressableProps } from "../pressable";
 import { FocusGuide } from "./focus-guide";
 import { getHorizontalStep, useRemoteKeys } from "./use-remote-keys";
 
@@ -8,15 +7,13 @@ const COMMIT_DELAY_MS = 800;
 /** The step grows by its own size after each run of this many keys, so that a held key crosses a film. */
 const ACCELERATION_KEY_COUNT = 8;
 
-interface RemoteSliderProps extends Omit<ViewProps, "children" | "role" | "hitSlop"> {
-  label: string;
+interface RemoteSliderProps extends Omit<PressableProps, "role"> {
   value: number;
   /** The value that lies `stepCount` steps to the right of `value`. */
   addSteps: (value: number, stepCount: number) => number;
   onPreview: (value: number) => void;
   onCommit: (value: number) => void;
   onSelect?: () => void;
-  children: (isFocused: boolean) => ReactNode;
 }
 
 /** Left and right preview a value. Select, leaving the slider or a pause in the keys commits it. */
@@ -26,7 +23,6 @@ export function RemoteSlider({
   onPreview,
   onCommit,
   onSelect,
-  style,
   ...props
 }: RemoteSliderProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
@@ -65,7 +61,6 @@ export function RemoteSlider({
           setIsFocused(false);
           commitPreview();
         }}
-        style={style}
       />
     </FocusGuide>
   );

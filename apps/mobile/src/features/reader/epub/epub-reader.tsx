@@ -2,7 +2,6 @@ import type { ReadingManifest } from "@mantel/contract/reading";
 import type { BookPosition, PageEvent } from "@mantel/epub-view/messages";
 import { router } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import Smartphone from "lucide-react-native/icons/smartphone";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
 import { useMemo, useState, type ComponentType, type ReactNode } from "react";
@@ -12,8 +11,7 @@ import { usePlatform } from "../../../platform/context";
 import type { WebViewProps } from "../../../platform/types";
 import { Button, IconButton } from "../../../ui/button";
 import { themes } from "../../../ui/palettes";
-import { Screen } from "../../../ui/screen";
-import { EmptyState, ErrorState } from "../../../ui/state-view";
+import { ErrorState } from "../../../ui/state-view";
 import { ThemeProvider } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
 import { ListenFromHere } from "../../editions/listen-from-here";
@@ -21,9 +19,10 @@ import { AdoptionNotice } from "../../progress/adoption-notice";
 import { usePublishReader, type ActiveReader } from "../active-reader";
 import { READER_THEME_NAMES } from "../preferences";
 import { HEADER_HEIGHT, NoticeArea, ReaderSurface } from "../reader-chrome";
-import { BACK_ACTION, PageSkeleton, StateScreen, UnreadableScreen } from "../reader-states";
+import { PageSkeleton, StateScreen, UnreadableScreen } from "../reader-states";
 import type { ReaderProps } from "../use-reading-progress";
 import { EpubControls, RUNNING_FOOTER_HEIGHT, RunningHeads } from "./epub-controls";
+import { EpubUnavailable } from "./epub-unavailable";
 import { useEpubPage } from "./use-epub-page";
 import { useEpubSource } from "./use-epub-source";
 import { useTextSettings } from "./use-text-settings";
@@ -38,20 +37,13 @@ function isPageUrl(url: string): boolean {
 export function EpubReader(props: EpubReaderProps): ReactNode {
   const { WebView } = usePlatform();
   const [attemptCount, setAttemptCount] = useState(0);
-  if (!WebView) {
-    return (
-      <Screen>
-        <EmptyState
-          icon={Smartphone}
-          title="Read it on a phone or tablet"
-          message="Open Mantel there, and this book will be waiting."
-          action={BACK_ACTION}
-        />
-      </Screen>
-    );
-  }
+  if (!WebView) return <EpubUnavailable item={props.item} />;
   // After a restart, as when the system has ended the WebView's process, the stored position applies.
-  const startProps = attemptCount > 0 && { fromStart: false, chapterIndex: undefined, audioPositionMs: undefined };
+  const startProps = attemptCount > 0 && {
+    fromStart: false,
+    chapterIndex: undefined,
+    audioPositionMs: undefined,
+  };
   return (
     <EpubView
       key={attemptCount}

@@ -1,5 +1,8 @@
 import type { ReadingManifest } from "@mantel/contract/reading";
 import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from "react";
+import { usePlatform } from "../../../platform/context";
+import { useBackAction } from "../../../ui/back-action";
+import { RemoteSurface } from "../../../ui/focus/remote-surface";
 import { ThemeProvider } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
 import { ListenFromHere } from "../../editions/listen-from-here";
@@ -31,7 +34,8 @@ export function PageReader({
 }: PageReaderProps): ReactNode {
   const { item } = props;
   const [pageIndex, setPageIndex] = useState<number | null>(null);
-  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const { isTelevision } = usePlatform();
+  const [areControlsVisible, setAreControlsVisible] = useState(!isTelevision);
   const [aspectRatios, setAspectRatios] = useState<Record<number, number>>({});
   const { settings, direction, canShowSpreads } = usePageSettings(item);
   const getSources = usePageSources(item, manifest, urlTemplate);
@@ -68,7 +72,9 @@ export function PageReader({
       chapterIndex: chapterIndex < 0 ? null : chapterIndex,
       chapterLabels: chapterPageIndexes.map((index) => String(index + 1)),
       goToChapter: (index) => goToPage(chapterPageIndexes[index] ?? 0),
-      action: item.alignment && <ListenFromHere item={item} position={{ locator: String(pageIndex ?? 0), percent: 0 }} />,
+      action: item.alignment && (
+        <ListenFromHere item={item} position={{ locator: String(pageIndex ?? 0), percent: 0 }} />
+      ),
     };
   }, [item, pageIndex, goToPage]);
   usePublishReader(reader);
@@ -94,6 +100,7 @@ export function PageReader({
   const isPaged = settings.mode === "paged";
   const isRightToLeft = isPaged && direction === "rtl";
   const toggleControls = (): void => setAreControlsVisible((isVisible) => !isVisible);
+  useBackAction(isTelevision && areControlsVisible ? toggleControls : null);
   const isOpen = isReady && pages !== null && pageIndex !== null;
   return (
     <ThemeProvider name="dark">
@@ -112,6 +119,14 @@ export function PageReader({
             gap={item.format === "pdf" ? spacing.sm : 0}
             onPageChange={(index) => turnPage(index - pageIndex)}
             onTap={toggleControls}
+          />
+        )}
+        {isTelevision && !areControlsVisible && (
+          <RemoteSurface
+            label="Show controls"
+            caption={isOpen ? `Page ${pageIndex + 1} of ${count}` : undefined}
+            onStep={(step) => isOpen && turnPage(isRightToLeft ? -step : step)}
+            onShowControls={toggleControls}
           />
         )}
         {areControlsVisible && (

@@ -1,6 +1,7 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
+import { usePlatform } from "../../../platform/context";
 import { Sheet } from "../../../ui/sheet";
 import type { ReaderSheetProps } from "../reader-sheet-frame";
 import { ChoiceSetting, DONE_ACTION, MODE_OPTIONS } from "../setting-controls";
@@ -18,14 +19,17 @@ const SPREAD_OPTIONS = [
 
 export function PageSettingsSheet({ reader }: ReaderSheetProps): ReactNode {
   const { settings, direction, canShowSpreads, updateSettings, setDirection } = usePageSettings(reader.item);
+  const { isTelevision } = usePlatform();
   return (
     <Sheet title="Reading" action={DONE_ACTION}>
-      <ChoiceSetting
-        label="Layout"
-        options={MODE_OPTIONS}
-        value={settings.mode}
-        onChange={(mode) => updateSettings({ mode })}
-      />
+      {!isTelevision && (
+        <ChoiceSetting
+          label="Layout"
+          options={MODE_OPTIONS}
+          value={settings.mode}
+          onChange={(mode) => updateSettings({ mode })}
+        />
+      )}
       {settings.mode === "paged" && (
         <ChoiceSetting
           label="Direction"

@@ -1,5 +1,5 @@
 import type { ItemDetail } from "@mantel/contract/items";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { atom, useSetAtom } from "jotai";
 import { useEffect } from "react";
 import type { VideoStream } from "../use-playback-session";
@@ -20,6 +20,13 @@ export function usePublishedPlayer(activePlayer: ActivePlayer): void {
   useEffect(() => () => setActivePlayer(null), [setActivePlayer]);
 }
 
-export function openPanel(panel: "tracks" | "quality"): void {
-  router.push(`/video-${panel}`);
+type PanelSection = "audio" | "subtitles" | "quality" | "speed";
+
+/** With `section`, the panel is a menu of that section alone, as suits a remote. */
+export function openPanel(panel: "tracks" | "quality", section?: PanelSection): void {
+  router.push({ pathname: `/video-${panel}`, params: section ? { section } : {} });
+}
+
+export function usePanelSection(): PanelSection | undefined {
+  return useLocalSearchParams<{ section?: PanelSection }>().section;
 }

@@ -8,6 +8,7 @@ import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
 import { joinFacts } from "../../cards/item-text";
+import { usePanelSection } from "./active-player";
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
   return (
@@ -18,9 +19,10 @@ export function SectionLabel({ children }: { children: string }): ReactNode {
 }
 
 export function OptionList({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  const isOnlySection = usePanelSection() !== undefined;
   return (
     <View role="radiogroup" aria-label={label} style={styles.list}>
-      <SectionLabel>{label}</SectionLabel>
+      {isOnlySection ? <View style={styles.label} /> : <SectionLabel>{label}</SectionLabel>}
       <ScrollView>{children}</ScrollView>
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SegmentedControl } from "../../../ui/segmented-control";
 import { spacing } from "../../../ui/tokens";
 import { formatSpeed } from "../stream-text";
-import type { ActivePlayer } from "./active-player";
+import { usePanelSection, type ActivePlayer } from "./active-player";
 import { Option, OptionList, SectionLabel } from "./option-list";
 import { listQualityOptions } from "./quality-options";
 import { SidePanel } from "./side-panel";
@@ -16,6 +16,21 @@ function QualityAndSpeed({ item, playback, stream }: ActivePlayer): ReactNode {
   const versionId = selectedQuality === "original" ? session?.versionId : choices.versionId;
   const version = item.versions.find(({ id }) => id === versionId) ?? item.versions[0];
   const options = session ? listQualityOptions(version, selectedQuality, session) : [];
+  const section = usePanelSection();
+  if (section === "speed") {
+    return (
+      <OptionList label="Speed">
+        {SPEED_OPTIONS.map(({ value, label }) => (
+          <Option
+            key={value}
+            title={label}
+            isSelected={value === playback.speed}
+            onSelect={() => playback.setSpeed(value)}
+          />
+        ))}
+      </OptionList>
+    );
+  }
   return (
     <>
       <OptionList label="Quality">
@@ -29,15 +44,17 @@ function QualityAndSpeed({ item, playback, stream }: ActivePlayer): ReactNode {
           />
         ))}
       </OptionList>
-      <View style={styles.speed}>
-        <SectionLabel>Speed</SectionLabel>
-        <SegmentedControl
-          label="Speed"
-          options={SPEED_OPTIONS}
-          value={playback.speed}
-          onChange={playback.setSpeed}
-        />
-      </View>
+      {!section && (
+        <View style={styles.speed}>
+          <SectionLabel>Speed</SectionLabel>
+          <SegmentedControl
+            label="Speed"
+            options={SPEED_OPTIONS}
+            value={playback.speed}
+            onChange={playback.setSpeed}
+          />
+        </View>
+      )}
     </>
   );
 }

@@ -5,14 +5,17 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../../ui/button";
+import { FocusGuide, TRAP_ALL_DIRECTIONS } from "../../../ui/focus/focus-guide";
 import { useLayout } from "../../../ui/layout";
 import { goBack } from "../../../ui/navigation";
 import { Text } from "../../../ui/text";
 import { ThemeProvider } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
-import { activePlayerAtom, type ActivePlayer } from "./active-player";
+import { activePlayerAtom, usePanelSection, type ActivePlayer } from "./active-player";
 
 const PANEL_WIDTH = 480;
+const MENU_WIDTH = 360;
+const SECTION_TITLES = { audio: "Audio", subtitles: "Subtitles", quality: "Quality", speed: "Speed" };
 
 interface SidePanelProps {
   title: string;
@@ -20,21 +23,29 @@ interface SidePanelProps {
 }
 
 /** A route's content at the right edge of the player, which keeps playing beside it. */
-export function SidePanel({ title, children }: SidePanelProps): ReactNode {
+export function SidePanel({ title: panelTitle, children }: SidePanelProps): ReactNode {
   const activePlayer = useAtomValue(activePlayerAtom);
   const { top, right, bottom } = useSafeAreaInsets();
   const { width, gutter } = useLayout();
+  const section = usePanelSection();
+  const title = section ? SECTION_TITLES[section] : panelTitle;
   if (!activePlayer) return <Redirect href="/" />;
   const panelStyle = {
-    width: Math.min(width, PANEL_WIDTH),
+    width: Math.min(width, section ? MENU_WIDTH : PANEL_WIDTH),
     paddingTop: top + spacing.lg,
     paddingRight: Math.max(right, gutter),
     paddingBottom: bottom,
   };
   return (
     <ThemeProvider name="dark">
-      <View style={styles.screen}>
-        <Pressable accessible={false} focusable={false} onPress={goBack} style={styles.backdrop} />
+      <FocusGuide {...TRAP_ALL_DIRECTIONS} style={styles.screen}>
+        <Pressable
+          accessible={false}
+          focusable={false}
+          tabIndex={-1}
+          onPress={goBack}
+          style={styles.backdrop}
+        />
         <View
           role="dialog"
           aria-label={title}
@@ -45,11 +56,11 @@ export function SidePanel({ title, children }: SidePanelProps): ReactNode {
             <Text role="heading" variant="sheetTitle" numberOfLines={1} style={styles.title}>
               {title}
             </Text>
-            <IconButton label="Close" icon={X} onPress={goBack} />
+            <IconButton label="Close" icon={X} focusPriority="low" onPress={goBack} />
           </View>
           {children(activePlayer)}
         </View>
-      </View>
+      </FocusGuide>
     </ThemeProvider>
   );
 }

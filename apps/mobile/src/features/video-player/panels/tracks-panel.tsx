@@ -9,46 +9,52 @@ import {
   formatTrackName,
 } from "../stream-text";
 import type { VideoStream } from "../use-playback-session";
+import { usePanelSection } from "./active-player";
 import { Option, OptionList } from "./option-list";
 import { SidePanel } from "./side-panel";
 
 function TrackLists({ stream }: { stream: VideoStream }): ReactNode {
   const { audioTracks = [], subtitleTracks = [], audioTrack } = stream.session ?? {};
+  const section = usePanelSection();
   return (
     <View style={styles.columns}>
-      <View style={styles.column}>
-        <OptionList label="Audio">
-          {audioTracks.map((track, listIndex) => (
+      {section !== "subtitles" && (
+        <View style={styles.column}>
+          <OptionList label="Audio">
+            {audioTracks.map((track, listIndex) => (
+              <Option
+                key={track.index}
+                title={formatTrackName(track, listIndex)}
+                details={formatAudioDetails(track)}
+                isSelected={track.index === (stream.choices.audioTrack ?? audioTrack)}
+                onSelect={() => stream.selectAudio(track.index)}
+              />
+            ))}
+            {audioTracks.length === 0 && <EmptyNote>This video has no sound.</EmptyNote>}
+          </OptionList>
+        </View>
+      )}
+      {section !== "audio" && (
+        <View style={styles.column}>
+          <OptionList label="Subtitles">
             <Option
-              key={track.index}
-              title={formatTrackName(track, listIndex)}
-              details={formatAudioDetails(track)}
-              isSelected={track.index === (stream.choices.audioTrack ?? audioTrack)}
-              onSelect={() => stream.selectAudio(track.index)}
+              title="Off"
+              isSelected={!stream.subtitle}
+              onSelect={() => stream.selectSubtitle(undefined)}
             />
-          ))}
-          {audioTracks.length === 0 && <EmptyNote>This video has no sound.</EmptyNote>}
-        </OptionList>
-      </View>
-      <View style={styles.column}>
-        <OptionList label="Subtitles">
-          <Option
-            title="Off"
-            isSelected={!stream.subtitle}
-            onSelect={() => stream.selectSubtitle(undefined)}
-          />
-          {subtitleTracks.map((track, listIndex) => (
-            <Option
-              key={track.index}
-              title={formatSubtitleName(track, listIndex)}
-              details={formatSubtitleDetails(track)}
-              isSelected={track === stream.subtitle}
-              onSelect={() => stream.selectSubtitle(track)}
-            />
-          ))}
-          {subtitleTracks.length === 0 && <EmptyNote>This video has no subtitles.</EmptyNote>}
-        </OptionList>
-      </View>
+            {subtitleTracks.map((track, listIndex) => (
+              <Option
+                key={track.index}
+                title={formatSubtitleName(track, listIndex)}
+                details={formatSubtitleDetails(track)}
+                isSelected={track === stream.subtitle}
+                onSelect={() => stream.selectSubtitle(track)}
+              />
+            ))}
+            {subtitleTracks.length === 0 && <EmptyNote>This video has no subtitles.</EmptyNote>}
+          </OptionList>
+        </View>
+      )}
     </View>
   );
 }
