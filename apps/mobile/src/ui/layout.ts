@@ -13,9 +13,13 @@ export interface Grid {
 
 export interface Layout {
   formFactor: FormFactor;
-  /** The size of the nearest SafeAreaProvider, so a provider beside a sidebar narrows its screens. */
+  /** The width of the screen's content: the window's, less a sidebar or a rail beside it. */
   width: number;
   height: number;
+  /** Whether `width` has room for two columns side by side. Never true on a phone. */
+  isWide: boolean;
+  /** The width that the sidebar or the rail takes beside a tab's screens. */
+  navigationWidth: number;
   gutter: number;
   /** Card widths in a horizontal row. */
   cardWidths: Record<CardShape, number>;
@@ -23,6 +27,12 @@ export interface Layout {
 }
 
 const TABLET_MINIMUM_SIDE = 600;
+const WIDE_MINIMUM_WIDTH = 860;
+const SIDEBAR_MINIMUM_WINDOW_WIDTH = 800;
+
+export const SIDEBAR_WIDTH = 232;
+/** A closed rail on a television, or a sidebar of icons in a narrow window. */
+export const RAIL_WIDTH = 72;
 
 const METRICS: Record<FormFactor, Pick<Layout, "gutter" | "cardWidths"> & { gap: number }> = {
   phone: {
@@ -44,10 +54,23 @@ const METRICS: Record<FormFactor, Pick<Layout, "gutter" | "cardWidths"> & { gap:
 
 const BOOK_GAP = 22;
 
-function calculateLayout(width: number, height: number, isTelevision: boolean): Layout {
-  const handheldFormFactor = Math.min(width, height) >= TABLET_MINIMUM_SIDE ? "tablet" : "phone";
+function getNavigationWidth(formFactor: FormFactor, windowWidth: number): number {
+  if (formFactor === "phone") return 0;
+  return formFactor === "tablet" && windowWidth >= SIDEBAR_MINIMUM_WINDOW_WIDTH ? SIDEBAR_WIDTH : RAIL_WIDTH;
+}
+
+function calculateLayout(
+  windowWidth: number,
+  height: number,
+  isTelevision: boolean,
+  isInTabs: boolean,
+): Layout {
+  const handheldFormFactor = Math.min(windowWidth, height) >= TABLET_MINIMUM_SIDE ? "tablet" : "phone";
   const formFactor = isTelevision ? "television" : handheldFormFactor;
   const { gutter, cardWidths, gap: defaultGap } = METRICS[formFactor];
+  const navigationWidth = getNavigationWidth(formFactor, windowWidth);
+  const width = isInTabs ? windowWidth - navigationWidth : windowWidth;
+  const isWide = formFactor !== "phone" && width >= WIDE_MINIMUM_WIDTH;
 
   function getGrid(shape: CardShape): Grid {
     const gap = shape === "book" ? BOOK_GAP : defaultGap;
@@ -56,13 +79,20 @@ function calculateLayout(width: number, height: number, isTelevision: boolean): 
     return { columnCount, gap, cardWidth: availableWidth / columnCount - gap };
   }
 
-  return { formFactor, width, height, gutter, cardWidths, getGrid };
+  return { formFactor, width, height, isWide, navigationWidth, gutter, cardWidths, getGrid };
 }
+
+/** True for the screens of the tabs, which lie beside the sidebar or the rail. */
+export const InTabsContext = createContext(false);
 
 export function useLayout(): Layout {
   const { width, height } = useSafeAreaFrame();
   const { isTelevision } = usePlatform();
-  return useMemo(() => calculateLayout(width, height, isTelevision), [width, height, isTelevision]);
+  const isInTabs = use(InTabsContext);
+  return useMemo(
+    () => calculateLayout(width, height, isTelevision, isInTabs),
+    [width, height, isTelevision, isInTabs],
+  );
 }
 
 /** The height of the bars that float over the bottom of a screen, safe area included. */

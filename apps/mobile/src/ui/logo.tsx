@@ -6,7 +6,7 @@ import { Text } from "./text";
 import { useTheme } from "./theme";
 import { createSerifStyle } from "./typography";
 
-export function Logo({ size = 28 }: { size?: number }): ReactNode {
+export function Logo({ size = 28, hasName = true }: { size?: number; hasName?: boolean }): ReactNode {
   const { colors, isDark } = useTheme();
   return (
     <View accessible role="img" aria-label="Mantel" style={[styles.logo, { gap: size * 0.3 }]}>
@@ -18,9 +18,11 @@ export function Logo({ size = 28 }: { size?: number }): ReactNode {
         <Rect x={3.6} y={19} width={2.4} height={5} rx={1} />
         <Rect x={20} y={19} width={2.4} height={5} rx={1} />
       </Svg>
-      <Text allowFontScaling={false} style={createSerifStyle(size, size * 1.2)}>
-        Mantel
-      </Text>
+      {hasName && (
+        <Text allowFontScaling={false} style={createSerifStyle(size, size * 1.2)}>
+          Mantel
+        </Text>
+      )}
     </View>
   );
 }

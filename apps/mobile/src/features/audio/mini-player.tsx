@@ -45,8 +45,8 @@ function SecondaryButton({ isBook }: { isBook: boolean }): ReactNode {
   );
 }
 
-/** `isCompact` fits a sidebar by leaving out the second button. */
-export function MiniPlayer({ isCompact }: { isCompact?: boolean }): ReactNode {
+/** `compact` fits a sidebar by leaving out the second button; `icon` stacks the artwork on the play button. */
+export function MiniPlayer({ size = "full" }: { size?: "full" | "compact" | "icon" }): ReactNode {
   const nowPlaying = useAtomValue(nowPlayingAtom);
   if (!nowPlaying) return null;
   const { title, artist, source, isBook } = nowPlaying;
@@ -56,27 +56,33 @@ export function MiniPlayer({ isCompact }: { isCompact?: boolean }): ReactNode {
     <ThemeProvider name="dark">
       <View
         testID="mini-player"
-        style={[styles.card, { backgroundColor: calculateTint(source.tint, themes.dark) }]}
+        style={[
+          styles.card,
+          size === "icon" && styles.iconCard,
+          { backgroundColor: calculateTint(source.tint, themes.dark) },
+        ]}
       >
         <Pressable
           role="button"
           label={`Open player: ${title}`}
           focusEffect="highlight"
           onPress={() => router.push("/player")}
-          style={styles.main}
+          style={size === "icon" ? styles.iconMain : styles.main}
         >
           <Artwork item={source} width={40} height={40} radius={radii.album} />
-          <View style={styles.texts}>
-            <Text {...textProps} variant="label" weight="semibold">
-              {title}
-            </Text>
-            <Text {...textProps} variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          </View>
+          {size !== "icon" && (
+            <View style={styles.texts}>
+              <Text {...textProps} variant="label" weight="semibold">
+                {title}
+              </Text>
+              <Text {...textProps} variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            </View>
+          )}
         </Pressable>
         <PlayButton variant="plain" />
-        {!isCompact && <SecondaryButton isBook={isBook} />}
+        {size === "full" && <SecondaryButton isBook={isBook} />}
         <ProgressLine nowPlaying={nowPlaying} />
       </View>
     </ThemeProvider>
@@ -103,6 +109,8 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: 0,
   },
+  iconCard: { flexDirection: "column", paddingRight: 0 },
+  iconMain: { alignItems: "center", justifyContent: "center" },
   texts: { flex: 1 },
   track: { position: "absolute", left: spacing.md, right: spacing.md, bottom: 0, pointerEvents: "none" },
   line: { height: 2, borderRadius: 1, backgroundColor: themes.dark.colors.accent },

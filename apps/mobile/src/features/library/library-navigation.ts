@@ -1,9 +1,13 @@
 import { LIBRARY_KINDS, type Library, type LibraryKind } from "@mantel/contract/libraries";
 import { router } from "expo-router";
+import { atom } from "jotai";
 import { useMemo } from "react";
 import { usePreference } from "../../api/preferences";
 import { LIBRARY_KIND_LABELS } from "../cards/kinds";
 import { DEFAULT_LIBRARY_VIEW, libraryViewSchema, type LibraryView } from "./library-view";
+
+/** The kind that the Library tab shows, for the sidebar and the rail to mark. */
+export const displayedKindAtom = atom<LibraryKind | null>(null);
 
 /** The stored view of one kind of library, and the function that changes part of it. */
 export function useLibraryView(kind: LibraryKind): [LibraryView, (changes: Partial<LibraryView>) => void] {

@@ -1,10 +1,11 @@
 import type { Library, LibraryKind } from "@mantel/contract/libraries";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useSetAtom } from "jotai";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useItemGroups, useItemPages } from "../../api/items";
 import { useLibraries } from "../../api/libraries";
-import { useBottomInset } from "../../ui/layout";
+import { useBottomInset, useLayout } from "../../ui/layout";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { SearchField, useSearchQuery } from "../../ui/search-field";
 import { Text } from "../../ui/text";
@@ -19,7 +20,7 @@ import { KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../cards/kinds";
 import { NoLibraries } from "../shell/no-libraries";
 import { QueryError } from "../shell/query-error";
 import { LibraryEmptyState, NoSearchResults } from "./library-empty-state";
-import { getKindTabs, useLibraryView } from "./library-navigation";
+import { displayedKindAtom, getKindTabs, useLibraryView } from "./library-navigation";
 import { LibraryToolbar } from "./library-toolbar";
 import { buildItemQuery, getLibraryFilter, getListedKind } from "./library-view";
 import { useScrollMemory } from "./scroll-memory";
@@ -47,6 +48,10 @@ export function LibraryScreen({ requestedKind }: { requestedKind?: string }): Re
 }
 
 function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Library[] }): ReactNode {
+  const isPhone = useLayout().formFactor === "phone";
+  const setDisplayedKind = useSetAtom(displayedKindAtom);
+  useEffect(() => setDisplayedKind(kind), [kind, setDisplayedKind]);
+
   const [view] = useLibraryView(kind);
   const [search, setSearch] = useState<{ kind: LibraryKind; text: string } | null>(null);
   const typedText = search?.kind === kind ? search.text : null;
@@ -67,7 +72,7 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
   return (
     <Screen>
       <ScreenHeader
-        title="Library"
+        title={isPhone ? "Library" : LIBRARY_KIND_LABELS[kind]}
         trailing={
           totalCount !== undefined && (
             <Text variant="footnote" color="textSecondary">
@@ -76,12 +81,14 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
           )
         }
       />
-      <TextTabs
-        label="Media kinds"
-        tabs={getKindTabs(libraries)}
-        value={kind}
-        onChange={(nextKind) => router.setParams({ kind: nextKind })}
-      />
+      {isPhone && (
+        <TextTabs
+          label="Media kinds"
+          tabs={getKindTabs(libraries)}
+          value={kind}
+          onChange={(nextKind) => router.setParams({ kind: nextKind })}
+        />
+      )}
       {typedText === null ? (
         <LibraryToolbar
           key={kind}

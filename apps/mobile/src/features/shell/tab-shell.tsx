@@ -1,30 +1,50 @@
-import { Tabs } from "expo-router/js-tabs";
+import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { BottomBarHeightContext } from "../../ui/layout";
+import { BottomBarHeightContext, InTabsContext, useLayout } from "../../ui/layout";
 import { ToastHost } from "../../ui/toast";
+import { MiniPlayer } from "../audio/mini-player";
+import { Sidebar } from "./sidebar";
 import { TabBar, TABS } from "./tab-bar";
 
-/** `accessory` floats above the tab bar; `useBottomInset` includes its height. */
-export function TabShell({ accessory }: { accessory?: ReactNode }): ReactNode {
+/**
+ * One navigator serves every form factor, and each navigation floats over it. A resize therefore replaces the
+ * navigation alone, and the screens keep their state.
+ */
+export function TabShell(): ReactNode {
+  const { formFactor, navigationWidth } = useLayout();
   const [barHeight, setBarHeight] = useState(0);
-  return (
-    <BottomBarHeightContext value={barHeight}>
-      <Tabs
-        screenOptions={{ headerShown: false }}
-        tabBar={(props) => (
+
+  function renderNavigation(props: BottomTabBarProps): ReactNode {
+    switch (formFactor) {
+      case "television":
+        return <Sidebar {...props} />;
+      case "tablet":
+        return <Sidebar {...props} />;
+      case "phone":
+        return (
           <View style={styles.bars} onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
-            {accessory}
+            <MiniPlayer />
             <TabBar {...props} />
           </View>
-        )}
-      >
-        {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
-      </Tabs>
-      <ToastHost />
-    </BottomBarHeightContext>
+        );
+    }
+  }
+
+  return (
+    <InTabsContext value>
+      <BottomBarHeightContext value={formFactor === "phone" ? barHeight : 0}>
+        <Tabs
+          screenOptions={{ headerShown: false, sceneStyle: { paddingLeft: navigationWidth } }}
+          tabBar={renderNavigation}
+        >
+          {TABS.map(({ name }) => (
+            <Tabs.Screen key={name} name={name} />
+          ))}
+        </Tabs>
+        <ToastHost />
+      </BottomBarHeightContext>
+    </InTabsContext>
   );
 }
 

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-import { MiniPlayer } from "../../../features/audio/mini-player";
-import { TabShell } from "../../../features/shell/tab-shell";
-
-export default function TabsLayout(): ReactNode {
-  return <TabShell accessory={<MiniPlayer />} />;
-}
+export { TabShell as default } from "../../../features/shell/tab-shell";
