@@ -8,6 +8,7 @@ export { pressButton, waitForAudio } from "./audio";
 export { enterPin, openAccountSwitcher, submitSignIn } from "./accounts";
 export { delayRequests, failRequests, holdRequests, refuseRequests } from "./network-faults";
 export { saveScreenshot } from "./screenshots";
+export { expectFocus, findUnreachableControls, pressKeys, saveAccounts, selectControl } from "./television";
 export { getVideoSeconds, pauseVideo, scrubTo, waitForPlayback } from "./video";
 
 type OpenApp = (route?: string, options?: AppOptions) => Promise<Page>;

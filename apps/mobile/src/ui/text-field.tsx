@@ -1,5 +1,5 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { useState, type ReactNode, type Ref } from "react";
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { usePlatform, useRemote } from "../platform/context";
 import { useFocusTarget } from "./focus/use-focus-target";
@@ -13,14 +13,17 @@ interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** Focusing a field opens a television's keyboard, so the focus manager records it but never chooses it. */
-function RemoteTextInput({ onFocus, ...props }: InputProps): ReactNode {
+/** A focused field confirms its focus, so that content that loads while the viewer types doesn't take it. */
+function RemoteTextInput({ ref, onFocus, ...props }: InputProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const target = useFocusTarget(useRemote(), "none", () => {});
+  const input = useRef<TextInput>(null);
+  const target = useFocusTarget(useRemote(), "normal", () => input.current?.focus());
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
   return (
     <TextInput
       {...props}
+      ref={input}
       onFocus={(event) => {
         setIsFocused(true);
         target.recordFocus();

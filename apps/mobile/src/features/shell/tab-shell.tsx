@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { BottomBarHeightContext, InTabsContext, useLayout } from "../../ui/layout";
 import { ToastHost } from "../../ui/toast";
 import { MiniPlayer } from "../audio/mini-player";
+import { Rail } from "../television/rail";
 import { Sidebar } from "./sidebar";
 import { TabBar, TABS } from "./tab-bar";
 
@@ -18,7 +19,7 @@ export function TabShell(): ReactNode {
   function renderNavigation(props: BottomTabBarProps): ReactNode {
     switch (formFactor) {
       case "television":
-        return <Sidebar {...props} />;
+        return <Rail {...props} />;
       case "tablet":
         return <Sidebar {...props} />;
       case "phone":

@@ -1,12 +1,19 @@
 import type { Remote } from "../../platform/remote-types";
 
 /**
- * Which control a screen focuses when the viewer hasn't used any of its controls. `low` is for Back, Close
- * and the rail, which focus never returns to while another control exists; `none` is never chosen.
+ * Which control a screen focuses when the viewer hasn't used any of its controls. `low` (Back, Close) and
+ * `fallback` (the rail) are chosen only for want of a higher one, even after use; `none` is never chosen.
  */
-export type FocusPriority = "none" | "low" | "normal" | "high" | "preferred";
+export type FocusPriority = "none" | "fallback" | "low" | "normal" | "high" | "preferred";
 
-const PRIORITY_RANKS: Record<FocusPriority, number> = { none: 0, low: 1, normal: 2, high: 3, preferred: 4 };
+const PRIORITY_RANKS: Record<FocusPriority, number> = {
+  none: 0,
+  fallback: 1,
+  low: 2,
+  normal: 3,
+  high: 4,
+  preferred: 5,
+};
 
 export interface FocusTarget {
   priority: FocusPriority;
@@ -53,7 +60,6 @@ export class FocusManager {
   }
 
   recordFocus(target: FocusTarget): void {
-    if (!this.#targets.has(target)) return;
     this.#focusedTarget = target;
     if (!this.#isProvisional) target.lastUse = ++this.#useCount;
   }

@@ -25,7 +25,7 @@ export function useFocusTarget(
 
   return {
     isFocusable,
-    recordFocus: () => manager.recordFocus(target),
+    recordFocus: () => isFocusable && manager.recordFocus(target),
     confirmFocus: () => manager.confirmFocus(),
   };
 }
