@@ -130,7 +130,9 @@ export const TELEVISION_TOURS: Record<string, (tour: Tour) => Promise<void>> = {
     const { page, server, visit } = tour;
     await saveAccounts(page, [await server.signIn("jonah"), await server.signIn("ada")]);
     await visit("profiles", "Who’s here?");
-    await visitAndReturn(tour, /^Change server/, "connect", /kept at home/);
+    await selectControl(page, /^Change server/);
+    await visit("connect", /kept at home/);
+    await page.keyboard.press("Escape");
     await selectControl(page, "Add account");
     await page.getByLabel(/^Code \d/).waitFor();
     await expectFocus(page, "Use a password");
