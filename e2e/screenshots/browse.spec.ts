@@ -8,8 +8,8 @@ const DETAILS = [
   ["ebook", "A Year of Tides", "item"],
   ["audiobook", "A Year of Tides", "item"],
   ["comic", "Inspector Moth #3", "item"],
-  ["album", "After the Last Set", "(app)/(tabs)/(library)/album"],
-  ["artist", "Marlowe Finch", "(app)/(tabs)/(library)/artist"],
+  ["album", "After the Last Set", "album"],
+  ["artist", "Marlowe Finch", "artist"],
 ];
 const LIST_PATH = /\/api\/items$/;
 

@@ -28,7 +28,7 @@ export function getKindTabs(libraries: Library[]): { value: LibraryKind; label: 
 }
 
 export function openLibraryKind(kind: LibraryKind): void {
-  router.navigate({ pathname: "/(app)/(tabs)/(library)/library", params: { kind } });
+  router.navigate({ pathname: "/(app)/(tabs)/(browse)/library", params: { kind } });
 }
 
 /** Returns the function that opens `library` unfiltered, newest first. */

@@ -61,7 +61,7 @@ export function useDestinations({ state, navigation }: BottomTabBarProps): Desti
   const kindDestinations = getKindTabs(libraries).map(({ value: kind, label }) => ({
     label,
     icon: KIND_APPEARANCES[PRIMARY_ITEM_KINDS[kind]].icon,
-    tab: "(library)",
+    tab: "(browse)",
     screen: "library",
     kind,
   }));

@@ -15,7 +15,7 @@ import { spacing } from "../../ui/tokens";
 
 export const TABS = [
   { name: "(home)", label: "Home", icon: House },
-  { name: "(library)", label: "Library", icon: LibraryBig },
+  { name: "(browse)", label: "Library", icon: LibraryBig },
   { name: "(search)", label: "Search", icon: Search },
   { name: "(collections)", label: "Collections", icon: Layers },
   { name: "(more)", label: "More", icon: Ellipsis },
