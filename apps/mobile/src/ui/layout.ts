@@ -18,6 +18,8 @@ export interface Layout {
   height: number;
   /** Whether `width` has room for two columns side by side. Never true on a phone. */
   isWide: boolean;
+  /** Whether the layout is wide and wider than it is high, so that artwork stands beside controls. */
+  isWideLandscape: boolean;
   /** The width that the sidebar or the rail takes beside a tab's screens. */
   navigationWidth: number;
   gutter: number;
@@ -27,7 +29,7 @@ export interface Layout {
 }
 
 const TABLET_MINIMUM_SIDE = 600;
-const WIDE_MINIMUM_WIDTH = 860;
+const WIDE_MINIMUM_WIDTH = 780;
 const SIDEBAR_MINIMUM_WINDOW_WIDTH = 800;
 
 export const SIDEBAR_WIDTH = 232;
@@ -71,6 +73,7 @@ function calculateLayout(
   const navigationWidth = getNavigationWidth(formFactor, windowWidth);
   const width = isInTabs ? windowWidth - navigationWidth : windowWidth;
   const isWide = formFactor !== "phone" && width >= WIDE_MINIMUM_WIDTH;
+  const isWideLandscape = isWide && width > height;
 
   function getGrid(shape: CardShape): Grid {
     const gap = shape === "book" ? BOOK_GAP : defaultGap;
@@ -79,20 +82,24 @@ function calculateLayout(
     return { columnCount, gap, cardWidth: availableWidth / columnCount - gap };
   }
 
-  return { formFactor, width, height, isWide, navigationWidth, gutter, cardWidths, getGrid };
+  return { formFactor, width, height, isWide, isWideLandscape, navigationWidth, gutter, cardWidths, getGrid };
 }
 
 /** True for the screens of the tabs, which lie beside the sidebar or the rail. */
 export const InTabsContext = createContext(false);
 
+/** Replaces the gutter, for a row inside a column. */
+export const GutterContext = createContext<number | null>(null);
+
 export function useLayout(): Layout {
   const { width, height } = useSafeAreaFrame();
   const { isTelevision } = usePlatform();
   const isInTabs = use(InTabsContext);
-  return useMemo(
-    () => calculateLayout(width, height, isTelevision, isInTabs),
-    [width, height, isTelevision, isInTabs],
-  );
+  const gutter = use(GutterContext);
+  return useMemo(() => {
+    const layout = calculateLayout(width, height, isTelevision, isInTabs);
+    return { ...layout, gutter: gutter ?? layout.gutter };
+  }, [width, height, isTelevision, isInTabs, gutter]);
 }
 
 /** The height of the bars that float over the bottom of a screen, safe area included. */

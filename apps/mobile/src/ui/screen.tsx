@@ -71,9 +71,9 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, hasBackButton, trailing }: ScreenHeaderProps): ReactNode {
-  const { gutter } = useLayout();
+  const { formFactor, gutter } = useLayout();
   return (
-    <View style={{ paddingHorizontal: gutter }}>
+    <View style={[{ paddingHorizontal: gutter }, formFactor === "tablet" && styles.tabletHeader]}>
       {hasBackButton && (
         <View style={styles.backRow}>
           <BackButton />
@@ -122,6 +122,7 @@ export function FormScrollView(props: ScrollViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  tabletHeader: { paddingVertical: spacing.sm },
   backRow: { flexDirection: "row", marginLeft: -6, paddingTop: spacing.xs },
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 54 },
   content: { flexGrow: 1 },

@@ -64,7 +64,7 @@ export function Sheet({
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const canvasHeight = useLayout().height;
+  const { formFactor, height: canvasHeight } = useLayout();
   const maxHeight = (isTelevision ? canvasHeight : windowHeight) * MAXIMUM_HEIGHT_FRACTION;
   const panel = (
     <View
@@ -75,7 +75,7 @@ export function Sheet({
         hasOwnList && { height: maxHeight * 0.85 },
       ]}
     >
-      <View style={[styles.grabber, !isTelevision && { backgroundColor: colors.track }]} />
+      <View style={[styles.grabber, formFactor === "phone" && { backgroundColor: colors.track }]} />
       <View style={[styles.header, leading !== undefined && styles.tallHeader]}>
         {leading}
         <View style={styles.fill}>

@@ -12,5 +12,8 @@ export const durationsMs = {
 
 export const MINIMUM_TARGET_SIZE = 44;
 
+/** The space that a focused card on a television needs around it for its scale and its ring. */
+export const FOCUS_CLEARANCE = 16;
+
 /** The font scale limit for text inside a bar or an artwork frame, which can't grow. */
 export const COMPACT_FONT_SCALE = 1.3;

@@ -3,6 +3,7 @@ import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } f
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BarBackground } from "./bar-background";
+import { useLayout } from "./layout";
 import { ThemeProvider, useTheme } from "./theme";
 import { durationsMs, spacing } from "./tokens";
 
@@ -20,6 +21,7 @@ interface TopBarProps {
   isOpaque: boolean;
   /** Keeps the controls light while the bar is transparent. */
   isOverArtwork: boolean;
+  /** On a phone. A larger layout uses its gutter. */
   paddingHorizontal: number;
   children: ReactNode;
 }
@@ -28,6 +30,7 @@ interface TopBarProps {
 export function TopBar({ isOpaque, isOverArtwork, paddingHorizontal, children }: TopBarProps): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { formFactor, gutter } = useLayout();
   const backgroundStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isOpaque ? 1 : 0, { duration: durationsMs.focus }),
   }));
@@ -43,7 +46,7 @@ export function TopBar({ isOpaque, isOverArtwork, paddingHorizontal, children }:
       >
         <BarBackground />
       </Animated.View>
-      <View style={[styles.row, { paddingHorizontal }]}>
+      <View style={[styles.row, { paddingHorizontal: formFactor === "phone" ? paddingHorizontal : gutter }]}>
         <ThemeProvider name={isOverArtwork && !isOpaque ? "artwork" : "inherit"}>{children}</ThemeProvider>
       </View>
     </View>

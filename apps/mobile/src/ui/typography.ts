@@ -31,6 +31,7 @@ export function createSerifStyle(fontSize: number, lineHeight: number): TextStyl
 }
 
 export const textVariants = {
+  hero: createSerifStyle(60, 66),
   displayLarge: createSerifStyle(48, 52),
   display: createSerifStyle(42, 46),
   title: createSerifStyle(32, 36),

@@ -1,14 +1,12 @@
 import { useAtomValue } from "jotai";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useItem } from "../../api/items";
-import { usePlatform } from "../../platform/context";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
-import { radii, spacing } from "../../ui/tokens";
-import { Artwork, BookCover, hasJacket, type ArtworkItem } from "../cards/artwork";
+import { spacing } from "../../ui/tokens";
 import { useItemNavigation } from "../cards/item-navigation";
 import { joinFacts } from "../cards/item-text";
 import { AdoptionNotice } from "../progress/adoption-notice";
@@ -16,28 +14,11 @@ import { AudioScrubber, StreamBadge } from "./audio-scrubber";
 import { bookAtom, chapterAtom, nowPlayingAtom, type NowPlaying, type OpenBook } from "./audio-state";
 import { TransportControls } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
+import { PlayerArtwork } from "./player-artwork";
 import { PlayerFrame } from "./player-frame";
 import { PlayerOptions } from "./player-options";
 
 const MAXIMUM_COLUMN_WIDTH = 520;
-
-/** As large as the space that the controls leave. */
-function PlayerArtwork({ item }: { item: ArtworkItem }): ReactNode {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const side = Math.floor(Math.min(width, height));
-  const cover = hasJacket(item) ? (
-    <BookCover item={item} width={Math.floor(Math.min(width, height / 1.5))} />
-  ) : (
-    <View style={styles.sleeve}>
-      <Artwork item={item} width={side} height={side} radius={radii.still} />
-    </View>
-  );
-  return (
-    <View style={styles.artworkArea} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <View style={styles.artwork}>{side > 0 && cover}</View>
-    </View>
-  );
-}
 
 function MoreButton({ itemId }: { itemId: string }): ReactNode {
   const item = useItem(itemId).data;
@@ -79,8 +60,8 @@ interface AudioPlayerScreenProps {
 export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps): ReactNode {
   const nowPlaying = useAtomValue(nowPlayingAtom);
   const book = useAtomValue(bookAtom);
-  const { isTelevision } = usePlatform();
-  const isShort = useLayout().height < 700;
+  const { formFactor, height, isWideLandscape } = useLayout();
+  const isShort = height < 700;
   const paddingBottom = useBottomInset() + (isShort ? spacing.md : spacing.xl);
   if (!nowPlaying) {
     return (
@@ -118,7 +99,7 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
       title={title}
       action={<MoreButton itemId={nowPlaying.itemId} />}
     >
-      {isTelevision ? (
+      {isWideLandscape ? (
         <View style={[styles.sideBySide, { paddingBottom }]}>
           <PlayerArtwork item={nowPlaying.source} />
           <View style={styles.controlsColumn}>{controls}</View>
@@ -126,7 +107,7 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
       ) : (
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.column, { paddingBottom, gap: isShort ? spacing.sm : spacing.xl }]}
+          contentContainerStyle={[styles.column, formFactor === "tablet" && styles.tabletColumn, { paddingBottom, gap: isShort ? spacing.sm : spacing.xl }]}
         >
           <PlayerArtwork item={nowPlaying.source} />
           {controls}
@@ -145,11 +126,9 @@ const styles = StyleSheet.create({
     maxWidth: MAXIMUM_COLUMN_WIDTH,
     paddingHorizontal: spacing.xxl,
   },
+  tabletColumn: { maxWidth: 640, marginBottom: spacing.huge },
   sideBySide: { flex: 1, flexDirection: "row", gap: 56, paddingHorizontal: 72 },
   controlsColumn: { width: 420, justifyContent: "center", gap: spacing.xl },
-  artworkArea: { flex: 1, minHeight: 120, marginTop: spacing.md, marginBottom: spacing.xs },
-  artwork: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
-  sleeve: { borderRadius: radii.still, boxShadow: "0 18px 44px rgba(0,0,0,0.45)" },
   byline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   notice: { position: "absolute", top: spacing.sm },
 });

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import { usePlatform } from "../../platform/context";
 import { Button, IconButton } from "../../ui/button";
-import { useBottomInset } from "../../ui/layout";
+import { useBottomInset, useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
@@ -13,6 +13,7 @@ import { formatCount, formatDuration, joinFacts, KIND_NOUNS } from "../cards/ite
 import { bookAtom, currentEntryAtom, isPlayingAtom, queueAtom } from "./audio-state";
 import { PlayButton, RepeatButton, ShuffleButton } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
+import { PlayerArtwork } from "./player-artwork";
 import { PlayerFrame } from "./player-frame";
 import { PlayingMark } from "./playing-mark";
 import type { QueueEntry } from "./queue";
@@ -128,10 +129,12 @@ function UpcomingEntries(): ReactNode {
 export function QueueScreen(): ReactNode {
   const engine = useAudioEngine();
   const entry = useAtomValue(currentEntryAtom);
+  const { gutter, isWideLandscape } = useLayout();
+  const paddingBottom = useBottomInset() + spacing.sm;
   return (
     <PlayerFrame
       artworkColor={entry?.album.tint}
-      tintExtent={0.32}
+      tintExtent={isWideLandscape ? 1 : 0.32}
       closeLabel="Close queue"
       title={
         <Text role="heading" variant="button">
@@ -150,10 +153,13 @@ export function QueueScreen(): ReactNode {
       }
     >
       {entry ? (
-        <View style={styles.column}>
-          <CurrentEntryCard entry={entry} />
-          <UpcomingEntries />
-        </View>
+        <View style={isWideLandscape ? [styles.panes, { paddingHorizontal: gutter, paddingBottom }] : styles.column}>
+<View style={isWideLandscape && styles.currentPane}>
+{isWideLandscape && <PlayerArtwork item={entry.album} />}
+<CurrentEntryCard entry={entry} />
+</View>
+<View style={[styles.fill, isWideLandscape && styles.upcomingPane]}><UpcomingEntries /></View>
+</View>
       ) : (
         <NothingPlaying title="Your queue is empty" />
       )}
@@ -164,6 +170,9 @@ export function QueueScreen(): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: 640 },
+  panes: { flex: 1, flexDirection: "row", gap: spacing.xxl, paddingTop: spacing.sm },
+  currentPane: { width: "42%", gap: spacing.sm },
+  upcomingPane: { overflow: "hidden", borderRadius: radii.sheet, backgroundColor: themes.dark.colors.background },
   card: {
     flexDirection: "row",
     alignItems: "center",

@@ -12,6 +12,7 @@ import { applyAlpha, calculateBackdropTint, calculateTint } from "../../ui/tint"
 import { durationsMs, radii, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { ASPECT_RATIOS } from "./kinds";
+import { HERO_TEXT_WIDTH, SideBackdrop } from "./side-backdrop";
 
 const TEXT_SCRIM_ALPHA = 0.72;
 const SCRIM_RAMP_HEIGHT = 130;
@@ -30,7 +31,26 @@ interface BackdropHeroProps {
 }
 
 /** Artwork that fades into its tint behind `children`. It stays dark in both themes. */
-export function BackdropHero({
+export function BackdropHero(props: BackdropHeroProps): ReactNode {
+  return useLayout().isWide ? <WideHero {...props} /> : <StackedHero {...props} />;
+}
+
+/** The text stands to the left of the artwork's subject. */
+function WideHero({ item, image, height, children }: BackdropHeroProps): ReactNode {
+  const { width, gutter } = useLayout();
+  const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + spacing.sm;
+  return (
+    <ThemeProvider name="artwork">
+      <View style={[styles.hero, { width, minHeight: height, paddingTop }]}>
+        <SideBackdrop item={item} image={image} />
+        <View style={[styles.wideContent, { marginLeft: gutter }]}>{children}</View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+/** The text lies over the artwork's lower part. */
+function StackedHero({
   item,
   image,
   height,
@@ -111,6 +131,7 @@ export function HeroFrame({ item, children }: { item: Item; children: ReactNode 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: "flex-end" },
   content: { paddingBottom: spacing.md },
+  wideContent: { width: HERO_TEXT_WIDTH, paddingBottom: spacing.xl },
   layer: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
   ramp: { top: spacing.xl - SCRIM_RAMP_HEIGHT, height: SCRIM_RAMP_HEIGHT },
   scrim: { top: spacing.xl, bottom: 0 },

@@ -34,6 +34,7 @@ export function CardGrid<Entry>({
     <PagedList
       {...props}
       query={{ ...query, data: rows }}
+      entriesPerRow={columnCount}
       skeleton={<GridSkeleton shape={shape} />}
       keyExtractor={(row) => row.map(getKey).join()}
       renderItem={({ item: row }) => (

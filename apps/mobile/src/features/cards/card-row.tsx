@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { useLayout, type CardShape } from "../../ui/layout";
 import { SectionHeader } from "../../ui/section-header";
 import { Shelf } from "../../ui/shelf";
-import { spacing } from "../../ui/tokens";
+import { FOCUS_CLEARANCE, spacing } from "../../ui/tokens";
 import { ASPECT_RATIOS } from "./kinds";
 
 /** The shelf behind a row of books whose covers are `cardWidth` wide. */
@@ -27,13 +27,15 @@ export function CardRow<Entry extends { id: string }>({
   renderCard,
   onSeeAll,
 }: CardRowProps<Entry>): ReactNode {
-  const { width, gutter, cardWidths } = useLayout();
+  const { formFactor, width, gutter, cardWidths } = useLayout();
   if (entries.length === 0) return null;
   const cardWidth = cardWidths[shape];
+  const clearance = formFactor === "television" ? FOCUS_CLEARANCE : 0;
+  const gap = formFactor === "phone" ? spacing.md : spacing.lg;
   return (
     <View role="group" aria-label={title} style={styles.section}>
       <SectionHeader title={title} onPress={onSeeAll} />
-      <View>
+      <View style={{ marginTop: clearance / 4 }}>
         {shape === "book" && <BookShelf cardWidth={cardWidth} />}
         <FlatList
           horizontal
@@ -43,7 +45,8 @@ export function CardRow<Entry extends { id: string }>({
           windowSize={3}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingHorizontal: gutter, gap: shape === "book" ? 18 : spacing.md }}
+          style={{ marginVertical: -clearance }}
+contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: clearance, gap: shape === "book" ? 18 : gap }}
         />
       </View>
     </View>

@@ -1,8 +1,11 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { FocusRing, Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
+
+/** Called when the card inside gains focus. */
+export const CardFocusContext = createContext<(() => void) | undefined>(undefined);
 
 interface CardProps {
   onPress: () => void;
@@ -38,6 +41,7 @@ export function Card({
   onPress,
   onLongPress,
 }: CardProps): ReactNode {
+  const onFocus = use(CardFocusContext);
   const align = isCentered ? "center" : undefined;
   return (
     <Pressable
@@ -46,6 +50,7 @@ export function Card({
       label={[title, subtitle, status].filter(Boolean).join(", ")}
       focusEffect="scale"
       focusPriority="high"
+      onFocus={onFocus}
       onPress={onPress}
       onLongPress={onLongPress}
       accessibilityActions={onLongPress ? [{ name: "longpress", label: "More actions" }] : undefined}

@@ -1,14 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../api/errors";
 import type { PagedQuery, Query } from "../../api/query";
 import { Button } from "../../ui/button";
-import { useBottomInset } from "../../ui/layout";
+import { ColumnCell } from "../../ui/columns";
+import { useBottomInset, useLayout } from "../../ui/layout";
 import { usePullToRefresh } from "../../ui/pull-to-refresh";
+import { createUniformRowMapping, useScrollAnchor } from "../../ui/scroll-anchor";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { spacing } from "../../ui/tokens";
+import { FOCUS_CLEARANCE, spacing } from "../../ui/tokens";
 import { QueryError } from "../shell/query-error";
 
 export type ListQuery<Entry> = Query<Entry[]> & Partial<PagedQuery<Entry>>;
@@ -19,7 +21,11 @@ export interface PagedListProps<Entry> extends Omit<FlashListProps<Entry>, "data
   subject: string;
   skeleton: ReactNode;
   emptyState: ReactNode;
-  ref?: Ref<FlashListRef<Entry>>;
+  /** Sets the rows in two columns when the layout is wide. */
+  hasColumns?: boolean;
+  /** How many cards one entry of `query` holds, where that changes with the width. */
+  entriesPerRow?: number;
+  ref?: Ref<FlashListRef<Entry> | null>;
 }
 
 /** A virtualized list of a query's entries, with its loading, empty and error states and pull to refresh. */
@@ -28,10 +34,19 @@ export function PagedList<Entry>({
   subject,
   skeleton,
   emptyState,
+  hasColumns,
+  entriesPerRow = 1,
+  ref,
+  renderItem,
   ...props
 }: PagedListProps<Entry>): ReactNode {
   const paddingBottom = useBottomInset() + spacing.lg;
   const refreshControl = usePullToRefresh(query.refresh);
+  const { formFactor, isWide } = useLayout();
+  const paddingTop = formFactor === "television" && !props.ListHeaderComponent ? FOCUS_CLEARANCE : 0;
+  const list = useRef<FlashListRef<Entry>>(null);
+  useImperativeHandle<FlashListRef<Entry> | null, FlashListRef<Entry> | null>(ref, () => list.current, []);
+  const recordAnchor = useScrollAnchor(list, createUniformRowMapping(entriesPerRow));
 
   function renderPlaceholder(): ReactNode {
     if (!query.data && !query.error) return skeleton;
@@ -48,7 +63,12 @@ export function PagedList<Entry>({
 
   return (
     <FlashList
+      ref={list}
       data={query.data}
+      numColumns={hasColumns && isWide ? 2 : 1}
+      renderItem={
+        hasColumns ? (info) => <ColumnCell index={info.index}>{renderItem?.(info)}</ColumnCell> : renderItem
+      }
       onEndReached={query.loadMore}
       onEndReachedThreshold={2}
       // Anchoring would keep the old first row in view after a new sort or a refresh.
@@ -56,10 +76,14 @@ export function PagedList<Entry>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={{ paddingBottom }}
+      contentContainerStyle={{ paddingTop, paddingBottom }}
       ListEmptyComponent={<View>{renderPlaceholder()}</View>}
       ListFooterComponent={query.hasMore ? <NextPageStatus query={query} /> : null}
       {...props}
+      onScroll={(event) => {
+ recordAnchor(event);
+ props.onScroll?.(event);
+ }}
     />
   );
 }

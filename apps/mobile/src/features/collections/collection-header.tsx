@@ -11,7 +11,9 @@ import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
+import { CoverHeader } from "../cards/cover-header";
 import { CoverStack } from "../cards/cover-stack-card";
+import { HeroText } from "../cards/hero-text";
 import { formatItemCount } from "./collection-card";
 import { openCollectionSheet } from "./collection-navigation";
 
@@ -19,23 +21,14 @@ const COVER_WIDTH = 232;
 
 export function CollectionHeader({ collection }: { collection: Collection }): ReactNode {
   const theme = useTheme();
-  const { gutter } = useLayout();
+  const { formFactor, gutter } = useLayout();
+  const isPhone = formFactor === "phone";
   const paddingTop = useSafeAreaInsets().top + spacing.huge;
-  return (
-    <LinearGradient
-      colors={[calculateTint(collection.coverItems[0]?.tint, theme), theme.colors.background]}
-      style={[styles.header, { paddingTop, paddingHorizontal: gutter }]}
-    >
-      <View style={[styles.cover, { boxShadow: `0 12px 32px ${theme.colors.shadow}` }]}>
+  const cover = (      <View style={[styles.cover, isPhone && styles.stackedCover, { boxShadow: `0 12px 32px ${theme.colors.shadow}` }]}>
         <CoverStack items={collection.coverItems} width={COVER_WIDTH} />
       </View>
-      <Text role="heading" variant="title" align="center">
-        {collection.name}
-      </Text>
-      <Text variant="footnote" color="textSecondary">
-        {formatItemCount(collection)}
-      </Text>
-      <View style={styles.actions}>
+);
+ const actions = (      <View style={[styles.actions, isPhone && styles.centered]}>
         <Button
           label="Rename"
           icon={Pencil}
@@ -51,17 +44,40 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
           onPress={() => openCollectionSheet("delete-collection", collection)}
         />
       </View>
+);
+  if (!isPhone) {
+    return (
+      <CoverHeader artworkColor={collection.coverItems[0]?.tint} cover={cover}>
+        <HeroText overline="Collection" title={collection.name} titleLineCount={3} facts={formatItemCount(collection)} />
+        {actions}
+      </CoverHeader>
+    );
+  }
+  return (
+    <LinearGradient
+      colors={[calculateTint(collection.coverItems[0]?.tint, theme), theme.colors.background]}
+      style={[styles.header, { paddingTop, paddingHorizontal: gutter }]}
+    >
+{cover}
+      <Text role="heading" variant="title" align="center">
+        {collection.name}
+      </Text>
+      <Text variant="footnote" color="textSecondary">
+        {formatItemCount(collection)}
+      </Text>
+{actions}
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   header: { alignItems: "center", paddingBottom: spacing.md },
-  cover: { marginBottom: spacing.lg, borderRadius: radii.input },
+  cover: { borderRadius: radii.input },
+  stackedCover: { marginBottom: spacing.lg },
+  centered: { justifyContent: "center" },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "center",
     gap: 10,
     marginTop: spacing.md,
   },

@@ -24,6 +24,24 @@ import { useCollectionItems, useCollections, useEditCollection } from "./use-col
 const TITLE_OFFSET = 200;
 const SKELETON = <RowsSkeleton width={52} height={78} />;
 
+function CollectionRow({ item, onRemove }: { item: Item; onRemove: () => void }): ReactNode {
+  const { gutter } = useLayout();
+  return (
+          <View style={[styles.row, { paddingRight: gutter - spacing.md }]}>
+            <View style={styles.item}>
+              <ItemRow item={item} hasChevron={false} />
+            </View>
+            <IconButton
+              label={`Remove ${item.title}`}
+              icon={CircleMinus}
+              variant="plain"
+              color="textSecondary"
+              onPress={onRemove}
+            />
+          </View>
+  );
+}
+
 interface CollectionDetailProps {
   collection: Collection;
   refreshCollections: () => Promise<unknown>;
@@ -33,7 +51,6 @@ function CollectionDetail({ collection, refreshCollections }: CollectionDetailPr
   const items = useCollectionItems(collection);
   const editCollection = useEditCollection();
   const showToast = useToast();
-  const { gutter } = useLayout();
   const [isScrolled, onScroll] = useScrollThreshold(TITLE_OFFSET);
 
   function removeItem(item: Item): void {
@@ -67,26 +84,14 @@ function CollectionDetail({ collection, refreshCollections }: CollectionDetailPr
       </TopBar>
       <PagedList
         query={{ ...items, refresh: () => Promise.all([refreshCollections(), items.refresh()]) }}
+        hasColumns
         subject="this collection"
         skeleton={SKELETON}
         onScroll={onScroll}
         scrollEventThrottle={32}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={<CollectionHeader collection={collection} />}
-        renderItem={({ item }) => (
-          <View style={[styles.row, { paddingRight: gutter - spacing.md }]}>
-            <View style={styles.item}>
-              <ItemRow item={item} hasChevron={false} />
-            </View>
-            <IconButton
-              label={`Remove ${item.title}`}
-              icon={CircleMinus}
-              variant="plain"
-              color="textSecondary"
-              onPress={() => removeItem(item)}
-            />
-          </View>
-        )}
+        renderItem={({ item }) => <CollectionRow item={item} onRemove={() => removeItem(item)} />}
         emptyState={
           collection.itemIds.length === 0 && (
             <Text color="textSecondary" align="center" style={styles.emptyMessage}>

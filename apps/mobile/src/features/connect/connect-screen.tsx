@@ -2,6 +2,7 @@ import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
+import { useLayout } from "../../ui/layout";
 import { Logo } from "../../ui/logo";
 import { FormScrollView, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
@@ -9,14 +10,16 @@ import { ThemeProvider } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 import { ConnectForm } from "./connect-form";
 import { PosterWall } from "./poster-wall";
+import { WelcomeFrame } from "./welcome-frame";
 
 export function ConnectScreen(): ReactNode {
+  const { formFactor, isWideLandscape } = useLayout();
   return (
     <ThemeProvider name="dark">
       <Screen isFullBleed>
-        <FormScrollView bounces={false}>
-          <PosterWall />
-          <View style={styles.column}>
+        <WelcomeFrame><FormScrollView bounces={false} contentContainerStyle={isWideLandscape && styles.centered}>
+          {!isWideLandscape && <PosterWall />}
+          <View style={[styles.column, formFactor === "tablet" && !isWideLandscape && styles.raised]}>
             <Logo />
             <Text role="heading" variant="display" style={styles.headline}>
               {"Everything you love,\nkept at home."}
@@ -29,7 +32,7 @@ export function ConnectScreen(): ReactNode {
               </Text>
             </View>
           </View>
-        </FormScrollView>
+        </FormScrollView></WelcomeFrame>
       </Screen>
     </ThemeProvider>
   );
@@ -37,6 +40,8 @@ export function ConnectScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   column: { alignSelf: "center", width: "100%", maxWidth: 440, paddingHorizontal: spacing.xs },
+  centered: { justifyContent: "center", paddingTop: spacing.xxxl },
+  raised: { marginBottom: 120 },
   headline: { marginTop: spacing.md, marginBottom: spacing.lg },
   privacyNote: {
     flexDirection: "row",

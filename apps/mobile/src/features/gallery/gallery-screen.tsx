@@ -1,9 +1,9 @@
 import type { Item } from "@mantel/contract/items";
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Images from "lucide-react-native/icons/images";
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useItemPages } from "../../api/items";
@@ -12,11 +12,12 @@ import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout, type FormFactor } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { BackButton, Screen, ScreenHeader } from "../../ui/screen";
+import { useScrollAnchor } from "../../ui/scroll-anchor";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { EmptyState } from "../../ui/state-view";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { spacing } from "../../ui/tokens";
+import { MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT, TopBar, useScrollThreshold } from "../../ui/top-bar";
 import { CardRow } from "../cards/card-row";
 import { ItemCard } from "../cards/item-card";
@@ -24,11 +25,17 @@ import { useItemNavigation } from "../cards/item-navigation";
 import { formatCount, joinFacts, KIND_NOUNS } from "../cards/item-text";
 import type { DetailProps } from "../item-detail/detail-loader";
 import { QueryError } from "../shell/query-error";
-import { justifyRows, type JustifiedRow } from "./justified-rows";
+import { createRowMapping, justifyRows, type JustifiedRow } from "./justified-rows";
 import { PhotoImage, type Photo } from "./photo-image";
 
-const GAP = 2;
+const GAPS: Record<FormFactor, number> = { phone: 2, tablet: 4, television: 10 };
 const ROW_HEIGHTS: Record<FormFactor, number> = { phone: 160, tablet: 200, television: 140 };
+
+/** Photos run to the edges of a phone, and keep the gutters elsewhere. */
+function usePhotoSpacing(): { gap: number; margin: number } {
+  const { formFactor, gutter } = useLayout();
+  return { gap: GAPS[formFactor], margin: formFactor === "phone" ? 0 : gutter };
+}
 
 function PhotoRow({
   row,
@@ -40,8 +47,9 @@ function PhotoRow({
   urlTemplate: string;
 }): ReactNode {
   const { colors } = useTheme();
+  const { gap, margin } = usePhotoSpacing();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { gap, paddingBottom: gap, paddingHorizontal: margin }]}>
       {row.tiles.map(({ photo, width }, columnIndex) => (
         // Keyed by column, so that a recycled row reuses its views.
         <Pressable
@@ -79,11 +87,15 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
   const [isScrolled, handleScroll] = useScrollThreshold(TOP_BAR_HEIGHT);
   const { data: photoList, error, refresh } = usePhotoList(item.id, item.childCount);
   const galleries = useNestedGalleries(item.id);
+  const isPhone = formFactor === "phone";
+  const { gap, margin } = usePhotoSpacing();
   const targetHeight = ROW_HEIGHTS[formFactor];
   const rows = useMemo(
-    () => justifyRows(photoList?.photos ?? [], { width, targetHeight, gap: GAP }),
-    [photoList, width, targetHeight],
+    () => justifyRows(photoList?.photos ?? [], { width: width - 2 * margin, targetHeight, gap }),
+    [photoList, width, margin, targetHeight, gap],
   );
+  const list = useRef<FlashListRef<JustifiedRow<Photo>>>(null);
+  const recordAnchor = useScrollAnchor(list, createRowMapping(rows));
   const photoCount = photoList?.photos.length ?? item.childCount;
   const subtitle = joinFacts(
     item.year,
@@ -104,7 +116,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
     }
     return (
       !photoList && (
-        <SkeletonGroup style={styles.skeleton}>
+        <SkeletonGroup style={{ gap, paddingHorizontal: margin }}>
           {[0, 1, 2].map((index) => (
             <Skeleton key={index} height={targetHeight} radius={0} />
           ))}
@@ -126,15 +138,19 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
       </TopBar>
       <FlashList
         data={rows}
-        onScroll={handleScroll}
+ref={list}
+ onScroll={(event) => {
+ handleScroll(event);
+ recordAnchor(event);
+ }}
         renderItem={({ item: row }) => (
           <PhotoRow row={row} galleryId={item.id} urlTemplate={photoList?.urlTemplate ?? ""} />
         )}
         contentContainerStyle={{ paddingBottom: useBottomInset() }}
         ListEmptyComponent={<>{renderEmptyState()}</>}
         ListHeaderComponent={
-          <View style={[styles.header, { paddingTop: top + TOP_BAR_HEIGHT - spacing.sm }]}>
-            <ScreenHeader title={item.title} subtitle={subtitle} />
+          <View style={[styles.header, { paddingTop: isPhone ? top + TOP_BAR_HEIGHT - spacing.sm : top - spacing.xs }]}>
+            <View style={!isPhone && styles.besideBack}><ScreenHeader title={item.title} subtitle={subtitle} /></View>
             <CardRow
               title="Galleries"
               entries={galleries ?? []}
@@ -151,6 +167,6 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.lg },
   barTitle: { flexShrink: 1 },
-  row: { flexDirection: "row", gap: GAP, paddingBottom: GAP },
-  skeleton: { gap: GAP },
+  row: { flexDirection: "row" },
+  besideBack: { marginLeft: MINIMUM_TARGET_SIZE + spacing.lg, marginRight: MINIMUM_TARGET_SIZE },
 });

@@ -1,3 +1,5 @@
+import type { RowMapping } from "../../ui/scroll-anchor";
+
 /** A tile is cropped to this range, so that a panorama or a long strip doesn't become a sliver. */
 const MINIMUM_ASPECT_RATIO = 0.5;
 const MAXIMUM_ASPECT_RATIO = 3;
@@ -33,4 +35,14 @@ export function justifyRows<Photo extends { aspectRatio: number }>(
     const height = isUnderfilled ? targetHeight : fullHeight;
     return { height, tiles: group.map((photo) => ({ photo, width: height * getRatio(photo) })) };
   });
+}
+
+export function createRowMapping(rows: JustifiedRow<unknown>[]): RowMapping {
+  return {
+    getEntryIndex: (rowIndex) => rows.slice(0, rowIndex).reduce((sum, { tiles }) => sum + tiles.length, 0),
+    getRowIndex(entryIndex) {
+      let entryCount = 0;
+      return rows.findIndex(({ tiles }) => (entryCount += tiles.length) > entryIndex);
+    },
+  };
 }

@@ -12,18 +12,20 @@ import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
 import { ItemArtwork } from "../cards/item-card";
 import { useItemNavigation } from "../cards/item-navigation";
 import { formatFacts } from "../cards/item-text";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../cards/kinds";
+import { ASPECT_RATIOS, KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../cards/kinds";
 import { getStartButton, useStartItem } from "../cards/start-item";
 import { AddToCollectionButton } from "../collections/add-to-collection-button";
+import { ItemSpotlight } from "./item-spotlight";
 
 /** Below the safe area. */
 export const HERO_HEIGHT = 384;
 const KIND_TABS_HEIGHT = 36;
 const COVER_HEIGHT = 150;
+const PORTRAIT_TABLET_HERO_HEIGHT = 480;
 
 /** Pages through `items` by swiping; it never advances by itself. */
 export function HomeHero({ items }: { items: Item[] }): ReactNode {
-  const { width, gutter } = useLayout();
+  const { formFactor, width, gutter } = useLayout();
   const [scrolledIndex, setScrolledIndex] = useState(0);
   const activeIndex = Math.min(scrolledIndex, items.length - 1);
   const activeItem = items[activeIndex];
@@ -32,11 +34,14 @@ export function HomeHero({ items }: { items: Item[] }): ReactNode {
     <HeroFrame item={activeItem}>
       <View role="group" aria-label="Featured">
         <FlatList
+          // A new width remounts the pager on its current page.
+          key={width}
+          initialScrollIndex={activeIndex}
           horizontal
           pagingEnabled
           bounces={false}
           data={items}
-          renderItem={({ item }) => <HeroPage item={item} />}
+          renderItem={({ item }) => formFactor === "phone" ? <HeroPage item={item} /> : <TabletHeroPage item={item} />}
           getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
           initialNumToRender={1}
           windowSize={3}
@@ -96,9 +101,44 @@ function HeroPage({ item }: { item: Item }): ReactNode {
   );
 }
 
+function TabletHeroPage({ item }: { item: Item }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const startItem = useStartItem();
+  const { openItem } = useItemNavigation();
+  const startButton = getStartButton(item);
+  const kindLabel = LIBRARY_KIND_LABELS[KIND_APPEARANCES[item.kind].libraryKind];
+  return (
+    <BackdropHero
+      item={item}
+      image={item.backdropUrl ? "backdrop" : "artwork"}
+      height={isWide ? HERO_HEIGHT : top + PORTRAIT_TABLET_HERO_HEIGHT}
+    >
+      <ItemSpotlight item={item} overline={`New in ${kindLabel}`} titleLineCount={2} />
+      <View style={[styles.actions, styles.tabletActions]}>
+        <Button
+          {...startButton}
+          accessibilityLabel={`${startButton.label} ${item.title}`}
+          onPress={() => startItem(item)}
+          style={styles.start}
+        />
+        <Button
+          label="Details"
+          accessibilityLabel={`Details of ${item.title}`}
+          icon={Info}
+          variant="secondary"
+          onPress={() => openItem(item)}
+        />
+        <AddToCollectionButton item={item} label={`Add ${item.title} to a collection`} size={50} />
+      </View>
+    </BackdropHero>
+  );
+}
+
 const styles = StyleSheet.create({
   cover: { alignItems: "center", paddingVertical: spacing.md },
   actions: { flexDirection: "row", gap: 10, marginTop: spacing.md, marginBottom: 2 },
+  tabletActions: { marginTop: spacing.lg },
   start: { paddingHorizontal: spacing.xxl },
   dots: { position: "absolute", bottom: 33, flexDirection: "row", gap: 5, pointerEvents: "none" },
   dot: { width: 5, height: 5, borderRadius: radii.round, backgroundColor: "rgba(255,255,255,0.36)" },

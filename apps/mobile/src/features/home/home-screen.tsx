@@ -32,6 +32,7 @@ import { QueryError } from "../shell/query-error";
 import { selectFeaturedItems } from "./featured-items";
 import { HomeHero } from "./home-hero";
 import { HomeSkeleton } from "./home-skeleton";
+import { TelevisionHome } from "./television-home";
 
 type LibrarySection = Home["recentlyAdded"][number];
 
@@ -41,8 +42,9 @@ const renderContinueCard = (item: Item, width: number): ReactElement => (
 
 export function HomeScreen(): ReactNode {
   const { data: home, error, refresh } = useHome();
-  const { gutter } = useLayout();
-  const barBottom = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const { formFactor, gutter } = useLayout();
+  const isPhone = formFactor === "phone";
+  const barBottom = useSafeAreaInsets().top + (isPhone ? TOP_BAR_HEIGHT : 0);
   const paddingBottom = useBottomInset() + spacing.lg;
   const refreshControl = usePullToRefresh(refresh, barBottom);
   const [isScrolled, onScroll] = useScrollThreshold(spacing.sm);
@@ -68,12 +70,15 @@ export function HomeScreen(): ReactNode {
     );
   }
 
+  if (formFactor === "television" && home && sections.length > 0) {
+    return <TelevisionHome home={home} continueItems={continueItems} />;
+  }
   return (
-    <Screen isFullBleed hasDarkTop={hasHero && !isScrolled}>
-      <TopBar isOpaque={isScrolled} isOverArtwork={hasHero} paddingHorizontal={gutter}>
+    <Screen isFullBleed hasDarkTop={isPhone && hasHero && !isScrolled}>
+      {isPhone && (<TopBar isOpaque={isScrolled} isOverArtwork={hasHero} paddingHorizontal={gutter}>
         <Logo />
         <AccountButton />
-      </TopBar>
+      </TopBar>)}
       <FlatList
         ref={list}
         data={sections}
@@ -89,7 +94,7 @@ export function HomeScreen(): ReactNode {
           home && sections.length > 0 ? (
             <>
               <HomeHero items={featuredItems} />
-              <View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.sm }]}>
+              {isPhone && (<View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.sm }]}>
                 <ThemeProvider name={hasHero ? "artwork" : "inherit"}>
                   <TextTabs
                     label="Media kinds"
@@ -101,7 +106,7 @@ export function HomeScreen(): ReactNode {
                     onChange={(kind) => kind !== "all" && openLibraryKind(kind)}
                   />
                 </ThemeProvider>
-              </View>
+              </View>)}
               <CardRow
                 title="Continue"
                 entries={continueItems}

@@ -10,7 +10,7 @@ import { MusicActions } from "./detail-actions";
 import { DetailBody, DetailFrame } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import { DetailLoader, type DetailProps } from "./detail-loader";
-import { Overview } from "./overview";
+import { PhoneOverview } from "./overview";
 
 export function ArtistScreen({ artistId }: { artistId: string }): ReactNode {
   return <DetailLoader itemId={artistId} component={ArtistDetail} />;
@@ -32,7 +32,7 @@ function ArtistDetail({ item: artist }: DetailProps): ReactNode {
                 <MusicActions item={artist} />
               </DetailHero>
               <DetailBody>
-                <Overview text={artist.overview} />
+                <PhoneOverview text={artist.overview} />
               </DetailBody>
               <SectionHeader title="Albums" />
             </>

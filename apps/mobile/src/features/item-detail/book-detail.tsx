@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { SectionHeader } from "../../ui/section-header";
 import { spacing } from "../../ui/tokens";
@@ -16,22 +17,15 @@ import { DetailBody, DetailFrame, ScrollingDetail } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import type { DetailProps } from "./detail-loader";
 import { NumberedRow } from "./numbered-row";
-import { Overview } from "./overview";
+import { PhoneOverview } from "./overview";
 
 function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
   const { author, seriesTitle, narrator } = item;
+  const isPhone = useLayout().formFactor === "phone";
   const kind = KIND_APPEARANCES[item.kind].libraryKind;
   const openGroup = (by: string, name: string): void =>
     router.push({ pathname: "/item-group", params: { kind, by, name } });
-  return (
-    <>
-      <DetailHero item={item}>
-        <BookProgressCard item={item} />
-        <SecondaryActions item={item} />
-      </DetailHero>
-      <DetailBody>
-        <Overview text={item.overview} />
-        {(author ?? seriesTitle ?? narrator) !== null && (
+  const credits = (author ?? seriesTitle ?? narrator) !== null && (
           <ListGroup isTranslucent>
             {author && <ListRow title="Author" value={author} onPress={() => openGroup("author", author)} />}
             {seriesTitle && (
@@ -43,7 +37,17 @@ function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
             )}
             {narrator && <ListRow title="Narrator" value={narrator} />}
           </ListGroup>
-        )}
+        );
+  return (
+    <>
+      <DetailHero item={item}>
+        <BookProgressCard item={item} />
+        <SecondaryActions item={item} />
+        {!isPhone && credits}
+      </DetailHero>
+      <DetailBody>
+        <PhoneOverview text={item.overview} />
+        {isPhone && credits}
       </DetailBody>
     </>
   );

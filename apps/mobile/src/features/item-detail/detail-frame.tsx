@@ -10,9 +10,9 @@ import { BackButton, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 import { TopBar, useScrollThreshold } from "../../ui/top-bar";
-import { getLandscapeImage } from "../cards/continue-card";
 import { useItemNavigation } from "../cards/item-navigation";
 import type { DetailProps } from "./detail-loader";
+import { getHeroImage } from "./hero-image";
 
 /** The scroll offset at which the hero's title nears the top bar. */
 const TITLE_OFFSET = 230;
@@ -27,7 +27,7 @@ interface DetailFrameProps {
 export function DetailFrame({ item, children }: DetailFrameProps): ReactNode {
   const [isScrolled, onScroll] = useScrollThreshold(TITLE_OFFSET);
   const { openItemActions } = useItemNavigation();
-  const hasBackdrop = getLandscapeImage(item) !== null;
+  const hasBackdrop = getHeroImage(item) !== null;
   const variant = hasBackdrop && !isScrolled ? "overlay" : undefined;
   return (
     <Screen isFullBleed hasDarkTop={hasBackdrop && !isScrolled}>

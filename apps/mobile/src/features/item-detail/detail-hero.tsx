@@ -12,28 +12,22 @@ import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
 import { BookCover, hasJacket } from "../cards/artwork";
 import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
-import { getLandscapeImage } from "../cards/continue-card";
 import { ItemArtwork } from "../cards/item-card";
 import { formatFacts } from "../cards/item-text";
 import { KIND_APPEARANCES } from "../cards/kinds";
+import { getHeroImage, type DetailHeroProps } from "./hero-image";
+import { LargeDetailHero } from "./large-detail-hero";
 
 const LONG_TITLE_LENGTH = 22;
 const NARROW_COVER_WIDTH = 164;
 const WIDE_COVER_WIDTH = 210;
 
-interface DetailHeroProps {
-  item: Item;
-  /** The height of a backdrop hero below the safe area. */
-  height?: number;
-  /** The series or the artist. */
-  parentLink?: { label: string; onPress: () => void };
-  badges?: string[];
-  /** The main actions. */
-  children: ReactNode;
+/** The item's landscape image behind its title; without one, its cover on its tint. */
+export function DetailHero(props: DetailHeroProps): ReactNode {
+  return useLayout().formFactor === "phone" ? <PhoneDetailHero {...props} /> : <LargeDetailHero {...props} />;
 }
 
-/** The item's landscape image behind its title; without one, its cover on its tint. */
-export function DetailHero({
+function PhoneDetailHero({
   item,
   height = 440,
   parentLink,
@@ -41,7 +35,7 @@ export function DetailHero({
   children,
 }: DetailHeroProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const image = getLandscapeImage(item);
+  const image = getHeroImage(item);
   const backdropVariant = item.title.length > LONG_TITLE_LENGTH ? "display" : "displayLarge";
   const content = (
     <>

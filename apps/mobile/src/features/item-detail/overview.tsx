@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 
@@ -24,4 +25,9 @@ export function Overview({ text }: { text: string | null }): ReactNode {
       <Text weight="semibold">{isExpanded ? "Less" : "More"}</Text>
     </Pressable>
   );
+}
+
+/** The overview below a phone's hero. A larger hero includes it. */
+export function PhoneOverview({ text }: { text: string | null }): ReactNode {
+  return useLayout().formFactor === "phone" && <Overview text={text} />;
 }

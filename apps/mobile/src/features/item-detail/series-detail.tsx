@@ -20,7 +20,7 @@ import { DetailHero } from "./detail-hero";
 import type { DetailProps } from "./detail-loader";
 import { useDoneAction } from "./done-action";
 import { EpisodeRow } from "./episode-row";
-import { Overview } from "./overview";
+import { PhoneOverview } from "./overview";
 
 export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
   const { gutter, cardWidths } = useLayout();
@@ -58,7 +58,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
         </ActionRow>
       </DetailHero>
       <DetailBody>
-        <Overview text={series.overview} />
+        <PhoneOverview text={series.overview} />
       </DetailBody>
       <View style={styles.seasons}>
         <ChipRow>
@@ -101,6 +101,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             ...listQuery,
             refresh: () => Promise.all([query.refresh(), seasons.refresh(), episodes.refresh()]),
           }}
+          hasColumns
           subject="the episodes"
           ListHeaderComponent={header}
           skeleton={

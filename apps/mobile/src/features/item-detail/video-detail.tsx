@@ -2,7 +2,9 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Columns } from "../../ui/columns";
 import { Icon } from "../../ui/icon";
+import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { SectionHeader } from "../../ui/section-header";
 import { spacing } from "../../ui/tokens";
@@ -11,12 +13,13 @@ import { DetailBody, ScrollingDetail } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import type { DetailProps } from "./detail-loader";
 import { EpisodeRow } from "./episode-row";
-import { Overview } from "./overview";
+import { PhoneOverview } from "./overview";
 import { formatVersionDetails, formatVersionTitle, getVersionBadges } from "./version-text";
 
 /** A movie or an episode. Until the user picks a version, the server chooses the best one for the device. */
 export function VideoDetail({ item, query }: DetailProps): ReactNode {
   const [selectedVersionId, setSelectedVersionId] = useState<string>();
+  const isPhone = useLayout().formFactor === "phone";
   const { versions, seriesId, seriesTitle, nextItem } = item;
   const selectedVersion = versions.find(({ id }) => id === selectedVersionId);
   const displayedVersion = selectedVersion ?? versions[0];
@@ -35,11 +38,13 @@ export function VideoDetail({ item, query }: DetailProps): ReactNode {
       >
         <StartActions item={item} versionId={selectedVersion?.id} />
         <RemainingBar item={item} />
+        {!isPhone && <SecondaryActions item={item} />}
       </DetailHero>
       <DetailBody>
-        <Overview text={item.overview} />
-        <SecondaryActions item={item} />
+        <PhoneOverview text={item.overview} />
+        {isPhone && <SecondaryActions item={item} />}
       </DetailBody>
+<Columns>
       {versions.length > 0 && (
         <View style={styles.section}>
           <SectionHeader title={versions.length > 1 ? "Versions" : "Version"} />
@@ -68,6 +73,7 @@ export function VideoDetail({ item, query }: DetailProps): ReactNode {
           <EpisodeRow episode={nextItem} />
         </View>
       )}
+</Columns>
     </ScrollingDetail>
   );
 }

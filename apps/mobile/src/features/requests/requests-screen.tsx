@@ -6,6 +6,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../ui/button";
 import { Chip, ChipRow } from "../../ui/chip";
+import { useLayout } from "../../ui/layout";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
 import { spacing } from "../../ui/tokens";
@@ -19,6 +20,7 @@ const FILTERS = [{ value: null, label: "All" }, ...STATUS_OPTIONS];
 
 export function RequestsScreen(): ReactNode {
   const query = useLiveRequests();
+  const { formFactor, isWide } = useLayout();
   const [status, setStatus] = useState<RequestStatus | null>(null);
   const requests = query.data?.filter((request) => status === null || request.status === status);
 
@@ -31,7 +33,7 @@ export function RequestsScreen(): ReactNode {
     <Screen>
       <ScreenHeader
         title="Requests"
-        hasBackButton
+        hasBackButton={formFactor === "phone"}
         trailing={
           <Button
             label="New"
@@ -57,11 +59,12 @@ export function RequestsScreen(): ReactNode {
       </View>
       <PagedList
         query={{ ...query, data: requests }}
+        hasColumns
         subject="your requests"
         skeleton={<RowsSkeleton {...THUMBNAIL_SIZE} />}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <RequestRow request={item} isFirst={index === 0} isLast={item === requests?.at(-1)} />
+          <View style={isWide && styles.card}><RequestRow request={item} isFirst={isWide || index === 0} isLast={isWide || item === requests?.at(-1)} /></View>
         )}
         emptyState={
           <EmptyState
@@ -79,4 +82,4 @@ export function RequestsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ filters: { paddingBottom: spacing.sm }, card: { paddingBottom: spacing.lg } });

@@ -7,7 +7,9 @@ import { useItemPages } from "../../api/items";
 import { useLibraries } from "../../api/libraries";
 import { useSearch } from "../../api/search";
 import { Chip, ChipRow } from "../../ui/chip";
-import { Screen, ScreenScrollView } from "../../ui/screen";
+import { Columns } from "../../ui/columns";
+import { useLayout } from "../../ui/layout";
+import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { SearchField, useSearchQuery } from "../../ui/search-field";
 import { SectionHeader } from "../../ui/section-header";
 import { EmptyState } from "../../ui/state-view";
@@ -29,6 +31,7 @@ export function SearchScreen(): ReactNode {
   const [typedText, setTypedText] = useState("");
   const [libraryKind, setLibraryKind] = useState<LibraryKind | null>(null);
   const searchText = useSearchQuery(typedText);
+  const { formFactor } = useLayout();
   const kindTabs = getKindTabs(useLibraries().data ?? []);
 
   function cancelSearch(): void {
@@ -57,6 +60,7 @@ export function SearchScreen(): ReactNode {
 
   return (
     <Screen>
+      {formFactor === "tablet" && <ScreenHeader title="Search" />}
       <SearchField
         label="Search your library"
         value={typedText}
@@ -90,6 +94,7 @@ function KindResults({
 }): ReactNode {
   return (
     <PagedList
+      hasColumns
       query={useItemPages({ q: searchText, libraryKind })}
       subject="the results"
       skeleton={SKELETON}
@@ -151,9 +156,11 @@ function ResultSection({ section, searchText, onSeeAll }: ResultSectionProps): R
       ) : (
         <SectionHeader title={title} onPress={onSeeAll} />
       )}
+<Columns>
       {section.rowItems.map((item) => (
         <ItemRow key={item.id} item={item} highlight={searchText} />
       ))}
+</Columns>
     </View>
   );
 }

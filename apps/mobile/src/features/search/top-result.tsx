@@ -17,7 +17,7 @@ import { ASPECT_RATIOS, KIND_APPEARANCES } from "../cards/kinds";
 import { getStartButton, useStartItem } from "../cards/start-item";
 
 export function TopResult({ item }: { item: Item }): ReactNode {
-  const { gutter } = useLayout();
+  const { gutter, isWide } = useLayout();
   const { openItem, openItemActions } = useItemNavigation();
   const startItem = useStartItem();
   const subtitle = joinFacts(getKindLabel(item.kind), formatByline(item));
@@ -61,6 +61,11 @@ export function TopResult({ item }: { item: Item }): ReactNode {
             style={styles.start}
           />
         </View>
+        {isWide && item.overview ? (
+          <Text color="textSecondary" numberOfLines={4} style={[styles.inert, styles.overview]}>
+            {item.overview}
+          </Text>
+        ) : null}
       </LinearGradient>
     </ThemeProvider>
   );
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
   },
   inert: { pointerEvents: "none" },
   details: { flex: 1, gap: 10, pointerEvents: "box-none" },
+  overview: { flex: 1, marginRight: spacing.md },
   title: { marginVertical: 2 },
   start: { alignSelf: "flex-start" },
 });

@@ -16,7 +16,9 @@ import { activeAccountAtom, activeServerAtom, savedServersAtom } from "../../api
 import { usePlatform } from "../../platform/context";
 import { Avatar } from "../../ui/avatar";
 import { Chip } from "../../ui/chip";
+import { BlockColumns } from "../../ui/columns";
 import { Icon } from "../../ui/icon";
+import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { Text } from "../../ui/text";
@@ -68,12 +70,14 @@ export function MoreScreen(): ReactNode {
   const server = useAtomValue(activeServerAtom);
   const serverCount = useAtomValue(savedServersAtom).length;
   const pendingCount = useRequests().data?.filter(({ status }) => status === "pending").length;
+  const { formFactor, isWide } = useLayout();
   const queueLength = useQueueLength();
   if (!account || !server) return null;
   return (
     <Screen>
-      <ScreenHeader title="More" />
+      <ScreenHeader title={formFactor === "phone" ? "More" : "Account"} />
       <ScreenScrollView contentContainerStyle={styles.content}>
+<BlockColumns gap={spacing.lg} leading={<>
         <ListGroup>
           <View style={styles.account}>
             <Avatar name={account.username} size={52} />
@@ -113,18 +117,18 @@ export function MoreScreen(): ReactNode {
           )}
           <ListRow title="Settings" icon={Settings} onPress={() => router.push("/settings")} />
         </ListGroup>
-        {account.isAdmin && (
-          <View style={styles.management}>
+</>} trailing={account.isAdmin && (
+          <View style={!isWide && styles.management}>
             <ManagementLinks />
           </View>
-        )}
+        )} />
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  content: { paddingTop: spacing.sm },
   account: { flexDirection: "row", alignItems: "center", gap: 14, padding: spacing.lg },
   accountText: { flex: 1 },
   management: { marginTop: spacing.sm },

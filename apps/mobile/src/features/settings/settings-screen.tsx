@@ -8,6 +8,8 @@ import { StyleSheet } from "react-native";
 import { savedStateAtom } from "../../api/saved-servers";
 import { useConnection } from "../../api/session";
 import { usePlatform } from "../../platform/context";
+import { BlockColumns } from "../../ui/columns";
+import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { spacing } from "../../ui/tokens";
@@ -17,19 +19,22 @@ import { ChoiceRow } from "./choice-views";
 
 export function SettingsScreen(): ReactNode {
   const { isTelevision } = usePlatform();
+  const { formFactor } = useLayout();
   const { pinStore } = useConnection();
   const hasPin = useSyncExternalStore(pinStore.subscribe, pinStore.isSet);
   const { activeServerId: serverId, activeAccountId: accountId } = useAtomValue(savedStateAtom);
   return (
     <Screen>
-      <ScreenHeader title="Settings" hasBackButton />
+      <ScreenHeader title="Settings" hasBackButton={formFactor === "phone"} />
       <ScreenScrollView contentContainerStyle={styles.content}>
+<BlockColumns gap={spacing.xxl} leading={<>
         <AccountList />
         <ListGroup title="Playback">
           <ChoiceRow name="subtitle-language" />
           <ChoiceRow name="audio-language" />
           {!isTelevision && <ChoiceRow name="cellular-quality" />}
         </ListGroup>
+</>} trailing={<>
         <ListGroup title="Your account">
           <ListRow
             title="PIN"
@@ -52,9 +57,10 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push({ pathname: "/sign-out", params: { serverId, accountId } })}
           />
         </ListGroup>
+</>} />
       </ScreenScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.xxl, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });

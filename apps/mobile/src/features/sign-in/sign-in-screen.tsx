@@ -8,6 +8,7 @@ import { activeServerAtom, lockedAccountAtom } from "../../api/saved-servers";
 import { cancelSelectionAtom, hasPreviousAccountAtom, selectAccountAtom } from "../../api/session";
 import { useBackAction } from "../../ui/back-action";
 import { Icon } from "../../ui/icon";
+import { useLayout } from "../../ui/layout";
 import { BackButton, FormScrollView, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
@@ -18,6 +19,7 @@ import { SignInForm } from "./sign-in-form";
 export function SignInScreen(): ReactNode {
   const server = useAtomValue(activeServerAtom);
   const { colors, isDark } = useTheme();
+  const { formFactor } = useLayout();
   const lockedAccount = useAtomValue(lockedAccountAtom);
   const hasPreviousAccount = useAtomValue(hasPreviousAccountAtom);
   const selectAccount = useSetAtom(selectAccountAtom);
@@ -47,7 +49,7 @@ export function SignInScreen(): ReactNode {
           <View style={styles.backRow}>
             <BackButton onPress={leaveForm} />
           </View>
-          <View style={styles.column}>
+          <View style={[styles.column, formFactor !== "phone" && styles.centered]}>
             <Text role="heading" variant="display">
               Sign in
             </Text>
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 360 },
   backRow: { flexDirection: "row", marginLeft: -6, paddingTop: spacing.xs, paddingBottom: spacing.xxxl },
   column: { alignSelf: "center", width: "100%", maxWidth: 440, paddingHorizontal: spacing.xs },
+  centered: { flexGrow: 1, justifyContent: "center", paddingBottom: 80 },
   serverRow: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: 6, marginBottom: spacing.xxxl },
   serverName: { flex: 1 },
 });

@@ -1,0 +1,63 @@
+import type { Item } from "@mantel/contract/items";
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useArtworkSource } from "../../api/artwork";
+import { useLayout } from "../../ui/layout";
+import { applyAlpha, calculateBackdropTint } from "../../ui/tint";
+
+const CROSSFADE_MS = 400;
+/** The width of the text that stands beside a backdrop's subject. */
+export const HERO_TEXT_WIDTH = 420;
+const SCRIM_RAMP_WIDTH = 220;
+
+interface SideBackdropProps {
+  item: Item;
+  /** Null draws the tint alone. */
+  image: "artwork" | "backdrop" | null;
+}
+
+/** Fills its parent with artwork that fades into its tint to the left, behind the text, and to the bottom. */
+export function SideBackdrop({ item, image }: SideBackdropProps): ReactNode {
+  const { width, gutter } = useLayout();
+  const source = useArtworkSource(image && item, image ?? "artwork", width);
+  const tint = calculateBackdropTint(item.tint);
+  const fade = (alpha: number): string => applyAlpha(tint, alpha);
+  const isSquare = image === "artwork" && item.kind !== "episode";
+  return (
+    <View aria-hidden style={[styles.layer, { backgroundColor: tint }]}>
+      <View style={isSquare ? styles.square : styles.layer}>
+        <Image
+          source={source}
+          contentFit="cover"
+          cachePolicy="memory-disk"
+          transition={CROSSFADE_MS}
+          style={StyleSheet.absoluteFill}
+        />
+        <LinearGradient
+          colors={
+            isSquare
+              ? [tint, fade(0.6), fade(0.22), fade(0.05), fade(0)]
+              : [fade(0.94), fade(0.76), fade(0.42), fade(0.12), fade(0)]
+          }
+          locations={isSquare ? [0, 0.2, 0.45, 0.75, 1] : [0, 0.55, 0.72, 0.88, 1]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={[styles.scrim, { width: isSquare ? "50%" : gutter + HERO_TEXT_WIDTH + SCRIM_RAMP_WIDTH }]}
+        />
+      </View>
+      <LinearGradient
+        colors={[fade(0.3), fade(0), fade(0), fade(0.2), fade(0.65), tint]}
+        locations={[0, 0.18, 0.58, 0.74, 0.88, 1]}
+        style={styles.layer}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
+  square: { alignSelf: "flex-end", height: "100%", aspectRatio: 1 },
+  scrim: { height: "100%" },
+});

@@ -1,0 +1,31 @@
+import type { Item } from "@mantel/contract/items";
+import type { ReactNode } from "react";
+import { useItem } from "../../api/items";
+import { Text } from "../../ui/text";
+import { HeroText } from "../cards/hero-text";
+import { formatFacts } from "../cards/item-text";
+import { getVersionBadges } from "../item-detail/version-text";
+
+interface ItemSpotlightProps {
+  item: Item;
+  overline: string;
+  titleLineCount: number;
+  /** False leaves the badges out, and with them the request for the item's versions. */
+  hasBadges?: boolean;
+}
+
+/** What Home says about the featured or the focused item on a tablet or a television. */
+export function ItemSpotlight({ item, hasBadges = true, ...props }: ItemSpotlightProps): ReactNode {
+  const isVideo = item.kind === "movie" || item.kind === "episode";
+  const detail = useItem(isVideo && hasBadges ? item.id : null).data;
+  return (
+    <HeroText
+      {...props}
+      title={item.title}
+      facts={formatFacts(item)}
+      badges={getVersionBadges(detail?.versions[0])}
+    >
+      {item.overview && <Text numberOfLines={3}>{item.overview}</Text>}
+    </HeroText>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Collection } from "@mantel/contract/collections";
+import type { Home } from "@mantel/contract/home";
+import { PRIMARY_ITEM_KINDS, type Item } from "@mantel/contract/items";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useLayout, type CardShape } from "../../ui/layout";
+import { Screen } from "../../ui/screen";
+import { CardFocusContext } from "../cards/card";
+import { CardRow } from "../cards/card-row";
+import { ContinueCard } from "../cards/continue-card";
+import { ItemCard } from "../cards/item-card";
+import { KIND_APPEARANCES } from "../cards/kinds";
+import { CollectionCard } from "../collections/collection-card";
+import { useCollections } from "../collections/use-collections";
+import { Spotlight, SPOTLIGHT_HEIGHT } from "./television-spotlight";
+
+interface TelevisionHomeProps {
+  home: Home;
+  continueItems: Item[];
+}
+
+interface Row {
+  key: string;
+  title: string;
+  shape: CardShape;
+  entries: (Item | Collection)[];
+}
+
+function listRows({ home, continueItems }: TelevisionHomeProps, collections: Collection[]): Row[] {
+  const rows: Row[] = [
+    { key: "continue", title: "Continue", shape: "wide", entries: continueItems },
+    { key: "next", title: "Next up", shape: "wide", entries: home.nextEpisodes },
+    ...home.recentlyAdded.map(({ library, items }) => ({
+      key: library.id,
+      title: `New in ${library.name}`,
+      shape: KIND_APPEARANCES[PRIMARY_ITEM_KINDS[library.kind]].shape,
+      entries: items,
+    })),
+    { key: "collections", title: "Collections", shape: "collection", entries: collections },
+  ];
+  return rows.filter(({ entries }) => entries.length > 0);
+}
+
+function renderCard(entry: Item | Collection, shape: CardShape, width: number): ReactElement {
+  if ("coverItems" in entry) return <CollectionCard collection={entry} width={width} />;
+  if (shape === "wide") return <ContinueCard item={entry} width={width} />;
+  return <ItemCard item={entry} width={width} titleLineCount={1} />;
+}
+
+/** The focused card's backdrop and text stay above the rows, and the focused row scrolls up to them. */
+export function TelevisionHome({ home, continueItems }: TelevisionHomeProps): ReactNode {
+  const { height } = useLayout();
+  const collections = useCollections().data;
+  const rows = useMemo(
+    () => listRows({ home, continueItems }, collections ?? []),
+    [home, continueItems, collections],
+  );
+  const [focus, setFocus] = useState<{ rowKey: string; entryId: string } | null>(null);
+  const focusedRow = rows.find(({ key }) => key === focus?.rowKey) ?? rows[0];
+  const focusedEntry = focusedRow?.entries.find(({ id }) => id === focus?.entryId) ?? focusedRow?.entries[0];
+
+  const scrollView = useRef<ScrollView>(null);
+  const [rowOffsets] = useState(() => new Map<string, number>());
+  useEffect(() => {
+    if (focus) scrollView.current?.scrollTo({ y: rowOffsets.get(focus.rowKey) ?? 0 });
+  }, [focus, rowOffsets]);
+
+  const renderRow = useCallback(
+    ({ key, title, shape, entries }: Row) => (
+      <View key={key} onLayout={({ nativeEvent }) => rowOffsets.set(key, nativeEvent.layout.y)}>
+        <CardRow
+          {...{ title, shape, entries }}
+          renderCard={(entry, width) => (
+            <CardFocusContext value={() => setFocus({ rowKey: key, entryId: entry.id })}>
+              {renderCard(entry, shape, width)}
+            </CardFocusContext>
+          )}
+        />
+      </View>
+    ),
+    [rowOffsets],
+  );
+  // Memoized, so that a move of the focus renders the spotlight alone.
+  const rowElements = useMemo(() => rows.map(renderRow), [rows, renderRow]);
+
+  return (
+    <Screen isFullBleed>
+      {focusedEntry && <Spotlight entry={focusedEntry} />}
+      <ScrollView
+        ref={scrollView}
+        showsVerticalScrollIndicator={false}
+        style={styles.rows}
+        contentContainerStyle={{ paddingBottom: (height - SPOTLIGHT_HEIGHT) / 3 }}
+      >
+        {rowElements}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginTop: SPOTLIGHT_HEIGHT } });

@@ -1,0 +1,63 @@
+import type { Collection } from "@mantel/contract/collections";
+import type { Item } from "@mantel/contract/items";
+import { LinearGradient } from "expo-linear-gradient";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLayout } from "../../ui/layout";
+import { ThemeProvider, useTheme } from "../../ui/theme";
+import { calculateBackdropTint } from "../../ui/tint";
+import { spacing } from "../../ui/tokens";
+import { getLandscapeImage } from "../cards/continue-card";
+import { HeroText } from "../cards/hero-text";
+import { getKindLabel, joinFacts } from "../cards/item-text";
+import { HERO_TEXT_WIDTH, SideBackdrop } from "../cards/side-backdrop";
+import { formatItemCount } from "../collections/collection-card";
+import { ItemSpotlight } from "./item-spotlight";
+
+export const SPOTLIGHT_HEIGHT = 240;
+const BACKDROP_HEIGHT = 400;
+/** A held arrow key passes over cards without requesting the backdrop and the versions of each. */
+const SETTLE_DELAY_MS = 150;
+
+/** The backdrop and the text of the focused card. */
+export function Spotlight({ entry }: { entry: Item | Collection }): ReactNode {
+  const { gutter } = useLayout();
+  const { background } = useTheme().colors;
+  const item = "coverItems" in entry ? entry.coverItems[0] : entry;
+  const [settledItem, setSettledItem] = useState(item);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledItem(item), SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [item]);
+
+  return (
+    <ThemeProvider name="artwork">
+      {settledItem && (
+        <View style={StyleSheet.absoluteFill}>
+          <View style={styles.backdrop}>
+            <SideBackdrop item={settledItem} image={getLandscapeImage(settledItem) ?? "artwork"} />
+          </View>
+          <LinearGradient colors={[calculateBackdropTint(settledItem.tint), background]} style={styles.fill} />
+        </View>
+      )}
+      <View testID="spotlight" style={[styles.text, { left: gutter }]}>
+        {"coverItems" in entry ? (
+          <HeroText overline="Collection" title={entry.name} titleLineCount={1} facts={formatItemCount(entry)} />
+        ) : (
+          <ItemSpotlight
+            item={entry}
+            overline={joinFacts(getKindLabel(entry.kind), entry.seriesTitle ?? entry.artist)}
+            titleLineCount={1}
+            hasBadges={entry.id === settledItem?.id}
+          />
+        )}
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backdrop: { height: BACKDROP_HEIGHT },
+  text: { position: "absolute", top: spacing.huge + spacing.sm, width: HERO_TEXT_WIDTH },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayout } from "../../ui/layout";
+import { Pressable } from "../../ui/pressable";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
+import { BookCover, hasJacket } from "../cards/artwork";
+import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
+import { CoverHeader, useHeaderCoverWidth } from "../cards/cover-header";
+import { HeroText } from "../cards/hero-text";
+import { ItemArtwork } from "../cards/item-card";
+import { formatFacts, getKindLabel } from "../cards/item-text";
+import { HERO_TEXT_WIDTH } from "../cards/side-backdrop";
+import { getHeroImage, type DetailHeroProps } from "./hero-image";
+import { Overview } from "./overview";
+
+/** The fraction of the window's height that a backdrop takes. A movie has little below it, so it takes more. */
+const HEIGHT_FRACTIONS = { video: 0.72, list: 0.56 };
+const MAXIMUM_HEIGHT_PER_WIDTH = 0.95;
+
+/** `DetailHero` for a tablet or a television. It includes the overview. */
+export function LargeDetailHero({ item, parentLink, badges, children }: DetailHeroProps): ReactNode {
+  const { width, height } = useLayout();
+  const { top } = useSafeAreaInsets();
+  const { shadow } = useTheme().colors;
+  const coverWidth = useHeaderCoverWidth();
+  const image = getHeroImage(item);
+  const content = (
+    <>
+      <HeroText
+        overline={getKindLabel(item.kind)}
+        title={item.title}
+        titleLineCount={3}
+        facts={formatFacts(item)}
+        badges={badges}
+        byline={
+          parentLink && (
+            <Pressable role="link" {...parentLink} compactSize={26} style={styles.link}>
+              <Text variant="section" weight="medium" color="accent" numberOfLines={1}>
+                {parentLink.label}
+              </Text>
+            </Pressable>
+          )
+        }
+      >
+        {item.overview && <Overview text={item.overview} />}
+      </HeroText>
+      <View style={styles.actions}>{children}</View>
+    </>
+  );
+
+  if (!image) {
+    const cover = (
+      <View style={{ borderRadius: radii.album, boxShadow: `0 12px 28px ${shadow}` }}>
+        {hasJacket(item) ? (
+          <BookCover item={item} width={coverWidth} />
+        ) : (
+          <ItemArtwork item={item} width={coverWidth} />
+        )}
+      </View>
+    );
+    return (
+      <CoverHeader artworkColor={item.tint} cover={cover}>
+        {content}
+      </CoverHeader>
+    );
+  }
+  const fraction = HEIGHT_FRACTIONS[item.kind === "movie" || item.kind === "episode" ? "video" : "list"];
+  return (
+    <HeroFrame item={item}>
+      <BackdropHero
+        item={item}
+        image={image}
+        height={top + Math.min(height * fraction, width * MAXIMUM_HEIGHT_PER_WIDTH)}
+      >
+        {content}
+      </BackdropHero>
+    </HeroFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: "flex-start" },
+  actions: { gap: spacing.md, marginTop: spacing.lg, maxWidth: HERO_TEXT_WIDTH },
+});
