@@ -76,6 +76,7 @@ for (const { name, suffix, options, viewport } of VARIANTS) {
       await save(page, "connect", "Everything you love");
       await page.getByRole("textbox").fill(server.baseUrl);
       await page.getByRole("textbox").press("Enter");
+      await pressButton(page, /^(Continue|Connect)/);
       await save(page, "sign-in", /^Sign in/);
     });
   });

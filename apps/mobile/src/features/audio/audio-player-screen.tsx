@@ -107,7 +107,11 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
       ) : (
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.column, formFactor === "tablet" && styles.tabletColumn, { paddingBottom, gap: isShort ? spacing.sm : spacing.xl }]}
+          contentContainerStyle={[
+            styles.column,
+            formFactor === "tablet" && styles.tabletColumn,
+            { paddingBottom, gap: isShort ? spacing.sm : spacing.xl },
+          ]}
         >
           <PlayerArtwork item={nowPlaying.source} />
           {controls}

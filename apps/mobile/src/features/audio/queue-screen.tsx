@@ -153,13 +153,19 @@ export function QueueScreen(): ReactNode {
       }
     >
       {entry ? (
-        <View style={isWideLandscape ? [styles.panes, { paddingHorizontal: gutter, paddingBottom }] : styles.column}>
-<View style={isWideLandscape && styles.currentPane}>
-{isWideLandscape && <PlayerArtwork item={entry.album} />}
-<CurrentEntryCard entry={entry} />
-</View>
-<View style={[styles.fill, isWideLandscape && styles.upcomingPane]}><UpcomingEntries /></View>
-</View>
+        <View
+          style={
+            isWideLandscape ? [styles.panes, { paddingHorizontal: gutter, paddingBottom }] : styles.column
+          }
+        >
+          <View style={isWideLandscape && styles.currentPane}>
+            {isWideLandscape && <PlayerArtwork item={entry.album} />}
+            <CurrentEntryCard entry={entry} />
+          </View>
+          <View style={[styles.fill, isWideLandscape && styles.upcomingPane]}>
+            <UpcomingEntries />
+          </View>
+        </View>
       ) : (
         <NothingPlaying title="Your queue is empty" />
       )}
@@ -172,7 +178,11 @@ const styles = StyleSheet.create({
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: 640 },
   panes: { flex: 1, flexDirection: "row", gap: spacing.xxl, paddingTop: spacing.sm },
   currentPane: { width: "42%", gap: spacing.sm },
-  upcomingPane: { overflow: "hidden", borderRadius: radii.sheet, backgroundColor: themes.dark.colors.background },
+  upcomingPane: {
+    overflow: "hidden",
+    borderRadius: radii.sheet,
+    backgroundColor: themes.dark.colors.background,
+  },
   card: {
     flexDirection: "row",
     alignItems: "center",

@@ -50,13 +50,7 @@ function WideHero({ item, image, height, children }: BackdropHeroProps): ReactNo
 }
 
 /** The text lies over the artwork's lower part. */
-function StackedHero({
-  item,
-  image,
-  height,
-  topTextHeight = 0,
-  children,
-}: BackdropHeroProps): ReactNode {
+function StackedHero({ item, image, height, topTextHeight = 0, children }: BackdropHeroProps): ReactNode {
   const { width, gutter } = useLayout();
   const { top } = useSafeAreaInsets();
   const coverWidth = Math.max(width, height * ASPECT_RATIOS.wide);

@@ -46,7 +46,11 @@ export function CardRow<Entry extends { id: string }>({
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           style={{ marginVertical: -clearance }}
-contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: clearance, gap: shape === "book" ? 18 : gap }}
+          contentContainerStyle={{
+            paddingHorizontal: gutter,
+            paddingVertical: clearance,
+            gap: shape === "book" ? 18 : gap,
+          }}
         />
       </View>
     </View>

@@ -57,7 +57,14 @@ export function HeroText({
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6, minHeight: 20, marginTop: 2 },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 6,
+    minHeight: 20,
+    marginTop: 2,
+  },
   factText: { marginRight: 2 },
   overview: { marginTop: spacing.sm },
 });

@@ -81,9 +81,9 @@ export function PagedList<Entry>({
       ListFooterComponent={query.hasMore ? <NextPageStatus query={query} /> : null}
       {...props}
       onScroll={(event) => {
- recordAnchor(event);
- props.onScroll?.(event);
- }}
+        recordAnchor(event);
+        props.onScroll?.(event);
+      }}
     />
   );
 }

@@ -24,31 +24,44 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
   const { formFactor, gutter } = useLayout();
   const isPhone = formFactor === "phone";
   const paddingTop = useSafeAreaInsets().top + spacing.huge;
-  const cover = (      <View style={[styles.cover, isPhone && styles.stackedCover, { boxShadow: `0 12px 32px ${theme.colors.shadow}` }]}>
-        <CoverStack items={collection.coverItems} width={COVER_WIDTH} />
-      </View>
-);
- const actions = (      <View style={[styles.actions, isPhone && styles.centered]}>
-        <Button
-          label="Rename"
-          icon={Pencil}
-          variant="secondary"
-          size="medium"
-          onPress={() => openCollectionSheet("rename-collection", collection)}
-        />
-        <Button
-          label="Delete"
-          icon={Trash}
-          variant="danger"
-          size="medium"
-          onPress={() => openCollectionSheet("delete-collection", collection)}
-        />
-      </View>
-);
+  const cover = (
+    <View
+      style={[
+        styles.cover,
+        isPhone && styles.stackedCover,
+        { boxShadow: `0 12px 32px ${theme.colors.shadow}` },
+      ]}
+    >
+      <CoverStack items={collection.coverItems} width={COVER_WIDTH} />
+    </View>
+  );
+  const actions = (
+    <View style={[styles.actions, isPhone && styles.centered]}>
+      <Button
+        label="Rename"
+        icon={Pencil}
+        variant="secondary"
+        size="medium"
+        onPress={() => openCollectionSheet("rename-collection", collection)}
+      />
+      <Button
+        label="Delete"
+        icon={Trash}
+        variant="danger"
+        size="medium"
+        onPress={() => openCollectionSheet("delete-collection", collection)}
+      />
+    </View>
+  );
   if (!isPhone) {
     return (
       <CoverHeader artworkColor={collection.coverItems[0]?.tint} cover={cover}>
-        <HeroText overline="Collection" title={collection.name} titleLineCount={3} facts={formatItemCount(collection)} />
+        <HeroText
+          overline="Collection"
+          title={collection.name}
+          titleLineCount={3}
+          facts={formatItemCount(collection)}
+        />
         {actions}
       </CoverHeader>
     );
@@ -58,14 +71,14 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
       colors={[calculateTint(collection.coverItems[0]?.tint, theme), theme.colors.background]}
       style={[styles.header, { paddingTop, paddingHorizontal: gutter }]}
     >
-{cover}
+      {cover}
       <Text role="heading" variant="title" align="center">
         {collection.name}
       </Text>
       <Text variant="footnote" color="textSecondary">
         {formatItemCount(collection)}
       </Text>
-{actions}
+      {actions}
     </LinearGradient>
   );
 }

@@ -27,18 +27,18 @@ const SKELETON = <RowsSkeleton width={52} height={78} />;
 function CollectionRow({ item, onRemove }: { item: Item; onRemove: () => void }): ReactNode {
   const { gutter } = useLayout();
   return (
-          <View style={[styles.row, { paddingRight: gutter - spacing.md }]}>
-            <View style={styles.item}>
-              <ItemRow item={item} hasChevron={false} />
-            </View>
-            <IconButton
-              label={`Remove ${item.title}`}
-              icon={CircleMinus}
-              variant="plain"
-              color="textSecondary"
-              onPress={onRemove}
-            />
-          </View>
+    <View style={[styles.row, { paddingRight: gutter - spacing.md }]}>
+      <View style={styles.item}>
+        <ItemRow item={item} hasChevron={false} />
+      </View>
+      <IconButton
+        label={`Remove ${item.title}`}
+        icon={CircleMinus}
+        variant="plain"
+        color="textSecondary"
+        onPress={onRemove}
+      />
+    </View>
   );
 }
 

@@ -17,22 +17,24 @@ export function ConnectScreen(): ReactNode {
   return (
     <ThemeProvider name="dark">
       <Screen isFullBleed>
-        <WelcomeFrame><FormScrollView bounces={false} contentContainerStyle={isWideLandscape && styles.centered}>
-          {!isWideLandscape && <PosterWall />}
-          <View style={[styles.column, formFactor === "tablet" && !isWideLandscape && styles.raised]}>
-            <Logo />
-            <Text role="heading" variant="display" style={styles.headline}>
-              {"Everything you love,\nkept at home."}
-            </Text>
-            <ConnectForm />
-            <View style={styles.privacyNote}>
-              <Icon icon={Lock} size={13} color="textSecondary" />
-              <Text variant="caption" color="textSecondary">
-                Mantel only ever talks to your server.
+        <WelcomeFrame>
+          <FormScrollView bounces={false} contentContainerStyle={isWideLandscape && styles.centered}>
+            {!isWideLandscape && <PosterWall />}
+            <View style={[styles.column, formFactor === "tablet" && !isWideLandscape && styles.raised]}>
+              <Logo />
+              <Text role="heading" variant="display" style={styles.headline}>
+                {"Everything you love,\nkept at home."}
               </Text>
+              <ConnectForm />
+              <View style={styles.privacyNote}>
+                <Icon icon={Lock} size={13} color="textSecondary" />
+                <Text variant="caption" color="textSecondary">
+                  Mantel only ever talks to your server.
+                </Text>
+              </View>
             </View>
-          </View>
-        </FormScrollView></WelcomeFrame>
+          </FormScrollView>
+        </WelcomeFrame>
       </Screen>
     </ThemeProvider>
   );

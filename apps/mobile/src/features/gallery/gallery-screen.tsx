@@ -138,19 +138,26 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
       </TopBar>
       <FlashList
         data={rows}
-ref={list}
- onScroll={(event) => {
- handleScroll(event);
- recordAnchor(event);
- }}
+        ref={list}
+        onScroll={(event) => {
+          handleScroll(event);
+          recordAnchor(event);
+        }}
         renderItem={({ item: row }) => (
           <PhotoRow row={row} galleryId={item.id} urlTemplate={photoList?.urlTemplate ?? ""} />
         )}
         contentContainerStyle={{ paddingBottom: useBottomInset() }}
         ListEmptyComponent={<>{renderEmptyState()}</>}
         ListHeaderComponent={
-          <View style={[styles.header, { paddingTop: isPhone ? top + TOP_BAR_HEIGHT - spacing.sm : top - spacing.xs }]}>
-            <View style={!isPhone && styles.besideBack}><ScreenHeader title={item.title} subtitle={subtitle} /></View>
+          <View
+            style={[
+              styles.header,
+              { paddingTop: isPhone ? top + TOP_BAR_HEIGHT - spacing.sm : top - spacing.xs },
+            ]}
+          >
+            <View style={!isPhone && styles.besideBack}>
+              <ScreenHeader title={item.title} subtitle={subtitle} />
+            </View>
             <CardRow
               title="Galleries"
               entries={galleries ?? []}

@@ -41,7 +41,9 @@ export function HomeHero({ items }: { items: Item[] }): ReactNode {
           pagingEnabled
           bounces={false}
           data={items}
-          renderItem={({ item }) => formFactor === "phone" ? <HeroPage item={item} /> : <TabletHeroPage item={item} />}
+          renderItem={({ item }) =>
+            formFactor === "phone" ? <HeroPage item={item} /> : <TabletHeroPage item={item} />
+          }
           getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
           initialNumToRender={1}
           windowSize={3}

@@ -75,10 +75,12 @@ export function HomeScreen(): ReactNode {
   }
   return (
     <Screen isFullBleed hasDarkTop={isPhone && hasHero && !isScrolled}>
-      {isPhone && (<TopBar isOpaque={isScrolled} isOverArtwork={hasHero} paddingHorizontal={gutter}>
-        <Logo />
-        <AccountButton />
-      </TopBar>)}
+      {isPhone && (
+        <TopBar isOpaque={isScrolled} isOverArtwork={hasHero} paddingHorizontal={gutter}>
+          <Logo />
+          <AccountButton />
+        </TopBar>
+      )}
       <FlatList
         ref={list}
         data={sections}
@@ -94,19 +96,21 @@ export function HomeScreen(): ReactNode {
           home && sections.length > 0 ? (
             <>
               <HomeHero items={featuredItems} />
-              {isPhone && (<View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.sm }]}>
-                <ThemeProvider name={hasHero ? "artwork" : "inherit"}>
-                  <TextTabs
-                    label="Media kinds"
-                    tabs={[
-                      { value: "all", label: "All" },
-                      ...getKindTabs(home.recentlyAdded.map(({ library }) => library)),
-                    ]}
-                    value="all"
-                    onChange={(kind) => kind !== "all" && openLibraryKind(kind)}
-                  />
-                </ThemeProvider>
-              </View>)}
+              {isPhone && (
+                <View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.sm }]}>
+                  <ThemeProvider name={hasHero ? "artwork" : "inherit"}>
+                    <TextTabs
+                      label="Media kinds"
+                      tabs={[
+                        { value: "all", label: "All" },
+                        ...getKindTabs(home.recentlyAdded.map(({ library }) => library)),
+                      ]}
+                      value="all"
+                      onChange={(kind) => kind !== "all" && openLibraryKind(kind)}
+                    />
+                  </ThemeProvider>
+                </View>
+              )}
               <CardRow
                 title="Continue"
                 entries={continueItems}

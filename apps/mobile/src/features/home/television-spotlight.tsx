@@ -37,12 +37,20 @@ export function Spotlight({ entry }: { entry: Item | Collection }): ReactNode {
           <View style={styles.backdrop}>
             <SideBackdrop item={settledItem} image={getLandscapeImage(settledItem) ?? "artwork"} />
           </View>
-          <LinearGradient colors={[calculateBackdropTint(settledItem.tint), background]} style={styles.fill} />
+          <LinearGradient
+            colors={[calculateBackdropTint(settledItem.tint), background]}
+            style={styles.fill}
+          />
         </View>
       )}
       <View testID="spotlight" style={[styles.text, { left: gutter }]}>
         {"coverItems" in entry ? (
-          <HeroText overline="Collection" title={entry.name} titleLineCount={1} facts={formatItemCount(entry)} />
+          <HeroText
+            overline="Collection"
+            title={entry.name}
+            titleLineCount={1}
+            facts={formatItemCount(entry)}
+          />
         ) : (
           <ItemSpotlight
             item={entry}

@@ -26,18 +26,18 @@ function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
   const openGroup = (by: string, name: string): void =>
     router.push({ pathname: "/item-group", params: { kind, by, name } });
   const credits = (author ?? seriesTitle ?? narrator) !== null && (
-          <ListGroup isTranslucent>
-            {author && <ListRow title="Author" value={author} onPress={() => openGroup("author", author)} />}
-            {seriesTitle && (
-              <ListRow
-                title="Series"
-                value={joinFacts(seriesTitle, formatSeriesPosition(item))}
-                onPress={() => openGroup("seriesTitle", seriesTitle)}
-              />
-            )}
-            {narrator && <ListRow title="Narrator" value={narrator} />}
-          </ListGroup>
-        );
+    <ListGroup isTranslucent>
+      {author && <ListRow title="Author" value={author} onPress={() => openGroup("author", author)} />}
+      {seriesTitle && (
+        <ListRow
+          title="Series"
+          value={joinFacts(seriesTitle, formatSeriesPosition(item))}
+          onPress={() => openGroup("seriesTitle", seriesTitle)}
+        />
+      )}
+      {narrator && <ListRow title="Narrator" value={narrator} />}
+    </ListGroup>
+  );
   return (
     <>
       <DetailHero item={item}>

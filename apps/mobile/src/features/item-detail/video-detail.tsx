@@ -44,36 +44,36 @@ export function VideoDetail({ item, query }: DetailProps): ReactNode {
         <PhoneOverview text={item.overview} />
         {isPhone && <SecondaryActions item={item} />}
       </DetailBody>
-<Columns>
-      {versions.length > 0 && (
-        <View style={styles.section}>
-          <SectionHeader title={versions.length > 1 ? "Versions" : "Version"} />
-          <DetailBody>
-            <ListGroup isTranslucent>
-              {versions.map((version) => (
-                <ListRow
-                  key={version.id}
-                  title={formatVersionTitle(version)}
-                  subtitle={formatVersionDetails(version)}
-                  {...(versions.length > 1 && {
-                    role: "radio",
-                    "aria-checked": version === displayedVersion,
-                    trailing: version === displayedVersion ? <Icon icon={Check} color="accent" /> : null,
-                    onPress: () => setSelectedVersionId(version.id),
-                  })}
-                />
-              ))}
-            </ListGroup>
-          </DetailBody>
-        </View>
-      )}
-      {nextItem && (
-        <View style={styles.section}>
-          <SectionHeader title="Next episode" />
-          <EpisodeRow episode={nextItem} />
-        </View>
-      )}
-</Columns>
+      <Columns>
+        {versions.length > 0 && (
+          <View style={styles.section}>
+            <SectionHeader title={versions.length > 1 ? "Versions" : "Version"} />
+            <DetailBody>
+              <ListGroup isTranslucent>
+                {versions.map((version) => (
+                  <ListRow
+                    key={version.id}
+                    title={formatVersionTitle(version)}
+                    subtitle={formatVersionDetails(version)}
+                    {...(versions.length > 1 && {
+                      role: "radio",
+                      "aria-checked": version === displayedVersion,
+                      trailing: version === displayedVersion ? <Icon icon={Check} color="accent" /> : null,
+                      onPress: () => setSelectedVersionId(version.id),
+                    })}
+                  />
+                ))}
+              </ListGroup>
+            </DetailBody>
+          </View>
+        )}
+        {nextItem && (
+          <View style={styles.section}>
+            <SectionHeader title="Next episode" />
+            <EpisodeRow episode={nextItem} />
+          </View>
+        )}
+      </Columns>
     </ScrollingDetail>
   );
 }

@@ -64,7 +64,13 @@ export function RequestsScreen(): ReactNode {
         skeleton={<RowsSkeleton {...THUMBNAIL_SIZE} />}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <View style={isWide && styles.card}><RequestRow request={item} isFirst={isWide || index === 0} isLast={isWide || item === requests?.at(-1)} /></View>
+          <View style={isWide && styles.card}>
+            <RequestRow
+              request={item}
+              isFirst={isWide || index === 0}
+              isLast={isWide || item === requests?.at(-1)}
+            />
+          </View>
         )}
         emptyState={
           <EmptyState
@@ -82,4 +88,7 @@ export function RequestsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingBottom: spacing.sm }, card: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  filters: { paddingBottom: spacing.sm },
+  card: { paddingBottom: spacing.lg },
+});

@@ -156,11 +156,11 @@ function ResultSection({ section, searchText, onSeeAll }: ResultSectionProps): R
       ) : (
         <SectionHeader title={title} onPress={onSeeAll} />
       )}
-<Columns>
-      {section.rowItems.map((item) => (
-        <ItemRow key={item.id} item={item} highlight={searchText} />
-      ))}
-</Columns>
+      <Columns>
+        {section.rowItems.map((item) => (
+          <ItemRow key={item.id} item={item} highlight={searchText} />
+        ))}
+      </Columns>
     </View>
   );
 }

@@ -77,51 +77,59 @@ export function MoreScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={formFactor === "phone" ? "More" : "Account"} />
       <ScreenScrollView contentContainerStyle={styles.content}>
-<BlockColumns gap={spacing.lg} leading={<>
-        <ListGroup>
-          <View style={styles.account}>
-            <Avatar name={account.username} size={52} />
-            <View style={styles.accountText}>
-              <Text variant="section">{account.username}</Text>
-              <Text variant="footnote" color="textSecondary">
-                {account.isAdmin ? "Administrator" : "Member"}
-              </Text>
-              {serverCount > 1 && (
-                <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-                  {server.name}
-                </Text>
-              )}
-            </View>
-            <Chip
-              label="Switch"
-              accessibilityLabel="Switch account"
-              onPress={() => router.push("/switch-account")}
-            />
-          </View>
-        </ListGroup>
-        <ListGroup>
-          <ListRow
-            title="Requests"
-            icon={Inbox}
-            value={pendingCount ? `${pendingCount} pending` : undefined}
-            onPress={() => router.push("/requests")}
-          />
-          <ListRow
-            title="Queue"
-            icon={ListMusic}
-            value={queueLength > 0 ? formatCount(queueLength, KIND_NOUNS.track) : undefined}
-            onPress={() => router.push("/queue")}
-          />
-          {!isTelevision && (
-            <ListRow title="Sign in a TV" icon={Tv} onPress={() => router.push("/sign-in-tv")} />
-          )}
-          <ListRow title="Settings" icon={Settings} onPress={() => router.push("/settings")} />
-        </ListGroup>
-</>} trailing={account.isAdmin && (
-          <View style={!isWide && styles.management}>
-            <ManagementLinks />
-          </View>
-        )} />
+        <BlockColumns
+          gap={spacing.lg}
+          leading={
+            <>
+              <ListGroup>
+                <View style={styles.account}>
+                  <Avatar name={account.username} size={52} />
+                  <View style={styles.accountText}>
+                    <Text variant="section">{account.username}</Text>
+                    <Text variant="footnote" color="textSecondary">
+                      {account.isAdmin ? "Administrator" : "Member"}
+                    </Text>
+                    {serverCount > 1 && (
+                      <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+                        {server.name}
+                      </Text>
+                    )}
+                  </View>
+                  <Chip
+                    label="Switch"
+                    accessibilityLabel="Switch account"
+                    onPress={() => router.push("/switch-account")}
+                  />
+                </View>
+              </ListGroup>
+              <ListGroup>
+                <ListRow
+                  title="Requests"
+                  icon={Inbox}
+                  value={pendingCount ? `${pendingCount} pending` : undefined}
+                  onPress={() => router.push("/requests")}
+                />
+                <ListRow
+                  title="Queue"
+                  icon={ListMusic}
+                  value={queueLength > 0 ? formatCount(queueLength, KIND_NOUNS.track) : undefined}
+                  onPress={() => router.push("/queue")}
+                />
+                {!isTelevision && (
+                  <ListRow title="Sign in a TV" icon={Tv} onPress={() => router.push("/sign-in-tv")} />
+                )}
+                <ListRow title="Settings" icon={Settings} onPress={() => router.push("/settings")} />
+              </ListGroup>
+            </>
+          }
+          trailing={
+            account.isAdmin && (
+              <View style={!isWide && styles.management}>
+                <ManagementLinks />
+              </View>
+            )
+          }
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -27,37 +27,45 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Settings" hasBackButton={formFactor === "phone"} />
       <ScreenScrollView contentContainerStyle={styles.content}>
-<BlockColumns gap={spacing.xxl} leading={<>
-        <AccountList />
-        <ListGroup title="Playback">
-          <ChoiceRow name="subtitle-language" />
-          <ChoiceRow name="audio-language" />
-          {!isTelevision && <ChoiceRow name="cellular-quality" />}
-        </ListGroup>
-</>} trailing={<>
-        <ListGroup title="Your account">
-          <ListRow
-            title="PIN"
-            icon={Lock}
-            value={hasPin ? "On" : "Off"}
-            onPress={() => router.push("/pin")}
-          />
-          <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
-        </ListGroup>
-        <ListGroup title="This device" footer="Changes that are waiting to sync are kept.">
-          {!isTelevision && <ChoiceRow name="appearance" />}
-          <CacheRow />
-        </ListGroup>
-        <ListGroup>
-          <ListRow
-            title="Sign out"
-            icon={LogOut}
-            tone="danger"
-            trailing={null}
-            onPress={() => router.push({ pathname: "/sign-out", params: { serverId, accountId } })}
-          />
-        </ListGroup>
-</>} />
+        <BlockColumns
+          gap={spacing.xxl}
+          leading={
+            <>
+              <AccountList />
+              <ListGroup title="Playback">
+                <ChoiceRow name="subtitle-language" />
+                <ChoiceRow name="audio-language" />
+                {!isTelevision && <ChoiceRow name="cellular-quality" />}
+              </ListGroup>
+            </>
+          }
+          trailing={
+            <>
+              <ListGroup title="Your account">
+                <ListRow
+                  title="PIN"
+                  icon={Lock}
+                  value={hasPin ? "On" : "Off"}
+                  onPress={() => router.push("/pin")}
+                />
+                <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
+              </ListGroup>
+              <ListGroup title="This device" footer="Changes that are waiting to sync are kept.">
+                {!isTelevision && <ChoiceRow name="appearance" />}
+                <CacheRow />
+              </ListGroup>
+              <ListGroup>
+                <ListRow
+                  title="Sign out"
+                  icon={LogOut}
+                  tone="danger"
+                  trailing={null}
+                  onPress={() => router.push({ pathname: "/sign-out", params: { serverId, accountId } })}
+                />
+              </ListGroup>
+            </>
+          }
+        />
       </ScreenScrollView>
     </Screen>
   );
