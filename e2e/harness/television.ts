@@ -46,7 +46,7 @@ async function crawlControls(includesRail: boolean) {
         getLabel(element) !== "Dismiss",
     );
   const waitForTasks = () => new Promise((resolve) => setTimeout(resolve));
-  const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+  const waitForFrames = () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 
   // A list recycles its elements, so a control is an element with a label.
   const labelsByElement = new Map<Element, Set<string>>();
@@ -54,28 +54,29 @@ async function crawlControls(includesRail: boolean) {
   function recordFocus() {
     const element = document.activeElement as HTMLElement;
     const labels = labelsByElement.get(element) ?? new Set();
-    if (element === document.body || labels.has(getLabel(element))) return false;
+    if (element === document.body || labels.has(getLabel(element))) return;
     labelsByElement.set(element, labels.add(getLabel(element)));
     if (includesRail || !isInRail(element)) pendingControls.push([element, getLabel(element)]);
-    return true;
   }
 
-  const firstControl = document.activeElement as HTMLElement;
   recordFocus();
   for (const [element, label] of pendingControls) {
     // A slider keeps left and right for its value.
     const directions = element.role === "slider" ? ["Up", "Down"] : ["Up", "Left", "Right", "Down"];
     for (const direction of directions) {
       if (!element.isConnected || getLabel(element) !== label) break;
-      if (document.activeElement !== element) element.focus();
+      element.focus({ preventScroll: true });
+      element.scrollIntoView({ block: "nearest", inline: "nearest" });
       element.dispatchEvent(new KeyboardEvent("keydown", { key: `Arrow${direction}`, bubbles: true }));
-      await waitForTasks();
-      if (recordFocus()) await waitForFrame();
+      // The rail hands the focus back to the page in a later task.
+      if (direction === "Right" && isInRail(element)) await waitForTasks();
+      recordFocus();
     }
+    // A virtualized list renders more rows after a frame.
+    if (element === pendingControls.at(-1)[0]) await waitForFrames();
   }
 
   const isRailReached = [...labelsByElement.keys()].some(isInRail);
-  firstControl.focus();
   return listControls()
     .filter((element) => !labelsByElement.has(element))
     .filter((element) => includesRail || !isRailReached || !isInRail(element))

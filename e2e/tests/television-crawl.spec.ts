@@ -1,6 +1,8 @@
 import { expect, findUnreachableControls, test } from "../harness";
 import { TELEVISION_TOURS, waitForScreen } from "../harness/television-tours";
 
+test.use({ contextOptions: { reducedMotion: "reduce" } });
+
 for (const [tourName, runTour] of Object.entries(TELEVISION_TOURS)) {
   test(`arrow keys reach every control: ${tourName}`, async ({ server, openApp }) => {
     const page = await openApp("/", { device: "tv" });

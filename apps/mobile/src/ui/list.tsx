@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { usePlatform } from "../platform/context";
 import { Icon } from "./icon";
 import { Pressable, type PressableProps } from "./pressable";
 import { Text } from "./text";
@@ -77,7 +78,8 @@ export function ListRow({
   isFlush,
   ...props
 }: ListRowProps): ReactNode {
-  const style = [styles.row, !isFlush && styles.padded];
+  const { isTelevision } = usePlatform();
+  const style = [styles.row, isFlush ? isTelevision && styles.outset : styles.padded];
   const chevron = props.onPress && <Icon icon={ChevronRight} size={17} color="textTertiary" />;
   const content = (
     <>
@@ -106,6 +108,7 @@ export function ListRow({
       role="button"
       label={[title, subtitle, value].filter(Boolean).join(", ")}
       focusEffect="highlight"
+      focusRadius={radii.card}
       {...props}
       style={style}
     >
@@ -120,6 +123,8 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: spacing.lg },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 52, paddingVertical: 10 },
   padded: { paddingHorizontal: spacing.lg },
+  /** Leaves room for the focus highlight around a flush row. */
+  outset: { marginHorizontal: -spacing.md, paddingHorizontal: spacing.md },
   texts: { flex: 1 },
   value: { maxWidth: "45%" },
 });

@@ -3,6 +3,7 @@ import {
   Pressable as NativePressable,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type PressableProps as NativePressableProps,
   type Role,
   type StyleProp,
@@ -25,6 +26,8 @@ const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
 const PRESSED_SCALE = 0.97;
 const FOCUSED_SCALE = 1.08;
+/** A wide control grows by no more points than this, so that it stays clear of its neighbours. */
+const MAXIMUM_GROWTH = 14;
 /** tvOS's parallax would overwrite the animated transform. */
 const NO_PARALLAX = { enabled: false };
 const RING_WIDTH = 3;
@@ -44,10 +47,10 @@ export interface PressableProps extends Omit<
   compactSize?: number;
   /**
    * On a television: `ring` scales and outlines the control, `scale` only scales it (the control inverts or
-   * draws its own `FocusRing`), `highlight` fills a full-width row, and `none` leaves it all to the control.
+   * draws its own `FocusRing`), `highlight` fills and outlines a full-width row, and `none` leaves it all to the control.
    */
   focusEffect?: "ring" | "scale" | "highlight" | "none";
-  /** `hasTVPreferredFocus` outranks it. Default: `high` for a checked radio, else `normal`. */
+  /** `hasTVPreferredFocus` outranks it. Default: `high` for the chosen one of a list, else `normal`. */
   focusPriority?: FocusPriority;
   focusRadius?: number;
   style?: ByFocus<StyleProp<ViewStyle>>;
@@ -63,7 +66,8 @@ export function FocusRing({ radius }: { radius: number }): ReactNode {
 export function Pressable({ focusPriority, ...props }: PressableProps): ReactNode {
   const { remote } = usePlatform();
   if (!remote) return <BasePressable {...props} />;
-  const defaultPriority = props.role === "radio" && props["aria-checked"] ? "high" : "normal";
+  const isChosen = props.role === "radio" ? props["aria-checked"] : props.role !== "tab" && props["aria-selected"];
+  const defaultPriority = isChosen ? "high" : "normal";
   const priority = props.hasTVPreferredFocus ? "preferred" : (focusPriority ?? defaultPriority);
   return <RemotePressable {...props} remote={remote} priority={props.disabled ? "none" : priority} />;
 }
@@ -113,22 +117,29 @@ function BasePressable({
   const isMotionReduced = useReducedMotion();
   const [isFocused, setIsFocused] = useState(false);
   const pressAmount = useSharedValue(0);
-  const focusScale = useSharedValue(1);
+  const focusAmount = useSharedValue(0);
+  const width = useSharedValue(1);
   const restingOpacity = props.disabled ? 0.45 : 1;
 
   const animatedStyle = useAnimatedStyle(() => {
-    const scale = focusScale.get() * (1 - (1 - PRESSED_SCALE) * pressAmount.get());
+    const growth = Math.min(FOCUSED_SCALE - 1, MAXIMUM_GROWTH / Math.max(1, width.get())) * focusAmount.get();
+    const scale = (1 + growth) * (1 - (1 - PRESSED_SCALE) * pressAmount.get());
     return {
       opacity: restingOpacity * (1 - 0.2 * pressAmount.get()),
       transform: [{ scale: isMotionReduced ? 1 : scale }],
     };
   });
 
+  function measureWidth(event: LayoutChangeEvent): void {
+    width.set(event.nativeEvent.layout.width);
+    props.onLayout?.(event);
+  }
+
   function updateFocus(hasFocus: boolean): void {
     if (!isTelevision) return;
     setIsFocused(hasFocus);
-    const scale = hasFocus && (focusEffect === "ring" || focusEffect === "scale") ? FOCUSED_SCALE : 1;
-    focusScale.set(withTiming(scale, { duration: durationsMs.focus }));
+    const isScaled = hasFocus && (focusEffect === "ring" || focusEffect === "scale");
+    focusAmount.set(withTiming(isScaled ? 1 : 0, { duration: durationsMs.focus }));
   }
 
   return (
@@ -136,6 +147,7 @@ function BasePressable({
       {...props}
       aria-label={label}
       hitSlop={(MINIMUM_TARGET_SIZE - compactSize) / 2}
+      onLayout={isTelevision ? measureWidth : props.onLayout}
       onPressIn={(event) => {
         pressAmount.set(withTiming(1, { duration: durationsMs.press }));
         props.onPressIn?.(event);
@@ -162,11 +174,13 @@ function BasePressable({
     >
       {typeof children === "function" ? children(isFocused) : children}
       {isFocused && focusEffect === "ring" && <FocusRing radius={focusRadius} />}
+      {isFocused && focusEffect === "highlight" && <View style={[styles.outline, { borderColor: colors.text, borderRadius: focusRadius }]} />}
     </AnimatedPressable>
   );
 }
 
 const styles = StyleSheet.create({
+  outline: { position: "absolute", inset: 0, borderWidth: 2, pointerEvents: "none" },
   ring: {
     position: "absolute",
     top: -RING_OFFSET,

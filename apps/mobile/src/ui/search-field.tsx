@@ -2,9 +2,11 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import Search from "lucide-react-native/icons/search";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { usePlatform } from "../platform/context";
 import { Button, IconButton } from "./button";
 import { Icon } from "./icon";
 import { useLayout } from "./layout";
+import { FocusRing } from "./pressable";
 import { Input } from "./text-field";
 import { useTheme } from "./theme";
 import { radii, spacing } from "./tokens";
@@ -35,6 +37,8 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange, onCancel, autoFocus }: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
   const { gutter } = useLayout();
+  const { isTelevision } = usePlatform();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.row, { paddingHorizontal: gutter }]}>
       <View style={[styles.field, { backgroundColor: colors.fill }]}>
@@ -46,6 +50,8 @@ export function SearchField({ label, value, onChange, onCancel, autoFocus }: Sea
           placeholderTextColor={colors.textSecondary}
           value={value}
           onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           autoFocus={autoFocus}
           autoCapitalize="none"
           autoCorrect={false}
@@ -53,6 +59,7 @@ export function SearchField({ label, value, onChange, onCancel, autoFocus }: Sea
           maxLength={MAXIMUM_QUERY_LENGTH}
           style={styles.input}
         />
+        {isTelevision && isFocused && <FocusRing radius={radii.round} />}
         {value !== "" && (
           <IconButton
             label="Clear search"

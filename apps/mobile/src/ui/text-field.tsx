@@ -15,8 +15,6 @@ interface InputProps extends TextInputProps {
 
 /** A focused field confirms its focus, so that content that loads while the viewer types doesn't take it. */
 function RemoteTextInput({ ref, onFocus, ...props }: InputProps): ReactNode {
-  const { colors } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
   const input = useRef<TextInput>(null);
   const target = useFocusTarget(useRemote(), "normal", () => input.current?.focus());
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
@@ -25,19 +23,10 @@ function RemoteTextInput({ ref, onFocus, ...props }: InputProps): ReactNode {
       {...props}
       ref={input}
       onFocus={(event) => {
-        setIsFocused(true);
         target.recordFocus();
         target.confirmFocus();
         onFocus?.(event);
       }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        props.onBlur?.(event);
-      }}
-      style={[
-        props.style,
-        isFocused && props.role === "searchbox" && { borderBottomWidth: 2, borderColor: colors.accent },
-      ]}
     />
   );
 }

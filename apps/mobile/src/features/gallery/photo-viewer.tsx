@@ -9,7 +9,7 @@ import { useItem } from "../../api/items";
 import { usePhotoList } from "../../api/reading";
 import { usePlatform } from "../../platform/context";
 import { useBackAction } from "../../ui/back-action";
-import { IconButton } from "../../ui/button";
+import { Button, IconButton } from "../../ui/button";
 import { RemoteSurface } from "../../ui/focus/remote-surface";
 import { useRemoteKeys } from "../../ui/focus/use-remote-keys";
 import { useLayout } from "../../ui/layout";
@@ -140,13 +140,7 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
             subtitle={`${index + 1} of ${photos.length}`}
             actionCount={2}
           >
-            <IconButton
-              label="Slideshow"
-              icon={Play}
-              variant="plain"
-              hasTVPreferredFocus
-              onPress={toggleSlideshow}
-            />
+            {isTelevision ? <Button label="Slideshow" icon={Play} iconFilled size="medium" variant="secondary" hasTVPreferredFocus onPress={toggleSlideshow} /> : <IconButton label="Slideshow" icon={Play} variant="plain" onPress={toggleSlideshow} />}
             <IconButton
               label="More"
               icon={Ellipsis}
