@@ -46,7 +46,8 @@ async function crawlControls(includesRail: boolean) {
         getLabel(element) !== "Dismiss",
     );
   const waitForTasks = () => new Promise((resolve) => setTimeout(resolve));
-  const waitForFrames = () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  const waitForFrames = () =>
+    new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 
   // A list recycles its elements, so a control is an element with a label.
   const labelsByElement = new Map<Element, Set<string>>();

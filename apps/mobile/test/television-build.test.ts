@@ -19,7 +19,9 @@ function listPodspecs(packageName) {
     .filter((filePath) => filePath.endsWith(".podspec"));
 }
 
-const unsupportedPackages = Object.keys(dependencies).filter((name) => !listPodspecs(name).every(supportsTvos));
+const unsupportedPackages = Object.keys(dependencies).filter(
+  (name) => !listPodspecs(name).every(supportsTvos),
+);
 
 test("the podspecs tell which packages tvOS lacks", () => {
   expect(unsupportedPackages).toEqual(expect.arrayContaining(["expo-haptics", "react-native-webview"]));
@@ -34,7 +36,9 @@ if (Platform.OS === "ios") {
     jest.doMock("expo-sqlite/kv-store", () => ({ SQLiteStorage: class {} }));
     jest.doMock("expo-audio", () => ({}));
     jest.doMock("expo-video", () => ({}));
-    const routeFiles = readdirSync(ROUTES_DIRECTORY, { recursive: true }).filter((name) => name.endsWith(".tsx"));
+    const routeFiles = readdirSync(ROUTES_DIRECTORY, { recursive: true }).filter((name) =>
+      name.endsWith(".tsx"),
+    );
 
     require("../index");
     for (const routeFile of routeFiles) require(path.join(ROUTES_DIRECTORY, routeFile));
@@ -44,11 +48,15 @@ if (Platform.OS === "ios") {
 
   test("the television build links no React Native module that tvOS lacks", () => {
     const cliPath = require.resolve("expo/bin/autolinking");
-    const output = execFileSync(process.execPath, [cliPath, "react-native-config", "--platform", "ios", "--json"], {
-      cwd: APP_DIRECTORY,
-      env: { ...process.env, EXPO_TV: "1" },
-      encoding: "utf8",
-    });
+    const output = execFileSync(
+      process.execPath,
+      [cliPath, "react-native-config", "--platform", "ios", "--json"],
+      {
+        cwd: APP_DIRECTORY,
+        env: { ...process.env, EXPO_TV: "1" },
+        encoding: "utf8",
+      },
+    );
     const podspecPaths = Object.values(JSON.parse(output).dependencies).flatMap(
       ({ platforms }) => platforms.ios?.podspecPath ?? [],
     );

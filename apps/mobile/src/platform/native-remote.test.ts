@@ -10,7 +10,8 @@ function recordKeys() {
   const addListener = jest.spyOn(TVEventHandler, "addListener").mockReturnValue({ remove() {} });
   const keys = [];
   createNativeRemote().addKeyListener((key) => keys.push(key));
-  const emitEvent = (eventType, eventKeyAction) => addListener.mock.calls[0][0]({ eventType, eventKeyAction });
+  const emitEvent = (eventType, eventKeyAction) =>
+    addListener.mock.calls[0][0]({ eventType, eventKeyAction });
   return { keys, emitEvent };
 }
 
@@ -46,7 +47,10 @@ test("the Menu key is enabled until the last Back listener is removed", () => {
   const enableMenuKey = jest.spyOn(TVEventControl, "enableTVMenuKey");
   const disableMenuKey = jest.spyOn(TVEventControl, "disableTVMenuKey");
   const remote = createNativeRemote();
-  const [removeFirst, removeSecond] = [remote.addBackListener(() => true), remote.addBackListener(() => true)];
+  const [removeFirst, removeSecond] = [
+    remote.addBackListener(() => true),
+    remote.addBackListener(() => true),
+  ];
 
   removeFirst();
   expect([enableMenuKey.mock.calls.length, disableMenuKey.mock.calls.length]).toEqual([1, 0]);

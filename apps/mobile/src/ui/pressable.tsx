@@ -66,7 +66,8 @@ export function FocusRing({ radius }: { radius: number }): ReactNode {
 export function Pressable({ focusPriority, ...props }: PressableProps): ReactNode {
   const { remote } = usePlatform();
   if (!remote) return <BasePressable {...props} />;
-  const isChosen = props.role === "radio" ? props["aria-checked"] : props.role !== "tab" && props["aria-selected"];
+  const isChosen =
+    props.role === "radio" ? props["aria-checked"] : props.role !== "tab" && props["aria-selected"];
   const defaultPriority = isChosen ? "high" : "normal";
   const priority = props.hasTVPreferredFocus ? "preferred" : (focusPriority ?? defaultPriority);
   return <RemotePressable {...props} remote={remote} priority={props.disabled ? "none" : priority} />;
@@ -174,7 +175,9 @@ function BasePressable({
     >
       {typeof children === "function" ? children(isFocused) : children}
       {isFocused && focusEffect === "ring" && <FocusRing radius={focusRadius} />}
-      {isFocused && focusEffect === "highlight" && <View style={[styles.outline, { borderColor: colors.text, borderRadius: focusRadius }]} />}
+      {isFocused && focusEffect === "highlight" && (
+        <View style={[styles.outline, { borderColor: colors.text, borderRadius: focusRadius }]} />
+      )}
     </AnimatedPressable>
   );
 }

@@ -3,6 +3,7 @@ import Layers from "lucide-react-native/icons/layers";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { usePlatform } from "../../platform/context";
 import { IconButton } from "../../ui/button";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
@@ -14,6 +15,8 @@ import { useCollections } from "./use-collections";
 const openNewCollection = (): void => router.push("/new-collection");
 
 export function CollectionsScreen(): ReactNode {
+  // A remote can't reach a button inside a card. The collection's own screen has the same actions.
+  const { isTelevision } = usePlatform();
   const query = useCollections();
   return (
     <Screen>
@@ -28,7 +31,9 @@ export function CollectionsScreen(): ReactNode {
         subject="your collections"
         shape="collection"
         getKey={({ id }) => id}
-        renderCard={(collection, width) => <CollectionCard collection={collection} width={width} hasMenu />}
+        renderCard={(collection, width) => (
+          <CollectionCard collection={collection} width={width} hasMenu={!isTelevision} />
+        )}
         emptyState={
           <EmptyState
             icon={Layers}

@@ -140,7 +140,19 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
             subtitle={`${index + 1} of ${photos.length}`}
             actionCount={2}
           >
-            {isTelevision ? <Button label="Slideshow" icon={Play} iconFilled size="medium" variant="secondary" hasTVPreferredFocus onPress={toggleSlideshow} /> : <IconButton label="Slideshow" icon={Play} variant="plain" onPress={toggleSlideshow} />}
+            {isTelevision ? (
+              <Button
+                label="Slideshow"
+                icon={Play}
+                iconFilled
+                size="medium"
+                variant="secondary"
+                hasTVPreferredFocus
+                onPress={toggleSlideshow}
+              />
+            ) : (
+              <IconButton label="Slideshow" icon={Play} variant="plain" onPress={toggleSlideshow} />
+            )}
             <IconButton
               label="More"
               icon={Ellipsis}

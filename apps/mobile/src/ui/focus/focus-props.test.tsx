@@ -17,7 +17,9 @@ function renderOnTelevision(element) {
   const remote = createFakeRemote();
   render(
     <PlatformContext value={createFakePlatform({ isTelevision: true, hasNativeSheets: false, remote })}>
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>{element}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        {element}
+      </SafeAreaInsetsContext>
     </PlatformContext>,
   );
   return remote;
@@ -63,9 +65,15 @@ test("a sheet keeps the focus inside itself", () => {
 test("a slider keeps left and right, and lets up and down leave", () => {
   renderFocusedSlider();
 
-  const { trapFocusLeft, trapFocusRight, trapFocusUp, trapFocusDown } = screen.getByTestId("focus-guide").props;
+  const { trapFocusLeft, trapFocusRight, trapFocusUp, trapFocusDown } =
+    screen.getByTestId("focus-guide").props;
 
-  expect([trapFocusLeft, trapFocusRight, trapFocusUp, trapFocusDown]).toEqual([true, true, undefined, undefined]);
+  expect([trapFocusLeft, trapFocusRight, trapFocusUp, trapFocusDown]).toEqual([
+    true,
+    true,
+    undefined,
+    undefined,
+  ]);
 });
 
 test("a slider previews each arrow and commits once on Select", () => {
