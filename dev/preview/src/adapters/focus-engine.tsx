@@ -45,8 +45,17 @@ function calculateScrollOffset(start: number, end: number, viewStart: number, vi
   return Math.min(start - margin - viewStart, Math.max(0, end + margin - viewEnd));
 }
 
+let requestedElement: HTMLElement | null = null;
+
+/** An entering animation hides its view at first, and a browser can't focus a hidden element. */
+export function requestFocus(element: HTMLElement): void {
+  requestedElement = element;
+  if (element.checkVisibility({ visibilityProperty: true })) return focusElement(element);
+  requestAnimationFrame(() => element === requestedElement && element.isConnected && requestFocus(element));
+}
+
 /** Scrolls only scroll views, where `scrollIntoView` would also move views that merely clip. */
-export function focusElement(element: HTMLElement): void {
+function focusElement(element: HTMLElement): void {
   element.focus({ preventScroll: true });
   for (const scrollView of listAncestors(element).filter(isScrollView)) {
     const { left, right, top, bottom } = element.getBoundingClientRect();

@@ -1,6 +1,6 @@
 import type { Remote, RemoteKey } from "@mantel/mobile/src/platform/remote-types";
 import { router } from "expo-router";
-import { BrowserFocusGuide, focusElement, moveFocus } from "./focus-engine";
+import { BrowserFocusGuide, moveFocus, requestFocus } from "./focus-engine";
 
 const REMOTE_KEYS: Record<string, RemoteKey | undefined> = {
   ArrowUp: "up",
@@ -44,7 +44,7 @@ export function createKeyboardRemote(): Remote {
 
   return {
     FocusGuide: BrowserFocusGuide,
-    requestFocus: (view) => view instanceof HTMLElement && focusElement(view),
+    requestFocus: (view) => view instanceof HTMLElement && requestFocus(view),
     addKeyListener(listener) {
       keyListeners.add(listener);
       return () => keyListeners.delete(listener);
