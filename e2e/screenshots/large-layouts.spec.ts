@@ -81,3 +81,34 @@ for (const { name, suffix, options, viewport } of VARIANTS) {
     });
   });
 }
+
+test("Home on a television follows the focus", async ({ openApp }) => {
+  const page = await openApp("/", { device: "tv" });
+  await expect(page.getByRole("button", { name: /^Salt Meridian/ }).first()).toBeFocused();
+  await saveScreenshot(page, "home");
+  await page.keyboard.press("ArrowRight");
+  await saveScreenshot(page, "home-book");
+  await page.keyboard.press("ArrowDown");
+  await saveScreenshot(page, "home-movies");
+});
+
+test("a tablet's window at other sizes", async ({ openApp, server }) => {
+  const book = await server.findItem("audiobook", "A Year of Tides");
+  const page = await openApp(`/item/${book.id}`, { device: "tablet" });
+  await pressButton(page, "Resume listening");
+  await waitForAudio(page);
+  await pressButton(page, "Pause");
+  await saveScreenshot(page, "audio-player-book");
+  await page.goto(process.env.PREVIEW_URL);
+  await expect(page.getByRole("heading", { name: "Continue" })).toBeVisible();
+  await saveScreenshot(page, "home");
+  await page.setViewportSize({ width: 744, height: 1133 });
+  await saveScreenshot(page, "home-narrow");
+  await page.setViewportSize({ width: 390, height: 820 });
+  await saveScreenshot(page, "home-split-view");
+  await page.goto(
+    `${process.env.PREVIEW_URL}/artist/${(await server.findItem("artist", "Marlowe Finch")).id}`,
+  );
+  await expect(page.getByText("Slow Tide").first()).toBeVisible();
+  await saveScreenshot(page, "detail-artist-split-view");
+});

@@ -28,32 +28,35 @@ test("a linked album opens under Music, which leads back to the grid", async ({ 
   await expect(getHeading(page, "Music")).toBeVisible();
 });
 
-test("a resize into split view and back keeps the route, text, position and playback", async ({ openApp }) => {
+test("a resize into split view and back keeps the route, text, position and playback", async ({
+  openApp,
+}) => {
   const page = await openApp("/library?kind=music", { device: "tablet" });
   await pressButton(page, "Shuffle all music");
   await waitForAudio(page);
   await page.evaluate(() => {
-    document.querySelector("audio").onpause = () => (window.wasPaused = !document.querySelector("audio").ended);
+    document.querySelector("audio").onpause = () =>
+      (window.wasPaused = !document.querySelector("audio").ended);
   });
   await getTab(page, "Search").click();
   await page.getByRole("searchbox").fill("orchard");
   await getTab(page, "Music").click();
-  // Short enough for the grid of albums to scroll by a whole row.
-  await page.setViewportSize({ ...FULL_SCREEN, width: 900, height: 600 });
+  // Four columns, and short enough for the albums to scroll by a whole row.
+  await page.setViewportSize({ width: 900, height: 600 });
   const cards = page.getByTestId("library-grid").getByTestId("card");
   const getCard = async (index) =>
     page.getByRole("button", { name: await cards.nth(index).getAttribute("aria-label"), exact: true });
-  await expect.poll(async () => (await cards.nth(3).boundingBox()).y).toBeGreaterThan(300);
-  const [firstCard, secondRowCard] = [await getCard(0), await getCard(3)];
-  await firstCard.hover();
-  await page.mouse.wheel(0, 280);
-  await expect(firstCard).not.toBeInViewport();
+  await expect.poll(async () => (await cards.nth(4).boundingBox()).y).toBeGreaterThan(300);
+  const [firstRowCard, secondRowCard] = [await getCard(3), await getCard(4)];
+  await firstRowCard.hover();
+  await page.mouse.wheel(0, 240);
+  await expect(firstRowCard).not.toBeInViewport();
 
   await page.setViewportSize(SPLIT_VIEW);
 
   await expect(getTab(page, "Library")).toHaveAttribute("aria-selected", "true");
   await expect(secondRowCard).toBeInViewport({ ratio: 0.9 });
-  await expect(firstCard).not.toBeInViewport();
+  await expect(firstRowCard).not.toBeInViewport();
   await getTab(page, "Search").click();
   await expect(page.getByRole("searchbox")).toHaveValue("orchard");
 
@@ -63,4 +66,15 @@ test("a resize into split view and back keeps the route, text, position and play
   await expect(page.getByRole("searchbox")).toHaveValue("orchard");
   await expect(page.getByTestId("mini-player").getByRole("button", { name: "Pause" })).toBeVisible();
   expect(await page.evaluate(() => window.wasPaused)).toBeFalsy();
+});
+
+test("on a television, Home's title follows the focused card", async ({ openApp }) => {
+  const page = await openApp("/", { device: "tv" });
+  const title = page.getByTestId("spotlight").getByRole("heading");
+  await expect(title).toHaveText("Salt Meridian");
+  await expect(page.getByRole("button", { name: /^Salt Meridian/ }).first()).toBeFocused();
+
+  await page.keyboard.press("ArrowRight");
+
+  await expect(title).toHaveText("A Year of Tides");
 });

@@ -159,7 +159,11 @@ export function QueueScreen(): ReactNode {
           }
         >
           <View style={isWideLandscape && styles.currentPane}>
-            {isWideLandscape && <PlayerArtwork item={entry.album} />}
+            {isWideLandscape && (
+              <View style={styles.artwork}>
+                <PlayerArtwork item={entry.album} />
+              </View>
+            )}
             <CurrentEntryCard entry={entry} />
           </View>
           <View style={[styles.fill, isWideLandscape && styles.upcomingPane]}>
@@ -177,6 +181,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: 640 },
   panes: { flex: 1, flexDirection: "row", gap: spacing.xxl, paddingTop: spacing.sm },
+  artwork: { flex: 1, marginHorizontal: spacing.xl },
   currentPane: { width: "42%", gap: spacing.sm },
   upcomingPane: {
     overflow: "hidden",

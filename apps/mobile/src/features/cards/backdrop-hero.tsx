@@ -4,7 +4,6 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useArtworkSource } from "../../api/artwork";
 import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { ThemeProvider, useTheme } from "../../ui/theme";
@@ -12,17 +11,17 @@ import { applyAlpha, calculateBackdropTint, calculateTint } from "../../ui/tint"
 import { durationsMs, radii, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { ASPECT_RATIOS } from "./kinds";
-import { HERO_TEXT_WIDTH, SideBackdrop } from "./side-backdrop";
+import { HERO_TEXT_WIDTH, SideBackdrop, useHeroSource, type HeroImage } from "./side-backdrop";
 
 const TEXT_SCRIM_ALPHA = 0.72;
 const SCRIM_RAMP_HEIGHT = 130;
 /** Backdrops leave their left side to a title, so a narrow crop keeps more of the right. */
 const FOCAL_POSITION = { left: "68%", top: "50%" } as const;
+const COVER_OFFSET = "-42%";
 
 interface BackdropHeroProps {
   item: Item;
-  /** Null draws the tint alone. */
-  image: "artwork" | "backdrop" | null;
+  image: HeroImage;
   /** The hero grows past this when its text needs more. */
   height: number;
   /** The height of text that floats below the top bar. The image starts that much lower. */
@@ -32,7 +31,7 @@ interface BackdropHeroProps {
 
 /** Artwork that fades into its tint behind `children`. It stays dark in both themes. */
 export function BackdropHero(props: BackdropHeroProps): ReactNode {
-  return useLayout().isWide ? <WideHero {...props} /> : <StackedHero {...props} />;
+  return useLayout().isWideLandscape ? <WideHero {...props} /> : <StackedHero {...props} />;
 }
 
 /** The text stands to the left of the artwork's subject. */
@@ -54,7 +53,7 @@ function StackedHero({ item, image, height, topTextHeight = 0, children }: Backd
   const { width, gutter } = useLayout();
   const { top } = useSafeAreaInsets();
   const coverWidth = Math.max(width, height * ASPECT_RATIOS.wide);
-  const source = useArtworkSource(image && item, image ?? "artwork", coverWidth);
+  const source = useHeroSource(item, image, coverWidth);
   const controlsBottom = top + TOP_BAR_HEIGHT + topTextHeight;
   const tint = calculateBackdropTint(item.tint);
   const fade = (alpha: number): string => applyAlpha(tint, alpha);
@@ -79,7 +78,7 @@ function StackedHero({ item, image, height, topTextHeight = 0, children }: Backd
             contentPosition={FOCAL_POSITION}
             cachePolicy="memory-disk"
             transition={durationsMs.imageFade}
-            style={[StyleSheet.absoluteFill, { top: topTextHeight }]}
+            style={[StyleSheet.absoluteFill, { top: image === "cover" ? COVER_OFFSET : topTextHeight }]}
           />
         )}
         <LinearGradient
@@ -123,7 +122,7 @@ export function HeroFrame({ item, children }: { item: Item; children: ReactNode 
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: "flex-end" },
+  hero: { flexGrow: 1, overflow: "hidden", justifyContent: "flex-end" },
   content: { paddingBottom: spacing.md },
   wideContent: { width: HERO_TEXT_WIDTH, paddingBottom: spacing.xl },
   layer: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "../../ui/badge";
+import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 
-const LONG_TITLE_LENGTH = 20;
+const LONG_TITLE_LENGTH = 16;
 
 interface HeroTextProps {
   overline?: string;
@@ -28,6 +29,7 @@ export function HeroText({
   badges = [],
   children,
 }: HeroTextProps): ReactNode {
+  const longTitleVariant = useLayout().isWide ? "displayLarge" : "display";
   return (
     <View>
       {overline ? (
@@ -37,7 +39,7 @@ export function HeroText({
       ) : null}
       <Text
         role="heading"
-        variant={title.length > LONG_TITLE_LENGTH ? "display" : "hero"}
+        variant={title.length > LONG_TITLE_LENGTH ? longTitleVariant : "hero"}
         numberOfLines={titleLineCount}
       >
         {title}

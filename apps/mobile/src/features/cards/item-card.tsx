@@ -2,6 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { usePlatform } from "../../platform/context";
 import { themes } from "../../ui/palettes";
 import { SHELF_HEIGHT } from "../../ui/shelf";
 import { calculateBackdropTint, calculateTint } from "../../ui/tint";
@@ -72,6 +73,7 @@ export const ItemCard = memo(function ItemCard({
   const item = useItemWithCurrentProgress(listedItem);
   const { openItem, openItemActions } = useItemNavigation();
   const { shape, libraryKind } = KIND_APPEARANCES[item.kind];
+  const { isTelevision } = usePlatform();
   const isVideo = libraryKind === "movies" || libraryKind === "series";
   return (
     <Card
@@ -80,7 +82,7 @@ export const ItemCard = memo(function ItemCard({
       status={isVideo && isCompleted(item) ? "Watched" : undefined}
       width={width}
       radius={getArtworkRadius(item)}
-      titleLineCount={titleLineCount ?? (ASPECT_RATIOS[shape] < 1 ? 2 : 1)}
+      titleLineCount={titleLineCount ?? (ASPECT_RATIOS[shape] < 1 && !isTelevision ? 2 : 1)}
       isCentered={item.kind === "artist"}
       captionOffset={shape === "book" ? SHELF_HEIGHT + 4 : 0}
       onPress={() => openItem(item)}

@@ -1,5 +1,5 @@
 import type { Item } from "@mantel/contract/items";
-import { Image } from "expo-image";
+import { Image, type ImageSource } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,17 +11,24 @@ const CROSSFADE_MS = 400;
 /** The width of the text that stands beside a backdrop's subject. */
 export const HERO_TEXT_WIDTH = 420;
 const SCRIM_RAMP_WIDTH = 220;
+const COVER_POSITION = { left: "50%", top: "62%" } as const;
+
+/** `cover` is the item's artwork without its top, where a cover's title usually is. Null draws the tint alone. */
+export type HeroImage = "artwork" | "cover" | "backdrop" | null;
+
+export function useHeroSource(item: Item, image: HeroImage, displayWidth: number): ImageSource | null {
+  return useArtworkSource(image && item, image === "backdrop" ? "backdrop" : "artwork", displayWidth);
+}
 
 interface SideBackdropProps {
   item: Item;
-  /** Null draws the tint alone. */
-  image: "artwork" | "backdrop" | null;
+  image: HeroImage;
 }
 
 /** Fills its parent with artwork that fades into its tint to the left, behind the text, and to the bottom. */
 export function SideBackdrop({ item, image }: SideBackdropProps): ReactNode {
   const { width, gutter } = useLayout();
-  const source = useArtworkSource(image && item, image ?? "artwork", width);
+  const source = useHeroSource(item, image, width);
   const tint = calculateBackdropTint(item.tint);
   const fade = (alpha: number): string => applyAlpha(tint, alpha);
   const isSquare = image === "artwork" && item.kind !== "episode";
@@ -31,6 +38,7 @@ export function SideBackdrop({ item, image }: SideBackdropProps): ReactNode {
         <Image
           source={source}
           contentFit="cover"
+          contentPosition={image === "cover" ? COVER_POSITION : "center"}
           cachePolicy="memory-disk"
           transition={CROSSFADE_MS}
           style={StyleSheet.absoluteFill}

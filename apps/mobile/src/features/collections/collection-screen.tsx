@@ -25,9 +25,9 @@ const TITLE_OFFSET = 200;
 const SKELETON = <RowsSkeleton width={52} height={78} />;
 
 function CollectionRow({ item, onRemove }: { item: Item; onRemove: () => void }): ReactNode {
-  const { gutter } = useLayout();
+  const { gutter, isWide } = useLayout();
   return (
-    <View style={[styles.row, { paddingRight: gutter - spacing.md }]}>
+    <View style={[styles.row, isWide && styles.alignedRow, { paddingRight: gutter - spacing.md }]}>
       <View style={styles.item}>
         <ItemRow item={item} hasChevron={false} />
       </View>
@@ -129,6 +129,8 @@ export function CollectionScreen({ collectionId }: { collectionId: string }): Re
 const styles = StyleSheet.create({
   barTitle: { flex: 1, marginRight: MINIMUM_TARGET_SIZE + spacing.md },
   row: { flexDirection: "row", alignItems: "center" },
+  /** As high as a poster's row, so that a sleeve lines up with the row beside it. */
+  alignedRow: { minHeight: 94 },
   item: { flex: 1 },
   emptyMessage: { alignSelf: "center", maxWidth: 290, paddingVertical: spacing.xxxl },
 });

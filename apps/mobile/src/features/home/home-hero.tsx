@@ -105,7 +105,7 @@ function HeroPage({ item }: { item: Item }): ReactNode {
 
 function TabletHeroPage({ item }: { item: Item }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  const { isWideLandscape } = useLayout();
   const startItem = useStartItem();
   const { openItem } = useItemNavigation();
   const startButton = getStartButton(item);
@@ -113,8 +113,8 @@ function TabletHeroPage({ item }: { item: Item }): ReactNode {
   return (
     <BackdropHero
       item={item}
-      image={item.backdropUrl ? "backdrop" : "artwork"}
-      height={isWide ? HERO_HEIGHT : top + PORTRAIT_TABLET_HERO_HEIGHT}
+      image={item.backdropUrl ? "backdrop" : "cover"}
+      height={isWideLandscape ? HERO_HEIGHT : top + PORTRAIT_TABLET_HERO_HEIGHT}
     >
       <ItemSpotlight item={item} overline={`New in ${kindLabel}`} titleLineCount={2} />
       <View style={[styles.actions, styles.tabletActions]}>

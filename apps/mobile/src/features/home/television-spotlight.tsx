@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../ui/layout";
 import { ThemeProvider, useTheme } from "../../ui/theme";
-import { calculateBackdropTint } from "../../ui/tint";
+import { applyAlpha, calculateBackdropTint } from "../../ui/tint";
 import { spacing } from "../../ui/tokens";
 import { getLandscapeImage } from "../cards/continue-card";
 import { HeroText } from "../cards/hero-text";
@@ -35,11 +35,17 @@ export function Spotlight({ entry }: { entry: Item | Collection }): ReactNode {
       {settledItem && (
         <View style={StyleSheet.absoluteFill}>
           <View style={styles.backdrop}>
-            <SideBackdrop item={settledItem} image={getLandscapeImage(settledItem) ?? "artwork"} />
+            <SideBackdrop item={settledItem} image={getLandscapeImage(settledItem) ?? "cover"} />
           </View>
           <LinearGradient
             colors={[calculateBackdropTint(settledItem.tint), background]}
             style={styles.fill}
+          />
+          <LinearGradient
+            colors={[background, applyAlpha(background, 0.45), applyAlpha(background, 0)]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={styles.leftFade}
           />
         </View>
       )}
@@ -66,6 +72,7 @@ export function Spotlight({ entry }: { entry: Item | Collection }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  leftFade: { position: "absolute", top: 0, bottom: 0, left: 0, width: HERO_TEXT_WIDTH },
   backdrop: { height: BACKDROP_HEIGHT },
   text: { position: "absolute", top: spacing.huge + spacing.sm, width: HERO_TEXT_WIDTH },
 });

@@ -18,6 +18,7 @@ export function ArtistScreen({ artistId }: { artistId: string }): ReactNode {
 
 function ArtistDetail({ item: artist }: DetailProps): ReactNode {
   const albums = useItemPages({ parentId: artist.id });
+  const hasAlbumCover = albums.data?.some(({ thumbhash }) => thumbhash === artist.thumbhash) ?? true;
   return (
     <DetailFrame item={artist}>
       {(scrollProps) => (
@@ -28,7 +29,7 @@ function ArtistDetail({ item: artist }: DetailProps): ReactNode {
           shape="square"
           ListHeaderComponent={
             <>
-              <DetailHero item={artist} height={350}>
+              <DetailHero item={artist} height={350} hasAlbumCover={hasAlbumCover}>
                 <MusicActions item={artist} />
               </DetailHero>
               <DetailBody>

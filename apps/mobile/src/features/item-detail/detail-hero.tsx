@@ -31,11 +31,12 @@ function PhoneDetailHero({
   item,
   height = 440,
   parentLink,
+  hasAlbumCover,
   badges = [],
   children,
 }: DetailHeroProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const image = getHeroImage(item);
+  const image = getHeroImage(item, hasAlbumCover);
   const backdropVariant = item.title.length > LONG_TITLE_LENGTH ? "display" : "displayLarge";
   const content = (
     <>

@@ -1,6 +1,7 @@
 import type { Item } from "@mantel/contract/items";
 import type { ReactNode } from "react";
 import { getLandscapeImage } from "../cards/continue-card";
+import type { HeroImage } from "../cards/side-backdrop";
 
 export interface DetailHeroProps {
   item: Item;
@@ -8,12 +9,16 @@ export interface DetailHeroProps {
   height?: number;
   /** The series or the artist. */
   parentLink?: { label: string; onPress: () => void };
+  /** Set when an artist's artwork is the cover of one of its albums, not a portrait. */
+  hasAlbumCover?: boolean;
   badges?: string[];
   /** The main actions. */
   children: ReactNode;
 }
 
 /** The image behind a detail's title. An artist without a backdrop gets its portrait or an album's cover. */
-export function getHeroImage(item: Item): "artwork" | "backdrop" | null {
-  return getLandscapeImage(item) ?? (item.kind === "artist" && item.artworkUrl ? "artwork" : null);
+export function getHeroImage(item: Item, hasAlbumCover = false): HeroImage {
+  const landscapeImage = getLandscapeImage(item);
+  if (landscapeImage || item.kind !== "artist" || !item.artworkUrl) return landscapeImage;
+  return hasAlbumCover ? "cover" : "artwork";
 }

@@ -21,12 +21,18 @@ const HEIGHT_FRACTIONS = { video: 0.72, list: 0.56 };
 const MAXIMUM_HEIGHT_PER_WIDTH = 0.95;
 
 /** `DetailHero` for a tablet or a television. It includes the overview. */
-export function LargeDetailHero({ item, parentLink, badges, children }: DetailHeroProps): ReactNode {
+export function LargeDetailHero({
+  item,
+  parentLink,
+  hasAlbumCover,
+  badges,
+  children,
+}: DetailHeroProps): ReactNode {
   const { width, height } = useLayout();
   const { top } = useSafeAreaInsets();
   const { shadow } = useTheme().colors;
   const coverWidth = useHeaderCoverWidth();
-  const image = getHeroImage(item);
+  const image = getHeroImage(item, hasAlbumCover);
   const content = (
     <>
       <HeroText

@@ -23,7 +23,7 @@ import { EpisodeRow } from "./episode-row";
 import { PhoneOverview } from "./overview";
 
 export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
-  const { gutter, cardWidths } = useLayout();
+  const { gutter, cardWidths, isWideLandscape } = useLayout();
   const startItem = useStartItem();
   const getDoneAction = useDoneAction();
   const { seasonId: requestedSeasonId } = useLocalSearchParams<{ seasonId?: string }>();
@@ -101,7 +101,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             ...listQuery,
             refresh: () => Promise.all([query.refresh(), seasons.refresh(), episodes.refresh()]),
           }}
-          hasColumns
+          hasColumns={isWideLandscape}
           subject="the episodes"
           ListHeaderComponent={header}
           skeleton={
