@@ -60,28 +60,45 @@ async function crawlControls(includesRail: boolean) {
     if (includesRail || !isInRail(element)) pendingControls.push([element, getLabel(element)]);
   }
 
-  recordFocus();
-  for (const [element, label] of pendingControls) {
+  /** Returns whether an arrow left the focus where it was, as at the end of a list. */
+  async function pressArrows(element: HTMLElement) {
     // A slider keeps left and right for its value.
     const directions = element.role === "slider" ? ["Up", "Down"] : ["Up", "Left", "Right", "Down"];
+    let isAtEdge = false;
     for (const direction of directions) {
-      if (!element.isConnected || getLabel(element) !== label) break;
       element.focus({ preventScroll: true });
       element.scrollIntoView({ block: "nearest", inline: "nearest" });
       element.dispatchEvent(new KeyboardEvent("keydown", { key: `Arrow${direction}`, bubbles: true }));
       // The rail hands the focus back to the page in a later task.
       if (direction === "Right" && isInRail(element)) await waitForTasks();
+      isAtEdge ||= document.activeElement === element;
       recordFocus();
     }
-    // A virtualized list renders more rows after a frame.
-    if (element === pendingControls.at(-1)[0]) await waitForFrames();
+    return isAtEdge;
   }
 
-  const isRailReached = [...labelsByElement.keys()].some(isInRail);
-  return listControls()
-    .filter((element) => !labelsByElement.has(element))
-    .filter((element) => includesRail || !isRailReached || !isInRail(element))
-    .map(getLabel);
+  function listUnreachedLabels() {
+    const isRailReached = [...labelsByElement.keys()].some(isInRail);
+    return listControls()
+      .filter((element) => !labelsByElement.has(element))
+      .filter((element) => includesRail || !isRailReached || !isInRail(element))
+      .map(getLabel);
+  }
+
+  // A virtualized list renders more as it scrolls, so its edges are tried again until that finds nothing new.
+  recordFocus();
+  let previousCount;
+  do {
+    previousCount = labelsByElement.size;
+    const edgeControls = [];
+    for (const [element, label] of pendingControls) {
+      const isCurrent = element.isConnected && getLabel(element) === label;
+      if (isCurrent && (await pressArrows(element))) edgeControls.push([element, label]);
+    }
+    pendingControls.splice(0, Infinity, ...edgeControls);
+    await waitForFrames();
+  } while (labelsByElement.size > previousCount && listUnreachedLabels().length > 0);
+  return listUnreachedLabels();
 }
 
 /**
