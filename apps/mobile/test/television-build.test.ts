@@ -19,8 +19,9 @@ function listPodspecs(packageName) {
     .filter((filePath) => filePath.endsWith(".podspec"));
 }
 
+// expo-router's pod holds only its toolbar and link preview views, which the app doesn't render.
 const unsupportedPackages = Object.keys(dependencies).filter(
-  (name) => !listPodspecs(name).every(supportsTvos),
+  (name) => name !== "expo-router" && !listPodspecs(name).every(supportsTvos),
 );
 
 test("the podspecs tell which packages tvOS lacks", () => {
