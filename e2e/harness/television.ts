@@ -11,7 +11,12 @@ export async function expectFocus(page: Page, label: string | RegExp) {
 
 /** Presses a control that isn't covered, without the arrow keys that would lead to it. */
 export async function selectControl(page: Page, name: string | RegExp, role: "button" | "tab" = "button") {
-  await page.getByRole(role, { name, exact: true }).first().press("Enter");
+  const control = page.getByRole(role, { name, exact: true }).first();
+  // One task does both, because a page that is loading would reassign the focus in between.
+  await control.evaluate((element: HTMLElement) => {
+    element.focus();
+    element.click();
+  });
 }
 
 /** Adds `accounts` to the signed-in app's saved accounts, and restarts the app. */
