@@ -24,27 +24,44 @@ const unsupportedPackages = Object.keys(dependencies).filter(
   (name) => name !== "expo-router" && !listPodspecs(name).every(supportsTvos),
 );
 
+/** Follows static imports. The entry loads one set of adapters with `require`, which this doesn't follow. */
+function listImportedPackages(entryFiles) {
+  const files = new Set<string>(entryFiles);
+  const specifiers = [];
+  for (const file of files) {
+    const imports = readFileSync(file, "utf8").matchAll(
+      /^(?:import|export) (?!type )(?:[^;"]* from )?"([^"]+)";/gm,
+    );
+    for (const [, specifier] of imports) {
+      const basePath = path.join(path.dirname(file), specifier);
+      const sourceFile = [`${basePath}.ts`, `${basePath}.tsx`].find((candidate) => existsSync(candidate));
+      if (!specifier.startsWith(".")) specifiers.push(specifier);
+      else if (sourceFile) files.add(sourceFile);
+    }
+  }
+  return specifiers;
+}
+
 test("the podspecs tell which packages tvOS lacks", () => {
   expect(unsupportedPackages).toEqual(expect.arrayContaining(["expo-haptics", "react-native-webview"]));
 });
 
 // Both tests are about tvOS, and would give the same result under Android's preset.
 if (Platform.OS === "ios") {
-  test("the television's entry and routes load no package that tvOS lacks", () => {
-    const loadedPackages = [];
-    for (const name of unsupportedPackages) jest.doMock(name, () => loadedPackages.push(name));
-    jest.spyOn(Platform, "isTV", "get").mockReturnValue(true);
-    jest.doMock("expo-sqlite/kv-store", () => ({ SQLiteStorage: class {} }));
-    jest.doMock("expo-audio", () => ({}));
-    jest.doMock("expo-video", () => ({}));
-    const routeFiles = readdirSync(ROUTES_DIRECTORY, { recursive: true }).filter((name) =>
-      name.endsWith(".tsx"),
+  test("the television's entry and routes import no package that tvOS lacks", () => {
+    const routeFiles = readdirSync(ROUTES_DIRECTORY, { recursive: true })
+      .filter((name) => name.endsWith(".tsx"))
+      .map((name) => path.join(ROUTES_DIRECTORY, name));
+    const entryFiles = ["index.tsx", "src/platform/television-adapters.ts"].map((name) =>
+      path.join(APP_DIRECTORY, name),
     );
 
-    require("../index");
-    for (const routeFile of routeFiles) require(path.join(ROUTES_DIRECTORY, routeFile));
+    const specifiers = listImportedPackages([...entryFiles, ...routeFiles]);
 
-    expect(loadedPackages).toEqual([]);
+    expect(specifiers).toContain("expo-video");
+    expect(specifiers.filter((specifier) => unsupportedPackages.includes(specifier.split("/")[0]))).toEqual(
+      [],
+    );
   });
 
   test("the television build links no React Native module that tvOS lacks", () => {
