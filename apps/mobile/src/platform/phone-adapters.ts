@@ -15,10 +15,14 @@ const haptics: Haptics = {
   signalError: () => void ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Error),
 };
 
+function isPhone(): boolean {
+  const { width, height } = Dimensions.get("screen");
+  return Math.min(width, height) < TABLET_MINIMUM_SIDE;
+}
+
 /** A phone is locked to portrait outside the video player; a tablet always follows its sensor. */
 async function lockPhoneOrientation(orientationLock: OrientationLock): Promise<void> {
-  const { width, height } = Dimensions.get("screen");
-  if (Math.min(width, height) < TABLET_MINIMUM_SIDE) await lockAsync(orientationLock);
+  if (isPhone()) await lockAsync(orientationLock);
 }
 
 const orientation: Orientation = {
@@ -33,7 +37,8 @@ export function createPhoneAdapters(): PlatformAdapters {
     ...commonAdapters,
     isTelevision: false,
     remote: null,
-    hasNativeSheets: true,
+    // An iPad limits a form sheet to a height of its own, and would cut off taller content.
+    hasNativeSheets: isPhone(),
     haptics,
     orientation,
     unzip,

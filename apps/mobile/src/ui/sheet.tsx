@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePlatform } from "../platform/context";
 import { Button, IconButton } from "./button";
 import { FocusGuide, TRAP_ALL_DIRECTIONS } from "./focus/focus-guide";
+import { useKeyboardHeight } from "./keyboard";
 import { useLayout } from "./layout";
 import { goBack } from "./navigation";
 import { Text } from "./text";
@@ -62,16 +63,24 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { hasNativeSheets, isTelevision } = usePlatform();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const canvasHeight = useLayout().height;
-  const maxHeight = (isTelevision ? canvasHeight : windowHeight) * MAXIMUM_HEIGHT_FRACTION;
+  // The system lifts a sheet no further than the top of the screen, and the keyboard covers the rest.
+  const uncoveredHeight = windowHeight - top - bottom - useKeyboardHeight() - spacing.md;
+  const maxHeight = isTelevision
+    ? canvasHeight * MAXIMUM_HEIGHT_FRACTION
+    : Math.min(windowHeight * MAXIMUM_HEIGHT_FRACTION, uncoveredHeight);
+  // iOS adds the bottom safe area to a native sheet's height.
+  const paddingBottom = hasNativeSheets && Platform.OS === "ios" ? spacing.xl : Math.max(bottom, spacing.xl);
+  // On iOS, react-native-screens stretches a scroll view over the sheet when it is a direct child or lies on
+  // the path of first children. `collapsable` and the grabber prevent both.
   const panel = (
     <View
       collapsable={false}
       style={[
         styles.panel,
-        { maxHeight, paddingBottom: Math.max(bottom, spacing.xl), backgroundColor: colors.surface },
+        { maxHeight, paddingBottom, backgroundColor: colors.surface },
         hasOwnList && { height: maxHeight * 0.85 },
       ]}
     >
