@@ -161,7 +161,8 @@ export function Slider({
   }
   return (
     <GestureDetector gesture={panGesture}>
-      <View accessible role="slider" aria-label={label} {...viewProps}>
+      {/* iOS derives the trait that lets VoiceOver adjust a value from "adjustable", not from role="slider". */}
+      <View accessible accessibilityRole="adjustable" aria-label={label} {...viewProps}>
         {renderTrack(false)}
       </View>
     </GestureDetector>

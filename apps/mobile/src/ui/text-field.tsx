@@ -1,12 +1,12 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { useState, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useEffect, useState, type ReactNode, type Ref } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { usePlatform, useRemote } from "../platform/context";
 import { useFocusTarget } from "./focus/use-focus-target";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { useTheme } from "./theme";
-import { radii, spacing } from "./tokens";
+import { MAXIMUM_FONT_SCALE, radii, spacing } from "./tokens";
 import { fontFamilies } from "./typography";
 
 interface InputProps extends TextInputProps {
@@ -46,6 +46,7 @@ export function Input({ style, ...props }: InputProps): ReactNode {
   return (
     <Field
       placeholderTextColor={colors.textTertiary}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       selectionColor={colors.accent}
       keyboardAppearance={isDark ? "dark" : "light"}
       {...props}
@@ -104,6 +105,10 @@ export function TextField({
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => {
+    // Only Android implements `aria-live`.
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} size={16} color="danger" />

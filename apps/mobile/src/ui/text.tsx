@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { ColorName } from "./palettes";
 import { useTheme } from "./theme";
+import { MAXIMUM_FONT_SCALE } from "./tokens";
 import { fontFamilies, textVariants, type TextVariant } from "./typography";
 
 const SERIF_FONT_SCALE = 1.5;
@@ -28,7 +29,7 @@ export function Text({
   const variantStyle = textVariants[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontFamily === fontFamilies.serif ? SERIF_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={variantStyle.fontFamily === fontFamilies.serif ? SERIF_FONT_SCALE : MAXIMUM_FONT_SCALE}
       {...props}
       style={[
         variantStyle,

@@ -12,5 +12,8 @@ export const durationsMs = {
 
 export const MINIMUM_TARGET_SIZE = 44;
 
+/** The 200% of WCAG, which is also Android's largest setting. iOS goes past 350%. */
+export const MAXIMUM_FONT_SCALE = 2;
+
 /** The font scale limit for text inside a bar or an artwork frame, which can't grow. */
 export const COMPACT_FONT_SCALE = 1.3;
