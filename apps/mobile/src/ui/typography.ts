@@ -1,6 +1,7 @@
 import { InstrumentSerif_400Regular } from "@expo-google-fonts/instrument-serif/400Regular";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_500Medium_Italic } from "@expo-google-fonts/inter/500Medium_Italic";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Platform, type TextStyle } from "react-native";
 
@@ -8,14 +9,16 @@ export const fontAssets = {
   InstrumentSerif_400Regular,
   Inter_400Regular,
   Inter_500Medium,
+  Inter_500Medium_Italic,
   Inter_600SemiBold,
 };
 
-/** One family per weight: Android synthesizes `fontWeight` for a font that is loaded at run time. */
+/** One family per face: `fontWeight` and `fontStyle` don't select among fonts that are loaded at run time. */
 export const fontFamilies = {
   serif: "InstrumentSerif_400Regular",
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",
+  mediumItalic: "Inter_500Medium_Italic",
   semibold: "Inter_600SemiBold",
 } satisfies Record<string, keyof typeof fontAssets>;
 

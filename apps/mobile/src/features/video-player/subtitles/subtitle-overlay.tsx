@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: "rgba(12,11,13,0.72)",
   },
-  italic: { fontStyle: "italic" },
+  italic: { fontFamily: fontFamilies.mediumItalic },
   bold: { fontFamily: fontFamilies.semibold },
 });
