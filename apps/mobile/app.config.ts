@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? "app.mantel.mobile";
@@ -26,6 +27,17 @@ const splashOptions = {
   backgroundColor: LIGHT_BACKGROUND,
   dark: { image: "./assets/splash-dark.png", backgroundColor: DARK_BACKGROUND },
 };
+
+/** By default, Android's WebView sends usage metrics and Safe Browsing lookups to Google. */
+function withPrivateWebView(baseConfig: ExpoConfig): ExpoConfig {
+  const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+  return withAndroidManifest(baseConfig, (manifestConfig) => {
+    const application = getMainApplicationOrThrow(manifestConfig.modResults);
+    addMetaDataItemToMainApplication(application, "android.webkit.WebView.MetricsOptOut", "true");
+    addMetaDataItemToMainApplication(application, "android.webkit.WebView.EnableSafeBrowsing", "false");
+    return manifestConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: "Mantel",
@@ -74,4 +86,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withPrivateWebView(config);

@@ -61,6 +61,15 @@ describe.each([
       expect(manifest.application[0].$["android:usesCleartextTraffic"]).toBe("true");
     });
 
+    test("turns off the WebView's reports to Google", () => {
+      expect(manifest.application[0]["meta-data"].map((element) => element.$)).toEqual(
+        expect.arrayContaining([
+          { "android:name": "android.webkit.WebView.MetricsOptOut", "android:value": "true" },
+          { "android:name": "android.webkit.WebView.EnableSafeBrowsing", "android:value": "false" },
+        ]),
+      );
+    });
+
     test("asks for no camera, microphone, location or contacts permission", () => {
       expect(listPermissions(manifest).filter((name) => PRIVATE_DATA_PATTERN.test(name))).toEqual([]);
     });
