@@ -89,3 +89,13 @@ test("the photo viewer swipes to the next photo, and closes on a swipe down", as
 
   await expect(page).toHaveURL(new RegExp(`/gallery/${gallery.id}`));
 });
+
+test("the photo viewer's More offers to add the photo to a collection", async ({ server, openApp }) => {
+  const gallery = await server.findItem("gallery", "Summer in the North");
+  const page = await openApp(`/photos/${gallery.id}`);
+
+  await page.getByRole("button", { name: "More", exact: true }).click();
+  await page.getByRole("button", { name: "Add to collection" }).click();
+
+  await expect(page.getByRole("button", { name: "New collection" })).toBeVisible();
+});

@@ -151,7 +151,7 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
               label="More"
               icon={Ellipsis}
               variant="plain"
-              onPress={() => router.push(`/item-actions/${photos[index]?.id}`)}
+              onPress={() => router.push(`/item-actions/${photos[index]?.id}?origin=detail`)}
             />
           </ReaderHeader>
           <ReaderFooter isOverImage>

@@ -9,11 +9,13 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { getErrorMessage } from "../../api/errors";
+import { useItem } from "../../api/items";
 import { ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { useQueueActions } from "../audio/queue-actions";
-import { useItemNavigation } from "../cards/item-navigation";
+import { useItemNavigation, usePressedItem } from "../cards/item-navigation";
 import { ItemThumbnail } from "../cards/item-row";
 import {
   formatByline,
@@ -48,7 +50,7 @@ function useItemActions(item: Item, isOverDetail: boolean): ItemAction[] {
   const hasDetail = libraryKind !== "images" && item.kind !== "track";
 
   const actions: (ItemAction | false)[] = [
-    { ...getStartButton(item), onPress: () => startItem(item) },
+    !(item.kind === "image" && isOverDetail) && { ...getStartButton(item), onPress: () => startItem(item) },
     isStarted && {
       label: "Start over",
       icon: RotateCcw,
@@ -71,14 +73,23 @@ function useItemActions(item: Item, isOverDetail: boolean): ItemAction[] {
 }
 
 interface ItemActionsSheetProps {
-  item: Item;
+  itemId: string;
   /** The sheet was opened from the item's own screen. */
   isOverDetail: boolean;
 }
 
 /** What a long press on a card, or "…" on a detail screen, offers. */
-export function ItemActionsSheet({ item: pressedItem, isOverDetail }: ItemActionsSheetProps): ReactNode {
-  const item = useItemWithCurrentProgress(pressedItem);
+export function ItemActionsSheet({ itemId, isOverDetail }: ItemActionsSheetProps): ReactNode {
+  const pressedItem = usePressedItem(itemId);
+  // A gallery's photos aren't cards, so their items are fetched.
+  const { data, error } = useItem(pressedItem ? null : itemId);
+  const item = pressedItem ?? data;
+  if (item) return <LoadedSheet item={item} isOverDetail={isOverDetail} />;
+  return <Sheet title={error ? getErrorMessage(error) : "Loading…"} />;
+}
+
+function LoadedSheet({ item: listedItem, isOverDetail }: { item: Item; isOverDetail: boolean }): ReactNode {
+  const item = useItemWithCurrentProgress(listedItem);
   const actions = useItemActions(item, isOverDetail);
   return (
     <Sheet
