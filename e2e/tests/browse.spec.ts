@@ -75,6 +75,35 @@ test("a grid requests each poster once, at its displayed size", async ({ page, o
   expect(imageUrls).toHaveLength(new Set(imageUrls).size);
 });
 
+async function openCachedHome(openApp) {
+  const page = await openApp();
+  await expect(page.getByRole("group", { name: "Collections" })).toBeAttached();
+  await page.waitForLoadState("networkidle");
+  return page;
+}
+
+test("a warm start draws Home before any response", async ({ openApp }) => {
+  const page = await openCachedHome(openApp);
+  await holdRequests(page);
+
+  await page.reload({ waitUntil: "domcontentloaded" });
+
+  await expect(page.getByRole("button", { name: /^Salt Meridian/ }).first()).toBeVisible();
+  await expect(page.getByRole("group", { name: "Collections" })).toBeAttached();
+  await expect(page.getByText("Offline")).toBeHidden();
+});
+
+test("a warm start refreshes Home with one request", async ({ openApp }) => {
+  const page = await openCachedHome(openApp);
+  const paths = [];
+  page.on("request", (request) => request.resourceType() === "fetch" && paths.push(new URL(request.url()).pathname));
+
+  await page.reload({ waitUntil: "networkidle" });
+
+  // /api/info is the reachability probe.
+  expect(paths.filter((path) => path.startsWith("/api/") && path !== "/api/info")).toEqual(["/api/home"]);
+});
+
 test("a detail draws from the card before its own response", async ({ openApp }) => {
   const page = await openApp("/library");
   await holdRequests(page, /\/api\/items\/[^/]+$/);

@@ -1,6 +1,6 @@
 import { homeSchema, type Home } from "@mantel/contract/home";
 import { useQuery, type Query } from "./query";
 
-export function useHome(): Query<Home> {
-  return useQuery("/api/home", homeSchema);
+export function useHome(onResponse: (home: Home) => void): Query<Home> {
+  return useQuery("/api/home", homeSchema, { onResponse });
 }

@@ -10,14 +10,14 @@ import {
 } from "@mantel/contract/items";
 import { z } from "zod";
 import { buildPath } from "./client";
-import { usePagedQuery, useQuery, type PagedQuery, type Query } from "./query";
+import { usePagedQuery, useQuery, type PagedQuery, type Query, type SingleQueryOptions } from "./query";
 
 const genresSchema = z.array(z.string());
 const getItemId = (item: Item): string => item.id;
 const getGroupName = (group: ItemGroup): string => group.name;
 
-export function useItem(itemId: string | null): Query<ItemDetail> {
-  return useQuery(itemId === null ? null : `/api/items/${encodeURIComponent(itemId)}`, itemDetailSchema);
+export function useItem(itemId: string | null, options?: SingleQueryOptions<ItemDetail>): Query<ItemDetail> {
+  return useQuery(itemId === null ? null : `/api/items/${encodeURIComponent(itemId)}`, itemDetailSchema, options);
 }
 
 export function useItemPages(query: Omit<ItemQuery, "page"> | null): PagedQuery<Item> {

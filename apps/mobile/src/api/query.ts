@@ -35,6 +35,13 @@ interface QueryOptions {
   keepPreviousData?: boolean;
 }
 
+export interface SingleQueryOptions<Data> extends QueryOptions {
+  /** False fetches only when nothing is cached, for data that another query keeps current. */
+  isRevalidated?: boolean;
+  /** Gets each response of the server, and never cached data. */
+  onResponse?: (data: Data) => void;
+}
+
 async function fetchResource<Data>(
   { client, responseCache }: Connection,
   path: string,
@@ -80,7 +87,7 @@ function useIsInitialConnection(connection: Connection | null): boolean {
 export function useQuery<Data>(
   path: string | null,
   schema: z.ZodType<Data>,
-  { isPersisted = true, keepPreviousData = false }: QueryOptions = {},
+  { isPersisted = true, keepPreviousData = false, isRevalidated = true, onResponse }: SingleQueryOptions<Data> = {},
 ): Query<Data> {
   const connection = useAtomValue(activeConnectionAtom);
   const isInitialConnection = useIsInitialConnection(connection);
@@ -91,10 +98,10 @@ export function useQuery<Data>(
   const { data, error, isValidating, mutate } = useSWR<Data, Error, [string, string] | null>(
     connection && path !== null ? [connection.key, path] : null,
     connection && (([, keyPath]) => fetchResource(connection, keyPath, schema, isPersisted)),
-    { fallbackData, keepPreviousData: keepPreviousData && isInitialConnection },
+    { fallbackData, keepPreviousData: keepPreviousData && isInitialConnection, revalidateIfStale: isRevalidated, onSuccess: (response) => onResponse?.(response) },
   );
   const refresh = useCallback(() => mutate(), [mutate]);
-  useRevalidation(connection, refresh);
+  useRevalidation(connection, () => (isRevalidated || !data ? refresh() : Promise.resolve()));
 
   const visibleData = hasStatus(error, 404) ? undefined : data;
   const isLoading = visibleData === undefined && isValidating;

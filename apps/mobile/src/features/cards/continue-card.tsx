@@ -58,7 +58,7 @@ function CoverOnTint({ item, height }: { item: Item; height: number }): ReactNod
   const coverHeight = height - 2 * COVER_INSET;
   const coverWidth = Math.round(coverHeight * ASPECT_RATIOS.book);
   // A shared pair shows its chapters, which only the detail has.
-  const { data: detail } = useItem(item.linkMode === "shared" ? item.id : null);
+  const { data: detail } = useItem(item.linkMode === "shared" ? item.id : null, { isRevalidated: false });
   const chapters = detail && calculateChapterProgress({ ...detail, progress: item.progress });
   const kinds = item.linkMode === "shared" ? (["ebook", "audiobook"] as const) : [item.kind];
   return (

@@ -4,12 +4,12 @@ import { CardRow } from "../cards/card-row";
 import { CollectionCard } from "./collection-card";
 import { useCollections } from "./use-collections";
 
-/** Home's row. Its query also stores the list that "Add to collection" needs offline. */
+/** Home's row. Home's own response keeps the list current. */
 export function CollectionsRow(): ReactNode {
   return (
     <CardRow
       title="Collections"
-      entries={useCollections().data ?? []}
+      entries={useCollections({ isRevalidated: false }).data ?? []}
       shape="collection"
       renderCard={(collection, width) => <CollectionCard collection={collection} width={width} />}
       onSeeAll={() => router.navigate("/(app)/(tabs)/(collections)/collections")}

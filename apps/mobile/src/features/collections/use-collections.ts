@@ -1,7 +1,8 @@
 import { collectionListSchema, type Collection } from "@mantel/contract/collections";
 import { itemPageSchema, type Item } from "@mantel/contract/items";
 import { useMemo, useState } from "react";
-import { usePagedQuery, useQuery, type PagedQuery, type Query } from "../../api/query";
+import { useSWRConfig } from "swr";
+import { usePagedQuery, useQuery, type PagedQuery, type Query, type SingleQueryOptions } from "../../api/query";
 import { useConnection } from "../../api/session";
 import { usePendingWrites } from "../../api/use-pending-writes";
 import { applyEdit, type CollectionEdit } from "./collection-edits";
@@ -15,14 +16,24 @@ export function usePendingEdits(): CollectionEdit[] {
 }
 
 /** The account's collections, with its unsent edits applied. */
-export function useCollections(): Query<Collection[]> {
-  const query = useQuery(COLLECTIONS_PATH, collectionListSchema);
+export function useCollections(options?: SingleQueryOptions<Collection[]>): Query<Collection[]> {
+  const query = useQuery(COLLECTIONS_PATH, collectionListSchema, options);
   const edits = usePendingEdits();
   const data = useMemo(() => {
     const collections = edits.reduce(applyEdit, query.data ?? []);
     return query.data || collections.length > 0 ? collections : undefined;
   }, [query.data, edits]);
   return { ...query, data };
+}
+
+/** Returns the function that caches a list from another response, where `useCollections` finds it offline too. */
+export function useStoreCollections(): (collections: Collection[]) => void {
+  const { key, responseCache } = useConnection();
+  const { mutate } = useSWRConfig();
+  return (collections) => {
+    responseCache.write(COLLECTIONS_PATH, collections);
+    void mutate([key, COLLECTIONS_PATH], collections, { revalidate: false });
+  };
 }
 
 /** Returns the function that applies an edit at once and queues it for the server. */

@@ -25,6 +25,7 @@ import { ContinueCard } from "../cards/continue-card";
 import { ItemCard } from "../cards/item-card";
 import { KIND_APPEARANCES } from "../cards/kinds";
 import { CollectionsRow } from "../collections/collections-row";
+import { useStoreCollections } from "../collections/use-collections";
 import { getKindTabs, openLibraryKind, useOpenRecentlyAdded } from "../library/library-navigation";
 import { useContinueItems } from "../progress/use-current-progress";
 import { NoLibraries } from "../shell/no-libraries";
@@ -40,7 +41,8 @@ const renderContinueCard = (item: Item, width: number): ReactElement => (
 );
 
 export function HomeScreen(): ReactNode {
-  const { data: home, error, refresh } = useHome();
+  const storeCollections = useStoreCollections();
+  const { data: home, error, refresh } = useHome(({ collections }) => storeCollections(collections));
   const { gutter } = useLayout();
   const barBottom = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
   const paddingBottom = useBottomInset() + spacing.lg;
