@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent, type StyleProp, type TextStyle } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BarBackground } from "./bar-background";
+import { Text } from "./text";
 import { ThemeProvider, useTheme } from "./theme";
-import { durationsMs, spacing } from "./tokens";
+import { COMPACT_FONT_SCALE, durationsMs, spacing } from "./tokens";
 
 export const TOP_BAR_HEIGHT = 52;
 
@@ -50,8 +51,17 @@ export function TopBar({ isOpaque, isOverArtwork, paddingHorizontal, children }:
   );
 }
 
+export function TopBarTitle({ title, style }: { title: string; style?: StyleProp<TextStyle> }): ReactNode {
+  return (
+    <Text variant="button" align="center" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={[styles.title, style]}>
+      {title}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: "box-none" },
+  title: { flex: 1 },
   background: { borderBottomWidth: 1, pointerEvents: "none" },
   row: {
     flexDirection: "row",

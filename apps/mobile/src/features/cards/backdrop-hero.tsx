@@ -3,6 +3,7 @@ import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useArtworkSource } from "../../api/artwork";
 import { useLayout } from "../../ui/layout";
@@ -97,12 +98,15 @@ export function BackdropHero({
 export function HeroFrame({ item, children }: { item: Item; children: ReactNode }): ReactNode {
   const { colors, isDark } = useTheme();
   const tint = calculateBackdropTint(item.tint);
-  if (!isDark) return <View style={[styles.rounded, { backgroundColor: tint }]}>{children}</View>;
+  const tintStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(tint, { duration: durationsMs.sheet }) }));
+  if (!isDark) return <Animated.View style={[styles.rounded, tintStyle]}>{children}</Animated.View>;
   return (
     <View>
       {children}
       <View>
-        <LinearGradient colors={[tint, colors.background]} style={[styles.layer, styles.tail]} />
+        <Animated.View style={[styles.layer, styles.tail, tintStyle]}>
+          <LinearGradient colors={[applyAlpha(colors.background, 0), colors.background]} style={StyleSheet.absoluteFill} />
+        </Animated.View>
       </View>
     </View>
   );

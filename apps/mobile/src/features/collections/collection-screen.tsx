@@ -10,8 +10,8 @@ import { goBack } from "../../ui/navigation";
 import { BackButton, Screen, ScreenHeader } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { useToast } from "../../ui/toast";
-import { COMPACT_FONT_SCALE, MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
-import { TopBar, useScrollThreshold } from "../../ui/top-bar";
+import { MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
+import { TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
 import { RowsSkeleton } from "../cards/card-skeletons";
 import { ItemRow } from "../cards/item-row";
 import { PagedList } from "../cards/paged-list";
@@ -53,17 +53,7 @@ function CollectionDetail({ collection, refreshCollections }: CollectionDetailPr
     <Screen isFullBleed>
       <TopBar isOpaque={isScrolled} isOverArtwork={false} paddingHorizontal={14}>
         <BackButton />
-        {isScrolled && (
-          <Text
-            variant="button"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.barTitle}
-          >
-            {collection.name}
-          </Text>
-        )}
+        {isScrolled && <TopBarTitle title={collection.name} style={styles.barTitle} />}
       </TopBar>
       <PagedList
         query={{ ...items, refresh: () => Promise.all([refreshCollections(), items.refresh()]) }}
@@ -122,7 +112,7 @@ export function CollectionScreen({ collectionId }: { collectionId: string }): Re
 }
 
 const styles = StyleSheet.create({
-  barTitle: { flex: 1, marginRight: MINIMUM_TARGET_SIZE + spacing.md },
+  barTitle: { marginRight: MINIMUM_TARGET_SIZE + spacing.md },
   row: { flexDirection: "row", alignItems: "center" },
   item: { flex: 1 },
   emptyMessage: { alignSelf: "center", maxWidth: 290, paddingVertical: spacing.xxxl },

@@ -14,10 +14,9 @@ import { Pressable } from "../../ui/pressable";
 import { BackButton, Screen, ScreenHeader } from "../../ui/screen";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { EmptyState } from "../../ui/state-view";
-import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
-import { TOP_BAR_HEIGHT, TopBar, useScrollThreshold } from "../../ui/top-bar";
+import { TOP_BAR_HEIGHT, TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
 import { CardRow } from "../cards/card-row";
 import { ItemCard } from "../cards/item-card";
 import { useItemNavigation } from "../cards/item-navigation";
@@ -117,11 +116,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
     <Screen isFullBleed>
       <TopBar isOpaque={isScrolled} isOverArtwork={false} paddingHorizontal={14}>
         <BackButton />
-        {isScrolled && (
-          <Text variant="button" numberOfLines={1} style={styles.barTitle}>
-            {item.title}
-          </Text>
-        )}
+        {isScrolled && <TopBarTitle title={item.title} />}
         <IconButton label="More" icon={Ellipsis} onPress={() => openItemActions(item, "detail")} />
       </TopBar>
       <FlashList
@@ -150,7 +145,6 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.lg },
-  barTitle: { flexShrink: 1 },
   row: { flexDirection: "row", gap: GAP, paddingBottom: GAP },
   skeleton: { gap: GAP },
 });

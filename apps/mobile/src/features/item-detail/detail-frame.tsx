@@ -8,8 +8,8 @@ import { useBottomInset, useLayout } from "../../ui/layout";
 import { usePullToRefresh } from "../../ui/pull-to-refresh";
 import { BackButton, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
-import { TopBar, useScrollThreshold } from "../../ui/top-bar";
+import { spacing } from "../../ui/tokens";
+import { TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
 import { getLandscapeImage } from "../cards/continue-card";
 import { useItemNavigation } from "../cards/item-navigation";
 import type { DetailProps } from "./detail-loader";
@@ -33,17 +33,7 @@ export function DetailFrame({ item, children }: DetailFrameProps): ReactNode {
     <Screen isFullBleed hasDarkTop={hasBackdrop && !isScrolled}>
       <TopBar isOpaque={isScrolled} isOverArtwork={hasBackdrop} paddingHorizontal={14}>
         <BackButton variant={variant} />
-        {isScrolled && (
-          <Text
-            variant="button"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.fill}
-          >
-            {item.title}
-          </Text>
-        )}
+        {isScrolled && <TopBarTitle title={item.title} />}
         <IconButton
           label="More actions"
           icon={Ellipsis}
@@ -91,7 +81,6 @@ export function ActionRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   body: { gap: spacing.lg, paddingTop: spacing.xs },
   actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
   error: { alignItems: "center", gap: spacing.md, padding: spacing.xxxl },
