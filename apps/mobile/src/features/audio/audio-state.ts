@@ -32,6 +32,8 @@ export interface NowPlaying {
 
 export const queueAtom = atom(EMPTY_QUEUE);
 export const repeatModeAtom = atom<RepeatMode>("off");
+/** `one` repeats the chapter and `all` the book. Each book opens with it off. */
+export const bookRepeatModeAtom = atom<RepeatMode>("off");
 /** While a book is open, it has the player and the queue waits. */
 export const bookAtom = atom<OpenBook | null>(null);
 /** True from Play to Pause, also while loading. */

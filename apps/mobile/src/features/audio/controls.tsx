@@ -13,7 +13,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../ui/button";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { isPlayingAtom, isShuffledAtom, repeatModeAtom } from "./audio-state";
+import { bookRepeatModeAtom, isPlayingAtom, isShuffledAtom, repeatModeAtom } from "./audio-state";
 import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "./timeline";
 import { useAudioEngine } from "./use-audio-engine";
 
@@ -21,6 +21,7 @@ type ButtonProps = ComponentProps<typeof IconButton>;
 type ButtonLook = Pick<ButtonProps, "variant" | "size" | "iconSize">;
 
 const NEXT_REPEAT_MODES = { off: "all", all: "one", one: "off" } as const;
+const BOOK_REPEAT_LABELS = { off: "off", all: "book", one: "chapter" } as const;
 
 export function PlayButton(look: ButtonLook): ReactNode {
   const engine = useAudioEngine();
@@ -63,16 +64,17 @@ export function ShuffleButton(look: ButtonLook): ReactNode {
   );
 }
 
-export function RepeatButton(look: ButtonLook): ReactNode {
+export function RepeatButton({ isBook, ...look }: ButtonLook & { isBook?: boolean }): ReactNode {
   const engine = useAudioEngine();
-  const repeatMode = useAtomValue(repeatModeAtom);
+  const repeatMode = useAtomValue(isBook ? bookRepeatModeAtom : repeatModeAtom);
+  const nextMode = NEXT_REPEAT_MODES[repeatMode];
   return (
     <ModeButton
       {...look}
-      label={`Repeat: ${repeatMode}`}
+      label={`Repeat: ${isBook ? BOOK_REPEAT_LABELS[repeatMode] : repeatMode}`}
       icon={repeatMode === "one" ? Repeat1 : Repeat}
       isOn={repeatMode !== "off"}
-      onPress={() => engine.setRepeatMode(NEXT_REPEAT_MODES[repeatMode])}
+      onPress={() => (isBook ? engine.setBookRepeatMode(nextMode) : engine.setRepeatMode(nextMode))}
     />
   );
 }

@@ -6,12 +6,16 @@ import Moon from "lucide-react-native/icons/moon";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../ui/button";
+import { useLayout } from "../../ui/layout";
 import { spacing } from "../../ui/tokens";
 import { formatTimecode } from "../progress/format-position";
 import { bookAtom, nowPlayingAtom, positionMsAtom, sleepTimerAtom, speedAtom } from "./audio-state";
 import { formatSpeed } from "./audio-text";
+import { RepeatButton } from "./controls";
 import type { SleepTimer } from "./sleep-timer";
 
+/** Below this, a book's four options fit on one line only without the icon of Chapters. */
+const NARROW_WIDTH = 360;
 const PILL_PROPS = { variant: "secondary", size: "medium" } as const;
 const openSleepTimer = (): void => router.push("/sleep-timer");
 
@@ -33,11 +37,12 @@ function SleepCountdown({ timer }: { timer: SleepTimer }): ReactNode {
   );
 }
 
-/** The player's last row: speed, chapters or queue, and the sleep timer. */
+/** The player's last row: speed, the sleep timer, a book's repeat, and chapters or queue. */
 export function PlayerOptions(): ReactNode {
   const speed = formatSpeed(useAtomValue(speedAtom));
   const book = useAtomValue(bookAtom);
   const sleepTimer = useAtomValue(sleepTimerAtom);
+  const isNarrow = useLayout().width < NARROW_WIDTH;
   return (
     <View style={styles.row}>
       <Button
@@ -51,6 +56,7 @@ export function PlayerOptions(): ReactNode {
       ) : (
         <IconButton label="Sleep timer" icon={Moon} iconSize={18} onPress={openSleepTimer} />
       )}
+      {book && <RepeatButton isBook />}
       <View style={styles.list}>
         {!book && (
           <Button {...PILL_PROPS} label="Queue" icon={ListMusic} onPress={() => router.push("/queue")} />
@@ -59,7 +65,7 @@ export function PlayerOptions(): ReactNode {
           <Button
             {...PILL_PROPS}
             label="Chapters"
-            icon={List}
+            icon={isNarrow ? undefined : List}
             onPress={() => router.push("/audio-chapters")}
           />
         )}

@@ -276,3 +276,37 @@ test.each([
   await app.waitForWrite(104_000);
   expect([app.player.playing, app.progressWrites.at(-1).authorization]).toEqual([false, "Bearer jonah"]);
 });
+
+describe("a book's repeat", () => {
+  test("one returns to the start of the chapter at its end", async () => {
+    const { engine, player, store } = await playBook(299_000);
+    engine.setBookRepeatMode("one");
+    await player.emitTick(300.2);
+    expect(store.get(positionMsAtom)).toBe(0);
+  });
+
+  test("one holds a chapter that ends with its file", async () => {
+    const { engine, player, store } = await playBook(599_000);
+    engine.setBookRepeatMode("one");
+    await player.emitFinish();
+    expect(store.get(positionMsAtom)).toBe(300_000);
+  });
+
+  test("all starts the book again at its end", async () => {
+    const { engine, player, waitForFile } = await playBook();
+    engine.setBookRepeatMode("all");
+    await player.emitFinish();
+    await waitForFile("part1");
+    await player.emitFinish();
+    await waitForFile("part0");
+    expect(player.currentTime).toBe(0);
+  });
+
+  test("gives way to a sleep timer for the end of the chapter", async () => {
+    const { engine, player, store } = await playBook(299_000);
+    engine.setBookRepeatMode("one");
+    engine.setSleepTimer("chapterEnd");
+    await player.emitTick(300.2);
+    expect(store.get(isPlayingAtom)).toBe(false);
+  });
+});

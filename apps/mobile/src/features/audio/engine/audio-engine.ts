@@ -10,6 +10,7 @@ import type { PlatformAdapters } from "../../../platform/types";
 import { showToastAtom } from "../../../ui/toast";
 import { formatCount, KIND_NOUNS } from "../../cards/item-text";
 import {
+  bookRepeatModeAtom,
   chapterAtom,
   failureAtom,
   isBufferingAtom,
@@ -175,6 +176,10 @@ export class AudioEngine {
   setRepeatMode(repeatMode: RepeatMode): void {
     this.account?.context.connection.preferences.set(REPEAT_MODE, repeatMode);
     this.store.set(repeatModeAtom, repeatMode);
+  }
+
+  setBookRepeatMode(repeatMode: RepeatMode): void {
+    this.store.set(bookRepeatModeAtom, repeatMode);
   }
 
   play(): void {

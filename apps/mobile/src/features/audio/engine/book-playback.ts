@@ -6,7 +6,7 @@ import type { Preference } from "../../../api/preference-store";
 import { createTimePosition, shouldStartOver } from "../../progress/positions";
 import type { ProgressHandle } from "../../progress/progress-handle";
 import { getProgressStore } from "../../progress/progress-store";
-import { bookAtom, chapterAtom, positionMsAtom, sessionAtom } from "../audio-state";
+import { bookAtom, bookRepeatModeAtom, chapterAtom, positionMsAtom, sessionAtom, sleepTimerAtom } from "../audio-state";
 import { calculateRewindMs, createAudioChapters, findSpan } from "../timeline";
 import {
   closeSession,
@@ -58,6 +58,7 @@ export class BookPlayback implements Playback {
       onSeek: (position) => this.movePlayer(this.getTimeMs(position)),
       onPause: () => context.output.pause(),
     });
+    context.store.set(bookRepeatModeAtom, "off");
     context.store.set(positionMsAtom, start?.positionMs ?? this.getTimeMs(this.progress.position));
     context.store.set(bookAtom, { item, progress: this.progress, chapters: createAudioChapters(item, []) });
   }
@@ -108,6 +109,8 @@ export class BookPlayback implements Playback {
     const isJump = Math.abs(positionMs - this.positionMs) > REMOTE_SEEK_THRESHOLD_MS;
     if (!isJump) this.isSeekConfirmed = true;
     if (this.context.output.isPlaying) {
+      const repeatStartMs = isJump ? null : this.findRepeatStartMs(positionMs);
+      if (repeatStartMs !== null) return this.seekTo(repeatStartMs);
       this.progress.reportPosition(position);
     } else if (isJump) {
       if (!this.isSeekConfirmed) return;
@@ -119,6 +122,8 @@ export class BookPlayback implements Playback {
 
   handleFinish(): void {
     const nextPart = this.parts.find(({ startMs }) => startMs > (this.loadedPart?.startMs ?? 0));
+    const repeatStartMs = this.findRepeatStartMs(nextPart?.startMs ?? this.durationMs);
+    if (repeatStartMs !== null) return this.seekTo(repeatStartMs);
     if (nextPart) return this.seekTo(nextPart.startMs);
     this.progress.reportSeek(createTimePosition(this.durationMs, this.durationMs));
     this.context.store.set(positionMsAtom, this.durationMs);
@@ -142,6 +147,16 @@ export class BookPlayback implements Playback {
     this.progress.close();
     this.closeSession();
     this.context.store.set(bookAtom, null);
+  }
+
+  /** Where to return to on reaching `positionMs`, or null to play on. A sleep timer's chapter end wins. */
+  private findRepeatStartMs(positionMs: number): number | null {
+    const { store } = this.context;
+    const repeatMode = store.get(bookRepeatModeAtom);
+    const chapter = store.get(chapterAtom);
+    if (store.get(sleepTimerAtom)?.type === "chapterEnd") return null;
+    if (repeatMode === "one" && chapter && positionMs >= chapter.endMs) return chapter.startMs;
+    return repeatMode === "all" && positionMs >= this.durationMs ? 0 : null;
   }
 
   private getTimeMs({ positionMs, percent }: Position): number {
