@@ -96,7 +96,10 @@ test("a warm start draws Home before any response", async ({ openApp }) => {
 test("a warm start refreshes Home with one request", async ({ openApp }) => {
   const page = await openCachedHome(openApp);
   const paths = [];
-  page.on("request", (request) => request.resourceType() === "fetch" && paths.push(new URL(request.url()).pathname));
+  page.on(
+    "request",
+    (request) => request.resourceType() === "fetch" && paths.push(new URL(request.url()).pathname),
+  );
 
   await page.reload({ waitUntil: "networkidle" });
 

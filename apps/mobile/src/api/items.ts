@@ -17,7 +17,11 @@ const getItemId = (item: Item): string => item.id;
 const getGroupName = (group: ItemGroup): string => group.name;
 
 export function useItem(itemId: string | null, options?: SingleQueryOptions<ItemDetail>): Query<ItemDetail> {
-  return useQuery(itemId === null ? null : `/api/items/${encodeURIComponent(itemId)}`, itemDetailSchema, options);
+  return useQuery(
+    itemId === null ? null : `/api/items/${encodeURIComponent(itemId)}`,
+    itemDetailSchema,
+    options,
+  );
 }
 
 export function useItemPages(query: Omit<ItemQuery, "page"> | null): PagedQuery<Item> {

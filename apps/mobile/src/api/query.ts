@@ -87,7 +87,12 @@ function useIsInitialConnection(connection: Connection | null): boolean {
 export function useQuery<Data>(
   path: string | null,
   schema: z.ZodType<Data>,
-  { isPersisted = true, keepPreviousData = false, isRevalidated = true, onResponse }: SingleQueryOptions<Data> = {},
+  {
+    isPersisted = true,
+    keepPreviousData = false,
+    isRevalidated = true,
+    onResponse,
+  }: SingleQueryOptions<Data> = {},
 ): Query<Data> {
   const connection = useAtomValue(activeConnectionAtom);
   const isInitialConnection = useIsInitialConnection(connection);
@@ -98,7 +103,12 @@ export function useQuery<Data>(
   const { data, error, isValidating, mutate } = useSWR<Data, Error, [string, string] | null>(
     connection && path !== null ? [connection.key, path] : null,
     connection && (([, keyPath]) => fetchResource(connection, keyPath, schema, isPersisted)),
-    { fallbackData, keepPreviousData: keepPreviousData && isInitialConnection, revalidateIfStale: isRevalidated, onSuccess: (response) => onResponse?.(response) },
+    {
+      fallbackData,
+      keepPreviousData: keepPreviousData && isInitialConnection,
+      revalidateIfStale: isRevalidated,
+      onSuccess: (response) => onResponse?.(response),
+    },
   );
   const refresh = useCallback(() => mutate(), [mutate]);
   useRevalidation(connection, () => (isRevalidated || !data ? refresh() : Promise.resolve()));

@@ -29,7 +29,9 @@ export function Text({
   const variantStyle = textVariants[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontFamily === fontFamilies.serif ? SERIF_FONT_SCALE : MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variantStyle.fontFamily === fontFamilies.serif ? SERIF_FONT_SCALE : MAXIMUM_FONT_SCALE
+      }
       {...props}
       style={[
         variantStyle,

@@ -1,5 +1,12 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent, type StyleProp, type TextStyle } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type StyleProp,
+  type TextStyle,
+} from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BarBackground } from "./bar-background";
@@ -53,7 +60,13 @@ export function TopBar({ isOpaque, isOverArtwork, paddingHorizontal, children }:
 
 export function TopBarTitle({ title, style }: { title: string; style?: StyleProp<TextStyle> }): ReactNode {
   return (
-    <Text variant="button" align="center" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={[styles.title, style]}>
+    <Text
+      variant="button"
+      align="center"
+      numberOfLines={1}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={[styles.title, style]}
+    >
       {title}
     </Text>
   );

@@ -98,14 +98,19 @@ export function BackdropHero({
 export function HeroFrame({ item, children }: { item: Item; children: ReactNode }): ReactNode {
   const { colors, isDark } = useTheme();
   const tint = calculateBackdropTint(item.tint);
-  const tintStyle = useAnimatedStyle(() => ({ backgroundColor: withTiming(tint, { duration: durationsMs.sheet }) }));
+  const tintStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(tint, { duration: durationsMs.sheet }),
+  }));
   if (!isDark) return <Animated.View style={[styles.rounded, tintStyle]}>{children}</Animated.View>;
   return (
     <View>
       {children}
       <View>
         <Animated.View style={[styles.layer, styles.tail, tintStyle]}>
-          <LinearGradient colors={[applyAlpha(colors.background, 0), colors.background]} style={StyleSheet.absoluteFill} />
+          <LinearGradient
+            colors={[applyAlpha(colors.background, 0), colors.background]}
+            style={StyleSheet.absoluteFill}
+          />
         </Animated.View>
       </View>
     </View>

@@ -2,7 +2,13 @@ import { collectionListSchema, type Collection } from "@mantel/contract/collecti
 import { itemPageSchema, type Item } from "@mantel/contract/items";
 import { useMemo, useState } from "react";
 import { useSWRConfig } from "swr";
-import { usePagedQuery, useQuery, type PagedQuery, type Query, type SingleQueryOptions } from "../../api/query";
+import {
+  usePagedQuery,
+  useQuery,
+  type PagedQuery,
+  type Query,
+  type SingleQueryOptions,
+} from "../../api/query";
 import { useConnection } from "../../api/session";
 import { usePendingWrites } from "../../api/use-pending-writes";
 import { applyEdit, type CollectionEdit } from "./collection-edits";

@@ -6,7 +6,14 @@ import type { Preference } from "../../../api/preference-store";
 import { createTimePosition, shouldStartOver } from "../../progress/positions";
 import type { ProgressHandle } from "../../progress/progress-handle";
 import { getProgressStore } from "../../progress/progress-store";
-import { bookAtom, bookRepeatModeAtom, chapterAtom, positionMsAtom, sessionAtom, sleepTimerAtom } from "../audio-state";
+import {
+  bookAtom,
+  bookRepeatModeAtom,
+  chapterAtom,
+  positionMsAtom,
+  sessionAtom,
+  sleepTimerAtom,
+} from "../audio-state";
 import { calculateRewindMs, createAudioChapters, findSpan } from "../timeline";
 import {
   closeSession,
