@@ -65,7 +65,7 @@ export function Sheet({
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const canvasHeight = useLayout().height;
+  const { formFactor, height: canvasHeight } = useLayout();
   // The system lifts a sheet no further than the top of the screen, and the keyboard covers the rest.
   const uncoveredHeight = windowHeight - top - bottom - useKeyboardHeight() - spacing.md;
   const maxHeight = isTelevision
@@ -84,7 +84,7 @@ export function Sheet({
         hasOwnList && { height: maxHeight * 0.85 },
       ]}
     >
-      <View style={[styles.grabber, !isTelevision && { backgroundColor: colors.track }]} />
+      <View style={[styles.grabber, formFactor === "phone" && { backgroundColor: colors.track }]} />
       <View style={[styles.header, leading !== undefined && styles.tallHeader]}>
         {leading}
         <View style={styles.fill}>

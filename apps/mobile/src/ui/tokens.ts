@@ -12,6 +12,9 @@ export const durationsMs = {
 
 export const MINIMUM_TARGET_SIZE = 44;
 
+/** The space that a focused card on a television needs around it for its scale and its ring. */
+export const FOCUS_CLEARANCE = 16;
+
 /** The 200% of WCAG, which is also Android's largest setting. iOS goes past 350%. */
 export const MAXIMUM_FONT_SCALE = 2;
 

@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useArtworkSource } from "../../api/artwork";
 import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { ThemeProvider, useTheme } from "../../ui/theme";
@@ -13,16 +12,17 @@ import { applyAlpha, calculateBackdropTint, calculateTint } from "../../ui/tint"
 import { durationsMs, radii, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { ASPECT_RATIOS } from "./kinds";
+import { HERO_TEXT_WIDTH, SideBackdrop, useHeroSource, type HeroImage } from "./side-backdrop";
 
 const TEXT_SCRIM_ALPHA = 0.72;
 const SCRIM_RAMP_HEIGHT = 130;
 /** Backdrops leave their left side to a title, so a narrow crop keeps more of the right. */
 const FOCAL_POSITION = { left: "68%", top: "50%" } as const;
+const COVER_OFFSET = "-42%";
 
 interface BackdropHeroProps {
   item: Item;
-  /** Null draws the tint alone. */
-  image: "artwork" | "backdrop" | null;
+  image: HeroImage;
   /** The hero grows past this when its text needs more. */
   height: number;
   /** The height of text that floats below the top bar. The image starts that much lower. */
@@ -31,17 +31,30 @@ interface BackdropHeroProps {
 }
 
 /** Artwork that fades into its tint behind `children`. It stays dark in both themes. */
-export function BackdropHero({
-  item,
-  image,
-  height,
-  topTextHeight = 0,
-  children,
-}: BackdropHeroProps): ReactNode {
+export function BackdropHero(props: BackdropHeroProps): ReactNode {
+  return useLayout().isWideLandscape ? <WideHero {...props} /> : <StackedHero {...props} />;
+}
+
+/** The text stands to the left of the artwork's subject. */
+function WideHero({ item, image, height, children }: BackdropHeroProps): ReactNode {
+  const { width, gutter } = useLayout();
+  const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + spacing.sm;
+  return (
+    <ThemeProvider name="artwork">
+      <View style={[styles.hero, { width, minHeight: height, paddingTop }]}>
+        <SideBackdrop item={item} image={image} />
+        <View style={[styles.wideContent, { marginLeft: gutter }]}>{children}</View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+/** The text lies over the artwork's lower part. */
+function StackedHero({ item, image, height, topTextHeight = 0, children }: BackdropHeroProps): ReactNode {
   const { width, gutter } = useLayout();
   const { top } = useSafeAreaInsets();
   const coverWidth = Math.max(width, height * ASPECT_RATIOS.wide);
-  const source = useArtworkSource(image && item, image ?? "artwork", coverWidth);
+  const source = useHeroSource(item, image, coverWidth);
   const controlsBottom = top + TOP_BAR_HEIGHT + topTextHeight;
   const tint = calculateBackdropTint(item.tint);
   const fade = (alpha: number): string => applyAlpha(tint, alpha);
@@ -66,7 +79,7 @@ export function BackdropHero({
             contentPosition={FOCAL_POSITION}
             cachePolicy="memory-disk"
             transition={durationsMs.imageFade}
-            style={[StyleSheet.absoluteFill, { top: topTextHeight }]}
+            style={[StyleSheet.absoluteFill, { top: image === "cover" ? COVER_OFFSET : topTextHeight }]}
           />
         )}
         <LinearGradient
@@ -118,8 +131,9 @@ export function HeroFrame({ item, children }: { item: Item; children: ReactNode 
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: "flex-end" },
+  hero: { flexGrow: 1, overflow: "hidden", justifyContent: "flex-end" },
   content: { paddingBottom: spacing.md },
+  wideContent: { width: HERO_TEXT_WIDTH, paddingBottom: spacing.xl },
   layer: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
   ramp: { top: spacing.xl - SCRIM_RAMP_HEIGHT, height: SCRIM_RAMP_HEIGHT },
   scrim: { top: spacing.xl, bottom: 0 },

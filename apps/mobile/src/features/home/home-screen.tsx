@@ -33,6 +33,7 @@ import { QueryError } from "../shell/query-error";
 import { selectFeaturedItems } from "./featured-items";
 import { HomeHero } from "./home-hero";
 import { HomeSkeleton } from "./home-skeleton";
+import { TelevisionHome } from "./television-home";
 
 type LibrarySection = Home["recentlyAdded"][number];
 
@@ -43,8 +44,9 @@ const renderContinueCard = (item: Item, width: number): ReactElement => (
 export function HomeScreen(): ReactNode {
   const storeCollections = useStoreCollections();
   const { data: home, error, refresh } = useHome(({ collections }) => storeCollections(collections));
-  const { gutter } = useLayout();
-  const barBottom = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const { formFactor, gutter } = useLayout();
+  const isPhone = formFactor === "phone";
+  const barBottom = useSafeAreaInsets().top + (isPhone ? TOP_BAR_HEIGHT : 0);
   const paddingBottom = useBottomInset() + spacing.lg;
   const refreshControl = usePullToRefresh(refresh, barBottom);
   const [isScrolled, onScroll] = useScrollThreshold(spacing.sm);
@@ -70,12 +72,17 @@ export function HomeScreen(): ReactNode {
     );
   }
 
+  if (formFactor === "television" && home && sections.length > 0) {
+    return <TelevisionHome home={home} continueItems={continueItems} />;
+  }
   return (
-    <Screen isFullBleed hasDarkTop={hasHero && !isScrolled}>
-      <TopBar isOpaque={isScrolled} isOverArtwork={hasHero} paddingHorizontal={gutter}>
-        <Logo />
-        <AccountButton />
-      </TopBar>
+    <Screen isFullBleed hasDarkTop={isPhone && hasHero && !isScrolled}>
+      {isPhone && (
+        <TopBar isOpaque={isScrolled} isOverArtwork={hasHero} paddingHorizontal={gutter}>
+          <Logo />
+          <AccountButton />
+        </TopBar>
+      )}
       <FlatList
         ref={list}
         data={sections}
@@ -91,19 +98,21 @@ export function HomeScreen(): ReactNode {
           home && sections.length > 0 ? (
             <>
               <HomeHero items={featuredItems} />
-              <View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.sm }]}>
-                <ThemeProvider name={hasHero ? "artwork" : "inherit"}>
-                  <TextTabs
-                    label="Media kinds"
-                    tabs={[
-                      { value: "all", label: "All" },
-                      ...getKindTabs(home.recentlyAdded.map(({ library }) => library)),
-                    ]}
-                    value="all"
-                    onChange={(kind) => kind !== "all" && openLibraryKind(kind)}
-                  />
-                </ThemeProvider>
-              </View>
+              {isPhone && (
+                <View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.sm }]}>
+                  <ThemeProvider name={hasHero ? "artwork" : "inherit"}>
+                    <TextTabs
+                      label="Media kinds"
+                      tabs={[
+                        { value: "all", label: "All" },
+                        ...getKindTabs(home.recentlyAdded.map(({ library }) => library)),
+                      ]}
+                      value="all"
+                      onChange={(kind) => kind !== "all" && openLibraryKind(kind)}
+                    />
+                  </ThemeProvider>
+                </View>
+              )}
               <CardRow
                 title="Continue"
                 entries={continueItems}

@@ -10,7 +10,7 @@ import { MusicActions } from "./detail-actions";
 import { DetailBody, DetailFrame } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import { DetailLoader, type DetailProps } from "./detail-loader";
-import { Overview } from "./overview";
+import { PhoneOverview } from "./overview";
 
 export function ArtistScreen({ artistId }: { artistId: string }): ReactNode {
   return <DetailLoader itemId={artistId} component={ArtistDetail} />;
@@ -18,6 +18,7 @@ export function ArtistScreen({ artistId }: { artistId: string }): ReactNode {
 
 function ArtistDetail({ item: artist }: DetailProps): ReactNode {
   const albums = useItemPages({ parentId: artist.id });
+  const hasAlbumCover = albums.data?.some(({ thumbhash }) => thumbhash === artist.thumbhash) ?? true;
   return (
     <DetailFrame item={artist}>
       {(scrollProps) => (
@@ -28,11 +29,11 @@ function ArtistDetail({ item: artist }: DetailProps): ReactNode {
           shape="square"
           ListHeaderComponent={
             <>
-              <DetailHero item={artist} height={350}>
+              <DetailHero item={artist} height={350} hasAlbumCover={hasAlbumCover}>
                 <MusicActions item={artist} />
               </DetailHero>
               <DetailBody>
-                <Overview text={artist.overview} />
+                <PhoneOverview text={artist.overview} />
               </DetailBody>
               <SectionHeader title="Albums" />
             </>

@@ -8,6 +8,8 @@ import { StyleSheet } from "react-native";
 import { savedStateAtom } from "../../api/saved-servers";
 import { useConnection } from "../../api/session";
 import { usePlatform } from "../../platform/context";
+import { BlockColumns } from "../../ui/columns";
+import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { spacing } from "../../ui/tokens";
@@ -17,44 +19,56 @@ import { ChoiceRow } from "./choice-views";
 
 export function SettingsScreen(): ReactNode {
   const { isTelevision } = usePlatform();
+  const { formFactor } = useLayout();
   const { pinStore } = useConnection();
   const hasPin = useSyncExternalStore(pinStore.subscribe, pinStore.isSet);
   const { activeServerId: serverId, activeAccountId: accountId } = useAtomValue(savedStateAtom);
   return (
     <Screen>
-      <ScreenHeader title="Settings" hasBackButton />
+      <ScreenHeader title="Settings" hasBackButton={formFactor === "phone"} />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <AccountList />
-        <ListGroup title="Playback">
-          <ChoiceRow name="subtitle-language" />
-          <ChoiceRow name="audio-language" />
-          {!isTelevision && <ChoiceRow name="cellular-quality" />}
-        </ListGroup>
-        <ListGroup title="Your account">
-          <ListRow
-            title="PIN"
-            icon={Lock}
-            value={hasPin ? "On" : "Off"}
-            onPress={() => router.push("/pin")}
-          />
-          <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
-        </ListGroup>
-        <ListGroup title="This device" footer="Changes that are waiting to sync are kept.">
-          {!isTelevision && <ChoiceRow name="appearance" />}
-          <CacheRow />
-        </ListGroup>
-        <ListGroup>
-          <ListRow
-            title="Sign out"
-            icon={LogOut}
-            tone="danger"
-            trailing={null}
-            onPress={() => router.push({ pathname: "/sign-out", params: { serverId, accountId } })}
-          />
-        </ListGroup>
+        <BlockColumns
+          gap={spacing.xxl}
+          leading={
+            <>
+              <AccountList />
+              <ListGroup title="Playback">
+                <ChoiceRow name="subtitle-language" />
+                <ChoiceRow name="audio-language" />
+                {!isTelevision && <ChoiceRow name="cellular-quality" />}
+              </ListGroup>
+            </>
+          }
+          trailing={
+            <>
+              <ListGroup title="Your account">
+                <ListRow
+                  title="PIN"
+                  icon={Lock}
+                  value={hasPin ? "On" : "Off"}
+                  onPress={() => router.push("/pin")}
+                />
+                <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
+              </ListGroup>
+              <ListGroup title="This device" footer="Changes that are waiting to sync are kept.">
+                {!isTelevision && <ChoiceRow name="appearance" />}
+                <CacheRow />
+              </ListGroup>
+              <ListGroup>
+                <ListRow
+                  title="Sign out"
+                  icon={LogOut}
+                  tone="danger"
+                  trailing={null}
+                  onPress={() => router.push({ pathname: "/sign-out", params: { serverId, accountId } })}
+                />
+              </ListGroup>
+            </>
+          }
+        />
       </ScreenScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.xxl, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });
