@@ -78,7 +78,8 @@ test("a grid requests each poster once, at its displayed size", async ({ page, o
 async function openCachedHome(openApp) {
   const page = await openApp();
   await expect(page.getByRole("group", { name: "Collections" })).toBeAttached();
-  await page.waitForLoadState("networkidle");
+  // A shared pair's card names its chapter once its detail is cached.
+  await expect(page.getByText("The Spring Ebb").first()).toBeAttached();
   return page;
 }
 
@@ -101,7 +102,8 @@ test("a warm start refreshes Home with one request", async ({ openApp }) => {
     (request) => request.resourceType() === "fetch" && paths.push(new URL(request.url()).pathname),
   );
 
-  await page.reload({ waitUntil: "networkidle" });
+  await Promise.all([page.waitForResponse(/\/api\/home$/), page.reload()]);
+  await expect(page.getByRole("group", { name: "Collections" })).toBeAttached();
 
   // /api/info is the reachability probe.
   expect(paths.filter((path) => path.startsWith("/api/") && path !== "/api/info")).toEqual(["/api/home"]);
