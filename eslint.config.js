@@ -88,6 +88,13 @@ export default defineConfig(
         { object: "Array", property: "fromAsync", message: HERMES_MESSAGE },
         ...MISSING_INTL_PROPERTIES.map((property) => ({ object: "Intl", property, message: HERMES_MESSAGE })),
       ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Property[key.name=/^font(Weight|Style)$/]",
+          message: "A phone doesn't derive faces of a loaded font; use one of fontFamilies.",
+        },
+      ],
       "@typescript-eslint/no-restricted-imports": [
         "error",
         {
