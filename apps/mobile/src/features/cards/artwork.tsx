@@ -7,7 +7,7 @@ import { thumbHashToApproximateAspectRatio } from "thumbhash";
 import { useArtworkSource } from "../../api/artwork";
 import { Icon } from "../../ui/icon";
 import { Text } from "../../ui/text";
-import { useTheme } from "../../ui/theme";
+import { ThemeProvider, useTheme } from "../../ui/theme";
 import { durationsMs, radii, spacing } from "../../ui/tokens";
 import { createSerifStyle } from "../../ui/typography";
 import { KIND_APPEARANCES } from "./kinds";
@@ -61,7 +61,7 @@ export function Artwork({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <MissingArtwork item={item} size={Math.min(width, height)} />
+        <MissingArtwork item={item} width={width} height={height} />
       )}
       <View
         style={[
@@ -75,11 +75,41 @@ export function Artwork({
   );
 }
 
-function MissingArtwork({ item, size }: { item: ArtworkItem; size: number }): ReactNode {
+/** Stands in for a missing poster with the item's dimmed backdrop, such as a frame of its video. */
+function MissingArtwork({ item, width, height }: Pick<ArtworkProps, "item" | "width" | "height">): ReactNode {
+  const size = Math.min(width, height);
+  const backdrop = useArtworkSource(item, "backdrop", width);
+  if (!backdrop) return <TitlePlate item={item} size={size} />;
+  return (
+    <ThemeProvider name="artwork">
+      <TitlePlate item={item} size={size}>
+        <Image
+          source={backdrop}
+          recyclingKey={item.id}
+          cachePolicy="memory-disk"
+          blurRadius={6}
+          transition={durationsMs.imageFade}
+          style={[StyleSheet.absoluteFill, styles.dimmed]}
+        />
+      </TitlePlate>
+    </ThemeProvider>
+  );
+}
+
+function TitlePlate({
+  item,
+  size,
+  children,
+}: {
+  item: ArtworkItem;
+  size: number;
+  children?: ReactNode;
+}): ReactNode {
   const { colors } = useTheme();
   const fontSize = Math.min(26, size * 0.16);
   return (
     <LinearGradient colors={[colors.surfaceRaised, colors.surface]} style={styles.missing}>
+      {children}
       <Icon
         icon={KIND_APPEARANCES[item.kind].icon}
         size={Math.min(22, size / 2)}
@@ -139,6 +169,7 @@ const styles = StyleSheet.create({
 
   outline: { borderWidth: 1 },
   missing: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  dimmed: { opacity: 0.3 },
   missingTitle: { alignSelf: "stretch", paddingHorizontal: spacing.md },
   jacket: {
     borderTopLeftRadius: 2,

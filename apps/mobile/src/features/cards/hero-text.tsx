@@ -4,6 +4,7 @@ import { Badge } from "../../ui/badge";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
+import { estimateTitleWidth } from "./item-text";
 
 const LONG_TITLE_LENGTH = 16;
 
@@ -39,7 +40,7 @@ export function HeroText({
       ) : null}
       <Text
         role="heading"
-        variant={title.length > LONG_TITLE_LENGTH ? longTitleVariant : "hero"}
+        variant={estimateTitleWidth(title) > LONG_TITLE_LENGTH ? longTitleVariant : "hero"}
         numberOfLines={titleLineCount}
       >
         {title}

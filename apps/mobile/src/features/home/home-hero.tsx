@@ -11,7 +11,7 @@ import { radii, spacing } from "../../ui/tokens";
 import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
 import { ItemArtwork } from "../cards/item-card";
 import { useItemNavigation } from "../cards/item-navigation";
-import { formatFacts } from "../cards/item-text";
+import { chooseTitleVariant, formatFacts } from "../cards/item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../cards/kinds";
 import { getStartButton, useStartItem } from "../cards/start-item";
 import { AddToCollectionButton } from "../collections/add-to-collection-button";
@@ -82,7 +82,11 @@ function HeroPage({ item }: { item: Item }): ReactNode {
           <ItemArtwork item={item} width={COVER_HEIGHT * ASPECT_RATIOS[KIND_APPEARANCES[item.kind].shape]} />
         </View>
       )}
-      <Text role="heading" variant="display" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant={chooseTitleVariant(item.title) === "title" ? "title" : "display"}
+        numberOfLines={2}
+      >
         {item.title}
       </Text>
       <Text variant="footnote" color="textSecondary" numberOfLines={1}>

@@ -13,12 +13,11 @@ import { radii, spacing } from "../../ui/tokens";
 import { BookCover, hasJacket } from "../cards/artwork";
 import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
 import { ItemArtwork } from "../cards/item-card";
-import { formatFacts } from "../cards/item-text";
+import { chooseTitleVariant, formatFacts } from "../cards/item-text";
 import { KIND_APPEARANCES } from "../cards/kinds";
 import { getHeroImage, type DetailHeroProps } from "./hero-image";
 import { LargeDetailHero } from "./large-detail-hero";
 
-const LONG_TITLE_LENGTH = 22;
 const NARROW_COVER_WIDTH = 164;
 const WIDE_COVER_WIDTH = 210;
 
@@ -37,13 +36,12 @@ function PhoneDetailHero({
 }: DetailHeroProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const image = getHeroImage(item, hasAlbumCover);
-  const backdropVariant = item.title.length > LONG_TITLE_LENGTH ? "display" : "displayLarge";
   const content = (
     <>
       <View style={!image && styles.centered}>
         <Text
           role="heading"
-          variant={image ? backdropVariant : "title"}
+          variant={image ? chooseTitleVariant(item.title) : "title"}
           align={image ? undefined : "center"}
           numberOfLines={4}
         >
