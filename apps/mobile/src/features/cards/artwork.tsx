@@ -122,7 +122,7 @@ function TitlePlate({
           numberOfLines={3}
           align="center"
           color="textSecondary"
-          style={[styles.missingTitle, createSerifStyle(fontSize, fontSize * 1.1)]}
+          style={[styles.missingTitle, createSerifStyle(fontSize, fontSize * 1.2)]}
         >
           {item.title}
         </Text>
