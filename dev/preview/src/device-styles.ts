@@ -7,6 +7,13 @@ function createInsetRule(orientation: string, { top, right, bottom, left }: Inse
   }`;
 }
 
+/** A device reports every resize. In a browser, the frame is measured only when the insets' transition ends. */
+function remeasureSafeArea(): void {
+  for (const element of document.querySelectorAll('body > [style*="safe-area-inset"]')) {
+    element.dispatchEvent(new Event("webkitTransitionEnd"));
+  }
+}
+
 /** Gives the page the safe-area insets of `device`, and removes decoration that only a browser draws. */
 export function applyDeviceStyles(device: Device): void {
   const styleElement = document.createElement("style");
@@ -21,4 +28,5 @@ export function applyDeviceStyles(device: Device): void {
     input, textarea${device.formFactor === "tv" ? ", :focus" : ""} { outline: none; }
   `;
   document.head.append(styleElement);
+  window.addEventListener("resize", remeasureSafeArea);
 }

@@ -100,7 +100,7 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
       action={<MoreButton itemId={nowPlaying.itemId} />}
     >
       {isWideLandscape ? (
-        <View style={[styles.sideBySide, { paddingBottom }]}>
+        <View style={[styles.sideBySide, { paddingBottom }, !isShort && styles.spacious]}>
           <PlayerArtwork item={nowPlaying.source} />
           <View style={styles.controlsColumn}>{controls}</View>
         </View>
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
   },
   tabletColumn: { maxWidth: 640, marginBottom: spacing.huge },
   sideBySide: { flex: 1, flexDirection: "row", gap: 56, paddingHorizontal: 72 },
+  spacious: { marginTop: spacing.xxl, marginBottom: spacing.huge },
   controlsColumn: { width: 420, justifyContent: "center", gap: spacing.xl },
   byline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   notice: { position: "absolute", top: spacing.sm },

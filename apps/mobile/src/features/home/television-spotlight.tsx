@@ -14,7 +14,7 @@ import { HERO_TEXT_WIDTH, SideBackdrop } from "../cards/side-backdrop";
 import { formatItemCount } from "../collections/collection-card";
 import { ItemSpotlight } from "./item-spotlight";
 
-export const SPOTLIGHT_HEIGHT = 240;
+export const SPOTLIGHT_HEIGHT = 230;
 const BACKDROP_HEIGHT = 400;
 /** A held arrow key passes over cards without requesting the backdrop and the versions of each. */
 const SETTLE_DELAY_MS = 150;
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   leftFade: { position: "absolute", top: 0, bottom: 0, left: 0, width: HERO_TEXT_WIDTH },
   backdrop: { height: BACKDROP_HEIGHT },
-  text: { position: "absolute", top: spacing.huge + spacing.sm, width: HERO_TEXT_WIDTH },
+  text: { position: "absolute", top: spacing.huge, width: HERO_TEXT_WIDTH },
 });
