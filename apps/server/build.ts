@@ -21,5 +21,7 @@ await build({
   format: "esm",
   bundle: true,
   splitting: true,
+  // A bundled CommonJS module calls require() for Node's built-in modules, and ES modules have no such function.
+  banner: { js: 'const require = process.getBuiltinModule("node:module").createRequire(import.meta.url);' },
   external: Object.keys(packageJson.dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
 });

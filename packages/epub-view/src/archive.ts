@@ -42,9 +42,7 @@ export function openArchive(bytes: Uint8Array): Archive {
   function readEntry(path: string): Uint8Array<ArrayBuffer> | undefined {
     const entry = entries.get(createPathKey(path));
     if (!entry) return undefined;
-    return unzipSync(bytes, { filter: ({ name }) => name === entry.name })[
-      entry.name
-    ] as Uint8Array<ArrayBuffer>;
+    return unzipSync(bytes, { filter: ({ name }) => name === entry.name })[entry.name];
   }
 
   return {

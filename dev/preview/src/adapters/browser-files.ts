@@ -45,7 +45,7 @@ export const unzipBrowserFile: Unzip = async (archivePath, directoryPath) => {
   await setMany(
     Object.entries(entries).map(([name, bytes]) => [
       `${directoryPath}/${name}`,
-      new Blob([bytes as BlobPart]),
+      new Blob([bytes]),
     ]),
   );
   await del(archivePath);

@@ -22,7 +22,7 @@ export function Filmstrip({
 }: FilmstripProps): ReactNode {
   const { colors } = useTheme();
   const { width } = useLayout();
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<PhotoList["photos"][number]>>(null);
   const visibleCount = Math.ceil(width / CELL_SIZE);
   const [firstIndex] = useState(Math.max(0, index - Math.floor(visibleCount / 2)));
 

@@ -30,7 +30,7 @@ export function ScrollingPages({
 }: ScrollingPagesProps): ReactNode {
   const { width, height } = useLayout();
   const { zoomGesture, scrollGesture, zoomStyle, isZoomed } = useListZoom(onTap);
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<{ index: number; offset: number; length: number }>>(null);
   const [initialIndex] = useState(pageIndex);
   const shown = useRef({ pageIndex, width, isRequested: pageIndex > 0 });
   // Row offsets leave this out, so a page that is scrolled to starts under the header.
