@@ -4,8 +4,14 @@ import { runAsAdministrator } from "@mantel/dev/seed/seed-demo";
 import { expect, pressButton, saveScreenshot, test, waitForPlayback } from "../harness";
 import { openManagementPages } from "../harness/management-pages";
 
-test("a requested movie is approved, downloaded, scanned and played", async ({ server, openApp, openSecondApp }) => {
-  await runAsAdministrator(server.baseUrl, (client) => enableDownloads(client, path.join(server.temporaryDirectory, "downloads")));
+test("a requested movie is approved, downloaded, scanned and played", async ({
+  server,
+  openApp,
+  openSecondApp,
+}) => {
+  await runAsAdministrator(server.baseUrl, (client) =>
+    enableDownloads(client, path.join(server.temporaryDirectory, "downloads")),
+  );
   const member = await openApp("/requests", { account: await server.signIn("ada") });
 
   await pressButton(member, "New request");
@@ -22,11 +28,16 @@ test("a requested movie is approved, downloaded, scanned and played", async ({ s
   await pressButton(administrator, "Save");
   await expect(administrator.getByText(/^Downloading · \d+%/)).toBeVisible();
   await saveScreenshot(administrator, "request-downloading");
-  await expect(administrator.getByRole("button", { name: /^Night Ferry.*Available/ })).toBeVisible({ timeout: 60_000 });
+  await expect(administrator.getByRole("button", { name: /^Night Ferry.*Available/ })).toBeVisible({
+    timeout: 60_000,
+  });
 
   await member.reload();
   await pressButton(member, /^Night Ferry.*Available/);
-  await member.getByRole("dialog").getByRole("button", { name: /^Night Ferry/ }).click();
+  await member
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Night Ferry/ })
+    .click();
   await pressButton(member, "Play");
   await waitForPlayback(member);
 });
@@ -34,11 +45,16 @@ test("a requested movie is approved, downloaded, scanned and played", async ({ s
 test("a plugin's form comes from its schema, and tests the connection", async ({ page, server }) => {
   await openManagementPages(page, server, "/plugins");
 
-  await page.getByRole("listitem", { name: "Demo downloads" }).getByRole("button", { name: "Set up" }).click();
+  await page
+    .getByRole("listitem", { name: "Demo downloads" })
+    .getByRole("button", { name: "Set up" })
+    .click();
   await page.getByLabel("Import folder").fill(server.temporaryDirectory);
   await pressButton(page, "Test connection");
   await expect(page.getByText("Connected to the demo’s stand-in")).toBeVisible();
   await pressButton(page, "Turn on");
 
-  await expect(page.getByRole("listitem", { name: "Demo downloads" }).getByText("Connected", { exact: true })).toBeVisible();
+  await expect(
+    page.getByRole("listitem", { name: "Demo downloads" }).getByText("Connected", { exact: true }),
+  ).toBeVisible();
 });

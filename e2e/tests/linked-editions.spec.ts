@@ -13,19 +13,25 @@ async function getPagesLeftText(page) {
   return page.getByText(/left in chapter/).textContent();
 }
 
-test("acceptance check 7: Listen from here starts at the chapter's midpoint, and Read from here returns to it", async ({ server, openApp }) => {
+test("acceptance check 7: Listen from here starts at the chapter's midpoint, and Read from here returns to it", async ({
+  server,
+  openApp,
+}) => {
   const account = await server.signIn("ada");
   const ebook = await server.findItem("ebook", "A Year of Tides");
   const thirdChapter = ebook.alignment.spans[2];
   const page = await openApp(`/read/${ebook.id}`, { account });
   await readToMidpoint(page, ebook, thirdChapter);
-  await expect.poll(() => getProgress(account, ebook)).toMatchObject({ chapterIndex: thirdChapter.textChapterIndex });
+  await expect
+    .poll(() => getProgress(account, ebook))
+    .toMatchObject({ chapterIndex: thirdChapter.textChapterIndex });
   const pagesLeftText = await getPagesLeftText(page);
 
   await pressButton(page, "Listen from here");
   await waitForAudio(page, thirdChapter.startMs / 1000);
 
-  const audioFraction = ((await getAudioMs(page)) - thirdChapter.startMs) / (thirdChapter.endMs - thirdChapter.startMs);
+  const audioFraction =
+    ((await getAudioMs(page)) - thirdChapter.startMs) / (thirdChapter.endMs - thirdChapter.startMs);
   expect(Math.abs(audioFraction - 0.5)).toBeLessThan(0.05);
 
   await pressButton(page, "Read from here");
@@ -35,7 +41,10 @@ test("acceptance check 7: Listen from here starts at the chapter's midpoint, and
   expect(Math.abs(pageDifference)).toBeLessThanOrEqual(1);
 });
 
-test("acceptance check 8: in separate mode, reading leaves the audiobook's progress unchanged", async ({ server, openApp }) => {
+test("acceptance check 8: in separate mode, reading leaves the audiobook's progress unchanged", async ({
+  server,
+  openApp,
+}) => {
   const account = await server.signIn("ada");
   const ebook = await server.findItem("ebook", "The Night Orchard");
   const audiobook = await server.findItem("audiobook", "The Night Orchard");
@@ -49,7 +58,10 @@ test("acceptance check 8: in separate mode, reading leaves the audiobook's progr
   expect(await getProgress(account, audiobook)).toEqual(audioProgress);
 });
 
-test("the ebook opens where another device stopped listening, with the paragraph highlighted", async ({ server, openApp }) => {
+test("the ebook opens where another device stopped listening, with the paragraph highlighted", async ({
+  server,
+  openApp,
+}) => {
   const ebook = await server.findItem("ebook", "A Year of Tides");
   const page = await openApp(`/item/${ebook.id}`);
   await page.addInitScript(() => {
@@ -62,13 +74,26 @@ test("the ebook opens where another device stopped listening, with the paragraph
 
   await pressButton(page, "Resume reading");
 
-  await expect.poll(() => page.evaluate(() => window.highlightedDocumentText)).toContain(ebook.chapters[ebook.progress.chapterIndex].title);
+  await expect
+    .poll(() => page.evaluate(() => window.highlightedDocumentText))
+    .toContain(ebook.chapters[ebook.progress.chapterIndex].title);
 });
 
-test("Continue has one card for a shared pair, which opens the edition used last", async ({ server, openApp }) => {
+test("Continue has one card for a shared pair, which opens the edition used last", async ({
+  server,
+  openApp,
+}) => {
   const ebook = await server.findItem("ebook", "A Year of Tides");
-  const write = { chapterIndex: ebook.alignment.spans[4].textChapterIndex, chapterFraction: 0.2, percent: 50 };
-  await server.admin.put(`/api/progress/${ebook.id}`, { ...write, sessionId: "tablet", clientSessionStartedAt: ebook.progress.updatedAt });
+  const write = {
+    chapterIndex: ebook.alignment.spans[4].textChapterIndex,
+    chapterFraction: 0.2,
+    percent: 50,
+  };
+  await server.admin.put(`/api/progress/${ebook.id}`, {
+    ...write,
+    sessionId: "tablet",
+    clientSessionStartedAt: ebook.progress.updatedAt,
+  });
   const page = await openApp("/");
 
   const card = page.getByRole("button", { name: /^A Year of Tides, / }).filter({ hasText: "Soundings" });

@@ -13,7 +13,13 @@ interface ProgressBarProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ fraction, boundaries = [], height = 4, gap = 3, style }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  fraction,
+  boundaries = [],
+  height = 4,
+  gap = 3,
+  style,
+}: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View

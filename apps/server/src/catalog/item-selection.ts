@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
 import type { Login } from "../accounts/logins";
 import type { Database } from "../database/connection";
 import { prepareOnce } from "../database/queries";
-import { createSignedUrl } from "../http/signed-urls";
+import { createSignedQuery } from "../http/signed-urls";
 import { progressRecords } from "../progress/schema";
 import { serializeProgress } from "../progress/serialization";
 import { items } from "./schema";
@@ -67,8 +67,10 @@ type SelectedItem = Awaited<ReturnType<ReturnType<typeof getItemsStatement>["exe
 
 /** The response schema drops the columns that `Item` doesn't have. */
 function serializeItem(login: Login, row: SelectedItem): Item {
+  const artworkPath = `/api/items/${row.id}/artwork`;
+  const signedQuery = createSignedQuery(login, artworkPath);
   const createArtworkUrl = (artworkId: string | null): string | null =>
-    artworkId && createSignedUrl(login, `/api/items/${row.id}/artwork/${artworkId}`);
+    artworkId && `${artworkPath}/${artworkId}?${signedQuery}`;
   return {
     ...row,
     addedAt: row.addedAt.toISOString(),

@@ -43,10 +43,7 @@ export const browserFiles: Files = {
 export const unzipBrowserFile: Unzip = async (archivePath, directoryPath) => {
   const entries = unzipSync(new Uint8Array(await (await readBlob(archivePath)).arrayBuffer()));
   await setMany(
-    Object.entries(entries).map(([name, bytes]) => [
-      `${directoryPath}/${name}`,
-      new Blob([bytes]),
-    ]),
+    Object.entries(entries).map(([name, bytes]) => [`${directoryPath}/${name}`, new Blob([bytes])]),
   );
   await del(archivePath);
 };

@@ -21,8 +21,11 @@ export function calculateChapterProgress(item: ItemDetail): ChapterProgress {
   const textChapter = item.kind === "ebook" ? item.chapters[position?.chapterIndex ?? -1] : undefined;
   return {
     boundaries: hasSegments
-      ? timedChapters.map(({ startMs }) => startMs / durationMs).filter((fraction) => fraction > 0 && fraction < 1)
+      ? timedChapters
+          .map(({ startMs }) => startMs / durationMs)
+          .filter((fraction) => fraction > 0 && fraction < 1)
       : [],
-    currentChapter: textChapter ?? timedChapters.findLast(({ startMs }) => startMs <= (position?.positionMs ?? -1)),
+    currentChapter:
+      textChapter ?? timedChapters.findLast(({ startMs }) => startMs <= (position?.positionMs ?? -1)),
   };
 }

@@ -89,7 +89,9 @@ function CoverOnTint({ item, height }: { item: Item; height: number }): ReactNod
           <Text variant="cardTitle" numberOfLines={2} allowFontScaling={false} style={styles.title}>
             {chapters?.currentChapter?.title ?? item.title}
           </Text>
-          {fraction !== null && <ProgressBar fraction={fraction} boundaries={chapters?.boundaries} height={3} gap={1} />}
+          {fraction !== null && (
+            <ProgressBar fraction={fraction} boundaries={chapters?.boundaries} height={3} gap={1} />
+          )}
         </View>
       </LinearGradient>
     </ThemeProvider>

@@ -9,6 +9,7 @@ export function isMappingApproximate({ alignment }: Pick<ItemDetail, "alignment"
 export function useApproximateNotice(item: Pick<ItemDetail, "alignment"> | undefined): () => void {
   const showToast = useToast();
   return () => {
-    if (item && isMappingApproximate(item)) showToast({ message: "The chapters don’t line up, so this place is approximate" });
+    if (item && isMappingApproximate(item))
+      showToast({ message: "The chapters don’t line up, so this place is approximate" });
   };
 }

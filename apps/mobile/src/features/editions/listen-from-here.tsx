@@ -32,5 +32,14 @@ export function ListenFromHere({ item, position }: ListenFromHereProps): ReactNo
     showApproximateNotice();
   }
 
-  return <Button label="Listen from here" icon={Headphones} variant={isInSheet ? "secondary" : "primary"} size="medium" disabled={!audiobook} onPress={startListening} />;
+  return (
+    <Button
+      label="Listen from here"
+      icon={Headphones}
+      variant={isInSheet ? "secondary" : "primary"}
+      size="medium"
+      disabled={!audiobook}
+      onPress={startListening}
+    />
+  );
 }

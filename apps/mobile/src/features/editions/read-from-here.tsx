@@ -22,9 +22,14 @@ export function ReadFromHere({ audiobook }: { audiobook: Item }): ReactNode {
 
   function startReading(ebookId: string): void {
     engine.pause();
-    router.replace({ pathname: "/read/[id]", params: { id: ebookId, audioPositionMs: Math.round(store.get(positionMsAtom)) } });
+    router.replace({
+      pathname: "/read/[id]",
+      params: { id: ebookId, audioPositionMs: Math.round(store.get(positionMsAtom)) },
+    });
     showApproximateNotice();
   }
 
-  return <Button label="Read from here" icon={BookOpen} variant="secondary" onPress={() => startReading(id)} />;
+  return (
+    <Button label="Read from here" icon={BookOpen} variant="secondary" onPress={() => startReading(id)} />
+  );
 }

@@ -58,7 +58,8 @@ export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
             <View style={styles.line}>
               <Icon icon={Link} size={14} color="textSecondary" />
               <Text variant="caption" color="textSecondary" style={styles.fill}>
-                {isMappingApproximate(item) ? "Your approximate place" : "Your place"} is shared with the {otherEdition.name}
+                {isMappingApproximate(item) ? "Your approximate place" : "Your place"} is shared with the{" "}
+                {otherEdition.name}
               </Text>
             </View>
           )}

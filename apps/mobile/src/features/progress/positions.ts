@@ -22,7 +22,9 @@ function isSharedEbook({ kind, linkMode }: ProgressItem): boolean {
 
 /** A shared pair's position always has `positionMs`, which is all that the player needs, so only the reader maps. */
 export function completePosition(item: ProgressItem, position: Position): Position {
-  return isSharedEbook(item) && item.alignment ? deriveSharedPosition(item.alignment, position, "ebook") : position;
+  return isSharedEbook(item) && item.alignment
+    ? deriveSharedPosition(item.alignment, position, "ebook")
+    : position;
 }
 
 /** Clamps `positionMs` to the item, because players overshoot its end by a few frames. */

@@ -1,6 +1,11 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import { deriveTextPosition } from "@mantel/contract/position-mapping";
-import { COMPLETED_PERCENT, createPosition, type Position, type PositionInput } from "@mantel/contract/progress";
+import {
+  COMPLETED_PERCENT,
+  createPosition,
+  type Position,
+  type PositionInput,
+} from "@mantel/contract/progress";
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { START_POSITION } from "../progress/positions";
 import type { ProgressHandle } from "../progress/progress-handle";
@@ -41,7 +46,9 @@ export function useReadingProgress(
     if (audioPositionMs !== undefined && item.alignment) {
       return deriveTextPosition(item.alignment, createPosition({ positionMs: audioPositionMs, percent: 0 }));
     }
-    return chapterIndex === undefined && (fromStart || isFinished(storedPosition)) ? START_POSITION : undefined;
+    return chapterIndex === undefined && (fromStart || isFinished(storedPosition))
+      ? START_POSITION
+      : undefined;
   });
 
   useEffect(() => {

@@ -22,7 +22,9 @@ export function DownloadStatus({ acquisition }: { acquisition: Acquisition }): R
   const { state, percent } = acquisition;
   return (
     <View style={styles.status}>
-      <Text variant="footnote" color={state === "failed" ? "danger" : "textSecondary"}>{describeDownload(acquisition)}</Text>
+      <Text variant="footnote" color={state === "failed" ? "danger" : "textSecondary"}>
+        {describeDownload(acquisition)}
+      </Text>
       {state === "downloading" && <ProgressBar fraction={(percent ?? 0) / 100} height={3} />}
     </View>
   );

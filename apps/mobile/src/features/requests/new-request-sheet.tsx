@@ -40,7 +40,8 @@ export function NewRequestSheet(): ReactNode {
   const ownedItems = useOwnedItems(title.value);
   const [choice, setChoice] = useState<{ suggestion: Suggestion; kind: ItemKind } | null>(null);
   // Editing the title or the kind returns to free text.
-  const isChoiceCurrent = choice?.kind === kind.value && formatRequestTitle(choice.suggestion, choice.kind) === title.value;
+  const isChoiceCurrent =
+    choice?.kind === kind.value && formatRequestTitle(choice.suggestion, choice.kind) === title.value;
   const suggestion = isChoiceCurrent ? choice.suggestion : null;
 
   function selectSuggestion(selected: Suggestion | null): void {
@@ -86,7 +87,12 @@ export function NewRequestSheet(): ReactNode {
         error={errors.title?.message}
       />
       <LinkedItems title="Already in your library" items={ownedItems} />
-      <Suggestions kind={kind.value} typedTitle={title.value} selected={suggestion} onSelect={selectSuggestion} />
+      <Suggestions
+        kind={kind.value}
+        typedTitle={title.value}
+        selected={suggestion}
+        onSelect={selectSuggestion}
+      />
       <OptionField label="Kind" options={KIND_OPTIONS} value={kind.value} onChange={kind.onChange} />
       <TextField
         ref={note.ref}

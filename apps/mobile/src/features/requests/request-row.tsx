@@ -45,7 +45,15 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
       {!isFirst && <Divider />}
       <Pressable
         role="button"
-        label={[title, subtitle, STATUS_LABELS[status], describeRelease(request), acquisition && describeDownload(acquisition)].filter(Boolean).join(", ")}
+        label={[
+          title,
+          subtitle,
+          STATUS_LABELS[status],
+          describeRelease(request),
+          acquisition && describeDownload(acquisition),
+        ]
+          .filter(Boolean)
+          .join(", ")}
         focusEffect="highlight"
         focusRadius={radii.card}
         onPress={() => router.push(`/request/${id}`)}
@@ -66,7 +74,7 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
             {subtitle}
           </Text>
           <StatusLine request={request} />
-{acquisition && <DownloadStatus acquisition={acquisition} />}
+          {acquisition && <DownloadStatus acquisition={acquisition} />}
         </View>
         <Icon icon={ChevronRight} size={17} color="textTertiary" />
       </Pressable>

@@ -92,7 +92,13 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
     >
       <RequestSummary request={request} byline={request.username} />
       {request.acquisition?.state === "failed" && (
-        <Button label="Try the download again" variant="secondary" size="medium" isLoading={retry.isRunning} onPress={retry.run} />
+        <Button
+          label="Try the download again"
+          variant="secondary"
+          size="medium"
+          isLoading={retry.isRunning}
+          onPress={retry.run}
+        />
       )}
       <OptionField
         label="Status"

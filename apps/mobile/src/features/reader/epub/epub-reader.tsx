@@ -51,7 +51,11 @@ export function EpubReader(props: EpubReaderProps): ReactNode {
     );
   }
   // After a restart, as when the system has ended the WebView's process, the stored position applies.
-  const startProps = attemptCount > 0 && { fromStart: false, chapterIndex: undefined, audioPositionMs: undefined };
+  const startProps = attemptCount > 0 && {
+    fromStart: false,
+    chapterIndex: undefined,
+    audioPositionMs: undefined,
+  };
   return (
     <EpubView
       key={attemptCount}

@@ -68,7 +68,9 @@ export function PageReader({
       chapterIndex: chapterIndex < 0 ? null : chapterIndex,
       chapterLabels: chapterPageIndexes.map((index) => String(index + 1)),
       goToChapter: (index) => goToPage(chapterPageIndexes[index] ?? 0),
-      action: item.alignment && <ListenFromHere item={item} position={{ locator: String(pageIndex ?? 0), percent: 0 }} />,
+      action: item.alignment && (
+        <ListenFromHere item={item} position={{ locator: String(pageIndex ?? 0), percent: 0 }} />
+      ),
     };
   }, [item, pageIndex, goToPage]);
   usePublishReader(reader);

@@ -8,9 +8,17 @@ function parseInteger(parameter = ""): number | undefined {
 
 export default function ReadRoute(): ReactNode {
   const { id, fromStart, chapterIndex, audioPositionMs } = useLocalSearchParams<{
-    id: string; fromStart?: string; chapterIndex?: string; audioPositionMs?: string;
+    id: string;
+    fromStart?: string;
+    chapterIndex?: string;
+    audioPositionMs?: string;
   }>();
   return (
-    <ReaderScreen itemId={id} fromStart={fromStart === "true"} chapterIndex={parseInteger(chapterIndex)} audioPositionMs={parseInteger(audioPositionMs)} />
+    <ReaderScreen
+      itemId={id}
+      fromStart={fromStart === "true"}
+      chapterIndex={parseInteger(chapterIndex)}
+      audioPositionMs={parseInteger(audioPositionMs)}
+    />
   );
 }
