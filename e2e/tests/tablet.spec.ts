@@ -42,7 +42,7 @@ test("a resize into split view and back keeps the route, text, position and play
   await page.getByRole("searchbox").fill("orchard");
   await getTab(page, "Music").click();
   // Four columns, and short enough for the albums to scroll by a whole row.
-  await page.setViewportSize({ width: 900, height: 600 });
+  await page.setViewportSize({ width: 1000, height: 600 });
   const cards = page.getByTestId("library-grid").getByTestId("card");
   const getCard = async (index) =>
     page.getByRole("button", { name: await cards.nth(index).getAttribute("aria-label"), exact: true });
