@@ -9,6 +9,7 @@ import { scheduleScansJob } from "./scanner/schedule";
 import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./acquisition/jobs";
 import { scheduleSyncsJob, syncLibraryJob } from "./connected-libraries/sync";
 import { updateStatisticsJob } from "./catalog/statistics";
+import { deleteTemporaryFilesJob } from "./system/temporary-files";
 
 export const ALL_JOBS: Job<never>[] = [
   scanLibraryJob,
@@ -16,6 +17,7 @@ export const ALL_JOBS: Job<never>[] = [
   scheduleScansJob,
   analyzeArtworkJob,
   deleteUnusedComicsJob,
+  deleteTemporaryFilesJob,
   dailyBackupJob,
   updateStatisticsJob,
   syncLibraryJob,

@@ -8,6 +8,7 @@ import { startJobWorker } from "./jobs/worker";
 import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
 import { ensureServerIdentity } from "./system/server-info";
+import { queueTemporaryFileDeletion } from "./system/temporary-files";
 
 export interface RunningServer {
   app: App;
@@ -49,6 +50,7 @@ export async function startServer(
   try {
     await ensureServerIdentity(context.database);
     await createFirstAdministrator(context);
+    await queueTemporaryFileDeletion(context.database);
     const app = await createServer(context, extensions);
     cleanupSteps.push(() => app.close());
     const port = await listenOnPort(app, settings);

@@ -2,8 +2,11 @@ import { z } from "zod";
 
 export const PAGE_SIZE = 50;
 
-/** PostgreSQL can't store U+0000, so every free-text input excludes it. */
-export const textSchema = z.string().regex(/^[^\0]*$/, "Remove the NUL character");
+/** PostgreSQL can't store U+0000 or half a surrogate pair, so every free-text input excludes them. */
+export const textSchema = z
+  .string()
+  .regex(/^[^\0]*$/, "Remove the NUL character")
+  .refine((text) => !/[\ud800-\udfff]/u.test(text), "Remove the incomplete character");
 
 export const idSchema = z.string();
 export const timestampSchema = z.iso.datetime({ offset: true });

@@ -30,7 +30,7 @@ export async function startManagementSession(
   });
 
   const { protocol, pathname } = new URL(baseUrl);
-  void reply.header("cache-control", "no-store").setCookie(MANAGEMENT_COOKIE_NAME, token, {
+  void reply.setCookie(MANAGEMENT_COOKIE_NAME, token, {
     httpOnly: true,
     sameSite: "strict",
     secure: protocol === "https:",

@@ -25,6 +25,24 @@ export function createConnectionError(databaseUrl: string, error: NodeJS.ErrnoEx
   );
 }
 
+/** drizzle never releases a connection whose `begin` fails, so each PostgreSQL restart could shrink the pool. */
+function createDatabase(pool: pg.Pool): ConnectedDatabase {
+  const casing = "snake_case";
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const database = drizzle({ client: pool, casing });
+  database.transaction = async (run, config) => {
+    const client = await pool.connect();
+    try {
+      const clientDatabase = databasesByClient.get(client) ?? drizzle({ client, casing });
+      databasesByClient.set(client, clientDatabase);
+      return await clientDatabase.transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
+}
+
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<ConnectedDatabase> {
   // psql falls back to the operating system's user, whereas pg only reads $USER, which services lack.
   pg.defaults.user ??= userInfo().username;
@@ -49,5 +67,5 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     await pool.end();
     throw createConnectionError(databaseUrl, error as NodeJS.ErrnoException);
   }
-  return drizzle({ client: pool, casing: "snake_case" });
+  return createDatabase(pool);
 }

@@ -33,6 +33,8 @@ export async function runDecodeTask<Name extends keyof DecodeTasks>(
       return await pool.run({ name, input }, { signal });
     } catch (error) {
       if (signal.aborted) throw new Error(`${name} took over ${LIMITS.decodeTimeoutMs} ms`, { cause: error });
+      const systemError = (error as { cause?: NodeJS.ErrnoException }).cause;
+      if (systemError?.syscall) throw Object.assign(error as Error, systemError);
       // An error loses its class between threads.
       throw new UnreadableFileError(error instanceof Error ? error.message : String(error), { cause: error });
     }

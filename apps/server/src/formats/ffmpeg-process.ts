@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import type { Readable } from "node:stream";
+import { assertFileReadable } from "./file-bytes";
 
 const RETAINED_ERROR_LENGTH = 2000;
 
@@ -16,6 +17,8 @@ export interface MediaProcessOptions {
   abortSignal?: AbortSignal;
   extraOutputCount?: number;
   input?: string;
+  /** ffmpeg takes a read error for the file's end and exits with 0, so `waitForExit` checks this file too. */
+  inputPath?: string;
 }
 
 /**
@@ -25,7 +28,7 @@ export interface MediaProcessOptions {
 export function startMediaProcess(
   program: "ffmpeg" | "ffprobe",
   programArguments: string[],
-  { abortSignal, extraOutputCount = 0, input }: MediaProcessOptions = {},
+  { abortSignal, extraOutputCount = 0, input, inputPath }: MediaProcessOptions = {},
 ): MediaProcess {
   const child = spawn(program, ["-v", "error", ...programArguments], {
     stdio: Array.from({ length: 3 + extraOutputCount }, () => "pipe" as const),
@@ -56,6 +59,7 @@ export function startMediaProcess(
     extraOutputs: child.stdio.slice(3) as Readable[],
     async waitForExit() {
       const error = await failure;
+      if (inputPath !== undefined) await assertFileReadable(inputPath);
       if (error) throw error;
     },
   };

@@ -1,4 +1,4 @@
-import { execFile } from "node:child_process";
+import { execFile, type ExecFileException } from "node:child_process";
 import { promisify } from "node:util";
 import { LIMITS, UnreadableFileError } from "./limits";
 
@@ -12,6 +12,9 @@ const SELF_CONTAINED_FORMATS =
 export function createInputArguments(path: string): string[] {
   return ["-protocol_whitelist", "file", "-format_whitelist", SELF_CONTAINED_FORMATS, "-i", `file:${path}`];
 }
+
+/** A signal that this process didn't send ended the program, as when the system ran out of memory. */
+export class MediaToolCrashError extends Error {}
 
 /** Returns the program's standard output. */
 export async function runMediaTool(
@@ -27,7 +30,8 @@ export async function runMediaTool(
     });
     return stdout;
   } catch (error) {
-    const { code, signal, stderr } = error as { code?: unknown; signal?: string; stderr?: Buffer };
+    const { code, signal, killed, stderr } = error as ExecFileException;
+    if (signal && !killed) throw new MediaToolCrashError(`${program} crashed (${signal})`);
     if (typeof code !== "number") {
       throw new Error(`${program} didn't finish (${signal ?? String(code)})`, { cause: error });
     }

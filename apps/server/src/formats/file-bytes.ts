@@ -23,6 +23,11 @@ export async function withOpenFile<Result>(
   }
 }
 
+/** Rejects with the system's error when the file can't be read now, as after its mount has vanished. */
+export async function assertFileReadable(path: string): Promise<void> {
+  await readFileRanges(path, [0], 1);
+}
+
 /** Concatenates up to `byteCount` bytes from each of `offsets`. */
 export function readFileRanges(path: string, offsets: number[], byteCount: number): Promise<Buffer> {
   return withOpenFile(path, async (readRange) => {

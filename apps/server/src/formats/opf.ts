@@ -1,6 +1,9 @@
 import { parseDecimal, parseYear, splitGenres, type Metadata } from "./metadata";
 import { convertToParagraphs, getDescendants, getText, parseXml, type XmlElement } from "./xml";
 
+/** Of one property of one element, such as a person's roles. */
+const MAXIMUM_REFINEMENT_COUNT = 20;
+
 /** calibre writes "Unknown" for a missing title or author. */
 function isKnown(text: string): boolean {
   return !/^(unknown|untitled|)$/i.test(text);
@@ -18,12 +21,15 @@ export async function getOpfMetadata(opf: XmlElement): Promise<Metadata> {
   const [metadata] = getDescendants(opf, "metadata");
   const metas = getDescendants(metadata, "meta");
 
+  const refinements = new Map<string, string[]>();
+  for (const meta of metas) {
+    const key = `${meta.attributes.get("refines")} ${meta.attributes.get("property")}`;
+    const group = refinements.get(key) ?? [];
+    if (group.length < MAXIMUM_REFINEMENT_COUNT) refinements.set(key, [...group, getText(meta)]);
+  }
+
   function getRefinements(element: XmlElement | undefined, property: string): string[] {
-    const reference = `#${element?.attributes.get("id")}`;
-    return metas
-      .filter(({ attributes }) => attributes.get("refines") === reference)
-      .filter(({ attributes }) => attributes.get("property") === property)
-      .map(getText);
+    return refinements.get(`#${element?.attributes.get("id")} ${property}`) ?? [];
   }
 
   function getNames(elementNames: string[], role: string): string | undefined {

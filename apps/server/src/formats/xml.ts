@@ -51,10 +51,15 @@ export function getChildren(parent: XmlElement | undefined, name?: string): XmlE
 
 /** In document order. */
 export function getDescendants(parent: XmlElement | undefined, name: string): XmlElement[] {
-  return getChildren(parent).flatMap((child) => [
-    ...(child.name === name ? [child] : []),
-    ...getDescendants(child, name),
-  ]);
+  const matches: XmlElement[] = [];
+  function visitChildren(element: XmlElement | undefined): void {
+    for (const child of getChildren(element)) {
+      if (child.name === name) matches.push(child);
+      visitChildren(child);
+    }
+  }
+  visitChildren(parent);
+  return matches;
 }
 
 const LINE_BREAKING_ELEMENTS = new Set(["p", "br", "div", "li"]);

@@ -9,8 +9,11 @@ import type { ServerContext } from "../context";
 import { SERVER_VERSION } from "../system/server-info";
 import type { App } from "./app";
 import { createNotFoundError, sendErrorResponse } from "./errors";
+import { awaitHandlersOnClose } from "./running-handlers";
 
 const MAXIMUM_BODY_BYTES = 1024 * 1024;
+/** For receiving a request. Fastify turns Node's own limit off. */
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 /** Logs the route's pattern, because a URL can hold a signature or a search term. */
 function serializeRequest(request: FastifyRequest): object {
@@ -24,6 +27,7 @@ export async function createApp({ logger }: ServerContext): Promise<App> {
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAXIMUM_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     // A paused player keeps its stream open, which would block a shutdown.
     forceCloseConnections: true,
     frameworkErrors: sendErrorResponse,
@@ -39,6 +43,13 @@ export async function createApp({ logger }: ServerContext): Promise<App> {
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(() => {
     throw createNotFoundError("route");
+  });
+
+  awaitHandlersOnClose(app);
+  // A device's HTTP cache would store an account's data, and the request's token with it. Media routes override this.
+  app.addHook("onRequest", (_request, reply, done) => {
+    void reply.header("cache-control", "no-store");
+    done();
   });
 
   await app.register(helmet, {

@@ -2,6 +2,7 @@ import { STATUS_CODES } from "node:http";
 import { DrizzleQueryError } from "drizzle-orm";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import { isDatabaseUnavailable } from "../database/connection-errors";
 
 /** An error whose code and message are meant for the client. */
 export class HttpError extends Error {
@@ -19,8 +20,19 @@ export function createNotFoundError(entityName: string): HttpError {
   return new HttpError(404, `${entityName.replaceAll(" ", "_")}_not_found`, `No such ${entityName}`);
 }
 
+export function createFileUnavailableError(): HttpError {
+  return new HttpError(404, "file_unavailable", "The file is missing or unreadable on the server");
+}
+
+/** True for a full disk, an exceeded quota and a file size limit. */
+export function isDiskFull(error: unknown): boolean {
+  return ["ENOSPC", "EDQUOT", "EFBIG"].includes((error as NodeJS.ErrnoException | undefined)?.code ?? "");
+}
+
 function convertToHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
+  if (isDiskFull(error)) return new HttpError(507, "disk_full", "The server's disk is full");
+  if (isDatabaseUnavailable(error)) return new HttpError(503, "database_unavailable", "PostgreSQL doesn't answer");
   if (hasZodFastifySchemaValidationErrors(error)) {
     const problems = error.validation.map(
       ({ instancePath, message }) => `${instancePath.slice(1) || error.validationContext}: ${message}`,
@@ -36,7 +48,7 @@ function convertToHttpError(error: FastifyError): HttpError {
 
 export function sendErrorResponse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message } = convertToHttpError(error);
-  if (statusCode === 500) {
+  if (statusCode >= 500 && !(error instanceof HttpError)) {
     // A DrizzleQueryError's message lists the statement's parameters, which can be secrets.
     request.log.error(
       { err: error instanceof DrizzleQueryError ? error.cause : error, req: request },

@@ -1,6 +1,6 @@
 import send from "@fastify/send";
 import type { FastifyReply } from "fastify";
-import { HttpError } from "./errors";
+import { createFileUnavailableError, HttpError } from "./errors";
 
 export interface SendFileOptions {
   contentType: string;
@@ -31,7 +31,7 @@ export async function sendFile(
   }
   if (result.statusCode === 412) throw new HttpError(412, "precondition_failed", "The file has changed");
   if (result.type !== "file") {
-    throw new HttpError(404, "file_unavailable", "The file is missing or unreadable on the server");
+    throw createFileUnavailableError();
   }
   return reply
     .code(result.statusCode)

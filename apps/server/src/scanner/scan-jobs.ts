@@ -2,6 +2,7 @@ import type { ScanTrigger } from "@mantel/contract/library-management";
 import { DrizzleQueryError, eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
+import { isDatabaseUnavailable } from "../database/connection-errors";
 import { getOnlyRow } from "../database/queries";
 import { enqueueJob, type Job } from "../jobs/job";
 import { libraries } from "../libraries/schema";
@@ -48,6 +49,8 @@ export const scanLibraryJob: Job<{ scanId: string }> = {
     } catch (error) {
       // After a shutdown, the next worker to start continues.
       if (abortSignal.aborted) return enqueueScanJob(database, scan);
+      // The job runs again once PostgreSQL is back.
+      if (isDatabaseUnavailable(error)) throw error;
       const cause = (error instanceof DrizzleQueryError ? error.cause : error) as Error;
       const isExpected = cause instanceof RootUnavailableError || cause instanceof ScanStoppedError;
       if (!isExpected) logger.error({ err: cause, libraryId: scan.libraryId }, "Scan failed");

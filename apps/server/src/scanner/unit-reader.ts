@@ -5,6 +5,8 @@ import { readTextFile } from "../formats/text";
 import { getExtension } from "./naming/names";
 import { ARTWORK_EXTENSIONS, type Sidecars } from "./sidecars";
 import type { FileEntry } from "./walk";
+import { assertFileReadable } from "../formats/file-bytes";
+import { MediaToolCrashError } from "../formats/ffmpeg";
 
 export interface FileFailure {
   message: string;
@@ -17,7 +19,7 @@ function describeFailure(error: unknown): FileFailure {
   const systemCode = syscall ? code : (cause as NodeJS.ErrnoException | undefined)?.code;
   return {
     message: syscall ? `It can't be read (${code})` : message,
-    isTransient: typeof systemCode === "string" && /^E[A-Z]+$/.test(systemCode),
+    isTransient: error instanceof MediaToolCrashError || (typeof systemCode === "string" && /^E[A-Z]+$/.test(systemCode)),
   };
 }
 
@@ -45,7 +47,9 @@ export class UnitReader {
     try {
       return await read(this.getPath(file));
     } catch (error) {
-      this.failures.set(file.path, describeFailure(error));
+      // A decoder reports a vanished mount as a damaged file.
+      const accessError = await assertFileReadable(this.getPath(file)).catch((reason: unknown) => reason);
+      this.failures.set(file.path, describeFailure(accessError ?? error));
       return undefined;
     }
   }

@@ -5,12 +5,18 @@ import { extractRarEntries, listRarEntries } from "./rar";
 const tasks = { decodeHeic, readPdf, readPdfPageText, renderPdfPage, listRarEntries, extractRarEntries };
 export type DecodeTasks = typeof tasks;
 
-export default function runTask({
+export default async function runTask({
   name,
   input,
 }: {
   name: keyof DecodeTasks;
   input: never;
 }): Promise<unknown> {
-  return tasks[name](input);
+  try {
+    return await tasks[name](input);
+  } catch (error) {
+    // Of an error's properties, only `message` and `cause` reach the main thread.
+    const { message, code, syscall } = error as NodeJS.ErrnoException;
+    throw syscall ? new Error(message, { cause: { code, syscall } }) : error;
+  }
 }

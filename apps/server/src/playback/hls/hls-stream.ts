@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
-import { HttpError } from "../../http/errors";
+import { assertFileReadable } from "../../formats/file-bytes";
+import { createFileUnavailableError, HttpError, isDiskFull } from "../../http/errors";
 import type { StreamSource } from "./ffmpeg-arguments";
 import { FfmpegRun } from "./ffmpeg-run";
 import type { SegmentCache } from "./segment-cache";
@@ -96,7 +97,10 @@ export class HlsStream {
     await run.waitForSegment(index, abortSignal);
     const producedPath = this.findSegment(index);
     if (producedPath) return producedPath;
-    if (run.error instanceof HttpError) throw run.error;
+    if (run.error instanceof HttpError || isDiskFull(run.error)) throw run.error;
+    await assertFileReadable(this.options.source.filePath).catch(() => {
+      throw createFileUnavailableError();
+    });
 
     this.options.logger.warn(
       { err: run.error, index, encoder: this.encoder.name },
@@ -107,12 +111,6 @@ export class HlsStream {
       this.encoder = SOFTWARE_ENCODER;
       return this.produceSegment(index, abortSignal);
     }
-    throw createConversionError(run.error);
+    throw new HttpError(502, "conversion_failed", "The server couldn't convert this part of the file");
   }
-}
-
-function createConversionError(cause: unknown): HttpError {
-  return (cause as NodeJS.ErrnoException | undefined)?.code === "ENOSPC"
-    ? new HttpError(507, "disk_full", "The server's disk is full")
-    : new HttpError(502, "conversion_failed", "The server couldn't convert this part of the file");
 }

@@ -43,6 +43,7 @@ export async function* generateSegments(
 ): AsyncGenerator<Segment> {
   const ffmpeg = startMediaProcess("ffmpeg", createStreamArguments(source, firstIndex, encoder), {
     abortSignal,
+    inputPath: source.filePath,
   });
   let previousBox: Box | undefined;
   let timescale = 0;

@@ -27,6 +27,7 @@ export class StreamRegistry {
     IDLE_CHECK_INTERVAL_MS,
   ).unref();
   private detectedEncoder: Promise<VideoEncoder> | undefined;
+  private isClosed = false;
 
   constructor(private readonly context: ServerContext) {
     const { dataDirectory, streamCacheBytes } = context.settings;
@@ -46,6 +47,7 @@ export class StreamRegistry {
     const encoder = encodesVideo(source.plan)
       ? await (this.detectedEncoder ??= detectVideoEncoder())
       : SOFTWARE_ENCODER;
+    if (this.isClosed) throw new HttpError(503, "shutting_down", "The server is shutting down");
     const stream =
       this.streams.get(id) ??
       new HlsStream({
@@ -97,6 +99,7 @@ export class StreamRegistry {
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     clearInterval(this.idleTimer);
     await this.closeStreams(() => true);
   }

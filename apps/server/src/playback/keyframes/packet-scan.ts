@@ -14,7 +14,7 @@ export async function scanKeyframes(
       ...["-select_streams", String(streamIndex), "-show_entries", "packet=pts_time,flags", "-of", "csv=p=0"],
       ...createInputArguments(filePath),
     ],
-    { abortSignal },
+    { abortSignal, inputPath: filePath },
   );
   const timesMs: number[] = [];
   let hasEveryTimestamp = true;

@@ -38,12 +38,14 @@ async function extractAllSubtitles(
     ["-nostdin", ...createInputArguments(getAbsolutePath(file)), ...outputArguments],
     {
       abortSignal,
+      inputPath: getAbsolutePath(file),
       extraOutputCount: subtitles.length,
     },
   );
   ffmpeg.stdout.resume();
   const outputs = await Promise.all(ffmpeg.extraOutputs.map((output) => buffer(output)));
-  await ffmpeg.waitForExit().catch((error: unknown) => {
+  await ffmpeg.waitForExit().catch((error: Error) => {
+    if ("syscall" in error) throw error;
     throw new UnreadableFileError("The embedded subtitles can't be extracted", { cause: error });
   });
   for (const [outputIndex, { index }] of subtitles.entries()) {

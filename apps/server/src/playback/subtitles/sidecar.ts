@@ -1,7 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
 import { text } from "node:stream/consumers";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
-import { enforceLimit, UnreadableFileError } from "../../formats/limits";
+import { enforceLimit, LIMITS, UnreadableFileError } from "../../formats/limits";
 import { decodeText } from "../../formats/text";
 import { listLegacyEncodings } from "./encodings";
 
@@ -21,12 +21,14 @@ export async function convertSidecarSubtitle(filePath: string, language: string 
   const input = decodedText
     .replaceAll("\0", "")
     .trimStart()
-    .replace(/[ \t]*(\r+\n|\r|\n)/g, "\n");
+    .replace(/\r{1,3}\n|\r/g, "\n")
+    // Without the lookbehind, a long run of spaces takes quadratic time.
+    .replace(/(?<![ \t])[ \t]+\n/g, "\n");
 
   const ffmpeg = startMediaProcess(
     "ffmpeg",
     ["-copyts", "-f", detectFormat(input), "-i", "pipe:0", "-f", "webvtt", "pipe:1"],
-    { input },
+    { input, abortSignal: AbortSignal.timeout(LIMITS.decodeTimeoutMs) },
   );
   const webVtt = await text(ffmpeg.stdout);
   const hasCues = await ffmpeg.waitForExit().then(

@@ -1,0 +1,27 @@
+import type { App } from "./app";
+import { HttpError } from "./errors";
+
+/** Closing a connection doesn't end its handler, which may still write files. This makes `app.close` wait. */
+export function awaitHandlersOnClose(app: App): void {
+  const runningHandlers = new Set<Promise<unknown>>();
+  let isClosing = false;
+
+  app.addHook("onRoute", (route) => {
+    const { handler } = route;
+    route.handler = function (request, reply) {
+      if (isClosing) throw new HttpError(503, "shutting_down", "The server is shutting down");
+      const result: unknown = handler.call(this, request, reply);
+      if (result instanceof Promise) {
+        const untrack = (): boolean => runningHandlers.delete(result);
+        runningHandlers.add(result);
+        result.then(untrack, untrack);
+      }
+      return result;
+    };
+  });
+
+  app.addHook("onClose", async () => {
+    isClosing = true;
+    await Promise.allSettled(runningHandlers);
+  });
+}
