@@ -21,5 +21,9 @@ await build({
   format: "esm",
   bundle: true,
   splitting: true,
+  // A bundled CommonJS dependency calls `require` for Node's own modules, and an ES module has none.
+  banner: {
+    js: 'import { createRequire as createBundleRequire } from "node:module"; const require = createBundleRequire(import.meta.url);',
+  },
   external: Object.keys(packageJson.dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
 });

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type BrowserContext, type Page } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 import { openAppInPage, type AppOptions } from "./app-page";
 import { startTestServer, type TestServer } from "./test-server";
 
@@ -9,6 +9,7 @@ export { enterPin, openAccountSwitcher, submitSignIn } from "./accounts";
 export { delayRequests, failRequests, holdRequests, refuseRequests } from "./network-faults";
 export { saveScreenshot } from "./screenshots";
 export { getVideoSeconds, pauseVideo, scrubTo, waitForPlayback } from "./video";
+import { collectPageErrors } from "./page-errors";
 
 type OpenApp = (route?: string, options?: AppOptions) => Promise<Page>;
 
@@ -21,12 +22,8 @@ interface Fixtures {
   openApp: OpenApp;
   /** Opens the app in a new browser context, with its own storage and, by default, its own login. */
   openSecondApp: OpenApp;
-  /** Uncaught errors of every page. The test fails unless this is empty at its end. */
+  /** Uncaught errors and crash screens of every page. A test that expects one must remove it from this list. */
   pageErrors: string[];
-}
-
-function collectPageErrors(context: BrowserContext, pageErrors: string[]) {
-  context.on("weberror", (webError) => pageErrors.push(webError.error().stack ?? webError.error().message));
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -41,9 +38,9 @@ export const test = baseTest.extend<Fixtures>({
   pageErrors: [
     async ({ context }, use) => {
       const pageErrors = [];
-      collectPageErrors(context, pageErrors);
+      await collectPageErrors(context, pageErrors);
       await use(pageErrors);
-      expect(pageErrors, "uncaught page errors").toEqual([]);
+      expect(pageErrors, "page errors").toEqual([]);
     },
     { auto: true },
   ],
@@ -57,7 +54,7 @@ export const test = baseTest.extend<Fixtures>({
     await use(async (route = "/", options = {}) => {
       const context = await browser.newContext();
       contexts.push(context);
-      collectPageErrors(context, pageErrors);
+      await collectPageErrors(context, pageErrors);
       const account = await server.signIn(server.admin.user.username);
       return openAppInPage(await context.newPage(), server, route, { account, ...options });
     });

@@ -24,7 +24,7 @@ export function createApiClient(baseUrl: string, token?: string) {
         ...headers,
       },
     });
-    const isJson = response.headers.get("content-type")?.startsWith("application/json");
+    const isJson = method !== "HEAD" && response.headers.get("content-type")?.startsWith("application/json");
     const responseBody = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
     return { status: response.status, headers: response.headers, body: responseBody };
   }

@@ -48,6 +48,18 @@ describe("pending writes", () => {
     expect(restarted.sentPaths).toEqual(["/b", "/c"]);
   });
 
+  test("an unreadable write doesn't cost the others", async () => {
+    const platform = createFakePlatform();
+    const { storage, pendingWrites } = connect(platform, loseConnection);
+    await enqueueWrites({ pendingWrites }, ["/a", "/b"]);
+    storage.setItem("pending-writes", storage.getItem("pending-writes").replace('"PUT"', "7"));
+
+    const restarted = connect(platform);
+    await restarted.pendingWrites.flush();
+
+    expect(restarted.sentPaths).toEqual(["/b"]);
+  });
+
   test("writes with one coalescingKey leave only the last", async () => {
     const connection = connect(createFakePlatform(), loseConnection);
 

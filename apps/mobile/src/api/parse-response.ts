@@ -9,6 +9,9 @@ export function parseJson(text: string | null): unknown {
   }
 }
 
+/** Enumerations that a later server may extend. */
+const EXTENSIBLE_FIELDS: unknown[] = ["kind", "format", "status", "state", "reason"];
+
 function findEnclosingEntry(root: unknown, path: PropertyKey[]): { list: unknown[]; entry: unknown } | null {
   let enclosing = null;
   let node = root;
@@ -21,7 +24,7 @@ function findEnclosingEntry(root: unknown, path: PropertyKey[]): { list: unknown
 }
 
 /**
- * Parses `body`, first removing from it each list entry whose `kind` this version doesn't know,
+ * Parses `body`, first removing from it each list entry with a value of `EXTENSIBLE_FIELDS` that this version doesn't know,
  * because phones update later than servers. Object schemas drop unknown fields themselves.
  */
 export function parseResponse<Data>(schema: z.ZodType<Data>, body: unknown): z.ZodSafeParseResult<Data> {
@@ -29,7 +32,7 @@ export function parseResponse<Data>(schema: z.ZodType<Data>, body: unknown): z.Z
   if (result.success) return result;
 
   const unknownEntries = result.error.issues
-    .filter((issue) => issue.code === "invalid_value" && issue.path.at(-1) === "kind")
+    .filter((issue) => issue.code === "invalid_value" && EXTENSIBLE_FIELDS.includes(issue.path.at(-1)))
     .flatMap((issue) => findEnclosingEntry(body, issue.path) ?? []);
   for (const { list, entry } of unknownEntries) {
     if (list.includes(entry)) list.splice(list.indexOf(entry), 1);

@@ -32,10 +32,20 @@ const pendingWriteSchema = z.object({
 });
 export type PendingWrite = z.infer<typeof pendingWriteSchema>;
 
+/** Leaves out only the entries that can't be read, so that one of them doesn't cost the whole queue. */
+function createLenientListSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
+  return z
+    .array(z.unknown())
+    .catch([])
+    .transform((entries) => entries.flatMap((entry) => entrySchema.safeParse(entry).data ?? []));
+}
+
 const queueStateSchema = z.object({
-  writes: z.array(pendingWriteSchema),
+  writes: createLenientListSchema(pendingWriteSchema),
   /** Kept until the user dismisses them. */
-  refusals: z.array(z.object({ id: z.string(), description: z.string(), reason: z.string() })),
+  refusals: createLenientListSchema(
+    z.object({ id: z.string(), description: z.string(), reason: z.string() }),
+  ),
 });
 type QueueState = z.infer<typeof queueStateSchema>;
 

@@ -32,7 +32,8 @@ export function isDiskFull(error: unknown): boolean {
 function convertToHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   if (isDiskFull(error)) return new HttpError(507, "disk_full", "The server's disk is full");
-  if (isDatabaseUnavailable(error)) return new HttpError(503, "database_unavailable", "PostgreSQL doesn't answer");
+  if (isDatabaseUnavailable(error))
+    return new HttpError(503, "database_unavailable", "PostgreSQL doesn't answer");
   if (hasZodFastifySchemaValidationErrors(error)) {
     const problems = error.validation.map(
       ({ instancePath, message }) => `${instancePath.slice(1) || error.validationContext}: ${message}`,

@@ -75,7 +75,11 @@ async function startPool(context: ServerContext, jobs: Job<never>[], concurrency
  * After a lost connection, a pool can hold locks on jobs that it isn't running. Replacing it ends its
  * heartbeat, so `unlockAbandonedJobs` frees them.
  */
-async function startSupervisedPool(context: ServerContext, jobs: Job<never>[], concurrency: number): Promise<JobWorker> {
+async function startSupervisedPool(
+  context: ServerContext,
+  jobs: Job<never>[],
+  concurrency: number,
+): Promise<JobWorker> {
   const shutdown = new AbortController();
   const stopRequest = once(shutdown.signal, "abort");
 

@@ -19,7 +19,9 @@ function describeFailure(error: unknown): FileFailure {
   const systemCode = syscall ? code : (cause as NodeJS.ErrnoException | undefined)?.code;
   return {
     message: syscall ? `It can't be read (${code})` : message,
-    isTransient: error instanceof MediaToolCrashError || (typeof systemCode === "string" && /^E[A-Z]+$/.test(systemCode)),
+    isTransient:
+      error instanceof MediaToolCrashError ||
+      (typeof systemCode === "string" && /^E[A-Z]+$/.test(systemCode)),
   };
 }
 

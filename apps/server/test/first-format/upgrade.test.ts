@@ -15,7 +15,9 @@ import { createJpeg, writeFiles } from "../media-fixtures";
 import { HLS_PROFILE } from "../playback/videos";
 import { TEST_PASSWORD } from "../test-server";
 
-const [MOVIE_ID, EBOOK_ID, AUDIOBOOK_ID] = [31, 32, 33].map((suffix) => `00000000-0000-4000-8000-0000000000${suffix}`);
+const [MOVIE_ID, EBOOK_ID, AUDIOBOOK_ID] = [31, 32, 33].map(
+  (suffix) => `00000000-0000-4000-8000-0000000000${suffix}`,
+);
 
 const database = await createTemporaryDatabase();
 const firstFormat = await connectDatabase(database.url, pino({ level: "silent" }));
@@ -26,7 +28,9 @@ const dataDirectory = await mkdtemp(path.join(tmpdir(), "mantel-upgrade-"));
 await writeFiles(dataDirectory, { "artwork/poster.jpeg": await createJpeg() });
 
 // Without job workers, so that nothing scans the rows' paths or calls their plugin.
-const context = await openContext(readSettings({ DATABASE_URL: database.url, DATA_DIRECTORY: dataDirectory, LOG_LEVEL: "error" }));
+const context = await openContext(
+  readSettings({ DATABASE_URL: database.url, DATA_DIRECTORY: dataDirectory, LOG_LEVEL: "error" }),
+);
 const app = await createServer(context, {});
 const baseUrl = await app.listen({ host: "127.0.0.1", port: 0 });
 afterAll(async () => {
@@ -39,18 +43,42 @@ afterAll(async () => {
 const client = createApiClient(baseUrl, "first-format-token");
 
 test.each([
-  ["the server's identity", "/api/info", { id: "00000000-0000-4000-8000-000000000001", name: "Harbour House" }],
+  [
+    "the server's identity",
+    "/api/info",
+    { id: "00000000-0000-4000-8000-000000000001", name: "Harbour House" },
+  ],
   ["a login", "/api/account", { username: "Maya", isAdmin: true }],
-  ["library access", "/api/admin/users", [{ username: "Jonah", libraryIds: [expect.any(String)] }, { username: "Maya" }]],
-  ["libraries", "/api/admin/libraries", [{ paths: ["/media/movies"] }, { kind: "books" }, { kind: "audiobooks" }]],
-  ["an edited item", `/api/admin/items/${MOVIE_ID}`, { title: "Wickwood Forest", year: 2019, isEdited: true }],
+  [
+    "library access",
+    "/api/admin/users",
+    [{ username: "Jonah", libraryIds: [expect.any(String)] }, { username: "Maya" }],
+  ],
+  [
+    "libraries",
+    "/api/admin/libraries",
+    [{ paths: ["/media/movies"] }, { kind: "books" }, { kind: "audiobooks" }],
+  ],
+  [
+    "an edited item",
+    `/api/admin/items/${MOVIE_ID}`,
+    { title: "Wickwood Forest", year: 2019, isEdited: true },
+  ],
   ["search", "/api/items?q=forest", { items: [{ id: MOVIE_ID }] }],
-  ["progress", `/api/progress/${MOVIE_ID}`, { positionMs: 1_800_000, sessionId: "phone-session", sequenceNumber: 7 }],
+  [
+    "progress",
+    `/api/progress/${MOVIE_ID}`,
+    { positionMs: 1_800_000, sessionId: "phone-session", sequenceNumber: 7 },
+  ],
   ["position history", `/api/progress/${MOVIE_ID}/history`, [{ positionMs: 600_000, reason: "replaced" }]],
   [
     "a linked edition",
     `/api/items/${EBOOK_ID}`,
-    { linkedEditionId: AUDIOBOOK_ID, chapters: [{ title: "Soundings", startMs: 0 }], progress: { percent: 50 } },
+    {
+      linkedEditionId: AUDIOBOOK_ID,
+      chapters: [{ title: "Soundings", startMs: 0 }],
+      progress: { percent: 50 },
+    },
   ],
   ["collections", "/api/collections", [{ id: "weekend", name: "Weekend", itemIds: [EBOOK_ID, MOVIE_ID] }]],
   ["requests", "/api/requests", [{ username: "Jonah", note: "In 4K", releaseDate: "2027-03-01" }]],
@@ -60,11 +88,15 @@ test.each([
 });
 
 test("a first-format password signs in", async () => {
-  expect((await client.post("/api/auth/login", { username: "jonah", password: TEST_PASSWORD })).status).toBe(200);
+  expect((await client.post("/api/auth/login", { username: "jonah", password: TEST_PASSWORD })).status).toBe(
+    200,
+  );
 });
 
 test("a first-format file has a playback decision", async () => {
-  const { body } = await client.post(`/api/playback/${MOVIE_ID}`, { profile: { ...HLS_PROFILE, containers: ["mp4"] } });
+  const { body } = await client.post(`/api/playback/${MOVIE_ID}`, {
+    profile: { ...HLS_PROFILE, containers: ["mp4"] },
+  });
 
   expect(body).toMatchObject({ mode: "direct", subtitleTracks: [{ language: "es" }] });
 });

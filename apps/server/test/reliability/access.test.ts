@@ -33,7 +33,9 @@ async function selectRoutes(client, candidates, isSelected) {
 async function listRevealingRoutes(client, knownIds) {
   const artworkId = new URL(media.movie.artworkUrl, server.baseUrl).pathname.split("/").at(-1);
   const names = [];
-  for (const route of memberRoutes.filter(({ url }) => url !== "/api/auth/logout" && !/password|device-codes/.test(url))) {
+  for (const route of memberRoutes.filter(
+    ({ url }) => url !== "/api/auth/logout" && !/password|device-codes/.test(url),
+  )) {
     async function getAnswer(id) {
       const getText = (name) => (name === "artworkId" ? artworkId : /^id$|Ids?$/.test(name) ? id : "text");
       const { status, body } = await callRoute(client, route, getText);
@@ -54,7 +56,9 @@ describe("the route table", () => {
   });
 
   test("every route under /api/admin requires an administrator", () => {
-    expect(routes.filter(({ url, access }) => url.startsWith("/api/admin") && access !== "admin")).toEqual([]);
+    expect(routes.filter(({ url, access }) => url.startsWith("/api/admin") && access !== "admin")).toEqual(
+      [],
+    );
   });
 
   test("an anonymous client gets 401 from every guarded route", async () => {
@@ -112,7 +116,9 @@ describe("signed URLs", () => {
 
   test("each works without a header", async () => {
     // Seek previews appear once their job has run.
-    await expect.poll(() => getStatuses(signedUrls), { timeout: 30_000, interval: 500 }).toEqual(signedUrls.map(() => 200));
+    await expect
+      .poll(() => getStatuses(signedUrls), { timeout: 30_000, interval: 500 })
+      .toEqual(signedUrls.map(() => 200));
   });
 
   test("a signature opens no other resource", async () => {
@@ -131,7 +137,11 @@ describe("signed URLs", () => {
     [
       "a password change",
       401,
-      (account) => account.put("/api/account/password", { currentPassword: TEST_PASSWORD, newPassword: "a new password" }),
+      (account) =>
+        account.put("/api/account/password", {
+          currentPassword: TEST_PASSWORD,
+          newPassword: "a new password",
+        }),
     ],
     ["lost library access", 404, restrictLibraries],
   ])("all end with %s", async (_name, expectedStatus, endAccess) => {

@@ -37,7 +37,9 @@ export async function collectSignedUrls(account: TestAccount, { movie, book, com
     direct.streamUrl,
     direct.subtitleTracks[0].url,
     `${direct.seekPreviews.url}&sheet=0`,
-    ...["master.m3u8", "media.m3u8", "init.mp4", "0.m4s"].map((name) => streamUrl.replace("master.m3u8", name)),
+    ...["master.m3u8", "media.m3u8", "init.mp4", "0.m4s"].map((name) =>
+      streamUrl.replace("master.m3u8", name),
+    ),
     (await getBody(book.id, "/reading")).downloadUrl,
     comicManifest.downloadUrl,
     comicManifest.pages.urlTemplate.replace("{index}", "0"),

@@ -42,13 +42,25 @@ const createOpf = (content) => `<package><metadata>${content}</metadata></packag
 
 const CASES = [
   ["too many entries.cbz", manyEntries, /entry count .* above the limit/],
-  ["a large expanded size.cbz", await createZipDeclaring(4e9, { "1.jpg": "x", b: "x", c: "x" }), /expanded size .* above the limit/],
-  ["an entry larger than declared.cbz", await createZipDeclaring(100, { "1.jpg": Buffer.alloc(2e7) }), /too many bytes/],
+  [
+    "a large expanded size.cbz",
+    await createZipDeclaring(4e9, { "1.jpg": "x", b: "x", c: "x" }),
+    /expanded size .* above the limit/,
+  ],
+  [
+    "an entry larger than declared.cbz",
+    await createZipDeclaring(100, { "1.jpg": Buffer.alloc(2e7) }),
+    /too many bytes/,
+  ],
   ["too many pixels.jpg", await createJpegDeclaring(60_000), /pixel count .* above the limit/],
   ["deep nesting.opf", "<a>".repeat(1e6), /XML depth .* above the limit/],
   ["too many elements.opf", "<a/>".repeat(1e6), /element count .* above the limit/],
   ["a large size.srt", Buffer.alloc(MAXIMUM_SUBTITLE_BYTES + 1), /size .* above the limit/],
-  ["many creators and refinements.opf", createOpf('<creator id="a"/><meta refines="#a" property="role"/>'.repeat(50_000)), /^read$/],
+  [
+    "many creators and refinements.opf",
+    createOpf('<creator id="a"/><meta refines="#a" property="role"/>'.repeat(50_000)),
+    /^read$/,
+  ],
   ["a long run of spaces.srt", `${SRT}${" ".repeat(1e6)}x`, /^read$/],
   ["a long run of carriage returns.srt", `${SRT}${"\r".repeat(1e6)}x`, /^read$/],
 ];
@@ -56,12 +68,20 @@ await writeFiles(directory, Object.fromEntries(CASES));
 const { stdout } = await promisify(execFile)(
   process.execPath,
   [
-    ...[`--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`, "--import", "tsx", path.join(import.meta.dirname, "read-input.ts")],
+    ...[
+      `--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`,
+      "--import",
+      "tsx",
+      path.join(import.meta.dirname, "read-input.ts"),
+    ],
     ...CASES.map(([fileName]) => path.join(directory, fileName)),
   ],
   { timeout: 120_000 },
 );
-const outcomes = stdout.trim().split("\n").map((line) => JSON.parse(line));
+const outcomes = stdout
+  .trim()
+  .split("\n")
+  .map((line) => JSON.parse(line));
 
 test.each(CASES.map(([fileName, , expectedMessage], index) => [fileName, expectedMessage, outcomes[index]]))(
   "a file with %s is handled within the memory and time limits",

@@ -23,7 +23,9 @@ test.each([
   ["direct", ["mp4"]],
   ["converted", ["hls"]],
 ])("a %s stream reports a vanished mount, and continues when it is back", async (_name, containers) => {
-  const { body } = await server.admin.post(`/api/playback/${itemId}`, { profile: { ...HLS_PROFILE, containers } });
+  const { body } = await server.admin.post(`/api/playback/${itemId}`, {
+    profile: { ...HLS_PROFILE, containers },
+  });
   const getSegment = (index) => server.anonymous.get(body.streamUrl.replace("master.m3u8", `${index}.m4s`));
   await getSegment(3);
 
@@ -85,7 +87,9 @@ test("a transaction that fails to begin releases its connection", async () => {
   vi.spyOn(pool, "connect").mockResolvedValueOnce(client);
   onTestFinished(() => void vi.restoreAllMocks());
 
-  await expect(server.database.transaction((transaction) => transaction.execute(sql`select 1`))).rejects.toThrow(/begin/);
+  await expect(
+    server.database.transaction((transaction) => transaction.execute(sql`select 1`)),
+  ).rejects.toThrow(/begin/);
 
   expect(release).toHaveBeenCalledOnce();
 });

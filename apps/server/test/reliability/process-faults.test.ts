@@ -21,7 +21,11 @@ const directory = await mkdtemp(path.join(tmpdir(), "mantel-faults-"));
 const dataDirectory = path.join(directory, "data");
 const database = await createTemporaryDatabase();
 const relay = await startDatabaseRelay(database.url);
-const environment = { DATABASE_URL: relay.url, DATA_DIRECTORY: dataDirectory, TMPDIR: path.join(directory, "tmp") };
+const environment = {
+  DATABASE_URL: relay.url,
+  DATA_DIRECTORY: dataDirectory,
+  TMPDIR: path.join(directory, "tmp"),
+};
 await mkdir(environment.TMPDIR);
 let server = await startServerProcess(environment);
 afterAll(async () => {
@@ -35,7 +39,14 @@ const image = await createJpeg();
 await writeFiles(directory, { "movies/Signal.jpg": image });
 const files = { temporaryDirectory: directory };
 const clipPath = await encodeFile(files, "clip.mp4", [...createSignalInputs(4), "-g", "48", "-c:a", "flac"]);
-const moviePath = await encodeFile(files, "movies/Signal.mkv", ["-stream_loop", "150", "-i", clipPath, "-c", "copy"]);
+const moviePath = await encodeFile(files, "movies/Signal.mkv", [
+  "-stream_loop",
+  "150",
+  "-i",
+  clipPath,
+  "-c",
+  "copy",
+]);
 await createScannedLibrary(server.admin, "movies", path.dirname(moviePath));
 const [movie] = (await server.admin.get("/api/items?kind=movie")).body.items;
 
@@ -47,7 +58,9 @@ async function startStream(options = {}) {
 const getSegment = (streamUrl, index) => server.admin.get(streamUrl.replace("master.m3u8", `${index}.m4s`));
 
 async function listTemporaryFiles() {
-  return (await readdir(dataDirectory, { recursive: true })).filter((name) => /\.(tmp|partial)$|unpacking-/.test(name));
+  return (await readdir(dataDirectory, { recursive: true })).filter((name) =>
+    /\.(tmp|partial)$|unpacking-/.test(name),
+  );
 }
 
 /** Starts a scan, and holds it inside the transaction that stores its first files. */
@@ -57,9 +70,17 @@ async function startBlockedScan(name) {
   const blocker = new pg.Client(database.url);
   await blocker.connect();
   await blocker.query("begin; lock table media_files in share mode");
-  const { body } = await server.admin.post("/api/admin/libraries", { name, kind: "images", paths: [path.join(directory, name)] });
+  const { body } = await server.admin.post("/api/admin/libraries", {
+    name,
+    kind: "images",
+    paths: [path.join(directory, name)],
+  });
   const countBlockedStatements = async () =>
-    (await blocker.query("select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))")).rowCount;
+    (
+      await blocker.query(
+        "select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))",
+      )
+    ).rowCount;
   await expect.poll(countBlockedStatements, POLL).toBeGreaterThan(0);
   return { libraryId: body.id, unblock: () => blocker.end() };
 }
@@ -69,7 +90,9 @@ async function startWriteBurst(name) {
   const acknowledgedNames = [];
   const writers = Array.from({ length: WRITER_COUNT }, async (_, writerIndex) => {
     for (let index = 0; ; index++) {
-      const response = await server.admin.post("/api/collections", { name: `${name} ${writerIndex} ${index}` }).catch(() => null);
+      const response = await server.admin
+        .post("/api/collections", { name: `${name} ${writerIndex} ${index}` })
+        .catch(() => null);
       if (response?.status !== 201) return;
       acknowledgedNames.push(response.body.name);
     }
@@ -138,7 +161,10 @@ describe("a PostgreSQL restart during a scan and a burst of writes", () => {
     await Promise.all([burst.completion, scan.unblock()]);
     onTestFinished(relay.start);
 
-    expect(await server.admin.get("/api/home")).toMatchObject({ status: 503, body: { error: { code: "database_unavailable" } } });
+    expect(await server.admin.get("/api/home")).toMatchObject({
+      status: 503,
+      body: { error: { code: "database_unavailable" } },
+    });
   });
 
   test("keeps every acknowledged write", () => expectWritesToSurvive(burst));
@@ -148,7 +174,8 @@ describe("a PostgreSQL restart during a scan and a burst of writes", () => {
 
 // prlimit is part of Linux. With a file size limit of 0, every write of the server's process fails.
 describe.skipIf(!which.sync("prlimit", { nothrow: true }))("a full data disk", () => {
-  const setFileSizeLimit = (limit) => execFileSync("prlimit", [`--pid=${server.processId}`, `--fsize=${limit}:`]);
+  const setFileSizeLimit = (limit) =>
+    execFileSync("prlimit", [`--pid=${server.processId}`, `--fsize=${limit}:`]);
 
   function fillDisk() {
     setFileSizeLimit(0);
@@ -164,7 +191,10 @@ describe.skipIf(!which.sync("prlimit", { nothrow: true }))("a full data disk", (
   test("fails a backup with its cause", async () => {
     fillDisk();
 
-    expect(await server.admin.post("/api/admin/backups")).toMatchObject({ status: 507, body: { error: { code: "disk_full" } } });
+    expect(await server.admin.post("/api/admin/backups")).toMatchObject({
+      status: 507,
+      body: { error: { code: "disk_full" } },
+    });
   });
 
   test("fails a converted stream until there is space again", async () => {

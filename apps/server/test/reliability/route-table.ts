@@ -51,7 +51,9 @@ function createSample(schema, getText) {
 /** Calls `route` with a request made from its schemas. `getText` gives each string by its field's name. */
 export function callRoute(client, route, getText: (fieldName: string) => string | undefined) {
   const params = createSample(route.schema.params, getText);
-  const path = route.url.replace(/:(\w+)/g, (_, name) => encodeURIComponent(String(params[name]).toWellFormed()));
+  const path = route.url.replace(/:(\w+)/g, (_, name) =>
+    encodeURIComponent(String(params[name]).toWellFormed()),
+  );
   const query = new URLSearchParams(createSample(route.schema.querystring, getText));
   return client.sendRequest(route.method, `${path}?${query}`, createSample(route.schema.body, getText));
 }

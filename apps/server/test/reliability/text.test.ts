@@ -19,13 +19,18 @@ test.each([
   ["line breaks", "one\r\ntwo"],
   ["a NUL character", "one\0two"],
   ["half a surrogate pair", "one\ud83dtwo"],
-  ["5,000 characters", Array.from({ length: 5000 }, (_, index) => String.fromCodePoint(0x4e00 + index)).join("")],
+  [
+    "5,000 characters",
+    Array.from({ length: 5000 }, (_, index) => String.fromCodePoint(0x4e00 + index)).join(""),
+  ],
 ])("no field of any route fails on %s", async (_name, text) => {
   const { collectionId, requestId } = await createPersonalData(server.admin, media.movie.id);
-  const isCalled = ({ method, url }) => method !== "DELETE" && method !== "HEAD" && !/logout|backups$/.test(url);
+  const isCalled = ({ method, url }) =>
+    method !== "DELETE" && method !== "HEAD" && !/logout|backups$/.test(url);
   const failures = [];
   for (const route of routes.filter(isCalled)) {
-    const knownId = { collections: collectionId, requests: requestId }[route.url.split("/")[2]] ?? media.movie.id;
+    const knownId =
+      { collections: collectionId, requests: requestId }[route.url.split("/")[2]] ?? media.movie.id;
     for (const id of [knownId, text]) {
       const { status } = await callRoute(server.admin, route, (name) => (name === "id" ? id : text));
       if (status >= 500) failures.push(route.name);
@@ -42,7 +47,9 @@ test("a request's title and note are stored as typed", async () => {
 });
 
 test("a tag is stored as written, and found by a search for it", async () => {
-  const library = await scanFiles(server, "music", { "1.flac": await createAudio("flac", { title: SPECIAL_TEXT }) });
+  const library = await scanFiles(server, "music", {
+    "1.flac": await createAudio("flac", { title: SPECIAL_TEXT }),
+  });
 
   const tracks = await library.listItems(String(new URLSearchParams({ kind: "track", q: SPECIAL_TEXT })));
 
@@ -66,10 +73,15 @@ test("a subtitle whose name looks like a filter graph is burned in", async () =>
   });
   const [movie] = await library.listItems();
 
-  const { body } = await server.admin.post(`/api/playback/${movie.id}`, { profile: HLS_PROFILE, subtitleTrack: 1000 });
+  const { body } = await server.admin.post(`/api/playback/${movie.id}`, {
+    profile: HLS_PROFILE,
+    subtitleTrack: 1000,
+  });
 
   expect(body.reason).toMatch(/burned in/);
-  expect((await (await openHlsStream(server.baseUrl, body.streamUrl)).fetchSegment(0)).length).toBeGreaterThan(0);
+  expect(
+    (await (await openHlsStream(server.baseUrl, body.streamUrl)).fetchSegment(0)).length,
+  ).toBeGreaterThan(0);
 });
 
 test("a body past 1 MiB gets 413", async () => {

@@ -11,8 +11,9 @@ import {
   shouldAdoptRecord,
   type SessionState,
 } from "./session-state";
+import { pruneStoredSessions, recordSessionUse, SESSION_KEY_PREFIX } from "./session-pruning";
 
-const getStorageKey = (item: ProgressItem): string => `progress/${getProgressRecordKey(item)}`;
+const getStorageKey = (item: ProgressItem): string => SESSION_KEY_PREFIX + getProgressRecordKey(item);
 
 /** One account's progress on this device. See docs/progress.md for the rules. */
 export class ProgressStore {
@@ -23,6 +24,7 @@ export class ProgressStore {
   readonly subscribe = this.changes.subscribe;
 
   constructor(private readonly dependencies: ProgressDependencies) {
+    pruneStoredSessions(dependencies);
     dependencies.pendingWrites.subscribeToResults((result) => this.handleWriteResult(result));
   }
 
@@ -100,6 +102,7 @@ export class ProgressStore {
   /** The item's session, started from or reconciled with the record that `item` carries. */
   private getSession(item: ProgressItem): ProgressSession {
     const storageKey = getStorageKey(item);
+    recordSessionUse(this.dependencies.storage, storageKey);
     const session =
       this.findSession(storageKey) ??
       this.addSession(storageKey, createSessionState(this.dependencies.createId(), item.progress));

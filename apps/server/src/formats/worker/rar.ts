@@ -1,3 +1,5 @@
+import { renameSync } from "node:fs";
+import { join } from "node:path";
 import { ArchiveEntryList, type ArchiveEntry } from "../archive-entries";
 import { enforceLimit, LIMITS, UnreadableFileError } from "../limits";
 
@@ -18,6 +20,8 @@ export async function listRarEntries({ path }: { path: string }): Promise<Archiv
   return list.entries;
 }
 
+const CURRENT_FILE_NAME = "current";
+
 interface ExtractionRequest {
   path: string;
   entryNames: string[];
@@ -34,9 +38,18 @@ export async function extractRarEntries({
   const extractor = await createExtractorFromFile({
     filepath: path,
     targetPath: outputDirectory,
-    filenameTransform: (name) => String(entryNames.indexOf(name)),
+    // unrar rewrites a name such as "/1.jpg" before this, so the name that it passes identifies no entry.
+    filenameTransform: () => CURRENT_FILE_NAME,
   });
-  const extractedCount = [...extractor.extract({ files: entryNames }).files].length;
+  const remainingNames: (string | null)[] = [...entryNames];
+  let extractedCount = 0;
+  for (const { fileHeader } of extractor.extract({ files: entryNames }).files) {
+    const index = remainingNames.indexOf(fileHeader.name);
+    if (index < 0) continue;
+    renameSync(join(outputDirectory, CURRENT_FILE_NAME), join(outputDirectory, String(index)));
+    remainingNames[index] = null;
+    extractedCount += 1;
+  }
   if (extractedCount < entryNames.length) {
     throw new UnreadableFileError(
       `The archive holds ${extractedCount} of ${entryNames.length} requested entries`,

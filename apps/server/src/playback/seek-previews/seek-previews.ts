@@ -88,7 +88,10 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
       height: thumbnail.height * ROW_COUNT,
       channels: CHANNEL_COUNT,
     } as const;
-    const ffmpeg = startMediaProcess("ffmpeg", createSheetArguments(file, video), { abortSignal, inputPath: getAbsolutePath(file) });
+    const ffmpeg = startMediaProcess("ffmpeg", createSheetArguments(file, video), {
+      abortSignal,
+      inputPath: getAbsolutePath(file),
+    });
     if (ffmpeg.pid) setPriority(ffmpeg.pid, constants.priority.PRIORITY_LOW);
 
     let sheetIndex = 0;

@@ -7,24 +7,40 @@ import { listLegacyEncodings } from "./encodings";
 
 export const MAXIMUM_SUBTITLE_BYTES = 32 * 1024 * 1024;
 
+/** ffmpeg recognizes these only in this letter case. */
+const ASS_KEYWORDS = ["[Script Info]", "[V4 Styles]", "[V4+ Styles]", "[Events]", "Format:", "Dialogue:"];
+const ASS_EVENTS_PATTERN = /^\[Events\]/im;
+
+function restoreKeywordCase(subtitleText: string): string {
+  if (!ASS_EVENTS_PATTERN.test(subtitleText)) return subtitleText.replace(/^webvtt/i, "WEBVTT");
+  return subtitleText.replace(
+    /^(\[[\w +]{1,20}\]|\w{1,20}:)/gm,
+    (text) => ASS_KEYWORDS.find((keyword) => keyword.toLowerCase() === text.toLowerCase()) ?? text,
+  );
+}
+
+function normalizeSubtitleText(subtitleText: string): string {
+  const trimmedText = subtitleText
+    // ffmpeg stops reading at a NUL.
+    .replaceAll("\0", "")
+    .trimStart()
+    .replace(/\r{1,3}\n|\r/g, "\n")
+    // Without the lookbehind, a long run of spaces takes quadratic time.
+    .replace(/^[ \t]+|(?<![ \t])[ \t]+$/gm, "");
+  return restoreKeywordCase(trimmedText);
+}
+
 /** By content, because subtitle files are often saved under another format's extension. */
 function detectFormat(subtitleText: string): string {
   if (subtitleText.startsWith("WEBVTT")) return "webvtt";
-  return /^\[Events\]/im.test(subtitleText) ? "ass" : "srt";
+  return ASS_EVENTS_PATTERN.test(subtitleText) ? "ass" : "srt";
 }
 
 /** Converts an SRT, ASS or WebVTT file in any common encoding to WebVTT. */
 export async function convertSidecarSubtitle(filePath: string, language: string | null): Promise<string> {
   enforceLimit("The subtitle file's size in bytes", (await stat(filePath)).size, MAXIMUM_SUBTITLE_BYTES);
   const decodedText = await decodeText(await readFile(filePath), listLegacyEncodings(language));
-  // ffmpeg stops reading at a NUL.
-  const input = decodedText
-    .replaceAll("\0", "")
-    .trimStart()
-    .replace(/\r{1,3}\n|\r/g, "\n")
-    // Without the lookbehind, a long run of spaces takes quadratic time.
-    .replace(/(?<![ \t])[ \t]+\n/g, "\n");
-
+  const input = normalizeSubtitleText(decodedText);
   const ffmpeg = startMediaProcess(
     "ffmpeg",
     ["-copyts", "-f", detectFormat(input), "-i", "pipe:0", "-f", "webvtt", "pipe:1"],

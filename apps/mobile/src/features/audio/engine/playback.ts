@@ -2,7 +2,7 @@ import type { PlaybackSession } from "@mantel/contract/playback";
 import type { createStore } from "jotai";
 import { z } from "zod";
 import type { Connection } from "../../../api/connection";
-import { requestPlayback } from "../../../api/playback";
+import { endPlaybackSession, requestPlayback } from "../../../api/playback";
 import type { Preference } from "../../../api/preference-store";
 import type { PlatformAdapters } from "../../../platform/types";
 import { CELLULAR_QUALITY, QUALITY_LIMITS } from "../../settings/preferences";
@@ -77,7 +77,5 @@ export async function openSession(
 /** Stops a conversion early. The server also ends idle ones, so a failure needs no handling. */
 export function closeSession({ connection }: PlaybackContext, session: PlaybackSession | null): void {
   if (!session || (session.parts ?? [session]).every(({ mode }) => mode === "direct")) return;
-  connection.client
-    .send({ method: "DELETE", path: `/api/playback-sessions/${session.id}` }, z.unknown())
-    .catch(() => {});
+  endPlaybackSession(connection.client, session.id).catch(() => {});
 }
