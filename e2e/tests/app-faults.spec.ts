@@ -1,4 +1,4 @@
-import { expect, pressButton, refuseRequests, test } from "../harness";
+import { expect, failRequests, pressButton, test } from "../harness";
 
 const HEADERS = { "access-control-allow-origin": "*" };
 
@@ -8,7 +8,7 @@ test("a corrupt cache and an unexpected response give Retry, and keep a pending 
 }) => {
   const movie = await server.findItem("movie", "Wickwood");
   const page = await openApp(`/item/${movie.id}`);
-  const restoreProgress = await refuseRequests(page, /\/api\/progress/);
+  const restoreProgress = await failRequests(page, /\/api\/progress/);
   await pressButton(page, "Mark done");
   await page.waitForFunction(() => Object.values(localStorage).join().includes('"type":"progress"'));
 

@@ -15,8 +15,11 @@ export function startSynchronization(
   onServerInfo: (info: ServerInfo) => void,
 ): () => void {
   let isProbing = false;
+  let hasReconnectedSinceTick = false;
+  let isSynchronizationDue = false;
 
   function synchronize(): void {
+    isSynchronizationDue = false;
     void connection.pendingWrites.flush();
     connection.revalidations.emit();
   }
@@ -30,15 +33,22 @@ export function startSynchronization(
   }
 
   const retryTimer = setInterval(() => {
+    hasReconnectedSinceTick = false;
     if (AppState.currentState === "background") return;
-    void (connection.isOffline() ? probeServer() : connection.pendingWrites.flush());
+    if (connection.isOffline()) void probeServer();
+    else if (isSynchronizationDue) synchronize();
+    else void connection.pendingWrites.flush();
   }, RETRY_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     if (appState === "active") synchronize();
   });
   const unsubscribeFromNetwork = network.subscribe(() => void probeServer());
   const unsubscribeFromReachability = connection.subscribeToReachability(() => {
-    if (!connection.isOffline()) synchronize();
+    if (connection.isOffline()) return;
+    // When reads get answers and writes don't, each synchronization would start the next one at once.
+    if (hasReconnectedSinceTick) isSynchronizationDue = true;
+    else synchronize();
+    hasReconnectedSinceTick = true;
   });
   void connection.pendingWrites.flush();
   void probeServer();
