@@ -66,7 +66,7 @@ async function walkThroughApp(page, server) {
 
   await page.getByLabel("Server address").fill(server.baseUrl);
   await pressButton(page, "Connect");
-  await pressButton(page, "Continue");
+  await pressButton(page, "Continue to sign in");
   await submitSignIn(page, "maya");
   for (const route of [...APP_ROUTES, `/item/${(await scanMovieWithLinks(server)).id}`]) {
     await openRoute(route);
