@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { stat } from "node:fs/promises";
 import path from "node:path";
+import type { SubtitleStream } from "../../src/catalog/media-streams";
 import { mediaFiles } from "../../src/catalog/schema";
 import { runMediaTool } from "../../src/formats/ffmpeg";
 import { probeMedia } from "../../src/formats/probe";
@@ -29,8 +30,14 @@ export async function encodeFile(server: TestServer, fileName: string, ffmpegArg
   return filePath;
 }
 
+type SidecarSubtitle = Pick<SubtitleStream, "codec" | "sidecarPath"> & Partial<SubtitleStream>;
+
 /** Adds a file to the catalog as the scanner would, and returns its item's ID. */
-export async function insertMediaItem(server: TestServer, filePath: string, sidecarSubtitles: object[] = []) {
+export async function insertMediaItem(
+  server: TestServer,
+  filePath: string,
+  sidecarSubtitles: SidecarSubtitle[] = [],
+) {
   const { properties } = await probeMedia(filePath);
   const sidecars = sidecarSubtitles.map((subtitle, index) => ({
     index: 1000 + index,
@@ -39,6 +46,8 @@ export async function insertMediaItem(server: TestServer, filePath: string, side
     isDefault: false,
     isForced: false,
     isHearingImpaired: false,
+    width: null,
+    height: null,
     ...subtitle,
   }));
   const { id: libraryId } = await insertLibrary(server.database);
