@@ -74,22 +74,22 @@ async function walkThroughApp(page, server) {
   }
   await page.goto(`${process.env.PREVIEW_URL}/search`);
   await page.getByRole("searchbox").fill("polar");
-  await page.getByText("Polar Station").first().click();
+  await pressButton(page, /^Top result: Polar Station/);
   await openItem("/watch", "movie", "Rain on Calder St.");
   await waitForPlayback(page);
   await openItem("/read", "ebook", "A Year of Tides");
   await waitForBook(page);
   await openItem("/read", "comic", "Inspector Moth #2");
-  await page.getByRole("img", { name: "Page 1", exact: true }).waitFor();
+  await page.getByRole("img", { name: "Page 1" }).first().waitFor();
   await openItem("/read", "ebook", "An Atlas of Ferns");
-  await page.getByRole("slider", { name: "Page" }).waitFor();
+  await page.getByRole("slider", { name: "Page", exact: true }).waitFor();
   await openItem("/gallery", "gallery", "Summer in the North");
   await page.waitForLoadState("networkidle");
   await openItem("/album", "album", "Long Wave");
   await pressButton(page, "Play");
   await waitForAudio(page);
   await openRoute("/management");
-  await page.frameLocator("iframe").getByRole("link", { name: "Movies", exact: true }).waitFor();
+  await page.frameLocator("iframe").getByRole("link", { name: "Movies" }).first().waitFor();
 }
 
 function readBrowserStorage(page) {
