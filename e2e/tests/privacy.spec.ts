@@ -70,7 +70,6 @@ async function walkThroughApp(page, server) {
   await submitSignIn(page, "maya");
   for (const route of [...APP_ROUTES, `/item/${(await scanMovieWithLinks(server)).id}`]) {
     await openRoute(route);
-    await page.waitForLoadState("networkidle");
   }
   await page.goto(`${process.env.PREVIEW_URL}/search`);
   await page.getByRole("searchbox").fill("polar");
@@ -84,7 +83,7 @@ async function walkThroughApp(page, server) {
   await openItem("/read", "ebook", "An Atlas of Ferns");
   await page.getByRole("slider", { name: "Page", exact: true }).waitFor();
   await openItem("/gallery", "gallery", "Summer in the North");
-  await page.waitForLoadState("networkidle");
+  await page.locator("img").first().waitFor({ state: "attached" });
   await openItem("/album", "album", "Long Wave");
   await pressButton(page, "Play");
   await waitForAudio(page);

@@ -1,5 +1,9 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { App } from "./app";
 import { HttpError } from "./errors";
+
+/** A handler can block without end, as on a read from a hung network mount. */
+const CLOSE_TIMEOUT_MS = 10_000;
 
 /** Closing a connection doesn't end its handler, which may still write files. This makes `app.close` wait. */
 export function awaitHandlersOnClose(app: App): void {
@@ -22,6 +26,6 @@ export function awaitHandlersOnClose(app: App): void {
 
   app.addHook("onClose", async () => {
     isClosing = true;
-    await Promise.allSettled(runningHandlers);
+    await Promise.race([Promise.allSettled(runningHandlers), sleep(CLOSE_TIMEOUT_MS, null, { ref: false })]);
   });
 }
