@@ -53,7 +53,7 @@ export function useRecovery(
   });
 
   useEffect(() => {
-    if (playback.failure) handleFailure(playback.failure);
+    if (playback.failure) handleFailure(playback.failure.cause);
   }, [playback.failure]);
   useEffect(() => {
     if (playback.state === "playing") handlePlaying();

@@ -2,7 +2,7 @@ import type { ItemDetail } from "@mantel/contract/items";
 import type { PlaybackSession } from "@mantel/contract/playback";
 import { useEventListener } from "expo";
 import type { VideoPlayer } from "expo-video";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useConnection } from "../../api/session";
 import { usePlatform } from "../../platform/context";
 import { createTimePosition, shouldStartOver } from "../progress/positions";
@@ -20,8 +20,8 @@ export interface VideoPlayback {
   player: VideoPlayer;
   progress: ProgressHandle | null;
   state: PlaybackState;
-  /** Set until the next `unload`. */
-  failure: PlayerFailure | null;
+  /** Set until the next `unload`. Each stream's is a new object, even if React skips the null between two. */
+  failure: { cause: PlayerFailure } | null;
   durationMs: number;
   speed: number;
   setSpeed: (speed: number) => void;
@@ -48,13 +48,15 @@ export function useVideoPlayback(item: ItemDetail, fromStart: boolean): VideoPla
   const [isPlaying, setIsPlaying] = useState(false);
   // A new object for every seek, so that a paused player's position is drawn again.
   const [{ hasEnded }, setTimeline] = useState({ hasEnded: false });
-  const [failure, setFailure] = useState<PlayerFailure | null>(null);
+  const [failure, setFailure] = useState<VideoPlayback["failure"]>(null);
   const [durationMs, setDurationMs] = useState(item.durationMs ?? 0);
   const [speed, setSpeed] = useState(1);
   const sourcePhase = useRef<"none" | "opening" | "open">("none");
   /** The viewer's intent, which outlasts buffering and a change of stream. */
   const shouldPlay = useRef(true);
   const hasStartPosition = useRef(false);
+
+  const reportFailure = useCallback((cause: PlayerFailure) => setFailure((first) => first ?? { cause }), []);
 
   function movePlayer(positionMs: number): void {
     setTimeline({ hasEnded: false });
@@ -86,12 +88,12 @@ export function useVideoPlayback(item: ItemDetail, fromStart: boolean): VideoPla
     // The app draws subtitles; the player would add a track that the file flags as default.
     player.subtitleTrack = null;
     // Media3 plays the sound alone, without an error, when it has no decoder for the picture.
-    if (tracks.length > 0 && tracks.every(({ isSupported }) => !isSupported)) setFailure("unsupported");
+    if (tracks.length > 0 && tracks.every(({ isSupported }) => !isSupported)) reportFailure("unsupported");
   });
   useEventListener(player, "statusChange", ({ status }) => {
     if (sourcePhase.current === "none") return;
     if (status === "readyToPlay") sourcePhase.current = "open";
-    if (status === "error") setFailure("error");
+    if (status === "error") reportFailure("error");
     // Media3 is idle at the end of a stream.
     setIsBuffering(status === "loading" || status === "error" || sourcePhase.current !== "open");
     if (player.duration > 0 && Number.isFinite(player.duration)) setDurationMs(player.duration * 1000);
@@ -123,10 +125,10 @@ export function useVideoPlayback(item: ItemDetail, fromStart: boolean): VideoPla
   useEffect(() => {
     if (!isBuffering || hasEnded) return;
     const timer = setInterval(() => {
-      if (sourcePhase.current === "open") setFailure("stalled");
+      if (sourcePhase.current === "open") reportFailure("stalled");
     }, STALL_TIMEOUT_MS);
     return () => clearInterval(timer);
-  }, [isBuffering, hasEnded]);
+  }, [isBuffering, hasEnded, reportFailure]);
 
   function seekTo(positionMs: number): void {
     const position = createTimePosition(positionMs, durationMs);
@@ -179,7 +181,7 @@ export function useVideoPlayback(item: ItemDetail, fromStart: boolean): VideoPla
         movePlayer(getPositionMs());
         setShouldPlay(shouldPlay.current);
       } catch {
-        if (!signal.aborted) setFailure("error");
+        if (!signal.aborted) reportFailure("error");
       }
     },
     unload() {
