@@ -34,7 +34,7 @@ export interface Action {
 export function useAction(): Action {
   const [state, setState] = useState<Omit<Action, "run">>({ isPending: false, error: undefined });
 
-  async function run(change: () => Promise<unknown>): Promise<boolean> {
+  async function runChange(change: () => Promise<unknown>): Promise<boolean> {
     setState({ isPending: true, error: undefined });
     const error = await change().then(
       () => undefined,
@@ -44,5 +44,5 @@ export function useAction(): Action {
     setState({ isPending: false, error });
     return error === undefined;
   }
-  return { ...state, run };
+  return { ...state, run: runChange };
 }

@@ -90,7 +90,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
-  async function send<Data>(request: ApiRequest, schema: z.ZodType<Data>): Promise<Data> {
+  async function sendRequest<Data>(request: ApiRequest, schema: z.ZodType<Data>): Promise<Data> {
     const token = options.getToken?.();
     const { status, body } = await fetchResponse(request, token);
     options.onReachability?.(body !== undefined || !GATEWAY_STATUSES.includes(status));
@@ -106,9 +106,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   }
 
   return {
-    send,
+    send: sendRequest,
     resolveUrl,
-    get: (path, schema) => send({ method: "GET", path }, schema),
+    get: (path, schema) => sendRequest({ method: "GET", path }, schema),
     abortOverdueRequests() {
       for (const [controller, deadline] of deadlines) {
         if (Date.now() > deadline) controller.abort();

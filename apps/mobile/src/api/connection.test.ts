@@ -6,7 +6,7 @@ import { createResponseCache } from "./response-cache";
 const FONT_SIZE = { key: "reader.fontSize", schema: z.number().max(32), defaultValue: 18 };
 
 /** `respond` returns the status for a path, or throws for a lost connection. */
-function connect(platform, respond = () => 200, accountId = "maya") {
+function openConnection(platform, respond = () => 200, accountId = "maya") {
   const sentPaths = [];
   const connection = createConnection({
     serverId: "server",
@@ -38,11 +38,11 @@ describe("pending writes", () => {
   test("a restart mid-replay continues, in order, from the first unanswered write", async () => {
     const platform = createFakePlatform();
     await enqueueWrites(
-      connect(platform, (path) => (path === "/a" ? 200 : loseConnection())),
+      openConnection(platform, (path) => (path === "/a" ? 200 : loseConnection())),
       ["/a", "/b", "/c"],
     );
 
-    const restarted = connect(platform);
+    const restarted = openConnection(platform);
     await restarted.pendingWrites.flush();
 
     expect(restarted.sentPaths).toEqual(["/b", "/c"]);
@@ -50,18 +50,18 @@ describe("pending writes", () => {
 
   test("an unreadable write doesn't cost the others", async () => {
     const platform = createFakePlatform();
-    const { storage, pendingWrites } = connect(platform, loseConnection);
+    const { storage, pendingWrites } = openConnection(platform, loseConnection);
     await enqueueWrites({ pendingWrites }, ["/a", "/b"]);
     storage.setItem("pending-writes", storage.getItem("pending-writes").replace('"PUT"', "7"));
 
-    const restarted = connect(platform);
+    const restarted = openConnection(platform);
     await restarted.pendingWrites.flush();
 
     expect(restarted.sentPaths).toEqual(["/b"]);
   });
 
   test("writes with one coalescingKey leave only the last", async () => {
-    const connection = connect(createFakePlatform(), loseConnection);
+    const connection = openConnection(createFakePlatform(), loseConnection);
 
     await enqueueWrites(connection, ["/a", "/b"], { coalescingKey: "key" });
 
@@ -69,7 +69,7 @@ describe("pending writes", () => {
   });
 
   test("a refused write is recorded and doesn't block the next", async () => {
-    const connection = connect(createFakePlatform(), (path) => (path === "/a" ? 409 : 200));
+    const connection = openConnection(createFakePlatform(), (path) => (path === "/a" ? 409 : 200));
 
     await enqueueWrites(connection, ["/a", "/b"]);
 
@@ -80,7 +80,7 @@ describe("pending writes", () => {
   });
 
   test.each([401, 429, 500])("status %i keeps a write queued", async (status) => {
-    const connection = connect(createFakePlatform(), () => status);
+    const connection = openConnection(createFakePlatform(), () => status);
 
     await enqueueWrites(connection, ["/a"]);
 
@@ -89,12 +89,12 @@ describe("pending writes", () => {
 
   test("clearing the response cache keeps them", async () => {
     const platform = createFakePlatform();
-    const connection = connect(platform, loseConnection);
+    const connection = openConnection(platform, loseConnection);
     await enqueueWrites(connection, ["/a"]);
 
     connection.responseCache.clear();
 
-    expect(connect(platform).pendingWrites.getState().writes).toHaveLength(1);
+    expect(openConnection(platform).pendingWrites.getState().writes).toHaveLength(1);
   });
 });
 
@@ -108,16 +108,16 @@ describe("storage of an account", () => {
 
   test("a preference outlives a restart", () => {
     const platform = createFakePlatform();
-    connect(platform).preferences.set(FONT_SIZE, 24);
+    openConnection(platform).preferences.set(FONT_SIZE, 24);
 
-    expect(connect(platform).preferences.get(FONT_SIZE)).toBe(24);
+    expect(openConnection(platform).preferences.get(FONT_SIZE)).toBe(24);
   });
 
   test("another account sees none of it", async () => {
     const platform = createFakePlatform();
-    await fillStorage(connect(platform, loseConnection));
+    await fillStorage(openConnection(platform, loseConnection));
 
-    const other = connect(platform, loseConnection, "jonah");
+    const other = openConnection(platform, loseConnection, "jonah");
 
     expect(other.preferences.get(FONT_SIZE)).toBe(18);
     expect(other.responseCache.read("/api/home", z.string())).toBeUndefined();
@@ -126,7 +126,7 @@ describe("storage of an account", () => {
 
   test("destroy removes all of it, and a late write brings nothing back", async () => {
     const platform = createFakePlatform();
-    const connection = connect(platform, loseConnection);
+    const connection = openConnection(platform, loseConnection);
     await fillStorage(connection);
 
     await connection.destroy();

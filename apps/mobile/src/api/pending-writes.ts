@@ -123,14 +123,14 @@ export function createPendingWriteQueue({ storage, client, createId }: QueueDepe
     }
   }
 
-  function flush(): Promise<void> {
+  function flushWrites(): Promise<void> {
     client.abortOverdueRequests();
     if (state.writes.length > 0) activeFlush ??= sendWrites();
     return activeFlush ?? Promise.resolve();
   }
 
   return {
-    flush,
+    flush: flushWrites,
     getState: () => state,
     subscribe: changes.subscribe,
     subscribeToResults: results.subscribe,
@@ -141,7 +141,7 @@ export function createPendingWriteQueue({ storage, client, createId }: QueueDepe
       updateState({
         writes: [...otherWrites, { ...write, id: createId(), createdAt: new Date().toISOString() }],
       });
-      void flush();
+      void flushWrites();
     },
     remove: (predicate) => updateState({ writes: state.writes.filter((write) => !predicate(write)) }),
     dismissRefusal: (id) => updateState({ refusals: state.refusals.filter((refusal) => refusal.id !== id) }),

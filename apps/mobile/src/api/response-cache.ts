@@ -25,18 +25,18 @@ export function createResponseCache(
   const sizes = new Map(readJson(storage, INDEX_KEY, indexSchema));
   const getSize = (): number => [...sizes.values()].reduce((total, size) => total + size, 0);
 
-  function remove(path: string): void {
+  function removeEntry(path: string): void {
     storage.removeItem(path);
     sizes.delete(path);
   }
 
-  function write(path: string, data: unknown): void {
+  function writeEntry(path: string, data: unknown): void {
     const text = JSON.stringify(data);
     sizes.delete(path);
     sizes.set(path, text.length);
     for (const oldestPath of sizes.keys()) {
       if (getSize() <= maximumSize) break;
-      remove(oldestPath);
+      removeEntry(oldestPath);
     }
     writeJson(storage, INDEX_KEY, [...sizes]);
     if (sizes.has(path) && storage.getItem(path) !== text) storage.setItem(path, text);
@@ -44,11 +44,11 @@ export function createResponseCache(
 
   return {
     getSize,
-    remove,
+    remove: removeEntry,
     read: (path, schema) => readJson(storage, path, schema),
     write(path, data) {
       try {
-        write(path, data);
+        writeEntry(path, data);
       } catch (error) {
         // A full disk must not fail the request whose response is being cached.
         console.warn(`Caching the response of ${path} failed`, error);

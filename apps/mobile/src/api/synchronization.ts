@@ -18,7 +18,7 @@ export function startSynchronization(
   let hasReconnectedSinceTick = false;
   let isSynchronizationDue = false;
 
-  function synchronize(): void {
+  function synchronizeAccount(): void {
     isSynchronizationDue = false;
     void connection.pendingWrites.flush();
     connection.revalidations.emit();
@@ -36,18 +36,18 @@ export function startSynchronization(
     hasReconnectedSinceTick = false;
     if (AppState.currentState === "background") return;
     if (connection.isOffline()) void probeServer();
-    else if (isSynchronizationDue) synchronize();
+    else if (isSynchronizationDue) synchronizeAccount();
     else void connection.pendingWrites.flush();
   }, RETRY_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
-    if (appState === "active") synchronize();
+    if (appState === "active") synchronizeAccount();
   });
   const unsubscribeFromNetwork = network.subscribe(() => void probeServer());
   const unsubscribeFromReachability = connection.subscribeToReachability(() => {
     if (connection.isOffline()) return;
     // When reads get answers and writes don't, each synchronization would start the next one at once.
     if (hasReconnectedSinceTick) isSynchronizationDue = true;
-    else synchronize();
+    else synchronizeAccount();
     hasReconnectedSinceTick = true;
   });
   void connection.pendingWrites.flush();

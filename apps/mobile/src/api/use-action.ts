@@ -13,7 +13,7 @@ export function useAction(action: () => Promise<unknown>): Action {
   const [isRunning, setIsRunning] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  function run(): void {
+  function runAction(): void {
     setIsRunning(true);
     setErrorMessage(null);
     action()
@@ -21,5 +21,5 @@ export function useAction(action: () => Promise<unknown>): Action {
       .finally(() => setIsRunning(false));
   }
 
-  return { run, isRunning, errorMessage };
+  return { run: runAction, isRunning, errorMessage };
 }

@@ -39,7 +39,7 @@ function NameSheet({ title, actionLabel, collection, onSave }: NameSheetProps): 
   const isTaken = isNameTaken(collections, field.value, collection.id);
   const { isSubmitting, isSubmitSuccessful } = form.formState;
 
-  function submit(): void {
+  function submitName(): void {
     if (isTaken || isSubmitting || isSubmitSuccessful) return;
     void form.handleSubmit(({ name }) => {
       if (name !== collection.name) onSave(name);
@@ -48,14 +48,17 @@ function NameSheet({ title, actionLabel, collection, onSave }: NameSheetProps): 
   }
 
   return (
-    <Sheet title={title} footer={<SheetButtons label={actionLabel} disabled={isTaken} onPress={submit} />}>
+    <Sheet
+      title={title}
+      footer={<SheetButtons label={actionLabel} disabled={isTaken} onPress={submitName} />}
+    >
       <TextField
         label="Name"
         autoFocus
         selectTextOnFocus
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
         submitBehavior="submit"
         enterKeyHint="done"
         error={isTaken ? NAME_TAKEN_MESSAGE : fieldState.error?.message}

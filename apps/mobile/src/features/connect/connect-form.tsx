@@ -41,7 +41,7 @@ export function ConnectForm(): ReactNode {
     router.push("/sign-in");
   }
 
-  async function submit(): Promise<void> {
+  async function submitAddress(): Promise<void> {
     if (check?.status === "found") {
       saveServer(check.baseUrl, check.info);
       return openSignIn(check.info.id);
@@ -60,7 +60,7 @@ export function ConnectForm(): ReactNode {
         placeholder="192.168.1.5 or media.example.com"
         value={address}
         onChangeText={setAddress}
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitAddress()}
         isInvalid={hasFailed}
         autoCapitalize="none"
         autoCorrect={false}
@@ -72,7 +72,7 @@ export function ConnectForm(): ReactNode {
         label={check?.status === "found" ? "Continue to sign in" : canRetry ? "Retry" : "Connect"}
         icon={canRetry ? RefreshCw : undefined}
         isLoading={checkState === "checking"}
-        onPress={() => void submit()}
+        onPress={() => void submitAddress()}
         style={styles.button}
       />
       {hasPreviousAccount && <Button label="Cancel" variant="text" onPress={cancelSelection} />}

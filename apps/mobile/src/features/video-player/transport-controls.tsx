@@ -39,7 +39,7 @@ interface TransportControlsProps {
 export function TransportControls({ playback, onInteraction }: TransportControlsProps): ReactNode {
   const { state, seekBy, togglePlayback } = playback;
 
-  function skip(seconds: number): void {
+  function skipSeconds(seconds: number): void {
     seekBy(seconds * 1000);
     onInteraction();
   }
@@ -49,7 +49,7 @@ export function TransportControls({ playback, onInteraction }: TransportControls
       <SkipButton
         label={`Back ${SKIP_SECONDS} seconds`}
         icon={RotateCcw}
-        onPress={() => skip(-SKIP_SECONDS)}
+        onPress={() => skipSeconds(-SKIP_SECONDS)}
       />
       {state === "loading" ? (
         <BufferingIndicator />
@@ -70,7 +70,7 @@ export function TransportControls({ playback, onInteraction }: TransportControls
       <SkipButton
         label={`Forward ${SKIP_SECONDS} seconds`}
         icon={RotateCw}
-        onPress={() => skip(SKIP_SECONDS)}
+        onPress={() => skipSeconds(SKIP_SECONDS)}
       />
     </View>
   );

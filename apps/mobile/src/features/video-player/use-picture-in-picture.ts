@@ -19,7 +19,7 @@ export function usePictureInPicture(isPlaying: boolean): PictureInPicture {
   const [isSupported] = useState(() => !isTelevision && video.isPictureInPictureSupported());
   const [isActive, setIsActive] = useState(false);
 
-  function start(): void {
+  function startPictureInPicture(): void {
     viewRef.current
       ?.startPictureInPicture()
       .catch(() => showToast({ message: "Picture in picture isn’t available right now" }));
@@ -27,7 +27,7 @@ export function usePictureInPicture(isPlaying: boolean): PictureInPicture {
 
   return {
     isActive,
-    start: isSupported ? start : undefined,
+    start: isSupported ? startPictureInPicture : undefined,
     viewProps: {
       ref: viewRef,
       allowsPictureInPicture: isSupported,
