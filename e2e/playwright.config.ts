@@ -5,6 +5,8 @@ export default defineConfig({
   globalSetup: "./harness/global-setup.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The tests play media in real time, which a busy CI machine can stall. A retried test is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
