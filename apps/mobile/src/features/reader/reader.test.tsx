@@ -68,5 +68,5 @@ test("a book that the page can't parse is refused", async () => {
 test("a device without a WebView points to a phone or tablet", async () => {
   renderApp("/read/book", { platform: createFakePlatform({ WebView: null }) });
 
-  expect(await screen.findByText("Read it on a phone or tablet")).toBeTruthy();
+  expect(await screen.findByText("Open it on a phone or tablet")).toBeTruthy();
 });
