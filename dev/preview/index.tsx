@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { ignoreInterruptedPlayback } from "./src/adapters/media-elements";
 import { createPreviewAdapters } from "./src/adapters/preview-adapters";
 import { DEVICES, isDeviceName } from "./src/devices";
+import { applyFontScale } from "./src/font-scale";
 import { FramePage } from "./src/frame/frame-page";
 import { applyDeviceStyles } from "./src/device-styles";
 
@@ -12,6 +13,7 @@ if (isDeviceName(window.name)) {
   const device = DEVICES[window.name];
   const platform = createPreviewAdapters(device);
   applyDeviceStyles(device);
+  if (device.fontScale) applyFontScale(device.fontScale);
   ignoreInterruptedPlayback();
   registerRootComponent(() => <App platform={platform} />);
 } else {

@@ -55,3 +55,8 @@ export async function openAppInPage(page: Page, server: TestServer, route: strin
   await page.goto(process.env.PREVIEW_URL + route);
   return page;
 }
+
+/** Restarts the app at `route`, with what it has stored. */
+export async function openRoute(page: Page, route: string) {
+  await page.goto(process.env.PREVIEW_URL + route);
+}

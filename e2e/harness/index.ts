@@ -1,16 +1,18 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
 import { openAppInPage, type AppOptions } from "./app-page";
+import { collectPageErrors } from "./page-errors";
 import { startTestServer, type TestServer } from "./test-server";
 
 export { DEMO_PASSWORD } from "@mantel/dev/seed/accounts";
 export { expect } from "@playwright/test";
+export { openRoute } from "./app-page";
 export { pressButton, waitForAudio } from "./audio";
 export { enterPin, openAccountSwitcher, submitSignIn } from "./accounts";
 export { delayRequests, failRequests, holdRequests, refuseRequests } from "./network-faults";
-export { saveScreenshot } from "./screenshots";
+export { emptyLists, lengthenTitles, removeArtwork } from "./response-edits";
+export { saveScreenshot, saveThemedScreenshots } from "./screenshots";
 export { expectFocus, findUnreachableControls, pressKeys, saveAccounts, selectControl } from "./television";
 export { getVideoSeconds, pauseVideo, scrubTo, waitForPlayback } from "./video";
-import { collectPageErrors } from "./page-errors";
 
 type OpenApp = (route?: string, options?: AppOptions) => Promise<Page>;
 

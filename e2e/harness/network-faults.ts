@@ -5,7 +5,7 @@ import { setTimeout } from "node:timers/promises";
 
 const API_PATHS = /\/api\//;
 
-async function interceptRequests(
+export async function interceptRequests(
   page: Page,
   pathPattern: RegExp,
   handleRoute: (route: Route) => Promise<void>,

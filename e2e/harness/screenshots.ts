@@ -35,3 +35,11 @@ export async function saveScreenshot(page: Page, name: string) {
     previousCapture = capture;
   }
 }
+
+/** Writes NAME-light.png and NAME-dark.png from one page, and leaves it dark. */
+export async function saveThemedScreenshots(page: Page, name: string) {
+  for (const colorScheme of ["light", "dark"] as const) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, `${name}-${colorScheme}`);
+  }
+}

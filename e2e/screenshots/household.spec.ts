@@ -1,110 +1,152 @@
 import {
   enterPin,
   expect,
-  failRequests,
   openAccountSwitcher,
   refuseRequests,
-  saveScreenshot,
+  saveThemedScreenshots,
   submitSignIn,
   test,
 } from "../harness";
+import { captureScreenStates, createItemRoute } from "../harness/screen-states";
+
+const COLLECTIONS_PATH = /\/api\/collections$/;
 
 const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
 
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await saveScreenshot(page, name);
+function createPressAction(...buttonNames) {
+  return async (page) => {
+    for (const name of buttonNames) await pressButton(page, name);
+  };
 }
 
-const VARIANTS = [
-  ["", {}],
-  ["-small-light", { device: "smallPhone", colorScheme: "light" }],
-];
+async function findCollectionRoute(server) {
+  const { body: collections } = await server.admin.get("/api/collections");
+  return `/collection/${collections.find(({ name }) => name === "Out there").id}`;
+}
 
-for (const [suffix, options] of VARIANTS) {
-  test(`collections${suffix}`, async ({ server, openApp }) => {
-    const page = await openApp("/collections", options);
-    await captureWithText(page, "Out there", `collections${suffix}`);
-    await pressButton(page, "New collection");
-    await page.getByRole("textbox", { name: "Name" }).fill("Book club");
-    await captureWithText(page, "Name already used", `collection-duplicate-name${suffix}`);
-    await pressButton(page, "Cancel");
-    await pressButton(page, /^Out there/);
-    await captureWithText(page, "Long Wave", `collection${suffix}`);
-    await pressButton(page, "Delete");
-    await captureWithText(page, "Delete “Out there”?", `collection-delete${suffix}`);
-    await page.goto(`${process.env.PREVIEW_URL}/item/${(await server.findItem("movie", "Far Tethys")).id}`);
-    await captureWithText(page, "Add to collection", `movie-with-add-to-collection${suffix}`);
-    await pressButton(page, "Add to collection");
-    await captureWithText(page, "Out there", `add-to-collection${suffix}`);
-  });
+async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await saveThemedScreenshots(page, name);
+}
 
-  test(`requests${suffix}`, async ({ openApp }) => {
-    const page = await openApp("/more", options);
-    await captureWithText(page, "2 pending", `more${suffix}`);
-    await pressButton(page, /^Requests/);
-    await captureWithText(page, "Four Dark Minutes", `requests${suffix}`);
-    await pressButton(page, /^Polar Station/);
-    await captureWithText(page, "Edit request", `request-edit${suffix}`);
-    await pressButton(page, /^Release date/);
-    await captureWithText(page, "Remove date", `request-calendar${suffix}`);
-    await pressButton(page, "Cancel");
-    await pressButton(page, "Close");
-    await pressButton(page, "New request");
-    await page.getByRole("textbox", { name: "Title" }).fill("The Night Orchard");
-    await captureWithText(page, "Already in your library", `request-new${suffix}`);
-  });
+captureScreenStates("Collections", [
+  {
+    name: "collections",
+    route: "/collections",
+    hasItems: true,
+    dataPath: COLLECTIONS_PATH,
+    emptyText: "No collections yet",
+  },
+  { name: "collection-actions", route: "/collections", open: createPressAction(/^Options for/) },
+  {
+    name: "collection-duplicate-name",
+    route: "/collections",
+    async open(page) {
+      await pressButton(page, "New collection");
+      await page.getByRole("textbox", { name: "Name" }).fill("Book club");
+    },
+  },
+  {
+    name: "collection",
+    route: findCollectionRoute,
+    hasItems: true,
+    dataPath: /\/api\/collections\/.+\/items$/,
+    hasOfflineState: true,
+  },
+  {
+    name: "collection-delete",
+    route: findCollectionRoute,
+    open: createPressAction("Delete"),
+    hasItems: true,
+  },
+  {
+    name: "add-to-collection",
+    route: createItemRoute("/item", "movie", "Far Tethys"),
+    open: createPressAction("Add to collection"),
+    hasItems: true,
+    dataPath: COLLECTIONS_PATH,
+  },
+]);
 
-  test(`accounts${suffix}`, async ({ openApp }) => {
-    const page = await openApp("/settings", options);
-    await captureWithText(page, "Playback", `settings${suffix}`);
+captureScreenStates("Requests", [
+  {
+    name: "requests",
+    route: "/requests",
+    hasItems: true,
+    dataPath: /\/api\/requests$/,
+    emptyText: "No requests yet",
+    hasOfflineState: true,
+  },
+  { name: "request-edit", route: "/requests", open: createPressAction(/, Approved/), hasItems: true },
+  { name: "request-calendar", route: "/requests", open: createPressAction(/, Approved/, /^Release date/) },
+  { name: "request-delete", route: "/requests", open: createPressAction(/, Approved/, "Delete") },
+  {
+    name: "request-new",
+    route: "/requests",
+    async open(page) {
+      await pressButton(page, "New request");
+      await page.getByRole("textbox", { name: "Title" }).fill("The Night Orchard");
+      await page.getByText("Already in your library").waitFor();
+    },
+  },
+]);
+
+captureScreenStates("Settings", [
+  { name: "more", route: "/more" },
+  { name: "switch-account", route: "/more", open: createPressAction("Switch account") },
+  { name: "settings", route: "/settings" },
+  {
+    name: "settings-end",
+    route: "/settings",
+    open: (page) => page.getByRole("button", { name: "Sign out" }).scrollIntoViewIfNeeded(),
+  },
+  { name: "settings-server", route: "/settings", open: createPressAction(/^Server, /) },
+  { name: "settings-subtitles", route: "/settings", open: createPressAction(/^Subtitle language/) },
+  { name: "settings-quality", route: "/settings", open: createPressAction(/^Quality/) },
+  { name: "settings-pin", route: "/settings", open: createPressAction("PIN, Off", /^2$/, /^4$/) },
+  { name: "settings-password", route: "/settings", open: createPressAction("Change password", "Save") },
+  { name: "settings-sign-out", route: "/settings", open: createPressAction("Sign out") },
+  { name: "management", route: "/management", dataPath: /\/management-links$/ },
+]);
+
+for (const [suffix, device] of [
+  ["", "phone"],
+  ["-small", "smallPhone"],
+  ["-large-text", "largeTextPhone"],
+]) {
+  test(`PIN entry on ${device}`, async ({ openApp }) => {
+    const page = await openApp("/settings", { device });
     await pressButton(page, "PIN, Off");
-    await enterPin(page, "246824");
-    await captureWithText(page, "Enter it once more", `pin-setup${suffix}`);
-    await enterPin(page, "68");
+    await enterPin(page, "24682468");
+    await pressButton(page, "PIN, On");
+    await enterPin(page, "2468");
+    await captureWithText(page, "Turn off PIN", `pin-change${suffix}`);
+    await pressButton(page, "Close");
     await pressButton(page, "Add account");
     await submitSignIn(page, "jonah");
     await openAccountSwitcher(page);
-    await captureWithText(page, "Add another server", `switch-account${suffix}`);
     await pressButton(page, /^maya/);
     await enterPin(page, "1111");
     await captureWithText(page, "Wrong PIN", `pin-entry${suffix}`);
+    await enterPin(page, "1111".repeat(4));
+    await captureWithText(page, "Too many wrong PINs", `pin-locked${suffix}`);
   });
 }
 
-test("settings sheets", async ({ openApp }) => {
-  const page = await openApp("/settings");
-  const sheets = [
-    [/^Server, /, "server"],
-    [/^Quality/, "quality"],
-    ["Change password", "password"],
-    ["Sign out", "sign-out"],
-  ];
-  for (const [label, name] of sheets) {
-    await pressButton(page, label);
-    await expect(page.getByRole("dialog")).toBeVisible();
-    await saveScreenshot(page, `settings-${name}`);
-    await pressButton(page, "Close");
-  }
-  await saveScreenshot(page, "settings-end");
-});
-
-test("a member's empty, offline and failed states", async ({ server, openApp }) => {
-  const page = await openApp("/collections", { account: await server.signIn("jonah") });
-  await captureWithText(page, "No collections yet", "collections-empty");
-  const reconnect = await refuseRequests(page);
+test("a collection that was made offline", async ({ openApp }) => {
+  const page = await openApp("/collections");
+  await expect(page.getByText("Out there")).toBeVisible();
+  await refuseRequests(page, /\/api\/(collections|info)/);
   await pressButton(page, "New collection");
   await page.getByRole("textbox", { name: "Name" }).fill("Long weekend");
   await pressButton(page, "Create");
   await captureWithText(page, "Waiting to sync", "collections-offline");
-  await reconnect();
-  await pressButton(page, /^Long weekend, 0 items/);
+  await pressButton(page, /^Long weekend, /);
   await captureWithText(page, "Nothing here yet", "collection-empty");
-  const recover = await failRequests(page, /\/api\/requests/);
-  await page.goto(`${process.env.PREVIEW_URL}/requests`);
-  await captureWithText(page, "Server error, try again", "requests-error");
-  await recover();
-  await pressButton(page, "Retry");
+});
+
+test("a member's request", async ({ server, openApp }) => {
+  const page = await openApp("/requests", { account: await server.signIn("jonah") });
   await pressButton(page, /^Polar Station/);
   await captureWithText(page, "Your request", "request-member");
 });

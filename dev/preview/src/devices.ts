@@ -12,6 +12,9 @@ export interface Device {
   width: number;
   height: number;
   cornerRadius: number;
+  hasIsland?: boolean;
+  /** The system's text size setting. Default: 1. */
+  fontScale?: number;
   portraitInsets: Insets;
   landscapeInsets: Insets;
 }
@@ -19,16 +22,21 @@ export interface Device {
 const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 const TABLET_INSETS: Insets = { ...NO_INSETS, top: 24, bottom: 20 };
 
-export const DEVICES = {
-  phone: {
-    label: "Phone",
-    formFactor: "phone",
-    width: 390,
-    height: 844,
-    cornerRadius: 48,
-    portraitInsets: { ...NO_INSETS, top: 54, bottom: 34 },
-    landscapeInsets: { top: 0, right: 54, bottom: 21, left: 54 },
-  },
+const PHONE: Device = {
+  label: "Phone",
+  formFactor: "phone",
+  width: 390,
+  height: 844,
+  cornerRadius: 48,
+  hasIsland: true,
+  portraitInsets: { ...NO_INSETS, top: 54, bottom: 34 },
+  landscapeInsets: { top: 0, right: 54, bottom: 21, left: 54 },
+};
+
+export const DEVICES: Record<"phone" | "largeTextPhone" | "smallPhone" | "tablet" | "tv", Device> = {
+  phone: PHONE,
+  // The largest accessibility size of iOS.
+  largeTextPhone: { ...PHONE, label: "Large text", fontScale: 3.571 },
   smallPhone: {
     label: "Small phone",
     formFactor: "phone",
@@ -56,7 +64,7 @@ export const DEVICES = {
     portraitInsets: NO_INSETS,
     landscapeInsets: NO_INSETS,
   },
-} satisfies Record<string, Device>;
+};
 
 export type DeviceName = keyof typeof DEVICES;
 

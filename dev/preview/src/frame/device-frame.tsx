@@ -32,7 +32,7 @@ export function DeviceFrame({ deviceName, colorScheme, isRotated }: DeviceFrameP
           allow="autoplay; fullscreen; picture-in-picture"
           style={{ colorScheme }}
         />
-        {deviceName === "phone" && <div className="frame-island" data-rotated={isRotated} />}
+        {device.hasIsland && <div className="frame-island" data-rotated={isRotated} />}
         {insets.bottom > 0 && <div className="frame-home-indicator" />}
       </div>
     </main>
