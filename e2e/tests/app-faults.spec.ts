@@ -19,7 +19,7 @@ test("a corrupt cache and an unexpected response give Retry, and keep a pending 
       if (key.startsWith("cache:")) localStorage.setItem(key, '{"id":');
   });
   await page.reload();
-  await expect(page.getByText("The server sent an answer that this app can't read")).toBeVisible();
+  await expect(page.getByText("The server sent an answer that this app can’t read")).toBeVisible();
   await page.unroute(`**/api/items/${movie.id}`, answerUnexpectedly);
   await pressButton(page, "Retry");
   await expect(page.getByRole("button", { name: /^Add to collection/ })).toBeVisible();

@@ -105,8 +105,7 @@ test("a warm start refreshes Home with one request", async ({ openApp }) => {
   await Promise.all([page.waitForResponse(/\/api\/home$/), page.reload()]);
   await expect(page.getByRole("group", { name: "Collections" })).toBeAttached();
 
-  // /api/info is the reachability probe.
-  expect(paths.filter((path) => path.startsWith("/api/") && path !== "/api/info")).toEqual(["/api/home"]);
+  expect(paths.filter((path) => path.startsWith("/api/"))).toEqual(["/api/home"]);
 });
 
 test("a detail draws from the card before its own response", async ({ openApp }) => {

@@ -57,6 +57,6 @@ export function getErrorMessage(error: unknown): string {
     case "server":
       return "Server error, try again";
     case "unexpectedResponse":
-      return "The server sent an answer that this app can't read";
+      return "The server sent an answer that this app can’t read";
   }
 }

@@ -10,10 +10,11 @@ import {
 } from "@mantel/contract/items";
 import { z } from "zod";
 import { buildPath } from "./client";
-import { usePagedQuery, useQuery, type PagedQuery, type Query, type SingleQueryOptions } from "./query";
+import { usePagedQuery, type PagedQuery } from "./paged-query";
+import { useQuery, type Query, type SingleQueryOptions } from "./query";
 
 const genresSchema = z.array(z.string());
-const getItemId = (item: Item): string => item.id;
+export const getItemId = (item: Item): string => item.id;
 const getGroupName = (group: ItemGroup): string => group.name;
 
 export function useItem(itemId: string | null, options?: SingleQueryOptions<ItemDetail>): Query<ItemDetail> {
@@ -29,6 +30,10 @@ export function useItemPages(query: Omit<ItemQuery, "page"> | null): PagedQuery<
     isPersisted: !query?.q,
     keepPreviousData: Boolean(query?.q),
   });
+}
+
+export function useItemCount(query: Omit<ItemQuery, "page">): number | undefined {
+  return useQuery(buildPath("/api/items", query), itemPageSchema, { isPersisted: false }).data?.totalCount;
 }
 
 export function useItemGroups(query: Omit<ItemGroupQuery, "page"> | null): PagedQuery<ItemGroup> {

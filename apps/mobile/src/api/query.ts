@@ -1,9 +1,7 @@
-import type { Page } from "@mantel/contract/common";
 import { useFocusEffect, useNavigation } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useCallback, useMemo, useRef, useState } from "react";
 import useSWR from "swr";
-import useSWRInfinite from "swr/infinite";
 import type { z } from "zod";
 import type { Connection } from "./connection";
 import { hasStatus } from "./errors";
@@ -20,15 +18,7 @@ export interface Query<Data> {
   refresh: () => Promise<unknown>;
 }
 
-export interface PagedQuery<Entry> extends Query<Entry[]> {
-  totalCount: number | undefined;
-  hasMore: boolean;
-  isLoadingMore: boolean;
-  /** Does nothing while a page is loading or after the last page. */
-  loadMore: () => void;
-}
-
-interface QueryOptions {
+export interface QueryOptions {
   /** False keeps the response off the disk, as for a search. */
   isPersisted?: boolean;
   /** Shows the previous path's data while a new path loads. */
@@ -42,7 +32,7 @@ export interface SingleQueryOptions<Data> extends QueryOptions {
   onResponse?: (data: Data) => void;
 }
 
-async function fetchResource<Data>(
+export async function fetchResource<Data>(
   { client, responseCache }: Connection,
   path: string,
   schema: z.ZodType<Data>,
@@ -59,7 +49,7 @@ async function fetchResource<Data>(
 }
 
 /** Refetches when the screen regains focus, and on the connection's revalidations while it has focus. */
-function useRevalidation(connection: Connection | null, mutate: () => Promise<unknown>): void {
+export function useRevalidation(connection: Connection | null, mutate: () => Promise<unknown>): void {
   // A screen can mount below another one, as Home does under a deep link.
   const wasUnfocused = useRef(!useNavigation().isFocused());
   const latestMutate = useRef(mutate);
@@ -78,7 +68,7 @@ function useRevalidation(connection: Connection | null, mutate: () => Promise<un
 }
 
 /** False once the account has changed under a mounted screen, whose previous data is then someone else's. */
-function useIsInitialConnection(connection: Connection | null): boolean {
+export function useIsInitialConnection(connection: Connection | null): boolean {
   const [initialConnection] = useState(connection);
   return connection === initialConnection;
 }
@@ -116,81 +106,4 @@ export function useQuery<Data>(
   const visibleData = hasStatus(error, 404) ? undefined : data;
   const isLoading = visibleData === undefined && isValidating;
   return { data: visibleData, error: isLoading ? undefined : error, isLoading, refresh };
-}
-
-function appendPageNumber(path: string, pageNumber: number): string {
-  return `${path}${path.includes("?") ? "&" : "?"}page=${pageNumber}`;
-}
-
-function readCachedPages<Entry>(
-  connection: Connection | null,
-  path: string | null,
-  schema: z.ZodType<Page<Entry>>,
-  pageCount: number,
-): Page<Entry>[] | undefined {
-  const pages: Page<Entry>[] = [];
-  while (path !== null && pages.length < pageCount) {
-    const page = connection?.responseCache.read(appendPageNumber(path, pages.length + 1), schema);
-    if (!page) break;
-    pages.push(page);
-  }
-  return pages.length > 0 ? pages : undefined;
-}
-
-/** Like `useQuery`, for a route that takes `page`. `getEntryKey` removes entries that two pages share. */
-export function usePagedQuery<Entry>(
-  path: string | null,
-  schema: z.ZodType<Page<Entry>>,
-  getEntryKey: (entry: Entry) => string,
-  { isPersisted = true, keepPreviousData = false }: QueryOptions = {},
-): PagedQuery<Entry> {
-  const connection = useAtomValue(activeConnectionAtom);
-  const isInitialConnection = useIsInitialConnection(connection);
-  const { data, error, isValidating, mutate, size, setSize } = useSWRInfinite<Page<Entry>, Error>(
-    (pageIndex) =>
-      connection && path !== null ? [connection.key, appendPageNumber(path, pageIndex + 1)] : null,
-    connection &&
-      (([, pagePath]: [string, string]) => fetchResource(connection, pagePath, schema, isPersisted)),
-    {
-      keepPreviousData: keepPreviousData && isInitialConnection,
-      parallel: true,
-      revalidateFirstPage: false,
-      revalidateOnMount: true,
-    },
-  );
-  const refresh = useCallback(() => mutate(), [mutate]);
-  useRevalidation(connection, refresh);
-
-  const needsCachedPages = data === undefined || (error !== undefined && data.length < size);
-  const pages = useMemo(
-    () => (needsCachedPages ? readCachedPages(connection, path, schema, size) : undefined) ?? data,
-    [needsCachedPages, connection, path, schema, size, data],
-  );
-  const entries = useMemo(
-    () =>
-      pages && [
-        ...new Map(pages.flatMap(({ items }) => items).map((entry) => [getEntryKey(entry), entry])).values(),
-      ],
-    [pages, getEntryKey],
-  );
-
-  const lastPage = pages?.at(-1);
-  const hasMore = lastPage !== undefined && lastPage.page * lastPage.pageSize < lastPage.totalCount;
-  const loadedPageCount = pages?.length ?? 0;
-  const isLoading = pages === undefined && isValidating;
-  const isLoadingMore = hasMore && isValidating && size > loadedPageCount;
-  const loadMore = useCallback(() => {
-    if (hasMore && !isLoadingMore) void setSize(loadedPageCount + 1);
-  }, [hasMore, isLoadingMore, loadedPageCount, setSize]);
-
-  return {
-    data: entries,
-    error: isLoading ? undefined : error,
-    totalCount: lastPage?.totalCount,
-    isLoading,
-    isLoadingMore,
-    hasMore,
-    loadMore,
-    refresh,
-  };
 }

@@ -51,7 +51,6 @@ export function startSynchronization(
     hasReconnectedSinceTick = true;
   });
   void connection.pendingWrites.flush();
-  void probeServer();
 
   return () => {
     clearInterval(retryTimer);

@@ -1,9 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "./icon";
+import { useHasLargeText } from "./layout";
 import type { ColorName, Palette } from "./palettes";
 import { Pressable, type PressableProps } from "./pressable";
+import { Spinner } from "./spinner";
 import { Text } from "./text";
 import { useTheme } from "./theme";
 import { radii, spacing } from "./tokens";
@@ -35,6 +37,8 @@ interface ButtonProps extends BaseButtonProps {
   /** Replaces `label` for screen readers where the visible word is ambiguous. */
   accessibilityLabel?: string;
   isLoading?: boolean;
+  /** Takes the free width of its row, and so needs little padding. */
+  fillsRow?: boolean;
 }
 
 export function Button({
@@ -45,11 +49,14 @@ export function Button({
   icon,
   iconFilled,
   isLoading,
+  fillsRow,
   onPress,
   style,
   ...props
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  // Large text needs the icon's room.
+  const hasIconSpace = !useHasLargeText();
   return (
     <Pressable
       focusPriority={variant === "primary" ? "high" : "normal"}
@@ -63,6 +70,7 @@ export function Button({
       style={(isFocused) => [
         styles.base,
         variant === "text" ? styles.text : styles[size],
+        fillsRow && styles.fillsRow,
         { backgroundColor: getBackgroundColor(variant, isFocused, colors) },
         style,
       ]}
@@ -73,9 +81,10 @@ export function Button({
         return (
           <>
             {isLoading ? (
-              <ActivityIndicator color={colors[color]} />
+              <Spinner label="Working" color={color} />
             ) : (
-              icon && (
+              icon &&
+              hasIconSpace && (
                 <Icon
                   icon={icon}
                   size={iconFilled ? 16 : 18}
@@ -154,8 +163,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     borderRadius: radii.round,
   },
-  large: { minHeight: 50, paddingHorizontal: spacing.xxl, paddingVertical: spacing.xs },
-  medium: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  large: { minHeight: 50, paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
+  medium: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   text: { paddingHorizontal: spacing.sm },
+  fillsRow: { flex: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: 280,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radii.round,
   },
   label: { flexShrink: 1 },

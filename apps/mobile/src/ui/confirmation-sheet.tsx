@@ -17,8 +17,8 @@ interface SheetButtonsProps {
 export function SheetButtons(props: SheetButtonsProps): ReactNode {
   return (
     <View style={styles.buttons}>
-      <Button label="Cancel" variant="secondary" onPress={goBack} style={styles.button} />
-      <Button {...props} style={styles.button} />
+      <Button label="Cancel" variant="secondary" onPress={goBack} fillsRow />
+      <Button {...props} fillsRow />
     </View>
   );
 }
@@ -42,5 +42,4 @@ export function ConfirmationSheet({ title, message, action, children }: Confirma
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: 10, paddingTop: 4 },
-  button: { flex: 1, paddingHorizontal: 12 },
 });

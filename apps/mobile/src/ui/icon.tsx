@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { ColorName } from "./palettes";
 import { useTheme } from "./theme";
 
@@ -21,6 +22,15 @@ export function Icon({
 }: IconProps): ReactNode {
   const value = useTheme().colors[color];
   return (
-    <Glyph aria-hidden size={size} color={value} fill={filled ? value : "none"} strokeWidth={strokeWidth} />
+    <Glyph
+      aria-hidden
+      size={size}
+      color={value}
+      fill={filled ? value : "none"}
+      strokeWidth={strokeWidth}
+      style={styles.icon}
+    />
   );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

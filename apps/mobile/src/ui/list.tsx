@@ -1,9 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../platform/context";
 import { Icon } from "./icon";
+import { useHasLargeText } from "./layout";
 import { Pressable, type PressableProps } from "./pressable";
 import { Text } from "./text";
 import { useTheme } from "./theme";
@@ -80,6 +82,8 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { isTelevision } = usePlatform();
   const style = [styles.row, isFlush ? isTelevision && styles.outset : styles.padded];
+  // With large text, a value has no room beside the title.
+  const isValueBelow = useHasLargeText();
   const chevron = props.onPress && <Icon icon={ChevronRight} size={17} color="textTertiary" />;
   const content = (
     <>
@@ -93,8 +97,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isValueBelow ? (
+          <Text color="textSecondary" numberOfLines={2}>
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isValueBelow ? (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
@@ -115,6 +124,12 @@ export function ListRow({
       {content}
     </Pressable>
   );
+}
+
+/** One option of a list in which the chosen one has a check mark. */
+export function RadioRow({ isSelected, ...props }: ListRowProps & { isSelected: boolean }): ReactNode {
+  const checkMark = isSelected ? <Icon icon={Check} color="accent" /> : null;
+  return <ListRow {...props} role="radio" aria-checked={isSelected} trailing={checkMark} />;
 }
 
 const styles = StyleSheet.create({

@@ -30,6 +30,8 @@ const FOCUSED_SCALE = 1.08;
 const MAXIMUM_GROWTH = 14;
 /** tvOS's parallax would overwrite the animated transform. */
 const NO_PARALLAX = { enabled: false };
+/** Offers a long press in a screen reader's list of actions. */
+const LONG_PRESS_ACTIONS = [{ name: "longpress", label: "More actions" }];
 const RING_WIDTH = 3;
 const RING_OFFSET = RING_WIDTH + 2;
 
@@ -37,12 +39,13 @@ type ByFocus<Value> = Value | ((isFocused: boolean) => Value);
 
 export interface PressableProps extends Omit<
   NativePressableProps,
-  "children" | "style" | "role" | "hitSlop"
+  "children" | "style" | "role" | "hitSlop" | "onLongPress"
 > {
   ref?: Ref<View | null>;
   /** What a screen reader announces. */
   label: string;
   role: Role;
+  onLongPress?: () => void;
   /** The drawn size of a control below 44 points; `hitSlop` makes up the difference. */
   compactSize?: number;
   /**
@@ -145,6 +148,8 @@ function BasePressable({
 
   return (
     <AnimatedPressable
+      accessibilityActions={props.onLongPress ? LONG_PRESS_ACTIONS : undefined}
+      onAccessibilityAction={props.onLongPress}
       {...props}
       aria-label={label}
       hitSlop={(MINIMUM_TARGET_SIZE - compactSize) / 2}

@@ -13,7 +13,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
-import { useBottomInset, useLayout } from "./layout";
+import { INSET_BELOW_BANNER, useBottomInset, useLayout } from "./layout";
 import { goBack } from "./navigation";
 import { Text } from "./text";
 import { useTheme } from "./theme";
@@ -37,7 +37,9 @@ export function Screen({ isFullBleed, hasDarkTop, style, children }: ScreenProps
     <View
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: isFullBleed ? 0 : top }, style]}
     >
-      {isFocused && <StatusBar style={isDark || (hasDarkTop && top > 0) ? "light" : "dark"} />}
+      {isFocused && (
+        <StatusBar style={isDark || (hasDarkTop && top > INSET_BELOW_BANNER) ? "light" : "dark"} />
+      )}
       {children}
     </View>
   );
@@ -62,6 +64,15 @@ export function BackButton({
   );
 }
 
+/** A `BackButton` on a line of its own, inside the gutters. */
+export function BackRow({ onPress }: { onPress?: () => void }): ReactNode {
+  return (
+    <View style={styles.backRow}>
+      <BackButton onPress={onPress} />
+    </View>
+  );
+}
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -74,11 +85,7 @@ export function ScreenHeader({ title, subtitle, hasBackButton, trailing }: Scree
   const { formFactor, gutter } = useLayout();
   return (
     <View style={[{ paddingHorizontal: gutter }, formFactor === "tablet" && styles.tabletHeader]}>
-      {hasBackButton && (
-        <View style={styles.backRow}>
-          <BackButton />
-        </View>
-      )}
+      {hasBackButton && <BackRow />}
       <View style={styles.titleRow}>
         <Text role="heading" variant="display" numberOfLines={2} style={styles.fill}>
           {title}

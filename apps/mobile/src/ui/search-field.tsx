@@ -1,9 +1,10 @@
 import CircleX from "lucide-react-native/icons/circle-x";
 import Search from "lucide-react-native/icons/search";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../platform/context";
 import { Button, IconButton } from "./button";
+import { useDebouncedValue } from "./debounced-value";
 import { Icon } from "./icon";
 import { useLayout } from "./layout";
 import { FocusRing } from "./pressable";
@@ -12,16 +13,12 @@ import { useTheme } from "./theme";
 import { radii, spacing } from "./tokens";
 
 const DEBOUNCE_MS = 150;
-const MAXIMUM_QUERY_LENGTH = 200;
+export const MAXIMUM_QUERY_LENGTH = 200;
 
 /** The trimmed `text` once typing pauses. Clearing the field applies at once. */
 export function useSearchQuery(text: string): string {
   const trimmedText = text.trim();
-  const [debouncedText, setDebouncedText] = useState(trimmedText);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(trimmedText), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [trimmedText]);
+  const debouncedText = useDebouncedValue(trimmedText, DEBOUNCE_MS);
   return trimmedText && debouncedText;
 }
 

@@ -11,7 +11,7 @@ import { MINIMUM_TARGET_SIZE, spacing } from "./tokens";
 export function SectionHeader({ title, onPress }: { title: string; onPress?: () => void }): ReactNode {
   const style = [styles.header, { marginHorizontal: useLayout().gutter }];
   const heading = (
-    <Text role="heading" variant="section" style={styles.title}>
+    <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
       {title}
     </Text>
   );
@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     alignSelf: "flex-start",
     gap: spacing.xs,
     minHeight: MINIMUM_TARGET_SIZE,
+    paddingVertical: spacing.sm,
   },
   title: { flexShrink: 1 },
 });

@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../platform/context";
 import { Icon } from "./icon";
+import { useIsCramped } from "./layout";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 import { useTheme } from "./theme";
-import { radii, spacing } from "./tokens";
+import { COMPACT_FONT_SCALE, radii, spacing } from "./tokens";
 
 interface Segment<Value> {
   value: Value;
@@ -32,6 +33,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
+  const isCramped = useIsCramped();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.fill }]}>
       {options.map((option) => {
@@ -49,7 +51,11 @@ export function SegmentedControl<Value extends string | number>({
               haptics.signalSelection();
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && { backgroundColor: colors.text }]}
+            style={[
+              styles.segment,
+              !isCramped && styles.equalWidth,
+              isSelected && { backgroundColor: colors.text },
+            ]}
           >
             {option.icon && <Icon icon={option.icon} size={15} color={color} />}
             <Text
@@ -57,6 +63,7 @@ export function SegmentedControl<Value extends string | number>({
               weight={isSelected ? "semibold" : "medium"}
               color={color}
               align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.label}
             >
               {option.label}
@@ -74,7 +81,8 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: "row", padding: spacing.xs, borderRadius: radii.input },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -82,5 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.still,
   },
+  equalWidth: { flexBasis: 0 },
   label: { flexShrink: 1, fontSize: 14 },
 });

@@ -3,6 +3,7 @@ import { View, type DimensionValue, type StyleProp, type ViewStyle } from "react
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withRepeat,
@@ -23,11 +24,14 @@ export function SkeletonGroup({
   children: ReactNode;
 }): ReactNode {
   const opacity = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
   useEffect(() => {
     const fadeIn = withTiming(1, { duration: durationsMs.imageFade });
     const pulse = withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true);
-    opacity.set(withDelay(durationsMs.skeletonDelay, withSequence(fadeIn, pulse), ReduceMotion.Never));
-  }, [opacity]);
+    const appearance = isMotionReduced ? fadeIn : withSequence(fadeIn, pulse);
+    // `Never` keeps the delay and the fade under Reduce Motion, and is inherited by `appearance`.
+    opacity.set(withDelay(durationsMs.skeletonDelay, appearance, ReduceMotion.Never));
+  }, [opacity, isMotionReduced]);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "./button";
 import { Icon } from "./icon";
+import { useHasLargeText } from "./layout";
 import { Shelf } from "./shelf";
 import { Text } from "./text";
 import { useTheme } from "./theme";
@@ -21,6 +22,7 @@ interface StateViewProps {
 
 export function StateView({ illustration, title, message, action }: StateViewProps): ReactNode {
   const { colors } = useTheme();
+  const textStyle = !useHasLargeText() && styles.narrowText;
   const bracket = <View style={[styles.bracket, { backgroundColor: colors.shelfBottom }]} />;
   return (
     <View style={styles.state}>
@@ -32,10 +34,10 @@ export function StateView({ illustration, title, message, action }: StateViewPro
           {bracket}
         </View>
       </View>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" align="center" style={textStyle}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center" style={styles.message}>
+      <Text color="textSecondary" align="center" style={[styles.message, textStyle]}>
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
@@ -107,6 +109,7 @@ const styles = StyleSheet.create({
   shelf: { borderRadius: 2 },
   brackets: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: 26 },
   bracket: { width: 8, height: 16, borderBottomLeftRadius: 4, borderBottomRightRadius: 4 },
-  message: { maxWidth: 290, marginTop: spacing.sm },
+  narrowText: { maxWidth: 284 },
+  message: { marginTop: spacing.sm },
   action: { marginTop: spacing.xl },
 });

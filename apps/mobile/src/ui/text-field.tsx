@@ -47,6 +47,18 @@ export function Input({ style, ...props }: InputProps): ReactNode {
   );
 }
 
+/** A control under its visible label. The control gives the label to screen readers itself. */
+export function LabeledField({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.field}>
+      <Text variant="label" color="textSecondary" aria-hidden>
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
 interface TextFieldProps extends InputProps {
   label: string;
   error?: string;
@@ -71,10 +83,7 @@ export function TextField({
   const validBorderColor = isFocused ? colors.accent : colors.inputBorder;
   const borderColor = error || isInvalid ? colors.danger : validBorderColor;
   return (
-    <View style={styles.field}>
-      <Text variant="label" color="textSecondary" aria-hidden>
-        {label}
-      </Text>
+    <LabeledField label={label}>
       <View style={[styles.frame, { borderColor, backgroundColor: colors.surface }]}>
         <Input
           {...props}
@@ -92,7 +101,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? <FieldError message={error} /> : null}
-    </View>
+    </LabeledField>
   );
 }
 

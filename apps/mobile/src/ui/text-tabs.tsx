@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useLayout } from "./layout";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 import { useTheme } from "./theme";
 import { COMPACT_FONT_SCALE } from "./tokens";
 
-const TAB_PADDING = 11;
+const TAB_PADDING = 13;
 
 interface TextTabsProps<Value> {
   label: string;
@@ -26,12 +27,13 @@ export function TextTabs<Value extends string>({
   const { gutter, width } = useLayout();
   const scrollView = useRef<ScrollView>(null);
   const [tabCenters, setTabCenters] = useState<Partial<Record<Value, number>>>({});
+  const isMotionReduced = useReducedMotion();
   const selectedCenter = tabCenters[value];
 
   useEffect(() => {
-    if (selectedCenter !== undefined)
-      scrollView.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
-  }, [selectedCenter, width]);
+    if (selectedCenter === undefined) return;
+    scrollView.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2), animated: !isMotionReduced });
+  }, [selectedCenter, width, isMotionReduced]);
 
   return (
     <ScrollView

@@ -33,3 +33,9 @@ export function calculateBackdropTint(artworkColor: string | null | undefined): 
   const tint = calculateTint(artworkColor, themes.dark);
   return artworkColor ? colord(tint).darken(0.07).toHex() : tint;
 }
+
+/** The gradient of a card that holds a cover. It is dark in every theme. */
+export function calculateCardGradient(artworkColor: string | null | undefined): [string, string] {
+  if (!artworkColor) return [themes.dark.colors.surfaceRaised, themes.dark.colors.surface];
+  return [calculateTint(artworkColor, themes.dark), calculateBackdropTint(artworkColor)];
+}

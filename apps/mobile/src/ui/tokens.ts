@@ -8,6 +8,7 @@ export const durationsMs = {
   focus: 160,
   imageFade: 200,
   sheet: 320,
+  crossfade: 400,
 } as const;
 
 export const MINIMUM_TARGET_SIZE = 44;

@@ -7,7 +7,7 @@ import { useSavedConnection } from "../../api/use-saved-connection";
 import { Avatar } from "../../ui/avatar";
 import { useBackAction } from "../../ui/back-action";
 import { Button } from "../../ui/button";
-import { BackButton, ScreenScrollView } from "../../ui/screen";
+import { BackRow, ScreenScrollView } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { PinCheck } from "./pin-check";
@@ -35,9 +35,7 @@ export function UnlockView({ serverId, account, onUsePassword }: UnlockViewProps
   if (!hasPin) return null;
   return (
     <ScreenScrollView>
-      <View style={styles.backRow}>
-        <BackButton onPress={cancelSelection} />
-      </View>
+      <BackRow onPress={cancelSelection} />
       <View style={styles.column}>
         <Avatar name={account.username} size={isCompact ? 44 : 72} />
         <Text role="heading" variant="title" align="center">
@@ -56,7 +54,6 @@ export function UnlockView({ serverId, account, onUsePassword }: UnlockViewProps
 }
 
 const styles = StyleSheet.create({
-  backRow: { flexDirection: "row", marginLeft: -6, paddingTop: spacing.xs },
   column: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
   password: { marginTop: spacing.lg },
 });

@@ -1,10 +1,11 @@
-import { userSchema } from "@mantel/contract/accounts";
+import { serverInfoSchema, userSchema } from "@mantel/contract/accounts";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect } from "react";
 import { useQuery } from "../../api/query";
 import { savedStateAtom, updateAccountAtom } from "../../api/saved-servers";
+import { refreshServerAtom } from "../../api/session";
 
-/** Keeps the saved account's name and role current, as an administrator can change them after a sign-in. */
+/** Keeps the saved account's name and role, and its server's name and version, current. */
 export function useAccountRefresh(): void {
   const { data: user } = useQuery("/api/account", userSchema, { isPersisted: false });
   const { activeServerId } = useAtomValue(savedStateAtom);
@@ -12,4 +13,5 @@ export function useAccountRefresh(): void {
   useEffect(() => {
     if (user && activeServerId) updateAccount(activeServerId, user.id, user);
   }, [user, activeServerId, updateAccount]);
+  useQuery("/api/info", serverInfoSchema, { isPersisted: false, onResponse: useSetAtom(refreshServerAtom) });
 }

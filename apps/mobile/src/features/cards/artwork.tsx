@@ -5,14 +5,11 @@ import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { thumbHashToApproximateAspectRatio } from "thumbhash";
 import { useArtworkSource } from "../../api/artwork";
-import { Icon } from "../../ui/icon";
-import { Text } from "../../ui/text";
-import { ThemeProvider, useTheme } from "../../ui/theme";
-import { durationsMs, radii, spacing } from "../../ui/tokens";
-import { createSerifStyle } from "../../ui/typography";
-import { KIND_APPEARANCES } from "./kinds";
+import { useTheme } from "../../ui/theme";
+import { durationsMs, radii } from "../../ui/tokens";
+import { ASPECT_RATIOS } from "./kinds";
+import { MissingArtwork } from "./missing-artwork";
 
-const MINIMUM_TITLED_SIZE = 90;
 const MAXIMUM_JACKET_ASPECT_RATIO = 0.8;
 
 export type ArtworkItem = Pick<
@@ -41,7 +38,9 @@ export function Artwork({
   children,
 }: ArtworkProps): ReactNode {
   const theme = useTheme();
-  const source = useArtworkSource(item, image, width);
+  // A frame that crops an episode's still shows only part of its width.
+  const imageWidth = item.kind === "episode" ? Math.max(width, height * ASPECT_RATIOS.episode) : width;
+  const source = useArtworkSource(item, image, imageWidth);
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
   const thumbhash = image === "artwork" ? item.thumbhash : null;
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : null), [thumbhash]);
@@ -72,62 +71,6 @@ export function Artwork({
       />
       {children}
     </View>
-  );
-}
-
-/** Stands in for a missing poster with the item's dimmed backdrop, such as a frame of its video. */
-function MissingArtwork({ item, width, height }: Pick<ArtworkProps, "item" | "width" | "height">): ReactNode {
-  const size = Math.min(width, height);
-  const backdrop = useArtworkSource(item, "backdrop", width);
-  if (!backdrop) return <TitlePlate item={item} size={size} />;
-  return (
-    <ThemeProvider name="artwork">
-      <TitlePlate item={item} size={size}>
-        <Image
-          source={backdrop}
-          recyclingKey={item.id}
-          cachePolicy="memory-disk"
-          blurRadius={6}
-          transition={durationsMs.imageFade}
-          style={[StyleSheet.absoluteFill, styles.dimmed]}
-        />
-      </TitlePlate>
-    </ThemeProvider>
-  );
-}
-
-function TitlePlate({
-  item,
-  size,
-  children,
-}: {
-  item: ArtworkItem;
-  size: number;
-  children?: ReactNode;
-}): ReactNode {
-  const { colors } = useTheme();
-  const fontSize = Math.min(26, size * 0.16);
-  return (
-    <LinearGradient colors={[colors.surfaceRaised, colors.surface]} style={styles.missing}>
-      {children}
-      <Icon
-        icon={KIND_APPEARANCES[item.kind].icon}
-        size={Math.min(22, size / 2)}
-        color="textTertiary"
-        strokeWidth={1.6}
-      />
-      {size >= MINIMUM_TITLED_SIZE && (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={3}
-          align="center"
-          color="textSecondary"
-          style={[styles.missingTitle, createSerifStyle(fontSize, fontSize * 1.2)]}
-        >
-          {item.title}
-        </Text>
-      )}
-    </LinearGradient>
   );
 }
 
@@ -166,11 +109,7 @@ export function BookCover({ item, width }: { item: ArtworkItem; width: number })
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
-
   outline: { borderWidth: 1 },
-  missing: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.sm },
-  dimmed: { opacity: 0.3 },
-  missingTitle: { alignSelf: "stretch", paddingHorizontal: spacing.md },
   jacket: {
     borderTopLeftRadius: 2,
     borderBottomLeftRadius: 2,

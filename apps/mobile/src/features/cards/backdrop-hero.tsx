@@ -112,7 +112,7 @@ export function HeroFrame({ item, children }: { item: Item; children: ReactNode 
   const { colors, isDark } = useTheme();
   const tint = calculateBackdropTint(item.tint);
   const tintStyle = useAnimatedStyle(() => ({
-    backgroundColor: withTiming(tint, { duration: durationsMs.sheet }),
+    backgroundColor: withTiming(tint, { duration: durationsMs.crossfade }),
   }));
   if (!isDark) return <Animated.View style={[styles.rounded, tintStyle]}>{children}</Animated.View>;
   return (

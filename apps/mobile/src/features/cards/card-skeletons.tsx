@@ -33,10 +33,20 @@ export function GridSkeleton({ shape, rowCount = 4 }: { shape: CardShape; rowCou
   );
 }
 
-export function RowsSkeleton({ width, height }: { width: number; height: number }): ReactNode {
+interface RowsSkeletonProps {
+  /** The size of each row's artwork. */
+  width: number;
+  height: number;
+  rowCount?: number;
+  /** Leaves the gutters out, inside a sheet. */
+  isFlush?: boolean;
+}
+
+export function RowsSkeleton({ width, height, rowCount = 6, isFlush }: RowsSkeletonProps): ReactNode {
+  const { gutter } = useLayout();
   return (
-    <SkeletonGroup style={{ paddingHorizontal: useLayout().gutter }}>
-      {Array.from({ length: 6 }, (_, index) => (
+    <SkeletonGroup style={{ paddingHorizontal: isFlush ? 0 : gutter }}>
+      {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={width} height={height} />
           <View style={styles.rowTexts}>

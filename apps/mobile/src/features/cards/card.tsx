@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHasLargeText } from "../../ui/layout";
 import { FocusRing, Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
@@ -42,6 +43,7 @@ export function Card({
   onLongPress,
 }: CardProps): ReactNode {
   const onFocus = use(CardFocusContext);
+  const hasLargeText = useHasLargeText();
   const align = isCentered ? "center" : undefined;
   return (
     <Pressable
@@ -53,8 +55,6 @@ export function Card({
       onFocus={onFocus}
       onPress={onPress}
       onLongPress={onLongPress}
-      accessibilityActions={onLongPress ? [{ name: "longpress", label: "More actions" }] : undefined}
-      onAccessibilityAction={onLongPress}
       style={{ width }}
     >
       {(isFocused) => (
@@ -64,7 +64,7 @@ export function Card({
             {isFocused && <FocusRing radius={radius} />}
           </View>
           <View style={[styles.caption, { marginTop: captionOffset, paddingRight: captionInset }]}>
-            <Text variant="label" numberOfLines={titleLineCount} align={align}>
+            <Text variant="label" numberOfLines={hasLargeText ? 2 : titleLineCount} align={align}>
               {title}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1} align={align}>

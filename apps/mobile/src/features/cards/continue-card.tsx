@@ -2,22 +2,22 @@ import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useItem } from "../../api/items";
 import { Icon } from "../../ui/icon";
 import { themes } from "../../ui/palettes";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
-import { calculateBackdropTint, calculateTint } from "../../ui/tint";
+import { calculateCardGradient } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
 import { Artwork, BookCover, hasJacket } from "./artwork";
 import { ProgressOverlay } from "./artwork-overlays";
 import { Card } from "./card";
+import { calculateChapterProgress } from "./chapter-progress";
 import { useItemNavigation } from "./item-navigation";
 import { formatEpisodeCode, formatRemaining, getProgressFraction, joinFacts } from "./item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES } from "./kinds";
 import { useStartItem } from "./start-item";
-import { useItem } from "../../api/items";
-import { calculateChapterProgress } from "./chapter-progress";
 
 const COVER_INSET = 9;
 
@@ -65,21 +65,23 @@ function CoverOnTint({ item, height }: { item: Item; height: number }): ReactNod
     <ThemeProvider name="artwork">
       <LinearGradient
         aria-hidden
-        colors={[calculateTint(item.tint, themes.dark), calculateBackdropTint(item.tint)]}
+        colors={calculateCardGradient(item.tint)}
         style={[styles.panel, { height }]}
       >
-        <View style={styles.cover}>
-          {hasJacket(item) ? (
-            <BookCover item={item} width={coverWidth} />
-          ) : (
-            <Artwork
-              item={item}
-              width={coverWidth}
-              height={item.kind === "audiobook" ? coverWidth : coverHeight}
-              radius={3}
-            />
-          )}
-        </View>
+        {item.artworkUrl && (
+          <View style={styles.cover}>
+            {hasJacket(item) ? (
+              <BookCover item={item} width={coverWidth} />
+            ) : (
+              <Artwork
+                item={item}
+                width={coverWidth}
+                height={item.kind === "audiobook" ? coverWidth : coverHeight}
+                radius={3}
+              />
+            )}
+          </View>
+        )}
         <View style={styles.details}>
           <View style={styles.icons}>
             {kinds.map((kind) => (

@@ -16,6 +16,18 @@ export function useHeaderCoverWidth(): number {
   return formFactor === "tablet" && isWide ? 248 : 184;
 }
 
+/** The artwork's tint behind the top of a page, fading into the background. */
+export function PageTint({ artworkColor }: Pick<CoverHeaderProps, "artworkColor">): ReactNode {
+  const theme = useTheme();
+  return (
+    <LinearGradient
+      colors={[calculateTint(artworkColor, theme), theme.colors.background]}
+      locations={[0.1, 1]}
+      style={styles.tint}
+    />
+  );
+}
+
 interface CoverHeaderProps {
   /** The artwork's dominant colour. */
   artworkColor: string | null | undefined;
@@ -25,16 +37,11 @@ interface CoverHeaderProps {
 
 /** A cover beside its text on the cover's tint: the top of a page on a tablet or a television. */
 export function CoverHeader({ artworkColor, cover, children }: CoverHeaderProps): ReactNode {
-  const theme = useTheme();
   const { gutter, isWide } = useLayout();
   const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + spacing.sm;
   return (
     <View style={[styles.header, { paddingTop, paddingHorizontal: gutter, gap: isWide ? 36 : spacing.xxl }]}>
-      <LinearGradient
-        colors={[calculateTint(artworkColor, theme), theme.colors.background]}
-        locations={[0.1, 1]}
-        style={styles.tint}
-      />
+      <PageTint artworkColor={artworkColor} />
       <View style={styles.cover}>{cover}</View>
       <View style={styles.text}>{children}</View>
     </View>

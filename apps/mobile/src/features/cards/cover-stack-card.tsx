@@ -4,9 +4,8 @@ import Layers from "lucide-react-native/icons/layers";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
-import { themes } from "../../ui/palettes";
 import { ThemeProvider } from "../../ui/theme";
-import { calculateBackdropTint, calculateTint } from "../../ui/tint";
+import { calculateCardGradient } from "../../ui/tint";
 import { radii } from "../../ui/tokens";
 import { Artwork } from "./artwork";
 import { Card } from "./card";
@@ -35,47 +34,47 @@ export function CoverStack({ items, width, radius = radii.input }: CoverStackPro
   const shelfHeight = Math.round(width * 0.085);
   const slots = items.length === 2 ? PAIR_SLOTS : COVER_SLOTS;
   return (
-    <LinearGradient
-      aria-hidden
-      colors={[calculateTint(tint, themes.dark), calculateBackdropTint(tint)]}
-      style={[
-        styles.stack,
-        { width, height: Math.round(width / ASPECT_RATIOS.collection), borderRadius: radius },
-      ]}
-    >
-      <View style={[styles.shelf, { height: shelfHeight }]} />
-      {items.length === 0 && (
-        <ThemeProvider name="dark">
+    <ThemeProvider name="dark">
+      <LinearGradient
+        aria-hidden
+        colors={calculateCardGradient(tint)}
+        style={[
+          styles.stack,
+          { width, height: Math.round(width / ASPECT_RATIOS.collection), borderRadius: radius },
+        ]}
+      >
+        <View style={[styles.shelf, { height: shelfHeight }]} />
+        {items.length === 0 && (
           <Icon icon={Layers} size={width * 0.2} color="textTertiary" strokeWidth={1.4} />
-        </ThemeProvider>
-      )}
-      {slots.map((slot, index) => {
-        const item = items[index];
-        if (!item) return null;
-        const coverWidth = Math.round(width * slot.width);
-        const aspectRatio = KIND_APPEARANCES[item.kind].libraryKind === "music" ? 1 : ASPECT_RATIOS.poster;
-        return (
-          <View
-            key={item.id}
-            style={[
-              styles.cover,
-              {
-                left: width * slot.center - coverWidth / 2,
-                bottom: shelfHeight,
-                zIndex: slots.length - index,
-              },
-            ]}
-          >
-            <Artwork
-              item={item}
-              width={coverWidth}
-              height={Math.round(coverWidth / aspectRatio)}
-              radius={4}
-            />
-          </View>
-        );
-      })}
-    </LinearGradient>
+        )}
+        {slots.map((slot, index) => {
+          const item = items[index];
+          if (!item) return null;
+          const coverWidth = Math.round(width * slot.width);
+          const aspectRatio = KIND_APPEARANCES[item.kind].libraryKind === "music" ? 1 : ASPECT_RATIOS.poster;
+          return (
+            <View
+              key={item.id}
+              style={[
+                styles.cover,
+                {
+                  left: width * slot.center - coverWidth / 2,
+                  bottom: shelfHeight,
+                  zIndex: slots.length - index,
+                },
+              ]}
+            >
+              <Artwork
+                item={item}
+                width={coverWidth}
+                height={Math.round(coverWidth / aspectRatio)}
+                radius={4}
+              />
+            </View>
+          );
+        })}
+      </LinearGradient>
+    </ThemeProvider>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../ui/badge";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
-import { estimateTitleWidth } from "./item-text";
+import { FactLine } from "./fact-line";
+import { estimateTitleWidth } from "./title-size";
 
 const LONG_TITLE_LENGTH = 16;
 
@@ -27,7 +27,7 @@ export function HeroText({
   titleLineCount,
   byline,
   facts,
-  badges = [],
+  badges,
   children,
 }: HeroTextProps): ReactNode {
   const longTitleVariant = useLayout().isWide ? "displayLarge" : "display";
@@ -46,28 +46,10 @@ export function HeroText({
         {title}
       </Text>
       {byline}
-      <View style={styles.facts}>
-        <Text variant="footnote" color="textSecondary" style={styles.factText}>
-          {facts}
-        </Text>
-        {badges.map((badge) => (
-          <Badge key={badge} label={badge} />
-        ))}
-      </View>
+      <FactLine facts={facts} badges={badges} />
       {children ? <View style={styles.overview}>{children}</View> : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  facts: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: 6,
-    minHeight: 20,
-    marginTop: 2,
-  },
-  factText: { marginRight: 2 },
-  overview: { marginTop: spacing.sm },
-});
+const styles = StyleSheet.create({ overview: { marginTop: spacing.sm } });

@@ -3,9 +3,8 @@ import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { usePlatform } from "../../platform/context";
-import { themes } from "../../ui/palettes";
 import { SHELF_HEIGHT } from "../../ui/shelf";
-import { calculateBackdropTint, calculateTint } from "../../ui/tint";
+import { calculateCardGradient } from "../../ui/tint";
 import { radii } from "../../ui/tokens";
 import { useItemWithCurrentProgress } from "../progress/use-current-progress";
 import { Artwork, BookCover, hasJacket } from "./artwork";
@@ -37,7 +36,7 @@ export function ItemArtwork({
   if (hasJacket(item)) {
     return (
       <LinearGradient
-        colors={[calculateTint(item.tint, themes.dark), calculateBackdropTint(item.tint)]}
+        colors={calculateCardGradient(item.tint)}
         style={[styles.sleeve, { width, height: width }]}
       >
         <BookCover item={item} width={Math.round(width * 0.56)} />

@@ -9,7 +9,7 @@ import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { Artwork } from "./artwork";
 import { useItemNavigation } from "./item-navigation";
-import { formatByline, getKindLabel, joinFacts } from "./item-text";
+import { formatByline, formatRemaining, getKindLabel, joinFacts } from "./item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES } from "./kinds";
 
 const THUMBNAIL_WIDTH = 52;
@@ -51,8 +51,8 @@ interface ItemRowProps {
 /** An item of any kind in a mixed list. `highlight` colours its first occurrence in the title. */
 export function ItemRow({ item, highlight = "", hasChevron = true }: ItemRowProps): ReactNode {
   const { openItem, openItemActions } = useItemNavigation();
-  const { gutter } = useLayout();
-  const subtitle = joinFacts(getKindLabel(item.kind), formatByline(item));
+  const { gutter, hasLargeText } = useLayout();
+  const subtitle = joinFacts(getKindLabel(item.kind), formatRemaining(item) ?? formatByline(item));
   return (
     <Pressable
       role="button"
@@ -67,7 +67,7 @@ export function ItemRow({ item, highlight = "", hasChevron = true }: ItemRowProp
         <Text variant="bodyMedium" numberOfLines={2}>
           <HighlightedTitle title={item.title} highlight={highlight} />
         </Text>
-        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+        <Text variant="footnote" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
           {subtitle}
         </Text>
       </View>

@@ -1,11 +1,5 @@
 import { createItem, createProgress } from "../../../test/fixtures";
-import {
-  chooseTitleVariant,
-  formatDuration,
-  formatEpisodeCode,
-  formatRemaining,
-  isCompleted,
-} from "./item-text";
+import { formatDuration, formatEpisodeCode, formatRemaining, isCompleted } from "./item-text";
 
 const createStartedItem = (overrides, progress) =>
   createItem({ ...overrides, progress: createProgress({ itemId: "item", ...progress }) });
@@ -36,9 +30,4 @@ test("names both episodes of a double episode", () => {
 
 test("a series without episodes isn't completed", () => {
   expect(isCompleted(createItem({ kind: "series", unwatchedCount: 0, childCount: 0 }))).toBe(false);
-});
-
-test("a title in a wide script gets a smaller heading than a Latin one of its length", () => {
-  expect(chooseTitleVariant("The Last Lampkeeper")).toBe("displayLarge");
-  expect(chooseTitleVariant("劇場版 千と千尋の神隠し 特別編集版")).toBe("title");
 });

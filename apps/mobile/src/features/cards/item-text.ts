@@ -128,21 +128,6 @@ export function formatFacts(item: Item): string {
   }
 }
 
-/** Scripts that the title font lacks are drawn in a system font, whose letters are over twice as wide. */
-const FALLBACK_LETTER_PATTERN = /[\u0370-\u1DFF\u2E80-\uD7FF]/g;
-
-/** Roughly the width of `title`, in Latin letters. */
-export function estimateTitleWidth(title: string): number {
-  return title.length + 1.5 * (title.match(FALLBACK_LETTER_PATTERN)?.length ?? 0);
-}
-
-/** The heading size at which `title` takes about two lines on a phone. */
-export function chooseTitleVariant(title: string): "displayLarge" | "display" | "title" {
-  const width = estimateTitleWidth(title);
-  if (width <= 22) return "displayLarge";
-  return width <= 36 ? "display" : "title";
-}
-
 /** "#12" for a comic's issue, "Vol. 2" for a volume. */
 export function formatSeriesPosition({ issueNumber, volumeNumber }: Item): string | null {
   if (issueNumber !== null) return `#${issueNumber}`;

@@ -1,16 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { getErrorMessage } from "../../api/errors";
-import type { PagedQuery, Query } from "../../api/query";
-import { Button } from "../../ui/button";
+import { StyleSheet, View } from "react-native";
+import type { PagedQuery } from "../../api/paged-query";
+import type { Query } from "../../api/query";
 import { ColumnCell } from "../../ui/columns";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { usePullToRefresh } from "../../ui/pull-to-refresh";
 import { createUniformRowMapping, useScrollAnchor } from "../../ui/scroll-anchor";
-import { Text } from "../../ui/text";
-import { useTheme } from "../../ui/theme";
+import { Spinner } from "../../ui/spinner";
 import { FOCUS_CLEARANCE, spacing } from "../../ui/tokens";
+import { InlineError } from "../shell/inline-error";
 import { QueryError } from "../shell/query-error";
 
 export type ListQuery<Entry> = Query<Entry[]> & Partial<PagedQuery<Entry>>;
@@ -82,6 +81,7 @@ export function PagedList<Entry>({
       {...props}
       onScroll={(event) => {
         recordAnchor(event);
+        query.setVisibleIndex?.((list.current?.getFirstVisibleIndex() ?? 0) * entriesPerRow);
         props.onScroll?.(event);
       }}
     />
@@ -89,22 +89,13 @@ export function PagedList<Entry>({
 }
 
 function NextPageStatus<Entry>({ query }: { query: ListQuery<Entry> }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <View style={styles.nextPage}>
-      {query.error && !query.isLoadingMore ? (
-        <>
-          <Text color="textSecondary">{getErrorMessage(query.error)}</Text>
-          <Button label="Retry" variant="secondary" size="medium" onPress={query.loadMore} />
-        </>
-      ) : (
-        <ActivityIndicator aria-label="Loading more" color={colors.textSecondary} />
-      )}
-    </View>
-  );
+  if (query.error && !query.isLoadingMore) {
+    return <InlineError error={query.error} onRetry={() => query.loadMore?.()} />;
+  }
+  return <Spinner label="Loading more" style={styles.nextPage} />;
 }
 
 const styles = StyleSheet.create({
   fullState: { paddingTop: spacing.huge },
-  nextPage: { alignItems: "center", gap: spacing.md, padding: spacing.xl },
+  nextPage: { padding: spacing.xl },
 });

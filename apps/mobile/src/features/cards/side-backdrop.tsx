@@ -6,8 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { useArtworkSource } from "../../api/artwork";
 import { useLayout } from "../../ui/layout";
 import { applyAlpha, calculateBackdropTint } from "../../ui/tint";
+import { durationsMs } from "../../ui/tokens";
 
-const CROSSFADE_MS = 400;
 /** The width of the text that stands beside a backdrop's subject. */
 export const HERO_TEXT_WIDTH = 420;
 const SCRIM_RAMP_WIDTH = 220;
@@ -40,7 +40,7 @@ export function SideBackdrop({ item, image }: SideBackdropProps): ReactNode {
           contentFit="cover"
           contentPosition={image === "cover" ? COVER_POSITION : "center"}
           cachePolicy="memory-disk"
-          transition={CROSSFADE_MS}
+          transition={durationsMs.crossfade}
           style={StyleSheet.absoluteFill}
         />
         <LinearGradient

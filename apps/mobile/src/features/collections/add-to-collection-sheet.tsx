@@ -4,8 +4,7 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { getErrorMessage } from "../../api/errors";
+import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../../platform/context";
 import { Icon } from "../../ui/icon";
 import { ListRow } from "../../ui/list";
@@ -13,8 +12,10 @@ import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { useTheme } from "../../ui/theme";
 import { radii } from "../../ui/tokens";
+import { RowsSkeleton } from "../cards/card-skeletons";
 import { CoverStack } from "../cards/cover-stack-card";
 import { ASPECT_RATIOS } from "../cards/kinds";
+import { InlineError } from "../shell/inline-error";
 import { formatItemCount } from "./collection-card";
 import { useCollections, useEditCollection } from "./use-collections";
 
@@ -74,16 +75,15 @@ export function AddToCollectionSheet({ item }: { item: Item }): ReactNode {
         {collections?.map((collection) => (
           <MembershipRow key={collection.id} collection={collection} item={item} />
         ))}
-        {isLoading && <ActivityIndicator aria-label="Loading" color={colors.textSecondary} />}
-        {!collections && error && (
-          <ListRow
+        {isLoading && (
+          <RowsSkeleton
+            width={THUMBNAIL_WIDTH}
+            height={THUMBNAIL_WIDTH / ASPECT_RATIOS.collection}
+            rowCount={3}
             isFlush
-            title="Your collections didn’t load"
-            subtitle={getErrorMessage(error)}
-            value="Retry"
-            onPress={() => void refresh()}
           />
         )}
+        {!collections && error && <InlineError error={error} onRetry={refresh} />}
       </View>
     </Sheet>
   );

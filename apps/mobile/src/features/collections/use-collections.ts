@@ -2,19 +2,13 @@ import { collectionListSchema, type Collection } from "@mantel/contract/collecti
 import { itemPageSchema, type Item } from "@mantel/contract/items";
 import { useMemo, useState } from "react";
 import { useSWRConfig } from "swr";
-import {
-  usePagedQuery,
-  useQuery,
-  type PagedQuery,
-  type Query,
-  type SingleQueryOptions,
-} from "../../api/query";
+import { getItemId } from "../../api/items";
+import { usePagedQuery, type PagedQuery } from "../../api/paged-query";
+import { useQuery, type Query, type SingleQueryOptions } from "../../api/query";
 import { useConnection } from "../../api/session";
 import { usePendingWrites } from "../../api/use-pending-writes";
 import { applyEdit, type CollectionEdit } from "./collection-edits";
 import { COLLECTIONS_PATH, enqueueEdit, readEdit } from "./collection-writes";
-
-const getItemId = (item: Item): string => item.id;
 
 export function usePendingEdits(): CollectionEdit[] {
   const { writes } = usePendingWrites();

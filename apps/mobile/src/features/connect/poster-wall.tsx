@@ -4,17 +4,19 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../ui/layout";
 import { useTheme } from "../../ui/theme";
+import { applyAlpha } from "../../ui/tint";
 import posterWall from "./poster-wall.webp";
 
 /** Takes the height that the form leaves, so the keyboard shrinks it rather than covering the form. */
 export function PosterWall(): ReactNode {
   const { background } = useTheme().colors;
   const { gutter } = useLayout();
+  const fade = (alpha: number): string => applyAlpha(background, alpha);
   return (
     <View aria-hidden style={[styles.wall, { marginHorizontal: -gutter }]}>
       <Image source={posterWall} contentFit="cover" contentPosition="top" style={styles.image} />
       <LinearGradient
-        colors={[`${background}B8`, `${background}2E`, `${background}52`, `${background}D9`, background]}
+        colors={[fade(0.72), fade(0.18), fade(0.32), fade(0.85), background]}
         locations={[0, 0.26, 0.55, 0.84, 1]}
         style={StyleSheet.absoluteFill}
       />

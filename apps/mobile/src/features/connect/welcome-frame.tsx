@@ -9,7 +9,7 @@ import posterWall from "./poster-wall.webp";
 
 const FORM_WIDTH = 520;
 
-/** In a large landscape window, puts the poster wall beside the form of Server Connect or Sign In. */
+/** In a large landscape window, puts the poster wall beside the form of Server Connect. */
 export function WelcomeFrame({ children }: { children: ReactNode }): ReactNode {
   const { isWideLandscape } = useLayout();
   const { background } = useTheme().colors;

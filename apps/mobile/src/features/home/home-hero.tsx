@@ -11,9 +11,10 @@ import { radii, spacing } from "../../ui/tokens";
 import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
 import { ItemArtwork } from "../cards/item-card";
 import { useItemNavigation } from "../cards/item-navigation";
-import { chooseTitleVariant, formatFacts } from "../cards/item-text";
+import { formatFacts } from "../cards/item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../cards/kinds";
 import { getStartButton, useStartItem } from "../cards/start-item";
+import { chooseTitleVariant } from "../cards/title-size";
 import { AddToCollectionButton } from "../collections/add-to-collection-button";
 import { ItemSpotlight } from "./item-spotlight";
 
@@ -42,7 +43,7 @@ export function HomeHero({ items }: { items: Item[] }): ReactNode {
           bounces={false}
           data={items}
           renderItem={({ item }) =>
-            formFactor === "phone" ? <HeroPage item={item} /> : <TabletHeroPage item={item} />
+            formFactor === "phone" ? <PhoneHeroPage item={item} /> : <TabletHeroPage item={item} />
           }
           getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
           initialNumToRender={1}
@@ -65,11 +66,23 @@ export function HomeHero({ items }: { items: Item[] }): ReactNode {
   );
 }
 
-function HeroPage({ item }: { item: Item }): ReactNode {
-  const { top } = useSafeAreaInsets();
+function StartButton({ item, size }: { item: Item; size: "medium" | "large" }): ReactNode {
   const startItem = useStartItem();
-  const { openItem } = useItemNavigation();
   const startButton = getStartButton(item);
+  return (
+    <Button
+      {...startButton}
+      accessibilityLabel={`${startButton.label} ${item.title}`}
+      size={size}
+      onPress={() => startItem(item)}
+      style={styles.start}
+    />
+  );
+}
+
+function PhoneHeroPage({ item }: { item: Item }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const { openItem } = useItemNavigation();
   return (
     <BackdropHero
       item={item}
@@ -93,13 +106,7 @@ function HeroPage({ item }: { item: Item }): ReactNode {
         {formatFacts(item)}
       </Text>
       <View style={styles.actions}>
-        <Button
-          {...startButton}
-          accessibilityLabel={`${startButton.label} ${item.title}`}
-          size="medium"
-          onPress={() => startItem(item)}
-          style={styles.start}
-        />
+        <StartButton item={item} size="medium" />
         <AddToCollectionButton item={item} label={`Add ${item.title} to a collection`} />
         <IconButton label={`Details of ${item.title}`} icon={Info} onPress={() => openItem(item)} />
       </View>
@@ -110,9 +117,7 @@ function HeroPage({ item }: { item: Item }): ReactNode {
 function TabletHeroPage({ item }: { item: Item }): ReactNode {
   const { top } = useSafeAreaInsets();
   const { isWideLandscape } = useLayout();
-  const startItem = useStartItem();
   const { openItem } = useItemNavigation();
-  const startButton = getStartButton(item);
   const kindLabel = LIBRARY_KIND_LABELS[KIND_APPEARANCES[item.kind].libraryKind];
   return (
     <BackdropHero
@@ -122,12 +127,7 @@ function TabletHeroPage({ item }: { item: Item }): ReactNode {
     >
       <ItemSpotlight item={item} overline={`New in ${kindLabel}`} titleLineCount={2} />
       <View style={[styles.actions, styles.tabletActions]}>
-        <Button
-          {...startButton}
-          accessibilityLabel={`${startButton.label} ${item.title}`}
-          onPress={() => startItem(item)}
-          style={styles.start}
-        />
+        <StartButton item={item} size="large" />
         <Button
           label="Details"
           accessibilityLabel={`Details of ${item.title}`}
@@ -143,7 +143,14 @@ function TabletHeroPage({ item }: { item: Item }): ReactNode {
 
 const styles = StyleSheet.create({
   cover: { alignItems: "center", paddingVertical: spacing.md },
-  actions: { flexDirection: "row", gap: 10, marginTop: spacing.md, marginBottom: 2 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 10,
+    marginTop: spacing.md,
+    marginBottom: 2,
+  },
   tabletActions: { marginTop: spacing.lg },
   start: { paddingHorizontal: spacing.xxl },
   dots: { position: "absolute", bottom: 33, flexDirection: "row", gap: 5, pointerEvents: "none" },

@@ -1,11 +1,11 @@
 import type { Home } from "@mantel/contract/home";
-import { PRIMARY_ITEM_KINDS, type Item } from "@mantel/contract/items";
+import { PRIMARY_ITEM_KINDS } from "@mantel/contract/items";
 import { router, useScrollToTop } from "expo-router";
 import { useAtomValue } from "jotai";
 import Film from "lucide-react-native/icons/film";
 import Music from "lucide-react-native/icons/music";
 import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHome } from "../../api/home";
 import { activeAccountAtom } from "../../api/saved-servers";
@@ -16,30 +16,23 @@ import { Pressable } from "../../ui/pressable";
 import { usePullToRefresh } from "../../ui/pull-to-refresh";
 import { Screen } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
-import { TextTabs } from "../../ui/text-tabs";
-import { ThemeProvider } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT, TopBar, useScrollThreshold } from "../../ui/top-bar";
 import { CardRow } from "../cards/card-row";
-import { ContinueCard } from "../cards/continue-card";
 import { ItemCard } from "../cards/item-card";
 import { KIND_APPEARANCES } from "../cards/kinds";
 import { CollectionsRow } from "../collections/collections-row";
 import { useStoreCollections } from "../collections/use-collections";
-import { getKindTabs, openLibraryKind, useOpenRecentlyAdded } from "../library/library-navigation";
+import { useOpenRecentlyAdded } from "../library/library-navigation";
 import { useContinueItems } from "../progress/use-current-progress";
 import { NoLibraries } from "../shell/no-libraries";
 import { QueryError } from "../shell/query-error";
 import { selectFeaturedItems } from "./featured-items";
-import { HomeHero } from "./home-hero";
+import { HomeHeader } from "./home-header";
 import { HomeSkeleton } from "./home-skeleton";
 import { TelevisionHome } from "./television-home";
 
 type LibrarySection = Home["recentlyAdded"][number];
-
-const renderContinueCard = (item: Item, width: number): ReactElement => (
-  <ContinueCard item={item} width={width} />
-);
 
 export function HomeScreen(): ReactNode {
   const storeCollections = useStoreCollections();
@@ -59,8 +52,8 @@ export function HomeScreen(): ReactNode {
   const hasHero = featuredItems.length > 0;
 
   function renderPlaceholder(): ReactElement {
-    if (!home)
-      return error ? <QueryError error={error} subject="your library" onRetry={refresh} /> : <HomeSkeleton />;
+    if (!home && error) return <QueryError error={error} subject="your library" onRetry={refresh} />;
+    if (!home) return <HomeSkeleton />;
     if (home.recentlyAdded.length === 0) return <NoLibraries />;
     return (
       <EmptyState
@@ -96,36 +89,7 @@ export function HomeScreen(): ReactNode {
         contentContainerStyle={[styles.content, { paddingTop: hasHero ? 0 : barBottom, paddingBottom }]}
         ListHeaderComponent={
           home && sections.length > 0 ? (
-            <>
-              <HomeHero items={featuredItems} />
-              {isPhone && (
-                <View style={hasHero && [styles.floatingTabs, { top: barBottom - spacing.sm }]}>
-                  <ThemeProvider name={hasHero ? "artwork" : "inherit"}>
-                    <TextTabs
-                      label="Media kinds"
-                      tabs={[
-                        { value: "all", label: "All" },
-                        ...getKindTabs(home.recentlyAdded.map(({ library }) => library)),
-                      ]}
-                      value="all"
-                      onChange={(kind) => kind !== "all" && openLibraryKind(kind)}
-                    />
-                  </ThemeProvider>
-                </View>
-              )}
-              <CardRow
-                title="Continue"
-                entries={continueItems}
-                shape="wide"
-                renderCard={renderContinueCard}
-              />
-              <CardRow
-                title="Next up"
-                entries={home.nextEpisodes}
-                shape="wide"
-                renderCard={renderContinueCard}
-              />
-            </>
+            <HomeHeader home={home} featuredItems={featuredItems} continueItems={continueItems} />
           ) : null
         }
         ListEmptyComponent={renderPlaceholder()}
@@ -163,7 +127,4 @@ function AccountButton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  floatingTabs: { position: "absolute", left: 0, right: 0 },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -11,7 +11,8 @@ export function HomeSkeleton(): ReactNode {
   const { width, gutter, cardWidths } = useLayout();
   return (
     <SkeletonGroup style={[styles.skeleton, { paddingLeft: gutter }]}>
-      <View style={styles.hero}>
+      <View style={[styles.hero, { paddingRight: gutter }]}>
+        <Skeleton height={0} radius={radii.card} style={styles.backdrop} />
         <Skeleton width="68%" height={34} />
         <Skeleton width="40%" />
         <Skeleton width={108} height={44} radius={radii.round} />
@@ -36,10 +37,10 @@ const styles = StyleSheet.create({
   skeleton: { overflow: "hidden" },
   hero: {
     height: HERO_HEIGHT - TOP_BAR_HEIGHT,
-    justifyContent: "flex-end",
     gap: spacing.md,
     paddingBottom: 14,
   },
+  backdrop: { flexGrow: 1, marginVertical: spacing.sm },
   section: { gap: 14, paddingVertical: 14 },
   cards: { flexDirection: "row", gap: spacing.md },
 });

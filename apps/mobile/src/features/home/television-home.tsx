@@ -3,6 +3,7 @@ import type { Home } from "@mantel/contract/home";
 import { PRIMARY_ITEM_KINDS, type Item } from "@mantel/contract/items";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useLayout, type CardShape } from "../../ui/layout";
 import { Screen } from "../../ui/screen";
 import { CardFocusContext } from "../cards/card";
@@ -61,15 +62,19 @@ export function TelevisionHome({ home, continueItems }: TelevisionHomeProps): Re
 
   const scrollView = useRef<ScrollView>(null);
   const [rowOffsets] = useState(() => new Map<string, number>());
+  const isMotionReduced = useReducedMotion();
   useEffect(() => {
-    if (focus) scrollView.current?.scrollTo({ y: rowOffsets.get(focus.rowKey) ?? 0 });
-  }, [focus, rowOffsets]);
+    if (!focus) return;
+    scrollView.current?.scrollTo({ y: rowOffsets.get(focus.rowKey) ?? 0, animated: !isMotionReduced });
+  }, [focus, rowOffsets, isMotionReduced]);
 
   const renderRow = useCallback(
     ({ key, title, shape, entries }: Row) => (
       <View key={key} onLayout={({ nativeEvent }) => rowOffsets.set(key, nativeEvent.layout.y)}>
         <CardRow
-          {...{ title, shape, entries }}
+          title={title}
+          shape={shape}
+          entries={entries}
           renderCard={(entry, width) => (
             <CardFocusContext value={() => setFocus({ rowKey: key, entryId: entry.id })}>
               {renderCard(entry, shape, width)}

@@ -1,8 +1,9 @@
 import type { Collection } from "@mantel/contract/collections";
 import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useDebouncedValue } from "../../ui/debounced-value";
 import { useLayout } from "../../ui/layout";
 import { ThemeProvider, useTheme } from "../../ui/theme";
 import { applyAlpha, calculateBackdropTint } from "../../ui/tint";
@@ -24,11 +25,7 @@ export function Spotlight({ entry }: { entry: Item | Collection }): ReactNode {
   const { gutter } = useLayout();
   const { background } = useTheme().colors;
   const item = "coverItems" in entry ? entry.coverItems[0] : entry;
-  const [settledItem, setSettledItem] = useState(item);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledItem(item), SETTLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [item]);
+  const settledItem = useDebouncedValue(item, SETTLE_DELAY_MS);
 
   return (
     <ThemeProvider name="artwork">

@@ -7,13 +7,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
+import { useHasLargeText } from "../../ui/layout";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { formatRemaining, getProgressFraction, isCompleted } from "../cards/item-text";
 import { calculateChapterProgress } from "../cards/chapter-progress";
+import { formatRemaining, getProgressFraction, isCompleted } from "../cards/item-text";
 import { isMappingApproximate } from "../editions/approximate-notice";
 import { StartActions } from "./detail-actions";
 
@@ -25,6 +26,7 @@ const OTHER_EDITIONS = {
 /** Where the reader is in a book, an audiobook or a comic, and the ways to go on. */
 export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isShared = item.linkMode === "shared";
   const { boundaries, currentChapter } = calculateChapterProgress(item);
   const otherEdition = OTHER_EDITIONS[item.kind === "ebook" ? "ebook" : "audiobook"];
@@ -45,8 +47,13 @@ export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
     >
       {fraction !== null && (
         <>
-          <View style={styles.line}>
-            <Text variant="bodyMedium" weight="semibold" numberOfLines={1} style={styles.fill}>
+          <View style={!hasLargeText && styles.line}>
+            <Text
+              variant="bodyMedium"
+              weight="semibold"
+              numberOfLines={1}
+              style={!hasLargeText && styles.fill}
+            >
               {currentChapter?.title ?? (isCompleted(item) ? "Finished" : "In progress")}
             </Text>
             <Text variant="footnote" color="textSecondary">

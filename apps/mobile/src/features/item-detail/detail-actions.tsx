@@ -20,7 +20,7 @@ export function StartActions({ item, versionId }: { item: Item; versionId?: stri
   const startItem = useStartItem();
   return (
     <ActionRow>
-      <Button {...getStartButton(item)} onPress={() => startItem(item, { versionId })} style={styles.fill} />
+      <Button {...getStartButton(item)} onPress={() => startItem(item, { versionId })} fillsRow />
       {getProgressFraction(item) !== null && (
         <IconButton
           label="Start over"
@@ -37,13 +37,13 @@ export function MusicActions({ item }: { item: Item }): ReactNode {
   const startItem = useStartItem();
   return (
     <ActionRow>
-      <Button {...getStartButton(item)} onPress={() => startItem(item)} style={styles.fill} />
+      <Button {...getStartButton(item)} onPress={() => startItem(item)} fillsRow />
       <Button
         label="Shuffle"
         icon={Shuffle}
         variant="secondary"
         onPress={() => startItem(item, { shuffle: true })}
-        style={styles.fill}
+        fillsRow
       />
       <AddToQueueButton item={item} />
     </ActionRow>

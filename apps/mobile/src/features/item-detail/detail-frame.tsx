@@ -2,15 +2,14 @@ import type { Item } from "@mantel/contract/items";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
-import { getErrorMessage } from "../../api/errors";
-import { Button, IconButton } from "../../ui/button";
+import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { usePullToRefresh } from "../../ui/pull-to-refresh";
 import { BackButton, Screen } from "../../ui/screen";
-import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
 import { useItemNavigation } from "../cards/item-navigation";
+import { InlineError } from "../shell/inline-error";
 import type { DetailProps } from "./detail-loader";
 import { getHeroImage } from "./hero-image";
 
@@ -59,12 +58,7 @@ export function ScrollingDetail({ item, query, children }: DetailProps & { child
           contentContainerStyle={{ paddingBottom }}
         >
           {children}
-          {!query.data && query.error && (
-            <View role="alert" style={styles.error}>
-              <Text color="textSecondary">{getErrorMessage(query.error)}</Text>
-              <Button label="Retry" variant="secondary" size="medium" onPress={() => void query.refresh()} />
-            </View>
-          )}
+          {!query.data && query.error && <InlineError error={query.error} onRetry={query.refresh} />}
         </ScrollView>
       )}
     </DetailFrame>
@@ -83,5 +77,4 @@ export function ActionRow({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   body: { gap: spacing.lg, paddingTop: spacing.xs },
   actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
-  error: { alignItems: "center", gap: spacing.md, padding: spacing.xxxl },
 });

@@ -1,25 +1,27 @@
 import type { Item } from "@mantel/contract/items";
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Badge } from "../../ui/badge";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
 import { BookCover, hasJacket } from "../cards/artwork";
 import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
+import { PageTint } from "../cards/cover-header";
+import { FactLine } from "../cards/fact-line";
 import { ItemArtwork } from "../cards/item-card";
-import { chooseTitleVariant, formatFacts } from "../cards/item-text";
+import { formatFacts } from "../cards/item-text";
 import { KIND_APPEARANCES } from "../cards/kinds";
+import { chooseTitleVariant } from "../cards/title-size";
 import { getHeroImage, type DetailHeroProps } from "./hero-image";
 import { LargeDetailHero } from "./large-detail-hero";
 
 const NARROW_COVER_WIDTH = 164;
 const WIDE_COVER_WIDTH = 210;
+/** Keeps a cover clear of the top bar's buttons on a narrow phone. */
+const TOP_BUTTON_CLEARANCE = 72;
 
 /** The item's landscape image behind its title; without one, its cover on its tint. */
 export function DetailHero(props: DetailHeroProps): ReactNode {
@@ -31,7 +33,7 @@ function PhoneDetailHero({
   height = 440,
   parentLink,
   hasAlbumCover,
-  badges = [],
+  badges,
   children,
 }: DetailHeroProps): ReactNode {
   const { top } = useSafeAreaInsets();
@@ -54,19 +56,7 @@ function PhoneDetailHero({
             </Text>
           </Pressable>
         )}
-        <View style={[styles.facts, !image && styles.centeredFacts]}>
-          <Text
-            variant="footnote"
-            color="textSecondary"
-            align={image ? undefined : "center"}
-            style={styles.factText}
-          >
-            {formatFacts(item)}
-          </Text>
-          {badges.map((badge) => (
-            <Badge key={badge} label={badge} />
-          ))}
-        </View>
+        <FactLine facts={formatFacts(item)} badges={badges} isCentered={!image} />
       </View>
       <View style={styles.actions}>{children}</View>
     </>
@@ -82,34 +72,42 @@ function PhoneDetailHero({
 }
 
 function CoverHero({ item, children }: { item: Item; children: ReactNode }): ReactNode {
-  const theme = useTheme();
-  const { gutter } = useLayout();
+  const { gutter, width } = useLayout();
   const { top } = useSafeAreaInsets();
   const isBook = hasJacket(item);
   const isNarrow = KIND_APPEARANCES[item.kind].shape === "poster" || item.kind === "artist";
-  const { shadow, background, track } = theme.colors;
+  const { colors, isDark } = useTheme();
   return (
     <View style={[styles.coverHero, { paddingTop: top + 38, paddingHorizontal: gutter }]}>
-      <LinearGradient
-        colors={[calculateTint(item.tint, theme), background]}
-        locations={[0.1, 1]}
-        style={styles.tint}
-      />
+      <PageTint artworkColor={item.tint} />
       <View style={styles.cover}>
         <View
           style={{
             borderRadius: item.kind === "artist" ? radii.round : radii.album,
-            boxShadow: `0 12px 28px ${shadow}`,
+            boxShadow: `0 12px 28px ${colors.shadow}`,
           }}
         >
           {isBook ? (
             <BookCover item={item} width={NARROW_COVER_WIDTH} />
           ) : (
-            <ItemArtwork item={item} width={isNarrow ? NARROW_COVER_WIDTH : WIDE_COVER_WIDTH} />
+            <ItemArtwork
+              item={item}
+              width={
+                isNarrow ? NARROW_COVER_WIDTH : Math.min(WIDE_COVER_WIDTH, width - 2 * TOP_BUTTON_CLEARANCE)
+              }
+            />
           )}
         </View>
         {isBook && (
-          <View style={[styles.ledge, { backgroundColor: track, boxShadow: `0 8px 12px ${shadow}` }]} />
+          <View
+            style={[
+              styles.ledge,
+              {
+                backgroundColor: isDark ? colors.track : colors.surface,
+                boxShadow: `0 8px 12px ${colors.shadow}`,
+              },
+            ]}
+          />
         )}
       </View>
       {children}
@@ -120,19 +118,8 @@ function CoverHero({ item, children }: { item: Item; children: ReactNode }): Rea
 const styles = StyleSheet.create({
   centered: { alignItems: "center" },
   leadingLink: { alignSelf: "flex-start" },
-  facts: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: 6,
-    minHeight: 20,
-    marginTop: 2,
-  },
-  centeredFacts: { justifyContent: "center" },
-  factText: { marginRight: 2 },
   actions: { gap: spacing.md, marginTop: 14 },
   coverHero: { paddingBottom: spacing.md },
-  tint: { position: "absolute", top: 0, left: 0, right: 0, height: 620, pointerEvents: "none" },
   cover: { alignItems: "center", marginBottom: spacing.lg },
   ledge: { width: 264, height: 5, borderRadius: 2 },
 });

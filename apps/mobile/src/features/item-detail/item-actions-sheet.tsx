@@ -9,7 +9,6 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { getErrorMessage } from "../../api/errors";
 import { useItem } from "../../api/items";
 import { ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
@@ -28,6 +27,7 @@ import { KIND_APPEARANCES } from "../cards/kinds";
 import { getStartButton, useStartItem } from "../cards/start-item";
 import { useItemWithCurrentProgress } from "../progress/use-current-progress";
 import { useProgressActions } from "../progress/use-progress-actions";
+import { PendingSheet } from "../shell/pending-sheet";
 import { useDoneAction } from "./done-action";
 
 interface ItemAction {
@@ -82,10 +82,10 @@ interface ItemActionsSheetProps {
 export function ItemActionsSheet({ itemId, isOverDetail }: ItemActionsSheetProps): ReactNode {
   const pressedItem = usePressedItem(itemId);
   // A gallery's photos aren't cards, so their items are fetched.
-  const { data, error } = useItem(pressedItem ? null : itemId);
-  const item = pressedItem ?? data;
+  const query = useItem(pressedItem ? null : itemId);
+  const item = pressedItem ?? query.data;
   if (item) return <LoadedSheet item={item} isOverDetail={isOverDetail} />;
-  return <Sheet title={error ? getErrorMessage(error) : "Loading…"} />;
+  return <PendingSheet title="Actions" query={query} />;
 }
 
 function LoadedSheet({ item: listedItem, isOverDetail }: { item: Item; isOverDetail: boolean }): ReactNode {

@@ -1,3 +1,4 @@
+import type { Item } from "@mantel/contract/items";
 import { useLocalSearchParams } from "expo-router";
 import Tv from "lucide-react-native/icons/tv";
 import { useEffect, useState, type ReactNode } from "react";
@@ -22,8 +23,24 @@ import { useDoneAction } from "./done-action";
 import { EpisodeRow } from "./episode-row";
 import { PhoneOverview } from "./overview";
 
+function SeasonSummary({ season }: { season: Item }): ReactNode {
+  const { gutter } = useLayout();
+  const getDoneAction = useDoneAction();
+  const { label, onPress } = getDoneAction(season);
+  const { unwatchedCount, childCount } = season;
+  const isPartlyWatched = unwatchedCount !== null && unwatchedCount > 0 && unwatchedCount < childCount;
+  return (
+    <View style={[styles.seasonSummary, { paddingHorizontal: gutter }]}>
+      <Text variant="footnote" color="textSecondary">
+        {joinFacts(formatLength(season), isPartlyWatched && `${unwatchedCount} left`)}
+      </Text>
+      <Button label={label} variant="text" onPress={onPress} style={styles.seasonAction} />
+    </View>
+  );
+}
+
 export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
-  const { gutter, cardWidths, isWideLandscape } = useLayout();
+  const { cardWidths, isWideLandscape } = useLayout();
   const startItem = useStartItem();
   const getDoneAction = useDoneAction();
   const { seasonId: requestedSeasonId } = useLocalSearchParams<{ seasonId?: string }>();
@@ -51,7 +68,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             {...startButton}
             label={`${startButton.label} ${formatEpisodeCode(startTarget)}`.trim()}
             onPress={() => startItem(startTarget)}
-            style={[styles.fill, { paddingHorizontal: spacing.sm }]}
+            fillsRow
           />
           <IconButton {...getDoneAction(series)} size={50} />
           <AddToCollectionButton item={series} size={50} />
@@ -72,19 +89,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             />
           ))}
         </ChipRow>
-        {season && (
-          <View style={[styles.seasonSummary, { paddingLeft: gutter, paddingRight: gutter - spacing.sm }]}>
-            <Text variant="footnote" color="textSecondary" style={styles.fill}>
-              {joinFacts(
-                formatLength(season),
-                season.unwatchedCount !== season.childCount &&
-                  season.unwatchedCount &&
-                  `${season.unwatchedCount} to watch`,
-              )}
-            </Text>
-            <Button {...getDoneAction(season)} icon={undefined} variant="text" />
-          </View>
-        )}
+        {season && <SeasonSummary season={season} />}
       </View>
     </>
   );
@@ -125,7 +130,13 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   seasons: { paddingTop: spacing.sm },
-  seasonSummary: { flexDirection: "row", alignItems: "center", marginTop: -spacing.xs },
+  seasonSummary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginTop: -spacing.xs,
+  },
+  seasonAction: { flexShrink: 1, marginHorizontal: -spacing.sm },
 });

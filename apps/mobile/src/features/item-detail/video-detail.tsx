@@ -1,11 +1,9 @@
 import { router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Columns } from "../../ui/columns";
-import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
-import { ListGroup, ListRow } from "../../ui/list";
+import { ListGroup, ListRow, RadioRow } from "../../ui/list";
 import { SectionHeader } from "../../ui/section-header";
 import { spacing } from "../../ui/tokens";
 import { RemainingBar, SecondaryActions, StartActions } from "./detail-actions";
@@ -50,19 +48,22 @@ export function VideoDetail({ item, query }: DetailProps): ReactNode {
             <SectionHeader title={versions.length > 1 ? "Versions" : "Version"} />
             <DetailBody>
               <ListGroup isTranslucent>
-                {versions.map((version) => (
-                  <ListRow
-                    key={version.id}
-                    title={formatVersionTitle(version)}
-                    subtitle={formatVersionDetails(version)}
-                    {...(versions.length > 1 && {
-                      role: "radio",
-                      "aria-checked": version === displayedVersion,
-                      trailing: version === displayedVersion ? <Icon icon={Check} color="accent" /> : null,
-                      onPress: () => setSelectedVersionId(version.id),
-                    })}
-                  />
-                ))}
+                {versions.map((version) => {
+                  const texts = {
+                    title: formatVersionTitle(version),
+                    subtitle: formatVersionDetails(version),
+                  };
+                  return versions.length === 1 ? (
+                    <ListRow key={version.id} {...texts} />
+                  ) : (
+                    <RadioRow
+                      key={version.id}
+                      {...texts}
+                      isSelected={version === displayedVersion}
+                      onPress={() => setSelectedVersionId(version.id)}
+                    />
+                  );
+                })}
               </ListGroup>
             </DetailBody>
           </View>

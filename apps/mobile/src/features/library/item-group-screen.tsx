@@ -1,4 +1,4 @@
-import { PRIMARY_ITEM_KINDS, type ItemGroupQuery } from "@mantel/contract/items";
+import { PRIMARY_ITEM_KINDS, type Item, type ItemGroupQuery } from "@mantel/contract/items";
 import type { LibraryKind } from "@mantel/contract/libraries";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -19,6 +19,12 @@ import {
 import { KIND_APPEARANCES } from "../cards/kinds";
 import { useLibraryView } from "./library-navigation";
 import { getLibraryFilter } from "./library-view";
+
+/** Leaves out a position that the title already ends with. */
+function formatPositionAndYear(item: Item): string {
+  const position = formatSeriesPosition(item);
+  return joinFacts(position !== null && !item.title.endsWith(position) && position, item.year);
+}
 
 interface ItemGroupScreenProps {
   kind: LibraryKind;
@@ -51,7 +57,7 @@ export function ItemGroupScreen({ kind, by, name }: ItemGroupScreenProps): React
             <ItemCard
               item={item}
               width={width}
-              subtitle={formatRemaining(item) ?? joinFacts(formatSeriesPosition(item), item.year)}
+              subtitle={formatRemaining(item) ?? formatPositionAndYear(item)}
             />
           )}
           emptyState={

@@ -5,7 +5,7 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useGenres, useItemPages } from "../../api/items";
+import { useGenres, useItemCount } from "../../api/items";
 import { useLibraries } from "../../api/libraries";
 import { Button } from "../../ui/button";
 import { Chip } from "../../ui/chip";
@@ -34,7 +34,7 @@ export function LibraryFiltersSheet({ kind }: { kind: LibraryKind }): ReactNode 
   const [view, updateView] = useLibraryView(kind);
   const libraries = useLibraries().data ?? [];
   const libraryGenres = useGenres(getLibraryFilter(kind, view, libraries)).data ?? [];
-  const { totalCount } = useItemPages(buildItemQuery(kind, view, libraries));
+  const totalCount = useItemCount(buildItemQuery(kind, view, libraries));
   // A selected genre that the library no longer has stays listed, so that it can be deselected.
   const genres = [...new Set([...libraryGenres, ...view.genres])];
   const noun = KIND_NOUNS[getListedKind(kind, view)];

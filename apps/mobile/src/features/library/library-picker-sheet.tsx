@@ -1,10 +1,8 @@
 import type { LibraryKind } from "@mantel/contract/libraries";
-import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLibraries } from "../../api/libraries";
-import { Icon } from "../../ui/icon";
-import { ListRow } from "../../ui/list";
+import { RadioRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { useLibraryView } from "./library-navigation";
@@ -18,13 +16,11 @@ export function LibraryPickerSheet({ kind }: { kind: LibraryKind }): ReactNode {
     <Sheet title="Choose a library">
       <View role="radiogroup">
         {[{ id: null, name: "All libraries" }, ...libraries].map(({ id, name }) => (
-          <ListRow
+          <RadioRow
             key={id ?? "all"}
             isFlush
-            role="radio"
-            aria-checked={id === selectedId}
+            isSelected={id === selectedId}
             title={name}
-            trailing={id === selectedId ? <Icon icon={Check} color="accent" /> : null}
             onPress={() => {
               updateView({ libraryId: id, genres: [] });
               goBack();

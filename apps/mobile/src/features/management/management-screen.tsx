@@ -3,7 +3,7 @@ import { Redirect } from "expo-router";
 import { useAtomValue } from "jotai";
 import Laptop from "lucide-react-native/icons/laptop";
 import { useEffect, useState, type ComponentType, type ReactNode } from "react";
-import { ActivityIndicator, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ApiError } from "../../api/errors";
 import { activeAccountAtom, activeServerAtom } from "../../api/saved-servers";
@@ -12,6 +12,7 @@ import { usePlatform } from "../../platform/context";
 import type { WebViewProps } from "../../platform/types";
 import { useLayout } from "../../ui/layout";
 import { BackButton, Screen } from "../../ui/screen";
+import { Spinner } from "../../ui/spinner";
 import { EmptyState } from "../../ui/state-view";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
@@ -45,8 +46,7 @@ function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
   }, [client, baseUrl, page]);
 
   if (error) return <QueryError error={error} subject="its management pages" onRetry={onRetry} />;
-  if (!url)
-    return <ActivityIndicator aria-label="Loading" color={colors.textSecondary} style={styles.fill} />;
+  if (!url) return <Spinner label="Loading" style={styles.fill} />;
   return (
     <WebView
       source={{ url }}

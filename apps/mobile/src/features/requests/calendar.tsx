@@ -24,6 +24,7 @@ function Day({ date, value, onChange }: CalendarProps & { date: string }): React
   const { colors } = useTheme();
   const isSelected = date === value;
   const isToday = date === getToday();
+  const unselectedColor = isToday ? "accent" : "text";
   return (
     <Pressable
       role="radio"
@@ -37,7 +38,7 @@ function Day({ date, value, onChange }: CalendarProps & { date: string }): React
       <Text
         tabular
         weight={isSelected || isToday ? "semibold" : "regular"}
-        color={isSelected ? "textInverse" : isToday ? "accent" : "text"}
+        color={isSelected ? "textInverse" : unselectedColor}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {Number(date.slice(-2))}
@@ -63,7 +64,14 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
       <View style={styles.row}>
         {renderStep("Previous year", ChevronsLeft, -12)}
         {renderStep("Previous month", ChevronLeft, -1)}
-        <Text role="heading" aria-live="polite" weight="semibold" align="center" style={styles.fill}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          weight="semibold"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.fill}
+        >
           {formatMonth(month)}
         </Text>
         {renderStep("Next month", ChevronRight, 1)}
@@ -71,7 +79,14 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {WEEKDAY_LABELS.map((label) => (
-          <Text key={label} variant="micro" color="textTertiary" align="center" style={styles.fill}>
+          <Text
+            key={label}
+            variant="micro"
+            color="textTertiary"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.fill}
+          >
             {label}
           </Text>
         ))}

@@ -1,12 +1,13 @@
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useBackAction } from "../../ui/back-action";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { Pressable } from "../../ui/pressable";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
+import { LabeledField } from "../../ui/text-field";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { Calendar } from "./calendar";
@@ -21,10 +22,7 @@ export function DateField({ label, value, onPress }: DateProps & { onPress: () =
   const { colors } = useTheme();
   const valueText = value ? formatDate(value) : "Not set";
   return (
-    <View style={styles.field}>
-      <Text variant="label" color="textSecondary" aria-hidden>
-        {label}
-      </Text>
+    <LabeledField label={label}>
       <Pressable
         role="button"
         label={`${label}, ${valueText}`}
@@ -38,7 +36,7 @@ export function DateField({ label, value, onPress }: DateProps & { onPress: () =
         </Text>
         <Icon icon={CalendarIcon} color="textSecondary" />
       </Pressable>
-    </View>
+    </LabeledField>
   );
 }
 
@@ -63,7 +61,6 @@ export function DatePicker({ label, value, onChange, onCancel }: DatePickerProps
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
   frame: {
     flexDirection: "row",
     alignItems: "center",

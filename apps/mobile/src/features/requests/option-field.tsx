@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "../../ui/chip";
-import { useLayout } from "../../ui/layout";
+import { useIsCramped } from "../../ui/layout";
 import { SegmentedControl } from "../../ui/segmented-control";
-import { Text } from "../../ui/text";
+import { LabeledField } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
 
 const MAXIMUM_SEGMENT_COUNT = 4;
-const MINIMUM_SEGMENTED_WIDTH = 360;
 
 interface OptionFieldProps<Value> {
   label: string;
@@ -19,12 +18,9 @@ interface OptionFieldProps<Value> {
 /** One of a few options: segments where they fit on a line, otherwise chips that wrap. */
 export function OptionField<Value extends string>(props: OptionFieldProps<Value>): ReactNode {
   const { label, options, value, onChange } = props;
-  const fitsOneLine = useLayout().width >= MINIMUM_SEGMENTED_WIDTH && options.length <= MAXIMUM_SEGMENT_COUNT;
+  const fitsOneLine = !useIsCramped() && options.length <= MAXIMUM_SEGMENT_COUNT;
   return (
-    <View style={styles.field}>
-      <Text variant="label" color="textSecondary" aria-hidden>
-        {label}
-      </Text>
+    <LabeledField label={label}>
       {fitsOneLine ? (
         <SegmentedControl {...props} />
       ) : (
@@ -40,11 +36,10 @@ export function OptionField<Value extends string>(props: OptionFieldProps<Value>
           ))}
         </View>
       )}
-    </View>
+    </LabeledField>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 });

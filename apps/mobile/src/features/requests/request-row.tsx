@@ -30,7 +30,7 @@ interface RequestRowProps {
 
 export function RequestRow({ request, isFirst, isLast }: RequestRowProps): ReactNode {
   const { colors } = useTheme();
-  const { gutter } = useLayout();
+  const { gutter, hasLargeText } = useLayout();
   const isAdmin = useAtomValue(activeAccountAtom)?.isAdmin;
   const { id, title, kind, username, note, status, item, acquisition } = request;
   const subtitle = joinFacts(getRequestKindLabel(kind), isAdmin && username, note && `“${note}”`);
@@ -70,7 +70,7 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
           <Text variant="bodyMedium" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+          <Text variant="footnote" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
             {subtitle}
           </Text>
           <StatusLine request={request} />

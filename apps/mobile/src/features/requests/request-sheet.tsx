@@ -2,7 +2,6 @@ import type { MediaRequest, RequestUpdate } from "@mantel/contract/requests";
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { getErrorMessage } from "../../api/errors";
 import { activeAccountAtom } from "../../api/saved-servers";
 import { useAction } from "../../api/use-action";
 import { Button } from "../../ui/button";
@@ -12,6 +11,7 @@ import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
+import { PendingSheet } from "../shell/pending-sheet";
 import { DateField, DatePicker } from "./date-field";
 import { DownloadStatus } from "./download-status";
 import { LinkedItems } from "./linked-items";
@@ -85,7 +85,7 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
           {errorMessage && <FieldError message={errorMessage} />}
           <View style={styles.buttons}>
             <Button label="Delete" variant="danger" onPress={onWithdraw} />
-            <Button label="Save" isLoading={save.isRunning} onPress={save.run} style={styles.fill} />
+            <Button label="Save" isLoading={save.isRunning} onPress={save.run} fillsRow />
           </View>
         </>
       }
@@ -126,27 +126,26 @@ function WithdrawalSheet({ request }: { request: MediaRequest }): ReactNode {
 }
 
 export function RequestSheet({ requestId }: { requestId: string }): ReactNode {
-  const { data, error } = useLiveRequests();
+  const query = useLiveRequests();
   const isAdmin = useAtomValue(activeAccountAtom)?.isAdmin;
   // A copy, as the request leaves the list while the sheet is still closing.
   const [requestToWithdraw, setRequestToWithdraw] = useState<MediaRequest | null>(null);
-  const request = data?.find(({ id }) => id === requestId);
+  const request = query.data?.find(({ id }) => id === requestId);
 
   if (requestToWithdraw) return <WithdrawalSheet request={requestToWithdraw} />;
   if (request) {
     const RoleSheet = isAdmin ? AdministratorSheet : MemberSheet;
     return <RoleSheet request={request} onWithdraw={() => setRequestToWithdraw(request)} />;
   }
-  const loadingText = error ? getErrorMessage(error) : "Loading…";
+  if (!query.data) return <PendingSheet title="Request" query={query} />;
   return (
     <Sheet title="Request">
-      <Text color="textSecondary">{data ? "This request has been withdrawn." : loadingText}</Text>
+      <Text color="textSecondary">This request has been withdrawn.</Text>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   note: { marginTop: spacing.sm },
   buttons: { flexDirection: "row", gap: 10, paddingTop: spacing.xs },
 });

@@ -1,16 +1,17 @@
 import type { ItemKind } from "@mantel/contract/items";
 import { suggestionSchema, type Suggestion } from "@mantel/contract/plugins";
-import Check from "lucide-react-native/icons/check";
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { z } from "zod";
 import { buildPath } from "../../api/client";
 import { useQuery } from "../../api/query";
-import { Icon } from "../../ui/icon";
-import { ListGroup, ListRow } from "../../ui/list";
+import { useDebouncedValue } from "../../ui/debounced-value";
+import { ListGroup, RadioRow } from "../../ui/list";
+import { MAXIMUM_QUERY_LENGTH } from "../../ui/search-field";
 import { joinFacts } from "../cards/item-text";
 
 /** Each search reaches another application, so it waits for a pause in typing. */
 const SEARCH_DELAY_MS = 400;
+const MINIMUM_QUERY_LENGTH = 2;
 const VISIBLE_SUGGESTION_COUNT = 4;
 const suggestionListSchema = z.array(suggestionSchema);
 
@@ -20,12 +21,8 @@ export function formatRequestTitle({ title, year }: Suggestion, kind: ItemKind):
 }
 
 function useSuggestions(kind: ItemKind, typedTitle: string): Suggestion[] {
-  const [q, setQuery] = useState("");
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(typedTitle.trim().slice(0, 200)), SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [typedTitle]);
-  const path = q.length >= 2 ? buildPath("/api/request-suggestions", { kind, q }) : null;
+  const q = useDebouncedValue(typedTitle.trim().slice(0, MAXIMUM_QUERY_LENGTH), SEARCH_DELAY_MS);
+  const path = q.length >= MINIMUM_QUERY_LENGTH ? buildPath("/api/request-suggestions", { kind, q }) : null;
   return useQuery(path, suggestionListSchema, { isPersisted: false }).data ?? [];
 }
 
@@ -44,13 +41,11 @@ export function Suggestions({ kind, typedTitle, selected, onSelect }: Suggestion
   return (
     <ListGroup title={selected ? "Downloads once approved" : "Is it one of these?"} isTranslucent>
       {suggestions.map((suggestion) => (
-        <ListRow
+        <RadioRow
           key={`${suggestion.pluginId} ${suggestion.candidateId}`}
-          role="radio"
-          aria-checked={suggestion === selected}
+          isSelected={suggestion === selected}
           title={suggestion.title}
           subtitle={joinFacts(suggestion.year && String(suggestion.year), suggestion.creator) || undefined}
-          trailing={selected && <Icon icon={Check} color="accent" />}
           onPress={() => onSelect(selected ? null : suggestion)}
         />
       ))}

@@ -1,10 +1,10 @@
 import type { Item } from "@mantel/contract/items";
 import { normalizeSearchText } from "@mantel/contract/text";
 import { useSearch } from "../../api/search";
+import { MAXIMUM_QUERY_LENGTH } from "../../ui/search-field";
 import { REQUEST_KINDS } from "./request-text";
 
 const MAXIMUM_ITEM_COUNT = 2;
-const MAXIMUM_QUERY_LENGTH = 200;
 
 function createComparisonKey(title: string): string {
   return normalizeSearchText(title).replace(/^(the|an|a) /, "");

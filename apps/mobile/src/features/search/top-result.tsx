@@ -4,28 +4,31 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
-import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
-import { calculateBackdropTint, calculateTint } from "../../ui/tint";
+import { calculateCardGradient } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
+import { Artwork } from "../cards/artwork";
 import { ItemArtwork } from "../cards/item-card";
 import { useItemNavigation } from "../cards/item-navigation";
 import { formatByline, getKindLabel, joinFacts } from "../cards/item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES } from "../cards/kinds";
 import { getStartButton, useStartItem } from "../cards/start-item";
 
+const PORTRAIT_WIDTH = 80;
+const SQUARE_WIDTH = 104;
+
 export function TopResult({ item }: { item: Item }): ReactNode {
   const { gutter, isWide } = useLayout();
   const { openItem, openItemActions } = useItemNavigation();
   const startItem = useStartItem();
   const subtitle = joinFacts(getKindLabel(item.kind), formatByline(item));
-  const isPortrait = ASPECT_RATIOS[KIND_APPEARANCES[item.kind].shape] < 1;
+  const aspectRatio = ASPECT_RATIOS[KIND_APPEARANCES[item.kind].shape];
   return (
     <ThemeProvider name="artwork">
       <LinearGradient
-        colors={[calculateTint(item.tint, themes.dark), calculateBackdropTint(item.tint)]}
+        colors={calculateCardGradient(item.tint)}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
         style={[styles.card, { marginHorizontal: gutter }]}
@@ -40,7 +43,11 @@ export function TopResult({ item }: { item: Item }): ReactNode {
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.inert}>
-          <ItemArtwork item={item} width={isPortrait ? 80 : 108} />
+          {aspectRatio > 1 ? (
+            <Artwork item={item} width={SQUARE_WIDTH} height={SQUARE_WIDTH} />
+          ) : (
+            <ItemArtwork item={item} width={aspectRatio < 1 ? PORTRAIT_WIDTH : SQUARE_WIDTH} />
+          )}
         </View>
         <View style={styles.details}>
           <View aria-hidden style={styles.inert}>
@@ -50,7 +57,7 @@ export function TopResult({ item }: { item: Item }): ReactNode {
             <Text variant="sheetTitle" numberOfLines={2} style={styles.title}>
               {item.title}
             </Text>
-            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </Text>
           </View>

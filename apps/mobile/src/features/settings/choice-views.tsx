@@ -1,9 +1,7 @@
 import { Redirect, router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon } from "../../ui/icon";
-import { ListRow } from "../../ui/list";
+import { ListRow, RadioRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { useChoices, type ChoiceName } from "./choices";
@@ -21,14 +19,12 @@ export function ChoiceSheet({ name }: { name: string }): ReactNode {
     <Sheet title={choice.title}>
       <View role="radiogroup" aria-label={choice.title}>
         {choice.options.map(({ label, description, isSelected, select }) => (
-          <ListRow
+          <RadioRow
             key={label}
             isFlush
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             title={label}
             subtitle={description}
-            trailing={isSelected ? <Icon icon={Check} color="accent" /> : null}
             onPress={() => {
               select();
               goBack();

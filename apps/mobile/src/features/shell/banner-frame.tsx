@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOffline } from "../../api/reachability";
 import { usePendingWrites } from "../../api/use-pending-writes";
+import { INSET_BELOW_BANNER } from "../../ui/layout";
 import { useTheme } from "../../ui/theme";
 import { OfflineBanner } from "../offline/offline-banner";
 
@@ -12,7 +13,10 @@ export function BannerFrame({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const { refusals } = usePendingWrites();
   const hasBanner = useIsOffline() || refusals.length > 0;
-  const contentInsets = useMemo(() => (hasBanner ? { ...insets, top: 0 } : insets), [hasBanner, insets]);
+  const contentInsets = useMemo(
+    () => (hasBanner ? { ...insets, top: INSET_BELOW_BANNER } : insets),
+    [hasBanner, insets],
+  );
   return (
     <View
       style={[styles.frame, { paddingTop: hasBanner ? insets.top : 0, backgroundColor: colors.background }]}

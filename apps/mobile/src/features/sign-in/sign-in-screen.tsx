@@ -9,7 +9,7 @@ import { cancelSelectionAtom, hasPreviousAccountAtom, selectAccountAtom } from "
 import { useBackAction } from "../../ui/back-action";
 import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
-import { BackButton, FormScrollView, Screen } from "../../ui/screen";
+import { BackRow, FormScrollView, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
@@ -46,9 +46,7 @@ export function SignInScreen(): ReactNode {
         />
       ) : (
         <FormScrollView>
-          <View style={styles.backRow}>
-            <BackButton onPress={leaveForm} />
-          </View>
+          <BackRow onPress={leaveForm} />
           <View style={[styles.column, formFactor !== "phone" && styles.centered]}>
             <Text role="heading" variant="display">
               Sign in
@@ -76,8 +74,13 @@ export function SignInScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   gradient: { position: "absolute", top: 0, left: 0, right: 0, height: 360 },
-  backRow: { flexDirection: "row", marginLeft: -6, paddingTop: spacing.xs, paddingBottom: spacing.xxxl },
-  column: { alignSelf: "center", width: "100%", maxWidth: 440, paddingHorizontal: spacing.xs },
+  column: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 440,
+    paddingTop: spacing.xxxl,
+    paddingHorizontal: spacing.xs,
+  },
   centered: { flexGrow: 1, justifyContent: "center", paddingBottom: 80 },
   serverRow: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: 6, marginBottom: spacing.xxxl },
   serverName: { flex: 1 },

@@ -1,0 +1,56 @@
+import type { Home } from "@mantel/contract/home";
+import type { Item } from "@mantel/contract/items";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayout } from "../../ui/layout";
+import { TextTabs } from "../../ui/text-tabs";
+import { ThemeProvider } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
+import { CardRow } from "../cards/card-row";
+import { ContinueCard } from "../cards/continue-card";
+import { getKindTabs, openLibraryKind } from "../library/library-navigation";
+import { HomeHero } from "./home-hero";
+
+const renderContinueCard = (item: Item, width: number): ReactElement => (
+  <ContinueCard item={item} width={width} />
+);
+
+interface HomeHeaderProps {
+  home: Home;
+  featuredItems: Item[];
+  continueItems: Item[];
+}
+
+/** What Home shows above the libraries' rows. */
+export function HomeHeader({ home, featuredItems, continueItems }: HomeHeaderProps): ReactNode {
+  const isPhone = useLayout().formFactor === "phone";
+  return (
+    <>
+      <HomeHero items={featuredItems} />
+      {isPhone && <KindTabs home={home} isOverHero={featuredItems.length > 0} />}
+      <CardRow title="Continue" entries={continueItems} shape="wide" renderCard={renderContinueCard} />
+      <CardRow title="Next up" entries={home.nextEpisodes} shape="wide" renderCard={renderContinueCard} />
+    </>
+  );
+}
+
+function KindTabs({ home, isOverHero }: { home: Home; isOverHero: boolean }): ReactNode {
+  const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT - spacing.sm;
+  const kindTabs = getKindTabs(home.recentlyAdded.map(({ library }) => library));
+  return (
+    <View style={isOverHero && [styles.floatingTabs, { top }]}>
+      <ThemeProvider name={isOverHero ? "artwork" : "inherit"}>
+        <TextTabs
+          label="Media kinds"
+          tabs={[{ value: "all", label: "All" }, ...kindTabs]}
+          value="all"
+          onChange={(kind) => kind !== "all" && openLibraryKind(kind)}
+        />
+      </ThemeProvider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ floatingTabs: { position: "absolute", left: 0, right: 0 } });
