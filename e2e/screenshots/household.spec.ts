@@ -9,8 +9,6 @@ import {
 } from "../harness";
 import { captureScreenStates, createItemRoute } from "../harness/screen-states";
 
-const COLLECTIONS_PATH = /\/api\/collections$/;
-
 const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
 
 function createPressAction(...buttonNames) {
@@ -34,7 +32,7 @@ captureScreenStates("Collections", [
     name: "collections",
     route: "/collections",
     hasItems: true,
-    dataPath: COLLECTIONS_PATH,
+    dataPath: /\/api\/collections$/,
     emptyText: "No collections yet",
   },
   { name: "collection-actions", route: "/collections", open: createPressAction(/^Options for/) },
@@ -64,7 +62,8 @@ captureScreenStates("Collections", [
     route: createItemRoute("/item", "movie", "Far Tethys"),
     open: createPressAction("Add to collection"),
     hasItems: true,
-    dataPath: COLLECTIONS_PATH,
+    // Home, which lies below a linked screen, also supplies the collections.
+    dataPath: /\/api\/(collections|home)$/,
   },
 ]);
 

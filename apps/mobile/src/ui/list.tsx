@@ -25,7 +25,9 @@ interface ListGroupProps {
 
 /** A card of rows with dividers between them. */
 export function ListGroup({ title, footer, isTranslucent, children }: ListGroupProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // A light sheet is as white as the card.
+  const outline = isTranslucent && !isDark && { borderWidth: 1, borderColor: colors.hairline };
   return (
     <View style={styles.group}>
       {title ? (
@@ -34,7 +36,11 @@ export function ListGroup({ title, footer, isTranslucent, children }: ListGroupP
         </Text>
       ) : null}
       <View
-        style={[styles.card, { backgroundColor: isTranslucent ? colors.surfaceTranslucent : colors.surface }]}
+        style={[
+          styles.card,
+          outline,
+          { backgroundColor: isTranslucent ? colors.surfaceTranslucent : colors.surface },
+        ]}
       >
         {Children.toArray(children)
           .filter(isValidElement)
@@ -141,5 +147,5 @@ const styles = StyleSheet.create({
   /** Leaves room for the focus highlight around a flush row. */
   outset: { marginHorizontal: -spacing.md, paddingHorizontal: spacing.md },
   texts: { flex: 1 },
-  value: { maxWidth: "45%" },
+  value: { maxWidth: "55%" },
 });

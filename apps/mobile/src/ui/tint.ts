@@ -9,12 +9,17 @@ const MAXIMUM_SATURATION = 48;
 const MAXIMUM_DARK_LUMINANCE = 0.04;
 const MINIMUM_LIGHT_LUMINANCE = 0.68;
 
+/** Darkened orange and yellow read as brown and olive, so a dark tint moves those hues toward red. */
+function shiftDarkHue(hue: number): number {
+  return hue >= 15 && hue <= 60 ? hue - 20 : hue;
+}
+
 /** Adjusts an artwork's dominant colour until `text` and `textSecondary` of `theme` are legible on it. */
 export function calculateTint(artworkColor: string | null | undefined, theme: Theme): string {
   if (!artworkColor) return theme.colors.surface;
   const { h, s } = colord(artworkColor).toHsl();
   const saturation = Math.min(s, MAXIMUM_SATURATION);
-  let tint = colord({ h, s: saturation, l: theme.isDark ? 20 : 85 });
+  let tint = colord({ h: theme.isDark ? shiftDarkHue(h) : h, s: saturation, l: theme.isDark ? 20 : 85 });
   if (theme.isDark) {
     while (tint.luminance() > MAXIMUM_DARK_LUMINANCE) tint = tint.darken(0.01);
   } else {

@@ -48,13 +48,18 @@ export function PinSheet(): ReactNode {
   }
 
   return (
-    <Sheet title={hadPin ? "Change PIN" : "Set a PIN"} subtitle="Needed to open your account on this device">
+    <Sheet
+      title={hadPin ? "Change PIN" : "Set a PIN"}
+      subtitle={hadPin ? undefined : "Needed to open your account on this device"}
+    >
       {isVerified ? (
         <NewPinPad onChoose={savePin} />
       ) : (
         <PinCheck pinStore={pinStore} prompt="Enter your current PIN" onSubmit={verifyPin} />
       )}
-      {hadPin && isVerified && <Button label="Turn off PIN" variant="danger" onPress={() => savePin(null)} />}
+      {hadPin && isVerified && (
+        <Button label="Turn off PIN" variant="danger" size="medium" onPress={() => savePin(null)} />
+      )}
       {!isVerified && (
         <Text variant="footnote" color="textSecondary" align="center">
           Forgot it? Signing out removes the PIN.

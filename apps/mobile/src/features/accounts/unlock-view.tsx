@@ -38,7 +38,7 @@ export function UnlockView({ serverId, account, onUsePassword }: UnlockViewProps
       <BackRow onPress={cancelSelection} />
       <View style={styles.column}>
         <Avatar name={account.username} size={isCompact ? 44 : 72} />
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" numberOfLines={2}>
           {account.username}
         </Text>
         <PinCheck pinStore={pinStore} prompt="Enter your PIN" onSubmit={unlockAccount} />

@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
   card: { gap: 7 },
   artwork: { marginBottom: spacing.xs },
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.xxl },
-  row: { flexDirection: "row", alignItems: "center", gap: 14, paddingVertical: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: 14, minHeight: 51, paddingVertical: spacing.sm },
   rowTexts: { flex: 1, gap: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
-import { Artwork } from "./artwork";
+import { Artwork, hasJacket } from "./artwork";
 import { useItemNavigation } from "./item-navigation";
 import { formatByline, formatRemaining, getKindLabel, joinFacts } from "./item-text";
 import { ASPECT_RATIOS, KIND_APPEARANCES } from "./kinds";
@@ -16,7 +16,8 @@ const THUMBNAIL_WIDTH = 52;
 
 /** A small portrait or square artwork for a row or a sheet's header. */
 export function ItemThumbnail({ item }: { item: Item }): ReactNode {
-  const aspectRatio = Math.min(1, ASPECT_RATIOS[KIND_APPEARANCES[item.kind].shape]);
+  const shape = hasJacket(item) ? "book" : KIND_APPEARANCES[item.kind].shape;
+  const aspectRatio = Math.min(1, ASPECT_RATIOS[shape]);
   return (
     <Artwork
       item={item}

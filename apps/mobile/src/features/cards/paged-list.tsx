@@ -16,8 +16,8 @@ export type ListQuery<Entry> = Query<Entry[]> & Partial<PagedQuery<Entry>>;
 
 export interface PagedListProps<Entry> extends Omit<FlashListProps<Entry>, "data"> {
   query: ListQuery<Entry>;
-  /** Completes "couldn’t load …" in the error state. */
-  subject: string;
+  /** Completes "couldn’t load …" in the error state of a list without a header. */
+  subject?: string;
   skeleton: ReactNode;
   emptyState: ReactNode;
   /** Sets the rows in two columns when the layout is wide. */
@@ -30,7 +30,7 @@ export interface PagedListProps<Entry> extends Omit<FlashListProps<Entry>, "data
 /** A virtualized list of a query's entries, with its loading, empty and error states and pull to refresh. */
 export function PagedList<Entry>({
   query,
-  subject,
+  subject = "this list",
   skeleton,
   emptyState,
   hasColumns,
@@ -48,14 +48,14 @@ export function PagedList<Entry>({
   const recordAnchor = useScrollAnchor(list, createUniformRowMapping(entriesPerRow));
 
   function renderPlaceholder(): ReactNode {
-    if (!query.data && !query.error) return skeleton;
+    const { data, error, refresh } = query;
+    const hasHeader = Boolean(props.ListHeaderComponent);
+    if (data) return <View style={!hasHeader && styles.fullState}>{emptyState}</View>;
+    if (!error) return skeleton;
+    if (hasHeader) return <InlineError error={error} onRetry={refresh} />;
     return (
-      <View style={!props.ListHeaderComponent && styles.fullState}>
-        {!query.data && query.error ? (
-          <QueryError error={query.error} subject={subject} onRetry={query.refresh} />
-        ) : (
-          emptyState
-        )}
+      <View style={styles.fullState}>
+        <QueryError error={error} subject={subject} onRetry={refresh} />
       </View>
     );
   }

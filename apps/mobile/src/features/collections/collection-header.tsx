@@ -72,7 +72,7 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
       style={[styles.header, { paddingTop, paddingHorizontal: gutter }]}
     >
       {cover}
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" align="center" numberOfLines={4}>
         {collection.name}
       </Text>
       <Text variant="footnote" color="textSecondary">

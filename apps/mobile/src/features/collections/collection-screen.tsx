@@ -75,7 +75,6 @@ function CollectionDetail({ collection, refreshCollections }: CollectionDetailPr
       <PagedList
         query={{ ...items, refresh: () => Promise.all([refreshCollections(), items.refresh()]) }}
         hasColumns
-        subject="this collection"
         skeleton={SKELETON}
         onScroll={onScroll}
         scrollEventThrottle={32}

@@ -2,7 +2,7 @@ import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
-import { useLayout } from "../../ui/layout";
+import { useIsCramped, useLayout } from "../../ui/layout";
 import { Logo } from "../../ui/logo";
 import { FormScrollView, Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
@@ -14,6 +14,7 @@ import { WelcomeFrame } from "./welcome-frame";
 
 export function ConnectScreen(): ReactNode {
   const { formFactor, isWideLandscape } = useLayout();
+  const isCramped = useIsCramped();
   return (
     <ThemeProvider name="dark">
       <Screen isFullBleed>
@@ -22,13 +23,13 @@ export function ConnectScreen(): ReactNode {
             {!isWideLandscape && <PosterWall />}
             <View style={[styles.column, formFactor === "tablet" && !isWideLandscape && styles.raised]}>
               <Logo />
-              <Text role="heading" variant="display" style={styles.headline}>
+              <Text role="heading" variant={isCramped ? "title" : "display"} style={styles.headline}>
                 {"Everything you love,\nkept at home."}
               </Text>
               <ConnectForm />
               <View style={styles.privacyNote}>
                 <Icon icon={Lock} size={13} color="textSecondary" />
-                <Text variant="caption" color="textSecondary">
+                <Text variant="caption" color="textSecondary" style={styles.privacyText}>
                   Mantel only ever talks to your server.
                 </Text>
               </View>
@@ -45,6 +46,7 @@ const styles = StyleSheet.create({
   centered: { justifyContent: "center", paddingTop: spacing.xxxl },
   raised: { marginBottom: 120 },
   headline: { marginTop: spacing.md, marginBottom: spacing.lg },
+  privacyText: { flexShrink: 1 },
   privacyNote: {
     flexDirection: "row",
     alignItems: "center",

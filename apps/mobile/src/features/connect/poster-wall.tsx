@@ -7,14 +7,22 @@ import { useTheme } from "../../ui/theme";
 import { applyAlpha } from "../../ui/tint";
 import posterWall from "./poster-wall.webp";
 
+/** The image is as high as the wall can be, so that it keeps its scale when the form grows. */
+const MINIMUM_FORM_HEIGHT = 380;
+
 /** Takes the height that the form leaves, so the keyboard shrinks it rather than covering the form. */
 export function PosterWall(): ReactNode {
   const { background } = useTheme().colors;
-  const { gutter } = useLayout();
+  const { gutter, height } = useLayout();
   const fade = (alpha: number): string => applyAlpha(background, alpha);
   return (
     <View aria-hidden style={[styles.wall, { marginHorizontal: -gutter }]}>
-      <Image source={posterWall} contentFit="cover" contentPosition="top" style={styles.image} />
+      <Image
+        source={posterWall}
+        contentFit="cover"
+        contentPosition="top"
+        style={[styles.image, { height: height - MINIMUM_FORM_HEIGHT }]}
+      />
       <LinearGradient
         colors={[fade(0.72), fade(0.18), fade(0.32), fade(0.85), background]}
         locations={[0, 0.26, 0.55, 0.84, 1]}
@@ -26,5 +34,5 @@ export function PosterWall(): ReactNode {
 
 const styles = StyleSheet.create({
   wall: { flexGrow: 1, minHeight: 72, overflow: "hidden" },
-  image: { position: "absolute", width: "100%", height: "100%", minHeight: 390 },
+  image: { position: "absolute", width: "100%", minHeight: 390 },
 });

@@ -4,6 +4,7 @@ import ServerOff from "lucide-react-native/icons/server-off";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
+import { useHasLargeText } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
@@ -32,6 +33,7 @@ function describeCheck(check: ServerCheck): [title: string, detail: string] {
 export function ServerCheckCard({ check }: { check: ServerCheck }): ReactNode {
   const { colors } = useTheme();
   const [title, detail] = describeCheck(check);
+  const hasLargeText = useHasLargeText();
   const isFound = check.status === "found";
   return (
     <View
@@ -40,9 +42,11 @@ export function ServerCheckCard({ check }: { check: ServerCheck }): ReactNode {
       aria-live="polite"
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
-      <View style={[styles.iconTile, { backgroundColor: colors.surfaceRaised }]}>
-        <Icon icon={isFound ? Server : ServerOff} size={22} color={isFound ? "text" : "danger"} />
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.iconTile, { backgroundColor: colors.surfaceRaised }]}>
+          <Icon icon={isFound ? Server : ServerOff} size={22} color={isFound ? "text" : "danger"} />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyMedium">{title}</Text>
         <Text variant="footnote" color="textSecondary">

@@ -41,7 +41,6 @@ function AlbumDetail({ item: album }: DetailProps): ReactNode {
         <PagedList
           {...scrollProps}
           query={tracks}
-          subject="the songs"
           ListHeaderComponent={
             <DetailHero item={album} parentLink={artistLink} badges={isLossless ? ["Lossless"] : []}>
               <MusicActions item={album} />

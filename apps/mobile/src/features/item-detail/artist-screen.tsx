@@ -25,7 +25,6 @@ function ArtistDetail({ item: artist }: DetailProps): ReactNode {
         <CardGrid
           {...scrollProps}
           query={albums}
-          subject="the albums"
           shape="square"
           ListHeaderComponent={
             <>

@@ -78,7 +78,6 @@ export function AudiobookDetail({ item, query }: DetailProps): ReactNode {
         <PagedList
           {...scrollProps}
           query={{ ...query, data: query.data?.chapters }}
-          subject="the chapters"
           skeleton={null}
           emptyState={null}
           ListHeaderComponent={

@@ -50,7 +50,12 @@ function PhoneDetailHero({
           {item.title}
         </Text>
         {parentLink && (
-          <Pressable role="link" {...parentLink} compactSize={24} style={image && styles.leadingLink}>
+          <Pressable
+            role="link"
+            {...parentLink}
+            compactSize={24}
+            style={[styles.link, image && styles.leadingLink]}
+          >
             <Text variant="bodyMedium" color="accent" align="center" numberOfLines={1}>
               {parentLink.label}
             </Text>
@@ -117,6 +122,7 @@ function CoverHero({ item, children }: { item: Item; children: ReactNode }): Rea
 
 const styles = StyleSheet.create({
   centered: { alignItems: "center" },
+  link: { maxWidth: "100%" },
   leadingLink: { alignSelf: "flex-start" },
   actions: { gap: spacing.md, marginTop: 14 },
   coverHero: { paddingBottom: spacing.md },

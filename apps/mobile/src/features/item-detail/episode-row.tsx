@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
+import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
@@ -48,7 +49,7 @@ export function EpisodeRow({
           <ProgressOverlay item={episode} />
           <ThemeProvider name="artwork">
             <View style={styles.playOverlay}>
-              <View style={styles.playDisc}>
+              <View style={[styles.playDisc, !episode.artworkUrl && styles.opaqueDisc]}>
                 <Icon icon={Play} size={12} filled />
               </View>
             </View>
@@ -96,4 +97,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: "rgba(12,11,13,0.55)",
   },
+  /** Hides the icon of a missing still. */
+  opaqueDisc: { backgroundColor: themes.dark.colors.surfaceRaised },
 });

@@ -88,6 +88,6 @@ export function LargeDetailHero({
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: "flex-start" },
+  link: { alignSelf: "flex-start", maxWidth: "100%" },
   actions: { gap: spacing.md, marginTop: spacing.lg, maxWidth: HERO_TEXT_WIDTH },
 });

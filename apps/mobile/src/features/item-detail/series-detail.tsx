@@ -7,9 +7,10 @@ import { useItemPages } from "../../api/items";
 import { Button, IconButton } from "../../ui/button";
 import { Chip, ChipRow } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
+import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { EmptyState } from "../../ui/state-view";
 import { Text } from "../../ui/text";
-import { spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 import { RowsSkeleton } from "../cards/card-skeletons";
 import { formatEpisodeCode, formatLength, isCompleted, joinFacts } from "../cards/item-text";
 import { ASPECT_RATIOS } from "../cards/kinds";
@@ -77,8 +78,13 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
       <DetailBody>
         <PhoneOverview text={series.overview} />
       </DetailBody>
-      <View style={styles.seasons}>
+      <View style={[styles.seasons, !seasonsError && seasons.totalCount !== 0 && styles.reservedSeasons]}>
         <ChipRow>
+          {seasons.isLoading && (
+            <SkeletonGroup>
+              <Skeleton width={84} height={36} radius={radii.round} />
+            </SkeletonGroup>
+          )}
           {seasons.data?.map(({ id, title }) => (
             <Chip
               key={id}
@@ -107,7 +113,6 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             refresh: () => Promise.all([query.refresh(), seasons.refresh(), episodes.refresh()]),
           }}
           hasColumns={isWideLandscape}
-          subject="the episodes"
           ListHeaderComponent={header}
           skeleton={
             <RowsSkeleton width={cardWidths.episode} height={cardWidths.episode / ASPECT_RATIOS.episode} />
@@ -131,6 +136,8 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
 
 const styles = StyleSheet.create({
   seasons: { paddingTop: spacing.sm },
+  /** The height of the chips and the summary, so that the episodes stay in place when they arrive. */
+  reservedSeasons: { minHeight: 100 },
   seasonSummary: {
     flexDirection: "row",
     flexWrap: "wrap",

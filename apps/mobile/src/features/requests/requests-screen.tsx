@@ -9,7 +9,8 @@ import { Chip, ChipRow } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
-import { spacing } from "../../ui/tokens";
+import { useTheme } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
 import { RowsSkeleton } from "../cards/card-skeletons";
 import { PagedList } from "../cards/paged-list";
 import { RequestRow, THUMBNAIL_SIZE } from "./request-row";
@@ -17,6 +18,16 @@ import { STATUS_OPTIONS } from "./request-text";
 import { useLiveRequests } from "./use-requests";
 
 const FILTERS = [{ value: null, label: "All" }, ...STATUS_OPTIONS];
+
+function RequestsSkeleton(): ReactNode {
+  const { gutter } = useLayout();
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.skeleton, { marginHorizontal: gutter, backgroundColor: colors.surface }]}>
+      <RowsSkeleton {...THUMBNAIL_SIZE} rowCount={4} isFlush />
+    </View>
+  );
+}
 
 export function RequestsScreen(): ReactNode {
   const query = useLiveRequests();
@@ -61,7 +72,7 @@ export function RequestsScreen(): ReactNode {
         query={{ ...query, data: requests }}
         hasColumns
         subject="your requests"
-        skeleton={<RowsSkeleton {...THUMBNAIL_SIZE} />}
+        skeleton={<RequestsSkeleton />}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <View style={isWide && styles.card}>
@@ -90,5 +101,6 @@ export function RequestsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { paddingBottom: spacing.sm },
+  skeleton: { paddingHorizontal: 14, paddingVertical: 6, borderRadius: radii.card },
   card: { paddingBottom: spacing.lg },
 });

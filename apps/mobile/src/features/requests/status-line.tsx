@@ -7,6 +7,7 @@ import ThumbsUp from "lucide-react-native/icons/thumbs-up";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
+import { useHasLargeText } from "../../ui/layout";
 import type { ColorName } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { formatRelease, STATUS_LABELS } from "./request-text";
@@ -25,12 +26,15 @@ export function describeRelease({ status, releaseDate }: MediaRequest): string |
 
 export function StatusLine({ request }: { request: MediaRequest }): ReactNode {
   const { icon, color } = STATUS_APPEARANCES[request.status];
+  const hasLargeText = useHasLargeText();
   const releaseText = describeRelease(request);
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
-        <Icon icon={icon} size={14} color={color} strokeWidth={2.1} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.icon}>
+          <Icon icon={icon} size={14} color={color} strokeWidth={2.1} />
+        </View>
+      )}
       <Text variant="label" color={color} style={styles.text}>
         {STATUS_LABELS[request.status]}
         {releaseText && <Text variant="footnote" color="textSecondary">{` · ${releaseText}`}</Text>}

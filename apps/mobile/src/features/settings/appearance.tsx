@@ -1,5 +1,6 @@
 import { atom, useAtomValue } from "jotai";
 import { useEffect, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
 import { z } from "zod";
 import { platformAtom } from "../../api/saved-servers";
 import { readJson, writeJson } from "../../api/storage";
@@ -32,5 +33,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   useEffect(() => {
     setColorScheme(appearance === "system" ? "unspecified" : appearance);
   }, [appearance, setColorScheme]);
-  return <ThemeProvider name={isTelevision ? "dark" : appearance}>{children}</ThemeProvider>;
+  const systemTheme = useColorScheme() === "light" ? "light" : "dark";
+  const chosenTheme = appearance === "system" ? systemTheme : appearance;
+  return <ThemeProvider name={isTelevision ? "dark" : chosenTheme}>{children}</ThemeProvider>;
 }

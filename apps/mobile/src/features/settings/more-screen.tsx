@@ -12,13 +12,18 @@ import Tv from "lucide-react-native/icons/tv";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { activeAccountAtom, activeServerAtom, savedServersAtom } from "../../api/saved-servers";
+import {
+  activeAccountAtom,
+  activeServerAtom,
+  savedServersAtom,
+  type SavedAccount,
+} from "../../api/saved-servers";
 import { usePlatform } from "../../platform/context";
 import { Avatar } from "../../ui/avatar";
 import { Chip } from "../../ui/chip";
 import { BlockColumns } from "../../ui/columns";
 import { Icon } from "../../ui/icon";
-import { useLayout } from "../../ui/layout";
+import { useHasLargeText, useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { Text } from "../../ui/text";
@@ -63,45 +68,52 @@ function ManagementLinks(): ReactNode {
   );
 }
 
+function AccountCard({ account }: { account: SavedAccount }): ReactNode {
+  const serverName = useAtomValue(activeServerAtom)?.name;
+  const serverCount = useAtomValue(savedServersAtom).length;
+  const hasLargeText = useHasLargeText();
+  return (
+    <ListGroup>
+      <View style={[styles.account, hasLargeText ? styles.stacked : styles.sideBySide]}>
+        <Avatar name={account.username} size={52} />
+        <View style={!hasLargeText && styles.accountText}>
+          <Text variant="section">{account.username}</Text>
+          <Text variant="footnote" color="textSecondary">
+            {account.isAdmin ? "Administrator" : "Member"}
+          </Text>
+          {serverCount > 1 && (
+            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+              {serverName}
+            </Text>
+          )}
+        </View>
+        <Chip
+          label="Switch"
+          accessibilityLabel="Switch account"
+          onPress={() => router.push("/switch-account")}
+        />
+      </View>
+    </ListGroup>
+  );
+}
+
 export function MoreScreen(): ReactNode {
   useAccountRefresh();
   const { isTelevision } = usePlatform();
   const account = useAtomValue(activeAccountAtom);
-  const server = useAtomValue(activeServerAtom);
-  const serverCount = useAtomValue(savedServersAtom).length;
   const pendingCount = useRequests().data?.filter(({ status }) => status === "pending").length;
   const { formFactor, isWide } = useLayout();
   const queueLength = useQueueLength();
-  if (!account || !server) return null;
+  if (!account) return null;
   return (
     <Screen>
       <ScreenHeader title={formFactor === "phone" ? "More" : "Account"} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView style={styles.content}>
         <BlockColumns
           gap={spacing.lg}
           leading={
             <>
-              <ListGroup>
-                <View style={styles.account}>
-                  <Avatar name={account.username} size={52} />
-                  <View style={styles.accountText}>
-                    <Text variant="section">{account.username}</Text>
-                    <Text variant="footnote" color="textSecondary">
-                      {account.isAdmin ? "Administrator" : "Member"}
-                    </Text>
-                    {serverCount > 1 && (
-                      <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-                        {server.name}
-                      </Text>
-                    )}
-                  </View>
-                  <Chip
-                    label="Switch"
-                    accessibilityLabel="Switch account"
-                    onPress={() => router.push("/switch-account")}
-                  />
-                </View>
-              </ListGroup>
+              <AccountCard account={account} />
               <ListGroup>
                 <ListRow
                   title="Requests"
@@ -136,8 +148,10 @@ export function MoreScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm },
-  account: { flexDirection: "row", alignItems: "center", gap: 14, padding: spacing.lg },
+  content: { marginTop: spacing.sm },
+  account: { gap: 14, padding: spacing.lg },
+  sideBySide: { flexDirection: "row", alignItems: "center" },
+  stacked: { alignItems: "flex-start" },
   accountText: { flex: 1 },
   management: { marginTop: spacing.sm },
 });

@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Settings" hasBackButton={formFactor === "phone"} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView style={styles.content}>
         <BlockColumns
           gap={spacing.xxl}
           leading={
@@ -71,4 +71,4 @@ export function SettingsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ content: { marginTop: spacing.sm } });
