@@ -1,5 +1,5 @@
+import { CHROMIUM_ARGUMENTS, findChromium } from "@mantel/dev/chromium";
 import { defineConfig } from "@playwright/test";
-import { CHROMIUM_ARGUMENTS, findChromium } from "./harness/chromium";
 
 export default defineConfig({
   globalSetup: "./harness/global-setup.ts",

@@ -1,10 +1,10 @@
 import { printLibraryProgress } from "@mantel/dev/console-output";
 import { ensureDemoLibrary } from "@mantel/dev/demo-library/build-library";
 import { ensureManagementPages } from "@mantel/dev/management-pages";
+import { startPreviewServer } from "@mantel/dev/preview-server";
 import { exitWithError } from "@mantel/server/startup-error";
 import { assertMediaToolsInstalled } from "@mantel/server/system/media-tools";
 import { runMaintenanceStatement } from "@mantel/server/test/databases";
-import { startPreviewServer } from "./preview-server";
 import { createTemplate } from "./test-server";
 
 /** Test workers inherit the environment variables that this sets. The returned function is the teardown. */

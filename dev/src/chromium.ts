@@ -15,7 +15,7 @@ export const CHROMIUM_ARGUMENTS = [
 ];
 
 /** Playwright's own Chromium lacks H.264 and AAC, so the tests use the system's. Exits if there is none. */
-export function findChromium() {
+export function findChromium(): string {
   const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
   return (
     commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean) ??

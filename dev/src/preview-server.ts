@@ -1,10 +1,11 @@
-import { runExpo } from "@mantel/dev/expo-cli";
-import { ensureGeneratedDirectory, hashSources } from "@mantel/dev/generated-directory";
-import { PREVIEW_DIRECTORY, STATE_DIRECTORY } from "@mantel/dev/paths";
 import { once } from "node:events";
 import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
 import path from "node:path";
 import sirv from "sirv";
+import { runExpo } from "./expo-cli";
+import { ensureGeneratedDirectory, hashSources } from "./generated-directory";
+import { PREVIEW_DIRECTORY, STATE_DIRECTORY } from "./paths";
 
 const EXPORT_DIRECTORY = path.join(STATE_DIRECTORY, "preview");
 const PREVIEW_SOURCES = [
@@ -15,7 +16,7 @@ const PREVIEW_SOURCES = [
 ];
 
 /** Exports the preview unless the last export is current, and serves it on a free port. */
-export async function startPreviewServer() {
+export async function startPreviewServer(): Promise<{ url: string; stop: () => void }> {
   await ensureGeneratedDirectory(
     EXPORT_DIRECTORY,
     await hashSources(PREVIEW_SOURCES),
@@ -36,5 +37,6 @@ export async function startPreviewServer() {
     sirv(EXPORT_DIRECTORY, { single: true, dev: true, etag: true, ignores: false }),
   );
   await once(server.listen(0, "127.0.0.1"), "listening");
-  return { url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close() };
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, stop: () => server.close() };
 }
