@@ -3,10 +3,12 @@ import {
   enterPin,
   expect,
   openAccountSwitcher,
+  openRoute,
   refuseRequests,
   submitSignIn,
   test,
 } from "../harness";
+import { startTestServer } from "../harness/test-server";
 
 const getButton = (page, name) => page.getByRole("button", { name });
 const readStorage = (page) => page.evaluate(() => ({ ...localStorage }));
@@ -24,15 +26,20 @@ async function openWithProtectedAdministrator(openApp) {
   return page;
 }
 
-test("switching to an account needs its PIN, and switching back to one without needs nothing", async ({
-  openApp,
-}) => {
+test("switching to an account needs its PIN", async ({ openApp }) => {
   const page = await openWithProtectedAdministrator(openApp);
 
   await enterPin(page, "1111");
   await expect(page.getByText("Wrong PIN. 4 tries left.")).toBeVisible();
   await enterPin(page, "2468");
+
   await expect(getButton(page, "Account, maya")).toBeVisible();
+});
+
+test("switching to an account without a PIN needs nothing", async ({ openApp }) => {
+  const page = await openWithProtectedAdministrator(openApp);
+  await enterPin(page, "2468");
+
   await openAccountSwitcher(page);
   await getButton(page, /^jonah/).click();
 
@@ -43,7 +50,7 @@ test("after five wrong PINs, a restart and a link don't help, and the password d
   const page = await openWithProtectedAdministrator(openApp);
 
   await enterPin(page, "1111".repeat(5));
-  await page.goto(`${process.env.PREVIEW_URL}/management`);
+  await openRoute(page, "/management");
   await expect(page.getByText("Too many wrong PINs")).toBeVisible();
   await getButton(page, "Back").click();
   await getButton(page, /^maya/).click();
@@ -51,6 +58,37 @@ test("after five wrong PINs, a restart and a link don't help, and the password d
   await getButton(page, "Use password instead").click();
 
   await submitSignIn(page, "maya");
+});
+
+/** Opens the PIN sheet of an account whose PIN is 2468, and passes its check. */
+async function openVerifiedPinSheet(openApp) {
+  const page = await openApp("/settings");
+  await getButton(page, "PIN, Off").click();
+  await enterPin(page, "24682468");
+  await getButton(page, "PIN, On").click();
+  await enterPin(page, "2468");
+  return page;
+}
+
+test("a changed PIN replaces the old one", async ({ openApp }) => {
+  const page = await openVerifiedPinSheet(openApp);
+
+  await enterPin(page, "13571357");
+  await page.reload();
+
+  await enterPin(page, "2468");
+  await expect(page.getByText("Wrong PIN")).toBeVisible();
+  await enterPin(page, "1357");
+  await expect(getButton(page, "Account, maya")).toBeVisible();
+});
+
+test("after the PIN is turned off, a restart doesn't ask for it", async ({ openApp }) => {
+  const page = await openVerifiedPinSheet(openApp);
+
+  await getButton(page, "Turn off PIN").click();
+  await openRoute(page, "/");
+
+  await expect(getButton(page, "Account, maya")).toBeVisible();
 });
 
 async function openWithPendingWrite(openApp) {
@@ -64,21 +102,67 @@ async function openWithPendingWrite(openApp) {
   return { page, reconnect };
 }
 
-test("signing out warns of unsynced changes, revokes the token and clears the account's data", async ({
-  server,
-  openApp,
-}) => {
+test("signing out warns of unsynced changes", async ({ openApp }) => {
   const { page } = await openWithPendingWrite(openApp);
 
   await getButton(page, "Sign out").click();
-  await expect(page.getByText("1 change hasn’t reached the server, and will be lost.")).toBeVisible();
-  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
 
+  await expect(page.getByText("1 change hasn’t reached the server, and will be lost.")).toBeVisible();
+});
+
+async function signOut(page) {
+  await getButton(page, "Sign out").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+}
+
+test("signing out revokes the token", async ({ server, openApp }) => {
+  await signOut(await openApp("/settings"));
+
   await expect.poll(async () => (await server.admin.get("/api/account")).status).toBe(401);
-  expect(Object.keys(await readStorage(page)).filter((key) => key.includes(server.admin.user.id))).toEqual(
-    [],
-  );
+});
+
+test("signing out clears the account's data", async ({ server, openApp }) => {
+  const { page } = await openWithPendingWrite(openApp);
+
+  await signOut(page);
+
+  await expect
+    .poll(async () => Object.keys(await readStorage(page)).join())
+    .not.toContain(server.admin.user.id);
+});
+
+test("Server Connect forgets a server that has no accounts left", async ({ openApp }) => {
+  const page = await openApp("/settings");
+  await signOut(page);
+  await getButton(page, "Back").click();
+
+  await getButton(page, "Forget Hartley House").click();
+  await page.reload();
+
+  await expect(page.getByLabel("Server address")).toBeVisible();
+  await expect(page.getByText("Saved servers")).toBeHidden();
+});
+
+test("Settings forgets a second server that has no accounts", async ({ openApp }) => {
+  const secondServer = await startTestServer("empty");
+  try {
+    const page = await openApp("/settings");
+    await getButton(page, "Add another server").click();
+    await page.getByLabel("Server address").fill(secondServer.baseUrl);
+    await getButton(page, "Connect").click();
+    await getButton(page, "Continue to sign in").click();
+    await getButton(page, "Back").click();
+    await page.getByRole("tab", { name: "More" }).click();
+    await getButton(page, "Settings").click();
+
+    await getButton(page, `Server, ${new URL(secondServer.baseUrl).host}`).click();
+    await getButton(page, "Forget this server").click();
+
+    await expect(getButton(page, /^Server, /)).toHaveCount(1);
+  } finally {
+    await secondServer.stop();
+  }
 });
 
 test("clearing the cache keeps a pending write", async ({ server, openApp }) => {

@@ -1,4 +1,4 @@
-import { expect, failRequests, pressButton, test } from "../harness";
+import { expect, failRequests, openRoute, pressButton, test } from "../harness";
 
 const HEADERS = { "access-control-allow-origin": "*" };
 
@@ -43,7 +43,7 @@ test("a screen that throws while rendering gives Retry", async ({ openApp, serve
     };
   }, movie.id);
 
-  await page.goto(`${process.env.PREVIEW_URL}/item/${movie.id}`);
+  await openRoute(page, `/item/${movie.id}`);
   await expect.poll(() => pageErrors).toEqual([expect.stringContaining("Simulated storage failure")]);
   pageErrors.length = 0;
   await page.evaluate(() => (window.isStorageFailing = false));

@@ -1,5 +1,8 @@
 import { expect, failRequests, holdRequests, test } from "../harness";
 
+/** react-native-web reports the last offset of a scroll on a 100 ms timer. */
+const SCROLL_END_DELAY_MS = 150;
+
 const getGridCards = (page) => page.getByTestId("library-grid").getByTestId("card");
 
 /** Answers every list with `itemCount` copies of `item`, and returns the page numbers requested. */
@@ -37,29 +40,92 @@ test("the sheet sorts and filters the Movies grid", async ({ openApp, server }) 
   await expect(getGridCards(page)).toHaveCount(body.totalCount);
 });
 
-test("a long grid mounts few cards and keeps its scroll position", async ({ page, openApp, server }) => {
+/** Opens a grid of 5,000 movies, scrolled until `pageNumber` has been requested. */
+async function openScrolledGrid({ page, openApp, server }, pageNumber) {
   const requestedPages = await serveLargeLibrary(page, await server.findItem("movie", "Far Tethys"), 5000);
   await openApp("/library");
   await getGridCards(page).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
-    expect(requestedPages).toContain(4);
+    expect(requestedPages).toContain(pageNumber);
   }).toPass({ intervals: [200] });
-  const card = getGridCards(page).filter({ hasText: "Copy 140" });
+  return requestedPages;
+}
+
+/** Scrolls up until the card is in the viewport. */
+async function scrollBackToCard(page, title) {
+  const card = getGridCards(page).filter({ hasText: title });
   await expect(async () => {
     if ((await card.count()) === 0) await page.mouse.wheel(0, -400);
     await card.scrollIntoViewIfNeeded({ timeout: 500 });
   }).toPass({ intervals: [100] });
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    SCROLL_END_DELAY_MS,
+  );
+  return card;
+}
+
+async function leaveAndReopenLibrary(page) {
+  await page.getByRole("tab", { name: "More" }).click();
+  await page.getByRole("heading", { name: "More" }).waitFor();
+  await page.getByRole("tab", { name: "Library" }).click();
+}
+
+test("a long grid mounts few cards", async ({ page, openApp, server }) => {
+  await openScrolledGrid({ page, openApp, server }, 4);
+
   expect(await getGridCards(page).count()).toBeLessThan(45);
+});
+
+test("a grid keeps its scroll position under a detail", async ({ page, openApp, server }) => {
+  await openScrolledGrid({ page, openApp, server }, 4);
+  const card = await scrollBackToCard(page, "Copy 140");
 
   await card.click();
   await page.getByRole("button", { name: "Back" }).first().click();
+
   await expect(card).toBeInViewport();
+});
+
+test("each kind keeps its own scroll position", async ({ page, openApp, server }) => {
+  await openScrolledGrid({ page, openApp, server }, 4);
+  const card = await scrollBackToCard(page, "Copy 140");
 
   await page.getByRole("tab", { name: "Series" }).click();
   await expect(getGridCards(page).first()).toContainText("Copy 1");
   await page.getByRole("tab", { name: "Movies" }).click();
+
   await expect(card).toBeInViewport();
+});
+
+test("a long grid refetches a page only once it is near the viewport", async ({ page, openApp, server }) => {
+  const requestedPages = await openScrolledGrid({ page, openApp, server }, 6);
+  requestedPages.length = 0;
+
+  await leaveAndReopenLibrary(page);
+  await expect.poll(() => requestedPages).toContain(5);
+  expect(requestedPages).not.toContain(1);
+
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, -100_000);
+  await expect.poll(() => requestedPages).toContain(1);
+});
+
+test("a filter that is chosen again lists what has changed meanwhile", async ({ openApp, server }) => {
+  const page = await openApp("/library");
+  const unwatchedFilter = page.getByRole("checkbox", { name: "Unwatched" });
+  const card = getGridCards(page).filter({ hasText: "The Last Lampkeeper" });
+  await Promise.all([page.waitForResponse(/unwatched=true/), unwatchedFilter.click()]);
+  await unwatchedFilter.click();
+  const movie = await server.findItem("movie", "The Last Lampkeeper");
+  await server.admin.put(`/api/progress/${movie.id}`, { percent: 100, clientSessionStartedAt: new Date(0) });
+  await leaveAndReopenLibrary(page);
+
+  await unwatchedFilter.click();
+
+  await expect(getGridCards(page).first()).toBeVisible();
+  await expect(card).toBeHidden();
 });
 
 test("a grid requests each poster once, at its displayed size", async ({ page, openApp }) => {

@@ -7,7 +7,7 @@ import { Text } from "./text";
 import { useTheme } from "./theme";
 import { COMPACT_FONT_SCALE } from "./tokens";
 
-const TAB_PADDING = 13;
+const TAB_PADDING = 12;
 
 interface TextTabsProps<Value> {
   label: string;

@@ -88,7 +88,7 @@ function StackedHero({ item, image, height, topTextHeight = 0, children }: Backd
               ? [tint, tint, fade(TEXT_SCRIM_ALPHA), fade(0.3), fade(0.08), fade(0)]
               : [fade(0.65), fade(0.48), fade(0.2), fade(0.07), fade(0.02), fade(0)]
           }
-          locations={[0, 0.26, 0.55, 0.76, 0.9, 1]}
+          locations={topTextHeight > 0 ? [0, 0.26, 0.62, 0.8, 0.92, 1] : [0, 0.26, 0.55, 0.76, 0.9, 1]}
           style={[styles.layer, { top: 0, height: controlsBottom * 1.5 }]}
         />
         <View style={[styles.content, { paddingHorizontal: gutter }]}>

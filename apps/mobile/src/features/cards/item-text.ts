@@ -109,7 +109,7 @@ export function formatByline(item: Item): string {
 export function formatCardSubtitle(item: Item): string {
   const isBook = item.kind === "ebook" || item.kind === "audiobook" || item.kind === "comic";
   if (isBook && isCompleted(item)) return "Finished";
-  return formatRemaining(item) ?? formatByline(item);
+  return formatRemaining(item) ?? (formatByline(item) || formatLength(item) || "");
 }
 
 export function formatFacts(item: Item): string {

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import Server from "lucide-react-native/icons/server";
 import { useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { savedServersAtom } from "../../api/saved-servers";
@@ -14,10 +13,10 @@ import {
 import { usePlatform } from "../../platform/context";
 import { useBackAction } from "../../ui/back-action";
 import { Button } from "../../ui/button";
-import { ListGroup, ListRow } from "../../ui/list";
 import { TextField } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
 import { checkServer, type ServerCheck } from "./check-server";
+import { SavedServers } from "./saved-servers";
 import { ServerCheckCard } from "./server-check-card";
 
 export function ConnectForm(): ReactNode {
@@ -35,6 +34,7 @@ export function ConnectForm(): ReactNode {
   const check = checkState === "checking" ? undefined : checkState;
   const hasFailed = check !== undefined && check.status !== "found";
   const canRetry = hasFailed && check.status !== "invalidAddress";
+  const checkLabel = canRetry ? "Retry" : "Connect";
 
   function openSignIn(serverId: string): void {
     selectServer(serverId);
@@ -69,20 +69,14 @@ export function ConnectForm(): ReactNode {
       />
       {check && <ServerCheckCard check={check} />}
       <Button
-        label={check?.status === "found" ? "Continue to sign in" : canRetry ? "Retry" : "Connect"}
+        label={check?.status === "found" ? "Continue to sign in" : checkLabel}
         icon={canRetry ? RefreshCw : undefined}
         isLoading={checkState === "checking"}
         onPress={() => void submitAddress()}
         style={styles.button}
       />
       {hasPreviousAccount && <Button label="Cancel" variant="text" onPress={cancelSelection} />}
-      {savedServers.length > 0 && (
-        <ListGroup title="Saved servers">
-          {savedServers.map(({ id, name, baseUrl }) => (
-            <ListRow key={id} icon={Server} title={name} subtitle={baseUrl} onPress={() => openSignIn(id)} />
-          ))}
-        </ListGroup>
-      )}
+      <SavedServers onSelect={openSignIn} />
     </View>
   );
 }

@@ -31,12 +31,15 @@ import { selectFeaturedItems } from "./featured-items";
 import { HomeHeader } from "./home-header";
 import { HomeSkeleton } from "./home-skeleton";
 import { TelevisionHome } from "./television-home";
+import { useFirstScanPolling } from "./use-first-scan-polling";
 
 type LibrarySection = Home["recentlyAdded"][number];
 
 export function HomeScreen(): ReactNode {
   const storeCollections = useStoreCollections();
-  const { data: home, error, refresh } = useHome(({ collections }) => storeCollections(collections));
+  const query = useHome(({ collections }) => storeCollections(collections));
+  useFirstScanPolling(query);
+  const { data: home, error, refresh } = query;
   const { formFactor, gutter } = useLayout();
   const isPhone = formFactor === "phone";
   const barBottom = useSafeAreaInsets().top + (isPhone ? TOP_BAR_HEIGHT : 0);
@@ -60,7 +63,7 @@ export function HomeScreen(): ReactNode {
         icon={Film}
         secondaryIcon={Music}
         title="Nothing here yet"
-        message="Your libraries fill up as the server scans their files. Pull down to check again."
+        message="Your libraries fill up as the server scans their files."
       />
     );
   }

@@ -17,6 +17,13 @@ import { ASPECT_RATIOS } from "../cards/kinds";
 import { useStartItem } from "../cards/start-item";
 import { useItemWithCurrentProgress } from "../progress/use-current-progress";
 
+/** "3. Midwinter". The title of an unnamed episode already has its number. */
+function formatNumberedTitle({ title, episodeNumber }: Item): string {
+  return episodeNumber === null || title === `Episode ${episodeNumber}`
+    ? title
+    : `${episodeNumber}. ${title}`;
+}
+
 /** The still plays the episode; the text opens its details. */
 export function EpisodeRow({
   episode: listedEpisode,
@@ -29,7 +36,7 @@ export function EpisodeRow({
   const { gutter, cardWidths } = useLayout();
   const { openItem, openItemActions } = useItemNavigation();
   const startItem = useStartItem();
-  const title = episode.episodeNumber === null ? episode.title : `${episode.episodeNumber}. ${episode.title}`;
+  const title = formatNumberedTitle(episode);
   const remaining = formatRemaining(episode);
   const status = remaining ?? joinFacts(isNext && "Next up", formatLength(episode));
   const onLongPress = (): void => openItemActions(episode);

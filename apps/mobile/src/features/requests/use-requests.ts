@@ -5,15 +5,13 @@ import {
   type NewRequest,
   type RequestUpdate,
 } from "@mantel/contract/requests";
-import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
 import { useSWRConfig } from "swr";
 import { z } from "zod";
 import { hasStatus } from "../../api/errors";
 import { useQuery, type Query } from "../../api/query";
 import { useConnection } from "../../api/session";
+import { usePolling } from "../../api/use-polling";
 
-const REFRESH_INTERVAL_MS = 3000;
 const REQUESTS_PATH = "/api/requests";
 
 export function useRequests(): Query<MediaRequest[]> {
@@ -23,14 +21,7 @@ export function useRequests(): Query<MediaRequest[]> {
 /** `useRequests`, refreshed while the screen has focus and a download may be advancing. */
 export function useLiveRequests(): Query<MediaRequest[]> {
   const query = useRequests();
-  const { refresh } = query;
-  const hasApprovedRequest = query.data?.some(({ status }) => status === "approved");
-  useFocusEffect(
-    useCallback(() => {
-      const timer = hasApprovedRequest ? setInterval(() => void refresh(), REFRESH_INTERVAL_MS) : undefined;
-      return () => clearInterval(timer);
-    }, [hasApprovedRequest, refresh]),
-  );
+  usePolling(query.refresh, query.data?.some(({ status }) => status === "approved") ?? false);
   return query;
 }
 
