@@ -26,6 +26,7 @@ function createProject(platform) {
       "<rootDir>/test/setup/restore-node-globals.js",
       "<rootDir>/test/setup/library-mocks.js",
     ],
+    setupFilesAfterEnv: ["<rootDir>/test/setup/unmount-after-each.js"],
   };
 }
 

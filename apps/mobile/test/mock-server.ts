@@ -1,5 +1,6 @@
 import { http, HttpResponse } from "msw";
 import { setupServer } from "msw/node";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import {
   ADMINISTRATOR,
   createHome,
@@ -65,6 +66,19 @@ export function mockCatalog(items, libraries = [MOVIE_LIBRARY]) {
   );
 }
 
+const pendingRequestIds = new Set<string>();
+mockServer.events.on("request:start", ({ requestId }) => pendingRequestIds.add(requestId));
+mockServer.events.on("request:end", ({ requestId }) => pendingRequestIds.delete(requestId));
+
+/** An unmounted app still sends its last writes, which must reach this test's handlers and not the next one's. */
+async function waitForPendingRequests() {
+  do await yieldToEventLoop();
+  while (pendingRequestIds.size > 0);
+}
+
 beforeAll(() => mockServer.listen({ onUnhandledRequest: "error" }));
-afterEach(() => mockServer.resetHandlers());
+afterEach(async () => {
+  await waitForPendingRequests();
+  mockServer.resetHandlers();
+});
 afterAll(() => mockServer.close());

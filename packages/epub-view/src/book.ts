@@ -76,8 +76,14 @@ export async function openBook(bytes: Uint8Array): Promise<Book> {
     const textLength = countCharacters(content.text);
     const weight = Math.max(textLength, isFixedLayout ? FIXED_PAGE_WEIGHT : 1);
     book.sections.push({
-      ...{ index: book.sections.length, source, isFixedLayout, ...content },
-      ...{ textStart: book.textLength, textLength, weightStart: book.totalWeight, weight },
+      ...content,
+      index: book.sections.length,
+      source,
+      isFixedLayout,
+      textStart: book.textLength,
+      textLength,
+      weightStart: book.totalWeight,
+      weight,
     });
     book.textLength += textLength;
     book.totalWeight += weight;

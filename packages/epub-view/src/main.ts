@@ -19,11 +19,14 @@ function postEvent(event: PageEvent): void {
 }
 
 /** Loading a section is asynchronous, so commands and gestures run one at a time. */
-function enqueue(task: () => Promise<void> | void): void {
+function enqueueTask(task: () => Promise<void> | void): void {
   queue = queue.then(task).catch((error: unknown) => postEvent({ type: "failed", message: String(error) }));
 }
 
-async function navigate(openReader: Reader, command: Extract<Command, { target: unknown }>): Promise<void> {
+async function navigateToTarget(
+  openReader: Reader,
+  command: Extract<Command, { target: unknown }>,
+): Promise<void> {
   await openReader.goTo(openReader.positions.resolveTarget(command.target), command.isUserAction);
   if (command.shouldHighlight) openReader.highlightParagraph();
 }
@@ -36,14 +39,14 @@ async function runCommand(command: Command): Promise<void> {
     case "open": {
       const book = await openBook(new Uint8Array(await new Blob(chunks.splice(0)).arrayBuffer()));
       const positions = new Positions(book, command.chapterLocators);
-      reader = new Reader(book, positions, command.appearance, enqueue, postEvent);
+      reader = new Reader(book, positions, command.appearance, enqueueTask, postEvent);
       document.body.style.background = command.appearance.colors.background;
-      await navigate(reader, command);
+      await navigateToTarget(reader, command);
       const { isRightToLeft } = reader;
       return postEvent({ type: "opened", chapterPercents: positions.listChapterPercents(), isRightToLeft });
     }
     case "goTo":
-      return reader && navigate(reader, command);
+      return reader && navigateToTarget(reader, command);
     case "turnPage":
       return reader?.turnPage(command.step);
     case "setAppearance":
@@ -62,11 +65,11 @@ async function runCommand(command: Command): Promise<void> {
 // Android dispatches the message on `document`, without bubbling.
 window.addEventListener(
   "message",
-  ({ data }: MessageEvent<string>) => enqueue(() => runCommand(JSON.parse(data) as Command)),
+  ({ data }: MessageEvent<string>) => enqueueTask(() => runCommand(JSON.parse(data) as Command)),
   { capture: true },
 );
 window.addEventListener("resize", () => {
   if (document.body.clientWidth > 0 && document.body.clientHeight > 0)
-    enqueue(() => reader?.applyAppearance());
+    enqueueTask(() => reader?.applyAppearance());
 });
 window.addEventListener("load", () => postEvent({ type: "ready" }));

@@ -1,7 +1,7 @@
 import { findAdjacentSection, type BookSection } from "./book";
 import type { Anchor } from "./positions";
 import type { SectionFrame } from "./section-frame";
-import type { View, ViewHost } from "./view";
+import { isMotionReduced, type View, type ViewHost } from "./view";
 
 const TURN_TIMING = { duration: 240, easing: "cubic-bezier(0.2, 0.7, 0.3, 1)" };
 
@@ -47,13 +47,13 @@ export class PagedView implements View {
       this.frame?.element.animate({ opacity: [0, 1] }, TURN_TIMING);
     } else {
       if (isInSection) this.pageIndex += step;
-      this.translate(0, true);
+      this.positionFrame(0, true);
     }
     this.host.reportMove();
   }
 
   drag(offset: number): void {
-    this.translate(offset, offset === 0);
+    this.positionFrame(offset, offset === 0);
   }
 
   dispose(): void {
@@ -68,16 +68,16 @@ export class PagedView implements View {
       this.frame = loadedFrame;
     }
     this.pageIndex = Math.max(0, Math.min(this.frame.pageCount - 1, getPageIndex(this.frame)));
-    this.translate(0, false);
+    this.positionFrame(0, false);
     this.frame.show();
   }
 
-  private translate(dragOffset: number, isAnimated: boolean): void {
+  private positionFrame(dragOffset: number, isAnimated: boolean): void {
     if (!this.frame) return;
     const { element, flow, pageLength, length } = this.frame;
     const distance = this.pageIndex * pageLength;
     const x = { right: -distance, left: distance + pageLength - length, down: 0 }[flow] + dragOffset;
-    const canSlide = isAnimated && flow !== "down" && !matchMedia("(prefers-reduced-motion: reduce)").matches;
+    const canSlide = isAnimated && flow !== "down" && !isMotionReduced();
     element.style.transition = canSlide
       ? `transform ${TURN_TIMING.duration}ms ${TURN_TIMING.easing}`
       : "none";

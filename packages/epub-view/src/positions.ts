@@ -98,12 +98,12 @@ export class Positions {
 
   /** The chapter that starts last at or before the point. Sections are compared first, as they may have no text. */
   findChapterIndex(section: BookSection, offset: number): number | null {
-    const compare = (first: Omit<MeasuredAnchor, "createRange">, second: typeof first): number =>
+    const comparePoints = (first: Omit<MeasuredAnchor, "createRange">, second: typeof first): number =>
       first.section.index - second.section.index || first.offset - second.offset;
     let foundIndex: number | null = null;
     for (const [index, chapter] of this.chapters.entries()) {
-      if (!chapter || compare(chapter, { section, offset }) > 0) continue;
-      if (compare(chapter, this.chapters[foundIndex ?? index] ?? chapter) >= 0) foundIndex = index;
+      if (!chapter || comparePoints(chapter, { section, offset }) > 0) continue;
+      if (comparePoints(chapter, this.chapters[foundIndex ?? index] ?? chapter) >= 0) foundIndex = index;
     }
     return foundIndex;
   }

@@ -31,12 +31,12 @@ export class Reader implements ViewHost {
     readonly book: Book,
     readonly positions: Positions,
     private appearance: Appearance,
-    readonly enqueue: ViewHost["enqueue"],
+    readonly enqueueTask: ViewHost["enqueueTask"],
     private readonly postEvent: (event: PageEvent) => void,
   ) {
     this.anchor = positions.resolveTarget({ percent: 0 });
     this.view = this.createView();
-    this.listen(document);
+    this.attachGestures(document);
   }
 
   get isRightToLeft(): boolean {
@@ -46,7 +46,7 @@ export class Reader implements ViewHost {
   async loadFrame(section: BookSection, insert: (element: HTMLElement) => void): Promise<SectionFrame> {
     const frame = await SectionFrame.load(section, insert);
     frame.document.documentElement.lang ||= [this.book.epub.metadata.language].flat()[0] ?? "";
-    this.listen(frame.document, section);
+    this.attachGestures(frame.document, section);
     await frame.applyLayout(this.appearance, getViewport());
     return frame;
   }
@@ -142,13 +142,13 @@ export class Reader implements ViewHost {
     this.postEvent({ type: "linkFollowed", origin });
   }
 
-  private listen(target: Document, section?: BookSection): void {
+  private attachGestures(target: Document, section?: BookSection): void {
     const turnTowards = (side: "left" | "right"): void => {
       if (this.appearance.mode !== "paged") return;
-      this.enqueue(() => this.turnPage((side === "right") === this.isRightToLeft ? -1 : 1));
+      this.enqueueTask(() => this.turnPage((side === "right") === this.isRightToLeft ? -1 : 1));
     };
     listenForGestures(target, {
-      onLink: (href) => section && this.enqueue(() => this.followLink(href, section)),
+      onLink: (href) => section && this.enqueueTask(() => this.followLink(href, section)),
       onDrag: (offset) => this.view.drag?.(offset),
       onSwipe: turnTowards,
       onTap: (x) => {

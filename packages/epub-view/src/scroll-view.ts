@@ -1,10 +1,12 @@
 import { findAdjacentSection } from "./book";
 import type { Anchor } from "./positions";
 import type { SectionFrame } from "./section-frame";
-import type { View, ViewHost } from "./view";
+import { isMotionReduced, type View, type ViewHost } from "./view";
 
 /** How many viewport heights stay loaded on each side. */
 const BUFFER_SCREEN_COUNT = 3;
+/** A section that is more viewport heights away than this is unloaded. */
+const RETAINED_SCREEN_COUNT = 9;
 const IDLE_DELAY_MS = 150;
 const TURN_FRACTION = 0.9;
 
@@ -20,9 +22,9 @@ export class ScrollView implements View {
     this.container.style.cssText =
       "position: relative; height: 100%; overflow: hidden auto; overflow-anchor: none; scrollbar-width: none";
     this.container.addEventListener("scroll", () => {
-      host.enqueue(() => this.fillAfter());
+      host.enqueueTask(() => this.fillAfter());
       clearTimeout(this.idleTimer);
-      this.idleTimer = setTimeout(() => host.enqueue(() => this.settle()), IDLE_DELAY_MS);
+      this.idleTimer = setTimeout(() => host.enqueueTask(() => this.handleIdle()), IDLE_DELAY_MS);
     });
   }
 
@@ -56,7 +58,8 @@ export class ScrollView implements View {
   }
 
   turnPage(step: 1 | -1): Promise<void> {
-    this.container.scrollBy({ top: step * TURN_FRACTION * this.container.clientHeight, behavior: "smooth" });
+    const top = step * TURN_FRACTION * this.container.clientHeight;
+    this.container.scrollBy({ top, behavior: isMotionReduced() ? "instant" : "smooth" });
     return Promise.resolve();
   }
 
@@ -75,15 +78,14 @@ export class ScrollView implements View {
   }
 
   /** Content above the viewport changes only here, because setting `scrollTop` stops momentum scrolling on iOS. */
-  private async settle(): Promise<void> {
+  private async handleIdle(): Promise<void> {
     if (Math.abs(this.container.scrollTop - this.reportedScrollTop) >= 1) {
       this.reportedScrollTop = this.container.scrollTop;
       this.host.reportMove();
     }
-    const [top, bottom] = [-1, 1].map((sign) => this.container.scrollTop + sign * 3 * this.bufferLength) as [
-      number,
-      number,
-    ];
+    const retainedLength = RETAINED_SCREEN_COUNT * this.container.clientHeight;
+    const top = this.container.scrollTop - retainedLength;
+    const bottom = this.container.scrollTop + retainedLength;
     const distantFrames = this.frames.filter(
       ({ element, length }) => element.offsetTop + length < top || element.offsetTop > bottom,
     );

@@ -7,7 +7,7 @@ export interface ViewHost {
   /** Resolves with a frame that is laid out and still hidden. */
   loadFrame: (section: BookSection, insert: (element: HTMLElement) => void) => Promise<SectionFrame>;
   /** Runs `task` after every earlier one. */
-  enqueue: (task: () => Promise<void> | void) => void;
+  enqueueTask: (task: () => Promise<void> | void) => void;
   /** The user has moved the view. */
   reportMove: () => void;
 }
@@ -23,4 +23,8 @@ export interface View {
   /** Follows a horizontal swipe of `offset` pixels; 0 settles back. */
   drag?: (offset: number) => void;
   dispose: () => void;
+}
+
+export function isMotionReduced(): boolean {
+  return matchMedia("(prefers-reduced-motion: reduce)").matches;
 }

@@ -30,6 +30,8 @@ const FOCUSED_SCALE = 1.08;
 const MAXIMUM_GROWTH = 14;
 /** tvOS's parallax would overwrite the animated transform. */
 const NO_PARALLAX = { enabled: false };
+/** tvOS derives the trait that lets VoiceOver adjust a value from "adjustable", which any `role` would override. */
+const SLIDER_ROLE_PROPS = { role: undefined, accessibilityRole: "adjustable" } as const;
 const RING_WIDTH = 3;
 const RING_OFFSET = RING_WIDTH + 2;
 
@@ -146,6 +148,7 @@ function BasePressable({
   return (
     <AnimatedPressable
       {...props}
+      {...(props.role === "slider" && SLIDER_ROLE_PROPS)}
       aria-label={label}
       hitSlop={(MINIMUM_TARGET_SIZE - compactSize) / 2}
       onLayout={isTelevision ? measureWidth : props.onLayout}

@@ -141,7 +141,10 @@ export function Slider({
     return (
       <RemoteSlider
         {...viewProps}
-        {...{ label, value, hasTVPreferredFocus, onSelect }}
+        label={label}
+        value={value}
+        hasTVPreferredFocus={hasTVPreferredFocus}
+        onSelect={onSelect}
         addSteps={(startValue, stepCount) =>
           snapValue(startValue + stepCount * (isRightToLeft ? -remoteStep : remoteStep))
         }

@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { atom, useAtomValue, useSetAtom } from "jotai";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { Button } from "./button";
@@ -17,14 +17,11 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const toastAtom = atom<Toast | null>(null);
+const toastAtom = atom<(Toast & { expiresAtMs: number }) | null>(null);
 
-export const showToastAtom = atom(null, (get, set, toast: Toast) => {
-  set(toastAtom, toast);
+export const showToastAtom = atom(null, (_get, set, toast: Toast) => {
+  set(toastAtom, { ...toast, expiresAtMs: Date.now() + TOAST_DURATION_MS });
   AccessibilityInfo.announceForAccessibility(toast.message);
-  setTimeout(() => {
-    if (get(toastAtom) === toast) set(toastAtom, null);
-  }, TOAST_DURATION_MS);
 });
 
 /** Returns the function that shows a toast, which replaces the previous one. */
@@ -38,6 +35,11 @@ export function ToastHost(): ReactNode {
   const setToast = useSetAtom(toastAtom);
   const bottom = useBottomInset() + spacing.md;
   const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), toast.expiresAtMs - Date.now());
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
   if (!toast || !isFocused) return null;
   const { message, action } = toast;
   return (

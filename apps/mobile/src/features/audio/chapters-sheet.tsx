@@ -1,17 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
-import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Icon } from "../../ui/icon";
+import { StyleSheet } from "react-native";
 import { goBack } from "../../ui/navigation";
-import { Pressable } from "../../ui/pressable";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
-import { useTheme } from "../../ui/theme";
-import { radii, spacing } from "../../ui/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 import { formatDuration } from "../cards/item-text";
+import { ChapterRow } from "../progress/chapter-row";
 import { bookAtom, chapterAtom, positionMsAtom, speedAtom, type OpenBook } from "./audio-state";
 import { PlayingMark } from "./playing-mark";
 import type { AudioChapter } from "./timeline";
@@ -38,48 +35,35 @@ function RemainingTime({ endMs }: { endMs: number }): ReactNode {
   return `${formatDuration((endMs - useAtomValue(positionMsAtom)) / useAtomValue(speedAtom))} left`;
 }
 
-function ChapterRow({ chapter, currentIndex }: { chapter: AudioChapter; currentIndex: number }): ReactNode {
+function AudioChapterRow({
+  chapter,
+  currentIndex,
+}: {
+  chapter: AudioChapter;
+  currentIndex: number;
+}): ReactNode {
   const engine = useAudioEngine();
-  const { colors } = useTheme();
   const { index, title, startMs, endMs } = chapter;
   const isCurrent = index === currentIndex;
-  const isFinished = index < currentIndex;
   const duration = formatDuration(endMs - startMs);
-  const titleColor = isFinished ? "textSecondary" : "text";
+  const chapterNumber = (
+    <Text variant="footnote" color="textSecondary" tabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      {index + 1}
+    </Text>
+  );
   return (
-    <Pressable
-      role="button"
+    <ChapterRow
+      chapter={chapter}
+      currentIndex={currentIndex}
       label={`${title}, ${duration}`}
-      aria-selected={isCurrent}
-      focusEffect="highlight"
+      marker={isCurrent ? <PlayingMark /> : chapterNumber}
+      detail={isCurrent ? <RemainingTime endMs={endMs} /> : duration}
       onPress={() => {
         engine.seekTo(startMs);
         engine.play();
         goBack();
       }}
-      style={[styles.row, isCurrent && { backgroundColor: colors.surfaceRaised }]}
-    >
-      <View style={styles.marker}>
-        {isFinished && <Icon icon={Check} size={16} color="textSecondary" />}
-        {isCurrent && <PlayingMark />}
-        {index > currentIndex && (
-          <Text variant="footnote" color="textSecondary" tabular>
-            {index + 1}
-          </Text>
-        )}
-      </View>
-      <Text
-        variant="bodyMedium"
-        color={isCurrent ? "accent" : titleColor}
-        numberOfLines={2}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <Text variant="footnote" color="textSecondary" tabular>
-        {isCurrent ? <RemainingTime endMs={endMs} /> : duration}
-      </Text>
-    </Pressable>
+    />
   );
 }
 
@@ -95,7 +79,7 @@ export function ChaptersSheet(): ReactNode {
         data={book.chapters}
         extraData={currentIndex}
         initialScrollIndex={currentIndex > LEADING_ROW_COUNT ? currentIndex - LEADING_ROW_COUNT : undefined}
-        renderItem={({ item }) => <ChapterRow chapter={item} currentIndex={currentIndex} />}
+        renderItem={({ item }) => <AudioChapterRow chapter={item} currentIndex={currentIndex} />}
       />
     </Sheet>
   );
@@ -103,15 +87,4 @@ export function ChaptersSheet(): ReactNode {
 
 const styles = StyleSheet.create({
   progress: { marginHorizontal: spacing.xl, marginBottom: spacing.md },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    minHeight: 52,
-    marginHorizontal: 10,
-    padding: 10,
-    borderRadius: radii.input,
-  },
-  marker: { minWidth: 24, alignItems: "center" },
-  title: { flex: 1 },
 });

@@ -3,17 +3,15 @@ import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import Repeat from "lucide-react-native/icons/repeat";
 import Repeat1 from "lucide-react-native/icons/repeat-1";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import SkipBack from "lucide-react-native/icons/skip-back";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../ui/button";
-import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { bookRepeatModeAtom, isPlayingAtom, isShuffledAtom, repeatModeAtom } from "./audio-state";
+import { SkipButton } from "./skip-button";
 import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "./timeline";
 import { useAudioEngine } from "./use-audio-engine";
 
@@ -81,22 +79,13 @@ export function RepeatButton({ isBook, ...look }: ButtonLook & { isBook?: boolea
 
 export function SeekButton({ offsetMs, iconSize = 34 }: { offsetMs: number; iconSize?: number }): ReactNode {
   const engine = useAudioEngine();
-  const seconds = Math.abs(offsetMs) / 1000;
   return (
-    <View>
-      <IconButton
-        label={`${offsetMs < 0 ? "Back" : "Forward"} ${seconds} seconds`}
-        icon={offsetMs < 0 ? RotateCcw : RotateCw}
-        variant="plain"
-        iconSize={iconSize}
-        onPress={() => engine.seekBy(offsetMs)}
-      />
-      <View aria-hidden style={styles.seconds}>
-        <Text variant="micro" weight="semibold" allowFontScaling={false} style={{ fontSize: iconSize * 0.3 }}>
-          {seconds}
-        </Text>
-      </View>
-    </View>
+    <SkipButton
+      offsetMs={offsetMs}
+      variant="plain"
+      iconSize={iconSize}
+      onSkip={() => engine.seekBy(offsetMs)}
+    />
   );
 }
 
@@ -129,11 +118,4 @@ export function TransportControls({ isBook }: { isBook: boolean }): ReactNode {
 const styles = StyleSheet.create({
   transport: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   dot: { position: "absolute", bottom: 0, alignSelf: "center", width: 4, height: 4, borderRadius: 2 },
-  seconds: {
-    position: "absolute",
-    inset: 0,
-    alignItems: "center",
-    justifyContent: "center",
-    pointerEvents: "none",
-  },
 });

@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { goBack } from "../../ui/navigation";
@@ -13,7 +14,6 @@ import { applyAlpha, calculateTint } from "../../ui/tint";
 import { spacing } from "../../ui/tokens";
 
 const SCREEN_OPTIONS = {
-  animation: "slide_from_bottom",
   gestureEnabled: true,
   gestureDirection: "vertical",
   fullScreenGestureEnabled: false,
@@ -40,10 +40,11 @@ export function PlayerFrame({
   children,
 }: PlayerFrameProps): ReactNode {
   const { formFactor, gutter } = useLayout();
+  const animation = useReducedMotion() ? "fade" : "slide_from_bottom";
   const tint = calculateTint(artworkColor, themes.dark);
   return (
     <ThemeProvider name="dark">
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <Stack.Screen options={{ ...SCREEN_OPTIONS, animation }} />
       <Screen>
         <LinearGradient
           colors={[tint, applyAlpha(tint, tintExtent < 1 ? 0 : 0.2)]}

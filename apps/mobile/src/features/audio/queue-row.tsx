@@ -57,7 +57,7 @@ export const QueueRow = memo(function QueueRow({
   const engine = useAudioEngine();
   const { colors } = useTheme();
   const [isSwiped, setIsSwiped] = useState(false);
-  const remove = (): void => engine.removeQueueEntry(entry.key);
+  const removeEntry = (): void => engine.removeQueueEntry(entry.key);
   const upwardActions = [
     { name: "playNext", label: "Play next", run: () => engine.moveQueueEntry(entry.key, -index) },
     { name: "moveUp", label: "Move up", run: () => engine.moveQueueEntry(entry.key, -1) },
@@ -65,7 +65,7 @@ export const QueueRow = memo(function QueueRow({
   const actions = [
     ...(index > 0 ? upwardActions : []),
     { name: "moveDown", label: "Move down", run: () => engine.moveQueueEntry(entry.key, 1) },
-    { name: "remove", label: "Remove", run: remove },
+    { name: "remove", label: "Remove", run: removeEntry },
   ];
   return (
     <Swipeable
@@ -74,7 +74,7 @@ export const QueueRow = memo(function QueueRow({
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
-        <Pressable role="button" label={`Remove ${entry.title}`} onPress={remove} style={styles.remove}>
+        <Pressable role="button" label={`Remove ${entry.title}`} onPress={removeEntry} style={styles.remove}>
           <Icon icon={Trash2} size={18} />
           <Text {...TEXT_PROPS} variant="caption" weight="semibold">
             Remove

@@ -23,7 +23,7 @@ export function SleepTimerSheet(): ReactNode {
   ];
   return (
     <Sheet title="Sleep timer">
-      <View role="radiogroup">
+      <View role="radiogroup" aria-label="Sleep timer">
         {options.map(({ title, length }) => (
           <ListRow
             key={title}

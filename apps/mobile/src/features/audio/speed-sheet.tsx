@@ -41,7 +41,7 @@ export function SpeedSheet(): ReactNode {
           onCommit={commitSpeed}
         />
       </View>
-      <View role="radiogroup" style={styles.presets}>
+      <View role="radiogroup" aria-label="Preset speeds" style={styles.presets}>
         {PRESET_SPEEDS.map((preset) => (
           <Chip
             key={preset}

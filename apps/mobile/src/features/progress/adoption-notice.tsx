@@ -25,15 +25,15 @@ export function AdoptionNotice({ item, handle, style }: AdoptionNoticeProps): Re
   const store = useProgressStore();
   const { colors } = useTheme();
   const previousPosition = useSyncExternalStore(store.subscribe, () => store.getPositionBeforeAdoption(item));
-  const dismiss = useEffectEvent(() => store.dismissAdoption(item));
+  const dismissNotice = useEffectEvent(() => store.dismissAdoption(item));
 
   useEffect(() => {
     if (!previousPosition) return;
     AccessibilityInfo.announceForAccessibility(MESSAGE);
-    const timer = setTimeout(() => dismiss(), DURATION_MS);
+    const timer = setTimeout(() => dismissNotice(), DURATION_MS);
     return () => clearTimeout(timer);
   }, [previousPosition]);
-  useEffect(() => () => dismiss(), []);
+  useEffect(() => () => dismissNotice(), []);
 
   if (!previousPosition) return null;
   return (

@@ -15,3 +15,8 @@ export function formatPosition({ positionMs, locator, percent }: Position): stri
   if (locator !== null && /^\d+$/.test(locator)) return `Page ${Number(locator) + 1}`;
   return percent > 0 ? `${Math.round(percent)}%` : "Beginning";
 }
+
+/** Rounds down, so that only the end of a book reads 100%. */
+export function formatPercent(percent: number): string {
+  return `${Math.floor(percent)}%`;
+}

@@ -22,10 +22,10 @@ export function ReaderScreen({
   if (item?.unreadable || hasStatus(manifestQuery.error, 422)) return <UnreadableScreen />;
   if (hasStatus(error, 404)) return <NotFoundScreen />;
   if (!item || !manifest) {
-    const retry = (): unknown => Promise.all([itemQuery.refresh(), manifestQuery.refresh()]);
+    const refreshQueries = (): unknown => Promise.all([itemQuery.refresh(), manifestQuery.refresh()]);
     return (
       <StateScreen>
-        {error ? <QueryError error={error} subject="this book" onRetry={retry} /> : <PageSkeleton />}
+        {error ? <QueryError error={error} subject="this book" onRetry={refreshQueries} /> : <PageSkeleton />}
       </StateScreen>
     );
   }

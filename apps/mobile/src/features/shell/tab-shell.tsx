@@ -1,33 +1,13 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { BottomBarHeightContext, InTabsContext, RAIL_WIDTH, useLayout } from "../../ui/layout";
-import { useTheme } from "../../ui/theme";
-import { applyAlpha } from "../../ui/tint";
+import { BottomBarHeightContext, InTabsContext, useLayout } from "../../ui/layout";
 import { ToastHost } from "../../ui/toast";
 import { MiniPlayer } from "../audio/mini-player";
 import { Rail } from "../television/rail";
+import { RailPage } from "../television/rail-page";
 import { Sidebar } from "./sidebar";
 import { TabBar, TABS } from "./tab-bar";
-
-/** Fades a tinted page, and the cards that scroll out of it, into the closed rail. */
-function RailEdge(): ReactNode {
-  const { background } = useTheme().colors;
-  return (
-    <LinearGradient
-      colors={[
-        background,
-        applyAlpha(background, 0.6),
-        applyAlpha(background, 0.2),
-        applyAlpha(background, 0),
-      ]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 0 }}
-      style={styles.railEdge}
-    />
-  );
-}
 
 /**
  * One navigator serves every form factor, and each navigation floats over it. A resize therefore replaces the
@@ -40,12 +20,7 @@ export function TabShell(): ReactNode {
   function renderNavigation(props: BottomTabBarProps): ReactNode {
     switch (formFactor) {
       case "television":
-        return (
-          <>
-            <RailEdge />
-            <Rail {...props} />
-          </>
-        );
+        return <Rail {...props} />;
       case "tablet":
         return <Sidebar {...props} />;
       case "phone":
@@ -63,6 +38,9 @@ export function TabShell(): ReactNode {
       <BottomBarHeightContext value={formFactor === "phone" ? barHeight : 0}>
         <Tabs
           screenOptions={{ headerShown: false, sceneStyle: { paddingLeft: navigationWidth } }}
+          screenLayout={
+            formFactor === "television" ? ({ children }) => <RailPage>{children}</RailPage> : undefined
+          }
           tabBar={renderNavigation}
         >
           {TABS.map(({ name }) => (
@@ -76,6 +54,5 @@ export function TabShell(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  railEdge: { position: "absolute", top: 0, bottom: 0, left: RAIL_WIDTH, width: 40, pointerEvents: "none" },
   bars: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
 });

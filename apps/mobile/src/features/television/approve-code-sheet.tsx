@@ -35,12 +35,12 @@ export function ApproveCodeSheet(): ReactNode {
     goBack();
     showToast({ message: "Your TV is signing in" });
   }
-  const submit = (): void => void form.handleSubmit(approveCode)();
+  const submitCode = (): void => void form.handleSubmit(approveCode)();
 
   return (
     <Sheet
       title="Sign in a TV"
-      footer={<SheetButtons label="Sign in" isLoading={form.formState.isSubmitting} onPress={submit} />}
+      footer={<SheetButtons label="Sign in" isLoading={form.formState.isSubmitting} onPress={submitCode} />}
     >
       <Text color="textSecondary">
         {`The TV will be signed in as ${username}. Only enter a code that you can see on your own TV.`}
@@ -50,7 +50,7 @@ export function ApproveCodeSheet(): ReactNode {
         label="Code on the TV"
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCode}
         error={fieldState.error?.message}
         autoFocus
         autoComplete="off"

@@ -1,11 +1,9 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import type { LucideIcon } from "lucide-react-native";
-import { useMemo, useState, useSyncExternalStore, type ReactNode, type Ref } from "react";
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { activeAccountAtom } from "../../api/saved-servers";
 import { useRemote } from "../../platform/context";
@@ -17,17 +15,16 @@ import { Icon } from "../../ui/icon";
 import { Pressable, type PressableProps } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { applyAlpha } from "../../ui/tint";
-import { durationsMs, radii, spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 import { nowPlayingAtom } from "../audio/audio-state";
 import { Artwork } from "../cards/artwork";
 import { ACCOUNT_ROUTE, useDestinations } from "../shell/destinations";
+import { isRailOpenAtom, OPEN_RAIL_WIDTH } from "./rail-page";
 
 /** Fourteen rows fit between the overscan margins. */
 const ROW_HEIGHT = 34;
 const GLYPH_SIZE = 26;
-const OPEN_WIDTH = 172;
-const SCRIM_LOCATIONS = [0.24, 0.42, 1] as const;
+const LEFT_MARGIN = 42;
 
 interface RailRowProps extends Omit<PressableProps, "children"> {
   title: string;
@@ -85,9 +82,8 @@ function RailRow({
   );
 }
 
-/** The television's navigation: a column of icons that opens over the page while the viewer is in it. */
+/** The television's navigation: a column of icons that opens while the viewer is in it. */
 export function Rail(props: BottomTabBarProps): ReactNode {
-  const { background } = useTheme().colors;
   const { top, bottom } = useSafeAreaInsets();
   const { groups, isSelected, openDestination } = useDestinations(props);
   const username = useAtomValue(activeAccountAtom)?.username ?? "";
@@ -99,6 +95,11 @@ export function Rail(props: BottomTabBarProps): ReactNode {
   // The rail stays closed while it only holds the focus for a page that is loading.
   const isProvisional = useSyncExternalStore(focusManager.subscribe, focusManager.isProvisional);
   const isOpen = hasFocus && !isProvisional;
+  const setIsRailOpen = useSetAtom(isRailOpenAtom);
+  useEffect(() => {
+    setIsRailOpen(isOpen);
+    return () => setIsRailOpen(false);
+  }, [isOpen, setIsRailOpen]);
 
   // Right returns to the control that the viewer left, wherever it lies on the page.
   useRemoteKeys((key) => key === "right" && hasFocus && focusManager.reassignFocus());
@@ -115,66 +116,52 @@ export function Rail(props: BottomTabBarProps): ReactNode {
     onBlur: () => setHasFocus(false),
   };
   return (
-    <>
-      {isOpen && (
-        <Animated.View entering={FadeIn.duration(durationsMs.focus)} style={styles.scrim}>
-          <LinearGradient
-            colors={[background, applyAlpha(background, 0.55), applyAlpha(background, 0.25)]}
-            locations={SCRIM_LOCATIONS}
-            start={{ x: 0, y: 0.5 }}
-            end={{ x: 1, y: 0.5 }}
-            style={StyleSheet.absoluteFill}
-          />
-        </Animated.View>
-      )}
-      <FocusGuide {...TRAP_ALL_DIRECTIONS} destinations={destinations} style={styles.rail}>
-        <View
-          role="tablist"
-          aria-label="Main"
-          style={[styles.rows, { paddingTop: top, paddingBottom: bottom }]}
-        >
+    <FocusGuide {...TRAP_ALL_DIRECTIONS} destinations={destinations} style={styles.rail}>
+      <View
+        role="tablist"
+        aria-label="Main"
+        style={[styles.rows, { paddingTop: top, paddingBottom: bottom }]}
+      >
+        <RailRow
+          {...rowProps}
+          role="button"
+          label={`Account, ${username}`}
+          title={username}
+          leading={<Avatar name={username} size={GLYPH_SIZE} />}
+          isSelected={isSelected(ACCOUNT_ROUTE)}
+          onPress={() => selectDestination(ACCOUNT_ROUTE)}
+        />
+        {nowPlaying && (
           <RailRow
             {...rowProps}
             role="button"
-            label={`Account, ${username}`}
-            title={username}
-            leading={<Avatar name={username} size={GLYPH_SIZE} />}
-            isSelected={isSelected(ACCOUNT_ROUTE)}
-            onPress={() => selectDestination(ACCOUNT_ROUTE)}
+            label={`Open player: ${nowPlaying.title}`}
+            title={nowPlaying.title}
+            leading={<Artwork item={nowPlaying.source} width={22} height={22} radius={4} />}
+            onPress={() => router.push("/player")}
           />
-          {nowPlaying && (
-            <RailRow
-              {...rowProps}
-              role="button"
-              label={`Open player: ${nowPlaying.title}`}
-              title={nowPlaying.title}
-              leading={<Artwork item={nowPlaying.source} width={22} height={22} radius={4} />}
-              onPress={() => router.push("/player")}
-            />
-          )}
-          {groups.flat().map((destination) => (
-            <RailRow
-              {...rowProps}
-              key={destination.label}
-              role="tab"
-              label={destination.label}
-              aria-selected={isSelected(destination)}
-              title={destination.label}
-              icon={destination.icon}
-              isSelected={isSelected(destination)}
-              onPress={() => selectDestination(destination)}
-            />
-          ))}
-        </View>
-      </FocusGuide>
-    </>
+        )}
+        {groups.flat().map((destination) => (
+          <RailRow
+            {...rowProps}
+            key={destination.label}
+            role="tab"
+            label={destination.label}
+            aria-selected={isSelected(destination)}
+            title={destination.label}
+            icon={destination.icon}
+            isSelected={isSelected(destination)}
+            onPress={() => selectDestination(destination)}
+          />
+        ))}
+      </View>
+    </FocusGuide>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: "absolute", inset: 0, pointerEvents: "none" },
   rail: { position: "absolute", top: 0, bottom: 0, left: 0 },
-  rows: { flex: 1, justifyContent: "center", gap: 1, paddingLeft: 42 },
+  rows: { flex: 1, justifyContent: "center", gap: 1, paddingLeft: LEFT_MARGIN },
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -182,7 +169,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.round,
   },
-  openRow: { width: OPEN_WIDTH, paddingRight: spacing.md },
+  openRow: { width: OPEN_RAIL_WIDTH - LEFT_MARGIN, paddingRight: spacing.md },
   glyph: { width: GLYPH_SIZE, alignItems: "center" },
   title: { flex: 1 },
 });

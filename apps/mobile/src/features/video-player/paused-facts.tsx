@@ -6,13 +6,8 @@ import type { ColorName } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import {
-  describeAudio,
-  describeResolution,
-  formatSpeed,
-  formatSubtitleName,
-  MODE_NAMES,
-} from "./stream-text";
+import { formatSpeed } from "../audio/audio-text";
+import { describeAudio, describeResolution, formatSubtitleName, MODE_NAMES } from "./stream-text";
 
 const MODE_COLORS: Record<PlaybackMode, ColorName> = {
   direct: "success",

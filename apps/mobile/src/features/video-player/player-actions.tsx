@@ -10,8 +10,8 @@ import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
+import { formatSpeed } from "../audio/audio-text";
 import { openPanel } from "./panels/active-player";
-import { formatSpeed } from "./stream-text";
 
 interface PlayerActionsProps {
   speed: number;

@@ -7,7 +7,7 @@ import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { formatTimecode } from "../progress/format-position";
 import { SeekPreview } from "./seek-preview";
-import { SKIP_SECONDS } from "./transport-controls";
+import { SKIP_MS } from "./transport-controls";
 import { usePositionValue } from "./use-position";
 import type { VideoPlayback } from "./use-video-playback";
 
@@ -42,7 +42,7 @@ export function Scrubber({ playback, previews, onScrubbingChange }: ScrubberProp
           maximum={durationMs}
           bufferedValue={bufferedSeconds * 1000}
           accessibilityStep={ACCESSIBILITY_STEP_MS}
-          remoteStep={SKIP_SECONDS * 1000}
+          remoteStep={SKIP_MS}
           hasTVPreferredFocus
           onSelect={playback.togglePlayback}
           valueText={`${formatTimecode(positionMs)} of ${formatTimecode(durationMs)}`}

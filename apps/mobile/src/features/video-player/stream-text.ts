@@ -50,7 +50,3 @@ export function formatSubtitleName(track: SubtitleTrack, listIndex: number): str
 export function formatSubtitleDetails(track: SubtitleTrack): string {
   return joinFacts(getExtraTitle(track), !track.url && "Needs a transcode");
 }
-
-export function formatSpeed(speed: number): string {
-  return `${Number.isInteger(speed) ? speed.toFixed(1) : speed}×`;
-}

@@ -6,13 +6,19 @@ import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { radii } from "../../ui/tokens";
-import { SKIP_SECONDS } from "./transport-controls";
+import { SKIP_MS } from "./transport-controls";
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 /** While the indicator shows, each further tap on the same side skips again. */
 const INDICATOR_DURATION_MS = 700;
 const SIDE_WIDTH_FRACTION = 0.4;
 const INDICATOR_SIZE = 84;
+
+/** -1 on the left side, 1 on the right side and 0 between them. `fraction` runs from the left edge. */
+function getSkipDirection(fraction: number): number {
+  if (fraction < SIDE_WIDTH_FRACTION) return -1;
+  return fraction > 1 - SIDE_WIDTH_FRACTION ? 1 : 0;
+}
 
 interface TapSurfaceProps {
   label: string;
@@ -25,25 +31,24 @@ interface TapSurfaceProps {
 export function TapSurface({ label, onTap, onSkip, children }: TapSurfaceProps): ReactNode {
   const { width } = useLayout();
   const previousTap = useRef({ direction: 0, timeMs: 0 });
-  const [skippedSeconds, setSkippedSeconds] = useState(0);
+  const [skippedMs, setSkippedMs] = useState(0);
 
   useEffect(() => {
-    if (skippedSeconds === 0) return;
-    const timer = setTimeout(() => setSkippedSeconds(0), INDICATOR_DURATION_MS);
+    if (skippedMs === 0) return;
+    const timer = setTimeout(() => setSkippedMs(0), INDICATOR_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [skippedSeconds]);
+  }, [skippedMs]);
 
   function handlePress({ nativeEvent: { pageX } }: GestureResponderEvent): void {
-    const direction =
-      Number(pageX > width * (1 - SIDE_WIDTH_FRACTION)) - Number(pageX < width * SIDE_WIDTH_FRACTION);
+    const direction = getSkipDirection(pageX / width);
     const isRepeat = direction !== 0 && direction === previousTap.current.direction;
     const isQuick = Date.now() - previousTap.current.timeMs < DOUBLE_TAP_INTERVAL_MS;
     previousTap.current = { direction, timeMs: Date.now() };
-    if (isRepeat && (isQuick || skippedSeconds !== 0)) {
-      setSkippedSeconds(skippedSeconds + direction * SKIP_SECONDS);
-      onSkip(direction * SKIP_SECONDS * 1000);
+    if (isRepeat && (isQuick || skippedMs !== 0)) {
+      setSkippedMs(skippedMs + direction * SKIP_MS);
+      onSkip(direction * SKIP_MS);
     } else {
-      setSkippedSeconds(0);
+      setSkippedMs(0);
       onTap();
     }
   }
@@ -51,10 +56,10 @@ export function TapSurface({ label, onTap, onSkip, children }: TapSurfaceProps):
   return (
     <Pressable role="button" aria-label={label} onPress={handlePress} style={StyleSheet.absoluteFill}>
       {children}
-      {skippedSeconds !== 0 && (
-        <View style={[styles.indicator, skippedSeconds > 0 ? styles.right : styles.left]}>
-          <Icon icon={skippedSeconds > 0 ? ChevronsRight : ChevronsLeft} size={28} />
-          <Text variant="label" tabular allowFontScaling={false}>{`${Math.abs(skippedSeconds)} s`}</Text>
+      {skippedMs !== 0 && (
+        <View style={[styles.indicator, skippedMs > 0 ? styles.right : styles.left]}>
+          <Icon icon={skippedMs > 0 ? ChevronsRight : ChevronsLeft} size={28} />
+          <Text variant="label" tabular allowFontScaling={false}>{`${Math.abs(skippedMs) / 1000} s`}</Text>
         </View>
       )}
     </Pressable>

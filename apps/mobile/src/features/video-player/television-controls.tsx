@@ -26,7 +26,7 @@ import { PausedFacts } from "./paused-facts";
 import { PlayerFrame } from "./player-frame";
 import { Scrubber } from "./scrubber";
 import { SubtitleOverlay } from "./subtitles/subtitle-overlay";
-import { BufferingIndicator, SKIP_SECONDS } from "./transport-controls";
+import { BufferingIndicator, SKIP_MS } from "./transport-controls";
 import { useControlsVisibility, useIsPaused } from "./use-controls-visibility";
 
 const SCRIM_COLORS = ["#0C0B0D00", "#0C0B0DC2", "#0C0B0DEB"] as const;
@@ -128,7 +128,7 @@ export function TelevisionControls({ item, playback, stream }: ActivePlayer): Re
       ) : (
         <RemoteSurface
           label="Pause"
-          onStep={(step) => playback.seekBy(step * SKIP_SECONDS * 1000)}
+          onStep={(step) => playback.seekBy(step * SKIP_MS)}
           onShowControls={controls.show}
           onSelect={toggleAndShow}
         />

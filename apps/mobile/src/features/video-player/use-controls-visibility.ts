@@ -41,6 +41,7 @@ export function useControlsVisibility(state: PlaybackState, isScrubbing: boolean
 /** Buffering after a seek leaves a paused player's overlay in place. */
 export function useIsPaused(state: PlaybackState): boolean {
   const [isPaused, setIsPaused] = useState(false);
-  if (state !== "loading" && isPaused !== (state === "paused")) setIsPaused(!isPaused);
+  const nextIsPaused = state === "loading" ? isPaused : state === "paused";
+  if (nextIsPaused !== isPaused) setIsPaused(nextIsPaused);
   return isPaused;
 }

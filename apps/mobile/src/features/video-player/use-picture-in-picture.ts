@@ -7,7 +7,7 @@ import { useToast } from "../../ui/toast";
 interface PictureInPicture {
   isActive: boolean;
   /** Undefined where the device has none. */
-  start: (() => void) | undefined;
+  startPictureInPicture: (() => void) | undefined;
   viewProps: VideoViewProps & { ref: Ref<VideoViewHandle> };
 }
 
@@ -27,7 +27,7 @@ export function usePictureInPicture(isPlaying: boolean): PictureInPicture {
 
   return {
     isActive,
-    start: isSupported ? startPictureInPicture : undefined,
+    startPictureInPicture: isSupported ? startPictureInPicture : undefined,
     viewProps: {
       ref: viewRef,
       allowsPictureInPicture: isSupported,

@@ -16,7 +16,7 @@ export interface VideoStream {
   quality: Quality | undefined;
   subtitle: SubtitleTrack | undefined;
   /** Ends the session and continues at the same position in a new one. */
-  reload: (changes?: StreamChoices) => void;
+  reloadStream: (changes?: StreamChoices) => void;
   selectAudio: (index: number) => void;
   selectSubtitle: (track: SubtitleTrack | undefined) => void;
   selectQuality: (quality: Quality) => void;
@@ -72,7 +72,7 @@ export function usePlaybackSession(
     setChoices((current) => ({ ...current, ...changes }));
   }
 
-  function reload(changes: StreamChoices = {}): void {
+  function reloadStream(changes: StreamChoices = {}): void {
     applyChoices(changes);
     setReloadCount((count) => count + 1);
   }
@@ -86,11 +86,11 @@ export function usePlaybackSession(
     choices,
     quality,
     subtitle,
-    reload,
+    reloadStream,
     // A track's index belongs to one version, so choosing a track fixes the version.
     selectAudio(index) {
       if (index !== (choices.audioTrack ?? session?.audioTrack)) {
-        reload({ audioTrack: index, versionId: session?.versionId });
+        reloadStream({ audioTrack: index, versionId: session?.versionId });
       }
     },
     selectSubtitle(track) {
@@ -98,7 +98,7 @@ export function usePlaybackSession(
       applyChoices(
         track ? { subtitleTrack: track.index, versionId: session?.versionId } : { subtitleTrack: null },
       );
-      if (isBurnedIn(track) || isBurnedIn(subtitle)) reload();
+      if (isBurnedIn(track) || isBurnedIn(subtitle)) reloadStream();
     },
     selectQuality: (selectedQuality) => applyChoices({ quality: selectedQuality }),
   };

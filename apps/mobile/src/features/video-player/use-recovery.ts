@@ -11,7 +11,7 @@ import type { VideoPlayback } from "./use-video-playback";
 export function useRecovery(
   playback: VideoPlayback,
   stream: VideoStream,
-): { hasFailed: boolean; retry: () => void } {
+): { hasFailed: boolean; retryPlayback: () => void } {
   const [undecodableFormats, setUndecodableFormats] = usePreference(UNDECODABLE_FORMATS);
   const [isUnplayable, setIsUnplayable] = useState(false);
   const isOffline = useIsOffline();
@@ -22,23 +22,23 @@ export function useRecovery(
   const video = stream.session?.video ?? null;
   const isVideoReencoded = video?.reencoded ?? false;
 
-  function retry(): void {
+  function retryPlayback(): void {
     previousFailure.current = undefined;
     setIsUnplayable(false);
-    stream.reload();
+    stream.reloadStream();
   }
 
   const handleFailure = useEffectEvent((failure: PlayerFailure) => {
     const record = { failure, positionMs: playback.getPositionMs(), timeMs: Date.now() };
     const recovery = chooseRecovery(record, previousFailure.current, isVideoReencoded);
     previousFailure.current = recovery === "reload" ? record : undefined;
-    if (recovery === "reload") return stream.reload();
+    if (recovery === "reload") return stream.reloadStream();
     if (recovery === "fail") {
       playback.unload();
       return setIsUnplayable(true);
     }
     suspectedVideo.current = hasPlayedOriginal.current ? null : video;
-    stream.reload({ forceTranscode: true });
+    stream.reloadStream({ forceTranscode: true });
   });
 
   const handlePlaying = useEffectEvent(() => {
@@ -49,7 +49,7 @@ export function useRecovery(
   });
 
   const handleReconnection = useEffectEvent(() => {
-    if (stream.error !== undefined) retry();
+    if (stream.error !== undefined) retryPlayback();
   });
 
   useEffect(() => {
@@ -62,5 +62,5 @@ export function useRecovery(
     if (!isOffline) handleReconnection();
   }, [isOffline]);
 
-  return { hasFailed: isUnplayable || stream.error !== undefined, retry };
+  return { hasFailed: isUnplayable || stream.error !== undefined, retryPlayback };
 }

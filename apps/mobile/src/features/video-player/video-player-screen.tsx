@@ -30,12 +30,12 @@ function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: It
   const { video, isTelevision } = usePlatform();
   const playback = useVideoPlayback(item, fromStart);
   const stream = usePlaybackSession(item, versionId, playback);
-  const { hasFailed, retry } = useRecovery(playback, stream);
+  const { hasFailed, retryPlayback } = useRecovery(playback, stream);
   const pictureInPicture = usePictureInPicture(playback.state === "playing");
   usePublishedPlayer({ item, playback, stream });
 
   function renderOverlay(): ReactNode {
-    if (hasFailed) return <PlaybackError error={stream.error} onRetry={retry} />;
+    if (hasFailed) return <PlaybackError error={stream.error} onRetry={retryPlayback} />;
     // Android shrinks the whole screen into the picture-in-picture window.
     if (pictureInPicture.isActive && Platform.OS === "android") return null;
     if (playback.state === "ended" && item.nextItem)
@@ -46,7 +46,7 @@ function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: It
         item={item}
         playback={playback}
         stream={stream}
-        onPictureInPicture={pictureInPicture.start}
+        onPictureInPicture={pictureInPicture.startPictureInPicture}
       />
     );
   }

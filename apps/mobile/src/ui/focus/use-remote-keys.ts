@@ -16,5 +16,6 @@ export function useRemoteKeys(onKey: (key: RemoteKey) => void): void {
 
 /** 1 for right, -1 for left and 0 for any other key. */
 export function getHorizontalStep(key: RemoteKey): number {
-  return Number(key === "right") - Number(key === "left");
+  if (key === "left") return -1;
+  return key === "right" ? 1 : 0;
 }

@@ -1,27 +1,16 @@
 import type { Item } from "@mantel/contract/items";
 import type { TrackQuery } from "@mantel/contract/tracks";
-import { AppState } from "react-native";
-import { z } from "zod";
 import { getErrorMessage } from "../../../api/errors";
-import type { Preference } from "../../../api/preference-store";
-import { activeConnectionAtom } from "../../../api/session";
 import type { RepeatMode } from "../../../platform/audio-types";
 import type { PlatformAdapters } from "../../../platform/types";
 import { showToastAtom } from "../../../ui/toast";
 import { formatCount, KIND_NOUNS } from "../../cards/item-text";
 import {
   bookRepeatModeAtom,
-  chapterAtom,
-  failureAtom,
-  isBufferingAtom,
-  isPlayingAtom,
-  isShuffledAtom,
-  nowPlayingAtom,
   positionMsAtom,
   queueAtom,
   repeatModeAtom,
   sleepTimerAtom,
-  speedAtom,
 } from "../audio-state";
 import {
   addTracks,
@@ -34,71 +23,35 @@ import {
   type QueuePlacement,
   type QueueTrack,
 } from "../queue";
-import { createSleepTimer, isSleepTimerDue, type SleepLength } from "../sleep-timer";
-import { AudioOutput } from "./audio-output";
-import { BookPlayback, type BookStart } from "./book-playback";
-import { MusicPlayback } from "./music-playback";
-import type { Playback, PlaybackContext, Store } from "./playback";
+import { createSleepTimer, type SleepLength } from "../sleep-timer";
+import type { BookStart } from "./book-playback";
+import { REPEAT_MODE, type Store } from "./playback";
+import { PlaybackCoordinator, type AccountAudio } from "./playback-coordinator";
 import { createStartQueue, fetchQueueTracks } from "./queue-source";
 import { runRemoteCommand } from "./remote-commands";
-import { SystemControls } from "./system-controls";
 
-const REPEAT_MODE: Preference<RepeatMode> = {
-  key: "audio.repeatMode",
-  schema: z.enum(["off", "all", "one"]),
-  defaultValue: "off",
-};
-
-interface AccountAudio {
-  context: PlaybackContext;
-  music: MusicPlayback;
-  book: BookPlayback | null;
-  unsubscribe: () => void;
-}
-
-/** Every audio command of the app. It outlives screens, follows the active account and starts no timers. */
+/** Every audio command of the app. It outlives screens and starts no timers. */
 export class AudioEngine {
-  private readonly output: AudioOutput;
-  private readonly systemControls: SystemControls;
-  private account: AccountAudio | null = null;
+  private readonly coordinator: PlaybackCoordinator;
   /** Counts the commands that supersede a track list that is still loading. */
   private startCount = 0;
 
   constructor(
     private readonly store: Store,
-    private readonly platform: PlatformAdapters,
+    platform: PlatformAdapters,
   ) {
-    this.output = new AudioOutput(platform.audio, {
-      onPlayingChange: (isPlaying) => this.handlePlayingChange(isPlaying),
-      onBufferingChange: (isBuffering) => store.set(isBufferingAtom, isBuffering),
-      onPosition: (positionMs) =>
-        this.advancePlayback(() => this.playback?.handlePosition(positionMs), false),
-      onFinish: () => this.advancePlayback(() => this.playback?.handleFinish(), true),
-      onError: () => this.playback?.handleError(),
-      onRemoteCommand: (command) => runRemoteCommand(this, command, Boolean(this.account?.book)),
-    });
-    this.systemControls = new SystemControls(() => this.output.player);
+    this.coordinator = new PlaybackCoordinator(store, platform, (command) =>
+      runRemoteCommand(this, command, Boolean(this.account?.book)),
+    );
   }
 
-  private get playback(): Playback | undefined {
-    return this.account?.book ?? this.account?.music;
+  private get account(): AccountAudio | null {
+    return this.coordinator.account;
   }
 
   /** Follows the active account until the returned function is called. */
   start(): () => void {
-    this.openAccount();
-    const appStateSubscription = AppState.addEventListener("change", () => this.playback?.savePosition());
-    const unsubscribers = [
-      this.store.sub(activeConnectionAtom, () => this.openAccount()),
-      ...[nowPlayingAtom, isShuffledAtom, repeatModeAtom].map((displayedAtom) =>
-        this.store.sub(displayedAtom, () => this.updateSystemControls()),
-      ),
-    ];
-    return () => {
-      appStateSubscription.remove();
-      for (const unsubscribe of unsubscribers) unsubscribe();
-      this.closeAccount();
-    };
+    return this.coordinator.start();
   }
 
   /** Replaces the queue with an artist, an album, or the album of a track from that track on. */
@@ -125,22 +78,13 @@ export class AudioEngine {
     if (!this.account) return;
     this.startCount += 1;
     const isResuming = start.positionMs === undefined && start.chapterIndex === undefined;
-    if (!isResuming || this.account.book?.item.id !== item.id) {
-      this.output.pause();
-      this.playback?.release();
-      this.account.book = new BookPlayback(this.account.context, item, start);
-      this.applySpeed();
-    }
+    if (!isResuming || this.account.book?.item.id !== item.id) this.coordinator.openBook(item, start);
     this.play();
   }
 
   /** Returns the player to the queue, paused. */
   closeAudiobook(): void {
-    if (!this.account?.book) return;
-    this.output.pause();
-    this.account.book.release();
-    this.account.book = null;
-    this.showQueuePosition();
+    this.coordinator.closeBook();
   }
 
   playQueueEntry(key: number): void {
@@ -163,10 +107,14 @@ export class AudioEngine {
   clearQueue(): void {
     const { account } = this;
     if (!account) return;
-    if (!account.book && !this.output.isPlaying) return account.music.startQueue(EMPTY_QUEUE);
-    if (!account.book) return this.editQueue((queue) => removeEntries(queue, () => true));
-    account.music.positionMs = 0;
-    account.music.setQueue(EMPTY_QUEUE);
+    if (account.book) {
+      account.music.positionMs = 0;
+      account.music.setQueue(EMPTY_QUEUE);
+    } else if (this.coordinator.output.isPlaying) {
+      this.editQueue((queue) => removeEntries(queue, () => true));
+    } else {
+      account.music.startQueue(EMPTY_QUEUE);
+    }
   }
 
   setShuffled(isShuffled: boolean): void {
@@ -183,22 +131,22 @@ export class AudioEngine {
   }
 
   play(): void {
-    this.output.play();
+    this.coordinator.output.play();
   }
 
   pause(): void {
     this.startCount += 1;
-    this.output.pause();
+    this.coordinator.output.pause();
   }
 
   togglePlayback(): void {
-    if (this.output.isPlaying) this.pause();
+    if (this.coordinator.output.isPlaying) this.pause();
     else this.play();
   }
 
   /** `positionMs` is within the song, or on the book's timeline. */
   seekTo(positionMs: number): void {
-    this.playback?.seekTo(positionMs);
+    this.coordinator.playback?.seekTo(positionMs);
   }
 
   seekBy(offsetMs: number): void {
@@ -206,57 +154,22 @@ export class AudioEngine {
   }
 
   skipToNext(): void {
-    this.playback?.skipToNext();
+    this.coordinator.playback?.skipToNext();
   }
 
   skipToPrevious(): void {
-    this.playback?.skipToPrevious();
+    this.coordinator.playback?.skipToPrevious();
   }
 
   /** Remembered for the open book, or for music. */
   setSpeed(speed: number): void {
-    if (this.playback) this.account?.context.connection.preferences.set(this.playback.speedPreference, speed);
-    this.applySpeed();
+    const { playback } = this.coordinator;
+    if (playback) this.account?.context.connection.preferences.set(playback.speedPreference, speed);
+    this.coordinator.applySpeed();
   }
 
   setSleepTimer(length: SleepLength | null): void {
     this.store.set(sleepTimerAtom, length === null ? null : createSleepTimer(length));
-  }
-
-  private openAccount(): void {
-    this.closeAccount();
-    const connection = this.store.get(activeConnectionAtom);
-    if (!connection) return;
-    const { store, platform, output } = this;
-    const context = { store, platform, output, connection, fail: (message: string) => this.fail(message) };
-    const unsubscribe = connection.signOuts.subscribe(() => this.closeAccount());
-    this.account = { context, music: new MusicPlayback(context), book: null, unsubscribe };
-    store.set(repeatModeAtom, connection.preferences.get(REPEAT_MODE));
-    this.showQueuePosition();
-  }
-
-  private closeAccount(): void {
-    if (!this.account) return;
-    this.pause();
-    this.playback?.release();
-    this.account.unsubscribe();
-    this.account = null;
-    this.systemControls.hide();
-    this.store.set(queueAtom, EMPTY_QUEUE);
-    this.store.set(sleepTimerAtom, null);
-  }
-
-  private showQueuePosition(): void {
-    this.store.set(positionMsAtom, this.account?.music.positionMs ?? 0);
-    this.store.set(failureAtom, null);
-    this.applySpeed();
-  }
-
-  private applySpeed(): void {
-    if (!this.account || !this.playback) return;
-    const speed = this.account.context.connection.preferences.get(this.playback.speedPreference);
-    this.output.setSpeed(speed);
-    this.store.set(speedAtom, speed);
   }
 
   private editQueue(edit: (queue: Queue) => Queue): void {
@@ -285,43 +198,5 @@ export class AudioEngine {
     this.closeAudiobook();
     this.account?.music.startQueue(createStartQueue(tracks, isShuffled, firstTrackId));
     this.play();
-  }
-
-  private fail(message: string): void {
-    this.output.pause();
-    this.store.set(failureAtom, message);
-    this.store.set(showToastAtom, { message });
-  }
-
-  private handlePlayingChange(isPlaying: boolean): void {
-    this.store.set(isPlayingAtom, isPlaying);
-    if (!isPlaying) return this.playback?.handlePause();
-    if (!this.playback) return this.output.pause();
-    if (isSleepTimerDue(this.store.get(sleepTimerAtom), false)) this.store.set(sleepTimerAtom, null);
-    this.store.set(failureAtom, null);
-    this.updateSystemControls();
-    this.playback.handlePlay();
-  }
-
-  /** Applies a player event, then does the work of the timers that Android stops in the background. */
-  private advancePlayback(applyEvent: () => void, isEndOfFile: boolean): void {
-    const previousChapter = this.store.get(chapterAtom);
-    applyEvent();
-    this.account?.context.connection.client.abortOverdueRequests();
-    const hasChapterEnded = previousChapter
-      ? this.store.get(positionMsAtom) >= previousChapter.endMs
-      : isEndOfFile;
-    if (!isSleepTimerDue(this.store.get(sleepTimerAtom), hasChapterEnded)) return;
-    this.store.set(sleepTimerAtom, null);
-    if (this.output.isPlaying) this.output.pause();
-  }
-
-  /** A restored queue doesn't take the lock screen until it plays. */
-  private updateSystemControls(): void {
-    const nowPlaying = this.store.get(nowPlayingAtom);
-    if (!nowPlaying || !this.account) return this.systemControls.hide();
-    if (!this.output.isPlaying && !this.systemControls.isShown) return;
-    this.systemControls.show(nowPlaying, this.account.context.connection.client);
-    this.systemControls.showQueueModes(this.store.get(isShuffledAtom), this.store.get(repeatModeAtom));
   }
 }

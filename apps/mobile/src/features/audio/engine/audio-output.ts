@@ -76,10 +76,10 @@ export class AudioOutput {
     if (this.isPlaying) return;
     this.setPlaying(true);
     // expo-video changes the audio session, so the mode is set each time. A refused mode still allows playback.
-    const start = (): void => {
+    const startIfReady = (): void => {
       if (this.source?.phase === "ready") this.startPlayer();
     };
-    this.audio.setAudioModeAsync(AUDIO_MODE).then(start, start);
+    this.audio.setAudioModeAsync(AUDIO_MODE).then(startIfReady, startIfReady);
   }
 
   pause(): void {

@@ -141,7 +141,7 @@ export class BookPlayback implements Playback {
     this.closeSession();
     const isRepeated = isRepeatedError(this.errorPositionMs, this.positionMs);
     this.errorPositionMs = isRepeated ? null : this.positionMs;
-    if (isRepeated) this.context.fail("This part of the audiobook can’t be played");
+    if (isRepeated) this.context.reportFailure("This part of the audiobook can’t be played");
     else void this.open();
   }
 
@@ -216,7 +216,7 @@ export class BookPlayback implements Playback {
       store.set(positionMsAtom, this.getTimeMs(this.progress.prepareLoad()));
       if (output.isPlaying) this.handlePlay();
     } catch (error) {
-      if (!this.isReleased) this.context.fail(getErrorMessage(error));
+      if (!this.isReleased) this.context.reportFailure(getErrorMessage(error));
     } finally {
       this.isOpening = false;
     }

@@ -172,7 +172,7 @@ export class MusicPlayback implements Playback {
       this.pendingRequest = null;
       this.errorPositionMs = null;
       if (error instanceof ApiError && error.kind === "refused") this.skipUnplayableTrack();
-      else this.context.fail(getErrorMessage(error));
+      else this.context.reportFailure(getErrorMessage(error));
     }
   }
 
@@ -181,7 +181,7 @@ export class MusicPlayback implements Playback {
     this.skippedTrackCount += 1;
     const isAtLimit =
       this.skippedTrackCount >= Math.min(MAXIMUM_SKIPPED_TRACK_COUNT, this.queue.entries.length);
-    if (isAtLimit || this.getAdjacentIndex(1) === null) return this.context.fail(message);
+    if (isAtLimit || this.getAdjacentIndex(1) === null) return this.context.reportFailure(message);
     this.context.store.set(showToastAtom, { message: `${message}, so it was skipped` });
     this.skipToNext();
   }

@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { Connection } from "../../../api/connection";
 import { endPlaybackSession, requestPlayback } from "../../../api/playback";
 import type { Preference } from "../../../api/preference-store";
+import type { RepeatMode } from "../../../platform/audio-types";
 import type { PlatformAdapters } from "../../../platform/types";
 import { CELLULAR_QUALITY, QUALITY_LIMITS } from "../../settings/preferences";
 import type { AudioOutput } from "./audio-output";
@@ -16,6 +17,12 @@ export const RESTART_THRESHOLD_MS = 3_000;
 /** Two player errors this close together come from the file, not from the network. */
 const REPEATED_ERROR_RANGE_MS = 5_000;
 
+export const REPEAT_MODE: Preference<RepeatMode> = {
+  key: "audio.repeatMode",
+  schema: z.enum(["off", "all", "one"]),
+  defaultValue: "off",
+};
+
 export type Store = ReturnType<typeof createStore>;
 
 /** Bound to one account. */
@@ -25,7 +32,7 @@ export interface PlaybackContext {
   connection: Connection;
   output: AudioOutput;
   /** Pauses, and tells the user why. */
-  fail: (message: string) => void;
+  reportFailure: (message: string) => void;
 }
 
 /** What has the player: the music queue or one audiobook. */

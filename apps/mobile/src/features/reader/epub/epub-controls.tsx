@@ -1,7 +1,6 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import { router } from "expo-router";
 import ALargeSmall from "lucide-react-native/icons/a-large-small";
-import List from "lucide-react-native/icons/list";
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +10,8 @@ import { Pressable } from "../../../ui/pressable";
 import { Text } from "../../../ui/text";
 import { COMPACT_FONT_SCALE, spacing } from "../../../ui/tokens";
 import { formatCount, joinFacts } from "../../cards/item-text";
+import { formatPercent } from "../../progress/format-position";
+import { ContentsButton } from "../contents-button";
 import { HEADER_HEIGHT, PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
 import type { EpubPage } from "./use-epub-page";
 
@@ -21,10 +22,6 @@ interface EpubControlsProps {
   item: ItemDetail;
   page: EpubPage;
   action: ReactNode;
-}
-
-function formatPercent(percent: number): string {
-  return `${Math.floor(percent)}%`;
 }
 
 function formatRemainingPages({ events: { located } }: EpubPage): string {
@@ -60,14 +57,7 @@ export function EpubControls({ item, page, action }: EpubControlsProps): ReactNo
               variant="plain"
               onPress={() => router.push("/reader-search")}
             />
-            {item.chapters.length > 0 && (
-              <IconButton
-                label="Contents"
-                icon={List}
-                variant="plain"
-                onPress={() => router.push("/reader-contents")}
-              />
-            )}
+            <ContentsButton item={item} />
             <IconButton
               label="Reading settings"
               icon={ALargeSmall}

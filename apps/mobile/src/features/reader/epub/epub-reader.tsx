@@ -16,6 +16,7 @@ import { ThemeProvider } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
 import { ListenFromHere } from "../../editions/listen-from-here";
 import { AdoptionNotice } from "../../progress/adoption-notice";
+import { formatPercent } from "../../progress/format-position";
 import { usePublishReader, type ActiveReader } from "../active-reader";
 import { READER_THEME_NAMES } from "../preferences";
 import { HEADER_HEIGHT, NoticeArea, ReaderSurface } from "../reader-chrome";
@@ -93,7 +94,7 @@ function EpubView({
       item,
       themeName,
       chapterIndex,
-      chapterLabels: opened?.chapterPercents.map((percent) => `${Math.floor(percent)}%`) ?? [],
+      chapterLabels: opened?.chapterPercents.map(formatPercent) ?? [],
       goToChapter: (index) => goTo({ chapterIndex: index, percent: 0 }),
       action: item.alignment && located && <ListenFromHere item={item} position={located.position} />,
       search: {

@@ -8,6 +8,7 @@ import { Sheet } from "../../../ui/sheet";
 import { Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
 import { formatCount, joinFacts } from "../../cards/item-text";
+import { formatPercent } from "../../progress/format-position";
 import type { SearchResult } from "../active-reader";
 import type { ReaderSheetProps } from "../reader-sheet-frame";
 
@@ -49,7 +50,7 @@ export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): Rea
             style={styles.match}
           >
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {joinFacts(`${Math.floor(match.percent)}%`, item.chapters[match.chapterIndex ?? -1]?.title)}
+              {joinFacts(formatPercent(match.percent), item.chapters[match.chapterIndex ?? -1]?.title)}
             </Text>
             <Text numberOfLines={2}>
               {match.textBefore}

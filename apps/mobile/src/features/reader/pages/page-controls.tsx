@@ -1,11 +1,11 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
-import List from "lucide-react-native/icons/list";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
 import { Button, IconButton } from "../../../ui/button";
 import { formatCount } from "../../cards/item-text";
+import { ContentsButton } from "../contents-button";
 import { PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
 
 interface PageControlsProps {
@@ -41,14 +41,7 @@ export function PageControls({
   return (
     <>
       <ReaderHeader isOverImage title={item.title} subtitle={item.format?.toUpperCase()} actionCount={2}>
-        {item.chapters.length > 0 && (
-          <IconButton
-            label="Contents"
-            icon={List}
-            variant="plain"
-            onPress={() => router.push("/reader-contents")}
-          />
-        )}
+        <ContentsButton item={item} />
         <IconButton
           label="Reading settings"
           icon={SlidersHorizontal}

@@ -107,7 +107,10 @@ export function PageReader({
       <ReaderSurface backgroundColor={VIEWER_BACKGROUND}>
         {isOpen && isPaged && (
           <PagedPages
-            {...{ pages, spreads, spreadIndex, isRightToLeft }}
+            pages={pages}
+            spreads={spreads}
+            spreadIndex={spreadIndex}
+            isRightToLeft={isRightToLeft}
             onTurn={turnPage}
             onCenterTap={toggleControls}
           />

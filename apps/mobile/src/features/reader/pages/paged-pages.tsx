@@ -45,8 +45,9 @@ export function PagedPages({
   }
 
   function handleTap(fraction: number | null): void {
-    if (fraction === null || Math.min(fraction, 1 - fraction) > TAP_ZONE_FRACTION) onCenterTap();
-    else onTurn(fraction > 0.5 === isRightToLeft ? -1 : 1);
+    if (fraction === null || Math.min(fraction, 1 - fraction) > TAP_ZONE_FRACTION) return onCenterTap();
+    const isForward = isRightToLeft ? fraction < 0.5 : fraction > 0.5;
+    onTurn(isForward ? 1 : -1);
   }
 
   return (

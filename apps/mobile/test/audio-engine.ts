@@ -1,0 +1,57 @@
+import { createStore } from "jotai";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { providedPlatformAtom } from "../src/api/saved-servers";
+import { saveLoginAtom, saveServerAtom } from "../src/api/session";
+import { AudioEngine } from "../src/features/audio/engine/audio-engine";
+import { createFakePlatform } from "./fake-platform";
+import { MEMBER, SERVER_INFO, SERVER_URL } from "./fixtures";
+import { ALBUM, BOOK, mockAudioServer } from "./mock-audio-server";
+
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: async () => true } }));
+
+// As on Android in the background, no timer ever fires; only the clock advances.
+beforeEach(() =>
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "performance"] }),
+);
+
+export const advanceClock = (durationMs) => jest.setSystemTime(Date.now() + durationMs);
+
+export async function waitUntil(condition) {
+  const deadlineMs = performance.now() + 10_000;
+  while (!condition()) {
+    if (performance.now() > deadlineMs) throw new Error(`Timed out waiting for ${condition}`);
+    await yieldToEventLoop();
+  }
+  await yieldToEventLoop();
+}
+
+export function startEngine({ trackIds = undefined, platform = createFakePlatform() } = {}) {
+  const store = createStore();
+  const signIn = (user) => store.set(saveLoginAtom, SERVER_INFO.id, { token: user.username, user });
+  store.set(providedPlatformAtom, platform);
+  store.set(saveServerAtom, SERVER_URL, SERVER_INFO);
+  signIn(MEMBER);
+  const engine = new AudioEngine(store, platform);
+  engine.start();
+  const { player } = platform.audio;
+  const server = mockAudioServer(trackIds);
+  const waitForFile = (name) => waitUntil(() => player.playing && player.uri === `${SERVER_URL}/${name}`);
+  const waitForWrite = (positionMs) =>
+    waitUntil(() => server.progressWrites.at(-1)?.positionMs === positionMs);
+  return { ...server, store, engine, platform, player, signIn, waitForFile, waitForWrite };
+}
+
+export async function playAlbum(options = {}) {
+  const app = startEngine(options);
+  await app.engine.playMusic(ALBUM);
+  await app.waitForFile("one");
+  return app;
+}
+
+export async function playBook(positionMs = 100_000) {
+  const app = startEngine();
+  app.engine.playAudiobook(BOOK, { positionMs });
+  await app.waitForFile("part0");
+  await app.waitForWrite(positionMs);
+  return app;
+}
