@@ -1,4 +1,5 @@
 import { expectFocus, pressKeys, saveScreenshot, selectControl, test, waitForPlayback } from "../harness";
+import { captureFlow, PHONE_SIZES } from "../harness/flow-variants";
 import { TELEVISION_TOURS, waitForScreen } from "../harness/television-tours";
 
 for (const [tourName, runTour] of Object.entries(TELEVISION_TOURS)) {
@@ -7,13 +8,24 @@ for (const [tourName, runTour] of Object.entries(TELEVISION_TOURS)) {
     await runTour({
       page,
       server,
-      async visit(name, text) {
+      async visitScreen(name, text) {
         await waitForScreen(page, text);
         await saveScreenshot(page, name);
       },
     });
   });
 }
+
+test("television Home follows the focus", async ({ openApp }) => {
+  const page = await openApp("/", { device: "tv" });
+  await expectFocus(page, /^Salt Meridian/);
+  await page.keyboard.press("ArrowRight");
+  await saveScreenshot(page, "home-book");
+  await page.keyboard.press("ArrowDown");
+  await saveScreenshot(page, "home-movies");
+  await pressKeys(page, "ArrowLeft", "ArrowLeft");
+  await saveScreenshot(page, "home-rail");
+});
 
 test("television rail", async ({ openApp }) => {
   const page = await openApp("/", { device: "tv" });
@@ -23,19 +35,21 @@ test("television rail", async ({ openApp }) => {
   await saveScreenshot(page, "rail");
 });
 
-test("television episode", async ({ server, openApp }) => {
-  const { nextItem } = await server.findItem("series", "Polar Station");
-  const page = await openApp(`/watch/${nextItem.id}`, { device: "tv" });
+captureFlow("television episode", ["television", "televisionLongTitles"], async (flow) => {
+  const { page, server, startApp, saveImage } = flow;
+  await startApp(`/watch/${(await server.findItem("episode", "Midwinter")).id}`);
   await waitForPlayback(page);
   await page.keyboard.press("Space");
   await expectFocus(page, "Position");
   await pressKeys(page, "ArrowUp", "ArrowRight", "ArrowRight");
-  await saveScreenshot(page, "episode-paused");
+  await saveImage("episode-paused");
 });
 
-test("approving a television's code", async ({ openApp }) => {
-  const page = await openApp("/more");
-  await page.getByRole("button", { name: "Sign in a TV" }).click();
+captureFlow("approving a television's code", PHONE_SIZES, async ({ page, startApp, saveImage }) => {
+  await startApp("/sign-in-tv");
   await page.getByRole("textbox", { name: "Code on the TV" }).fill("482 913");
-  await saveScreenshot(page, "sign-in-tv");
+  await saveImage("sign-in-tv");
+  await page.keyboard.press("Enter");
+  await page.getByRole("dialog").getByRole("alert").waitFor();
+  await saveImage("sign-in-tv-refused");
 });

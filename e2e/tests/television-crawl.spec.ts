@@ -10,7 +10,7 @@ for (const [tourName, runTour] of Object.entries(TELEVISION_TOURS)) {
     await runTour({
       page,
       server,
-      async visit(name, text) {
+      async visitScreen(name, text) {
         await waitForScreen(page, text);
         const labels = await findUnreachableControls(page, { includesRail: name === "more" });
         expect.soft(labels, `unreachable on ${name}`).toEqual([]);

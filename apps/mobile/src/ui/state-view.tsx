@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "./button";
 import { Icon } from "./icon";
+import { useHasLargeText } from "./layout";
 import { Shelf } from "./shelf";
 import { Text } from "./text";
 import { useTheme } from "./theme";
@@ -16,15 +17,18 @@ interface StateViewProps {
   illustration: ReactNode;
   title: string;
   message: string;
+  /** Leaves out the illustration and lets the text run wide, for a window with little height. */
+  isCompact?: boolean;
   action?: { label: string; icon?: LucideIcon; onPress: () => void };
 }
 
-export function StateView({ illustration, title, message, action }: StateViewProps): ReactNode {
+export function StateView({ illustration, title, message, action, isCompact }: StateViewProps): ReactNode {
   const { colors } = useTheme();
+  const textStyle = !useHasLargeText() && !isCompact && styles.narrowText;
   const bracket = <View style={[styles.bracket, { backgroundColor: colors.shelfBottom }]} />;
   return (
     <View style={styles.state}>
-      <View aria-hidden style={styles.illustration}>
+      <View aria-hidden style={[styles.illustration, isCompact && styles.hidden]}>
         <View style={styles.objects}>{illustration}</View>
         <Shelf style={styles.shelf} />
         <View style={styles.brackets}>
@@ -32,10 +36,10 @@ export function StateView({ illustration, title, message, action }: StateViewPro
           {bracket}
         </View>
       </View>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" align="center" style={textStyle}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center" style={styles.message}>
+      <Text color="textSecondary" align="center" style={[styles.message, textStyle]}>
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
@@ -102,11 +106,13 @@ export function ErrorState({ icon = ServerCrash, onRetry, action, ...props }: Er
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: spacing.xxxl },
   illustration: { width: 230, marginBottom: spacing.xxl },
+  hidden: { display: "none" },
   objects: { flexDirection: "row", alignItems: "flex-end", justifyContent: "center", gap: 10 },
   object: { alignItems: "center", justifyContent: "center", borderWidth: 1, borderRadius: radii.poster },
   shelf: { borderRadius: 2 },
   brackets: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: 26 },
   bracket: { width: 8, height: 16, borderBottomLeftRadius: 4, borderBottomRightRadius: 4 },
-  message: { maxWidth: 290, marginTop: spacing.sm },
+  narrowText: { maxWidth: 284 },
+  message: { marginTop: spacing.sm },
   action: { marginTop: spacing.xl },
 });

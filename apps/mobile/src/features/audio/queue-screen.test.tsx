@@ -5,7 +5,8 @@ import { ALBUM, mockAudioServer } from "../../../test/mock-audio-server";
 import { mockCatalog } from "../../../test/mock-server";
 import { renderApp } from "../../../test/render-app";
 
-// Jest resolves the compiled copy, whose callbacks the worklet plugin misses. Metro resolves the source.
+// Jest resolves the compiled copies, which lack worklets and the current JSX transform. Metro resolves the sources.
+jest.mock("react-native-draggable-flatlist", () => jest.requireActual("react-native-draggable-flatlist/src"));
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
 );

@@ -25,6 +25,8 @@ import { useAudioEngine } from "./use-audio-engine";
 const PAGE_SIZE = 100;
 /** Leaves a shorter movement to scrolling and to a row's swipe. */
 const DRAG_ACTIVATION_DISTANCE = 16;
+/** The tint ends above the first row, because rows are opaque to hide their swipe action. */
+const TINT_HEIGHT = 228;
 
 const getRowKey = ({ key }: QueueEntry): string => `entry-${key}`;
 
@@ -134,7 +136,7 @@ export function QueueScreen(): ReactNode {
   return (
     <PlayerFrame
       artworkColor={entry?.album.tint}
-      tintExtent={isWideLandscape ? 1 : 0.32}
+      tintHeight={isWideLandscape ? undefined : TINT_HEIGHT}
       closeLabel="Close queue"
       title={
         <Text role="heading" variant="button">

@@ -6,7 +6,7 @@ import { durationsMs } from "../../ui/tokens";
 
 export type Photo = PhotoList["photos"][number];
 
-interface PhotoImageProps extends Pick<ImageProps, "style" | "allowDownscaling"> {
+interface PhotoImageProps extends Pick<ImageProps, "style" | "allowDownscaling" | "onError"> {
   photo: Photo;
   urlTemplate: string;
   /** The width to request, in points. */

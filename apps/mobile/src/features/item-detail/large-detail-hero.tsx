@@ -33,6 +33,8 @@ export function LargeDetailHero({
   const { shadow } = useTheme().colors;
   const coverWidth = useHeaderCoverWidth();
   const image = getHeroImage(item, hasAlbumCover);
+  // Beside a book's cover, the progress card is as wide as the text.
+  const columnStyle = (image !== null || item.kind === "album") && styles.narrowColumn;
   const content = (
     <>
       <HeroText
@@ -51,9 +53,13 @@ export function LargeDetailHero({
           )
         }
       >
-        {item.overview && <Overview text={item.overview} />}
+        {item.overview && (
+          <View style={columnStyle}>
+            <Overview text={item.overview} />
+          </View>
+        )}
       </HeroText>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, columnStyle]}>{children}</View>
     </>
   );
 
@@ -89,5 +95,6 @@ export function LargeDetailHero({
 
 const styles = StyleSheet.create({
   link: { alignSelf: "flex-start" },
-  actions: { gap: spacing.md, marginTop: spacing.lg, maxWidth: HERO_TEXT_WIDTH },
+  actions: { gap: spacing.md, marginTop: spacing.lg },
+  narrowColumn: { maxWidth: HERO_TEXT_WIDTH },
 });

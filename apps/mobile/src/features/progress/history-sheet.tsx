@@ -1,18 +1,16 @@
 import type { Item } from "@mantel/contract/items";
 import type { HistoryEntry } from "@mantel/contract/progress";
 import type { ReactNode } from "react";
-import { getErrorMessage } from "../../api/errors";
 import { useItem } from "../../api/items";
 import { usePositionHistory } from "../../api/progress";
-import { Button } from "../../ui/button";
 import { ListGroup, ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { Text } from "../../ui/text";
-import { FieldError } from "../../ui/text-field";
 import { radii } from "../../ui/tokens";
 import { useToast } from "../../ui/toast";
+import { InlineError } from "../shell/inline-error";
 import { formatPosition } from "./format-position";
 import { isNoticeableJump } from "./positions";
 import { useItemWithCurrentProgress } from "./use-current-progress";
@@ -78,20 +76,21 @@ export function HistorySheet({ itemId }: { itemId: string }): ReactNode {
   const item = useItem(itemId);
   const history = usePositionHistory(itemId);
   const error = item.error ?? history.error;
+
+  function renderContent(): ReactNode {
+    if (item.data && history.data) return <HistoryList item={item.data} entries={history.data} />;
+    if (error)
+      return <InlineError error={error} onRetry={() => Promise.all([item.refresh(), history.refresh()])} />;
+    return (
+      <SkeletonGroup>
+        <Skeleton height={120} radius={radii.card} />
+      </SkeletonGroup>
+    );
+  }
+
   return (
     <Sheet title="Position history" subtitle={item.data?.title}>
-      {item.data && history.data ? (
-        <HistoryList item={item.data} entries={history.data} />
-      ) : error ? (
-        <>
-          <FieldError message={getErrorMessage(error)} />
-          <Button label="Retry" onPress={() => void Promise.all([item.refresh(), history.refresh()])} />
-        </>
-      ) : (
-        <SkeletonGroup>
-          <Skeleton height={120} radius={radii.card} />
-        </SkeletonGroup>
-      )}
+      {renderContent()}
     </Sheet>
   );
 }

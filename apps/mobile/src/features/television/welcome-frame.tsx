@@ -8,7 +8,7 @@ import { Logo } from "../../ui/logo";
 import { Screen } from "../../ui/screen";
 import mountain from "./mountain.webp";
 
-const SCRIM_COLORS = ["#0A1B30A6", "#0B1119CC", "#0C0B0DF2"] as const;
+const SCRIM_COLORS = ["#0A1B30B8", "#0B1119DB", "#0C0B0DF2"] as const;
 
 /** The backdrop and the logo of the screens that precede an account. */
 export function WelcomeFrame({ children }: { children: ReactNode }): ReactNode {

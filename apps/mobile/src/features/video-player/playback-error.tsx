@@ -2,14 +2,20 @@ import type { LucideIcon } from "lucide-react-native";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import FileX from "lucide-react-native/icons/file-x";
 import Hourglass from "lucide-react-native/icons/hourglass";
+import ServerCrash from "lucide-react-native/icons/server-crash";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { ApiError, getErrorMessage, isConnectionError } from "../../api/errors";
 import { useIsOffline } from "../../api/reachability";
+import { useLayout } from "../../ui/layout";
 import { ErrorState } from "../../ui/state-view";
 import { useTheme } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
 import { PlayerFrame } from "./player-frame";
 import { PlayerHeader } from "./player-header";
+
+/** In a lower window, the illustration would push Retry off the screen. */
+const MINIMUM_ILLUSTRATED_HEIGHT = 380;
 
 interface PlaybackErrorProps {
   /** The failed request's error; undefined when the player itself failed. */
@@ -21,12 +27,20 @@ function describeFailure(
   error: unknown,
   isOffline: boolean,
 ): { icon: LucideIcon; title: string; message: string } {
+  const apiError = error instanceof ApiError ? error : undefined;
   if (isOffline || isConnectionError(error)) {
-    const message = "Your place is saved. The video continues when the server is back.";
-    return { icon: CloudOff, title: "Playback needs the server", message };
+    const title = apiError?.kind === "timeout" ? getErrorMessage(error) : "Playback needs the server";
+    return {
+      icon: CloudOff,
+      title,
+      message: "Your place is saved. The video continues when the server is back.",
+    };
   }
-  if (error instanceof ApiError && error.code === "transcode_limit_reached") {
-    return { icon: Hourglass, title: "The server is busy", message: error.message };
+  if (apiError?.code === "transcode_limit_reached") {
+    return { icon: Hourglass, title: "The server is busy", message: apiError.message };
+  }
+  if (apiError?.kind === "server") {
+    return { icon: ServerCrash, title: getErrorMessage(error), message: "Your place is saved." };
   }
   const message = error ? getErrorMessage(error) : "The file may be damaged, or no longer on the server.";
   return { icon: FileX, title: "This video can’t be played", message };
@@ -35,13 +49,15 @@ function describeFailure(
 export function PlaybackError({ error, onRetry }: PlaybackErrorProps): ReactNode {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
+  const { height, hasLargeText } = useLayout();
+  const isCompact = height < MINIMUM_ILLUSTRATED_HEIGHT || hasLargeText;
   return (
     <>
       <ScrollView
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
         contentContainerStyle={styles.content}
       >
-        <ErrorState {...describeFailure(error, isOffline)} onRetry={onRetry} />
+        <ErrorState {...describeFailure(error, isOffline)} isCompact={isCompact} onRetry={onRetry} />
       </ScrollView>
       <PlayerFrame>
         <PlayerHeader />
@@ -50,4 +66,4 @@ export function PlaybackError({ error, onRetry }: PlaybackErrorProps): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: spacing.huge } });

@@ -1,10 +1,10 @@
 import type { SeekPreviews } from "@mantel/contract/playback";
 import { useEventListener } from "expo";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Slider } from "../../ui/slider";
 import { Text } from "../../ui/text";
-import { spacing } from "../../ui/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 import { formatTimecode } from "../progress/format-position";
 import { SeekPreview } from "./seek-preview";
 import { SKIP_MS } from "./transport-controls";
@@ -13,6 +13,7 @@ import type { VideoPlayback } from "./use-video-playback";
 
 const ACCESSIBILITY_STEP_MS = 30_000;
 const DIGIT_WIDTH = 8;
+const TIME_PROPS = { variant: "label", tabular: true, maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
 
 interface ScrubberProps {
   playback: VideoPlayback;
@@ -22,6 +23,7 @@ interface ScrubberProps {
 
 export function Scrubber({ playback, previews, onScrubbingChange }: ScrubberProps): ReactNode {
   const { player, durationMs, seekTo } = playback;
+  const { fontScale } = useWindowDimensions();
   const [bufferedSeconds, setBufferedSeconds] = useState(0);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const elapsedSeconds = usePositionValue(playback, (valueMs) => Math.floor(valueMs / 1000));
@@ -29,10 +31,11 @@ export function Scrubber({ playback, previews, onScrubbingChange }: ScrubberProp
 
   const positionMs = draggedMs ?? elapsedSeconds * 1000;
   // The track mustn't change its width under the finger as the times gain digits.
-  const timeWidth = formatTimecode(durationMs).length * DIGIT_WIDTH;
+  const digitWidth = DIGIT_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
+  const timeWidth = formatTimecode(durationMs).length * digitWidth;
   return (
     <View style={styles.row}>
-      <Text variant="label" tabular testID="elapsed-time" style={{ minWidth: timeWidth }}>
+      <Text {...TIME_PROPS} testID="elapsed-time" style={{ minWidth: timeWidth }}>
         {formatTimecode(positionMs)}
       </Text>
       <View style={styles.track}>
@@ -60,7 +63,7 @@ export function Scrubber({ playback, previews, onScrubbingChange }: ScrubberProp
           <SeekPreview previews={previews} positionMs={draggedMs} durationMs={durationMs} />
         )}
       </View>
-      <Text variant="label" tabular align="right" style={{ minWidth: timeWidth + DIGIT_WIDTH }}>
+      <Text {...TIME_PROPS} align="right" style={{ minWidth: timeWidth + digitWidth }}>
         {`−${formatTimecode(durationMs - positionMs)}`}
       </Text>
     </View>

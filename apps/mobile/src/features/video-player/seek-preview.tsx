@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useConnection } from "../../api/session";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
+import { COMPACT_FONT_SCALE, MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
 import { formatTimecode } from "../progress/format-position";
 
 const LONGER_SIDE = 176;
@@ -59,6 +59,7 @@ export function SeekPreview({ previews, positionMs, durationMs }: SeekPreviewPro
         variant="label"
         weight="semibold"
         tabular
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={[styles.time, { backgroundColor: colors.surface }]}
       >
         {formatTimecode(positionMs)}

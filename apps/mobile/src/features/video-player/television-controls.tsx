@@ -143,7 +143,9 @@ export function TelevisionControls({ item, playback, stream }: ActivePlayer): Re
           />
         </View>
       )}
-      <View style={[styles.layer, styles.center]}>{state === "loading" && <BufferingIndicator />}</View>
+      <View style={[styles.layer, styles.center]}>
+        {!isCovered && state === "loading" && <BufferingIndicator />}
+      </View>
       <PlayerFrame>
         {progress && <AdoptionNotice item={item} handle={progress} />}
         {controls.isVisible && (

@@ -1,9 +1,9 @@
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../ui/button";
-import { useTheme } from "../../ui/theme";
+import { Spinner } from "../../ui/spinner";
 import { SkipButton } from "../audio/skip-button";
 import type { VideoPlayback } from "./use-video-playback";
 
@@ -12,17 +12,7 @@ const PLAY_BUTTON_SIZE = 68;
 const PLAY_BUTTON_LABELS = { playing: "Pause", paused: "Play", ended: "Play again" };
 
 export function BufferingIndicator(): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <ActivityIndicator
-      accessible
-      role="progressbar"
-      aria-label="Loading video"
-      size="large"
-      color={colors.text}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner label="Loading video" size="large" color="text" style={styles.spinner} />;
 }
 
 interface TransportControlsProps {

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { GutterContext } from "../../../ui/layout";
 import { Divider } from "../../../ui/list";
 import { goBack } from "../../../ui/navigation";
 import { Pressable } from "../../../ui/pressable";
@@ -26,7 +27,9 @@ export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): Rea
 
   return (
     <Sheet title="Search" hasOwnList>
-      <SearchField label="Word or phrase" value={text} onChange={setText} autoFocus={!result} />
+      <GutterContext value={spacing.xl}>
+        <SearchField label="Word or phrase" value={text} onChange={setText} autoFocus={!result} />
+      </GutterContext>
       <FlatList
         data={result?.matches}
         nestedScrollEnabled

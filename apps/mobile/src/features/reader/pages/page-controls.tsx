@@ -8,6 +8,9 @@ import { formatCount } from "../../cards/item-text";
 import { ContentsButton } from "../contents-button";
 import { PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
 
+/** A longer label would wrap, and the footer would cover the last page. */
+const MAXIMUM_LABEL_LENGTH = 30;
+
 interface PageControlsProps {
   item: ItemDetail;
   pageCount: number;
@@ -27,6 +30,7 @@ export function PageControls({
   onSeek,
 }: PageControlsProps): ReactNode {
   const { nextItem } = item;
+  const nextLabel = `Next: ${nextItem?.title}`;
   const lastIndex = pageIndexes.at(-1) ?? 0;
 
   function describePage(pageIndex: number, isPreview: boolean): [string, string] {
@@ -62,7 +66,8 @@ export function PageControls({
           {action}
           {nextItem && lastIndex === pageCount - 1 && (
             <Button
-              label={`Next: ${nextItem.title}`}
+              label={nextLabel.length > MAXIMUM_LABEL_LENGTH ? "Next in the series" : nextLabel}
+              accessibilityLabel={nextLabel}
               icon={BookOpen}
               onPress={() => router.replace(`/read/${nextItem.id}`)}
             />

@@ -1,8 +1,10 @@
 import type { ReadingManifest } from "@mantel/contract/reading";
 import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { usePlatform } from "../../../platform/context";
 import { useBackAction } from "../../../ui/back-action";
 import { RemoteSurface } from "../../../ui/focus/remote-surface";
+import { Spinner } from "../../../ui/spinner";
 import { ThemeProvider } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
 import { ListenFromHere } from "../../editions/listen-from-here";
@@ -105,6 +107,7 @@ export function PageReader({
   return (
     <ThemeProvider name="dark">
       <ReaderSurface backgroundColor={VIEWER_BACKGROUND}>
+        {!isOpen && <Spinner label="Loading pages" size="large" style={StyleSheet.absoluteFill} />}
         {isOpen && isPaged && (
           <PagedPages
             pages={pages}
