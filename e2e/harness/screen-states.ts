@@ -137,9 +137,24 @@ async function clearResponseCache(page: Page) {
   });
 }
 
+interface CaptureOptions {
+  /** Default: a phone. */
+  device?: AppOptions["device"];
+  /** Keys of `STATES`. Default: all of them. */
+  stateNames?: string[];
+}
+
+/** The states that come from a screen's request, and not from its content. */
+export const REQUEST_STATE_NAMES = ["empty", "loading, then timed out", "after a server error", "offline"];
+
 /** Declares one test for each state, which captures every screen of `screens` that can be in that state. */
-export function captureScreenStates(groupName: string, screens: Screen[]) {
-  for (const [stateName, { appOptions, appliesTo = () => true, capture }] of Object.entries(STATES)) {
+export function captureScreenStates(
+  groupName: string,
+  screens: Screen[],
+  { device, stateNames = Object.keys(STATES) }: CaptureOptions = {},
+) {
+  for (const stateName of stateNames) {
+    const { appOptions, appliesTo = () => true, capture } = STATES[stateName];
     const stateScreens = screens.filter(appliesTo);
     if (stateScreens.length === 0) continue;
 
@@ -149,7 +164,7 @@ export function captureScreenStates(groupName: string, screens: Screen[]) {
         const route = typeof screen.route === "string" ? screen.route : await screen.route(server);
         const openScreen = async () => {
           if (screen === stateScreens[0]) {
-            await openApp(route, appOptions);
+            await openApp(route, { device, ...appOptions });
           } else {
             await clearResponseCache(page);
             await openRoute(page, route);

@@ -36,8 +36,9 @@ export async function saveScreenshot(page: Page, name: string) {
   }
 }
 
-/** Writes NAME-light.png and NAME-dark.png from one page, and leaves it dark. */
+/** Writes NAME-light.png and NAME-dark.png from one page, and leaves it dark. A television has one theme. */
 export async function saveThemedScreenshots(page: Page, name: string) {
+  if (getFormFactor(page) === "tv") return saveScreenshot(page, name);
   for (const colorScheme of ["light", "dark"] as const) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, `${name}-${colorScheme}`);

@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { interceptRequests } from "./network-faults";
 
 export function getVideoSeconds(page: Page) {
   return page.locator("video").evaluate((video: HTMLVideoElement) => video.currentTime);
@@ -27,4 +28,23 @@ export async function scrubTo(page: Page, fraction: number) {
   const slider = page.getByRole("slider", { name: "Position" });
   const { width, height } = await slider.boundingBox();
   await slider.click({ position: { x: width * fraction, y: height / 2 } });
+}
+
+/** Moves the video element to its last moment, as a scrubber can't to the second. */
+export async function seekToEnd(page: Page) {
+  await page
+    .locator("video")
+    .evaluate((video: HTMLVideoElement) => (video.currentTime = video.duration - 0.2));
+}
+
+/** Answers each request for a stream as a server at its limit does. Returns the function that ends the fault. */
+export function refuseTranscodes(page: Page) {
+  const message = "The server is at its limit of 4 for simultaneous conversions. Try again when one ends.";
+  return interceptRequests(page, /\/api\/playback\//, (route) =>
+    route.fulfill({
+      status: 503,
+      headers: { "access-control-allow-origin": "*" },
+      json: { error: { code: "transcode_limit_reached", message } },
+    }),
+  );
 }

@@ -1,4 +1,6 @@
-import { expect, pressButton, saveScreenshot, test, waitForAudio } from "../harness";
+import { expect, openRoute, pressButton, saveScreenshot, test, waitForAudio } from "../harness";
+import { captureFlow, TABLET_SIZES } from "../harness/flow-variants";
+import { captureScreenStates, createItemRoute, REQUEST_STATE_NAMES } from "../harness/screen-states";
 
 const DETAILS = [
   ["movie", "Far Tethys", "item"],
@@ -8,107 +10,110 @@ const DETAILS = [
   ["audiobook", "A Year of Tides", "item"],
   ["album", "After the Last Set", "album"],
   ["artist", "Marlowe Finch", "artist"],
-  ["gallery", "Summer in the North", "gallery"],
 ];
 
-const VARIANTS = [
-  { name: "tablet", suffix: "", options: { device: "tablet" } },
+const DETAIL_PATH = /\/api\/items\/[^/]+$/;
+
+/** One screen for each layout that a tablet and a television have of their own. */
+const STATE_SCREENS = [
   {
-    name: "portrait tablet",
-    suffix: "-portrait-light",
-    options: { device: "tablet", colorScheme: "light" },
-    viewport: { width: 820, height: 1180 },
+    name: "home",
+    route: "/",
+    hasItems: true,
+    dataPath: /\/api\/home$/,
+    emptyText: "Nothing here yet",
+    hasOfflineState: true,
   },
-  { name: "television", suffix: "", options: { device: "tv" } },
+  {
+    name: "library-movies",
+    route: "/library?kind=movies",
+    hasItems: true,
+    dataPath: /\/api\/items$/,
+    emptyText: "No movies yet",
+  },
+  {
+    name: "detail-series",
+    route: createItemRoute("/item", "series", "Polar Station"),
+    hasItems: true,
+    dataPath: DETAIL_PATH,
+    hasOfflineState: true,
+  },
+  {
+    name: "detail-audiobook",
+    route: createItemRoute("/item", "audiobook", "A Year of Tides"),
+    hasItems: true,
+  },
+  { name: "detail-album", route: createItemRoute("/album", "album", "After the Last Set"), hasItems: true },
+  { name: "collections", route: "/collections", hasItems: true },
+  { name: "requests", route: "/requests", hasItems: true },
 ];
 
-for (const { name, suffix, options, viewport } of VARIANTS) {
-  test.describe(name, () => {
-    async function openRoute(openApp, route, extraOptions = {}) {
-      const page = await openApp(route, { ...options, ...extraOptions });
-      if (viewport) await page.setViewportSize(viewport);
-      return page;
-    }
-
-    async function save(page, screenshotName, text) {
-      await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-      await expect(page.getByLabel("Loading", { exact: true }).filter({ visible: true })).toHaveCount(0);
-      await saveScreenshot(page, screenshotName + suffix);
-    }
-
-    async function visit(page, route, screenshotName, text) {
-      await page.goto(process.env.PREVIEW_URL + route);
-      await save(page, screenshotName, text);
-    }
-
-    test("pages", async ({ openApp }) => {
-      const page = await openRoute(openApp, "/library?kind=music");
-      await pressButton(page, "Shuffle all music");
-      await waitForAudio(page);
-      await page.goto(`${process.env.PREVIEW_URL}/player`);
-      await save(page, "audio-player", "Playing from");
-      await visit(page, "/queue", "audio-queue", "Up next");
-      await visit(page, "/", "home", "Continue");
-      await visit(page, "/library?kind=movies", "library-movies", "Far Tethys");
-      await pressButton(page, "Genre");
-      await save(page, "library-filters", "Drama");
-      await visit(page, "/library?kind=books", "library-books", "A Year of Tides");
-      await visit(page, "/search", "search-idle", "Find anything");
-      await page.getByRole("searchbox").fill("la");
-      await save(page, "search", "Top result");
-      await visit(page, "/collections", "collections", "Out there");
-      await pressButton(page, /^Out there/);
-      await save(page, "collection", "Long Wave");
-      await visit(page, "/requests", "requests", "Four Dark Minutes");
-      await visit(page, "/settings", "settings", "Playback");
-      await visit(page, "/more", "account", "Server management");
-    });
-
-    test("details", async ({ openApp, server }) => {
-      const page = await openRoute(openApp, "/");
-      for (const [kind, title, route] of DETAILS) {
-        await visit(page, `/${route}/${(await server.findItem(kind, title)).id}`, `detail-${kind}`, title);
-      }
-    });
-
-    test("connect and sign in", async ({ openApp, server }) => {
-      const page = await openRoute(openApp, "/", { account: null });
-      await save(page, "connect", "Everything you love");
-      await page.getByRole("textbox").fill(server.baseUrl);
-      await page.getByRole("textbox").press("Enter");
-      await pressButton(page, /^(Continue|Connect)/);
-      await save(page, "sign-in", /^Sign in/);
-    });
+for (const device of ["tablet", "tv"] as const) {
+  captureScreenStates(`States on a ${device}`, STATE_SCREENS, {
+    device,
+    stateNames: ["with long titles", "without artwork", ...REQUEST_STATE_NAMES],
   });
 }
 
-test("Home on a television follows the focus", async ({ openApp }) => {
-  const page = await openApp("/", { device: "tv" });
-  await expect(page.getByRole("button", { name: /^Salt Meridian/ }).first()).toBeFocused();
-  await saveScreenshot(page, "home");
-  await page.keyboard.press("ArrowRight");
-  await saveScreenshot(page, "home-book");
-  await page.keyboard.press("ArrowDown");
-  await saveScreenshot(page, "home-movies");
+async function saveLoadedScreen({ page, saveImage }, name, text) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByLabel("Loading", { exact: true }).filter({ visible: true })).toHaveCount(0);
+  await saveImage(name);
+}
+
+async function saveRoute(flow, route, name, text) {
+  await openRoute(flow.page, route);
+  await saveLoadedScreen(flow, name, text);
+}
+
+captureFlow("pages", TABLET_SIZES, async (flow) => {
+  const { page, startApp } = flow;
+  await startApp("/library?kind=music");
+  await pressButton(page, "Shuffle all music");
+  await waitForAudio(page);
+  await saveRoute(flow, "/", "home", "Continue");
+  await saveRoute(flow, "/library?kind=movies", "library-movies", "Far Tethys");
+  await pressButton(page, "Genre");
+  await saveLoadedScreen(flow, "library-filters", "Drama");
+  await saveRoute(flow, "/library?kind=books", "library-books", "A Year of Tides");
+  await saveRoute(flow, "/search", "search-idle", "Find anything");
+  await page.getByRole("searchbox").fill("la");
+  await saveLoadedScreen(flow, "search", "Top result");
+  await saveRoute(flow, "/collections", "collections", "Out there");
+  await pressButton(page, /^Out there/);
+  await saveLoadedScreen(flow, "collection", "Long Wave");
+  await saveRoute(flow, "/requests", "requests", "Four Dark Minutes");
+  await saveRoute(flow, "/settings", "settings", "Playback");
+  await saveRoute(flow, "/more", "account", "Server management");
 });
 
-test("a tablet's window at other sizes", async ({ openApp, server }) => {
-  const book = await server.findItem("audiobook", "A Year of Tides");
-  const page = await openApp(`/item/${book.id}`, { device: "tablet" });
-  await pressButton(page, "Resume listening");
-  await waitForAudio(page);
-  await pressButton(page, "Pause");
-  await saveScreenshot(page, "audio-player-book");
-  await page.goto(process.env.PREVIEW_URL);
+captureFlow("details", TABLET_SIZES, async (flow) => {
+  await flow.startApp("/");
+  for (const [kind, title, segment] of DETAILS) {
+    await saveRoute(
+      flow,
+      `/${segment}/${(await flow.server.findItem(kind, title)).id}`,
+      `detail-${kind}`,
+      title,
+    );
+  }
+});
+
+captureFlow("connect and sign in", TABLET_SIZES, async (flow) => {
+  const { page, server, startApp } = flow;
+  await startApp("/", { account: null });
+  await saveLoadedScreen(flow, "connect", "Everything you love");
+  await page.getByRole("textbox").fill(server.baseUrl);
+  await page.getByRole("textbox").press("Enter");
+  await pressButton(page, /^(Continue|Connect)/);
+  await saveLoadedScreen(flow, "sign-in", /^Sign in/);
+});
+
+test("a tablet's window at other sizes", async ({ openApp }) => {
+  const page = await openApp("/", { device: "tablet" });
   await expect(page.getByRole("heading", { name: "Continue" })).toBeVisible();
-  await saveScreenshot(page, "home");
   await page.setViewportSize({ width: 744, height: 1133 });
   await saveScreenshot(page, "home-narrow");
   await page.setViewportSize({ width: 390, height: 820 });
   await saveScreenshot(page, "home-split-view");
-  await page.goto(
-    `${process.env.PREVIEW_URL}/artist/${(await server.findItem("artist", "Marlowe Finch")).id}`,
-  );
-  await expect(page.getByText("Slow Tide").first()).toBeVisible();
-  await saveScreenshot(page, "detail-artist-split-view");
 });

@@ -1,26 +1,19 @@
-import { pressButton, saveScreenshot, test, waitForAudio } from "../harness";
+import { expect, openRoute, pressButton, waitForAudio } from "../harness";
+import { captureFlow, PHONE_SIZES } from "../harness/flow-variants";
 import { waitForBook } from "../harness/reader";
 
-test("linked editions", async ({ server, openApp }) => {
-  const ebook = await server.findItem("ebook", "A Year of Tides");
-  const page = await openApp(`/item/${ebook.id}`);
-  await page.getByText("shared with the audiobook").waitFor();
-  await saveScreenshot(page, "editions-detail");
+captureFlow("linked editions", PHONE_SIZES, async ({ page, server, startApp, saveImage }) => {
+  await startApp(`/item/${(await server.findItem("ebook", "A Year of Tides")).id}`);
+  await page.getByText("shared with the audiobook").scrollIntoViewIfNeeded();
+  await saveImage("editions-detail");
 
   await pressButton(page, "Resume reading");
   await waitForBook(page);
-  await saveScreenshot(page, "editions-reader");
-
-  await pressButton(page, "Contents");
-  await page.getByRole("dialog").waitFor();
-  await saveScreenshot(page, "editions-contents");
+  await saveImage("editions-reader");
 
   await pressButton(page, "Listen from here");
   await waitForAudio(page);
-  await pressButton(page, "Pause");
-  await saveScreenshot(page, "editions-player");
-
-  await page.goto(process.env.PREVIEW_URL);
-  await page.getByText("The Spring Ebb").waitFor();
-  await saveScreenshot(page, "editions-continue");
+  await openRoute(page, "/");
+  await expect(page.getByText("The Spring Ebb").first()).toBeAttached();
+  await saveImage("editions-continue");
 });

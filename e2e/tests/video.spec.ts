@@ -2,6 +2,7 @@ import {
   expect,
   getVideoSeconds,
   pauseVideo,
+  pressButton,
   refuseRequests,
   scrubTo,
   test,
@@ -9,7 +10,6 @@ import {
 } from "../harness";
 
 const getFact = (page, name) => page.getByLabel(new RegExp(`^${name}: `));
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 async function expectFramesToAdvance(page) {
   const countFrames = () =>

@@ -14,6 +14,8 @@ const SWR_CONFIGURATION = {
   revalidateOnReconnect: false,
   shouldRetryOnError: false,
   dedupingInterval: 0,
+  // Any other value starts a timer for each request, for an `onLoadingSlow` that the app doesn't use.
+  loadingTimeout: 0,
 } satisfies SWRConfiguration & { provider: unknown };
 
 function createSessionStore(platform: PlatformAdapters): ReturnType<typeof createStore> {

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from "expo-router";
 import { useAtomValue } from "jotai";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import useSWR from "swr";
 import type { z } from "zod";
 import type { Connection } from "./connection";
@@ -86,6 +86,12 @@ export function useQuery<Data>(
 ): Query<Data> {
   const connection = useAtomValue(activeConnectionAtom);
   const isInitialConnection = useIsInitialConnection(connection);
+  // SWR also reports a response that arrives after its hook, and perhaps its cache, has unmounted.
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
   const fallbackData = useMemo(
     () => (path === null ? undefined : connection?.responseCache.read(path, schema)),
     [connection, path, schema],
@@ -97,7 +103,7 @@ export function useQuery<Data>(
       fallbackData,
       keepPreviousData: keepPreviousData && isInitialConnection,
       revalidateIfStale: isRevalidated,
-      onSuccess: (response) => onResponse?.(response),
+      onSuccess: (response) => isMounted.current && onResponse?.(response),
     },
   );
   const refresh = useCallback(() => mutate(), [mutate]);

@@ -27,9 +27,11 @@ const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 const PRESSED_SCALE = 0.97;
 const FOCUSED_SCALE = 1.08;
 /** A wide control grows by no more points than this, so that it stays clear of its neighbours. */
-const MAXIMUM_GROWTH = 14;
+const MAXIMUM_GROWTH = { card: 14, pill: 4 };
 /** tvOS's parallax would overwrite the animated transform. */
 const NO_PARALLAX = { enabled: false };
+/** tvOS derives the trait that lets VoiceOver adjust a value from "adjustable", which any `role` would override. */
+const SLIDER_ROLE_PROPS = { role: undefined, accessibilityRole: "adjustable" } as const;
 /** Offers a long press in a screen reader's list of actions. */
 const LONG_PRESS_ACTIONS = [{ name: "longpress", label: "More actions" }];
 const RING_WIDTH = 3;
@@ -123,10 +125,11 @@ function BasePressable({
   const pressAmount = useSharedValue(0);
   const focusAmount = useSharedValue(0);
   const width = useSharedValue(1);
+  const maximumGrowth = focusRadius === radii.round ? MAXIMUM_GROWTH.pill : MAXIMUM_GROWTH.card;
   const restingOpacity = props.disabled ? 0.45 : 1;
 
   const animatedStyle = useAnimatedStyle(() => {
-    const growth = Math.min(FOCUSED_SCALE - 1, MAXIMUM_GROWTH / Math.max(1, width.get())) * focusAmount.get();
+    const growth = Math.min(FOCUSED_SCALE - 1, maximumGrowth / Math.max(1, width.get())) * focusAmount.get();
     const scale = (1 + growth) * (1 - (1 - PRESSED_SCALE) * pressAmount.get());
     return {
       opacity: restingOpacity * (1 - 0.2 * pressAmount.get()),
@@ -151,6 +154,7 @@ function BasePressable({
       accessibilityActions={props.onLongPress ? LONG_PRESS_ACTIONS : undefined}
       onAccessibilityAction={props.onLongPress}
       {...props}
+      {...(props.role === "slider" && SLIDER_ROLE_PROPS)}
       aria-label={label}
       hitSlop={(MINIMUM_TARGET_SIZE - compactSize) / 2}
       onLayout={isTelevision ? measureWidth : props.onLayout}

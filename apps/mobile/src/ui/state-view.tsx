@@ -17,16 +17,18 @@ interface StateViewProps {
   illustration: ReactNode;
   title: string;
   message: string;
+  /** Leaves out the illustration and lets the text run wide, for a window with little height. */
+  isCompact?: boolean;
   action?: { label: string; icon?: LucideIcon; onPress: () => void };
 }
 
-export function StateView({ illustration, title, message, action }: StateViewProps): ReactNode {
+export function StateView({ illustration, title, message, action, isCompact }: StateViewProps): ReactNode {
   const { colors } = useTheme();
-  const textStyle = !useHasLargeText() && styles.narrowText;
+  const textStyle = !useHasLargeText() && !isCompact && styles.narrowText;
   const bracket = <View style={[styles.bracket, { backgroundColor: colors.shelfBottom }]} />;
   return (
     <View style={styles.state}>
-      <View aria-hidden style={styles.illustration}>
+      <View aria-hidden style={[styles.illustration, isCompact && styles.hidden]}>
         <View style={styles.objects}>{illustration}</View>
         <Shelf style={styles.shelf} />
         <View style={styles.brackets}>
@@ -104,6 +106,7 @@ export function ErrorState({ icon = ServerCrash, onRetry, action, ...props }: Er
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: spacing.xxxl },
   illustration: { width: 230, marginBottom: spacing.xxl },
+  hidden: { display: "none" },
   objects: { flexDirection: "row", alignItems: "flex-end", justifyContent: "center", gap: 10 },
   object: { alignItems: "center", justifyContent: "center", borderWidth: 1, borderRadius: radii.poster },
   shelf: { borderRadius: 2 },

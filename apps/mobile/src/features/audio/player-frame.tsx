@@ -3,6 +3,8 @@ import { Stack } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { goBack } from "../../ui/navigation";
@@ -13,7 +15,6 @@ import { applyAlpha, calculateTint } from "../../ui/tint";
 import { spacing } from "../../ui/tokens";
 
 const SCREEN_OPTIONS = {
-  animation: "slide_from_bottom",
   gestureEnabled: true,
   gestureDirection: "vertical",
   fullScreenGestureEnabled: false,
@@ -22,8 +23,8 @@ const SCREEN_OPTIONS = {
 interface PlayerFrameProps {
   /** The artwork's dominant colour. */
   artworkColor: string | null | undefined;
-  /** The fraction of the height at which the tint has faded. */
-  tintExtent?: number;
+  /** The distance below the status bar at which the tint has faded out. Without it, it covers the screen. */
+  tintHeight?: number;
   closeLabel: string;
   title?: ReactNode;
   action?: ReactNode;
@@ -33,22 +34,23 @@ interface PlayerFrameProps {
 /** The dark, tinted screen and the header that the player and the queue share. */
 export function PlayerFrame({
   artworkColor,
-  tintExtent = 1,
+  tintHeight,
   closeLabel,
   title,
   action,
   children,
 }: PlayerFrameProps): ReactNode {
   const { formFactor, gutter } = useLayout();
+  const { top } = useSafeAreaInsets();
+  const animation = useReducedMotion() ? "fade" : "slide_from_bottom";
   const tint = calculateTint(artworkColor, themes.dark);
   return (
     <ThemeProvider name="dark">
-      <Stack.Screen options={SCREEN_OPTIONS} />
+      <Stack.Screen options={{ ...SCREEN_OPTIONS, animation }} />
       <Screen>
         <LinearGradient
-          colors={[tint, applyAlpha(tint, tintExtent < 1 ? 0 : 0.2)]}
-          locations={[0, tintExtent]}
-          style={StyleSheet.absoluteFill}
+          colors={[tint, applyAlpha(tint, tintHeight ? 0 : 0.2)]}
+          style={[styles.tint, { height: tintHeight ? top + tintHeight : "100%" }]}
         />
         <View style={[styles.header, formFactor === "television" && { paddingHorizontal: gutter }]}>
           <View style={styles.side}>
@@ -71,6 +73,7 @@ export function PlayerFrame({
 }
 
 const styles = StyleSheet.create({
+  tint: { position: "absolute", top: 0, left: 0, right: 0 },
   header: { flexDirection: "row", alignItems: "center", minHeight: 52, paddingHorizontal: spacing.md },
   side: { minWidth: 60 },
   action: { alignItems: "flex-end" },

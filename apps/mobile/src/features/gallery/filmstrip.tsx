@@ -1,13 +1,21 @@
 import type { PhotoList } from "@mantel/contract/reading";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { useLayout } from "../../ui/layout";
+import { useReducedMotion } from "react-native-reanimated";
+import { useLayout, type FormFactor } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { PhotoImage } from "./photo-image";
+import { PhotoImage, type Photo } from "./photo-image";
 
-const CELL_SIZE = 44;
+/** `width` includes `gap`. A television's gap leaves room for the focus ring. */
+const CELL_SIZES: Record<FormFactor, { width: number; height: number; gap: number }> = {
+  phone: { width: 44, height: 44, gap: 3 },
+  tablet: { width: 72, height: 52, gap: 4 },
+  television: { width: 86, height: 48, gap: 14 },
+};
+/** How much taller the current photo's thumbnail is, except on a television. */
+const SELECTED_GROWTH = 8;
 
 interface FilmstripProps {
   photoList: PhotoList;
@@ -21,12 +29,24 @@ export function Filmstrip({
   onSelect,
 }: FilmstripProps): ReactNode {
   const { colors } = useTheme();
-  const { width } = useLayout();
-  const list = useRef<FlatList<PhotoList["photos"][number]>>(null);
-  const visibleCount = Math.ceil(width / CELL_SIZE);
+  const { width, formFactor } = useLayout();
+  const isMotionReduced = useReducedMotion();
+  const list = useRef<FlatList<Photo>>(null);
+  const cell = CELL_SIZES[formFactor];
+  const isTelevision = formFactor === "television";
+  const visibleCount = Math.ceil(width / cell.width);
   const [firstIndex] = useState(Math.max(0, index - Math.floor(visibleCount / 2)));
+  const selectedStyle = [
+    styles.selected,
+    isTelevision
+      ? { borderColor: colors.accent }
+      : { borderColor: colors.text, height: cell.height + SELECTED_GROWTH },
+  ];
 
-  useEffect(() => list.current?.scrollToIndex({ index, viewPosition: 0.5 }), [index]);
+  useEffect(
+    () => list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced }),
+    [index, isMotionReduced],
+  );
 
   return (
     <FlatList
@@ -37,8 +57,8 @@ export function Filmstrip({
       extraData={index}
       getItemLayout={(_, cellIndex) => ({
         index: cellIndex,
-        length: CELL_SIZE,
-        offset: cellIndex * CELL_SIZE,
+        length: cell.width,
+        offset: cellIndex * cell.width,
       })}
       initialScrollIndex={firstIndex}
       initialNumToRender={visibleCount + 1}
@@ -50,16 +70,18 @@ export function Filmstrip({
           role="button"
           label={photo.title}
           aria-selected={cellIndex === index}
+          focusRadius={radii.album}
           onPress={() => onSelect(cellIndex)}
-          style={styles.cell}
+          style={{ [isTelevision ? "marginHorizontal" : "paddingHorizontal"]: cell.gap / 2 }}
         >
           <PhotoImage
             photo={photo}
             urlTemplate={urlTemplate}
-            displayWidth={CELL_SIZE}
+            displayWidth={cell.width}
             style={[
               styles.thumbnail,
-              cellIndex === index ? [styles.selected, { borderColor: colors.text }] : styles.unselected,
+              { width: cell.width - cell.gap, height: cell.height, backgroundColor: colors.surfaceRaised },
+              cellIndex === index ? selectedStyle : styles.unselected,
             ]}
           />
         </Pressable>
@@ -69,9 +91,8 @@ export function Filmstrip({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.md },
-  cell: { width: CELL_SIZE, height: CELL_SIZE + 8, alignItems: "center", justifyContent: "center" },
-  thumbnail: { width: CELL_SIZE - 3, borderRadius: radii.album / 2 },
-  selected: { height: CELL_SIZE + 8, borderWidth: 2, borderRadius: radii.album },
-  unselected: { height: CELL_SIZE, opacity: 0.7 },
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingVertical: spacing.md },
+  thumbnail: { borderRadius: radii.album },
+  selected: { borderWidth: 2 },
+  unselected: { opacity: 0.7 },
 });

@@ -55,6 +55,7 @@ function PhotoRow({
           key={columnIndex}
           role="button"
           label={photo.title}
+          testID="photo-tile"
           focusRadius={0}
           onPress={() => router.push(`/photos/${galleryId}?imageId=${photo.id}`)}
           onLongPress={() => router.push(`/item-actions/${photo.id}`)}

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Play from "lucide-react-native/icons/play";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { hasStatus } from "../../api/errors";
 import { useItem } from "../../api/items";
 import { usePhotoList } from "../../api/reading";
@@ -12,8 +12,8 @@ import { useBackAction } from "../../ui/back-action";
 import { Button, IconButton } from "../../ui/button";
 import { RemoteSurface } from "../../ui/focus/remote-surface";
 import { useRemoteKeys } from "../../ui/focus/use-remote-keys";
-import { useLayout } from "../../ui/layout";
 import { goBack } from "../../ui/navigation";
+import { Spinner } from "../../ui/spinner";
 import { ThemeProvider } from "../../ui/theme";
 import { ReaderFooter, ReaderHeader, ReaderSurface, VIEWER_BACKGROUND } from "../reader/reader-chrome";
 import { StateScreen } from "../reader/reader-states";
@@ -21,11 +21,9 @@ import { ZoomPager } from "../reader/zoom-pager";
 import { NotFoundScreen } from "../shell/not-found-screen";
 import { QueryError } from "../shell/query-error";
 import { Filmstrip } from "./filmstrip";
-import { PhotoImage, type Photo } from "./photo-image";
+import type { Photo } from "./photo-image";
+import { PhotoSlide } from "./photo-slide";
 import { useSlideshow } from "./use-slideshow";
-
-/** The resolution of a zoomed photo, as a multiple of its fitted size. */
-const ZOOMED_SCALE = 4;
 
 export function PhotoViewerScreen({
   galleryId,
@@ -43,7 +41,11 @@ export function PhotoViewerScreen({
         <PhotoViewer title={gallery?.title ?? ""} photoList={photoList} initialPhotoId={imageId} />
       ) : (
         <StateScreen>
-          {error && <QueryError error={error} subject="these photos" onRetry={refresh} />}
+          {error ? (
+            <QueryError error={error} subject="these photos" onRetry={refresh} />
+          ) : (
+            <Spinner label="Loading photos" size="large" style={StyleSheet.absoluteFill} />
+          )}
         </StateScreen>
       )}
     </ThemeProvider>
@@ -58,7 +60,6 @@ interface PhotoViewerProps {
 
 function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): ReactNode {
   const { photos, urlTemplate } = photoList;
-  const { width, height } = useLayout();
   // The ID, not the index, so that a refreshed list keeps showing the same photo.
   const [photoId, setPhotoId] = useState(initialPhotoId);
   const { isTelevision } = usePlatform();
@@ -89,26 +90,13 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
   useBackAction(isTelevision && areControlsVisible ? toggleControls : null);
 
   function renderPhoto(photo: Photo, isZoomed: boolean): ReactElement {
-    const photoWidth = Math.min(width, height * photo.aspectRatio);
-    const imageProps = { photo, urlTemplate, style: StyleSheet.absoluteFill };
     return (
-      <View
-        accessible
-        role="img"
-        aria-label={photo.title}
-        aria-hidden={photo !== photos[index]}
-        style={{ width: photoWidth, height: photoWidth / photo.aspectRatio }}
-      >
-        <PhotoImage {...imageProps} displayWidth={photoWidth} />
-        {isZoomed && (
-          <PhotoImage
-            {...imageProps}
-            displayWidth={photoWidth * ZOOMED_SCALE}
-            hasPlaceholder={false}
-            allowDownscaling={false}
-          />
-        )}
-      </View>
+      <PhotoSlide
+        photo={photo}
+        urlTemplate={urlTemplate}
+        isCurrent={photo === photos[index]}
+        isZoomed={isZoomed}
+      />
     );
   }
 

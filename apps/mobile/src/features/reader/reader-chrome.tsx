@@ -17,6 +17,15 @@ export const VIEWER_BACKGROUND = "#000000";
 const VIEWER_BAR_BACKGROUND = "rgba(0,0,0,0.92)";
 const MAXIMUM_FOOTER_WIDTH = 640;
 
+/** For a line of small text in a bar, which can't grow. */
+export const CAPTION_PROPS = {
+  variant: "caption",
+  color: "textSecondary",
+  tabular: true,
+  numberOfLines: 1,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+} as const;
+
 /** The root of a full-screen reader or viewer. */
 export function ReaderSurface({
   backgroundColor,
@@ -62,12 +71,13 @@ export function ReaderHeader({
   children,
 }: ReaderHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
+  const { formFactor, gutter } = useLayout();
   return (
     <Animated.View
       entering={FadeIn.duration(durationsMs.focus)}
       style={[styles.header, useBarColors(isOverImage), { paddingTop: top }]}
     >
-      <View style={[styles.headerRow, { paddingHorizontal: useLayout().gutter - spacing.md }]}>
+      <View style={[styles.headerRow, { paddingHorizontal: gutter - spacing.md }]}>
         <View style={styles.side}>
           <BackButton variant="plain" />
         </View>
@@ -83,18 +93,19 @@ export function ReaderHeader({
             {title}
           </Text>
           {subtitle ? (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
+            <Text {...CAPTION_PROPS} align="center">
               {subtitle}
             </Text>
           ) : null}
         </View>
-        <View style={[styles.side, styles.actions, { minWidth: actionCount * MINIMUM_TARGET_SIZE }]}>
+        <View
+          style={[
+            styles.side,
+            styles.actions,
+            { minWidth: actionCount * MINIMUM_TARGET_SIZE },
+            formFactor === "television" && styles.spaced,
+          ]}
+        >
           {children}
         </View>
       </View>
@@ -149,18 +160,10 @@ export function PositionSlider({
           }}
         />
         <View style={styles.captions}>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            tabular
-            style={styles.leadingCaption}
-          >
+          <Text {...CAPTION_PROPS} style={styles.leadingCaption}>
             {leadingCaption}
           </Text>
-          <Text variant="caption" color="textSecondary" tabular>
-            {trailingCaption}
-          </Text>
+          <Text {...CAPTION_PROPS}>{trailingCaption}</Text>
         </View>
       </View>
       {children}
@@ -183,6 +186,7 @@ const styles = StyleSheet.create({
   headerRow: { flexDirection: "row", alignItems: "center", height: HEADER_HEIGHT - 1 },
   side: { flex: 1, flexDirection: "row", minWidth: MINIMUM_TARGET_SIZE },
   actions: { justifyContent: "flex-end" },
+  spaced: { gap: spacing.md },
   titles: { flexShrink: 1 },
   footer: { position: "absolute", bottom: 0, left: 0, right: 0, borderTopWidth: 1 },
   position: { alignSelf: "center", width: "100%", maxWidth: MAXIMUM_FOOTER_WIDTH, gap: spacing.md },

@@ -24,7 +24,7 @@ function CodeDigits({ code }: { code: string | null }): ReactNode {
           style={[
             styles.cell,
             index === DEVICE_CODE_LENGTH / 2 && styles.secondHalf,
-            { backgroundColor: colors.fill },
+            { backgroundColor: colors.surfaceRaised },
           ]}
         >
           <Text weight="semibold" tabular allowFontScaling={false} style={styles.digit}>
@@ -34,6 +34,10 @@ function CodeDigits({ code }: { code: string | null }): ReactNode {
       ))}
     </View>
   );
+}
+
+function renderMenuName(name: string): ReactNode {
+  return <Text variant="section">{name}</Text>;
 }
 
 interface CodeSignInProps {
@@ -46,14 +50,15 @@ export function CodeSignIn({ server, onUsePassword, onBack }: CodeSignInProps): 
   const { code, errorMessage } = useDeviceCode(server);
   return (
     <View style={styles.column}>
-      <Text variant="overline" color="textSecondary">
+      <Text variant="overline" color="textSecondary" numberOfLines={1}>
         {server.name}
       </Text>
       <Text role="heading" variant="displayLarge">
         Sign in with your phone
       </Text>
       <Text variant="section" weight="regular" color="textSecondary" align="center">
-        Open Mantel on your phone, choose More, then Sign in a TV, and enter this code.
+        In Mantel on your phone, choose {renderMenuName("More")}, then {renderMenuName("Sign in a TV")}, and
+        enter this code.
       </Text>
       <CodeDigits code={code} />
       <Text role="status" variant="label" color={errorMessage ? "danger" : "textSecondary"}>

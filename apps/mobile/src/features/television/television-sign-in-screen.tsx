@@ -44,6 +44,9 @@ function SignInSteps({ server }: { server: SavedServer }): ReactNode {
   if (step === "password") {
     return (
       <FormScrollView contentContainerStyle={styles.form}>
+        <Text variant="overline" color="textSecondary" numberOfLines={1}>
+          {server.name}
+        </Text>
         <Text role="heading" variant="display" style={styles.heading}>
           Sign in
         </Text>

@@ -76,7 +76,7 @@ export function PlayerControls({
       )}
       <View style={[styles.layer, styles.center]}>
         {isVisible && !isScrubbing && <TransportControls playback={playback} onInteraction={controls.show} />}
-        {!isVisible && state === "loading" && <BufferingIndicator />}
+        {isFocused && !isVisible && state === "loading" && <BufferingIndicator />}
       </View>
       <PlayerFrame>
         {isVisible && (

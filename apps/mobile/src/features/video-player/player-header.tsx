@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../ui/button";
 import { goBack } from "../../ui/navigation";
 import { Text } from "../../ui/text";
-import { spacing } from "../../ui/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 
 interface PlayerHeaderProps {
   title?: string;
@@ -19,12 +19,22 @@ export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): 
       <IconButton label="Close player" icon={X} variant="overlay" focusPriority="low" onPress={goBack} />
       <View style={styles.texts}>
         {title ? (
-          <Text role="heading" variant="sheetTitle" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="sheetTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -2,10 +2,9 @@ import type { ItemDetail } from "@mantel/contract/items";
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
-import { ActivityIndicator, Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useItem } from "../../api/items";
 import { usePlatform } from "../../platform/context";
-import { themes } from "../../ui/palettes";
 import { ThemeProvider } from "../../ui/theme";
 import { UpNext } from "./next-episode";
 import { usePublishedPlayer } from "./panels/active-player";
@@ -14,6 +13,7 @@ import { PlayerControls } from "./player-controls";
 import { PlayerFrame } from "./player-frame";
 import { PlayerHeader } from "./player-header";
 import { TelevisionControls } from "./television-controls";
+import { BufferingIndicator } from "./transport-controls";
 import { usePictureInPicture } from "./use-picture-in-picture";
 import { usePlaybackSession } from "./use-playback-session";
 import { useRecovery } from "./use-recovery";
@@ -30,12 +30,12 @@ function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: It
   const { video, isTelevision } = usePlatform();
   const playback = useVideoPlayback(item, fromStart);
   const stream = usePlaybackSession(item, versionId, playback);
-  const { hasFailed, retry } = useRecovery(playback, stream);
+  const { hasFailed, retryPlayback } = useRecovery(playback, stream);
   const pictureInPicture = usePictureInPicture(playback.state === "playing");
   usePublishedPlayer({ item, playback, stream });
 
   function renderOverlay(): ReactNode {
-    if (hasFailed) return <PlaybackError error={stream.error} onRetry={retry} />;
+    if (hasFailed) return <PlaybackError error={stream.error} onRetry={retryPlayback} />;
     // Android shrinks the whole screen into the picture-in-picture window.
     if (pictureInPicture.isActive && Platform.OS === "android") return null;
     if (playback.state === "ended" && item.nextItem)
@@ -46,7 +46,7 @@ function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: It
         item={item}
         playback={playback}
         stream={stream}
-        onPictureInPicture={pictureInPicture.start}
+        onPictureInPicture={pictureInPicture.startPictureInPicture}
       />
     );
   }
@@ -75,29 +75,31 @@ export function VideoPlayerScreen({ itemId, ...options }: PlaybackOptions & { it
     return () => void orientation.restoreDefault();
   }, [orientation]);
 
+  function renderContent(): ReactNode {
+    if (item) return <ItemPlayer key={item.id} item={item} {...options} />;
+    if (error) return <PlaybackError error={error} onRetry={() => void refresh()} />;
+    return (
+      <>
+        <BufferingIndicator />
+        <PlayerFrame>
+          <PlayerHeader />
+        </PlayerFrame>
+      </>
+    );
+  }
+
   return (
     <ThemeProvider name="artwork">
       <View style={styles.screen}>
         <StatusBar hidden />
         <Stack.Screen options={IMMERSIVE_OPTIONS} />
-        {item ? (
-          <ItemPlayer key={item.id} item={item} {...options} />
-        ) : error ? (
-          <PlaybackError error={error} onRetry={() => void refresh()} />
-        ) : (
-          <>
-            <ActivityIndicator size="large" color={themes.artwork.colors.text} style={styles.video} />
-            <PlayerFrame>
-              <PlayerHeader />
-            </PlayerFrame>
-          </>
-        )}
+        {renderContent()}
       </View>
     </ThemeProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: "black" },
+  screen: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: "black" },
   video: { width: "100%", height: "100%" },
 });

@@ -1,7 +1,7 @@
 import type { ItemDetail } from "@mantel/contract/items";
+import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import ALargeSmall from "lucide-react-native/icons/a-large-small";
-import List from "lucide-react-native/icons/list";
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,9 +9,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../../ui/button";
 import { Pressable } from "../../../ui/pressable";
 import { Text } from "../../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../../ui/tokens";
+import { useTheme } from "../../../ui/theme";
+import { applyAlpha } from "../../../ui/tint";
+import { spacing } from "../../../ui/tokens";
 import { formatCount, joinFacts } from "../../cards/item-text";
-import { HEADER_HEIGHT, PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
+import { formatPercent } from "../../progress/format-position";
+import { ContentsButton } from "../contents-button";
+import { CAPTION_PROPS, HEADER_HEIGHT, PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
 import type { EpubPage } from "./use-epub-page";
 
 /** That of the position slider, so that it covers no text. */
@@ -21,10 +25,6 @@ interface EpubControlsProps {
   item: ItemDetail;
   page: EpubPage;
   action: ReactNode;
-}
-
-function formatPercent(percent: number): string {
-  return `${Math.floor(percent)}%`;
 }
 
 function formatRemainingPages({ events: { located } }: EpubPage): string {
@@ -39,6 +39,7 @@ function formatRemainingPages({ events: { located } }: EpubPage): string {
 
 export function EpubControls({ item, page, action }: EpubControlsProps): ReactNode {
   const { opened, located } = page.events;
+  const { colors } = useTheme();
 
   function describePercent(percent: number, isPreview: boolean): [string, string] {
     const chapterIndex = isPreview
@@ -60,14 +61,7 @@ export function EpubControls({ item, page, action }: EpubControlsProps): ReactNo
               variant="plain"
               onPress={() => router.push("/reader-search")}
             />
-            {item.chapters.length > 0 && (
-              <IconButton
-                label="Contents"
-                icon={List}
-                variant="plain"
-                onPress={() => router.push("/reader-contents")}
-              />
-            )}
+            <ContentsButton item={item} />
             <IconButton
               label="Reading settings"
               icon={ALargeSmall}
@@ -80,6 +74,13 @@ export function EpubControls({ item, page, action }: EpubControlsProps): ReactNo
       </ReaderHeader>
       {opened && located && (
         <ReaderFooter>
+          {action && (
+            <LinearGradient
+              colors={[applyAlpha(colors.background, 0), colors.background]}
+              locations={[0, 0.6]}
+              style={styles.fade}
+            />
+          )}
           <PositionSlider
             label="Position in book"
             value={located.position.percent}
@@ -104,12 +105,6 @@ export function RunningHeads({
 }: Omit<EpubControlsProps, "action"> & { onPress: () => void }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const position = page.events.located?.position;
-  const textProps = {
-    variant: "caption",
-    color: "textTertiary",
-    numberOfLines: 1,
-    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-  } as const;
   return (
     <>
       <Pressable
@@ -125,10 +120,12 @@ export function RunningHeads({
         }
         style={[styles.line, { top, height: HEADER_HEIGHT }]}
       >
-        <Text {...textProps}>{item.chapters[position?.chapterIndex ?? -1]?.title ?? item.title}</Text>
+        <Text {...CAPTION_PROPS} color="textTertiary">
+          {item.chapters[position?.chapterIndex ?? -1]?.title ?? item.title}
+        </Text>
       </Pressable>
       <View style={[styles.line, { bottom, height: RUNNING_FOOTER_HEIGHT }]}>
-        <Text {...textProps} tabular>
+        <Text {...CAPTION_PROPS} color="textTertiary">
           {position && joinFacts(formatPercent(position.percent), formatRemainingPages(page))}
         </Text>
       </View>
@@ -137,6 +134,8 @@ export function RunningHeads({
 }
 
 const styles = StyleSheet.create({
+  /** An action makes the footer cover the page's last lines, which would otherwise be cut through. */
+  fade: { position: "absolute", left: 0, right: 0, top: -41, height: 40, pointerEvents: "none" },
   line: {
     position: "absolute",
     left: 0,

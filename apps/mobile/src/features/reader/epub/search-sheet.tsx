@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { GutterContext } from "../../../ui/layout";
 import { Divider } from "../../../ui/list";
 import { goBack } from "../../../ui/navigation";
 import { Pressable } from "../../../ui/pressable";
@@ -8,6 +9,7 @@ import { Sheet } from "../../../ui/sheet";
 import { Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
 import { formatCount, joinFacts } from "../../cards/item-text";
+import { formatPercent } from "../../progress/format-position";
 import type { SearchResult } from "../active-reader";
 import type { ReaderSheetProps } from "../reader-sheet-frame";
 
@@ -25,7 +27,9 @@ export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): Rea
 
   return (
     <Sheet title="Search" hasOwnList>
-      <SearchField label="Word or phrase" value={text} onChange={setText} autoFocus={!result} />
+      <GutterContext value={spacing.xl}>
+        <SearchField label="Word or phrase" value={text} onChange={setText} autoFocus={!result} />
+      </GutterContext>
       <FlatList
         data={result?.matches}
         nestedScrollEnabled
@@ -49,7 +53,7 @@ export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): Rea
             style={styles.match}
           >
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {joinFacts(`${Math.floor(match.percent)}%`, item.chapters[match.chapterIndex ?? -1]?.title)}
+              {joinFacts(formatPercent(match.percent), item.chapters[match.chapterIndex ?? -1]?.title)}
             </Text>
             <Text numberOfLines={2}>
               {match.textBefore}

@@ -1,12 +1,15 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
-import List from "lucide-react-native/icons/list";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
 import { Button, IconButton } from "../../../ui/button";
 import { formatCount } from "../../cards/item-text";
+import { ContentsButton } from "../contents-button";
 import { PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
+
+/** A longer label would wrap, and the footer would cover the last page. */
+const MAXIMUM_LABEL_LENGTH = 30;
 
 interface PageControlsProps {
   item: ItemDetail;
@@ -27,6 +30,7 @@ export function PageControls({
   onSeek,
 }: PageControlsProps): ReactNode {
   const { nextItem } = item;
+  const nextLabel = `Next: ${nextItem?.title}`;
   const lastIndex = pageIndexes.at(-1) ?? 0;
 
   function describePage(pageIndex: number, isPreview: boolean): [string, string] {
@@ -41,14 +45,7 @@ export function PageControls({
   return (
     <>
       <ReaderHeader isOverImage title={item.title} subtitle={item.format?.toUpperCase()} actionCount={2}>
-        {item.chapters.length > 0 && (
-          <IconButton
-            label="Contents"
-            icon={List}
-            variant="plain"
-            onPress={() => router.push("/reader-contents")}
-          />
-        )}
+        <ContentsButton item={item} />
         <IconButton
           label="Reading settings"
           icon={SlidersHorizontal}
@@ -69,7 +66,8 @@ export function PageControls({
           {action}
           {nextItem && lastIndex === pageCount - 1 && (
             <Button
-              label={`Next: ${nextItem.title}`}
+              label={nextLabel.length > MAXIMUM_LABEL_LENGTH ? "Next in the series" : nextLabel}
+              accessibilityLabel={nextLabel}
               icon={BookOpen}
               onPress={() => router.replace(`/read/${nextItem.id}`)}
             />

@@ -1,13 +1,11 @@
 import { Image } from "expo-image";
-import ImageOff from "lucide-react-native/icons/image-off";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../../api/reachability";
 import { usePageText } from "../../../api/reading";
-import { Icon } from "../../../ui/icon";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
-import { spacing } from "../../../ui/tokens";
+import { ImageFailure } from "../image-failure";
 import type { GetPageSources } from "./use-page-sources";
 
 /** The resolution of a zoomed page, as a multiple of its fitted size. */
@@ -76,18 +74,13 @@ export function PageImage({ pages, pageIndex, width, isCurrent, isZoomed }: Page
           )}
         </>
       ) : (
-        <>
-          <Icon icon={ImageOff} size={28} color="textTertiary" />
-          <Text color="textSecondary" align="center">
-            {isOffline ? "This page will load when you’re back online" : "This page didn’t load"}
-          </Text>
-        </>
+        <ImageFailure noun="page" />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { alignItems: "center", justifyContent: "center", gap: spacing.md },
+  page: { alignItems: "center", justifyContent: "center" },
   image: { position: "absolute", width: "100%", height: "100%" },
 });

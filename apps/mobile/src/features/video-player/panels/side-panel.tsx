@@ -10,7 +10,7 @@ import { useLayout } from "../../../ui/layout";
 import { goBack } from "../../../ui/navigation";
 import { Text } from "../../../ui/text";
 import { ThemeProvider } from "../../../ui/theme";
-import { spacing } from "../../../ui/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../../ui/tokens";
 import { activePlayerAtom, usePanelSection, type ActivePlayer } from "./active-player";
 
 const PANEL_WIDTH = 480;
@@ -53,7 +53,13 @@ export function SidePanel({ title: panelTitle, children }: SidePanelProps): Reac
           style={[styles.panel, panelStyle]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="sheetTitle" numberOfLines={1} style={styles.title}>
+            <Text
+              role="heading"
+              variant="sheetTitle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton label="Close" icon={X} focusPriority="low" onPress={goBack} />
