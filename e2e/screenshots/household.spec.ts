@@ -3,6 +3,7 @@ import {
   expect,
   openAccountSwitcher,
   refuseRequests,
+  saveScreenshot,
   saveThemedScreenshots,
   submitSignIn,
   test,
@@ -148,4 +149,13 @@ test("a member's request", async ({ server, openApp }) => {
   const page = await openApp("/requests", { account: await server.signIn("jonah") });
   await pressButton(page, /^Polar Station/);
   await captureWithText(page, "Your request", "request-member");
+});
+
+test("Server Connect with a saved server", async ({ openApp }) => {
+  const page = await openApp("/settings");
+  await createPressAction("Sign out", "Sign out")(page);
+  await page.getByRole("heading", { name: "Sign in" }).waitFor();
+  await pressButton(page, "Back");
+  await expect(page.getByText("Saved servers")).toBeVisible();
+  await saveScreenshot(page, "connect-saved-server");
 });

@@ -59,8 +59,17 @@ test("acceptance check 3: a wrong password shows the error and stores no token",
 
   await expect(page.getByText("Wrong username or password")).toBeVisible();
   expect(await listSecureKeys(page)).toEqual([]);
+});
+
+test("the right password after a wrong one signs in and stores one token", async ({ openApp, server }) => {
+  const page = await openApp("/", { account: null });
+  await enterAddress(page, server.baseUrl);
+  await page.getByRole("button", { name: "Continue to sign in" }).click();
+  await signIn(page, "wrong password");
+  await expect(page.getByText("Wrong username or password")).toBeVisible();
 
   await signIn(page, DEMO_PASSWORD);
+
   await expect(page.getByText("No libraries yet")).toBeVisible();
   expect(await listSecureKeys(page)).toHaveLength(1);
 });

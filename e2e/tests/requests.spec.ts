@@ -15,16 +15,35 @@ test("acceptance check 12: a member sees neither Server Management nor release-d
   await expect(page.getByRole("button", { name: /^Release date/ })).toBeHidden();
 });
 
-test("a member files a request and withdraws it", async ({ server, openApp }) => {
+async function startRequest(page, title) {
+  await page.getByRole("button", { name: "New request" }).click();
+  await page.getByRole("textbox", { name: "Title" }).fill(title);
+}
+
+test("a member files a request", async ({ server, openApp }) => {
   const page = await openApp("/requests", { account: await server.createMember("theo") });
 
-  await page.getByRole("button", { name: "New request" }).click();
-  await page.getByRole("textbox", { name: "Title" }).fill("last lampkeeper");
-  await expect(page.getByText("Already in your library")).toBeVisible();
-  await page.getByRole("textbox", { name: "Title" }).fill("Low Country");
+  await startRequest(page, "Low Country");
   await page.getByRole("radio", { name: "Comic" }).click();
   await page.getByRole("button", { name: "Send request" }).click();
-  await page.getByRole("button", { name: "Low Country, Comic, Pending" }).click();
+
+  await expect(page.getByRole("button", { name: "Low Country, Comic, Pending" })).toBeVisible();
+});
+
+test("the form points out a title that the library has", async ({ openApp }) => {
+  const page = await openApp("/requests");
+
+  await startRequest(page, "last lampkeeper");
+
+  await expect(page.getByText("Already in your library")).toBeVisible();
+});
+
+test("a member withdraws a request", async ({ server, openApp }) => {
+  const member = await server.createMember("theo");
+  await member.post("/api/requests", { title: "Low Country", kind: "comic" });
+  const page = await openApp("/requests", { account: member });
+
+  await page.getByRole("button", { name: /^Low Country/ }).click();
   await page.getByRole("button", { name: "Withdraw request" }).click();
   await page.getByRole("button", { name: "Remove", exact: true }).click();
 

@@ -54,6 +54,29 @@ export function Chip({
   );
 }
 
+interface RadioChipsProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One chip for each option. The parent lays them out. */
+export function RadioChips<Value extends string | null>({
+  options,
+  value,
+  onChange,
+}: RadioChipsProps<Value>): ReactNode {
+  return options.map((option) => (
+    <Chip
+      key={option.value ?? option.label}
+      role="radio"
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+}
+
 /** A full-width row of chips that scrolls sideways. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const { gutter } = useLayout();

@@ -16,6 +16,7 @@ export function AccountList({ isInSheet = false }: { isInSheet?: boolean }): Rea
   const { activeServerId, activeAccountId } = useAtomValue(savedStateAtom);
   const selectAccount = useSetAtom(selectAccountAtom);
   const selectServer = useSetAtom(selectServerAtom);
+  const onPressActive = isInSheet ? goBack : undefined;
 
   return servers.map(({ id: serverId, name, baseUrl, accounts }) => (
     <ListGroup key={serverId} title={name} isTranslucent={isInSheet}>
@@ -27,10 +28,7 @@ export function AccountList({ isInSheet = false }: { isInSheet?: boolean }): Rea
             serverId={serverId}
             account={account}
             isActive={isActive}
-            onPress={() => {
-              if (!isActive) selectAccount({ serverId, accountId: account.id });
-              else if (isInSheet) goBack();
-            }}
+            onPress={isActive ? onPressActive : () => selectAccount({ serverId, accountId: account.id })}
           />
         );
       })}

@@ -11,7 +11,7 @@ interface AccountRowProps {
   serverId: string;
   account: SavedAccount;
   isActive?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function AccountRow({ serverId, account, isActive, onPress }: AccountRowProps): ReactNode {

@@ -17,12 +17,14 @@ export function PosterWall(): ReactNode {
   const fade = (alpha: number): string => applyAlpha(background, alpha);
   return (
     <View aria-hidden style={[styles.wall, { marginHorizontal: -gutter }]}>
-      <Image
-        source={posterWall}
-        contentFit="cover"
-        contentPosition="top"
-        style={[styles.image, { height: height - MINIMUM_FORM_HEIGHT }]}
-      />
+      <View style={styles.clip}>
+        <Image
+          source={posterWall}
+          contentFit="cover"
+          contentPosition="top"
+          style={[styles.image, { height: height - MINIMUM_FORM_HEIGHT }]}
+        />
+      </View>
       <LinearGradient
         colors={[fade(0.72), fade(0.18), fade(0.32), fade(0.85), background]}
         locations={[0, 0.26, 0.55, 0.84, 1]}
@@ -33,6 +35,8 @@ export function PosterWall(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wall: { flexGrow: 1, minHeight: 72, overflow: "hidden" },
-  image: { position: "absolute", width: "100%", minHeight: 390 },
+  wall: { flexGrow: 1, minHeight: 72 },
+  /** Ends above the gradient's edge, where rounding would leave a line of the image uncovered. */
+  clip: { position: "absolute", top: 0, right: 0, bottom: 2, left: 0, overflow: "hidden" },
+  image: { width: "100%", minHeight: 390 },
 });

@@ -18,6 +18,7 @@ import { DetailHero } from "./detail-hero";
 import type { DetailProps } from "./detail-loader";
 import { NumberedRow } from "./numbered-row";
 import { PhoneOverview } from "./overview";
+import { formatVersionDetails } from "./version-text";
 
 function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
   const { author, seriesTitle, narrator } = item;
@@ -25,7 +26,8 @@ function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
   const kind = KIND_APPEARANCES[item.kind].libraryKind;
   const openGroup = (by: string, name: string): void =>
     router.push({ pathname: "/item-group", params: { kind, by, name } });
-  const credits = (author ?? seriesTitle ?? narrator) !== null && (
+  const audioVersion = item.kind === "audiobook" ? item.versions[0] : undefined;
+  const credits = Boolean(author ?? seriesTitle ?? narrator ?? audioVersion) && (
     <ListGroup isTranslucent>
       {author && <ListRow title="Author" value={author} onPress={() => openGroup("author", author)} />}
       {seriesTitle && (
@@ -36,6 +38,7 @@ function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
         />
       )}
       {narrator && <ListRow title="Narrator" value={narrator} />}
+      {audioVersion && <ListRow title="Audio" subtitle={formatVersionDetails(audioVersion)} />}
     </ListGroup>
   );
   return (

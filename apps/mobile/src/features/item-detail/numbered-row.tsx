@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
-import { useLayout } from "../../ui/layout";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 

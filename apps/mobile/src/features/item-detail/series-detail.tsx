@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useItemPages } from "../../api/items";
 import { Button, IconButton } from "../../ui/button";
-import { Chip, ChipRow } from "../../ui/chip";
+import { ChipRow, RadioChips } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { EmptyState } from "../../ui/state-view";
@@ -56,6 +56,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
   const initialSeasonId = query.isLoading ? undefined : (series.nextItem?.parentId ?? seasons.data?.[0]?.id);
   if (!selectedSeasonId && initialSeasonId) setSelectedSeasonId(initialSeasonId);
   const episodes = useItemPages(selectedSeasonId ? { parentId: selectedSeasonId } : null);
+  const seasonOptions = seasons.data?.map(({ id, title }) => ({ value: id, label: title })) ?? [];
   const season = seasons.data?.find(({ id }) => id === selectedSeasonId);
 
   const startTarget = series.nextItem ?? (isCompleted(series) ? episodes.data?.[0] : undefined) ?? series;
@@ -85,15 +86,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
               <Skeleton width={84} height={36} radius={radii.round} />
             </SkeletonGroup>
           )}
-          {seasons.data?.map(({ id, title }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={title}
-              isSelected={id === selectedSeasonId}
-              onPress={() => setSelectedSeasonId(id)}
-            />
-          ))}
+          <RadioChips options={seasonOptions} value={selectedSeasonId} onChange={setSelectedSeasonId} />
         </ChipRow>
         {season && <SeasonSummary season={season} />}
       </View>

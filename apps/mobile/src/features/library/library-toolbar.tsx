@@ -5,7 +5,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { IconButton } from "../../ui/button";
-import { Chip, ChipRow } from "../../ui/chip";
+import { Chip, ChipRow, RadioChips } from "../../ui/chip";
 import { ShuffleLibraryButton } from "../audio/queue-actions";
 import { LIBRARY_KIND_LABELS } from "../cards/kinds";
 import { useLibraryView } from "./library-navigation";
@@ -45,15 +45,11 @@ export function LibraryToolbar({ kind, libraries, onSearch }: LibraryToolbarProp
           onPress={() => router.push({ pathname: "/library-picker", params: { kind } })}
         />
       )}
-      {BROWSE_OPTIONS[kind]?.map(({ value, label }) => (
-        <Chip
-          key={value}
-          role="radio"
-          label={label}
-          isSelected={view.browseBy === value}
-          onPress={() => updateView({ browseBy: value })}
-        />
-      ))}
+      <RadioChips
+        options={BROWSE_OPTIONS[kind] ?? []}
+        value={view.browseBy}
+        onChange={(browseBy) => updateView({ browseBy })}
+      />
       {view.browseBy === "item" && (
         <>
           <Chip

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "../../ui/chip";
+import { RadioChips } from "../../ui/chip";
 import { useIsCramped } from "../../ui/layout";
 import { SegmentedControl } from "../../ui/segmented-control";
 import { LabeledField } from "../../ui/text-field";
@@ -25,15 +25,7 @@ export function OptionField<Value extends string>(props: OptionFieldProps<Value>
         <SegmentedControl {...props} />
       ) : (
         <View role="radiogroup" aria-label={label} style={styles.chips}>
-          {options.map((option) => (
-            <Chip
-              key={option.value}
-              role="radio"
-              label={option.label}
-              isSelected={option.value === value}
-              onPress={() => onChange(option.value)}
-            />
-          ))}
+          <RadioChips options={options} value={value} onChange={onChange} />
         </View>
       )}
     </LabeledField>

@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../ui/button";
-import { Chip, ChipRow } from "../../ui/chip";
+import { ChipRow, RadioChips } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
@@ -57,15 +57,7 @@ export function RequestsScreen(): ReactNode {
       />
       <View role="radiogroup" aria-label="Filter by status" style={styles.filters}>
         <ChipRow>
-          {FILTERS.map(({ value, label }) => (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              isSelected={value === status}
-              onPress={() => setStatus(value)}
-            />
-          ))}
+          <RadioChips options={FILTERS} value={status} onChange={setStatus} />
         </ChipRow>
       </View>
       <PagedList

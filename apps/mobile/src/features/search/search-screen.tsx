@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useItemPages } from "../../api/items";
 import { useLibraries } from "../../api/libraries";
 import { useSearch } from "../../api/search";
-import { Chip, ChipRow } from "../../ui/chip";
+import { ChipRow, RadioChips } from "../../ui/chip";
 import { Columns } from "../../ui/columns";
 import { useLayout } from "../../ui/layout";
 import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
@@ -69,15 +69,11 @@ export function SearchScreen(): ReactNode {
       />
       {kindTabs.length > 1 && (
         <ChipRow>
-          {[{ value: null, label: "All" }, ...kindTabs].map(({ value, label }) => (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              isSelected={value === libraryKind}
-              onPress={() => setLibraryKind(value)}
-            />
-          ))}
+          <RadioChips
+            options={[{ value: null, label: "All" }, ...kindTabs]}
+            value={libraryKind}
+            onChange={setLibraryKind}
+          />
         </ChipRow>
       )}
       {renderResults()}
