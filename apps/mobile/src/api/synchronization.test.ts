@@ -33,6 +33,7 @@ test("a write that gets no answer while reads do isn't retried in a tight loop",
   });
 
   const stopSynchronization = startSynchronization(connection, platform.network, () => {});
+  connection.revalidations.emit();
   await jest.advanceTimersByTimeAsync(1000);
   stopSynchronization();
 
