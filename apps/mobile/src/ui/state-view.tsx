@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   shelf: { borderRadius: 2 },
   brackets: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: 26 },
   bracket: { width: 8, height: 16, borderBottomLeftRadius: 4, borderBottomRightRadius: 4 },
-  narrowText: { maxWidth: 284 },
+  narrowText: { maxWidth: 272 },
   message: { marginTop: spacing.sm },
   action: { marginTop: spacing.xl },
 });
