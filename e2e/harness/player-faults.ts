@@ -51,7 +51,7 @@ export const PLAYER_FAULTS: PlayerFault[] = [
   {
     name: "photo-failed",
     item: ["photos", "gallery", "Summer in the North"],
-    startFault: (page) => failRequests(page, /\/photos\/./),
+    startFault: (page) => failRequests(page, /\/api\/.*\/photos\//),
     expectedText: "This photo didn’t load",
   },
 ];

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
-import { expect, pressButton, scrubTo, test, waitForAudio } from "../harness";
+import { expect, openRoute, pressButton, scrubTo, test, waitForAudio } from "../harness";
 
 const DRAGGED_ROW_COLOR = "rgb(39, 36, 42)";
 
@@ -123,7 +123,7 @@ test("an audiobook seeks across a file boundary and resumes there after a restar
   await expect
     .poll(async () => Math.abs((await getStoredSeconds(server, book)) - (boundarySeconds - 16)))
     .toBeLessThan(15);
-  await page.goto(new URL(`/item/${book.id}`, page.url()).href);
+  await openRoute(page, `/item/${book.id}`);
   await pressButton(page, "Resume listening");
 
   await waitForAudio(page, secondFileSeconds - 30);

@@ -90,11 +90,25 @@ test("the photo viewer swipes to the next photo, and closes on a swipe down", as
   await expect(page).toHaveURL(new RegExp(`/gallery/${gallery.id}`));
 });
 
+test("a photo that failed offline loads when the server is back", async ({ server, openApp }) => {
+  const gallery = await server.findItem("gallery", "Summer in the North");
+  const page = await openApp(`/gallery/${gallery.id}`);
+  await page.getByTestId("photo-tile").first().waitFor();
+  const restoreServer = await refuseRequests(page);
+  await page.getByTestId("photo-tile").first().click();
+  const failure = page.getByText("This photo will load when you’re back online");
+  await expect(failure.first()).toBeAttached();
+
+  await restoreServer();
+
+  await expect(failure).toHaveCount(0);
+});
+
 test("the photo viewer's More offers to add the photo to a collection", async ({ server, openApp }) => {
   const gallery = await server.findItem("gallery", "Summer in the North");
   const page = await openApp(`/photos/${gallery.id}`);
 
-  await page.getByRole("button", { name: "More", exact: true }).click();
+  await page.getByRole("button", { name: "More actions" }).click();
   await page.getByRole("button", { name: "Add to collection" }).click();
 
   await expect(page.getByRole("button", { name: "New collection" })).toBeVisible();

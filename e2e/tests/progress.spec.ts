@@ -2,6 +2,7 @@ import {
   DEMO_PASSWORD,
   expect,
   getVideoSeconds,
+  openRoute,
   pauseVideo,
   refuseRequests,
   scrubTo,
@@ -71,14 +72,14 @@ test("a position saved offline outlives a restart and an expired login", async (
   const account = await server.signIn("maya");
   const page = await openApp("/", { account });
   await expect(page.getByRole("heading", { name: "Continue" })).toBeVisible();
-  await page.goto(new URL(`/watch/${movie.id}`, page.url()).href);
+  await openRoute(page, `/watch/${movie.id}`);
   await waitForPlayback(page);
   await pauseVideo(page);
   const restoreServer = await refuseRequests(page, /\/api\/(?!files)/);
   await scrubTo(page, (40 * 60_000) / movie.durationMs);
   await expect(page.getByTestId("elapsed-time")).toHaveText(/^(39|40):/);
 
-  await page.goto(new URL("/", page.url()).href);
+  await openRoute(page, "/");
   await expect(page.getByText("1 change will sync when you reconnect")).toBeVisible();
   await expect(page.getByRole("heading", { name: "Continue" })).toBeVisible();
   await account.post("/api/auth/logout");

@@ -83,6 +83,17 @@ test("content that loads late leaves the focus in the rail", async ({ openApp })
   await expectFocus(page, "Music");
 });
 
+test("the open rail pushes the page aside", async ({ openApp }) => {
+  const page = await openApp("/library?kind=movies", TV);
+  await expectFocus(page, /^The Last Lampkeeper/);
+  const heading = page.getByRole("heading", { name: "Movies" });
+
+  await page.keyboard.press("ArrowLeft");
+
+  const row = await page.getByRole("tab").filter({ hasText: "Movies" }).boundingBox();
+  await expect.poll(async () => (await heading.boundingBox()).x).toBeGreaterThan(row.x + row.width);
+});
+
 test("a phone approves the television's code", async ({ server, openApp, openSecondApp }) => {
   const television = await openCodeSignIn(openApp, server);
   const code = await television.getByLabel(/^Code \d/).innerText();

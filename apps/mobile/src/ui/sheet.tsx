@@ -24,6 +24,7 @@ import { durationsMs, radii, spacing } from "./tokens";
 
 const MAXIMUM_HEIGHT_FRACTION = 0.86;
 const DIALOG_WIDTH = 480;
+const MAXIMUM_LIST_HEIGHT = 680;
 
 /** The stack options of a route that renders a `Sheet`. */
 export function getSheetOptions(hasNativeSheets: boolean): NativeStackNavigationOptions {
@@ -81,7 +82,7 @@ export function Sheet({
       style={[
         styles.panel,
         { maxHeight, paddingBottom, backgroundColor: colors.surface },
-        hasOwnList && { height: maxHeight * 0.85 },
+        hasOwnList && { height: Math.min(maxHeight * 0.85, MAXIMUM_LIST_HEIGHT) },
       ]}
     >
       <View style={[styles.grabber, formFactor === "phone" && { backgroundColor: colors.track }]} />

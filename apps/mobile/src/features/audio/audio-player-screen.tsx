@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useItem } from "../../api/items";
 import { IconButton } from "../../ui/button";
-import { useBottomInset, useLayout } from "../../ui/layout";
+import { useBottomInset, useIsCramped, useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
-import { spacing } from "../../ui/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 import { useItemNavigation } from "../cards/item-navigation";
 import { joinFacts } from "../cards/item-text";
 import { AdoptionNotice } from "../progress/adoption-notice";
@@ -36,6 +36,8 @@ function MoreButton({ itemId }: { itemId: string }): ReactNode {
 function PlayerTitles({ nowPlaying }: { nowPlaying: NowPlaying }): ReactNode {
   const chapterCount = useAtomValue(bookAtom)?.chapters.length ?? 0;
   const chapter = useAtomValue(chapterAtom);
+  const isCramped = useIsCramped();
+  const { hasLargeText } = useLayout();
   const chapterNumber = chapter && chapterCount > 1 && `Chapter ${chapter.index + 1} of ${chapterCount}`;
   return (
     <View>
@@ -43,10 +45,10 @@ function PlayerTitles({ nowPlaying }: { nowPlaying: NowPlaying }): ReactNode {
         {nowPlaying.title}
       </Text>
       <View style={styles.byline}>
-        <Text color="textSecondary" numberOfLines={1} style={styles.fill}>
+        <Text color="textSecondary" numberOfLines={hasLargeText ? 2 : 1} style={styles.fill}>
           {joinFacts(chapterNumber, nowPlaying.artist)}
         </Text>
-        {nowPlaying.isBook && <StreamBadge />}
+        {nowPlaying.isBook && !isCramped && <StreamBadge />}
       </View>
     </View>
   );
@@ -84,10 +86,10 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
   );
   const title = (
     <>
-      <Text variant="overline" color="textSecondary">
+      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {book ? "Audiobook" : "Playing from"}
       </Text>
-      <Text variant="label" weight="semibold" numberOfLines={1}>
+      <Text variant="label" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {nowPlaying.source.title}
       </Text>
     </>

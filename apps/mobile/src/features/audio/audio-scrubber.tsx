@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   labels: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: 22,
+    minHeight: 24,
     marginTop: -spacing.md,
     pointerEvents: "none",
   },

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { goBack } from "../../ui/navigation";
 import { ProgressBar } from "../../ui/progress-bar";
-import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 import { formatDuration } from "../cards/item-text";
 import { ChapterRow } from "../progress/chapter-row";
 import { bookAtom, chapterAtom, positionMsAtom, speedAtom, type OpenBook } from "./audio-state";
+import { PlayerSheet } from "./player-sheet";
 import { PlayingMark } from "./playing-mark";
 import type { AudioChapter } from "./timeline";
 import { useAudioEngine } from "./use-audio-engine";
@@ -70,9 +70,9 @@ function AudioChapterRow({
 export function ChaptersSheet(): ReactNode {
   const book = useAtomValue(bookAtom);
   const currentIndex = useAtomValue(chapterAtom)?.index ?? 0;
-  if (!book) return <Sheet title="Chapters" subtitle="Start an audiobook to see its chapters." />;
+  if (!book) return <PlayerSheet title="Chapters" subtitle="Start an audiobook to see its chapters." />;
   return (
-    <Sheet title="Chapters" hasOwnList>
+    <PlayerSheet title="Chapters" hasOwnList>
       <BookProgress book={book} />
       <FlashList
         nestedScrollEnabled
@@ -81,7 +81,7 @@ export function ChaptersSheet(): ReactNode {
         initialScrollIndex={currentIndex > LEADING_ROW_COUNT ? currentIndex - LEADING_ROW_COUNT : undefined}
         renderItem={({ item }) => <AudioChapterRow chapter={item} currentIndex={currentIndex} />}
       />
-    </Sheet>
+    </PlayerSheet>
   );
 }
 

@@ -6,7 +6,7 @@ import Moon from "lucide-react-native/icons/moon";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../ui/button";
-import { useLayout } from "../../ui/layout";
+import { useIsCramped } from "../../ui/layout";
 import { spacing } from "../../ui/tokens";
 import { formatTimecode } from "../progress/format-position";
 import { bookAtom, nowPlayingAtom, positionMsAtom, sleepTimerAtom, speedAtom } from "./audio-state";
@@ -14,8 +14,6 @@ import { formatSpeed } from "./audio-text";
 import { RepeatButton } from "./controls";
 import type { SleepTimer } from "./sleep-timer";
 
-/** Below this, a book's four options fit on one line only without the icon of Chapters. */
-const NARROW_WIDTH = 360;
 const PILL_PROPS = { variant: "secondary", size: "medium" } as const;
 const openSleepTimer = (): void => router.push("/sleep-timer");
 
@@ -23,13 +21,14 @@ function SleepCountdown({ timer }: { timer: SleepTimer }): ReactNode {
   const positionMs = useAtomValue(positionMsAtom);
   const endMs = useAtomValue(nowPlayingAtom)?.endMs ?? 0;
   const speed = useAtomValue(speedAtom);
+  const isCramped = useIsCramped();
   const label = formatTimecode(
     timer.type === "deadline" ? timer.deadlineMs - Date.now() : (endMs - positionMs) / speed,
   );
   return (
     <Button
       size="medium"
-      icon={Moon}
+      icon={isCramped ? undefined : Moon}
       label={label}
       accessibilityLabel={`Sleep timer: ${label} left`}
       onPress={openSleepTimer}
@@ -37,12 +36,18 @@ function SleepCountdown({ timer }: { timer: SleepTimer }): ReactNode {
   );
 }
 
+/** Without its label, it leaves a book's four options room on one line. */
+function ChaptersButton({ hasLabel }: { hasLabel: boolean }): ReactNode {
+  const props = { label: "Chapters", icon: List, onPress: () => router.push("/audio-chapters") };
+  return hasLabel ? <Button {...PILL_PROPS} {...props} /> : <IconButton {...props} iconSize={18} />;
+}
+
 /** The player's last row: speed, the sleep timer, a book's repeat, and chapters or queue. */
 export function PlayerOptions(): ReactNode {
   const speed = formatSpeed(useAtomValue(speedAtom));
   const book = useAtomValue(bookAtom);
   const sleepTimer = useAtomValue(sleepTimerAtom);
-  const isNarrow = useLayout().width < NARROW_WIDTH;
+  const isCramped = useIsCramped();
   return (
     <View style={styles.row}>
       <Button
@@ -61,14 +66,7 @@ export function PlayerOptions(): ReactNode {
         {!book && (
           <Button {...PILL_PROPS} label="Queue" icon={ListMusic} onPress={() => router.push("/queue")} />
         )}
-        {book && book.chapters.length > 1 && (
-          <Button
-            {...PILL_PROPS}
-            label="Chapters"
-            icon={isNarrow ? undefined : List}
-            onPress={() => router.push("/audio-chapters")}
-          />
-        )}
+        {book && book.chapters.length > 1 && <ChaptersButton hasLabel={!isCramped && !sleepTimer} />}
       </View>
     </View>
   );

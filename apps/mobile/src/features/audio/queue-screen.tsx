@@ -8,7 +8,7 @@ import { Button, IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { Text } from "../../ui/text";
-import { radii, spacing } from "../../ui/tokens";
+import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
 import { formatCount, formatDuration, joinFacts, KIND_NOUNS } from "../cards/item-text";
 import { bookAtom, currentEntryAtom, isPlayingAtom, queueAtom } from "./audio-state";
 import { PlayButton, RepeatButton, ShuffleButton } from "./controls";
@@ -43,7 +43,7 @@ function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
       <EntrySummary entry={entry} artworkSize={64}>
         <View style={styles.status}>
           {isPlaying && <PlayingMark size={14} />}
-          <Text variant="overline" color="textSecondary">
+          <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {isPlaying ? "Now playing" : "Paused"}
           </Text>
         </View>

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { Icon } from "../../ui/icon";
 import { ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
-import { Sheet } from "../../ui/sheet";
 import { bookAtom, sleepTimerAtom } from "./audio-state";
+import { PlayerSheet } from "./player-sheet";
 import { useAudioEngine } from "./use-audio-engine";
 
 const MINUTE_OPTIONS = [5, 15, 30, 45, 60];
@@ -22,7 +22,7 @@ export function SleepTimerSheet(): ReactNode {
     { title: isBook ? "End of chapter" : "End of song", length: "chapterEnd" as const },
   ];
   return (
-    <Sheet title="Sleep timer">
+    <PlayerSheet title="Sleep timer">
       <View role="radiogroup" aria-label="Sleep timer">
         {options.map(({ title, length }) => (
           <ListRow
@@ -40,6 +40,6 @@ export function SleepTimerSheet(): ReactNode {
           />
         ))}
       </View>
-    </Sheet>
+    </PlayerSheet>
   );
 }

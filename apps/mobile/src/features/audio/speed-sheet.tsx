@@ -1,17 +1,16 @@
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Chip } from "../../ui/chip";
-import { Sheet } from "../../ui/sheet";
+import { View } from "react-native";
+import { SegmentedControl } from "../../ui/segmented-control";
 import { Slider } from "../../ui/slider";
 import { Text } from "../../ui/text";
-import { spacing } from "../../ui/tokens";
 import { bookAtom, speedAtom } from "./audio-state";
 import { formatSpeed } from "./audio-text";
 import { MAXIMUM_SPEED, MINIMUM_SPEED } from "./engine/playback";
+import { PlayerSheet } from "./player-sheet";
 import { useAudioEngine } from "./use-audio-engine";
 
-const PRESET_SPEEDS = [0.75, 1, 1.25, 1.5, 2];
+const PRESET_OPTIONS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: formatSpeed(value) }));
 
 export function SpeedSheet(): ReactNode {
   const engine = useAudioEngine();
@@ -25,7 +24,7 @@ export function SpeedSheet(): ReactNode {
   }
 
   return (
-    <Sheet title="Speed" subtitle={isBook ? "Remembered for this book" : "For all music"}>
+    <PlayerSheet title="Speed" subtitle={isBook ? "For this book" : "For all music"}>
       <View>
         <Text variant="displayLarge" align="center">
           {formatSpeed(draggedSpeed ?? speed)}
@@ -41,21 +40,7 @@ export function SpeedSheet(): ReactNode {
           onCommit={commitSpeed}
         />
       </View>
-      <View role="radiogroup" aria-label="Preset speeds" style={styles.presets}>
-        {PRESET_SPEEDS.map((preset) => (
-          <Chip
-            key={preset}
-            role="radio"
-            label={formatSpeed(preset)}
-            isSelected={preset === speed}
-            onPress={() => commitSpeed(preset)}
-          />
-        ))}
-      </View>
-    </Sheet>
+      <SegmentedControl label="Preset speeds" options={PRESET_OPTIONS} value={speed} onChange={commitSpeed} />
+    </PlayerSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
-});

@@ -29,6 +29,14 @@ import { PhotoImage, type Photo } from "./photo-image";
 
 const GAPS: Record<FormFactor, number> = { phone: 2, tablet: 4, television: 10 };
 const ROW_HEIGHTS: Record<FormFactor, number> = { phone: 160, tablet: 200, television: 140 };
+/** The title lies below a phone's Back button, and is centred on it elsewhere. */
+const HEADER_OFFSETS: Record<FormFactor, number> = {
+  phone: TOP_BAR_HEIGHT - spacing.sm,
+  tablet: -13,
+  television: -5,
+};
+/** An empty or failed state is centred in this much of the window. */
+const STATE_HEIGHT_FRACTION = 0.6;
 
 /** Photos run to the edges of a phone, and keep the gutters elsewhere. */
 function usePhotoSpacing(): { gap: number; margin: number } {
@@ -81,7 +89,7 @@ function useNestedGalleries(parentId: string): Item[] | undefined {
 }
 
 export function GalleryScreen({ item }: DetailProps): ReactNode {
-  const { width, formFactor } = useLayout();
+  const { width, height, formFactor } = useLayout();
   const { top } = useSafeAreaInsets();
   const { openItemActions } = useItemNavigation();
   const [isScrolled, handleScroll] = useScrollThreshold(TOP_BAR_HEIGHT);
@@ -130,7 +138,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
       <TopBar isOpaque={isScrolled} isOverArtwork={false} paddingHorizontal={14}>
         <BackButton />
         {isScrolled && <TopBarTitle title={item.title} />}
-        <IconButton label="More" icon={Ellipsis} onPress={() => openItemActions(item, "detail")} />
+        <IconButton label="More actions" icon={Ellipsis} onPress={() => openItemActions(item, "detail")} />
       </TopBar>
       <FlashList
         data={rows}
@@ -143,14 +151,11 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
           <PhotoRow row={row} galleryId={item.id} urlTemplate={photoList?.urlTemplate ?? ""} />
         )}
         contentContainerStyle={{ paddingBottom: useBottomInset() }}
-        ListEmptyComponent={<>{renderEmptyState()}</>}
+        ListEmptyComponent={
+          <View style={{ minHeight: height * STATE_HEIGHT_FRACTION }}>{renderEmptyState()}</View>
+        }
         ListHeaderComponent={
-          <View
-            style={[
-              styles.header,
-              { paddingTop: isPhone ? top + TOP_BAR_HEIGHT - spacing.sm : top - spacing.xs },
-            ]}
-          >
+          <View style={[styles.header, { paddingTop: top + HEADER_OFFSETS[formFactor] }]}>
             <View style={!isPhone && styles.besideBack}>
               <ScreenHeader title={item.title} subtitle={subtitle} />
             </View>

@@ -142,7 +142,7 @@ function PhotoViewer({ title, photoList, initialPhotoId }: PhotoViewerProps): Re
               <IconButton label="Slideshow" icon={Play} variant="plain" onPress={toggleSlideshow} />
             )}
             <IconButton
-              label="More"
+              label="More actions"
               icon={Ellipsis}
               variant="plain"
               onPress={() => router.push(`/item-actions/${photos[index]?.id}?origin=detail`)}

@@ -5,7 +5,7 @@ import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { radii, spacing } from "../../ui/tokens";
+import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
 import { formatPosition } from "./format-position";
 import type { ProgressItem } from "./positions";
 import type { ProgressHandle } from "./progress-handle";
@@ -39,7 +39,7 @@ export function AdoptionNotice({ item, handle, style }: AdoptionNoticeProps): Re
   return (
     <View role="status" style={[styles.notice, { backgroundColor: colors.surfaceRaised }, style]}>
       <Icon icon={MonitorSmartphone} size={18} color="textSecondary" />
-      <Text variant="label" style={styles.message}>
+      <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
         {MESSAGE}
       </Text>
       <Button
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     alignSelf: "center",
+    maxWidth: "100%",
     gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,

@@ -2,6 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
+import { useHasLargeText } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
@@ -38,6 +39,7 @@ export function ChapterRow({
   onPress,
 }: ChapterRowProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const status = getChapterStatus(index, currentIndex);
   return (
     <Pressable
@@ -52,14 +54,15 @@ export function ChapterRow({
       <View style={[styles.marker, { marginLeft: Math.min(depth, MAXIMUM_INDENT_DEPTH) * spacing.xl }]}>
         {status === "finished" ? <Icon icon={Check} size={16} color="textSecondary" /> : marker}
       </View>
-      <Text
-        variant={depth === 0 ? "bodyMedium" : "body"}
-        color={TITLE_COLORS[status]}
-        numberOfLines={2}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <View style={styles.title}>
+        <Text
+          variant={depth === 0 ? "bodyMedium" : "body"}
+          color={TITLE_COLORS[status]}
+          numberOfLines={hasLargeText ? 3 : 2}
+        >
+          {title}
+        </Text>
+      </View>
       <Text variant="footnote" color="textSecondary" tabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {detail}
       </Text>

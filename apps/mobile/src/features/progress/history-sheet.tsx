@@ -43,7 +43,7 @@ function HistoryList({ item, entries }: { item: Item; entries: HistoryEntry[] })
     <>
       {progress && (
         <ListGroup isTranslucent>
-          <ListRow title={formatPosition(progress)} value="Where you are now" />
+          <ListRow title={formatPosition(progress)} subtitle="Where you are now" />
         </ListGroup>
       )}
       {earlierEntries.length === 0 ? (

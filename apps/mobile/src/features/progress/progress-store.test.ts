@@ -105,13 +105,21 @@ test("a tick at 0 is ignored after adopting a record without a time, then one wi
   expect(handle.position).toEqual(createPositionAt(30));
 });
 
-test("a second player of the same record pauses the first, which later resumes from the shared position", async () => {
+test("a second player of the same record pauses the first", async () => {
   const device = createDevice();
   const first = await device.startPlayer();
   const second = await device.openPlayer();
 
   second.handle.reportSeek(createPositionAt(50));
+
   expect(first.onPause).toHaveBeenCalledTimes(1);
+});
+
+test("a player resumes from the position that a second player moved to", async () => {
+  const device = createDevice();
+  const first = await device.startPlayer();
+  (await device.openPlayer()).handle.reportSeek(createPositionAt(50));
+
   await first.handle.reportPlay();
 
   expect(first.onSeek).toHaveBeenCalledWith(createPositionAt(50));

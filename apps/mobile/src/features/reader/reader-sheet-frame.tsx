@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ComponentType, ReactNode } from "react";
-import { ThemeProvider } from "../../ui/theme";
+import { SheetTheme } from "../../ui/sheet-theme";
 import { activeReaderAtom, type ActiveReader } from "./active-reader";
 
 export interface ReaderSheetProps {
@@ -17,8 +17,8 @@ export function ReaderSheetFrame({
   const reader = useAtomValue(activeReaderAtom);
   if (!reader) return <Redirect href="/" />;
   return (
-    <ThemeProvider name={reader.themeName}>
+    <SheetTheme name={reader.themeName}>
       <Content reader={reader} />
-    </ThemeProvider>
+    </SheetTheme>
   );
 }

@@ -8,11 +8,13 @@ import { renderApp } from "../../../test/render-app";
 
 const BOOK = createItemDetail({ id: "book", kind: "ebook", format: "epub", progress: null });
 const POSITION = { locator: "epubcfi(/6/4!/4/2)", percent: 40, chapterIndex: 1, chapterFraction: 0.5 };
+const PAGE_TURN = { type: "located", position: POSITION, remainingPageCount: 2, isUserAction: true };
 
 let writes;
 
 beforeEach(() => {
   writes = [];
+  AppState.addEventListener.mockClear();
   mockCatalog([BOOK]);
   mockGet("/api/items/book/reading", { revision: "1", downloadUrl: "/api/items/book/file", pages: null });
   mockServer.use(
@@ -34,20 +36,26 @@ async function openBook() {
   return { WebView, emitEvent };
 }
 
-test("a page turn, but not a relayout, is written when the app goes to the background", async () => {
-  const addListener = jest.spyOn(AppState, "addEventListener");
+function moveToBackground() {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("background")));
+}
+
+test("a page turn is written when the app goes to the background", async () => {
   const { emitEvent } = await openBook();
-  emitEvent({ type: "located", position: POSITION, remainingPageCount: 2, isUserAction: true });
-  emitEvent({
-    type: "located",
-    position: { ...POSITION, percent: 39 },
-    remainingPageCount: 3,
-    isUserAction: false,
-  });
-  expect(writes).toEqual([]);
+  emitEvent(PAGE_TURN);
 
-  act(() => addListener.mock.calls.forEach(([, listener]) => listener("background")));
+  moveToBackground();
 
+  await waitFor(() => expect(writes).toMatchObject([POSITION]));
+});
+
+test("a relayout doesn't replace the position of a page turn", async () => {
+  const { emitEvent } = await openBook();
+  emitEvent(PAGE_TURN);
+
+  emitEvent({ ...PAGE_TURN, position: { ...POSITION, percent: 39 }, isUserAction: false });
+
+  moveToBackground();
   await waitFor(() => expect(writes).toMatchObject([POSITION]));
 });
 

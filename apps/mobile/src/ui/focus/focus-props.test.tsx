@@ -76,6 +76,14 @@ test("a slider keeps left and right, and lets up and down leave", () => {
   ]);
 });
 
+test("a slider has the role that lets VoiceOver adjust it", () => {
+  renderFocusedSlider();
+
+  const { role, accessibilityRole } = screen.getByLabelText("Position").props;
+
+  expect([role, accessibilityRole]).toEqual([undefined, "adjustable"]);
+});
+
 test("a slider previews each arrow and commits once on Select", () => {
   const { remote, onChange, onCommit } = renderFocusedSlider();
 

@@ -2,18 +2,15 @@ import type { ReadingManifest } from "@mantel/contract/reading";
 import type { BookPosition, PageEvent } from "@mantel/epub-view/messages";
 import { router } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import Undo2 from "lucide-react-native/icons/undo-2";
-import X from "lucide-react-native/icons/x";
 import { useMemo, useState, type ComponentType, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePlatform } from "../../../platform/context";
 import type { WebViewProps } from "../../../platform/types";
-import { Button, IconButton } from "../../../ui/button";
 import { themes } from "../../../ui/palettes";
 import { ErrorState } from "../../../ui/state-view";
 import { ThemeProvider } from "../../../ui/theme";
-import { spacing } from "../../../ui/tokens";
+import { MINIMUM_TARGET_SIZE, spacing } from "../../../ui/tokens";
 import { ListenFromHere } from "../../editions/listen-from-here";
 import { AdoptionNotice } from "../../progress/adoption-notice";
 import { formatPercent } from "../../progress/format-position";
@@ -24,9 +21,12 @@ import { PageSkeleton, StateScreen, UnreadableScreen } from "../reader-states";
 import type { ReaderProps } from "../use-reading-progress";
 import { EpubControls, RUNNING_FOOTER_HEIGHT, RunningHeads } from "./epub-controls";
 import { EpubUnavailable } from "./epub-unavailable";
+import { LinkReturnButtons } from "./link-return-buttons";
 import { useEpubPage } from "./use-epub-page";
 import { useEpubSource } from "./use-epub-source";
 import { useTextSettings } from "./use-text-settings";
+
+const FOOTER_ACTION_HEIGHT = MINIMUM_TARGET_SIZE + spacing.md;
 
 type EpubReaderProps = ReaderProps & { manifest: ReadingManifest };
 
@@ -64,6 +64,7 @@ function EpubView({
 }: EpubReaderProps & { WebView: ComponentType<WebViewProps>; onRestart: () => void }): ReactNode {
   const { item } = props;
   const insets = useSafeAreaInsets();
+  const footerHeight = Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT;
   const { settings, theme } = useTextSettings();
   const themeName = READER_THEME_NAMES[theme];
   const { background, text, accent } = themes[themeName].colors;
@@ -127,10 +128,7 @@ function EpubView({
         <View
           style={[
             styles.page,
-            {
-              marginTop: insets.top + HEADER_HEIGHT + spacing.sm,
-              marginBottom: Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT,
-            },
+            { marginTop: insets.top + HEADER_HEIGHT + spacing.sm, marginBottom: footerHeight },
           ]}
         >
           {source && (
@@ -156,26 +154,11 @@ function EpubView({
           <RunningHeads item={item} page={page} onPress={() => setAreControlsVisible(true)} />
         )}
         {linkOrigin && located && (
-          <View
-            style={[
-              styles.returnRow,
-              { bottom: Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT + spacing.md },
-            ]}
-          >
-            <Button
-              label="Back to where you were"
-              icon={Undo2}
-              size="medium"
-              onPress={() => goTo(linkOrigin)}
-            />
-            <IconButton
-              label="Stay here"
-              icon={X}
-              iconSize={18}
-              variant="primary"
-              onPress={() => goTo(located.position)}
-            />
-          </View>
+          <LinkReturnButtons
+            footerHeight={footerHeight + (areControlsVisible && reader.action ? FOOTER_ACTION_HEIGHT : 0)}
+            onReturn={() => goTo(linkOrigin)}
+            onStay={() => goTo(located.position)}
+          />
         )}
         <NoticeArea>
           {page.progressHandle && <AdoptionNotice item={item} handle={page.progressHandle} />}
@@ -187,5 +170,4 @@ function EpubView({
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  returnRow: { position: "absolute", alignSelf: "center", flexDirection: "row", gap: 6 },
 });

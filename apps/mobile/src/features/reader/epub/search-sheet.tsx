@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { GutterContext } from "../../../ui/layout";
+import { GutterContext, useHasLargeText } from "../../../ui/layout";
 import { Divider } from "../../../ui/list";
 import { goBack } from "../../../ui/navigation";
 import { Pressable } from "../../../ui/pressable";
@@ -21,6 +21,7 @@ function summarizeResult({ query, matches, hasMore }: SearchResult): string {
 export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): ReactNode {
   const [text, setText] = useState(search?.result?.query ?? "");
   const query = useSearchQuery(text);
+  const hasLargeText = useHasLargeText();
   const startSearch = search?.start;
   const result = search?.result?.query ? search.result : null;
   useEffect(() => startSearch?.(query), [query, startSearch]);
@@ -55,7 +56,7 @@ export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): Rea
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {joinFacts(formatPercent(match.percent), item.chapters[match.chapterIndex ?? -1]?.title)}
             </Text>
-            <Text numberOfLines={2}>
+            <Text numberOfLines={hasLargeText ? 4 : 2}>
               {match.textBefore}
               <Text weight="semibold" color="accent">
                 {match.text}

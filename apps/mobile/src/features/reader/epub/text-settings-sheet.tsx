@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHasLargeText } from "../../../ui/layout";
 import { themes } from "../../../ui/palettes";
 import { Pressable } from "../../../ui/pressable";
 import { Sheet } from "../../../ui/sheet";
@@ -24,6 +25,8 @@ const FONT_OPTIONS = [
   { value: "publisher", label: "Original" },
 ] as const;
 
+const VALUE_WIDTH = 42;
+
 const formatPoints = (value: number): string => `${value} pt`;
 
 const SLIDERS = [
@@ -39,6 +42,7 @@ const SLIDERS = [
 
 export function TextSettingsSheet(): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { settings, theme, updateSettings } = useTextSettings();
   return (
     <Sheet title="Reading" action={DONE_ACTION}>
@@ -73,8 +77,8 @@ export function TextSettingsSheet(): ReactNode {
       />
       <View style={styles.sliders}>
         {SLIDERS.map(({ name, label, range, formatValue }) => (
-          <View key={name} style={styles.sliderRow}>
-            <Text aria-hidden variant="bodyMedium" style={styles.sliderLabel}>
+          <View key={name} style={[styles.sliderRow, hasLargeText && styles.wrapped]}>
+            <Text aria-hidden variant="bodyMedium" style={hasLargeText ? styles.ownLine : styles.sliderLabel}>
               {label}
             </Text>
             <Slider
@@ -92,7 +96,7 @@ export function TextSettingsSheet(): ReactNode {
               color="textSecondary"
               align="right"
               tabular
-              style={styles.sliderValue}
+              style={{ minWidth: hasLargeText ? 2 * VALUE_WIDTH : VALUE_WIDTH }}
             >
               {formatValue(settings[name])}
             </Text>
@@ -122,5 +126,6 @@ const styles = StyleSheet.create({
   sliderRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   sliderLabel: { minWidth: 96 },
   slider: { flex: 1 },
-  sliderValue: { minWidth: 42 },
+  wrapped: { flexWrap: "wrap", rowGap: 0 },
+  ownLine: { width: "100%" },
 });
