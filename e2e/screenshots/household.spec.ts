@@ -3,13 +3,12 @@ import {
   expect,
   openAccountSwitcher,
   refuseRequests,
+  saveScreenshot,
   saveThemedScreenshots,
   submitSignIn,
   test,
 } from "../harness";
 import { captureScreenStates, createItemRoute } from "../harness/screen-states";
-
-const COLLECTIONS_PATH = /\/api\/collections$/;
 
 const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
 
@@ -34,7 +33,7 @@ captureScreenStates("Collections", [
     name: "collections",
     route: "/collections",
     hasItems: true,
-    dataPath: COLLECTIONS_PATH,
+    dataPath: /\/api\/collections$/,
     emptyText: "No collections yet",
   },
   { name: "collection-actions", route: "/collections", open: createPressAction(/^Options for/) },
@@ -64,7 +63,8 @@ captureScreenStates("Collections", [
     route: createItemRoute("/item", "movie", "Far Tethys"),
     open: createPressAction("Add to collection"),
     hasItems: true,
-    dataPath: COLLECTIONS_PATH,
+    // Home, which lies below a linked screen, also supplies the collections.
+    dataPath: /\/api\/(collections|home)$/,
   },
 ]);
 
@@ -149,4 +149,13 @@ test("a member's request", async ({ server, openApp }) => {
   const page = await openApp("/requests", { account: await server.signIn("jonah") });
   await pressButton(page, /^Polar Station/);
   await captureWithText(page, "Your request", "request-member");
+});
+
+test("Server Connect with a saved server", async ({ openApp }) => {
+  const page = await openApp("/settings");
+  await createPressAction("Sign out", "Sign out")(page);
+  await page.getByRole("heading", { name: "Sign in" }).waitFor();
+  await pressButton(page, "Back");
+  await expect(page.getByText("Saved servers")).toBeVisible();
+  await saveScreenshot(page, "connect-saved-server");
 });

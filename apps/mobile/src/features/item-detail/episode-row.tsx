@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
+import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
@@ -15,6 +16,13 @@ import { formatLength, formatRemaining, isCompleted, joinFacts } from "../cards/
 import { ASPECT_RATIOS } from "../cards/kinds";
 import { useStartItem } from "../cards/start-item";
 import { useItemWithCurrentProgress } from "../progress/use-current-progress";
+
+/** "3. Midwinter". The title of an unnamed episode already has its number. */
+function formatNumberedTitle({ title, episodeNumber }: Item): string {
+  return episodeNumber === null || title === `Episode ${episodeNumber}`
+    ? title
+    : `${episodeNumber}. ${title}`;
+}
 
 /** The still plays the episode; the text opens its details. */
 export function EpisodeRow({
@@ -28,7 +36,7 @@ export function EpisodeRow({
   const { gutter, cardWidths } = useLayout();
   const { openItem, openItemActions } = useItemNavigation();
   const startItem = useStartItem();
-  const title = episode.episodeNumber === null ? episode.title : `${episode.episodeNumber}. ${episode.title}`;
+  const title = formatNumberedTitle(episode);
   const remaining = formatRemaining(episode);
   const status = remaining ?? joinFacts(isNext && "Next up", formatLength(episode));
   const onLongPress = (): void => openItemActions(episode);
@@ -48,7 +56,7 @@ export function EpisodeRow({
           <ProgressOverlay item={episode} />
           <ThemeProvider name="artwork">
             <View style={styles.playOverlay}>
-              <View style={styles.playDisc}>
+              <View style={[styles.playDisc, !episode.artworkUrl && styles.opaqueDisc]}>
                 <Icon icon={Play} size={12} filled />
               </View>
             </View>
@@ -96,4 +104,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: "rgba(12,11,13,0.55)",
   },
+  /** Hides the icon of a missing still. */
+  opaqueDisc: { backgroundColor: themes.dark.colors.surfaceRaised },
 });

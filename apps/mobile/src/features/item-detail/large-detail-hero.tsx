@@ -94,7 +94,7 @@ export function LargeDetailHero({
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: "flex-start" },
+  link: { alignSelf: "flex-start", maxWidth: "100%" },
   actions: { gap: spacing.md, marginTop: spacing.lg },
   narrowColumn: { maxWidth: HERO_TEXT_WIDTH },
 });

@@ -5,11 +5,12 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useItemPages } from "../../api/items";
 import { Button, IconButton } from "../../ui/button";
-import { Chip, ChipRow } from "../../ui/chip";
+import { ChipRow, RadioChips } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
+import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { EmptyState } from "../../ui/state-view";
 import { Text } from "../../ui/text";
-import { spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 import { RowsSkeleton } from "../cards/card-skeletons";
 import { formatEpisodeCode, formatLength, isCompleted, joinFacts } from "../cards/item-text";
 import { ASPECT_RATIOS } from "../cards/kinds";
@@ -55,6 +56,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
   const initialSeasonId = query.isLoading ? undefined : (series.nextItem?.parentId ?? seasons.data?.[0]?.id);
   if (!selectedSeasonId && initialSeasonId) setSelectedSeasonId(initialSeasonId);
   const episodes = useItemPages(selectedSeasonId ? { parentId: selectedSeasonId } : null);
+  const seasonOptions = seasons.data?.map(({ id, title }) => ({ value: id, label: title })) ?? [];
   const season = seasons.data?.find(({ id }) => id === selectedSeasonId);
 
   const startTarget = series.nextItem ?? (isCompleted(series) ? episodes.data?.[0] : undefined) ?? series;
@@ -77,17 +79,14 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
       <DetailBody>
         <PhoneOverview text={series.overview} />
       </DetailBody>
-      <View style={styles.seasons}>
+      <View style={[styles.seasons, !seasonsError && seasons.totalCount !== 0 && styles.reservedSeasons]}>
         <ChipRow>
-          {seasons.data?.map(({ id, title }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={title}
-              isSelected={id === selectedSeasonId}
-              onPress={() => setSelectedSeasonId(id)}
-            />
-          ))}
+          {seasons.isLoading && (
+            <SkeletonGroup>
+              <Skeleton width={84} height={36} radius={radii.round} />
+            </SkeletonGroup>
+          )}
+          <RadioChips options={seasonOptions} value={selectedSeasonId} onChange={setSelectedSeasonId} />
         </ChipRow>
         {season && <SeasonSummary season={season} />}
       </View>
@@ -107,7 +106,6 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
             refresh: () => Promise.all([query.refresh(), seasons.refresh(), episodes.refresh()]),
           }}
           hasColumns={isWideLandscape}
-          subject="the episodes"
           ListHeaderComponent={header}
           skeleton={
             <RowsSkeleton width={cardWidths.episode} height={cardWidths.episode / ASPECT_RATIOS.episode} />
@@ -131,6 +129,8 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
 
 const styles = StyleSheet.create({
   seasons: { paddingTop: spacing.sm },
+  /** The height of the chips and the summary, so that the episodes stay in place when they arrive. */
+  reservedSeasons: { minHeight: 100 },
   seasonSummary: {
     flexDirection: "row",
     flexWrap: "wrap",
