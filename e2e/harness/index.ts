@@ -50,6 +50,8 @@ export const test = baseTest.extend<Fixtures>({
 
   openApp: async ({ page, server }, use) => {
     await use((route = "/", options = {}) => openAppInPage(page, server, route, options));
+    // An open media response would keep the server waiting for its whole shutdown timeout.
+    await page.close();
   },
 
   openSecondApp: async ({ browser, server, pageErrors }, use) => {

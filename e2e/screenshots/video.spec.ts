@@ -31,6 +31,7 @@ captureFlow("a transcode, scrubbing and subtitles", ["phone"], async (flow) => {
   await page.getByRole("radio", { name: /^480p/ }).click();
   await pressButton(page, "Close");
   await expect(page.getByLabel("Stream: Transcode")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Play", exact: true })).toBeVisible();
   await saveImage("video-transcode");
 
   // The thumbnails appear once a background job has made them.

@@ -19,6 +19,8 @@ import type { VideoPlayback } from "./use-video-playback";
 const CREDITS_DURATION_MS = 30_000;
 /** Leaving within this share of the end still completes the episode. */
 const CREDITS_FRACTION = 0.04;
+/** Below this, the full label would reach the skip button. */
+const NARROW_WIDTH = 700;
 
 interface NextEpisodeProps {
   nextItem: Item;
@@ -33,11 +35,13 @@ function playEpisode({ id }: Item): void {
 /** Appears during the closing credits. */
 export function NextEpisodeButton({ nextItem, playback }: NextEpisodeProps): ReactNode {
   const { durationMs } = playback;
+  const { width } = useLayout();
   const creditsStartMs = durationMs - Math.min(CREDITS_DURATION_MS, durationMs * CREDITS_FRACTION);
   if (!usePositionValue(playback, (positionMs) => positionMs > creditsStartMs)) return null;
   return (
     <Button
-      label="Next episode"
+      label={width < NARROW_WIDTH ? "Next" : "Next episode"}
+      accessibilityLabel="Next episode"
       icon={SkipForward}
       iconFilled
       size="medium"
@@ -93,7 +97,7 @@ export function UpNext({ nextItem, playback }: NextEpisodeProps): ReactNode {
 
 const styles = StyleSheet.create({
   button: { alignSelf: "flex-end", marginBottom: spacing.sm },
-  scrim: { position: "absolute", inset: 0, backgroundColor: "rgba(12,11,13,0.86)" },
+  scrim: { position: "absolute", inset: 0, backgroundColor: "rgba(12,11,13,0.92)" },
   content: {
     flexGrow: 1,
     flexDirection: "row",
