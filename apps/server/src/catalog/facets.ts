@@ -1,7 +1,7 @@
 import { PAGE_SIZE, type Page } from "@mantel/contract/common";
 import type { ItemGroup, ItemGroupQuery } from "@mantel/contract/items";
 import type { Library } from "@mantel/contract/libraries";
-import { and, isNotNull, sql, type SQL } from "drizzle-orm";
+import { and, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import type { Database } from "../database/connection";
@@ -13,8 +13,13 @@ import { createNaturalSortKey, createSortTitle } from "./sort-keys";
 import { isItemVisible } from "./visibility";
 
 const COVER_ITEM_COUNT = 3;
+/** Few, as one list can hold tens of thousands of names. */
+const CACHED_GROUP_LIST_COUNT = 8;
+
+type GroupSummary = Omit<ItemGroup, "items">;
 
 const getCachedGenres = createRevisionCache<string[]>();
+const getCachedGroups = createRevisionCache<GroupSummary[]>(CACHED_GROUP_LIST_COUNT);
 
 function createGridFilter(account: Account, selectedLibraries: Library[]): SQL | undefined {
   return and(isItemVisible(account), isInLibraries(selectedLibraries), hasPrimaryKind(selectedLibraries));
@@ -35,16 +40,38 @@ export async function listGenres(
   });
 }
 
+async function selectSortedGroups(
+  database: Database,
+  filter: SQL | undefined,
+  by: ItemGroupQuery["by"],
+): Promise<GroupSummary[]> {
+  const createSortKey = by === "seriesTitle" ? createSortTitle : createNaturalSortKey;
+  const groups = await database
+    .select({ name: sql<string>`${items[by]}`, itemCount: sql<number>`count(*)::int` })
+    .from(items)
+    .where(and(filter, isNotNull(items[by])))
+    .groupBy(items[by])
+    .orderBy(items[by]);
+  return groups
+    .map((group) => ({ group, sortKey: createSortKey(group.name) }))
+    .sort((left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey))
+    .map(({ group }) => group);
+}
+
 export async function listItemGroups(
   database: Database,
   login: Login,
   query: ItemGroupQuery,
 ): Promise<Page<ItemGroup>> {
-  const nameColumn = items[query.by];
-  const groups = await database
+  const { by, page } = query;
+  const selectedLibraries = await selectLibraries(database, login.account, query);
+  const filter = createGridFilter(login.account, selectedLibraries);
+  const groups = await getCachedGroups(selectedLibraries, by, () => selectSortedGroups(database, filter, by));
+  const pageGroups = groups.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE);
+
+  const covers = await database
     .select({
-      name: sql<string>`${nameColumn}`,
-      itemCount: sql<number>`count(*)::int`,
+      name: items[by],
       itemIds: sql<
         string[]
       >`(array_agg(${items.id} order by ${items.orderKey}, ${items.sortTitle}))[1:${COVER_ITEM_COUNT}]`,
@@ -52,30 +79,22 @@ export async function listItemGroups(
     .from(items)
     .where(
       and(
-        createGridFilter(login.account, await selectLibraries(database, login.account, query)),
-        isNotNull(nameColumn),
+        filter,
+        inArray(
+          items[by],
+          pageGroups.map(({ name }) => name),
+        ),
       ),
     )
-    .groupBy(nameColumn)
-    .orderBy(nameColumn);
-
-  const createSortKey = query.by === "seriesTitle" ? createSortTitle : createNaturalSortKey;
-  const pageGroups = groups
-    .map((group) => ({ ...group, sortKey: createSortKey(group.name) }))
-    .sort((left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey))
-    .slice((query.page - 1) * PAGE_SIZE, query.page * PAGE_SIZE);
-  const resolveItems = await preloadItems(
-    database,
-    login,
-    pageGroups.flatMap(({ itemIds }) => itemIds),
-  );
+    .groupBy(items[by]);
+  const coverIdsByName = new Map(covers.map(({ name, itemIds }) => [name, itemIds]));
+  const resolveItems = await preloadItems(database, login, [...coverIdsByName.values()].flat());
   return {
-    items: pageGroups.map(({ name, itemCount, itemIds }) => ({
-      name,
-      itemCount,
-      items: resolveItems(itemIds),
+    items: pageGroups.map((group) => ({
+      ...group,
+      items: resolveItems(coverIdsByName.get(group.name) ?? []),
     })),
-    page: query.page,
+    page,
     pageSize: PAGE_SIZE,
     totalCount: groups.length,
   };

@@ -1,14 +1,28 @@
 import { PAGE_SIZE, type Page } from "@mantel/contract/common";
 import type { Item, ItemQuery } from "@mantel/contract/items";
 import { and, asc, desc, not, sql, type SQL } from "drizzle-orm";
+import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import type { Database } from "../database/connection";
+import { getProgressRevision } from "../progress/revision";
 import { createCatalogFilter, isWatched } from "./item-filters";
 import { loadItems } from "./item-selection";
 import { selectLibraries } from "./library-filter";
 import { createRevisionCache } from "./revision-cache";
 import { items } from "./schema";
 import { findMatches, orderByRelevance } from "./search-conditions";
+import type { VisibleLibrary } from "./visibility";
+
+interface Listing {
+  account: Account;
+  query: ItemQuery;
+  selectedLibraries: VisibleLibrary[];
+}
+
+interface ItemIdPage {
+  itemIds: string[];
+  totalCount: number;
+}
 
 const getCachedCount = createRevisionCache<number>();
 
@@ -23,46 +37,86 @@ function createOrder({ sort, order, q, parentId, seriesTitle }: ItemQuery): SQL[
   return !sort && (parentId || seriesTitle) ? [direction(items.orderKey), ...titleOrder] : titleOrder;
 }
 
+function createFilter({ account, query, selectedLibraries }: Listing): SQL | undefined {
+  return and(
+    createCatalogFilter(account, query, selectedLibraries),
+    query.unwatched ? not(isWatched(account, selectedLibraries)) : undefined,
+  );
+}
+
+/** An index is ordered within one library only, so each library is read by itself and PostgreSQL merges them. */
+async function selectPageIds(database: Database, listing: Listing): Promise<string[]> {
+  const { query, selectedLibraries } = listing;
+  if (selectedLibraries.length === 0) return [];
+  const order = sql.join(createOrder(query), sql`, `);
+  const partitions = query.parentId ? [selectedLibraries] : selectedLibraries.map((library) => [library]);
+  const selections = partitions.map(
+    (partition) => sql`(
+      select id, sort_title, order_key, added_at, year from ${items}
+      where ${createFilter({ ...listing, selectedLibraries: partition })}
+      order by ${order} limit ${query.page * PAGE_SIZE})`,
+  );
+  const { rows } = await database.execute<{ id: string }>(sql`
+    select id from (${sql.join(selections, sql` union all `)}) as ${items}
+    order by ${order} limit ${PAGE_SIZE} offset ${(query.page - 1) * PAGE_SIZE}`);
+  return rows.map(({ id }) => id);
+}
+
+/** Cached, as counting a whole library takes several times as long as reading a page of it. */
+async function countItems(
+  database: Database,
+  { account, query, selectedLibraries }: Listing,
+): Promise<number> {
+  const { page, sort, order, unwatched, ...parameters } = query;
+  const countMatches = (condition?: SQL): Promise<number> =>
+    database.$count(items, and(createCatalogFilter(account, query, selectedLibraries), condition));
+
+  const catalogCount = await getCachedCount(selectedLibraries, parameters, () => countMatches());
+  if (!unwatched) return catalogCount;
+  const progressRevision = await getProgressRevision(database, account.id);
+  const watchedCount = await getCachedCount(selectedLibraries, [parameters, progressRevision], () =>
+    countMatches(isWatched(account, selectedLibraries)),
+  );
+  return catalogCount - watchedCount;
+}
+
+async function browseItems(database: Database, listing: Listing): Promise<ItemIdPage> {
+  const [itemIds, totalCount] = await Promise.all([
+    selectPageIds(database, listing),
+    countItems(database, listing),
+  ]);
+  return { itemIds, totalCount };
+}
+
+/** Ranking visits every match, so it counts them too. */
+async function searchItems(
+  database: Database,
+  listing: Listing,
+  searchCondition: SQL | undefined,
+): Promise<ItemIdPage> {
+  const { query } = listing;
+  const condition = and(createFilter(listing), searchCondition);
+  const rows = await database
+    .select({ id: items.id, matchCount: sql<number>`(count(*) over ())::int` })
+    .from(items)
+    .where(condition)
+    .orderBy(...createOrder(query))
+    .limit(PAGE_SIZE)
+    .offset((query.page - 1) * PAGE_SIZE);
+  const totalCount = rows[0]?.matchCount ?? (query.page > 1 ? await database.$count(items, condition) : 0);
+  return { itemIds: rows.map(({ id }) => id), totalCount };
+}
+
 export async function listItems(database: Database, login: Login, query: ItemQuery): Promise<Page<Item>> {
-  const { page, sort, order, unwatched, ...catalogParameters } = query;
-  const selectedLibraries = await selectLibraries(database, login.account, query);
-  const catalogFilter = createCatalogFilter(login.account, query, selectedLibraries);
-  const watchedCondition = unwatched ? isWatched(login.account, selectedLibraries) : undefined;
-  const filter = and(catalogFilter, watchedCondition && not(watchedCondition));
-
-  function selectPage(
-    condition: SQL | undefined,
-    matchCount: SQL<number>,
-  ): Promise<{ id: string; matchCount: number }[]> {
-    return database
-      .select({ id: items.id, matchCount })
-      .from(items)
-      .where(condition)
-      .orderBy(...createOrder(query))
-      .limit(PAGE_SIZE)
-      .offset((page - 1) * PAGE_SIZE);
-  }
-
-  /** An index gives the page, and counting the whole library would take several times as long. */
-  async function browseItems(): Promise<{ itemIds: string[]; totalCount: number }> {
-    const [rows, catalogCount, watchedCount] = await Promise.all([
-      selectPage(filter, sql`0`),
-      getCachedCount(selectedLibraries, catalogParameters, () => database.$count(items, catalogFilter)),
-      watchedCondition ? database.$count(items, and(catalogFilter, watchedCondition)) : 0,
-    ]);
-    return { itemIds: rows.map(({ id }) => id), totalCount: catalogCount - watchedCount };
-  }
-
-  /** Ranking visits every match, so it counts them too. */
-  async function searchItems(
-    searchCondition: SQL | undefined,
-  ): Promise<{ itemIds: string[]; totalCount: number }> {
-    const condition = and(filter, searchCondition);
-    const rows = await selectPage(condition, sql`(count(*) over ())::int`);
-    const totalCount = rows[0]?.matchCount ?? (page > 1 ? await database.$count(items, condition) : 0);
-    return { itemIds: rows.map(({ id }) => id), totalCount };
-  }
-
-  const { itemIds, totalCount } = await (query.q ? findMatches(query.q, searchItems) : browseItems());
-  return { items: await loadItems(database, login, itemIds), page, pageSize: PAGE_SIZE, totalCount };
+  const { account } = login;
+  const listing = { account, query, selectedLibraries: await selectLibraries(database, account, query) };
+  const { itemIds, totalCount } = await (query.q
+    ? findMatches(query.q, (searchCondition) => searchItems(database, listing, searchCondition))
+    : browseItems(database, listing));
+  return {
+    items: await loadItems(database, login, itemIds),
+    page: query.page,
+    pageSize: PAGE_SIZE,
+    totalCount,
+  };
 }

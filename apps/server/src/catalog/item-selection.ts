@@ -2,9 +2,10 @@ import type { Item } from "@mantel/contract/items";
 import { and, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
 import type { Login } from "../accounts/logins";
 import type { Database } from "../database/connection";
+import { formatTimestamp, selectJsonObject, type JsonRow } from "../database/json-object";
 import { prepareOnce } from "../database/queries";
 import { createSignedQuery } from "../http/signed-urls";
-import { progressRecords } from "../progress/schema";
+import { progressRecords, type ProgressRow } from "../progress/schema";
 import { serializeProgress } from "../progress/serialization";
 import { items } from "./schema";
 import { bindViewer, isItemVisible, VIEWER_PLACEHOLDERS, type Viewer } from "./visibility";
@@ -43,18 +44,21 @@ const {
   ...publicColumns
 } = getTableColumns(items);
 
+const ITEM_JSON = selectJsonObject({
+  ...publicColumns,
+  progress: sql<JsonRow<ProgressRow> | null>`case when ${progressRecords.itemId} is not null
+    then ${selectJsonObject(getTableColumns(progressRecords))} end`,
+  // Inside the subquery, the table's name refers to the linked edition.
+  linkedEditionId: sql<string | null>`(
+    select ${items.id} from (select ${items.linkedEditionId} as id) as linked
+    join ${items} on ${items.id} = linked.id where ${isItemVisible(VIEWER_PLACEHOLDERS)})`,
+  unwatchedCount: sql<number | null>`case when ${inArray(items.kind, ["series", "season"])}
+    then (select count(*)::int from (${selectUnwatchedEpisodes(VIEWER_PLACEHOLDERS)}) as unwatched) end`,
+});
+
 const getItemsStatement = prepareOnce((database) =>
   database
-    .select({
-      ...publicColumns,
-      progress: progressRecords,
-      // Inside the subquery, the table's name refers to the linked edition.
-      linkedEditionId: sql<string | null>`(
-        select ${items.id} from (select ${items.linkedEditionId} as id) as linked
-        join ${items} on ${items.id} = linked.id where ${isItemVisible(VIEWER_PLACEHOLDERS)})`,
-      unwatchedCount: sql<number | null>`case when ${inArray(items.kind, ["series", "season"])}
-        then (select count(*)::int from (${selectUnwatchedEpisodes(VIEWER_PLACEHOLDERS)}) as unwatched) end`,
-    })
+    .select({ item: ITEM_JSON })
     .from(items)
     .leftJoin(progressRecords, isProgressOfItem(VIEWER_PLACEHOLDERS))
     .where(
@@ -63,24 +67,21 @@ const getItemsStatement = prepareOnce((database) =>
     .prepare("items_by_id"),
 );
 
-type SelectedItem = Awaited<ReturnType<ReturnType<typeof getItemsStatement>["execute"]>>[number];
-
-/** The response schema drops the columns that `Item` doesn't have. */
-function serializeItem(login: Login, row: SelectedItem): Item {
+/** Changes `row` in place, as copying it would cost more than selecting it. The response schema drops its extra columns. */
+function serializeItem(login: Login, row: (typeof ITEM_JSON)["_"]["type"]): Item {
   const artworkPath = `/api/items/${row.id}/artwork`;
   const signedQuery = createSignedQuery(login, artworkPath);
   const createArtworkUrl = (artworkId: string | null): string | null =>
     artworkId && `${artworkPath}/${artworkId}?${signedQuery}`;
-  return {
-    ...row,
-    addedAt: row.addedAt.toISOString(),
-    capturedAt: row.capturedAt?.toISOString() ?? null,
+  return Object.assign(row, {
+    addedAt: formatTimestamp(row.addedAt),
+    capturedAt: row.capturedAt && formatTimestamp(row.capturedAt),
     artworkUrl: createArtworkUrl(row.artworkId),
     backdropUrl: createArtworkUrl(row.backdropId),
     artworkVersion: [row.artworkId, row.backdropId].filter(Boolean).join("-") || null,
     linkMode: row.linkedEditionId === null ? null : row.linkMode,
     progress: row.progress && serializeProgress(row.progress),
-  };
+  });
 }
 
 export type ItemResolver = (itemIds: string[]) => Item[];
@@ -98,7 +99,7 @@ export async function preloadItems(
     itemIds.length > 0
       ? await getItemsStatement(database).execute({ ...bindViewer(login.account), itemIds })
       : [];
-  const itemsById = new Map(rows.map((row) => [row.id, serializeItem(login, row)]));
+  const itemsById = new Map(rows.map(({ item }) => [item.id, serializeItem(login, item)]));
   return (selectedIds) => selectedIds.flatMap((itemId) => itemsById.get(itemId) ?? []);
 }
 

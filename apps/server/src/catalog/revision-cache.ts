@@ -4,7 +4,7 @@ import type { Database } from "../database/connection";
 import { libraries } from "../libraries/schema";
 import type { VisibleLibrary } from "./visibility";
 
-const MAXIMUM_ENTRY_COUNT = 500;
+const DEFAULT_ENTRY_COUNT = 500;
 
 /** Call it in each transaction that adds, hides or redescribes a library's items. */
 export async function markLibraryChanged(transaction: Database, libraryId: string): Promise<void> {
@@ -21,8 +21,10 @@ type GetCached<Value> = (
 ) => Promise<Value>;
 
 /** For an aggregate over whole libraries. Its key holds their revisions, so a change by any process outdates it. */
-export function createRevisionCache<Value extends number | object>(): GetCached<Value> {
-  const cache = new LRUCache<string, Value>({ max: MAXIMUM_ENTRY_COUNT });
+export function createRevisionCache<Value extends number | object>(
+  maximumEntryCount = DEFAULT_ENTRY_COUNT,
+): GetCached<Value> {
+  const cache = new LRUCache<string, Value>({ max: maximumEntryCount });
   return async (selectedLibraries, parameters, compute) => {
     const key = JSON.stringify([selectedLibraries.map(({ revision }) => revision), parameters]);
     const value = cache.get(key) ?? (await compute());

@@ -119,6 +119,12 @@ export const items = pgTable(
     index("items_by_year_descending")
       .on(table.libraryId, table.kind, table.year.desc().nullsLast(), table.sortTitle, table.id)
       .where(sql`not missing`),
+    index("items_by_author")
+      .on(table.author)
+      .where(sql`author is not null`),
+    index("items_by_series_title")
+      .on(table.seriesTitle)
+      .where(sql`series_title is not null`),
     index("items_by_search_title")
       .on(table.searchTitle, table.kind, table.libraryId, table.id)
       .where(sql`not missing`),

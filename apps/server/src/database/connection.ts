@@ -7,8 +7,14 @@ import { StartupError } from "../startup-error";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
-/** Compiling a plan or starting parallel workers takes longer than these queries run, and indexes are cached. */
-const SESSION_SETTINGS = "set jit = off; set max_parallel_workers_per_gather = 0; set random_page_cost = 1.1";
+const SESSION_SETTINGS = [
+  // Compiling a plan or starting parallel workers takes longer than these queries run, and indexes are cached.
+  "set jit = off",
+  "set max_parallel_workers_per_gather = 0",
+  "set random_page_cost = 1.1",
+  // In other zones, an old date's offset has seconds, which `Date` can't parse.
+  "set time zone 'UTC'",
+].join("; ");
 const MAXIMUM_CONNECTION_COUNT = 16;
 
 /** The connection pool or a transaction. */

@@ -2,9 +2,14 @@ import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyRequest } from "fastify";
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from "fastify";
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
-import type { z } from "zod";
+import { z } from "zod";
 import type { ServerContext } from "../context";
 import { SERVER_VERSION } from "../system/server-info";
 import type { App } from "./app";
@@ -20,6 +25,17 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url };
 }
 
+/** Parsing drops every field that `schema` lacks. Compiling waits for the first response, to keep the start short. */
+function createSerializer({ schema }: { schema: z.ZodType }): (data: unknown) => string {
+  let compiledSchema: z.ZodType | undefined;
+  return (data) => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(data));
+}
+
+/** With both factories given, Fastify doesn't load Ajv. Their declared types only describe Ajv's own. */
+const SCHEMA_CONTROLLER = {
+  compilersFactory: { buildValidator: () => validatorCompiler, buildSerializer: () => createSerializer },
+} as unknown as FastifyServerOptions["schemaController"];
+
 /** A Fastify instance with Mantel's HTTP conventions and no routes. */
 export async function createApp({ logger }: ServerContext): Promise<App> {
   const loggerInstance: FastifyBaseLogger = logger.child({}, { serializers: { req: serializeRequest } });
@@ -31,15 +47,9 @@ export async function createApp({ logger }: ServerContext): Promise<App> {
     // A paused player keeps its stream open, which would block a shutdown.
     forceCloseConnections: true,
     frameworkErrors: sendErrorResponse,
+    schemaController: SCHEMA_CONTROLLER,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
-  // Parsing drops every field that the schema lacks. zod compiles it, unlike the encoding that the provider uses.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(() => {
     throw createNotFoundError("route");

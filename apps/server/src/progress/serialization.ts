@@ -1,7 +1,8 @@
 import type { Progress } from "@mantel/contract/progress";
+import { formatTimestamp, type JsonRow } from "../database/json-object";
 import type { ProgressRow } from "./schema";
 
-export function serializeProgress(row: ProgressRow): Progress {
+export function serializeProgress(row: ProgressRow | JsonRow<ProgressRow>): Progress {
   return {
     itemId: row.itemId,
     lastItemId: row.lastItemId ?? row.itemId,
@@ -11,8 +12,8 @@ export function serializeProgress(row: ProgressRow): Progress {
     chapterFraction: row.chapterFraction,
     percent: row.percent,
     completed: row.completed,
-    updatedAt: row.updatedAt.toISOString(),
-    clientSessionStartedAt: row.clientSessionStartedAt.toISOString(),
+    updatedAt: formatTimestamp(row.updatedAt),
+    clientSessionStartedAt: formatTimestamp(row.clientSessionStartedAt),
     sessionId: row.sessionId,
     sequenceNumber: row.sequenceNumber,
   };

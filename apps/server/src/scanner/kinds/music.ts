@@ -16,7 +16,7 @@ import {
   type AudioFile,
 } from "./audio-files";
 
-const BATCH_SIZE = 500;
+const MAXIMUM_UNIT_FILE_COUNT = 500;
 const VARIOUS_ARTISTS = "Various Artists";
 
 function getAlbumTitle({ tags }: AudioFile, path: AlbumName): string {
@@ -100,7 +100,7 @@ function describeTrack(track: AudioFile, path: AlbumName, album: ItemDraft, arti
 
 export const musicScanner: KindScanner = {
   extensions: new Set([...AUDIO_EXTENSIONS, ...ARTWORK_EXTENSIONS, "nfo"]),
-  batchSize: BATCH_SIZE,
+  batchSize: 100,
   classifyDirectory: (name, depth) => (isDiscDirectory(name, depth) ? "merge" : undefined),
 
   *planUnits(listing) {
@@ -113,8 +113,8 @@ export const musicScanner: KindScanner = {
       artistImage: findImage(listing.parent, ["artist", "folder", "poster", "thumb"]),
       artistBackdrop: findImage(listing.parent, ["fanart", "backdrop", "background"]),
     };
-    for (let start = 0; start < files.length; start += BATCH_SIZE) {
-      yield { files: files.slice(start, start + BATCH_SIZE), sidecars };
+    for (let start = 0; start < files.length; start += MAXIMUM_UNIT_FILE_COUNT) {
+      yield { files: files.slice(start, start + MAXIMUM_UNIT_FILE_COUNT), sidecars };
     }
   },
 
