@@ -62,6 +62,27 @@ test.each(["title", "dateAdded", "year"])(
   },
 );
 
+test("a page of several libraries continues their merged order", async () => {
+  const numbers = Array.from({ length: 60 }, (_, index) => index);
+  for (const remainder of [0, 1]) {
+    const values = numbers.filter((number) => number % 2 === remainder);
+    await createLibrary(
+      values.map((number) => ({ kind: "audiobook", title: `Part ${number}` })),
+      "audiobooks",
+    );
+  }
+
+  const titles = await listTitles("libraryKind=audiobooks&sort=title&page=2");
+
+  expect(titles).toEqual(numbers.slice(50).map((number) => `Part ${number}`));
+});
+
+test("a kind without a library has an empty page", async () => {
+  const { body } = await admin.get("/api/items?libraryKind=images");
+
+  expect(body).toMatchObject({ items: [], totalCount: 0 });
+});
+
 test("a page past the end is empty and has the total", async () => {
   const { libraryId } = await createLibrary([{ title: "Only" }]);
 
@@ -199,4 +220,42 @@ test("the genres follow an administrator's edit", async () => {
   await admin.patch(`/api/admin/items/${rows[0].id}`, { genres: ["Comedy"] });
 
   expect((await admin.get(`/api/genres?libraryId=${libraryId}`)).body).toEqual(["Comedy"]);
+});
+
+test("the unwatched total follows a swap of completed items", async () => {
+  const { libraryId, rows } = await createLibrary([
+    { title: "Drama", genres: ["Drama"] },
+    { title: "Comedy", genres: ["Comedy"] },
+  ]);
+  const path = `/api/items?libraryId=${libraryId}&genre=Drama&unwatched=true`;
+  const session = { sessionId: "session", clientSessionStartedAt: new Date(0) };
+  const writePercent = (item, percent) =>
+    admin.put(`/api/progress/${item.id}`, { ...session, positionMs: 0, percent });
+  await writePercent(rows[0], 100);
+  await writePercent(rows[1], 10);
+  await admin.get(path);
+
+  await writePercent(rows[0], 10);
+  await writePercent(rows[1], 100);
+
+  expect((await admin.get(path)).body.totalCount).toBe(1);
+});
+
+test("the authors follow a new book", async () => {
+  const { libraryId } = await createLibrary([{ kind: "ebook", title: "First", author: "Oak" }], "books");
+  const path = `/api/item-groups?libraryId=${libraryId}&by=author`;
+  await admin.get(path);
+
+  await insertItem(database, { libraryId, kind: "ebook", title: "Second", author: "Ash" });
+
+  expect((await admin.get(path)).body.items.map(({ name }) => name)).toEqual(["Ash", "Oak"]);
+});
+
+test("an item's times are in UTC with milliseconds", async () => {
+  const capturedAt = new Date("1880-05-01T12:00:00.500Z");
+  const { rows } = await createLibrary([{ title: "Plate", capturedAt }]);
+
+  const { body } = await admin.get(`/api/items/${rows[0].id}`);
+
+  expect(body.capturedAt).toBe("1880-05-01T12:00:00.500Z");
 });

@@ -40,6 +40,8 @@ test.each([
   ["a missing letter", "amlie", ["Amélie"]],
   ["an extra letter", "suppper", ["Supper"]],
   ["transposed letters", "tehtys", ["Far Tethys"]],
+  ["a typo in a word of four letters", "wlof", ["100% Wolf"]],
+  ["four letters that only resemble a word's start", "teht", []],
   ["two letters, at the start of a word", "up", ["Up"]],
   ["one Han character", "神", ["千と千尋の神隠し"]],
   ["two Hangul syllables", "생충", ["기생충"]],

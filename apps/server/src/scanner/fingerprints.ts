@@ -1,6 +1,6 @@
 import { readFileRanges } from "../formats/file-bytes";
 import { createDigest } from "./natural-keys";
-import type { FileEntry } from "./walk";
+import type { FileEntry } from "./directory-contents";
 import type { ScanUnit } from "./works";
 
 /** Raise this when the scanner would describe the same files differently, so that it reads them again. */

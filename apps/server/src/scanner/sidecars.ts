@@ -1,5 +1,6 @@
 import { getExtension, getStem } from "./naming/names";
-import type { DirectoryListing, FileEntry } from "./walk";
+import type { FileEntry } from "./directory-contents";
+import type { DirectoryListing } from "./walk";
 
 export const ARTWORK_EXTENSIONS = ["jpg", "jpeg", "png", "webp", "avif", "tbn"];
 

@@ -4,7 +4,7 @@ import { assertImageSignature } from "../formats/image";
 import { readTextFile } from "../formats/text";
 import { getExtension } from "./naming/names";
 import { ARTWORK_EXTENSIONS, type Sidecars } from "./sidecars";
-import type { FileEntry } from "./walk";
+import type { FileEntry } from "./directory-contents";
 import { assertFileReadable } from "../formats/file-bytes";
 import { MediaToolCrashError } from "../formats/ffmpeg";
 

@@ -1,17 +1,12 @@
-import { stat, type Dirent } from "node:fs";
-import { readdir, realpath, stat as getStats } from "node:fs/promises";
+import type { Dirent } from "node:fs";
+import { realpath, stat } from "node:fs/promises";
 import { join, sep } from "node:path";
-import { isSystemName } from "./naming/ignored";
-import { getExtension } from "./naming/names";
-
-export interface FileEntry {
-  /** Relative to the library root, exactly as the file system spells it. */
-  path: string;
-  sizeBytes: number;
-  modifiedAtMs: number;
-  /** Why the file, or the directory at this path, can't be examined. */
-  error?: string;
-}
+import {
+  createErrorEntry,
+  readDirectoryContents,
+  type DirectoryContents,
+  type FileEntry,
+} from "./directory-contents";
 
 export interface DirectoryListing {
   rootPath: string;
@@ -43,33 +38,11 @@ interface Walk {
   visitedPaths: Set<string>;
 }
 
-/** Bounds the requests that wait in libuv's thread pool, which also serves streams. */
-const STAT_BATCH_SIZE = 64;
+/** Sibling directories that are read at once. Waiting for each in turn costs more than reading it, above all on a NAS. */
+const READ_AHEAD_DIRECTORY_COUNT = 8;
 
 function isWithin(path: string, directory: string): boolean {
   return path === directory || path.startsWith(directory === sep ? sep : directory + sep);
-}
-
-function createErrorEntry(path: string, error: NodeJS.ErrnoException): FileEntry {
-  const message =
-    error.code === "ENOENT"
-      ? "The link is broken, or the name isn't valid UTF-8"
-      : `It can't be read (${error.code})`;
-  return { path, sizeBytes: 0, modifiedAtMs: 0, error: message };
-}
-
-function examineFile(rootPath: string, path: string): Promise<FileEntry | undefined> {
-  return new Promise((resolve) => {
-    stat(`${rootPath}/${path}`, (error, stats) => {
-      if (error) resolve(createErrorEntry(path, error));
-      else
-        resolve(
-          stats.isFile()
-            ? { path, sizeBytes: stats.size, modifiedAtMs: Math.trunc(stats.mtimeMs) }
-            : undefined,
-        );
-    });
-  });
 }
 
 /** The real path of a subdirectory that hasn't been or won't be reached by another way; this ends link loops. */
@@ -77,7 +50,7 @@ async function resolveDirectory(walk: Walk, parent: Location, entry: Dirent): Pr
   let path = join(parent.realPath, entry.name);
   if (entry.isSymbolicLink()) {
     path = await realpath(path).catch(() => "");
-    const isDirectory = path !== "" && (await getStats(path)).isDirectory();
+    const isDirectory = path !== "" && (await stat(path)).isDirectory();
     if (!isDirectory || isWithin(path, walk.realRootPath) || isWithin(walk.realRootPath, path))
       return undefined;
   }
@@ -87,68 +60,66 @@ async function resolveDirectory(walk: Walk, parent: Location, entry: Dirent): Pr
   return path;
 }
 
-/** Adds the files at `location` to `listing`, and returns the subdirectories that get listings of their own. */
-async function readDirectory(walk: Walk, listing: DirectoryListing, location: Location): Promise<Location[]> {
-  const entries = await readdir(location.realPath, { withFileTypes: true });
-  // An .ignore or .nomedia file hides its directory, unless it is the root.
-  if (location.segments.length > 0 && entries.some(({ name }) => name === ".ignore" || name === ".nomedia"))
-    return [];
+/** Never rejects, so that a result can wait for its turn. */
+function readContents(
+  walk: Walk,
+  { segments }: Location,
+): Promise<DirectoryContents | NodeJS.ErrnoException> {
+  return readDirectoryContents(walk.rootPath, segments, walk.rules.extensions).catch((error: Error) => error);
+}
 
-  const filePaths: string[] = [];
+/** Adds `contents` to `listing`, and returns the subdirectories that get listings of their own. */
+async function addContents(
+  walk: Walk,
+  listing: DirectoryListing,
+  location: Location,
+  contents: DirectoryContents | NodeJS.ErrnoException,
+): Promise<Location[]> {
+  if (contents instanceof Error) {
+    listing.unreadableDirectories.push(createErrorEntry(location.segments.join("/"), contents));
+    return [];
+  }
+
   const subdirectories: Location[] = [];
-  const prefix = location.segments.map((segment) => `${segment}/`).join("");
-  for (const entry of entries.sort((first, second) => (first.name < second.name ? -1 : 1))) {
-    if (isSystemName(entry.name)) continue;
-    const realPath =
-      entry.isDirectory() || entry.isSymbolicLink()
-        ? await resolveDirectory(walk, location, entry)
-        : undefined;
-    if (realPath === undefined) {
-      if (walk.rules.extensions.has(getExtension(entry.name))) filePaths.push(prefix + entry.name);
-      continue;
-    }
+  for (const entry of contents.directoriesAndLinks) {
+    const realPath = await resolveDirectory(walk, location, entry);
+    if (realPath === undefined) continue;
     const child = { segments: [...location.segments, entry.name], realPath };
-    const treatment = walk.rules.classifyDirectory?.(
-      entry.name,
-      child.segments.length,
-      location.segments.at(-1) ?? "",
-    );
-    if (treatment === "merge") subdirectories.push(...(await readSubdirectory(walk, listing, child)));
+    const parentName = location.segments.at(-1) ?? "";
+    const treatment = walk.rules.classifyDirectory?.(entry.name, child.segments.length, parentName);
+    if (treatment === "merge")
+      subdirectories.push(...(await addContents(walk, listing, child, await readContents(walk, child))));
     else if (treatment !== "skip") subdirectories.push(child);
   }
 
   const listingPrefixLength = listing.segments.reduce((length, segment) => length + segment.length + 1, 0);
-  for (let start = 0; start < filePaths.length; start += STAT_BATCH_SIZE) {
-    const paths = filePaths.slice(start, start + STAT_BATCH_SIZE);
-    for (const file of await Promise.all(paths.map((path) => examineFile(walk.rootPath, path)))) {
-      if (file) listing.files.set(file.path.slice(listingPrefixLength), file);
-    }
-  }
+  for (const file of contents.files) listing.files.set(file.path.slice(listingPrefixLength), file);
   return subdirectories;
-}
-
-function readSubdirectory(walk: Walk, listing: DirectoryListing, location: Location): Promise<Location[]> {
-  return readDirectory(walk, listing, location).catch((error: NodeJS.ErrnoException) => {
-    listing.unreadableDirectories.push(createErrorEntry(location.segments.join("/"), error));
-    return [];
-  });
 }
 
 async function* visitDirectory(
   walk: Walk,
   location: Location,
+  contents: DirectoryContents | NodeJS.ErrnoException,
   parent?: DirectoryListing,
 ): AsyncGenerator<DirectoryListing> {
+  const { rootPath } = walk;
   const listing = {
-    rootPath: walk.rootPath,
+    rootPath,
     segments: location.segments,
     parent,
     files: new Map(),
     unreadableDirectories: [],
   };
-  const subdirectories = await (parent ? readSubdirectory : readDirectory)(walk, listing, location);
+  const subdirectories = await addContents(walk, listing, location, contents);
   yield listing;
-  for (const subdirectory of subdirectories) yield* visitDirectory(walk, subdirectory, listing);
+  for (let start = 0; start < subdirectories.length; start += READ_AHEAD_DIRECTORY_COUNT) {
+    const reads = subdirectories
+      .slice(start, start + READ_AHEAD_DIRECTORY_COUNT)
+      .map((subdirectory) => ({ subdirectory, result: readContents(walk, subdirectory) }));
+    for (const { subdirectory, result } of reads)
+      yield* visitDirectory(walk, subdirectory, await result, listing);
+  }
 }
 
 /** Lists directories depth first, and opens no file. Throws only when the root can't be read. */
@@ -157,5 +128,6 @@ export async function* walkLibrary(rootPath: string, rules: WalkRules): AsyncGen
   yield* visitDirectory(
     { rootPath, realRootPath, rules, visitedPaths: new Set() },
     { segments: [], realPath: realRootPath },
+    await readDirectoryContents(rootPath, [], rules.extensions),
   );
 }

@@ -4,7 +4,8 @@ import type { ChapterEntry, Metadata } from "../formats/metadata";
 import type { MediaProperties } from "../formats/probe";
 import type { Sidecars } from "./sidecars";
 import type { UnitReader } from "./unit-reader";
-import type { DirectoryListing, FileEntry, WalkRules } from "./walk";
+import type { FileEntry } from "./directory-contents";
+import type { DirectoryListing, WalkRules } from "./walk";
 
 /** Files that are described together, and again when any of them or of their sidecars changes. */
 export interface ScanUnit {

@@ -3,7 +3,7 @@ import { readAudio, readAudioCover, type AudioDescription } from "../../formats/
 import { parseDiscDirectory } from "../naming/names";
 import { parseTrackName } from "../naming/tracks";
 import type { UnitReader } from "../unit-reader";
-import type { FileEntry } from "../walk";
+import type { FileEntry } from "../directory-contents";
 import { getFileName, type ScanUnit } from "../works";
 
 export const AUDIO_EXTENSIONS =

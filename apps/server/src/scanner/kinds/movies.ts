@@ -6,7 +6,7 @@ import { getStem } from "../naming/names";
 import { createNaturalKey, foldTitle } from "../natural-keys";
 import { resolveMetadata } from "../precedence";
 import { findImage, findSidecar } from "../sidecars";
-import type { FileEntry } from "../walk";
+import type { FileEntry } from "../directory-contents";
 import type { KindScanner } from "../works";
 import {
   indexSubtitles,

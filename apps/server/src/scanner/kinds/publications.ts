@@ -11,7 +11,7 @@ import { createNaturalKey, foldTitle } from "../natural-keys";
 import { resolveMetadata } from "../precedence";
 import { ARTWORK_EXTENSIONS, findImage, findSidecar, foldName, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
-import type { FileEntry } from "../walk";
+import type { FileEntry } from "../directory-contents";
 import type { KindScanner, ScanUnit, Work } from "../works";
 import { createBookOrderKey } from "./book-order";
 

@@ -14,7 +14,8 @@ import {
 } from "../naming/subtitles";
 import { ARTWORK_EXTENSIONS, findSidecar, foldName, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
-import type { DirectoryListing, FileEntry } from "../walk";
+import type { FileEntry } from "../directory-contents";
+import type { DirectoryListing } from "../walk";
 import { getFileName, type FileDraft, type ItemDraft, type ScanUnit } from "../works";
 
 const VIDEO_EXTENSIONS =

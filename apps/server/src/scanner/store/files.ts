@@ -4,7 +4,7 @@ import { and, eq } from "drizzle-orm";
 import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
 import { groupBy } from "../group-by";
-import type { FileEntry } from "../walk";
+import type { FileEntry } from "../directory-contents";
 import type { FileDraft } from "../works";
 import { isAnyOf } from "./upsert";
 

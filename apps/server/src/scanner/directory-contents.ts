@@ -1,0 +1,71 @@
+import { stat, type Dirent } from "node:fs";
+import { readdir } from "node:fs/promises";
+import { isSystemName } from "./naming/ignored";
+import { getExtension } from "./naming/names";
+
+export interface FileEntry {
+  /** Relative to the library root, exactly as the file system spells it. */
+  path: string;
+  sizeBytes: number;
+  modifiedAtMs: number;
+  /** Why the file, or the directory at this path, can't be examined. */
+  error?: string;
+}
+
+/** Both lists are in order of name. */
+export interface DirectoryContents {
+  files: FileEntry[];
+  directoriesAndLinks: Dirent[];
+}
+
+/** Bounds the requests that wait in libuv's thread pool, which also serves streams. */
+const STAT_BATCH_SIZE = 16;
+
+export function createErrorEntry(path: string, error: NodeJS.ErrnoException): FileEntry {
+  const message =
+    error.code === "ENOENT"
+      ? "The link is broken, or the name isn't valid UTF-8"
+      : `It can't be read (${error.code})`;
+  return { path, sizeBytes: 0, modifiedAtMs: 0, error: message };
+}
+
+function examineFile(rootPath: string, path: string): Promise<FileEntry | undefined> {
+  return new Promise((resolve) => {
+    stat(`${rootPath}/${path}`, (error, stats) => {
+      if (error) resolve(createErrorEntry(path, error));
+      else if (!stats.isFile()) resolve(undefined);
+      else resolve({ path, sizeBytes: stats.size, modifiedAtMs: Math.trunc(stats.mtimeMs) });
+    });
+  });
+}
+
+/** Of the directory at `segments` below `rootPath`. Only files with one of `extensions` are examined. */
+export async function readDirectoryContents(
+  rootPath: string,
+  segments: string[],
+  extensions: Set<string>,
+): Promise<DirectoryContents> {
+  const prefix = segments.map((segment) => `${segment}/`).join("");
+  const allEntries = await readdir(`${rootPath}/${prefix}`, { withFileTypes: true });
+  // An .ignore or .nomedia file hides its directory, unless it is the root.
+  if (segments.length > 0 && allEntries.some(({ name }) => name === ".ignore" || name === ".nomedia"))
+    return { files: [], directoriesAndLinks: [] };
+
+  const entries = allEntries
+    .filter(({ name }) => !isSystemName(name))
+    .sort((first, second) => (first.name < second.name ? -1 : 1));
+  const filePaths = entries
+    .filter((entry) => !entry.isDirectory() && extensions.has(getExtension(entry.name)))
+    .map(({ name }) => prefix + name);
+  const files: FileEntry[] = [];
+  for (let start = 0; start < filePaths.length; start += STAT_BATCH_SIZE) {
+    const paths = filePaths.slice(start, start + STAT_BATCH_SIZE);
+    for (const file of await Promise.all(paths.map((path) => examineFile(rootPath, path)))) {
+      if (file) files.push(file);
+    }
+  }
+  return {
+    files,
+    directoriesAndLinks: entries.filter((entry) => entry.isDirectory() || entry.isSymbolicLink()),
+  };
+}
