@@ -16,9 +16,9 @@ export function awaitHandlersOnClose(app: App): void {
       if (isClosing) throw new HttpError(503, "shutting_down", "The server is shutting down");
       const result: unknown = handler.call(this, request, reply);
       if (result instanceof Promise) {
-        const untrack = (): boolean => runningHandlers.delete(result);
+        const removeHandler = (): boolean => runningHandlers.delete(result);
         runningHandlers.add(result);
-        result.then(untrack, untrack);
+        result.then(removeHandler, removeHandler);
       }
       return result;
     };

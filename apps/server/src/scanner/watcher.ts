@@ -89,19 +89,19 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
     }
   }
 
-  function refresh(): Promise<void> {
+  function refreshSubscriptions(): Promise<void> {
     return runExclusively(updateSubscriptions).catch((error: unknown) =>
       logger.warn({ err: error }, "Can't update the watchers"),
     );
   }
 
-  const refreshTimer = setInterval(() => void refresh(), REFRESH_INTERVAL_MS).unref();
+  const refreshTimer = setInterval(() => void refreshSubscriptions(), REFRESH_INTERVAL_MS).unref();
   return {
-    refresh,
+    refresh: refreshSubscriptions,
     stop() {
       isStopped = true;
       clearInterval(refreshTimer);
-      return refresh();
+      return refreshSubscriptions();
     },
   };
 }
