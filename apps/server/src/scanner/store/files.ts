@@ -6,7 +6,7 @@ import type { Database } from "../../database/connection";
 import { groupBy } from "../group-by";
 import type { FileEntry } from "../directory-contents";
 import type { FileDraft } from "../works";
-import { isAnyOf } from "./upsert";
+import { isFoundByAnyOf } from "./lookups";
 
 export interface ScannedFile extends Pick<
   MediaFileRow,
@@ -33,33 +33,24 @@ export async function matchFiles(
   files: ScannedFile[],
 ): Promise<Map<string, KnownFile>> {
   const isInLibrary = eq(mediaFiles.libraryId, libraryId);
+  const isInRoot = and(isInLibrary, eq(mediaFiles.rootPath, files[0]?.rootPath ?? ""));
+  const paths = files.map(({ entry }) => entry.path);
   const rowsAtPath = await database
     .select(knownFileColumns)
     .from(mediaFiles)
-    .where(
-      and(
-        isInLibrary,
-        eq(mediaFiles.rootPath, files[0]?.rootPath ?? ""),
-        isAnyOf(
-          mediaFiles.relativePath,
-          files.map(({ entry }) => entry.path),
-        ),
-      ),
-    );
+    .where(isFoundByAnyOf(mediaFiles.relativePath, paths, isInRoot));
   const matches = new Map<string, KnownFile>(rowsAtPath.map((row) => [row.relativePath, row]));
 
   const newFiles = files.filter(({ entry }) => !matches.has(entry.path));
+  const contentHashes = newFiles.map(({ contentHash }) => contentHash);
   const missingRows = await database
     .select(knownFileColumns)
     .from(mediaFiles)
     .where(
-      and(
-        isInLibrary,
-        eq(mediaFiles.status, "missing"),
-        isAnyOf(
-          mediaFiles.contentHash,
-          newFiles.map(({ contentHash }) => contentHash),
-        ),
+      isFoundByAnyOf(
+        mediaFiles.contentHash,
+        contentHashes,
+        and(isInLibrary, eq(mediaFiles.status, "missing")),
       ),
     )
     .orderBy(mediaFiles.relativePath);

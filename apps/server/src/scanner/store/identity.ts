@@ -7,7 +7,7 @@ import { groupBy } from "../group-by";
 import { resolveMetadata } from "../precedence";
 import type { ItemDraft, Work } from "../works";
 import type { KnownFile } from "./files";
-import { isAnyOf } from "./upsert";
+import { isAnyOf, isFoundByAnyOf } from "./lookups";
 
 /** Two copies of such a work are two items. For every other kind, a natural key has one item. */
 const SINGLE_COPY_KINDS = new Set<ItemKind>(["track", "audiobook", "ebook", "comic", "image"]);
@@ -156,7 +156,7 @@ export async function identifyItems(
   );
   const rowsWithKey = await selectItems(
     database,
-    isAnyOf(
+    isFoundByAnyOf(
       items.naturalKey,
       unclaimed.map(({ draft }) => draft.naturalKey),
     ),

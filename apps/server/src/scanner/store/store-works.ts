@@ -11,7 +11,8 @@ import { summarizeChildren } from "./derived-fields";
 import { createFileRow, matchFiles, type ScannedFile } from "./files";
 import { identifyItems, isSharedKind, type ItemNode } from "./identity";
 import { createItemRow, type ScannedItemRow } from "./item-rows";
-import { isAnyOf, upsertRows } from "./upsert";
+import { isAnyOf } from "./lookups";
+import { upsertRows } from "./upsert";
 import { markLibraryChanged } from "../../catalog/revision-cache";
 
 /** Counting a larger parent's children in every batch would be quadratic, so it waits for the scan's end. */

@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import { getTableColumns, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Database } from "../../database/connection";
@@ -6,10 +6,6 @@ import type { Database } from "../../database/connection";
 /** PostgreSQL rejects U+0000 and lone surrogates, which are the only characters above U+001F that JSON escapes. */
 function serializeRows(rows: object[]): string {
   return JSON.stringify(rows).replace(/(\\\\)|\\u(?:0000|d[89a-f]..)/g, "$1");
-}
-
-export function isAnyOf(column: PgColumn, values: (string | null | undefined)[]): SQL {
-  return sql`${column} = any(${sql.param([...new Set(values)].filter(Boolean))})`;
 }
 
 /**
