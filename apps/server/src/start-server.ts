@@ -43,7 +43,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const context = await openContext(settings, extensions.plugins);
   const cleanupSteps: (() => PromiseLike<unknown>)[] = [() => closeContext(context)];
-  const stop = async (): Promise<void> => {
+  const stopServer = async (): Promise<void> => {
     for (const runStep of cleanupSteps.splice(0).reverse()) await runStep();
   };
 
@@ -56,9 +56,9 @@ export async function startServer(
     const port = await listenOnPort(app, settings);
     const worker = await startJobWorker(context, ALL_JOBS);
     cleanupSteps.push(() => worker.stop());
-    return { app, context, port, stop };
+    return { app, context, port, stop: stopServer };
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 }

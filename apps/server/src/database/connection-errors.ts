@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 
-/** The SQLSTATE classes of connection exceptions and of a shutdown or startup. */
-const CONNECTION_STATE_PATTERN = /^(08|57P)/;
+/** The SQLSTATEs of connection exceptions, a shutdown and a startup. 08P01, a malformed statement, would recur. */
+const CONNECTION_STATE_PATTERN = /^(080|57P)/;
 
 /** True when PostgreSQL was unreachable or dropped the connection, so that a later attempt can succeed. */
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -26,8 +26,10 @@ export function createConnectionError(databaseUrl: string, error: NodeJS.ErrnoEx
   const { host, port, database } = new pg.Client(databaseUrl);
   // A refused dual-stack connection is an AggregateError, which has a code and an empty message.
   const cause = error.message || error.code;
+  const isRefusedByServer = error instanceof pg.DatabaseError;
+  const remedy = isRefusedByServer ? "Create the role and the database" : "Start it";
   return new StartupError(
-    `Can't connect to PostgreSQL at ${host}:${port}/${database} (${cause}). Start it, or correct DATABASE_URL.`,
+    `Can't connect to PostgreSQL at ${host}:${port}/${database} (${cause}). ${remedy}, or correct DATABASE_URL.`,
   );
 }
 

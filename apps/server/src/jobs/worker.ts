@@ -7,7 +7,6 @@ import type { Job } from "./job";
 import { createJobLogger } from "./job-logger";
 
 const CONCURRENT_JOB_COUNT = 4;
-/** One for each queue of background jobs. */
 const CONCURRENT_BACKGROUND_JOB_COUNT = 4;
 const RESTART_DELAY_MS = 3_000;
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { COMPLETED_PERCENT, type EpisodeCompletionRequest } from "@mantel/contract/progress";
-import { and, eq, or, sql } from "drizzle-orm";
+import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import { isProgressOfItem } from "../catalog/item-selection";
 import { items } from "../catalog/schema";
@@ -9,6 +9,11 @@ import type { Database } from "../database/connection";
 import { HttpError } from "../http/errors";
 import { CURRENT_TIME, NEXT_UPDATED_AT } from "./records";
 import { progressRecords } from "./schema";
+
+/** drizzle requires an alias, which an insert doesn't use. */
+function selectValue(value: unknown): SQL.Aliased {
+  return sql`${value}`.as("value");
+}
 
 /**
  * Marks the episodes of a series or a season as a new session, and returns those that changed. Positions
@@ -24,8 +29,25 @@ export async function setEpisodesCompleted(
   if (parent.kind !== "series" && parent.kind !== "season") {
     throw new HttpError(400, "no_episodes", `An item of kind ${parent.kind} has no episodes`);
   }
-  const episodes = await database
-    .select({ id: items.id })
+  const session = { sessionId: randomUUID(), sequenceNumber: null, clientSessionStartedAt: new Date() };
+  // A statement holds at most 65,535 parameters, so the new records are selected instead of listed.
+  const newRecords = database
+    .select({
+      accountId: selectValue(account.id),
+      itemId: items.id,
+      positionMs: selectValue(null),
+      locator: selectValue(null),
+      chapterIndex: selectValue(null),
+      chapterFraction: selectValue(null),
+      percent: selectValue(0),
+      completed: selectValue(completed),
+      lastItemId: selectValue(null),
+      hiddenFromContinue: selectValue(false),
+      updatedAt: selectValue(CURRENT_TIME),
+      clientSessionStartedAt: selectValue(session.clientSessionStartedAt),
+      sessionId: selectValue(session.sessionId),
+      sequenceNumber: selectValue(null),
+    })
     .from(items)
     .leftJoin(progressRecords, isProgressOfItem(account))
     .where(
@@ -38,22 +60,11 @@ export async function setEpisodesCompleted(
       ),
     )
     .orderBy(items.id);
-  if (episodes.length === 0) return [];
 
-  const session = { sessionId: randomUUID(), sequenceNumber: null, clientSessionStartedAt: new Date() };
   const keepsPosition = sql`${progressRecords.percent} < ${COMPLETED_PERCENT}`;
-  await database
+  const changedRecords = await database
     .insert(progressRecords)
-    .values(
-      episodes.map(({ id }) => ({
-        ...session,
-        accountId: account.id,
-        itemId: id,
-        percent: 0,
-        completed,
-        updatedAt: CURRENT_TIME,
-      })),
-    )
+    .select(newRecords)
     .onConflictDoUpdate({
       target: [progressRecords.accountId, progressRecords.itemId],
       set: {
@@ -64,6 +75,7 @@ export async function setEpisodesCompleted(
         positionMs: sql`case when ${keepsPosition} then ${progressRecords.positionMs} end`,
       },
       setWhere: sql`${progressRecords.completed} <> ${completed}`,
-    });
-  return episodes.map(({ id }) => id);
+    })
+    .returning({ itemId: progressRecords.itemId });
+  return changedRecords.map(({ itemId }) => itemId);
 }

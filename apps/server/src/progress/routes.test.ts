@@ -206,6 +206,23 @@ describe("episode completion", () => {
     expect(body.changedEpisodeIds).toEqual([episodes[0].id]);
   });
 
+  test("a series of 10,000 episodes is marked whole", async () => {
+    const { series, seasons } = await createSeries();
+    const episode = {
+      libraryId: series.libraryId,
+      title: "Episode",
+      kind: "episode",
+      seriesId: series.id,
+      parentId: seasons[0].id,
+    };
+    for (let batchIndex = 0; batchIndex < 5; batchIndex++)
+      await insertItems(database, Array(2000).fill(episode));
+
+    const { body } = await admin.put(`/api/progress/${series.id}/episodes`, { completed: true });
+
+    expect(body.changedEpisodeIds).toHaveLength(10_002);
+  });
+
   test("undoing a series restores each episode's earlier state", async () => {
     const { series, episodes } = await createSeries();
     const [watchedPath, startedPath] = episodes.map(({ id }) => `/api/progress/${id}`);
