@@ -14,16 +14,8 @@ export async function ensureManagementPages(): Promise<void> {
     "packages/contract/src/**",
   ]);
   await ensureGeneratedDirectory(MANAGEMENT_PAGES_DIRECTORY, sourceHash, async (outputDirectory) => {
-    const buildArguments = [
-      "run",
-      "build",
-      "--workspace",
-      "@mantel/admin",
-      "--",
-      "--outDir",
-      outputDirectory,
-      "--emptyOutDir",
-    ];
+    const viteArguments = ["--outDir", outputDirectory, "--emptyOutDir"];
+    const buildArguments = ["run", "build", "--workspace", "@mantel/admin", "--", ...viteArguments];
     await promisify(execFile)("npm", buildArguments, { cwd: REPOSITORY_DIRECTORY });
   });
 }

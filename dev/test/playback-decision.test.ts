@@ -38,7 +38,7 @@ const createLosslessAudio = (codec) => [
 ];
 
 /** `file` holds what differs from an H.264 and AAC MP4. Audio tracks count from 1, subtitles from 10. */
-function decide(
+function decideForFile(
   profile,
   { container = "mp4", video = {}, audio = [{}], subtitles = [], hasKeyframeIndex = true },
   request = {},
@@ -102,7 +102,7 @@ describe.each(Object.keys(DEVICE_PROFILES).map((name, column) => ({ name, column
   "$name",
   ({ name, column }) => {
     test.each(CASES)("%s", (_name, file, request, ...expectedPlans) => {
-      const plan = decide(DEVICE_PROFILES[name], file, request);
+      const plan = decideForFile(DEVICE_PROFILES[name], file, request);
 
       expect(summarizePlan(plan)).toBe(expectedPlans[column]);
       expect(plan.reason === null).toBe(plan.mode === "direct");
@@ -111,7 +111,10 @@ describe.each(Object.keys(DEVICE_PROFILES).map((name, column) => ({ name, column
 );
 
 test("a profile without lossless support gets AAC", () => {
-  const plan = decide({ ...DEVICE_PROFILES.ios, lossless: false }, { audio: createLosslessAudio("flac") });
+  const plan = decideForFile(
+    { ...DEVICE_PROFILES.ios, lossless: false },
+    { audio: createLosslessAudio("flac") },
+  );
 
   expect(plan).toMatchObject({
     reason: "The device doesn't play lossless audio",
@@ -120,7 +123,7 @@ test("a profile without lossless support gets AAC", () => {
 });
 
 test("a height limit also bounds a cropped film's width", () => {
-  const plan = decide(DEVICE_PROFILES.ios, { video: { height: 800 } }, { maxHeight: 720 });
+  const plan = decideForFile(DEVICE_PROFILES.ios, { video: { height: 800 } }, { maxHeight: 720 });
 
   expect(plan.video.encoding).toMatchObject({ width: 1280, height: 532 });
 });
@@ -132,5 +135,5 @@ test.each([
   ["text is preferred to a bitmap", [{ codec: "dvd_subtitle" }, {}], { subtitleLanguage: "en" }, 11],
   ["null turns a forced track off", [{ isForced: true }], { subtitleTrack: null }, undefined],
 ])("subtitles: %s", (_name, subtitles, request, expectedIndex) => {
-  expect(decide(DEVICE_PROFILES.ios, { subtitles }, request).subtitle?.index).toBe(expectedIndex);
+  expect(decideForFile(DEVICE_PROFILES.ios, { subtitles }, request).subtitle?.index).toBe(expectedIndex);
 });

@@ -2,7 +2,9 @@ import { randomBytes } from "node:crypto";
 import { userInfo } from "node:os";
 import pg from "pg";
 import { createConnectionError } from "../src/database/connection";
+import { StartupError } from "../src/startup-error";
 
+const INSUFFICIENT_PRIVILEGE = "42501";
 const SERVER_URL = process.env.DATABASE_URL || `postgres://${userInfo().username}@localhost:5432/postgres`;
 
 export function getDatabaseUrl(databaseName: string): string {
@@ -20,6 +22,11 @@ export async function runMaintenanceStatement(statement: string): Promise<pg.Que
   });
   try {
     return await client.query(statement);
+  } catch (error) {
+    if ((error as pg.DatabaseError).code !== INSUFFICIENT_PRIVILEGE) throw error;
+    throw new StartupError(
+      `PostgreSQL refused the role "${client.user}" (${(error as Error).message}). Give it CREATEDB, or name another role in DATABASE_URL.`,
+    );
   } finally {
     await client.end();
   }

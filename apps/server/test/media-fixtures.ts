@@ -43,18 +43,7 @@ export function createAudio(
   options: { seconds?: number; cover?: Buffer } = {},
 ) {
   const { seconds = 1, cover } = options;
-  const coverArguments = [
-    "-i",
-    "cover.jpg",
-    "-map",
-    "0",
-    "-map",
-    "1",
-    "-c:v",
-    "copy",
-    "-disposition:v",
-    "attached_pic",
-  ];
+  const coverArguments = "-i cover.jpg -map 0 -map 1 -c:v copy -disposition:v attached_pic".split(" ");
   const tagArguments = Object.entries(tags).flatMap(([name, value]) => ["-metadata", `${name}=${value}`]);
   const inputArguments = ["-f", "lavfi", "-i", `sine=d=${seconds}`, ...(cover ? coverArguments : [])];
   return encodeMedia(extension, [...inputArguments, ...tagArguments], cover && { "cover.jpg": cover });
@@ -92,15 +81,15 @@ export function createEpub({ metadata = "", manifest = "", files = {} as FileCon
   });
 }
 
-/** One page of 200 by 100 points that reads "Hello". PDFium rebuilds the omitted cross-reference table. */
-export function createPdf() {
-  const content = "BT /F1 24 Tf 20 40 Td (Hello) Tj ET";
+/** One page of 200 by 100 points, which by default reads "Hello". PDFium rebuilds the omitted cross-reference table. */
+export function createPdf({ text = "(Hello) Tj", font = "/Subtype/Type1/BaseFont/Helvetica" } = {}) {
+  const content = `BT /F1 24 Tf 20 40 Td ${text} ET`;
   const objects = [
     "<</Type/Catalog/Pages 2 0 R>>",
     "<</Type/Pages/Kids[3 0 R]/Count 1>>",
     "<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 100]/Contents 4 0 R/Resources<</Font<</F1 5 0 R>>>>>>",
     `<</Length ${content.length}>>\nstream\n${content}\nendstream`,
-    "<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>",
+    `<</Type/Font${font}>>`,
   ];
   const body = objects.map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`).join("");
   return Buffer.from(`%PDF-1.4\n${body}trailer\n<</Root 1 0 R/Size 6>>\n%%EOF\n`);

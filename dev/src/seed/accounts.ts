@@ -7,7 +7,7 @@ export const DEMO_MEMBERS = ["jonah", "ada"];
 export async function seedAccounts(administrator: SeedClient): Promise<void> {
   for (const username of DEMO_MEMBERS) {
     try {
-      await administrator.send("POST", "/api/admin/users", {
+      await administrator.sendRequest("POST", "/api/admin/users", {
         username,
         password: DEMO_PASSWORD,
         isAdmin: false,

@@ -4,7 +4,7 @@ import type { Item, ItemKind } from "@mantel/contract/items";
 
 export interface SeedClient {
   /** Resolves to the response's JSON; rejects on any status from 400. */
-  send: <Result = unknown>(method: string, path: string, body?: unknown) => Promise<Result>;
+  sendRequest: <Result = unknown>(method: string, path: string, body?: unknown) => Promise<Result>;
   /** The first item of `kind` with exactly this title. */
   findItem: (kind: ItemKind, title: string) => Promise<Item | undefined>;
 }
@@ -19,7 +19,7 @@ export class ResponseError extends Error {
 }
 
 function createSeedClient(baseUrl: string, token?: string): SeedClient {
-  async function send<Result>(method: string, path: string, body?: unknown): Promise<Result> {
+  async function sendRequest<Result>(method: string, path: string, body?: unknown): Promise<Result> {
     const headers = new Headers();
     if (token) headers.set("authorization", `Bearer ${token}`);
     if (body !== undefined) headers.set("content-type", "application/json");
@@ -31,14 +31,14 @@ function createSeedClient(baseUrl: string, token?: string): SeedClient {
   }
 
   async function findItem(kind: ItemKind, title: string): Promise<Item | undefined> {
-    const page = await send<Page<Item>>(
+    const page = await sendRequest<Page<Item>>(
       "GET",
       `/api/items?${new URLSearchParams({ kind, q: title }).toString()}`,
     );
     return page.items.find((item) => item.title === title);
   }
 
-  return { send, findItem };
+  return { sendRequest, findItem };
 }
 
 /** Signs in, runs `action`, and signs out, so that seeding leaves no device in the account's list. */
@@ -47,12 +47,12 @@ export async function runSignedIn(
   credentials: LoginRequest,
   action: (client: SeedClient) => Promise<void>,
 ): Promise<void> {
-  const { token } = await createSeedClient(baseUrl).send<LoginResponse>(
+  const { token } = await createSeedClient(baseUrl).sendRequest<LoginResponse>(
     "POST",
     "/api/auth/login",
     credentials,
   );
   const client = createSeedClient(baseUrl, token);
   await action(client);
-  await client.send("POST", "/api/auth/logout");
+  await client.sendRequest("POST", "/api/auth/logout");
 }

@@ -51,10 +51,10 @@ const COLLECTIONS: Record<string, [kind: ItemKind, title: string][]> = {
 
 /** Gives the administrator collections, unless the account already has one. */
 export async function seedCollections(administrator: SeedClient): Promise<void> {
-  if ((await administrator.send<Collection[]>("GET", "/api/collections")).length > 0) return;
+  if ((await administrator.sendRequest<Collection[]>("GET", "/api/collections")).length > 0) return;
   for (const [name, entries] of Object.entries(COLLECTIONS)) {
     const items = await Promise.all(entries.map(([kind, title]) => administrator.findItem(kind, title)));
-    await administrator.send("POST", "/api/collections", {
+    await administrator.sendRequest("POST", "/api/collections", {
       name,
       itemIds: items.flatMap((item) => item?.id ?? []),
     });

@@ -6,11 +6,13 @@ import type { SeedClient } from "./api-client";
 /** Turns the stand-in on. It isn't a step of `seedDemo`, because each copy of the demo needs its own directory. */
 export async function enableDownloads(administrator: SeedClient, directory: string): Promise<void> {
   await mkdir(directory, { recursive: true });
-  const libraries = await administrator.send<ManagedLibrary[]>("GET", "/api/admin/libraries");
-  for (const { id, paths } of libraries.filter(({ kind }) => kind === "movies").slice(0, 1)) {
-    await administrator.send("PATCH", `/api/admin/libraries/${id}`, { paths: [...paths, directory] });
+  const libraries = await administrator.sendRequest<ManagedLibrary[]>("GET", "/api/admin/libraries");
+  const movieLibrary = libraries.find(({ kind }) => kind === "movies");
+  if (movieLibrary) {
+    const paths = [...movieLibrary.paths, directory];
+    await administrator.sendRequest("PATCH", `/api/admin/libraries/${movieLibrary.id}`, { paths });
   }
-  await administrator.send("PUT", `/api/admin/plugins/${standInDownloadsPlugin.id}`, {
+  await administrator.sendRequest("PUT", `/api/admin/plugins/${standInDownloadsPlugin.id}`, {
     settings: { directory },
   });
 }

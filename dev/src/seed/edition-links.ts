@@ -5,11 +5,10 @@ const SEPARATE_PAIR_TITLE = "The Night Orchard";
 
 /** The scan has linked every pair in shared mode. */
 export async function seedEditionLinks(administrator: SeedClient): Promise<void> {
-  const links = await administrator.send<EditionLink[]>("GET", "/api/admin/edition-links");
-  for (const { ebookId, audiobookId } of links.filter(
-    ({ ebookTitle }) => ebookTitle === SEPARATE_PAIR_TITLE,
-  )) {
-    await administrator.send("PUT", "/api/admin/edition-links", {
+  const links = await administrator.sendRequest<EditionLink[]>("GET", "/api/admin/edition-links");
+  const separateLinks = links.filter(({ ebookTitle }) => ebookTitle === SEPARATE_PAIR_TITLE);
+  for (const { ebookId, audiobookId } of separateLinks) {
+    await administrator.sendRequest("PUT", "/api/admin/edition-links", {
       ebookId,
       audiobookId,
       linkMode: "separate",

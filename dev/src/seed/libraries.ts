@@ -6,7 +6,7 @@ import { DEMO_LIBRARY_DIRECTORY } from "../paths";
 import type { SeedClient } from "./api-client";
 
 async function isScanCompleted(administrator: SeedClient, library: Library): Promise<boolean> {
-  const { scan } = await administrator.send<{ scan: { status: string } }>(
+  const { scan } = await administrator.sendRequest<{ scan: { status: string } }>(
     "GET",
     `/api/admin/libraries/${library.id}`,
   );
@@ -17,15 +17,16 @@ async function isScanCompleted(administrator: SeedClient, library: Library): Pro
 
 /** Creates each demo library, or rescans it if it exists, and waits for every scan. */
 export async function seedLibraries(administrator: SeedClient): Promise<void> {
-  const existingLibraries = await administrator.send<Library[]>("GET", "/api/libraries");
+  const existingLibraries = await administrator.sendRequest<Library[]>("GET", "/api/libraries");
   const libraries: Library[] = [];
   for (const { name, kind } of DEMO_LIBRARIES) {
     const existingLibrary = existingLibraries.find((library) => library.name === name);
-    if (existingLibrary) await administrator.send("POST", `/api/admin/libraries/${existingLibrary.id}/scan`);
+    if (existingLibrary)
+      await administrator.sendRequest("POST", `/api/admin/libraries/${existingLibrary.id}/scan`);
     const paths = [path.join(DEMO_LIBRARY_DIRECTORY, name)];
     libraries.push(
       existingLibrary ??
-        (await administrator.send<Library>("POST", "/api/admin/libraries", { name, kind, paths })),
+        (await administrator.sendRequest<Library>("POST", "/api/admin/libraries", { name, kind, paths })),
     );
   }
   for (const library of libraries) {

@@ -30,7 +30,7 @@ export async function seedProgress(administrator: SeedClient): Promise<void> {
   for (const [kind, title, percent] of PROGRESS_ENTRIES) {
     const item = await administrator.findItem(kind, title);
     if (!item || item.progress) continue;
-    await administrator.send("PUT", `/api/progress/${item.id}`, {
+    await administrator.sendRequest("PUT", `/api/progress/${item.id}`, {
       ...calculatePosition(item, percent),
       clientSessionStartedAt: NO_RECORD_TIMESTAMP,
     });

@@ -16,11 +16,11 @@ const REQUESTS: [username: string, request: NewRequest, update: RequestUpdate][]
 
 /** Files the household's requests, unless the server already has one. */
 export async function seedRequests(administrator: SeedClient, baseUrl: string): Promise<void> {
-  if ((await administrator.send<MediaRequest[]>("GET", "/api/requests")).length > 0) return;
+  if ((await administrator.sendRequest<MediaRequest[]>("GET", "/api/requests")).length > 0) return;
   for (const [username, request, update] of REQUESTS) {
     await runSignedIn(baseUrl, { username, password: DEMO_PASSWORD }, async (member) => {
-      const { id } = await member.send<MediaRequest>("POST", "/api/requests", request);
-      await administrator.send("PATCH", `/api/requests/${id}`, update);
+      const { id } = await member.sendRequest<MediaRequest>("POST", "/api/requests", request);
+      await administrator.sendRequest("PATCH", `/api/requests/${id}`, update);
     });
   }
 }

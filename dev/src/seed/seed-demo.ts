@@ -29,7 +29,7 @@ export function runAsAdministrator(
 
 export async function seedDemo(server: RunningServer, baseUrl: string): Promise<void> {
   await runAsAdministrator(baseUrl, async (client) => {
-    await client.send("PATCH", "/api/admin/server", { name: SERVER_NAME });
+    await client.sendRequest("PATCH", "/api/admin/server", { name: SERVER_NAME });
     for (const runStep of SEED_STEPS) await runStep(client, baseUrl);
   });
   await backdateItems(server.context.database);

@@ -54,7 +54,7 @@ export class SimulatedDevice {
       platform: this.platform,
       getBaseUrl: () => "",
       onUnauthorized: () => {},
-      fetch: (url, init) => this.network.send(this, account, url, init),
+      fetch: (url, init) => this.network.sendRequest(this, account, url, init),
     });
     return { connection, store: new ProgressStore({ ...connection, getTimeMs: () => this.clockMs }) };
   }

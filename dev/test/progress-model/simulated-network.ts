@@ -9,7 +9,7 @@ export class SimulatedNetwork {
     readonly checker,
   ) {}
 
-  send(device, account, url, init) {
+  sendRequest(device, account, url, init) {
     if (!device.isOnline) return Promise.reject(new TypeError("Network request failed"));
     const request = { device, account, url, init, body: init.body && JSON.parse(init.body) };
     this.checker.observeRequest(request);

@@ -19,7 +19,7 @@ function listAnchors({ spans, textLength, durationMs }: Alignment): Point[] {
 }
 
 /** Where several points share `x`, as beside material that only one edition has, the last one counts. */
-function interpolate(points: Point[], x: number): number {
+function interpolateLinearly(points: Point[], x: number): number {
   const nextIndex = points.findIndex(([pointX]) => pointX > x);
   const previous = points[nextIndex - 1];
   const next = points[nextIndex];
@@ -29,11 +29,11 @@ function interpolate(points: Point[], x: number): number {
 }
 
 export function mapTextOffsetToMs(alignment: Alignment, textOffset: number): number {
-  return interpolate(listAnchors(alignment), textOffset);
+  return interpolateLinearly(listAnchors(alignment), textOffset);
 }
 
 export function mapMsToTextOffset(alignment: Alignment, positionMs: number): number {
-  return interpolate(
+  return interpolateLinearly(
     listAnchors(alignment).map(([offset, timeMs]) => [timeMs, offset]),
     positionMs,
   );

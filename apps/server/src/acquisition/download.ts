@@ -68,19 +68,14 @@ async function startDownload(
       .catch(() => undefined);
   }
 
+  const downloadRequest = { kind: request.kind, title: request.title, candidateId };
   const reference = await callPlugin(
     context,
     configured,
     async (pluginContext) =>
       z
         .string()
-        .parse(
-          await getAcquisition(configured).startDownload(
-            pluginContext,
-            { kind: request.kind, title: request.title, candidateId },
-            reportPercent,
-          ),
-        ),
+        .parse(await getAcquisition(configured).startDownload(pluginContext, downloadRequest, reportPercent)),
     { timeoutMs: START_TIMEOUT_MS, abortSignal },
   ).finally(() => pendingSave);
   await saveChange({ candidateId, reference });

@@ -8,6 +8,7 @@ import { writeArchive } from "./write-archive";
 
 const RETAINED_COUNT_PER_REASON = 14;
 const DAY_MS = 24 * 60 * 60_000;
+/** `deleteTemporaryFilesJob` deletes such a file after a crash. */
 const PARTIAL_SUFFIX = ".partial";
 const FILE_NAME_PATTERN =
   /^(?<id>mantel-(?<date>\d{4}-\d\d-\d\d)T(?<time>\d\d-\d\d-\d\d\.\d{3})Z-(?<reason>\w+))\.zip$/;
@@ -20,15 +21,12 @@ export function getBackupPath(settings: Settings, backupId: string): string {
   return path.join(getBackupDirectory(settings), `${backupId}.zip`);
 }
 
-async function listFileNames(settings: Settings): Promise<string[]> {
-  await mkdir(getBackupDirectory(settings), { recursive: true });
-  return readdir(getBackupDirectory(settings));
-}
-
 /** Newest first. */
 export async function listBackups(settings: Settings): Promise<Backup[]> {
+  await mkdir(getBackupDirectory(settings), { recursive: true });
+  const fileNames = await readdir(getBackupDirectory(settings));
   const backups: Backup[] = [];
-  for (const fileName of (await listFileNames(settings)).sort().reverse()) {
+  for (const fileName of fileNames.sort().reverse()) {
     const { id, date, time, reason: reasonName } = FILE_NAME_PATTERN.exec(fileName)?.groups ?? {};
     const reason = BACKUP_REASONS.find((candidate) => candidate === reasonName);
     if (!id || !time || !reason) continue;
@@ -38,16 +36,9 @@ export async function listBackups(settings: Settings): Promise<Backup[]> {
   return backups;
 }
 
-async function deleteOldFiles(settings: Settings, reason: Backup["reason"]): Promise<void> {
+async function deleteOldBackups(settings: Settings, reason: Backup["reason"]): Promise<void> {
   const backups = (await listBackups(settings)).filter((backup) => backup.reason === reason);
   for (const { id } of backups.slice(RETAINED_COUNT_PER_REASON)) await rm(getBackupPath(settings, id));
-
-  // A killed server leaves its unfinished backup behind.
-  for (const fileName of (await listFileNames(settings)).filter((name) => name.endsWith(PARTIAL_SUFFIX))) {
-    const filePath = path.join(getBackupDirectory(settings), fileName);
-    const stats = await stat(filePath).catch(() => undefined);
-    if (stats && Date.now() - stats.mtimeMs > 60 * 60_000) await rm(filePath, { force: true });
-  }
 }
 
 export async function createBackup(
@@ -65,7 +56,7 @@ export async function createBackup(
     await rm(backupPath + PARTIAL_SUFFIX, { force: true });
   }
   const { size } = await stat(backupPath);
-  await deleteOldFiles(settings, reason);
+  await deleteOldBackups(settings, reason);
   return { id, reason, createdAt, sizeBytes: size };
 }
 

@@ -18,9 +18,8 @@ import {
 import { listBackedUpTables } from "./tables";
 
 async function addDataFiles(zip: ZipFile, dataDirectory: string): Promise<void> {
-  for (const directory of BACKED_UP_DIRECTORIES.map((name) => path.join(dataDirectory, name)).filter(
-    existsSync,
-  )) {
+  const directories = BACKED_UP_DIRECTORIES.map((name) => path.join(dataDirectory, name)).filter(existsSync);
+  for (const directory of directories) {
     for (const entry of await readdir(directory, { recursive: true, withFileTypes: true })) {
       const filePath = path.join(entry.parentPath, entry.name);
       if (!entry.isFile() || entry.name.endsWith(".tmp")) continue;

@@ -26,13 +26,11 @@ export async function createItemIndex(database: Database, libraryId: string): Pr
   // Null marks a directory that several items share.
   const itemIds = new Map<string, string | null>();
   function addPaths(kind: ItemKind, itemId: string, file: (typeof files)[number]): void {
-    for (
-      let current = getAbsolutePath(file).normalize();
-      current.length > file.rootPath.length;
-      current = path.dirname(current)
-    ) {
-      const key = `${kind} ${current}`;
+    let currentPath = getAbsolutePath(file).normalize();
+    while (currentPath.length > file.rootPath.length) {
+      const key = `${kind} ${currentPath}`;
       itemIds.set(key, itemIds.has(key) && itemIds.get(key) !== itemId ? null : itemId);
+      currentPath = path.dirname(currentPath);
     }
   }
 

@@ -40,11 +40,8 @@ export function listRemoteItems(
     async (pluginContext) => {
       const remoteItems: ValidRemoteItem[] = [];
       for await (const item of catalog.listItems(pluginContext, remoteLibraryId)) {
-        if (
-          remoteItems.push(remoteItemSchema.parse(item)) >= maximumCount ||
-          pluginContext.abortSignal.aborted
-        )
-          break;
+        remoteItems.push(remoteItemSchema.parse(item));
+        if (remoteItems.length >= maximumCount || pluginContext.abortSignal.aborted) break;
       }
       return remoteItems;
     },

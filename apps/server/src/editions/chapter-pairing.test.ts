@@ -131,3 +131,12 @@ test.each([
 ])("an audiobook with %s has no pairs", (_description, audio) => {
   expect(pairTitles(BOOK, audio)).toEqual([]);
 });
+
+test("names pair chapters that lie far from their proportional position", () => {
+  const chapters = Array.from({ length: 40 }, (_, index) => [`The Gate ${index}`, 100]);
+  const interviews = Array.from({ length: 40 }, (_, index) => [`An Interview ${index}`, 100]);
+
+  expect(pairTitles(chapters, [...interviews, ...chapters])).toEqual(
+    chapters.map(([title]) => `${title} = ${title}`),
+  );
+});

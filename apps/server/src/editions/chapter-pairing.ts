@@ -1,87 +1,18 @@
 import type { ChapterPair } from "@mantel/contract/editions";
-import { haveSameName, haveSameNumber } from "./chapter-titles";
-import type { Timeline, TimelineEntry } from "./timeline";
+import { listAudioChapters, listCandidates, listContent, type Candidate } from "./chapter-candidates";
+import type { Timeline } from "./timeline";
 
 // A pairing scores for each pair's titles and for each span between pairs whose text and audio lengths
 // agree. A span scores from -1 to 1, so equal titles outweigh lengths, and lengths decide without them.
-const SAME_NAME_SCORE = 4;
-const SAME_NUMBER_SCORE = 3;
-const UNRELATED_TITLES_SCORE = -0.4;
+
 /** The relative difference in reading speed at which a span scores 0. */
 const SPEED_TOLERANCE = 0.15;
-
-/** These bound the search, so that its cost is linear in the number of chapters. */
-const CANDIDATES_PER_CHAPTER = 6;
+/** Bounds the search, so that its cost is linear in the number of candidates. */
 const MAXIMUM_PREDECESSOR_COUNT = 400;
-
-interface Candidate {
-  text: TimelineEntry;
-  audio: TimelineEntry;
-  titleScore: number;
-}
 
 interface Chain extends Candidate {
   score: number;
   previous: Chain | undefined;
-}
-
-function listContent({ entries }: Timeline): TimelineEntry[] {
-  return entries.filter(({ title }) => !title.isFrontOrBackMatter);
-}
-
-/** Drops the second and later tracks of a chapter. */
-function listAudioChapters(audio: Timeline): TimelineEntry[] {
-  return listContent(audio).filter(({ title }, index, entries) => {
-    const previousTitle = entries[index - 1]?.title;
-    const isUntitled = title.name === "" && title.number === undefined;
-    const isSameTitle = previousTitle?.name === title.name && previousTitle.number === title.number;
-    // A title that every track repeats is the book's, and doesn't name a chapter.
-    return isUntitled || !isSameTitle || entries.every((entry) => entry.title.fullText === title.fullText);
-  });
-}
-
-/** Stores label every track "Chapter N", credits included. The count then differs from the book's. */
-function hasTrackNumbers(textChapters: TimelineEntry[], audioChapters: TimelineEntry[]): boolean {
-  const numberedTextChapters = textChapters.filter(
-    ({ title }) => title.number !== undefined && title.level === "chapter",
-  );
-  const countsTracks = audioChapters.every(({ title }, index) => title.number === index + 1);
-  const highestTextNumber = Math.max(0, ...numberedTextChapters.map(({ title }) => title.number ?? 0));
-  return countsTracks && audioChapters.length !== highestTextNumber;
-}
-
-function scoreTitles(
-  { title: text }: TimelineEntry,
-  { title: audio }: TimelineEntry,
-  trustsNumbers: boolean,
-): number {
-  const numberScore = trustsNumbers && haveSameNumber(text, audio) ? SAME_NUMBER_SCORE : 0;
-  if (haveSameName(text, audio)) return SAME_NAME_SCORE + numberScore;
-  return numberScore || UNRELATED_TITLES_SCORE;
-}
-
-function listCandidates(text: Timeline, audio: Timeline): Candidate[] {
-  const textChapters = listContent(text);
-  const audioChapters = listAudioChapters(audio);
-  const trustsNumbers = !hasTrackNumbers(textChapters, audioChapters);
-  // An entry far below the average length is a heading or a title page, which only its title can pair.
-  const minimumUntitledLength = text.contentLength / textChapters.length / 10;
-  const getDistance = (candidate: Candidate): number =>
-    Math.abs(
-      candidate.text.contentStart / text.contentLength - candidate.audio.contentStart / audio.contentLength,
-    );
-
-  return textChapters.flatMap((textChapter) =>
-    audioChapters
-      .map((audioChapter) => ({
-        text: textChapter,
-        audio: audioChapter,
-        titleScore: scoreTitles(textChapter, audioChapter, trustsNumbers),
-      }))
-      .filter(({ titleScore }) => titleScore > 0 || textChapter.length >= minimumUntitledLength)
-      .sort((left, right) => right.titleScore - left.titleScore || getDistance(left) - getDistance(right))
-      .slice(0, CANDIDATES_PER_CHAPTER),
-  );
 }
 
 function createSpanScorer(
@@ -115,10 +46,10 @@ function findBestSequence(
   }
 
   const getFinalScore = (chain: Chain): number => chain.score + scoreSpan(chain, undefined);
+  const [bestChain] = chains.sort((left, right) => getFinalScore(right) - getFinalScore(left));
   const sequence: Candidate[] = [];
-  let [chain] = chains.sort((left, right) => getFinalScore(right) - getFinalScore(left));
-  for (; chain; chain = chain.previous) sequence.unshift(chain);
-  return sequence;
+  for (let chain = bestChain; chain; chain = chain.previous) sequence.push(chain);
+  return sequence.reverse();
 }
 
 /** Pairs chapters by number, name and relative length. Empty when the best pairing could be a coincidence. */

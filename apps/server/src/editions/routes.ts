@@ -1,73 +1,10 @@
-import {
-  editionLinkRequestSchema,
-  editionLinkSchema,
-  type EditionLink,
-  type EditionLinkRequest,
-} from "@mantel/contract/editions";
-import type { ItemKind } from "@mantel/contract/items";
-import { and, eq, type SQL } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { editionLinkRequestSchema, editionLinkSchema } from "@mantel/contract/editions";
 import { z } from "zod";
-import type { Account } from "../accounts/accounts";
-import { items } from "../catalog/schema";
 import { getVisibleItemRow } from "../catalog/visibility";
 import type { ServerContext } from "../context";
-import type { Database } from "../database/connection";
-import { getOnlyRow } from "../database/queries";
 import { idParamsSchema, type App } from "../http/app";
-import { HttpError } from "../http/errors";
-import { lockCatalog } from "../scanner/store/catalog-lock";
-import { deactivateLinks, IS_ACTIVE_LINK, isLinkOf, saveLink } from "./links";
-import { editionLinks } from "./schema";
-
-async function listLinks(database: Database, condition?: SQL): Promise<EditionLink[]> {
-  const audiobooks = alias(items, "audiobooks");
-  const rows = await database
-    .select({ link: editionLinks, ebookTitle: items.title, audiobookTitle: audiobooks.title })
-    .from(editionLinks)
-    .innerJoin(items, eq(items.id, editionLinks.ebookId))
-    .innerJoin(audiobooks, eq(audiobooks.id, editionLinks.audiobookId))
-    .where(and(IS_ACTIVE_LINK, condition))
-    .orderBy(items.sortTitle);
-  return rows.map(({ link, ...titles }) => ({
-    ...link,
-    ...titles,
-    linkMode: link.linkMode ?? "separate",
-    hasManualPairs: link.manualPairs !== null,
-    chapterPairs: link.alignment.spans,
-  }));
-}
-
-async function assertKind(
-  database: Database,
-  account: Account,
-  itemId: string,
-  expectedKind: ItemKind,
-): Promise<void> {
-  const { kind } = await getVisibleItemRow(database, account, itemId);
-  if (kind !== expectedKind) {
-    throw new HttpError(
-      400,
-      "wrong_item_kind",
-      `${expectedKind}Id must name an ${expectedKind}, received an item of kind ${kind}`,
-    );
-  }
-}
-
-async function applyLinkRequest(transaction: Database, request: EditionLinkRequest): Promise<void> {
-  await lockCatalog(transaction);
-  const [previousLink] = await transaction.select().from(editionLinks).where(isLinkOf(request));
-  const manualPairs =
-    request.chapterPairs === undefined ? (previousLink?.manualPairs ?? null) : request.chapterPairs;
-  const { usesManualPairs } = await saveLink(transaction, { ...request, isAutomatic: false, manualPairs });
-  if (request.chapterPairs && !usesManualPairs) {
-    throw new HttpError(
-      400,
-      "invalid_chapter_pairs",
-      "Each chapter pair must name existing chapters that come after those of the pair before it",
-    );
-  }
-}
+import { deactivateLinks } from "./links";
+import { linkEditions, listLinks } from "./managed-links";
 
 export function registerEditionRoutes(app: App, { database }: ServerContext): void {
   const config = { access: "admin" } as const;
@@ -81,12 +18,7 @@ export function registerEditionRoutes(app: App, { database }: ServerContext): vo
   app.put(
     "/api/admin/edition-links",
     { config, schema: { body: editionLinkRequestSchema, response: { 200: editionLinkSchema } } },
-    async ({ login, body }) => {
-      await assertKind(database, login.account, body.ebookId, "ebook");
-      await assertKind(database, login.account, body.audiobookId, "audiobook");
-      await database.transaction((transaction) => applyLinkRequest(transaction, body));
-      return getOnlyRow(await listLinks(database, isLinkOf(body)));
-    },
+    ({ login, body }) => linkEditions(database, login.account, body),
   );
 
   app.delete(

@@ -1,10 +1,23 @@
 import type { AlignedSpan, ChapterPair } from "@mantel/contract/editions";
 import type { Timeline } from "./timeline";
 
-/** A chapter runs through the unpaired chapters and tracks after it, up to the next pair or any matter. */
-function findEnd({ entries, length }: Timeline, start: number, nextStart = length): number {
-  const matter = entries.find((entry) => entry.start > start && entry.title.isFrontOrBackMatter);
-  return Math.min(matter?.start ?? length, nextStart);
+interface Range {
+  start: number;
+  end: number;
+}
+
+/**
+ * A chapter runs through the unpaired chapters and tracks after it, up to the next pair or any matter.
+ * A chapter that doesn't exist starts at NaN.
+ */
+function listRanges({ entries, length }: Timeline, chapterIndexes: number[]): Range[] {
+  const startsByIndex = new Map(entries.map(({ index, start }) => [index, start]));
+  const matterStarts = entries.filter(({ title }) => title.isFrontOrBackMatter).map(({ start }) => start);
+  const starts = chapterIndexes.map((chapterIndex) => startsByIndex.get(chapterIndex) ?? NaN);
+  return starts.map((start, index) => {
+    const nextMatterStart = matterStarts.find((matterStart) => matterStart > start) ?? length;
+    return { start, end: Math.min(nextMatterStart, starts[index + 1] ?? length) };
+  });
 }
 
 /** Undefined when a pair names a chapter that doesn't exist, or the pairs aren't in order in both editions. */
@@ -13,17 +26,20 @@ export function createSpans(
   audio: Timeline,
   pairs: ChapterPair[],
 ): AlignedSpan[] | undefined {
-  const findStart = ({ entries }: Timeline, chapterIndex: number): number =>
-    entries.find(({ index }) => index === chapterIndex)?.start ?? NaN;
-  const starts = pairs.map((pair) => ({
+  const textRanges = listRanges(
+    text,
+    pairs.map(({ textChapterIndex }) => textChapterIndex),
+  );
+  const audioRanges = listRanges(
+    audio,
+    pairs.map(({ audioChapterIndex }) => audioChapterIndex),
+  );
+  const spans = pairs.map((pair, index) => ({
     ...pair,
-    textStart: findStart(text, pair.textChapterIndex),
-    startMs: findStart(audio, pair.audioChapterIndex),
-  }));
-  const spans = starts.map((span, index) => ({
-    ...span,
-    textEnd: findEnd(text, span.textStart, starts[index + 1]?.textStart),
-    endMs: findEnd(audio, span.startMs, starts[index + 1]?.startMs),
+    textStart: textRanges[index]?.start ?? NaN,
+    textEnd: textRanges[index]?.end ?? NaN,
+    startMs: audioRanges[index]?.start ?? NaN,
+    endMs: audioRanges[index]?.end ?? NaN,
   }));
   return spans.every((span) => span.textEnd > span.textStart && span.endMs > span.startMs)
     ? spans

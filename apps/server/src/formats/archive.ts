@@ -10,6 +10,9 @@ import { readFileRanges } from "./file-bytes";
 import { enforceLimit, LIMITS, UnreadableFileError } from "./limits";
 import { decodeText } from "./text";
 
+/** Starts the name of each directory that reading a RAR's entry creates in the system's temporary directory. */
+export const RAR_DIRECTORY_PREFIX = "mantel-rar-";
+
 export interface Archive {
   format: "zip" | "rar";
   entries: ArchiveEntry[];
@@ -65,7 +68,7 @@ async function openRar(path: string): Promise<Archive> {
     format: "rar",
     entries: await runDecodeTask("listRarEntries", { path }),
     async readEntry({ name }) {
-      const outputDirectory = await mkdtemp(join(tmpdir(), "mantel-rar-"));
+      const outputDirectory = await mkdtemp(join(tmpdir(), RAR_DIRECTORY_PREFIX));
       try {
         await extractRarEntries(path, [name], outputDirectory);
         return await readFile(join(outputDirectory, "0"));

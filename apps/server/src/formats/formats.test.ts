@@ -163,3 +163,18 @@ test("a PDF page renders at the requested width", async () => {
 test("a PDF page gives its text", async () => {
   expect(await readPdfPageText(await saveFile(createPdf()), 0)).toBe("Hello");
 });
+
+const UNEMBEDDED_JAPANESE_FONT = `/Subtype/Type0/BaseFont/Ryumin-Light/Encoding/UniJIS-UCS2-H/DescendantFonts[<<
+  /Type/Font/Subtype/CIDFontType0/BaseFont/Ryumin-Light/CIDSystemInfo<</Registry(Adobe)/Ordering(Japan1)/Supplement 2>>
+  /FontDescriptor<</Type/FontDescriptor/FontName/Ryumin-Light/Flags 6/Ascent 880/Descent -120>>>>]`;
+
+test.each([
+  ["is drawn", "<66254FEE7F85> Tj", true],
+  ["stays hidden when it is a scan's invisible layer", "3 Tr <66254FEE7F85> Tj", false],
+])("Japanese text in a PDF without its font %s", async (_description, text, expectedToHaveInk) => {
+  const filePath = await saveFile(createPdf({ text, font: UNEMBEDDED_JAPANESE_FONT }));
+
+  const image = await renderPdfPage(filePath, 0, 400);
+
+  expect((await image.raw().toBuffer()).some((value) => value < 128)).toBe(expectedToHaveInk);
+});

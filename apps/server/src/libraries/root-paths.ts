@@ -15,7 +15,7 @@ async function assertReadableDirectory(path: string): Promise<void> {
         code === "ENOENT" ? `${path} doesn't exist on the server` : `The server can't read ${path} (${code})`,
       );
     });
-  if (!stats.isDirectory()) throw createPathError(`${path} is a file, not a directory`);
+  if (!stats.isDirectory()) throw createPathError(`${path} is a file, not a folder`);
 }
 
 /** Normalizes the roots of one library. Those in `currentPaths` may be absent, as a mount can be. */

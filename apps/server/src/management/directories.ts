@@ -22,7 +22,7 @@ export async function listDirectories(requestedPath: string): Promise<DirectoryL
     ({ code }: NodeJS.ErrnoException) => {
       const problem =
         code === "ENOENT" || code === "ENOTDIR"
-          ? "isn’t a directory on the server"
+          ? "isn’t a folder on the server"
           : `can’t be read by the server (${code})`;
       throw new HttpError(400, "unreadable_directory", `${directory} ${problem}`);
     },

@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import type { AddressInfo } from "node:net";
 import { userSchema } from "@mantel/contract/accounts";
 import {
   managementLoginFieldsSchema,
@@ -17,6 +18,7 @@ import type { Database } from "../database/connection";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
 import { renameServer } from "../system/server-info";
+import { listBrowserAddresses } from "./addresses";
 
 /** Without the letters and digits that look alike. */
 const CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789";
@@ -57,10 +59,13 @@ export function registerSetupRoutes(app: App, { database, logger }: ServerContex
 
   app.addHook("onListen", async () => {
     if (await hasAnyAccount(database)) return;
+    const urls = listBrowserAddresses(app.server.address() as AddressInfo).map(
+      (address) => `${address}/admin/`,
+    );
     // Logged at every LOG_LEVEL, because the server is unusable without it.
     logger
       .child({}, { level: "warn" })
-      .warn(`To set up this server, open ${app.listeningOrigin}/admin/ and enter the code ${setupCode}`);
+      .warn(`To set up this server, open ${urls.join(" or ")} and enter the code ${setupCode}`);
   });
 
   app.get("/api/setup", { config, schema: { response: { 200: setupStatusSchema } } }, async () => ({

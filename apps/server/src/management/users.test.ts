@@ -66,6 +66,17 @@ test.each(["/api/home", "/api/libraries", "/api/search?q=secret", "/api/items?q=
   },
 );
 
+test("a removed library leaves the user's access", async () => {
+  const [kept, removed] = [await insertLibrary(database), await insertLibrary(database)];
+  const member = await server.createMember();
+  await updateUser(member, { libraryIds: [kept.id, removed.id] });
+
+  await admin.delete(`/api/admin/libraries/${removed.id}`);
+
+  const { body: users } = await admin.get("/api/admin/users");
+  expect(users.find(({ id }) => id === member.id).libraryIds).toEqual([kept.id]);
+});
+
 test("changing one's own password keeps this login and ends the others", async () => {
   const phone = await server.createMember();
   const tablet = await server.signIn(phone.username);

@@ -8,6 +8,10 @@ import { parseId } from "../database/queries";
 import { createNotFoundError, HttpError } from "../http/errors";
 import { libraries } from "../libraries/schema";
 
+async function listLibraryIds(database: Database): Promise<string[]> {
+  return (await database.select({ id: libraries.id }).from(libraries)).map(({ id }) => id);
+}
+
 async function selectUsers(database: Database, currentLogin: Login, condition?: SQL): Promise<ManagedUser[]> {
   const users = await database
     .select(ACCOUNT_COLUMNS)
@@ -15,8 +19,11 @@ async function selectUsers(database: Database, currentLogin: Login, condition?: 
     .where(condition)
     .orderBy(accounts.usernameKey);
   const allLogins = await database.select().from(logins).where(IS_UNEXPIRED).orderBy(desc(logins.lastUsedAt));
+  const existingIds = await listLibraryIds(database);
   return users.map((user) => ({
     ...user,
+    // No foreign key takes a removed library out of the array.
+    libraryIds: user.libraryIds?.filter((id) => existingIds.includes(id)) ?? null,
     devices: allLogins
       .filter(({ accountId }) => accountId === user.id)
       .map(({ id, deviceName, createdAt, lastUsedAt }) => ({
@@ -58,7 +65,7 @@ function keepAnAdministrator(
 }
 
 async function assertLibrariesExist(database: Database, libraryIds: string[]): Promise<void> {
-  const existingIds = (await database.select({ id: libraries.id }).from(libraries)).map(({ id }) => id);
+  const existingIds = await listLibraryIds(database);
   if (libraryIds.some((id) => !existingIds.includes(id))) throw createNotFoundError("library");
 }
 

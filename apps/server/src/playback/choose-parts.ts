@@ -5,7 +5,7 @@ import type { ServerContext } from "../context";
 import { createNotFoundError, HttpError } from "../http/errors";
 import { decidePlayback } from "./decision/decide-playback";
 import { getKeyframeTimes } from "./keyframes/keyframe-index";
-import type { PlaybackPlan } from "./plan";
+import { copiesVideoIntoHls, type PlaybackPlan } from "./plan";
 
 /** Versions whose running times differ by more are different cuts, and don't stand in for each other. */
 const SAME_CUT_TOLERANCE_MS = 5000;
@@ -14,6 +14,8 @@ const CONVERSION_COSTS = { direct: 0, remux: 1, transcode: 2 };
 export interface PlannedFile {
   file: MediaFileRow;
   plan: PlaybackPlan;
+  /** Empty unless the plan copies video into HLS. */
+  keyframeTimesMs: number[];
 }
 
 async function planFile(
@@ -25,16 +27,15 @@ async function planFile(
   if (!container || !streams) throw new HttpError(422, "unreadable_file", "This file can't be opened");
   const source = { container, bitrate, streams };
 
-  // The index is read only when the plan would copy video into HLS.
   let plan = decidePlayback({ ...source, hasKeyframeIndex: true }, request);
-  const copiesVideo = plan.mode !== "direct" && plan.video !== null && plan.video.encoding === null;
-  if (copiesVideo && (await getKeyframeTimes(context, file)).length === 0) {
+  const keyframeTimesMs = copiesVideoIntoHls(plan) ? await getKeyframeTimes(context, file) : [];
+  if (copiesVideoIntoHls(plan) && keyframeTimesMs.length === 0) {
     plan = decidePlayback({ ...source, hasKeyframeIndex: false }, request);
   }
   if (plan.mode !== "direct" && !file.durationMs) {
     throw new HttpError(422, "unreadable_file", "The file states no duration, so it can't be converted");
   }
-  return { file, plan };
+  return { file, plan, keyframeTimesMs };
 }
 
 /** The larger picture first, then the one with less conversion. */

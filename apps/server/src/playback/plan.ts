@@ -25,3 +25,8 @@ export interface PlaybackPlan {
   audio: { source: AudioStream; encoding: AudioEncoding | null } | null;
   subtitle: SubtitleStream | null;
 }
+
+/** Such a stream is cut at the file's own keyframes, so it needs their index. */
+export function copiesVideoIntoHls({ mode, video }: PlaybackPlan): boolean {
+  return mode !== "direct" && video !== null && video.encoding === null;
+}

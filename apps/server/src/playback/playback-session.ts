@@ -1,15 +1,16 @@
+import { randomUUID } from "node:crypto";
 import type { PlaybackRequest, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
 import type { Login } from "../accounts/logins";
 import type { MediaFileRow } from "../catalog/schema";
 import { getVisibleItemRow } from "../catalog/visibility";
 import type { ServerContext } from "../context";
-import { getOnlyRow } from "../database/queries";
 import { HttpError } from "../http/errors";
 import { createSignedUrl } from "../http/signed-urls";
 import { chooseParts, type PlannedFile } from "./choose-parts";
 import { getLanguageName } from "./decision/languages";
 import { isTextSubtitle, listSupportedSubtitles } from "./decision/tracks";
 import { getFileRevision } from "./file-revision";
+import { startStreamEarly } from "./hls/session-stream";
 import type { StreamRegistry } from "./hls/stream-registry";
 import type { PlaybackPlan } from "./plan";
 import { playbackSessions } from "./schema";
@@ -69,21 +70,26 @@ export async function createPlaybackSession(
   // A native player shows no response body, so the limit is reported here, where the app can explain it.
   if (plan.mode !== "direct") registry.findDisplacedStream(plan, login.id);
 
-  const { id } = getOnlyRow(
-    await context.database
-      .insert(playbackSessions)
-      .values({
-        loginId: login.id,
-        itemId: item.id,
-        parts: parts.map((part) => ({
-          fileId: part.file.id,
-          fileRevision: getFileRevision(part.file),
-          plan: part.plan,
-        })),
-        startPositionMs: Math.round(Math.min(request.startPositionMs ?? 0, item.durationMs ?? 0)),
-      })
-      .returning({ id: playbackSessions.id }),
-  );
+  const id = randomUUID();
+  const startPositionMs = Math.round(Math.min(request.startPositionMs ?? 0, item.durationMs ?? 0));
+  // ffmpeg takes longer to start than everything else that precedes the first segment, so it starts first.
+  if (plan.video && plan.mode !== "direct" && request.startPositionMs !== undefined) {
+    startStreamEarly(registry, { login, sessionId: id, partIndex: 0 }, parts[0], startPositionMs).catch(
+      // The failure recurs at the player's own request.
+      (error: unknown) => context.logger.debug({ err: error }, "The stream didn't start early"),
+    );
+  }
+  await context.database.insert(playbackSessions).values({
+    id,
+    loginId: login.id,
+    itemId: item.id,
+    parts: parts.map((part) => ({
+      fileId: part.file.id,
+      fileRevision: getFileRevision(part.file),
+      plan: part.plan,
+    })),
+    startPositionMs,
+  });
 
   const streams = parts.map((part, partIndex) => ({
     mode: part.plan.mode,

@@ -7,7 +7,6 @@ import { idParamsSchema, type App } from "../http/app";
 import { sendFile } from "../http/send-file";
 import { getContentType } from "./content-types";
 import { registerHlsRoutes } from "./hls/routes";
-import { startStreamEarly } from "./hls/session-stream";
 import { StreamRegistry } from "./hls/stream-registry";
 import { createPlaybackSession } from "./playback-session";
 import { getSheetPath } from "./seek-previews/seek-previews";
@@ -32,13 +31,7 @@ export function registerPlaybackRoutes(app: App, context: ServerContext): void {
         response: { 200: playbackSessionSchema },
       },
     },
-    async ({ login, params, body }) => {
-      const session = await createPlaybackSession(context, registry, login, params.id, body);
-      if (session.video && session.mode !== "direct" && body.startPositionMs !== undefined) {
-        startStreamEarly(context, registry, login, session.id);
-      }
-      return session;
-    },
+    ({ login, params, body }) => createPlaybackSession(context, registry, login, params.id, body),
   );
 
   app.delete(

@@ -24,10 +24,26 @@ export function createSignalInputs(durationSeconds: number, size = "96x64") {
   return [picture, sound].flatMap((source) => ["-f", "lavfi", "-t", String(durationSeconds), "-i", source]);
 }
 
-export async function encodeFile(server: TestServer, fileName: string, ffmpegArguments: string[]) {
+export async function encodeFile(
+  server: Pick<TestServer, "temporaryDirectory">,
+  fileName: string,
+  ffmpegArguments: string[],
+) {
   const filePath = path.join(server.temporaryDirectory, fileName);
   await runMediaTool("ffmpeg", [...ffmpegArguments, "-strict", "experimental", `file:${filePath}`]);
   return filePath;
+}
+
+/** Ten minutes of H.264 and FLAC with a keyframe every 2 s, looped from a short clip. */
+export async function createLongMovie(server: Pick<TestServer, "temporaryDirectory">, fileName: string) {
+  const clipPath = await encodeFile(server, "clip.mp4", [
+    ...createSignalInputs(4),
+    "-g",
+    "48",
+    "-c:a",
+    "flac",
+  ]);
+  return encodeFile(server, fileName, ["-stream_loop", "150", "-i", clipPath, "-c", "copy"]);
 }
 
 type SidecarSubtitle = Pick<SubtitleStream, "codec" | "sidecarPath"> & Partial<SubtitleStream>;

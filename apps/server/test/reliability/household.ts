@@ -49,10 +49,10 @@ export async function collectSignedUrls(account: TestAccount, { movie, book, com
 
 /** Gives `account` a collection, a request and a playback session. */
 export async function createPersonalData(account: TestAccount, movieId: string) {
-  const create = async (path, body) => (await account.post(path, body)).body.id;
+  const createEntity = async (path, body) => (await account.post(path, body)).body.id;
   return {
-    collectionId: await create("/api/collections", { name: randomUUID(), itemIds: [movieId] }),
-    requestId: await create("/api/requests", { title: "Tides", kind: "movie" }),
-    sessionId: await create(`/api/playback/${movieId}`, { profile: HLS_PROFILE }),
+    collectionId: await createEntity("/api/collections", { name: randomUUID(), itemIds: [movieId] }),
+    requestId: await createEntity("/api/requests", { title: "Tides", kind: "movie" }),
+    sessionId: await createEntity(`/api/playback/${movieId}`, { profile: HLS_PROFILE }),
   };
 }

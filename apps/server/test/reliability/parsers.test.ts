@@ -37,11 +37,11 @@ const ENCODINGS = {
   "UTF-16LE": (text) => iconv.encode(text, "utf-16le", { addBOM: true }),
   "UTF-16BE": (text) => iconv.encode(text, "utf-16be", { addBOM: true }),
 };
-const useCrlf = (text) => text.replaceAll("\n", "\r\n");
+const convertToCrlf = (text) => text.replaceAll("\n", "\r\n");
 
 describe("ordinary files", () => {
   const XML_EDITS = [
-    useCrlf,
+    convertToCrlf,
     (text) => text.replace(/<\/?[\w:]+| [\w:]+=/g, (name) => name.toUpperCase()),
     (text) => text.replaceAll(">", " >  ").replaceAll('="', ' = "'),
     (text) => `\n  ${text}`,
@@ -87,7 +87,7 @@ describe("ordinary files", () => {
     ASS: "[Script Info]\nScriptType: v4.00+\n\n[Events]\nFormat: Layer, Start, End, Style, Name, MarginL, MarginR, MarginV, Effect, Text\nDialogue: 0,0:00:01.50,0:00:03.00,Default,,0,0,0,,L'été 夏\n",
   };
   const SUBTITLE_VARIANTS = {
-    "UTF-16BE and CRLF": (text) => ENCODINGS["UTF-16BE"](useCrlf(text)),
+    "UTF-16BE and CRLF": (text) => ENCODINGS["UTF-16BE"](convertToCrlf(text)),
     "spaces around each line": (text) => text.replace(/^.*$/gm, "  $& "),
     "keywords in another case": (text) =>
       text.replace(/WEBVTT|\[[\w ]+\]|^(Format|Dialogue):/gm, (keyword) => keyword.toLowerCase()),

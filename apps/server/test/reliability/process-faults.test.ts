@@ -9,7 +9,7 @@ import { createTemporaryDatabase } from "../databases";
 import { createScannedLibrary, listLibraryFiles, waitForScan } from "../libraries";
 import { createJpeg, writeFiles } from "../media-fixtures";
 import { openHlsStream } from "../playback/hls-client";
-import { createSignalInputs, encodeFile, HLS_PROFILE, listStreamingProcessIds } from "../playback/videos";
+import { createLongMovie, HLS_PROFILE, listStreamingProcessIds } from "../playback/videos";
 import { startDatabaseRelay } from "./database-relay";
 import { startServerProcess } from "./server-process";
 
@@ -37,16 +37,7 @@ afterAll(async () => {
 
 const image = await createJpeg();
 await writeFiles(directory, { "movies/Signal.jpg": image });
-const files = { temporaryDirectory: directory };
-const clipPath = await encodeFile(files, "clip.mp4", [...createSignalInputs(4), "-g", "48", "-c:a", "flac"]);
-const moviePath = await encodeFile(files, "movies/Signal.mkv", [
-  "-stream_loop",
-  "150",
-  "-i",
-  clipPath,
-  "-c",
-  "copy",
-]);
+const moviePath = await createLongMovie({ temporaryDirectory: directory }, "movies/Signal.mkv");
 await createScannedLibrary(server.admin, "movies", path.dirname(moviePath));
 const [movie] = (await server.admin.get("/api/items?kind=movie")).body.items;
 

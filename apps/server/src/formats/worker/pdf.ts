@@ -1,11 +1,13 @@
 import { LIMITS, UnreadableFileError } from "../limits";
 import { collapseWhitespace, type ChapterEntry } from "../metadata";
 import type { Bitmap } from "./bitmap";
-import { openPdf, readString, withMemory, type PdfDocument, type Pdfium } from "./pdfium";
+import { listUndrawnCharacters, type UndrawnCharacter } from "./pdf-characters";
+import { openPdf, readString, withMemory, withTextPage, type PdfDocument, type Pdfium } from "./pdfium";
 
 const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 const OPAQUE_WHITE = 0xffffffff;
 const MAXIMUM_PAGE_PIXELS = 32_000_000;
 const MAXIMUM_OUTLINE_DEPTH = 16;
@@ -15,6 +17,10 @@ export interface PdfDescription {
   author: string;
   pageCount: number;
   chapters: ChapterEntry[];
+}
+
+export interface PageBitmap extends Bitmap {
+  undrawnCharacters: UndrawnCharacter[];
 }
 
 interface PageRequest {
@@ -82,42 +88,34 @@ async function withPage<Result>(
   }
 }
 
-export function renderPdfPage(request: PageRequest & { width: number }): Promise<Bitmap> {
+export function renderPdfPage(request: PageRequest & { width: number }): Promise<PageBitmap> {
   return withPage(request, (pdfium, page) => {
     const aspectRatio = pdfium._FPDF_GetPageWidth(page) / pdfium._FPDF_GetPageHeight(page);
     const width = Math.ceil(Math.min(request.width, Math.sqrt(MAXIMUM_PAGE_PIXELS * aspectRatio)));
     const height = Math.min(Math.ceil(width / aspectRatio), Math.ceil(MAXIMUM_PAGE_PIXELS / width));
+    const undrawnCharacters = listUndrawnCharacters(pdfium, { page, width, height });
     const byteCount = width * height * 4;
     return withMemory(pdfium, byteCount, (pointer) => {
       const bitmap = pdfium._FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
       pdfium._FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-      pdfium._FPDF_RenderPageBitmap(
-        bitmap,
-        page,
-        0,
-        0,
-        width,
-        height,
-        0,
-        FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
-      );
+      pdfium._FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
       pdfium._FPDFBitmap_Destroy(bitmap);
-      return { width, height, data: pdfium.HEAPU8.slice(pointer, pointer + byteCount) };
+      return { width, height, undrawnCharacters, data: pdfium.HEAPU8.slice(pointer, pointer + byteCount) };
     });
   });
 }
 
-export function readPdfPageText(request: PageRequest): Promise<string> {
-  return withPage(request, (pdfium, page) => {
-    const textPage = pdfium._FPDFText_LoadPage(page);
-    const characterCount = Math.max(pdfium._FPDFText_CountChars(textPage), 0);
-    const text = withMemory(pdfium, (characterCount + 1) * 2, (pointer) => {
-      const writtenCount = pdfium._FPDFText_GetText(textPage, 0, characterCount, pointer);
-      return Buffer.from(pdfium.HEAPU8.buffer, pointer, Math.max(writtenCount - 1, 0) * 2).toString(
-        "utf16le",
-      );
-    });
-    pdfium._FPDFText_ClosePage(textPage);
-    return text;
+function readText(pdfium: Pdfium, textPage: number): string {
+  const characterCount = Math.max(pdfium._FPDFText_CountChars(textPage), 0);
+  return withMemory(pdfium, (characterCount + 1) * 2, (pointer) => {
+    // The count includes a terminating NUL.
+    const writtenCount = pdfium._FPDFText_GetText(textPage, 0, characterCount, pointer);
+    return Buffer.from(pdfium.HEAPU8.buffer, pointer, Math.max(writtenCount - 1, 0) * 2).toString("utf16le");
   });
+}
+
+export function readPdfPageText(request: PageRequest): Promise<string> {
+  return withPage(request, (pdfium, page) =>
+    withTextPage(pdfium, page, (textPage) => readText(pdfium, textPage)),
+  );
 }

@@ -11,6 +11,14 @@ export type Pdfium = Awaited<ReturnType<typeof PDFiumModule>> & {
   _FPDFBookmark_GetTitle(bookmark: number, buffer: number, byteCount: number): number;
   _FPDFBookmark_GetDest(document: number, bookmark: number): number;
   _FPDFDest_GetDestPageIndex(document: number, destination: number): number;
+  _FPDFText_GetUnicode(textPage: number, index: number): number;
+  _FPDFText_GetTextObject(textPage: number, index: number): number;
+  _FPDFText_GetLooseCharBox(textPage: number, index: number, rectangle: number): number;
+  _FPDFText_GetFillColor(textPage: number, index: number, ...channels: number[]): number;
+  _FPDFTextObj_GetFont(textObject: number): number;
+  _FPDFTextObj_GetTextRenderMode(textObject: number): number;
+  _FPDFFont_GetIsEmbedded(font: number): number;
+  _FPDF_PageToDevice(page: number, ...viewportPointAndResults: number[]): number;
 };
 
 export interface PdfDocument {
@@ -34,7 +42,7 @@ async function loadPdfium(): Promise<Pdfium> {
   return loadedPdfium;
 }
 
-function allocate(pdfium: Pdfium, byteCount: number): number {
+function allocateMemory(pdfium: Pdfium, byteCount: number): number {
   const pointer = pdfium.wasmExports.malloc(Math.max(byteCount, 1));
   if (pointer === 0) throw new UnreadableFileError(`PDFium can't allocate ${byteCount} bytes`);
   return pointer;
@@ -45,11 +53,24 @@ export function withMemory<Result>(
   byteCount: number,
   use: (pointer: number) => Result,
 ): Result {
-  const pointer = allocate(pdfium, byteCount);
+  const pointer = allocateMemory(pdfium, byteCount);
   try {
     return use(pointer);
   } finally {
     pdfium.wasmExports.free(pointer);
+  }
+}
+
+export function withTextPage<Result>(
+  pdfium: Pdfium,
+  page: number,
+  use: (textPage: number) => Result,
+): Result {
+  const textPage = pdfium._FPDFText_LoadPage(page);
+  try {
+    return use(textPage);
+  } finally {
+    pdfium._FPDFText_ClosePage(textPage);
   }
 }
 
@@ -89,7 +110,7 @@ export async function openPdf(path: string): Promise<PdfDocument> {
     pdfium.wasmExports.free(lastDocument.pointer);
     lastDocument = undefined;
   }
-  const pointer = allocate(pdfium, size);
+  const pointer = allocateMemory(pdfium, size);
   try {
     lastDocument = { key, pointer, handle: loadDocument(pdfium, path, pointer, size) };
   } catch (error) {

@@ -50,27 +50,18 @@ function createSourceArguments(
   // The filters cut at exact frames and samples, so ffmpeg's own trimming is off.
   const seekArguments = seekSeconds > 0 ? ["-noaccurate_seek", "-ss", seekSeconds.toFixed(6)] : [];
   const sidecarPath = plan.video?.encoding?.burnedSubtitle?.sidecarPath;
-  const sidecarInput = sidecarPath && `file:${path.join(path.dirname(filePath), sidecarPath)}`;
+  const mediaArguments = [
+    ...["-copyts", "-itsoffset", (-originSeconds).toFixed(6)],
+    ...seekArguments,
+    ...createInputArguments(filePath),
+  ];
+  if (!sidecarPath) return mediaArguments;
   return [
-    ...[
-      "-copyts",
-      "-itsoffset",
-      (-originSeconds).toFixed(6),
-      ...seekArguments,
-      ...createInputArguments(filePath),
-    ],
+    ...mediaArguments,
+    ...seekArguments,
     // A VobSub index opens its .sub file with the MPEG demuxer.
-    ...(sidecarInput
-      ? [
-          ...seekArguments,
-          "-protocol_whitelist",
-          "file",
-          "-format_whitelist",
-          "sup,vobsub,mpeg",
-          "-i",
-          sidecarInput,
-        ]
-      : []),
+    ...["-protocol_whitelist", "file", "-format_whitelist", "sup,vobsub,mpeg"],
+    ...["-i", `file:${path.join(path.dirname(filePath), sidecarPath)}`],
   ];
 }
 
@@ -96,28 +87,19 @@ function createVideoEncodeArguments(
   const prerollFrameCount = Math.round(
     (times.firstSegmentSeconds - times.startSeconds) * getOutputFrameRate(source),
   );
+  const filterGraph = createVideoFilterGraph({
+    source,
+    encoding,
+    ...times,
+    outputFilter: encoder.outputFilter,
+  });
   return [
-    ...[
-      "-filter_complex",
-      createVideoFilterGraph({ source, encoding, ...times, outputFilter: encoder.outputFilter }),
-    ],
-    ...[
-      "-map",
-      "[video]",
-      "-fps_mode",
-      "passthrough",
-      "-c:v",
-      encoder.name,
-      ...encoder.createArguments(encoding.maxBitrate),
-    ],
+    ...["-filter_complex", filterGraph, "-map", "[video]", "-fps_mode", "passthrough"],
+    ...["-c:v", encoder.name, ...encoder.createArguments(encoding.maxBitrate)],
     ...["-profile:v", "high", "-level:v", String(calculateH264Level(source, encoding))],
     ...["-maxrate", String(encoding.maxBitrate), "-bufsize", String(encoding.maxBitrate * 2)],
-    ...[
-      "-g",
-      String(segmentFrameCount),
-      "-force_key_frames",
-      `expr:eq(mod(n,${segmentFrameCount}),${prerollFrameCount})`,
-    ],
+    ...["-g", String(segmentFrameCount)],
+    ...["-force_key_frames", `expr:eq(mod(n,${segmentFrameCount}),${prerollFrameCount})`],
   ];
 }
 
@@ -176,14 +158,8 @@ export function createStreamArguments(
     ...(video && !video.encoding ? createVideoCopyArguments(video.source) : []),
     ...(audio ? createAudioArguments(audio.source, audio.encoding, video !== null, times) : []),
     ...["-map_metadata", "-1", "-map_chapters", "-1", "-max_muxing_queue_size", "4096"],
-    ...[
-      "-output_ts_offset",
-      String(TIMESTAMP_OFFSET_SECONDS),
-      "-avoid_negative_ts",
-      "disabled",
-      "-use_editlist",
-      "0",
-    ],
+    ...["-output_ts_offset", String(TIMESTAMP_OFFSET_SECONDS)],
+    ...["-avoid_negative_ts", "disabled", "-use_editlist", "0"],
     // ffmpeg 5 calls FLAC in MP4 experimental.
     ...["-strict", "experimental", ...createFragmentArguments(plan), "-f", "mp4", "pipe:1"],
   ];

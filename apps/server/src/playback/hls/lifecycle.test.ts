@@ -4,8 +4,7 @@ import { eq } from "drizzle-orm";
 import { afterEach, expect, onTestFinished, test } from "vitest";
 import { listPackets, openHlsStream } from "../../../test/playback/hls-client";
 import {
-  createSignalInputs,
-  encodeFile,
+  createLongMovie,
   HLS_PROFILE,
   insertMediaItem,
   listStreamingProcessIds,
@@ -16,15 +15,7 @@ import { startServer } from "../../start-server";
 
 const server = await startSuiteServer({ MAX_TRANSCODES: "1", STREAM_CACHE_MEGABYTES: "1" });
 const cacheDirectory = path.join(server.context.settings.dataDirectory, "cache", "streams");
-const clipPath = await encodeFile(server, "clip.mp4", [...createSignalInputs(4), "-g", "48", "-c:a", "flac"]);
-const moviePath = await encodeFile(server, "movie.mkv", [
-  "-stream_loop",
-  "150",
-  "-i",
-  clipPath,
-  "-c",
-  "copy",
-]);
+const moviePath = await createLongMovie(server, "movie.mkv");
 const itemId = await insertMediaItem(server, moviePath);
 const TRANSCODE = { maxHeight: 32 };
 const POLL = { timeout: 20_000 };

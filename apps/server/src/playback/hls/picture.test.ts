@@ -31,10 +31,7 @@ async function decodeFrame(stream, segmentIndex, seconds, filter = "null") {
     "1",
     "-vf",
     filter,
-    "-pix_fmt",
-    "gray",
-    "-f",
-    "rawvideo",
+    ..."-pix_fmt gray -f rawvideo".split(" "),
   ];
   return decodeBytes(await stream.fetchPlayableSegment(segmentIndex), outputArguments);
 }
@@ -70,14 +67,8 @@ test("rotated video is transcoded upright", async () => {
 const HDR_SOURCE = [
   ...["-f", "lavfi", "-i", "testsrc2=size=128x72:duration=1", "-pix_fmt", "yuv420p10le", "-c:v", "libx265"],
   ...[
-    "-x265-params",
-    "log-level=none",
-    "-color_primaries",
-    "bt2020",
-    "-color_trc",
-    "smpte2084",
-    "-colorspace",
-    "bt2020nc",
+    ..."-x265-params log-level=none -color_primaries bt2020 -color_trc smpte2084".split(" "),
+    ..."-colorspace bt2020nc".split(" "),
   ],
 ];
 const hdrItemId = await createMediaItem(server, "hdr.mkv", HDR_SOURCE);
@@ -110,11 +101,7 @@ test.each([
     "-fix_sub_duration",
     "-i",
     supPath,
-    "-map",
-    "0",
-    "-map",
-    "1",
-    "-c:s",
+    ..."-map 0 -map 1 -c:s".split(" "),
     codec,
   ];
   const stream = await openStream(await createMediaItem(server, `${name}.mkv`, muxArguments), {
@@ -141,16 +128,7 @@ test("a sidecar PGS subtitle is burned in only during its cue", async () => {
 });
 
 test("the last frame is held when the audio outlasts the video", async () => {
-  const inputs = [
-    "-f",
-    "lavfi",
-    "-i",
-    "color=white:size=64x64:duration=2",
-    "-f",
-    "lavfi",
-    "-i",
-    "sine=duration=10",
-  ];
+  const inputs = "-f lavfi -i color=white:size=64x64:duration=2 -f lavfi -i sine=duration=10".split(" ");
   const stream = await openStream(
     await createMediaItem(server, "short-video.mkv", [...inputs, "-c:v", "mpeg4"]),
   );

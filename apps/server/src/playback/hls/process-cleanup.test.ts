@@ -1,8 +1,7 @@
 import { expect, onTestFinished, test, vi } from "vitest";
 import { openHlsStream } from "../../../test/playback/hls-client";
 import {
-  createSignalInputs,
-  encodeFile,
+  createLongMovie,
   HLS_PROFILE,
   insertMediaItem,
   listStreamingProcessIds,
@@ -10,15 +9,7 @@ import {
 import { startSuiteServer } from "../../../test/suite-server";
 
 const server = await startSuiteServer();
-const clipPath = await encodeFile(server, "clip.mp4", [...createSignalInputs(4), "-g", "48", "-c:a", "flac"]);
-const moviePath = await encodeFile(server, "movie.mkv", [
-  "-stream_loop",
-  "150",
-  "-i",
-  clipPath,
-  "-c",
-  "copy",
-]);
+const moviePath = await createLongMovie(server, "movie.mkv");
 const itemId = await insertMediaItem(server, moviePath);
 const POLL = { timeout: 20_000 };
 

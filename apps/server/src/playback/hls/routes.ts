@@ -32,7 +32,7 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   const options = { config: { access: "signed" }, schema: { params: partParamsSchema } } as const;
 
   function openStream({ login, params }: PartRequest): Promise<HlsStream> {
-    return openSessionStream(context, registry, login, params.id, params.partIndex);
+    return openSessionStream(context, registry, { login, sessionId: params.id, partIndex: params.partIndex });
   }
 
   async function sendSegment(

@@ -6,23 +6,11 @@ import { startSuiteServer } from "../../../test/suite-server";
 const server = await startSuiteServer();
 const FRAME_SECONDS = 1001 / 24_000;
 const DURATION_SECONDS = 13;
-const IRREGULAR_KEYFRAMES = [
-  "-force_key_frames",
-  "0.4,2.7,2.8,6.3,9.9,11",
-  "-sc_threshold",
-  "0",
-  "-g",
-  "999",
-];
+const IRREGULAR_KEYFRAMES = "-force_key_frames 0.4,2.7,2.8,6.3,9.9,11 -sc_threshold 0 -g 999".split(" ");
 const IRREGULAR_H264 = ["-c:v", "libx264", "-preset", "veryfast", ...IRREGULAR_KEYFRAMES];
-const OPEN_GOP_HEVC = [
-  "-c:v",
-  "libx265",
-  "-preset",
-  "ultrafast",
-  "-x265-params",
-  "keyint=80:scenecut=0:log-level=none",
-];
+const OPEN_GOP_HEVC = "-c:v libx265 -preset ultrafast -x265-params keyint=80:scenecut=0:log-level=none".split(
+  " ",
+);
 
 /** The indexes at which a signal rises above `threshold` after `gapLength` samples below it. */
 function findOnsets(samples, threshold, gapLength) {
@@ -120,16 +108,10 @@ describe.each([
   });
 
   test("every flash and every beep is on its second", async () => {
-    const brightness = await decodeBytes(bytes, [
-      "-vf",
-      "scale=1:1",
-      "-fps_mode",
-      "passthrough",
-      "-pix_fmt",
-      "gray",
-      "-f",
-      "rawvideo",
-    ]);
+    const brightness = await decodeBytes(
+      bytes,
+      "-vf scale=1:1 -fps_mode passthrough -pix_fmt gray -f rawvideo".split(" "),
+    );
 
     expectOnePerSecond(
       findOnsets(brightness, 128, 5).map((index) => frames[0].time + index * FRAME_SECONDS),

@@ -1,10 +1,10 @@
 import type { Login } from "../../accounts/logins";
 import { getAbsolutePath } from "../../catalog/media-files";
-import type { MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
+import type { PlannedFile } from "../choose-parts";
 import { getTimelineOriginMs } from "../file-revision";
 import { getKeyframeTimes } from "../keyframes/keyframe-index";
-import type { PlaybackPlan } from "../plan";
+import { copiesVideoIntoHls } from "../plan";
 import { getSessionPart } from "../sessions";
 import type { StreamSource } from "./ffmpeg-arguments";
 import type { HlsStream } from "./hls-stream";
@@ -12,13 +12,18 @@ import { INIT_SEGMENT_INDEX } from "./segmenter";
 import { calculateBoundaries, findSegmentIndex } from "./segments";
 import type { StreamRegistry } from "./stream-registry";
 
-async function createStreamSource(
-  context: ServerContext,
-  file: MediaFileRow,
-  plan: PlaybackPlan,
-): Promise<StreamSource> {
+interface StreamKey {
+  login: Login;
+  sessionId: string;
+  partIndex: number;
+}
+
+function getStreamId({ sessionId, partIndex }: StreamKey): string {
+  return `${sessionId}-part${partIndex}`;
+}
+
+function createStreamSource({ file, plan, keyframeTimesMs }: PlannedFile): StreamSource {
   const originMs = getTimelineOriginMs(file);
-  const keyframeTimesMs = plan.video && !plan.video.encoding ? await getKeyframeTimes(context, file) : [];
   const keyframeSeconds = keyframeTimesMs.map((timeMs) => (timeMs - originMs) / 1000);
   return {
     filePath: getAbsolutePath(file),
@@ -29,31 +34,38 @@ async function createStreamSource(
   };
 }
 
+function openPartStream(
+  registry: StreamRegistry,
+  key: StreamKey,
+  part: PlannedFile,
+  startPositionMs: number,
+): Promise<HlsStream> {
+  const source = createStreamSource(part);
+  const startIndex = findSegmentIndex(source.boundaries, (startPositionMs - part.file.startMs) / 1000);
+  return registry.openStream(getStreamId(key), key.login.id, source, startIndex);
+}
+
 export async function openSessionStream(
   context: ServerContext,
   registry: StreamRegistry,
-  login: Login,
-  sessionId: string,
-  partIndex: number,
+  key: StreamKey,
 ): Promise<HlsStream> {
+  const { login, sessionId, partIndex } = key;
   const { file, plan, startPositionMs } = await getSessionPart(context.database, login, sessionId, partIndex);
-  const streamId = `${sessionId}-part${partIndex}`;
-  const openedStream = registry.findStream(streamId);
+  const openedStream = registry.findStream(getStreamId(key));
   if (openedStream) return openedStream;
 
-  const source = await createStreamSource(context, file, plan);
-  const startIndex = findSegmentIndex(source.boundaries, (startPositionMs - file.startMs) / 1000);
-  return registry.openStream(streamId, login.id, source, startIndex);
+  const keyframeTimesMs = copiesVideoIntoHls(plan) ? await getKeyframeTimes(context, file) : [];
+  return openPartStream(registry, key, { file, plan, keyframeTimesMs }, startPositionMs);
 }
 
-/** Starts ffmpeg while the player is still fetching playlists. A failure recurs at the player's own request. */
-export function startStreamEarly(
-  context: ServerContext,
+/** Starts ffmpeg before the player asks for a segment. Resolves once it has written the init segment. */
+export async function startStreamEarly(
   registry: StreamRegistry,
-  login: Login,
-  sessionId: string,
-): void {
-  openSessionStream(context, registry, login, sessionId, 0)
-    .then((stream) => stream.getSegment(INIT_SEGMENT_INDEX, new AbortController().signal))
-    .catch((error: unknown) => context.logger.debug({ err: error }, "The stream didn't start early"));
+  key: StreamKey,
+  part: PlannedFile,
+  startPositionMs: number,
+): Promise<void> {
+  const stream = await openPartStream(registry, key, part, startPositionMs);
+  await stream.getSegment(INIT_SEGMENT_INDEX, new AbortController().signal);
 }

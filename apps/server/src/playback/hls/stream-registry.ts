@@ -22,10 +22,7 @@ function encodesVideo(plan: PlaybackPlan): boolean {
 export class StreamRegistry {
   readonly cache: SegmentCache;
   private readonly streams = new Map<string, HlsStream>();
-  private readonly idleTimer = setInterval(
-    () => this.releaseIdleStreams(Date.now()),
-    IDLE_CHECK_INTERVAL_MS,
-  ).unref();
+  private readonly idleTimer = setInterval(() => this.releaseIdleStreams(), IDLE_CHECK_INTERVAL_MS).unref();
   private detectedEncoder: Promise<VideoEncoder> | undefined;
   private isClosed = false;
 
@@ -104,7 +101,8 @@ export class StreamRegistry {
     await this.closeStreams(() => true);
   }
 
-  releaseIdleStreams(now: number): void {
+  private releaseIdleStreams(): void {
+    const now = Date.now();
     for (const [id, stream] of this.streams) {
       const idleMs = stream.waitingRequestCount > 0 ? 0 : now - stream.lastRequestTime;
       if (idleMs > PROCESS_IDLE_TIMEOUT_MS) stream.stopProcess();

@@ -27,10 +27,7 @@ const HARDWARE_ENCODERS: VideoEncoder[] = [
     outputFilter: "format=yuv420p",
     createArguments: (maxBitrate) => [
       ...createAverageBitrateArguments(maxBitrate),
-      "-forced-idr",
-      "1",
-      "-no-scenecut",
-      "1",
+      ...["-forced-idr", "1", "-no-scenecut", "1"],
     ],
   },
   {
@@ -57,18 +54,8 @@ async function passesTrialEncode(encoder: VideoEncoder): Promise<boolean> {
   const trial = runMediaTool("ffmpeg", [
     ...encoder.globalArguments,
     ...["-nostdin", "-f", "lavfi", "-i", "color=size=640x360:duration=0.2", "-vf", encoder.outputFilter],
-    ...[
-      "-c:v",
-      encoder.name,
-      ...encoder.createArguments(1_000_000),
-      "-profile:v",
-      "high",
-      "-level:v",
-      "41",
-      "-f",
-      "null",
-      "-",
-    ],
+    ...["-c:v", encoder.name, ...encoder.createArguments(1_000_000)],
+    ...["-profile:v", "high", "-level:v", "41", "-f", "null", "-"],
   ]);
   return trial.then(
     () => true,

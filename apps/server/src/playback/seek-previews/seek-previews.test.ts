@@ -13,10 +13,7 @@ test("opening a video makes a thumbnail of every interval", async () => {
     "lavfi",
     "-i",
     whiteFrom20To30,
-    "-g",
-    "10",
-    "-sc_threshold",
-    "0",
+    ..."-g 10 -sc_threshold 0".split(" "),
   ]);
 
   const { seekPreviews } = (await server.admin.post(`/api/playback/${itemId}`, { profile: HLS_PROFILE }))

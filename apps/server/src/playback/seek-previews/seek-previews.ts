@@ -50,16 +50,8 @@ function createSheetArguments(file: MediaFileRow, video: VideoStream): string[] 
   ];
   return [
     ...["-nostdin", "-threads", "1", "-skip_frame", "nokey", ...createInputArguments(getAbsolutePath(file))],
-    ...[
-      "-map",
-      `0:${video.index}`,
-      "-filter_threads",
-      "1",
-      "-vf",
-      filters.join(","),
-      "-fps_mode",
-      "passthrough",
-    ],
+    ...["-map", `0:${video.index}`, "-filter_threads", "1", "-vf", filters.join(",")],
+    ...["-fps_mode", "passthrough"],
     ...["-pix_fmt", "rgb24", "-f", "rawvideo", "pipe:1"],
   ];
 }

@@ -19,14 +19,7 @@ const packs = await readFile(
     "-fix_sub_duration",
     "-i",
     supPath,
-    "-map",
-    "0",
-    "-map",
-    "0",
-    "-c:s",
-    "dvdsub",
-    "-f",
-    "dvd",
+    ..."-map 0 -map 0 -c:s dvdsub -f dvd".split(" "),
   ]),
 );
 const findPack = (streamId) =>

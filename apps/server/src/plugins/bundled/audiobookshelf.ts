@@ -1,19 +1,15 @@
 import { z } from "zod";
 import { convertToParagraphs } from "../../formats/xml";
 import type { Plugin, PluginContext, RemoteItem } from "../plugin";
-import { apiKeySchema, createServiceClient, serviceUrlSchema, type ServiceClient } from "./service-client";
+import { createServiceClient, type ServiceClient } from "./service-client";
+import { createServiceSettingsSchema, type ServiceSettings } from "./service-settings";
 
 const PAGE_SIZE = 200;
 
-const settingsSchema = z.object({
-  url: serviceUrlSchema.meta({ title: "Address", description: "Such as http://nas:13378." }),
-  apiKey: apiKeySchema.meta({
-    title: "API key",
-    description: "Create one under Settings, API Keys.",
-    writeOnly: true,
-  }),
+const settingsSchema = createServiceSettingsSchema({
+  url: "Such as http://nas:13378.",
+  apiKey: "Create one under Settings, API Keys.",
 });
-type Settings = z.infer<typeof settingsSchema>;
 
 const librariesSchema = z.object({
   libraries: z.array(
@@ -42,7 +38,7 @@ const itemSchema = z.object({
 });
 const pageSchema = z.object({ results: z.array(itemSchema), total: z.number() });
 
-function createClient({ settings, abortSignal }: PluginContext<Settings>): ServiceClient {
+function createClient({ settings, abortSignal }: PluginContext<ServiceSettings>): ServiceClient {
   return createServiceClient(settings.url, { authorization: `Bearer ${settings.apiKey}` }, abortSignal);
 }
 
@@ -60,7 +56,7 @@ async function convertItem({ id, path, updatedAt, media }: z.infer<typeof itemSc
   };
 }
 
-export const audiobookshelfPlugin: Plugin<Settings> = {
+export const audiobookshelfPlugin: Plugin<ServiceSettings> = {
   id: "audiobookshelf",
   name: "Audiobookshelf",
   description: "Brings over the titles, descriptions, genres and covers of its audiobooks.",

@@ -2,7 +2,8 @@ import type { ItemKind } from "@mantel/contract/items";
 import type { LibraryKind } from "@mantel/contract/libraries";
 import { z } from "zod";
 import type { Plugin, PluginContext, RemoteItem } from "../plugin";
-import { apiKeySchema, createServiceClient, serviceUrlSchema, type ServiceClient } from "./service-client";
+import { createServiceClient, type ServiceClient } from "./service-client";
+import { createServiceSettingsSchema, type ServiceSettings } from "./service-settings";
 
 const PAGE_SIZE = 200;
 const LIBRARY_KINDS: Record<string, LibraryKind> = {
@@ -19,15 +20,10 @@ const ITEM_KINDS: Record<string, ItemKind> = {
   Book: "ebook",
 };
 
-const settingsSchema = z.object({
-  url: serviceUrlSchema.meta({ title: "Address", description: "Such as http://nas:8096." }),
-  apiKey: apiKeySchema.meta({
-    title: "API key",
-    description: "Create one under Dashboard, API Keys.",
-    writeOnly: true,
-  }),
+const settingsSchema = createServiceSettingsSchema({
+  url: "Such as http://nas:8096.",
+  apiKey: "Create one under Dashboard, API Keys.",
 });
-type Settings = z.infer<typeof settingsSchema>;
 
 const librarySchema = z.object({
   ItemId: z.string(),
@@ -48,7 +44,7 @@ const itemSchema = z.object({
 });
 const pageSchema = z.object({ Items: z.array(itemSchema), TotalRecordCount: z.number() });
 
-function createClient({ settings, abortSignal }: PluginContext<Settings>): ServiceClient {
+function createClient({ settings, abortSignal }: PluginContext<ServiceSettings>): ServiceClient {
   const authorization = `MediaBrowser Client="Mantel", Device="Mantel", DeviceId="mantel", Version="1", Token="${settings.apiKey}"`;
   return createServiceClient(settings.url, { authorization }, abortSignal);
 }
@@ -72,7 +68,7 @@ function convertItem({ Id, Type, Path, ImageTags, ...item }: z.infer<typeof item
   ];
 }
 
-export const jellyfinPlugin: Plugin<Settings> = {
+export const jellyfinPlugin: Plugin<ServiceSettings> = {
   id: "jellyfin",
   name: "Jellyfin",
   description: "Brings over the titles, overviews, genres and artwork of its libraries.",

@@ -3,15 +3,6 @@ import { z } from "zod";
 const MAXIMUM_REDIRECT_COUNT = 5;
 const MAXIMUM_BODY_BYTES = 128 * 1024 * 1024;
 
-export const serviceUrlSchema = z
-  .url({ protocol: /^https?$/, error: "Enter an address such as http://nas:8080" })
-  .refine((url) => !/^\w+:\/\/[^/]*@/.test(url), "Leave the username and password out of the address");
-
-export const apiKeySchema = z
-  .string()
-  .trim()
-  .regex(/^[\w.~+/=-]+$/, "Paste the key as the application shows it");
-
 export class ServiceError extends Error {
   constructor(
     readonly status: number,
@@ -23,7 +14,7 @@ export class ServiceError extends Error {
 
 export interface ServiceClient {
   /** `location` is a path below the base URL, or a whole URL on the same origin. */
-  send(location: string, init?: { method?: string; json?: unknown }): Promise<Response>;
+  sendRequest(location: string, init?: { method?: string; json?: unknown }): Promise<Response>;
   getJson<Data>(location: string, schema: z.ZodType<Data>): Promise<Data>;
   getBytes(location: string): Promise<Buffer>;
 }
@@ -79,7 +70,7 @@ export function createServiceClient(
 ): ServiceClient {
   const { origin } = new URL(baseUrl);
 
-  const send: ServiceClient["send"] = async (location, { method, json } = {}) => {
+  const sendRequest: ServiceClient["sendRequest"] = async (location, { method, json } = {}) => {
     let url = new URL(location.startsWith("/") ? baseUrl.replace(/\/+$/, "") + location : location);
     for (let redirectCount = 0; redirectCount <= MAXIMUM_REDIRECT_COUNT; redirectCount += 1) {
       if (url.origin !== origin)
@@ -106,8 +97,8 @@ export function createServiceClient(
   };
 
   return {
-    send,
-    getJson: async (location, schema) => parseJsonBody(await send(location), schema),
-    getBytes: async (location) => readBody(await send(location)),
+    sendRequest,
+    getJson: async (location, schema) => parseJsonBody(await sendRequest(location), schema),
+    getBytes: async (location) => readBody(await sendRequest(location)),
   };
 }

@@ -108,7 +108,7 @@ async function parseXmlBody(response: Response): Promise<XmlElement> {
 }
 
 export async function fetchFeed(client: ServiceClient, url: string): Promise<Feed> {
-  const response = await client.send(url);
+  const response = await client.sendRequest(url);
   return response.headers.get("content-type")?.includes("json")
     ? convertJsonFeed(response.url, await parseJsonBody(response, jsonFeedSchema))
     : convertAtomFeed(response.url, await parseXmlBody(response));
@@ -130,7 +130,7 @@ export async function createSearchUrl(client: ServiceClient, catalog: Feed, quer
   if (template) return expandTemplate(template, catalog.url, query);
   if (!searchLinks[0]) throw new Error("The catalog has no search");
 
-  const description = await client.send(new URL(searchLinks[0].href, catalog.url).href);
+  const description = await client.sendRequest(new URL(searchLinks[0].href, catalog.url).href);
   const urls = getDescendants(await parseXmlBody(description), "url");
   const atomTemplate = urls
     .find(({ attributes }) => attributes.get("type")?.includes("atom"))

@@ -3,7 +3,8 @@ import path from "node:path";
 import type { ItemKind } from "@mantel/contract/items";
 import { z } from "zod";
 import type { Plugin, PluginContext } from "../../plugin";
-import { createServiceClient, serviceUrlSchema, type ServiceClient } from "../service-client";
+import { createServiceClient, type ServiceClient } from "../service-client";
+import { serviceUrlSchema } from "../service-settings";
 import { fetchFeed } from "./feed";
 import { createFileStem, importFile } from "./import-file";
 import { searchCatalog } from "./search";
@@ -58,9 +59,8 @@ export const opdsPlugin: Plugin<Settings> = {
 
   async testConnection(context) {
     const { url, booksDirectory, comicsDirectory } = context.settings;
-    for (const directory of [booksDirectory, comicsDirectory].filter(
-      (candidate) => candidate !== undefined,
-    )) {
+    const directories = [booksDirectory, comicsDirectory].filter((directory) => directory !== undefined);
+    for (const directory of directories) {
       await access(directory, constants.W_OK).catch(({ code }: NodeJS.ErrnoException) => {
         throw new Error(`Mantel can’t write to ${directory} (${code})`);
       });
@@ -90,7 +90,7 @@ export const opdsPlugin: Plugin<Settings> = {
       const stem = createFileStem(
         author && kind === "ebook" ? `${author} - ${publication.title}` : publication.title,
       );
-      return importFile(await client.send(downloadUrl), { directory, stem, extension }, reportPercent);
+      return importFile(await client.sendRequest(downloadUrl), { directory, stem, extension }, reportPercent);
     },
 
     // `startDownload` returns only once the file is saved.

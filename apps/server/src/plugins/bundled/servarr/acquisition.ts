@@ -41,9 +41,12 @@ async function ensureDownload<Resource extends object>(
   const stored = await findStored();
   if (stored) {
     if (!stored.monitored)
-      await client.send(`${path}/${stored.id}`, { method: "PUT", json: { ...stored, monitored: true } });
+      await client.sendRequest(`${path}/${stored.id}`, {
+        method: "PUT",
+        json: { ...stored, monitored: true },
+      });
     if (!resource.hasFiles(resource.schema.parse(stored)))
-      await client.send("/command", { method: "POST", json: resource.createSearchCommand(stored.id) });
+      await client.sendRequest("/command", { method: "POST", json: resource.createSearchCommand(stored.id) });
     return stored.id;
   }
 
@@ -54,7 +57,7 @@ async function ensureDownload<Resource extends object>(
   if (!match) throw new Error("It no longer finds this title");
   const json = { ...match, monitored: true, ...(await resource.createAddFields(client, settings, match)) };
   try {
-    return (await parseJsonBody(await client.send(path, { method: "POST", json }), storedSchema)).id;
+    return (await parseJsonBody(await client.sendRequest(path, { method: "POST", json }), storedSchema)).id;
   } catch (error) {
     // Someone may have added it since the first request.
     const duplicate =
@@ -73,20 +76,16 @@ export function createServarrAcquisition<Resource extends object>(
 
     async searchTitles(context, _kind, query) {
       const location = `${resource.path}/lookup?term=${encodeURIComponent(query)}`;
-      return (
-        await createServarrClient(application, context).getJson(location, z.array(resource.schema))
-      ).map(resource.describeCandidate);
+      const matches = await createServarrClient(application, context).getJson(
+        location,
+        z.array(resource.schema),
+      );
+      return matches.map(resource.describeCandidate);
     },
 
     async startDownload(context, { candidateId }) {
-      return String(
-        await ensureDownload(
-          createServarrClient(application, context),
-          context.settings,
-          resource,
-          candidateId,
-        ),
-      );
+      const client = createServarrClient(application, context);
+      return String(await ensureDownload(client, context.settings, resource, candidateId));
     },
 
     async getStatus(context, reference) {

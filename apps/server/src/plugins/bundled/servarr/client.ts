@@ -1,17 +1,14 @@
-import { posix } from "node:path";
-import type { LibraryKind } from "@mantel/contract/libraries";
 import { z } from "zod";
-import type { CatalogCapability, PluginContext } from "../../plugin";
-import { apiKeySchema, createServiceClient, serviceUrlSchema, type ServiceClient } from "../service-client";
+import type { Plugin, PluginContext } from "../../plugin";
+import { createServiceClient, type ServiceClient } from "../service-client";
+import { createServiceSettingsSchema } from "../service-settings";
 
 // Radarr, Sonarr and Lidarr, together called Servarr, share this API but for their resources' names.
 
-export const servarrSettingsSchema = z.object({
-  url: serviceUrlSchema.meta({
-    title: "Address",
-    description: "With its port, and its URL base if it has one.",
-  }),
-  apiKey: apiKeySchema.meta({ title: "API key", description: "Under Settings, General.", writeOnly: true }),
+const servarrSettingsSchema = createServiceSettingsSchema({
+  url: "With its port, and its URL base if it has one.",
+  apiKey: "Under Settings, General.",
+}).extend({
   acceptsRequests: z.boolean().default(true).meta({ title: "Download approved requests" }),
   qualityProfile: z
     .string()
@@ -25,23 +22,12 @@ export const servarrSettingsSchema = z.object({
     .meta({ title: "Root folder", description: "For new titles. Default: the first one." }),
 });
 export type ServarrSettings = z.infer<typeof servarrSettingsSchema>;
-export type ServarrContext = PluginContext<ServarrSettings>;
+type ServarrContext = PluginContext<ServarrSettings>;
 
 export interface ServarrApplication {
   name: string;
   apiVersion: "v1" | "v3";
 }
-
-const imageSchema = z.object({ coverType: z.string(), url: z.string().nullish() });
-
-export const metadataSchema = z.object({
-  id: z.number(),
-  title: z.string().nullish(),
-  year: z.number().nullish(),
-  overview: z.string().nullish(),
-  genres: z.array(z.string()).nullish(),
-  images: z.array(imageSchema).nullish(),
-});
 
 export function createServarrClient(
   { apiVersion }: ServarrApplication,
@@ -69,7 +55,7 @@ function chooseByName<Entry>(
   );
 }
 
-function listRootPaths(client: ServiceClient): Promise<string[]> {
+export function listRootPaths(client: ServiceClient): Promise<string[]> {
   return client.getJson("/rootfolder", z.array(z.object({ path: z.string() }).transform(({ path }) => path)));
 }
 
@@ -102,10 +88,7 @@ export async function getDestination(
   };
 }
 
-export async function testServarrConnection(
-  application: ServarrApplication,
-  context: ServarrContext,
-): Promise<string> {
+async function testConnection(application: ServarrApplication, context: ServarrContext): Promise<string> {
   const client = createServarrClient(application, context);
   const { appName, version } = await client.getJson(
     "/system/status",
@@ -116,34 +99,14 @@ export async function testServarrConnection(
   return `${application.name} ${version}`;
 }
 
-/** The API's copy of the poster. An image's `remoteUrl` is on the internet, and is never used. */
-export function findPosterReference({ id, images }: z.infer<typeof metadataSchema>): string | undefined {
-  const url = images?.find(({ coverType }) => coverType === "poster")?.url;
-  return url?.startsWith("/") ? `/mediacover/${id}/${posix.basename(url)}` : undefined;
-}
-
-export function isBelowRoot(path: string, rootPath: string): boolean {
-  const normalizePath = (text: string): string => `${text.replaceAll("\\", "/").replace(/\/+$/, "")}/`;
-  return normalizePath(path).startsWith(normalizePath(rootPath));
-}
-
-/** Each root folder is one library. */
-export function createCatalogBase(
+/** The members that the three plugins share. */
+export function createServarrBase(
   application: ServarrApplication,
-  kind: LibraryKind,
-): Omit<CatalogCapability<ServarrSettings>, "listItems"> {
+): Pick<Plugin<ServarrSettings>, "id" | "name" | "settingsSchema" | "testConnection"> {
   return {
-    async listLibraries(context) {
-      const paths = await listRootPaths(createServarrClient(application, context));
-      return paths.map((path) => ({
-        id: path,
-        name: posix.basename(path.replaceAll("\\", "/")),
-        kind,
-        paths: [path],
-      }));
-    },
-    // The query only versions the reference.
-    fetchArtwork: (context, reference) =>
-      createServarrClient(application, context).getBytes(reference.replace(/\?.*/, "")),
+    id: application.name.toLowerCase(),
+    name: application.name,
+    settingsSchema: servarrSettingsSchema,
+    testConnection: (context) => testConnection(application, context),
   };
 }

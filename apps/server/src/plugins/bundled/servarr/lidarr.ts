@@ -1,13 +1,7 @@
 import { z } from "zod";
 import type { Plugin } from "../../plugin";
 import { createServarrAcquisition } from "./acquisition";
-import {
-  getDestination,
-  getProfileId,
-  servarrSettingsSchema,
-  testServarrConnection,
-  type ServarrSettings,
-} from "./client";
+import { createServarrBase, getDestination, getProfileId, type ServarrSettings } from "./client";
 
 const LIDARR = { name: "Lidarr", apiVersion: "v1" } as const;
 
@@ -20,12 +14,8 @@ const albumSchema = z.looseObject({
 });
 
 export const lidarrPlugin: Plugin<ServarrSettings> = {
-  id: "lidarr",
-  name: LIDARR.name,
+  ...createServarrBase(LIDARR),
   description: "Downloads requested albums.",
-  settingsSchema: servarrSettingsSchema,
-  testConnection: (context) => testServarrConnection(LIDARR, context),
-
   acquisition: createServarrAcquisition(LIDARR, {
     kind: "album",
     path: "/album",

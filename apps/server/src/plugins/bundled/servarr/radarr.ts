@@ -1,17 +1,9 @@
 import { z } from "zod";
-import type { Plugin } from "../../plugin";
+import type { Plugin, RemoteItem } from "../../plugin";
+import type { ServiceClient } from "../service-client";
 import { createServarrAcquisition } from "./acquisition";
-import {
-  createCatalogBase,
-  createServarrClient,
-  findPosterReference,
-  getDestination,
-  isBelowRoot,
-  metadataSchema,
-  servarrSettingsSchema,
-  testServarrConnection,
-  type ServarrSettings,
-} from "./client";
+import { createServarrCatalog, findPosterReference, isBelowRoot, metadataSchema } from "./catalog";
+import { createServarrBase, getDestination, type ServarrSettings } from "./client";
 
 const RADARR = { name: "Radarr", apiVersion: "v3" } as const;
 
@@ -27,27 +19,18 @@ const movieSchema = z.looseObject({
   inCinemas: z.string().nullish(),
 });
 
+async function* listMovies(client: ServiceClient, rootPath: string): AsyncGenerator<RemoteItem> {
+  for (const movie of await client.getJson("/movie", z.array(storedMovieSchema))) {
+    const path = movie.movieFile?.path;
+    if (!path || !isBelowRoot(path, rootPath)) continue;
+    yield { ...movie, kind: "movie", path, artworkReference: findPosterReference(movie) };
+  }
+}
+
 export const radarrPlugin: Plugin<ServarrSettings> = {
-  id: "radarr",
-  name: RADARR.name,
+  ...createServarrBase(RADARR),
   description: "Downloads requested movies, and describes those that it manages.",
-  settingsSchema: servarrSettingsSchema,
-  testConnection: (context) => testServarrConnection(RADARR, context),
-
-  catalog: {
-    ...createCatalogBase(RADARR, "movies"),
-    async *listItems(context, rootPath) {
-      for (const movie of await createServarrClient(RADARR, context).getJson(
-        "/movie",
-        z.array(storedMovieSchema),
-      )) {
-        const path = movie.movieFile?.path;
-        if (path && isBelowRoot(path, rootPath))
-          yield { ...movie, kind: "movie", path, artworkReference: findPosterReference(movie) };
-      }
-    },
-  },
-
+  catalog: createServarrCatalog(RADARR, "movies", listMovies),
   acquisition: createServarrAcquisition(RADARR, {
     kind: "movie",
     path: "/movie",

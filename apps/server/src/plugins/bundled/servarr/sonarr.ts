@@ -1,17 +1,9 @@
 import { z } from "zod";
-import type { Plugin } from "../../plugin";
+import type { Plugin, RemoteItem } from "../../plugin";
+import type { ServiceClient } from "../service-client";
 import { createServarrAcquisition } from "./acquisition";
-import {
-  createCatalogBase,
-  createServarrClient,
-  findPosterReference,
-  getDestination,
-  isBelowRoot,
-  metadataSchema,
-  servarrSettingsSchema,
-  testServarrConnection,
-  type ServarrSettings,
-} from "./client";
+import { createServarrCatalog, findPosterReference, isBelowRoot, metadataSchema } from "./catalog";
+import { createServarrBase, getDestination, type ServarrSettings } from "./client";
 
 const SONARR = { name: "Sonarr", apiVersion: "v3" } as const;
 
@@ -32,33 +24,24 @@ const seriesSchema = z.looseObject({
   statistics: z.looseObject({ episodeFileCount: z.number().default(0) }).nullish(),
 });
 
+async function* listSeriesAndEpisodes(client: ServiceClient, rootPath: string): AsyncGenerator<RemoteItem> {
+  for (const series of await client.getJson("/series", z.array(storedSeriesSchema))) {
+    if (!isBelowRoot(series.path, rootPath)) continue;
+    const location = `/episode?seriesId=${series.id}&includeEpisodeFile=true`;
+    const episodes = await client.getJson(location, z.array(episodeSchema));
+    const storedEpisodes = episodes.flatMap(({ episodeFile, ...episode }) =>
+      episodeFile ? [{ ...episode, ...episodeFile }] : [],
+    );
+    if (storedEpisodes.length === 0) continue;
+    yield { ...series, kind: "series", artworkReference: findPosterReference(series) };
+    for (const episode of storedEpisodes) yield { ...episode, kind: "episode" };
+  }
+}
+
 export const sonarrPlugin: Plugin<ServarrSettings> = {
-  id: "sonarr",
-  name: SONARR.name,
+  ...createServarrBase(SONARR),
   description: "Downloads requested series, and describes those that it manages.",
-  settingsSchema: servarrSettingsSchema,
-  testConnection: (context) => testServarrConnection(SONARR, context),
-
-  catalog: {
-    ...createCatalogBase(SONARR, "series"),
-    async *listItems(context, rootPath) {
-      const client = createServarrClient(SONARR, context);
-      for (const series of await client.getJson("/series", z.array(storedSeriesSchema))) {
-        if (!isBelowRoot(series.path, rootPath)) continue;
-        const episodes = await client.getJson(
-          `/episode?seriesId=${series.id}&includeEpisodeFile=true`,
-          z.array(episodeSchema),
-        );
-        const storedEpisodes = episodes.flatMap(({ episodeFile, ...episode }) =>
-          episodeFile ? [{ ...episode, ...episodeFile }] : [],
-        );
-        if (storedEpisodes.length > 0)
-          yield { ...series, kind: "series", artworkReference: findPosterReference(series) };
-        for (const episode of storedEpisodes) yield { ...episode, kind: "episode" };
-      }
-    },
-  },
-
+  catalog: createServarrCatalog(SONARR, "series", listSeriesAndEpisodes),
   acquisition: createServarrAcquisition(SONARR, {
     kind: "series",
     path: "/series",
