@@ -28,7 +28,7 @@ export function printInstructions({ host, ports }: DevSettings): void {
   console.log(`
 Mantel is running. Press Ctrl+C to stop.
 
-  Preview   http://${reachableHost}:${ports.PREVIEW_PORT}
+  Preview   http://${reachableHost}:${ports.PREVIEW_PORT} (the first visit takes about a minute, to bundle the app)
   Server    ${serverUrl}, which also has the management pages
   Sign in   ${DEMO_ADMINISTRATOR} (administrator), ${DEMO_MEMBERS.join(" or ")}, with the password ${DEMO_PASSWORD}
   Phone     ${phoneInstructions}

@@ -1,20 +1,10 @@
 import { stopOnSignal } from "@mantel/server/shutdown";
 import type { RunningServer } from "@mantel/server/start-server";
 import { exitWithError } from "@mantel/server/startup-error";
-import { assertMediaToolsInstalled } from "@mantel/server/system/media-tools";
-import { getDatabaseUrl } from "@mantel/server/test/databases";
-import path from "node:path";
-import { getReachableHost, printInstructions, printLibraryProgress } from "./console-output";
-import { prepareDatabase, recordSeedHash } from "./database";
-import { ensureDemoLibrary } from "./demo-library/build-library";
-import { startDemoServer } from "./demo-server";
-import { hashSources } from "./generated-directory";
-import { ensureManagementPages } from "./management-pages";
+import { printInstructions } from "./console-output";
 import { startMetro, startMetroOnDemand } from "./metro";
-import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY, STATE_DIRECTORY } from "./paths";
+import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from "./paths";
 import { assertPortsAvailable } from "./ports";
-import { enableDownloads } from "./seed/downloads";
-import { runAsAdministrator, seedDemo } from "./seed/seed-demo";
 import { readDevSettings } from "./settings";
 
 let server: RunningServer | undefined;
@@ -22,12 +12,8 @@ stopOnSignal(async () => server?.stop());
 
 try {
   const settings = readDevSettings(process.env);
-  const { databaseName, host, ports } = settings;
-  await assertMediaToolsInstalled();
+  const { host, ports } = settings;
   await assertPortsAvailable(host, ports);
-  const recordedSeedHash = await prepareDatabase(databaseName, process.argv.includes("--reset"));
-  const libraryHash = await ensureDemoLibrary(printLibraryProgress);
-
   const previewStart = startMetro({
     projectDirectory: PREVIEW_DIRECTORY,
     host,
@@ -35,26 +21,12 @@ try {
     environment: { EXPO_PUBLIC_SERVER_PORT: String(ports.PORT) },
   });
   await startMetroOnDemand({ projectDirectory: MOBILE_DIRECTORY, host, port: ports.METRO_PORT });
-  await ensureManagementPages();
-  server = await startDemoServer({
-    DATA_DIRECTORY: path.join(STATE_DIRECTORY, "data"),
-    ...process.env,
-    DATABASE_URL: getDatabaseUrl(databaseName),
-    HOST: host,
-  });
 
-  const seedHash = libraryHash + (await hashSources(["dev/src/seed", "apps/server/src/scanner"]));
-  if (seedHash !== recordedSeedHash) {
-    console.log("Scanning the demo library");
-    const baseUrl = `http://${getReachableHost(host)}:${ports.PORT}`;
-    await seedDemo(server, baseUrl);
-    await runAsAdministrator(baseUrl, (client) =>
-      enableDownloads(client, path.join(STATE_DIRECTORY, "downloads")),
-    );
-    await recordSeedHash(databaseName, seedHash);
-  }
-
-  await previewStart;
+  // Loading the server's modules takes as long as Metro's start, so the two overlap.
+  const { startSeededServer } = await import("./seeded-server");
+  const { runningServer, seeding } = await startSeededServer(settings, process.argv.includes("--reset"));
+  server = runningServer;
+  await Promise.all([seeding, previewStart]);
   printInstructions(settings);
 } catch (error) {
   exitWithError(error);
