@@ -1,8 +1,8 @@
 import { LIMITS, UnreadableFileError } from "../limits";
 import { collapseWhitespace, type ChapterEntry } from "../metadata";
 import type { Bitmap } from "./bitmap";
-import { listUndrawnCharacters, type UndrawnCharacter } from "./pdf-characters";
-import { openPdf, readString, withMemory, withTextPage, type PdfDocument, type Pdfium } from "./pdfium";
+import { openPdf, type PdfDocument } from "./pdf-document";
+import { readString, withMemory, withText, type Pdfium } from "./pdfium";
 
 const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x01;
@@ -19,20 +19,15 @@ export interface PdfDescription {
   chapters: ChapterEntry[];
 }
 
-export interface PageBitmap extends Bitmap {
-  undrawnCharacters: UndrawnCharacter[];
-}
-
 interface PageRequest {
   path: string;
   pageIndex: number;
 }
 
 function readMetaText({ pdfium, handle }: PdfDocument, tag: string): string {
-  return withMemory(pdfium, tag.length + 1, (tagPointer) => {
-    pdfium.HEAPU8.set(Buffer.from(`${tag}\0`), tagPointer);
-    return readString(pdfium, (pointer, size) => pdfium._FPDF_GetMetaText(handle, tagPointer, pointer, size));
-  });
+  return withText(pdfium, tag, (tagPointer) =>
+    readString(pdfium, (pointer, size) => pdfium._FPDF_GetMetaText(handle, tagPointer, pointer, size)),
+  );
 }
 
 function readOutline({ pdfium, handle }: PdfDocument): ChapterEntry[] {
@@ -88,34 +83,33 @@ async function withPage<Result>(
   }
 }
 
-export function renderPdfPage(request: PageRequest & { width: number }): Promise<PageBitmap> {
+export function renderPdfPage(request: PageRequest & { width: number }): Promise<Bitmap> {
   return withPage(request, (pdfium, page) => {
     const aspectRatio = pdfium._FPDF_GetPageWidth(page) / pdfium._FPDF_GetPageHeight(page);
     const width = Math.ceil(Math.min(request.width, Math.sqrt(MAXIMUM_PAGE_PIXELS * aspectRatio)));
     const height = Math.min(Math.ceil(width / aspectRatio), Math.ceil(MAXIMUM_PAGE_PIXELS / width));
-    const undrawnCharacters = listUndrawnCharacters(pdfium, { page, width, height });
     const byteCount = width * height * 4;
     return withMemory(pdfium, byteCount, (pointer) => {
       const bitmap = pdfium._FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
       pdfium._FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
       pdfium._FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
       pdfium._FPDFBitmap_Destroy(bitmap);
-      return { width, height, undrawnCharacters, data: pdfium.HEAPU8.slice(pointer, pointer + byteCount) };
+      return { width, height, data: pdfium.HEAPU8.slice(pointer, pointer + byteCount) };
     });
   });
 }
 
-function readText(pdfium: Pdfium, textPage: number): string {
-  const characterCount = Math.max(pdfium._FPDFText_CountChars(textPage), 0);
-  return withMemory(pdfium, (characterCount + 1) * 2, (pointer) => {
-    // The count includes a terminating NUL.
-    const writtenCount = pdfium._FPDFText_GetText(textPage, 0, characterCount, pointer);
-    return Buffer.from(pdfium.HEAPU8.buffer, pointer, Math.max(writtenCount - 1, 0) * 2).toString("utf16le");
-  });
-}
-
 export function readPdfPageText(request: PageRequest): Promise<string> {
-  return withPage(request, (pdfium, page) =>
-    withTextPage(pdfium, page, (textPage) => readText(pdfium, textPage)),
-  );
+  return withPage(request, (pdfium, page) => {
+    const textPage = pdfium._FPDFText_LoadPage(page);
+    const characterCount = Math.max(pdfium._FPDFText_CountChars(textPage), 0);
+    const text = withMemory(pdfium, (characterCount + 1) * 2, (pointer) => {
+      const writtenCount = pdfium._FPDFText_GetText(textPage, 0, characterCount, pointer);
+      return Buffer.from(pdfium.HEAPU8.buffer, pointer, Math.max(writtenCount - 1, 0) * 2).toString(
+        "utf16le",
+      );
+    });
+    pdfium._FPDFText_ClosePage(textPage);
+    return text;
+  });
 }
