@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="dark light" />
-    <link rel="icon" href="./src/ui/logo.svg" />
+    <link rel="icon" href="./src/favicon.svg" />
     <title>Mantel</title>
   </head>
   <body>

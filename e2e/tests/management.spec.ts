@@ -1,4 +1,5 @@
-import { expect, test } from "../harness";
+import { writeFiles } from "@mantel/server/test/media-fixtures";
+import { expect, pressButton, test } from "../harness";
 import { openManagementPages } from "../harness/management-pages";
 
 test("Server Management opens inside the app, already signed in", async ({ openApp }) => {
@@ -52,6 +53,30 @@ test("a chapter pair is corrected in the pages", async ({ page, server }) => {
   await page.getByRole("button", { name: "Save" }).click();
 
   await expect(page.getByText("8 chapters paired")).toBeVisible();
+});
+
+test("the folder picker offers the folders that a half-typed name could be", async ({ page, server }) => {
+  await writeFiles(server.temporaryDirectory, { "media/Music/a": "", "media/Photos/a": "" });
+  await openManagementPages(page, server, "/libraries");
+  await pressButton(page, "New library");
+  await pressButton(page, "Add folder");
+
+  await page.getByLabel("Folder on the server").fill(`${server.temporaryDirectory}/media/mu`);
+
+  const picker = page.getByRole("dialog", { name: "Choose a folder" });
+  await expect(picker.getByRole("button")).toHaveText(["", "Up one level", "Music", "Use this folder"]);
+  await expect(picker.getByRole("alert")).toBeHidden();
+});
+
+test("a taken username is reported beside its field", async ({ page, server }) => {
+  await openManagementPages(page, server, "/users");
+  await pressButton(page, "New user");
+  await page.getByLabel("Username").fill("ada");
+  await page.getByLabel("Password", { exact: true }).fill("a long password");
+
+  await pressButton(page, "Create user");
+
+  await expect(page.getByLabel("Username")).toHaveAccessibleDescription("Username already used");
 });
 
 test("removing a library says what is lost first", async ({ page, server }) => {

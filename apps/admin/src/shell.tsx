@@ -15,6 +15,7 @@ import { ScansPage } from "./pages/scans/scans-page";
 import { ServerPage } from "./pages/server/server-page";
 import { UsersPage } from "./pages/users/users-page";
 import { Logo } from "./ui/logo";
+import { Avatar } from "./ui/row";
 
 const DESTINATIONS = [
   { path: "/libraries", label: "Libraries", icon: Library, component: LibrariesPage },
@@ -27,8 +28,12 @@ const DESTINATIONS = [
   { path: "/server", label: "Server", icon: Server, component: ServerPage },
 ];
 
-function scrollIntoView(element: HTMLElement | null): void {
-  element?.scrollIntoView({ block: "nearest", inline: "center" });
+/** A phone's tabs scroll sideways. This keeps the current one in view, also after a rotation. */
+function keepInView(tab: HTMLElement | null): (() => void) | undefined {
+  if (!tab) return undefined;
+  const observer = new ResizeObserver(() => tab.scrollIntoView({ block: "nearest", inline: "center" }));
+  observer.observe(tab.parentElement ?? tab);
+  return () => observer.disconnect();
 }
 
 export function Shell({ user }: { user: User }): ReactNode {
@@ -46,7 +51,7 @@ export function Shell({ user }: { user: User }): ReactNode {
                 key={path}
                 href={path}
                 aria-current={isCurrent ? "page" : undefined}
-                ref={isCurrent ? scrollIntoView : undefined}
+                ref={isCurrent ? keepInView : undefined}
               >
                 <Icon />
                 {label}
@@ -55,10 +60,10 @@ export function Shell({ user }: { user: User }): ReactNode {
           })}
         </nav>
         <div className="account">
-          <span className="avatar">{[...user.username][0]}</span>
+          <Avatar user={user} />
           <span className="grow">
-            {user.username}
-            <span className="hint">{serverName}</span>
+            <span className="single-line">{user.username}</span>
+            <span className="hint single-line">{serverName}</span>
           </span>
         </div>
       </aside>

@@ -3,9 +3,6 @@
   border-radius: 16px;
   background: var(--surface);
 }
-dialog .card {
-  background: color-mix(in srgb, var(--fill) 55%, transparent);
-}
 .row {
   position: relative;
   display: flex;
@@ -21,6 +18,10 @@ dialog .card {
 .row > svg,
 .row > .actions > svg {
   color: var(--text-tertiary);
+}
+.row-link,
+.row-title:not(.clamped) {
+  display: block;
 }
 .row-title {
   font-weight: 500;
@@ -38,30 +39,48 @@ dialog .card {
 button.row:hover {
   background: color-mix(in srgb, var(--fill) 45%, transparent);
 }
-.row.pair > * {
-  flex: 1;
-  min-width: 0;
+.row:has(.row-link:active),
+button.row:active {
+  background: var(--fill);
+}
+.row-link:focus-visible {
+  outline: none;
+}
+.row-link:focus-visible::after,
+button.row:focus-visible {
+  border-radius: 16px;
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
 }
 .row.pair {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
   padding-block: 6px;
+}
+.row.pair:not(.overline) {
+  font-size: 0.875rem;
+}
+.row.pair.overline {
+  min-height: 40px;
 }
 .row.address {
   font-size: 1.125rem;
   font-weight: 600;
   user-select: all;
 }
-.directories {
-  height: min(300px, 38dvh);
-  overflow-y: auto;
-}
 .panel,
 .note {
-  display: grid;
+  display: flex;
+  flex-direction: column;
   gap: 16px;
   padding: 16px;
 }
 .panel > .actions {
-  align-self: end;
+  flex-wrap: wrap;
+  margin-top: auto;
+}
+.panel > .actions > .button:not(.round) {
+  padding-inline: 14px;
 }
 .panel > .actions > :first-child {
   flex: 1;
@@ -96,26 +115,32 @@ button.row:hover {
   color: var(--accent);
 }
 .cover {
+  position: relative;
   width: 44px;
-  height: 60px;
+  aspect-ratio: 2 / 3;
   border-radius: 6px;
   background: var(--surface-raised);
   color: var(--text-tertiary);
 }
+.cover[data-shape="square"] {
+  aspect-ratio: 1;
+}
+.cover[data-shape="wide"] {
+  width: 72px;
+  aspect-ratio: 16 / 9;
+}
 .cover img {
-  width: 44px;
-  height: 60px;
+  position: absolute;
+  width: 100%;
+  height: 100%;
   object-fit: cover;
 }
 .cover.large {
   width: 100%;
-  height: auto;
-  min-height: 120px;
   border-radius: 8px;
 }
 .cover.large img {
-  width: 100%;
-  height: auto;
+  object-fit: contain;
 }
 .artwork-editor {
   width: 200px;
@@ -165,56 +190,9 @@ button.row:hover {
   color: var(--danger);
 }
 
-.empty {
-  display: grid;
-  justify-items: center;
-  gap: 10px;
-  padding: 48px 20px;
-  text-align: center;
-}
-.empty h2 {
-  margin-top: 24px;
-  font-size: 2rem;
-}
-.empty p {
-  max-width: 320px;
-  margin-bottom: 12px;
-}
-.shelf {
-  display: flex;
-  justify-content: center;
-  width: 210px;
-  border-bottom: 7px solid color-mix(in srgb, var(--accent) 16%, var(--surface-raised));
-  border-radius: 0 0 3px 3px;
-  color: var(--accent);
-}
-.shelf.failure {
-  color: var(--danger);
-}
-.shelf span {
-  display: grid;
-  place-items: center;
-  width: 84px;
-  height: 84px;
-  border-radius: 8px 8px 2px 2px;
-  background: linear-gradient(150deg, var(--surface-raised), var(--surface));
-}
-.shelf svg {
-  width: 28px;
-  height: 28px;
-}
-
-.skeleton {
-  height: 160px;
-  border-radius: 16px;
-  background: var(--surface);
-  animation: appear 200ms 150ms backwards;
-}
-#root > .skeleton {
-  display: none;
-}
-@keyframes appear {
-  from {
-    opacity: 0;
+@media (max-width: 359px) {
+  .row:has(> .actions) > .tile,
+  .panel > .actions > .button:not(.round) svg {
+    display: none;
   }
 }

@@ -13,8 +13,11 @@
     transform 120ms,
     opacity 120ms;
 }
-.button:hover {
-  opacity: 0.88;
+@media (hover: hover) {
+  .button:enabled:hover,
+  a.button:hover {
+    opacity: 0.88;
+  }
 }
 .button:active {
   transform: scale(0.97);
@@ -36,7 +39,8 @@
   color: var(--background);
 }
 .button.text {
-  padding: 0 4px;
+  min-width: 44px;
+  padding: 0;
   color: var(--accent);
 }
 .button.round {
@@ -56,6 +60,9 @@
   display: flex;
   flex-direction: column;
   gap: 8px;
+}
+.field > p {
+  margin-top: -2px;
 }
 .field > label,
 legend {
@@ -82,38 +89,73 @@ select {
   font-size: 1rem;
 }
 textarea {
-  resize: vertical;
+  min-height: 138px;
+  max-height: 360px;
+  resize: none;
+  field-sizing: content;
 }
 ::placeholder {
   color: var(--text-tertiary);
 }
-:is(input, textarea):focus-visible {
+:is(input, textarea, select):focus-visible {
   border-color: var(--accent);
   outline-width: 1px;
   outline-offset: 0;
 }
-[aria-invalid="true"] {
+[aria-invalid="true"],
+[aria-invalid="true"]:focus-visible {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
-input[type="search"] {
+.password,
+.search {
+  position: relative;
+}
+.password input {
+  padding-right: 50px;
+}
+.password button {
+  position: absolute;
+  inset: 0 0 0 auto;
+  display: grid;
+  place-items: center;
+  width: 50px;
+  border-radius: 14px;
+  color: var(--text-secondary);
+}
+.search svg {
+  position: absolute;
+  inset: 12px auto auto 14px;
+  color: var(--text-secondary);
+  pointer-events: none;
+}
+.search input {
   min-height: 44px;
-  padding-block: 0;
+  padding: 0 16px 0 44px;
   border-color: transparent;
   border-radius: 999px;
   background: var(--fill);
+  appearance: none;
+}
+.search ::placeholder {
+  color: var(--text-secondary);
+}
+.search ::-webkit-search-cancel-button,
+::-webkit-inner-spin-button {
+  display: none;
 }
 select {
-  min-height: 44px;
-  padding: 0 10px;
-  font-size: 0.875rem;
+  padding-right: 40px;
+  background: var(--chevron) no-repeat right 12px center / 18px var(--surface);
   text-overflow: ellipsis;
-}
-select:disabled {
-  border-color: transparent;
-  background: none;
-  color: var(--text-secondary);
-  opacity: 1;
   appearance: none;
+  cursor: pointer;
+}
+.pair select {
+  min-height: 44px;
+  padding: 0 30px 0 10px;
+  background-position: right 8px center;
+  font-size: 0.875rem;
 }
 .error {
   display: flex;
@@ -125,6 +167,18 @@ select:disabled {
 .error svg {
   width: 16px;
   height: 18px;
+}
+
+.toast {
+  position: fixed;
+  inset: auto var(--gutter) 24px;
+  z-index: 3;
+  width: fit-content;
+  margin-inline: auto;
+  padding: 14px 18px;
+  border-radius: 16px;
+  background: var(--surface-raised);
+  box-shadow: 0 8px 28px rgb(0 0 0 / 30%);
 }
 
 .chips {
@@ -155,6 +209,9 @@ select:disabled {
   opacity: 0;
   cursor: pointer;
 }
+.chip:active {
+  transform: scale(0.97);
+}
 .chip:has(:checked) {
   background: var(--text);
   color: var(--background);
@@ -169,6 +226,7 @@ select:disabled {
   align-items: center;
   gap: 16px;
   min-height: 48px;
+  padding-block: 4px;
   font-weight: 500;
   cursor: pointer;
 }

@@ -3,6 +3,9 @@
   flex-direction: column;
   gap: 16px;
 }
+form.stack {
+  gap: 20px;
+}
 .grow {
   flex: 1;
   min-width: 0;
@@ -22,14 +25,24 @@
   gap: 32px;
 }
 footer {
-  display: flex;
-  align-items: center;
-  justify-content: flex-end;
+  display: grid;
   gap: 12px;
   padding-top: 8px;
 }
-footer .button {
+footer > .actions {
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  gap: 12px;
+}
+footer > .actions > .button {
   flex: 1;
+  min-height: 50px;
+  padding-inline: 14px;
+}
+.buttons {
+  gap: 12px;
+}
+.buttons .button {
   min-height: 50px;
 }
 
@@ -39,8 +52,13 @@ footer .button {
   gap: 10px;
   font: 400 1.75rem/1 var(--serif);
 }
-.logo img {
-  width: 34px;
+.logo svg {
+  width: 27px;
+  height: 27px;
+  fill: currentColor;
+}
+.logo circle {
+  fill: var(--logo-accent);
 }
 .account {
   display: flex;
@@ -96,9 +114,23 @@ footer .button {
   align-items: center;
   justify-content: space-between;
   gap: 12px 16px;
+  min-height: 46px;
+}
+.page > header .actions {
+  flex-wrap: wrap;
+}
+/* A title that a file gave can be a paragraph long. */
+h1,
+dialog h2 {
+  display: -webkit-box;
+  overflow: hidden;
+  padding-bottom: 0.08em;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }
 .page > header p {
   flex-basis: 100%;
+  padding-right: max(0px, 100% - 620px);
 }
 .back {
   display: flex;
@@ -134,36 +166,11 @@ section > header {
   margin-top: 16px;
 }
 
-dialog {
-  width: 100%;
-  max-width: none;
-  max-height: 92dvh;
-  margin: auto 0 0;
-  padding: var(--gutter) var(--gutter) 28px;
-  border: 0;
-  border-radius: 28px 28px 0 0;
-  background: var(--surface);
-  color: inherit;
-  overscroll-behavior: contain;
-  animation: rise 320ms ease-out;
-}
-dialog::backdrop {
-  background: rgb(0 0 0 / 60%);
-}
-dialog > header {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-  margin-bottom: 16px;
-}
-@keyframes rise {
-  from {
-    opacity: 0;
-    transform: translateY(32px);
+@media (max-width: 359px) {
+  :root {
+    --gutter: 16px;
   }
 }
-
 @media (min-width: 760px) {
   :root {
     --gutter: 32px;
@@ -217,15 +224,16 @@ dialog > header {
   .columns {
     grid-template-columns: 200px 1fr;
   }
-  .page footer .button {
+  .page footer > .actions > .button {
     flex: none;
     min-width: 120px;
+    padding-inline: 20px;
   }
-  dialog {
-    max-width: 560px;
-    max-height: 86dvh;
-    margin: auto;
-    padding-top: 24px;
-    border-radius: 28px;
+  section > form > footer,
+  .columns > form > footer {
+    display: flex;
+    align-items: center;
+    justify-content: flex-end;
+    gap: 16px;
   }
 }

@@ -14,6 +14,9 @@
   --fill: rgb(255 255 255 / 11%);
   --hairline: rgb(255 255 255 / 9%);
   --glow: #3a2610;
+  --logo-accent: #f4b266;
+  --shelf: #3a3028;
+  --chevron: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='%23857d75' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='m6 9 6 6 6-6'/%3E%3C/svg%3E");
   --serif: "Instrument Serif", Georgia, serif;
   --gutter: 20px;
 }
@@ -33,11 +36,20 @@
     --fill: rgb(27 24 22 / 7%);
     --hairline: rgb(27 24 22 / 10%);
     --glow: #f6e2c6;
+    --logo-accent: #de8a3c;
+    --shelf: #d9c7ae;
   }
 }
 * {
   box-sizing: border-box;
   margin: 0;
+}
+/* A scrollbar that comes and goes would move the page sideways. */
+html:has(.shell) {
+  overflow-y: scroll;
+}
+html {
+  scrollbar-color: var(--input-border) transparent;
 }
 body {
   background: var(--background);
@@ -48,13 +60,17 @@ body {
     sans-serif;
   overflow-wrap: anywhere;
   -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
 }
 h1,
 h2 {
   font: 400 1.75rem/1.1 var(--serif);
 }
 h1 {
-  font-size: 2.625rem;
+  font-size: clamp(2rem, 10vw, 2.625rem);
+}
+p {
+  text-wrap: pretty;
 }
 ul,
 fieldset {
@@ -92,6 +108,19 @@ svg {
   color: var(--text-secondary);
   font-size: 0.8125rem;
   font-weight: 400;
+}
+.clamped {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+.single-line {
+  display: block;
+  min-height: 1lh;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 .overline {
   color: var(--text-secondary);

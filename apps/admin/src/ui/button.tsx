@@ -1,7 +1,7 @@
 import { LoaderCircle, type LucideIcon } from "lucide-react";
-import type { ButtonHTMLAttributes, ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 
-interface ButtonProps extends ButtonHTMLAttributes<HTMLButtonElement> {
+interface ButtonProps extends ComponentProps<"button"> {
   variant?: "primary" | "secondary" | "danger" | "text";
   icon?: LucideIcon;
   isPending?: boolean;
@@ -19,7 +19,7 @@ export function Button({
     <button
       type="button"
       className={`button ${variant}`}
-      disabled={disabled ?? isPending}
+      disabled={disabled || isPending}
       aria-busy={isPending}
       {...props}
     >
@@ -33,7 +33,7 @@ export function IconButton({
   label,
   icon: Icon,
   ...props
-}: ButtonHTMLAttributes<HTMLButtonElement> & { label: string; icon: LucideIcon }): ReactNode {
+}: ComponentProps<"button"> & { label: string; icon: LucideIcon }): ReactNode {
   return (
     <button type="button" className="button secondary round" aria-label={label} title={label} {...props}>
       <Icon />

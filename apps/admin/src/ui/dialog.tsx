@@ -11,7 +11,10 @@ interface DialogProps {
 }
 
 function openAsModal(dialog: HTMLDialogElement | null): void {
-  if (dialog && !dialog.open) dialog.showModal();
+  if (!dialog || dialog.open) return;
+  dialog.showModal();
+  // The browser would focus Close. A field would open a phone's keyboard over the dialog.
+  dialog.focus();
 }
 
 /** Open while it is mounted. A click beside it doesn't close it, so typed text isn't lost by accident. */
@@ -20,6 +23,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   return (
     <dialog
       ref={openAsModal}
+      tabIndex={-1}
       aria-labelledby={titleId}
       onClose={(event) => event.target === event.currentTarget && onClose()}
     >
@@ -51,12 +55,14 @@ export function Confirmation({
     <Dialog {...dialogProps}>
       <div className="stack">
         <div className="stack secondary">{children}</div>
-        <ErrorMessage error={action.error} />
         <footer>
-          <Button onClick={dialogProps.onClose}>Cancel</Button>
-          <Button variant="danger" isPending={action.isPending} onClick={() => void confirmAction()}>
-            {actionLabel}
-          </Button>
+          <ErrorMessage error={action.error} />
+          <div className="actions">
+            <Button onClick={dialogProps.onClose}>Cancel</Button>
+            <Button variant="danger" isPending={action.isPending} onClick={() => void confirmAction()}>
+              {actionLabel}
+            </Button>
+          </div>
         </footer>
       </div>
     </Dialog>

@@ -1,5 +1,5 @@
-import { CircleAlert, type LucideIcon } from "lucide-react";
-import { useId, type ComponentProps, type ReactNode } from "react";
+import { CircleAlert, Eye, EyeOff, Search, type LucideIcon } from "lucide-react";
+import { useId, useState, type ComponentProps, type ReactNode } from "react";
 
 export function ErrorMessage({
   error,
@@ -52,14 +52,55 @@ function Field({
   );
 }
 
-export function TextField({
-  label,
+type InputProps = FieldProps & ComponentProps<"input">;
+
+export function TextField({ label, hint, error, ...inputProps }: InputProps): ReactNode {
+  return (
+    <Field {...{ label, hint, error }}>{(controlProps) => <input {...controlProps} {...inputProps} />}</Field>
+  );
+}
+
+export function UsernameField(inputProps: Omit<InputProps, "label">): ReactNode {
+  return (
+    <TextField
+      label="Username"
+      autoComplete="username"
+      autoCapitalize="none"
+      spellCheck={false}
+      {...inputProps}
+    />
+  );
+}
+
+export function PasswordField({
+  label = "Password",
   hint,
   error,
   ...inputProps
-}: FieldProps & ComponentProps<"input">): ReactNode {
+}: Partial<InputProps>): ReactNode {
+  const [isVisible, setIsVisible] = useState(false);
   return (
-    <Field {...{ label, hint, error }}>{(controlProps) => <input {...controlProps} {...inputProps} />}</Field>
+    <Field {...{ label, hint, error }}>
+      {(controlProps) => (
+        <div className="password">
+          <input
+            type={isVisible ? "text" : "password"}
+            autoComplete="new-password"
+            autoCapitalize="none"
+            spellCheck={false}
+            {...controlProps}
+            {...inputProps}
+          />
+          <button
+            type="button"
+            aria-label={isVisible ? "Hide" : "Show"}
+            onClick={() => setIsVisible(!isVisible)}
+          >
+            {isVisible ? <EyeOff /> : <Eye />}
+          </button>
+        </div>
+      )}
+    </Field>
   );
 }
 
@@ -67,16 +108,35 @@ export function TextArea({
   label,
   hint,
   error,
-  ...inputProps
+  ...areaProps
 }: FieldProps & ComponentProps<"textarea">): ReactNode {
   return (
     <Field {...{ label, hint, error }}>
-      {(controlProps) => <textarea rows={5} {...controlProps} {...inputProps} />}
+      {(controlProps) => <textarea rows={5} {...controlProps} {...areaProps} />}
     </Field>
   );
 }
 
-export function Switch({ label, hint, ...inputProps }: FieldProps & ComponentProps<"input">): ReactNode {
+export function SelectField({
+  label,
+  hint,
+  ...selectProps
+}: Omit<FieldProps, "error"> & ComponentProps<"select">): ReactNode {
+  return (
+    <Field {...{ label, hint }}>{(controlProps) => <select {...controlProps} {...selectProps} />}</Field>
+  );
+}
+
+export function SearchField(inputProps: ComponentProps<"input">): ReactNode {
+  return (
+    <div className="search">
+      <Search />
+      <input type="search" aria-label="Search" placeholder="Search" maxLength={200} {...inputProps} />
+    </div>
+  );
+}
+
+export function Switch({ label, hint, ...inputProps }: Omit<InputProps, "error">): ReactNode {
   return (
     <label className="switch">
       <span className="grow">
@@ -93,7 +153,7 @@ interface ChoiceProps<Value> {
   options: { value: Value; label: string; icon?: LucideIcon }[];
   value: Value;
   onChange: (value: Value) => void;
-  hidesLabel?: boolean;
+  hint?: string;
 }
 
 export function Choice<Value extends string>({
@@ -101,12 +161,12 @@ export function Choice<Value extends string>({
   options,
   value,
   onChange,
-  hidesLabel,
+  hint,
 }: ChoiceProps<Value>): ReactNode {
   const name = useId();
   return (
-    <fieldset className="field" aria-label={label}>
-      {!hidesLabel && <legend>{label}</legend>}
+    <fieldset className="field">
+      <legend>{label}</legend>
       <div className="chips">
         {options.map(({ icon: Icon, ...option }) => (
           <label key={option.value} className="chip">
@@ -121,6 +181,7 @@ export function Choice<Value extends string>({
           </label>
         ))}
       </div>
+      {hint && <p className="hint">{hint}</p>}
     </fieldset>
   );
 }

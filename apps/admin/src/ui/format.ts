@@ -20,13 +20,17 @@ export function formatDateTime(timestamp: string): string {
   return DATE_TIME_FORMAT.format(new Date(timestamp));
 }
 
-/** "5 min. ago" within a day, and otherwise the date and time. */
+/** "5 min. ago" within a day, which stays on one line, and otherwise the date and time. */
 export function formatRecency(timestamp: string): string {
+  return formatTimeSince(timestamp)?.replaceAll(" ", "\u00a0") ?? formatDateTime(timestamp);
+}
+
+function formatTimeSince(timestamp: string): string | undefined {
   const minuteCount = Math.floor((Date.now() - Date.parse(timestamp)) / 60_000);
   if (minuteCount < 1) return "just now";
   if (minuteCount < 60) return RELATIVE_TIME_FORMAT.format(-minuteCount, "minute");
   if (minuteCount < 24 * 60) return RELATIVE_TIME_FORMAT.format(-Math.floor(minuteCount / 60), "hour");
-  return formatDateTime(timestamp);
+  return undefined;
 }
 
 /** A zero-width space after each slash lets a path wrap between its directories. */

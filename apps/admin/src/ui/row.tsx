@@ -1,11 +1,17 @@
-import type { Item } from "@mantel/contract/items";
-import { ImageOff, type LucideIcon } from "lucide-react";
+import type { User } from "@mantel/contract/accounts";
+import type { LucideIcon } from "lucide-react";
 import type { ReactNode } from "react";
-import { BASE_URL } from "../api/client";
+import { Link } from "wouter";
+import { formatPaths } from "./format";
 
 interface RowProps {
   leading?: ReactNode;
-  title: ReactNode;
+  title: string;
+  /** A path is shown whole, while any other title is cut after two lines. */
+  isPath?: boolean;
+  /** Either makes the whole row pressable. */
+  href?: string;
+  onClick?: () => void;
   subtitle?: ReactNode;
   /** Below the subtitle. */
   detail?: ReactNode;
@@ -13,13 +19,34 @@ interface RowProps {
   children?: ReactNode;
 }
 
+function RowTitle({ title, isPath, href, onClick }: RowProps): ReactNode {
+  const text = (
+    <span className={isPath ? "row-title" : "row-title clamped"}>
+      {isPath ? formatPaths([title]) : title}
+    </span>
+  );
+  if (href)
+    return (
+      <Link className="row-link" href={href}>
+        {text}
+      </Link>
+    );
+  if (onClick)
+    return (
+      <button type="button" className="row-link" onClick={onClick}>
+        {text}
+      </button>
+    );
+  return text;
+}
+
 /** An entry of a `<ul className="card">`. */
-export function Row({ leading, title, subtitle, detail, children }: RowProps): ReactNode {
+export function Row({ leading, subtitle, detail, children, ...titleProps }: RowProps): ReactNode {
   return (
     <li className="row">
       {leading}
       <div className="grow">
-        <div className="row-title">{title}</div>
+        <RowTitle {...titleProps} />
         {subtitle && <div className="hint">{subtitle}</div>}
         {detail}
       </div>
@@ -28,23 +55,23 @@ export function Row({ leading, title, subtitle, detail, children }: RowProps): R
   );
 }
 
-export function IconTile({ icon: Icon }: { icon: LucideIcon }): ReactNode {
+/** Stands where a short list has no entries. */
+export function EmptyRow({ children }: { children: ReactNode }): ReactNode {
+  return <p className="card row hint">{children}</p>;
+}
+
+export function Avatar({ user }: { user: User }): ReactNode {
   return (
-    <span className="tile">
-      <Icon />
+    <span className={user.isAdmin ? "avatar" : "avatar member"} aria-hidden>
+      {[...user.username][0]}
     </span>
   );
 }
 
-export function Cover({ item, isLarge }: { item: Item; isLarge?: boolean }): ReactNode {
-  const url = item.artworkUrl ?? item.backdropUrl;
+export function IconTile({ icon: Icon }: { icon: LucideIcon }): ReactNode {
   return (
-    <span className={isLarge ? "cover large" : "cover"}>
-      {url ? (
-        <img alt="" loading="lazy" src={`${BASE_URL}${url}&width=${isLarge ? 320 : 120}`} />
-      ) : (
-        <ImageOff />
-      )}
+    <span className="tile">
+      <Icon />
     </span>
   );
 }

@@ -4,39 +4,27 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { BASE_URL, sendRequest } from "../../api/client";
 import { useQuery } from "../../api/queries";
-import { TextField } from "../../ui/fields";
-import { Form } from "../../ui/form";
-import { Loaded } from "../../ui/page";
+import { PasswordField, UsernameField } from "../../ui/fields";
+import { bindField, Form } from "../../ui/form";
+import { Loaded } from "../../ui/loaded";
 import { CenteredPage } from "./centered-page";
 import { AdministratorStep } from "./setup-steps";
 
 function SignIn(): ReactNode {
   const serverName = useQuery<ServerInfo>("/api/info").data?.name ?? "this server";
   const form = useForm({ resolver: zodResolver(loginRequestSchema) });
-  const { errors } = form.formState;
   return (
     <CenteredPage title="Sign in" description={`Manage ${serverName} with an administrator’s account.`}>
       <Form
         form={form}
         submitLabel="Sign in"
+        fieldsByErrorCode={{ wrong_credentials: "password" }}
         onSubmit={(values) =>
           sendRequest("POST", "/api/auth/management-login", { ...values, baseUrl: BASE_URL })
         }
       >
-        <TextField
-          label="Username"
-          autoComplete="username"
-          autoCapitalize="none"
-          error={errors.username}
-          {...form.register("username")}
-        />
-        <TextField
-          label="Password"
-          type="password"
-          autoComplete="current-password"
-          error={errors.password}
-          {...form.register("password")}
-        />
+        <UsernameField {...bindField(form, "username")} />
+        <PasswordField autoComplete="current-password" {...bindField(form, "password")} />
       </Form>
     </CenteredPage>
   );

@@ -1,22 +1,24 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { setupRequestSchema, type SetupRequest } from "@mantel/contract/management";
+import { ChevronRight, Plus } from "lucide-react";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useLocation } from "wouter";
 import { BASE_URL, sendRequest } from "../../api/client";
 import { useLibraries } from "../../api/libraries";
 import { Button } from "../../ui/button";
-import { TextField } from "../../ui/fields";
-import { Form } from "../../ui/form";
+import { PasswordField, TextField, UsernameField } from "../../ui/fields";
+import { bindField, Form } from "../../ui/form";
+import { Loaded } from "../../ui/loaded";
+import { Section } from "../../ui/page";
 import { LibraryForm } from "../libraries/library-form";
-import { LibraryRow } from "../libraries/library-row";
+import { ScanRow } from "../scans/scan-row";
 import { ServerAddresses } from "../server/server-addresses";
 import { CenteredPage } from "./centered-page";
 
 export function AdministratorStep(): ReactNode {
   const [, navigate] = useLocation();
   const form = useForm({ resolver: zodResolver(setupRequestSchema) });
-  const { errors } = form.formState;
 
   async function setUpServer(values: SetupRequest): Promise<void> {
     await sendRequest("POST", "/api/setup", { ...values, baseUrl: BASE_URL });
@@ -26,55 +28,54 @@ export function AdministratorStep(): ReactNode {
   return (
     <CenteredPage
       overline="Step 1 of 3"
-      title="Welcome home."
-      description="Name your server and create its administrator."
+      title="Welcome home"
+      description="Name your server, and create your own account, which manages it."
     >
-      <Form form={form} submitLabel="Continue" onSubmit={setUpServer}>
+      <Form
+        form={form}
+        submitLabel="Continue"
+        onSubmit={setUpServer}
+        fieldsByErrorCode={{ wrong_setup_code: "code" }}
+      >
         <TextField
           label="Setup code"
-          hint="The server printed it in its log when it started."
+          hint="It’s in the terminal where you started the server, or in its log."
           placeholder="XXXX-XXXX-XXXX"
           autoComplete="off"
           autoCapitalize="characters"
-          error={errors.code}
-          {...form.register("code")}
+          spellCheck={false}
+          {...bindField(form, "code")}
         />
         <TextField
           label="Server name"
           hint="Your household sees it in the app."
-          error={errors.serverName}
-          {...form.register("serverName")}
+          {...bindField(form, "serverName")}
         />
-        <TextField
-          label="Username"
-          autoComplete="username"
-          autoCapitalize="none"
-          error={errors.username}
-          {...form.register("username")}
-        />
-        <TextField
-          label="Password"
-          type="password"
-          hint="At least 8 characters."
-          autoComplete="new-password"
-          error={errors.password}
-          {...form.register("password")}
-        />
+        <UsernameField {...bindField(form, "username")} />
+        <PasswordField hint="At least 8 characters." {...bindField(form, "password")} />
       </Form>
     </CenteredPage>
   );
 }
 
-export function FirstLibraryStep(): ReactNode {
+export function LibraryStep(): ReactNode {
   const [, navigate] = useLocation();
   const showNextStep = (): void => navigate("/setup/ready");
   return (
     <CenteredPage
       overline="Step 2 of 3"
       title="Add a library"
-      description="Mantel only reads your folders. It never renames, moves or deletes a file."
+      description="Each kind of media has its own library. Mantel only reads your folders: it never renames, moves or deletes a file."
     >
-      <LibraryForm onSuccess={showNextStep} secondaryAction={<Button onClick={showNextStep}>Skip</Button>} />
+      <Loaded query={useLibraries()}>
+        {(libraries) => (
+          <LibraryForm
+            otherLibraries={libraries}
+            onSuccess={showNextStep}
+            secondaryAction={<Button onClick={showNextStep}>Skip</Button>}
+          />
+        )}
+      </Loaded>
     </CenteredPage>
   );
 }
@@ -89,16 +90,25 @@ export function ReadyStep(): ReactNode {
       description="Open the Mantel app, type this address and sign in."
     >
       <ServerAddresses />
+      <div className="stack buttons">
+        <Button icon={Plus} onClick={() => navigate("/setup/library")}>
+          {libraries.length > 0 ? "Add another library" : "Add a library"}
+        </Button>
+        <Button variant="primary" onClick={() => navigate("/libraries")}>
+          Open server management
+        </Button>
+      </div>
       {libraries.length > 0 && (
-        <ul className="card">
-          {libraries.map((library) => (
-            <LibraryRow key={library.id} library={library} href={`/libraries/${library.id}`} />
-          ))}
-        </ul>
+        <Section title="Your libraries">
+          <ul className="card">
+            {libraries.map((library) => (
+              <ScanRow key={library.id} library={library}>
+                <ChevronRight />
+              </ScanRow>
+            ))}
+          </ul>
+        </Section>
       )}
-      <Button variant="primary" onClick={() => navigate("/libraries")}>
-        Open server management
-      </Button>
     </CenteredPage>
   );
 }

@@ -2,9 +2,11 @@ import type { ActivePlayback, StorageUse } from "@mantel/contract/management";
 import type { PlaybackMode } from "@mantel/contract/playback";
 import type { ReactNode } from "react";
 import { useQuery } from "../../api/queries";
+import { Cover } from "../../ui/cover";
 import { formatBytes, joinFacts } from "../../ui/format";
-import { Loaded, Page, Section } from "../../ui/page";
-import { Cover, Row, Status, type Tone } from "../../ui/row";
+import { Loaded, LoadedList } from "../../ui/loaded";
+import { Page, Section } from "../../ui/page";
+import { EmptyRow, Row, Status, type Tone } from "../../ui/row";
 
 const REFRESH_INTERVAL_MS = 3000;
 const MODES: Record<PlaybackMode, { label: string; tone: Tone }> = {
@@ -60,16 +62,13 @@ export function ActivityPage(): ReactNode {
   return (
     <Page title="Activity">
       <Section title="Playing now">
-        <Loaded query={playbacks}>
-          {(list) => (
-            <ul className="card">
-              {list.map((playback) => (
-                <PlaybackRow key={playback.id} playback={playback} />
-              ))}
-              {list.length === 0 && <li className="row hint">Nobody is playing anything.</li>}
-            </ul>
-          )}
-        </Loaded>
+        <LoadedList
+          query={playbacks}
+          skeleton="line"
+          empty={<EmptyRow>Nobody is playing anything.</EmptyRow>}
+        >
+          {(playback) => <PlaybackRow key={playback.id} playback={playback} />}
+        </LoadedList>
       </Section>
       <Section title="Storage">
         <Loaded query={storage}>{(data) => <Storage {...data} />}</Loaded>

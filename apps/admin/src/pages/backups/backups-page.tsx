@@ -4,9 +4,11 @@ import type { ReactNode } from "react";
 import { BASE_URL, sendRequest } from "../../api/client";
 import { useAction, useQuery } from "../../api/queries";
 import { Button } from "../../ui/button";
-import { ErrorMessage } from "../../ui/fields";
+import { EmptyState } from "../../ui/empty-state";
+import { ErrorToast } from "../../ui/error-toast";
 import { formatBytes, formatDateTime } from "../../ui/format";
-import { EmptyState, Loaded, Page, Section } from "../../ui/page";
+import { LoadedList } from "../../ui/loaded";
+import { Page, Section } from "../../ui/page";
 import { IconTile, Row } from "../../ui/row";
 
 const REASON_NAMES = { daily: "Daily", manual: "Manual", migration: "Before an upgrade" };
@@ -31,9 +33,30 @@ function BackupRow({ backup }: { backup: Backup }): ReactNode {
   );
 }
 
+function RestoreInstructions(): ReactNode {
+  return (
+    <Section title="To restore">
+      <div className="card note">
+        <p className="secondary">
+          Keep a downloaded copy on another disk. To use it, stop the server, point DATABASE_URL at a new,
+          empty database, and run:
+        </p>
+        <code>npm run restore -- BACKUP.zip</code>
+      </div>
+    </Section>
+  );
+}
+
 export function BackupsPage(): ReactNode {
   const backups = useQuery<Backup[]>("/api/admin/backups");
   const creation = useAction();
+  const emptyState = (
+    <EmptyState
+      icon={Archive}
+      title="No backups yet"
+      message="The first daily backup is made within the hour."
+    />
+  );
   const createButton = (
     <Button
       variant="primary"
@@ -50,35 +73,11 @@ export function BackupsPage(): ReactNode {
       description="Accounts, progress, collections, requests and corrections, saved daily and before each upgrade. Media files aren’t included."
       actions={createButton}
     >
-      <ErrorMessage error={creation.error} />
-      <Loaded query={backups}>
-        {(list) =>
-          list.length === 0 ? (
-            <EmptyState
-              icon={Archive}
-              title="No backups yet"
-              message="The first daily backup is made within the hour."
-            />
-          ) : (
-            <>
-              <ul className="card">
-                {list.map((backup) => (
-                  <BackupRow key={backup.id} backup={backup} />
-                ))}
-              </ul>
-              <Section title="To restore">
-                <div className="card note">
-                  <p className="secondary">
-                    Keep a downloaded copy on another disk. To use it, stop the server, point DATABASE_URL at
-                    a new, empty database, and run:
-                  </p>
-                  <code>npm run restore -- BACKUP.zip</code>
-                </div>
-              </Section>
-            </>
-          )
-        }
-      </Loaded>
+      <ErrorToast error={creation.error} />
+      <LoadedList query={backups} empty={emptyState}>
+        {(backup) => <BackupRow key={backup.id} backup={backup} />}
+      </LoadedList>
+      {Boolean(backups.data?.length) && <RestoreInstructions />}
     </Page>
   );
 }

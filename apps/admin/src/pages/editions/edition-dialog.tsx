@@ -1,5 +1,5 @@
 import type { ChapterPair, EditionLink, LinkMode } from "@mantel/contract/editions";
-import type { Chapter, ItemDetail } from "@mantel/contract/items";
+import type { ItemDetail } from "@mantel/contract/items";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { sendRequest } from "../../api/client";
@@ -7,6 +7,8 @@ import { useQuery } from "../../api/queries";
 import { Dialog } from "../../ui/dialog";
 import { Choice, Switch } from "../../ui/fields";
 import { Form } from "../../ui/form";
+import { Loaded } from "../../ui/loaded";
+import { PairEditor } from "./pair-editor";
 
 const MODE_OPTIONS: { value: LinkMode; label: string }[] = [
   { value: "shared", label: "One shared position" },
@@ -19,64 +21,10 @@ interface FormValues {
   chapterPairs: ChapterPair[];
 }
 
-interface PairEditorProps {
-  textChapters: Chapter[];
-  audioChapters: Chapter[];
-  pairs: ChapterPair[];
-  isDisabled: boolean;
-  onChange: (pairs: ChapterPair[]) => void;
-}
-
-function PairEditor({
-  textChapters,
-  audioChapters,
-  pairs,
-  isDisabled,
-  onChange,
-}: PairEditorProps): ReactNode {
-  function changePair(textChapterIndex: number, selectedValue: string): void {
-    const otherPairs = pairs.filter((pair) => pair.textChapterIndex !== textChapterIndex);
-    const newPairs =
-      selectedValue === "" ? [] : [{ textChapterIndex, audioChapterIndex: Number(selectedValue) }];
-    onChange(
-      [...otherPairs, ...newPairs].sort((left, right) => left.textChapterIndex - right.textChapterIndex),
-    );
-  }
-
-  if (textChapters.length === 0 || audioChapters.length === 0) {
-    return (
-      <p className="hint">
-        One edition has no chapters, so the position is carried over by the fraction of the whole book.
-      </p>
-    );
-  }
-  return (
-    <div className="card">
-      {textChapters.map(({ index, title }) => (
-        <label key={index} className="row pair">
-          <span>{title}</span>
-          <select
-            disabled={isDisabled}
-            value={pairs.find((pair) => pair.textChapterIndex === index)?.audioChapterIndex ?? ""}
-            onChange={(event) => changePair(index, event.target.value)}
-          >
-            <option value="">Not paired</option>
-            {audioChapters.map((chapter) => (
-              <option key={chapter.index} value={chapter.index}>
-                {chapter.title}
-              </option>
-            ))}
-          </select>
-        </label>
-      ))}
-    </div>
-  );
-}
-
 export function EditionDialog({ link, onClose }: { link: EditionLink; onClose: () => void }): ReactNode {
   const { ebookId, audiobookId } = link;
-  const textChapters = useQuery<ItemDetail>(`/api/items/${ebookId}`).data?.chapters;
-  const audioChapters = useQuery<ItemDetail>(`/api/items/${audiobookId}`).data?.chapters;
+  const ebookQuery = useQuery<ItemDetail>(`/api/items/${ebookId}`);
+  const audiobookQuery = useQuery<ItemDetail>(`/api/items/${audiobookId}`);
   const form = useForm<FormValues>({ defaultValues: link });
   const values = form.watch();
 
@@ -103,14 +51,21 @@ export function EditionDialog({ link, onClose }: { link: EditionLink; onClose: (
           hint="Choose the track at which each chapter starts."
           {...form.register("hasManualPairs")}
         />
-        {textChapters && audioChapters && (
-          <PairEditor
-            {...{ textChapters, audioChapters }}
-            pairs={values.chapterPairs}
-            isDisabled={!values.hasManualPairs}
-            onChange={(pairs) => form.setValue("chapterPairs", pairs)}
-          />
-        )}
+        <Loaded query={ebookQuery}>
+          {(ebook) => (
+            <Loaded query={audiobookQuery}>
+              {(audiobook) => (
+                <PairEditor
+                  textChapters={ebook.chapters}
+                  audioChapters={audiobook.chapters}
+                  pairs={values.chapterPairs}
+                  isEditable={values.hasManualPairs}
+                  onChange={(pairs) => form.setValue("chapterPairs", pairs)}
+                />
+              )}
+            </Loaded>
+          )}
+        </Loaded>
       </Form>
     </Dialog>
   );

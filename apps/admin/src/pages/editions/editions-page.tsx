@@ -5,8 +5,10 @@ import { sendRequest } from "../../api/client";
 import { useQuery } from "../../api/queries";
 import { Button, IconButton } from "../../ui/button";
 import { Confirmation } from "../../ui/dialog";
+import { EmptyState } from "../../ui/empty-state";
 import { formatCount, joinFacts } from "../../ui/format";
-import { EmptyState, Loaded, Page } from "../../ui/page";
+import { LoadedList } from "../../ui/loaded";
+import { Page } from "../../ui/page";
 import { IconTile, Row, Status } from "../../ui/row";
 import { EditionDialog } from "./edition-dialog";
 import { LinkDialog } from "./link-dialog";
@@ -18,11 +20,8 @@ function LinkRow({ link }: { link: EditionLink }): ReactNode {
   return (
     <Row
       leading={<IconTile icon={BookHeadphones} />}
-      title={
-        <button type="button" className="row-link" onClick={() => setOpenDialog("edit")}>
-          {link.ebookTitle}
-        </button>
-      }
+      title={link.ebookTitle}
+      onClick={() => setOpenDialog("edit")}
       subtitle={joinFacts([
         link.audiobookTitle !== link.ebookTitle && `With “${link.audiobookTitle}”`,
         link.linkMode === "shared" ? "One shared position" : "Separate positions",
@@ -54,33 +53,26 @@ function LinkRow({ link }: { link: EditionLink }): ReactNode {
 export function EditionsPage(): ReactNode {
   const links = useQuery<EditionLink[]>("/api/admin/edition-links");
   const [isLinking, setIsLinking] = useState(false);
+  const emptyState = (
+    <EmptyState
+      icon={BookHeadphones}
+      title="No linked editions"
+      message="Link a book with its audiobook to switch between reading and listening."
+    />
+  );
   return (
     <Page
       title="Editions"
-      description="An ebook and an audiobook with the same title and author are linked by themselves."
+      description="Mantel links an ebook and an audiobook that have the same title and author. Open a link to change it."
       actions={
         <Button variant="primary" icon={Link2} onClick={() => setIsLinking(true)}>
           New link
         </Button>
       }
     >
-      <Loaded query={links}>
-        {(list) =>
-          list.length === 0 ? (
-            <EmptyState
-              icon={BookHeadphones}
-              title="No linked editions"
-              message="Link a book with its audiobook to switch between reading and listening."
-            />
-          ) : (
-            <ul className="card">
-              {list.map((link) => (
-                <LinkRow key={link.ebookId} link={link} />
-              ))}
-            </ul>
-          )
-        }
-      </Loaded>
+      <LoadedList query={links} empty={emptyState}>
+        {(link) => <LinkRow key={link.ebookId} link={link} />}
+      </LoadedList>
       {isLinking && <LinkDialog onClose={() => setIsLinking(false)} />}
     </Page>
   );

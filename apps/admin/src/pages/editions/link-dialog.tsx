@@ -2,6 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import { useState, type ReactNode } from "react";
 import { sendRequest } from "../../api/client";
 import { useAction } from "../../api/queries";
+import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
 import { ErrorMessage } from "../../ui/fields";
 import { ItemBrowser } from "../items/item-browser";
@@ -20,7 +21,12 @@ export function LinkDialog({ onClose }: { onClose: () => void }): ReactNode {
     <Dialog title={ebook ? "Choose its audiobook" : "Choose an ebook"} onClose={onClose}>
       {ebook ? (
         <div className="stack">
-          <p className="secondary">It will share one position with “{ebook.title}”.</p>
+          <div className="actions">
+            <p className="grow secondary">It will share one position with “{ebook.title}”.</p>
+            <Button variant="text" onClick={() => setEbook(undefined)}>
+              Change
+            </Button>
+          </div>
           <ErrorMessage error={action.error} />
           <ItemBrowser
             filter={{ kind: "audiobook" }}

@@ -2,10 +2,12 @@ import type { Page } from "@mantel/contract/common";
 import type { Item } from "@mantel/contract/items";
 import { ChevronRight } from "lucide-react";
 import { useState, type ReactNode } from "react";
-import { Link } from "wouter";
 import { useQuery } from "../../api/queries";
-import { Loaded, Pagination } from "../../ui/page";
-import { Cover, Row } from "../../ui/row";
+import { Cover } from "../../ui/cover";
+import { SearchField } from "../../ui/fields";
+import { Loaded } from "../../ui/loaded";
+import { Pagination } from "../../ui/pagination";
+import { Row } from "../../ui/row";
 import { describeItem } from "./item-facts";
 
 interface ItemBrowserProps {
@@ -21,28 +23,10 @@ export function ItemBrowser({ filter, isSearchable, onChoose }: ItemBrowserProps
   const parameters = new URLSearchParams({ ...filter, q: view.q, page: String(view.page) });
   const items = useQuery<Page<Item>>(`/api/items?${parameters.toString()}`, { keepPreviousData: true });
 
-  const renderTitle = (item: Item): ReactNode =>
-    onChoose ? (
-      <button type="button" className="row-link" onClick={() => onChoose(item)}>
-        {item.title}
-      </button>
-    ) : (
-      <Link className="row-link" href={`/libraries/items/${item.id}`}>
-        {item.title}
-      </Link>
-    );
-
   return (
-    <div className="stack">
+    <div className="stack item-browser">
       {isSearchable && (
-        <input
-          type="search"
-          aria-label="Search"
-          placeholder="Search"
-          maxLength={200}
-          value={view.q}
-          onChange={(event) => setView({ q: event.target.value, page: 1 })}
-        />
+        <SearchField value={view.q} onChange={(event) => setView({ q: event.target.value, page: 1 })} />
       )}
       <Loaded query={items}>
         {(list) => (
@@ -52,7 +36,9 @@ export function ItemBrowser({ filter, isSearchable, onChoose }: ItemBrowserProps
                 <Row
                   key={item.id}
                   leading={<Cover item={item} />}
-                  title={renderTitle(item)}
+                  title={item.title}
+                  href={onChoose ? undefined : `/libraries/items/${item.id}`}
+                  onClick={onChoose && (() => onChoose(item))}
                   subtitle={describeItem(item)}
                 >
                   <ChevronRight />

@@ -1,12 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { itemEditRequestSchema, type ItemEditRequest, type ManagedItem } from "@mantel/contract/management";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { sendRequest } from "../../api/client";
 import { TextArea, TextField } from "../../ui/fields";
-import { Form } from "../../ui/form";
-import { Status } from "../../ui/row";
+import { bindField, Form } from "../../ui/form";
 
 const { title, year, overview, genres } = itemEditRequestSchema.shape;
 
@@ -28,7 +27,6 @@ const formSchema = z.object({
 });
 
 export function ItemForm({ item }: { item: ManagedItem }): ReactNode {
-  const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     resolver: zodResolver(formSchema),
     values: {
@@ -38,7 +36,7 @@ export function ItemForm({ item }: { item: ManagedItem }): ReactNode {
       genres: item.genres.join(", "),
     },
   });
-  const { errors, dirtyFields, isDirty } = form.formState;
+  const { errors, dirtyFields } = form.formState;
 
   // An unchanged field isn't sent, so that it keeps following the item's files.
   function saveChanges(values: ItemEditRequest): Promise<unknown> {
@@ -49,22 +47,16 @@ export function ItemForm({ item }: { item: ManagedItem }): ReactNode {
   }
 
   return (
-    <Form
-      form={form}
-      submitLabel="Save"
-      onSubmit={saveChanges}
-      onSuccess={() => setIsSaved(true)}
-      secondaryAction={isSaved && !isDirty && <Status tone="success">Saved</Status>}
-    >
-      <TextField label="Title" error={errors.title} {...form.register("title")} />
-      <TextField label="Year" inputMode="numeric" error={errors.year} {...form.register("year")} />
+    <Form form={form} submitLabel="Save" onSubmit={saveChanges}>
+      <TextField label="Title" {...bindField(form, "title")} />
+      <TextField label="Year" inputMode="numeric" {...bindField(form, "year")} />
       <TextField
         label="Genres"
         hint="Separate them with commas."
         error={errors.genres && { message: "Use at most 20 short genres" }}
         {...form.register("genres")}
       />
-      <TextArea label="Overview" error={errors.overview} {...form.register("overview")} />
+      <TextArea label="Overview" {...bindField(form, "overview")} />
     </Form>
   );
 }

@@ -4,10 +4,12 @@ import { useRef, useState, type ReactNode } from "react";
 import { sendRequest } from "../../api/client";
 import { useAction, useQuery } from "../../api/queries";
 import { Button } from "../../ui/button";
+import { Cover } from "../../ui/cover";
 import { Confirmation } from "../../ui/dialog";
 import { ErrorMessage } from "../../ui/fields";
-import { Loaded, Page, Section } from "../../ui/page";
-import { Cover } from "../../ui/row";
+import { formatPaths } from "../../ui/format";
+import { Loaded } from "../../ui/loaded";
+import { Page, Section } from "../../ui/page";
 import { ItemBrowser } from "./item-browser";
 import { describeItem } from "./item-facts";
 import { ItemForm } from "./item-form";
@@ -73,7 +75,7 @@ function ItemDetails({ item }: { item: ManagedItem }): ReactNode {
           <ul className="card">
             {item.filePaths.map((path) => (
               <li key={path} className="row hint">
-                {path}
+                {formatPaths([path])}
               </li>
             ))}
           </ul>
@@ -95,5 +97,9 @@ function ItemDetails({ item }: { item: ManagedItem }): ReactNode {
 
 export function ItemPage({ itemId }: { itemId: string }): ReactNode {
   const item = useQuery<ManagedItem>(`/api/admin/items/${itemId}`);
-  return <Loaded query={item}>{(data) => <ItemDetails item={data} />}</Loaded>;
+  return (
+    <Loaded query={item} skeleton="page">
+      {(data) => <ItemDetails item={data} />}
+    </Loaded>
+  );
 }

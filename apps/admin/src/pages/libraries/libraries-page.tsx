@@ -3,7 +3,9 @@ import { useState, type ReactNode } from "react";
 import { useLibraries } from "../../api/libraries";
 import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
-import { EmptyState, Loaded, Page } from "../../ui/page";
+import { EmptyState } from "../../ui/empty-state";
+import { LoadedList } from "../../ui/loaded";
+import { Page } from "../../ui/page";
 import { LibraryForm } from "./library-form";
 import { LibraryRow } from "./library-row";
 
@@ -16,32 +18,27 @@ export function LibrariesPage(): ReactNode {
       New library
     </Button>
   );
+  const emptyState = (
+    <EmptyState
+      icon={Film}
+      title="No libraries yet"
+      message="Point Mantel at a folder of movies, music, books or photos."
+      action={addButton}
+    />
+  );
 
   return (
-    <Page title="Libraries" actions={libraries.data?.length ? addButton : undefined}>
-      <Loaded query={libraries}>
-        {(list) =>
-          list.length === 0 ? (
-            <EmptyState
-              icon={Film}
-              title="No libraries yet"
-              message="Point Mantel at a folder of movies, music, books or photos."
-              action={addButton}
-            />
-          ) : (
-            <ul className="card">
-              {list.map((library) => (
-                <LibraryRow key={library.id} library={library} href={`/libraries/${library.id}`}>
-                  <ChevronRight />
-                </LibraryRow>
-              ))}
-            </ul>
-          )
-        }
-      </Loaded>
+    <Page title="Libraries" actions={libraries.data?.length !== 0 && addButton}>
+      <LoadedList query={libraries} empty={emptyState}>
+        {(library) => (
+          <LibraryRow key={library.id} library={library} href={`/libraries/${library.id}`}>
+            <ChevronRight />
+          </LibraryRow>
+        )}
+      </LoadedList>
       {isAdding && (
         <Dialog title="New library" onClose={closeDialog}>
-          <LibraryForm onSuccess={closeDialog} />
+          <LibraryForm otherLibraries={libraries.data} onSuccess={closeDialog} />
         </Dialog>
       )}
     </Page>

@@ -7,13 +7,13 @@ import {
 } from "@mantel/contract/library-management";
 import { Folder, FolderPlus, X } from "lucide-react";
 import { useState, type ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useController, useForm } from "react-hook-form";
 import { sendRequest } from "../../api/client";
 import { Button, IconButton } from "../../ui/button";
 import { Choice, ErrorMessage, TextField } from "../../ui/fields";
-import { Form } from "../../ui/form";
+import { bindField, Form } from "../../ui/form";
 import { Row } from "../../ui/row";
-import { DirectoryPicker } from "./directory-picker";
+import { DirectoryPicker, getParentPath } from "./directory-picker";
 import { LIBRARY_KIND_DETAILS } from "./library-kinds";
 
 const KIND_OPTIONS = LIBRARY_KINDS.map((kind) => ({ value: kind, ...LIBRARY_KIND_DETAILS[kind] }));
@@ -21,18 +21,30 @@ const KIND_OPTIONS = LIBRARY_KINDS.map((kind) => ({ value: kind, ...LIBRARY_KIND
 interface LibraryFormProps {
   /** Absent for a new library. */
   library?: ManagedLibrary;
+  /** A new library starts with a kind that none of these has, and its picker beside the last one's directory. */
+  otherLibraries?: ManagedLibrary[];
   onSuccess: () => void;
   secondaryAction?: ReactNode;
 }
 
-export function LibraryForm({ library, ...formProps }: LibraryFormProps): ReactNode {
+function createDefaultValues(otherLibraries: ManagedLibrary[]): CreateLibraryRequest {
+  const usedKinds = otherLibraries.map(({ kind }) => kind);
+  const kind = LIBRARY_KINDS.find((candidate) => !usedKinds.includes(candidate)) ?? "movies";
+  return { name: LIBRARY_KIND_DETAILS[kind].label, kind, paths: [] };
+}
+
+export function LibraryForm({ library, otherLibraries = [], ...formProps }: LibraryFormProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const form = useForm({
     resolver: zodResolver(createLibraryRequestSchema),
-    defaultValues: library ?? { name: "Movies", kind: "movies", paths: [] },
+    defaultValues: library ?? createDefaultValues(otherLibraries),
   });
-  const { errors, isSubmitted } = form.formState;
-  const [kind, paths] = form.watch(["kind", "paths"]);
+  const kind = form.watch("kind");
+  const {
+    field: { value: paths, onChange: onPathsChange, ref: focusRef },
+    fieldState,
+  } = useController({ control: form.control, name: "paths" });
+  const lastPath = paths.at(-1) ?? otherLibraries.at(-1)?.paths.at(-1);
 
   function changeKind(newKind: LibraryKind): void {
     if (form.getValues("name") === LIBRARY_KIND_DETAILS[kind].label)
@@ -41,7 +53,7 @@ export function LibraryForm({ library, ...formProps }: LibraryFormProps): ReactN
   }
 
   function setPaths(newPaths: string[]): void {
-    form.setValue("paths", [...new Set(newPaths)], { shouldValidate: isSubmitted });
+    onPathsChange([...new Set(newPaths)]);
     setIsPickerOpen(false);
   }
 
@@ -53,14 +65,22 @@ export function LibraryForm({ library, ...formProps }: LibraryFormProps): ReactN
 
   return (
     <Form form={form} submitLabel={library ? "Save" : "Add library"} onSubmit={saveLibrary} {...formProps}>
-      {!library && <Choice label="Kind" options={KIND_OPTIONS} value={kind} onChange={changeKind} />}
-      <TextField label="Name" error={errors.name} {...form.register("name")} />
+      {!library && (
+        <Choice
+          label="Kind"
+          hint={LIBRARY_KIND_DETAILS[kind].hint}
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={changeKind}
+        />
+      )}
+      <TextField label="Name" {...bindField(form, "name")} />
       <fieldset className="field">
         <legend>Folders</legend>
         {paths.length > 0 && (
           <ul className="card">
             {paths.map((path) => (
-              <Row key={path} leading={<Folder />} title={path}>
+              <Row key={path} leading={<Folder />} title={path} isPath>
                 <IconButton
                   label={`Remove ${path}`}
                   icon={X}
@@ -71,14 +91,15 @@ export function LibraryForm({ library, ...formProps }: LibraryFormProps): ReactN
           </ul>
         )}
         <div>
-          <Button icon={FolderPlus} onClick={() => setIsPickerOpen(true)}>
+          <Button ref={focusRef} icon={FolderPlus} onClick={() => setIsPickerOpen(true)}>
             Add folder
           </Button>
         </div>
-        <ErrorMessage error={errors.paths} />
+        <ErrorMessage error={fieldState.error} />
       </fieldset>
       {isPickerOpen && (
         <DirectoryPicker
+          initialPath={lastPath && getParentPath(lastPath)}
           onChoose={(path) => setPaths([...paths, path])}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,14 +1,16 @@
 import type { ManagedLibrary } from "@mantel/contract/library-management";
-import { Pencil, Trash2 } from "lucide-react";
+import { ChevronRight, Pencil, Trash2 } from "lucide-react";
 import { useState, type ReactNode } from "react";
 import { sendRequest } from "../../api/client";
 import { useLibrarySummary } from "../../api/libraries";
 import { IconButton } from "../../ui/button";
 import { Confirmation, Dialog } from "../../ui/dialog";
-import { Loaded, Page, Section } from "../../ui/page";
+import { formatPaths } from "../../ui/format";
+import { Loaded } from "../../ui/loaded";
+import { Page, Section } from "../../ui/page";
 import { ItemBrowser } from "../items/item-browser";
 import { ScanButton } from "../scans/scan-button";
-import { ScanStatus } from "../scans/scan-status";
+import { ScanRow } from "../scans/scan-row";
 import { LibraryForm } from "./library-form";
 import { LoadedLibrary } from "./loaded-library";
 import { LossDescription } from "./loss-description";
@@ -27,7 +29,7 @@ function RemovalConfirmation({
       onClose={onClose}
       onConfirm={() => sendRequest("DELETE", `/api/admin/libraries/${library.id}`)}
     >
-      <Loaded query={useLibrarySummary(library)}>
+      <Loaded query={useLibrarySummary(library)} skeleton="line">
         {({ removal }) => <LossDescription loss={removal} />}
       </Loaded>
     </Confirmation>
@@ -47,12 +49,17 @@ function LibraryDetails({ library }: { library: ManagedLibrary }): ReactNode {
   return (
     <Page
       title={library.name}
-      description={library.paths.join(", ")}
+      description={formatPaths(library.paths)}
       parent={{ label: "Libraries", href: "/libraries" }}
       actions={actions}
     >
-      {library.scan && <ScanStatus scan={library.scan} />}
+      <ul className="card">
+        <ScanRow library={library} title="Scans">
+          <ChevronRight />
+        </ScanRow>
+      </ul>
       <Section title="Correct an item">
+        {/* The server ignores `scan`, whose change loads the list again. */}
         <ItemBrowser filter={{ libraryId: library.id, scan: library.scan?.status ?? "" }} isSearchable />
       </Section>
       {openDialog === "edit" && (

@@ -1,28 +1,26 @@
 import type { ManagedLibrary } from "@mantel/contract/library-management";
 import type { ReactNode } from "react";
-import { Link } from "wouter";
 import { formatPaths } from "../../ui/format";
 import { IconTile, Row } from "../../ui/row";
 import { ScanStatus } from "../scans/scan-status";
 import { LIBRARY_KIND_DETAILS } from "./library-kinds";
 
-interface LibraryRowProps {
+export interface LibraryRowProps {
   library: ManagedLibrary;
   href: string;
+  /** Default: the library's name. */
+  title?: string;
   /** Default: the library's directories. */
   subtitle?: string;
   children?: ReactNode;
 }
 
-export function LibraryRow({ library, href, subtitle, children }: LibraryRowProps): ReactNode {
+export function LibraryRow({ library, href, title, subtitle, children }: LibraryRowProps): ReactNode {
   return (
     <Row
       leading={<IconTile icon={LIBRARY_KIND_DETAILS[library.kind].icon} />}
-      title={
-        <Link className="row-link" href={href}>
-          {library.name}
-        </Link>
-      }
+      title={title ?? library.name}
+      href={href}
       subtitle={subtitle ?? formatPaths(library.paths)}
       detail={library.scan && <ScanStatus scan={library.scan} />}
     >

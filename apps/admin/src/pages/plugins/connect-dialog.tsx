@@ -4,7 +4,7 @@ import {
   type PluginDescription,
   type RemoteLibrary,
 } from "@mantel/contract/plugins";
-import { FolderSearch } from "lucide-react";
+import { ChevronRight, FolderSearch } from "lucide-react";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { sendRequest } from "../../api/client";
@@ -12,10 +12,10 @@ import { useQuery } from "../../api/queries";
 import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
 import { TextField } from "../../ui/fields";
-import { Form } from "../../ui/form";
+import { bindField, Form } from "../../ui/form";
 import { formatPaths } from "../../ui/format";
-import { Loaded } from "../../ui/page";
-import { IconTile, Row } from "../../ui/row";
+import { LoadedList } from "../../ui/loaded";
+import { EmptyRow, IconTile, Row } from "../../ui/row";
 import { DirectoryPicker } from "../libraries/directory-picker";
 import { LIBRARY_KIND_DETAILS } from "../libraries/library-kinds";
 
@@ -41,10 +41,9 @@ function MappingForm({
       localPath: rootPath,
     },
   });
-  const { errors } = form.formState;
 
   function chooseDirectory(path: string): void {
-    form.setValue("localPath", path);
+    form.setValue("localPath", path, { shouldValidate: true });
     setIsPickerOpen(false);
   }
 
@@ -54,27 +53,26 @@ function MappingForm({
       submitLabel="Connect"
       onSubmit={(values) => sendRequest("POST", "/api/admin/connected-libraries", values)}
       onSuccess={onClose}
-      secondaryAction={
-        <Button icon={FolderSearch} onClick={() => setIsPickerOpen(true)}>
-          Browse
-        </Button>
-      }
+      fieldsByErrorCode={{ wrong_path_mapping: "localPath" }}
     >
-      <TextField label="Name" error={errors.name} {...form.register("name")} />
+      <TextField label="Name" {...bindField(form, "name")} />
       <TextField
         label={`Folder in ${plugin.name}`}
         hint={`It must contain ${library.paths.join(" and ")}.`}
         autoCapitalize="none"
-        error={errors.remotePath}
-        {...form.register("remotePath")}
+        {...bindField(form, "remotePath")}
       />
       <TextField
         label="The same folder on this server"
         hint="Mantel plays the files from there."
         autoCapitalize="none"
-        error={errors.localPath}
-        {...form.register("localPath")}
+        {...bindField(form, "localPath")}
       />
+      <div>
+        <Button icon={FolderSearch} onClick={() => setIsPickerOpen(true)}>
+          Browse
+        </Button>
+      </div>
       {isPickerOpen && <DirectoryPicker onChoose={chooseDirectory} onClose={() => setIsPickerOpen(false)} />}
     </Form>
   );
@@ -91,27 +89,22 @@ export function ConnectDialog({ plugin, onClose }: ConnectDialogProps): ReactNod
       {chosenLibrary ? (
         <MappingForm plugin={plugin} library={chosenLibrary} onClose={onClose} />
       ) : (
-        <Loaded query={libraries}>
-          {(list) => (
-            <ul className="card">
-              {list.map((library) => (
-                <Row
-                  key={library.id}
-                  leading={<IconTile icon={LIBRARY_KIND_DETAILS[library.kind].icon} />}
-                  title={
-                    <button type="button" className="row-link" onClick={() => setChosenLibrary(library)}>
-                      {library.name}
-                    </button>
-                  }
-                  subtitle={formatPaths(library.paths)}
-                />
-              ))}
-              {list.length === 0 && (
-                <li className="row hint">{plugin.name} has no library that Mantel can connect.</li>
-              )}
-            </ul>
+        <LoadedList
+          query={libraries}
+          empty={<EmptyRow>{plugin.name} has no library that Mantel can connect.</EmptyRow>}
+        >
+          {(library) => (
+            <Row
+              key={library.id}
+              leading={<IconTile icon={LIBRARY_KIND_DETAILS[library.kind].icon} />}
+              title={library.name}
+              onClick={() => setChosenLibrary(library)}
+              subtitle={formatPaths(library.paths)}
+            >
+              <ChevronRight />
+            </Row>
           )}
-        </Loaded>
+        </LoadedList>
       )}
     </Dialog>
   );

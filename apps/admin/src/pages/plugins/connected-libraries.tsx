@@ -20,7 +20,7 @@ function SyncStatus({
   if (!syncedAt) return <Status tone="info">Syncs after its first scan</Status>;
   return (
     <Status tone="success">
-      Synced {formatCount(matchedItemCount, "item")} {formatRecency(syncedAt)}
+      Synced {formatCount(matchedItemCount, "item")} · {formatRecency(syncedAt)}
     </Status>
   );
 }

@@ -3,7 +3,9 @@ import { Download, Library, Settings2 } from "lucide-react";
 import { useState, type ReactNode } from "react";
 import { useQuery } from "../../api/queries";
 import { Button } from "../../ui/button";
-import { Loaded, Page } from "../../ui/page";
+import { ErrorMessage } from "../../ui/fields";
+import { Loaded } from "../../ui/loaded";
+import { Page } from "../../ui/page";
 import { IconTile, Status, type Tone } from "../../ui/row";
 import { ConnectDialog } from "./connect-dialog";
 import { ConnectedLibraries } from "./connected-libraries";
@@ -26,10 +28,10 @@ function PluginCard({ plugin }: { plugin: PluginDescription }): ReactNode {
         <IconTile icon={capabilities.includes("acquisition") ? Download : Library} />
         <span className="grow">
           <span className="row-title">{name}</span>
-          <Status tone={STATUSES[status].tone}>{lastError ?? STATUSES[status].label}</Status>
+          <Status tone={STATUSES[status].tone}>{STATUSES[status].label}</Status>
         </span>
       </div>
-      <p className="hint">{description}</p>
+      {lastError ? <ErrorMessage error={{ message: lastError }} /> : <p className="hint">{description}</p>}
       {capabilities.length > 0 && (
         <div className="actions">
           <Button icon={Settings2} onClick={() => setOpenDialog("settings")}>
@@ -54,7 +56,7 @@ export function PluginsPage(): ReactNode {
       description="Bring over another server’s libraries, or have approved requests downloaded. A plugin talks only to the address that you give it."
     >
       <ConnectedLibraries />
-      <Loaded query={plugins}>
+      <Loaded query={plugins} skeleton="cards">
         {(list) => (
           <ul className="grid">
             {list.map((plugin) => (

@@ -5,11 +5,9 @@ import { sendRequest } from "../../api/client";
 import { useAction } from "../../api/queries";
 import { Button } from "../../ui/button";
 import { Dialog } from "../../ui/dialog";
-import { ErrorMessage, Switch, TextField } from "../../ui/fields";
+import { ErrorMessage, PasswordField, SelectField, Switch, TextField } from "../../ui/fields";
 import { Form } from "../../ui/form";
 import { Status } from "../../ui/row";
-
-const INPUT_TYPES = { text: "text", secret: "password", number: "number" };
 
 function SettingControl({
   field,
@@ -19,29 +17,21 @@ function SettingControl({
   registration: UseFormRegisterReturn;
 }): ReactNode {
   const { type, label, description, options, isRequired, isSet } = field;
-  if (type === "boolean") return <Switch label={label} hint={description ?? undefined} {...registration} />;
+  const props = { label, hint: description ?? undefined, ...registration };
+  if (type === "boolean") return <Switch {...props} />;
   if (options) {
     return (
-      <label className="field">
-        <span className="hint">{label}</span>
-        <select {...registration}>
-          {options.map((option) => (
-            <option key={option}>{option}</option>
-          ))}
-        </select>
-      </label>
+      <SelectField {...props}>
+        {options.map((option) => (
+          <option key={option}>{option}</option>
+        ))}
+      </SelectField>
     );
   }
+  const inputProps = { ...props, label: isRequired ? label : `${label} (optional)` };
+  if (type === "secret") return <PasswordField {...inputProps} placeholder={isSet ? "Saved" : undefined} />;
   return (
-    <TextField
-      label={isRequired ? label : `${label} (optional)`}
-      hint={description ?? undefined}
-      type={INPUT_TYPES[type]}
-      placeholder={type === "secret" && isSet ? "Saved" : undefined}
-      autoComplete={type === "secret" ? "new-password" : "off"}
-      autoCapitalize="none"
-      {...registration}
-    />
+    <TextField {...inputProps} type={type} autoComplete="off" autoCapitalize="none" spellCheck={false} />
   );
 }
 
@@ -73,18 +63,13 @@ export function SettingsDialog({
 
   async function testConnection(): Promise<void> {
     setTestResult(undefined);
-    setTestResult(
-      (
-        await sendRequest<{ message: string }>(
-          "POST",
-          `${path}/test`,
-          createRequest(fields, form.getValues()),
-        )
-      ).message,
-    );
+    const request = createRequest(fields, form.getValues());
+    const { message } = await sendRequest<{ message: string }>("POST", `${path}/test`, request);
+    setTestResult(message);
   }
 
   async function turnPluginOff(): Promise<void> {
+    setTestResult(undefined);
     if (await action.run(() => sendRequest("DELETE", path))) onClose();
   }
 
@@ -95,6 +80,13 @@ export function SettingsDialog({
         submitLabel={status === "off" ? "Turn on" : "Save"}
         onSubmit={(values) => sendRequest("PUT", path, createRequest(fields, values))}
         onSuccess={onClose}
+        notice={
+          testResult ? (
+            <Status tone="success">Connected to {testResult}</Status>
+          ) : (
+            <ErrorMessage error={action.error} />
+          )
+        }
         secondaryAction={
           <Button isPending={action.isPending} onClick={() => void action.run(testConnection)}>
             Test connection
@@ -111,8 +103,6 @@ export function SettingsDialog({
             </Button>
           </div>
         )}
-        {testResult && <Status tone="success">Connected to {testResult}</Status>}
-        <ErrorMessage error={action.error} />
       </Form>
     </Dialog>
   );

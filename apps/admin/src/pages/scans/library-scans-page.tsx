@@ -1,13 +1,15 @@
 import type { Page as ListPage } from "@mantel/contract/common";
-import type { LibraryFile, ManagedLibrary, Scan } from "@mantel/contract/library-management";
+import type { FileStatus, LibraryFile, ManagedLibrary, Scan } from "@mantel/contract/library-management";
 import { useState, type ReactNode } from "react";
 import { sendRequest } from "../../api/client";
 import { useLibraryQuery, useLibrarySummary } from "../../api/libraries";
 import { Button } from "../../ui/button";
 import { Confirmation } from "../../ui/dialog";
 import { formatDateTime, joinFacts } from "../../ui/format";
-import { Loaded, Page, Pagination, Section } from "../../ui/page";
-import { Row } from "../../ui/row";
+import { Loaded, LoadedList } from "../../ui/loaded";
+import { Page, Section } from "../../ui/page";
+import { Pagination } from "../../ui/pagination";
+import { EmptyRow, Row } from "../../ui/row";
 import { LoadedLibrary } from "../libraries/loaded-library";
 import { LossDescription } from "../libraries/loss-description";
 import { ScanButton } from "./scan-button";
@@ -21,18 +23,18 @@ function FileList({
   emptyText,
 }: {
   library: ManagedLibrary;
-  status: string;
+  status: FileStatus;
   emptyText: string;
 }): ReactNode {
   const [page, setPage] = useState(1);
   const files = useLibraryQuery<ListPage<LibraryFile>>(library, `files?status=${status}&page=${page}`);
   return (
-    <Loaded query={files}>
+    <Loaded query={files} skeleton="line">
       {(list) => (
         <>
           <ul className="card">
             {list.items.map((file) => (
-              <Row key={file.rootPath + file.path} title={file.path} subtitle={file.error} />
+              <Row key={file.rootPath + file.path} title={file.path} isPath subtitle={file.error} />
             ))}
             {list.totalCount === 0 && <li className="row hint">{emptyText}</li>}
           </ul>
@@ -83,25 +85,20 @@ function describeChanges({ changedFileCount, unreadableFileCount, missingFileCou
 
 function History({ library }: { library: ManagedLibrary }): ReactNode {
   return (
-    <Loaded query={useLibraryQuery<Scan[]>(library, "scans")}>
-      {(scans) => (
-        <ul className="card">
-          {scans.map((storedScan) => {
-            // The library's own entry is the one that is refreshed while it runs.
-            const scan = storedScan.id === library.scan?.id ? library.scan : storedScan;
-            return (
-              <Row
-                key={scan.id}
-                title={describeChanges(scan)}
-                subtitle={`${TRIGGER_NAMES[scan.trigger]} · ${formatDateTime(scan.queuedAt)}`}
-                detail={<ScanStatus scan={scan} />}
-              />
-            );
-          })}
-          {scans.length === 0 && <li className="row hint">No scans yet.</li>}
-        </ul>
-      )}
-    </Loaded>
+    <LoadedList query={useLibraryQuery<Scan[]>(library, "scans")} empty={<EmptyRow>No scans yet.</EmptyRow>}>
+      {(storedScan) => {
+        // The library's own entry is the one that is refreshed while it runs.
+        const scan = storedScan.id === library.scan?.id ? library.scan : storedScan;
+        return (
+          <Row
+            key={scan.id}
+            title={describeChanges(scan)}
+            subtitle={`${TRIGGER_NAMES[scan.trigger]} · ${formatDateTime(scan.queuedAt)}`}
+            detail={<ScanStatus scan={scan} />}
+          />
+        );
+      }}
+    </LoadedList>
   );
 }
 

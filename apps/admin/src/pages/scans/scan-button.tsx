@@ -5,7 +5,7 @@ import { sendRequest } from "../../api/client";
 import { isScanActive } from "../../api/libraries";
 import { useAction } from "../../api/queries";
 import { Button } from "../../ui/button";
-import { ErrorMessage } from "../../ui/fields";
+import { ErrorToast } from "../../ui/error-toast";
 
 export function ScanButton({ library }: { library: ManagedLibrary }): ReactNode {
   const action = useAction();
@@ -14,7 +14,7 @@ export function ScanButton({ library }: { library: ManagedLibrary }): ReactNode 
     : { label: "Scan", icon: RefreshCw, method: "POST" };
   return (
     <>
-      <ErrorMessage error={action.error} />
+      <ErrorToast error={action.error} />
       <Button
         icon={icon}
         aria-label={`${label} ${library.name}`}

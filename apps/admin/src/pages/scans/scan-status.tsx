@@ -19,9 +19,10 @@ export function ScanStatus({ scan }: { scan: Scan }): ReactNode {
         </div>
       );
     case "completed":
+      if (totalFileCount === 0) return <Status tone="accent">Found no files of this kind</Status>;
       return (
         <Status tone="success">
-          Scanned {formatCount(totalFileCount, "file")} {finishTime}
+          Scanned {formatCount(totalFileCount, "file")} · {finishTime}
         </Status>
       );
     case "cancelled":

@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
 import { BASE_URL } from "../../api/client";
 import { useQuery } from "../../api/queries";
+import { Loaded } from "../../ui/loaded";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
-/** The address of these pages, unless that works only on the server itself and the server knows a better one. */
-export function ServerAddresses(): ReactNode {
-  const isLoopback = LOOPBACK_HOSTNAMES.includes(location.hostname);
-  const networkAddresses = useQuery<string[]>(isLoopback ? "/api/admin/addresses" : null).data ?? [];
-  const addresses = networkAddresses.length > 0 ? networkAddresses : [BASE_URL];
+function AddressList({ addresses }: { addresses: string[] }): ReactNode {
   return (
     <ul className="card" aria-label="Server address">
       {addresses.map((address) => (
@@ -17,5 +14,17 @@ export function ServerAddresses(): ReactNode {
         </li>
       ))}
     </ul>
+  );
+}
+
+/** The address of these pages, unless that works only on the server itself and the server knows a better one. */
+export function ServerAddresses(): ReactNode {
+  const isLoopback = LOOPBACK_HOSTNAMES.includes(location.hostname);
+  const networkAddresses = useQuery<string[]>(isLoopback ? "/api/admin/addresses" : null);
+  if (!isLoopback) return <AddressList addresses={[BASE_URL]} />;
+  return (
+    <Loaded query={networkAddresses} skeleton="line">
+      {(addresses) => <AddressList addresses={addresses.length > 0 ? addresses : [BASE_URL]} />}
+    </Loaded>
   );
 }

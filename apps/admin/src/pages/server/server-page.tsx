@@ -7,9 +7,11 @@ import { useForm } from "react-hook-form";
 import { sendRequest } from "../../api/client";
 import { useAction, useQuery } from "../../api/queries";
 import { Button } from "../../ui/button";
-import { ErrorMessage, TextField } from "../../ui/fields";
-import { Form } from "../../ui/form";
-import { Loaded, Page, Section } from "../../ui/page";
+import { ErrorToast } from "../../ui/error-toast";
+import { TextField } from "../../ui/fields";
+import { bindField, Form } from "../../ui/form";
+import { Loaded } from "../../ui/loaded";
+import { Page, Section } from "../../ui/page";
 import { ServerAddresses } from "./server-addresses";
 
 function NameForm({ name }: { name: string }): ReactNode {
@@ -20,17 +22,13 @@ function NameForm({ name }: { name: string }): ReactNode {
       submitLabel="Save"
       onSubmit={(values) => sendRequest("PATCH", "/api/admin/server", values)}
     >
-      <TextField
-        label="Server name"
-        hint="Your household sees it in the app."
-        error={form.formState.errors.name}
-        {...form.register("name")}
-      />
+      <TextField label="Server name" hint="Your household sees it in the app." {...bindField(form, "name")} />
     </Form>
   );
 }
 
 export function ServerPage(): ReactNode {
+  const info = useQuery<ServerInfo>("/api/info");
   const signOut = useAction();
   const signOutButton = (
     <Button
@@ -42,16 +40,16 @@ export function ServerPage(): ReactNode {
     </Button>
   );
   return (
-    <Loaded query={useQuery<ServerInfo>("/api/info")}>
-      {({ name, version }) => (
-        <Page title={name} description={`Mantel ${version}`} actions={signOutButton}>
-          <ErrorMessage error={signOut.error} />
-          <Section title="Address to type into the app">
-            <ServerAddresses />
-          </Section>
-          <NameForm name={name} />
-        </Page>
-      )}
-    </Loaded>
+    <Page title="Server" description={`Mantel ${info.data?.version ?? ""}`} actions={signOutButton}>
+      <ErrorToast error={signOut.error} />
+      <Section title="Address to type into the app">
+        <ServerAddresses />
+      </Section>
+      <Section title="Settings">
+        <Loaded query={info} skeleton="line">
+          {({ name }) => <NameForm name={name} />}
+        </Loaded>
+      </Section>
+    </Page>
   );
 }

@@ -40,7 +40,7 @@ export function AccessDialog({ user, onClose }: { user: ManagedUser; onClose: ()
             }
           />
         )}
-        {!isAdmin && libraryIds && (
+        {!isAdmin && libraryIds && libraries.length > 0 && (
           <div className="card switches">
             {libraries.map((library) => (
               <Switch

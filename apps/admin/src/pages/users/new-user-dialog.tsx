@@ -4,12 +4,11 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { sendRequest } from "../../api/client";
 import { Dialog } from "../../ui/dialog";
-import { Switch, TextField } from "../../ui/fields";
-import { Form } from "../../ui/form";
+import { PasswordField, Switch, UsernameField } from "../../ui/fields";
+import { bindField, Form } from "../../ui/form";
 
 export function NewUserDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useForm({ resolver: zodResolver(createUserRequestSchema) });
-  const { errors } = form.formState;
   return (
     <Dialog title="New user" onClose={onClose}>
       <Form
@@ -17,21 +16,12 @@ export function NewUserDialog({ onClose }: { onClose: () => void }): ReactNode {
         submitLabel="Create user"
         onSubmit={(values) => sendRequest("POST", "/api/admin/users", values)}
         onSuccess={onClose}
+        fieldsByErrorCode={{ username_taken: "username" }}
       >
-        <TextField
-          label="Username"
-          autoComplete="off"
-          autoCapitalize="none"
-          error={errors.username}
-          {...form.register("username")}
-        />
-        <TextField
-          label="Password"
-          type="password"
+        <UsernameField autoComplete="off" {...bindField(form, "username")} />
+        <PasswordField
           hint="At least 8 characters. They can change it in the app."
-          autoComplete="new-password"
-          error={errors.password}
-          {...form.register("password")}
+          {...bindField(form, "password")}
         />
         <Switch
           label="Administrator"

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { sendRequest } from "../../api/client";
 import { Dialog } from "../../ui/dialog";
-import { TextField } from "../../ui/fields";
-import { Form } from "../../ui/form";
+import { PasswordField } from "../../ui/fields";
+import { bindField, Form } from "../../ui/form";
 
 const formSchema = createUserRequestSchema.pick({ password: true });
 
@@ -19,13 +19,10 @@ export function PasswordDialog({ user, onClose }: { user: User; onClose: () => v
         onSubmit={(values) => sendRequest("PATCH", `/api/admin/users/${user.id}`, values)}
         onSuccess={onClose}
       >
-        <TextField
+        <PasswordField
           label="New password"
-          type="password"
           hint={`This signs ${user.username} out of the app on every device.`}
-          autoComplete="new-password"
-          error={form.formState.errors.password}
-          {...form.register("password")}
+          {...bindField(form, "password")}
         />
       </Form>
     </Dialog>

@@ -6,7 +6,9 @@ import { useQuery } from "../../api/queries";
 import { Button, IconButton } from "../../ui/button";
 import { Confirmation } from "../../ui/dialog";
 import { formatCount, joinFacts } from "../../ui/format";
-import { Loaded, Page } from "../../ui/page";
+import { Loaded } from "../../ui/loaded";
+import { Page } from "../../ui/page";
+import { Avatar } from "../../ui/row";
 import { AccessDialog } from "./access-dialog";
 import { DevicesDialog } from "./devices-dialog";
 import { NewUserDialog } from "./new-user-dialog";
@@ -17,7 +19,7 @@ function describeUser({ isAdmin, libraryIds, devices }: ManagedUser): string {
   return joinFacts([
     isAdmin ? "Administrator" : "Member",
     !isAdmin && libraryAccess,
-    formatCount(devices.length, "device"),
+    devices.length > 0 ? formatCount(devices.length, "device") : "Not signed in",
   ]);
 }
 
@@ -27,9 +29,9 @@ function UserCard({ user }: { user: ManagedUser }): ReactNode {
   return (
     <li className="card panel" aria-label={user.username}>
       <div className="account">
-        <span className={user.isAdmin ? "avatar" : "avatar member"}>{[...user.username][0]}</span>
+        <Avatar user={user} />
         <span className="grow">
-          <span className="row-title">{user.username}</span>
+          <span className="row-title clamped">{user.username}</span>
           <span className="hint">{describeUser(user)}</span>
         </span>
       </div>
@@ -71,7 +73,7 @@ export function UsersPage(): ReactNode {
         </Button>
       }
     >
-      <Loaded query={users}>
+      <Loaded query={users} skeleton="cards">
         {(list) => (
           <ul className="grid">
             {list.map((user) => (
