@@ -80,7 +80,7 @@ footer > .actions > .button {
 }
 .shell aside nav {
   display: flex;
-  gap: 22px;
+  gap: 17px;
   padding: 0 var(--gutter);
   overflow-x: auto;
   scrollbar-width: none;

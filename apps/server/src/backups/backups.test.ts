@@ -1,4 +1,4 @@
-import { readFile, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { sql } from "drizzle-orm";
 import { pino } from "pino";
@@ -127,14 +127,28 @@ test("an older database is backed up before it is migrated", async () => {
   );
 });
 
-test("the daily job makes one backup a day, and keeps the newest 14", async () => {
-  await listBackups(context.settings);
+async function createEmptyBackupContext() {
+  const dataDirectory = await mkdtemp(path.join(server.temporaryDirectory, "data-"));
+  await mkdir(path.join(dataDirectory, "backups"));
+  return { ...context, settings: { ...context.settings, dataDirectory } };
+}
+
+test("the daily job makes one backup a day", async () => {
+  const backupContext = await createEmptyBackupContext();
+
+  await dailyBackupJob.run(backupContext);
+  await dailyBackupJob.run(backupContext);
+
+  expect(await listBackups(backupContext.settings)).toHaveLength(1);
+});
+
+test("the daily job keeps the newest 14 backups", async () => {
+  const backupContext = await createEmptyBackupContext();
   for (let day = 10; day < 24; day += 1)
-    await writeFile(getBackupPath(context.settings, `mantel-2020-01-${day}T00-00-00.000Z-daily`), "");
+    await writeFile(getBackupPath(backupContext.settings, `mantel-2020-01-${day}T00-00-00.000Z-daily`), "");
 
-  await dailyBackupJob.run(context);
-  await dailyBackupJob.run(context);
+  await dailyBackupJob.run(backupContext);
 
-  const dailyBackups = (await listBackups(context.settings)).filter(({ reason }) => reason === "daily");
-  expect([dailyBackups.length, dailyBackups.at(-1).createdAt]).toEqual([14, "2020-01-11T00:00:00.000Z"]);
+  const backups = await listBackups(backupContext.settings);
+  expect([backups.length, backups.at(-1).createdAt]).toEqual([14, "2020-01-11T00:00:00.000Z"]);
 });

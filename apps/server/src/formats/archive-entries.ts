@@ -6,6 +6,10 @@ export interface ArchiveEntry {
   sizeBytes: number;
 }
 
+export function createEncryptedArchiveError(): UnreadableFileError {
+  return new UnreadableFileError("The archive is encrypted with a password");
+}
+
 /** Collects an archive's entries, and refuses the archive as soon as it passes a limit. */
 export class ArchiveEntryList {
   readonly entries: ArchiveEntry[] = [];
@@ -13,7 +17,7 @@ export class ArchiveEntryList {
   private expandedBytes = 0;
 
   add(entry: ArchiveEntry, flags: { directory: boolean; encrypted: boolean }): void {
-    if (flags.encrypted) throw new UnreadableFileError("The archive is encrypted with a password");
+    if (flags.encrypted) throw createEncryptedArchiveError();
     this.expandedBytes += entry.sizeBytes;
     enforceLimit("The archive's entry count", ++this.entryCount, LIMITS.archiveEntryCount);
     enforceLimit("The archive's expanded size in bytes", this.expandedBytes, LIMITS.archiveExpandedBytes);

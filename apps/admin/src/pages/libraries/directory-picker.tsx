@@ -32,7 +32,8 @@ export function DirectoryPicker({ initialPath = "/", onChoose, onClose }: Direct
   );
   const directories = error ? completions : listing?.directories;
   const parentPath = error ? getParentPath(path) : listing?.parentPath;
-  const chosenPath = error || isLoading ? undefined : listing?.path;
+  // The picker opens at the root, where one hasty press would scan the whole machine.
+  const chosenPath = error || isLoading || !parentPath ? undefined : listing?.path;
 
   function chooseOnEnter(event: KeyboardEvent): void {
     if (event.key !== "Enter") return;

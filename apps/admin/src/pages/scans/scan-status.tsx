@@ -10,6 +10,7 @@ export function ScanStatus({ scan }: { scan: Scan }): ReactNode {
     case "queued":
       return <Status tone="info">Waiting to scan</Status>;
     case "running":
+      if (totalFileCount === 0) return <Status tone="accent">Looking for files</Status>;
       return (
         <div>
           <Status tone="accent">

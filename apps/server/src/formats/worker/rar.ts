@@ -1,9 +1,10 @@
 import { renameSync } from "node:fs";
 import { join } from "node:path";
-import { ArchiveEntryList, type ArchiveEntry } from "../archive-entries";
+import type { UnrarError } from "node-unrar-js";
+import { ArchiveEntryList, createEncryptedArchiveError, type ArchiveEntry } from "../archive-entries";
 import { enforceLimit, LIMITS, UnreadableFileError } from "../limits";
 
-export async function listRarEntries({ path }: { path: string }): Promise<ArchiveEntry[]> {
+async function readEntries(path: string): Promise<ArchiveEntry[]> {
   const { createExtractorFromFile } = await import("node-unrar-js");
   const { arcHeader, fileHeaders } = (await createExtractorFromFile({ filepath: path })).getFileList();
   // The extractor closes the file only when its iterator ends, so a refusal waits for that.
@@ -18,6 +19,13 @@ export async function listRarEntries({ path }: { path: string }): Promise<Archiv
     list.add({ name, sizeBytes: unpSize }, flags);
   }
   return list.entries;
+}
+
+export function listRarEntries({ path }: { path: string }): Promise<ArchiveEntry[]> {
+  return readEntries(path).catch((error: UnrarError) => {
+    // With encrypted headers, unrar fails before any entry can show its flag.
+    throw error.reason === "ERAR_MISSING_PASSWORD" ? createEncryptedArchiveError() : error;
+  });
 }
 
 const CURRENT_FILE_NAME = "current";
