@@ -39,6 +39,9 @@ footer > .actions > .button {
   min-height: 50px;
   padding-inline: 14px;
 }
+footer > .actions + .status {
+  justify-self: center;
+}
 .buttons {
   gap: 12px;
 }
@@ -229,11 +232,14 @@ section > header {
     min-width: 120px;
     padding-inline: 20px;
   }
+  :is(section, .columns) > form > footer > .actions {
+    order: -1;
+  }
   section > form > footer,
   .columns > form > footer {
     display: flex;
+    flex-direction: row-reverse;
     align-items: center;
-    justify-content: flex-end;
     gap: 16px;
   }
 }

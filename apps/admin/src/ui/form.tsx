@@ -68,13 +68,13 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
       <footer>
         {notice}
         {action.error && !fieldsByErrorCode[action.error.code] && <ErrorMessage error={action.error} />}
-        {isSaved && <Status tone="success">Saved</Status>}
         <div className="actions">
           {secondaryAction}
           <Button type="submit" variant="primary" isPending={action.isPending}>
             {submitLabel}
           </Button>
         </div>
+        {isSaved && <Status tone="success">Saved</Status>}
       </footer>
     </form>
   );

@@ -64,7 +64,13 @@ export function LibraryForm({ library, otherLibraries = [], ...formProps }: Libr
   }
 
   return (
-    <Form form={form} submitLabel={library ? "Save" : "Add library"} onSubmit={saveLibrary} {...formProps}>
+    <Form
+      form={form}
+      submitLabel={library ? "Save" : "Add library"}
+      onSubmit={saveLibrary}
+      fieldsByErrorCode={{ invalid_library_path: "paths" }}
+      {...formProps}
+    >
       {!library && (
         <Choice
           label="Kind"
