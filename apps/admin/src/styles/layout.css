@@ -150,7 +150,7 @@ section > header {
   align-items: center;
   justify-content: space-between;
   height: 20px;
-  margin: 0 4px 8px;
+  margin-bottom: 8px;
 }
 
 .centered {
