@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -162,4 +163,18 @@ test("a PDF page renders at the requested width", async () => {
 
 test("a PDF page gives its text", async () => {
   expect(await readPdfPageText(await saveFile(createPdf()), 0)).toBe("Hello");
+});
+
+const UNEMBEDDED_JAPANESE_FONT = `/Subtype/Type0/BaseFont/Ryumin-Light/Encoding/UniJIS-UCS2-H/DescendantFonts[<<
+  /Type/Font/Subtype/CIDFontType0/BaseFont/Ryumin-Light/CIDSystemInfo<</Registry(Adobe)/Ordering(Japan1)/Supplement 2>>
+  /FontDescriptor<</Type/FontDescriptor/FontName/Ryumin-Light/Flags 6/Ascent 880/Descent -120>>>>]`;
+
+const hasJapaneseFont = spawnSync("fc-list", [":lang=ja"]).stdout?.length > 0;
+
+test.runIf(hasJapaneseFont)("Japanese text that a PDF has no font for is drawn in the system's", async () => {
+  const filePath = await saveFile(createPdf({ text: "<66254FEE7F85> Tj", font: UNEMBEDDED_JAPANESE_FONT }));
+
+  const image = await renderPdfPage(filePath, 0, 400);
+
+  expect((await image.raw().toBuffer()).some((value) => value < 128)).toBe(true);
 });
