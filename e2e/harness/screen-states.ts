@@ -42,7 +42,7 @@ interface State {
 const getLoadingIndicators = (page: Page) =>
   page.getByRole("progressbar", { name: /^Loading/ }).filter({ visible: true });
 
-async function waitForContent(page: Page) {
+export async function waitForContent(page: Page) {
   await expect(page.getByRole("heading").or(page.getByRole("searchbox")).last()).toBeAttached();
   await page.waitForLoadState("networkidle");
   await expect(getLoadingIndicators(page)).toHaveCount(0);
@@ -50,7 +50,7 @@ async function waitForContent(page: Page) {
 
 async function scrollTo(locator: Locator) {
   await expect(locator).toBeVisible();
-  await locator.scrollIntoViewIfNeeded();
+  await locator.evaluate((element) => element.scrollIntoView({ block: "center" }));
 }
 
 /** A state of the loaded screen, optionally with edited responses. */

@@ -1,6 +1,6 @@
 import { LIBRARY_KINDS } from "@mantel/contract/libraries";
 import { expect, saveThemedScreenshots, test } from "../harness";
-import { captureScreenStates, createItemRoute } from "../harness/screen-states";
+import { captureScreenStates, createItemRoute, waitForContent } from "../harness/screen-states";
 
 const LIST_PATH = /\/api\/items$/;
 const DETAIL_PATH = /\/api\/items\/[^/]+$/;
@@ -14,7 +14,7 @@ const enterSearch = (page, text) => page.getByRole("searchbox").fill(text);
 
 function createScrollAction(distance) {
   return async (page) => {
-    await page.waitForLoadState("networkidle");
+    await waitForContent(page);
     await page.mouse.move(160, 400);
     await page.mouse.wheel(0, distance);
   };

@@ -120,6 +120,7 @@ for (const [suffix, device] of [
     await enterPin(page, "24682468");
     await pressButton(page, "PIN, On");
     await enterPin(page, "2468");
+    await expect(page.getByText("PIN saved")).toBeHidden();
     await captureWithText(page, "Turn off PIN", `pin-change${suffix}`);
     await pressButton(page, "Close");
     await pressButton(page, "Add account");
