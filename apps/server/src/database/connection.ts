@@ -7,8 +7,14 @@ import { StartupError } from "../startup-error";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
-/** Compiling a plan or starting parallel workers takes longer than these queries run, and indexes are cached. */
-const SESSION_SETTINGS = "set jit = off; set max_parallel_workers_per_gather = 0; set random_page_cost = 1.1";
+const SESSION_SETTINGS = [
+  // Compiling a plan or starting parallel workers takes longer than these queries run, and indexes are cached.
+  "set jit = off",
+  "set max_parallel_workers_per_gather = 0",
+  "set random_page_cost = 1.1",
+  // In other zones, an old date's offset has seconds, which `Date` can't parse.
+  "set time zone 'UTC'",
+].join("; ");
 const MAXIMUM_CONNECTION_COUNT = 16;
 
 /** The connection pool or a transaction. */
@@ -20,8 +26,10 @@ export function createConnectionError(databaseUrl: string, error: NodeJS.ErrnoEx
   const { host, port, database } = new pg.Client(databaseUrl);
   // A refused dual-stack connection is an AggregateError, which has a code and an empty message.
   const cause = error.message || error.code;
+  const isRefusedByServer = error instanceof pg.DatabaseError;
+  const remedy = isRefusedByServer ? "Create the role and the database" : "Start it";
   return new StartupError(
-    `Can't connect to PostgreSQL at ${host}:${port}/${database} (${cause}). Start it, or correct DATABASE_URL.`,
+    `Can't connect to PostgreSQL at ${host}:${port}/${database} (${cause}). ${remedy}, or correct DATABASE_URL.`,
   );
 }
 

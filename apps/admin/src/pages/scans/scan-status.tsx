@@ -10,6 +10,7 @@ export function ScanStatus({ scan }: { scan: Scan }): ReactNode {
     case "queued":
       return <Status tone="info">Waiting to scan</Status>;
     case "running":
+      if (totalFileCount === 0) return <Status tone="accent">Looking for files</Status>;
       return (
         <div>
           <Status tone="accent">
@@ -19,9 +20,10 @@ export function ScanStatus({ scan }: { scan: Scan }): ReactNode {
         </div>
       );
     case "completed":
+      if (totalFileCount === 0) return <Status tone="accent">Found no files of this kind</Status>;
       return (
         <Status tone="success">
-          Scanned {formatCount(totalFileCount, "file")} {finishTime}
+          Scanned {formatCount(totalFileCount, "file")} · {finishTime}
         </Status>
       );
     case "cancelled":

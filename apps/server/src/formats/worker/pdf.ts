@@ -1,11 +1,13 @@
 import { LIMITS, UnreadableFileError } from "../limits";
 import { collapseWhitespace, type ChapterEntry } from "../metadata";
 import type { Bitmap } from "./bitmap";
-import { openPdf, readString, withMemory, type PdfDocument, type Pdfium } from "./pdfium";
+import { openPdf, type PdfDocument } from "./pdf-document";
+import { readString, withMemory, withText, type Pdfium } from "./pdfium";
 
 const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 const OPAQUE_WHITE = 0xffffffff;
 const MAXIMUM_PAGE_PIXELS = 32_000_000;
 const MAXIMUM_OUTLINE_DEPTH = 16;
@@ -23,10 +25,9 @@ interface PageRequest {
 }
 
 function readMetaText({ pdfium, handle }: PdfDocument, tag: string): string {
-  return withMemory(pdfium, tag.length + 1, (tagPointer) => {
-    pdfium.HEAPU8.set(Buffer.from(`${tag}\0`), tagPointer);
-    return readString(pdfium, (pointer, size) => pdfium._FPDF_GetMetaText(handle, tagPointer, pointer, size));
-  });
+  return withText(pdfium, tag, (tagPointer) =>
+    readString(pdfium, (pointer, size) => pdfium._FPDF_GetMetaText(handle, tagPointer, pointer, size)),
+  );
 }
 
 function readOutline({ pdfium, handle }: PdfDocument): ChapterEntry[] {
@@ -91,16 +92,7 @@ export function renderPdfPage(request: PageRequest & { width: number }): Promise
     return withMemory(pdfium, byteCount, (pointer) => {
       const bitmap = pdfium._FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
       pdfium._FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-      pdfium._FPDF_RenderPageBitmap(
-        bitmap,
-        page,
-        0,
-        0,
-        width,
-        height,
-        0,
-        FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER,
-      );
+      pdfium._FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
       pdfium._FPDFBitmap_Destroy(bitmap);
       return { width, height, data: pdfium.HEAPU8.slice(pointer, pointer + byteCount) };
     });
