@@ -6,11 +6,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "./button";
 import { Icon } from "./icon";
-import { useHasLargeText } from "./layout";
+import { useLayout } from "./layout";
 import { Shelf } from "./shelf";
 import { Text } from "./text";
 import { useTheme } from "./theme";
 import { radii, spacing } from "./tokens";
+
+const WIDE_TEXT_MINIMUM_WIDTH = 560;
 
 interface StateViewProps {
   /** The objects on the shelf. */
@@ -24,7 +26,9 @@ interface StateViewProps {
 
 export function StateView({ illustration, title, message, action, isCompact }: StateViewProps): ReactNode {
   const { colors } = useTheme();
-  const textStyle = !useHasLargeText() && !isCompact && styles.narrowText;
+  const { width, hasLargeText } = useLayout();
+  const textStyle =
+    !hasLargeText && !isCompact && (width < WIDE_TEXT_MINIMUM_WIDTH ? styles.narrowText : styles.wideText);
   const bracket = <View style={[styles.bracket, { backgroundColor: colors.shelfBottom }]} />;
   return (
     <View style={styles.state}>
@@ -113,6 +117,7 @@ const styles = StyleSheet.create({
   brackets: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: 26 },
   bracket: { width: 8, height: 16, borderBottomLeftRadius: 4, borderBottomRightRadius: 4 },
   narrowText: { maxWidth: 272 },
+  wideText: { maxWidth: 440 },
   message: { marginTop: spacing.sm },
   action: { marginTop: spacing.xl },
 });

@@ -50,6 +50,8 @@ function TitlePlate({
   children?: ReactNode;
 }): ReactNode {
   const { colors } = useTheme();
+  // An episode's still has a play button in its centre, and its title beside it.
+  const hasTitle = size >= MINIMUM_TITLED_SIZE && item.kind !== "episode";
   const fontSize = Math.min(26, size * 0.16);
   return (
     <LinearGradient colors={[colors.surfaceRaised, colors.surface]} style={styles.missing}>
@@ -60,7 +62,7 @@ function TitlePlate({
         color="textTertiary"
         strokeWidth={1.6}
       />
-      {size >= MINIMUM_TITLED_SIZE && (
+      {hasTitle && (
         <Text
           allowFontScaling={false}
           numberOfLines={3}

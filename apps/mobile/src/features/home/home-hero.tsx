@@ -22,7 +22,7 @@ import { ItemSpotlight } from "./item-spotlight";
 export const HERO_HEIGHT = 384;
 const KIND_TABS_HEIGHT = 36;
 const COVER_HEIGHT = 150;
-const PORTRAIT_TABLET_HERO_HEIGHT = 480;
+export const PORTRAIT_TABLET_HERO_HEIGHT = 480;
 
 /** Pages through `items` by swiping; it never advances by itself. */
 export function HomeHero({ items }: { items: Item[] }): ReactNode {

@@ -1,22 +1,38 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../ui/layout";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { radii, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { CardSkeletons } from "../cards/card-skeletons";
-import { HERO_HEIGHT } from "./home-hero";
+import { LargeHeroSkeleton } from "../cards/large-hero-skeleton";
+import { HERO_HEIGHT, PORTRAIT_TABLET_HERO_HEIGHT } from "./home-hero";
+import { SPOTLIGHT_HEIGHT } from "./television-spotlight";
+
+function HeroSkeleton(): ReactNode {
+  const { formFactor, gutter, isWideLandscape } = useLayout();
+  const { top } = useSafeAreaInsets();
+  if (formFactor === "television")
+    return <LargeHeroSkeleton height={SPOTLIGHT_HEIGHT - top} hasButton={false} />;
+  if (formFactor === "tablet") {
+    return <LargeHeroSkeleton height={isWideLandscape ? HERO_HEIGHT - top : PORTRAIT_TABLET_HERO_HEIGHT} />;
+  }
+  return (
+    <View style={[styles.hero, { paddingRight: gutter }]}>
+      <Skeleton height={0} radius={radii.card} style={styles.backdrop} />
+      <Skeleton width="68%" height={34} />
+      <Skeleton width="40%" />
+      <Skeleton width={108} height={44} radius={radii.round} />
+    </View>
+  );
+}
 
 export function HomeSkeleton(): ReactNode {
   const { width, gutter, cardWidths } = useLayout();
   return (
     <SkeletonGroup style={[styles.skeleton, { paddingLeft: gutter }]}>
-      <View style={[styles.hero, { paddingRight: gutter }]}>
-        <Skeleton height={0} radius={radii.card} style={styles.backdrop} />
-        <Skeleton width="68%" height={34} />
-        <Skeleton width="40%" />
-        <Skeleton width={108} height={44} radius={radii.round} />
-      </View>
+      <HeroSkeleton />
       {(["wide", "poster"] as const).map((shape) => (
         <View key={shape} style={styles.section}>
           <Skeleton width={130} height={16} />

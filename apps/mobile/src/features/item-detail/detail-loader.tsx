@@ -10,9 +10,11 @@ import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { radii, spacing } from "../../ui/tokens";
 import { TopBar } from "../../ui/top-bar";
 import { usePressedItem } from "../cards/item-navigation";
+import { LargeHeroSkeleton } from "../cards/large-hero-skeleton";
 import { useItemWithCurrentProgress } from "../progress/use-current-progress";
 import { NotFoundScreen } from "../shell/not-found-screen";
 import { QueryError } from "../shell/query-error";
+import { HERO_HEIGHT_FRACTIONS } from "./large-detail-hero";
 
 export interface DetailProps {
   /** Made from the pressed card, with no versions or chapters, until `query` has data. */
@@ -62,8 +64,16 @@ function DetailWithProgress({
 }
 
 function DetailSkeleton(): ReactNode {
+  const { formFactor, height, gutter } = useLayout();
+  if (formFactor !== "phone") {
+    return (
+      <SkeletonGroup style={{ paddingHorizontal: gutter }}>
+        <LargeHeroSkeleton height={height * HERO_HEIGHT_FRACTIONS.list} />
+      </SkeletonGroup>
+    );
+  }
   return (
-    <SkeletonGroup style={[styles.skeleton, { paddingHorizontal: useLayout().gutter }]}>
+    <SkeletonGroup style={[styles.skeleton, { paddingHorizontal: gutter }]}>
       <Skeleton height={236} radius={radii.card} style={styles.block} />
       <Skeleton width="62%" height={36} />
       <Skeleton width="45%" />

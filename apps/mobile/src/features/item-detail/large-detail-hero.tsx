@@ -17,8 +17,9 @@ import { getHeroImage, type DetailHeroProps } from "./hero-image";
 import { Overview } from "./overview";
 
 /** The fraction of the window's height that a backdrop takes. A movie has little below it, so it takes more. */
-const HEIGHT_FRACTIONS = { video: 0.72, list: 0.56 };
+export const HERO_HEIGHT_FRACTIONS = { video: 0.72, list: 0.56 };
 const MAXIMUM_HEIGHT_PER_WIDTH = 0.95;
+const BOOK_KINDS = ["ebook", "audiobook", "comic"];
 
 /** `DetailHero` for a tablet or a television. It includes the overview. */
 export function LargeDetailHero({
@@ -28,19 +29,19 @@ export function LargeDetailHero({
   badges,
   children,
 }: DetailHeroProps): ReactNode {
-  const { width, height } = useLayout();
+  const { width, height, formFactor } = useLayout();
   const { top } = useSafeAreaInsets();
   const { shadow } = useTheme().colors;
   const coverWidth = useHeaderCoverWidth();
   const image = getHeroImage(item, hasAlbumCover);
   // Beside a book's cover, the progress card is as wide as the text.
-  const columnStyle = (image !== null || item.kind === "album") && styles.narrowColumn;
+  const columnStyle = !BOOK_KINDS.includes(item.kind) && styles.narrowColumn;
   const content = (
     <>
       <HeroText
         overline={getKindLabel(item.kind)}
         title={item.title}
-        titleLineCount={3}
+        titleLineCount={formFactor === "television" ? 2 : 3}
         facts={formatFacts(item)}
         badges={badges}
         byline={
@@ -79,7 +80,7 @@ export function LargeDetailHero({
       </CoverHeader>
     );
   }
-  const fraction = HEIGHT_FRACTIONS[item.kind === "movie" || item.kind === "episode" ? "video" : "list"];
+  const fraction = HERO_HEIGHT_FRACTIONS[item.kind === "movie" || item.kind === "episode" ? "video" : "list"];
   return (
     <HeroFrame item={item}>
       <BackdropHero

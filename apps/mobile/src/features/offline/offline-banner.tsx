@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../api/reachability";
 import { useConnection } from "../../api/session";
 import { usePendingWrites } from "../../api/use-pending-writes";
+import { usePlatform } from "../../platform/context";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { Text } from "../../ui/text";
@@ -22,8 +23,17 @@ interface BannerProps {
 
 function Banner({ icon, iconColor, title, message, action }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const { isTelevision } = usePlatform();
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, { backgroundColor: colors.surfaceRaised }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[
+        styles.banner,
+        { backgroundColor: colors.surfaceRaised },
+        isTelevision && styles.withinOverscan,
+      ]}
+    >
       <Icon icon={icon} color={iconColor} />
       <View style={styles.texts}>
         <Text variant="label" weight="semibold">
@@ -89,5 +99,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     borderRadius: radii.card,
   },
+  withinOverscan: { marginHorizontal: spacing.huge, marginTop: 0 },
   texts: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -23,6 +23,8 @@ import { isRailOpenAtom, OPEN_RAIL_WIDTH } from "./rail-page";
 
 /** Fourteen rows fit between the overscan margins. */
 const ROW_HEIGHT = 34;
+/** The rows shrink towards this under the offline banner. */
+const MINIMUM_ROW_HEIGHT = 26;
 const GLYPH_SIZE = 26;
 const LEFT_MARGIN = 42;
 
@@ -50,7 +52,7 @@ function RailRow({
     <Pressable
       {...props}
       ref={isSelected ? selectedRef : undefined}
-      compactSize={ROW_HEIGHT}
+      compactSize={MINIMUM_ROW_HEIGHT}
       focusEffect="none"
       focusPriority={isSelected ? "fallback" : "none"}
       style={(isFocused) => [
@@ -163,6 +165,8 @@ const styles = StyleSheet.create({
   rail: { position: "absolute", top: 0, bottom: 0, left: 0 },
   rows: { flex: 1, justifyContent: "center", gap: 1, paddingLeft: LEFT_MARGIN },
   row: {
+    height: ROW_HEIGHT,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
