@@ -47,9 +47,9 @@ export function SideBackdrop({ item, image }: SideBackdropProps): ReactNode {
           colors={
             isSquare
               ? [tint, fade(0.6), fade(0.22), fade(0.05), fade(0)]
-              : [fade(0.94), fade(0.76), fade(0.42), fade(0.12), fade(0)]
+              : [fade(0.94), fade(0.72), fade(0.38), fade(0.1), fade(0)]
           }
-          locations={isSquare ? [0, 0.2, 0.45, 0.75, 1] : [0, 0.55, 0.72, 0.88, 1]}
+          locations={isSquare ? [0, 0.2, 0.45, 0.75, 1] : [0, 0.67, 0.79, 0.91, 1]}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 0 }}
           style={[styles.scrim, { width: isSquare ? "50%" : gutter + HERO_TEXT_WIDTH + SCRIM_RAMP_WIDTH }]}

@@ -24,7 +24,7 @@ function CodeDigits({ code }: { code: string | null }): ReactNode {
           style={[
             styles.cell,
             index === DEVICE_CODE_LENGTH / 2 && styles.secondHalf,
-            { backgroundColor: colors.surfaceRaised },
+            { backgroundColor: colors.scrim, borderColor: colors.track },
           ]}
         >
           <Text weight="semibold" tabular allowFontScaling={false} style={styles.digit}>
@@ -87,7 +87,14 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxl,
   },
   code: { flexDirection: "row", gap: 10, marginTop: spacing.xxl, marginBottom: spacing.md },
-  cell: { width: 66, height: 86, alignItems: "center", justifyContent: "center", borderRadius: radii.input },
+  cell: {
+    width: 66,
+    height: 86,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: radii.input,
+  },
   secondHalf: { marginLeft: spacing.lg },
   digit: { fontSize: 46, lineHeight: 56 },
   actions: { flexDirection: "row", gap: spacing.lg, marginTop: spacing.xxxl },

@@ -52,7 +52,8 @@ export function NextEpisodeButton({ nextItem, playback }: NextEpisodeProps): Rea
 }
 
 export function UpNext({ nextItem, playback }: NextEpisodeProps): ReactNode {
-  const stillWidth = Math.min(400, Math.round(useLayout().width * 0.34));
+  const { width, isWideLandscape } = useLayout();
+  const stillWidth = Math.round(width * (isWideLandscape ? 0.42 : 0.34));
   return (
     <>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
@@ -61,11 +62,11 @@ export function UpNext({ nextItem, playback }: NextEpisodeProps): ReactNode {
           <Text variant="overline" color="accent">
             {joinFacts("Up next", formatEpisodeCode(nextItem), formatLength(nextItem))}
           </Text>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant={isWideLandscape ? "displayLarge" : "title"} numberOfLines={2}>
             {nextItem.title}
           </Text>
           {nextItem.overview ? (
-            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+            <Text variant={isWideLandscape ? "body" : "footnote"} color="textSecondary" numberOfLines={2}>
               {nextItem.overview}
             </Text>
           ) : null}
@@ -106,6 +107,6 @@ const styles = StyleSheet.create({
     gap: spacing.xxl,
     padding: spacing.xxxl,
   },
-  texts: { flexShrink: 1, maxWidth: 340, gap: 6 },
+  texts: { flexShrink: 1, maxWidth: 400, gap: 6 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
 });
