@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { LIMITS } from "./limits";
+import { LIMITS, UnreadableFileError } from "./limits";
 import { parseDecimal, parseYear, splitGenres, type ChapterEntry, type Metadata } from "./metadata";
 import { convertToParagraphs } from "./xml";
 
@@ -18,7 +18,7 @@ const sidecarSchema = z.object({
   chapters: z
     .array(z.object({ title: z.string().trim(), start: z.coerce.number().min(0).max(MAXIMUM_START_SECONDS) }))
     .max(LIMITS.chapterCount)
-    .catch([]),
+    .nullish(),
 });
 
 export interface AudiobookshelfSidecar {
@@ -29,7 +29,8 @@ export interface AudiobookshelfSidecar {
 /** Reads Audiobookshelf's metadata.json. Its older releases nest all but the chapters in `metadata`. */
 export async function parseAudiobookshelfSidecar(text: string): Promise<AudiobookshelfSidecar> {
   const json = JSON.parse(text) as { metadata?: object } | null;
-  const sidecar = sidecarSchema.parse({ ...json, ...json?.metadata });
+  const { data: sidecar, error } = sidecarSchema.safeParse({ ...json, ...json?.metadata });
+  if (error) throw new UnreadableFileError(`${error.issues[0]?.path.join(".")} is invalid`);
   const [seriesTitle, volume] = sidecar.series[0]?.split(/ #(?=\S+$)/) ?? [];
   return {
     metadata: {
@@ -42,6 +43,9 @@ export async function parseAudiobookshelfSidecar(text: string): Promise<Audioboo
       seriesTitle,
       volumeNumber: parseDecimal(volume),
     },
-    chapters: sidecar.chapters.map(({ title, start }) => ({ title, startMs: Math.round(start * 1000) })),
+    chapters: (sidecar.chapters ?? []).map(({ title, start }) => ({
+      title,
+      startMs: Math.round(start * 1000),
+    })),
   };
 }

@@ -1,0 +1,19 @@
+import { expect, test } from "vitest";
+import { parseAudiobookshelfSidecar } from "./audiobookshelf";
+
+test("an invalid chapter start is named", async () => {
+  const text = JSON.stringify({
+    chapters: [
+      { title: "One", start: 0 },
+      { title: "Two", start: "soon" },
+    ],
+  });
+
+  await expect(parseAudiobookshelfSidecar(text)).rejects.toThrow("chapters.1.start is invalid");
+});
+
+test("a sidecar without chapters gives its metadata", async () => {
+  const sidecar = await parseAudiobookshelfSidecar(JSON.stringify({ title: "Reeds", chapters: null }));
+
+  expect(sidecar).toMatchObject({ metadata: { title: "Reeds" }, chapters: [] });
+});
