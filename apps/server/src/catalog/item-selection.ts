@@ -46,8 +46,9 @@ const {
 
 const ITEM_JSON = selectJsonObject({
   ...publicColumns,
-  progress: sql<JsonRow<ProgressRow> | null>`case when ${progressRecords.itemId} is not null
-    then ${selectJsonObject(getTableColumns(progressRecords))} end`,
+  progress: sql<JsonRow<ProgressRow> | null>`(
+    select ${selectJsonObject(getTableColumns(progressRecords))} from ${progressRecords}
+    where ${isProgressOfItem(VIEWER_PLACEHOLDERS)})`,
   // Inside the subquery, the table's name refers to the linked edition.
   linkedEditionId: sql<string | null>`(
     select ${items.id} from (select ${items.linkedEditionId} as id) as linked
@@ -60,7 +61,6 @@ const getItemsStatement = prepareOnce((database) =>
   database
     .select({ item: ITEM_JSON })
     .from(items)
-    .leftJoin(progressRecords, isProgressOfItem(VIEWER_PLACEHOLDERS))
     .where(
       and(eq(items.id, sql`any(${sql.placeholder("itemIds")}::uuid[])`), isItemVisible(VIEWER_PLACEHOLDERS)),
     )
