@@ -8,15 +8,18 @@ import {
   progressSchema,
   progressWriteSchema,
   sessionIdSchema,
+  type Position,
   type ProgressWrite,
 } from "@mantel/contract/progress";
 import type { Login } from "../accounts/logins";
 import type { ServerContext } from "../context";
+import type { Database } from "../database/connection";
 import { idParamsSchema, type App } from "../http/app";
 import { setEpisodesCompleted } from "./episode-completion";
 import { addHistoryEntry, listHistory } from "./history";
 import { resolveRecordKey } from "./record-key";
 import { getRecord, hideFromContinue, showInContinue, writeRecord, type WritingSession } from "./records";
+import type { RecordKey } from "./schema";
 import { serializeProgress } from "./serialization";
 import { assertPositionInItem, assertSessionStartNotInFuture } from "./validation";
 
@@ -32,6 +35,19 @@ function getWritingSession(login: Login, write: ProgressWrite, itemId: string): 
     clientSessionStartedAt,
     lastItemId: itemId,
   };
+}
+
+/** Checks a written position against its item, and adds the position in a linked edition. */
+async function resolvePosition(
+  database: Database,
+  login: Login,
+  itemId: string,
+  write: Parameters<typeof createPosition>[0],
+): Promise<{ key: RecordKey; position: Position }> {
+  const position = createPosition(write);
+  const { item, key, completePosition } = await resolveRecordKey(database, login.account, itemId);
+  await assertPositionInItem(database, item, position);
+  return { key, position: completePosition(position) };
 }
 
 export function registerProgressRoutes(app: App, { database }: ServerContext): void {
@@ -52,15 +68,16 @@ export function registerProgressRoutes(app: App, { database }: ServerContext): v
     },
     async (request, reply) => {
       const session = getWritingSession(request.login, request.body, request.params.id);
-      const position = createPosition(request.body);
-      const { item, key, completePosition } = await resolveRecordKey(
+      const { key, position } = await resolvePosition(
         database,
-        request.login.account,
+        request.login,
         request.params.id,
+        request.body,
       );
-      await assertPositionInItem(database, item, position);
-      const { record, isConflict } = await writeRecord(database, key, session, completePosition(position));
-      return reply.code(isConflict ? 409 : 200).send({ ...serializeProgress(record), itemId: item.id });
+      const { record, isConflict } = await writeRecord(database, key, session, position);
+      return reply
+        .code(isConflict ? 409 : 200)
+        .send({ ...serializeProgress(record), itemId: request.params.id });
     },
   );
 
@@ -77,15 +94,14 @@ export function registerProgressRoutes(app: App, { database }: ServerContext): v
     "/api/progress/:id/history/:entryId",
     { config, schema: { params: params.extend({ entryId: sessionIdSchema }), body: historyWriteSchema } },
     async (request, reply) => {
-      const position = createPosition(request.body);
-      const { item, key, completePosition } = await resolveRecordKey(
+      const { key, position } = await resolvePosition(
         database,
-        request.login.account,
+        request.login,
         request.params.id,
+        request.body,
       );
-      await assertPositionInItem(database, item, position);
       await addHistoryEntry(database, key, {
-        ...completePosition(position),
+        ...position,
         id: request.params.entryId,
         sequenceNumber: request.body.sequenceNumber,
         reason: "saved",
