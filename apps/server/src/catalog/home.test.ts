@@ -76,6 +76,14 @@ test("the next episode follows the one last completed", async () => {
   expect(await listHomeTitles(await createViewer([[episodes[2], 100]]), "nextEpisodes")).toEqual(["E3"]);
 });
 
+test("the next episode outlasts 1,000 later completions", async () => {
+  const laterItems = await insertItems(database, Array(1000).fill({ libraryId: movies.id, title: "Later" }));
+
+  const member = await createViewer([episodes[2], ...laterItems].map((item) => [item, 100]));
+
+  expect(await listHomeTitles(member, "nextEpisodes")).toEqual(["E3"]);
+});
+
 test("a series with an episode in Continue has no next episode card", async () => {
   const member = await createViewer([
     [episodes[1], 100],

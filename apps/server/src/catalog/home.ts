@@ -17,6 +17,7 @@ import { bindViewer, isItemVisible, listVisibleLibraries, VIEWER_PLACEHOLDERS } 
 
 const CONTINUE_ITEM_COUNT = 30;
 const WATCHED_SERIES_COUNT = 20;
+const RECENT_RECORD_COUNT = 1000;
 const RECENT_ITEM_COUNT = 12;
 
 const getContinueStatement = prepareOnce((database) =>
@@ -39,17 +40,24 @@ const getContinueStatement = prepareOnce((database) =>
     .prepare("continue_items"),
 );
 
-const getWatchedSeriesStatement = prepareOnce((database) =>
-  database
+const getWatchedSeriesStatement = prepareOnce((database) => {
+  const records = database
+    .select({ itemId: progressRecords.itemId, updatedAt: progressRecords.updatedAt })
+    .from(progressRecords)
+    .where(and(eq(progressRecords.accountId, sql.placeholder("accountId")), progressRecords.completed))
+    .orderBy(desc(progressRecords.updatedAt))
+    .limit(sql.placeholder("recordLimit"))
+    .as("records");
+  return database
     .select({ id: sql<string>`${items.seriesId}` })
-    .from(items)
-    .innerJoin(progressRecords, isProgressOfItem(VIEWER_PLACEHOLDERS))
-    .where(and(isItemVisible(VIEWER_PLACEHOLDERS), isNotNull(items.seriesId), progressRecords.completed))
+    .from(records)
+    .innerJoin(items, eq(items.id, records.itemId))
+    .where(and(isItemVisible(VIEWER_PLACEHOLDERS), isNotNull(items.seriesId)))
     .groupBy(items.seriesId)
-    .orderBy(sql`max(${progressRecords.updatedAt}) desc`)
+    .orderBy(sql`max(${records.updatedAt}) desc`)
     .limit(WATCHED_SERIES_COUNT)
-    .prepare("watched_series"),
-);
+    .prepare("watched_series");
+});
 
 const getRecentStatement = prepareOnce((database) =>
   database
@@ -72,10 +80,17 @@ async function listContinueIds(database: Database, account: Account): Promise<st
   return rows.map(({ id }) => id);
 }
 
+/** Most recently watched first. The newest records usually name enough series, which spares reading a long history. */
+async function listWatchedSeriesIds(database: Database, account: Account): Promise<string[]> {
+  const selectSeries = (recordLimit: number | null): Promise<{ id: string }[]> =>
+    getWatchedSeriesStatement(database).execute({ ...bindViewer(account), recordLimit });
+  const recentSeries = await selectSeries(RECENT_RECORD_COUNT);
+  const series = recentSeries.length === WATCHED_SERIES_COUNT ? recentSeries : await selectSeries(null);
+  return series.map(({ id }) => id);
+}
+
 async function listNextEpisodeIds(database: Database, account: Account): Promise<string[]> {
-  const seriesIds = (await getWatchedSeriesStatement(database).execute(bindViewer(account))).map(
-    ({ id }) => id,
-  );
+  const seriesIds = await listWatchedSeriesIds(database, account);
   const episodes = await listEpisodes(database, account, seriesIds);
   return seriesIds.flatMap(
     (seriesId) => chooseNextEpisode(episodes.filter((episode) => episode.seriesId === seriesId))?.id ?? [],

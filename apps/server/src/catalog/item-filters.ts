@@ -26,6 +26,11 @@ function createKindCondition(query: ItemQuery, selectedLibraries: Library[]): SQ
   return and(hasPrimaryKind(selectedLibraries), isTopLevel);
 }
 
+/** The first condition is that of the index `items_by_genre`. */
+function hasAnyGenre(genres: string[]): SQL | undefined {
+  return and(sql`${items.genres} <> '{}'`, arrayOverlaps(items.genres, genres));
+}
+
 /** Every filter of `query` but `unwatched` and the search terms. */
 export function createCatalogFilter(
   account: Account,
@@ -40,7 +45,7 @@ export function createCatalogFilter(
     query.parentId === undefined ? undefined : eq(items.parentId, parseId(query.parentId)),
     query.author ? eq(items.author, query.author) : undefined,
     query.seriesTitle ? eq(items.seriesTitle, query.seriesTitle) : undefined,
-    genres.length > 0 ? arrayOverlaps(items.genres, genres) : undefined,
+    genres.length > 0 ? hasAnyGenre(genres) : undefined,
   );
 }
 

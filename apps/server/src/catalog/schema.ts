@@ -128,9 +128,10 @@ export const items = pgTable(
     index("items_by_search_title")
       .on(table.searchTitle, table.kind, table.libraryId, table.id)
       .where(sql`not missing`),
+    // The test of `genres` keeps PostgreSQL from reading this index whole for a query that only names a kind.
     index("items_by_genre")
       .using("gin", table.genres)
-      .where(sql`kind not in ('track', 'episode', 'image')`),
+      .where(sql`kind not in ('track', 'episode', 'image') and genres <> '{}'`),
     index("items_by_search_text").using("gin", table.searchText.op("gin_trgm_ops")),
   ],
 );

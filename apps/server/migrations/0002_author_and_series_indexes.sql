@@ -1,2 +1,0 @@
-CREATE INDEX "items_by_author" ON "items" USING btree ("author") WHERE author is not null;--> statement-breakpoint
-CREATE INDEX "items_by_series_title" ON "items" USING btree ("series_title") WHERE series_title is not null;
