@@ -28,7 +28,7 @@ interface WasmImports {
 /** TypeScript declares this global only together with a browser's. */
 declare const WebAssembly: {
   compile(bytes: Uint8Array): Promise<object>;
-  Instance: new (wasmModule: object, imports: WasmImports) => { exports: object };
+  Instance: new (wasmModule: object, imports: object) => { exports: Record<string, never> };
 };
 
 /** Undefined on a system without fontconfig. */
@@ -77,8 +77,8 @@ export async function loadPdfium(): Promise<Pdfium> {
   ]);
   let systemCalls: SystemCalls | undefined;
   const pdfium = (await PDFiumModule({
-    instantiateWasm(imports: WasmImports, receiveInstance: (instance: object) => void) {
-      systemCalls = imports.env;
+    instantiateWasm(imports: object, receiveInstance: (instance: object) => void) {
+      systemCalls = (imports as WasmImports).env;
       const instance = new WebAssembly.Instance(wasmModule, imports);
       receiveInstance(instance);
       return instance.exports;
