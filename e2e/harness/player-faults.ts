@@ -10,6 +10,8 @@ interface PlayerFault {
   /** Returns the function that ends the fault. */
   startFault: (page: Page) => Promise<() => Promise<unknown>>;
   expectedText: string;
+  /** Set where a television hides the controls at first. */
+  hasHiddenControls?: boolean;
 }
 
 const MOVIE: PlayerFault["item"] = ["watch", "movie", "Far Tethys"];
@@ -47,12 +49,14 @@ export const PLAYER_FAULTS: PlayerFault[] = [
     item: PDF,
     startFault: (page) => failRequests(page, /\/pages\//),
     expectedText: "This page didn’t load",
+    hasHiddenControls: true,
   },
   {
     name: "photo-failed",
     item: ["photos", "gallery", "Summer in the North"],
     startFault: (page) => failRequests(page, /\/api\/.*\/photos\//),
     expectedText: "This photo didn’t load",
+    hasHiddenControls: true,
   },
 ];
 

@@ -106,6 +106,7 @@ export const TELEVISION_TOURS: Record<string, (tour: Tour) => Promise<void>> = {
     for (const fault of PLAYER_FAULTS) {
       const endFault = await fault.startFault(page);
       await openRoute(page, await getFaultRoute(server, fault));
+      if (fault.hasHiddenControls) await selectControl(page, "Show controls");
       await visitScreen(fault.name, fault.expectedText);
       await endFault();
     }
