@@ -1,6 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 import type { TestAccount } from "./test-server";
 
+/** react-native-web ends a scroll 100 ms after it, and then blurs any text field, even one in a newer sheet. */
+const SCROLL_END_DELAY_MS = 150;
+
 export async function pressKeys(page: Page, ...keys: string[]) {
   for (const key of keys) await page.keyboard.press(key);
 }
@@ -116,5 +119,10 @@ export async function findUnreachableControls(page: Page, { includesRail = false
     const isCovered = element.closest("[aria-hidden=true]") !== null;
     return element !== document.body && !isCovered && !element.closest("[role=tablist][aria-label=Main]");
   });
-  return page.evaluate(crawlControls, includesRail);
+  const labels = await page.evaluate(crawlControls, includesRail);
+  await page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    SCROLL_END_DELAY_MS,
+  );
+  return labels;
 }
