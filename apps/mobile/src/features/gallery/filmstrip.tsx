@@ -43,9 +43,11 @@ export function Filmstrip({
       : { borderColor: colors.text, height: cell.height + SELECTED_GROWTH },
   ];
 
+  // `scrollToIndex` can't centre a cell before the list has measured itself.
+  const centeredOffset = Math.max(0, (index + 0.5) * cell.width - width / 2);
   useEffect(
-    () => list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced }),
-    [index, isMotionReduced],
+    () => list.current?.scrollToOffset({ offset: centeredOffset, animated: !isMotionReduced }),
+    [centeredOffset, isMotionReduced],
   );
 
   return (
