@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   brackets: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: 26 },
   bracket: { width: 8, height: 16, borderBottomLeftRadius: 4, borderBottomRightRadius: 4 },
   narrowText: { maxWidth: 272 },
-  wideText: { maxWidth: 440 },
+  wideText: { maxWidth: 520 },
   message: { marginTop: spacing.sm },
   action: { marginTop: spacing.xl },
 });
