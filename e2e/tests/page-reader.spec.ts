@@ -1,5 +1,5 @@
 import { scanFiles } from "@mantel/server/test/scanned-library";
-import { expect, refuseRequests, test } from "../harness";
+import { expect, failRequests, refuseRequests, test } from "../harness";
 import { dragMouse, setSlider, tapPage } from "../harness/reader";
 
 const getPage = (page, pageNumber) =>
@@ -32,6 +32,19 @@ test("a comic turns by swipe and tap in either direction, and saves its page on 
   await expect
     .poll(async () => (await server.admin.get(`/api/progress/${item.id}`)).body)
     .toMatchObject({ locator: "2", percent: 25 });
+});
+
+test("a page that failed loads after a turn away and back", async ({ page, server, openApp }) => {
+  const endFault = await failRequests(page, /\/pages\/\d+$/);
+  await openItem({ server, openApp }, "ebook", "An Atlas of Ferns");
+  await expect(getPage(page, 1)).toContainText("This page didn’t load");
+  await endFault();
+
+  await dragMouse(page, [350, 400], [40, 400]);
+  await expect(getPage(page, 2)).toBeInViewport();
+  await dragMouse(page, [40, 400], [350, 400]);
+
+  await expect(getPage(page, 1).locator("img").last()).not.toHaveJSProperty("naturalWidth", 0);
 });
 
 test("a cached comic opens offline, and its last page offers the next issue", async ({ server, openApp }) => {

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsOffline } from "../../api/reachability";
 import { useLayout } from "../../ui/layout";
 import { ImageFailure } from "../reader/image-failure";
+import { useImageFailures } from "../reader/use-image-failures";
 import { PhotoImage, type Photo } from "./photo-image";
 
 /** The resolution of a zoomed photo, as a multiple of its fitted size. */
@@ -18,9 +18,7 @@ interface PhotoSlideProps {
 /** One photo of the viewer, fitted to the screen. */
 export function PhotoSlide({ photo, urlTemplate, isCurrent, isZoomed }: PhotoSlideProps): ReactNode {
   const { width, height } = useLayout();
-  // A failure counts only until reachability changes, so the photo loads again once the server is back.
-  const attemptKey = `${photo.id}/${useIsOffline()}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  const { failedKeys, addFailure } = useImageFailures(isCurrent);
   const photoWidth = Math.min(width, height * photo.aspectRatio);
   const imageProps = { photo, urlTemplate, style: StyleSheet.absoluteFill };
   return (
@@ -31,14 +29,10 @@ export function PhotoSlide({ photo, urlTemplate, isCurrent, isZoomed }: PhotoSli
       aria-hidden={!isCurrent}
       style={{ width: photoWidth, height: photoWidth / photo.aspectRatio }}
     >
-      {failedAttemptKey === attemptKey ? (
+      {failedKeys.includes(photo.id) ? (
         <ImageFailure noun="photo" />
       ) : (
-        <PhotoImage
-          {...imageProps}
-          displayWidth={photoWidth}
-          onError={() => setFailedAttemptKey(attemptKey)}
-        />
+        <PhotoImage {...imageProps} displayWidth={photoWidth} onError={() => addFailure(photo.id)} />
       )}
       {isZoomed && (
         <PhotoImage

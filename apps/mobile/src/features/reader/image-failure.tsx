@@ -17,6 +17,11 @@ export function ImageFailure({ noun }: { noun: "page" | "photo" }): ReactNode {
       <Text color="textSecondary" align="center">
         {isOffline ? `This ${noun} will load when you’re back online` : `This ${noun} didn’t load`}
       </Text>
+      {!isOffline && (
+        <Text variant="footnote" color="textSecondary" align="center">
+          Move to another {noun} and back to try again.
+        </Text>
+      )}
     </View>
   );
 }

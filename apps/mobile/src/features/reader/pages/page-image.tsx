@@ -1,11 +1,11 @@
 import { Image } from "expo-image";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsOffline } from "../../../api/reachability";
 import { usePageText } from "../../../api/reading";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { ImageFailure } from "../image-failure";
+import { useImageFailures } from "../use-image-failures";
 import type { GetPageSources } from "./use-page-sources";
 
 /** The resolution of a zoomed page, as a multiple of its fitted size. */
@@ -30,10 +30,7 @@ interface PageImageProps {
 }
 
 export function PageImage({ pages, pageIndex, width, isCurrent, isZoomed }: PageImageProps): ReactNode {
-  const isOffline = useIsOffline();
-  // A failure counts only until reachability changes, so the page loads again once the server is back.
-  const [failure, setFailure] = useState({ isOffline, uris: [] as (string | undefined)[] });
-  const failedUris = failure.isOffline === isOffline ? failure.uris : [];
+  const { failedKeys: failedUris, addFailure } = useImageFailures(isCurrent);
   const { colors } = useTheme();
   const pageText = usePageText(isCurrent ? pages.textItemId : null, pageIndex);
   const findSource = (displayWidth: number): ReturnType<GetPageSources>[number] | undefined =>
@@ -61,7 +58,7 @@ export function PageImage({ pages, pageIndex, width, isCurrent, isZoomed }: Page
             contentFit="contain"
             priority={isCurrent ? "high" : "low"}
             onLoad={({ source: size }) => pages.reportAspectRatio(pageIndex, size.width / size.height)}
-            onError={() => setFailure({ isOffline, uris: [...failedUris, source.uri] })}
+            onError={() => addFailure(source.uri)}
             style={styles.image}
           />
           {isZoomed && (
