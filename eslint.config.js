@@ -4,6 +4,7 @@ import { importX } from "eslint-plugin-import-x";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
+import { APP_ZONES } from "./eslint/app-layers.js";
 
 const UNTYPED_FILES = ["**/*.{js,cjs,mjs}", "**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
 const HERMES_MESSAGE = "Hermes doesn't implement this API.";
@@ -12,18 +13,24 @@ function forbidImports(target, from) {
   return { target, from, message: "Imports point one way; see docs/architecture.md." };
 }
 
-const APP = "./apps/mobile/src";
 const IMPORT_ZONES = [
   forbidImports("./packages", ["./apps", "./dev", "./e2e", "./benchmarks"]),
   forbidImports("./apps", ["./dev", "./e2e", "./benchmarks"]),
   forbidImports("./apps/mobile", ["./apps/server", "./apps/admin"]),
   forbidImports("./apps/admin", ["./apps/server", "./apps/mobile"]),
   forbidImports("./apps/server", ["./apps/mobile", "./apps/admin"]),
-  forbidImports(`${APP}/features`, [`${APP}/routes`]),
-  forbidImports(`${APP}/api`, [`${APP}/routes`, `${APP}/features`, `${APP}/ui`]),
-  forbidImports(`${APP}/ui`, [`${APP}/routes`, `${APP}/features`, `${APP}/api`]),
-  forbidImports(`${APP}/platform`, [`${APP}/routes`, `${APP}/features`, `${APP}/api`, `${APP}/ui`]),
+  ...APP_ZONES,
 ];
+
+const FONT_FACE_RULE = {
+  selector: "Property[key.name=/^font(Weight|Style)$/]",
+  message: "A phone doesn't derive faces of a loaded font; use one of fontFamilies.",
+};
+const ICON_INDEX_RULE = {
+  name: "lucide-react-native",
+  allowTypeImports: true,
+  message: "The index bundles every icon; import lucide-react-native/icons/NAME.",
+};
 
 const MISSING_INTL_PROPERTIES = [
   "DisplayNames",
@@ -88,20 +95,31 @@ export default defineConfig(
         { object: "Array", property: "fromAsync", message: HERMES_MESSAGE },
         ...MISSING_INTL_PROPERTIES.map((property) => ({ object: "Intl", property, message: HERMES_MESSAGE })),
       ],
+      "no-restricted-syntax": ["error", FONT_FACE_RULE],
+      "@typescript-eslint/no-restricted-imports": ["error", ICON_INDEX_RULE],
+    },
+  },
+  {
+    files: ["apps/mobile/src/**"],
+    ignores: ["apps/mobile/src/api/**", ...UNTYPED_FILES],
+    rules: {
       "no-restricted-syntax": [
         "error",
+        FONT_FACE_RULE,
         {
-          selector: "Property[key.name=/^font(Weight|Style)$/]",
-          message: "A phone doesn't derive faces of a loaded font; use one of fontFamilies.",
+          selector: ":matches(Literal[value=/^.api\\W/], TemplateElement[value.raw=/^.api\\W/])",
+          message: "Add a function for the endpoint to apps/mobile/src/api.",
         },
       ],
-      "@typescript-eslint/no-restricted-imports": [
+    },
+  },
+  {
+    files: ["apps/mobile/src/**"],
+    ignores: ["apps/mobile/src/data/**", ...UNTYPED_FILES],
+    rules: {
+      "no-restricted-imports": [
         "error",
-        {
-          name: "lucide-react-native",
-          allowTypeImports: true,
-          message: "The index bundles every icon; import lucide-react-native/icons/NAME.",
-        },
+        { patterns: [{ group: ["swr"], message: "Use the hooks of data." }] },
       ],
     },
   },

@@ -1,7 +1,7 @@
 import { ExpoRoot } from "expo-router";
 import type { ReactNode } from "react";
-import { AppProviders } from "./features/shell/app-providers";
 import type { PlatformAdapters } from "./platform/types";
+import { AppProviders } from "./shell/app-providers";
 
 export function App({ platform }: { platform: PlatformAdapters }): ReactNode {
   return (

@@ -1,8 +1,7 @@
-import { createStore } from "jotai";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { providedPlatformAtom } from "../src/api/saved-servers";
-import { saveLoginAtom, saveServerAtom } from "../src/api/session";
-import { AudioEngine } from "../src/features/audio/engine/audio-engine";
+import { createSessionStore } from "../src/data/saved-servers";
+import { saveLoginAtom, saveServerAtom } from "../src/data/session";
+import { AudioEngine } from "../src/media/audio/audio-engine";
 import { createFakePlatform } from "./fake-platform";
 import { MEMBER, SERVER_INFO, SERVER_URL } from "./fixtures";
 import { ALBUM, BOOK, mockAudioServer } from "./mock-audio-server";
@@ -26,9 +25,8 @@ export async function waitUntil(condition) {
 }
 
 export function startEngine({ trackIds = undefined, platform = createFakePlatform() } = {}) {
-  const store = createStore();
+  const store = createSessionStore(platform);
   const signIn = (user) => store.set(saveLoginAtom, SERVER_INFO.id, { token: user.username, user });
-  store.set(providedPlatformAtom, platform);
   store.set(saveServerAtom, SERVER_URL, SERVER_INFO);
   signIn(MEMBER);
   const engine = new AudioEngine(store, platform);

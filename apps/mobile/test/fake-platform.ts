@@ -11,7 +11,8 @@ export function createMemoryStorage() {
   return {
     getItem: (key) => entries.get(key) ?? null,
     setItem: (key, value) => void entries.set(key, value),
-    removeItem: (key) => void entries.delete(key),
+    setItems: (newEntries) => newEntries.forEach(([key, value]) => entries.set(key, value)),
+    removeItems: (keys) => keys.forEach((key) => entries.delete(key)),
     listKeys: () => [...entries.keys()],
   };
 }
@@ -25,7 +26,7 @@ function createFakeSecureStorage() {
       if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid secure storage key "${key}"`);
       storage.setItem(key, value);
     },
-    removeItem: async (key) => storage.removeItem(key),
+    removeItem: async (key) => storage.removeItems([key]),
   };
 }
 

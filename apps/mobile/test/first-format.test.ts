@@ -1,33 +1,35 @@
-import { createStore } from "jotai";
-import { providedPlatformAtom } from "../src/api/saved-servers";
-import { activeConnectionAtom, unlockAccountAtom } from "../src/api/session";
-import { readQueue } from "../src/features/audio/engine/queue-storage";
-import { readEdit } from "../src/features/collections/collection-writes";
-import { getProgressStore } from "../src/features/progress/progress-store";
+import { getCollections } from "../src/api/collections";
+import { getHome, getItem } from "../src/api/items";
+import { appearanceAtom } from "../src/data/appearance";
+import { readEdit } from "../src/data/collections/collection-writes";
+import { AUDIO_LANGUAGE, CELLULAR_QUALITY, SUBTITLE_LANGUAGE } from "../src/data/playback-preferences";
+import { readQueue } from "../src/data/queue-storage";
+import { createSessionStore } from "../src/data/saved-servers";
+import { activeStoresAtom, unlockAccountAtom } from "../src/data/session";
 import { PAGE_SETTINGS, TEXT_SETTINGS } from "../src/features/reader/preferences";
-import { appearanceAtom } from "../src/features/settings/appearance";
-import { AUDIO_LANGUAGE, CELLULAR_QUALITY, SUBTITLE_LANGUAGE } from "../src/features/settings/preferences";
 import { createFakePlatform } from "./fake-platform";
 // What the first release stores. Never edit it for a later format: migrate instead.
+import browsingSnapshot from "./first-format-browsing.json";
 import snapshot from "./first-format-storage.json";
 import { createItem } from "./fixtures";
 
-function openSnapshot(pin = "1234") {
+function openSnapshot({ pin = "1234", snapshots = [snapshot] } = {}) {
   const platform = createFakePlatform();
-  for (const [key, value] of Object.entries(snapshot.durable))
-    platform.durableStorage.setItem(key, JSON.stringify(value));
-  for (const [key, value] of Object.entries(snapshot.secure))
-    platform.secureStorage.setItem(key, typeof value === "string" ? value : JSON.stringify(value));
-  const store = createStore();
-  store.set(providedPlatformAtom, platform);
+  for (const [name, entries] of snapshots.flatMap(Object.entries)) {
+    for (const [key, value] of Object.entries(entries)) {
+      const isToken = name === "secure" && typeof value === "string";
+      platform[`${name}Storage`].setItem(key, isToken ? value : JSON.stringify(value));
+    }
+  }
+  const store = createSessionStore(platform);
   store.set(unlockAccountAtom, pin);
-  return { store, connection: store.get(activeConnectionAtom) };
+  return { store, connection: store.get(activeStoresAtom) };
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 test("the account stays locked without its PIN", () => {
-  expect(openSnapshot("0000").connection).toBeNull();
+  expect(openSnapshot({ pin: "0000" }).connection).toBeNull();
 });
 
 test("pending writes reach the saved server in order, with the saved token", async () => {
@@ -49,18 +51,40 @@ test("an unsent collection edit and a refusal are still shown", () => {
 });
 
 test("a progress session keeps its position", () => {
-  const progressStore = getProgressStore(openSnapshot().connection);
+  const { items } = openSnapshot().connection;
 
-  expect(progressStore.getLocalPosition(createItem({ id: "movie-1" }))).toMatchObject({
-    positionMs: 1_800_000,
-  });
+  items.receive([createItem({ id: "movie-1" })], true);
+
+  expect(items.get("movie-1").progress).toMatchObject({ positionMs: 1_800_000 });
 });
 
 test("the play queue keeps its track and position", () => {
-  expect(readQueue(openSnapshot().connection.storage)).toMatchObject({
-    queue: { entries: [{ title: "Low Water", album: { title: "Long Wave" } }] },
-    positionMs: 42_000,
-  });
+  const { storage, items } = openSnapshot().connection;
+
+  const { queue, positionMs } = readQueue(storage);
+
+  const [{ id, albumId }] = queue.entries;
+  expect([items.get(id).title, items.get(albumId).title, positionMs]).toEqual([
+    "Low Water",
+    "Long Wave",
+    42_000,
+  ]);
+});
+
+test("an unsent addition to a collection keeps its item", () => {
+  const { responses, items } = openSnapshot({ snapshots: [snapshot, browsingSnapshot] }).connection;
+
+  const [{ itemIds }] = responses.get(getCollections());
+
+  expect(itemIds.map((itemId) => items.get(itemId).title)).toEqual(["Salt Meridian"]);
+});
+
+test("cached responses open, and share the newest copy of an item", () => {
+  const { responses } = openSnapshot({ snapshots: [snapshot, browsingSnapshot] }).connection;
+
+  const [listedItem] = responses.get(getHome()).continueItems;
+
+  expect([listedItem.progress.percent, responses.get(getItem("comic-1")).progress.percent]).toEqual([40, 40]);
 });
 
 test.each([TEXT_SETTINGS, PAGE_SETTINGS, SUBTITLE_LANGUAGE, AUDIO_LANGUAGE, CELLULAR_QUALITY])(

@@ -1,7 +1,7 @@
-import { renderRouter } from "expo-router/testing-library";
 import { configure } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
 import path from "node:path";
-import { AppProviders } from "../src/features/shell/app-providers";
+import { AppProviders } from "../src/shell/app-providers";
 import { createFakePlatform } from "./fake-platform";
 import { MEMBER, SERVER_INFO, SERVER_URL, TOKEN } from "./fixtures";
 import "./mock-server";

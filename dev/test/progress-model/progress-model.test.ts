@@ -4,7 +4,7 @@ import { insertItem, insertLibrary } from "@mantel/server/test/catalog-rows";
 import { startSuiteServer } from "@mantel/server/test/suite-server";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { START_POSITION } from "../../../apps/mobile/src/features/progress/positions";
+import { START_POSITION } from "../../../apps/mobile/src/data/progress/positions";
 import { InvariantChecker } from "./invariant-checker";
 import { DURATION_MS, SimulatedDevice } from "./simulated-device";
 import { SimulatedNetwork } from "./simulated-network";

@@ -1,7 +1,8 @@
+import { createStore } from "jotai";
 import { randomUUID } from "node:crypto";
-import { createConnection } from "../../../apps/mobile/src/api/connection";
-import { createTimePosition } from "../../../apps/mobile/src/features/progress/positions";
-import { ProgressStore } from "../../../apps/mobile/src/features/progress/progress-store";
+import { createConnection } from "../../../apps/mobile/src/data/connection";
+import { createTimePosition } from "../../../apps/mobile/src/data/progress/positions";
+import { ProgressStore } from "../../../apps/mobile/src/data/progress/progress-store";
 
 export const DURATION_MS = 100_000_000;
 
@@ -10,7 +11,8 @@ function createMemoryStorage() {
   return {
     getItem: (key) => entries.get(key) ?? null,
     setItem: (key, value) => void entries.set(key, value),
-    removeItem: (key) => void entries.delete(key),
+    setItems: (newEntries) => newEntries.forEach(([key, value]) => entries.set(key, value)),
+    removeItems: (keys) => keys.forEach((key) => entries.delete(key)),
     listKeys: () => [...entries.keys()],
   };
 }
@@ -51,6 +53,7 @@ export class SimulatedDevice {
     const connection = createConnection({
       serverId: "server",
       accountId: account.id,
+      store: createStore(),
       platform: this.platform,
       getBaseUrl: () => "",
       onUnauthorized: () => {},

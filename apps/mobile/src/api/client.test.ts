@@ -1,8 +1,9 @@
-import { homeSchema } from "@mantel/contract/home";
 import { z } from "zod";
 import { createHome, createItem, MOVIE_LIBRARY } from "../../test/fixtures";
-import { buildPath, createApiClient } from "./client";
+import { createApiClient } from "./client";
+import { buildPath } from "./endpoint";
 import { getErrorMessage } from "./errors";
+import { getHome } from "./items";
 
 function createClient(fetch, options = {}) {
   return createApiClient({ getBaseUrl: () => "http://mantel.test", fetch, ...options });
@@ -22,7 +23,7 @@ afterEach(() => jest.useRealTimers());
 
 test("a request times out after 8 s", async () => {
   jest.useFakeTimers();
-  const request = createClient(waitForAbort).get("/api/home", homeSchema);
+  const request = createClient(waitForAbort).send(getHome());
 
   jest.advanceTimersByTime(8_000);
 
@@ -32,7 +33,7 @@ test("a request times out after 8 s", async () => {
 test("abortOverdueRequests applies the timeout while timers are stopped", async () => {
   jest.useFakeTimers();
   const client = createClient(waitForAbort);
-  const request = client.get("/api/home", homeSchema);
+  const request = client.send(getHome());
 
   jest.setSystemTime(Date.now() + 9_000);
   client.abortOverdueRequests();
@@ -41,7 +42,7 @@ test("abortOverdueRequests applies the timeout while timers are stopped", async 
 });
 
 test("a 5xx reads Server error, try again", async () => {
-  const request = createClient(respondWith(502, "Bad Gateway")).get("/api/home", homeSchema);
+  const request = createClient(respondWith(502, "Bad Gateway")).send(getHome());
 
   expect(await request.catch(getErrorMessage)).toBe("Server error, try again");
 });
@@ -50,14 +51,18 @@ test("a reverse proxy's 502 counts as an unreachable server", async () => {
   const onReachability = jest.fn();
 
   await Promise.allSettled([
-    createClient(respondWith(502, "Bad Gateway"), { onReachability }).get("/api/home", homeSchema),
+    createClient(respondWith(502, "Bad Gateway"), { onReachability }).send(getHome()),
   ]);
 
   expect(onReachability).toHaveBeenCalledWith(false);
 });
 
 test.each([200, 404])("an HTML page with status %i is an unexpected response", async (status) => {
-  const request = createClient(respondWith(status, "<html>")).get("/api/home", z.unknown());
+  const request = createClient(respondWith(status, "<html>")).send({
+    method: "GET",
+    path: "/api/home",
+    schema: z.unknown(),
+  });
 
   await expect(request).rejects.toMatchObject({ kind: "unexpectedResponse" });
 });
@@ -67,7 +72,7 @@ test("a 401 to a replaced token doesn't end the new login", async () => {
   const onUnauthorized = jest.fn();
   const client = createClient(respondWith(401, {}), { getToken: () => token, onUnauthorized });
 
-  const request = client.get("/api/home", homeSchema);
+  const request = client.send(getHome());
   token = "new";
 
   await expect(request).rejects.toMatchObject({ kind: "unauthorized" });
@@ -86,7 +91,7 @@ test("unknown fields, item kinds and library kinds are dropped", async () => {
     ],
   });
 
-  const home = await createClient(respondWith(200, body)).get("/api/home", homeSchema);
+  const home = await createClient(respondWith(200, body)).send(getHome());
 
   expect(home).toEqual(createHome({ continueItems: [movie] }));
 });

@@ -1,5 +1,5 @@
 import { errorResponseSchema } from "@mantel/contract/common";
-import type { z } from "zod";
+import type { Endpoint } from "./endpoint";
 import { ApiError } from "./errors";
 import { parseJson, parseResponse } from "./parse-response";
 
@@ -7,17 +7,9 @@ const REQUEST_TIMEOUT_MS = 8_000;
 /** What a reverse proxy answers, without JSON, while the server behind it is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
-export interface ApiRequest {
-  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
-  /** Starts with `/api/`, and includes the query string. */
-  path: string;
-  body?: unknown;
-}
-
 export interface ApiClient {
-  get: <Data>(path: string, schema: z.ZodType<Data>) => Promise<Data>;
-  /** Rejects with an `ApiError`. Pass `z.unknown()` to ignore the response body. */
-  send: <Data>(request: ApiRequest, schema: z.ZodType<Data>) => Promise<Data>;
+  /** Rejects with an `ApiError`. */
+  send: <Data>(endpoint: Endpoint<Data>) => Promise<Data>;
   /** Makes a URL from a response, such as `streamUrl`, absolute. */
   resolveUrl: (path: string) => string;
   /** Applies the timeout without a timer, which Android stops in the background. */
@@ -33,21 +25,7 @@ export interface ApiClientOptions {
   fetch?: (url: string, init: RequestInit) => Promise<Response>;
 }
 
-type QueryValue = string | number | boolean | null | undefined;
-
-/** Appends `query` in key order, so that equal queries give equal cache keys. Empty values are omitted. */
-export function buildPath(pathname: string, query: Record<string, QueryValue | QueryValue[]>): string {
-  const parameters = new URLSearchParams();
-  for (const name of Object.keys(query).sort()) {
-    for (const value of [query[name]].flat()) {
-      if (value !== undefined && value !== null && value !== "") parameters.append(name, String(value));
-    }
-  }
-  const queryString = parameters.toString();
-  return queryString ? `${pathname}?${queryString}` : pathname;
-}
-
-function createStatusError(request: ApiRequest, status: number, body: unknown): ApiError {
+function createStatusError(request: Endpoint, status: number, body: unknown): ApiError {
   const error = errorResponseSchema.safeParse(body).data?.error;
   const message = error?.message ?? `${request.method} ${request.path} returned status ${status}`;
   const response = { status, code: error?.code, body };
@@ -62,7 +40,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   const resolveUrl = (path: string): string => options.getBaseUrl() + path;
 
   async function fetchResponse(
-    request: ApiRequest,
+    request: Endpoint,
     token: string | null | undefined,
   ): Promise<{ status: number; body: unknown }> {
     const controller = new AbortController();
@@ -90,7 +68,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
-  async function sendRequest<Data>(request: ApiRequest, schema: z.ZodType<Data>): Promise<Data> {
+  async function sendRequest<Data>(request: Endpoint<Data>): Promise<Data> {
     const token = options.getToken?.();
     const { status, body } = await fetchResponse(request, token);
     options.onReachability?.(body !== undefined || !GATEWAY_STATUSES.includes(status));
@@ -100,7 +78,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (body === undefined && status !== 204) {
       throw new ApiError("unexpectedResponse", `${request.path} returned a body that isn't JSON`, { status });
     }
-    const result = parseResponse(schema, body);
+    const result = parseResponse(request.schema, body);
     if (result.success) return result.data;
     throw new ApiError("unexpectedResponse", `${request.path}: ${result.error.message}`, { status, body });
   }
@@ -108,7 +86,6 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   return {
     send: sendRequest,
     resolveUrl,
-    get: (path, schema) => sendRequest({ method: "GET", path }, schema),
     abortOverdueRequests() {
       for (const [controller, deadline] of deadlines) {
         if (Date.now() > deadline) controller.abort();

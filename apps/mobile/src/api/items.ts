@@ -1,45 +1,53 @@
+import type { Page } from "@mantel/contract/common";
+import { homeSchema, type Home } from "@mantel/contract/home";
+import type * as Items from "@mantel/contract/items";
 import {
   itemDetailSchema,
   itemGroupPageSchema,
   itemPageSchema,
-  type Item,
-  type ItemDetail,
-  type ItemGroup,
-  type ItemGroupQuery,
-  type ItemQuery,
+  searchResultsSchema,
 } from "@mantel/contract/items";
+import { librarySchema, type Library } from "@mantel/contract/libraries";
+import { photoListSchema, type PhotoList } from "@mantel/contract/reading";
+import { trackListSchema, type TrackList, type TrackQuery } from "@mantel/contract/tracks";
 import { z } from "zod";
-import { buildPath } from "./client";
-import { usePagedQuery, type PagedQuery } from "./paged-query";
-import { useQuery, type Query, type SingleQueryOptions } from "./query";
+import { buildPath, type Endpoint } from "./endpoint";
 
-const genresSchema = z.array(z.string());
-export const getItemId = (item: Item): string => item.id;
-const getGroupName = (group: ItemGroup): string => group.name;
+const librariesSchema = librarySchema.array();
+const genresSchema = z.string().array();
 
-export function useItem(itemId: string | null, options?: SingleQueryOptions<ItemDetail>): Query<ItemDetail> {
-  return useQuery(
-    itemId === null ? null : `/api/items/${encodeURIComponent(itemId)}`,
-    itemDetailSchema,
-    options,
-  );
+export function getHome(): Endpoint<Home> {
+  return { method: "GET", path: "/api/home", schema: homeSchema };
 }
 
-export function useItemPages(query: Omit<ItemQuery, "page"> | null): PagedQuery<Item> {
-  return usePagedQuery(query && buildPath("/api/items", query), itemPageSchema, getItemId, {
-    isPersisted: !query?.q,
-    keepPreviousData: Boolean(query?.q),
-  });
+export function getLibraries(): Endpoint<Library[]> {
+  return { method: "GET", path: "/api/libraries", schema: librariesSchema };
 }
 
-export function useItemCount(query: Omit<ItemQuery, "page">): number | undefined {
-  return useQuery(buildPath("/api/items", query), itemPageSchema, { isPersisted: false }).data?.totalCount;
+export function getItem(itemId: string): Endpoint<Items.ItemDetail> {
+  return { method: "GET", path: `/api/items/${encodeURIComponent(itemId)}`, schema: itemDetailSchema };
 }
 
-export function useItemGroups(query: Omit<ItemGroupQuery, "page"> | null): PagedQuery<ItemGroup> {
-  return usePagedQuery(query && buildPath("/api/item-groups", query), itemGroupPageSchema, getGroupName);
+export function getItems(query: Omit<Items.ItemQuery, "page">): Endpoint<Page<Items.Item>> {
+  return { method: "GET", path: buildPath("/api/items", query), schema: itemPageSchema };
 }
 
-export function useGenres(filter: Pick<ItemQuery, "libraryId" | "libraryKind"> | null): Query<string[]> {
-  return useQuery(filter && buildPath("/api/genres", filter), genresSchema);
+export function getItemGroups(query: Omit<Items.ItemGroupQuery, "page">): Endpoint<Page<Items.ItemGroup>> {
+  return { method: "GET", path: buildPath("/api/item-groups", query), schema: itemGroupPageSchema };
+}
+
+export function getGenres(filter: Pick<Items.ItemQuery, "libraryId" | "libraryKind">): Endpoint<string[]> {
+  return { method: "GET", path: buildPath("/api/genres", filter), schema: genresSchema };
+}
+
+export function getSearchResults(q: string): Endpoint<Items.SearchResults> {
+  return { method: "GET", path: buildPath("/api/search", { q }), schema: searchResultsSchema };
+}
+
+export function getTracks(query: TrackQuery): Endpoint<TrackList> {
+  return { method: "GET", path: buildPath("/api/tracks", query), schema: trackListSchema };
+}
+
+export function getPhotos(galleryId: string): Endpoint<PhotoList> {
+  return { method: "GET", path: `${getItem(galleryId).path}/photos`, schema: photoListSchema };
 }

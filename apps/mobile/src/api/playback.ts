@@ -1,17 +1,22 @@
 import { playbackSessionSchema, type PlaybackRequest, type PlaybackSession } from "@mantel/contract/playback";
-import { z } from "zod";
-import type { ApiClient } from "./client";
+import { pageTextSchema, readingManifestSchema, type ReadingManifest } from "@mantel/contract/reading";
+import { ANY_BODY, type Endpoint } from "./endpoint";
+import { getItem } from "./items";
 
-/** Asks the server how to play an item. The answer is never cached, as its URLs belong to one login. */
-export function requestPlayback(
-  client: ApiClient,
-  itemId: string,
-  body: PlaybackRequest,
-): Promise<PlaybackSession> {
-  return client.send({ method: "POST", path: `/api/playback/${itemId}`, body }, playbackSessionSchema);
+/** Asks the server how to play an item. The response's URLs belong to one login. */
+export function postPlayback(itemId: string, body: PlaybackRequest): Endpoint<PlaybackSession> {
+  return { method: "POST", path: `/api/playback/${itemId}`, body, schema: playbackSessionSchema };
 }
 
 /** Stops the session's ffmpeg and frees its segments. */
-export async function endPlaybackSession(client: ApiClient, sessionId: string): Promise<void> {
-  await client.send({ method: "DELETE", path: `/api/playback-sessions/${sessionId}` }, z.unknown());
+export function deletePlaybackSession(sessionId: string): Endpoint {
+  return { method: "DELETE", path: `/api/playback-sessions/${sessionId}`, schema: ANY_BODY };
+}
+
+export function getReadingManifest(itemId: string): Endpoint<ReadingManifest> {
+  return { method: "GET", path: `${getItem(itemId).path}/reading`, schema: readingManifestSchema };
+}
+
+export function getPageText(itemId: string, pageIndex: number): Endpoint<{ text: string }> {
+  return { method: "GET", path: `${getItem(itemId).path}/pages/${pageIndex}/text`, schema: pageTextSchema };
 }

@@ -1,5 +1,5 @@
 import * as SecureStore from "expo-secure-store";
-import { SQLiteStorage } from "expo-sqlite/kv-store";
+import { openDatabaseSync } from "expo-sqlite";
 import type { KeyValueStorage, SecureStorage } from "./types";
 
 // The default accessibility makes tokens unreadable while the device is locked, when audio still reports progress.
@@ -11,12 +11,24 @@ export const secureStorage: SecureStorage = {
   removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
 };
 
+/** The table is that of expo-sqlite's key-value store, which has no synchronous batches. */
 export function createSqliteStorage(databaseName: string): KeyValueStorage {
-  const storage = new SQLiteStorage(databaseName);
+  const database = openDatabaseSync(databaseName);
+  database.execSync("CREATE TABLE IF NOT EXISTS storage (key TEXT PRIMARY KEY NOT NULL, value TEXT)");
   return {
-    getItem: (key) => storage.getItemSync(key),
-    setItem: (key, value) => storage.setItemSync(key, value),
-    removeItem: (key) => void storage.removeItemSync(key),
-    listKeys: () => storage.getAllKeysSync(),
+    getItem: (key) =>
+      database.getFirstSync<{ value: string }>("SELECT value FROM storage WHERE key = ?", key)?.value ?? null,
+    setItem: (key, value) => void database.runSync("REPLACE INTO storage VALUES (?, ?)", key, value),
+    setItems: (entries) =>
+      void database.runSync(
+        "REPLACE INTO storage SELECT value ->> 0, value ->> 1 FROM json_each(?)",
+        JSON.stringify(entries),
+      ),
+    removeItems: (keys) =>
+      void database.runSync(
+        "DELETE FROM storage WHERE key IN (SELECT value FROM json_each(?))",
+        JSON.stringify(keys),
+      ),
+    listKeys: () => database.getAllSync<{ key: string }>("SELECT key FROM storage").map(({ key }) => key),
   };
 }

@@ -15,7 +15,9 @@ export interface SecureStorage {
 export interface KeyValueStorage {
   getItem: (key: string) => string | null;
   setItem: (key: string, value: string) => void;
-  removeItem: (key: string) => void;
+  /** One write for all `entries`, as each call to `setItem` waits for the disk. */
+  setItems: (entries: [key: string, value: string][]) => void;
+  removeItems: (keys: string[]) => void;
   listKeys: () => string[];
 }
 

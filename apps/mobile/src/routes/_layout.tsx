@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { RootStack } from "../features/shell/root-stack";
-import { TelevisionCanvas } from "../features/television/television-canvas";
 import { usePlatform } from "../platform/context";
+import { RootStack } from "../shell/root-stack";
+import { TelevisionCanvas } from "../shell/television-canvas";
 
 export default function RootLayout(): ReactNode {
   if (!usePlatform().isTelevision) return <RootStack />;

@@ -1,1 +1,1 @@
-export { ConnectScreen as default } from "../features/connect/connect-screen";
+export { ConnectScreen as default } from "../features/accounts/connect/connect-screen";

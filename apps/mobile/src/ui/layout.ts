@@ -143,7 +143,7 @@ export function useLayout(): Layout {
 }
 
 /** Whether a line holds few words: on a 320-point phone, or with large text. */
-export function useIsCramped(): boolean {
+export function useIsCompactLayout(): boolean {
   const { width, hasLargeText } = useLayout();
   return hasLargeText || width < NARROW_PHONE_WIDTH;
 }

@@ -86,7 +86,7 @@ interface RemotePressableProps extends PressableProps {
 function RemotePressable({ remote, priority, ref, ...props }: RemotePressableProps): ReactNode {
   const view = useRef<View>(null);
   const [wasFocused, setWasFocused] = useState(false);
-  const target = useFocusTarget(remote, priority, () => view.current && remote.requestFocus(view.current));
+  const target = useFocusTarget(priority, () => view.current && remote.requestFocus(view.current));
   useImperativeHandle<View | null, View | null>(ref, () => view.current, []);
   return (
     <BasePressable

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../platform/context";
 import { Icon } from "./icon";
-import { useIsCramped } from "./layout";
+import { useIsCompactLayout } from "./layout";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 import { useTheme } from "./theme";
@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.fill }]}>
       {options.map((option) => {
@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
             }}
             style={[
               styles.segment,
-              !isCramped && styles.equalWidth,
+              !isCompactLayout && styles.equalWidth,
               isSelected && { backgroundColor: colors.text },
             ]}
           >

@@ -3,8 +3,8 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
-  Platform,
   Pressable as NativePressable,
+  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -125,7 +125,8 @@ export function Sheet({
 /** The scrim and the entrance that the system supplies for a native sheet. */
 function SheetOverlay({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const { colors } = useTheme();
-  const isDialog = useLayout().formFactor !== "phone";
+  const { formFactor } = useLayout();
+  const isDialog = formFactor !== "phone";
   const entrance = useSharedValue(0);
   useEffect(() => {
     entrance.set(withTiming(1, { duration: durationsMs.sheet, easing: Easing.out(Easing.cubic) }));
@@ -136,14 +137,14 @@ function SheetOverlay({ title, children }: { title: string; children: ReactNode 
       behavior="padding"
       style={[styles.overlay, isDialog && styles.centered, { backgroundColor: colors.scrim }]}
     >
-      <NativePressable
-        aria-label="Dismiss"
-        role="button"
-        focusable={false}
-        tabIndex={-1}
-        onPress={goBack}
-        style={StyleSheet.absoluteFill}
-      />
+      {formFactor !== "television" && (
+        <NativePressable
+          aria-label="Dismiss"
+          role="button"
+          onPress={goBack}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <Animated.View
         role="dialog"
         aria-modal

@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { usePlatform, useRemote } from "../platform/context";
+import { usePlatform } from "../platform/context";
 import { useFocusTarget } from "./focus/use-focus-target";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -16,7 +16,7 @@ interface InputProps extends TextInputProps {
 /** A focused field confirms its focus, so that content that loads while the viewer types doesn't take it. */
 function RemoteTextInput({ ref, onFocus, ...props }: InputProps): ReactNode {
   const input = useRef<TextInput>(null);
-  const target = useFocusTarget(useRemote(), "normal", () => input.current?.focus());
+  const target = useFocusTarget("normal", () => input.current?.focus());
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
   return (
     <TextInput

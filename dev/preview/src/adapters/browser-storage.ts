@@ -6,7 +6,8 @@ export function createBrowserStorage(namespace: string): KeyValueStorage {
   return {
     getItem: (key) => localStorage.getItem(prefix + key),
     setItem: (key, value) => localStorage.setItem(prefix + key, value),
-    removeItem: (key) => localStorage.removeItem(prefix + key),
+    setItems: (entries) => entries.forEach(([key, value]) => localStorage.setItem(prefix + key, value)),
+    removeItems: (keys) => keys.forEach((key) => localStorage.removeItem(prefix + key)),
     listKeys: () =>
       Object.keys(localStorage)
         .filter((key) => key.startsWith(prefix))

@@ -25,7 +25,7 @@ const frameOrientation: Orientation = {
 
 function createSecureStorage(): SecureStorage {
   const storage = createBrowserStorage("secure");
-  return { ...storage, removeItem: (key) => Promise.resolve(storage.removeItem(key)) };
+  return { ...storage, removeItem: (key) => Promise.resolve(storage.removeItems([key])) };
 }
 
 export function createPreviewAdapters(device: Device): PlatformAdapters {

@@ -1,8 +1,9 @@
+import { useAtomValue } from "jotai";
 import Check from "lucide-react-native/icons/check";
 import Lock from "lucide-react-native/icons/lock";
-import { useSyncExternalStore, type ReactNode } from "react";
-import type { SavedAccount } from "../../api/saved-servers";
-import { useSavedConnection } from "../../api/use-saved-connection";
+import { type ReactNode } from "react";
+import { useSavedAccount } from "../../data/account-provider";
+import type { SavedAccount } from "../../data/saved-servers";
 import { Avatar } from "../../ui/avatar";
 import { Icon } from "../../ui/icon";
 import { ListRow } from "../../ui/list";
@@ -15,8 +16,8 @@ interface AccountRowProps {
 }
 
 export function AccountRow({ serverId, account, isActive, onPress }: AccountRowProps): ReactNode {
-  const { pinStore } = useSavedConnection({ serverId, accountId: account.id });
-  const hasPin = useSyncExternalStore(pinStore.subscribe, pinStore.isSet);
+  const { pinStore } = useSavedAccount({ serverId, accountId: account.id });
+  const hasPin = useAtomValue(pinStore.isSetAtom);
   const roleText = account.isAdmin ? "Administrator" : undefined;
   const subtitle = account.isSignedIn ? roleText : "Password needed";
   const lock = hasPin ? <Icon icon={Lock} size={17} color="textTertiary" /> : undefined;

@@ -1,13 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { createStore } from "jotai";
 import { createFakePlatform } from "../../../test/fake-platform";
 import { ADMINISTRATOR, MEMBER, SERVER_INFO } from "../../../test/fixtures";
 import { mockGet } from "../../../test/mock-server";
 import { renderApp } from "../../../test/render-app";
-import { createPinStore } from "../../api/pin-store";
+import { createPinStore } from "../../data/pin-store";
 
 test("an account with a PIN opens only after the PIN, also from a link", async () => {
   const platform = createFakePlatform();
-  createPinStore(platform, `pin.${SERVER_INFO.id}.${MEMBER.id}`).set("2468");
+  createPinStore(createStore(), platform, `pin.${SERVER_INFO.id}.${MEMBER.id}`).set("2468");
   renderApp("/settings", { platform });
   await screen.findByText("Enter your PIN");
 

@@ -3,8 +3,9 @@ import { changePasswordRequestSchema } from "@mantel/contract/accounts";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { z } from "zod";
+import { putPassword } from "../../api/accounts";
 import { ApiError, getErrorMessage } from "../../api/errors";
-import { useConnection } from "../../api/session";
+import { useAccount } from "../../data/account-provider";
 import { SheetButtons } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
@@ -26,7 +27,7 @@ const FIELDS = [
 ] as const;
 
 export function PasswordSheet(): ReactNode {
-  const { client, revalidations } = useConnection();
+  const { client, invalidateQueries } = useAccount();
   const showToast = useToast();
   const form = useForm<PasswordForm>({
     resolver: zodResolver(formSchema),
@@ -35,15 +36,14 @@ export function PasswordSheet(): ReactNode {
   const { errors, isSubmitting } = form.formState;
 
   async function changePassword({ currentPassword, newPassword }: PasswordForm): Promise<void> {
-    const body = { currentPassword, newPassword };
     try {
-      await client.send({ method: "PUT", path: "/api/account/password", body }, z.unknown());
+      await client.send(putPassword({ currentPassword, newPassword }));
     } catch (error) {
       const isWrongPassword = error instanceof ApiError && error.code === "wrong_password";
       return form.setError(isWrongPassword ? "currentPassword" : "root", { message: getErrorMessage(error) });
     }
     // The change ended this login's signed URLs. Other screens refetch theirs when they gain focus.
-    revalidations.emit();
+    invalidateQueries();
     goBack();
     showToast({ message: "Password changed" });
   }

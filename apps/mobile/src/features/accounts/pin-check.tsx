@@ -1,8 +1,9 @@
-import { useSyncExternalStore, type ReactNode } from "react";
-import { MAXIMUM_PIN_ATTEMPT_COUNT, type PinStore } from "../../api/pin-store";
+import { useAtomValue } from "jotai";
+import { type ReactNode } from "react";
+import { MAXIMUM_PIN_ATTEMPT_COUNT, type PinStore } from "../../data/pin-store";
+import { formatCount } from "../../items/item-text";
 import { usePlatform } from "../../platform/context";
 import { Text } from "../../ui/text";
-import { formatCount } from "../cards/item-text";
 import { PinPad } from "./pin-pad";
 
 interface PinCheckProps {
@@ -15,7 +16,7 @@ interface PinCheckProps {
 /** Asks for an account's PIN, and says how many attempts are left. */
 export function PinCheck({ pinStore, prompt, onSubmit }: PinCheckProps): ReactNode {
   const { haptics } = usePlatform();
-  const remainingCount = useSyncExternalStore(pinStore.subscribe, pinStore.getRemainingAttemptCount);
+  const remainingCount = useAtomValue(pinStore.remainingAttemptCountAtom);
   if (remainingCount <= 0) {
     return (
       <Text role="alert" color="danger" align="center">

@@ -1,7 +1,7 @@
 import Delete from "lucide-react-native/icons/delete";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { PIN_LENGTH } from "../../api/pin-store";
+import { PIN_LENGTH } from "../../data/pin-store";
 import { usePlatform } from "../../platform/context";
 import { IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";

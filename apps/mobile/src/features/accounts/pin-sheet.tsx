@@ -1,5 +1,6 @@
+import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
-import { useConnection } from "../../api/session";
+import { useAccount } from "../../data/account-provider";
 import { Button } from "../../ui/button";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
@@ -30,9 +31,9 @@ function NewPinPad({ onChoose }: { onChoose: (pin: string) => void }): ReactNode
 
 /** Sets, changes or removes the active account's PIN. The current PIN comes first. */
 export function PinSheet(): ReactNode {
-  const { pinStore } = useConnection();
+  const { pinStore } = useAccount();
   const showToast = useToast();
-  const [hadPin] = useState(pinStore.isSet);
+  const [hadPin] = useState(useAtomValue(pinStore.isSetAtom));
   const [isVerified, setIsVerified] = useState(!hadPin);
 
   function verifyPin(pin: string): boolean {

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import LogOut from "lucide-react-native/icons/log-out";
 import { useState, type ReactNode } from "react";
-import { savedServersAtom, savedStateAtom, type SavedAccount } from "../../api/saved-servers";
-import { forgetServerAtom, saveServerAtom, useConnection } from "../../api/session";
-import { useAction } from "../../api/use-action";
-import { useSavedConnection } from "../../api/use-saved-connection";
+import { useAccount, useSavedAccount } from "../../data/account-provider";
+import { savedServersAtom, savedStateAtom, type SavedAccount } from "../../data/saved-servers";
+import { forgetServerAtom, saveServerAtom } from "../../data/session";
+import { useAction } from "../../data/use-action";
 import { Button } from "../../ui/button";
 import { SheetButtons } from "../../ui/confirmation-sheet";
 import { ListGroup, ListRow } from "../../ui/list";
@@ -13,14 +13,14 @@ import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { TextField } from "../../ui/text-field";
 import { useToast } from "../../ui/toast";
-import { checkServer, type ServerCheck } from "../connect/check-server";
-import { ServerCheckCard } from "../connect/server-check-card";
+import { checkServer, type ServerCheck } from "./connect/check-server";
+import { ServerCheckCard } from "./connect/server-check-card";
 
 /** An account that is signed in and has a PIN can be signed out only from inside it. */
 function SignOutRow({ serverId, account }: { serverId: string; account: SavedAccount }): ReactNode {
   const reference = { serverId, accountId: account.id };
-  const { pinStore } = useSavedConnection(reference);
-  const isProtected = account.isSignedIn && pinStore.isSet();
+  const { pinStore } = useSavedAccount(reference);
+  const isProtected = useAtomValue(pinStore.isSetAtom) && account.isSignedIn;
   return (
     <ListRow
       title={`Sign out ${account.username}`}
@@ -38,7 +38,7 @@ export function ServerSheet({ serverId }: { serverId: string }): ReactNode {
   const { activeAccountId } = useAtomValue(savedStateAtom);
   const saveServer = useSetAtom(saveServerAtom);
   const forgetServer = useSetAtom(forgetServerAtom);
-  const { revalidations } = useConnection();
+  const { invalidateQueries } = useAccount();
   const showToast = useToast();
   const [address, setAddress] = useState(server?.baseUrl ?? "");
   const [failedCheck, setFailedCheck] = useState<ServerCheck | null>(null);
@@ -47,7 +47,7 @@ export function ServerSheet({ serverId }: { serverId: string }): ReactNode {
     const check = await checkServer(address);
     if (check.status !== "found" || check.info.id !== serverId) return setFailedCheck(check);
     saveServer(check.baseUrl, check.info);
-    revalidations.emit();
+    invalidateQueries();
     goBack();
     showToast({ message: "Address saved" });
   });

@@ -1,37 +1,32 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { useState, useSyncExternalStore, type ReactNode } from "react";
-import { useSWRConfig } from "swr";
-import { savedServersAtom } from "../../api/saved-servers";
-import { signOutAtom, useConnection, type AccountReference } from "../../api/session";
-import { useAction } from "../../api/use-action";
-import { useSavedConnection } from "../../api/use-saved-connection";
+import { useState, type ReactNode } from "react";
+import { useAccount, useSavedAccount } from "../../data/account-provider";
+import { savedServersAtom } from "../../data/saved-servers";
+import { signOutAtom, type AccountReference } from "../../data/session";
+import { useAction } from "../../data/use-action";
+import { formatCount } from "../../items/item-text";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
-import { formatCount } from "../cards/item-text";
 
 export function SignOutSheet(reference: AccountReference): ReactNode {
-  const connection = useSavedConnection(reference);
-  const isActive = useConnection() === connection;
+  const stores = useSavedAccount(reference);
+  const isActive = useAccount() === stores;
   const server = useAtomValue(savedServersAtom).find(({ id }) => id === reference.serverId);
   const [account] = useState(server?.accounts.find(({ id }) => id === reference.accountId));
-  const { writes } = useSyncExternalStore(
-    connection.pendingWrites.subscribe,
-    connection.pendingWrites.getState,
-  );
-  const isOffline = useSyncExternalStore(connection.subscribeToReachability, connection.isOffline);
-  const { mutate } = useSWRConfig();
+  const { writes } = useAtomValue(stores.pendingWrites.stateAtom);
+  const isOffline = useAtomValue(stores.isOfflineAtom);
+  const hasPin = useAtomValue(stores.pinStore.isSetAtom);
   const signOutAccount = useSetAtom(signOutAtom);
 
   const signOut = useAction(async () => {
     await signOutAccount(reference);
-    await mutate((key) => Array.isArray(key) && key[0] === connection.key, undefined, { revalidate: false });
     if (!isActive) goBack();
   });
 
-  if (!account || (!isActive && account.isSignedIn && connection.pinStore.isSet())) {
+  if (!account || (!isActive && account.isSignedIn && hasPin)) {
     return <Sheet title="Switch to this account first" />;
   }
   const unsyncedText = formatCount(writes.length, ["change hasn’t", "changes haven’t"]);

@@ -1,9 +1,9 @@
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { SavedAccount } from "../../api/saved-servers";
-import { cancelSelectionAtom, unlockAccountAtom } from "../../api/session";
-import { useSavedConnection } from "../../api/use-saved-connection";
+import { useSavedAccount } from "../../data/account-provider";
+import type { SavedAccount } from "../../data/saved-servers";
+import { cancelSelectionAtom, unlockAccountAtom } from "../../data/session";
 import { Avatar } from "../../ui/avatar";
 import { useBackAction } from "../../ui/back-action";
 import { Button } from "../../ui/button";
@@ -21,11 +21,11 @@ interface UnlockViewProps {
 
 /** Stands between selecting a saved account and using it. An account without a PIN passes at once. */
 export function UnlockView({ serverId, account, onUsePassword }: UnlockViewProps): ReactNode {
-  const { pinStore } = useSavedConnection({ serverId, accountId: account.id });
+  const { pinStore } = useSavedAccount({ serverId, accountId: account.id });
   const unlockAccount = useSetAtom(unlockAccountAtom);
   const cancelSelection = useSetAtom(cancelSelectionAtom);
   const isCompact = useIsCompactHeight();
-  const hasPin = pinStore.isSet();
+  const hasPin = useAtomValue(pinStore.isSetAtom);
 
   useEffect(() => {
     if (!hasPin) unlockAccount(null);

@@ -2,16 +2,22 @@ import { useAtomValue } from "jotai";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useItem } from "../../api/items";
+import { useItem } from "../../data/use-items";
+import { useItemNavigation } from "../../items/item-navigation";
+import { joinMetadataFields } from "../../items/item-text";
+import { AdoptionNotice } from "../../items/playback/adoption-notice";
+import {
+  bookAtom,
+  chapterAtom,
+  nowPlayingAtom,
+  type NowPlaying,
+  type OpenBook,
+} from "../../media/audio/audio-state";
 import { IconButton } from "../../ui/button";
-import { useBottomInset, useIsCramped, useLayout } from "../../ui/layout";
+import { useBottomInset, useIsCompactLayout, useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
-import { useItemNavigation } from "../cards/item-navigation";
-import { joinFacts } from "../cards/item-text";
-import { AdoptionNotice } from "../progress/adoption-notice";
 import { AudioScrubber, StreamBadge } from "./audio-scrubber";
-import { bookAtom, chapterAtom, nowPlayingAtom, type NowPlaying, type OpenBook } from "./audio-state";
 import { TransportControls } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
 import { PlayerArtwork } from "./player-artwork";
@@ -36,7 +42,7 @@ function MoreButton({ itemId }: { itemId: string }): ReactNode {
 function PlayerTitles({ nowPlaying }: { nowPlaying: NowPlaying }): ReactNode {
   const chapterCount = useAtomValue(bookAtom)?.chapters.length ?? 0;
   const chapter = useAtomValue(chapterAtom);
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const { hasLargeText } = useLayout();
   const chapterNumber = chapter && chapterCount > 1 && `Chapter ${chapter.index + 1} of ${chapterCount}`;
   return (
@@ -46,9 +52,9 @@ function PlayerTitles({ nowPlaying }: { nowPlaying: NowPlaying }): ReactNode {
       </Text>
       <View style={styles.byline}>
         <Text color="textSecondary" numberOfLines={hasLargeText ? 2 : 1} style={styles.fill}>
-          {joinFacts(chapterNumber, nowPlaying.artist)}
+          {joinMetadataFields(chapterNumber, nowPlaying.artist)}
         </Text>
-        {nowPlaying.isBook && !isCramped && <StreamBadge />}
+        {nowPlaying.isBook && !isCompactLayout && <StreamBadge />}
       </View>
     </View>
   );

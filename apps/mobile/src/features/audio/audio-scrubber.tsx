@@ -1,12 +1,9 @@
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../ui/badge";
-import { Slider } from "../../ui/slider";
-import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
-import { formatDuration } from "../cards/item-text";
-import { formatTimecode } from "../progress/format-position";
+import { formatTimecode } from "../../items/format-position";
+import { formatDuration } from "../../items/item-text";
+import { formatAudioStream } from "../../items/playback/audio-text";
 import {
   bookAtom,
   failureAtom,
@@ -16,9 +13,12 @@ import {
   sessionAtom,
   speedAtom,
   type NowPlaying,
-} from "./audio-state";
-import { formatAudioStream } from "./audio-text";
-import { useAudioEngine } from "./use-audio-engine";
+} from "../../media/audio/audio-state";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
+import { Badge } from "../../ui/badge";
+import { Slider } from "../../ui/slider";
+import { Text } from "../../ui/text";
+import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 
 const ACCESSIBILITY_STEP_MS = 15_000;
 const LABEL_PROPS = {

@@ -2,17 +2,23 @@ import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { formatDuration } from "../../items/item-text";
+import { ChapterRow } from "../../items/playback/chapter-row";
+import { PlayingMark } from "../../items/playback/playing-mark";
+import {
+  bookAtom,
+  chapterAtom,
+  positionMsAtom,
+  speedAtom,
+  type OpenBook,
+} from "../../media/audio/audio-state";
+import type { AudioChapter } from "../../media/audio/timeline";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { goBack } from "../../ui/navigation";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Text } from "../../ui/text";
 import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
-import { formatDuration } from "../cards/item-text";
-import { ChapterRow } from "../progress/chapter-row";
-import { bookAtom, chapterAtom, positionMsAtom, speedAtom, type OpenBook } from "./audio-state";
 import { PlayerSheet } from "./player-sheet";
-import { PlayingMark } from "./playing-mark";
-import type { AudioChapter } from "./timeline";
-import { useAudioEngine } from "./use-audio-engine";
 
 /** More segments than this are too narrow to read. */
 const MAXIMUM_SEGMENT_COUNT = 24;

@@ -8,12 +8,17 @@ import SkipBack from "lucide-react-native/icons/skip-back";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SkipButton } from "../../items/playback/skip-button";
+import {
+  bookRepeatModeAtom,
+  isPlayingAtom,
+  isShuffledAtom,
+  repeatModeAtom,
+} from "../../media/audio/audio-state";
+import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "../../media/audio/timeline";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { IconButton } from "../../ui/button";
 import { useTheme } from "../../ui/theme";
-import { bookRepeatModeAtom, isPlayingAtom, isShuffledAtom, repeatModeAtom } from "./audio-state";
-import { SkipButton } from "./skip-button";
-import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "./timeline";
-import { useAudioEngine } from "./use-audio-engine";
 
 type ButtonProps = ComponentProps<typeof IconButton>;
 type ButtonLook = Pick<ButtonProps, "variant" | "size" | "iconSize">;

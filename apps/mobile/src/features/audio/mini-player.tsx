@@ -4,6 +4,15 @@ import SkipForward from "lucide-react-native/icons/skip-forward";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Artwork } from "../../items/artwork/artwork";
+import {
+  isPlayingAtom,
+  nowPlayingAtom,
+  positionMsAtom,
+  type NowPlaying,
+} from "../../media/audio/audio-state";
+import { SKIP_BACK_MS } from "../../media/audio/timeline";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { IconButton } from "../../ui/button";
 import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
@@ -11,11 +20,7 @@ import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { Artwork } from "../cards/artwork";
-import { isPlayingAtom, nowPlayingAtom, positionMsAtom, type NowPlaying } from "./audio-state";
 import { PlayButton, SeekButton } from "./controls";
-import { SKIP_BACK_MS } from "./timeline";
-import { useAudioEngine } from "./use-audio-engine";
 
 function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlaying }): ReactNode {
   const fraction = (useAtomValue(positionMsAtom) - startMs) / Math.max(1, endMs - startMs);

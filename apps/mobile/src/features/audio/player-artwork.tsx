@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Artwork, BookCover, hasJacket, type ArtworkItem } from "../../items/artwork/artwork";
 import { radii, spacing } from "../../ui/tokens";
-import { Artwork, BookCover, hasJacket, type ArtworkItem } from "../cards/artwork";
 
 /** As large as the space that the controls leave. */
 export function PlayerArtwork({ item }: { item: ArtworkItem }): ReactNode {

@@ -5,14 +5,20 @@ import ListMusic from "lucide-react-native/icons/list-music";
 import Moon from "lucide-react-native/icons/moon";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatTimecode } from "../../items/format-position";
+import { formatSpeed } from "../../items/playback/audio-text";
+import {
+  bookAtom,
+  nowPlayingAtom,
+  positionMsAtom,
+  sleepTimerAtom,
+  speedAtom,
+} from "../../media/audio/audio-state";
+import type { SleepTimer } from "../../media/audio/sleep-timer";
 import { Button, IconButton } from "../../ui/button";
-import { useIsCramped } from "../../ui/layout";
+import { useIsCompactLayout } from "../../ui/layout";
 import { spacing } from "../../ui/tokens";
-import { formatTimecode } from "../progress/format-position";
-import { bookAtom, nowPlayingAtom, positionMsAtom, sleepTimerAtom, speedAtom } from "./audio-state";
-import { formatSpeed } from "./audio-text";
 import { RepeatButton } from "./controls";
-import type { SleepTimer } from "./sleep-timer";
 
 const PILL_PROPS = { variant: "secondary", size: "medium" } as const;
 const openSleepTimer = (): void => router.push("/sleep-timer");
@@ -21,14 +27,14 @@ function SleepCountdown({ timer }: { timer: SleepTimer }): ReactNode {
   const positionMs = useAtomValue(positionMsAtom);
   const endMs = useAtomValue(nowPlayingAtom)?.endMs ?? 0;
   const speed = useAtomValue(speedAtom);
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const label = formatTimecode(
     timer.type === "deadline" ? timer.deadlineMs - Date.now() : (endMs - positionMs) / speed,
   );
   return (
     <Button
       size="medium"
-      icon={isCramped ? undefined : Moon}
+      icon={isCompactLayout ? undefined : Moon}
       label={label}
       accessibilityLabel={`Sleep timer: ${label} left`}
       onPress={openSleepTimer}
@@ -47,7 +53,7 @@ export function PlayerOptions(): ReactNode {
   const speed = formatSpeed(useAtomValue(speedAtom));
   const book = useAtomValue(bookAtom);
   const sleepTimer = useAtomValue(sleepTimerAtom);
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View style={styles.row}>
       <Button
@@ -66,7 +72,7 @@ export function PlayerOptions(): ReactNode {
         {!book && (
           <Button {...PILL_PROPS} label="Queue" icon={ListMusic} onPress={() => router.push("/queue")} />
         )}
-        {book && book.chapters.length > 1 && <ChaptersButton hasLabel={!isCramped && !sleepTimer} />}
+        {book && book.chapters.length > 1 && <ChaptersButton hasLabel={!isCompactLayout && !sleepTimer} />}
       </View>
     </View>
   );

@@ -3,22 +3,22 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useRemote } from "../../platform/context";
+import type { QueueEntry } from "../../data/queue-storage";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { IconButton } from "../../ui/button";
-import { getFocusManager } from "../../ui/focus/focus-manager";
+import { useFocusManager } from "../../ui/focus/focus-manager";
 import { Pressable } from "../../ui/pressable";
 import { radii, spacing } from "../../ui/tokens";
-import type { QueueEntry } from "./queue";
-import { EntrySummary } from "./queue-row";
-import { useAudioEngine } from "./use-audio-engine";
+import { EntrySummary, useQueuedTrack } from "./queue-row";
 
 const BUTTON_LOOK = { variant: "plain", iconSize: 18, color: "textSecondary" } as const;
 
 /** A row of the queue for a remote, which can neither drag nor swipe. `index` counts the songs that are up next. */
 export function QueueButtonsRow({ entry, index }: { entry: QueueEntry; index: number }): ReactNode {
   const engine = useAudioEngine();
-  const { key, title, artist } = entry;
-  const focusManager = getFocusManager(useRemote());
+  const { key } = entry;
+  const { title, artist } = useQueuedTrack(entry);
+  const focusManager = useFocusManager();
 
   function moveEntry(offset: number): void {
     engine.moveQueueEntry(key, offset);

@@ -1,19 +1,28 @@
+import type { Item } from "@mantel/contract/items";
 import Menu from "lucide-react-native/icons/menu";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { memo, useState, type ReactNode } from "react";
 import { Pressable as NativePressable, StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import type { QueueEntry } from "../../data/queue-storage";
+import { useItem, useStoredItem } from "../../data/use-items";
+import { Artwork } from "../../items/artwork/artwork";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { Icon } from "../../ui/icon";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { Artwork } from "../cards/artwork";
-import type { QueueEntry } from "./queue";
-import { useAudioEngine } from "./use-audio-engine";
 
 const REMOVE_COLOR = "#B3261E";
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+
+/** Fetches the track only if the system has purged the cache. */
+export function useQueuedTrack({ id }: QueueEntry): Pick<Item, "title" | "artist"> {
+  const track = useStoredItem(id);
+  useItem(track ? null : id);
+  return track ?? { title: "", artist: null };
+}
 
 export function EntrySummary({
   entry,
@@ -24,16 +33,18 @@ export function EntrySummary({
   artworkSize: number;
   children?: ReactNode;
 }): ReactNode {
+  const { title, artist } = useQueuedTrack(entry);
+  const album = useStoredItem(entry.albumId);
   return (
     <>
-      <Artwork item={entry.album} width={artworkSize} height={artworkSize} radius={radii.album} />
+      {album && <Artwork item={album} width={artworkSize} height={artworkSize} radius={radii.album} />}
       <View style={styles.fill}>
         {children}
         <Text {...TEXT_PROPS} variant="bodyMedium">
-          {entry.title}
+          {title}
         </Text>
         <Text {...TEXT_PROPS} variant="footnote" color="textSecondary">
-          {entry.artist}
+          {artist}
         </Text>
       </View>
     </>
@@ -55,6 +66,7 @@ export const QueueRow = memo(function QueueRow({
   onDragStart,
 }: QueueRowProps): ReactNode {
   const engine = useAudioEngine();
+  const { title, artist } = useQueuedTrack(entry);
   const { colors } = useTheme();
   const [isSwiped, setIsSwiped] = useState(false);
   const removeEntry = (): void => engine.removeQueueEntry(entry.key);
@@ -74,7 +86,7 @@ export const QueueRow = memo(function QueueRow({
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
-        <Pressable role="button" label={`Remove ${entry.title}`} onPress={removeEntry} style={styles.remove}>
+        <Pressable role="button" label={`Remove ${title}`} onPress={removeEntry} style={styles.remove}>
           <Icon icon={Trash2} size={18} />
           <Text {...TEXT_PROPS} variant="caption" weight="semibold">
             Remove
@@ -85,7 +97,7 @@ export const QueueRow = memo(function QueueRow({
       <View style={[styles.row, { backgroundColor: isDragged ? colors.surfaceRaised : colors.background }]}>
         <Pressable
           role="button"
-          label={[entry.title, entry.artist].filter(Boolean).join(", ")}
+          label={[title, artist].filter(Boolean).join(", ")}
           focusEffect="highlight"
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>

@@ -3,23 +3,24 @@ import Play from "lucide-react-native/icons/play";
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
+import type { QueueEntry } from "../../data/queue-storage";
+import { useStoredItem } from "../../data/use-items";
+import { formatCount, formatDuration, joinMetadataFields, KIND_NOUNS } from "../../items/item-text";
+import { PlayingMark } from "../../items/playback/playing-mark";
+import { bookAtom, currentEntryAtom, isPlayingAtom, queueAtom } from "../../media/audio/audio-state";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { usePlatform } from "../../platform/context";
 import { Button, IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { formatCount, formatDuration, joinFacts, KIND_NOUNS } from "../cards/item-text";
-import { bookAtom, currentEntryAtom, isPlayingAtom, queueAtom } from "./audio-state";
 import { PlayButton, RepeatButton, ShuffleButton } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
 import { PlayerArtwork } from "./player-artwork";
 import { PlayerFrame } from "./player-frame";
-import { PlayingMark } from "./playing-mark";
-import type { QueueEntry } from "./queue";
 import { QueueButtonsRow } from "./queue-buttons-row";
 import { EntrySummary, QueueRow } from "./queue-row";
-import { useAudioEngine } from "./use-audio-engine";
 
 /** The list compares all of its keys on each render, so a long queue is handed over as it is scrolled. */
 const PAGE_SIZE = 100;
@@ -84,7 +85,10 @@ function UpcomingEntries(): ReactNode {
           </Text>
           <Text variant="footnote" color="textSecondary">
             {rows.length > 0
-              ? joinFacts(formatCount(upcomingEntries.length, KIND_NOUNS.track), formatDuration(durationMs))
+              ? joinMetadataFields(
+                  formatCount(upcomingEntries.length, KIND_NOUNS.track),
+                  formatDuration(durationMs),
+                )
               : "Nothing after this song"}
           </Text>
         </View>
@@ -131,11 +135,12 @@ function UpcomingEntries(): ReactNode {
 export function QueueScreen(): ReactNode {
   const engine = useAudioEngine();
   const entry = useAtomValue(currentEntryAtom);
+  const album = useStoredItem(entry?.albumId);
   const { gutter, isWideLandscape } = useLayout();
   const paddingBottom = useBottomInset() + spacing.sm;
   return (
     <PlayerFrame
-      artworkColor={entry?.album.tint}
+      artworkColor={album?.tint}
       tintHeight={isWideLandscape ? undefined : TINT_HEIGHT}
       closeLabel="Close queue"
       title={
@@ -161,9 +166,9 @@ export function QueueScreen(): ReactNode {
           }
         >
           <View style={isWideLandscape && styles.currentPane}>
-            {isWideLandscape && (
+            {isWideLandscape && album && (
               <View style={styles.artwork}>
-                <PlayerArtwork item={entry.album} />
+                <PlayerArtwork item={album} />
               </View>
             )}
             <CurrentEntryCard entry={entry} />

@@ -2,12 +2,12 @@ import { useAtomValue } from "jotai";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { bookAtom, sleepTimerAtom } from "../../media/audio/audio-state";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { Icon } from "../../ui/icon";
 import { ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
-import { bookAtom, sleepTimerAtom } from "./audio-state";
 import { PlayerSheet } from "./player-sheet";
-import { useAudioEngine } from "./use-audio-engine";
 
 const MINUTE_OPTIONS = [5, 15, 30, 45, 60];
 

@@ -1,14 +1,14 @@
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { formatSpeed } from "../../items/playback/audio-text";
+import { bookAtom, speedAtom } from "../../media/audio/audio-state";
+import { MAXIMUM_SPEED, MINIMUM_SPEED } from "../../media/audio/playback";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { SegmentedControl } from "../../ui/segmented-control";
 import { Slider } from "../../ui/slider";
 import { Text } from "../../ui/text";
-import { bookAtom, speedAtom } from "./audio-state";
-import { formatSpeed } from "./audio-text";
-import { MAXIMUM_SPEED, MINIMUM_SPEED } from "./engine/playback";
 import { PlayerSheet } from "./player-sheet";
-import { useAudioEngine } from "./use-audio-engine";
 
 const PRESET_OPTIONS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: formatSpeed(value) }));
 

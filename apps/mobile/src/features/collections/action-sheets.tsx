@@ -2,12 +2,12 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useEditCollection } from "../../data/collections/use-collections";
+import { openCollectionSheet, type CollectionReference } from "../../items/collection-navigation";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { openCollectionSheet, type CollectionReference } from "./collection-navigation";
-import { useEditCollection } from "./use-collections";
 
 const ACTIONS = [
   { sheet: "rename-collection", title: "Rename", icon: Pencil, tone: "text" },

@@ -5,6 +5,12 @@ import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useCollections, useCoverItems, useEditCollection } from "../../data/collections/use-collections";
+import { RowsSkeleton } from "../../items/cards/card-skeletons";
+import { formatItemCount } from "../../items/cards/collection-card";
+import { CoverStack } from "../../items/cards/cover-stack-card";
+import { ASPECT_RATIOS } from "../../items/kinds";
+import { InlineError } from "../../items/states/inline-error";
 import { usePlatform } from "../../platform/context";
 import { Icon } from "../../ui/icon";
 import { ListRow } from "../../ui/list";
@@ -12,12 +18,6 @@ import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { useTheme } from "../../ui/theme";
 import { radii } from "../../ui/tokens";
-import { RowsSkeleton } from "../cards/card-skeletons";
-import { CoverStack } from "../cards/cover-stack-card";
-import { ASPECT_RATIOS } from "../cards/kinds";
-import { InlineError } from "../shell/inline-error";
-import { formatItemCount } from "./collection-card";
-import { useCollections, useEditCollection } from "./use-collections";
 
 const THUMBNAIL_WIDTH = 62;
 
@@ -25,12 +25,16 @@ function MembershipRow({ collection, item }: { collection: Collection; item: Ite
   const { colors } = useTheme();
   const { haptics } = usePlatform();
   const editCollection = useEditCollection();
+  const coverItems = useCoverItems(collection);
   const isMember = collection.itemIds.includes(item.id);
 
   function toggleMembership(): void {
     haptics.signalSelection();
-    if (isMember) editCollection({ action: "removeItem", collectionId: collection.id, itemId: item.id });
-    else editCollection({ action: "addItem", collectionId: collection.id, item });
+    editCollection({
+      action: isMember ? "removeItem" : "addItem",
+      collectionId: collection.id,
+      itemId: item.id,
+    });
   }
 
   const markColors = isMember
@@ -43,7 +47,7 @@ function MembershipRow({ collection, item }: { collection: Collection; item: Ite
       aria-checked={isMember}
       title={collection.name}
       subtitle={formatItemCount(collection)}
-      leading={<CoverStack items={collection.coverItems} width={THUMBNAIL_WIDTH} radius={radii.poster} />}
+      leading={<CoverStack items={coverItems} width={THUMBNAIL_WIDTH} radius={radii.poster} />}
       trailing={
         <View style={[styles.mark, markColors]}>
           {isMember && <Icon icon={Check} size={15} color="textInverse" strokeWidth={3} />}

@@ -5,17 +5,18 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCoverItems } from "../../data/collections/use-collections";
+import { formatItemCount } from "../../items/cards/collection-card";
+import { CoverStack } from "../../items/cards/cover-stack-card";
+import { openCollectionSheet } from "../../items/collection-navigation";
+import { CoverHeader } from "../../items/heroes/cover-header";
+import { HeroText } from "../../items/heroes/hero-text";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
-import { CoverHeader } from "../cards/cover-header";
-import { CoverStack } from "../cards/cover-stack-card";
-import { HeroText } from "../cards/hero-text";
-import { formatItemCount } from "./collection-card";
-import { openCollectionSheet } from "./collection-navigation";
 
 const COVER_WIDTH = 232;
 
@@ -23,6 +24,7 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
   const theme = useTheme();
   const { formFactor, gutter } = useLayout();
   const isPhone = formFactor === "phone";
+  const coverItems = useCoverItems(collection);
   const paddingTop = useSafeAreaInsets().top + spacing.huge;
   const cover = (
     <View
@@ -32,7 +34,7 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
         { boxShadow: `0 12px 32px ${theme.colors.shadow}` },
       ]}
     >
-      <CoverStack items={collection.coverItems} width={COVER_WIDTH} />
+      <CoverStack items={coverItems} width={COVER_WIDTH} />
     </View>
   );
   const actions = (
@@ -55,7 +57,7 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
   );
   if (!isPhone) {
     return (
-      <CoverHeader artworkColor={collection.coverItems[0]?.tint} cover={cover}>
+      <CoverHeader artworkColor={coverItems[0]?.tint} cover={cover}>
         <HeroText
           overline="Collection"
           title={collection.name}
@@ -68,7 +70,7 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
   }
   return (
     <LinearGradient
-      colors={[calculateTint(collection.coverItems[0]?.tint, theme), theme.colors.background]}
+      colors={[calculateTint(coverItems[0]?.tint, theme), theme.colors.background]}
       style={[styles.header, { paddingTop, paddingHorizontal: gutter }]}
     >
       {cover}

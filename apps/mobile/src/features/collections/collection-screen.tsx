@@ -4,6 +4,16 @@ import { useIsFocused } from "expo-router";
 import CircleMinus from "lucide-react-native/icons/circle-minus";
 import { useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import {
+  useCollectionItems,
+  useCollections,
+  useEditCollection,
+} from "../../data/collections/use-collections";
+import { RowsSkeleton } from "../../items/cards/card-skeletons";
+import { ItemRow } from "../../items/cards/item-row";
+import { PagedList } from "../../items/cards/paged-list";
+import { NotFoundScreen } from "../../items/states/not-found-screen";
+import { QueryError } from "../../items/states/query-error";
 import { IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { goBack } from "../../ui/navigation";
@@ -12,13 +22,7 @@ import { Text } from "../../ui/text";
 import { useToast } from "../../ui/toast";
 import { MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
 import { TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
-import { RowsSkeleton } from "../cards/card-skeletons";
-import { ItemRow } from "../cards/item-row";
-import { PagedList } from "../cards/paged-list";
-import { NotFoundScreen } from "../shell/not-found-screen";
-import { QueryError } from "../shell/query-error";
 import { CollectionHeader } from "./collection-header";
-import { useCollectionItems, useCollections, useEditCollection } from "./use-collections";
 
 /** The scroll offset at which the header's title nears the top bar. */
 const TITLE_OFFSET = 200;
@@ -61,7 +65,7 @@ function CollectionDetail({ collection, refreshCollections }: CollectionDetailPr
       message: `Removed “${item.title}”`,
       action: {
         label: "Undo",
-        onPress: () => editCollection({ action: "addItem", collectionId, item, beforeItemId }),
+        onPress: () => editCollection({ action: "addItem", collectionId, itemId: item.id, beforeItemId }),
       },
     });
   }

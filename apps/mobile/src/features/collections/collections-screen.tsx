@@ -3,14 +3,14 @@ import Layers from "lucide-react-native/icons/layers";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useCollections } from "../../data/collections/use-collections";
+import { CardGrid } from "../../items/cards/card-grid";
+import { CollectionCard } from "../../items/cards/collection-card";
 import { usePlatform } from "../../platform/context";
 import { IconButton } from "../../ui/button";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
 import { spacing } from "../../ui/tokens";
-import { CardGrid } from "../cards/card-grid";
-import { CollectionCard } from "./collection-card";
-import { useCollections } from "./use-collections";
 
 const openNewCollection = (): void => router.push("/new-collection");
 

@@ -8,18 +8,17 @@ import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { activeAccountAtom } from "../../api/saved-servers";
-import { useConnection } from "../../api/session";
+import { useAccount } from "../../data/account-provider";
+import { isNameTaken } from "../../data/collections/collection-edits";
+import { useCollections, useEditCollection } from "../../data/collections/use-collections";
+import { activeAccountAtom } from "../../data/saved-servers";
+import type { CollectionReference } from "../../items/collection-navigation";
 import { SheetButtons } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { TextField } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
-import { usePressedItem } from "../cards/item-navigation";
-import { isNameTaken } from "./collection-edits";
-import type { CollectionReference } from "./collection-navigation";
-import { useCollections, useEditCollection } from "./use-collections";
 
 interface NameSheetProps {
   title: string;
@@ -73,11 +72,10 @@ function NameSheet({ title, actionLabel, collection, onSave }: NameSheetProps): 
 }
 
 /** With `itemId`, the new collection starts with that item. */
-export function NewCollectionSheet({ itemId = "" }: { itemId?: string }): ReactNode {
-  const { createId } = useConnection();
+export function NewCollectionSheet({ itemId }: { itemId?: string }): ReactNode {
+  const { createId } = useAccount();
   const [collectionId] = useState(() => createId());
   const accountId = useAtomValue(activeAccountAtom)?.id ?? "";
-  const item = usePressedItem(itemId);
   const editCollection = useEditCollection();
   return (
     <NameSheet
@@ -92,7 +90,7 @@ export function NewCollectionSheet({ itemId = "" }: { itemId?: string }): ReactN
           accountId,
           createdAt: new Date().toISOString(),
         });
-        if (item) editCollection({ action: "addItem", collectionId, item });
+        if (itemId) editCollection({ action: "addItem", collectionId, itemId });
       }}
     />
   );

@@ -6,8 +6,13 @@ import Images from "lucide-react-native/icons/images";
 import { useEffect, useMemo, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useItemPages } from "../../api/items";
-import { usePhotoList } from "../../api/reading";
+import { useItemPages, usePhotoList } from "../../data/use-items";
+import { CardRow } from "../../items/cards/card-row";
+import { ItemCard } from "../../items/cards/item-card";
+import { useItemNavigation } from "../../items/item-navigation";
+import { formatCount, joinMetadataFields, KIND_NOUNS } from "../../items/item-text";
+import type { DetailProps } from "../../items/states/detail-loader";
+import { QueryError } from "../../items/states/query-error";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout, type FormFactor } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
@@ -18,12 +23,6 @@ import { EmptyState } from "../../ui/state-view";
 import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT, TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
-import { CardRow } from "../cards/card-row";
-import { ItemCard } from "../cards/item-card";
-import { useItemNavigation } from "../cards/item-navigation";
-import { formatCount, joinFacts, KIND_NOUNS } from "../cards/item-text";
-import type { DetailProps } from "../item-detail/detail-loader";
-import { QueryError } from "../shell/query-error";
 import { createRowMapping, justifyRows, type JustifiedRow } from "./justified-rows";
 import { PhotoImage, type Photo } from "./photo-image";
 
@@ -105,7 +104,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
   const list = useRef<FlashListRef<JustifiedRow<Photo>>>(null);
   const recordAnchor = useScrollAnchor(list, createRowMapping(rows));
   const photoCount = photoList?.photos.length ?? item.childCount;
-  const subtitle = joinFacts(
+  const subtitle = joinMetadataFields(
     item.year,
     photoCount > 0 && formatCount(photoCount, KIND_NOUNS.image),
     galleries && galleries.length > 0 && formatCount(galleries.length, KIND_NOUNS.gallery),

@@ -1,7 +1,7 @@
 import type { PhotoList } from "@mantel/contract/reading";
 import { Image, type ImageProps } from "expo-image";
 import { useMemo, type ReactNode } from "react";
-import { useArtworkSource } from "../../api/artwork";
+import { useArtworkSource } from "../../media/use-artwork-source";
 import { durationsMs } from "../../ui/tokens";
 
 export type Photo = PhotoList["photos"][number];

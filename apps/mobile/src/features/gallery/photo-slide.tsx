@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { ImageFailure } from "../../items/viewer/image-failure";
+import { useImageFailures } from "../../items/viewer/use-image-failures";
 import { useLayout } from "../../ui/layout";
-import { ImageFailure } from "../reader/image-failure";
-import { useImageFailures } from "../reader/use-image-failures";
 import { PhotoImage, type Photo } from "./photo-image";
 
 /** The resolution of a zoomed photo, as a multiple of its fitted size. */

@@ -5,8 +5,17 @@ import Play from "lucide-react-native/icons/play";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { hasStatus } from "../../api/errors";
-import { useItem } from "../../api/items";
-import { usePhotoList } from "../../api/reading";
+import { useItem, usePhotoList } from "../../data/use-items";
+import { NotFoundScreen } from "../../items/states/not-found-screen";
+import { QueryError } from "../../items/states/query-error";
+import {
+  ReaderFooter,
+  ReaderHeader,
+  ReaderSurface,
+  VIEWER_BACKGROUND,
+} from "../../items/viewer/reader-chrome";
+import { StateScreen } from "../../items/viewer/reader-states";
+import { ZoomPager } from "../../items/viewer/zoom-pager";
 import { usePlatform } from "../../platform/context";
 import { useBackAction } from "../../ui/back-action";
 import { Button, IconButton } from "../../ui/button";
@@ -15,11 +24,6 @@ import { useRemoteKeys } from "../../ui/focus/use-remote-keys";
 import { goBack } from "../../ui/navigation";
 import { Spinner } from "../../ui/spinner";
 import { ThemeProvider } from "../../ui/theme";
-import { ReaderFooter, ReaderHeader, ReaderSurface, VIEWER_BACKGROUND } from "../reader/reader-chrome";
-import { StateScreen } from "../reader/reader-states";
-import { ZoomPager } from "../reader/zoom-pager";
-import { NotFoundScreen } from "../shell/not-found-screen";
-import { QueryError } from "../shell/query-error";
 import { Filmstrip } from "./filmstrip";
 import type { Photo } from "./photo-image";
 import { PhotoSlide } from "./photo-slide";

@@ -1,6 +1,6 @@
 import type { Home } from "@mantel/contract/home";
 import type { Item } from "@mantel/contract/items";
-import { isCompleted } from "../cards/item-text";
+import { isCompleted } from "../../items/item-text";
 
 const FEATURED_ITEM_COUNT = 4;
 

@@ -3,14 +3,14 @@ import type { Item } from "@mantel/contract/items";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CardRow } from "../../items/cards/card-row";
+import { ContinueCard } from "../../items/cards/continue-card";
+import { getKindTabs, openLibraryKind } from "../../items/library-navigation";
 import { useLayout } from "../../ui/layout";
 import { TextTabs } from "../../ui/text-tabs";
 import { ThemeProvider } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
-import { CardRow } from "../cards/card-row";
-import { ContinueCard } from "../cards/continue-card";
-import { getKindTabs, openLibraryKind } from "../library/library-navigation";
 import { HomeHero } from "./home-hero";
 
 const renderContinueCard = (item: Item, width: number): ReactElement => (
@@ -20,17 +20,16 @@ const renderContinueCard = (item: Item, width: number): ReactElement => (
 interface HomeHeaderProps {
   home: Home;
   featuredItems: Item[];
-  continueItems: Item[];
 }
 
 /** What Home shows above the libraries' rows. */
-export function HomeHeader({ home, featuredItems, continueItems }: HomeHeaderProps): ReactNode {
+export function HomeHeader({ home, featuredItems }: HomeHeaderProps): ReactNode {
   const isPhone = useLayout().formFactor === "phone";
   return (
     <>
       <HomeHero items={featuredItems} />
       {isPhone && <KindTabs home={home} isOverHero={featuredItems.length > 0} />}
-      <CardRow title="Continue" entries={continueItems} shape="wide" renderCard={renderContinueCard} />
+      <CardRow title="Continue" entries={home.continueItems} shape="wide" renderCard={renderContinueCard} />
       <CardRow title="Next up" entries={home.nextEpisodes} shape="wide" renderCard={renderContinueCard} />
     </>
   );

@@ -3,19 +3,19 @@ import Info from "lucide-react-native/icons/info";
 import { useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AddToCollectionButton } from "../../items/actions/add-to-collection-button";
+import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { ItemArtwork } from "../../items/cards/item-card";
+import { BackdropHero, HeroFrame } from "../../items/heroes/backdrop-hero";
+import { chooseTitleVariant } from "../../items/heroes/title-size";
+import { useItemNavigation } from "../../items/item-navigation";
+import { formatFacts } from "../../items/item-text";
+import { ASPECT_RATIOS, KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../../items/kinds";
 import { Button, IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
-import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
-import { ItemArtwork } from "../cards/item-card";
-import { useItemNavigation } from "../cards/item-navigation";
-import { formatFacts } from "../cards/item-text";
-import { ASPECT_RATIOS, KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../cards/kinds";
-import { getStartButton, useStartItem } from "../cards/start-item";
-import { chooseTitleVariant } from "../cards/title-size";
-import { AddToCollectionButton } from "../collections/add-to-collection-button";
 import { ItemSpotlight } from "./item-spotlight";
 
 /** Below the safe area. */

@@ -7,8 +7,13 @@ import Music from "lucide-react-native/icons/music";
 import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useHome } from "../../api/home";
-import { activeAccountAtom } from "../../api/saved-servers";
+import { activeAccountAtom } from "../../data/saved-servers";
+import { CardRow } from "../../items/cards/card-row";
+import { ItemCard } from "../../items/cards/item-card";
+import { KIND_APPEARANCES } from "../../items/kinds";
+import { useOpenRecentlyAdded } from "../../items/library-navigation";
+import { NoLibraries } from "../../items/states/no-libraries";
+import { QueryError } from "../../items/states/query-error";
 import { Avatar } from "../../ui/avatar";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { Logo } from "../../ui/logo";
@@ -18,28 +23,17 @@ import { Screen } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
 import { radii, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT, TopBar, useScrollThreshold } from "../../ui/top-bar";
-import { CardRow } from "../cards/card-row";
-import { ItemCard } from "../cards/item-card";
-import { KIND_APPEARANCES } from "../cards/kinds";
-import { CollectionsRow } from "../collections/collections-row";
-import { useStoreCollections } from "../collections/use-collections";
-import { useOpenRecentlyAdded } from "../library/library-navigation";
-import { useContinueItems } from "../progress/use-current-progress";
-import { NoLibraries } from "../shell/no-libraries";
-import { QueryError } from "../shell/query-error";
+import { CollectionsRow } from "./collections-row";
 import { selectFeaturedItems } from "./featured-items";
 import { HomeHeader } from "./home-header";
 import { HomeSkeleton } from "./home-skeleton";
 import { TelevisionHome } from "./television-home";
-import { useFirstScanPolling } from "./use-first-scan-polling";
+import { usePolledHome } from "./use-polled-home";
 
 type LibrarySection = Home["recentlyAdded"][number];
 
 export function HomeScreen(): ReactNode {
-  const storeCollections = useStoreCollections();
-  const query = useHome(({ collections }) => storeCollections(collections));
-  useFirstScanPolling(query);
-  const { data: home, error, refresh } = query;
+  const { data: home, error, refresh } = usePolledHome();
   const { formFactor, gutter } = useLayout();
   const isPhone = formFactor === "phone";
   const barBottom = useSafeAreaInsets().top + (isPhone ? TOP_BAR_HEIGHT : 0);
@@ -51,7 +45,6 @@ export function HomeScreen(): ReactNode {
 
   const featuredItems = useMemo(() => (home ? selectFeaturedItems(home) : []), [home]);
   const sections = home?.recentlyAdded.filter(({ items }) => items.length > 0) ?? [];
-  const continueItems = useContinueItems(home?.continueItems ?? []);
   const hasHero = featuredItems.length > 0;
 
   function renderPlaceholder(): ReactElement {
@@ -69,7 +62,7 @@ export function HomeScreen(): ReactNode {
   }
 
   if (formFactor === "television" && home && sections.length > 0) {
-    return <TelevisionHome home={home} continueItems={continueItems} />;
+    return <TelevisionHome home={home} />;
   }
   return (
     <Screen isFullBleed hasDarkTop={isPhone && hasHero && !isScrolled}>
@@ -91,9 +84,7 @@ export function HomeScreen(): ReactNode {
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingTop: hasHero ? 0 : barBottom, paddingBottom }]}
         ListHeaderComponent={
-          home && sections.length > 0 ? (
-            <HomeHeader home={home} featuredItems={featuredItems} continueItems={continueItems} />
-          ) : null
+          home && sections.length > 0 ? <HomeHeader home={home} featuredItems={featuredItems} /> : null
         }
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={sections.length > 0 ? <CollectionsRow /> : null}

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CardSkeletons } from "../../items/cards/card-skeletons";
+import { LargeHeroSkeleton } from "../../items/heroes/large-hero-skeleton";
 import { useLayout } from "../../ui/layout";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { radii, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
-import { CardSkeletons } from "../cards/card-skeletons";
-import { LargeHeroSkeleton } from "../cards/large-hero-skeleton";
 import { HERO_HEIGHT, PORTRAIT_TABLET_HERO_HEIGHT } from "./home-hero";
 import { SPOTLIGHT_HEIGHT } from "./television-spotlight";
 

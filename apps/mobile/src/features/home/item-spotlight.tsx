@@ -1,10 +1,10 @@
 import type { Item } from "@mantel/contract/items";
 import type { ReactNode } from "react";
-import { useItem } from "../../api/items";
+import { useItem } from "../../data/use-items";
+import { HeroText } from "../../items/heroes/hero-text";
+import { formatFacts } from "../../items/item-text";
+import { getVersionBadges } from "../../items/version-text";
 import { Text } from "../../ui/text";
-import { HeroText } from "../cards/hero-text";
-import { formatFacts } from "../cards/item-text";
-import { getVersionBadges } from "../item-detail/version-text";
 
 interface ItemSpotlightProps {
   item: Item;

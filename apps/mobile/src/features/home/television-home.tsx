@@ -4,21 +4,16 @@ import { PRIMARY_ITEM_KINDS, type Item } from "@mantel/contract/items";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { useCollections } from "../../data/collections/use-collections";
+import { CardFocusContext } from "../../items/cards/card";
+import { CardRow } from "../../items/cards/card-row";
+import { CollectionCard } from "../../items/cards/collection-card";
+import { ContinueCard } from "../../items/cards/continue-card";
+import { ItemCard } from "../../items/cards/item-card";
+import { KIND_APPEARANCES } from "../../items/kinds";
 import { useLayout, type CardShape } from "../../ui/layout";
 import { Screen } from "../../ui/screen";
-import { CardFocusContext } from "../cards/card";
-import { CardRow } from "../cards/card-row";
-import { ContinueCard } from "../cards/continue-card";
-import { ItemCard } from "../cards/item-card";
-import { KIND_APPEARANCES } from "../cards/kinds";
-import { CollectionCard } from "../collections/collection-card";
-import { useCollections } from "../collections/use-collections";
 import { Spotlight, SPOTLIGHT_HEIGHT } from "./television-spotlight";
-
-interface TelevisionHomeProps {
-  home: Home;
-  continueItems: Item[];
-}
 
 interface Row {
   key: string;
@@ -27,9 +22,9 @@ interface Row {
   entries: (Item | Collection)[];
 }
 
-function listRows({ home, continueItems }: TelevisionHomeProps, collections: Collection[]): Row[] {
+function listRows(home: Home, collections: Collection[]): Row[] {
   const rows: Row[] = [
-    { key: "continue", title: "Continue", shape: "wide", entries: continueItems },
+    { key: "continue", title: "Continue", shape: "wide", entries: home.continueItems },
     { key: "next", title: "Next up", shape: "wide", entries: home.nextEpisodes },
     ...home.recentlyAdded.map(({ library, items }) => ({
       key: library.id,
@@ -49,13 +44,10 @@ function renderCard(entry: Item | Collection, shape: CardShape, width: number): 
 }
 
 /** The focused card's backdrop and text stay above the rows, and the focused row scrolls up to them. */
-export function TelevisionHome({ home, continueItems }: TelevisionHomeProps): ReactNode {
+export function TelevisionHome({ home }: { home: Home }): ReactNode {
   const { height } = useLayout();
   const collections = useCollections().data;
-  const rows = useMemo(
-    () => listRows({ home, continueItems }, collections ?? []),
-    [home, continueItems, collections],
-  );
+  const rows = useMemo(() => listRows(home, collections ?? []), [home, collections]);
   const [focus, setFocus] = useState<{ rowKey: string; entryId: string } | null>(null);
   const focusedRow = rows.find(({ key }) => key === focus?.rowKey) ?? rows[0];
   const focusedEntry = focusedRow?.entries.find(({ id }) => id === focus?.entryId) ?? focusedRow?.entries[0];

@@ -3,16 +3,17 @@ import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStoredItem } from "../../data/use-items";
+import { formatItemCount } from "../../items/cards/collection-card";
+import { getLandscapeImage } from "../../items/cards/continue-card";
+import { HeroText } from "../../items/heroes/hero-text";
+import { HERO_TEXT_WIDTH, SideBackdrop } from "../../items/heroes/side-backdrop";
+import { getKindLabel, joinMetadataFields } from "../../items/item-text";
 import { useDebouncedValue } from "../../ui/debounced-value";
 import { useLayout } from "../../ui/layout";
 import { ThemeProvider, useTheme } from "../../ui/theme";
 import { applyAlpha, calculateBackdropTint } from "../../ui/tint";
 import { spacing } from "../../ui/tokens";
-import { getLandscapeImage } from "../cards/continue-card";
-import { HeroText } from "../cards/hero-text";
-import { getKindLabel, joinFacts } from "../cards/item-text";
-import { HERO_TEXT_WIDTH, SideBackdrop } from "../cards/side-backdrop";
-import { formatItemCount } from "../collections/collection-card";
 import { ItemSpotlight } from "./item-spotlight";
 
 export const SPOTLIGHT_HEIGHT = 230;
@@ -24,7 +25,7 @@ const SETTLE_DELAY_MS = 150;
 export function Spotlight({ entry }: { entry: Item | Collection }): ReactNode {
   const { gutter } = useLayout();
   const { background } = useTheme().colors;
-  const item = "coverItems" in entry ? entry.coverItems[0] : entry;
+  const item = useStoredItem("itemIds" in entry ? entry.itemIds[0] : entry.id);
   const settledItem = useDebouncedValue(item, SETTLE_DELAY_MS);
 
   return (
@@ -57,7 +58,7 @@ export function Spotlight({ entry }: { entry: Item | Collection }): ReactNode {
         ) : (
           <ItemSpotlight
             item={entry}
-            overline={joinFacts(getKindLabel(entry.kind), entry.seriesTitle ?? entry.artist)}
+            overline={joinMetadataFields(getKindLabel(entry.kind), entry.seriesTitle ?? entry.artist)}
             titleLineCount={1}
             hasBadges={entry.id === settledItem?.id}
           />

@@ -1,15 +1,15 @@
 import Music from "lucide-react-native/icons/music";
 import type { ReactNode } from "react";
-import { useItemPages } from "../../api/items";
+import { useItemPages } from "../../data/use-items";
+import { CardGrid } from "../../items/cards/card-grid";
+import { ItemCard } from "../../items/cards/item-card";
+import { formatLength, joinMetadataFields } from "../../items/item-text";
+import { DetailLoader, type DetailProps } from "../../items/states/detail-loader";
 import { SectionHeader } from "../../ui/section-header";
 import { EmptyState } from "../../ui/state-view";
-import { CardGrid } from "../cards/card-grid";
-import { ItemCard } from "../cards/item-card";
-import { formatLength, joinFacts } from "../cards/item-text";
 import { MusicActions } from "./detail-actions";
 import { DetailBody, DetailFrame } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
-import { DetailLoader, type DetailProps } from "./detail-loader";
 import { PhoneOverview } from "./overview";
 
 export function ArtistScreen({ artistId }: { artistId: string }): ReactNode {
@@ -39,7 +39,11 @@ function ArtistDetail({ item: artist }: DetailProps): ReactNode {
           }
           getKey={({ id }) => id}
           renderCard={(album, width) => (
-            <ItemCard item={album} width={width} subtitle={joinFacts(album.year, formatLength(album))} />
+            <ItemCard
+              item={album}
+              width={width}
+              subtitle={joinMetadataFields(album.year, formatLength(album))}
+            />
           )}
           emptyState={
             <EmptyState

@@ -1,24 +1,24 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStartItem } from "../../items/actions/start-item";
+import { ItemRow } from "../../items/cards/item-row";
+import { PagedList } from "../../items/cards/paged-list";
+import { calculateChapterProgress } from "../../items/chapter-progress";
+import { formatDuration, formatSeriesPosition, joinMetadataFields } from "../../items/item-text";
+import { KIND_APPEARANCES } from "../../items/kinds";
+import type { DetailProps } from "../../items/states/detail-loader";
+import { formatVersionDetails } from "../../items/version-text";
 import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { SectionHeader } from "../../ui/section-header";
 import { spacing } from "../../ui/tokens";
-import { calculateChapterProgress } from "../cards/chapter-progress";
-import { ItemRow } from "../cards/item-row";
-import { formatDuration, formatSeriesPosition, joinFacts } from "../cards/item-text";
-import { KIND_APPEARANCES } from "../cards/kinds";
-import { PagedList } from "../cards/paged-list";
-import { useStartItem } from "../cards/start-item";
 import { BookProgressCard } from "./book-progress-card";
 import { SecondaryActions } from "./detail-actions";
 import { DetailBody, DetailFrame, ScrollingDetail } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
-import type { DetailProps } from "./detail-loader";
 import { NumberedRow } from "./numbered-row";
 import { PhoneOverview } from "./overview";
-import { formatVersionDetails } from "./version-text";
 
 function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
   const { author, seriesTitle, narrator } = item;
@@ -33,7 +33,7 @@ function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
       {seriesTitle && (
         <ListRow
           title="Series"
-          value={joinFacts(seriesTitle, formatSeriesPosition(item))}
+          value={joinMetadataFields(seriesTitle, formatSeriesPosition(item))}
           onPress={() => openGroup("seriesTitle", seriesTitle)}
         />
       )}

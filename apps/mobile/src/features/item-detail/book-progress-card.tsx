@@ -5,6 +5,9 @@ import Headphones from "lucide-react-native/icons/headphones";
 import Link from "lucide-react-native/icons/link-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { isMappingApproximate } from "../../items/approximate-notice";
+import { calculateChapterProgress } from "../../items/chapter-progress";
+import { formatRemaining, getProgressFraction, isCompleted } from "../../items/item-text";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { useHasLargeText } from "../../ui/layout";
@@ -13,9 +16,6 @@ import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { calculateChapterProgress } from "../cards/chapter-progress";
-import { formatRemaining, getProgressFraction, isCompleted } from "../cards/item-text";
-import { isMappingApproximate } from "../editions/approximate-notice";
 import { StartActions } from "./detail-actions";
 
 const OTHER_EDITIONS = {

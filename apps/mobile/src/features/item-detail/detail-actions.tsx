@@ -4,16 +4,16 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useDoneAction } from "../../items/actions/done-action";
+import { AddToQueueButton } from "../../items/actions/queue-actions";
+import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { useItemNavigation } from "../../items/item-navigation";
+import { formatRemaining, getProgressFraction } from "../../items/item-text";
 import { Button, IconButton } from "../../ui/button";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
-import { AddToQueueButton } from "../audio/queue-actions";
-import { useItemNavigation } from "../cards/item-navigation";
-import { formatRemaining, getProgressFraction } from "../cards/item-text";
-import { getStartButton, useStartItem } from "../cards/start-item";
 import { ActionRow } from "./detail-frame";
-import { useDoneAction } from "./done-action";
 
 /** Play, Read or Listen; for an item in progress, Resume and Start over. */
 export function StartActions({ item, versionId }: { item: Item; versionId?: string }): ReactNode {

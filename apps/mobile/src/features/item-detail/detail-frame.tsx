@@ -2,15 +2,15 @@ import type { Item } from "@mantel/contract/items";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import { useItemNavigation } from "../../items/item-navigation";
+import type { DetailProps } from "../../items/states/detail-loader";
+import { InlineError } from "../../items/states/inline-error";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { usePullToRefresh } from "../../ui/pull-to-refresh";
 import { BackButton, Screen } from "../../ui/screen";
 import { spacing } from "../../ui/tokens";
 import { TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
-import { useItemNavigation } from "../cards/item-navigation";
-import { InlineError } from "../shell/inline-error";
-import type { DetailProps } from "./detail-loader";
 import { getHeroImage } from "./hero-image";
 
 /** The scroll offset at which the hero's title nears the top bar. */

@@ -2,6 +2,12 @@ import type { Item } from "@mantel/contract/items";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStartItem } from "../../items/actions/start-item";
+import { Artwork } from "../../items/artwork/artwork";
+import { ProgressOverlay } from "../../items/artwork/artwork-overlays";
+import { useItemNavigation } from "../../items/item-navigation";
+import { formatLength, formatRemaining, isCompleted, joinMetadataFields } from "../../items/item-text";
+import { ASPECT_RATIOS } from "../../items/kinds";
 import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
@@ -9,13 +15,6 @@ import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { Artwork } from "../cards/artwork";
-import { ProgressOverlay } from "../cards/artwork-overlays";
-import { useItemNavigation } from "../cards/item-navigation";
-import { formatLength, formatRemaining, isCompleted, joinFacts } from "../cards/item-text";
-import { ASPECT_RATIOS } from "../cards/kinds";
-import { useStartItem } from "../cards/start-item";
-import { useItemWithCurrentProgress } from "../progress/use-current-progress";
 
 /** "3. Midwinter". The title of an unnamed episode already has its number. */
 function formatNumberedTitle({ title, episodeNumber }: Item): string {
@@ -25,20 +24,13 @@ function formatNumberedTitle({ title, episodeNumber }: Item): string {
 }
 
 /** The still plays the episode; the text opens its details. */
-export function EpisodeRow({
-  episode: listedEpisode,
-  isNext,
-}: {
-  episode: Item;
-  isNext?: boolean;
-}): ReactNode {
-  const episode = useItemWithCurrentProgress(listedEpisode);
+export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolean }): ReactNode {
   const { gutter, cardWidths } = useLayout();
   const { openItem, openItemActions } = useItemNavigation();
   const startItem = useStartItem();
   const title = formatNumberedTitle(episode);
   const remaining = formatRemaining(episode);
-  const status = remaining ?? joinFacts(isNext && "Next up", formatLength(episode));
+  const status = remaining ?? joinMetadataFields(isNext && "Next up", formatLength(episode));
   const onLongPress = (): void => openItemActions(episode);
   return (
     <View style={[styles.row, { paddingHorizontal: gutter }]}>

@@ -1,7 +1,7 @@
 import type { Item } from "@mantel/contract/items";
 import type { ReactNode } from "react";
-import { getLandscapeImage } from "../cards/continue-card";
-import type { HeroImage } from "../cards/side-backdrop";
+import { getLandscapeImage } from "../../items/cards/continue-card";
+import type { HeroImage } from "../../items/heroes/side-backdrop";
 
 export interface DetailHeroProps {
   item: Item;

@@ -9,26 +9,25 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useItem } from "../../api/items";
-import { ListRow } from "../../ui/list";
-import { goBack } from "../../ui/navigation";
-import { Sheet } from "../../ui/sheet";
-import { useQueueActions } from "../audio/queue-actions";
-import { useItemNavigation, usePressedItem } from "../cards/item-navigation";
-import { ItemThumbnail } from "../cards/item-row";
+import { useItem, useStoredItem } from "../../data/use-items";
+import { useDoneAction } from "../../items/actions/done-action";
+import { useQueueActions } from "../../items/actions/queue-actions";
+import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { useProgressActions } from "../../items/actions/use-progress-actions";
+import { ItemThumbnail } from "../../items/cards/item-row";
+import { useItemNavigation } from "../../items/item-navigation";
 import {
   formatByline,
   formatRemaining,
   getKindLabel,
   getProgressFraction,
-  joinFacts,
-} from "../cards/item-text";
-import { KIND_APPEARANCES } from "../cards/kinds";
-import { getStartButton, useStartItem } from "../cards/start-item";
-import { useItemWithCurrentProgress } from "../progress/use-current-progress";
-import { useProgressActions } from "../progress/use-progress-actions";
-import { PendingSheet } from "../shell/pending-sheet";
-import { useDoneAction } from "./done-action";
+  joinMetadataFields,
+} from "../../items/item-text";
+import { KIND_APPEARANCES } from "../../items/kinds";
+import { PendingSheet } from "../../items/states/pending-sheet";
+import { ListRow } from "../../ui/list";
+import { goBack } from "../../ui/navigation";
+import { Sheet } from "../../ui/sheet";
 
 interface ItemAction {
   label: string;
@@ -80,21 +79,19 @@ interface ItemActionsSheetProps {
 
 /** What a long press on a card, or "…" on a detail screen, offers. */
 export function ItemActionsSheet({ itemId, isOverDetail }: ItemActionsSheetProps): ReactNode {
-  const pressedItem = usePressedItem(itemId);
+  const item = useStoredItem(itemId);
   // A gallery's photos aren't cards, so their items are fetched.
-  const query = useItem(pressedItem ? null : itemId);
-  const item = pressedItem ?? query.data;
+  const query = useItem(item ? null : itemId);
   if (item) return <LoadedSheet item={item} isOverDetail={isOverDetail} />;
   return <PendingSheet title="Actions" query={query} />;
 }
 
-function LoadedSheet({ item: listedItem, isOverDetail }: { item: Item; isOverDetail: boolean }): ReactNode {
-  const item = useItemWithCurrentProgress(listedItem);
+function LoadedSheet({ item, isOverDetail }: { item: Item; isOverDetail: boolean }): ReactNode {
   const actions = useItemActions(item, isOverDetail);
   return (
     <Sheet
       title={item.title}
-      subtitle={joinFacts(getKindLabel(item.kind), formatByline(item), formatRemaining(item))}
+      subtitle={joinMetadataFields(getKindLabel(item.kind), formatByline(item), formatRemaining(item))}
       leading={<ItemThumbnail item={item} />}
     >
       <View>

@@ -1,8 +1,8 @@
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
-import { getItemHref } from "../cards/item-navigation";
+import { getItemHref } from "../../items/item-navigation";
+import { DetailLoader, type DetailProps } from "../../items/states/detail-loader";
 import { AudiobookDetail, BookDetail } from "./book-detail";
-import { DetailLoader, type DetailProps } from "./detail-loader";
 import { SeriesDetail } from "./series-detail";
 import { VideoDetail } from "./video-detail";
 

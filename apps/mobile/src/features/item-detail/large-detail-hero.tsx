@@ -1,23 +1,22 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BookCover, hasJacket } from "../../items/artwork/artwork";
+import { ItemArtwork } from "../../items/cards/item-card";
+import { BackdropHero, HeroFrame } from "../../items/heroes/backdrop-hero";
+import { CoverHeader, useHeaderCoverWidth } from "../../items/heroes/cover-header";
+import { HeroText } from "../../items/heroes/hero-text";
+import { HERO_HEIGHT_FRACTIONS } from "../../items/heroes/large-hero-skeleton";
+import { HERO_TEXT_WIDTH } from "../../items/heroes/side-backdrop";
+import { formatFacts, getKindLabel } from "../../items/item-text";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { BookCover, hasJacket } from "../cards/artwork";
-import { BackdropHero, HeroFrame } from "../cards/backdrop-hero";
-import { CoverHeader, useHeaderCoverWidth } from "../cards/cover-header";
-import { HeroText } from "../cards/hero-text";
-import { ItemArtwork } from "../cards/item-card";
-import { formatFacts, getKindLabel } from "../cards/item-text";
-import { HERO_TEXT_WIDTH } from "../cards/side-backdrop";
 import { getHeroImage, type DetailHeroProps } from "./hero-image";
 import { Overview } from "./overview";
 
-/** The fraction of the window's height that a backdrop takes. A movie has little below it, so it takes more. */
-export const HERO_HEIGHT_FRACTIONS = { video: 0.72, list: 0.56 };
 const MAXIMUM_HEIGHT_PER_WIDTH = 0.95;
 const BOOK_KINDS = ["ebook", "audiobook", "comic"];
 

@@ -3,7 +3,15 @@ import { useLocalSearchParams } from "expo-router";
 import Tv from "lucide-react-native/icons/tv";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useItemPages } from "../../api/items";
+import { useItemPages } from "../../data/use-items";
+import { AddToCollectionButton } from "../../items/actions/add-to-collection-button";
+import { useDoneAction } from "../../items/actions/done-action";
+import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { RowsSkeleton } from "../../items/cards/card-skeletons";
+import { PagedList } from "../../items/cards/paged-list";
+import { formatEpisodeCode, formatLength, isCompleted, joinMetadataFields } from "../../items/item-text";
+import { ASPECT_RATIOS } from "../../items/kinds";
+import type { DetailProps } from "../../items/states/detail-loader";
 import { Button, IconButton } from "../../ui/button";
 import { ChipRow, RadioChips } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
@@ -11,16 +19,8 @@ import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { EmptyState } from "../../ui/state-view";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
-import { RowsSkeleton } from "../cards/card-skeletons";
-import { formatEpisodeCode, formatLength, isCompleted, joinFacts } from "../cards/item-text";
-import { ASPECT_RATIOS } from "../cards/kinds";
-import { PagedList } from "../cards/paged-list";
-import { getStartButton, useStartItem } from "../cards/start-item";
-import { AddToCollectionButton } from "../collections/add-to-collection-button";
 import { ActionRow, DetailBody, DetailFrame } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
-import type { DetailProps } from "./detail-loader";
-import { useDoneAction } from "./done-action";
 import { EpisodeRow } from "./episode-row";
 import { PhoneOverview } from "./overview";
 
@@ -33,7 +33,7 @@ function SeasonSummary({ season }: { season: Item }): ReactNode {
   return (
     <View style={[styles.seasonSummary, { paddingHorizontal: gutter }]}>
       <Text variant="footnote" color="textSecondary">
-        {joinFacts(formatLength(season), isPartlyWatched && `${unwatchedCount} left`)}
+        {joinMetadataFields(formatLength(season), isPartlyWatched && `${unwatchedCount} left`)}
       </Text>
       <Button label={label} variant="text" onPress={onPress} style={styles.seasonAction} />
     </View>

@@ -1,6 +1,8 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { DetailProps } from "../../items/states/detail-loader";
+import { formatVersionDetails, formatVersionTitle, getVersionBadges } from "../../items/version-text";
 import { Columns } from "../../ui/columns";
 import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow, RadioRow } from "../../ui/list";
@@ -9,10 +11,8 @@ import { spacing } from "../../ui/tokens";
 import { RemainingBar, SecondaryActions, StartActions } from "./detail-actions";
 import { DetailBody, ScrollingDetail } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
-import type { DetailProps } from "./detail-loader";
 import { EpisodeRow } from "./episode-row";
 import { PhoneOverview } from "./overview";
-import { formatVersionDetails, formatVersionTitle, getVersionBadges } from "./version-text";
 
 /** A movie or an episode. Until the user picks a version, the server chooses the best one for the device. */
 export function VideoDetail({ item, query }: DetailProps): ReactNode {

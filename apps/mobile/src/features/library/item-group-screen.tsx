@@ -2,28 +2,27 @@ import { PRIMARY_ITEM_KINDS, type Item, type ItemGroupQuery } from "@mantel/cont
 import type { LibraryKind } from "@mantel/contract/libraries";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useItemPages } from "../../api/items";
-import { useLibraries } from "../../api/libraries";
-import { Screen, ScreenHeader } from "../../ui/screen";
-import { EmptyState } from "../../ui/state-view";
-import { spacing } from "../../ui/tokens";
-import { CardGrid } from "../cards/card-grid";
-import { ItemCard } from "../cards/item-card";
+import { useItemPages, useLibraries } from "../../data/use-items";
+import { CardGrid } from "../../items/cards/card-grid";
+import { ItemCard } from "../../items/cards/item-card";
 import {
   formatCount,
   formatRemaining,
   formatSeriesPosition,
-  joinFacts,
+  joinMetadataFields,
   KIND_NOUNS,
-} from "../cards/item-text";
-import { KIND_APPEARANCES } from "../cards/kinds";
-import { useLibraryView } from "./library-navigation";
-import { getLibraryFilter } from "./library-view";
+} from "../../items/item-text";
+import { KIND_APPEARANCES } from "../../items/kinds";
+import { useLibraryView } from "../../items/library-navigation";
+import { getLibraryFilter } from "../../items/library-view";
+import { Screen, ScreenHeader } from "../../ui/screen";
+import { EmptyState } from "../../ui/state-view";
+import { spacing } from "../../ui/tokens";
 
 /** Leaves out a position that the title already ends with. */
 function formatPositionAndYear(item: Item): string {
   const position = formatSeriesPosition(item);
-  return joinFacts(position !== null && !item.title.endsWith(position) && position, item.year);
+  return joinMetadataFields(position !== null && !item.title.endsWith(position) && position, item.year);
 }
 
 interface ItemGroupScreenProps {
@@ -45,7 +44,7 @@ export function ItemGroupScreen({ kind, by, name }: ItemGroupScreenProps): React
       <ScreenHeader
         hasBackButton
         title={name}
-        subtitle={joinFacts(by === "author" ? "Author" : "Series", count)}
+        subtitle={joinMetadataFields(by === "author" ? "Author" : "Series", count)}
       />
       <View style={styles.grid}>
         <CardGrid

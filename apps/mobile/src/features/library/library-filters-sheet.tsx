@@ -1,22 +1,15 @@
-import type { LibraryKind } from "@mantel/contract/libraries";
 import { itemSortSchema } from "@mantel/contract/items";
+import type { LibraryKind } from "@mantel/contract/libraries";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useGenres, useItemCount } from "../../api/items";
-import { useLibraries } from "../../api/libraries";
-import { Button } from "../../ui/button";
-import { Chip } from "../../ui/chip";
-import { goBack } from "../../ui/navigation";
-import { SegmentedControl } from "../../ui/segmented-control";
-import { Sheet } from "../../ui/sheet";
-import { Switch } from "../../ui/switch";
-import { Text } from "../../ui/text";
-import { spacing } from "../../ui/tokens";
-import { formatCount, KIND_NOUNS } from "../cards/item-text";
-import { useLibraryView } from "./library-navigation";
+import { getGenres, getItems } from "../../api/items";
+import { useLibraries } from "../../data/use-items";
+import { useQuery } from "../../data/use-query";
+import { formatCount, KIND_NOUNS } from "../../items/item-text";
+import { useLibraryView } from "../../items/library-navigation";
 import {
   buildItemQuery,
   DEFAULT_SORT_AND_FILTERS,
@@ -25,7 +18,15 @@ import {
   selectSort,
   SORT_LABELS,
   UNWATCHED_LABELS,
-} from "./library-view";
+} from "../../items/library-view";
+import { Button } from "../../ui/button";
+import { Chip } from "../../ui/chip";
+import { goBack } from "../../ui/navigation";
+import { SegmentedControl } from "../../ui/segmented-control";
+import { Sheet } from "../../ui/sheet";
+import { Switch } from "../../ui/switch";
+import { Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
 
 const ORDERS = { asc: { icon: ArrowUp, label: "ascending" }, desc: { icon: ArrowDown, label: "descending" } };
 
@@ -33,8 +34,9 @@ const ORDERS = { asc: { icon: ArrowUp, label: "ascending" }, desc: { icon: Arrow
 export function LibraryFiltersSheet({ kind }: { kind: LibraryKind }): ReactNode {
   const [view, updateView] = useLibraryView(kind);
   const libraries = useLibraries().data ?? [];
-  const libraryGenres = useGenres(getLibraryFilter(kind, view, libraries)).data ?? [];
-  const totalCount = useItemCount(buildItemQuery(kind, view, libraries));
+  const libraryGenres = useQuery(getGenres(getLibraryFilter(kind, view, libraries))).data ?? [];
+  const totalCount = useQuery(getItems(buildItemQuery(kind, view, libraries)), { isPersisted: false }).data
+    ?.totalCount;
   // A selected genre that the library no longer has stays listed, so that it can be deselected.
   const genres = [...new Set([...libraryGenres, ...view.genres])];
   const noun = KIND_NOUNS[getListedKind(kind, view)];

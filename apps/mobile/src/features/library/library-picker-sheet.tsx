@@ -1,12 +1,12 @@
 import type { LibraryKind } from "@mantel/contract/libraries";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useLibraries } from "../../api/libraries";
+import { useLibraries } from "../../data/use-items";
+import { useLibraryView } from "../../items/library-navigation";
+import { getLibraryFilter } from "../../items/library-view";
 import { RadioRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { useLibraryView } from "./library-navigation";
-import { getLibraryFilter } from "./library-view";
 
 export function LibraryPickerSheet({ kind }: { kind: LibraryKind }): ReactNode {
   const [view, updateView] = useLibraryView(kind);

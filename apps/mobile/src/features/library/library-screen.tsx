@@ -1,31 +1,34 @@
+import type { ItemGroup } from "@mantel/contract/items";
 import type { Library, LibraryKind } from "@mantel/contract/libraries";
 import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useItemGroups, useItemPages } from "../../api/items";
-import { useLibraries } from "../../api/libraries";
+import { getItemGroups } from "../../api/items";
+import { useItemPages, useLibraries } from "../../data/use-items";
+import { usePagedQuery } from "../../data/use-paged-query";
+import { CardGrid } from "../../items/cards/card-grid";
+import { GridSkeleton } from "../../items/cards/card-skeletons";
+import { CoverStackCard } from "../../items/cards/cover-stack-card";
+import { ItemCard } from "../../items/cards/item-card";
+import { formatCount, KIND_NOUNS } from "../../items/item-text";
+import { KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../../items/kinds";
+import { displayedKindAtom, getKindTabs, useLibraryView } from "../../items/library-navigation";
+import { buildItemQuery, getLibraryFilter, getListedKind } from "../../items/library-view";
+import { LibraryEmptyState, NoSearchResults } from "../../items/states/library-empty-state";
+import { NoLibraries } from "../../items/states/no-libraries";
+import { QueryError } from "../../items/states/query-error";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { SearchField, useSearchQuery } from "../../ui/search-field";
 import { Text } from "../../ui/text";
 import { TextTabs } from "../../ui/text-tabs";
 import { spacing } from "../../ui/tokens";
-import { CardGrid } from "../cards/card-grid";
-import { GridSkeleton } from "../cards/card-skeletons";
-import { CoverStackCard } from "../cards/cover-stack-card";
-import { ItemCard } from "../cards/item-card";
-import { formatCount, KIND_NOUNS } from "../cards/item-text";
-import { KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../cards/kinds";
-import { NoLibraries } from "../shell/no-libraries";
-import { QueryError } from "../shell/query-error";
-import { LibraryEmptyState, NoSearchResults } from "./library-empty-state";
-import { displayedKindAtom, getKindTabs, useLibraryView } from "./library-navigation";
 import { LibraryToolbar } from "./library-toolbar";
-import { buildItemQuery, getLibraryFilter, getListedKind } from "./library-view";
 import { useScrollMemory } from "./scroll-memory";
 
 const GROUP_NOUNS = { author: ["author", "authors"], seriesTitle: KIND_NOUNS.series } as const;
+const getGroupName = (group: ItemGroup): string => group.name;
 
 export function LibraryScreen({ requestedKind }: { requestedKind?: string }): ReactNode {
   const { data: libraries, error, refresh } = useLibraries();
@@ -62,7 +65,7 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
   const libraryFilter = getLibraryFilter(kind, view, libraries);
   const itemQuery = buildItemQuery(kind, view, libraries, searchText);
   const items = useItemPages(groupBy ? null : itemQuery);
-  const groups = useItemGroups(groupBy && { ...libraryFilter, by: groupBy });
+  const groups = usePagedQuery(groupBy && getItemGroups({ ...libraryFilter, by: groupBy }), getGroupName);
 
   const itemKind = getListedKind(kind, view);
   const totalCount = (groupBy ? groups : items).totalCount;
@@ -113,7 +116,7 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
             query={groups}
             subject="this library"
             shape="collection"
-            getKey={({ name }) => name}
+            getKey={getGroupName}
             renderCard={(group, width) => (
               <CoverStackCard
                 title={group.name}

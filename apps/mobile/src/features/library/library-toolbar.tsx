@@ -4,12 +4,12 @@ import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
+import { ShuffleLibraryButton } from "../../items/actions/queue-actions";
+import { LIBRARY_KIND_LABELS } from "../../items/kinds";
+import { useLibraryView } from "../../items/library-navigation";
+import { BROWSE_OPTIONS, getLibraryFilter, SORT_LABELS, UNWATCHED_LABELS } from "../../items/library-view";
 import { IconButton } from "../../ui/button";
 import { Chip, ChipRow, RadioChips } from "../../ui/chip";
-import { ShuffleLibraryButton } from "../audio/queue-actions";
-import { LIBRARY_KIND_LABELS } from "../cards/kinds";
-import { useLibraryView } from "./library-navigation";
-import { BROWSE_OPTIONS, getLibraryFilter, SORT_LABELS, UNWATCHED_LABELS } from "./library-view";
 
 interface LibraryToolbarProps {
   kind: LibraryKind;

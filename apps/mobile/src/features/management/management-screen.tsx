@@ -1,13 +1,15 @@
-import { managementLinkSchema, type ManagementPage } from "@mantel/contract/management";
+import { type ManagementPage } from "@mantel/contract/management";
 import { Redirect } from "expo-router";
 import { useAtomValue } from "jotai";
 import Laptop from "lucide-react-native/icons/laptop";
 import { useEffect, useState, type ComponentType, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { postManagementLink } from "../../api/accounts";
 import { ApiError } from "../../api/errors";
-import { activeAccountAtom, activeServerAtom } from "../../api/saved-servers";
-import { useConnection } from "../../api/session";
+import { useAccount } from "../../data/account-provider";
+import { activeAccountAtom, activeServerAtom } from "../../data/saved-servers";
+import { QueryError } from "../../items/states/query-error";
 import { usePlatform } from "../../platform/context";
 import type { WebViewProps } from "../../platform/types";
 import { useLayout } from "../../ui/layout";
@@ -17,7 +19,6 @@ import { EmptyState } from "../../ui/state-view";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
-import { QueryError } from "../shell/query-error";
 import { isServerUrl } from "./navigation-filter";
 
 interface PagesProps {
@@ -29,20 +30,15 @@ interface PagesProps {
 
 /** A link works once, so each mount asks for a new one, and it is never cached. */
 function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
-  const { client } = useConnection();
+  const { client } = useAccount();
   const { colors } = useTheme();
   const [{ url, error }, setResult] = useState<{ url?: string; error?: Error }>({});
 
   useEffect(() => {
-    client
-      .send(
-        { method: "POST", path: "/api/admin/management-links", body: { baseUrl, page } },
-        managementLinkSchema,
-      )
-      .then(
-        (link) => setResult({ url: client.resolveUrl(link.url) }),
-        (requestError: Error) => setResult({ error: requestError }),
-      );
+    client.send(postManagementLink(baseUrl, page)).then(
+      (link) => setResult({ url: client.resolveUrl(link.url) }),
+      (requestError: Error) => setResult({ error: requestError }),
+    );
   }, [client, baseUrl, page]);
 
   if (error) return <QueryError error={error} subject="its management pages" onRetry={onRetry} />;

@@ -2,11 +2,11 @@ import type { Chapter } from "@mantel/contract/items";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { ChapterRow } from "../../items/playback/chapter-row";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { ChapterRow } from "../progress/chapter-row";
 import type { ReaderSheetProps } from "./reader-sheet-frame";
 
 /** Up to this many rows fit without scrolling, and the sheet is as tall as they are. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Preference } from "../../api/preference-store";
+import type { Preference } from "../../data/preference-store";
 import type { ThemeName } from "../../ui/palettes";
 
 export const FONT_SIZE_RANGE = { minimum: 12, maximum: 32, step: 1 };

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { hasStatus } from "../../api/errors";
-import { useItem } from "../../api/items";
-import { useReadingManifest } from "../../api/reading";
-import { NotFoundScreen } from "../shell/not-found-screen";
-import { QueryError } from "../shell/query-error";
+import { getReadingManifest } from "../../api/playback";
+import { useItem } from "../../data/use-items";
+import { useQuery } from "../../data/use-query";
+import { NotFoundScreen } from "../../items/states/not-found-screen";
+import { QueryError } from "../../items/states/query-error";
+import { PageSkeleton, StateScreen, UnreadableScreen } from "../../items/viewer/reader-states";
 import { EpubReader } from "./epub/epub-reader";
 import { PageReader } from "./pages/page-reader";
-import { PageSkeleton, StateScreen, UnreadableScreen } from "./reader-states";
 import type { ReaderProps } from "./use-reading-progress";
 
 export function ReaderScreen({
@@ -14,7 +15,7 @@ export function ReaderScreen({
   ...props
 }: Omit<ReaderProps, "item"> & { itemId: string }): ReactNode {
   const itemQuery = useItem(itemId);
-  const manifestQuery = useReadingManifest(itemId);
+  const manifestQuery = useQuery(getReadingManifest(itemId));
   const { data: item } = itemQuery;
   const { data: manifest } = manifestQuery;
   const error = itemQuery.error ?? manifestQuery.error;

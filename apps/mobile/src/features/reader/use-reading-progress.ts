@@ -7,9 +7,9 @@ import {
   type PositionInput,
 } from "@mantel/contract/progress";
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
-import { START_POSITION } from "../progress/positions";
-import type { ProgressHandle } from "../progress/progress-handle";
-import { useProgressHandle } from "../progress/use-progress-handle";
+import { START_POSITION } from "../../data/progress/positions";
+import type { ProgressHandle } from "../../data/progress/progress-handle";
+import { useProgressHandle } from "../../media/use-progress-handle";
 
 const WRITE_DELAY_MS = 5000;
 

@@ -1,10 +1,10 @@
 import type { Item } from "@mantel/contract/items";
 import type { ReactNode } from "react";
+import { ItemThumbnail } from "../../items/cards/item-row";
+import { useItemNavigation } from "../../items/item-navigation";
+import { formatByline, getKindLabel, joinMetadataFields } from "../../items/item-text";
 import { ListGroup, ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
-import { useItemNavigation } from "../cards/item-navigation";
-import { ItemThumbnail } from "../cards/item-row";
-import { formatByline, getKindLabel, joinFacts } from "../cards/item-text";
 
 /** Items of the library inside a request's sheet. Pressing one closes the sheet and opens the item. */
 export function LinkedItems({ title, items }: { title: string; items: Item[] }): ReactNode {
@@ -16,7 +16,7 @@ export function LinkedItems({ title, items }: { title: string; items: Item[] }):
         <ListRow
           key={item.id}
           title={item.title}
-          subtitle={joinFacts(getKindLabel(item.kind), formatByline(item))}
+          subtitle={joinMetadataFields(getKindLabel(item.kind), formatByline(item))}
           leading={<ItemThumbnail item={item} />}
           onPress={() => {
             goBack();

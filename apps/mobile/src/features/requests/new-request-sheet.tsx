@@ -6,7 +6,8 @@ import { atom, useAtomValue } from "jotai";
 import { useEffect, useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { getErrorMessage } from "../../api/errors";
-import { activeConnectionAtom } from "../../api/session";
+import { activeStoresAtom } from "../../data/session";
+import { useRequestActions } from "../../data/use-requests";
 import { Button } from "../../ui/button";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
@@ -17,14 +18,13 @@ import { OptionField } from "./option-field";
 import { getRequestKindLabel, REQUEST_KINDS } from "./request-text";
 import { formatRequestTitle, Suggestions } from "./suggestions";
 import { useOwnedItems } from "./use-owned-items";
-import { useRequestActions } from "./use-requests";
 
 const KIND_OPTIONS = REQUEST_KINDS.map((value) => ({ value, label: getRequestKindLabel(value) }));
 const EMPTY_REQUEST: NewRequest = { title: "", kind: "movie", note: "" };
 
 /** What was typed and not sent, so that dismissing the sheet loses nothing. It starts empty for each account. */
 const draftAtom = atom((get) => {
-  get(activeConnectionAtom);
+  get(activeStoresAtom);
   return { values: EMPTY_REQUEST };
 });
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RadioChips } from "../../ui/chip";
-import { useIsCramped } from "../../ui/layout";
+import { useIsCompactLayout } from "../../ui/layout";
 import { SegmentedControl } from "../../ui/segmented-control";
 import { LabeledField } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
@@ -18,7 +18,7 @@ interface OptionFieldProps<Value> {
 /** One of a few options: segments where they fit on a line, otherwise chips that wrap. */
 export function OptionField<Value extends string>(props: OptionFieldProps<Value>): ReactNode {
   const { label, options, value, onChange } = props;
-  const fitsOneLine = !useIsCramped() && options.length <= MAXIMUM_SEGMENT_COUNT;
+  const fitsOneLine = !useIsCompactLayout() && options.length <= MAXIMUM_SEGMENT_COUNT;
   return (
     <LabeledField label={label}>
       {fitsOneLine ? (

@@ -4,7 +4,10 @@ import { useAtomValue } from "jotai";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { activeAccountAtom } from "../../api/saved-servers";
+import { activeAccountAtom } from "../../data/saved-servers";
+import { Artwork } from "../../items/artwork/artwork";
+import { joinMetadataFields } from "../../items/item-text";
+import { KIND_APPEARANCES } from "../../items/kinds";
 import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
 import { Divider } from "../../ui/list";
@@ -12,9 +15,6 @@ import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { Artwork } from "../cards/artwork";
-import { joinFacts } from "../cards/item-text";
-import { KIND_APPEARANCES } from "../cards/kinds";
 import { describeDownload, DownloadStatus } from "./download-status";
 import { getRequestKindLabel, STATUS_LABELS } from "./request-text";
 import { describeRelease, StatusLine } from "./status-line";
@@ -33,7 +33,7 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
   const { gutter, hasLargeText } = useLayout();
   const isAdmin = useAtomValue(activeAccountAtom)?.isAdmin;
   const { id, title, kind, username, note, status, item, acquisition } = request;
-  const subtitle = joinFacts(getRequestKindLabel(kind), isAdmin && username, note && `“${note}”`);
+  const subtitle = joinMetadataFields(getRequestKindLabel(kind), isAdmin && username, note && `“${note}”`);
   return (
     <View
       style={[

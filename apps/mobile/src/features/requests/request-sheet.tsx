@@ -2,8 +2,10 @@ import type { MediaRequest, RequestUpdate } from "@mantel/contract/requests";
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { activeAccountAtom } from "../../api/saved-servers";
-import { useAction } from "../../api/use-action";
+import { activeAccountAtom } from "../../data/saved-servers";
+import { useAction } from "../../data/use-action";
+import { useLiveRequests, useRequestActions } from "../../data/use-requests";
+import { PendingSheet } from "../../items/states/pending-sheet";
 import { Button } from "../../ui/button";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
@@ -11,14 +13,12 @@ import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
-import { PendingSheet } from "../shell/pending-sheet";
 import { DateField, DatePicker } from "./date-field";
 import { DownloadStatus } from "./download-status";
 import { LinkedItems } from "./linked-items";
 import { OptionField } from "./option-field";
 import { getRequestKindLabel, STATUS_OPTIONS } from "./request-text";
 import { StatusLine } from "./status-line";
-import { useLiveRequests, useRequestActions } from "./use-requests";
 
 interface RequestProps {
   request: MediaRequest;

@@ -1,6 +1,6 @@
 import type { ItemKind } from "@mantel/contract/items";
 import { REQUEST_STATUSES, type RequestStatus } from "@mantel/contract/requests";
-import { getKindLabel } from "../cards/item-text";
+import { getKindLabel } from "../../items/item-text";
 import { formatDate, formatDayAndMonth, getToday } from "./calendar-dates";
 
 export const REQUEST_KINDS: ItemKind[] = ["movie", "series", "album", "audiobook", "ebook", "comic"];

@@ -4,6 +4,9 @@ import Inbox from "lucide-react-native/icons/inbox";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLiveRequests } from "../../data/use-requests";
+import { RowsSkeleton } from "../../items/cards/card-skeletons";
+import { PagedList } from "../../items/cards/paged-list";
 import { Button } from "../../ui/button";
 import { ChipRow, RadioChips } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
@@ -11,11 +14,8 @@ import { Screen, ScreenHeader } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { RowsSkeleton } from "../cards/card-skeletons";
-import { PagedList } from "../cards/paged-list";
 import { RequestRow, THUMBNAIL_SIZE } from "./request-row";
 import { STATUS_OPTIONS } from "./request-text";
-import { useLiveRequests } from "./use-requests";
 
 const FILTERS = [{ value: null, label: "All" }, ...STATUS_OPTIONS];
 

@@ -1,19 +1,17 @@
 import type { ItemKind } from "@mantel/contract/items";
-import { suggestionSchema, type Suggestion } from "@mantel/contract/plugins";
+import { type Suggestion } from "@mantel/contract/plugins";
 import type { ReactNode } from "react";
-import { z } from "zod";
-import { buildPath } from "../../api/client";
-import { useQuery } from "../../api/query";
+import { getSuggestions } from "../../api/requests";
+import { useQuery } from "../../data/use-query";
+import { joinMetadataFields } from "../../items/item-text";
 import { useDebouncedValue } from "../../ui/debounced-value";
 import { ListGroup, RadioRow } from "../../ui/list";
 import { MAXIMUM_QUERY_LENGTH } from "../../ui/search-field";
-import { joinFacts } from "../cards/item-text";
 
 /** Each search reaches another application, so it waits for a pause in typing. */
 const SEARCH_DELAY_MS = 400;
 const MINIMUM_QUERY_LENGTH = 2;
 const VISIBLE_SUGGESTION_COUNT = 4;
-const suggestionListSchema = z.array(suggestionSchema);
 
 /** A movie's file states its year, which tells a remake from the original when the request is fulfilled. */
 export function formatRequestTitle({ title, year }: Suggestion, kind: ItemKind): string {
@@ -22,8 +20,8 @@ export function formatRequestTitle({ title, year }: Suggestion, kind: ItemKind):
 
 function useSuggestions(kind: ItemKind, typedTitle: string): Suggestion[] {
   const q = useDebouncedValue(typedTitle.trim().slice(0, MAXIMUM_QUERY_LENGTH), SEARCH_DELAY_MS);
-  const path = q.length >= MINIMUM_QUERY_LENGTH ? buildPath("/api/request-suggestions", { kind, q }) : null;
-  return useQuery(path, suggestionListSchema, { isPersisted: false }).data ?? [];
+  const endpoint = q.length >= MINIMUM_QUERY_LENGTH ? getSuggestions(kind, q) : null;
+  return useQuery(endpoint, { isPersisted: false }).data ?? [];
 }
 
 interface SuggestionsProps {
@@ -45,7 +43,9 @@ export function Suggestions({ kind, typedTitle, selected, onSelect }: Suggestion
           key={`${suggestion.pluginId} ${suggestion.candidateId}`}
           isSelected={suggestion === selected}
           title={suggestion.title}
-          subtitle={joinFacts(suggestion.year && String(suggestion.year), suggestion.creator) || undefined}
+          subtitle={
+            joinMetadataFields(suggestion.year && String(suggestion.year), suggestion.creator) || undefined
+          }
           onPress={() => onSelect(selected ? null : suggestion)}
         />
       ))}

@@ -1,6 +1,6 @@
 import type { Item } from "@mantel/contract/items";
 import { normalizeSearchText } from "@mantel/contract/text";
-import { useSearch } from "../../api/search";
+import { useSearch } from "../../data/use-items";
 import { MAXIMUM_QUERY_LENGTH } from "../../ui/search-field";
 import { REQUEST_KINDS } from "./request-text";
 

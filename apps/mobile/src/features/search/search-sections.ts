@@ -1,7 +1,7 @@
 import type { Item, SearchResults } from "@mantel/contract/items";
 import type { LibraryKind } from "@mantel/contract/libraries";
+import { ASPECT_RATIOS, KIND_APPEARANCES } from "../../items/kinds";
 import type { CardShape } from "../../ui/layout";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../cards/kinds";
 
 const MAXIMUM_ROW_COUNT = 5;
 

@@ -2,6 +2,12 @@ import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { Artwork } from "../../items/artwork/artwork";
+import { ItemArtwork } from "../../items/cards/item-card";
+import { useItemNavigation } from "../../items/item-navigation";
+import { formatByline, getKindLabel, joinMetadataFields } from "../../items/item-text";
+import { ASPECT_RATIOS, KIND_APPEARANCES } from "../../items/kinds";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
@@ -9,12 +15,6 @@ import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { calculateCardGradient } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
-import { Artwork } from "../cards/artwork";
-import { ItemArtwork } from "../cards/item-card";
-import { useItemNavigation } from "../cards/item-navigation";
-import { formatByline, getKindLabel, joinFacts } from "../cards/item-text";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../cards/kinds";
-import { getStartButton, useStartItem } from "../cards/start-item";
 
 const PORTRAIT_WIDTH = 80;
 const SQUARE_WIDTH = 104;
@@ -23,7 +23,7 @@ export function TopResult({ item }: { item: Item }): ReactNode {
   const { gutter, isWide } = useLayout();
   const { openItem, openItemActions } = useItemNavigation();
   const startItem = useStartItem();
-  const subtitle = joinFacts(getKindLabel(item.kind), formatByline(item));
+  const subtitle = joinMetadataFields(getKindLabel(item.kind), formatByline(item));
   const aspectRatio = ASPECT_RATIOS[KIND_APPEARANCES[item.kind].shape];
   return (
     <ThemeProvider name="artwork">

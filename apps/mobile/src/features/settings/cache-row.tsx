@@ -3,31 +3,31 @@ import { useFocusEffect } from "expo-router";
 import { atom, useSetAtom } from "jotai";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import { useCallback, useState, type ReactNode } from "react";
-import { platformAtom, savedServersAtom } from "../../api/saved-servers";
-import { openConnectionAtom } from "../../api/session";
-import { useAction } from "../../api/use-action";
+import { platformAtom, savedServersAtom } from "../../data/saved-servers";
+import { openAccountAtom } from "../../data/session";
+import { useAction } from "../../data/use-action";
 import { ListRow } from "../../ui/list";
 import { useToast } from "../../ui/toast";
 
-const openAllConnectionsAtom = atom(null, (get, set) =>
+const openAllAccountsAtom = atom(null, (get, set) =>
   get(savedServersAtom).flatMap(({ id: serverId, accounts }) =>
-    accounts.map(({ id: accountId }) => set(openConnectionAtom, { serverId, accountId })),
+    accounts.map(({ id: accountId }) => set(openAccountAtom, { serverId, accountId })),
   ),
 );
 
 const measureCacheAtom = atom(null, async (get, set) => {
   const { files, getImageCacheSizeBytes } = get(platformAtom);
   let sizeBytes = getImageCacheSizeBytes();
-  for (const { key, responseCache } of set(openAllConnectionsAtom)) {
-    sizeBytes += responseCache.getSize() + (await files.getSizeBytes(key));
+  for (const { key, responses } of set(openAllAccountsAtom)) {
+    sizeBytes += responses.index.getSize() + (await files.getSizeBytes(key));
   }
   return sizeBytes;
 });
 
 /** Removes only what the server can send again. Pending writes and settings are in durable storage. */
 const clearCacheAtom = atom(null, async (get, set) => {
-  for (const { key, responseCache } of set(openAllConnectionsAtom)) {
-    responseCache.clear();
+  for (const { key, responses } of set(openAllAccountsAtom)) {
+    responses.index.clear();
     await get(platformAtom).files.removeDirectory(key);
   }
   await Image.clearDiskCache();

@@ -4,10 +4,15 @@ import AudioLines from "lucide-react-native/icons/audio-lines";
 import Captions from "lucide-react-native/icons/captions";
 import Signal from "lucide-react-native/icons/signal";
 import SunMoon from "lucide-react-native/icons/sun-moon";
-import { usePreference } from "../../api/preferences";
-import { appearanceAtom, type Appearance } from "./appearance";
+import { appearanceAtom, type Appearance } from "../../data/appearance";
+import {
+  AUDIO_LANGUAGE,
+  CELLULAR_QUALITY,
+  SUBTITLE_LANGUAGE,
+  type Quality,
+} from "../../data/playback-preferences";
+import { usePreference } from "../../data/use-preference";
 import { LANGUAGE_OPTIONS } from "./languages";
-import { AUDIO_LANGUAGE, CELLULAR_QUALITY, SUBTITLE_LANGUAGE, type Quality } from "./preferences";
 
 export type ChoiceName = "subtitle-language" | "audio-language" | "cellular-quality" | "appearance";
 

@@ -17,7 +17,10 @@ import {
   activeServerAtom,
   savedServersAtom,
   type SavedAccount,
-} from "../../api/saved-servers";
+} from "../../data/saved-servers";
+import { useRequests } from "../../data/use-requests";
+import { formatCount, KIND_NOUNS } from "../../items/item-text";
+import { useQueueLength } from "../../media/audio/audio-state";
 import { usePlatform } from "../../platform/context";
 import { Avatar } from "../../ui/avatar";
 import { Chip } from "../../ui/chip";
@@ -28,10 +31,7 @@ import { ListGroup, ListRow } from "../../ui/list";
 import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
-import { useAccountRefresh } from "../accounts/use-account-refresh";
-import { useQueueLength } from "../audio/audio-state";
-import { formatCount, KIND_NOUNS } from "../cards/item-text";
-import { useRequests } from "../requests/use-requests";
+import { useAccountRefresh } from "./use-account-refresh";
 
 const MANAGEMENT_LINKS = [
   { page: "libraries", title: "Libraries", icon: Library },

@@ -3,25 +3,24 @@ import { useAtomValue } from "jotai";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
 import LogOut from "lucide-react-native/icons/log-out";
-import { useSyncExternalStore, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { savedStateAtom } from "../../api/saved-servers";
-import { useConnection } from "../../api/session";
+import { useAccount } from "../../data/account-provider";
+import { savedStateAtom } from "../../data/saved-servers";
 import { usePlatform } from "../../platform/context";
 import { BlockColumns } from "../../ui/columns";
 import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { spacing } from "../../ui/tokens";
-import { AccountList } from "../accounts/account-list";
 import { CacheRow } from "./cache-row";
 import { ChoiceRow } from "./choice-views";
 
-export function SettingsScreen(): ReactNode {
+export function SettingsScreen({ accountList }: { accountList: ReactNode }): ReactNode {
   const { isTelevision } = usePlatform();
   const { formFactor } = useLayout();
-  const { pinStore } = useConnection();
-  const hasPin = useSyncExternalStore(pinStore.subscribe, pinStore.isSet);
+  const { pinStore } = useAccount();
+  const hasPin = useAtomValue(pinStore.isSetAtom);
   const { activeServerId: serverId, activeAccountId: accountId } = useAtomValue(savedStateAtom);
   return (
     <Screen>
@@ -31,7 +30,7 @@ export function SettingsScreen(): ReactNode {
           gap={spacing.xxl}
           leading={
             <>
-              <AccountList />
+              {accountList}
               <ListGroup title="Playback">
                 <ChoiceRow name="subtitle-language" />
                 <ChoiceRow name="audio-language" />

@@ -5,12 +5,12 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { Artwork } from "../../items/artwork/artwork";
+import { formatEpisodeCode, formatLength, joinMetadataFields } from "../../items/item-text";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
-import { Artwork } from "../cards/artwork";
-import { formatEpisodeCode, formatLength, joinFacts } from "../cards/item-text";
 import { PlayerFrame } from "./player-frame";
 import { PlayerHeader } from "./player-header";
 import { usePositionValue } from "./use-position";
@@ -60,7 +60,7 @@ export function UpNext({ nextItem, playback }: NextEpisodeProps): ReactNode {
         <Artwork item={nextItem} width={stillWidth} height={(stillWidth * 9) / 16} radius={radii.card} />
         <View style={styles.texts}>
           <Text variant="overline" color="accent">
-            {joinFacts("Up next", formatEpisodeCode(nextItem), formatLength(nextItem))}
+            {joinMetadataFields("Up next", formatEpisodeCode(nextItem), formatLength(nextItem))}
           </Text>
           <Text role="heading" variant={isWideLandscape ? "displayLarge" : "title"} numberOfLines={2}>
             {nextItem.title}

@@ -2,11 +2,11 @@ import type { ItemDetail } from "@mantel/contract/items";
 import type { PlaybackMode, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatSpeed } from "../../items/playback/audio-text";
 import type { ColorName } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { formatSpeed } from "../audio/audio-text";
 import { describeAudio, describeResolution, formatSubtitleName, MODE_NAMES } from "./stream-text";
 
 const MODE_COLORS: Record<PlaybackMode, ColorName> = {

@@ -6,7 +6,7 @@ import ServerCrash from "lucide-react-native/icons/server-crash";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { ApiError, getErrorMessage, isConnectionError } from "../../api/errors";
-import { useIsOffline } from "../../api/reachability";
+import { useIsOffline } from "../../data/account-provider";
 import { useLayout } from "../../ui/layout";
 import { ErrorState } from "../../ui/state-view";
 import { useTheme } from "../../ui/theme";

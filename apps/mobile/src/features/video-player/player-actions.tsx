@@ -4,13 +4,13 @@ import PictureInPicture from "lucide-react-native/icons/picture-in-picture-2";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatSpeed } from "../../items/playback/audio-text";
 import { usePlatform } from "../../platform/context";
 import { IconButton } from "../../ui/button";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
-import { formatSpeed } from "../audio/audio-text";
 import { openPanel } from "./panels/active-player";
 
 interface PlayerActionsProps {

@@ -2,16 +2,16 @@ import type { SeekPreviews } from "@mantel/contract/playback";
 import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useConnection } from "../../api/session";
+import { useAccount } from "../../data/account-provider";
+import { formatTimecode } from "../../items/format-position";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { COMPACT_FONT_SCALE, MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
-import { formatTimecode } from "../progress/format-position";
 
 const LONGER_SIDE = 176;
 
 function Thumbnail({ previews, positionMs }: { previews: SeekPreviews; positionMs: number }): ReactNode {
-  const { client } = useConnection();
+  const { client } = useAccount();
   const { colors } = useTheme();
   const [missingSheetIndex, setMissingSheetIndex] = useState<number>();
   const { columnCount, rowCount } = previews;

@@ -1,7 +1,7 @@
 import type { MediaVersion } from "@mantel/contract/items";
 import type { AudioTrack, PlaybackMode, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
-import { joinFacts } from "../cards/item-text";
-import { formatAudio, formatResolution } from "../item-detail/version-text";
+import { joinMetadataFields } from "../../items/item-text";
+import { formatAudio, formatResolution } from "../../items/version-text";
 
 export const MODE_NAMES: Record<PlaybackMode, string> = {
   direct: "Direct",
@@ -15,13 +15,15 @@ export function describeResolution({ video }: PlaybackSession, version: MediaVer
   const resolution = formatResolution(video);
   const sourceResolution = version && formatResolution(version);
   return sourceResolution && sourceResolution !== resolution
-    ? joinFacts(resolution, `from ${sourceResolution}`)
-    : joinFacts(video.hdr ? `${resolution} HDR` : resolution, `${video.width} × ${video.height}`);
+    ? joinMetadataFields(resolution, `from ${sourceResolution}`)
+    : joinMetadataFields(video.hdr ? `${resolution} HDR` : resolution, `${video.width} × ${video.height}`);
 }
 
 export function describeAudio({ audioTracks, audioTrack, audio }: PlaybackSession): string {
   const track = audioTracks.find(({ index }) => index === audioTrack);
-  return audio ? joinFacts(track?.languageName, formatAudio(audio.codec, audio.channelCount)) : "None";
+  return audio
+    ? joinMetadataFields(track?.languageName, formatAudio(audio.codec, audio.channelCount))
+    : "None";
 }
 
 export function formatTrackName(track: AudioTrack | SubtitleTrack, listIndex: number): string {
@@ -34,7 +36,7 @@ function getExtraTitle({ title, languageName }: AudioTrack | SubtitleTrack): str
 }
 
 export function formatAudioDetails(track: AudioTrack): string {
-  return joinFacts(
+  return joinMetadataFields(
     getExtraTitle(track),
     formatAudio(track.codec, track.channelCount),
     track.lossless && "Lossless",
@@ -48,5 +50,5 @@ export function formatSubtitleName(track: SubtitleTrack, listIndex: number): str
 }
 
 export function formatSubtitleDetails(track: SubtitleTrack): string {
-  return joinFacts(getExtraTitle(track), !track.url && "Needs a transcode");
+  return joinMetadataFields(getExtraTitle(track), !track.url && "Needs a transcode");
 }

@@ -10,6 +10,8 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { formatByline, joinMetadataFields } from "../../items/item-text";
+import { AdoptionNotice } from "../../items/playback/adoption-notice";
 import { useBackAction } from "../../ui/back-action";
 import { RemoteSurface } from "../../ui/focus/remote-surface";
 import { useRemoteKeys } from "../../ui/focus/use-remote-keys";
@@ -18,8 +20,6 @@ import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { formatByline, joinFacts } from "../cards/item-text";
-import { AdoptionNotice } from "../progress/adoption-notice";
 import { NextEpisodeButton } from "./next-episode";
 import { openPanel, type ActivePlayer } from "./panels/active-player";
 import { PausedFacts } from "./paused-facts";
@@ -157,7 +157,7 @@ export function TelevisionControls({ item, playback, stream }: ActivePlayer): Re
             <View style={[styles.titleRow, isScrubbing && styles.dimmed]}>
               <View style={styles.titles}>
                 <Text variant="overline" color="textSecondary" numberOfLines={1}>
-                  {joinFacts(isPaused && "Paused", formatByline(item))}
+                  {joinMetadataFields(isPaused && "Paused", formatByline(item))}
                 </Text>
                 <Text role="heading" variant="displayLarge" numberOfLines={1}>
                   {item.title}

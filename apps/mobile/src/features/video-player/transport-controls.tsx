@@ -2,9 +2,9 @@ import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SkipButton } from "../../items/playback/skip-button";
 import { IconButton } from "../../ui/button";
 import { Spinner } from "../../ui/spinner";
-import { SkipButton } from "../audio/skip-button";
 import type { VideoPlayback } from "./use-video-playback";
 
 export const SKIP_MS = 10_000;

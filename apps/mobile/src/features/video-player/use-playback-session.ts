@@ -1,9 +1,9 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import type { PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { endPlaybackSession, requestPlayback } from "../../api/playback";
-import { useConnection } from "../../api/session";
-import type { Quality } from "../settings/preferences";
+import { deletePlaybackSession, postPlayback } from "../../api/playback";
+import { useAccount } from "../../data/account-provider";
+import type { Quality } from "../../data/playback-preferences";
 import { useStreamRequest, type StreamChoices } from "./use-stream-request";
 import type { VideoPlayback } from "./use-video-playback";
 
@@ -32,7 +32,7 @@ export function usePlaybackSession(
   versionId: string | undefined,
   playback: VideoPlayback,
 ): VideoStream {
-  const { client } = useConnection();
+  const { client } = useAccount();
   const [choices, setChoices] = useState<StreamChoices>({ versionId });
   const [reloadCount, setReloadCount] = useState(0);
   const [session, setSession] = useState<PlaybackSession>();
@@ -46,7 +46,7 @@ export function usePlaybackSession(
     await previousSessionEnd.current;
     const startPositionMs = await playback.resolveStartPositionMs();
     if (signal.aborted) return undefined;
-    const openedSession = await requestPlayback(client, item.id, createRequest(startPositionMs));
+    const openedSession = await client.send(postPlayback(item.id, createRequest(startPositionMs)));
     if (!signal.aborted) {
       setSession(openedSession);
       void playback.load(openedSession, signal);
@@ -63,7 +63,7 @@ export function usePlaybackSession(
       controller.abort();
       // When this request is lost, the server stops the idle stream by itself.
       previousSessionEnd.current = opening
-        .then((openedSession) => openedSession && endPlaybackSession(client, openedSession.id))
+        .then((openedSession) => openedSession && client.send(deletePlaybackSession(openedSession.id)))
         .catch(() => undefined);
     };
   }, [client, playback.progress, quality, reloadCount]);

@@ -1,7 +1,7 @@
 import type { PlaybackSession } from "@mantel/contract/playback";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { usePreference } from "../../api/preferences";
-import { useIsOffline } from "../../api/reachability";
+import { useIsOffline } from "../../data/account-provider";
+import { usePreference } from "../../data/use-preference";
 import { chooseRecovery, type FailureRecord, type PlayerFailure } from "./recovery";
 import { addUndecodableFormat, UNDECODABLE_FORMATS } from "./undecodable-formats";
 import type { VideoStream } from "./use-playback-session";

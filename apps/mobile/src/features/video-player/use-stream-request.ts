@@ -1,15 +1,15 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import type { PlaybackRequest } from "@mantel/contract/playback";
 import { useEffect, useState } from "react";
-import { usePreference } from "../../api/preferences";
-import { usePlatform } from "../../platform/context";
 import {
   AUDIO_LANGUAGE,
   CELLULAR_QUALITY,
   QUALITY_LIMITS,
   SUBTITLE_LANGUAGE,
   type Quality,
-} from "../settings/preferences";
+} from "../../data/playback-preferences";
+import { usePreference } from "../../data/use-preference";
+import { usePlatform } from "../../platform/context";
 import { limitToFullHd, restrictProfile, UNDECODABLE_FORMATS } from "./undecodable-formats";
 
 /** What was chosen for this viewing. An absent field follows the account's preferences. */

@@ -3,11 +3,11 @@ import type { PlaybackSession } from "@mantel/contract/playback";
 import { useEventListener } from "expo";
 import type { VideoPlayer } from "expo-video";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useConnection } from "../../api/session";
+import { useAccount } from "../../data/account-provider";
+import { createTimePosition, shouldStartOver } from "../../data/progress/positions";
+import type { ProgressHandle } from "../../data/progress/progress-handle";
+import { useProgressHandle } from "../../media/use-progress-handle";
 import { usePlatform } from "../../platform/context";
-import { createTimePosition, shouldStartOver } from "../progress/positions";
-import type { ProgressHandle } from "../progress/progress-handle";
-import { useProgressHandle } from "../progress/use-progress-handle";
 import type { PlayerFailure } from "./recovery";
 
 /** Subtitles change on ticks. */
@@ -39,7 +39,7 @@ export interface VideoPlayback {
 
 /** Owns the player, and reports what it does to progress. `usePlaybackSession` supplies its streams. */
 export function useVideoPlayback(item: ItemDetail, fromStart: boolean): VideoPlayback {
-  const { client } = useConnection();
+  const { client } = useAccount();
   const player = usePlatform().video.useVideoPlayer(null, (createdPlayer) => {
     createdPlayer.timeUpdateEventInterval = TICK_INTERVAL_SECONDS;
     createdPlayer.keepScreenOnWhilePlaying = true;

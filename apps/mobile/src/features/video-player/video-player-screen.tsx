@@ -3,7 +3,7 @@ import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { useItem } from "../../api/items";
+import { useItem } from "../../data/use-items";
 import { usePlatform } from "../../platform/context";
 import { ThemeProvider } from "../../ui/theme";
 import { UpNext } from "./next-episode";

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { ItemGroupScreen } from "../../features/library/item-group-screen";
-import { NotFoundScreen } from "../../features/shell/not-found-screen";
+import { NotFoundScreen } from "../../items/states/not-found-screen";
 
 const paramsSchema = z.object({
   kind: libraryKindSchema,

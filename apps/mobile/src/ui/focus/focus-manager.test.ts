@@ -1,9 +1,10 @@
+import { createStore } from "jotai";
 import { FocusManager } from "./focus-manager";
 
 jest.useFakeTimers();
 
 function createScreen() {
-  const manager = new FocusManager();
+  const manager = new FocusManager(createStore());
   let focusedName = null;
   function addControl(name, priority) {
     const target = {

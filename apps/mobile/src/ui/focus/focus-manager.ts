@@ -1,8 +1,10 @@
-import type { Remote } from "../../platform/remote-types";
+import { atom, type createStore } from "jotai";
+import { createContext, use } from "react";
 
 /**
  * Which control a screen focuses when the viewer hasn't used any of its controls. `low` (Back, Close) and
- * `fallback` (the rail) are chosen only for want of a higher one, even after use; `none` is never chosen.
+ * `fallback` (the rail) are chosen only if no target has a higher `priority`, even after use.
+ * `none` is never chosen.
  */
 export type FocusPriority = "none" | "fallback" | "low" | "normal" | "high" | "preferred";
 
@@ -33,19 +35,20 @@ function calculateRank({ priority, lastUse }: FocusTarget): number {
  * a page that is still loading hands it on to its content and never takes it from the viewer afterwards.
  */
 export class FocusManager {
+  readonly isProvisionalAtom = atom(true);
+  readonly #store: ReturnType<typeof createStore>;
   readonly #targets = new Set<FocusTarget>();
-  readonly #listeners = new Set<() => void>();
   #focusedTarget: FocusTarget | null = null;
-  #isProvisional = true;
   #useCount = 0;
   #assignmentTimer: ReturnType<typeof setTimeout> | undefined;
 
-  isProvisional = (): boolean => this.#isProvisional;
+  constructor(store: ReturnType<typeof createStore>) {
+    this.#store = store;
+  }
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
-  };
+  get #isProvisional(): boolean {
+    return this.#store.get(this.isProvisionalAtom);
+  }
 
   /** Returns the function that removes `target`. */
   addTarget(target: FocusTarget): () => void {
@@ -68,18 +71,12 @@ export class FocusManager {
   confirmFocus(): void {
     if (!this.#focusedTarget) return;
     this.#focusedTarget.lastUse = ++this.#useCount;
-    this.#setProvisional(false);
+    this.#store.set(this.isProvisionalAtom, false);
   }
 
   reassignFocus(): void {
-    this.#setProvisional(true);
+    this.#store.set(this.isProvisionalAtom, true);
     this.#scheduleAssignment();
-  }
-
-  #setProvisional(isProvisional: boolean): void {
-    if (isProvisional === this.#isProvisional) return;
-    this.#isProvisional = isProvisional;
-    for (const listener of this.#listeners) listener();
   }
 
   /** Runs once after a commit, when all of its controls have been added. */
@@ -96,13 +93,11 @@ export class FocusManager {
   }
 }
 
-const managers = new WeakMap<Remote, FocusManager>();
+/** The television's shell provides its one manager. */
+export const FocusManagerContext = createContext<FocusManager | null>(null);
 
-export function getFocusManager(remote: Remote): FocusManager {
-  const existingManager = managers.get(remote);
-  if (existingManager) return existingManager;
-  const manager = new FocusManager();
-  remote.addKeyListener((key) => key !== "playPause" && manager.confirmFocus());
-  managers.set(remote, manager);
+export function useFocusManager(): FocusManager {
+  const manager = use(FocusManagerContext);
+  if (!manager) throw new Error("useFocusManager requires a FocusManagerContext provider");
   return manager;
 }

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { useIsFocused } from "expo-router";
+import { getDefaultStore } from "jotai";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { createFakePlatform } from "../../../test/fake-platform";
 import { createFakeRemote } from "../../../test/fake-remote";
@@ -7,6 +8,7 @@ import { PlatformContext } from "../../platform/context";
 import { Button } from "../button";
 import { Sheet } from "../sheet";
 import { Slider } from "../slider";
+import { FocusManager, FocusManagerContext } from "./focus-manager";
 
 jest.mock("expo-router", () => ({ useIsFocused: jest.fn() }));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
@@ -18,7 +20,7 @@ function renderOnTelevision(element) {
   render(
     <PlatformContext value={createFakePlatform({ isTelevision: true, hasNativeSheets: false, remote })}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-        {element}
+        <FocusManagerContext value={new FocusManager(getDefaultStore())}>{element}</FocusManagerContext>
       </SafeAreaInsetsContext>
     </PlatformContext>,
   );

@@ -1,7 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
-import type { Remote } from "../../platform/remote-types";
-import { getFocusManager, type FocusPriority, type FocusTarget } from "./focus-manager";
+import { useFocusManager, type FocusPriority, type FocusTarget } from "./focus-manager";
 
 interface FocusTargetHandle {
   /** False while another route covers the control. */
@@ -11,12 +10,8 @@ interface FocusTargetHandle {
 }
 
 /** Makes a control known to the focus manager while its route is on top. `requestFocus` is read once. */
-export function useFocusTarget(
-  remote: Remote,
-  priority: FocusPriority,
-  requestFocus: () => void,
-): FocusTargetHandle {
-  const manager = getFocusManager(remote);
+export function useFocusTarget(priority: FocusPriority, requestFocus: () => void): FocusTargetHandle {
+  const manager = useFocusManager();
   const isFocusable = useIsFocused();
   const [target] = useState<FocusTarget>(() => ({ priority, lastUse: 0, requestFocus }));
 

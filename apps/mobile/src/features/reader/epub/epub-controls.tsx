@@ -6,16 +6,22 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { formatPercent } from "../../../items/format-position";
+import { formatCount, joinMetadataFields } from "../../../items/item-text";
+import {
+  CAPTION_PROPS,
+  HEADER_HEIGHT,
+  PositionSlider,
+  ReaderFooter,
+  ReaderHeader,
+} from "../../../items/viewer/reader-chrome";
 import { IconButton } from "../../../ui/button";
 import { Pressable } from "../../../ui/pressable";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { applyAlpha } from "../../../ui/tint";
 import { spacing } from "../../../ui/tokens";
-import { formatCount, joinFacts } from "../../cards/item-text";
-import { formatPercent } from "../../progress/format-position";
 import { ContentsButton } from "../contents-button";
-import { CAPTION_PROPS, HEADER_HEIGHT, PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
 import type { EpubPage } from "./use-epub-page";
 
 /** That of the position slider, so that it covers no text. */
@@ -46,7 +52,10 @@ export function EpubControls({ item, page, action }: EpubControlsProps): ReactNo
       ? opened?.chapterPercents.findLastIndex((chapterPercent) => chapterPercent <= percent)
       : located?.position.chapterIndex;
     const chapterTitle = item.chapters[chapterIndex ?? -1]?.title;
-    return [joinFacts(formatPercent(percent), chapterTitle), isPreview ? "" : formatRemainingPages(page)];
+    return [
+      joinMetadataFields(formatPercent(percent), chapterTitle),
+      isPreview ? "" : formatRemainingPages(page),
+    ];
   }
 
   return (
@@ -126,7 +135,7 @@ export function RunningHeads({
       </Pressable>
       <View style={[styles.line, { bottom, height: RUNNING_FOOTER_HEIGHT }]}>
         <Text {...CAPTION_PROPS} color="textTertiary">
-          {position && joinFacts(formatPercent(position.percent), formatRemainingPages(page))}
+          {position && joinMetadataFields(formatPercent(position.percent), formatRemainingPages(page))}
         </Text>
       </View>
     </>

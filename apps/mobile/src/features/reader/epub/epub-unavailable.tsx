@@ -3,12 +3,12 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Headphones from "lucide-react-native/icons/headphones";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactNode } from "react";
-import { useItem } from "../../../api/items";
+import { useItem } from "../../../data/use-items";
+import { useStartItem } from "../../../items/actions/start-item";
+import { BACK_ACTION } from "../../../items/viewer/reader-states";
 import { goBack } from "../../../ui/navigation";
 import { Screen } from "../../../ui/screen";
 import { EmptyState } from "../../../ui/state-view";
-import { useStartItem } from "../../cards/start-item";
-import { BACK_ACTION } from "../reader-states";
 
 /** What an EPUB shows on a television, which has no WebView. */
 export function EpubUnavailable({ item }: { item: ItemDetail }): ReactNode {

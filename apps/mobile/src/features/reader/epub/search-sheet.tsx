@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { formatPercent } from "../../../items/format-position";
+import { formatCount, joinMetadataFields } from "../../../items/item-text";
 import { GutterContext, useHasLargeText } from "../../../ui/layout";
 import { Divider } from "../../../ui/list";
 import { goBack } from "../../../ui/navigation";
@@ -8,8 +10,6 @@ import { SearchField, useSearchQuery } from "../../../ui/search-field";
 import { Sheet } from "../../../ui/sheet";
 import { Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
-import { formatCount, joinFacts } from "../../cards/item-text";
-import { formatPercent } from "../../progress/format-position";
 import type { SearchResult } from "../active-reader";
 import type { ReaderSheetProps } from "../reader-sheet-frame";
 
@@ -54,7 +54,10 @@ export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): Rea
             style={styles.match}
           >
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {joinFacts(formatPercent(match.percent), item.chapters[match.chapterIndex ?? -1]?.title)}
+              {joinMetadataFields(
+                formatPercent(match.percent),
+                item.chapters[match.chapterIndex ?? -1]?.title,
+              )}
             </Text>
             <Text numberOfLines={hasLargeText ? 4 : 2}>
               {match.textBefore}

@@ -7,9 +7,9 @@ import {
 } from "@mantel/epub-view/messages";
 import { useCallback, useEffect, useRef, useState, type RefObject } from "react";
 import { parseJson } from "../../../api/parse-response";
+import type { ProgressHandle } from "../../../data/progress/progress-handle";
 import type { WebViewHandle } from "../../../platform/types";
 import { useReadingProgress, type ReaderProps } from "../use-reading-progress";
-import type { ProgressHandle } from "../../progress/progress-handle";
 import type { EpubSource } from "./use-epub-source";
 
 /** A multiple of 4, so that each chunk is valid base64. */

@@ -1,9 +1,9 @@
 import type { ReadingManifest } from "@mantel/contract/reading";
 import pageAssetId from "@mantel/epub-view/page.html";
 import { useEffect, useState } from "react";
-import { useConnection } from "../../../api/session";
+import { useAccount } from "../../../data/account-provider";
+import { loadEpub } from "../../../data/book-cache";
 import { usePlatform } from "../../../platform/context";
-import { loadEpub } from "../book-cache";
 
 export interface EpubSource {
   page: { html: string };
@@ -16,7 +16,7 @@ export function useEpubSource(
   { revision, downloadUrl }: ReadingManifest,
 ): EpubSource | "failed" | null {
   const { files } = usePlatform();
-  const connection = useConnection();
+  const connection = useAccount();
   const [source, setSource] = useState<EpubSource | "failed" | null>(null);
 
   useEffect(() => {

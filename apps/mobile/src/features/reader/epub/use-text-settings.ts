@@ -1,5 +1,5 @@
 import { useColorScheme } from "react-native";
-import { usePreference } from "../../../api/preferences";
+import { usePreference } from "../../../data/use-preference";
 import { TEXT_SETTINGS, type ReaderTheme, type TextSettings } from "../preferences";
 
 interface TextSettingsState {

@@ -3,10 +3,10 @@ import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
+import { formatCount } from "../../../items/item-text";
+import { PositionSlider, ReaderFooter, ReaderHeader } from "../../../items/viewer/reader-chrome";
 import { Button, IconButton } from "../../../ui/button";
-import { formatCount } from "../../cards/item-text";
 import { ContentsButton } from "../contents-button";
-import { PositionSlider, ReaderFooter, ReaderHeader } from "../reader-chrome";
 
 /** A longer label would wrap, and the footer would cover the last page. */
 const MAXIMUM_LABEL_LENGTH = 30;

@@ -1,11 +1,12 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePageText } from "../../../api/reading";
+import { getPageText } from "../../../api/playback";
+import { useQuery } from "../../../data/use-query";
+import { ImageFailure } from "../../../items/viewer/image-failure";
+import { useImageFailures } from "../../../items/viewer/use-image-failures";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
-import { ImageFailure } from "../image-failure";
-import { useImageFailures } from "../use-image-failures";
 import type { GetPageSources } from "./use-page-sources";
 
 /** The resolution of a zoomed page, as a multiple of its fitted size. */
@@ -32,7 +33,9 @@ interface PageImageProps {
 export function PageImage({ pages, pageIndex, width, isCurrent, isZoomed }: PageImageProps): ReactNode {
   const { failedKeys: failedUris, addFailure } = useImageFailures(isCurrent);
   const { colors } = useTheme();
-  const pageText = usePageText(isCurrent ? pages.textItemId : null, pageIndex);
+  const pageText = useQuery(isCurrent && pages.textItemId ? getPageText(pages.textItemId, pageIndex) : null, {
+    isPersisted: false,
+  }).data?.text;
   const findSource = (displayWidth: number): ReturnType<GetPageSources>[number] | undefined =>
     pages.getSources(pageIndex, displayWidth).find(({ uri }) => !failedUris.includes(uri));
   const source = findSource(width);

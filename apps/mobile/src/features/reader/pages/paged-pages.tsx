@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { ZoomPager } from "../../../items/viewer/zoom-pager";
 import { useLayout } from "../../../ui/layout";
-import { ZoomPager } from "../zoom-pager";
 import { PageImage, type PageSet } from "./page-image";
 
 const TAP_ZONE_FRACTION = 0.28;

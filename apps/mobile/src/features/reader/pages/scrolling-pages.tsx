@@ -3,8 +3,8 @@ import { FlatList, StyleSheet, View, type NativeScrollEvent } from "react-native
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { HEADER_HEIGHT } from "../../../items/viewer/reader-chrome";
 import { useLayout } from "../../../ui/layout";
-import { HEADER_HEIGHT } from "../reader-chrome";
 import { PageImage, type PageSet } from "./page-image";
 import { useListZoom } from "./use-list-zoom";
 

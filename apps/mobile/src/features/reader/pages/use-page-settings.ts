@@ -1,5 +1,5 @@
 import type { Item } from "@mantel/contract/items";
-import { usePreference } from "../../../api/preferences";
+import { usePreference } from "../../../data/use-preference";
 import { useLayout } from "../../../ui/layout";
 import { PAGE_SETTINGS, type PageSettings } from "../preferences";
 

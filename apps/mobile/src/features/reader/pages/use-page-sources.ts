@@ -3,9 +3,9 @@ import type { ReadingManifest } from "@mantel/contract/reading";
 import type { ImageSource } from "expo-image";
 import { useCallback, useEffect, useState } from "react";
 import { PixelRatio } from "react-native";
-import { useConnection } from "../../../api/session";
+import { useAccount } from "../../../data/account-provider";
+import { downloadComic, listCachedPages } from "../../../data/book-cache";
 import { usePlatform } from "../../../platform/context";
-import { downloadComic, listCachedPages } from "../book-cache";
 
 const PIXEL_WIDTH_STEP = 400;
 const MAXIMUM_PIXEL_WIDTH = 3200;
@@ -22,7 +22,7 @@ export function usePageSources(
   urlTemplate: string,
 ): GetPageSources | null {
   const { files, unzip, network } = usePlatform();
-  const connection = useConnection();
+  const connection = useAccount();
   const [cachedUris, setCachedUris] = useState<string[] | null>(format === "pdf" ? [] : null);
 
   useEffect(() => {

@@ -1,13 +1,13 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { joinMetadataFields } from "../../../items/item-text";
 import { usePlatform } from "../../../platform/context";
 import { Icon } from "../../../ui/icon";
 import { Pressable } from "../../../ui/pressable";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
-import { joinFacts } from "../../cards/item-text";
 import { usePanelSection } from "./active-player";
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
@@ -41,7 +41,7 @@ export function Option({ title, details, isSelected, onSelect }: OptionProps): R
   return (
     <Pressable
       role="radio"
-      label={joinFacts(title, details)}
+      label={joinMetadataFields(title, details)}
       aria-checked={isSelected}
       focusEffect="highlight"
       focusRadius={radii.still}

@@ -1,8 +1,8 @@
 import type { MediaVersion } from "@mantel/contract/items";
 import type { PlaybackSession } from "@mantel/contract/playback";
-import { joinFacts } from "../../cards/item-text";
-import { formatResolution } from "../../item-detail/version-text";
-import { QUALITIES, QUALITY_LIMITS, type Quality } from "../../settings/preferences";
+import { QUALITIES, QUALITY_LIMITS, type Quality } from "../../../data/playback-preferences";
+import { joinMetadataFields } from "../../../items/item-text";
+import { formatResolution } from "../../../items/version-text";
 import { MODE_NAMES } from "../stream-text";
 
 interface QualityOption {
@@ -39,10 +39,10 @@ export function listQualityOptions(
       return { quality, title: quality, details: `Up to ${maxVideoBitrate / 1_000_000} Mbps` };
     return {
       quality,
-      title: joinFacts("Original", version && formatResolution(version)),
+      title: joinMetadataFields("Original", version && formatResolution(version)),
       details:
         quality === selectedQuality
-          ? joinFacts(MODE_NAMES[session.mode], describeMode(session))
+          ? joinMetadataFields(MODE_NAMES[session.mode], describeMode(session))
           : "The best that this device plays",
     };
   });

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatSpeed } from "../../../items/playback/audio-text";
 import { SegmentedControl } from "../../../ui/segmented-control";
 import { spacing } from "../../../ui/tokens";
-import { formatSpeed } from "../../audio/audio-text";
 import { usePanelSection, type ActivePlayer } from "./active-player";
 import { Option, OptionList, SectionLabel } from "./option-list";
 import { listQualityOptions } from "./quality-options";

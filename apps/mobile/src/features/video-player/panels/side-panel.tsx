@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { useAtomValue } from "jotai";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../../ui/button";
 import { FocusGuide, TRAP_ALL_DIRECTIONS } from "../../../ui/focus/focus-guide";
@@ -39,13 +39,7 @@ export function SidePanel({ title: panelTitle, children }: SidePanelProps): Reac
   return (
     <ThemeProvider name="dark">
       <FocusGuide {...TRAP_ALL_DIRECTIONS} style={styles.screen}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          tabIndex={-1}
-          onPress={goBack}
-          style={styles.backdrop}
-        />
+        <View style={styles.backdrop} onStartShouldSetResponder={() => true} onResponderRelease={goBack} />
         <View
           role="dialog"
           aria-label={title}

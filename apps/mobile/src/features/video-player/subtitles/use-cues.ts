@@ -1,5 +1,5 @@
 import useSWRImmutable from "swr/immutable";
-import { useConnection } from "../../../api/session";
+import { useAccount } from "../../../data/account-provider";
 import { parseCues, type Cue } from "./webvtt";
 
 /**
@@ -14,7 +14,7 @@ async function fetchCues(url: string): Promise<Cue[] | null> {
 
 /** Undefined while loading, which includes SWR's retries, and null for an unreadable track. */
 export function useCues(path: string): Cue[] | null | undefined {
-  const { client } = useConnection();
+  const { client } = useAccount();
   return useSWRImmutable(client.resolveUrl(path), fetchCues, {
     shouldRetryOnError: true,
     errorRetryInterval: 2_000,

@@ -1,1 +1,1 @@
-export { ApproveCodeSheet as default } from "../../../features/television/approve-code-sheet";
+export { ApproveCodeSheet as default } from "../../../features/accounts/television/approve-code-sheet";

@@ -1,1 +1,1 @@
-export { TabShell as default } from "../../../features/shell/tab-shell";
+export { TabShell as default } from "../../../shell/tab-shell";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { usePauseAudio } from "../../../../features/audio/use-audio-engine";
 import { VideoPlayerScreen } from "../../../../features/video-player/video-player-screen";
+import { usePauseAudio } from "../../../../media/audio/use-audio-engine";
 
 export default function WatchRoute(): ReactNode {
   usePauseAudio();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { HistorySheet } from "../../../../features/progress/history-sheet";
+import { HistorySheet } from "../../../../features/item-detail/history-sheet";
 
 export default function HistoryRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { GalleryScreen } from "../../../../../features/gallery/gallery-screen";
-import { DetailLoader } from "../../../../../features/item-detail/detail-loader";
+import { DetailLoader } from "../../../../../items/states/detail-loader";
 
 export default function GalleryRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

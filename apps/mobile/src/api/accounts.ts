@@ -1,0 +1,52 @@
+import type * as Accounts from "@mantel/contract/accounts";
+import {
+  deviceCodeSchema,
+  deviceCodeStatusSchema,
+  loginResponseSchema,
+  serverInfoSchema,
+  userSchema,
+} from "@mantel/contract/accounts";
+import { managementLinkSchema, type ManagementPage } from "@mantel/contract/management";
+import { ANY_BODY, type Endpoint } from "./endpoint";
+
+export function getServerInfo(): Endpoint<Accounts.ServerInfo> {
+  return { method: "GET", path: "/api/info", schema: serverInfoSchema };
+}
+
+export function getAccount(): Endpoint<Accounts.User> {
+  return { method: "GET", path: "/api/account", schema: userSchema };
+}
+
+export function postLogin(body: Accounts.LoginRequest): Endpoint<Accounts.LoginResponse> {
+  return { method: "POST", path: "/api/auth/login", body, schema: loginResponseSchema };
+}
+
+export function postLogout(): Endpoint {
+  return { method: "POST", path: "/api/auth/logout", schema: ANY_BODY };
+}
+
+export function putPassword(body: Accounts.ChangePasswordRequest): Endpoint {
+  return { method: "PUT", path: "/api/account/password", body, schema: ANY_BODY };
+}
+
+export function postDeviceCode(deviceName: string): Endpoint<Accounts.DeviceCode> {
+  return { method: "POST", path: "/api/auth/device-codes", body: { deviceName }, schema: deviceCodeSchema };
+}
+
+export function pollDeviceCode(secret: string): Endpoint<{ login: Accounts.LoginResponse | null }> {
+  const body = { secret };
+  return { method: "POST", path: "/api/auth/device-codes/poll", body, schema: deviceCodeStatusSchema };
+}
+
+export function approveDeviceCode(body: Accounts.DeviceCodeApproval): Endpoint {
+  return { method: "POST", path: "/api/auth/device-codes/approve", body, schema: ANY_BODY };
+}
+
+export function postManagementLink(baseUrl: string, page?: ManagementPage): Endpoint<{ url: string }> {
+  return {
+    method: "POST",
+    path: "/api/admin/management-links",
+    body: { baseUrl, page },
+    schema: managementLinkSchema,
+  };
+}

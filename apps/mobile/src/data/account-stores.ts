@@ -1,0 +1,70 @@
+import { getItem } from "../api/items";
+import { getReadingManifest } from "../api/playback";
+import { parseProgressItemId } from "../api/progress";
+import { listCachedBookIds } from "./book-cache";
+import { listCollectionEffects, readEdit, retryRefusedCreation } from "./collections/collection-writes";
+import { createConnection, type Connection, type ConnectionOptions } from "./connection";
+import { ItemStore } from "./item-store";
+import { migrateStorage } from "./migrations";
+import { createPinStore, type PinStore } from "./pin-store";
+import { createPreferenceStore, type PreferenceStore } from "./preference-store";
+import { listProgressEffects } from "./progress/progress-effects";
+import { ProgressStore } from "./progress/progress-store";
+import { listQueueItemIds } from "./queue-storage";
+import type { RetainedEntries } from "./response-index";
+import { ResponseStore } from "./response-store";
+
+/** Everything that belongs to one account on one server. It stays bound to that account after a switch. */
+export interface AccountStores extends Connection {
+  items: ItemStore;
+  responses: ResponseStore;
+  progress: ProgressStore;
+  preferences: PreferenceStore;
+  pinStore: PinStore;
+}
+
+/** What the cached books, the play queue and the pending writes need in order to work offline. */
+function listRetainedEntries({ storage, pendingWrites }: Connection): RetainedEntries {
+  const writtenItemIds = pendingWrites.getState().writes.flatMap((write) => {
+    const edit = readEdit(write);
+    if (edit?.action === "addItem") return edit.itemId;
+    return write.type === "progress" ? parseProgressItemId(write.payload.path) : [];
+  });
+  return {
+    paths: listCachedBookIds(storage).flatMap((id) => [getItem(id).path, getReadingManifest(id).path]),
+    listItemIds: () => [...writtenItemIds, ...listQueueItemIds(storage)],
+  };
+}
+
+export function createAccountStores(options: ConnectionOptions): AccountStores {
+  const connection = createConnection(options);
+  const { key, store, storage, pendingWrites } = connection;
+  const progress: ProgressStore = new ProgressStore({
+    ...connection,
+    onRecord: (recordKey, record) => items.receiveRecord(recordKey, record),
+  });
+  const items = new ItemStore(connection, progress);
+  const responses = new ResponseStore(connection, items, {
+    listEffects: (write, source) => [...listProgressEffects(write, source), ...listCollectionEffects(write)],
+    listRetainedEntries: () => listRetainedEntries(connection),
+  });
+
+  store.sub(pendingWrites.resultAtom, () => {
+    const result = store.get(pendingWrites.resultAtom);
+    if (!result) return;
+    if (result.error) retryRefusedCreation(connection, result);
+    else responses.applyAcceptedWrite(result.write);
+    const isLastWrite = pendingWrites.getState().writes.every(({ id }) => id === result.write.id);
+    if (isLastWrite && !result.write.skipRevalidation) connection.invalidateQueries();
+  });
+  migrateStorage(connection, items, responses);
+
+  return {
+    ...connection,
+    items,
+    responses,
+    progress,
+    preferences: createPreferenceStore(store, storage),
+    pinStore: createPinStore(store, options.platform, `pin.${key}`),
+  };
+}

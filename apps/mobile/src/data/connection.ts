@@ -1,0 +1,86 @@
+import { atom, type Atom } from "jotai";
+import { createApiClient, type ApiClient, type ApiClientOptions } from "../api/client";
+import type { KeyValueStorage, PlatformAdapters } from "../platform/types";
+import { createPendingWriteQueue, type PendingWriteQueue } from "./pending-writes";
+import { createScopedStorage, type Store } from "./storage";
+
+/** One account's login on one server, and what its stores are built on. */
+export interface Connection {
+  /** Identifies the server and the account. */
+  key: string;
+  store: Store;
+  client: ApiClient;
+  /** Durable storage for this account alone. */
+  storage: KeyValueStorage;
+  /** Storage for this account alone, of what the server can send again. */
+  cache: KeyValueStorage;
+  pendingWrites: PendingWriteQueue;
+  createId: () => string;
+  /** True while the last request got no response. */
+  isOfflineAtom: Atom<boolean>;
+  /** Counts the calls of `invalidateQueries`. */
+  invalidationCountAtom: Atom<number>;
+  /** Makes the focused screen refetch. Other screens refetch when they gain focus. */
+  invalidateQueries: () => void;
+  setToken: (token: string) => void;
+  /** Removes the token and everything in `storage` and `cache`. */
+  destroy: () => Promise<void>;
+}
+
+export interface ConnectionOptions extends Pick<ApiClientOptions, "getBaseUrl" | "fetch"> {
+  serverId: string;
+  accountId: string;
+  store: Store;
+  platform: Pick<PlatformAdapters, "secureStorage" | "durableStorage" | "cacheStorage" | "createRandomId">;
+  onUnauthorized: () => void;
+}
+
+export function getConnectionKey(serverId: string, accountId: string): string {
+  return `${serverId}.${accountId}`;
+}
+
+export function createConnection({ store, ...options }: ConnectionOptions): Connection {
+  const { secureStorage, durableStorage, cacheStorage, createRandomId: createId } = options.platform;
+  const key = getConnectionKey(options.serverId, options.accountId);
+  const tokenKey = `token.${key}`;
+  const storage = createScopedStorage(durableStorage, `accounts/${key}`);
+  const cache = createScopedStorage(cacheStorage, `responses/${key}`);
+  const isOfflineAtom = atom(false);
+  const invalidationCountAtom = atom(0);
+  let token = secureStorage.getItem(tokenKey);
+  let isDestroyed = false;
+
+  const client = createApiClient({
+    getBaseUrl: options.getBaseUrl,
+    fetch: options.fetch,
+    getToken: () => token,
+    onUnauthorized() {
+      if (!isDestroyed) options.onUnauthorized();
+    },
+    onReachability: (isReachable) => store.set(isOfflineAtom, !isReachable),
+  });
+
+  return {
+    key,
+    store,
+    client,
+    storage,
+    cache,
+    createId,
+    isOfflineAtom,
+    invalidationCountAtom,
+    invalidateQueries: () => store.set(invalidationCountAtom, (count) => count + 1),
+    pendingWrites: createPendingWriteQueue({ store, storage, client, createId }),
+    setToken(nextToken) {
+      secureStorage.setItem(tokenKey, nextToken);
+      token = nextToken;
+    },
+    async destroy() {
+      isDestroyed = true;
+      token = null;
+      storage.destroy();
+      cache.destroy();
+      await secureStorage.removeItem(tokenKey);
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import type { Home } from "@mantel/contract/home";
+import type { Item } from "@mantel/contract/items";
+import { CONTINUE_MINIMUM_PERCENT } from "@mantel/contract/progress";
+import { getPage } from "../../api/endpoint";
+import { getHome, getItem, getItems } from "../../api/items";
+import { parseProgressItemId } from "../../api/progress";
+import type { PendingWrite } from "../pending-writes";
+import { createEffect, type EffectSource, type WriteEffect } from "../write-effects";
+import { getProgressRecordKey } from "./positions";
+
+export function isStarted({ progress }: Item): boolean {
+  return progress !== null && (progress.completed || progress.percent >= CONTINUE_MINIMUM_PERCENT);
+}
+
+/** Both editions of a shared pair are one card. */
+function removeFromContinue(home: Home, item: Item): Home {
+  const recordKey = getProgressRecordKey(item);
+  return {
+    ...home,
+    continueItems: home.continueItems.filter((other) => getProgressRecordKey(other) !== recordKey),
+  };
+}
+
+function moveToStartOfContinue(home: Home, item: Item): Home {
+  return { ...home, continueItems: [item, ...removeFromContinue(home, item).continueItems] };
+}
+
+/** From the episode's detail, which a player has loaded, or else from its season's list. */
+function findFollowingEpisode(episode: Item, { getResponse }: EffectSource): Item | null {
+  const detail = getResponse(getItem(episode.id));
+  if (detail) return detail.nextItem;
+  const list = getItems({ parentId: episode.parentId ?? "" });
+  const episodes: Item[] = [];
+  for (let page = getResponse(getPage(list, 1)); page; page = getResponse(getPage(list, page.page + 1))) {
+    episodes.push(...page.items);
+  }
+  const index = episodes.findIndex(({ id }) => id === episode.id);
+  return index === -1 ? null : (episodes[index + 1] ?? null);
+}
+
+/** `episode` itself while it is unfinished, otherwise the first such one after it that this device knows. */
+function findNextEpisode(episode: Item, source: EffectSource): Item | null {
+  const visitedIds = new Set<string>();
+  let candidate: Item | null = episode;
+  // Details that were stored before and after a renumbering can form a cycle.
+  while (candidate?.progress?.completed && !visitedIds.has(candidate.id)) {
+    visitedIds.add(candidate.id);
+    candidate = findFollowingEpisode(candidate, source);
+  }
+  return candidate?.progress?.completed ? null : candidate;
+}
+
+function listEpisodeEffects(episode: Item, source: EffectSource): WriteEffect[] {
+  const { seriesId, seasonNumber } = episode;
+  if (seriesId === null || seasonNumber === 0 || !isStarted(episode)) return [];
+  const nextItem = findNextEpisode(episode, source);
+  return [
+    createEffect(getItem(seriesId), (series) => ({ ...series, nextItem })),
+    createEffect(getHome(), (home) => {
+      const otherEpisodes = home.nextEpisodes.filter((other) => other.seriesId !== seriesId);
+      return { ...home, nextEpisodes: nextItem ? [nextItem, ...otherEpisodes] : otherEpisodes };
+    }),
+  ];
+}
+
+/** How a position or a hidden flag changes Continue, Next up and a series' next episode. */
+export function listProgressEffects({ type, payload }: PendingWrite, source: EffectSource): WriteEffect[] {
+  if (type !== "progress" && type !== "continue-visibility") return [];
+  const item = source.getItem(parseProgressItemId(payload.path));
+  if (!item) return [];
+  if (type === "continue-visibility") {
+    const updateHome = payload.method === "PUT" ? removeFromContinue : moveToStartOfContinue;
+    return [createEffect(getHome(), (home) => updateHome(home, item))];
+  }
+  return [
+    createEffect(getHome(), (home) => moveToStartOfContinue(home, item)),
+    ...listEpisodeEffects(item, source),
+  ];
+}

@@ -1,0 +1,148 @@
+import {
+  COMPLETED_PERCENT,
+  createPosition,
+  NO_RECORD_TIMESTAMP,
+  progressSchema,
+  type Position,
+  type Progress,
+} from "@mantel/contract/progress";
+import { atom, type Atom, type Getter, type PrimitiveAtom } from "jotai";
+import type { WriteResult } from "../pending-writes";
+import { readJson } from "../storage";
+import { getProgressRecordKey, START_POSITION, type ProgressItem } from "./positions";
+import { ProgressHandle, type ProgressListener } from "./progress-handle";
+import { ProgressSession, type ProgressDependencies } from "./progress-session";
+import { pruneStoredSessions, recordSessionUse } from "./session-pruning";
+import {
+  createSessionState,
+  getSessionKey,
+  SESSION_KEY_PREFIX,
+  sessionStateSchema,
+  shouldAdoptRecord,
+  type SessionState,
+} from "./session-state";
+
+const UNSENT_RECORD = {
+  sessionId: "",
+  updatedAt: NO_RECORD_TIMESTAMP,
+  clientSessionStartedAt: NO_RECORD_TIMESTAMP,
+};
+
+/** One account's progress on this device. See docs/progress.md for the rules. */
+export class ProgressStore {
+  /** By record key, as is `savedStateAtoms`. */
+  private readonly sessions = new Map<string, ProgressSession>();
+  private readonly savedStateAtoms = new Map<string, PrimitiveAtom<SessionState | null>>();
+
+  constructor(private readonly dependencies: ProgressDependencies) {
+    const { store, pendingWrites } = dependencies;
+    pruneStoredSessions(dependencies);
+    store.sub(pendingWrites.resultAtom, () => this.handleWriteResult(store.get(pendingWrites.resultAtom)));
+  }
+
+  /** Opens `item` for a player or a reader, which must close the handle. */
+  open(item: ProgressItem, listener: ProgressListener): ProgressHandle {
+    return new ProgressHandle(this.getSession(item), item, listener, this.dependencies.getTimeMs ?? Date.now);
+  }
+
+  /** The item's session as of its last write, adoption or dismissed notice. A playback tick doesn't change it. */
+  getStateAtom(item: ProgressItem): Atom<SessionState | null> {
+    return this.getSavedStateAtom(getProgressRecordKey(item));
+  }
+
+  /** `item.progress` with this device's position, unless the device has none or that record is newer. */
+  readCurrentProgress(get: Getter, item: ProgressItem): Progress | null {
+    const state = get(this.getStateAtom(item));
+    if (!state?.sequenceNumber && !state?.positionBeforeAdoption) return item.progress;
+    if (item.progress && shouldAdoptRecord(state, item.progress)) return item.progress;
+    return { ...UNSENT_RECORD, itemId: item.id, ...item.progress, ...state.position };
+  }
+
+  /** Moves a paused player or an open reader to a newer `record`. One that plays finds it at its next write. */
+  followRecord(recordKey: string, record: Progress): void {
+    const session = this.sessions.get(recordKey);
+    if (!session?.users.size || [...session.users].some(({ isPlaying }) => isPlaying)) return;
+    session.reconcile({ id: record.itemId }, record);
+  }
+
+  /** Writes the position of every open player and reader that has moved. */
+  flush(): void {
+    for (const { users } of this.sessions.values()) for (const user of users) user.flush();
+  }
+
+  dismissAdoption(item: ProgressItem): void {
+    this.findSession(getProgressRecordKey(item))?.dismissAdoption();
+  }
+
+  /** Keeps the position, except that an item past `COMPLETED_PERCENT` can only be undone to its start. */
+  setCompleted(item: ProgressItem, completed: boolean): Promise<Position> {
+    return this.updatePosition(item, (position) =>
+      !completed && position.percent >= COMPLETED_PERCENT ? START_POSITION : { ...position, completed },
+    );
+  }
+
+  restorePosition(item: ProgressItem, position: Position): Promise<Position> {
+    return this.updatePosition(item, () => createPosition(position));
+  }
+
+  setHiddenFromContinue(item: ProgressItem, isHidden: boolean): void {
+    this.getSession(item).setHiddenFromContinue(item, isHidden);
+  }
+
+  /** Resolves with the position that was replaced. */
+  private async updatePosition(
+    item: ProgressItem,
+    getPosition: (position: Position) => Position,
+  ): Promise<Position> {
+    const session = this.getSession(item);
+    await session.checkServer(item);
+    const previousPosition = session.state.position;
+    session.jumpTo(item, getPosition(previousPosition), this);
+    return previousPosition;
+  }
+
+  private handleWriteResult(result: WriteResult | null): void {
+    const recordKey = result?.write.coalescingKey?.slice(SESSION_KEY_PREFIX.length);
+    const record = progressSchema.safeParse(result?.body).data;
+    if (result?.write.type !== "progress" || recordKey === undefined || !record) return;
+    this.dependencies.onRecord?.(recordKey, record);
+    this.findSession(recordKey)?.reconcile({ id: record.itemId }, record, {
+      isConflict: result.error !== null,
+    });
+  }
+
+  private getSavedStateAtom(recordKey: string): PrimitiveAtom<SessionState | null> {
+    const stateAtom =
+      this.savedStateAtoms.get(recordKey) ??
+      atom(readJson(this.dependencies.storage, getSessionKey(recordKey), sessionStateSchema) ?? null);
+    this.savedStateAtoms.set(recordKey, stateAtom);
+    return stateAtom;
+  }
+
+  private addSession(recordKey: string, state: SessionState): ProgressSession {
+    const session = new ProgressSession(
+      this.dependencies,
+      recordKey,
+      state,
+      this.getSavedStateAtom(recordKey),
+    );
+    this.sessions.set(recordKey, session);
+    return session;
+  }
+
+  private findSession(recordKey: string): ProgressSession | null {
+    const savedState = this.dependencies.store.get(this.getSavedStateAtom(recordKey));
+    return this.sessions.get(recordKey) ?? (savedState && this.addSession(recordKey, savedState));
+  }
+
+  /** The item's session, started from or reconciled with the record that `item` carries. */
+  private getSession(item: ProgressItem): ProgressSession {
+    const recordKey = getProgressRecordKey(item);
+    recordSessionUse(this.dependencies.storage, getSessionKey(recordKey));
+    const session =
+      this.findSession(recordKey) ??
+      this.addSession(recordKey, createSessionState(this.dependencies.createId(), item.progress));
+    if (item.progress) session.reconcile(item, item.progress);
+    return session;
+  }
+}

@@ -1,0 +1,42 @@
+import {
+  createPosition,
+  NO_RECORD_TIMESTAMP,
+  positionSchema,
+  type Progress,
+} from "@mantel/contract/progress";
+import { z } from "zod";
+import { START_POSITION } from "./positions";
+
+export const SESSION_KEY_PREFIX = "progress/";
+
+export function getSessionKey(recordKey: string): string {
+  return SESSION_KEY_PREFIX + recordKey;
+}
+
+/** What a device stores for one account and record. No field comes from the device's clock. */
+export const sessionStateSchema = z.object({
+  sessionId: z.string(),
+  /** Of the session's last write; 0 before the first. */
+  sequenceNumber: z.number(),
+  clientSessionStartedAt: z.string(),
+  position: positionSchema,
+  /** Where this device was before it adopted another's record, until the user answers the notice. */
+  positionBeforeAdoption: positionSchema.nullable(),
+});
+export type SessionState = z.infer<typeof sessionStateSchema>;
+
+export function createSessionState(sessionId: string, record: Progress | null): SessionState {
+  return {
+    sessionId,
+    sequenceNumber: 0,
+    clientSessionStartedAt: record?.updatedAt ?? NO_RECORD_TIMESTAMP,
+    position: record ? createPosition(record) : START_POSITION,
+    positionBeforeAdoption: null,
+  };
+}
+
+export function shouldAdoptRecord(state: SessionState, record: Progress): boolean {
+  // The session's own record is ahead of it only when the device was restored from a backup.
+  if (record.sessionId === state.sessionId) return (record.sequenceNumber ?? 0) > state.sequenceNumber;
+  return Date.parse(record.updatedAt) > Date.parse(state.clientSessionStartedAt);
+}

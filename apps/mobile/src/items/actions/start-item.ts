@@ -1,0 +1,84 @@
+import { type Item } from "@mantel/contract/items";
+import { router } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import BookOpen from "lucide-react-native/icons/book-open";
+import Headphones from "lucide-react-native/icons/headphones";
+import Images from "lucide-react-native/icons/images";
+import Play from "lucide-react-native/icons/play";
+import { getErrorMessage } from "../../api/errors";
+import { getItem } from "../../api/items";
+import { useAccount } from "../../data/account-provider";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
+import { useToast } from "../../ui/toast";
+import { getItemHref } from "../item-navigation";
+import { getProgressFraction } from "../item-text";
+
+interface StartOptions {
+  fromStart?: boolean;
+  versionId?: string;
+  /** For an album or an artist. */
+  shuffle?: boolean;
+  /** For a book, an audiobook or a comic. */
+  chapterIndex?: number;
+}
+
+/** The one path by which Play, Read, Listen and Shuffle start an item. */
+export function useStartItem(): (item: Item, options?: StartOptions) => void {
+  const { responses } = useAccount();
+  const audio = useAudioEngine();
+  const showToast = useToast();
+
+  async function startNextEpisode(parentId: string): Promise<void> {
+    try {
+      const { nextItem } = await responses.fetch(getItem(parentId));
+      if (nextItem) startItem(nextItem);
+      else showToast({ message: "You’ve watched every episode" });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error) });
+    }
+  }
+
+  function startItem(item: Item, { fromStart, versionId, shuffle, chapterIndex }: StartOptions = {}): void {
+    const params = { id: item.id, fromStart: fromStart ? "true" : undefined };
+    switch (item.kind) {
+      case "movie":
+      case "episode":
+        return router.push({ pathname: "/watch/[id]", params: { ...params, versionId } });
+      case "series":
+      case "season":
+        return void startNextEpisode(item.id);
+      case "ebook":
+      case "comic":
+        return router.push({ pathname: "/read/[id]", params: { ...params, chapterIndex } });
+      case "gallery":
+      case "image":
+        return router.push(getItemHref(item));
+      case "artist":
+      case "album":
+      case "track":
+        return void audio.playMusic(item, { shuffle });
+      case "audiobook":
+        audio.playAudiobook(item, { positionMs: fromStart ? 0 : undefined, chapterIndex });
+        return router.push("/player");
+    }
+  }
+
+  return startItem;
+}
+
+/** The label and icon of the button that starts `item`, as props for `Button`. */
+export function getStartButton(item: Item): { label: string; icon: LucideIcon; iconFilled: boolean } {
+  const isStarted = getProgressFraction(item) !== null;
+  switch (item.kind) {
+    case "ebook":
+    case "comic":
+      return { label: isStarted ? "Resume reading" : "Read", icon: BookOpen, iconFilled: false };
+    case "audiobook":
+      return { label: isStarted ? "Resume listening" : "Listen", icon: Headphones, iconFilled: false };
+    case "gallery":
+    case "image":
+      return { label: "View", icon: Images, iconFilled: false };
+    default:
+      return { label: isStarted ? "Resume" : "Play", icon: Play, iconFilled: true };
+  }
+}

@@ -1,0 +1,33 @@
+import type { Item } from "@mantel/contract/items";
+import type { ImageSource } from "expo-image";
+import { atom, useAtomValue } from "jotai";
+import { useMemo } from "react";
+import { PixelRatio } from "react-native";
+import { useAccount } from "../data/account-provider";
+import { activeServerAtom } from "../data/saved-servers";
+
+/** Few widths, so that cards of similar sizes share one cached image. */
+const PIXEL_WIDTHS = [160, 240, 360, 480, 720, 1080, 1440, 1920];
+const MAXIMUM_PIXEL_WIDTH = 2560;
+
+const baseUrlAtom = atom((get) => get(activeServerAtom)?.baseUrl);
+
+/**
+ * An expo-image source for `image` shown `displayWidth` points wide, or null when the item has none.
+ * Its cache key excludes the URL's signature, so cached artwork outlives a login and an address.
+ */
+export function useArtworkSource(
+  item: Pick<Item, "id" | "artworkUrl" | "backdropUrl" | "artworkVersion"> | null | undefined,
+  image: "artwork" | "backdrop",
+  displayWidth: number,
+): ImageSource | null {
+  const baseUrl = useAtomValue(baseUrlAtom);
+  const connectionKey = useAccount().key;
+  const path = image === "artwork" ? item?.artworkUrl : item?.backdropUrl;
+  const requiredWidth = displayWidth * PixelRatio.get();
+  const width = PIXEL_WIDTHS.find((pixelWidth) => pixelWidth >= requiredWidth) ?? MAXIMUM_PIXEL_WIDTH;
+
+  const uri = path && `${baseUrl}${path}${path.includes("?") ? "&" : "?"}width=${width}`;
+  const cacheKey = [connectionKey, item?.id, image, item?.artworkVersion, width].join("/");
+  return useMemo(() => (uri ? { uri, cacheKey } : null), [uri, cacheKey]);
+}

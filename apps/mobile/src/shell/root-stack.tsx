@@ -1,0 +1,32 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider, Stack } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { activeServerAtom, lockedAccountAtom } from "../data/saved-servers";
+import { activeStoresAtom } from "../data/session";
+import { useTheme } from "../ui/theme";
+
+/** The router opens the first route whose guard holds, so their order matters. */
+export function RootStack(): ReactNode {
+  const isSignedIn = useAtomValue(activeStoresAtom) !== null;
+  const hasServer = Boolean(useAtomValue(activeServerAtom));
+  const isLocked = useAtomValue(lockedAccountAtom) !== null;
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(app)" options={{ animation: "fade" }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn && hasServer}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn && !isLocked}>
+          <Stack.Screen name="connect" />
+        </Stack.Protected>
+      </Stack>
+    </NavigationThemeProvider>
+  );
+}
