@@ -32,7 +32,8 @@ test("a corrupt cache and an unexpected response give Retry, and keep a pending 
 
 test("a screen that throws while rendering gives Retry", async ({ openApp, server, pageErrors }) => {
   const movie = await server.findItem("movie", "Wickwood");
-  const page = await openApp("/more");
+  const page = await openApp(`/item/${movie.id}`);
+  await expect(page.getByRole("button", { name: "Mark done" })).toBeVisible();
   await page.addInitScript((itemId) => {
     const { getItem } = Storage.prototype;
     window.isStorageFailing = true;

@@ -1,5 +1,6 @@
 import type { Chapter, ItemDetail } from "@mantel/contract/items";
 import { getProgressFraction } from "./item-text";
+import { KINDS } from "./kinds";
 
 /** More segments than this are too narrow to read. */
 const MAXIMUM_SEGMENT_COUNT = 24;
@@ -18,7 +19,8 @@ export function calculateChapterProgress(item: ItemDetail): ChapterProgress {
     (chapter): chapter is Chapter & { startMs: number } => chapter.startMs !== null,
   );
   const hasSegments = durationMs && timedChapters.length <= MAXIMUM_SEGMENT_COUNT;
-  const textChapter = item.kind === "ebook" ? item.chapters[position?.chapterIndex ?? -1] : undefined;
+  const textChapter =
+    KINDS[item.kind].activity === "read" ? item.chapters[position?.chapterIndex ?? -1] : undefined;
   return {
     boundaries: hasSegments
       ? timedChapters

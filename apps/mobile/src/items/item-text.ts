@@ -1,35 +1,15 @@
 import type { Item, ItemKind } from "@mantel/contract/items";
-
-type Noun = readonly [singular: string, plural: string];
-
-export const KIND_NOUNS: Record<ItemKind, Noun> = {
-  movie: ["movie", "movies"],
-  series: ["series", "series"],
-  season: ["season", "seasons"],
-  episode: ["episode", "episodes"],
-  album: ["album", "albums"],
-  track: ["song", "songs"],
-  artist: ["artist", "artists"],
-  audiobook: ["audiobook", "audiobooks"],
-  ebook: ["book", "books"],
-  comic: ["comic", "comics"],
-  image: ["photo", "photos"],
-  gallery: ["gallery", "galleries"],
-};
-
-const CHILD_KINDS: Partial<Record<ItemKind, ItemKind>> = {
-  series: "season",
-  season: "episode",
-  artist: "album",
-  album: "track",
-  gallery: "image",
-};
+import { KINDS, type Noun } from "./kinds";
 
 const PAGE_NOUN: Noun = ["page", "pages"];
 const countFormat = new Intl.NumberFormat("en");
 
 export function formatCount(count: number, [singular, plural]: Noun): string {
   return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatKindCount(count: number, kind: ItemKind): string {
+  return formatCount(count, KINDS[kind].noun);
 }
 
 /** Joins the facts that are known: "2024 · Drama · 1 h 58 min". */
@@ -47,7 +27,7 @@ export function formatDuration(durationMs: number): string {
 }
 
 export function getKindLabel(kind: ItemKind): string {
-  return KIND_NOUNS[kind][0].replace(/^./, (letter) => letter.toUpperCase());
+  return KINDS[kind].noun[0].replace(/^./, (letter) => letter.toUpperCase());
 }
 
 /** "S2 E3", or "S2 E3–4" for a file of two episodes. Empty for any other kind. */
@@ -72,64 +52,47 @@ export function getProgressFraction({ progress }: Item): number | null {
 export function formatRemaining(item: Item): string | null {
   const fraction = getProgressFraction(item);
   if (fraction === null) return null;
-  if (item.kind !== "ebook" && item.durationMs) {
+  const isRead = KINDS[item.kind].activity === "read";
+  if (!isRead && item.durationMs) {
     const positionMs = item.progress?.positionMs ?? item.durationMs * fraction;
     return `${formatDuration(item.durationMs - positionMs)} left`;
   }
   if (item.pageCount && item.format !== "epub") {
     return `${formatCount(Math.max(1, Math.round(item.pageCount * (1 - fraction))), PAGE_NOUN)} left`;
   }
-  const verb = item.kind === "ebook" || item.kind === "comic" ? "read" : "played";
-  return `${Math.max(1, Math.round(fraction * 100))}% ${verb}`;
+  return `${Math.max(1, Math.round(fraction * 100))}% ${isRead ? "read" : "played"}`;
 }
 
 /** The item's children, duration or pages. */
 export function formatLength({ kind, childCount, durationMs, pageCount }: Item): string | null {
-  const childKind = CHILD_KINDS[kind];
-  if (childKind) return childCount > 0 ? formatCount(childCount, KIND_NOUNS[childKind]) : null;
+  const { childKind } = KINDS[kind];
+  if (childKind) return childCount > 0 ? formatKindCount(childCount, childKind) : null;
   if (pageCount) return formatCount(pageCount, PAGE_NOUN);
   return durationMs ? formatDuration(durationMs) : null;
 }
 
 /** The one fact that tells an item from its neighbours. */
 export function formatByline(item: Item): string {
-  switch (item.kind) {
-    case "episode":
-      return joinMetadataFields(item.seriesTitle, formatEpisodeCode(item));
-    case "series":
-    case "season":
-    case "artist":
-    case "gallery":
-      return formatLength(item) ?? "";
-    default:
-      return joinMetadataFields(item.author ?? item.artist ?? item.year);
-  }
+  if (item.kind === "episode") return joinMetadataFields(item.seriesTitle, formatEpisodeCode(item));
+  return joinMetadataFields(
+    KINDS[item.kind].hasLengthAsByline ? formatLength(item) : (item.author ?? item.artist ?? item.year),
+  );
 }
 
 export function formatCardSubtitle(item: Item): string {
-  const isBook = item.kind === "ebook" || item.kind === "audiobook" || item.kind === "comic";
-  if (isBook && isCompleted(item)) return "Finished";
+  if (KINDS[item.kind].isBook && isCompleted(item)) return "Finished";
   return formatRemaining(item) ?? (formatByline(item) || formatLength(item) || "");
 }
 
+/** The line under a detail's title. */
 export function formatFacts(item: Item): string {
-  switch (item.kind) {
-    case "episode":
-      return joinMetadataFields(formatEpisodeCode(item), item.year, formatLength(item));
-    case "album":
-      return joinMetadataFields(
-        item.year,
-        formatLength(item),
-        item.durationMs && formatDuration(item.durationMs),
-      );
-    case "audiobook":
-      return joinMetadataFields(item.author, item.year, formatLength(item));
-    case "ebook":
-    case "comic":
-      return joinMetadataFields(item.author, item.year, item.format?.toUpperCase(), formatLength(item));
-    default:
-      return joinMetadataFields(item.year, item.genres[0], formatLength(item));
-  }
+  const { kind, author, year, format, genres, durationMs } = item;
+  const { isBook, activity } = KINDS[kind];
+  const length = formatLength(item);
+  if (kind === "episode") return joinMetadataFields(formatEpisodeCode(item), year, length);
+  if (kind === "album") return joinMetadataFields(year, length, durationMs && formatDuration(durationMs));
+  if (isBook) return joinMetadataFields(author, year, activity === "read" && format?.toUpperCase(), length);
+  return joinMetadataFields(year, genres[0], length);
 }
 
 /** "#12" for a comic's issue, "Vol. 2" for a volume. */

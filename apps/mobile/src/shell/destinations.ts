@@ -10,7 +10,7 @@ import Layers from "lucide-react-native/icons/layers";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import { useLibraries } from "../data/use-items";
-import { KIND_APPEARANCES } from "../items/kinds";
+import { KINDS } from "../items/kinds";
 import { displayedKindAtom, getKindTabs } from "../items/library-navigation";
 
 interface DestinationRoute {
@@ -60,7 +60,7 @@ export function useDestinations({ state, navigation }: BottomTabBarProps): Desti
 
   const kindDestinations = getKindTabs(libraries).map(({ value: kind, label }) => ({
     label,
-    icon: KIND_APPEARANCES[PRIMARY_ITEM_KINDS[kind]].icon,
+    icon: KINDS[PRIMARY_ITEM_KINDS[kind]].icon,
     tab: "(browse)",
     screen: "library",
     kind,

@@ -7,7 +7,7 @@ import { usePlatform } from "../platform/context";
 import { Icon } from "./icon";
 import { useHasLargeText } from "./layout";
 import { Pressable, type PressableProps } from "./pressable";
-import { Text } from "./text";
+import { OptionalText, Text } from "./text";
 import { useTheme } from "./theme";
 import { radii, spacing } from "./tokens";
 
@@ -30,11 +30,7 @@ export function ListGroup({ title, footer, isTranslucent, children }: ListGroupP
   const outline = isTranslucent && !isDark && { borderWidth: 1, borderColor: colors.hairline };
   return (
     <View style={styles.group}>
-      {title ? (
-        <Text role="heading" variant="overline" color="textSecondary">
-          {title}
-        </Text>
-      ) : null}
+      <OptionalText role="heading" variant="overline" color="textSecondary" text={title} />
       <View
         style={[
           styles.card,
@@ -51,11 +47,7 @@ export function ListGroup({ title, footer, isTranslucent, children }: ListGroupP
             </Fragment>
           ))}
       </View>
-      {footer ? (
-        <Text variant="caption" color="textSecondary" style={styles.footer}>
-          {footer}
-        </Text>
-      ) : null}
+      <OptionalText variant="caption" color="textSecondary" style={styles.footer} text={footer} />
     </View>
   );
 }
@@ -98,22 +90,15 @@ export function ListRow({
         <Text variant="bodyMedium" color={tone}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="footnote" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-        {value && isValueBelow ? (
-          <Text color="textSecondary" numberOfLines={2}>
-            {value}
-          </Text>
-        ) : null}
+        <OptionalText variant="footnote" color="textSecondary" text={subtitle} />
+        <OptionalText color="textSecondary" numberOfLines={2} text={isValueBelow && value} />
       </View>
-      {value && !isValueBelow ? (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      <OptionalText
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.value}
+        text={!isValueBelow && value}
+      />
       {trailing === undefined ? chevron : trailing}
     </>
   );

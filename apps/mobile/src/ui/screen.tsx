@@ -15,7 +15,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
 import { INSET_BELOW_BANNER, useBottomInset, useLayout } from "./layout";
 import { goBack } from "./navigation";
-import { Text } from "./text";
+import { OptionalText, Text } from "./text";
 import { useTheme } from "./theme";
 import { spacing } from "./tokens";
 
@@ -92,11 +92,7 @@ export function ScreenHeader({ title, subtitle, hasBackButton, trailing }: Scree
         </Text>
         {trailing}
       </View>
-      {subtitle ? (
-        <Text variant="footnote" color="textSecondary">
-          {subtitle}
-        </Text>
-      ) : null}
+      <OptionalText variant="footnote" color="textSecondary" text={subtitle} />
     </View>
   );
 }

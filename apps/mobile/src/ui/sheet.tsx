@@ -18,7 +18,7 @@ import { FocusGuide, TRAP_ALL_DIRECTIONS } from "./focus/focus-guide";
 import { useKeyboardHeight } from "./keyboard";
 import { useLayout } from "./layout";
 import { goBack } from "./navigation";
-import { Text } from "./text";
+import { OptionalText, Text } from "./text";
 import { useTheme } from "./theme";
 import { durationsMs, radii, spacing } from "./tokens";
 
@@ -92,11 +92,7 @@ export function Sheet({
           <Text role="heading" variant="sheetTitle" numberOfLines={2}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <OptionalText variant="footnote" color="textSecondary" numberOfLines={2} text={subtitle} />
         </View>
         {action ? (
           <Button variant="text" {...action} focusPriority="low" style={styles.action} />

@@ -1,5 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
+import { useController, type FieldValues, type UseControllerProps } from "react-hook-form";
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { usePlatform } from "../platform/context";
 import { useFocusTarget } from "./focus/use-focus-target";
@@ -100,16 +101,36 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? <FieldError message={error} /> : null}
+      <FieldError message={error} />
     </LabeledField>
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactNode {
+/** A `TextField` for the field `name` of a react-hook-form form. */
+export function FormField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: UseControllerProps<Values> & TextFieldProps): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value ?? ""}
+      onChangeText={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+/** Draws nothing without `message`. */
+export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
   useEffect(() => {
     // Only Android implements `aria-live`.
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+  if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} size={16} color="danger" />

@@ -43,3 +43,11 @@ export function Text({
     />
   );
 }
+
+/** Draws nothing without `text`, so that it leaves no empty line or gap. */
+export function OptionalText({
+  text,
+  ...props
+}: TextProps & { text: string | null | undefined | false }): ReactNode {
+  return text ? <Text {...props}>{text}</Text> : null;
+}

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { changePasswordRequestSchema } from "@mantel/contract/accounts";
 import type { ReactNode } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { putPassword } from "../../api/accounts";
 import { ApiError, getErrorMessage } from "../../api/errors";
@@ -9,7 +9,7 @@ import { useAccount } from "../../data/account-provider";
 import { SheetButtons } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { FieldError, TextField } from "../../ui/text-field";
+import { FieldError, FormField } from "../../ui/text-field";
 import { useToast } from "../../ui/toast";
 
 const formSchema = changePasswordRequestSchema
@@ -58,29 +58,21 @@ export function PasswordSheet(): ReactNode {
       {FIELDS.map(({ name, ...inputProps }, index) => {
         const nextName = FIELDS[index + 1]?.name;
         return (
-          <Controller
+          <FormField
+            {...inputProps}
             key={name}
             control={form.control}
             name={name}
-            render={({ field, fieldState }) => (
-              <TextField
-                {...inputProps}
-                ref={field.ref}
-                value={field.value}
-                onChangeText={field.onChange}
-                onSubmitEditing={nextName ? () => form.setFocus(nextName) : submit}
-                error={fieldState.error?.message}
-                secureTextEntry
-                autoCapitalize="none"
-                autoCorrect={false}
-                enterKeyHint={nextName ? "next" : "done"}
-                submitBehavior="submit"
-              />
-            )}
+            onSubmitEditing={nextName ? () => form.setFocus(nextName) : submit}
+            secureTextEntry
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint={nextName ? "next" : "done"}
+            submitBehavior="submit"
           />
         );
       })}
-      {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
+      <FieldError message={errors.root?.message} />
     </Sheet>
   );
 }

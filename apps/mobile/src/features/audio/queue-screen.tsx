@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import type { QueueEntry } from "../../data/queue-storage";
 import { useStoredItem } from "../../data/use-items";
-import { formatCount, formatDuration, joinMetadataFields, KIND_NOUNS } from "../../items/item-text";
+import { formatDuration, formatKindCount, joinMetadataFields } from "../../items/item-text";
 import { PlayingMark } from "../../items/playback/playing-mark";
 import { bookAtom, currentEntryAtom, isPlayingAtom, queueAtom } from "../../media/audio/audio-state";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
@@ -86,7 +86,7 @@ function UpcomingEntries(): ReactNode {
           <Text variant="footnote" color="textSecondary">
             {rows.length > 0
               ? joinMetadataFields(
-                  formatCount(upcomingEntries.length, KIND_NOUNS.track),
+                  formatKindCount(upcomingEntries.length, "track"),
                   formatDuration(durationMs),
                 )
               : "Nothing after this song"}

@@ -1,14 +1,11 @@
 import type { Collection } from "@mantel/contract/collections";
 import { LinearGradient } from "expo-linear-gradient";
-import Pencil from "lucide-react-native/icons/pencil";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCoverItems } from "../../data/collections/use-collections";
 import { formatItemCount } from "../../items/cards/collection-card";
 import { CoverStack } from "../../items/cards/cover-stack-card";
-import { openCollectionSheet } from "../../items/collection-navigation";
 import { CoverHeader } from "../../items/heroes/cover-header";
 import { HeroText } from "../../items/heroes/hero-text";
 import { Button } from "../../ui/button";
@@ -17,6 +14,7 @@ import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
+import { listCollectionActions } from "./action-sheets";
 
 const COVER_WIDTH = 232;
 
@@ -39,20 +37,9 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
   );
   const actions = (
     <View style={[styles.actions, isPhone && styles.centered]}>
-      <Button
-        label="Rename"
-        icon={Pencil}
-        variant="secondary"
-        size="medium"
-        onPress={() => openCollectionSheet("rename-collection", collection)}
-      />
-      <Button
-        label="Delete"
-        icon={Trash}
-        variant="danger"
-        size="medium"
-        onPress={() => openCollectionSheet("delete-collection", collection)}
-      />
+      {listCollectionActions(collection).map(({ tone, ...action }) => (
+        <Button key={action.label} {...action} variant={tone ?? "secondary"} size="medium" />
+      ))}
     </View>
   );
   if (!isPhone) {

@@ -10,7 +10,7 @@ import { useItemPages, usePhotoList } from "../../data/use-items";
 import { CardRow } from "../../items/cards/card-row";
 import { ItemCard } from "../../items/cards/item-card";
 import { useItemNavigation } from "../../items/item-navigation";
-import { formatCount, joinMetadataFields, KIND_NOUNS } from "../../items/item-text";
+import { formatKindCount, joinMetadataFields } from "../../items/item-text";
 import type { DetailProps } from "../../items/states/detail-loader";
 import { QueryError } from "../../items/states/query-error";
 import { IconButton } from "../../ui/button";
@@ -106,8 +106,8 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
   const photoCount = photoList?.photos.length ?? item.childCount;
   const subtitle = joinMetadataFields(
     item.year,
-    photoCount > 0 && formatCount(photoCount, KIND_NOUNS.image),
-    galleries && galleries.length > 0 && formatCount(galleries.length, KIND_NOUNS.gallery),
+    photoCount > 0 && formatKindCount(photoCount, "image"),
+    galleries && galleries.length > 0 && formatKindCount(galleries.length, "gallery"),
   );
 
   function renderEmptyState(): ReactNode {

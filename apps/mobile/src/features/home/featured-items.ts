@@ -1,6 +1,7 @@
 import type { Home } from "@mantel/contract/home";
 import type { Item } from "@mantel/contract/items";
 import { isCompleted } from "../../items/item-text";
+import { KINDS } from "../../items/kinds";
 
 const FEATURED_ITEM_COUNT = 4;
 
@@ -9,7 +10,7 @@ export function selectFeaturedItems({ recentlyAdded, continueItems }: Home): Ite
   const continueIds = new Set(continueItems.map(({ id }) => id));
   const candidates = recentlyAdded
     .flatMap(({ items }) => items)
-    .filter((item) => item.kind !== "gallery" && !continueIds.has(item.id) && !isCompleted(item))
+    .filter((item) => KINDS[item.kind].activity !== "view" && !continueIds.has(item.id) && !isCompleted(item))
     .sort((first, second) => Date.parse(second.addedAt) - Date.parse(first.addedAt));
   const itemsWithBackdrop = candidates.filter(({ backdropUrl }) => backdropUrl);
   const featuredItems =

@@ -8,9 +8,9 @@ import { getStartButton, useStartItem } from "../../items/actions/start-item";
 import { ItemArtwork } from "../../items/cards/item-card";
 import { BackdropHero, HeroFrame } from "../../items/heroes/backdrop-hero";
 import { chooseTitleVariant } from "../../items/heroes/title-size";
-import { useItemNavigation } from "../../items/item-navigation";
+import { openItem } from "../../items/item-navigation";
 import { formatFacts } from "../../items/item-text";
-import { ASPECT_RATIOS, KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../../items/kinds";
+import { ASPECT_RATIOS, KINDS, LIBRARY_KIND_LABELS } from "../../items/kinds";
 import { Button, IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
@@ -82,7 +82,6 @@ function StartButton({ item, size }: { item: Item; size: "medium" | "large" }): 
 
 function PhoneHeroPage({ item }: { item: Item }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const { openItem } = useItemNavigation();
   return (
     <BackdropHero
       item={item}
@@ -92,7 +91,7 @@ function PhoneHeroPage({ item }: { item: Item }): ReactNode {
     >
       {!item.backdropUrl && (
         <View style={styles.cover}>
-          <ItemArtwork item={item} width={COVER_HEIGHT * ASPECT_RATIOS[KIND_APPEARANCES[item.kind].shape]} />
+          <ItemArtwork item={item} width={COVER_HEIGHT * ASPECT_RATIOS[KINDS[item.kind].shape]} />
         </View>
       )}
       <Text
@@ -117,8 +116,7 @@ function PhoneHeroPage({ item }: { item: Item }): ReactNode {
 function TabletHeroPage({ item }: { item: Item }): ReactNode {
   const { top } = useSafeAreaInsets();
   const { isWideLandscape } = useLayout();
-  const { openItem } = useItemNavigation();
-  const kindLabel = LIBRARY_KIND_LABELS[KIND_APPEARANCES[item.kind].libraryKind];
+  const kindLabel = LIBRARY_KIND_LABELS[KINDS[item.kind].libraryKind];
   return (
     <BackdropHero
       item={item}

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { activeAccountAtom } from "../../data/saved-servers";
 import { CardRow } from "../../items/cards/card-row";
 import { ItemCard } from "../../items/cards/item-card";
-import { KIND_APPEARANCES } from "../../items/kinds";
+import { KINDS } from "../../items/kinds";
 import { useOpenRecentlyAdded } from "../../items/library-navigation";
 import { NoLibraries } from "../../items/states/no-libraries";
 import { QueryError } from "../../items/states/query-error";
@@ -99,7 +99,7 @@ function RecentlyAddedRow({ library, items }: LibrarySection): ReactNode {
     <CardRow
       title={`New in ${library.name}`}
       entries={items}
-      shape={KIND_APPEARANCES[PRIMARY_ITEM_KINDS[library.kind]].shape}
+      shape={KINDS[PRIMARY_ITEM_KINDS[library.kind]].shape}
       renderCard={(item, width) => <ItemCard item={item} width={width} titleLineCount={1} />}
       onSeeAll={openRecentlyAdded}
     />

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useItem } from "../../data/use-items";
 import { HeroText } from "../../items/heroes/hero-text";
 import { formatFacts } from "../../items/item-text";
+import { KINDS } from "../../items/kinds";
 import { getVersionBadges } from "../../items/version-text";
 import { Text } from "../../ui/text";
 
@@ -16,7 +17,7 @@ interface ItemSpotlightProps {
 
 /** What Home says about the featured or the focused item on a tablet or a television. */
 export function ItemSpotlight({ item, hasBadges = true, ...props }: ItemSpotlightProps): ReactNode {
-  const isVideo = item.kind === "movie" || item.kind === "episode";
+  const isVideo = KINDS[item.kind].activity === "video";
   const detail = useItem(isVideo && hasBadges ? item.id : null).data;
   return (
     <HeroText

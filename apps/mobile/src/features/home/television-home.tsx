@@ -10,7 +10,7 @@ import { CardRow } from "../../items/cards/card-row";
 import { CollectionCard } from "../../items/cards/collection-card";
 import { ContinueCard } from "../../items/cards/continue-card";
 import { ItemCard } from "../../items/cards/item-card";
-import { KIND_APPEARANCES } from "../../items/kinds";
+import { KINDS } from "../../items/kinds";
 import { useLayout, type CardShape } from "../../ui/layout";
 import { Screen } from "../../ui/screen";
 import { Spotlight, SPOTLIGHT_HEIGHT } from "./television-spotlight";
@@ -29,7 +29,7 @@ function listRows(home: Home, collections: Collection[]): Row[] {
     ...home.recentlyAdded.map(({ library, items }) => ({
       key: library.id,
       title: `New in ${library.name}`,
-      shape: KIND_APPEARANCES[PRIMARY_ITEM_KINDS[library.kind]].shape,
+      shape: KINDS[PRIMARY_ITEM_KINDS[library.kind]].shape,
       entries: items,
     })),
     { key: "collections", title: "Collections", shape: "collection", entries: collections },

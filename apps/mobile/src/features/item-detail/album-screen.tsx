@@ -1,7 +1,6 @@
 import type { Item } from "@mantel/contract/items";
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Music from "lucide-react-native/icons/music";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useItem, useItemPages } from "../../data/use-items";
@@ -15,10 +14,9 @@ import { DetailLoader, type DetailProps } from "../../items/states/detail-loader
 import { useIsCurrentTrack } from "../../media/audio/audio-state";
 import { IconButton } from "../../ui/button";
 import { SectionHeader } from "../../ui/section-header";
-import { EmptyState } from "../../ui/state-view";
 import { spacing } from "../../ui/tokens";
 import { MusicActions } from "./detail-actions";
-import { DetailFrame } from "./detail-frame";
+import { DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import { NumberedRow } from "./numbered-row";
 
@@ -47,13 +45,7 @@ function AlbumDetail({ item: album }: DetailProps): ReactNode {
             </DetailHero>
           }
           skeleton={<RowsSkeleton width={20} height={20} />}
-          emptyState={
-            <EmptyState
-              icon={Music}
-              title="No songs yet"
-              message="They appear here as your server finds them."
-            />
-          }
+          emptyState={<NoChildren kind="track" />}
           keyExtractor={({ id }) => id}
           renderItem={({ item: track, index }) => (
             <>

@@ -1,4 +1,3 @@
-import Music from "lucide-react-native/icons/music";
 import type { ReactNode } from "react";
 import { useItemPages } from "../../data/use-items";
 import { CardGrid } from "../../items/cards/card-grid";
@@ -6,9 +5,8 @@ import { ItemCard } from "../../items/cards/item-card";
 import { formatLength, joinMetadataFields } from "../../items/item-text";
 import { DetailLoader, type DetailProps } from "../../items/states/detail-loader";
 import { SectionHeader } from "../../ui/section-header";
-import { EmptyState } from "../../ui/state-view";
 import { MusicActions } from "./detail-actions";
-import { DetailBody, DetailFrame } from "./detail-frame";
+import { DetailBody, DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import { PhoneOverview } from "./overview";
 
@@ -45,13 +43,7 @@ function ArtistDetail({ item: artist }: DetailProps): ReactNode {
               subtitle={joinMetadataFields(album.year, formatLength(album))}
             />
           )}
-          emptyState={
-            <EmptyState
-              icon={Music}
-              title="No albums yet"
-              message="They appear here as your server finds them."
-            />
-          }
+          emptyState={<NoChildren kind="album" />}
         />
       )}
     </DetailFrame>

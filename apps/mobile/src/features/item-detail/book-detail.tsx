@@ -6,7 +6,7 @@ import { ItemRow } from "../../items/cards/item-row";
 import { PagedList } from "../../items/cards/paged-list";
 import { calculateChapterProgress } from "../../items/chapter-progress";
 import { formatDuration, formatSeriesPosition, joinMetadataFields } from "../../items/item-text";
-import { KIND_APPEARANCES } from "../../items/kinds";
+import { KINDS } from "../../items/kinds";
 import type { DetailProps } from "../../items/states/detail-loader";
 import { formatVersionDetails } from "../../items/version-text";
 import { useLayout } from "../../ui/layout";
@@ -23,10 +23,10 @@ import { PhoneOverview } from "./overview";
 function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
   const { author, seriesTitle, narrator } = item;
   const isPhone = useLayout().formFactor === "phone";
-  const kind = KIND_APPEARANCES[item.kind].libraryKind;
+  const { libraryKind: kind, activity } = KINDS[item.kind];
   const openGroup = (by: string, name: string): void =>
     router.push({ pathname: "/item-group", params: { kind, by, name } });
-  const audioVersion = item.kind === "audiobook" ? item.versions[0] : undefined;
+  const audioVersion = activity === "audiobook" ? item.versions[0] : undefined;
   const credits = Boolean(author ?? seriesTitle ?? narrator ?? audioVersion) && (
     <ListGroup isTranslucent>
       {author && <ListRow title="Author" value={author} onPress={() => openGroup("author", author)} />}

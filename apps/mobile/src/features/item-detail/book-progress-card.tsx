@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { isMappingApproximate } from "../../items/approximate-notice";
 import { calculateChapterProgress } from "../../items/chapter-progress";
 import { formatRemaining, getProgressFraction, isCompleted } from "../../items/item-text";
+import { KINDS } from "../../items/kinds";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { useHasLargeText } from "../../ui/layout";
@@ -29,7 +30,7 @@ export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
   const hasLargeText = useHasLargeText();
   const isShared = item.linkMode === "shared";
   const { boundaries, currentChapter } = calculateChapterProgress(item);
-  const otherEdition = OTHER_EDITIONS[item.kind === "ebook" ? "ebook" : "audiobook"];
+  const otherEdition = OTHER_EDITIONS[KINDS[item.kind].activity === "read" ? "ebook" : "audiobook"];
   const fraction = isCompleted(item) ? 1 : getProgressFraction(item);
 
   if (item.unreadable) {

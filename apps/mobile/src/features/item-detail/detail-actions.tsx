@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useDoneAction } from "../../items/actions/done-action";
 import { AddToQueueButton } from "../../items/actions/queue-actions";
 import { getStartButton, useStartItem } from "../../items/actions/start-item";
-import { useItemNavigation } from "../../items/item-navigation";
+import { openAddToCollection } from "../../items/item-navigation";
 import { formatRemaining, getProgressFraction } from "../../items/item-text";
 import { Button, IconButton } from "../../ui/button";
 import { ProgressBar } from "../../ui/progress-bar";
@@ -53,7 +53,6 @@ export function MusicActions({ item }: { item: Item }): ReactNode {
 /** The row of quieter actions on a movie, an episode or a book. */
 export function SecondaryActions({ item }: { item: Item }): ReactNode {
   const getDoneAction = useDoneAction();
-  const { openAddToCollection } = useItemNavigation();
   return (
     <ActionRow>
       <Button {...getDoneAction(item)} variant="secondary" size="medium" style={styles.grow} />

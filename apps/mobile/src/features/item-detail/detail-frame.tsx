@@ -1,14 +1,16 @@
-import type { Item } from "@mantel/contract/items";
+import type { Item, ItemKind } from "@mantel/contract/items";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 import { useItemNavigation } from "../../items/item-navigation";
+import { KINDS } from "../../items/kinds";
 import type { DetailProps } from "../../items/states/detail-loader";
 import { InlineError } from "../../items/states/inline-error";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { usePullToRefresh } from "../../ui/pull-to-refresh";
 import { BackButton, Screen } from "../../ui/screen";
+import { EmptyState } from "../../ui/state-view";
 import { spacing } from "../../ui/tokens";
 import { TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
 import { getHeroImage } from "./hero-image";
@@ -62,6 +64,17 @@ export function ScrollingDetail({ item, query, children }: DetailProps & { child
         </ScrollView>
       )}
     </DetailFrame>
+  );
+}
+
+export function NoChildren({ kind }: { kind: ItemKind }): ReactNode {
+  const { icon, noun } = KINDS[kind];
+  return (
+    <EmptyState
+      icon={icon}
+      title={`No ${noun[1]} yet`}
+      message="They appear here as your server finds them."
+    />
   );
 }
 

@@ -2,19 +2,19 @@ import type { Item } from "@mantel/contract/items";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BookCover, hasJacket } from "../../items/artwork/artwork";
-import { ItemArtwork } from "../../items/cards/item-card";
+import { hasJacket } from "../../items/artwork/artwork";
+import { HeroCover } from "../../items/cards/item-card";
 import { BackdropHero, HeroFrame } from "../../items/heroes/backdrop-hero";
 import { PageTint } from "../../items/heroes/cover-header";
 import { FactLine } from "../../items/heroes/fact-line";
 import { chooseTitleVariant } from "../../items/heroes/title-size";
 import { formatFacts } from "../../items/item-text";
-import { KIND_APPEARANCES } from "../../items/kinds";
+import { hasPortrait, KINDS } from "../../items/kinds";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { radii, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
 import { getHeroImage, type DetailHeroProps } from "./hero-image";
 import { LargeDetailHero } from "./large-detail-hero";
 
@@ -80,29 +80,14 @@ function CoverHero({ item, children }: { item: Item; children: ReactNode }): Rea
   const { gutter, width } = useLayout();
   const { top } = useSafeAreaInsets();
   const isBook = hasJacket(item);
-  const isNarrow = KIND_APPEARANCES[item.kind].shape === "poster" || item.kind === "artist";
+  const isNarrow = isBook || KINDS[item.kind].shape === "poster" || hasPortrait(item);
+  const wideWidth = Math.min(WIDE_COVER_WIDTH, width - 2 * TOP_BUTTON_CLEARANCE);
   const { colors, isDark } = useTheme();
   return (
     <View style={[styles.coverHero, { paddingTop: top + 38, paddingHorizontal: gutter }]}>
       <PageTint artworkColor={item.tint} />
       <View style={styles.cover}>
-        <View
-          style={{
-            borderRadius: item.kind === "artist" ? radii.round : radii.album,
-            boxShadow: `0 12px 28px ${colors.shadow}`,
-          }}
-        >
-          {isBook ? (
-            <BookCover item={item} width={NARROW_COVER_WIDTH} />
-          ) : (
-            <ItemArtwork
-              item={item}
-              width={
-                isNarrow ? NARROW_COVER_WIDTH : Math.min(WIDE_COVER_WIDTH, width - 2 * TOP_BUTTON_CLEARANCE)
-              }
-            />
-          )}
-        </View>
+        <HeroCover item={item} width={isNarrow ? NARROW_COVER_WIDTH : wideWidth} />
         {isBook && (
           <View
             style={[

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useStartItem } from "../../items/actions/start-item";
 import { Artwork } from "../../items/artwork/artwork";
 import { ProgressOverlay } from "../../items/artwork/artwork-overlays";
-import { useItemNavigation } from "../../items/item-navigation";
+import { openItem, useItemNavigation } from "../../items/item-navigation";
 import { formatLength, formatRemaining, isCompleted, joinMetadataFields } from "../../items/item-text";
 import { ASPECT_RATIOS } from "../../items/kinds";
 import { Icon } from "../../ui/icon";
@@ -26,7 +26,7 @@ function formatNumberedTitle({ title, episodeNumber }: Item): string {
 /** The still plays the episode; the text opens its details. */
 export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolean }): ReactNode {
   const { gutter, cardWidths } = useLayout();
-  const { openItem, openItemActions } = useItemNavigation();
+  const { openItemActions } = useItemNavigation();
   const startItem = useStartItem();
   const title = formatNumberedTitle(episode);
   const remaining = formatRemaining(episode);

@@ -2,6 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import type { ReactNode } from "react";
 import { getLandscapeImage } from "../../items/cards/continue-card";
 import type { HeroImage } from "../../items/heroes/side-backdrop";
+import { hasPortrait } from "../../items/kinds";
 
 export interface DetailHeroProps {
   item: Item;
@@ -19,6 +20,6 @@ export interface DetailHeroProps {
 /** The image behind a detail's title. An artist without a backdrop gets its portrait or an album's cover. */
 export function getHeroImage(item: Item, hasAlbumCover = false): HeroImage {
   const landscapeImage = getLandscapeImage(item);
-  if (landscapeImage || item.kind !== "artist" || !item.artworkUrl) return landscapeImage;
+  if (landscapeImage || !hasPortrait(item) || !item.artworkUrl) return landscapeImage;
   return hasAlbumCover ? "cover" : "artwork";
 }

@@ -1,24 +1,22 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BookCover, hasJacket } from "../../items/artwork/artwork";
-import { ItemArtwork } from "../../items/cards/item-card";
+import { HeroCover } from "../../items/cards/item-card";
 import { BackdropHero, HeroFrame } from "../../items/heroes/backdrop-hero";
 import { CoverHeader, useHeaderCoverWidth } from "../../items/heroes/cover-header";
 import { HeroText } from "../../items/heroes/hero-text";
 import { HERO_HEIGHT_FRACTIONS } from "../../items/heroes/large-hero-skeleton";
 import { HERO_TEXT_WIDTH } from "../../items/heroes/side-backdrop";
 import { formatFacts, getKindLabel } from "../../items/item-text";
+import { KINDS } from "../../items/kinds";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
-import { useTheme } from "../../ui/theme";
-import { radii, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
 import { getHeroImage, type DetailHeroProps } from "./hero-image";
 import { Overview } from "./overview";
 
 const MAXIMUM_HEIGHT_PER_WIDTH = 0.95;
-const BOOK_KINDS = ["ebook", "audiobook", "comic"];
 
 /** `DetailHero` for a tablet or a television. It includes the overview. */
 export function LargeDetailHero({
@@ -30,11 +28,10 @@ export function LargeDetailHero({
 }: DetailHeroProps): ReactNode {
   const { width, height, formFactor } = useLayout();
   const { top } = useSafeAreaInsets();
-  const { shadow } = useTheme().colors;
   const coverWidth = useHeaderCoverWidth();
   const image = getHeroImage(item, hasAlbumCover);
   // Beside a book's cover, the progress card is as wide as the text.
-  const columnStyle = !BOOK_KINDS.includes(item.kind) && styles.narrowColumn;
+  const columnStyle = !KINDS[item.kind].isBook && styles.narrowColumn;
   const content = (
     <>
       <HeroText
@@ -64,22 +61,13 @@ export function LargeDetailHero({
   );
 
   if (!image) {
-    const cover = (
-      <View style={{ borderRadius: radii.album, boxShadow: `0 12px 28px ${shadow}` }}>
-        {hasJacket(item) ? (
-          <BookCover item={item} width={coverWidth} />
-        ) : (
-          <ItemArtwork item={item} width={coverWidth} />
-        )}
-      </View>
-    );
     return (
-      <CoverHeader artworkColor={item.tint} cover={cover}>
+      <CoverHeader artworkColor={item.tint} cover={<HeroCover item={item} width={coverWidth} />}>
         {content}
       </CoverHeader>
     );
   }
-  const fraction = HERO_HEIGHT_FRACTIONS[item.kind === "movie" || item.kind === "episode" ? "video" : "list"];
+  const fraction = HERO_HEIGHT_FRACTIONS[KINDS[item.kind].activity === "video" ? "video" : "list"];
   return (
     <HeroFrame item={item}>
       <BackdropHero

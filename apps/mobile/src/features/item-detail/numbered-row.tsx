@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { OptionalText, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 
@@ -59,11 +59,7 @@ export function NumberedRow({
           <Text variant="bodyMedium" color={isCurrent ? "accent" : "text"} numberOfLines={2}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <OptionalText variant="footnote" color="textSecondary" numberOfLines={1} text={subtitle} />
         </View>
         <Text variant="footnote" color="textSecondary" tabular>
           {duration}

@@ -1,6 +1,5 @@
 import type { Item } from "@mantel/contract/items";
 import { useLocalSearchParams } from "expo-router";
-import Tv from "lucide-react-native/icons/tv";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useItemPages } from "../../data/use-items";
@@ -16,15 +15,19 @@ import { Button, IconButton } from "../../ui/button";
 import { ChipRow, RadioChips } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
-import { EmptyState } from "../../ui/state-view";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
-import { ActionRow, DetailBody, DetailFrame } from "./detail-frame";
+import { ActionRow, DetailBody, DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import { EpisodeRow } from "./episode-row";
 import { PhoneOverview } from "./overview";
 
-function SeasonSummary({ season }: { season: Item }): ReactNode {
+/** With all of its `episodes` loaded, the count follows their progress on this device. */
+function SeasonSummary({ season: storedSeason, episodes }: { season: Item; episodes: Item[] }): ReactNode {
+  const season =
+    episodes.length === storedSeason.childCount
+      ? { ...storedSeason, unwatchedCount: episodes.filter((episode) => !isCompleted(episode)).length }
+      : storedSeason;
   const { gutter } = useLayout();
   const getDoneAction = useDoneAction();
   const { label, onPress } = getDoneAction(season);
@@ -88,7 +91,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
           )}
           <RadioChips options={seasonOptions} value={selectedSeasonId} onChange={setSelectedSeasonId} />
         </ChipRow>
-        {season && <SeasonSummary season={season} />}
+        {season && <SeasonSummary season={season} episodes={episodes.data ?? []} />}
       </View>
     </>
   );
@@ -110,13 +113,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
           skeleton={
             <RowsSkeleton width={cardWidths.episode} height={cardWidths.episode / ASPECT_RATIOS.episode} />
           }
-          emptyState={
-            <EmptyState
-              icon={Tv}
-              title="No episodes yet"
-              message="They appear here as your server finds them."
-            />
-          }
+          emptyState={<NoChildren kind="episode" />}
           keyExtractor={({ id }) => id}
           renderItem={({ item: episode }) => (
             <EpisodeRow episode={episode} isNext={episode.id === series.nextItem?.id} />

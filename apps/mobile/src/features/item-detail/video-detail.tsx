@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { hasWideArtwork } from "../../items/kinds";
 import type { DetailProps } from "../../items/states/detail-loader";
 import { formatVersionDetails, formatVersionTitle, getVersionBadges } from "../../items/version-text";
 import { Columns } from "../../ui/columns";
@@ -30,7 +31,7 @@ export function VideoDetail({ item, query }: DetailProps): ReactNode {
     <ScrollingDetail item={item} query={query}>
       <DetailHero
         item={item}
-        height={item.kind === "episode" ? 400 : 480}
+        height={hasWideArtwork(item) ? 400 : 480}
         parentLink={seriesLink}
         badges={getVersionBadges(displayedVersion)}
       >

@@ -6,13 +6,12 @@ import { useItemPages, useLibraries } from "../../data/use-items";
 import { CardGrid } from "../../items/cards/card-grid";
 import { ItemCard } from "../../items/cards/item-card";
 import {
-  formatCount,
+  formatKindCount,
   formatRemaining,
   formatSeriesPosition,
   joinMetadataFields,
-  KIND_NOUNS,
 } from "../../items/item-text";
-import { KIND_APPEARANCES } from "../../items/kinds";
+import { KINDS } from "../../items/kinds";
 import { useLibraryView } from "../../items/library-navigation";
 import { getLibraryFilter } from "../../items/library-view";
 import { Screen, ScreenHeader } from "../../ui/screen";
@@ -37,8 +36,8 @@ export function ItemGroupScreen({ kind, by, name }: ItemGroupScreenProps): React
   const libraries = useLibraries().data ?? [];
   const items = useItemPages({ ...getLibraryFilter(kind, view, libraries), [by]: name });
   const itemKind = PRIMARY_ITEM_KINDS[kind];
-  const { icon, shape } = KIND_APPEARANCES[itemKind];
-  const count = items.totalCount !== undefined && formatCount(items.totalCount, KIND_NOUNS[itemKind]);
+  const { icon, shape } = KINDS[itemKind];
+  const count = items.totalCount !== undefined && formatKindCount(items.totalCount, itemKind);
   return (
     <Screen>
       <ScreenHeader

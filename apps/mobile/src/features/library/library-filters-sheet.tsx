@@ -8,7 +8,8 @@ import { StyleSheet, View } from "react-native";
 import { getGenres, getItems } from "../../api/items";
 import { useLibraries } from "../../data/use-items";
 import { useQuery } from "../../data/use-query";
-import { formatCount, KIND_NOUNS } from "../../items/item-text";
+import { formatCount } from "../../items/item-text";
+import { KINDS } from "../../items/kinds";
 import { useLibraryView } from "../../items/library-navigation";
 import {
   buildItemQuery,
@@ -39,7 +40,7 @@ export function LibraryFiltersSheet({ kind }: { kind: LibraryKind }): ReactNode 
     ?.totalCount;
   // A selected genre that the library no longer has stays listed, so that it can be deselected.
   const genres = [...new Set([...libraryGenres, ...view.genres])];
-  const noun = KIND_NOUNS[getListedKind(kind, view)];
+  const noun = KINDS[getListedKind(kind, view)].noun;
   const unwatchedLabel = UNWATCHED_LABELS[kind];
   const order = ORDERS[view.order];
 

@@ -11,8 +11,8 @@ import { CardGrid } from "../../items/cards/card-grid";
 import { GridSkeleton } from "../../items/cards/card-skeletons";
 import { CoverStackCard } from "../../items/cards/cover-stack-card";
 import { ItemCard } from "../../items/cards/item-card";
-import { formatCount, KIND_NOUNS } from "../../items/item-text";
-import { KIND_APPEARANCES, LIBRARY_KIND_LABELS } from "../../items/kinds";
+import { formatCount, formatKindCount } from "../../items/item-text";
+import { KINDS, LIBRARY_KIND_LABELS } from "../../items/kinds";
 import { displayedKindAtom, getKindTabs, useLibraryView } from "../../items/library-navigation";
 import { buildItemQuery, getLibraryFilter, getListedKind } from "../../items/library-view";
 import { LibraryEmptyState, NoSearchResults } from "../../items/states/library-empty-state";
@@ -27,7 +27,7 @@ import { spacing } from "../../ui/tokens";
 import { LibraryToolbar } from "./library-toolbar";
 import { useScrollMemory } from "./scroll-memory";
 
-const GROUP_NOUNS = { author: ["author", "authors"], seriesTitle: KIND_NOUNS.series } as const;
+const GROUP_NOUNS = { author: ["author", "authors"], seriesTitle: KINDS.series.noun } as const;
 const getGroupName = (group: ItemGroup): string => group.name;
 
 export function LibraryScreen({ requestedKind }: { requestedKind?: string }): ReactNode {
@@ -79,7 +79,7 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
         trailing={
           totalCount !== undefined && (
             <Text variant="footnote" color="textSecondary">
-              {formatCount(totalCount, groupBy ? GROUP_NOUNS[groupBy] : KIND_NOUNS[itemKind])}
+              {formatCount(totalCount, groupBy ? GROUP_NOUNS[groupBy] : KINDS[itemKind].noun)}
             </Text>
           )
         }
@@ -120,7 +120,7 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
             renderCard={(group, width) => (
               <CoverStackCard
                 title={group.name}
-                subtitle={formatCount(group.itemCount, KIND_NOUNS[itemKind])}
+                subtitle={formatKindCount(group.itemCount, itemKind)}
                 items={group.items}
                 width={width}
                 onPress={() =>
@@ -136,7 +136,7 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
             {...scrollMemory}
             query={items}
             subject="this library"
-            shape={KIND_APPEARANCES[itemKind].shape}
+            shape={KINDS[itemKind].shape}
             getKey={({ id }) => id}
             renderCard={(item, width) => <ItemCard item={item} width={width} />}
             emptyState={

@@ -5,9 +5,15 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { ShuffleLibraryButton } from "../../items/actions/queue-actions";
-import { LIBRARY_KIND_LABELS } from "../../items/kinds";
+import { KINDS, LIBRARY_KIND_LABELS } from "../../items/kinds";
 import { useLibraryView } from "../../items/library-navigation";
-import { BROWSE_OPTIONS, getLibraryFilter, SORT_LABELS, UNWATCHED_LABELS } from "../../items/library-view";
+import {
+  BROWSE_OPTIONS,
+  getLibraryFilter,
+  getListedKind,
+  SORT_LABELS,
+  UNWATCHED_LABELS,
+} from "../../items/library-view";
 import { IconButton } from "../../ui/button";
 import { Chip, ChipRow, RadioChips } from "../../ui/chip";
 
@@ -24,6 +30,7 @@ function formatGenres(genres: string[]): string {
 
 export function LibraryToolbar({ kind, libraries, onSearch }: LibraryToolbarProps): ReactNode {
   const [view, updateView] = useLibraryView(kind);
+  const { activity } = KINDS[getListedKind(kind, view)];
   const unwatchedLabel = UNWATCHED_LABELS[kind];
   const libraryName = libraries.find(({ id }) => id === view.libraryId)?.name ?? "All libraries";
   const openFilters = (): void => router.push({ pathname: "/library-filters", params: { kind } });
@@ -36,7 +43,7 @@ export function LibraryToolbar({ kind, libraries, onSearch }: LibraryToolbarProp
         iconSize={16}
         onPress={onSearch}
       />
-      {kind === "music" && <ShuffleLibraryButton filter={getLibraryFilter(kind, view, libraries)} />}
+      {activity === "music" && <ShuffleLibraryButton filter={getLibraryFilter(kind, view, libraries)} />}
       {libraries.length > 1 && (
         <Chip
           label={libraryName}
@@ -58,7 +65,7 @@ export function LibraryToolbar({ kind, libraries, onSearch }: LibraryToolbarProp
             icon={ArrowUpDown}
             onPress={openFilters}
           />
-          {kind !== "images" && (
+          {activity !== "view" && (
             <Chip
               label={formatGenres(view.genres)}
               trailingIcon={ChevronDown}

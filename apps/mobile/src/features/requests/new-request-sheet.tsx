@@ -11,7 +11,7 @@ import { useRequestActions } from "../../data/use-requests";
 import { Button } from "../../ui/button";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { FieldError, TextField } from "../../ui/text-field";
+import { FieldError, FormField } from "../../ui/text-field";
 import { useToast } from "../../ui/toast";
 import { LinkedItems } from "./linked-items";
 import { OptionField } from "./option-field";
@@ -68,7 +68,7 @@ export function NewRequestSheet(): ReactNode {
       title="New request"
       footer={
         <>
-          {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
+          <FieldError message={errors.root?.message} />
           <Button
             label="Send request"
             isLoading={isSubmitting}
@@ -77,15 +77,7 @@ export function NewRequestSheet(): ReactNode {
         </>
       }
     >
-      <TextField
-        ref={title.ref}
-        label="Title"
-        autoFocus
-        autoCapitalize="words"
-        value={title.value}
-        onChangeText={title.onChange}
-        error={errors.title?.message}
-      />
+      <FormField control={form.control} name="title" label="Title" autoFocus autoCapitalize="words" />
       <LinkedItems title="Already in your library" items={ownedItems} />
       <Suggestions
         kind={kind.value}
@@ -94,14 +86,7 @@ export function NewRequestSheet(): ReactNode {
         onSelect={selectSuggestion}
       />
       <OptionField label="Kind" options={KIND_OPTIONS} value={kind.value} onChange={kind.onChange} />
-      <TextField
-        ref={note.ref}
-        label="Note (optional)"
-        multiline
-        value={note.value ?? ""}
-        onChangeText={note.onChange}
-        error={errors.note?.message}
-      />
+      <FormField control={form.control} name="note" label="Note (optional)" multiline />
     </Sheet>
   );
 }

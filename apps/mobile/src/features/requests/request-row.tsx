@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { activeAccountAtom } from "../../data/saved-servers";
 import { Artwork } from "../../items/artwork/artwork";
 import { joinMetadataFields } from "../../items/item-text";
-import { KIND_APPEARANCES } from "../../items/kinds";
+import { KINDS } from "../../items/kinds";
 import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
 import { Divider } from "../../ui/list";
@@ -63,7 +63,7 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
           <Artwork item={item} {...THUMBNAIL_SIZE} radius={radii.album} />
         ) : (
           <View style={[styles.tile, { backgroundColor: colors.surfaceRaised }]}>
-            <Icon icon={KIND_APPEARANCES[kind].icon} color="textSecondary" />
+            <Icon icon={KINDS[kind].icon} color="textSecondary" />
           </View>
         )}
         <View style={styles.texts}>

@@ -82,7 +82,7 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
       title="Edit request"
       footer={
         <>
-          {errorMessage && <FieldError message={errorMessage} />}
+          <FieldError message={errorMessage} />
           <View style={styles.buttons}>
             <Button label="Delete" variant="danger" onPress={onWithdraw} />
             <Button label="Save" isLoading={save.isRunning} onPress={save.run} fillsRow />
@@ -120,7 +120,7 @@ function WithdrawalSheet({ request }: { request: MediaRequest }): ReactNode {
       message={`“${request.title}” leaves the list of requests. Nothing leaves your library.`}
       action={{ label: "Remove", isLoading: withdrawal.isRunning, onPress: withdrawal.run }}
     >
-      {withdrawal.errorMessage && <FieldError message={withdrawal.errorMessage} />}
+      <FieldError message={withdrawal.errorMessage} />
     </ConfirmationSheet>
   );
 }

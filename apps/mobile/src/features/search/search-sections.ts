@@ -1,6 +1,6 @@
 import type { Item, SearchResults } from "@mantel/contract/items";
 import type { LibraryKind } from "@mantel/contract/libraries";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../../items/kinds";
+import { ASPECT_RATIOS, KINDS } from "../../items/kinds";
 import type { CardShape } from "../../ui/layout";
 
 const MAXIMUM_ROW_COUNT = 5;
@@ -18,7 +18,7 @@ export interface SearchSection {
 export function groupSearchResults(results: SearchResults): SearchSection[] {
   const sections = new Map<LibraryKind, SearchSection>();
   for (const { kind, items } of results) {
-    const { libraryKind, shape } = KIND_APPEARANCES[kind];
+    const { libraryKind, shape } = KINDS[kind];
     const section = sections.get(libraryKind) ?? {
       libraryKind,
       cardItems: [],

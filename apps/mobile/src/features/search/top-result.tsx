@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { getStartButton, useStartItem } from "../../items/actions/start-item";
 import { Artwork } from "../../items/artwork/artwork";
 import { ItemArtwork } from "../../items/cards/item-card";
-import { useItemNavigation } from "../../items/item-navigation";
+import { openItem, useItemNavigation } from "../../items/item-navigation";
 import { formatByline, getKindLabel, joinMetadataFields } from "../../items/item-text";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../../items/kinds";
+import { ASPECT_RATIOS, KINDS } from "../../items/kinds";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
@@ -21,10 +21,10 @@ const SQUARE_WIDTH = 104;
 
 export function TopResult({ item }: { item: Item }): ReactNode {
   const { gutter, isWide } = useLayout();
-  const { openItem, openItemActions } = useItemNavigation();
+  const { openItemActions } = useItemNavigation();
   const startItem = useStartItem();
   const subtitle = joinMetadataFields(getKindLabel(item.kind), formatByline(item));
-  const aspectRatio = ASPECT_RATIOS[KIND_APPEARANCES[item.kind].shape];
+  const aspectRatio = ASPECT_RATIOS[KINDS[item.kind].shape];
   return (
     <ThemeProvider name="artwork">
       <LinearGradient

@@ -12,6 +12,7 @@ import {
   type Quality,
 } from "../../data/playback-preferences";
 import { usePreference } from "../../data/use-preference";
+import type { MenuOption } from "../../ui/menu";
 import { LANGUAGE_OPTIONS } from "./languages";
 
 export type ChoiceName = "subtitle-language" | "audio-language" | "cellular-quality" | "appearance";
@@ -26,7 +27,7 @@ interface Option<Value> {
 interface Choice {
   title: string;
   icon: LucideIcon;
-  options: { label: string; description?: string; isSelected: boolean; select: () => void }[];
+  options: MenuOption[];
 }
 
 const SUBTITLE_OPTIONS: Option<string | null>[] = [

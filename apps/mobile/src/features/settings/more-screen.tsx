@@ -19,7 +19,7 @@ import {
   type SavedAccount,
 } from "../../data/saved-servers";
 import { useRequests } from "../../data/use-requests";
-import { formatCount, KIND_NOUNS } from "../../items/item-text";
+import { formatKindCount } from "../../items/item-text";
 import { useQueueLength } from "../../media/audio/audio-state";
 import { usePlatform } from "../../platform/context";
 import { Avatar } from "../../ui/avatar";
@@ -124,7 +124,7 @@ export function MoreScreen(): ReactNode {
                 <ListRow
                   title="Queue"
                   icon={ListMusic}
-                  value={queueLength > 0 ? formatCount(queueLength, KIND_NOUNS.track) : undefined}
+                  value={queueLength > 0 ? formatKindCount(queueLength, "track") : undefined}
                   onPress={() => router.push("/queue")}
                 />
                 {!isTelevision && (

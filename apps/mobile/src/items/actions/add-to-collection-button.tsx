@@ -2,7 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { IconButton } from "../../ui/button";
-import { useItemNavigation } from "../item-navigation";
+import { openAddToCollection } from "../item-navigation";
 
 interface AddToCollectionButtonProps {
   item: Item;
@@ -15,6 +15,5 @@ export function AddToCollectionButton({
   label = "Add to collection",
   size,
 }: AddToCollectionButtonProps): ReactNode {
-  const { openAddToCollection } = useItemNavigation();
   return <IconButton label={label} icon={Plus} size={size} onPress={() => openAddToCollection(item)} />;
 }

@@ -10,8 +10,19 @@ import { getItem } from "../../api/items";
 import { useAccount } from "../../data/account-provider";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { useToast } from "../../ui/toast";
-import { getItemHref } from "../item-navigation";
+import { openItem } from "../item-navigation";
 import { getProgressFraction } from "../item-text";
+import { KINDS, type Activity } from "../kinds";
+
+const PLAY_BUTTON = { label: "Play", resumeLabel: "Resume", icon: Play, iconFilled: true };
+const START_BUTTONS: Record<Activity, typeof PLAY_BUTTON> = {
+  video: PLAY_BUTTON,
+  episodes: PLAY_BUTTON,
+  music: PLAY_BUTTON,
+  read: { label: "Read", resumeLabel: "Resume reading", icon: BookOpen, iconFilled: false },
+  audiobook: { label: "Listen", resumeLabel: "Resume listening", icon: Headphones, iconFilled: false },
+  view: { label: "View", resumeLabel: "View", icon: Images, iconFilled: false },
+};
 
 interface StartOptions {
   fromStart?: boolean;
@@ -40,22 +51,16 @@ export function useStartItem(): (item: Item, options?: StartOptions) => void {
 
   function startItem(item: Item, { fromStart, versionId, shuffle, chapterIndex }: StartOptions = {}): void {
     const params = { id: item.id, fromStart: fromStart ? "true" : undefined };
-    switch (item.kind) {
-      case "movie":
-      case "episode":
+    switch (KINDS[item.kind].activity) {
+      case "video":
         return router.push({ pathname: "/watch/[id]", params: { ...params, versionId } });
-      case "series":
-      case "season":
+      case "episodes":
         return void startNextEpisode(item.id);
-      case "ebook":
-      case "comic":
+      case "read":
         return router.push({ pathname: "/read/[id]", params: { ...params, chapterIndex } });
-      case "gallery":
-      case "image":
-        return router.push(getItemHref(item));
-      case "artist":
-      case "album":
-      case "track":
+      case "view":
+        return openItem(item);
+      case "music":
         return void audio.playMusic(item, { shuffle });
       case "audiobook":
         audio.playAudiobook(item, { positionMs: fromStart ? 0 : undefined, chapterIndex });
@@ -68,17 +73,6 @@ export function useStartItem(): (item: Item, options?: StartOptions) => void {
 
 /** The label and icon of the button that starts `item`, as props for `Button`. */
 export function getStartButton(item: Item): { label: string; icon: LucideIcon; iconFilled: boolean } {
-  const isStarted = getProgressFraction(item) !== null;
-  switch (item.kind) {
-    case "ebook":
-    case "comic":
-      return { label: isStarted ? "Resume reading" : "Read", icon: BookOpen, iconFilled: false };
-    case "audiobook":
-      return { label: isStarted ? "Resume listening" : "Listen", icon: Headphones, iconFilled: false };
-    case "gallery":
-    case "image":
-      return { label: "View", icon: Images, iconFilled: false };
-    default:
-      return { label: isStarted ? "Resume" : "Play", icon: Play, iconFilled: true };
-  }
+  const { resumeLabel, ...button } = START_BUTTONS[KINDS[item.kind].activity];
+  return getProgressFraction(item) === null ? button : { ...button, label: resumeLabel };
 }

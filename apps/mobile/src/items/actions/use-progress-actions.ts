@@ -5,6 +5,7 @@ import { putEpisodeCompletion } from "../../api/progress";
 import { useAccount } from "../../data/account-provider";
 import { usePlatform } from "../../platform/context";
 import { useToast } from "../../ui/toast";
+import { KINDS } from "../kinds";
 
 type Undo = () => Promise<unknown> | void;
 
@@ -41,7 +42,7 @@ export function useProgressActions(): ProgressActions {
   }
 
   async function setCompleted(item: Item, completed: boolean): Promise<Undo> {
-    if (item.kind === "series" || item.kind === "season") {
+    if (KINDS[item.kind].activity === "episodes") {
       const episodeIds = await setEpisodesCompleted(item.id, { completed });
       return () => setEpisodesCompleted(item.id, { completed: !completed, episodeIds });
     }

@@ -7,7 +7,7 @@ import { thumbHashToApproximateAspectRatio } from "thumbhash";
 import { useArtworkSource } from "../../media/use-artwork-source";
 import { useTheme } from "../../ui/theme";
 import { durationsMs, radii } from "../../ui/tokens";
-import { ASPECT_RATIOS } from "../kinds";
+import { ASPECT_RATIOS, hasWideArtwork, KINDS } from "../kinds";
 import { MissingArtwork } from "./missing-artwork";
 
 const MAXIMUM_JACKET_ASPECT_RATIO = 0.8;
@@ -39,7 +39,7 @@ export function Artwork({
 }: ArtworkProps): ReactNode {
   const theme = useTheme();
   // A frame that crops an episode's still shows only part of its width.
-  const imageWidth = item.kind === "episode" ? Math.max(width, height * ASPECT_RATIOS.episode) : width;
+  const imageWidth = hasWideArtwork(item) ? Math.max(width, height * ASPECT_RATIOS.episode) : width;
   const source = useArtworkSource(item, image, imageWidth);
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
   const thumbhash = image === "artwork" ? item.thumbhash : null;
@@ -76,7 +76,8 @@ export function Artwork({
 
 /** True for an ebook, and for an audiobook whose cover is a jacket rather than a square sleeve. */
 export function hasJacket({ kind, thumbhash }: ArtworkItem): boolean {
-  if (kind !== "audiobook" || !thumbhash) return kind === "ebook";
+  const { isBook, shape } = KINDS[kind];
+  if (!isBook || shape !== "square" || !thumbhash) return shape === "book";
   const bytes = Uint8Array.from(atob(thumbhash), (character) => character.charCodeAt(0));
   return thumbHashToApproximateAspectRatio(bytes) < MAXIMUM_JACKET_ASPECT_RATIO;
 }

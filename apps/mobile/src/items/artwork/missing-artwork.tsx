@@ -9,7 +9,7 @@ import { Text } from "../../ui/text";
 import { ThemeProvider, useTheme } from "../../ui/theme";
 import { durationsMs, spacing } from "../../ui/tokens";
 import { createSerifStyle } from "../../ui/typography";
-import { KIND_APPEARANCES } from "../kinds";
+import { hasWideArtwork, KINDS } from "../kinds";
 
 const MINIMUM_TITLED_SIZE = 90;
 
@@ -51,13 +51,13 @@ function ArtworkPlaceholder({
 }): ReactNode {
   const { colors } = useTheme();
   // An episode's still has a play button in its centre, and its title beside it.
-  const hasTitle = size >= MINIMUM_TITLED_SIZE && item.kind !== "episode";
+  const hasTitle = size >= MINIMUM_TITLED_SIZE && !hasWideArtwork(item);
   const fontSize = Math.min(26, size * 0.16);
   return (
     <LinearGradient colors={[colors.surfaceRaised, colors.surface]} style={styles.missing}>
       {children}
       <Icon
-        icon={KIND_APPEARANCES[item.kind].icon}
+        icon={KINDS[item.kind].icon}
         size={Math.min(22, size / 2)}
         color="textTertiary"
         strokeWidth={1.6}

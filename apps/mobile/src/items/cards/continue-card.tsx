@@ -16,14 +16,14 @@ import { ProgressOverlay } from "../artwork/artwork-overlays";
 import { calculateChapterProgress } from "../chapter-progress";
 import { useItemNavigation } from "../item-navigation";
 import { formatEpisodeCode, formatRemaining, getProgressFraction, joinMetadataFields } from "../item-text";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../kinds";
+import { ASPECT_RATIOS, hasWideArtwork, KINDS } from "../kinds";
 import { Card } from "./card";
 
 const COVER_INSET = 9;
 
 /** The landscape image that shows `item`, if it has one. */
 export function getLandscapeImage(item: Item): "artwork" | "backdrop" | null {
-  if (item.kind === "episode" && item.artworkUrl) return "artwork";
+  if (hasWideArtwork(item) && item.artworkUrl) return "artwork";
   return item.backdropUrl ? "backdrop" : null;
 }
 
@@ -76,7 +76,7 @@ function CoverOnTint({ item, height }: { item: Item; height: number }): ReactNod
               <Artwork
                 item={item}
                 width={coverWidth}
-                height={item.kind === "audiobook" ? coverWidth : coverHeight}
+                height={KINDS[item.kind].shape === "square" ? coverWidth : coverHeight}
                 radius={3}
               />
             )}
@@ -85,7 +85,7 @@ function CoverOnTint({ item, height }: { item: Item; height: number }): ReactNod
         <View style={styles.details}>
           <View style={styles.icons}>
             {kinds.map((kind) => (
-              <Icon key={kind} icon={KIND_APPEARANCES[kind].icon} size={14} color="textSecondary" />
+              <Icon key={kind} icon={KINDS[kind].icon} size={14} color="textSecondary" />
             ))}
           </View>
           <Text variant="cardTitle" numberOfLines={2} allowFontScaling={false} style={styles.title}>

@@ -8,7 +8,7 @@ import { ThemeProvider } from "../../ui/theme";
 import { calculateCardGradient } from "../../ui/tint";
 import { radii } from "../../ui/tokens";
 import { Artwork } from "../artwork/artwork";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../kinds";
+import { ASPECT_RATIOS, KINDS } from "../kinds";
 import { Card } from "./card";
 
 /** Fractions of the card's width, for the first, second and third cover. */
@@ -51,7 +51,7 @@ export function CoverStack({ items, width, radius = radii.input }: CoverStackPro
           const item = items[index];
           if (!item) return null;
           const coverWidth = Math.round(width * slot.width);
-          const aspectRatio = KIND_APPEARANCES[item.kind].libraryKind === "music" ? 1 : ASPECT_RATIOS.poster;
+          const aspectRatio = KINDS[item.kind].activity === "music" ? 1 : ASPECT_RATIOS.poster;
           return (
             <View
               key={item.id}

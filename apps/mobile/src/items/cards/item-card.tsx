@@ -1,24 +1,18 @@
 import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../../platform/context";
 import { SHELF_HEIGHT } from "../../ui/shelf";
+import { useTheme } from "../../ui/theme";
 import { calculateCardGradient } from "../../ui/tint";
 import { radii } from "../../ui/tokens";
 import { Artwork, BookCover, hasJacket } from "../artwork/artwork";
 import { ProgressOverlay } from "../artwork/artwork-overlays";
-import { useItemNavigation } from "../item-navigation";
+import { openItem, useItemNavigation } from "../item-navigation";
 import { formatCardSubtitle, isCompleted } from "../item-text";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../kinds";
+import { ASPECT_RATIOS, hasPortrait, KINDS } from "../kinds";
 import { Card } from "./card";
-
-function getArtworkRadius({ kind }: Item): number {
-  if (kind === "artist") return radii.round;
-  if (kind === "gallery") return radii.input;
-  if (kind === "comic") return 3;
-  return KIND_APPEARANCES[kind].shape === "square" ? radii.album : radii.poster;
-}
 
 /** An item's artwork in the shape of its kind. */
 export function ItemArtwork({
@@ -30,7 +24,7 @@ export function ItemArtwork({
   width: number;
   children?: ReactNode;
 }): ReactNode {
-  const { shape } = KIND_APPEARANCES[item.kind];
+  const { shape, radius } = KINDS[item.kind];
   if (shape === "book") return <BookCover item={item} width={width} />;
   if (hasJacket(item)) {
     return (
@@ -44,14 +38,20 @@ export function ItemArtwork({
     );
   }
   return (
-    <Artwork
-      item={item}
-      width={width}
-      height={Math.round(width / ASPECT_RATIOS[shape])}
-      radius={getArtworkRadius(item)}
-    >
+    <Artwork item={item} width={width} height={Math.round(width / ASPECT_RATIOS[shape])} radius={radius}>
       {children}
     </Artwork>
+  );
+}
+
+/** An item's artwork with a shadow, at the top of its screen. */
+export function HeroCover({ item, width }: { item: Item; width: number }): ReactNode {
+  const boxShadow = `0 12px 28px ${useTheme().colors.shadow}`;
+  const Cover = hasJacket(item) ? BookCover : ItemArtwork;
+  return (
+    <View style={{ borderRadius: hasPortrait(item) ? radii.round : radii.album, boxShadow }}>
+      <Cover item={item} width={width} />
+    </View>
   );
 }
 
@@ -68,25 +68,24 @@ export const ItemCard = memo(function ItemCard({
   subtitle,
   titleLineCount,
 }: ItemCardProps): ReactNode {
-  const { openItem, openItemActions } = useItemNavigation();
-  const { shape, libraryKind } = KIND_APPEARANCES[item.kind];
+  const { openItemActions } = useItemNavigation();
+  const { shape, radius, keepsProgress, isBook } = KINDS[item.kind];
   const { isTelevision } = usePlatform();
-  const isVideo = libraryKind === "movies" || libraryKind === "series";
   return (
     <Card
       title={item.title}
       subtitle={subtitle ?? formatCardSubtitle(item)}
-      status={isVideo && isCompleted(item) ? "Watched" : undefined}
+      status={!isBook && isCompleted(item) ? "Watched" : undefined}
       width={width}
-      radius={getArtworkRadius(item)}
+      radius={radius}
       titleLineCount={titleLineCount ?? (ASPECT_RATIOS[shape] < 1 && !isTelevision ? 2 : 1)}
-      isCentered={item.kind === "artist"}
+      isCentered={hasPortrait(item)}
       captionOffset={shape === "book" ? SHELF_HEIGHT + 4 : 0}
       onPress={() => openItem(item)}
       onLongPress={() => openItemActions(item)}
     >
       <ItemArtwork item={item} width={width}>
-        {libraryKind !== "music" && <ProgressOverlay item={item} isFlush />}
+        {keepsProgress && <ProgressOverlay item={item} isFlush />}
       </ItemArtwork>
     </Card>
   );

@@ -8,22 +8,22 @@ import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { Artwork, hasJacket } from "../artwork/artwork";
-import { useItemNavigation } from "../item-navigation";
+import { openItem, useItemNavigation } from "../item-navigation";
 import { formatByline, formatRemaining, getKindLabel, joinMetadataFields } from "../item-text";
-import { ASPECT_RATIOS, KIND_APPEARANCES } from "../kinds";
+import { ASPECT_RATIOS, hasPortrait, KINDS } from "../kinds";
 
 const THUMBNAIL_WIDTH = 52;
 
 /** A small portrait or square artwork for a row or a sheet's header. */
 export function ItemThumbnail({ item }: { item: Item }): ReactNode {
-  const shape = hasJacket(item) ? "book" : KIND_APPEARANCES[item.kind].shape;
+  const shape = hasJacket(item) ? "book" : KINDS[item.kind].shape;
   const aspectRatio = Math.min(1, ASPECT_RATIOS[shape]);
   return (
     <Artwork
       item={item}
       width={THUMBNAIL_WIDTH}
       height={THUMBNAIL_WIDTH / aspectRatio}
-      radius={item.kind === "artist" ? radii.round : radii.album}
+      radius={hasPortrait(item) ? radii.round : radii.album}
     />
   );
 }
@@ -51,7 +51,7 @@ interface ItemRowProps {
 
 /** An item of any kind in a mixed list. `highlight` colours its first occurrence in the title. */
 export function ItemRow({ item, highlight = "", hasChevron = true }: ItemRowProps): ReactNode {
-  const { openItem, openItemActions } = useItemNavigation();
+  const { openItemActions } = useItemNavigation();
   const { gutter, hasLargeText } = useLayout();
   const subtitle = joinMetadataFields(getKindLabel(item.kind), formatRemaining(item) ?? formatByline(item));
   return (

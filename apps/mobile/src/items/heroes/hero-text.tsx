@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../ui/layout";
-import { Text } from "../../ui/text";
+import { OptionalText, Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { FactLine } from "./fact-line";
 import { estimateTitleWidth } from "./title-size";
@@ -33,11 +33,7 @@ export function HeroText({
   const longTitleVariant = useLayout().isWide ? "displayLarge" : "display";
   return (
     <View>
-      {overline ? (
-        <Text variant="overline" color="textSecondary" numberOfLines={1}>
-          {overline}
-        </Text>
-      ) : null}
+      <OptionalText variant="overline" color="textSecondary" numberOfLines={1} text={overline} />
       <Text
         role="heading"
         variant={estimateTitleWidth(title) > LONG_TITLE_LENGTH ? longTitleVariant : "hero"}

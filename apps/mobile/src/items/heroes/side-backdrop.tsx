@@ -7,6 +7,7 @@ import { useArtworkSource } from "../../media/use-artwork-source";
 import { useLayout } from "../../ui/layout";
 import { applyAlpha, calculateBackdropTint } from "../../ui/tint";
 import { durationsMs } from "../../ui/tokens";
+import { hasWideArtwork } from "../kinds";
 
 /** The width of the text that stands beside a backdrop's subject. */
 export const HERO_TEXT_WIDTH = 420;
@@ -31,7 +32,7 @@ export function SideBackdrop({ item, image }: SideBackdropProps): ReactNode {
   const source = useHeroSource(item, image, width);
   const tint = calculateBackdropTint(item.tint);
   const fade = (alpha: number): string => applyAlpha(tint, alpha);
-  const isSquare = image === "artwork" && item.kind !== "episode";
+  const isSquare = image === "artwork" && !hasWideArtwork(item);
   return (
     <View aria-hidden style={[styles.layer, { backgroundColor: tint }]}>
       <View style={isSquare ? styles.square : styles.layer}>

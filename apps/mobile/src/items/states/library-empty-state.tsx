@@ -2,8 +2,7 @@ import type { LibraryKind } from "@mantel/contract/libraries";
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { EmptyState } from "../../ui/state-view";
-import { KIND_NOUNS } from "../item-text";
-import { KIND_APPEARANCES } from "../kinds";
+import { KINDS } from "../kinds";
 import { useLibraryView } from "../library-navigation";
 import { getListedKind } from "../library-view";
 
@@ -20,8 +19,8 @@ export function NoSearchResults({ searchText }: { searchText: string }): ReactNo
 export function LibraryEmptyState({ kind }: { kind: LibraryKind }): ReactNode {
   const [view, updateView] = useLibraryView(kind);
   const itemKind = getListedKind(kind, view);
-  const { icon } = KIND_APPEARANCES[itemKind];
-  const [, plural] = KIND_NOUNS[itemKind];
+  const { icon } = KINDS[itemKind];
+  const [, plural] = KINDS[itemKind].noun;
 
   if (view.browseBy === "author" || view.browseBy === "seriesTitle") {
     return (

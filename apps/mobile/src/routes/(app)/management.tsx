@@ -1,9 +1,7 @@
 import { MANAGEMENT_PAGES } from "@mantel/contract/management";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { ManagementScreen } from "../../features/management/management-screen";
+import { createRoute } from "../../shell/create-route";
 
-export default function ManagementRoute(): ReactNode {
-  const { page } = useLocalSearchParams<{ page?: string }>();
-  return <ManagementScreen page={MANAGEMENT_PAGES.find((name) => name === page)} />;
-}
+export default createRoute<{ page?: string }>(({ page }) => (
+  <ManagementScreen page={MANAGEMENT_PAGES.find((name) => name === page)} />
+));

@@ -2,13 +2,12 @@ import { useAtomValue } from "jotai";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState, type ReactNode } from "react";
-import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { selectedAccountAtom, type SavedAccount, type SavedServer } from "../../../data/saved-servers";
 import { Button, IconButton } from "../../../ui/button";
 import { ListGroup } from "../../../ui/list";
 import { Text } from "../../../ui/text";
-import { FieldError, TextField } from "../../../ui/text-field";
+import { FieldError, FormField } from "../../../ui/text-field";
 import { spacing } from "../../../ui/tokens";
 import { AccountRow } from "../account-row";
 import { useSignInForm } from "./use-sign-in-form";
@@ -23,8 +22,6 @@ export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactN
   const selectedAccount = useAtomValue(selectedAccountAtom);
   const expiredAccount = selectedAccount?.isSignedIn === false ? selectedAccount : null;
   const { form, submit } = useSignInForm(server, selectedAccount?.username ?? "");
-  const { field: username } = useController({ control: form.control, name: "username" });
-  const { field: password } = useController({ control: form.control, name: "password" });
   const { errors, isSubmitting } = form.formState;
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
@@ -41,26 +38,22 @@ export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactN
           Your session has ended. Sign in again, and anything unsynced will catch up.
         </Text>
       )}
-      <TextField
-        ref={username.ref}
+      <FormField
+        control={form.control}
+        name="username"
         label="Username"
-        value={username.value}
-        onChangeText={username.onChange}
         onSubmitEditing={() => form.setFocus("password")}
-        error={errors.username?.message}
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="username"
         enterKeyHint="next"
         submitBehavior="submit"
       />
-      <TextField
-        ref={password.ref}
+      <FormField
+        control={form.control}
+        name="password"
         label="Password"
-        value={password.value}
-        onChangeText={password.onChange}
         onSubmitEditing={submit}
-        error={errors.password?.message}
         secureTextEntry={!isPasswordVisible}
         autoCapitalize="none"
         autoCorrect={false}
@@ -76,7 +69,7 @@ export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactN
           />
         }
       />
-      {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
+      <FieldError message={errors.root?.message} />
       <Button label="Sign in" isLoading={isSubmitting} onPress={submit} style={styles.button} />
       {onChooseAccount && server.accounts.length > 0 && (
         <ListGroup title="Saved accounts">

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { deviceCodeApprovalSchema, type DeviceCodeApproval } from "@mantel/contract/accounts";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { approveDeviceCode } from "../../../api/accounts";
 import { getErrorMessage } from "../../../api/errors";
@@ -12,7 +12,7 @@ import { SheetButtons } from "../../../ui/confirmation-sheet";
 import { goBack } from "../../../ui/navigation";
 import { Sheet } from "../../../ui/sheet";
 import { Text } from "../../../ui/text";
-import { TextField } from "../../../ui/text-field";
+import { FormField } from "../../../ui/text-field";
 import { useToast } from "../../../ui/toast";
 
 /** Runs on a phone or a tablet, and approves the code that a television displays. */
@@ -24,7 +24,6 @@ export function ApproveCodeSheet(): ReactNode {
     resolver: zodResolver(deviceCodeApprovalSchema),
     defaultValues: { code: "" },
   });
-  const { field, fieldState } = useController({ control: form.control, name: "code" });
 
   async function approveCode(body: DeviceCodeApproval): Promise<void> {
     try {
@@ -45,13 +44,11 @@ export function ApproveCodeSheet(): ReactNode {
       <Text color="textSecondary">
         {`The TV will be signed in as ${username}. Only enter a code that you can see on your own TV.`}
       </Text>
-      <TextField
-        ref={field.ref}
+      <FormField
+        control={form.control}
+        name="code"
         label="Code on the TV"
-        value={field.value}
-        onChangeText={field.onChange}
         onSubmitEditing={submitCode}
-        error={fieldState.error?.message}
         autoFocus
         autoComplete="off"
         inputMode="numeric"

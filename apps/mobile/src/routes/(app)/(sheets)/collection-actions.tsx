@@ -1,8 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { CollectionActionsSheet } from "../../../features/collections/action-sheets";
+import { createRoute } from "../../../shell/create-route";
 
-export default function CollectionActionsRoute(): ReactNode {
-  const { id, name } = useLocalSearchParams<{ id: string; name: string }>();
-  return <CollectionActionsSheet id={id} name={name} />;
-}
+export default createRoute<{ id: string; name: string }>(({ id, name }) => (
+  <CollectionActionsSheet id={id} name={name} />
+));

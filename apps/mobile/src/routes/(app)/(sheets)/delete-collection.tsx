@@ -1,8 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { DeleteCollectionSheet } from "../../../features/collections/action-sheets";
+import { createRoute } from "../../../shell/create-route";
 
-export default function DeleteCollectionRoute(): ReactNode {
-  const { id, name } = useLocalSearchParams<{ id: string; name: string }>();
-  return <DeleteCollectionSheet id={id} name={name} />;
-}
+export default createRoute<{ id: string; name: string }>(({ id, name }) => (
+  <DeleteCollectionSheet id={id} name={name} />
+));

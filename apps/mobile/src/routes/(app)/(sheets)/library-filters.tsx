@@ -1,9 +1,7 @@
 import { libraryKindSchema } from "@mantel/contract/libraries";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { LibraryFiltersSheet } from "../../../features/library/library-filters-sheet";
+import { createRoute } from "../../../shell/create-route";
 
-export default function LibraryFiltersRoute(): ReactNode {
-  const { kind } = useLocalSearchParams();
-  return <LibraryFiltersSheet kind={libraryKindSchema.catch("movies").parse(kind)} />;
-}
+export default createRoute<{ kind?: string }>(({ kind }) => (
+  <LibraryFiltersSheet kind={libraryKindSchema.catch("movies").parse(kind)} />
+));

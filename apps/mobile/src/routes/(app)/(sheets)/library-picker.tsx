@@ -1,9 +1,7 @@
 import { libraryKindSchema } from "@mantel/contract/libraries";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { LibraryPickerSheet } from "../../../features/library/library-picker-sheet";
+import { createRoute } from "../../../shell/create-route";
 
-export default function LibraryPickerRoute(): ReactNode {
-  const { kind } = useLocalSearchParams();
-  return <LibraryPickerSheet kind={libraryKindSchema.catch("movies").parse(kind)} />;
-}
+export default createRoute<{ kind?: string }>(({ kind }) => (
+  <LibraryPickerSheet kind={libraryKindSchema.catch("movies").parse(kind)} />
+));

@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { NewCollectionSheet } from "../../../features/collections/name-sheets";
+import { createRoute } from "../../../shell/create-route";
 
-export default function NewCollectionRoute(): ReactNode {
-  const { itemId } = useLocalSearchParams<{ itemId?: string }>();
-  return <NewCollectionSheet itemId={itemId} />;
-}
+export default createRoute<{ itemId?: string }>(({ itemId }) => <NewCollectionSheet itemId={itemId} />);

@@ -1,8 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { RenameCollectionSheet } from "../../../features/collections/name-sheets";
+import { createRoute } from "../../../shell/create-route";
 
-export default function RenameCollectionRoute(): ReactNode {
-  const { id, name = "" } = useLocalSearchParams<{ id: string; name?: string }>();
-  return <RenameCollectionSheet id={id} name={name} />;
-}
+export default createRoute<{ id: string; name?: string }>(({ id, name = "" }) => (
+  <RenameCollectionSheet id={id} name={name} />
+));

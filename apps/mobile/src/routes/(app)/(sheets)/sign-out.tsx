@@ -1,8 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { SignOutSheet } from "../../../features/accounts/sign-out-sheet";
+import { createRoute } from "../../../shell/create-route";
 
-export default function SignOutRoute(): ReactNode {
-  const { serverId, accountId } = useLocalSearchParams<{ serverId: string; accountId: string }>();
-  return <SignOutSheet serverId={serverId} accountId={accountId} />;
-}
+export default createRoute<{ serverId: string; accountId: string }>(({ serverId, accountId }) => (
+  <SignOutSheet serverId={serverId} accountId={accountId} />
+));

@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { ItemScreen } from "../../../features/item-detail/item-screen";
+import { createRoute } from "../../../shell/create-route";
 
-export default function ItemRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ItemScreen key={id} itemId={id} />;
-}
+export default createRoute(({ id }) => <ItemScreen key={id} itemId={id} />);

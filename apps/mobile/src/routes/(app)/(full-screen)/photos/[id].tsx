@@ -1,8 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { PhotoViewerScreen } from "../../../../features/gallery/photo-viewer";
+import { createRoute } from "../../../../shell/create-route";
 
-export default function PhotosRoute(): ReactNode {
-  const { id, imageId } = useLocalSearchParams<{ id: string; imageId?: string }>();
-  return <PhotoViewerScreen galleryId={id} imageId={imageId} />;
-}
+export default createRoute<{ id: string; imageId?: string }>(({ id, imageId }) => (
+  <PhotoViewerScreen galleryId={id} imageId={imageId} />
+));

@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { HistorySheet } from "../../../../features/item-detail/history-sheet";
+import { createRoute } from "../../../../shell/create-route";
 
-export default function HistoryRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <HistorySheet itemId={id} />;
-}
+export default createRoute(({ id }) => <HistorySheet itemId={id} />);

@@ -1,8 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { ItemActionsSheet } from "../../../../features/item-detail/item-actions-sheet";
+import { createRoute } from "../../../../shell/create-route";
 
-export default function ItemActionsRoute(): ReactNode {
-  const { id, origin } = useLocalSearchParams<{ id: string; origin?: string }>();
-  return <ItemActionsSheet itemId={id} isOverDetail={origin === "detail"} />;
-}
+export default createRoute<{ id: string; origin?: string }>(({ id, origin }) => (
+  <ItemActionsSheet itemId={id} isOverDetail={origin === "detail"} />
+));

@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { RequestSheet } from "../../../../features/requests/request-sheet";
+import { createRoute } from "../../../../shell/create-route";
 
-export default function RequestRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <RequestSheet requestId={id} />;
-}
+export default createRoute(({ id }) => <RequestSheet requestId={id} />);

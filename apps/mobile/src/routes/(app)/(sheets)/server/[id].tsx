@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { ServerSheet } from "../../../../features/accounts/server-sheet";
+import { createRoute } from "../../../../shell/create-route";
 
-export default function ServerRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ServerSheet serverId={id} />;
-}
+export default createRoute(({ id }) => <ServerSheet serverId={id} />);

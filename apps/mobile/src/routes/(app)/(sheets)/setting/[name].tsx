@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { ChoiceSheet } from "../../../../features/settings/choice-views";
+import { createRoute } from "../../../../shell/create-route";
 
-export default function ChoiceRoute(): ReactNode {
-  const { name } = useLocalSearchParams<{ name: string }>();
-  return <ChoiceSheet name={name} />;
-}
+export default createRoute<{ name: string }>(({ name }) => <ChoiceSheet name={name} />);

@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { LibraryScreen } from "../../../../features/library/library-screen";
+import { createRoute } from "../../../../shell/create-route";
 
-export default function LibraryRoute(): ReactNode {
-  const { kind } = useLocalSearchParams<{ kind?: string }>();
-  return <LibraryScreen requestedKind={kind} />;
-}
+export default createRoute<{ kind?: string }>(({ kind }) => <LibraryScreen requestedKind={kind} />);

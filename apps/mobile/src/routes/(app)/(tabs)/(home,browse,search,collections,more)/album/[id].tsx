@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { AlbumScreen } from "../../../../../features/item-detail/album-screen";
+import { createRoute } from "../../../../../shell/create-route";
 
-export default function AlbumRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <AlbumScreen key={id} albumId={id} />;
-}
+export default createRoute(({ id }) => <AlbumScreen key={id} albumId={id} />);

@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { ArtistScreen } from "../../../../../features/item-detail/artist-screen";
+import { createRoute } from "../../../../../shell/create-route";
 
-export default function ArtistRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ArtistScreen key={id} artistId={id} />;
-}
+export default createRoute(({ id }) => <ArtistScreen key={id} artistId={id} />);

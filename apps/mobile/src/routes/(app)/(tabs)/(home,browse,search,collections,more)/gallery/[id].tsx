@@ -1,9 +1,5 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { GalleryScreen } from "../../../../../features/gallery/gallery-screen";
 import { DetailLoader } from "../../../../../items/states/detail-loader";
+import { createRoute } from "../../../../../shell/create-route";
 
-export default function GalleryRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <DetailLoader itemId={id} component={GalleryScreen} />;
-}
+export default createRoute(({ id }) => <DetailLoader itemId={id} component={GalleryScreen} />);

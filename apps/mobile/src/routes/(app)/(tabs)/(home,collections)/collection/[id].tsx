@@ -1,8 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { CollectionScreen } from "../../../../../features/collections/collection-screen";
+import { createRoute } from "../../../../../shell/create-route";
 
-export default function CollectionRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <CollectionScreen collectionId={id} />;
-}
+export default createRoute(({ id }) => <CollectionScreen collectionId={id} />);
