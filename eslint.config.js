@@ -4,6 +4,7 @@ import { importX } from "eslint-plugin-import-x";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
+import { SERVER_ZONES } from "./eslint/server-layers.js";
 
 const UNTYPED_FILES = ["**/*.{js,cjs,mjs}", "**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
 const HERMES_MESSAGE = "Hermes doesn't implement this API.";
@@ -14,6 +15,7 @@ function forbidImports(target, from) {
 
 const APP = "./apps/mobile/src";
 const IMPORT_ZONES = [
+  ...SERVER_ZONES,
   forbidImports("./packages", ["./apps", "./dev", "./e2e", "./benchmarks"]),
   forbidImports("./apps", ["./dev", "./e2e", "./benchmarks"]),
   forbidImports("./apps/mobile", ["./apps/server", "./apps/admin"]),

@@ -1,17 +1,18 @@
 import { analyzeArtworkJob } from "./artwork/analysis-job";
 import { dailyBackupJob } from "./backups/backups";
+import { updateStatisticsJob } from "./catalog/statistics";
 import type { Job } from "./jobs/job";
+import type { ApplicationContext } from "./open-context";
 import { PLAYBACK_JOBS } from "./playback/jobs";
+import { scheduleSyncsJob, syncLibraryJob } from "./plugins/connected-libraries/sync";
 import { deleteUnusedComicsJob } from "./reading/page-archive";
+import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./requests/acquisition/jobs";
 import { indexBatchJob } from "./scanner/batches";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
-import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./acquisition/jobs";
-import { scheduleSyncsJob, syncLibraryJob } from "./connected-libraries/sync";
-import { updateStatisticsJob } from "./catalog/statistics";
 import { deleteTemporaryFilesJob } from "./system/temporary-files";
 
-export const ALL_JOBS: Job<never>[] = [
+export const ALL_JOBS: Job<never, ApplicationContext>[] = [
   scanLibraryJob,
   indexBatchJob,
   scheduleScansJob,

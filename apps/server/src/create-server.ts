@@ -1,24 +1,29 @@
+import { enforceAccessLevels } from "./accounts/access";
 import { registerAccountRoutes } from "./accounts/routes";
 import { registerArtworkRoutes } from "./artwork/routes";
 import { registerBackupRoutes } from "./backups/routes";
-import { registerCatalogRoutes } from "./catalog/routes";
+import { registerBrowseRoutes } from "./browse/routes";
 import { registerCollectionRoutes } from "./collections/routes";
-import type { ServerContext } from "./context";
 import { registerEditionRoutes } from "./editions/routes";
-import { enforceAccessLevels } from "./http/access";
 import type { App } from "./http/app";
 import { createApp } from "./http/create-app";
-import { registerLibraryRoutes } from "./libraries/routes";
-import { registerManagementRoutes } from "./management/routes";
+import { registerItemEditRoutes } from "./item-edits/routes";
+import type { ApplicationContext } from "./open-context";
 import { registerPlaybackRoutes } from "./playback/routes";
+import { registerConnectedLibraryRoutes } from "./plugins/connected-libraries/routes";
+import type { Plugin } from "./plugins/plugin";
+import { registerPluginRoutes } from "./plugins/routes";
 import { registerProgressRoutes } from "./progress/routes";
 import { registerGalleryRoutes } from "./reading/gallery-routes";
 import { registerReadingRoutes } from "./reading/routes";
+import { registerSuggestionRoutes } from "./requests/acquisition/routes";
 import { registerRequestRoutes } from "./requests/routes";
+import { registerLibraryRoutes } from "./scanner/libraries/routes";
+import { createLibraryWatcher } from "./scanner/watcher";
+import { registerPageRoutes } from "./system/management-pages";
 import { registerSystemRoutes } from "./system/routes";
-import { registerSuggestionRoutes } from "./acquisition/routes";
-import type { Plugin } from "./plugins/plugin";
-import { registerPluginRoutes } from "./plugins/routes";
+import { registerUserRoutes } from "./users/routes";
+import { registerSetupRoutes } from "./users/setup";
 
 /** What an entry point other than the production one hands in. */
 export interface ServerExtensions {
@@ -29,16 +34,26 @@ export interface ServerExtensions {
   configureApp?: (app: App) => Promise<void> | void;
 }
 
-export async function createServer(context: ServerContext, extensions: ServerExtensions): Promise<App> {
+export async function createServer(context: ApplicationContext, extensions: ServerExtensions): Promise<App> {
   const app = await createApp(context);
   await extensions.configureApp?.(app);
   enforceAccessLevels(app, context.database);
 
+  const watcher = createLibraryWatcher(context);
+  // Subscribing visits every directory, so no reply waits for it.
+  const refreshWatcher = (): void => void watcher.refresh();
+  app.addHook("onListen", refreshWatcher);
+  app.addHook("onClose", () => watcher.stop());
+
   registerSystemRoutes(app, context);
+  registerPageRoutes(app, extensions.managementPagesDirectory);
+  registerSetupRoutes(app, context);
+  registerUserRoutes(app, context);
   registerAccountRoutes(app, context);
-  registerCatalogRoutes(app, context);
+  registerBrowseRoutes(app, context);
   registerArtworkRoutes(app, context);
-  registerLibraryRoutes(app, context);
+  registerLibraryRoutes(app, context, refreshWatcher);
+  registerItemEditRoutes(app, context);
   registerPlaybackRoutes(app, context);
   registerProgressRoutes(app, context);
   registerReadingRoutes(app, context);
@@ -47,8 +62,8 @@ export async function createServer(context: ServerContext, extensions: ServerExt
   registerCollectionRoutes(app, context);
   registerRequestRoutes(app, context);
   registerPluginRoutes(app, context);
+  registerConnectedLibraryRoutes(app, context, refreshWatcher);
   registerSuggestionRoutes(app, context);
   registerBackupRoutes(app, context);
-  registerManagementRoutes(app, context, extensions.managementPagesDirectory);
   return app;
 }

@@ -2,7 +2,7 @@ import { createNameKey } from "@mantel/contract/text";
 import { setPassword } from "./accounts/accounts";
 import { accounts } from "./accounts/schema";
 import { createSecret } from "./accounts/secrets";
-import { closeContext, openContext } from "./context";
+import { openContext, closeContext } from "./open-context";
 import { readSettings } from "./settings";
 import { exitWithError, StartupError } from "./startup-error";
 

@@ -1,10 +1,10 @@
 import type { AddressInfo } from "node:net";
 import { createAccount, hasAnyAccount } from "./accounts/accounts";
 import { ALL_JOBS } from "./all-jobs";
-import { closeContext, openContext, type ServerContext } from "./context";
 import { createServer, type ServerExtensions } from "./create-server";
 import type { App } from "./http/app";
 import { startJobWorker } from "./jobs/worker";
+import { closeContext, openContext, type ApplicationContext } from "./open-context";
 import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
 import { ensureServerIdentity } from "./system/server-info";
@@ -12,13 +12,13 @@ import { queueTemporaryFileDeletion } from "./system/temporary-files";
 
 export interface RunningServer {
   app: App;
-  context: ServerContext;
+  context: ApplicationContext;
   /** The port in use; differs from the setting when that is 0. */
   port: number;
   stop: () => Promise<void>;
 }
 
-async function createFirstAdministrator({ database, settings }: ServerContext): Promise<void> {
+async function createFirstAdministrator({ database, settings }: ApplicationContext): Promise<void> {
   if (settings.firstAdministrator && !(await hasAnyAccount(database))) {
     await createAccount(database, { ...settings.firstAdministrator, isAdmin: true });
   }

@@ -1,6 +1,6 @@
 import { ALL_JOBS } from "./all-jobs";
-import { closeContext, openContext } from "./context";
 import { startJobWorker } from "./jobs/worker";
+import { openContext, closeContext } from "./open-context";
 import { readSettings } from "./settings";
 import { stopOnSignal } from "./shutdown";
 import { exitWithError } from "./startup-error";

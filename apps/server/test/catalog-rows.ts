@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { LibraryKind } from "@mantel/contract/libraries";
-import { markLibraryChanged } from "../src/catalog/revision-cache";
+import { markLibraryChanged } from "../src/catalog/libraries";
+import { libraries } from "../src/catalog/library-schema";
 import { items } from "../src/catalog/schema";
 import { createTitleKeys } from "../src/catalog/sort-keys";
 import type { Database } from "../src/database/connection";
 import { getOnlyRow } from "../src/database/queries";
-import { libraries } from "../src/libraries/schema";
 import { progressRecords } from "../src/progress/schema";
 
 /** Rows without files, for tests whose subject isn't the scanner. */

@@ -55,6 +55,8 @@ export async function startTestServer(
       await admin.post("/api/admin/users", { username, password: TEST_PASSWORD, isAdmin: false });
       return signIn(username);
     },
+    /** Another server on the same database and data directory, as after a restart. The caller stops it. */
+    startSecondInstance: () => startServer(settings, extensions),
     async stop() {
       await server.stop();
       await temporaryDatabase.drop();

@@ -1,7 +1,7 @@
 import { not } from "drizzle-orm";
 import type { FastifyReply } from "fastify";
 import type { Database } from "../database/connection";
-import { MANAGEMENT_COOKIE_NAME } from "../http/access";
+import { MANAGEMENT_COOKIE_NAME } from "./access";
 import { createLogin, IS_UNEXPIRED } from "./logins";
 import { logins } from "./schema";
 

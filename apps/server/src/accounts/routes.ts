@@ -9,13 +9,14 @@ import { managementLoginFieldsSchema } from "@mantel/contract/management";
 import { createNameKey } from "@mantel/contract/text";
 import type { FastifyReply } from "fastify";
 import type { ServerContext } from "../context";
-import { createAdministratorRequiredError } from "../http/access";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
+import { createAdministratorRequiredError } from "./access";
 import { findAccountByCredentials, setPassword, type Account } from "./accounts";
 import { createAttemptLimit } from "./attempt-limit";
 import { registerDeviceCodeRoutes } from "./device-codes";
 import { createLogin, deleteLogin } from "./logins";
+import { registerManagementLinkRoutes } from "./management-links";
 import { startManagementSession } from "./management-sessions";
 
 function registerLoginRoutes(app: App, { database }: ServerContext): void {
@@ -70,6 +71,7 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
   const limitAttempts = createAttemptLimit(app, (request) => request.login.account.id);
   registerLoginRoutes(app, context);
   registerDeviceCodeRoutes(app, context);
+  registerManagementLinkRoutes(app, context);
 
   app.post("/api/auth/logout", { config }, async (request, reply) => {
     await deleteLogin(database, request.login.id);

@@ -1,12 +1,12 @@
 import { not, sql } from "drizzle-orm";
 import { rgbaToThumbHash } from "thumbhash";
+import { artwork, type Artwork } from "../catalog/artwork-schema";
+import { lockCatalog } from "../catalog/catalog-lock";
+import { copyArtworkColors } from "../catalog/derived-fields";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../jobs/job";
-import { lockCatalog } from "../scanner/store/catalog-lock";
-import { copyArtworkColors } from "../scanner/store/derived-fields";
 import { openArtwork } from "./decode";
-import { artwork, type Artwork } from "./schema";
 import { calculateTint } from "./tint";
 
 /** A ThumbHash keeps at most 7 by 7 frequencies, so more pixels only cost time. */

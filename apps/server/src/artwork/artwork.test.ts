@@ -5,8 +5,8 @@ import { expect, test } from "vitest";
 import { createJpeg } from "../../test/media-fixtures";
 import { scanFiles } from "../../test/scanned-library";
 import { startSuiteServer } from "../../test/suite-server";
+import { updateMetadataLayer } from "../catalog/metadata-layers";
 import { UnreadableFileError } from "../formats/limits";
-import { updateMetadataLayer } from "../scanner/metadata-layers";
 import { storeArtwork } from "./stored-artwork";
 import { calculateTint } from "./tint";
 

@@ -1,7 +1,7 @@
 import { rm } from "node:fs/promises";
 import { sql } from "drizzle-orm";
+import { lockCatalog } from "../catalog/catalog-lock";
 import type { ServerContext } from "../context";
-import { lockCatalog } from "../scanner/store/catalog-lock";
 import { getCacheDirectory } from "./cache";
 
 /** Forgets scanned artwork that no item uses, with its renditions. Stored images stay, as a rescan can't rebuild them. */

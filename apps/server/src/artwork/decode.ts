@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import pLimit from "p-limit";
 import type { Sharp } from "sharp";
+import type { Artwork } from "../catalog/artwork-schema";
 import type { ServerContext } from "../context";
 import { readArchiveEntry } from "../formats/archive";
 import { readAudioCover } from "../formats/audio";
@@ -10,7 +11,6 @@ import { UnreadableFileError } from "../formats/limits";
 import { renderPdfPage } from "../formats/pdf";
 import { extractVideoFrame } from "../formats/video-frame";
 import { createCachedFile, getCacheDirectory } from "./cache";
-import type { Artwork } from "./schema";
 
 const PDF_COVER_WIDTH = 1280;
 const MASTER_QUALITY = 92;

@@ -1,10 +1,10 @@
 import { join } from "node:path";
 import pLimit from "p-limit";
+import type { Artwork } from "../catalog/artwork-schema";
 import type { ServerContext } from "../context";
 import { openImage } from "../formats/image";
 import { createCachedFile, getCacheDirectory } from "./cache";
 import { openArtwork } from "./decode";
-import type { Artwork } from "./schema";
 
 const MAXIMUM_WIDTH = 4096;
 const WIDTHS = [96, 160, 240, 320, 400, 480, 640, 800, 960, 1280, 1920, 2560, MAXIMUM_WIDTH];

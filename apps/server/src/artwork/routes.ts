@@ -2,14 +2,14 @@ import { readFile } from "node:fs/promises";
 import { and, eq, or, sql } from "drizzle-orm";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
+import { artwork, type Artwork } from "../catalog/artwork-schema";
 import { items } from "../catalog/schema";
-import { bindViewer, isItemVisible, VIEWER_PLACEHOLDERS } from "../catalog/visibility";
+import { bindViewer, isItemVisible, VIEWER_PLACEHOLDERS } from "../catalog/viewer-policy";
 import type { ServerContext } from "../context";
 import { parseId, prepareOnce } from "../database/queries";
 import type { App } from "../http/app";
 import { createNotFoundError, HttpError } from "../http/errors";
 import { createRendition, getRendition } from "./renditions";
-import { artwork, type Artwork } from "./schema";
 
 const DEFAULT_WIDTH = 1280;
 

@@ -1,11 +1,11 @@
 import { join } from "node:path";
+import { artwork } from "../catalog/artwork-schema";
 import type { ServerContext } from "../context";
+import { writeFileAtomically } from "../formats/atomic-write";
 import { openImage, readImage } from "../formats/image";
 import { UnreadableFileError } from "../formats/limits";
-import { createDigest } from "../scanner/natural-keys";
+import { createDigest } from "../utilities/digest";
 import { queueArtworkAnalysis } from "./analysis-job";
-import { writeFileAtomically } from "../formats/atomic-write";
-import { artwork } from "./schema";
 
 /**
  * Keeps an uploaded or downloaded image in the data directory, and returns the ID to pass to `updateMetadataLayer`.

@@ -118,9 +118,10 @@ test("an older database is backed up before it is migrated", async () => {
   );
   await migrateToVersion(olderDatabase, journal.entries.at(-2).when);
 
-  await migrateDatabase(olderDatabase, logger, () =>
-    createBackup({ ...context, database: olderDatabase }, "migration"),
-  );
+  await migrateDatabase(olderDatabase, {
+    createBackup: () => createBackup({ ...context, database: olderDatabase }, "migration"),
+    migrateJobQueue: async () => {},
+  });
 
   expect((await listBackups(context.settings)).filter(({ reason }) => reason === "migration")).toHaveLength(
     1,

@@ -3,7 +3,7 @@ import type { MediaVersion } from "@mantel/contract/items";
 import { and, eq, ne, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { prepareOnce } from "../database/queries";
-import { findDefaultAudio } from "./media-streams";
+import { findDefaultAudio } from "../formats/media-streams";
 import { mediaFiles, type MediaFileRow } from "./schema";
 
 const getFilesStatement = prepareOnce((database) =>

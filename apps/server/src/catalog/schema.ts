@@ -17,8 +17,8 @@ import {
   type AnyPgColumn,
 } from "drizzle-orm/pg-core";
 import { sortKeyColumn, timestampColumn } from "../database/columns";
-import { libraries } from "../libraries/schema";
-import type { MediaStreams } from "./media-streams";
+import type { MediaStreams } from "../formats/media-streams";
+import { libraries } from "./library-schema";
 
 /** The fields that a layer above the scanner may set. See `resolveMetadata`. */
 export interface EditableMetadata {

@@ -3,12 +3,12 @@ import type { Item } from "@mantel/contract/items";
 import { and, count, eq, gte, max, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
-import { loadItems } from "../catalog/item-selection";
 import { items } from "../catalog/schema";
-import { getVisibleItemRow, isItemVisible } from "../catalog/visibility";
+import { getVisibleItemRow, isItemVisible } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { getOnlyRow, parseId } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
+import { loadItems } from "../progress/item-selection";
 import { isOwnCollection } from "./collections";
 import { collectionItems, collections } from "./schema";
 

@@ -9,12 +9,12 @@ import { createNameKey } from "@mantel/contract/text";
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
-import { preloadItems } from "../catalog/item-selection";
 import { items } from "../catalog/schema";
-import { isItemVisible } from "../catalog/visibility";
+import { isItemVisible } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { isUniqueViolation, parseId } from "../database/queries";
 import { createNotFoundError, HttpError } from "../http/errors";
+import { preloadItems } from "../progress/item-selection";
 import { collectionItems, collections, NAME_CONSTRAINT } from "./schema";
 
 export function isOwnCollection(account: Account, publicId: string): SQL | undefined {

@@ -4,9 +4,6 @@ import path from "node:path";
 import { sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
-import { runMigrations as migrateJobQueue } from "graphile-worker";
-import type { Logger } from "pino";
-import { createJobLogger } from "../jobs/job-logger";
 import { PACKAGE_DIRECTORY } from "../package-directory";
 import { StartupError } from "../startup-error";
 import type { ConnectedDatabase, Database } from "./connection";
@@ -44,10 +41,15 @@ export async function migrateToVersion(database: ConnectedDatabase, version: num
   }
 }
 
+interface MigrationSteps {
+  /** Runs before a database that holds data is migrated. */
+  createBackup: () => Promise<unknown>;
+  migrateJobQueue: () => Promise<void>;
+}
+
 export async function migrateDatabase(
   database: ConnectedDatabase,
-  logger: Logger,
-  createBackup: () => Promise<unknown>,
+  { createBackup, migrateJobQueue }: MigrationSteps,
 ): Promise<void> {
   const latestVersion = Math.max(...readMigrationFiles(MIGRATION_CONFIG).map((file) => file.folderMillis));
 
@@ -62,6 +64,6 @@ export async function migrateDatabase(
     }
     if (currentVersion > 0 && currentVersion < latestVersion) await createBackup();
     if (currentVersion < latestVersion) await migrate(database, MIGRATION_CONFIG);
-    await migrateJobQueue({ pgPool: database.$client, logger: createJobLogger(logger) });
+    await migrateJobQueue();
   });
 }

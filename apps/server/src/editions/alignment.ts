@@ -1,12 +1,12 @@
 import type { Alignment, ChapterPair } from "@mantel/contract/editions";
 import { eq } from "drizzle-orm";
+import type { EditionPair } from "../catalog/edition-link-schema";
 import { getAbsolutePath, listPresentFiles } from "../catalog/media-files";
 import { chapters, items } from "../catalog/schema";
 import type { Database } from "../database/connection";
 import { getOnlyRow } from "../database/queries";
 import { UnreadableFileError } from "../formats/limits";
 import { pairChapters } from "./chapter-pairing";
-import type { EditionPair } from "./schema";
 import { createSpans } from "./spans";
 import { measureEpubText, type TextLayout } from "./text-layout";
 import { createTimeline } from "./timeline";

@@ -1,12 +1,13 @@
 import { and, getTableColumns, inArray, not, sql } from "drizzle-orm";
+import { lockCatalog } from "../catalog/catalog-lock";
+import { editionLinks, type EditionPair } from "../catalog/edition-link-schema";
+import { findLink } from "../catalog/edition-links";
+import type { LibraryRow } from "../catalog/library-schema";
 import { items } from "../catalog/schema";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
-import type { LibraryRow } from "../libraries/schema";
-import { lockCatalog } from "../scanner/store/catalog-lock";
-import { findLink, isLinkOf, saveLink, selectSourceDigest } from "./links";
+import { isLinkOf, saveLink, selectSourceDigest } from "./links";
 import { findUniqueMatches } from "./matching";
-import { editionLinks, type EditionPair } from "./schema";
 
 async function linkIfUndecided(transaction: Database, pair: EditionPair): Promise<void> {
   const isDecided =

@@ -1,15 +1,13 @@
 import type { ChapterPair, LinkMode } from "@mantel/contract/editions";
-import { and, eq, inArray, isNotNull, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, or, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
+import { lockCatalog } from "../catalog/catalog-lock";
+import { editionLinks, type EditionPair } from "../catalog/edition-link-schema";
+import { findLink, IS_ACTIVE_LINK } from "../catalog/edition-links";
 import { chapters, items, mediaFiles } from "../catalog/schema";
 import type { Database } from "../database/connection";
-import { prepareOnce } from "../database/queries";
-import { lockCatalog } from "../scanner/store/catalog-lock";
 import { alignEditions } from "./alignment";
 import { mergeProgress } from "./merge-progress";
-import { editionLinks, type EditionLinkRow, type EditionPair } from "./schema";
-
-export const IS_ACTIVE_LINK = isNotNull(editionLinks.linkMode);
 
 export function isLinkOf({ ebookId, audiobookId }: EditionPair): SQL | undefined {
   return and(eq(editionLinks.ebookId, ebookId), eq(editionLinks.audiobookId, audiobookId));
@@ -23,20 +21,6 @@ export function selectSourceDigest(ebookId: string | PgColumn, audiobookId: stri
     (select string_agg(concat_ws(' ', chapter.title, chapter.start_ms), ' ' order by chapter.item_id, chapter.index)
       from ${chapters} as chapter where chapter.item_id in (${ebookId}, ${audiobookId}))
   ))`;
-}
-
-const getLinkStatement = prepareOnce((database) => {
-  const itemId = sql.placeholder("itemId");
-  return database
-    .select()
-    .from(editionLinks)
-    .where(and(IS_ACTIVE_LINK, or(eq(editionLinks.ebookId, itemId), eq(editionLinks.audiobookId, itemId))))
-    .prepare("edition_link_of_item");
-});
-
-export async function findLink(database: Database, itemId: string): Promise<EditionLinkRow | undefined> {
-  const [link] = await getLinkStatement(database).execute({ itemId });
-  return link;
 }
 
 /** Each edition keeps its copy of the progress record, so nobody loses a position. */

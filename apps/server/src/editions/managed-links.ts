@@ -3,14 +3,15 @@ import type { ItemKind } from "@mantel/contract/items";
 import { and, eq, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Account } from "../accounts/accounts";
+import { lockCatalog } from "../catalog/catalog-lock";
+import { editionLinks } from "../catalog/edition-link-schema";
+import { IS_ACTIVE_LINK } from "../catalog/edition-links";
 import { items } from "../catalog/schema";
-import { getVisibleItemRow } from "../catalog/visibility";
+import { getVisibleItemRow } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { getOnlyRow } from "../database/queries";
 import { HttpError } from "../http/errors";
-import { lockCatalog } from "../scanner/store/catalog-lock";
-import { IS_ACTIVE_LINK, isLinkOf, saveLink } from "./links";
-import { editionLinks } from "./schema";
+import { isLinkOf, saveLink } from "./links";
 
 export async function listLinks(database: Database, condition?: SQL): Promise<EditionLink[]> {
   const audiobooks = alias(items, "audiobooks");

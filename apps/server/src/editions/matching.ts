@@ -1,6 +1,6 @@
 import { normalizeSearchText } from "@mantel/contract/text";
-import { groupBy } from "../scanner/group-by";
-import type { EditionPair } from "./schema";
+import type { EditionPair } from "../catalog/edition-link-schema";
+import { groupBy } from "../utilities/group-by";
 
 export interface Book {
   id: string;

@@ -3,12 +3,12 @@ import type { Alignment } from "@mantel/contract/editions";
 import { deriveSharedPosition } from "@mantel/contract/position-mapping";
 import { createPosition } from "@mantel/contract/progress";
 import { desc, inArray } from "drizzle-orm";
+import type { EditionPair } from "../catalog/edition-link-schema";
 import type { Database } from "../database/connection";
 import { addHistoryEntry } from "../progress/history";
 import { storeRecord } from "../progress/records";
 import { progressRecords } from "../progress/schema";
-import { groupBy } from "../scanner/group-by";
-import type { EditionPair } from "./schema";
+import { groupBy } from "../utilities/group-by";
 
 /** When a pair becomes shared, each account continues from its newer position; the older one goes into the history. */
 export async function mergeProgress(

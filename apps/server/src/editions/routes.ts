@@ -1,6 +1,6 @@
 import { editionLinkRequestSchema, editionLinkSchema } from "@mantel/contract/editions";
 import { z } from "zod";
-import { getVisibleItemRow } from "../catalog/visibility";
+import { getVisibleItemRow } from "../catalog/viewer-policy";
 import type { ServerContext } from "../context";
 import { idParamsSchema, type App } from "../http/app";
 import { deactivateLinks } from "./links";

@@ -1,4 +1,4 @@
-import type { AudioStream, SubtitleStream, VideoStream } from "../catalog/media-streams";
+import type { AudioStream, SubtitleStream, VideoStream } from "./media-streams";
 
 /** The fields that Mantel reads from a stream of `ffprobe -show_streams`. */
 export interface ProbeStream {

@@ -1,7 +1,7 @@
 import { extname } from "node:path";
-import type { MediaStreams } from "../catalog/media-streams";
 import { createInputArguments, runMediaTool } from "./ffmpeg";
 import { LIMITS } from "./limits";
+import type { MediaStreams } from "./media-streams";
 import type { ChapterEntry } from "./metadata";
 import {
   describeAudioStream,

@@ -1,4 +1,4 @@
-import type { VideoStream } from "../catalog/media-streams";
+import type { VideoStream } from "./media-streams";
 
 /** An ffmpeg filter chain from HDR to 8-bit BT.709. It states the input's colours, which a frame may lack. */
 export function createToneMapFilter(hdrFormat: NonNullable<VideoStream["hdrFormat"]>): string {

@@ -1,6 +1,6 @@
-import type { VideoStream } from "../catalog/media-streams";
 import { createInputArguments, runMediaTool } from "./ffmpeg";
 import { UnreadableFileError } from "./limits";
+import type { VideoStream } from "./media-streams";
 import { createToneMapFilter } from "./tone-map";
 
 export interface FrameSelection {

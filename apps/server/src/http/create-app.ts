@@ -11,7 +11,7 @@ import Fastify, {
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
 import type { ServerContext } from "../context";
-import { SERVER_VERSION } from "../system/server-info";
+import { SERVER_VERSION } from "../server-version";
 import type { App } from "./app";
 import { createNotFoundError, sendErrorResponse } from "./errors";
 import { awaitHandlersOnClose } from "./running-handlers";

@@ -6,14 +6,14 @@ import type { Database } from "../database/connection";
 export const JOB_PRIORITY = { normal: 0, low: 10 } as const;
 
 /** A job runs again after a failure or a crash, so `run` must be idempotent. */
-export interface Job<Payload> {
+export interface Job<Payload, Context = ServerContext> {
   name: string;
   /** A crontab time pattern, in UTC, for a job that also runs on a schedule without a payload. */
   schedule?: string;
   /** Runs in a pool of its own, so that it never keeps a scan waiting. Give it a `queueName`. */
   isBackground?: boolean;
   /** `abortSignal` fires when the process shuts down. */
-  run: (context: ServerContext, payload: Payload, abortSignal: AbortSignal) => Promise<void>;
+  run: (context: Context, payload: Payload, abortSignal: AbortSignal) => Promise<void>;
 }
 
 export interface JobOptions {
@@ -29,7 +29,7 @@ export interface JobOptions {
 /** Given a transaction, the job exists only if the transaction commits. */
 export async function enqueueJob<Payload>(
   database: Database,
-  job: Job<Payload>,
+  job: Job<Payload, never>,
   payload: Payload,
   options: JobOptions = {},
 ): Promise<void> {

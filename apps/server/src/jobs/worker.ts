@@ -14,7 +14,10 @@ export interface JobWorker {
   stop: () => Promise<void>;
 }
 
-function createTaskList(context: ServerContext, jobs: Job<never>[]): TaskList {
+function createTaskList<Context extends ServerContext>(
+  context: Context,
+  jobs: Job<never, Context>[],
+): TaskList {
   const taskList: TaskList = {};
   for (const job of jobs) {
     // `enqueueJob` has type-checked the payload against this job.
@@ -28,7 +31,11 @@ interface Pool extends JobWorker {
   failure: Promise<unknown>;
 }
 
-async function startPool(context: ServerContext, jobs: Job<never>[], concurrency: number): Promise<Pool> {
+async function startPool<Context extends ServerContext>(
+  context: Context,
+  jobs: Job<never, Context>[],
+  concurrency: number,
+): Promise<Pool> {
   const { database, logger } = context;
   const shutdown = new AbortController();
   let poolId = "";
@@ -74,9 +81,9 @@ async function startPool(context: ServerContext, jobs: Job<never>[], concurrency
  * After a lost connection, a pool can hold locks on jobs that it isn't running. Replacing it ends its
  * heartbeat, so `unlockAbandonedJobs` frees them.
  */
-async function startSupervisedPool(
-  context: ServerContext,
-  jobs: Job<never>[],
+async function startSupervisedPool<Context extends ServerContext>(
+  context: Context,
+  jobs: Job<never, Context>[],
   concurrency: number,
 ): Promise<JobWorker> {
   const shutdown = new AbortController();
@@ -109,7 +116,10 @@ async function startSupervisedPool(
   };
 }
 
-export async function startJobWorker(context: ServerContext, jobs: Job<never>[]): Promise<JobWorker> {
+export async function startJobWorker<Context extends ServerContext>(
+  context: Context,
+  jobs: Job<never, Context>[],
+): Promise<JobWorker> {
   const pools = await Promise.all([
     startSupervisedPool(
       context,

@@ -1,11 +1,11 @@
 import { mkdir, readdir, rm } from "node:fs/promises";
 import path from "node:path";
 import { eq, sql } from "drizzle-orm";
+import { getFileRevision } from "../catalog/file-revision";
 import { mediaFiles, type MediaFileRow } from "../catalog/schema";
 import { parseId } from "../database/queries";
 import type { Job } from "../jobs/job";
 import type { Settings } from "../settings";
-import { getFileRevision } from "./file-revision";
 
 function getRootDirectory({ dataDirectory }: Settings): string {
   return path.join(dataDirectory, "cache", "videos");

@@ -1,5 +1,5 @@
 import type { PlaybackMode } from "@mantel/contract/playback";
-import type { AudioStream, SubtitleStream, VideoStream } from "../catalog/media-streams";
+import type { AudioStream, SubtitleStream, VideoStream } from "../formats/media-streams";
 
 /** To 8-bit SDR H.264 with square pixels. */
 export interface VideoEncoding {

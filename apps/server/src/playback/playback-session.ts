@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
 import type { PlaybackRequest, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
 import type { Login } from "../accounts/logins";
+import { createSignedUrl } from "../accounts/signed-urls";
+import { getFileRevision } from "../catalog/file-revision";
 import type { MediaFileRow } from "../catalog/schema";
-import { getVisibleItemRow } from "../catalog/visibility";
+import { getVisibleItemRow } from "../catalog/viewer-policy";
 import type { ServerContext } from "../context";
 import { HttpError } from "../http/errors";
-import { createSignedUrl } from "../http/signed-urls";
 import { chooseParts, type PlannedFile } from "./choose-parts";
 import { getLanguageName } from "./decision/languages";
 import { isTextSubtitle, listSupportedSubtitles } from "./decision/tracks";
-import { getFileRevision } from "./file-revision";
 import { startStreamEarly } from "./hls/session-stream";
 import type { StreamRegistry } from "./hls/stream-registry";
 import type { PlaybackPlan } from "./plan";

@@ -1,10 +1,12 @@
+import { activePlaybackSchema } from "@mantel/contract/management";
 import { playbackRequestSchema, playbackSessionSchema } from "@mantel/contract/playback";
 import { z } from "zod";
 import { getAbsolutePath } from "../catalog/media-files";
-import { getVisibleFileRow } from "../catalog/visibility";
+import { getVisibleFileRow } from "../catalog/viewer-policy";
 import type { ServerContext } from "../context";
 import { idParamsSchema, type App } from "../http/app";
 import { sendFile } from "../http/send-file";
+import { listPlaybacks } from "./activity";
 import { getContentType } from "./content-types";
 import { registerHlsRoutes } from "./hls/routes";
 import { StreamRegistry } from "./hls/stream-registry";
@@ -59,6 +61,12 @@ export function registerPlaybackRoutes(app: App, context: ServerContext): void {
       const file = await getVisibleFileRow(database, login.account, params.id);
       return sendFile(reply, getSheetPath(settings, file, query.sheet), { contentType: "image/jpeg" });
     },
+  );
+
+  app.get(
+    "/api/admin/playbacks",
+    { config: { access: "admin" }, schema: { response: { 200: z.array(activePlaybackSchema) } } },
+    ({ login }) => listPlaybacks(database, login),
   );
 
   registerHlsRoutes(app, context, registry);

@@ -1,12 +1,12 @@
 import { and, eq, lt, sql } from "drizzle-orm";
 import type { Login } from "../accounts/logins";
+import { getFileRevision } from "../catalog/file-revision";
 import type { MediaFileRow } from "../catalog/schema";
-import { getVisibleFileRow } from "../catalog/visibility";
+import { getVisibleFileRow } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { parseId } from "../database/queries";
 import { createNotFoundError, HttpError } from "../http/errors";
 import type { Job } from "../jobs/job";
-import { getFileRevision } from "./file-revision";
 import type { PlaybackPlan } from "./plan";
 import { playbackSessions, type SessionPart } from "./schema";
 

@@ -1,8 +1,8 @@
 import type { PluginSettings } from "@mantel/contract/plugins";
 import { and, eq, sql } from "drizzle-orm";
-import type { ServerContext } from "../context";
 import { HttpError } from "../http/errors";
 import { raceWithSignal } from "./abort";
+import type { PluginHostContext } from "./host-context";
 import type { Plugin, PluginContext } from "./plugin";
 import { getPluginRegistry } from "./registry";
 import { pluginConfigurations } from "./schema";
@@ -23,7 +23,7 @@ export interface CallOptions {
 
 type PluginCall<Result> = (pluginContext: PluginContext<unknown>) => Promise<Result>;
 
-export async function listEnabledPlugins(context: ServerContext): Promise<ConfiguredPlugin[]> {
+export async function listEnabledPlugins(context: PluginHostContext): Promise<ConfiguredPlugin[]> {
   const configurations = await context.database.select().from(pluginConfigurations);
   if (configurations.length === 0) return [];
   return (await getPluginRegistry(context)).plugins.flatMap((plugin) =>
@@ -33,7 +33,10 @@ export async function listEnabledPlugins(context: ServerContext): Promise<Config
   );
 }
 
-export async function getEnabledPlugin(context: ServerContext, pluginId: string): Promise<ConfiguredPlugin> {
+export async function getEnabledPlugin(
+  context: PluginHostContext,
+  pluginId: string,
+): Promise<ConfiguredPlugin> {
   const configured = (await listEnabledPlugins(context)).find(({ plugin }) => plugin.id === pluginId);
   if (!configured) throw new HttpError(409, "plugin_off", `The plugin ${pluginId} is turned off`);
   return configured;
@@ -81,7 +84,7 @@ export async function runPluginCall<Result>(
 
 /** `runPluginCall`, with the outcome recorded as the plugin's status. */
 export async function callPlugin<Result>(
-  { database }: ServerContext,
+  { database }: PluginHostContext,
   configured: ConfiguredPlugin,
   call: PluginCall<Result>,
   options?: CallOptions,

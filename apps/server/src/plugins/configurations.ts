@@ -1,8 +1,8 @@
 import type { PluginDescription, PluginSettings } from "@mantel/contract/plugins";
 import { eq } from "drizzle-orm";
-import type { ServerContext } from "../context";
 import { getOnlyRow } from "../database/queries";
 import { runPluginCall, type ConfiguredPlugin } from "./calls";
+import type { PluginHostContext } from "./host-context";
 import type { Plugin } from "./plugin";
 import { getPlugin, getPluginRegistry } from "./registry";
 import { pluginConfigurations, type PluginConfiguration } from "./schema";
@@ -22,7 +22,7 @@ function describePlugin(plugin: Plugin, configuration: PluginConfiguration | und
   };
 }
 
-export async function listPlugins(context: ServerContext): Promise<PluginDescription[]> {
+export async function listPlugins(context: PluginHostContext): Promise<PluginDescription[]> {
   const { plugins, failures } = await getPluginRegistry(context);
   const configurations = await context.database.select().from(pluginConfigurations);
   return [
@@ -45,7 +45,7 @@ export async function listPlugins(context: ServerContext): Promise<PluginDescrip
 }
 
 async function configurePlugin(
-  context: ServerContext,
+  context: PluginHostContext,
   pluginId: string,
   newSettings: PluginSettings,
 ): Promise<ConfiguredPlugin> {
@@ -63,7 +63,7 @@ function testConnection(configured: ConfiguredPlugin): Promise<string> {
 
 /** Resolves with what answered, and saves nothing. */
 export async function testPluginSettings(
-  context: ServerContext,
+  context: PluginHostContext,
   pluginId: string,
   settings: PluginSettings,
 ): Promise<string> {
@@ -72,7 +72,7 @@ export async function testPluginSettings(
 
 /** The settings are saved even while the other application is down; the status says that it is. */
 export async function enablePlugin(
-  context: ServerContext,
+  context: PluginHostContext,
   pluginId: string,
   settings: PluginSettings,
 ): Promise<PluginDescription> {
@@ -90,7 +90,7 @@ export async function enablePlugin(
   return describePlugin(configured.plugin, getOnlyRow(rows));
 }
 
-export async function disablePlugin(context: ServerContext, pluginId: string): Promise<void> {
+export async function disablePlugin(context: PluginHostContext, pluginId: string): Promise<void> {
   const plugin = await getPlugin(context, pluginId);
   await context.database.delete(pluginConfigurations).where(eq(pluginConfigurations.pluginId, plugin.id));
 }

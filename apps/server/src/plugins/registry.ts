@@ -2,9 +2,9 @@ import { readdir } from "node:fs/promises";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { z } from "zod";
-import type { ServerContext } from "../context";
 import { createNotFoundError } from "../http/errors";
 import { raceWithSignal } from "./abort";
+import type { PluginHostContext } from "./host-context";
 import type { Plugin } from "./plugin";
 
 const LOAD_TIMEOUT_MS = 10_000;
@@ -35,7 +35,7 @@ async function loadModule(filePath: string, takenIds: string[]): Promise<Plugin>
   return plugin;
 }
 
-async function loadRegistry({ settings, extraPlugins }: ServerContext): Promise<PluginRegistry> {
+async function loadRegistry({ settings, extraPlugins }: PluginHostContext): Promise<PluginRegistry> {
   const { BUNDLED_PLUGINS } = await import("./bundled/bundled-plugins");
   const registry: PluginRegistry = { plugins: [...BUNDLED_PLUGINS, ...extraPlugins], failures: [] };
   const directory = path.join(settings.dataDirectory, "plugins");
@@ -54,16 +54,16 @@ async function loadRegistry({ settings, extraPlugins }: ServerContext): Promise<
   return registry;
 }
 
-const registries = new WeakMap<ServerContext, Promise<PluginRegistry>>();
+const registries = new WeakMap<PluginHostContext, Promise<PluginRegistry>>();
 
 /** Loaded on first use, so that no plugin delays the server's start. */
-export function getPluginRegistry(context: ServerContext): Promise<PluginRegistry> {
+export function getPluginRegistry(context: PluginHostContext): Promise<PluginRegistry> {
   const registry = registries.get(context) ?? loadRegistry(context);
   registries.set(context, registry);
   return registry;
 }
 
-export async function getPlugin(context: ServerContext, pluginId: string): Promise<Plugin> {
+export async function getPlugin(context: PluginHostContext, pluginId: string): Promise<Plugin> {
   const plugin = (await getPluginRegistry(context)).plugins.find(({ id }) => id === pluginId);
   if (!plugin) throw createNotFoundError("plugin");
   return plugin;

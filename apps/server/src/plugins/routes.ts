@@ -1,10 +1,10 @@
 import { connectionTestSchema, pluginSchema, pluginSettingsRequestSchema } from "@mantel/contract/plugins";
 import { z } from "zod";
-import type { ServerContext } from "../context";
 import { idParamsSchema as params, type App } from "../http/app";
 import { disablePlugin, enablePlugin, listPlugins, testPluginSettings } from "./configurations";
+import type { PluginHostContext } from "./host-context";
 
-export function registerPluginRoutes(app: App, context: ServerContext): void {
+export function registerPluginRoutes(app: App, context: PluginHostContext): void {
   const config = { access: "admin" } as const;
   const body = pluginSettingsRequestSchema;
 

@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 import { COMPLETED_PERCENT, type EpisodeCompletionRequest } from "@mantel/contract/progress";
 import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
-import { isProgressOfItem } from "../catalog/item-selection";
 import { items } from "../catalog/schema";
-import { getVisibleItemRow, isItemVisible } from "../catalog/visibility";
+import { getVisibleItemRow, isItemVisible } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { HttpError } from "../http/errors";
+import { isProgressOfItem } from "./item-selection";
 import { CURRENT_TIME, NEXT_UPDATED_AT } from "./records";
 import { progressRecords } from "./schema";
 

@@ -1,10 +1,10 @@
 import { deriveSharedPosition } from "@mantel/contract/position-mapping";
 import type { Position } from "@mantel/contract/progress";
 import type { Account } from "../accounts/accounts";
+import { findLink } from "../catalog/edition-links";
 import type { ItemRow } from "../catalog/schema";
-import { getVisibleItemRow } from "../catalog/visibility";
+import { getVisibleItemRow } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
-import { findLink } from "../editions/links";
 import type { RecordKey } from "./schema";
 
 export interface ResolvedRecord {

@@ -1,15 +1,15 @@
 import { photoListSchema } from "@mantel/contract/reading";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
+import { createSignedUrl } from "../accounts/signed-urls";
 import { artworkRouteSchema, sendRendition } from "../artwork/routes";
-import { artwork } from "../artwork/schema";
+import { artwork } from "../catalog/artwork-schema";
 import { items } from "../catalog/schema";
-import { getVisibleItemRow, isItemVisible } from "../catalog/visibility";
+import { getVisibleItemRow, isItemVisible } from "../catalog/viewer-policy";
 import type { ServerContext } from "../context";
 import { parseId } from "../database/queries";
 import { idParamsSchema, type App } from "../http/app";
 import { createNotFoundError } from "../http/errors";
-import { createSignedUrl } from "../http/signed-urls";
 
 function isPhotoOfGallery(account: Account, galleryId: string): SQL | undefined {
   return and(eq(items.parentId, parseId(galleryId)), eq(items.kind, "image"), isItemVisible(account));

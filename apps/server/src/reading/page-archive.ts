@@ -4,13 +4,13 @@ import { extname, join } from "node:path";
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { ZipFile } from "yazl";
+import { getFileRevision } from "../catalog/file-revision";
 import { getAbsolutePath } from "../catalog/media-files";
 import type { MediaFileRow } from "../catalog/schema";
 import { extractRarEntries, withArchive } from "../formats/archive";
 import type { ArchiveEntry } from "../formats/archive-entries";
 import { listComicPages } from "../formats/comic";
 import type { Job } from "../jobs/job";
-import { getFileRevision } from "../playback/file-revision";
 import type { Settings } from "../settings";
 
 const UNUSED_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;

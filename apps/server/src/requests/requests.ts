@@ -4,13 +4,13 @@ import { and, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import { accounts } from "../accounts/schema";
-import { restartDownload } from "../acquisition/jobs";
-import { acquisitions } from "../acquisition/schema";
-import { preloadItems } from "../catalog/item-selection";
 import { createTitleKeys } from "../catalog/sort-keys";
 import type { Database } from "../database/connection";
 import { parseId } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
+import { preloadItems } from "../progress/item-selection";
+import { restartDownload } from "./acquisition/jobs";
+import { acquisitions } from "./acquisition/schema";
 import { fulfilRequests } from "./fulfilment";
 import { requests } from "./schema";
 

@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
+import { libraries } from "../catalog/library-schema";
 import type { Database } from "../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../jobs/job";
-import { libraries } from "../libraries/schema";
 import { createContentHash, createFingerprint, createPathDigest } from "./fingerprints";
 import { KIND_SCANNERS } from "./kinds/kind-scanners";
 import { addScanCounts, ScanStoppedError } from "./scans";

@@ -1,18 +1,18 @@
 import { and, eq, ne, sql } from "drizzle-orm";
+import { lockCatalog } from "../catalog/catalog-lock";
+import { markLibraryChanged } from "../catalog/libraries";
+import type { LibraryRow } from "../catalog/library-schema";
 import { mediaFiles } from "../catalog/schema";
 import type { Database } from "../database/connection";
-import type { LibraryRow } from "../libraries/schema";
 import { queueBatchJobs } from "./batches";
 import { createFingerprint, createPathDigest, createUnitDigest, getPathDigest } from "./fingerprints";
 import { KIND_SCANNERS } from "./kinds/kind-scanners";
 import { assertRootsAvailable } from "./roots";
 import { addScanCounts } from "./scans";
 import { scanBatches, type ScanBatchRow, type ScanRow } from "./schema";
-import { lockCatalog } from "./store/catalog-lock";
 import { markSurvivorsOutdated } from "./store/survivors";
 import { walkLibrary } from "./walk";
 import type { KindScanner, ScanUnit } from "./works";
-import { markLibraryChanged } from "../catalog/revision-cache";
 
 /** A file that was written more recently than this may still be growing. */
 export const SETTLE_TIME_MS = 5000;

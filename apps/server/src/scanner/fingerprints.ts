@@ -1,5 +1,5 @@
 import { readFileRanges } from "../formats/file-bytes";
-import { createDigest } from "./natural-keys";
+import { createDigest } from "../utilities/digest";
 import type { FileEntry } from "./directory-contents";
 import type { ScanUnit } from "./works";
 

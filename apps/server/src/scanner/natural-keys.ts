@@ -1,11 +1,6 @@
-import { hash } from "node:crypto";
 import type { ItemKind } from "@mantel/contract/items";
 import { createNameKey, normalizeSearchText } from "@mantel/contract/text";
-
-/** 132 bits of a SHA-256, as 22 URL-safe characters. */
-export function createDigest(data: string | Uint8Array): string {
-  return hash("sha256", data, "base64url").slice(0, 22);
-}
+import { createDigest } from "../utilities/digest";
 
 /** Ignores case, accents and punctuation, except in a name of punctuation alone, such as "!!!". */
 export function foldTitle(title: string): string {

@@ -6,7 +6,7 @@ import { waitForScan } from "../../test/libraries";
 import { createAudio, createJpeg, createVideo } from "../../test/media-fixtures";
 import { scanFiles } from "../../test/scanned-library";
 import { startSuiteServer } from "../../test/suite-server";
-import { updateMetadataLayer } from "./metadata-layers";
+import { updateMetadataLayer } from "../catalog/metadata-layers";
 import { queueScan, scanLibraryJob } from "./scan-jobs";
 import { scans } from "./schema";
 

@@ -1,8 +1,8 @@
 import { readdir } from "node:fs/promises";
 import { and, eq, ne } from "drizzle-orm";
+import type { LibraryRow } from "../catalog/library-schema";
 import { mediaFiles } from "../catalog/schema";
 import type { Database } from "../database/connection";
-import type { LibraryRow } from "../libraries/schema";
 import { isSystemName } from "./naming/ignored";
 
 /** Fails a scan with a message for the administrator. */

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { resolveMetadata } from "./precedence";
+import { resolveMetadata } from "../catalog/precedence";
 import { isRescanDue } from "./schedule";
 
 const MINUTE_MS = 60_000;

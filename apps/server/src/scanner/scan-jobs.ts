@@ -1,21 +1,21 @@
 import type { ScanTrigger } from "@mantel/contract/library-management";
 import { DrizzleQueryError, eq, sql } from "drizzle-orm";
-import type { ServerContext } from "../context";
+import { libraries } from "../catalog/library-schema";
 import type { Database } from "../database/connection";
 import { isDatabaseUnavailable } from "../database/connection-errors";
 import { getOnlyRow } from "../database/queries";
 import { enqueueJob, type Job } from "../jobs/job";
-import { libraries } from "../libraries/schema";
 import { indexNextBatch } from "./batches";
-import { COMPLETION_STEPS } from "./completion-steps";
 import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
 import { assertRootsAvailable, RootUnavailableError } from "./roots";
+import type { ScannerContext } from "./scanner-context";
 import { assertScanRunning, finishScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
 import { scans, type ScanRow } from "./schema";
+import { updateCatalog } from "./store/catalog-update";
 import { hasOutdatedFiles } from "./store/survivors";
 
 /** The whole pipeline. Every step can be repeated, so an interrupted scan simply starts again. */
-async function scanLibrary(context: ServerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
+async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
   const { database } = context;
   const library = getOnlyRow(await database.select().from(libraries).where(eq(libraries.id, scan.libraryId)));
   await assertRootsAvailable(database, library);
@@ -24,7 +24,8 @@ async function scanLibrary(context: ServerContext, scan: ScanRow, abortSignal: A
   while (await indexNextBatch(database, scan.id, "wait", abortSignal));
   await assertScanRunning(database, scan.id);
   if (await hasUnfinishedChanges(database, library.id)) {
-    for (const runStep of COMPLETION_STEPS) await runStep(context, library);
+    await updateCatalog(database, library);
+    for (const runStep of context.scanCompletionSteps) await runStep(context, library);
     if (!hasUnsettledFiles && (await hasOutdatedFiles(database, library.id)))
       await queueScan(database, library.id, scan.trigger);
   }
@@ -37,7 +38,7 @@ function enqueueScanJob(database: Database, scan: ScanRow, delayMs = 0): Promise
   return enqueueJob(database, scanLibraryJob, { scanId: scan.id }, { ...options, runAt });
 }
 
-export const scanLibraryJob: Job<{ scanId: string }> = {
+export const scanLibraryJob: Job<{ scanId: string }, ScannerContext> = {
   name: "scan-library",
   async run(context, { scanId }, abortSignal) {
     const { database, logger } = context;

@@ -1,5 +1,5 @@
+import { libraries } from "../catalog/library-schema";
 import type { Job } from "../jobs/job";
-import { libraries } from "../libraries/schema";
 import { queueScan } from "./scan-jobs";
 import { listScans } from "./scans";
 import type { ScanRow } from "./schema";

@@ -1,8 +1,8 @@
 import type { ScanStatus, ScanTrigger } from "@mantel/contract/library-management";
 import { sql } from "drizzle-orm";
 import { bigserial, index, integer, json, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { libraries } from "../catalog/library-schema";
 import { timestampColumn } from "../database/columns";
-import { libraries } from "../libraries/schema";
 import type { ScanUnit } from "./works";
 
 export const scans = pgTable(

@@ -1,12 +1,12 @@
 import { join } from "node:path";
-import type { ArtworkSource, ArtworkLocation } from "../artwork/source";
+import type { ArtworkSource, ArtworkLocation } from "../catalog/artwork-source";
+import { MediaToolCrashError } from "../formats/ffmpeg";
+import { assertFileReadable } from "../formats/file-bytes";
 import { assertImageSignature } from "../formats/image";
 import { readTextFile } from "../formats/text";
+import type { FileEntry } from "./directory-contents";
 import { getExtension } from "./naming/names";
 import { ARTWORK_EXTENSIONS, type Sidecars } from "./sidecars";
-import type { FileEntry } from "./directory-contents";
-import { assertFileReadable } from "../formats/file-bytes";
-import { MediaToolCrashError } from "../formats/ffmpeg";
 
 export interface FileFailure {
   message: string;

@@ -1,10 +1,10 @@
 import type { ItemFormat, ItemKind } from "@mantel/contract/items";
-import type { ArtworkSource } from "../artwork/source";
+import type { ArtworkSource } from "../catalog/artwork-source";
 import type { ChapterEntry, Metadata } from "../formats/metadata";
 import type { MediaProperties } from "../formats/probe";
+import type { FileEntry } from "./directory-contents";
 import type { Sidecars } from "./sidecars";
 import type { UnitReader } from "./unit-reader";
-import type { FileEntry } from "./directory-contents";
 import type { DirectoryListing, WalkRules } from "./walk";
 
 /** Files that are described together, and again when any of them or of their sidecars changes. */

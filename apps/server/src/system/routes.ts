@@ -1,15 +1,43 @@
+import type { AddressInfo } from "node:net";
 import { serverInfoSchema } from "@mantel/contract/accounts";
+import { serverSettingsSchema, storageUseSchema } from "@mantel/contract/management";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
-import { getServerInfo } from "./server-info";
+import { listNetworkAddresses } from "./addresses";
+import { getServerInfo, renameServer } from "./server-info";
+import { measureStorage } from "./storage";
 
 const healthSchema = z.object({ status: z.literal("ok") });
 
-export function registerSystemRoutes(app: App, { database }: ServerContext): void {
+function registerAdministratorRoutes(app: App, context: ServerContext): void {
+  const { database } = context;
+  const config = { access: "admin" } as const;
+
+  app.patch(
+    "/api/admin/server",
+    { config, schema: { body: serverSettingsSchema, response: { 200: serverInfoSchema } } },
+    async ({ body }) => {
+      await renameServer(database, body.name);
+      return getServerInfo(database);
+    },
+  );
+
+  app.get("/api/admin/addresses", { config, schema: { response: { 200: z.array(z.string()) } } }, () =>
+    listNetworkAddresses(app.server.address() as AddressInfo),
+  );
+
+  app.get("/api/admin/storage", { config, schema: { response: { 200: storageUseSchema } } }, () =>
+    measureStorage(context),
+  );
+}
+
+export function registerSystemRoutes(app: App, context: ServerContext): void {
+  const { database } = context;
   const config = { access: "public" } as const;
+  registerAdministratorRoutes(app, context);
 
   app.get("/api/info", { config, schema: { response: { 200: serverInfoSchema } } }, () =>
     getServerInfo(database),

@@ -1,10 +1,8 @@
 import type { ServerInfo } from "@mantel/contract/accounts";
-import packageJson from "../../package.json" with { type: "json" };
 import type { Database } from "../database/connection";
 import { getOnlyRow } from "../database/queries";
+import { SERVER_VERSION } from "../server-version";
 import { serverIdentity } from "./schema";
-
-export const SERVER_VERSION = packageJson.version;
 
 export async function ensureServerIdentity(database: Database): Promise<void> {
   await database.insert(serverIdentity).values({}).onConflictDoNothing();

@@ -1,9 +1,9 @@
 import { execFileSync } from "node:child_process";
 import { stat } from "node:fs/promises";
 import path from "node:path";
-import type { SubtitleStream } from "../../src/catalog/media-streams";
 import { mediaFiles } from "../../src/catalog/schema";
 import { runMediaTool } from "../../src/formats/ffmpeg";
+import type { SubtitleStream } from "../../src/formats/media-streams";
 import { probeMedia } from "../../src/formats/probe";
 import { insertItem, insertLibrary } from "../catalog-rows";
 import type { TestServer } from "../test-server";

@@ -5,8 +5,8 @@ import type { DeviceProfile } from "@mantel/contract/playback";
 import { eq } from "drizzle-orm";
 import { getAbsolutePath } from "../../src/catalog/media-files";
 import { mediaFiles } from "../../src/catalog/schema";
-import { groupBy } from "../../src/scanner/group-by";
 import { getExtension } from "../../src/scanner/naming/names";
+import { groupBy } from "../../src/utilities/group-by";
 import { createScannedLibrary, listLibraryFiles } from "../libraries";
 import {
   createAudio,

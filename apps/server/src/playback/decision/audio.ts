@@ -1,5 +1,5 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
-import type { AudioStream } from "../../catalog/media-streams";
+import type { AudioStream } from "../../formats/media-streams";
 import type { AudioEncoding } from "../plan";
 
 const FRAGMENTED_MP4_CODECS = ["aac", "mp3", "ac3", "eac3", "flac", "alac", "opus"];

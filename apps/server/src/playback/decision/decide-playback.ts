@@ -1,5 +1,5 @@
 import type { DeviceProfile, PlaybackRequest } from "@mantel/contract/playback";
-import { findDefaultAudio, type AudioStream, type MediaStreams } from "../../catalog/media-streams";
+import { findDefaultAudio, type AudioStream, type MediaStreams } from "../../formats/media-streams";
 import { HttpError } from "../../http/errors";
 import type { PlaybackPlan } from "../plan";
 import {

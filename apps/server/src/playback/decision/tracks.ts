@@ -4,7 +4,7 @@ import {
   type AudioStream,
   type MediaStreams,
   type SubtitleStream,
-} from "../../catalog/media-streams";
+} from "../../formats/media-streams";
 import { HttpError } from "../../http/errors";
 import { isSameLanguage } from "./languages";
 

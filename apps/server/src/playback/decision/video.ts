@@ -1,5 +1,5 @@
 import type { DeviceProfile, PlaybackRequest } from "@mantel/contract/playback";
-import type { SubtitleStream, VideoStream } from "../../catalog/media-streams";
+import type { SubtitleStream, VideoStream } from "../../formats/media-streams";
 import type { VideoEncoding } from "../plan";
 
 const FRAGMENTED_MP4_CODECS = ["h264", "hevc", "av1", "vp9"];

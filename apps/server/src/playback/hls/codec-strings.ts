@@ -1,4 +1,4 @@
-import type { VideoStream } from "../../catalog/media-streams";
+import type { VideoStream } from "../../formats/media-streams";
 import type { PlaybackPlan, VideoEncoding } from "../plan";
 import { getOutputFrameRate } from "./segments";
 

@@ -1,6 +1,6 @@
 import path from "node:path";
-import type { AudioStream, VideoStream } from "../../catalog/media-streams";
 import { createInputArguments } from "../../formats/ffmpeg";
+import type { AudioStream, VideoStream } from "../../formats/media-streams";
 import type { AudioEncoding, PlaybackPlan, VideoEncoding } from "../plan";
 import { calculateH264Level } from "./codec-strings";
 import { TIMESTAMP_OFFSET_SECONDS } from "./init-segment";

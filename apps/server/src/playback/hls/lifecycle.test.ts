@@ -11,7 +11,6 @@ import {
 } from "../../../test/playback/videos";
 import { startSuiteServer } from "../../../test/suite-server";
 import { accounts } from "../../accounts/schema";
-import { startServer } from "../../start-server";
 
 const server = await startSuiteServer({ MAX_TRANSCODES: "1", STREAM_CACHE_MEGABYTES: "1" });
 const cacheDirectory = path.join(server.context.settings.dataDirectory, "cache", "streams");
@@ -142,7 +141,7 @@ test("playback continues after the cache directory is deleted", async () => {
 
 test("a stream's URLs work on a newly started server", async () => {
   const playback = await startPlayback(server.admin);
-  const restartedServer = await startServer(server.context.settings);
+  const restartedServer = await server.startSecondInstance();
   onTestFinished(() => restartedServer.stop());
 
   const stream = await openHlsStream(`http://127.0.0.1:${restartedServer.port}`, playback.streamUrl);

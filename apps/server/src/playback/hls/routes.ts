@@ -6,7 +6,7 @@ import type { ServerContext } from "../../context";
 import type { App } from "../../http/app";
 import { createNotFoundError } from "../../http/errors";
 import { sendFile } from "../../http/send-file";
-import { createSignedQuery } from "../../http/signed-urls";
+import { createSignedQuery } from "../../accounts/signed-urls";
 import { getSessionPart } from "../sessions";
 import type { HlsStream } from "./hls-stream";
 import { createMasterPlaylist, createMediaPlaylist } from "./playlists";

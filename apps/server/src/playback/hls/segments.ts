@@ -1,4 +1,4 @@
-import type { VideoStream } from "../../catalog/media-streams";
+import type { VideoStream } from "../../formats/media-streams";
 import type { PlaybackPlan } from "../plan";
 
 /** A player waits for one whole segment at the start and after each seek, so segments are short. */

@@ -1,8 +1,8 @@
 import type { Login } from "../../accounts/logins";
+import { getTimelineOriginMs } from "../../catalog/file-revision";
 import { getAbsolutePath } from "../../catalog/media-files";
 import type { ServerContext } from "../../context";
 import type { PlannedFile } from "../choose-parts";
-import { getTimelineOriginMs } from "../file-revision";
 import { getKeyframeTimes } from "../keyframes/keyframe-index";
 import { copiesVideoIntoHls } from "../plan";
 import { getSessionPart } from "../sessions";

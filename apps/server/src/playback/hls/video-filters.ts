@@ -1,4 +1,4 @@
-import type { VideoStream } from "../../catalog/media-streams";
+import type { VideoStream } from "../../formats/media-streams";
 import { createToneMapFilter } from "../../formats/tone-map";
 import type { VideoEncoding } from "../plan";
 import { FRAME_RATE_DENOMINATOR, getOutputFrameRate } from "./segments";

@@ -1,10 +1,10 @@
 import { and, eq } from "drizzle-orm";
+import { getFileRevision } from "../../catalog/file-revision";
 import { getAbsolutePath } from "../../catalog/media-files";
 import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
-import { getFileRevision } from "../file-revision";
 import { keyframeIndexes } from "../schema";
 import { readMatroskaKeyframes } from "./matroska";
 import { readMp4Keyframes } from "./mp4";

@@ -1,7 +1,7 @@
 import path from "node:path";
 import { z } from "zod";
 import { getAbsolutePath } from "../../catalog/media-files";
-import { getVisibleFileRow } from "../../catalog/visibility";
+import { getVisibleFileRow } from "../../catalog/viewer-policy";
 import type { ServerContext } from "../../context";
 import { UnreadableFileError } from "../../formats/limits";
 import type { App } from "../../http/app";

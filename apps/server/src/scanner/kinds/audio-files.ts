@@ -1,9 +1,9 @@
-import type { ArtworkSource } from "../../artwork/source";
+import type { ArtworkSource } from "../../catalog/artwork-source";
 import { readAudio, readAudioCover, type AudioDescription } from "../../formats/audio";
+import type { FileEntry } from "../directory-contents";
 import { parseDiscDirectory } from "../naming/names";
 import { parseTrackName } from "../naming/tracks";
 import type { UnitReader } from "../unit-reader";
-import type { FileEntry } from "../directory-contents";
 import { getFileName, type ScanUnit } from "../works";
 
 export const AUDIO_EXTENSIONS =

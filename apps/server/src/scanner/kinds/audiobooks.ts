@@ -1,14 +1,14 @@
+import { resolveMetadata } from "../../catalog/precedence";
 import { parseAudiobookshelfSidecar } from "../../formats/audiobookshelf";
 import { LIMITS } from "../../formats/limits";
 import type { ChapterEntry, Metadata } from "../../formats/metadata";
 import { comparePaths } from "../../formats/natural-order";
 import { parseOpf } from "../../formats/opf";
 import { convertToParagraphs } from "../../formats/xml";
-import { groupBy, type NonEmptyArray } from "../group-by";
+import { groupBy, type NonEmptyArray } from "../../utilities/group-by";
 import { hasPartNumber, isGenericPartName, isNamedByFile, parseAudiobookName } from "../naming/audiobooks";
 import { getExtension, getStem, splitDiscNumber } from "../naming/names";
 import { createNaturalKey, foldTitle } from "../natural-keys";
-import { resolveMetadata } from "../precedence";
 import { ARTWORK_EXTENSIONS, findCoverImage, findImage, findSidecar, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { FileDraft, KindScanner, ScanUnit, Work } from "../works";

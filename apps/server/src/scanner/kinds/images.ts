@@ -1,10 +1,10 @@
 import { basename } from "node:path";
-import type { ArtworkLocation } from "../../artwork/source";
+import type { ArtworkLocation } from "../../catalog/artwork-source";
+import { resolveMetadata } from "../../catalog/precedence";
 import { createNaturalSortKey } from "../../catalog/sort-keys";
 import { readImage, type ImageDescription } from "../../formats/image";
 import { getStem } from "../naming/names";
 import { createNaturalKey } from "../natural-keys";
-import { resolveMetadata } from "../precedence";
 import { foldName } from "../sidecars";
 import type { ItemDraft, KindScanner, ScanUnit } from "../works";
 

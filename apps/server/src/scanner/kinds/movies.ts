@@ -1,12 +1,12 @@
+import { resolveMetadata } from "../../catalog/precedence";
 import { parseNfo } from "../../formats/nfo";
-import { groupBy } from "../group-by";
+import { groupBy } from "../../utilities/group-by";
+import type { FileEntry } from "../directory-contents";
 import { isExtrasDirectory } from "../naming/ignored";
 import { parseMovieName, type MovieName } from "../naming/movies";
 import { getStem } from "../naming/names";
 import { createNaturalKey, foldTitle } from "../natural-keys";
-import { resolveMetadata } from "../precedence";
 import { findImage, findSidecar } from "../sidecars";
-import type { FileEntry } from "../directory-contents";
 import type { KindScanner } from "../works";
 import {
   indexSubtitles,

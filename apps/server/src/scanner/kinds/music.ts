@@ -1,10 +1,10 @@
+import { resolveMetadata } from "../../catalog/precedence";
 import { createNaturalSortKey } from "../../catalog/sort-keys";
 import { parseNfo } from "../../formats/nfo";
-import { groupBy } from "../group-by";
+import { groupBy } from "../../utilities/group-by";
 import { splitDiscNumber } from "../naming/names";
 import { parseAlbumName, type AlbumName } from "../naming/tracks";
 import { createNaturalKey, foldTitle } from "../natural-keys";
-import { resolveMetadata } from "../precedence";
 import { ARTWORK_EXTENSIONS, findCoverImage, findImage, findSidecar, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { ItemDraft, KindScanner, ScanUnit, Work } from "../works";

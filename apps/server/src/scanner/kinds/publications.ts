@@ -1,17 +1,17 @@
-import type { ArtworkLocation } from "../../artwork/source";
+import type { ArtworkLocation } from "../../catalog/artwork-source";
+import { resolveMetadata } from "../../catalog/precedence";
 import { readComic } from "../../formats/comic";
 import { parseComicInfo } from "../../formats/comic-info";
 import { readEpub } from "../../formats/epub";
 import type { ChapterEntry, Metadata } from "../../formats/metadata";
 import { parseOpf } from "../../formats/opf";
 import { readPdf } from "../../formats/pdf";
+import type { FileEntry } from "../directory-contents";
 import { parseBookName, parseComicName } from "../naming/books";
 import { cleanName, getExtension, getStem } from "../naming/names";
 import { createNaturalKey, foldTitle } from "../natural-keys";
-import { resolveMetadata } from "../precedence";
 import { ARTWORK_EXTENSIONS, findImage, findSidecar, foldName, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
-import type { FileEntry } from "../directory-contents";
 import type { KindScanner, ScanUnit, Work } from "../works";
 import { createBookOrderKey } from "./book-order";
 

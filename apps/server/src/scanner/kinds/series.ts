@@ -1,13 +1,13 @@
 import { basename } from "node:path";
+import { resolveMetadata } from "../../catalog/precedence";
 import { createNaturalSortKey } from "../../catalog/sort-keys";
 import { parseYear } from "../../formats/metadata";
 import { parseNfo } from "../../formats/nfo";
-import { groupBy } from "../group-by";
+import { groupBy } from "../../utilities/group-by";
 import { parseEpisodeName, parseSeasonDirectory, type EpisodeName } from "../naming/episodes";
 import { isExtrasDirectory } from "../naming/ignored";
 import { getStem } from "../naming/names";
 import { createNaturalKey, foldTitle } from "../natural-keys";
-import { resolveMetadata } from "../precedence";
 import { findImage, findSidecar } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { DirectoryListing } from "../walk";

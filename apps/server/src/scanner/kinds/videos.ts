@@ -1,9 +1,10 @@
-import type { ArtworkSource } from "../../artwork/source";
-import type { VideoStream } from "../../catalog/media-streams";
+import type { ArtworkSource } from "../../catalog/artwork-source";
 import { UnreadableFileError } from "../../formats/limits";
+import type { VideoStream } from "../../formats/media-streams";
 import type { ChapterEntry } from "../../formats/metadata";
 import { probeMedia, type ProbeResult } from "../../formats/probe";
 import { parseVobSubLanguages } from "../../formats/vobsub";
+import type { FileEntry } from "../directory-contents";
 import { isExtraFile } from "../naming/ignored";
 import { getExtension, getStem } from "../naming/names";
 import {
@@ -14,7 +15,6 @@ import {
 } from "../naming/subtitles";
 import { ARTWORK_EXTENSIONS, findSidecar, foldName, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
-import type { FileEntry } from "../directory-contents";
 import type { DirectoryListing } from "../walk";
 import { getFileName, type FileDraft, type ItemDraft, type ScanUnit } from "../works";
 

@@ -1,4 +1,4 @@
-import type { SubtitleStream } from "../../catalog/media-streams";
+import type { SubtitleStream } from "../../formats/media-streams";
 import { getExtension, getStem } from "./names";
 
 export const SUBTITLE_CODECS: Record<string, string> = {

@@ -3,7 +3,7 @@ import { basename } from "node:path";
 import { and, eq } from "drizzle-orm";
 import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
-import { groupBy } from "../group-by";
+import { groupBy } from "../../utilities/group-by";
 import type { FileEntry } from "../directory-contents";
 import type { FileDraft } from "../works";
 import { isFoundByAnyOf } from "./lookups";

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { ItemKind } from "@mantel/contract/items";
 import { sql, type SQL } from "drizzle-orm";
+import { resolveMetadata } from "../../catalog/precedence";
 import { items, type ItemRow } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
-import { groupBy } from "../group-by";
-import { resolveMetadata } from "../precedence";
+import { groupBy } from "../../utilities/group-by";
 import type { ItemDraft, Work } from "../works";
 import type { KnownFile } from "./files";
 import { isAnyOf, isFoundByAnyOf } from "./lookups";

@@ -1,40 +1,8 @@
 import type { ItemKind } from "@mantel/contract/items";
+import { resolveItemColumns } from "../../catalog/item-columns";
+import { resolveMetadata } from "../../catalog/precedence";
 import type { ItemRow } from "../../catalog/schema";
-import { createTitleKeys, type TitleKeys } from "../../catalog/sort-keys";
-import { resolveMetadata } from "../precedence";
 import type { ItemNode } from "./identity";
-
-const BOOK_KINDS = new Set<ItemKind>(["audiobook", "ebook", "comic"]);
-
-type LayeredItem = Pick<
-  ItemRow,
-  "kind" | "artist" | "author" | "seriesTitle" | "scannedMetadata" | "connectedMetadata" | "edits"
->;
-type ResolvedColumns = TitleKeys & Pick<ItemRow, "title" | "year" | "overview" | "genres" | "ownArtworkId">;
-
-/** The columns that follow from an item's three stored layers. */
-export function resolveItemColumns(item: LayeredItem): ResolvedColumns {
-  const { kind, artist, author, seriesTitle } = item;
-  const resolved = resolveMetadata({
-    edits: item.edits,
-    connected: item.connectedMetadata,
-    sidecar: item.scannedMetadata,
-  });
-  const title = resolved.title ?? "Untitled";
-  return {
-    title,
-    year: resolved.year ?? null,
-    overview: resolved.overview ?? null,
-    genres: resolved.genres ?? [],
-    ownArtworkId: resolved.artworkId ?? null,
-    ...createTitleKeys({
-      title,
-      artist,
-      author: author === artist ? null : author,
-      seriesTitle: BOOK_KINDS.has(kind) ? seriesTitle : null,
-    }),
-  };
-}
 
 export type ScannedItemRow = Omit<
   ItemRow,

@@ -1,19 +1,19 @@
 import { stat } from "node:fs/promises";
 import { sql } from "drizzle-orm";
-import { artwork, type Artwork } from "../../artwork/schema";
-import type { ArtworkSource } from "../../artwork/source";
+import { artwork, type Artwork } from "../../catalog/artwork-schema";
+import type { ArtworkSource } from "../../catalog/artwork-source";
+import { lockCatalog } from "../../catalog/catalog-lock";
+import { summarizeChildren } from "../../catalog/derived-fields";
+import { markLibraryChanged } from "../../catalog/libraries";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
-import { createDigest } from "../natural-keys";
+import { createDigest } from "../../utilities/digest";
 import type { Work } from "../works";
-import { lockCatalog } from "./catalog-lock";
-import { summarizeChildren } from "./derived-fields";
 import { createFileRow, matchFiles, type ScannedFile } from "./files";
 import { identifyItems, isSharedKind, type ItemNode } from "./identity";
 import { createItemRow, type ScannedItemRow } from "./item-rows";
 import { isAnyOf } from "./lookups";
 import { upsertRows } from "./upsert";
-import { markLibraryChanged } from "../../catalog/revision-cache";
 
 /** Counting a larger parent's children in every batch would be quadratic, so it waits for the scan's end. */
 const MAXIMUM_SUMMARIZED_CHILD_COUNT = 1000;

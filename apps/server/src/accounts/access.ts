@@ -1,0 +1,78 @@
+import { CSRF_HEADER } from "@mantel/contract/management";
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
+import type { Database } from "../database/connection";
+import type { App } from "../http/app";
+import { HttpError } from "../http/errors";
+import { findLoginById, findLoginByToken, type Login } from "./logins";
+import { isSignatureValid } from "./signed-urls";
+
+/** `signed` routes take a signed URL as well as a member's token. */
+export type AccessLevel = "public" | "signed" | "member" | "admin";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    access?: AccessLevel;
+  }
+  interface FastifyRequest {
+    /** Set on every route whose access level isn't `public`. */
+    login: Login;
+  }
+}
+
+export const MANAGEMENT_COOKIE_NAME = "mantel_management";
+
+const signedQuerySchema = z.object({ login: z.string(), signature: z.string() });
+
+async function findCookieLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
+  const token = request.cookies[MANAGEMENT_COOKIE_NAME];
+  const login = token === undefined ? undefined : await findLoginByToken(database, token);
+  if (!login?.account.isAdmin) return undefined;
+  // SameSite doesn't tell ports or subdomains apart, and a household's other applications often share the host.
+  if (request.method !== "GET" && request.method !== "HEAD" && !request.headers[CSRF_HEADER]) {
+    throw new HttpError(
+      403,
+      "csrf_header_required",
+      `A request with the cookie must have the ${CSRF_HEADER} header`,
+    );
+  }
+  return login;
+}
+
+async function findRequestLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
+  if (request.routeOptions.config.access === "signed") {
+    const { data: query } = signedQuerySchema.safeParse(request.query);
+    if (query) {
+      const login = await findLoginById(database, query.login);
+      return login && isSignatureValid(login, request.url, query.signature) ? login : undefined;
+    }
+  }
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  return token === undefined ? findCookieLogin(database, request) : findLoginByToken(database, token);
+}
+
+export function enforceAccessLevels(app: App, database: Database): void {
+  app.decorateRequest("login");
+
+  app.addHook("onRoute", (route) => {
+    if (route.config?.access === undefined) {
+      throw new Error(`Route ${route.method.toString()} ${route.url} must declare config.access`);
+    }
+  });
+
+  // onRequest runs before body parsing and validation, so 401 and 403 precede 400 and 404.
+  app.addHook("onRequest", async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === "public" || request.is404) return;
+
+    const login = await findRequestLogin(database, request);
+    if (!login)
+      throw new HttpError(401, "unauthenticated", "The token or signature is missing, invalid or revoked");
+    if (access === "admin" && !login.account.isAdmin) throw createAdministratorRequiredError();
+    request.login = login;
+  });
+}
+
+export function createAdministratorRequiredError(): HttpError {
+  return new HttpError(403, "administrator_required", "Only an administrator may do this");
+}

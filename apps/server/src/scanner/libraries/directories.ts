@@ -1,0 +1,41 @@
+import type { Dirent } from "node:fs";
+import { readdir, stat } from "node:fs/promises";
+import path from "node:path";
+import type { DirectoryListing } from "@mantel/contract/management";
+import { HttpError } from "../../http/errors";
+
+const NAME_COLLATOR = new Intl.Collator("en", { numeric: true });
+
+async function isVisibleDirectory(parentPath: string, entry: Dirent): Promise<boolean> {
+  if (entry.name.startsWith(".")) return false;
+  if (!entry.isSymbolicLink()) return entry.isDirectory();
+  return stat(path.join(parentPath, entry.name)).then(
+    (target) => target.isDirectory(),
+    () => false,
+  );
+}
+
+/** Names directories only, never files. */
+export async function listDirectories(requestedPath: string): Promise<DirectoryListing> {
+  const directory = path.resolve("/", requestedPath);
+  const entries = await readdir(directory, { withFileTypes: true }).catch(
+    ({ code }: NodeJS.ErrnoException) => {
+      const problem =
+        code === "ENOENT" || code === "ENOTDIR"
+          ? "isn’t a folder on the server"
+          : `can’t be read by the server (${code})`;
+      throw new HttpError(400, "unreadable_directory", `${directory} ${problem}`);
+    },
+  );
+  const visibility = await Promise.all(entries.map((entry) => isVisibleDirectory(directory, entry)));
+  const names = entries
+    .filter((_, index) => visibility[index])
+    .map(({ name }) => name)
+    .sort(NAME_COLLATOR.compare);
+  const parentPath = path.dirname(directory);
+  return {
+    path: directory,
+    parentPath: parentPath === directory ? null : parentPath,
+    directories: names.map((name) => ({ name, path: path.join(directory, name) })),
+  };
+}

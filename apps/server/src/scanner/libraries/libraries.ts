@@ -1,0 +1,96 @@
+import { PAGE_SIZE, type Page } from "@mantel/contract/common";
+import type {
+  CreateLibraryRequest,
+  LibraryFile,
+  LibraryFileQuery,
+  ManagedLibrary,
+  UpdateLibraryRequest,
+} from "@mantel/contract/library-management";
+import { and, eq } from "drizzle-orm";
+import { deleteUnusedArtwork } from "../../artwork/cleanup";
+import { lockCatalog } from "../../catalog/catalog-lock";
+import { libraries, type LibraryRow } from "../../catalog/library-schema";
+import { mediaFiles } from "../../catalog/schema";
+import type { ServerContext } from "../../context";
+import type { Database } from "../../database/connection";
+import { getOnlyRow } from "../../database/queries";
+import { queueScan } from "../scan-jobs";
+import { cancelScans, deleteBatches, listScans, serializeScan } from "../scans";
+import { validateRootPaths } from "./root-paths";
+
+export async function describeLibrary(database: Database, library: LibraryRow): Promise<ManagedLibrary> {
+  const recentScans = await listScans(database, library.id, 2);
+  const scan = recentScans.find(({ status }) => status === "running") ?? recentScans[0];
+  return { ...library, scan: scan ? serializeScan(scan) : null };
+}
+
+export async function listManagedLibraries(database: Database): Promise<ManagedLibrary[]> {
+  const rows = await database.select().from(libraries).orderBy(libraries.createdAt, libraries.id);
+  return Promise.all(rows.map((library) => describeLibrary(database, library)));
+}
+
+/** Queues its first scan. */
+export async function createLibrary(
+  database: Database,
+  request: CreateLibraryRequest,
+): Promise<ManagedLibrary> {
+  const paths = await validateRootPaths(request.paths);
+  return database.transaction(async (transaction) => {
+    const library = getOnlyRow(
+      await transaction
+        .insert(libraries)
+        .values({ ...request, paths })
+        .returning(),
+    );
+    return { ...library, scan: serializeScan(await queueScan(transaction, library.id, "request")) };
+  });
+}
+
+/** A change of paths queues a scan, which recognizes the files that have moved to a new root. */
+export async function updateLibrary(
+  database: Database,
+  library: LibraryRow,
+  request: UpdateLibraryRequest,
+): Promise<ManagedLibrary> {
+  const paths = await validateRootPaths(request.paths ?? library.paths, library.paths);
+  const changes = { name: request.name ?? library.name, paths };
+  await database.transaction(async (transaction) => {
+    await transaction.update(libraries).set(changes).where(eq(libraries.id, library.id));
+    if (paths.join("\0") !== library.paths.join("\0")) await queueScan(transaction, library.id, "request");
+  });
+  return describeLibrary(database, { ...library, ...changes });
+}
+
+/** Deletes the library's items with their progress, and no media file. */
+export async function deleteLibrary(context: ServerContext, libraryId: string): Promise<void> {
+  const { database } = context;
+  await cancelScans(database, libraryId);
+  await deleteBatches(database, libraryId);
+  await database.transaction(async (transaction) => {
+    await lockCatalog(transaction);
+    await transaction.delete(libraries).where(eq(libraries.id, libraryId));
+  });
+  await deleteUnusedArtwork(context);
+}
+
+export async function listLibraryFiles(
+  database: Database,
+  libraryId: string,
+  { page, status }: LibraryFileQuery,
+): Promise<Page<LibraryFile>> {
+  const { rootPath, relativePath, itemId, error } = mediaFiles;
+  const condition = and(eq(mediaFiles.libraryId, libraryId), status && eq(mediaFiles.status, status));
+  const files = await database
+    .select({ rootPath, path: relativePath, status: mediaFiles.status, itemId, error })
+    .from(mediaFiles)
+    .where(condition)
+    .orderBy(rootPath, relativePath)
+    .limit(PAGE_SIZE)
+    .offset((page - 1) * PAGE_SIZE);
+  return {
+    items: files,
+    page,
+    pageSize: PAGE_SIZE,
+    totalCount: await database.$count(mediaFiles, condition),
+  };
+}
