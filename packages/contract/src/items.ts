@@ -2,6 +2,7 @@ import { z } from "zod";
 import { createPageSchema, idSchema, pageNumberSchema, textSchema, timestampSchema } from "./common";
 import { alignmentSchema, linkModeSchema } from "./editions";
 import { libraryKindSchema, type LibraryKind } from "./libraries";
+import { itemMetadataShape } from "./metadata-fields";
 import { progressSchema } from "./progress";
 
 export const ITEM_KINDS = [
@@ -45,10 +46,7 @@ export const itemSchema = z.object({
   parentId: idSchema.nullable(),
   /** The series of a season or an episode. */
   seriesId: idSchema.nullable(),
-  title: z.string(),
-  year: z.number().nullable(),
-  overview: z.string().nullable(),
-  genres: z.array(z.string()),
+  ...itemMetadataShape,
   addedAt: timestampSchema,
   /** Poster, cover, episode still or the photo itself. Accepts an added `width` query parameter. */
   artworkUrl: z.string().nullable(),

@@ -2,6 +2,12 @@ import { z } from "zod";
 import { newPasswordSchema, userSchema, usernameSchema } from "./accounts";
 import { idSchema, textSchema, timestampSchema } from "./common";
 import { itemSchema } from "./items";
+import {
+  createValueSchema,
+  mapMetadataFields,
+  type MetadataShape,
+  type PartialMetadata,
+} from "./metadata-fields";
 import { playbackModeSchema } from "./playback";
 
 /** A request that the management cookie authenticates must carry this header, which a form or an image can't set. */
@@ -87,17 +93,13 @@ export const librarySummarySchema = z.object({
 export type LibrarySummary = z.infer<typeof librarySummarySchema>;
 
 /** An absent field stays as it is, and null clears it. */
-export const itemEditRequestSchema = z.object({
-  title: textSchema.trim().min(1, "Enter a title").max(500).optional(),
-  year: z
-    .number()
-    .int()
-    .min(1, "Enter a year from 1 to 9999")
-    .max(9999, "Enter a year from 1 to 9999")
-    .nullish(),
-  overview: textSchema.trim().max(20_000).nullish(),
-  genres: z.array(textSchema.trim().min(1).max(100)).max(20).nullish(),
-});
+export const itemEditRequestSchema = z
+  .object(
+    mapMetadataFields<MetadataShape<Required<PartialMetadata>>>((field) =>
+      field.isRequired ? createValueSchema(field) : createValueSchema(field).nullable(),
+    ),
+  )
+  .partial();
 export type ItemEditRequest = z.infer<typeof itemEditRequestSchema>;
 
 export const managedItemSchema = itemSchema.extend({ isEdited: z.boolean(), filePaths: z.array(z.string()) });

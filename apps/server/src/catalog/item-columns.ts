@@ -1,4 +1,9 @@
 import type { ItemKind } from "@mantel/contract/items";
+import {
+  mapMetadataFields,
+  type ItemMetadata,
+  type MetadataFieldName,
+} from "@mantel/contract/metadata-fields";
 import { resolveMetadata } from "./precedence";
 import type { ItemRow } from "./schema";
 import { createTitleKeys, type TitleKeys } from "./sort-keys";
@@ -9,7 +14,7 @@ type LayeredItem = Pick<
   ItemRow,
   "kind" | "artist" | "author" | "seriesTitle" | "scannedMetadata" | "connectedMetadata" | "edits"
 >;
-type ResolvedColumns = TitleKeys & Pick<ItemRow, "title" | "year" | "overview" | "genres" | "ownArtworkId">;
+type ResolvedColumns = TitleKeys & Pick<ItemRow, MetadataFieldName | "ownArtworkId">;
 
 /** The columns that follow from an item's three stored layers. */
 export function resolveItemColumns(item: LayeredItem): ResolvedColumns {
@@ -21,10 +26,10 @@ export function resolveItemColumns(item: LayeredItem): ResolvedColumns {
   });
   const title = resolved.title ?? "Untitled";
   return {
+    ...mapMetadataFields<ItemMetadata>(
+      (field, name) => resolved[name] ?? (field.type === "list" ? [] : null),
+    ),
     title,
-    year: resolved.year ?? null,
-    overview: resolved.overview ?? null,
-    genres: resolved.genres ?? [],
     ownArtworkId: resolved.artworkId ?? null,
     ...createTitleKeys({
       title,

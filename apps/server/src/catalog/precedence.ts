@@ -1,41 +1,45 @@
+import { METADATA_FIELDS, type MetadataField } from "@mantel/contract/metadata-fields";
 import { collapseWhitespace, type Metadata } from "../formats/metadata";
 
 /** Highest first. */
 const LAYER_NAMES = ["edits", "connected", "sidecar", "embedded", "path"] as const;
-const MAXIMUM_NAME_LENGTH = 500;
-const MAXIMUM_OVERVIEW_LENGTH = 20_000;
-const MAXIMUM_GENRE_COUNT = 20;
-const MAXIMUM_GENRE_LENGTH = 100;
+const FIELDS_BY_NAME: Partial<Record<string, MetadataField>> = METADATA_FIELDS;
+/** For a text that only the scanner sets, such as `artist`. */
+const DEFAULT_MAXIMUM_LENGTH = 500;
 
-type MetadataLayer = { [Field in keyof Metadata]?: Metadata[Field] | null };
+type MetadataLayer = { [Name in keyof Metadata]?: Metadata[Name] | null };
 export type MetadataLayers = Partial<Record<(typeof LAYER_NAMES)[number], MetadataLayer | null>>;
 
-/** Gives undefined for a blank value. */
-function normalizeValue(field: string, value: unknown): unknown {
-  if (Array.isArray(value)) {
-    const genres = (value as string[]).slice(0, MAXIMUM_GENRE_COUNT);
-    return genres.length > 0
-      ? genres.map((genre) => genre.slice(0, MAXIMUM_GENRE_LENGTH).normalize())
+/** Truncates `value` to the limits of `field`. Returns undefined for a blank text or an empty list. */
+function normalizeValue(field: MetadataField | undefined, value: unknown): unknown {
+  if (field?.type === "list" && Array.isArray(value)) {
+    const entries = (value as string[]).slice(0, field.maximumCount);
+    return entries.length > 0
+      ? entries.map((entry) => entry.slice(0, field.maximumLength).normalize())
       : undefined;
   }
   if (typeof value !== "string") return value;
   const text = value.replaceAll("\0", " ").normalize();
-  if (field === "overview") return text.trim().slice(0, MAXIMUM_OVERVIEW_LENGTH) || undefined;
-  return collapseWhitespace(text).slice(0, MAXIMUM_NAME_LENGTH) || undefined;
+  const maximumLength = field && "maximumLength" in field ? field.maximumLength : DEFAULT_MAXIMUM_LENGTH;
+  return (
+    (field?.type === "paragraphs" ? text.trim() : collapseWhitespace(text)).slice(0, maximumLength) ||
+    undefined
+  );
 }
 
 /**
- * Takes each field from the highest layer that has it. An administrator clears a field with null, which
- * hides the lower layers' values; in any other layer, null means unknown.
+ * Takes each field from the highest layer that has it. In `edits`, null clears a field that isn't required, and
+ * so hides the lower layers' values. In any other layer, null means unknown.
  */
 export function resolveMetadata(layers: MetadataLayers): Metadata {
   const resolved: Record<string, unknown> = {};
   for (const layerName of LAYER_NAMES.toReversed()) {
-    for (const [field, rawValue] of Object.entries(layers[layerName] ?? {})) {
+    for (const [name, rawValue] of Object.entries(layers[layerName] ?? {})) {
+      const field = FIELDS_BY_NAME[name];
       const value = normalizeValue(field, rawValue);
-      if (value !== null && value !== undefined) resolved[field] = value;
-      else if (layerName === "edits" && rawValue !== undefined && field !== "title")
-        resolved[field] = undefined;
+      if (value !== null && value !== undefined) resolved[name] = value;
+      else if (layerName === "edits" && rawValue !== undefined && !field?.isRequired)
+        resolved[name] = undefined;
     }
   }
   return resolved;

@@ -1,6 +1,7 @@
 import type { LinkMode } from "@mantel/contract/editions";
 import type { ItemFormat, ItemKind } from "@mantel/contract/items";
 import type { FileStatus } from "@mantel/contract/library-management";
+import type { PartialMetadata } from "@mantel/contract/metadata-fields";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -20,12 +21,8 @@ import { sortKeyColumn, timestampColumn } from "../database/columns";
 import type { MediaStreams } from "../formats/media-streams";
 import { libraries } from "./library-schema";
 
-/** The fields that a layer above the scanner may set. See `resolveMetadata`. */
-export interface EditableMetadata {
-  title?: string | null;
-  year?: number | null;
-  overview?: string | null;
-  genres?: string[] | null;
+/** A stored metadata layer. Artwork is uploaded or downloaded, so it isn't among `METADATA_FIELDS`. */
+export interface EditableMetadata extends PartialMetadata {
   artworkId?: string | null;
 }
 
@@ -87,7 +84,7 @@ export const items = pgTable(
     ownArtworkId: text(),
     ownBackdropId: text(),
 
-    /** The layers from which the title, year, overview, genres and `ownArtworkId` are resolved. */
+    /** The layers from which the columns of `METADATA_FIELDS` and `ownArtworkId` are resolved. */
     scannedMetadata: jsonb().$type<EditableMetadata>().notNull().default({}),
     connectedMetadata: jsonb().$type<EditableMetadata>(),
     edits: jsonb().$type<EditableMetadata>(),

@@ -1,9 +1,7 @@
+import type { MetadataValues } from "@mantel/contract/metadata-fields";
+
 /** What one source (a path, tags or a sidecar) says about a work. An unknown field is undefined. */
-export interface Metadata {
-  title?: string;
-  year?: number;
-  overview?: string;
-  genres?: string[];
+export interface Metadata extends Partial<MetadataValues> {
   artworkId?: string;
   artist?: string;
   author?: string;

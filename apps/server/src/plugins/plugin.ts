@@ -1,4 +1,5 @@
 import type { ItemKind } from "@mantel/contract/items";
+import type { PartialMetadata } from "@mantel/contract/metadata-fields";
 import type { Acquisition, RemoteLibrary } from "@mantel/contract/plugins";
 import type { z } from "zod";
 
@@ -8,14 +9,10 @@ export interface PluginContext<Settings> {
   abortSignal: AbortSignal;
 }
 
-export interface RemoteItem {
+export interface RemoteItem extends PartialMetadata {
   kind: ItemKind;
   /** Its file, or the directory that holds its files, as the other application sees it. */
   path: string;
-  title?: string | null;
-  year?: number | null;
-  overview?: string | null;
-  genres?: string[] | null;
   /** Passed to `fetchArtwork`. It must change when the image does. */
   artworkReference?: string | null;
 }

@@ -88,7 +88,7 @@ function ItemDetails({ item }: { item: ManagedItem }): ReactNode {
           onClose={() => setIsReverting(false)}
           onConfirm={() => sendRequest("DELETE", `/api/admin/items/${item.id}/edits`)}
         >
-          <p>The title, year, genres, overview and artwork go back to what the scan found.</p>
+          <p>Every field and the artwork go back to what the scan found.</p>
         </Confirmation>
       )}
     </Page>

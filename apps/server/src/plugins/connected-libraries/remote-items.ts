@@ -1,4 +1,11 @@
 import { itemKindSchema } from "@mantel/contract/items";
+import {
+  createValueSchema,
+  mapMetadataFields,
+  type MetadataField,
+  type MetadataShape,
+  type MetadataValues,
+} from "@mantel/contract/metadata-fields";
 import { z } from "zod";
 import { HttpError } from "../../http/errors";
 import { callPlugin, type CallOptions, type ConfiguredPlugin } from "../calls";
@@ -10,14 +17,19 @@ const textSchema = z
   .transform((text) => text.replaceAll("\0", "").trim())
   .pipe(z.string().min(1));
 
+/** A text or a list may exceed the limits of `field`, since `resolveMetadata` truncates it. */
+function createRemoteValueSchema(field: MetadataField): z.ZodType {
+  if (field.type === "list") return z.array(textSchema).min(1);
+  return field.type === "integer" ? createValueSchema(field) : textSchema;
+}
+
 /** A blank or invalid field counts as unknown, so that it never replaces what Mantel has. */
 const remoteItemSchema = z.object({
   kind: itemKindSchema,
   path: z.string(),
-  title: textSchema.optional().catch(undefined),
-  year: z.number().int().min(1).max(9999).optional().catch(undefined),
-  overview: textSchema.optional().catch(undefined),
-  genres: z.array(textSchema).min(1).optional().catch(undefined),
+  ...mapMetadataFields<MetadataShape<{ [Name in keyof MetadataValues]: MetadataValues[Name] | undefined }>>(
+    (field) => createRemoteValueSchema(field).optional().catch(undefined),
+  ),
   artworkReference: textSchema.optional().catch(undefined),
 });
 export type ValidRemoteItem = z.infer<typeof remoteItemSchema>;

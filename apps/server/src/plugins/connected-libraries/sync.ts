@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { pickMetadataFields } from "@mantel/contract/metadata-fields";
 import { eq } from "drizzle-orm";
 import { updateMetadataLayer } from "../../catalog/metadata-layers";
 import { items, type EditableMetadata } from "../../catalog/schema";
@@ -54,12 +55,13 @@ async function syncLibrary(
     );
   }
 
-  for (const [itemId, { title, year, overview, genres, artworkReference }] of matches) {
+  for (const [itemId, remoteItem] of matches) {
     abortSignal.throwIfAborted();
+    const { artworkReference } = remoteItem;
     const artworkId =
       artworkReference &&
       (await importArtwork(context, configured, libraryId, artworkReference, abortSignal));
-    await applyMetadata(context.database, itemId, { title, year, overview, genres, artworkId });
+    await applyMetadata(context.database, itemId, { ...pickMetadataFields(remoteItem), artworkId });
   }
   return matches.size;
 }
