@@ -33,7 +33,8 @@ async function analyzeArtwork(
 }
 
 export const analyzeArtworkJob: Job<void> = {
-  name: "analyze-artwork",
+  name: "analyze_artwork",
+  formerName: "analyze-artwork",
   async run(context, _payload, abortSignal) {
     const { database, logger } = context;
     const rows = await database.select().from(artwork).where(not(artwork.analyzed)).limit(BATCH_SIZE);

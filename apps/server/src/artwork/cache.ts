@@ -1,12 +1,13 @@
 import { join } from "node:path";
 import { writeFileAtomically } from "../formats/atomic-write";
+import { createSingleFlight } from "../utilities/single-flight";
 
 /** Holds every rendition of one artwork, and may be deleted at any time. */
 export function getCacheDirectory(dataDirectory: string, artworkId: string): string {
   return join(dataDirectory, "cache", "artwork", artworkId.slice(0, 2), artworkId);
 }
 
-const pendingResults = new Map<string, Promise<Buffer>>();
+const shareCreation = createSingleFlight<Buffer>();
 
 /** Concurrent calls for one `path` share one `create`. A failed write, as on a full disk, still gives the bytes. */
 export function createCachedFile(
@@ -14,14 +15,9 @@ export function createCachedFile(
   create: () => Promise<Buffer>,
   onWriteError: (error: unknown) => void,
 ): Promise<Buffer> {
-  const pendingResult = pendingResults.get(path);
-  if (pendingResult) return pendingResult;
-  const result = create()
-    .then(async (bytes) => {
-      await writeFileAtomically(path, bytes).catch(onWriteError);
-      return bytes;
-    })
-    .finally(() => pendingResults.delete(path));
-  pendingResults.set(path, result);
-  return result;
+  return shareCreation(path, async () => {
+    const bytes = await create();
+    await writeFileAtomically(path, bytes).catch(onWriteError);
+    return bytes;
+  });
 }

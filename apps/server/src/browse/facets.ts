@@ -5,10 +5,11 @@ import { and, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import { items } from "../catalog/schema";
-import { createNaturalSortKey, createSortTitle } from "../catalog/sort-keys";
+import { createSortTitle } from "../catalog/sort-keys";
 import { isItemVisible } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { preloadItems } from "../progress/item-selection";
+import { createNaturalSortKey, compareNaturally } from "../utilities/natural-order";
 import { hasPrimaryKind, isInLibraries, selectLibraries, type LibraryFilter } from "./library-filter";
 import { createRevisionCache } from "./revision-cache";
 
@@ -36,7 +37,7 @@ export async function listGenres(
       .selectDistinct({ genre: sql<string>`unnest(${items.genres})` })
       .from(items)
       .where(createGridFilter(account, selectedLibraries));
-    return rows.map(({ genre }) => genre).sort(new Intl.Collator("en").compare);
+    return rows.map(({ genre }) => genre).sort(compareNaturally);
   });
 }
 

@@ -5,8 +5,8 @@ import type { Database } from "../database/connection";
 
 const PARENT_KINDS = sql`('series', 'season', 'artist', 'album', 'gallery')`;
 
-/** One run settles one level of the hierarchy. */
-async function repeatUntilSettled(database: Database, statement: SQL): Promise<void> {
+/** Repeats `statement` until it changes no row. Each execution updates one level of the hierarchy. */
+async function executeUntilUnchanged(database: Database, statement: SQL): Promise<void> {
   while ((await database.execute(statement)).rowCount);
 }
 
@@ -23,7 +23,7 @@ export async function updateMissingItems(database: Database, scope: SQL): Promis
 
 /** Sets a parent's child count, visibility and duration, and the artwork that it takes from its first child. */
 export function summarizeChildren(database: Database, scope: SQL): Promise<void> {
-  return repeatUntilSettled(
+  return executeUntilUnchanged(
     database,
     sql`
     update items set (child_count, missing, duration_ms, artwork_id) =
@@ -61,24 +61,41 @@ async function updateSeriesBackdrops(database: Database, scope: SQL): Promise<vo
     where ${scope} and item.kind = 'series' and item.backdrop_id is distinct from ${backdropId}`);
 }
 
-/** Passes artwork and titles from an album to its tracks, and from a series to its seasons and episodes. */
-function inheritFromParents(database: Database, scope: SQL): Promise<void> {
-  const inheritedValues = sql`(
-    case item.kind when 'episode' then item.own_artwork_id else coalesce(item.own_artwork_id, parent.artwork_id) end,
-    parent.backdrop_id,
-    case item.kind when 'track' then parent.title end,
-    case item.kind when 'season' then parent.title else parent.series_title end,
-    case item.kind when 'season' then parent.id else parent.series_id end
-  )`;
-  return repeatUntilSettled(
-    database,
-    sql`
-    update items as item set (artwork_id, backdrop_id, album_title, series_title, series_id) = ${inheritedValues}
-    from items as parent
-    where ${scope} and item.kind in ('track', 'season', 'episode') and parent.id = item.parent_id
-      and (item.artwork_id, item.backdrop_id, item.album_title, item.series_title, item.series_id)
-        is distinct from ${inheritedValues}`,
-  );
+/**
+ * By item kind and column, the value that an `item` takes from its `parent`. Seasons precede episodes, which
+ * take what their season has taken from the series.
+ */
+const INHERITED_VALUES = {
+  track: {
+    artwork_id: sql`coalesce(item.own_artwork_id, parent.artwork_id)`,
+    backdrop_id: sql`parent.backdrop_id`,
+    album_title: sql`parent.title`,
+  },
+  season: {
+    artwork_id: sql`coalesce(item.own_artwork_id, parent.artwork_id)`,
+    backdrop_id: sql`parent.backdrop_id`,
+    series_id: sql`parent.id`,
+    series_title: sql`parent.title`,
+  },
+  episode: {
+    backdrop_id: sql`parent.backdrop_id`,
+    series_id: sql`parent.series_id`,
+    series_title: sql`parent.series_title`,
+  },
+};
+
+export async function inheritFromParents(database: Database, scope: SQL): Promise<void> {
+  for (const [kind, valuesByColumn] of Object.entries(INHERITED_VALUES)) {
+    const columns = Object.keys(valuesByColumn).map((name) => sql.identifier(name));
+    const currentValues = columns.map((column) => sql`item.${column}`);
+    const values = Object.values(valuesByColumn);
+    // drizzle writes an array as a list in parentheses.
+    await database.execute(sql`
+      update items as item set ${columns} = row${values}
+      from items as parent
+      where ${scope} and item.kind = ${kind} and parent.id = item.parent_id
+        and ${currentValues} is distinct from ${values}`);
+  }
 }
 
 /** An item without artwork takes the tint of its backdrop. */

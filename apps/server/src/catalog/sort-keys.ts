@@ -1,15 +1,5 @@
 import { normalizeSearchText } from "@mantel/contract/text";
-
-const NUMBER_WIDTH = 10;
-/** Keeps a key below PostgreSQL's limit of about 2,700 bytes per B-tree entry. */
-const MAXIMUM_KEY_LENGTH = 400;
-
-/** Pads each run of digits, so that "2" sorts before "10". */
-export function createNaturalSortKey(text: string): string {
-  return normalizeSearchText(text)
-    .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"))
-    .slice(0, MAXIMUM_KEY_LENGTH);
-}
+import { createNaturalSortKey, MAXIMUM_KEY_LENGTH } from "../utilities/natural-order";
 
 /** A natural sort key that ignores a leading English article. */
 export function createSortTitle(title: string): string {

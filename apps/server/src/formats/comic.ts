@@ -1,9 +1,9 @@
+import { comparePaths } from "../utilities/natural-order";
 import { readTextEntry, withArchive, type Archive } from "./archive";
 import type { ArchiveEntry } from "./archive-entries";
 import { parseComicInfo } from "./comic-info";
 import { UnreadableFileError } from "./limits";
 import type { Metadata } from "./metadata";
-import { comparePaths } from "./natural-order";
 
 const PAGE_PATTERN = /\.(jpe?g|png|webp|avif|gif|tiff?)$/i;
 const HIDDEN_ENTRY_PATTERN = /(^|\/)(__MACOSX\/|\.(?!\.?\/))/;

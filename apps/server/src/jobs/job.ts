@@ -7,7 +7,10 @@ export const JOB_PRIORITY = { normal: 0, low: 10 } as const;
 
 /** A job runs again after a failure or a crash, so `run` must be idempotent. */
 export interface Job<Payload, Context = ServerContext> {
+  /** In snake_case. The queue stores it with each waiting job. */
   name: string;
+  /** The `name` in an earlier release, whose waiting jobs still run after an upgrade. */
+  formerName?: string;
   /** A crontab time pattern, in UTC, for a job that also runs on a schedule without a payload. */
   schedule?: string;
   /** Runs in a pool of its own, so that it never keeps a scan waiting. Give it a `queueName`. */

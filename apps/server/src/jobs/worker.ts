@@ -1,6 +1,6 @@
 import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
-import { parseCronItems, run, type TaskList, type WorkerEvents } from "graphile-worker";
+import { parseCronItems, run, type Task, type TaskList, type WorkerEvents } from "graphile-worker";
 import type { ServerContext } from "../context";
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from "./abandoned-jobs";
 import type { Job } from "./job";
@@ -21,7 +21,9 @@ function createTaskList<Context extends ServerContext>(
   const taskList: TaskList = {};
   for (const job of jobs) {
     // `enqueueJob` has type-checked the payload against this job.
-    taskList[job.name] = (payload, helpers) => job.run(context, payload as never, helpers.abortSignal);
+    const task: Task = (payload, helpers) => job.run(context, payload as never, helpers.abortSignal);
+    taskList[job.name] = task;
+    if (job.formerName) taskList[job.formerName] = task;
   }
   return taskList;
 }

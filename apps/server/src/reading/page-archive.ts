@@ -12,10 +12,11 @@ import type { ArchiveEntry } from "../formats/archive-entries";
 import { listComicPages } from "../formats/comic";
 import type { Job } from "../jobs/job";
 import type { Settings } from "../settings";
+import { createSingleFlight } from "../utilities/single-flight";
 
 const UNUSED_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
-const pendingConversions = new Map<string, Promise<void>>();
+const shareConversion = createSingleFlight<void>();
 
 function getCacheDirectory({ dataDirectory }: Settings): string {
   return join(dataDirectory, "cache", "comics");
@@ -70,14 +71,11 @@ export async function getReadablePath(settings: Settings, file: MediaFileRow): P
   const cachedPath = join(cacheDirectory, `${file.id}_${getFileRevision(file)}.cbz`);
 
   // The access time marks the last use; the modification time must stay, as it is part of the ETag.
-  const conversion =
-    pendingConversions.get(cachedPath) ??
+  await shareConversion(cachedPath, () =>
     stat(cachedPath)
       .then(({ mtime }) => utimes(cachedPath, new Date(), mtime))
-      .catch(() => convertRar(getAbsolutePath(file), cacheDirectory, cachedPath))
-      .finally(() => pendingConversions.delete(cachedPath));
-  pendingConversions.set(cachedPath, conversion);
-  await conversion;
+      .catch(() => convertRar(getAbsolutePath(file), cacheDirectory, cachedPath)),
+  );
   return cachedPath;
 }
 

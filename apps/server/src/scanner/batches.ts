@@ -91,7 +91,8 @@ export function indexNextBatch(
 
 /** Lets any worker of any process help with a scan. The scan's own job reads whatever these leave. */
 export const indexBatchJob: Job<{ scanId: string }> = {
-  name: "index-scan-batch",
+  name: "index_scan_batch",
+  formerName: "index-scan-batch",
   async run({ database }, { scanId }, abortSignal) {
     await indexNextBatch(database, scanId, "skip", abortSignal).catch((error: unknown) => {
       if (!(error instanceof ScanStoppedError) && !abortSignal.aborted) throw error;

@@ -10,7 +10,7 @@ import { KIND_SCANNERS } from "./kinds/kind-scanners";
 import { assertRootsAvailable } from "./roots";
 import { addScanCounts } from "./scans";
 import { scanBatches, type ScanBatchRow, type ScanRow } from "./schema";
-import { markSurvivorsOutdated } from "./store/survivors";
+import { invalidateSiblingFingerprints } from "./store/outdated-files";
 import { walkLibrary } from "./walk";
 import type { KindScanner, ScanUnit } from "./works";
 
@@ -78,7 +78,7 @@ async function markMissing(
       .set({ status: "missing", error: null })
       .where(isUnseen)
       .returning({ itemId: mediaFiles.itemId });
-    await markSurvivorsOutdated(
+    await invalidateSiblingFingerprints(
       transaction,
       rows.map(({ itemId }) => itemId),
     );

@@ -12,7 +12,7 @@ import type { ScannerContext } from "./scanner-context";
 import { assertScanRunning, finishScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
 import { scans, type ScanRow } from "./schema";
 import { updateCatalog } from "./store/catalog-update";
-import { hasOutdatedFiles } from "./store/survivors";
+import { hasOutdatedFiles } from "./store/outdated-files";
 
 /** The whole pipeline. Every step can be repeated, so an interrupted scan simply starts again. */
 async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
@@ -39,7 +39,8 @@ function enqueueScanJob(database: Database, scan: ScanRow, delayMs = 0): Promise
 }
 
 export const scanLibraryJob: Job<{ scanId: string }, ScannerContext> = {
-  name: "scan-library",
+  name: "scan_library",
+  formerName: "scan-library",
   async run(context, { scanId }, abortSignal) {
     const { database, logger } = context;
     const scan = await startScan(database, scanId);

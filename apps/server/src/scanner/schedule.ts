@@ -19,7 +19,8 @@ export function isRescanDue(
 
 /** Finds the changes that no watcher reports, as on a network mount. */
 export const scheduleScansJob: Job<void> = {
-  name: "schedule-scans",
+  name: "schedule_scans",
+  formerName: "schedule-scans",
   schedule: "*/10 * * * *",
   async run({ database }) {
     for (const { id, paths } of await database.select().from(libraries)) {

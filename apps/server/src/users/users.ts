@@ -47,7 +47,7 @@ async function getUser(database: Database, currentLogin: Login, userId: string):
 }
 
 /** Rolls `change` back if it leaves no administrator. The lock keeps two from removing each other at once. */
-function keepAnAdministrator(
+function runWithAdministratorCheck(
   database: Database,
   change: (transaction: Database) => Promise<unknown>,
 ): Promise<void> {
@@ -76,7 +76,7 @@ export async function updateUser(
   request: UpdateUserRequest,
 ): Promise<ManagedUser> {
   await assertLibrariesExist(database, request.libraryIds ?? []);
-  await keepAnAdministrator(database, async (transaction) => {
+  await runWithAdministratorCheck(database, async (transaction) => {
     const user = await getUser(transaction, currentLogin, userId);
     const { isAdmin = user.isAdmin, libraryIds = user.libraryIds, password } = request;
     await transaction
@@ -90,7 +90,7 @@ export async function updateUser(
 
 export async function deleteUser(database: Database, currentLogin: Login, userId: string): Promise<void> {
   const user = await getUser(database, currentLogin, userId);
-  await keepAnAdministrator(database, (transaction) =>
+  await runWithAdministratorCheck(database, (transaction) =>
     transaction.delete(accounts).where(eq(accounts.id, user.id)),
   );
 }

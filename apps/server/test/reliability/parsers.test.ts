@@ -6,7 +6,6 @@ import iconv from "iconv-lite";
 import { afterAll, describe, expect, test } from "vitest";
 import { parseChapterTitle } from "../../src/editions/chapter-titles";
 import { parseComicInfo } from "../../src/formats/comic-info";
-import { comparePaths } from "../../src/formats/natural-order";
 import { parseNfo } from "../../src/formats/nfo";
 import { parseOpf } from "../../src/formats/opf";
 import { decodeText } from "../../src/formats/text";
@@ -19,6 +18,7 @@ import { parseBookName, parseComicName } from "../../src/scanner/naming/books";
 import { parseEpisodeName } from "../../src/scanner/naming/episodes";
 import { parseSubtitleName } from "../../src/scanner/naming/subtitles";
 import { parseAlbumName, parseTrackName } from "../../src/scanner/naming/tracks";
+import { comparePaths } from "../../src/utilities/natural-order";
 import { createVideo } from "../media-fixtures";
 
 const SEEDED = { seed: 1, numRuns: 200 };

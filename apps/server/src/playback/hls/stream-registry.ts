@@ -69,11 +69,11 @@ export class StreamRegistry {
     const limit = encodesVideo(plan)
       ? this.context.settings.maximumTranscodeCount
       : MAXIMUM_OTHER_PROCESS_COUNT;
-    const competitors = [...this.streams.values()].filter(
+    const runningStreams = [...this.streams.values()].filter(
       (stream) => stream.isRunning && encodesVideo(stream.options.source.plan) === encodesVideo(plan),
     );
-    if (competitors.length < limit) return undefined;
-    const ownStream = competitors.find(
+    if (runningStreams.length < limit) return undefined;
+    const ownStream = runningStreams.find(
       (stream) => stream.options.loginId === loginId && stream.waitingRequestCount === 0,
     );
     if (ownStream) return ownStream;

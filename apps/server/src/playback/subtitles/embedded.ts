@@ -8,6 +8,7 @@ import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 import { UnreadableFileError } from "../../formats/limits";
 import type { Settings } from "../../settings";
+import { createSingleFlight } from "../../utilities/single-flight";
 import { isTextSubtitle } from "../decision/tracks";
 import { getDerivedPath } from "../derived-files";
 import { MAXIMUM_SUBTITLE_BYTES } from "./sidecar";
@@ -58,17 +59,11 @@ export function createEmbeddedSubtitleReader(
   settings: Settings,
   shutdownSignal: AbortSignal,
 ): ReadEmbeddedSubtitle {
-  const extractionsByFileId = new Map<string, Promise<void>>();
+  const shareExtraction = createSingleFlight<void>();
   return async (file, streamIndex) => {
     const subtitlePath = getSubtitlePath(settings, file, streamIndex);
     if (!existsSync(subtitlePath)) {
-      const extraction =
-        extractionsByFileId.get(file.id) ??
-        extractAllSubtitles(settings, file, shutdownSignal).finally(() =>
-          extractionsByFileId.delete(file.id),
-        );
-      extractionsByFileId.set(file.id, extraction);
-      await extraction;
+      await shareExtraction(file.id, () => extractAllSubtitles(settings, file, shutdownSignal));
     }
     return readFile(subtitlePath, "utf8");
   };

@@ -1,8 +1,8 @@
 import { basename } from "node:path";
 import type { ArtworkLocation } from "../../catalog/artwork-source";
 import { resolveMetadata } from "../../catalog/precedence";
-import { createNaturalSortKey } from "../../catalog/sort-keys";
 import { readImage, type ImageDescription } from "../../formats/image";
+import { createNaturalSortKey } from "../../utilities/natural-order";
 import { getStem } from "../naming/names";
 import { createNaturalKey } from "../natural-keys";
 import { foldName } from "../sidecars";

@@ -1,7 +1,7 @@
 import { resolveMetadata } from "../../catalog/precedence";
-import { createNaturalSortKey } from "../../catalog/sort-keys";
 import { parseNfo } from "../../formats/nfo";
 import { groupBy } from "../../utilities/group-by";
+import { createNaturalSortKey } from "../../utilities/natural-order";
 import { splitDiscNumber } from "../naming/names";
 import { parseAlbumName, type AlbumName } from "../naming/tracks";
 import { createNaturalKey, foldTitle } from "../natural-keys";

@@ -1,9 +1,9 @@
 import { basename } from "node:path";
 import { resolveMetadata } from "../../catalog/precedence";
-import { createNaturalSortKey } from "../../catalog/sort-keys";
 import { parseYear } from "../../formats/metadata";
 import { parseNfo } from "../../formats/nfo";
 import { groupBy } from "../../utilities/group-by";
+import { createNaturalSortKey } from "../../utilities/natural-order";
 import { parseEpisodeName, parseSeasonDirectory, type EpisodeName } from "../naming/episodes";
 import { isExtrasDirectory } from "../naming/ignored";
 import { getStem } from "../naming/names";

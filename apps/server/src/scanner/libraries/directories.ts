@@ -3,8 +3,7 @@ import { readdir, stat } from "node:fs/promises";
 import path from "node:path";
 import type { DirectoryListing } from "@mantel/contract/management";
 import { HttpError } from "../../http/errors";
-
-const NAME_COLLATOR = new Intl.Collator("en", { numeric: true });
+import { compareNaturally } from "../../utilities/natural-order";
 
 async function isVisibleDirectory(parentPath: string, entry: Dirent): Promise<boolean> {
   if (entry.name.startsWith(".")) return false;
@@ -15,7 +14,7 @@ async function isVisibleDirectory(parentPath: string, entry: Dirent): Promise<bo
   );
 }
 
-/** Names directories only, never files. */
+/** Lists the subdirectories of `requestedPath`, and no file. */
 export async function listDirectories(requestedPath: string): Promise<DirectoryListing> {
   const directory = path.resolve("/", requestedPath);
   const entries = await readdir(directory, { withFileTypes: true }).catch(
@@ -31,7 +30,7 @@ export async function listDirectories(requestedPath: string): Promise<DirectoryL
   const names = entries
     .filter((_, index) => visibility[index])
     .map(({ name }) => name)
-    .sort(NAME_COLLATOR.compare);
+    .sort(compareNaturally);
   const parentPath = path.dirname(directory);
   return {
     path: directory,

@@ -18,7 +18,7 @@ function hasFileStatus(libraryId: string, status: FileStatus): SQL | undefined {
   return and(eq(mediaFiles.libraryId, libraryId), eq(mediaFiles.status, status));
 }
 
-async function countLoss(database: Database, isDeleted: SQL | undefined): Promise<Loss> {
+async function countDeletions(database: Database, isDeleted: SQL | undefined): Promise<Loss> {
   const deletedIds = database.select({ id: items.id }).from(items).where(isDeleted);
   return {
     itemCount: await database.$count(items, and(isDeleted, isNotNull(items.format))),
@@ -32,8 +32,8 @@ export async function summarizeLibrary(database: Database, libraryId: string): P
     fileCount: await database.$count(mediaFiles, hasFileStatus(libraryId, "indexed")),
     unreadableFileCount: await database.$count(mediaFiles, hasFileStatus(libraryId, "unreadable")),
     missingFileCount: await database.$count(mediaFiles, hasFileStatus(libraryId, "missing")),
-    removal: await countLoss(database, eq(items.libraryId, libraryId)),
-    purge: await countLoss(database, isMissingItem(libraryId)),
+    removal: await countDeletions(database, eq(items.libraryId, libraryId)),
+    purge: await countDeletions(database, isMissingItem(libraryId)),
   };
 }
 

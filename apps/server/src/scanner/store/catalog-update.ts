@@ -4,7 +4,7 @@ import { updateDerivedFields, updateMissingItems } from "../../catalog/derived-f
 import { markLibraryChanged } from "../../catalog/libraries";
 import type { LibraryRow } from "../../catalog/library-schema";
 import type { Database } from "../../database/connection";
-import { adoptReplacements } from "./survivors";
+import { adoptReplacements } from "./outdated-files";
 
 /** Updates what depends on all files of `library`, once a scan has stored its last batch. */
 export async function updateCatalog(database: Database, library: LibraryRow): Promise<void> {

@@ -105,7 +105,7 @@ function buildNodes(
 }
 
 /** Those of `itemIds` that still have a file, of their own or of a descendant, other than `batchFileIds`. */
-async function findOccupiedItems(
+async function findItemsWithPresentFiles(
   database: Database,
   itemIds: string[],
   batchFileIds: string[],
@@ -174,17 +174,17 @@ export async function identifyItems(
   const candidateIds = unclaimed.flatMap((node) =>
     [...node.previousItems, ...getItemsWithKey(node)].map(({ id }) => id),
   );
-  const occupiedIds = await findOccupiedItems(
+  const idsWithPresentFiles = await findItemsWithPresentFiles(
     database,
     candidateIds,
     files.map(({ id }) => id),
   );
 
   // 3. Renamed or retagged: no other file is left in the previous item.
-  claimItems(({ previousItems }) => [...previousItems].filter(({ id }) => !occupiedIds.has(id)));
+  claimItems(({ previousItems }) => [...previousItems].filter(({ id }) => !idsWithPresentFiles.has(id)));
   // 4. A replacement for an item whose files are gone.
   claimItems((node) =>
-    getItemsWithKey(node).filter(({ id, kind }) => isSharedKind(kind) || !occupiedIds.has(id)),
+    getItemsWithKey(node).filter(({ id, kind }) => isSharedKind(kind) || !idsWithPresentFiles.has(id)),
   );
   return nodes;
 }

@@ -1,4 +1,4 @@
-import type { ItemKind } from "@mantel/contract/items";
+import { pickMetadataFields } from "@mantel/contract/metadata-fields";
 import { resolveItemColumns } from "../../catalog/item-columns";
 import { resolveMetadata } from "../../catalog/precedence";
 import type { ItemRow } from "../../catalog/schema";
@@ -7,6 +7,7 @@ import type { ItemNode } from "./identity";
 export type ScannedItemRow = Omit<
   ItemRow,
   | "addedAt"
+  | "seriesId"
   | "childCount"
   | "thumbhash"
   | "tint"
@@ -21,35 +22,21 @@ export interface ScannedArtwork {
   backdropId: string | undefined;
 }
 
-/** The parent's values as `updateDerivedFields` passes them down, so that a new row needn't be written twice. */
-function getInheritedColumns(kind: ItemKind, parent: ScannedItemRow | undefined): Partial<ScannedItemRow> {
-  if (!parent) return {};
-  const { id, title, artworkId, backdropId, seriesId, seriesTitle } = parent;
-  if (kind === "track") return { artworkId, albumTitle: title };
-  if (kind === "season") return { artworkId, backdropId, seriesId: id, seriesTitle: title };
-  return kind === "episode" ? { backdropId, seriesId, seriesTitle } : {};
-}
-
-export function createItemRow(
-  libraryId: string,
-  node: ItemNode,
-  artwork: ScannedArtwork,
-  parent: ScannedItemRow | undefined,
-): ScannedItemRow {
+/** The columns that an item takes from its parent are set afterwards, by `inheritFromParents`. */
+export function createItemRow(libraryId: string, node: ItemNode, artwork: ScannedArtwork): ScannedItemRow {
   const { draft, known } = node;
   const { kind, metadata } = draft;
-  const inherited = getInheritedColumns(kind, parent);
-  // A file that joins a visible item adds to what the item's other files have said.
+  // If a file joins a visible item, the fields that it lacks keep their values from `known.scannedMetadata`.
   const isJoining = known !== undefined && !known.missing && !node.previousItems.has(known);
-  const { title, year, overview, genres } = isJoining
+  const scannedMetadata = isJoining
     ? resolveMetadata({ sidecar: metadata, path: known.scannedMetadata })
     : metadata;
   const searchable = {
     kind,
     artist: metadata.artist ?? null,
     author: metadata.author ?? null,
-    seriesTitle: inherited.seriesTitle ?? metadata.seriesTitle ?? null,
-    scannedMetadata: { title, year, overview, genres, artworkId: artwork.artworkId },
+    seriesTitle: metadata.seriesTitle ?? null,
+    scannedMetadata: { ...pickMetadataFields(scannedMetadata), artworkId: artwork.artworkId },
   };
   const resolved = resolveItemColumns({
     ...searchable,
@@ -61,14 +48,13 @@ export function createItemRow(
     libraryId,
     naturalKey: draft.naturalKey,
     format: draft.format ?? null,
-    parentId: parent?.id ?? null,
-    seriesId: inherited.seriesId ?? null,
+    parentId: node.parent?.id ?? null,
     missing: false,
     orderKey: draft.orderKey ?? "",
     ...searchable,
     ...resolved,
     narrator: metadata.narrator ?? null,
-    albumTitle: inherited.albumTitle ?? metadata.albumTitle ?? null,
+    albumTitle: metadata.albumTitle ?? null,
     seasonNumber: metadata.seasonNumber ?? null,
     episodeNumber: metadata.episodeNumber ?? null,
     lastEpisodeNumber: metadata.lastEpisodeNumber ?? null,
@@ -82,13 +68,10 @@ export function createItemRow(
     capturedAt: draft.capturedAt ?? null,
     durationMs: draft.durationMs ?? null,
     pageCount: draft.pageCount ?? null,
-    // An artist or a gallery keeps what it took from a child until that is derived again.
+    // An artist or a gallery keeps the `artworkId` of its first child until `summarizeChildren` runs.
     artworkId:
-      resolved.ownArtworkId ??
-      inherited.artworkId ??
-      (kind === "artist" || kind === "gallery" ? known?.artworkId : null) ??
-      null,
+      resolved.ownArtworkId ?? (kind === "artist" || kind === "gallery" ? known?.artworkId : null) ?? null,
     ownBackdropId: artwork.backdropId ?? null,
-    backdropId: artwork.backdropId ?? inherited.backdropId ?? null,
+    backdropId: artwork.backdropId ?? null,
   };
 }

@@ -1,9 +1,9 @@
 import { stat } from "node:fs/promises";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { artwork, type Artwork } from "../../catalog/artwork-schema";
 import type { ArtworkSource } from "../../catalog/artwork-source";
 import { lockCatalog } from "../../catalog/catalog-lock";
-import { summarizeChildren } from "../../catalog/derived-fields";
+import { inheritFromParents, summarizeChildren } from "../../catalog/derived-fields";
 import { markLibraryChanged } from "../../catalog/libraries";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
@@ -11,7 +11,7 @@ import { createDigest } from "../../utilities/digest";
 import type { Work } from "../works";
 import { createFileRow, matchFiles, type ScannedFile } from "./files";
 import { identifyItems, isSharedKind, type ItemNode } from "./identity";
-import { createItemRow, type ScannedItemRow } from "./item-rows";
+import { createItemRow } from "./item-rows";
 import { isAnyOf } from "./lookups";
 import { upsertRows } from "./upsert";
 
@@ -54,14 +54,14 @@ async function storeItems(database: Database, libraryId: string, nodes: ItemNode
     return id;
   }
 
-  const itemRows = new Map<ItemNode | undefined, ScannedItemRow>();
-  for (const node of nodes) {
-    const artworkId = chooseArtworkId(node.draft.artwork, node.known?.scannedMetadata.artworkId);
-    const backdropId = chooseArtworkId(node.draft.backdrop, node.known?.ownBackdropId);
-    itemRows.set(node, createItemRow(libraryId, node, { artworkId, backdropId }, itemRows.get(node.parent)));
-  }
+  const itemRows = nodes.map((node) =>
+    createItemRow(libraryId, node, {
+      artworkId: chooseArtworkId(node.draft.artwork, node.known?.scannedMetadata.artworkId),
+      backdropId: chooseArtworkId(node.draft.backdrop, node.known?.ownBackdropId),
+    }),
+  );
   await upsertRows(database, artwork, [...artworkRows.values()], "ignore");
-  await upsertRows(database, items, [...itemRows.values()]);
+  await upsertRows(database, items, itemRows);
 }
 
 async function storeChapters(database: Database, leaves: ItemNode[]): Promise<void> {
@@ -78,6 +78,20 @@ async function storeChapters(database: Database, leaves: ItemNode[]): Promise<vo
     })),
   );
   await upsertRows(database, chapters, rows, "ignore");
+}
+
+function createScope(nodes: ItemNode[]): SQL {
+  return sql`item.id = any(${sql.param(nodes.map(({ id }) => id))}::uuid[])`;
+}
+
+/** Makes a batch's items browsable before the scan's end, when `updateCatalog` derives the whole library. */
+async function deriveFromRelatives(database: Database, nodes: ItemNode[]): Promise<void> {
+  const parents = nodes.filter(
+    ({ works, known }) => works.length === 0 && (known?.childCount ?? 0) < MAXIMUM_SUMMARIZED_CHILD_COUNT,
+  );
+  if (parents.length > 0) await summarizeChildren(database, createScope(parents));
+  const children = nodes.filter(({ parent }) => parent);
+  if (children.length > 0) await inheritFromParents(database, createScope(children));
 }
 
 /** Writes one batch. `files` lists all of its files, including the unreadable ones that no work has. */
@@ -105,12 +119,6 @@ export async function storeWorks(
   );
   await upsertRows(transaction, mediaFiles, fileRows);
 
-  const parentIds = nodes
-    .filter(
-      (node) => node.works.length === 0 && (node.known?.childCount ?? 0) < MAXIMUM_SUMMARIZED_CHILD_COUNT,
-    )
-    .map(({ id }) => id);
-  if (parentIds.length > 0)
-    await summarizeChildren(transaction, sql`item.id = any(${sql.param(parentIds)}::uuid[])`);
+  await deriveFromRelatives(transaction, nodes);
   return { movedFileCount: [...knownFiles.values()].filter(({ hasMoved }) => hasMoved).length };
 }

@@ -7,7 +7,10 @@ const OUTDATED_SUFFIX = ":outdated";
 const outdatedFingerprint = sql`split_part(file.fingerprint, ':', 1) || ${OUTDATED_SUFFIX}`;
 
 /** An item's artwork and metadata may have come from a file that is now missing, so its other files are read again. */
-export async function markSurvivorsOutdated(database: Database, itemIds: (string | null)[]): Promise<void> {
+export async function invalidateSiblingFingerprints(
+  database: Database,
+  itemIds: (string | null)[],
+): Promise<void> {
   await database.execute(sql`
     with affected as (select id, kind, parent_id from items where id = any(${sql.param(itemIds)}::uuid[]))
     update media_files as file set fingerprint = ${outdatedFingerprint}
