@@ -8,6 +8,7 @@ import { scheduleSyncsJob, syncLibraryJob } from "./plugins/connected-libraries/
 import { deleteUnusedComicsJob } from "./reading/page-archive";
 import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./requests/acquisition/jobs";
 import { indexBatchJob } from "./scanner/batches";
+import { deleteRemovedLibrariesJob } from "./scanner/libraries/removal";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
 import { deleteTemporaryFilesJob } from "./system/temporary-files";
@@ -16,6 +17,7 @@ export const ALL_JOBS: Job<never, ApplicationContext>[] = [
   scanLibraryJob,
   indexBatchJob,
   scheduleScansJob,
+  deleteRemovedLibrariesJob,
   analyzeArtworkJob,
   deleteUnusedComicsJob,
   deleteTemporaryFilesJob,

@@ -5,6 +5,7 @@ import { createServer, type ServerExtensions } from "./create-server";
 import type { App } from "./http/app";
 import { startJobWorker } from "./jobs/worker";
 import { closeContext, openContext, type ApplicationContext } from "./open-context";
+import { queueRemovedLibraryDeletion } from "./scanner/libraries/removal";
 import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
 import { ensureServerIdentity } from "./system/server-info";
@@ -51,6 +52,7 @@ export async function startServer(
     await ensureServerIdentity(context.database);
     await createFirstAdministrator(context);
     await queueTemporaryFileDeletion(context.database);
+    await queueRemovedLibraryDeletion(context.database);
     const app = await createServer(context, extensions);
     cleanupSteps.push(() => app.close());
     const port = await listenOnPort(app, settings);

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import type { LibraryKind } from "@mantel/contract/libraries";
-import { markLibraryChanged } from "../src/catalog/libraries";
 import { libraries } from "../src/catalog/library-schema";
 import { items } from "../src/catalog/schema";
 import { createTitleKeys } from "../src/catalog/sort-keys";
@@ -22,10 +21,7 @@ export async function insertItems(database: Database, values: ItemValues[]) {
     ...createTitleKeys(value),
     ...value,
   }));
-  const insertedRows = await database.insert(items).values(rows).returning();
-  for (const libraryId of new Set(rows.map((row) => row.libraryId)))
-    await markLibraryChanged(database, libraryId);
-  return insertedRows;
+  return database.insert(items).values(rows).returning();
 }
 
 export async function insertItem(database: Database, values: ItemValues) {

@@ -9,6 +9,8 @@ export const accounts = pgTable("accounts", {
   isAdmin: boolean().notNull(),
   /** The libraries that the account may see; null means all of them. */
   libraryIds: uuid().array(),
+  /** A trigger replaces it after every statement that changes a completed progress record of the account. */
+  completionRevision: uuid().notNull().defaultRandom(),
   createdAt: timestampColumn().notNull().defaultNow(),
 });
 

@@ -33,10 +33,15 @@ async function downloadNewBackup() {
   return backupPath;
 }
 
+/** Without the revisions, which are cache keys that loading the rows replaces. */
 async function readTables({ $client }) {
   const tables = {};
   for (const name of await listBackedUpTables($client)) {
-    tables[name] = (await $client.query(`select to_jsonb(row) as row from ${name} as row order by 1`)).rows;
+    tables[name] = (
+      await $client.query(
+        `select to_jsonb(row) - 'revision' - 'completion_revision' as row from ${name} as row order by 1`,
+      )
+    ).rows;
   }
   return tables;
 }

@@ -14,8 +14,8 @@ import { hasPrimaryKind, isInLibraries, selectLibraries, type LibraryFilter } fr
 import { createRevisionCache } from "./revision-cache";
 
 const COVER_ITEM_COUNT = 3;
-/** Few, as one list can hold tens of thousands of names. */
-const CACHED_GROUP_LIST_COUNT = 8;
+/** Below the default, as one list can hold tens of thousands of names. */
+const CACHED_GROUP_LIST_COUNT = 16;
 
 type GroupSummary = Omit<ItemGroup, "items">;
 
@@ -32,7 +32,7 @@ export async function listGenres(
   filter: LibraryFilter,
 ): Promise<string[]> {
   const selectedLibraries = await selectLibraries(database, account, filter);
-  return getCachedGenres(selectedLibraries, null, async () => {
+  return getCachedGenres({ account, selectedLibraries }, async () => {
     const rows = await database
       .selectDistinct({ genre: sql<string>`unnest(${items.genres})` })
       .from(items)
@@ -67,7 +67,9 @@ export async function listItemGroups(
   const { by, page } = query;
   const selectedLibraries = await selectLibraries(database, login.account, query);
   const filter = createGridFilter(login.account, selectedLibraries);
-  const groups = await getCachedGroups(selectedLibraries, by, () => selectSortedGroups(database, filter, by));
+  const groups = await getCachedGroups({ account: login.account, selectedLibraries, parameters: by }, () =>
+    selectSortedGroups(database, filter, by),
+  );
   const pageGroups = groups.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE);
 
   const covers = await database

@@ -3,6 +3,8 @@ import { expect, test } from "vitest";
 import { insertItem, insertItems, insertLibrary, insertProgress } from "../../test/catalog-rows";
 import { startSuiteServer } from "../../test/suite-server";
 import { accounts } from "../accounts/schema";
+import { items } from "../catalog/schema";
+import { progressRecords } from "../progress/schema";
 
 const server = await startSuiteServer();
 const { database, admin } = server;
@@ -211,6 +213,43 @@ test("the total follows the library and the account's progress", async () => {
   totals.push(await getTotal());
 
   expect(totals).toEqual([1, 2, 1]);
+});
+
+test("the totals of both libraries follow an item that a statement moves", async () => {
+  const source = await createLibrary([{ title: "Moved" }]);
+  const target = await createLibrary([{ title: "Kept" }]);
+  const getTotal = async ({ libraryId }) =>
+    (await admin.get(`/api/items?libraryId=${libraryId}`)).body.totalCount;
+  await Promise.all([source, target].map(getTotal));
+
+  await database.update(items).set({ libraryId: target.libraryId }).where(eq(items.id, source.rows[0].id));
+
+  expect(await Promise.all([source, target].map(getTotal))).toEqual([0, 2]);
+});
+
+test("an account doesn't get another's cached unwatched total", async () => {
+  const { libraryId, rows } = await createLibrary([{ title: "Watched" }]);
+  const path = `/api/items?libraryId=${libraryId}&unwatched=true`;
+  await insertProgress(database, { accountId: admin.id, itemId: rows[0].id, percent: 100 });
+  await admin.get(path);
+
+  const member = await server.createMember();
+
+  expect((await member.get(path)).body.totalCount).toBe(1);
+});
+
+test("the unwatched total follows an item that is no longer completed", async () => {
+  const { libraryId, rows } = await createLibrary([{ title: "Watched" }]);
+  const path = `/api/items?libraryId=${libraryId}&unwatched=true`;
+  await insertProgress(database, { accountId: admin.id, itemId: rows[0].id, percent: 100 });
+  await admin.get(path);
+
+  await database
+    .update(progressRecords)
+    .set({ completed: false })
+    .where(eq(progressRecords.itemId, rows[0].id));
+
+  expect((await admin.get(path)).body.totalCount).toBe(1);
 });
 
 test("the genres follow an administrator's edit", async () => {

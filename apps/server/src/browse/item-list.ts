@@ -7,7 +7,7 @@ import { items } from "../catalog/schema";
 import type { VisibleLibrary } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { loadItems } from "../progress/item-selection";
-import { getProgressRevision } from "../progress/revision";
+import { getCompletionRevision } from "../progress/revision";
 import { createCatalogFilter, isWatched } from "./item-filters";
 import { selectLibraries } from "./library-filter";
 import { createRevisionCache } from "./revision-cache";
@@ -71,11 +71,12 @@ async function countItems(
   const countMatches = (condition?: SQL): Promise<number> =>
     database.$count(items, and(createCatalogFilter(account, query, selectedLibraries), condition));
 
-  const catalogCount = await getCachedCount(selectedLibraries, parameters, () => countMatches());
+  const catalogCount = await getCachedCount({ account, selectedLibraries, parameters }, () => countMatches());
   if (!unwatched) return catalogCount;
-  const progressRevision = await getProgressRevision(database, account.id);
-  const watchedCount = await getCachedCount(selectedLibraries, [parameters, progressRevision], () =>
-    countMatches(isWatched(account, selectedLibraries)),
+  const completionRevision = await getCompletionRevision(database, account.id);
+  const watchedCount = await getCachedCount(
+    { account, selectedLibraries, parameters: [parameters, completionRevision] },
+    () => countMatches(isWatched(account, selectedLibraries)),
   );
   return catalogCount - watchedCount;
 }

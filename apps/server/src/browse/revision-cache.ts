@@ -1,21 +1,29 @@
 import { LRUCache } from "lru-cache";
-import type { VisibleLibrary } from "../catalog/viewer-policy";
+import type { Account } from "../accounts/accounts";
+import { createViewerKey, type VisibleLibrary } from "../catalog/viewer-policy";
 
 const DEFAULT_ENTRY_COUNT = 500;
 
-type GetCached<Value> = (
-  selectedLibraries: VisibleLibrary[],
-  parameters: unknown,
-  compute: () => Promise<Value>,
-) => Promise<Value>;
+interface AggregateKey {
+  account: Account;
+  selectedLibraries: VisibleLibrary[];
+  /** Whatever else the value depends on, apart from the libraries' rows of `items`. */
+  parameters?: unknown;
+}
 
-/** For an aggregate over whole libraries. Its key holds their revisions, so a change by any process outdates it. */
+type GetCached<Value> = (key: AggregateKey, compute: () => Promise<Value>) => Promise<Value>;
+
+/**
+ * Caches an aggregate over whole libraries. No entry is ever invalidated: its key holds the libraries' revisions,
+ * which PostgreSQL replaces whenever any process changes their items.
+ */
 export function createRevisionCache<Value extends number | object>(
   maximumEntryCount = DEFAULT_ENTRY_COUNT,
 ): GetCached<Value> {
   const cache = new LRUCache<string, Value>({ max: maximumEntryCount });
-  return async (selectedLibraries, parameters, compute) => {
-    const key = JSON.stringify([selectedLibraries.map(({ revision }) => revision), parameters]);
+  return async ({ account, selectedLibraries, parameters }, compute) => {
+    const revisions = selectedLibraries.map(({ revision }) => revision);
+    const key = JSON.stringify([createViewerKey(account), revisions, parameters]);
     const value = cache.get(key) ?? (await compute());
     cache.set(key, value);
     return value;

@@ -1,22 +1,31 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "../database/connection";
 import { parseId } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
-import { libraries, type LibraryRow } from "./library-schema";
+import { libraries, removedLibraries, type LibraryRow } from "./library-schema";
 
-export async function getLibraryRow(database: Database, libraryId: string): Promise<LibraryRow> {
-  const [library] = await database
+/** False for a library that was removed, although its rows still exist. */
+export function isLibraryActive(libraryId: PgColumn): SQL {
+  return sql`${libraryId} not in (select ${removedLibraries.libraryId} from ${removedLibraries})`;
+}
+
+/** The active libraries, oldest first. */
+export function listLibraryRows(database: Database, condition?: SQL): Promise<LibraryRow[]> {
+  return database
     .select()
     .from(libraries)
-    .where(eq(libraries.id, parseId(libraryId)));
-  if (!library) throw createNotFoundError("library");
+    .where(and(isLibraryActive(libraries.id), condition))
+    .orderBy(libraries.createdAt, libraries.id);
+}
+
+export async function findLibraryRow(database: Database, libraryId: string): Promise<LibraryRow | undefined> {
+  const [library] = await listLibraryRows(database, eq(libraries.id, parseId(libraryId)));
   return library;
 }
 
-/** Call it in each transaction that adds, hides or redescribes a library's items. */
-export async function markLibraryChanged(transaction: Database, libraryId: string): Promise<void> {
-  await transaction
-    .update(libraries)
-    .set({ revision: sql`gen_random_uuid()` })
-    .where(eq(libraries.id, libraryId));
+export async function getLibraryRow(database: Database, libraryId: string): Promise<LibraryRow> {
+  const library = await findLibraryRow(database, libraryId);
+  if (!library) throw createNotFoundError("library");
+  return library;
 }

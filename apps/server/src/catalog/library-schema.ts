@@ -8,8 +8,18 @@ export const libraries = pgTable("libraries", {
   kind: text().$type<LibraryKind>().notNull(),
   /** Absolute root directories. */
   paths: text().array().notNull(),
-  /** Changes with the library's items; see `markLibraryChanged`. */
+  /** A trigger replaces it after every statement that changes the library's rows of `items`. */
   revision: uuid().notNull().defaultRandom(),
   createdAt: timestampColumn().notNull().defaultNow(),
 });
 export type LibraryRow = typeof libraries.$inferSelect;
+
+/**
+ * The libraries that were removed and whose rows a job has yet to delete. It is a table of its own because a
+ * scan holds the lock on its row of `libraries`, and a removal must not wait for it.
+ */
+export const removedLibraries = pgTable("removed_libraries", {
+  libraryId: uuid()
+    .primaryKey()
+    .references(() => libraries.id, { onDelete: "cascade" }),
+});

@@ -5,7 +5,6 @@ import { createNotFoundError } from "../http/errors";
 import { lockCatalog } from "./catalog-lock";
 import { updateDerivedFields } from "./derived-fields";
 import { resolveItemColumns } from "./item-columns";
-import { markLibraryChanged } from "./libraries";
 import { items, type EditableMetadata } from "./schema";
 
 /** The item, its ancestors, and the descendants that can inherit from it or from them. */
@@ -39,7 +38,6 @@ export async function updateMetadataLayer(
       .from(items)
       .where(eq(items.id, parseId(itemId)));
     if (!item) throw createNotFoundError("item");
-    await markLibraryChanged(transaction, item.libraryId);
     const layer = { [layerName]: change && { ...item[layerName], ...change } };
     const resolved = resolveItemColumns({ ...item, ...layer });
     await transaction

@@ -148,8 +148,12 @@ export const mediaFiles = pgTable(
     relativePath: text().notNull(),
     sizeBytes: bigint({ mode: "number" }).notNull(),
     modifiedAtMs: bigint({ mode: "number" }).notNull(),
-    /** A digest of the path, then one of the sizes and times of the file and its sidecars. */
-    fingerprint: text().notNull().default(""),
+    /** From `createFingerprint`. Null once invalidated, which makes a scan read the file again. */
+    fingerprint: text(),
+    /** The `SCANNER_VERSION` that last read the file. */
+    scannerVersion: integer().notNull().default(1),
+    /** True if the cause of `error` lies outside the file's content, so that every scan tries again. */
+    hasTransientError: boolean().notNull().default(false),
     /** Of the size and a part of the content; identifies the file after a move. */
     contentHash: text(),
     status: text().$type<FileStatus>().notNull(),

@@ -1,10 +1,11 @@
 import type { Library } from "@mantel/contract/libraries";
-import { and, eq, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { and, eq, isSQLWrapper, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Account } from "../accounts/accounts";
 import type { Database } from "../database/connection";
 import { parseId, prepareOnce } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
+import { isLibraryActive } from "./libraries";
 import { libraries } from "./library-schema";
 import { items, mediaFiles, type ItemRow, type MediaFileRow } from "./schema";
 
@@ -12,30 +13,40 @@ export interface VisibleLibrary extends Library {
   revision: string;
 }
 
-/** An account, or placeholders for one in a prepared statement. */
-export interface Viewer {
-  id: string | Placeholder;
-  libraryIds: string[] | null | Placeholder;
-}
+// This module alone decides what an account may see. A new restriction is a field of `ViewerValues` and a
+// condition in `isItemVisible`, and thereby reaches every query, total, cache key and request match.
+
+type ViewerValues = Pick<Account, "id" | "libraryIds">;
+
+/** An account, `VIEWER_PLACEHOLDERS` in a prepared statement, or the `accounts` table in a join. */
+export type Viewer = { [Name in keyof ViewerValues]: ViewerValues[Name] | SQLWrapper };
+
+/** The `items` table, or an alias of it. */
+type ItemColumns = Record<"missing" | "libraryId", PgColumn>;
 
 export const VIEWER_PLACEHOLDERS: Viewer = {
   id: sql.placeholder("accountId"),
   libraryIds: sql.placeholder("libraryIds"),
 };
 
+/** The values of `VIEWER_PLACEHOLDERS`. */
 export function bindViewer(account: Account): Record<string, unknown> {
   return { accountId: account.id, libraryIds: account.libraryIds };
 }
 
-function isLibraryVisible({ libraryIds }: Viewer, libraryIdColumn: PgColumn): SQL {
-  if (libraryIds === null) return sql`true`;
-  const allowedIds = sql`${sql.param(libraryIds)}::uuid[]`;
-  return sql`(${allowedIds} is null or ${libraryIdColumn} = any(${allowedIds}))`;
+/** For a cache key. It differs between accounts, and changes with an account's restrictions. */
+export function createViewerKey(account: Account): string {
+  return JSON.stringify(bindViewer(account));
 }
 
-/** The one filter that every query on `items` passes through. */
-export function isItemVisible(viewer: Viewer): SQL {
-  return sql`(not ${items.missing} and ${isLibraryVisible(viewer, items.libraryId)})`;
+function isLibraryVisible({ libraryIds }: Viewer, libraryId: PgColumn): SQL {
+  const allowedIds = sql`${isSQLWrapper(libraryIds) ? libraryIds : sql.param(libraryIds)}::uuid[]`;
+  return sql`(${isLibraryActive(libraryId)} and (${allowedIds} is null or ${libraryId} = any(${allowedIds})))`;
+}
+
+/** The filter of every query that reads `items` for an account. */
+export function isItemVisible(viewer: Viewer, item: ItemColumns = items): SQL {
+  return sql`(not ${item.missing} and ${isLibraryVisible(viewer, item.libraryId)})`;
 }
 
 const getLibrariesStatement = prepareOnce((database) =>

@@ -1,13 +1,15 @@
-import { and, getTableColumns, inArray, not, sql } from "drizzle-orm";
+import { and, inArray, not } from "drizzle-orm";
 import { lockCatalog } from "../catalog/catalog-lock";
 import { editionLinks, type EditionPair } from "../catalog/edition-link-schema";
 import { findLink } from "../catalog/edition-links";
+import { isLibraryActive } from "../catalog/libraries";
 import type { LibraryRow } from "../catalog/library-schema";
 import { items } from "../catalog/schema";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
-import { isLinkOf, saveLink, selectSourceDigest } from "./links";
+import { isLinkOf, saveLink } from "./links";
 import { findUniqueMatches } from "./matching";
+import { listOutdatedLinks } from "./source-digest";
 
 async function linkIfUndecided(transaction: Database, pair: EditionPair): Promise<void> {
   const isDecided =
@@ -38,14 +40,12 @@ export async function updateEditionLinks(
       linkedEditionId: items.linkedEditionId,
     })
     .from(items)
-    .where(and(inArray(items.kind, ["ebook", "audiobook"]), not(items.missing)));
+    .where(
+      and(inArray(items.kind, ["ebook", "audiobook"]), not(items.missing), isLibraryActive(items.libraryId)),
+    );
   const presentIds = new Set(books.map(({ id }) => id));
   const linkedIds = new Set(books.map(({ linkedEditionId }) => linkedEditionId));
-  const { ebookId, audiobookId } = getTableColumns(editionLinks);
-  const outdatedLinks = await database
-    .select({ ebookId, audiobookId })
-    .from(editionLinks)
-    .where(sql`link_mode is not null and source_digest <> ${selectSourceDigest(ebookId, audiobookId)}`);
+  const outdatedLinks = await listOutdatedLinks(database);
 
   async function updatePairs(pairs: EditionPair[], updatePair: typeof realignLink): Promise<void> {
     for (const pair of pairs) {

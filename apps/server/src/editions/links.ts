@@ -1,26 +1,16 @@
 import type { ChapterPair, LinkMode } from "@mantel/contract/editions";
-import { and, eq, inArray, or, sql, type SQL } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { and, eq, inArray, or, type SQL } from "drizzle-orm";
 import { lockCatalog } from "../catalog/catalog-lock";
 import { editionLinks, type EditionPair } from "../catalog/edition-link-schema";
 import { findLink, IS_ACTIVE_LINK } from "../catalog/edition-links";
-import { chapters, items, mediaFiles } from "../catalog/schema";
+import { items } from "../catalog/schema";
 import type { Database } from "../database/connection";
 import { alignEditions } from "./alignment";
 import { mergeProgress } from "./merge-progress";
+import { calculateSourceDigest } from "./source-digest";
 
 export function isLinkOf({ ebookId, audiobookId }: EditionPair): SQL | undefined {
   return and(eq(editionLinks.ebookId, ebookId), eq(editionLinks.audiobookId, audiobookId));
-}
-
-/** Changes when a file or a chapter of either edition does. */
-export function selectSourceDigest(ebookId: string | PgColumn, audiobookId: string | PgColumn): SQL<string> {
-  return sql<string>`md5(concat(
-    (select string_agg(concat_ws(' ', file.size_bytes, file.modified_at_ms), ' ' order by file.id)
-      from ${mediaFiles} as file where file.item_id in (${ebookId}, ${audiobookId}) and file.status = 'indexed'),
-    (select string_agg(concat_ws(' ', chapter.title, chapter.start_ms), ' ' order by chapter.item_id, chapter.index)
-      from ${chapters} as chapter where chapter.item_id in (${ebookId}, ${audiobookId}))
-  ))`;
 }
 
 /** Each edition keeps its copy of the progress record, so nobody loses a position. */
@@ -65,7 +55,7 @@ export async function saveLink(
     isAutomatic,
     manualPairs,
     alignment,
-    sourceDigest: selectSourceDigest(ebookId, audiobookId),
+    sourceDigest: await calculateSourceDigest(transaction, settings),
   };
   await transaction
     .insert(editionLinks)

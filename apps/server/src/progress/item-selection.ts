@@ -1,14 +1,18 @@
 import type { Item } from "@mantel/contract/items";
-import { and, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+import { pickMetadataFields } from "@mantel/contract/metadata-fields";
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Login } from "../accounts/logins";
 import { createSignedQuery } from "../accounts/signed-urls";
 import { items } from "../catalog/schema";
 import { bindViewer, isItemVisible, VIEWER_PLACEHOLDERS, type Viewer } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
-import { formatTimestamp, selectJsonObject, type JsonRow } from "../database/json-object";
 import { prepareOnce } from "../database/queries";
-import { progressRecords, type ProgressRow } from "./schema";
+import { progressRecords } from "./schema";
 import { serializeProgress } from "./serialization";
+
+const episodes = alias(items, "episode");
+const linkedEditions = alias(items, "linked_edition");
 
 /** Joins an item to the viewer's progress record. */
 export function isProgressOfItem(viewer: Viewer): SQL {
@@ -18,70 +22,95 @@ export function isProgressOfItem(viewer: Viewer): SQL {
 /** A subquery for the episodes of the outer series or season that the viewer hasn't completed. */
 export function selectUnwatchedEpisodes(viewer: Viewer): SQL {
   return sql`
-    select from ${items} as episode
+    select from ${items} as ${episodes}
     where episode.series_id = coalesce(${items.seriesId}, ${items.id})
       and (${items.kind} = 'series' or episode.parent_id = ${items.id})
       and episode.kind = 'episode'
-      and not episode.missing
+      and ${isItemVisible(viewer, episodes)}
       and not exists (
         select from ${progressRecords} as record
         where record.account_id = ${viewer.id} and record.item_id = episode.id and record.completed
       )`;
 }
 
-const {
-  scannedMetadata,
-  connectedMetadata,
-  edits,
-  naturalKey,
-  sortTitle,
-  orderKey,
-  searchTitle,
-  searchText,
-  ownArtworkId,
-  ownBackdropId,
-  missing,
-  ...publicColumns
-} = getTableColumns(items);
+/** The columns that a response has unchanged. */
+const UNCHANGED_COLUMNS = {
+  id: items.id,
+  libraryId: items.libraryId,
+  kind: items.kind,
+  format: items.format,
+  parentId: items.parentId,
+  seriesId: items.seriesId,
+  thumbhash: items.thumbhash,
+  tint: items.tint,
+  durationMs: items.durationMs,
+  pageCount: items.pageCount,
+  childCount: items.childCount,
+  artist: items.artist,
+  author: items.author,
+  narrator: items.narrator,
+  albumTitle: items.albumTitle,
+  seriesTitle: items.seriesTitle,
+  seasonNumber: items.seasonNumber,
+  episodeNumber: items.episodeNumber,
+  lastEpisodeNumber: items.lastEpisodeNumber,
+  discNumber: items.discNumber,
+  trackNumber: items.trackNumber,
+  volumeNumber: items.volumeNumber,
+  issueNumber: items.issueNumber,
+  width: items.width,
+  height: items.height,
+  readingDirection: items.readingDirection,
+  ...pickMetadataFields(items),
+};
 
-const ITEM_JSON = selectJsonObject({
-  ...publicColumns,
-  progress: sql<JsonRow<ProgressRow> | null>`(
-    select ${selectJsonObject(getTableColumns(progressRecords))} from ${progressRecords}
-    where ${isProgressOfItem(VIEWER_PLACEHOLDERS)})`,
-  // Inside the subquery, the table's name refers to the linked edition.
-  linkedEditionId: sql<string | null>`(
-    select ${items.id} from (select ${items.linkedEditionId} as id) as linked
-    join ${items} on ${items.id} = linked.id where ${isItemVisible(VIEWER_PLACEHOLDERS)})`,
+const ITEM_SELECTION = {
+  unchanged: UNCHANGED_COLUMNS,
+  addedAt: items.addedAt,
+  capturedAt: items.capturedAt,
+  artworkId: items.artworkId,
+  backdropId: items.backdropId,
+  linkedEditionId: linkedEditions.id,
+  linkMode: items.linkMode,
+  progress: progressRecords,
   unwatchedCount: sql<number | null>`case when ${inArray(items.kind, ["series", "season"])}
     then (select count(*)::int from (${selectUnwatchedEpisodes(VIEWER_PLACEHOLDERS)}) as unwatched) end`,
-});
+};
 
 const getItemsStatement = prepareOnce((database) =>
   database
-    .select({ item: ITEM_JSON })
+    .select(ITEM_SELECTION)
     .from(items)
+    .leftJoin(progressRecords, isProgressOfItem(VIEWER_PLACEHOLDERS))
+    .leftJoin(
+      linkedEditions,
+      and(eq(linkedEditions.id, items.linkedEditionId), isItemVisible(VIEWER_PLACEHOLDERS, linkedEditions)),
+    )
     .where(
       and(eq(items.id, sql`any(${sql.placeholder("itemIds")}::uuid[])`), isItemVisible(VIEWER_PLACEHOLDERS)),
     )
     .prepare("items_by_id"),
 );
 
-/** Changes `row` in place, as copying it would cost more than selecting it. The response schema drops its extra columns. */
-function serializeItem(login: Login, row: (typeof ITEM_JSON)["_"]["type"]): Item {
-  const artworkPath = `/api/items/${row.id}/artwork`;
+type SelectedItem = Awaited<ReturnType<ReturnType<typeof getItemsStatement>["execute"]>>[number];
+
+function serializeItem(login: Login, row: SelectedItem): Item {
+  const artworkPath = `/api/items/${row.unchanged.id}/artwork`;
   const signedQuery = createSignedQuery(login, artworkPath);
   const createArtworkUrl = (artworkId: string | null): string | null =>
     artworkId && `${artworkPath}/${artworkId}?${signedQuery}`;
-  return Object.assign(row, {
-    addedAt: formatTimestamp(row.addedAt),
-    capturedAt: row.capturedAt && formatTimestamp(row.capturedAt),
+  return {
+    ...row.unchanged,
+    addedAt: row.addedAt.toISOString(),
+    capturedAt: row.capturedAt?.toISOString() ?? null,
     artworkUrl: createArtworkUrl(row.artworkId),
     backdropUrl: createArtworkUrl(row.backdropId),
     artworkVersion: [row.artworkId, row.backdropId].filter(Boolean).join("-") || null,
+    linkedEditionId: row.linkedEditionId,
     linkMode: row.linkedEditionId === null ? null : row.linkMode,
     progress: row.progress && serializeProgress(row.progress),
-  });
+    unwatchedCount: row.unwatchedCount,
+  };
 }
 
 export type ItemResolver = (itemIds: string[]) => Item[];
@@ -99,7 +128,7 @@ export async function preloadItems(
     itemIds.length > 0
       ? await getItemsStatement(database).execute({ ...bindViewer(login.account), itemIds })
       : [];
-  const itemsById = new Map(rows.map(({ item }) => [item.id, serializeItem(login, item)]));
+  const itemsById = new Map(rows.map((row) => [row.unchanged.id, serializeItem(login, row)]));
   return (selectedIds) => selectedIds.flatMap((itemId) => itemsById.get(itemId) ?? []);
 }
 

@@ -1,8 +1,7 @@
 import type { Progress } from "@mantel/contract/progress";
-import { formatTimestamp, type JsonRow } from "../database/json-object";
 import type { ProgressRow } from "./schema";
 
-export function serializeProgress(row: ProgressRow | JsonRow<ProgressRow>): Progress {
+export function serializeProgress(row: ProgressRow): Progress {
   return {
     itemId: row.itemId,
     lastItemId: row.lastItemId ?? row.itemId,
@@ -12,8 +11,8 @@ export function serializeProgress(row: ProgressRow | JsonRow<ProgressRow>): Prog
     chapterFraction: row.chapterFraction,
     percent: row.percent,
     completed: row.completed,
-    updatedAt: formatTimestamp(row.updatedAt),
-    clientSessionStartedAt: formatTimestamp(row.clientSessionStartedAt),
+    updatedAt: row.updatedAt.toISOString(),
+    clientSessionStartedAt: row.clientSessionStartedAt.toISOString(),
     sessionId: row.sessionId,
     sequenceNumber: row.sequenceNumber,
   };

@@ -2,21 +2,21 @@ import { and, eq } from "drizzle-orm";
 import { libraries } from "../catalog/library-schema";
 import type { Database } from "../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../jobs/job";
-import { createContentHash, createFingerprint, createPathDigest } from "./fingerprints";
+import { createContentHash, SCANNER_VERSION } from "./fingerprints";
 import { KIND_SCANNERS } from "./kinds/kind-scanners";
 import { addScanCounts, ScanStoppedError } from "./scans";
-import { scanBatches, scans, type ScanBatchRow } from "./schema";
+import { scanBatches, scans, type BatchUnit } from "./schema";
 import type { ScannedFile } from "./store/files";
 import { storeWorks } from "./store/store-works";
 import { UnitReader } from "./unit-reader";
 import type { KindScanner, Work } from "./works";
 
-/** Behind what a viewer waits for, and ahead of artwork analysis. */
+/** Runs after the jobs of `normal` priority, which a viewer waits for, and before artwork analysis. */
 const BATCH_PRIORITY = (JOB_PRIORITY.normal + JOB_PRIORITY.low) / 2;
 
 async function readUnit(
   scanner: KindScanner,
-  unit: ScanBatchRow["units"][number],
+  unit: BatchUnit,
 ): Promise<{ works: Work[]; files: ScannedFile[] }> {
   const reader = new UnitReader(unit.rootPath);
   const contentHashes: (string | undefined)[] = [];
@@ -32,11 +32,9 @@ async function readUnit(
       rootPath: unit.rootPath,
       entry,
       contentHash: contentHashes[index] ?? null,
-      // No unit has an empty digest, so the next scan reads the file again.
-      fingerprint: createFingerprint(
-        createPathDigest(unit.rootPath, entry),
-        problem?.isTransient ? "" : unit.digest,
-      ),
+      fingerprint: unit.digest,
+      scannerVersion: SCANNER_VERSION,
+      hasTransientError: problem?.isTransient ?? false,
       status: failure ? ("unreadable" as const) : ("indexed" as const),
       error: problem?.message ?? null,
     };
@@ -89,7 +87,7 @@ export function indexNextBatch(
   });
 }
 
-/** Lets any worker of any process help with a scan. The scan's own job reads whatever these leave. */
+/** Lets any worker of any process help with a scan. The scan's own job reads the remaining batches. */
 export const indexBatchJob: Job<{ scanId: string }> = {
   name: "index_scan_batch",
   formerName: "index-scan-batch",

@@ -1,15 +1,16 @@
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, isNull } from "drizzle-orm";
 import { lockCatalog } from "../catalog/catalog-lock";
-import { markLibraryChanged } from "../catalog/libraries";
 import type { LibraryRow } from "../catalog/library-schema";
 import { mediaFiles } from "../catalog/schema";
 import type { Database } from "../database/connection";
 import { queueBatchJobs } from "./batches";
-import { createFingerprint, createPathDigest, createUnitDigest, getPathDigest } from "./fingerprints";
+import { createFingerprint } from "./fingerprints";
+import { compareUnit, isPresentInLibrary, loadIndexedFiles, type IndexedFiles } from "./indexed-files";
 import { KIND_SCANNERS } from "./kinds/kind-scanners";
 import { assertRootsAvailable } from "./roots";
 import { addScanCounts } from "./scans";
-import { scanBatches, type ScanBatchRow, type ScanRow } from "./schema";
+import { scanBatches, type BatchUnit, type ScanRow } from "./schema";
+import { isAnyOf } from "./store/lookups";
 import { invalidateSiblingFingerprints } from "./store/outdated-files";
 import { walkLibrary } from "./walk";
 import type { KindScanner, ScanUnit } from "./works";
@@ -17,6 +18,14 @@ import type { KindScanner, ScanUnit } from "./works";
 /** A file that was written more recently than this may still be growing. */
 export const SETTLE_TIME_MS = 5000;
 const UNCHANGED_FILES_PER_REPORT = 5000;
+/** Bounds the memory and the duration of one scan. The next one continues with the remaining units. */
+const MAXIMUM_OUTDATED_UNIT_COUNT = 20_000;
+
+export interface Discovery {
+  hasUnsettledFiles: boolean;
+  /** For `rereadUnits`. Empty unless the scan's trigger is `schedule`, since nobody waits for such a scan. */
+  outdatedUnits: BatchUnit[];
+}
 
 async function* listUnits(rootPath: string, scanner: KindScanner): AsyncGenerator<ScanUnit> {
   for await (const listing of walkLibrary(rootPath, scanner)) {
@@ -28,62 +37,40 @@ async function* listUnits(rootPath: string, scanner: KindScanner): AsyncGenerato
   }
 }
 
-function isPresentFileOf(library: LibraryRow): ReturnType<typeof and> {
-  return and(eq(mediaFiles.libraryId, library.id), ne(mediaFiles.status, "missing"));
-}
-
-/** By path digest. One aggregated value costs far less memory than a row per file. */
-async function loadFingerprints(database: Database, library: LibraryRow): Promise<Map<string, string>> {
-  const [row] = await database
-    .select({ list: sql<string | null>`string_agg(${mediaFiles.fingerprint}, ' ')` })
-    .from(mediaFiles)
-    .where(isPresentFileOf(library));
-  const fingerprints = new Map<string, string>();
-  for (const fingerprint of row?.list?.split(" ") ?? [])
-    fingerprints.set(getPathDigest(fingerprint), fingerprint);
-  return fingerprints;
-}
-
-/** Removes the unit's files from `unseen`, and returns whether every one is as it was indexed. */
-function markSeen(unseen: Map<string, string>, unit: ScanUnit, digest: string): boolean {
-  let isUnchanged = true;
-  for (const file of unit.files) {
-    const pathDigest = createPathDigest(unit.rootPath, file);
-    if (unseen.get(pathDigest) !== createFingerprint(pathDigest, digest)) isUnchanged = false;
-    unseen.delete(pathDigest);
-  }
-  return isUnchanged;
+function isUnsettled({ files }: ScanUnit): boolean {
+  return files.some((file) => Math.abs(Date.now() - file.modifiedAtMs) < SETTLE_TIME_MS);
 }
 
 async function markMissing(
   database: Database,
   library: LibraryRow,
   scan: ScanRow,
-  fingerprints: string[],
+  unseenFiles: IndexedFiles,
 ): Promise<void> {
-  if (fingerprints.length === 0) return;
-  // The mount may have gone during the walk.
-  await assertRootsAvailable(database, library);
-  await database.transaction(async (transaction) => {
-    await lockCatalog(transaction);
-    await markLibraryChanged(transaction, library.id);
-    const isUnseen = and(
-      isPresentFileOf(library),
-      sql`${mediaFiles.fingerprint} in (select unnest(${sql.param(fingerprints)}::text[]))`,
-    );
-    // Nothing refers to a file that never had an item.
-    await transaction.delete(mediaFiles).where(and(isUnseen, sql`${mediaFiles.itemId} is null`));
-    const rows = await transaction
-      .update(mediaFiles)
-      .set({ status: "missing", error: null })
-      .where(isUnseen)
-      .returning({ itemId: mediaFiles.itemId });
-    await invalidateSiblingFingerprints(
-      transaction,
-      rows.map(({ itemId }) => itemId),
-    );
-    await addScanCounts(transaction, scan.id, { missingFileCount: rows.length });
-  });
+  for (const [rootPath, filesByPath] of unseenFiles) {
+    if (filesByPath.size === 0) continue;
+    // The mount may have gone during the walk.
+    await assertRootsAvailable(database, library);
+    await database.transaction(async (transaction) => {
+      await lockCatalog(transaction);
+      const isUnseen = and(
+        isPresentInLibrary(library.id, rootPath),
+        isAnyOf(mediaFiles.relativePath, [...filesByPath.keys()]),
+      );
+      // Nothing refers to a file that never had an item.
+      await transaction.delete(mediaFiles).where(and(isUnseen, isNull(mediaFiles.itemId)));
+      const rows = await transaction
+        .update(mediaFiles)
+        .set({ status: "missing", error: null })
+        .where(isUnseen)
+        .returning({ itemId: mediaFiles.itemId });
+      await invalidateSiblingFingerprints(
+        transaction,
+        rows.map(({ itemId }) => itemId),
+      );
+      await addScanCounts(transaction, scan.id, { missingFileCount: rows.length });
+    });
+  }
 }
 
 /** Compares the directories with the catalog, without opening a file, and queues what changed in batches. */
@@ -92,14 +79,15 @@ export async function discoverChanges(
   library: LibraryRow,
   scan: ScanRow,
   abortSignal: AbortSignal,
-): Promise<{ hasUnsettledFiles: boolean }> {
+): Promise<Discovery> {
   const scanner = KIND_SCANNERS[library.kind];
-  const unseen = await loadFingerprints(database, library);
-  // Otherwise a batch must wait for the walk's end, which tells a moved file from a copied one.
-  const isFirstScan = unseen.size === 0;
-  let hasUnsettledFiles = false;
+  const unseenFiles = await loadIndexedFiles(database, library.id);
+  // In any later scan, a batch waits for the walk's end, which distinguishes a moved file from a copied one.
+  const isFirstScan = unseenFiles.size === 0;
+  const outdatedUnitLimit = scan.trigger === "schedule" ? MAXIMUM_OUTDATED_UNIT_COUNT : 0;
+  const discovery: Discovery = { hasUnsettledFiles: false, outdatedUnits: [] };
   let batchCount = 0;
-  let pending = { units: [] as ScanBatchRow["units"], changedCount: 0, unchangedCount: 0 };
+  let pending = { units: [] as BatchUnit[], changedCount: 0, unchangedCount: 0 };
 
   async function flushPending(): Promise<void> {
     const { units, changedCount, unchangedCount } = pending;
@@ -115,18 +103,19 @@ export async function discoverChanges(
   }
 
   for (const rootPath of library.paths) {
-    for await (const unit of listUnits(rootPath, scanner)) {
+    for await (const scanUnit of listUnits(rootPath, scanner)) {
       abortSignal.throwIfAborted();
-      const digest = createUnitDigest(unit);
-      if (markSeen(unseen, unit, digest)) {
+      const unit = { ...scanUnit, digest: createFingerprint(scanUnit) };
+      const state = compareUnit(unseenFiles, unit);
+      for (const { path } of unit.files) unseenFiles.get(rootPath)?.delete(path);
+      if (state === "outdated" && discovery.outdatedUnits.length < outdatedUnitLimit) {
+        discovery.outdatedUnits.push(unit);
+      } else if (state !== "changed") {
         pending.unchangedCount += unit.files.length;
-      } else if (
-        scan.trigger !== "request" &&
-        unit.files.some((file) => Math.abs(Date.now() - file.modifiedAtMs) < SETTLE_TIME_MS)
-      ) {
-        hasUnsettledFiles = true;
+      } else if (scan.trigger !== "request" && isUnsettled(unit)) {
+        discovery.hasUnsettledFiles = true;
       } else {
-        pending.units.push({ ...unit, digest });
+        pending.units.push(unit);
         pending.changedCount += unit.files.length;
       }
       if (pending.changedCount >= scanner.batchSize || pending.unchangedCount >= UNCHANGED_FILES_PER_REPORT)
@@ -135,7 +124,7 @@ export async function discoverChanges(
     await flushPending();
   }
 
-  await markMissing(database, library, scan, [...unseen.values()]);
+  await markMissing(database, library, scan, unseenFiles);
   await queueBatchJobs(database, scan.id, batchCount);
-  return { hasUnsettledFiles };
+  return discovery;
 }

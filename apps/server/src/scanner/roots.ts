@@ -1,8 +1,8 @@
 import { readdir } from "node:fs/promises";
-import { and, eq, ne } from "drizzle-orm";
 import type { LibraryRow } from "../catalog/library-schema";
 import { mediaFiles } from "../catalog/schema";
 import type { Database } from "../database/connection";
+import { isPresentInLibrary } from "./indexed-files";
 import { isSystemName } from "./naming/ignored";
 
 /** Fails a scan with a message for the administrator. */
@@ -27,13 +27,7 @@ export async function assertRootsAvailable(database: Database, library: LibraryR
     const knownFiles = await database
       .select({ id: mediaFiles.id })
       .from(mediaFiles)
-      .where(
-        and(
-          eq(mediaFiles.libraryId, library.id),
-          eq(mediaFiles.rootPath, rootPath),
-          ne(mediaFiles.status, "missing"),
-        ),
-      )
+      .where(isPresentInLibrary(library.id, rootPath))
       .limit(1);
     if (knownFiles.length > 0 || emptyRoots.length === library.paths.length) {
       throw new RootUnavailableError(`${rootPath} is empty. Check that it is mounted, or add files to it.`);

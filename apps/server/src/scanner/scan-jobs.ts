@@ -1,35 +1,41 @@
 import type { ScanTrigger } from "@mantel/contract/library-management";
-import { DrizzleQueryError, eq, sql } from "drizzle-orm";
-import { libraries } from "../catalog/library-schema";
+import { DrizzleQueryError, sql } from "drizzle-orm";
+import { findLibraryRow } from "../catalog/libraries";
 import type { Database } from "../database/connection";
 import { isDatabaseUnavailable } from "../database/connection-errors";
 import { getOnlyRow } from "../database/queries";
 import { enqueueJob, type Job } from "../jobs/job";
 import { indexNextBatch } from "./batches";
 import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
+import { rereadUnits } from "./reread";
 import { assertRootsAvailable, RootUnavailableError } from "./roots";
 import type { ScannerContext } from "./scanner-context";
 import { assertScanRunning, finishScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
 import { scans, type ScanRow } from "./schema";
 import { updateCatalog } from "./store/catalog-update";
-import { hasOutdatedFiles } from "./store/outdated-files";
+import { hasFilesOfOlderScanner, hasInvalidatedFiles } from "./store/outdated-files";
 
 /** The whole pipeline. Every step can be repeated, so an interrupted scan simply starts again. */
 async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
   const { database } = context;
-  const library = getOnlyRow(await database.select().from(libraries).where(eq(libraries.id, scan.libraryId)));
+  const library = await findLibraryRow(database, scan.libraryId);
+  if (!library) throw new ScanStoppedError(`Library ${scan.libraryId} was removed`);
   await assertRootsAvailable(database, library);
-  const { hasUnsettledFiles } = await discoverChanges(database, library, scan, abortSignal);
+  const { hasUnsettledFiles, outdatedUnits } = await discoverChanges(database, library, scan, abortSignal);
   while (await indexNextBatch(database, scan.id, "skip", abortSignal));
   while (await indexNextBatch(database, scan.id, "wait", abortSignal));
+  await rereadUnits(database, library, scan, outdatedUnits, abortSignal);
   await assertScanRunning(database, scan.id);
   if (await hasUnfinishedChanges(database, library.id)) {
     await updateCatalog(database, library);
     for (const runStep of context.scanCompletionSteps) await runStep(context, library);
-    if (!hasUnsettledFiles && (await hasOutdatedFiles(database, library.id)))
-      await queueScan(database, library.id, scan.trigger);
   }
+
   if (hasUnsettledFiles) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
+  else if (await hasInvalidatedFiles(database, library.id))
+    await queueScan(database, library.id, scan.trigger);
+  else if (await hasFilesOfOlderScanner(database, library.id))
+    await queueScan(database, library.id, "schedule");
 }
 
 function enqueueScanJob(database: Database, scan: ScanRow, delayMs = 0): Promise<void> {

@@ -45,7 +45,7 @@ export async function startScan(database: Database, scanId: string): Promise<Sca
     .update(scans)
     .set({ status: "failed", error: "The scan was interrupted.", finishedAt: sql`now()` })
     .where(and(eq(scans.libraryId, scan.libraryId), eq(scans.status, "running"), ne(scans.id, scanId)));
-  // In this order, since other workers may still be counting the interrupted run's batches.
+  // The counts are reset after the batches are deleted, since a worker that holds a batch still adds to them.
   await deleteBatches(database, scan.libraryId);
   await database.update(scans).set({ processedFileCount: 0, totalFileCount: 0 }).where(eq(scans.id, scanId));
   return scan;
@@ -90,6 +90,10 @@ export async function cancelScans(database: Database, libraryId: string): Promis
     .update(scans)
     .set({ status: "cancelled", finishedAt: sql`now()` })
     .where(and(eq(scans.libraryId, libraryId), inArray(scans.status, ["queued", "running"])));
+}
+
+export async function hasQueuedScan(database: Database, libraryId: string): Promise<boolean> {
+  return (await database.$count(scans, and(eq(scans.libraryId, libraryId), eq(scans.status, "queued")))) > 0;
 }
 
 /** True when this scan, or an earlier one that didn't complete, changed the catalog. */

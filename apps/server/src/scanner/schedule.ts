@@ -1,4 +1,4 @@
-import { libraries } from "../catalog/library-schema";
+import { listLibraryRows } from "../catalog/libraries";
 import type { Job } from "../jobs/job";
 import { queueScan } from "./scan-jobs";
 import { listScans } from "./scans";
@@ -23,7 +23,7 @@ export const scheduleScansJob: Job<void> = {
   formerName: "schedule-scans",
   schedule: "*/10 * * * *",
   async run({ database }) {
-    for (const { id, paths } of await database.select().from(libraries)) {
+    for (const { id, paths } of await listLibraryRows(database)) {
       const [latestScan] = await listScans(database, id, 1);
       if (paths.length > 0 && isRescanDue(latestScan, Date.now(), process.uptime() * 1000))
         await queueScan(database, id, "schedule");

@@ -33,12 +33,16 @@ export const scans = pgTable(
 );
 export type ScanRow = typeof scans.$inferSelect;
 
+export interface BatchUnit extends ScanUnit {
+  /** From `createFingerprint`. */
+  digest: string;
+}
+
 /** Changed files, all of one root, that wait to be read. A worker claims a batch by locking its row. */
 export const scanBatches = pgTable("scan_batches", {
   id: bigserial({ mode: "number" }).primaryKey(),
   scanId: uuid()
     .notNull()
     .references(() => scans.id, { onDelete: "cascade" }),
-  units: json().$type<(ScanUnit & { digest: string })[]>().notNull(),
+  units: json().$type<BatchUnit[]>().notNull(),
 });
-export type ScanBatchRow = typeof scanBatches.$inferSelect;

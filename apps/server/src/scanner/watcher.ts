@@ -2,7 +2,7 @@ import { realpath, stat } from "node:fs/promises";
 import { relative, sep } from "node:path";
 import type { AsyncSubscription } from "@parcel/watcher";
 import pLimit from "p-limit";
-import { libraries } from "../catalog/library-schema";
+import { listLibraryRows } from "../catalog/libraries";
 import type { ServerContext } from "../context";
 import { SETTLE_TIME_MS } from "./discovery";
 import { isSystemName } from "./naming/ignored";
@@ -58,7 +58,7 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
   }
 
   async function updateSubscriptions(): Promise<void> {
-    const rows = isStopped ? [] : await database.select().from(libraries);
+    const rows = isStopped ? [] : await listLibraryRows(database);
     const roots = new Map<string, { libraryId: string; rootPath: string }>();
     for (const { id: libraryId, paths } of rows) {
       for (const rootPath of paths) {

@@ -3,13 +3,13 @@ import { desc, eq, sql, type SQL } from "drizzle-orm";
 import { ACCOUNT_COLUMNS, setPassword } from "../accounts/accounts";
 import { IS_UNEXPIRED, type Login } from "../accounts/logins";
 import { accounts, logins } from "../accounts/schema";
-import { libraries } from "../catalog/library-schema";
+import { listLibraryRows } from "../catalog/libraries";
 import type { Database } from "../database/connection";
 import { parseId } from "../database/queries";
 import { createNotFoundError, HttpError } from "../http/errors";
 
 async function listLibraryIds(database: Database): Promise<string[]> {
-  return (await database.select({ id: libraries.id }).from(libraries)).map(({ id }) => id);
+  return (await listLibraryRows(database)).map(({ id }) => id);
 }
 
 async function selectUsers(database: Database, currentLogin: Login, condition?: SQL): Promise<ManagedUser[]> {

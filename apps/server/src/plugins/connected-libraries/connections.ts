@@ -6,7 +6,8 @@ import {
   type ConnectLibraryRequest,
   type RemoteLibrary,
 } from "@mantel/contract/plugins";
-import { eq, getTableColumns, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, type SQL } from "drizzle-orm";
+import { isLibraryActive, listLibraryRows } from "../../catalog/libraries";
 import { libraries } from "../../catalog/library-schema";
 import type { Database } from "../../database/connection";
 import { getOnlyRow } from "../../database/queries";
@@ -29,7 +30,7 @@ export async function listConnectedLibraries(
     .select({ ...getTableColumns(connectedLibraries), name: libraries.name })
     .from(connectedLibraries)
     .innerJoin(libraries, eq(libraries.id, connectedLibraries.libraryId))
-    .where(condition)
+    .where(and(isLibraryActive(libraries.id), condition))
     .orderBy(libraries.createdAt);
   return rows.map((row) => ({ ...row, syncedAt: row.syncedAt?.toISOString() ?? null }));
 }
@@ -81,10 +82,7 @@ export async function connectLibrary(
   );
 
   return context.database.transaction(async (transaction) => {
-    const sameKindLibraries = await transaction
-      .select()
-      .from(libraries)
-      .where(eq(libraries.kind, remoteLibrary.kind));
+    const sameKindLibraries = await listLibraryRows(transaction, eq(libraries.kind, remoteLibrary.kind));
     const existingLibrary = sameKindLibraries.find((library) =>
       isDeepStrictEqual(library.paths.toSorted(), paths.toSorted()),
     );

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { pickMetadataFields } from "@mantel/contract/metadata-fields";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
+import { isLibraryActive } from "../../catalog/libraries";
 import { updateMetadataLayer } from "../../catalog/metadata-layers";
 import { items, type EditableMetadata } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
@@ -70,7 +71,10 @@ export const syncLibraryJob: Job<{ libraryId: string }, PluginHostContext> = {
   name: "sync_connected_library",
   isBackground: true,
   async run(context, { libraryId }, abortSignal) {
-    const isThisLibrary = eq(connectedLibraries.libraryId, libraryId);
+    const isThisLibrary = and(
+      eq(connectedLibraries.libraryId, libraryId),
+      isLibraryActive(connectedLibraries.libraryId),
+    );
     const [connection] = await context.database.select().from(connectedLibraries).where(isThisLibrary);
     if (!connection) return;
     const outcome = await syncLibrary(context, connection, abortSignal).then(

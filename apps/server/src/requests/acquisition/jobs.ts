@@ -1,7 +1,7 @@
 import { PRIMARY_ITEM_KINDS, type ItemKind } from "@mantel/contract/items";
 import type { Acquisition } from "@mantel/contract/plugins";
 import { and, eq, isNull, lte, min, ne, sql } from "drizzle-orm";
-import { libraries } from "../../catalog/library-schema";
+import { listLibraryRows } from "../../catalog/libraries";
 import type { Database } from "../../database/connection";
 import { enqueueJob, type Job } from "../../jobs/job";
 import type { PluginHostContext } from "../../plugins/host-context";
@@ -41,7 +41,7 @@ async function assignPlugins(context: PluginHostContext): Promise<void> {
 
 /** The watcher misses a file that arrives on a network mount. */
 async function scanLibrariesOfKind(database: Database, kind: ItemKind): Promise<void> {
-  for (const library of await database.select().from(libraries)) {
+  for (const library of await listLibraryRows(database)) {
     if (PRIMARY_ITEM_KINDS[library.kind] === kind) await queueScan(database, library.id, "request");
   }
 }

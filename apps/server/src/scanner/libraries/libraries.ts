@@ -7,15 +7,13 @@ import type {
   UpdateLibraryRequest,
 } from "@mantel/contract/library-management";
 import { and, eq } from "drizzle-orm";
-import { deleteUnusedArtwork } from "../../artwork/cleanup";
-import { lockCatalog } from "../../catalog/catalog-lock";
+import { listLibraryRows } from "../../catalog/libraries";
 import { libraries, type LibraryRow } from "../../catalog/library-schema";
 import { mediaFiles } from "../../catalog/schema";
-import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { getOnlyRow } from "../../database/queries";
 import { queueScan } from "../scan-jobs";
-import { cancelScans, deleteBatches, listScans, serializeScan } from "../scans";
+import { listScans, serializeScan } from "../scans";
 import { validateRootPaths } from "./root-paths";
 
 export async function describeLibrary(database: Database, library: LibraryRow): Promise<ManagedLibrary> {
@@ -25,11 +23,11 @@ export async function describeLibrary(database: Database, library: LibraryRow): 
 }
 
 export async function listManagedLibraries(database: Database): Promise<ManagedLibrary[]> {
-  const rows = await database.select().from(libraries).orderBy(libraries.createdAt, libraries.id);
+  const rows = await listLibraryRows(database);
   return Promise.all(rows.map((library) => describeLibrary(database, library)));
 }
 
-/** Queues its first scan. */
+/** Also queues the library's first scan. */
 export async function createLibrary(
   database: Database,
   request: CreateLibraryRequest,
@@ -59,18 +57,6 @@ export async function updateLibrary(
     if (paths.join("\0") !== library.paths.join("\0")) await queueScan(transaction, library.id, "request");
   });
   return describeLibrary(database, { ...library, ...changes });
-}
-
-/** Deletes the library's items with their progress, and no media file. */
-export async function deleteLibrary(context: ServerContext, libraryId: string): Promise<void> {
-  const { database } = context;
-  await cancelScans(database, libraryId);
-  await deleteBatches(database, libraryId);
-  await database.transaction(async (transaction) => {
-    await lockCatalog(transaction);
-    await transaction.delete(libraries).where(eq(libraries.id, libraryId));
-  });
-  await deleteUnusedArtwork(context);
 }
 
 export async function listLibraryFiles(

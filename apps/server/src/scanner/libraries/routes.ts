@@ -14,13 +14,13 @@ import { queueScan } from "../scan-jobs";
 import { cancelScans, listScans, serializeScan } from "../scans";
 import {
   createLibrary,
-  deleteLibrary,
   describeLibrary,
   listLibraryFiles,
   listManagedLibraries,
   updateLibrary,
 } from "./libraries";
 import { registerLibraryMaintenanceRoutes } from "./maintenance-routes";
+import { removeLibrary } from "./removal";
 
 const config = { access: "admin" } as const;
 const response = { 200: managedLibrarySchema };
@@ -99,7 +99,7 @@ export function registerLibraryRoutes(app: App, context: ServerContext, refreshW
 
   app.delete("/api/admin/libraries/:id", { config, schema: { params } }, async (request, reply) => {
     const library = await getLibraryRow(database, request.params.id);
-    await deleteLibrary(context, library.id);
+    await removeLibrary(database, library.id);
     refreshWatcher();
     return reply.code(204).send();
   });

@@ -1,7 +1,6 @@
 import { sql } from "drizzle-orm";
 import { lockCatalog } from "../../catalog/catalog-lock";
 import { updateDerivedFields, updateMissingItems } from "../../catalog/derived-fields";
-import { markLibraryChanged } from "../../catalog/libraries";
 import type { LibraryRow } from "../../catalog/library-schema";
 import type { Database } from "../../database/connection";
 import { adoptReplacements } from "./outdated-files";
@@ -10,7 +9,6 @@ import { adoptReplacements } from "./outdated-files";
 export async function updateCatalog(database: Database, library: LibraryRow): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
-    await markLibraryChanged(transaction, library.id);
     await adoptReplacements(transaction, library.id);
     const scope = sql`item.library_id = ${library.id}`;
     await updateMissingItems(transaction, scope);

@@ -10,7 +10,7 @@ import { isFoundByAnyOf } from "./lookups";
 
 export interface ScannedFile extends Pick<
   MediaFileRow,
-  "rootPath" | "fingerprint" | "contentHash" | "status" | "error"
+  "rootPath" | "fingerprint" | "scannerVersion" | "hasTransientError" | "contentHash" | "status" | "error"
 > {
   entry: FileEntry;
 }

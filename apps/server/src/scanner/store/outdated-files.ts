@@ -1,10 +1,8 @@
-import { and, eq, like, ne, sql } from "drizzle-orm";
+import { and, isNull, lt, sql, type SQL } from "drizzle-orm";
 import { mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
-
-/** No unit has this digest, so the next scan reads the file again. */
-const OUTDATED_SUFFIX = ":outdated";
-const outdatedFingerprint = sql`split_part(file.fingerprint, ':', 1) || ${OUTDATED_SUFFIX}`;
+import { SCANNER_VERSION } from "../fingerprints";
+import { isPresentInLibrary } from "../indexed-files";
 
 /** An item's artwork and metadata may have come from a file that is now missing, so its other files are read again. */
 export async function invalidateSiblingFingerprints(
@@ -13,7 +11,7 @@ export async function invalidateSiblingFingerprints(
 ): Promise<void> {
   await database.execute(sql`
     with affected as (select id, kind, parent_id from items where id = any(${sql.param(itemIds)}::uuid[]))
-    update media_files as file set fingerprint = ${outdatedFingerprint}
+    update media_files as file set fingerprint = null
     where file.status = 'indexed' and file.item_id in (
       select id from affected
       union select id from items where parent_id in (select parent_id from affected where kind = 'track')
@@ -39,15 +37,18 @@ export async function adoptReplacements(database: Database, libraryId: string): 
         and not exists (select from collection_items where item_id = copy.id)
       order by original.id, copy.added_at desc
     )
-    update media_files as file set item_id = replacements.original_id, fingerprint = ${outdatedFingerprint}
+    update media_files as file set item_id = replacements.original_id, fingerprint = null
     from replacements where file.item_id = replacements.copy_id`);
 }
 
-export async function hasOutdatedFiles(database: Database, libraryId: string): Promise<boolean> {
-  const isOutdated = and(
-    eq(mediaFiles.libraryId, libraryId),
-    ne(mediaFiles.status, "missing"),
-    like(mediaFiles.fingerprint, `%${OUTDATED_SUFFIX}`),
-  );
-  return (await database.$count(mediaFiles, isOutdated)) > 0;
+async function hasPresentFile(database: Database, libraryId: string, condition: SQL): Promise<boolean> {
+  return (await database.$count(mediaFiles, and(isPresentInLibrary(libraryId), condition))) > 0;
+}
+
+export function hasInvalidatedFiles(database: Database, libraryId: string): Promise<boolean> {
+  return hasPresentFile(database, libraryId, isNull(mediaFiles.fingerprint));
+}
+
+export function hasFilesOfOlderScanner(database: Database, libraryId: string): Promise<boolean> {
+  return hasPresentFile(database, libraryId, lt(mediaFiles.scannerVersion, SCANNER_VERSION));
 }

@@ -4,7 +4,6 @@ import { artwork, type Artwork } from "../../catalog/artwork-schema";
 import type { ArtworkSource } from "../../catalog/artwork-source";
 import { lockCatalog } from "../../catalog/catalog-lock";
 import { inheritFromParents, summarizeChildren } from "../../catalog/derived-fields";
-import { markLibraryChanged } from "../../catalog/libraries";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
 import { createDigest } from "../../utilities/digest";
@@ -102,7 +101,6 @@ export async function storeWorks(
   files: ScannedFile[],
 ): Promise<{ movedFileCount: number }> {
   await lockCatalog(transaction);
-  await markLibraryChanged(transaction, libraryId);
   const knownFiles = await matchFiles(transaction, libraryId, files);
   const nodes = await identifyItems(transaction, libraryId, works, knownFiles);
   await storeItems(transaction, libraryId, nodes);
