@@ -3,7 +3,7 @@ import { idSchema } from "./common";
 
 /** What a reader needs to fetch a book or a comic. */
 export const readingManifestSchema = z.object({
-  /** Changes when the file's content does. */
+  /** Changes when the file's content does, and for a PDF also when the server gains or loses a CJK font. */
   revision: z.string(),
   /** An EPUB, a PDF, or for a comic a CBZ of only its pages, whose names sort in reading order. */
   downloadUrl: z.string(),

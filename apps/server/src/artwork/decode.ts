@@ -4,10 +4,10 @@ import pLimit from "p-limit";
 import type { Sharp } from "sharp";
 import type { ServerContext } from "../context";
 import { readArchiveEntry } from "../formats/archive";
-import { readAudioCover } from "../formats/audio";
+import { readAudioCover } from "../formats/audio-parser";
 import { decodeHeic, openImage } from "../formats/image";
 import { UnreadableFileError } from "../formats/limits";
-import { renderPdfPage } from "../formats/pdf";
+import { renderPdfCover } from "../formats/pdf";
 import { extractVideoFrame } from "../formats/video-frame";
 import { createCachedFile, getCacheDirectory } from "./cache";
 import type { Artwork } from "./schema";
@@ -48,7 +48,7 @@ export async function openArtwork(
     case "heic":
       return openMaster(() => decodeHeic(source.path).then(encodeMaster));
     case "pdf-page":
-      return openMaster(() => renderPdfPage(source.path, 0, PDF_COVER_WIDTH).then(encodeMaster));
+      return openMaster(() => renderPdfCover(source.path, PDF_COVER_WIDTH).then(encodeMaster));
     case "video-frame":
       return openMaster(() => limitFrameExtraction(() => extractVideoFrame(source.path, source)));
   }

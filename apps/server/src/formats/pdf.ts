@@ -13,6 +13,12 @@ export interface PdfDetails {
   chapters: ChapterEntry[];
 }
 
+export interface RenderedPdfPage {
+  image: Sharp;
+  /** The page has CJK text that no font can draw, and `image` has a notice above the page. Don't cache it. */
+  isFontMissing: boolean;
+}
+
 function discardPlaceholder(text: string): string | undefined {
   const value = collapseWhitespace(text);
   return PLACEHOLDER_PATTERN.test(value) ? undefined : value;
@@ -27,9 +33,26 @@ export async function readPdf(path: string): Promise<PdfDetails> {
   };
 }
 
-/** `pageIndex` starts at 0. The result is `width` pixels wide, on white, and ready to encode. */
-export async function renderPdfPage(path: string, pageIndex: number, width: number): Promise<Sharp> {
-  return openBitmap(await runDecodeTask("renderPdfPage", { path, pageIndex, width }));
+/** `pageIndex` starts at 0. The image is `width` pixels wide, on white, and ready to encode. */
+export async function renderPdfPage(
+  path: string,
+  pageIndex: number,
+  width: number,
+): Promise<RenderedPdfPage> {
+  const { isFontMissing, ...bitmap } = await runDecodeTask("renderPdfPage", { path, pageIndex, width });
+  return { image: await openBitmap(bitmap), isFontMissing };
+}
+
+/** Throws if the first page needs a font that isn't installed, because a cover is cached without expiry. */
+export async function renderPdfCover(path: string, width: number): Promise<Sharp> {
+  const { image, isFontMissing } = await renderPdfPage(path, 0, width);
+  if (isFontMissing) throw new Error("The PDF's first page needs a CJK font, and none is installed");
+  return image;
+}
+
+/** Width divided by height. */
+export function readPdfPageAspectRatio(path: string, pageIndex: number): Promise<number> {
+  return runDecodeTask("readPdfPageAspectRatio", { path, pageIndex });
 }
 
 export function readPdfPageText(path: string, pageIndex: number): Promise<string> {

@@ -3,14 +3,13 @@ import type { MediaFileRow } from "../catalog/schema";
 import { withArchive } from "../formats/archive";
 import { listComicPages } from "../formats/comic";
 import { openImage, readImage } from "../formats/image";
-import { readPdf, renderPdfPage } from "../formats/pdf";
+import { readPdf, readPdfPageAspectRatio, renderPdfPage } from "../formats/pdf";
 import { createNotFoundError } from "../http/errors";
 
 const MAXIMUM_WIDTH = 4096;
 /** The limit of many GPUs' textures. */
 const MAXIMUM_HEIGHT = 16_383;
 const QUALITY = 88;
-const MEASURING_WIDTH = 200;
 const DEFAULT_ASPECT_RATIO = 2 / 3;
 /** Every client decodes these. */
 const PASS_THROUGH_FORMATS = ["jpeg", "png", "webp", "gif"];
@@ -18,11 +17,17 @@ const PASS_THROUGH_FORMATS = ["jpeg", "png", "webp", "gif"];
 export interface PageImage {
   bytes: Buffer;
   contentType: string;
+  /** The image shows a notice in place of some text, until a font is installed. */
+  isFontMissing?: boolean;
 }
 
 export async function renderPdfPageImage(path: string, index: number, width: number): Promise<PageImage> {
-  const image = await renderPdfPage(path, index, Math.min(width, MAXIMUM_WIDTH));
-  return { bytes: await image.jpeg({ quality: QUALITY }).toBuffer(), contentType: "image/jpeg" };
+  const { image, isFontMissing } = await renderPdfPage(path, index, Math.min(width, MAXIMUM_WIDTH));
+  return {
+    bytes: await image.jpeg({ quality: QUALITY }).toBuffer(),
+    contentType: "image/jpeg",
+    isFontMissing,
+  };
 }
 
 /** A page that is at most `width` pixels wide is sent as it is stored. */
@@ -51,16 +56,10 @@ export async function readComicPageImage(path: string, index: number, width: num
 /** Measures the second page, since a cover often differs. A damaged page doesn't make the file unreadable. */
 export async function describePages(file: MediaFileRow): Promise<{ count: number; aspectRatio: number }> {
   const path = getAbsolutePath(file);
-  const calculateAspectRatio = (size: Promise<{ width: number; height: number }>): Promise<number> =>
-    size.then(({ width, height }) => width / height).catch(() => DEFAULT_ASPECT_RATIO);
-
   if (file.container === "pdf") {
     const { pageCount } = await readPdf(path);
-    const image = renderPdfPage(path, Math.min(1, pageCount - 1), MEASURING_WIDTH);
-    return {
-      count: pageCount,
-      aspectRatio: await calculateAspectRatio(image.then((page) => page.metadata())),
-    };
+    const aspectRatio = readPdfPageAspectRatio(path, Math.min(1, pageCount - 1));
+    return { count: pageCount, aspectRatio: await aspectRatio.catch(() => DEFAULT_ASPECT_RATIO) };
   }
   return withArchive(path, async (archive) => {
     const pages = listComicPages(archive);
@@ -70,7 +69,11 @@ export async function describePages(file: MediaFileRow): Promise<{ count: number
     return {
       count: pages.length,
       aspectRatio: canMeasure
-        ? await calculateAspectRatio(archive.readEntry(page).then(readImage))
+        ? await archive
+            .readEntry(page)
+            .then(readImage)
+            .then(({ width, height }) => width / height)
+            .catch(() => DEFAULT_ASPECT_RATIO)
         : DEFAULT_ASPECT_RATIO,
     };
   });

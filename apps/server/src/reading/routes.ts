@@ -7,6 +7,7 @@ import type { ItemRow, MediaFileRow } from "../catalog/schema";
 import { getVisibleItemRow } from "../catalog/visibility";
 import type { ServerContext } from "../context";
 import { withArchive } from "../formats/archive";
+import { listInstalledCjkLanguages } from "../formats/cjk-fonts";
 import { listComicPages } from "../formats/comic";
 import { UnreadableFileError } from "../formats/limits";
 import { readPdfPageText } from "../formats/pdf";
@@ -19,6 +20,7 @@ import { createPageArchive, getReadablePath } from "./page-archive";
 import { describePages, readComicPageImage, renderPdfPageImage } from "./pages";
 
 const DEFAULT_WIDTH = 1600;
+const FONT_SUFFIX_MARKER = "_fonts.";
 const COMIC_CONTENT_TYPE = "application/vnd.comicbook+zip";
 const CONTENT_TYPES: Record<string, string> = { epub: "application/epub+zip", pdf: "application/pdf" };
 
@@ -30,6 +32,11 @@ const pageQuerySchema = z.object({
 
 function isComic({ container }: MediaFileRow): boolean {
   return container === "cbz" || container === "cbr";
+}
+
+/** Devices cache pages by revision whatever the headers say, so a PDF's revision also names the installed fonts. */
+async function createFontSuffix({ container }: MediaFileRow): Promise<string> {
+  return container === "pdf" ? FONT_SUFFIX_MARKER + (await listInstalledCjkLanguages()).join(".") : "";
 }
 
 function assertPageExists({ pageCount, format }: ItemRow, index: number): void {
@@ -64,14 +71,17 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
     },
     (request) =>
       withPublication(request, async (file, { id }) => {
-        const revision = getFileRevision(file);
+        const [fontSuffix, pages] = await Promise.all([
+          createFontSuffix(file),
+          file.container === "epub" ? null : describePages(file),
+        ]);
+        const revision = getFileRevision(file) + fontSuffix;
         const createUrl = (path: string): string =>
           createSignedUrl(request.login, `/api/items/${id}/${path}`);
-        const urlTemplate = `${createUrl("pages/{index}")}&revision=${revision}`;
         return {
           revision,
           downloadUrl: createUrl(isComic(file) ? "pages" : "file"),
-          pages: file.container === "epub" ? null : { ...(await describePages(file)), urlTemplate },
+          pages: pages && { ...pages, urlTemplate: `${createUrl("pages/{index}")}&revision=${revision}` },
         };
       }),
   );
@@ -113,12 +123,13 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
         const { params, query } = request;
         assertPageExists(item, params.index);
         const readPage = isComic(file) ? readComicPageImage : renderPdfPageImage;
-        const { bytes, contentType } = await readPage(
+        const { bytes, contentType, isFontMissing } = await readPage(
           await getReadablePath(settings, file),
           params.index,
           query.width,
         );
-        const isImmutable = query.revision === getFileRevision(file);
+        const isImmutable =
+          !isFontMissing && query.revision?.split(FONT_SUFFIX_MARKER)[0] === getFileRevision(file);
         return reply
           .type(contentType)
           .header("cache-control", isImmutable ? "private, max-age=31536000, immutable" : "private, no-cache")

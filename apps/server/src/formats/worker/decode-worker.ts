@@ -1,8 +1,16 @@
 import { decodeHeic } from "./heic";
-import { readPdf, readPdfPageText, renderPdfPage } from "./pdf";
+import { readPdf, readPdfPageAspectRatio, readPdfPageText, renderPdfPage } from "./pdf";
 import { extractRarEntries, listRarEntries } from "./rar";
 
-const tasks = { decodeHeic, readPdf, readPdfPageText, renderPdfPage, listRarEntries, extractRarEntries };
+const tasks = {
+  decodeHeic,
+  readPdf,
+  readPdfPageAspectRatio,
+  readPdfPageText,
+  renderPdfPage,
+  listRarEntries,
+  extractRarEntries,
+};
 export type DecodeTasks = typeof tasks;
 
 export default async function runTask({

@@ -1,8 +1,16 @@
 import { LIMITS, UnreadableFileError } from "../limits";
 import { collapseWhitespace, type ChapterEntry } from "../metadata";
 import type { Bitmap } from "./bitmap";
-import { openPdf, type PdfDocument } from "./pdf-document";
-import { readString, withMemory, withText, type Pdfium } from "./pdfium";
+import {
+  openPdf,
+  withPage,
+  withTextPage,
+  type PageRequest,
+  type PdfDocument,
+  type PdfPage,
+} from "./pdf-document";
+import { drawFontNotice, hasUndrawableText, NOTICE_ASPECT_RATIO } from "./pdf-font-notice";
+import { getBytes, readString, withMemory } from "./pdfium";
 
 const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x01;
@@ -19,37 +27,34 @@ export interface PdfDescription {
   chapters: ChapterEntry[];
 }
 
-interface PageRequest {
-  path: string;
-  pageIndex: number;
+interface PageBitmap extends Bitmap {
+  isFontMissing: boolean;
 }
 
-function readMetaText({ pdfium, handle }: PdfDocument, tag: string): string {
-  return withText(pdfium, tag, (tagPointer) =>
-    readString(pdfium, (pointer, size) => pdfium._FPDF_GetMetaText(handle, tagPointer, pointer, size)),
-  );
+function readMetaText({ library, handle }: PdfDocument, tag: string): string {
+  return readString(library, (pointer, size) => library.FPDF_GetMetaText(handle, tag, pointer, size));
 }
 
-function readOutline({ pdfium, handle }: PdfDocument): ChapterEntry[] {
+function readOutline({ library, handle }: PdfDocument): ChapterEntry[] {
   const chapters: ChapterEntry[] = [];
   // A damaged outline can be circular.
   const visited = new Set<number>();
 
   function visitChildren(parent: number, depth: number): void {
-    let bookmark = pdfium._FPDFBookmark_GetFirstChild(handle, parent);
+    let bookmark = library.FPDFBookmark_GetFirstChild(handle, parent);
     while (bookmark !== 0 && !visited.has(bookmark) && visited.size < LIMITS.chapterCount) {
       visited.add(bookmark);
-      const title = readString(pdfium, (pointer, size) =>
-        pdfium._FPDFBookmark_GetTitle(bookmark, pointer, size),
+      const title = readString(library, (pointer, size) =>
+        library.FPDFBookmark_GetTitle(bookmark, pointer, size),
       );
-      const pageIndex = pdfium._FPDFDest_GetDestPageIndex(
+      const pageIndex = library.FPDFDest_GetDestPageIndex(
         handle,
-        pdfium._FPDFBookmark_GetDest(handle, bookmark),
+        library.FPDFBookmark_GetDest(handle, bookmark),
       );
       if (pageIndex >= 0)
         chapters.push({ title: collapseWhitespace(title), depth, textLocator: String(pageIndex) });
       if (depth < MAXIMUM_OUTLINE_DEPTH) visitChildren(bookmark, depth + 1);
-      bookmark = pdfium._FPDFBookmark_GetNextSibling(handle, bookmark);
+      bookmark = library.FPDFBookmark_GetNextSibling(handle, bookmark);
     }
   }
 
@@ -59,7 +64,7 @@ function readOutline({ pdfium, handle }: PdfDocument): ChapterEntry[] {
 
 export async function readPdf({ path }: { path: string }): Promise<PdfDescription> {
   const document = await openPdf(path);
-  const pageCount = document.pdfium._FPDF_GetPageCount(document.handle);
+  const pageCount = document.library.FPDF_GetPageCount(document.handle);
   if (pageCount === 0) throw new UnreadableFileError("The PDF has no pages");
   return {
     title: readMetaText(document, "Title"),
@@ -69,47 +74,45 @@ export async function readPdf({ path }: { path: string }): Promise<PdfDescriptio
   };
 }
 
-async function withPage<Result>(
-  { path, pageIndex }: PageRequest,
-  use: (pdfium: Pdfium, page: number) => Result,
-): Promise<Result> {
-  const { pdfium, handle } = await openPdf(path);
-  const page = pdfium._FPDF_LoadPage(handle, pageIndex);
-  if (page === 0) throw new UnreadableFileError(`The PDF has no readable page at index ${pageIndex}`);
-  try {
-    return use(pdfium, page);
-  } finally {
-    pdfium._FPDF_ClosePage(page);
-  }
+function getAspectRatio({ library, handle }: PdfPage): number {
+  return library.FPDF_GetPageWidthF(handle) / library.FPDF_GetPageHeightF(handle);
 }
 
-export function renderPdfPage(request: PageRequest & { width: number }): Promise<Bitmap> {
-  return withPage(request, (pdfium, page) => {
-    const aspectRatio = pdfium._FPDF_GetPageWidth(page) / pdfium._FPDF_GetPageHeight(page);
+export function readPdfPageAspectRatio(request: PageRequest): Promise<number> {
+  return withPage(request, getAspectRatio);
+}
+
+export function renderPdfPage(request: PageRequest & { width: number }): Promise<PageBitmap> {
+  return withPage(request, (page) => {
+    const { library, handle } = page;
+    const aspectRatio = getAspectRatio(page);
     const width = Math.ceil(Math.min(request.width, Math.sqrt(MAXIMUM_PAGE_PIXELS * aspectRatio)));
-    const height = Math.min(Math.ceil(width / aspectRatio), Math.ceil(MAXIMUM_PAGE_PIXELS / width));
+    const pageHeight = Math.min(Math.ceil(width / aspectRatio), Math.ceil(MAXIMUM_PAGE_PIXELS / width));
+    const isFontMissing = hasUndrawableText(page);
+    // The notice goes above the page, so that it hides nothing that could be drawn.
+    const noticeHeight = isFontMissing ? Math.ceil(width / NOTICE_ASPECT_RATIO) : 0;
+    const height = noticeHeight + pageHeight;
     const byteCount = width * height * 4;
-    return withMemory(pdfium, byteCount, (pointer) => {
-      const bitmap = pdfium._FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
-      pdfium._FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-      pdfium._FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, RENDER_FLAGS);
-      pdfium._FPDFBitmap_Destroy(bitmap);
-      return { width, height, data: pdfium.HEAPU8.slice(pointer, pointer + byteCount) };
+    return withMemory(library, byteCount, (pointer) => {
+      const bitmap = library.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_BGRA, pointer, width * 4);
+      library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+      library.FPDF_RenderPageBitmap(bitmap, handle, 0, noticeHeight, width, pageHeight, 0, RENDER_FLAGS);
+      if (isFontMissing) drawFontNotice(library, bitmap, width, noticeHeight);
+      library.FPDFBitmap_Destroy(bitmap);
+      return { width, height, data: new Uint8Array(getBytes(library, pointer, byteCount)), isFontMissing };
     });
   });
 }
 
 export function readPdfPageText(request: PageRequest): Promise<string> {
-  return withPage(request, (pdfium, page) => {
-    const textPage = pdfium._FPDFText_LoadPage(page);
-    const characterCount = Math.max(pdfium._FPDFText_CountChars(textPage), 0);
-    const text = withMemory(pdfium, (characterCount + 1) * 2, (pointer) => {
-      const writtenCount = pdfium._FPDFText_GetText(textPage, 0, characterCount, pointer);
-      return Buffer.from(pdfium.HEAPU8.buffer, pointer, Math.max(writtenCount - 1, 0) * 2).toString(
-        "utf16le",
-      );
-    });
-    pdfium._FPDFText_ClosePage(textPage);
-    return text;
-  });
+  return withPage(request, (page) =>
+    withTextPage(page, (textPage) => {
+      const { library } = page;
+      const characterCount = Math.max(library.FPDFText_CountChars(textPage), 0);
+      return withMemory(library, (characterCount + 1) * 2, (pointer) => {
+        const writtenCount = library.FPDFText_GetText(textPage, 0, characterCount, pointer);
+        return getBytes(library, pointer, Math.max(writtenCount - 1, 0) * 2).toString("utf16le");
+      });
+    }),
+  );
 }
