@@ -9,11 +9,12 @@ import { createJpeg } from "../../test/media-fixtures";
 import { startSuiteServer } from "../../test/suite-server";
 import { storeArtwork } from "../artwork/stored-artwork";
 import { connectDatabase } from "../database/connection";
-import { migrateDatabase, migrateToVersion } from "../database/migrations";
+import { migrateDatabase, migrateToVersion, readSchemaVersion } from "../database/migrations";
 import { PACKAGE_DIRECTORY } from "../package-directory";
 import { createBackup, dailyBackupJob, getBackupPath, listBackups } from "./backups";
 import { restoreBackup } from "./restore";
 import { listBackedUpTables } from "./tables";
+import { writeArchive } from "./write-archive";
 
 const server = await startSuiteServer();
 const { admin, context, database } = server;
@@ -84,6 +85,56 @@ test("a backup leaves out only what a sign-in or a scan rebuilds", async () => {
     "scans",
     "worker_heartbeats",
   ]);
+});
+
+async function connectMigratedDatabase(statements) {
+  const migratedDatabase = await connectEmptyDatabase();
+  await migrateToVersion(migratedDatabase, await readSchemaVersion(database));
+  await migratedDatabase.$client.query(statements);
+  return migratedDatabase;
+}
+
+const CYCLIC_TABLES = `
+  create table teams (id integer primary key, captain_id integer not null);
+  create table players (id integer primary key, team_id integer not null references teams on delete cascade);`;
+const CYCLIC_KEY = "alter table teams add foreign key (captain_id) references players;";
+
+test("tables that reference each other are backed up and restored", async () => {
+  const cyclicDatabase = await connectMigratedDatabase(
+    `${CYCLIC_TABLES} insert into teams values (1, 7); insert into players values (7, 1); ${CYCLIC_KEY}`,
+  );
+  const backupPath = path.join(server.temporaryDirectory, "cyclic.zip");
+  await writeArchive(cyclicDatabase, server.temporaryDirectory, backupPath);
+  const restoredDatabase = await connectEmptyDatabase();
+  // A restore takes its schema from the migrations, which don't have these tables.
+  await restoredDatabase.$client.query(CYCLIC_TABLES + CYCLIC_KEY);
+
+  await restoreBackup(restoredDatabase, server.temporaryDirectory, backupPath);
+
+  expect(await readTables(restoredDatabase)).toMatchObject({
+    teams: [{ row: { id: 1, captain_id: 7 } }],
+    players: [{ row: { id: 7, team_id: 1 } }],
+  });
+});
+
+test("a restored database has the same constraints", async () => {
+  const readConstraints = async ({ $client }) => {
+    const { rows } = await $client.query(`
+      select conname, pg_get_constraintdef(oid), convalidated from pg_constraint
+      where connamespace = 'public'::regnamespace order by 1, 2`);
+    return rows;
+  };
+  const restoredDatabase = await connectEmptyDatabase();
+
+  await restoreBackup(restoredDatabase, server.temporaryDirectory, await downloadNewBackup());
+
+  expect(await readConstraints(restoredDatabase)).toEqual(await readConstraints(database));
+});
+
+test("a table that references an excluded one fails the backup, which names both", async () => {
+  const { $client } = await connectMigratedDatabase("create table devices (login_id uuid references logins)");
+
+  await expect(listBackedUpTables($client)).rejects.toThrow("table devices: it references logins");
 });
 
 test("a restored backup has the uploaded artwork", async () => {

@@ -10,7 +10,6 @@ export const BACKED_UP_DIRECTORIES = ["artwork", "plugins"];
 export const manifestSchema = z.object({
   /** From `readSchemaVersion`. */
   schemaVersion: z.number(),
-  /** Each table comes after those that it references. */
   tableNames: z.array(z.string()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

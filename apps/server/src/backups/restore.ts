@@ -38,6 +38,20 @@ async function advanceSequences(client: pg.ClientBase): Promise<void> {
   for (const { statement } of rows) await client.query(statement);
 }
 
+/**
+ * Drops every foreign key for the duration of `load`, so that tables load in any order, also when they reference
+ * each other. Adding a key again checks every row. `client` must be in a transaction.
+ */
+async function runWithoutForeignKeys(client: pg.ClientBase, load: () => Promise<void>): Promise<void> {
+  const { rows } = await client.query<{ dropStatement: string; addStatement: string }>(`
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as "dropStatement",
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as "addStatement"
+    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace order by oid`);
+  for (const { dropStatement } of rows) await client.query(dropStatement);
+  await load();
+  for (const { addStatement } of rows) await client.query(addStatement);
+}
+
 async function restoreTables(
   database: ConnectedDatabase,
   zip: ZipFile,
@@ -47,10 +61,12 @@ async function restoreTables(
   const client = await database.$client.connect();
   try {
     await client.query("begin");
-    for (const tableName of tableNames) {
-      const rows = await zip.openReadStreamPromise(getEntry(entries, getTableEntryName(tableName)));
-      await pipeline(rows, client.query(copyFrom(`copy ${pg.escapeIdentifier(tableName)} from stdin`)));
-    }
+    await runWithoutForeignKeys(client, async () => {
+      for (const tableName of tableNames) {
+        const rows = await zip.openReadStreamPromise(getEntry(entries, getTableEntryName(tableName)));
+        await pipeline(rows, client.query(copyFrom(`copy ${pg.escapeIdentifier(tableName)} from stdin`)));
+      }
+    });
     await advanceSequences(client);
     await client.query("commit");
     await client.query("analyze");

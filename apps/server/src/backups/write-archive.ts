@@ -5,7 +5,7 @@ import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import pg from "pg";
 import { to as copyTo } from "pg-copy-streams";
-import type { ZipFile } from "yazl";
+import { ZipFile } from "yazl";
 import type { ConnectedDatabase } from "../database/connection";
 import { readSchemaVersion } from "../database/migrations";
 import {
@@ -34,7 +34,6 @@ export async function writeArchive(
   dataDirectory: string,
   outputPath: string,
 ): Promise<void> {
-  const { ZipFile } = await import("yazl");
   const schemaVersion = await readSchemaVersion(database);
   const client = await database.$client.connect();
   try {
