@@ -1,13 +1,9 @@
+import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
-import Fastify, {
-  LogController,
-  type FastifyBaseLogger,
-  type FastifyRequest,
-  type FastifyServerOptions,
-} from "fastify";
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyRequest } from "fastify";
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
 import type { ServerContext } from "../context";
@@ -19,6 +15,8 @@ import { awaitHandlersOnClose } from "./running-handlers";
 const MAXIMUM_BODY_BYTES = 1024 * 1024;
 /** For receiving a request. Fastify turns Node's own limit off. */
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
+/** Below this size, compression saves less transfer time on a LAN than it costs. */
+const COMPRESSION_THRESHOLD_BYTES = 8 * 1024;
 
 /** Logs the route's pattern, because a URL can hold a signature or a search term. */
 function serializeRequest(request: FastifyRequest): object {
@@ -31,11 +29,6 @@ function createSerializer({ schema }: { schema: z.ZodType }): (data: unknown) =>
   return (data) => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(data));
 }
 
-/** With both factories given, Fastify doesn't load Ajv. Their declared types only describe Ajv's own. */
-const SCHEMA_CONTROLLER = {
-  compilersFactory: { buildValidator: () => validatorCompiler, buildSerializer: () => createSerializer },
-} as unknown as FastifyServerOptions["schemaController"];
-
 /** A Fastify instance with Mantel's HTTP conventions and no routes. */
 export async function createApp({ logger }: ServerContext): Promise<App> {
   const loggerInstance: FastifyBaseLogger = logger.child({}, { serializers: { req: serializeRequest } });
@@ -47,9 +40,10 @@ export async function createApp({ logger }: ServerContext): Promise<App> {
     // A paused player keeps its stream open, which would block a shutdown.
     forceCloseConnections: true,
     frameworkErrors: sendErrorResponse,
-    schemaController: SCHEMA_CONTROLLER,
   }).withTypeProvider<ZodTypeProvider>();
 
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(createSerializer);
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(() => {
     throw createNotFoundError("route");
@@ -68,6 +62,16 @@ export async function createApp({ logger }: ServerContext): Promise<App> {
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
     // Signatures, not origins, guard artwork and streams.
     crossOriginResourcePolicy: { policy: "cross-origin" },
+  });
+  await app.register(compress, {
+    encodings: ["gzip"],
+    zlibOptions: { level: 1 },
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    // In addition to the types that mime-db lists as compressible, such as JSON.
+    customTypes: /^application\/vnd\.apple\.mpegurl/,
+    // `sendFile` sets `no-transform`, so that a file keeps its length and its byte offsets.
+    respectNoTransform: true,
+    globalDecompression: false,
   });
   await app.register(cookie);
   await app.register(rateLimit, { global: false });

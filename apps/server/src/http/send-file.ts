@@ -33,10 +33,11 @@ export async function sendFile(
   if (result.type !== "file") {
     throw createFileUnavailableError();
   }
+  const freshness = options.immutable ? "max-age=31536000, immutable" : "no-cache";
   return reply
     .code(result.statusCode)
     .headers(result.headers)
     .type(options.contentType)
-    .header("cache-control", options.immutable ? "private, max-age=31536000, immutable" : "private, no-cache")
+    .header("cache-control", `private, ${freshness}, no-transform`)
     .send(result.stream);
 }

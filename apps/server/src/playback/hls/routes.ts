@@ -1,5 +1,3 @@
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
@@ -18,13 +16,11 @@ const indexSchema = z.coerce.number().int().min(0).max(1_000_000);
 const partParamsSchema = z.object({ id: z.string(), partIndex: indexSchema });
 type PartRequest = FastifyRequest<{ Params: z.infer<typeof partParamsSchema> }>;
 
-/** A two-hour playlist has thousands of nearly equal lines. */
-async function sendPlaylist(reply: FastifyReply, playlist: string): Promise<FastifyReply> {
-  void reply
+function sendPlaylist(reply: FastifyReply, playlist: string): FastifyReply {
+  return reply
     .type("application/vnd.apple.mpegurl")
-    .headers({ "cache-control": "private, no-cache", vary: "accept-encoding" });
-  if (!reply.request.headers["accept-encoding"]?.includes("gzip")) return reply.send(playlist);
-  return reply.header("content-encoding", "gzip").send(await promisify(gzip)(playlist, { level: 1 }));
+    .header("cache-control", "private, no-cache")
+    .send(playlist);
 }
 
 export function registerHlsRoutes(app: App, context: ServerContext, registry: StreamRegistry): void {

@@ -1,28 +1,32 @@
-import { existsSync } from "node:fs";
+import { existsSync, rmSync } from "node:fs";
 import { rm } from "node:fs/promises";
 import path from "node:path";
+import { LRUCache } from "lru-cache";
 import { writeFileAtomically } from "../../formats/atomic-write";
 import { HttpError } from "../../http/errors";
 
 /** Segment files of all streams. Past its size limit, the least recently used ones are deleted. */
 export class SegmentCache {
-  /** In order of last use. */
-  private readonly sizesByPath = new Map<string, number>();
-  private totalBytes = 0;
+  private readonly sizesByPath: LRUCache<string, number>;
 
   constructor(
     private readonly directory: string,
     private readonly maximumBytes: number,
-  ) {}
+  ) {
+    this.sizesByPath = new LRUCache({
+      maxSize: maximumBytes,
+      sizeCalculation: (size) => size,
+      // Synchronous, so that the deletion can't remove a later copy of the same segment.
+      disposeAfter: (_size, filePath, reason) => {
+        if (reason === "evict") rmSync(filePath, { force: true });
+      },
+    });
+  }
 
   /** The segment's file, unless it was never made, was evicted or was deleted by someone else. */
   findSegment(streamId: string, index: number): string | undefined {
     const filePath = this.getPath(streamId, index);
-    const size = this.sizesByPath.get(filePath);
-    if (size === undefined || !existsSync(filePath)) return undefined;
-    this.sizesByPath.delete(filePath);
-    this.sizesByPath.set(filePath, size);
-    return filePath;
+    return this.sizesByPath.get(filePath) !== undefined && existsSync(filePath) ? filePath : undefined;
   }
 
   async addSegment(streamId: string, index: number, chunks: Buffer[]): Promise<void> {
@@ -35,39 +39,26 @@ export class SegmentCache {
       );
     }
     const filePath = this.getPath(streamId, index);
-    await this.removeFiles([filePath]);
-    for (const oldestPath of this.sizesByPath.keys()) {
-      if (this.totalBytes + size <= this.maximumBytes) break;
-      await this.removeFiles([oldestPath]);
-    }
-
-    // A stopped run and its successor can write the same segment at once.
+    // The first `set` frees disk space for the write. The second restores an entry that was evicted during it.
+    this.sizesByPath.set(filePath, size);
     await writeFileAtomically(filePath, Buffer.concat(chunks));
-    this.totalBytes += size - (this.sizesByPath.get(filePath) ?? 0);
     this.sizesByPath.set(filePath, size);
   }
 
   async removeStream(streamId: string): Promise<void> {
     const prefix = path.join(this.directory, `${streamId}_`);
-    await this.removeFiles([...this.sizesByPath.keys()].filter((filePath) => filePath.startsWith(prefix)));
+    const filePaths = [...this.sizesByPath.keys()].filter((filePath) => filePath.startsWith(prefix));
+    for (const filePath of filePaths) this.sizesByPath.delete(filePath);
+    await Promise.all(filePaths.map((filePath) => rm(filePath, { force: true })));
   }
 
   /** Also deletes what a killed server left behind. */
   async clear(): Promise<void> {
     this.sizesByPath.clear();
-    this.totalBytes = 0;
     await rm(this.directory, { recursive: true, force: true });
   }
 
   private getPath(streamId: string, index: number): string {
     return path.join(this.directory, `${streamId}_${index}.mp4`);
-  }
-
-  private async removeFiles(filePaths: string[]): Promise<void> {
-    for (const filePath of filePaths) {
-      this.totalBytes -= this.sizesByPath.get(filePath) ?? 0;
-      this.sizesByPath.delete(filePath);
-    }
-    await Promise.all(filePaths.map((filePath) => rm(filePath, { force: true })));
   }
 }
