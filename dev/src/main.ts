@@ -2,9 +2,10 @@ import { stopOnSignal } from "@mantel/server/shutdown";
 import type { RunningServer } from "@mantel/server/start-server";
 import { exitWithError } from "@mantel/server/startup-error";
 import { printInstructions } from "./console-output";
-import { startMetro, startMetroOnDemand } from "./metro";
+import { startMetro } from "./metro";
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from "./paths";
 import { assertPortsAvailable } from "./ports";
+import { startSeededServer } from "./seeded-server";
 import { readDevSettings } from "./settings";
 
 let server: RunningServer | undefined;
@@ -14,19 +15,18 @@ try {
   const settings = readDevSettings(process.env);
   const { host, ports } = settings;
   await assertPortsAvailable(host, ports);
-  const previewStart = startMetro({
-    projectDirectory: PREVIEW_DIRECTORY,
-    host,
-    port: ports.PREVIEW_PORT,
-    environment: { EXPO_PUBLIC_SERVER_PORT: String(ports.PORT) },
-  });
-  await startMetroOnDemand({ projectDirectory: MOBILE_DIRECTORY, host, port: ports.METRO_PORT });
-
-  // Loading the server's modules takes as long as Metro's start, so the two overlap.
-  const { startSeededServer } = await import("./seeded-server");
+  const metroStart = Promise.all([
+    startMetro({
+      projectDirectory: PREVIEW_DIRECTORY,
+      host,
+      port: ports.PREVIEW_PORT,
+      environment: { EXPO_PUBLIC_SERVER_PORT: String(ports.PORT) },
+    }),
+    startMetro({ projectDirectory: MOBILE_DIRECTORY, host, port: ports.METRO_PORT }),
+  ]);
   const { runningServer, seeding } = await startSeededServer(settings, process.argv.includes("--reset"));
   server = runningServer;
-  await Promise.all([seeding, previewStart]);
+  await Promise.all([seeding, metroStart]);
   printInstructions(settings);
 } catch (error) {
   exitWithError(error);

@@ -1,7 +1,4 @@
-import { once } from "node:events";
-import { connect, createServer } from "node:net";
 import { createInterface } from "node:readline";
-import { pipeline } from "node:stream";
 import { spawnExpo } from "./expo-cli";
 import { isLoopback, waitUntilListening } from "./ports";
 
@@ -29,17 +26,4 @@ export async function startMetro({ projectDirectory, host, port, environment }: 
     process.exit(1);
   });
   await waitUntilListening(port);
-}
-
-/** Holds the port until the first connection, then hands the port and that connection to Metro. */
-export async function startMetroOnDemand(options: MetroOptions): Promise<void> {
-  const listener = createServer({ pauseOnConnect: true }, (socket) => {
-    listener.close();
-    console.log("A device connected; starting Metro.");
-    socket.on("error", () => socket.destroy());
-    void startMetro(options).then(() => {
-      pipeline(socket, connect(options.port, "127.0.0.1"), socket, () => socket.destroy());
-    });
-  });
-  await once(listener.listen(options.port, options.host), "listening");
 }
