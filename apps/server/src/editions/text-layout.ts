@@ -30,7 +30,7 @@ export function measureEpubText(filePath: string, locators: string[]): Promise<T
       offsets.set(createLocatorKey(path), textLength);
       const entry = findEntry(archive, path);
       if (!entry || mediaType.startsWith("image/")) continue;
-      const [body] = getDescendants(await parseXml(await readTextEntry(archive, entry), "html"), "body");
+      const [body] = getDescendants(parseXml(await readTextEntry(archive, entry), "html"), "body");
       if (body) visitNode(body, path);
     }
 

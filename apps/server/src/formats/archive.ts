@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
-import type { Entry } from "yauzl";
+import { getFileNameLowLevel, openPromise, type Entry } from "yauzl";
 import { ArchiveEntryList, type ArchiveEntry } from "./archive-entries";
 import { runDecodeTask } from "./decode-pool";
 import { readFileRanges } from "./file-bytes";
@@ -21,7 +21,6 @@ export interface Archive {
 }
 
 async function openZip(path: string): Promise<Archive> {
-  const { openPromise, getFileNameLowLevel } = await import("yauzl");
   const zip = await openPromise(path, { autoClose: false, decodeStrings: false });
   const list = new ArchiveEntryList();
   const zipEntries = new Map<string, Entry>();

@@ -37,6 +37,7 @@ export function parseAudioFile(path: string, sizeBytes: number, options: IOption
   });
 }
 
-export async function parseAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
+/** The front cover, or else the first picture. */
+export async function readAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
   return getCover(await parseAudioFile(path, sizeBytes, { skipPostHeaders: true }))?.data;
 }

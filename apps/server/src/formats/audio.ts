@@ -1,4 +1,5 @@
 import type { IAudioMetadata, IFormat } from "music-metadata";
+import { parseAudioFile } from "./audio-parser";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
   parseDecimal,
@@ -40,12 +41,6 @@ const CODECS: [RegExp, string][] = [
   [/^Opus$/, "opus"],
   [/^Vorbis/, "vorbis"],
 ];
-
-let parserPromise: Promise<typeof import("./audio-parser")> | undefined;
-
-function loadParser(): Promise<typeof import("./audio-parser")> {
-  return (parserPromise ??= import("./audio-parser"));
-}
 
 function getCodec({ codec = "", container, bitsPerSample }: IFormat): string | undefined {
   if (codec === "PCM" && (bitsPerSample === 16 || bitsPerSample === 24)) {
@@ -151,7 +146,6 @@ export async function readAudio(
   purpose: "music" | "audiobook",
 ): Promise<AudioDescription> {
   const isAudiobook = purpose === "audiobook";
-  const { parseAudioFile } = await loadParser();
   const parsed = await parseAudioFile(path, sizeBytes, {
     duration: true,
     estimateDuration: true,
@@ -169,9 +163,4 @@ export async function readAudio(
   if (properties) return { properties, tags, chapters };
   const probed = await probeAudio(path);
   return { properties: probed.properties, tags, chapters: chapters.length > 0 ? chapters : probed.chapters };
-}
-
-/** The front cover, or else the first picture. */
-export async function readAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
-  return (await loadParser()).parseAudioCover(path, sizeBytes);
 }

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { parseAudiobookshelfSidecar } from "./audiobookshelf";
 
-test("an invalid chapter start is named", async () => {
+test("an invalid chapter start is named", () => {
   const text = JSON.stringify({
     chapters: [
       { title: "One", start: 0 },
@@ -9,11 +9,11 @@ test("an invalid chapter start is named", async () => {
     ],
   });
 
-  await expect(parseAudiobookshelfSidecar(text)).rejects.toThrow("chapters.1.start is invalid");
+  expect(() => parseAudiobookshelfSidecar(text)).toThrow("chapters.1.start is invalid");
 });
 
-test("a sidecar without chapters gives its metadata", async () => {
-  const sidecar = await parseAudiobookshelfSidecar(JSON.stringify({ title: "Reeds", chapters: null }));
+test("a sidecar without chapters gives its metadata", () => {
+  const sidecar = parseAudiobookshelfSidecar(JSON.stringify({ title: "Reeds", chapters: null }));
 
   expect(sidecar).toMatchObject({ metadata: { title: "Reeds" }, chapters: [] });
 });

@@ -27,7 +27,7 @@ export interface AudiobookshelfSidecar {
 }
 
 /** Reads Audiobookshelf's metadata.json. Its older releases nest all but the chapters in `metadata`. */
-export async function parseAudiobookshelfSidecar(text: string): Promise<AudiobookshelfSidecar> {
+export function parseAudiobookshelfSidecar(text: string): AudiobookshelfSidecar {
   const json = JSON.parse(text) as { metadata?: object } | null;
   const { data: sidecar, error } = sidecarSchema.safeParse({ ...json, ...json?.metadata });
   if (error) throw new UnreadableFileError(`${error.issues[0]?.path.join(".")} is invalid`);
@@ -35,7 +35,7 @@ export async function parseAudiobookshelfSidecar(text: string): Promise<Audioboo
   return {
     metadata: {
       title: sidecar.title,
-      overview: await convertToParagraphs(sidecar.description),
+      overview: convertToParagraphs(sidecar.description),
       year: parseYear(sidecar.publishedYear),
       author: sidecar.authors.join(", "),
       narrator: sidecar.narrators.join(", "),

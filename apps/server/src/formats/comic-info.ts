@@ -8,8 +8,8 @@ import {
   parseXml,
 } from "./xml";
 
-export async function parseComicInfo(text: string): Promise<Metadata> {
-  const [root] = getDescendants(await parseXml(text), "comicinfo");
+export function parseComicInfo(text: string): Metadata {
+  const [root] = getDescendants(parseXml(text), "comicinfo");
   const volume = getChildText(root, "volume");
   return {
     title: getChildText(root, "title"),
@@ -18,7 +18,7 @@ export async function parseComicInfo(text: string): Promise<Metadata> {
     // American comics put the year in which the series began in Volume.
     volumeNumber: parseYear(volume) ? undefined : parseDecimal(volume),
     year: parseYear(getChildText(root, "year")),
-    overview: await convertToParagraphs(getChildren(root, "summary")[0]),
+    overview: convertToParagraphs(getChildren(root, "summary")[0]),
     author: getChildText(root, "writer"),
     genres: splitGenres(getChildTexts(root, "genre")),
     readingDirection: getChildText(root, "manga")?.toLowerCase() === "yesandrighttoleft" ? "rtl" : undefined,

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import type { Piscina } from "piscina";
+import { Piscina } from "piscina";
 import { LIMITS, UnreadableFileError } from "./limits";
 import type { DecodeTasks } from "./worker/decode-worker";
 
@@ -9,17 +9,12 @@ const IDLE_TIMEOUT_MS = 10_000;
 
 /** Queues outside the pool, so that a task's timeout doesn't count its wait. */
 const limitConcurrency = pLimit(THREAD_COUNT);
-let poolPromise: Promise<Piscina> | undefined;
-
-async function createPool(): Promise<Piscina> {
-  const { Piscina } = await import("piscina");
-  return new Piscina({
-    filename: new URL("./decode-worker.js", import.meta.url).href,
-    minThreads: 0,
-    maxThreads: THREAD_COUNT,
-    idleTimeout: IDLE_TIMEOUT_MS,
-  });
-}
+const pool = new Piscina({
+  filename: new URL("./decode-worker.js", import.meta.url).href,
+  minThreads: 0,
+  maxThreads: THREAD_COUNT,
+  idleTimeout: IDLE_TIMEOUT_MS,
+});
 
 /** Runs CPU-bound decoding off the main thread. A task past the timeout is ended with its thread. */
 export async function runDecodeTask<Name extends keyof DecodeTasks>(
@@ -27,7 +22,6 @@ export async function runDecodeTask<Name extends keyof DecodeTasks>(
   input: Parameters<DecodeTasks[Name]>[0],
 ): Promise<Awaited<ReturnType<DecodeTasks[Name]>>> {
   const result = await limitConcurrency(async (): Promise<unknown> => {
-    const pool = await (poolPromise ??= createPool());
     const signal = AbortSignal.timeout(LIMITS.decodeTimeoutMs);
     try {
       return await pool.run({ name, input }, { signal });

@@ -143,7 +143,7 @@ export function readEpub(path: string, onWarning: (error: unknown) => void): Pro
     const epub = await readEpubPackage(archive);
     await refuseDrm(archive, epub);
     return {
-      metadata: await getOpfMetadata(epub.opf),
+      metadata: getOpfMetadata(epub.opf),
       chapters: (await readChapters(archive, epub).catch(onWarning)) ?? [],
       coverEntryName: (await findCoverEntryName(archive, epub).catch(onWarning)) ?? undefined,
     };

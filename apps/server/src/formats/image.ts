@@ -1,3 +1,4 @@
+import exifr from "exifr";
 import type sharp from "sharp";
 import type { Sharp, SharpOptions } from "sharp";
 import { runDecodeTask } from "./decode-pool";
@@ -52,7 +53,6 @@ export async function decodeHeic(path: string): Promise<Sharp> {
 
 /** A capture time without an offset is read as UTC, so that it doesn't depend on the server's zone. */
 async function parseCaptureTime(exif: Buffer): Promise<Date | undefined> {
-  const { default: exifr } = await import("exifr");
   const tiff = exif.toString("latin1", 0, 4) === "Exif" ? exif.subarray(6) : exif;
   const options = { pick: ["DateTimeOriginal", "CreateDate", "OffsetTimeOriginal"], reviveValues: false };
   // Damaged EXIF data costs the photo only its date.

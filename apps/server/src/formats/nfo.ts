@@ -14,16 +14,16 @@ const OVERVIEW_ELEMENTS = ["plot", "outline", "review", "biography"];
 const DATE_ELEMENTS = ["year", "premiered", "aired", "releasedate"];
 
 /** Reads a Kodi or Jellyfin NFO. One that holds only a URL or release notes gives no fields. */
-export async function parseNfo(text: string, rootName: NfoRootName): Promise<Metadata> {
+export function parseNfo(text: string, rootName: NfoRootName): Metadata {
   if (!text.toLowerCase().includes(`<${rootName}`)) return {};
   // A file of several episodes has one root element for each.
-  const roots = getDescendants(await parseXml(text), rootName);
+  const roots = getDescendants(parseXml(text), rootName);
   const [root] = roots;
   const overviewName = OVERVIEW_ELEMENTS.find((name) => getChildText(root, name));
   const metadata: Metadata = {
     title: getChildText(root, "title"),
     year: DATE_ELEMENTS.map((name) => parseYear(getChildText(root, name))).find(Boolean),
-    overview: overviewName && (await convertToParagraphs(getChildren(root, overviewName)[0])),
+    overview: overviewName && convertToParagraphs(getChildren(root, overviewName)[0]),
     genres: splitGenres(getChildTexts(root, "genre")),
   };
   if (rootName !== "episodedetails") return metadata;

@@ -17,7 +17,7 @@ export function getNamedMeta(opf: XmlElement, name: string): string | undefined 
   return meta?.attributes.get("content")?.trim();
 }
 
-export async function getOpfMetadata(opf: XmlElement): Promise<Metadata> {
+export function getOpfMetadata(opf: XmlElement): Metadata {
   const [metadata] = getDescendants(opf, "metadata");
   const metas = getDescendants(metadata, "meta");
 
@@ -61,7 +61,7 @@ export async function getOpfMetadata(opf: XmlElement): Promise<Metadata> {
     author: getNames(["creator"], "aut"),
     narrator: getNames(["creator", "contributor"], "nrt"),
     year: parseYear(getText(date)),
-    overview: await convertToParagraphs(getDescendants(metadata, "description")[0]),
+    overview: convertToParagraphs(getDescendants(metadata, "description")[0]),
     genres: splitGenres(subjects),
     seriesTitle,
     volumeNumber: seriesTitle ? parseDecimal(volume) : undefined,
@@ -69,6 +69,6 @@ export async function getOpfMetadata(opf: XmlElement): Promise<Metadata> {
   };
 }
 
-export async function parseOpf(text: string): Promise<Metadata> {
-  return getOpfMetadata(await parseXml(text));
+export function parseOpf(text: string): Metadata {
+  return getOpfMetadata(parseXml(text));
 }

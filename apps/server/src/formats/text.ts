@@ -1,5 +1,7 @@
 import { isUtf8 } from "node:buffer";
 import { readFile, stat } from "node:fs/promises";
+import { analyse } from "chardet";
+import iconv from "iconv-lite";
 import { enforceLimit, LIMITS } from "./limits";
 
 /** Bytes that reach this aren't UTF-8, whatever they declare. */
@@ -9,9 +11,8 @@ const DECLARED_ENCODING_PATTERN = /^<\?xml[^>]+encoding=["'](?!utf)([\w-]+)/i;
  * Decodes text of any common encoding, without its byte-order mark. `legacyEncodings` narrows the guess for
  * text that isn't Unicode; its first entry applies when none is recognized.
  */
-export async function decodeText(bytes: Buffer, legacyEncodings?: string[]): Promise<string> {
+export function decodeText(bytes: Buffer, legacyEncodings?: string[]): string {
   if (isUtf8(bytes)) return new TextDecoder().decode(bytes);
-  const [{ analyse }, { default: iconv }] = await Promise.all([import("chardet"), import("iconv-lite")]);
   const declaredEncoding = DECLARED_ENCODING_PATTERN.exec(bytes.toString("latin1", 0, 100))?.[1];
   const match = analyse(bytes).find(
     ({ name }, rank) =>

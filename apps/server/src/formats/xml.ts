@@ -1,3 +1,4 @@
+import { Parser } from "htmlparser2";
 import { enforceLimit, LIMITS } from "./limits";
 import { collapseWhitespace } from "./metadata";
 
@@ -16,8 +17,7 @@ function normalizeName(name: string): string {
  * Parses leniently, as sidecars are often edited by hand. The parser ignores a DTD, so it never
  * expands a declared entity or loads an external one. The "html" dialect knows HTML's named entities.
  */
-export async function parseXml(text: string, dialect: "xml" | "html" = "xml"): Promise<XmlElement> {
-  const { Parser } = await import("htmlparser2");
+export function parseXml(text: string, dialect: "xml" | "html" = "xml"): XmlElement {
   const document: XmlElement = { name: "", attributes: new Map(), children: [] };
   const openElements = [document];
   let elementCount = 0;
@@ -86,11 +86,9 @@ export function getChildText(parent: XmlElement | undefined, name: string): stri
 }
 
 /** Turns a description, which may hold HTML, into plain paragraphs. */
-export async function convertToParagraphs(
-  source: XmlElement | string | undefined,
-): Promise<string | undefined> {
+export function convertToParagraphs(source: XmlElement | string | undefined): string | undefined {
   const markup = joinText(source ?? "");
-  const text = /[<&]/.test(markup) ? joinText(await parseXml(markup, "html")) : markup;
+  const text = /[<&]/.test(markup) ? joinText(parseXml(markup, "html")) : markup;
   const paragraphs = text.split(/[\r\n]+/).map(collapseWhitespace);
   return paragraphs.filter(Boolean).join("\n\n") || undefined;
 }

@@ -5,6 +5,7 @@ import { z } from "zod";
 import type { ServerContext } from "../context";
 import { createNotFoundError } from "../http/errors";
 import { raceWithSignal } from "./abort";
+import { BUNDLED_PLUGINS } from "./bundled/bundled-plugins";
 import type { Plugin } from "./plugin";
 
 const LOAD_TIMEOUT_MS = 10_000;
@@ -36,7 +37,6 @@ async function loadModule(filePath: string, takenIds: string[]): Promise<Plugin>
 }
 
 async function loadRegistry({ settings, extraPlugins }: ServerContext): Promise<PluginRegistry> {
-  const { BUNDLED_PLUGINS } = await import("./bundled/bundled-plugins");
   const registry: PluginRegistry = { plugins: [...BUNDLED_PLUGINS, ...extraPlugins], failures: [] };
   const directory = path.join(settings.dataDirectory, "plugins");
   const fileNames = await readdir(directory).catch(() => []);

@@ -63,7 +63,7 @@ export class UnitReader {
 
   async readSidecar<Result>(
     file: FileEntry | undefined,
-    parse: (text: string) => Promise<Result>,
+    parse: (text: string) => Result,
   ): Promise<Result | undefined> {
     if (!file) return undefined;
     return readTextFile(this.getPath(file))

@@ -1,6 +1,6 @@
 import { realpath, stat } from "node:fs/promises";
 import { relative, sep } from "node:path";
-import type { AsyncSubscription } from "@parcel/watcher";
+import parcelWatcher, { type AsyncSubscription } from "@parcel/watcher";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
 import { libraries } from "../libraries/schema";
@@ -45,12 +45,11 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
   }
 
   async function subscribeToRoot(libraryId: string, rootPath: string): Promise<AsyncSubscription> {
-    const { subscribe } = (await import("@parcel/watcher")).default;
     const directory = await realpath(rootPath);
     const isRelevant = ({ path }: { path: string }): boolean =>
       !relative(directory, path).split(sep).some(isSystemName);
     // An error means that events were dropped.
-    return subscribe(
+    return parcelWatcher.subscribe(
       directory,
       (error, events) => (error || events.some(isRelevant)) && scheduleScan(libraryId),
       { backend: BACKEND },

@@ -63,23 +63,20 @@ describe("ordinary files", () => {
       parseComicInfo,
       "<ComicInfo>\n<Title>L'été 夏</Title>\n<Number>4</Number><Summary>Un.\nDeux.</Summary><Manga>YesAndRightToLeft</Manga>\n</ComicInfo>",
     ],
-  ])(
-    "%s reads alike in any encoding, line ending, letter case and spacing",
-    async (_name, parse, cleanText) => {
-      const expected = await parse(cleanText);
-      const property = fc.asyncProperty(
-        fc.subarray(XML_EDITS),
-        fc.constantFrom(...Object.values(ENCODINGS)),
-        async (edits, encode) => {
-          const bytes = encode(edits.reduce((text, edit) => edit(text), cleanText));
-          expect(await parse(await decodeText(bytes))).toEqual(expected);
-        },
-      );
+  ])("%s reads alike in any encoding, line ending, letter case and spacing", (_name, parse, cleanText) => {
+    const expected = parse(cleanText);
+    const property = fc.property(
+      fc.subarray(XML_EDITS),
+      fc.constantFrom(...Object.values(ENCODINGS)),
+      (edits, encode) => {
+        const bytes = encode(edits.reduce((text, edit) => edit(text), cleanText));
+        expect(parse(decodeText(bytes))).toEqual(expected);
+      },
+    );
 
-      expect(expected.title).toBe("L'été 夏");
-      await fc.assert(property, SEEDED);
-    },
-  );
+    expect(expected.title).toBe("L'été 夏");
+    fc.assert(property, SEEDED);
+  });
 
   const SUBTITLES = {
     SRT: "1\n00:00:01,500 --> 00:00:03,000\nL'été 夏\n",

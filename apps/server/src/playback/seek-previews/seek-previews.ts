@@ -10,6 +10,7 @@ import type { ServerContext } from "../../context";
 import { writeFileAtomically } from "../../formats/atomic-write";
 import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
+import { openImage } from "../../formats/image";
 import { createToneMapFilter } from "../../formats/tone-map";
 import { createSignedUrl } from "../../http/signed-urls";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
@@ -73,7 +74,6 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
     const video = file?.streams?.video;
     if (!file || !video || existsSync(getCompletionPath(settings, file))) return;
 
-    const { default: sharp } = await import("sharp");
     const thumbnail = getThumbnailSize(video);
     const raw = {
       width: thumbnail.width * COLUMN_COUNT,
@@ -88,9 +88,10 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
 
     let sheetIndex = 0;
     for await (const pixels of readFrames(ffmpeg.stdout, raw.width * raw.height * CHANNEL_COUNT)) {
+      const sheet = await openImage(pixels, { raw });
       await writeFileAtomically(
         getSheetPath(settings, file, sheetIndex),
-        await sharp(pixels, { raw }).jpeg({ quality: 70 }).toBuffer(),
+        await sheet.jpeg({ quality: 70 }).toBuffer(),
       );
       sheetIndex += 1;
     }

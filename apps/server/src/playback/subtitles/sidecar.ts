@@ -39,7 +39,7 @@ function detectFormat(subtitleText: string): string {
 /** Converts an SRT, ASS or WebVTT file in any common encoding to WebVTT. */
 export async function convertSidecarSubtitle(filePath: string, language: string | null): Promise<string> {
   enforceLimit("The subtitle file's size in bytes", (await stat(filePath)).size, MAXIMUM_SUBTITLE_BYTES);
-  const decodedText = await decodeText(await readFile(filePath), listLegacyEncodings(language));
+  const decodedText = decodeText(await readFile(filePath), listLegacyEncodings(language));
   const input = normalizeSubtitleText(decodedText);
   const ffmpeg = startMediaProcess(
     "ffmpeg",

@@ -42,7 +42,7 @@ function createClient({ settings, abortSignal }: PluginContext<ServiceSettings>)
   return createServiceClient(settings.url, { authorization: `Bearer ${settings.apiKey}` }, abortSignal);
 }
 
-async function convertItem({ id, path, updatedAt, media }: z.infer<typeof itemSchema>): Promise<RemoteItem> {
+function convertItem({ id, path, updatedAt, media }: z.infer<typeof itemSchema>): RemoteItem {
   const { title, publishedYear, description, genres } = media.metadata;
   return {
     kind: "audiobook",
@@ -51,7 +51,7 @@ async function convertItem({ id, path, updatedAt, media }: z.infer<typeof itemSc
     genres,
     year: Number(publishedYear),
     // The description is HTML.
-    overview: await convertToParagraphs(description ?? undefined),
+    overview: convertToParagraphs(description ?? undefined),
     artworkReference: media.coverPath && `/api/items/${id}/cover?width=1200&ts=${updatedAt}`,
   };
 }
@@ -90,7 +90,7 @@ export const audiobookshelfPlugin: Plugin<ServiceSettings> = {
       for (let page = 0, itemCount = 0; ; page += 1) {
         const location = `/api/libraries/${encodeURIComponent(libraryId)}/items?limit=${PAGE_SIZE}&page=${page}&sort=addedAt`;
         const { results, total } = await createClient(context).getJson(location, pageSchema);
-        for (const item of results) yield await convertItem(item);
+        for (const item of results) yield convertItem(item);
         itemCount += results.length;
         if (results.length === 0 || itemCount >= total) return;
       }

@@ -1,5 +1,6 @@
 import type { ArtworkSource } from "../../artwork/source";
-import { readAudio, readAudioCover, type AudioDescription } from "../../formats/audio";
+import { readAudio, type AudioDescription } from "../../formats/audio";
+import { readAudioCover } from "../../formats/audio-parser";
 import { parseDiscDirectory } from "../naming/names";
 import { parseTrackName } from "../naming/tracks";
 import type { UnitReader } from "../unit-reader";

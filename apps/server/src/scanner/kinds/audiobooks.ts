@@ -54,7 +54,16 @@ function createTimeline(parts: AudioFile[]): {
   return { files, chapters: chapters.slice(0, LIMITS.chapterCount), durationMs: startMs };
 }
 
-async function getEmbeddedMetadata({ tags }: AudioFile, partCount: number): Promise<Metadata> {
+/** Markup past an XML limit costs the book only its overview. */
+function convertOverviewTag(markup: string | undefined): string | undefined {
+  try {
+    return convertToParagraphs(markup);
+  } catch {
+    return undefined;
+  }
+}
+
+function getEmbeddedMetadata({ tags }: AudioFile, partCount: number): Metadata {
   const { title, albumTitle, artist, albumArtist, narrator, seriesTitle, volumeNumber, year, genres } = tags;
   // The title tag of a part names a chapter.
   const isChapterTitle = partCount > 1 || !title || (isGenericPartName(title) && /\d/.test(title));
@@ -62,7 +71,7 @@ async function getEmbeddedMetadata({ tags }: AudioFile, partCount: number): Prom
   return {
     title: bookTitle.replace(/\s*\((un)?abridged\)$/i, ""),
     author: albumArtist ?? artist,
-    overview: await convertToParagraphs(tags.overview).catch(() => undefined),
+    overview: convertOverviewTag(tags.overview),
     genres: genres?.filter((genre) => !/^(audio ?books?|speech)$/i.test(genre)),
     ...{ artist, albumTitle, narrator, seriesTitle, volumeNumber, year },
   };
@@ -100,7 +109,7 @@ async function describeBook(
       embedded: opf,
       path: { overview, narrator },
     }),
-    embedded: await getEmbeddedMetadata(firstPart, parts.length),
+    embedded: getEmbeddedMetadata(firstPart, parts.length),
     path: parseAudiobookName(usesFileName ? [...unit.segments, getStem(firstPart.fileName)] : unit.segments),
   });
   const timeline = createTimeline(parts);

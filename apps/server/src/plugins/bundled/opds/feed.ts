@@ -104,7 +104,7 @@ function convertAtomFeed(url: string, document: XmlElement): Feed {
 }
 
 async function parseXmlBody(response: Response): Promise<XmlElement> {
-  return parseXml(await decodeText(await readBody(response)));
+  return parseXml(decodeText(await readBody(response)));
 }
 
 export async function fetchFeed(client: ServiceClient, url: string): Promise<Feed> {
