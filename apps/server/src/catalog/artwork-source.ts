@@ -2,7 +2,8 @@ import type { FrameSelection } from "../formats/video-frame";
 
 /** Where in a file an image lies. */
 export type ArtworkLocation =
-  | { type: "image" | "animation" | "heic" | "audio-cover" | "pdf-page" | "stored" }
+  | { type: "image" | "animation" | "heic" | "audio-cover" | "stored" }
+  | { type: "pdf-page"; rendererVersion?: number }
   | { type: "archive-entry"; entryName: string }
   | ({ type: "video-frame" } & FrameSelection);
 

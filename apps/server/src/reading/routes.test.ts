@@ -99,6 +99,10 @@ test("the manifest has the page count and a typical page's shape", async () => {
   expect(await getManifestPages("Zip.cbz")).toMatchObject({ count: 3, aspectRatio: 0.5 });
 });
 
+test("the manifest has a PDF's page count and shape", async () => {
+  expect(await getManifestPages("Paper.pdf")).toMatchObject({ count: 1, aspectRatio: 2 });
+});
+
 test.each([
   ["opens its item's page", "Zip.cbz", 200],
   ["opens no other item's page", "Rar.cbr", 401],

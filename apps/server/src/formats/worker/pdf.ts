@@ -1,14 +1,7 @@
 import { LIMITS, UnreadableFileError } from "../limits";
 import { collapseWhitespace, type ChapterEntry } from "../metadata";
 import type { Bitmap } from "./bitmap";
-import {
-  openPdf,
-  withPage,
-  withTextPage,
-  type PageRequest,
-  type PdfDocument,
-  type PdfPage,
-} from "./pdf-document";
+import { openPdf, withPage, withTextPage, type PageRequest, type PdfDocument } from "./pdf-document";
 import { drawFontNotice, hasUndrawableText, NOTICE_ASPECT_RATIO } from "./pdf-font-notice";
 import { getBytes, readString, withMemory } from "./pdfium";
 
@@ -16,6 +9,8 @@ const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
+/** A width and a height, as 32-bit floats. */
+const FS_SIZEF_BYTES = 8;
 const OPAQUE_WHITE = 0xffffffff;
 const MAXIMUM_PAGE_PIXELS = 32_000_000;
 const MAXIMUM_OUTLINE_DEPTH = 16;
@@ -74,18 +69,22 @@ export async function readPdf({ path }: { path: string }): Promise<PdfDescriptio
   };
 }
 
-function getAspectRatio({ library, handle }: PdfPage): number {
-  return library.FPDF_GetPageWidthF(handle) / library.FPDF_GetPageHeightF(handle);
-}
-
-export function readPdfPageAspectRatio(request: PageRequest): Promise<number> {
-  return withPage(request, getAspectRatio);
+/** Reads the page's size without loading its content. */
+export async function readPdfPageAspectRatio({ path, pageIndex }: PageRequest): Promise<number> {
+  const { library, handle } = await openPdf(path);
+  return withMemory(library, FS_SIZEF_BYTES, (pointer) => {
+    if (!library.FPDF_GetPageSizeByIndexF(handle, pageIndex, pointer)) {
+      throw new UnreadableFileError(`The PDF has no readable page at index ${pageIndex}`);
+    }
+    const size = getBytes(library, pointer, FS_SIZEF_BYTES);
+    return size.readFloatLE(0) / size.readFloatLE(4);
+  });
 }
 
 export function renderPdfPage(request: PageRequest & { width: number }): Promise<PageBitmap> {
   return withPage(request, (page) => {
     const { library, handle } = page;
-    const aspectRatio = getAspectRatio(page);
+    const aspectRatio = library.FPDF_GetPageWidthF(handle) / library.FPDF_GetPageHeightF(handle);
     const width = Math.ceil(Math.min(request.width, Math.sqrt(MAXIMUM_PAGE_PIXELS * aspectRatio)));
     const pageHeight = Math.min(Math.ceil(width / aspectRatio), Math.ceil(MAXIMUM_PAGE_PIXELS / width));
     const isFontMissing = hasUndrawableText(page);

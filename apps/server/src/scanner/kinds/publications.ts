@@ -27,6 +27,9 @@ const FORMATS: Record<string, PublicationFormat> = {
   rar: "cbr",
 };
 
+/** A new `rendererVersion` gives every PDF cover a new artwork ID, so that no cache serves the earlier image. */
+const PDF_COVER: ArtworkLocation = { type: "pdf-page", rendererVersion: 2 };
+
 interface Publication {
   format: PublicationFormat;
   metadata?: Metadata;
@@ -40,7 +43,7 @@ async function readPublication(
   format: PublicationFormat,
   reader: UnitReader,
 ): Promise<Publication> {
-  if (format === "pdf") return { format, ...(await readPdf(path)), cover: { type: "pdf-page" } };
+  if (format === "pdf") return { format, ...(await readPdf(path)), cover: PDF_COVER };
   const { coverEntryName, ...details } = await (format === "epub" ? readEpub : readComic)(
     path,
     reader.addWarning,
