@@ -2,8 +2,17 @@ import { rm } from "node:fs/promises";
 import { build } from "esbuild";
 import packageJson from "./package.json" with { type: "json" };
 
-/** The contract is TypeScript source. The others have hundreds of modules, which take most of the start time. */
-const BUNDLED_PACKAGES = ["@mantel/contract", "drizzle-orm", "fastify-type-provider-zod", "zod"];
+/** The contract is TypeScript source. The others have many modules, which take most of the start time. */
+const BUNDLED_PACKAGES = [
+  "@mantel/contract",
+  "drizzle-orm",
+  "fastify-type-provider-zod",
+  "htmlparser2",
+  "mediabunny",
+  "music-metadata",
+  "strtok3",
+  "zod",
+];
 
 await rm("dist", { recursive: true, force: true });
 await build({

@@ -82,12 +82,16 @@ export function createEpub({ metadata = "", manifest = "", files = {} as FileCon
 }
 
 /** One page of 200 by 100 points, which by default reads "Hello". PDFium rebuilds the omitted cross-reference table. */
-export function createPdf({ text = "(Hello) Tj", font = "/Subtype/Type1/BaseFont/Helvetica" } = {}) {
+export function createPdf({
+  text = "(Hello) Tj",
+  font = "/Subtype/Type1/BaseFont/Helvetica",
+  annotation = "",
+} = {}) {
   const content = `BT /F1 24 Tf 20 40 Td ${text} ET`;
   const objects = [
     "<</Type/Catalog/Pages 2 0 R>>",
     "<</Type/Pages/Kids[3 0 R]/Count 1>>",
-    "<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 100]/Contents 4 0 R/Resources<</Font<</F1 5 0 R>>>>>>",
+    `<</Type/Page/Parent 2 0 R/MediaBox[0 0 200 100]/Contents 4 0 R/Resources<</Font<</F1 5 0 R>>>>/Annots[${annotation}]>>`,
     `<</Length ${content.length}>>\nstream\n${content}\nendstream`,
     `<</Type/Font${font}>>`,
   ];

@@ -158,6 +158,17 @@ test("a PDF page renders at the requested width", async () => {
   expect(await image.metadata()).toMatchObject({ width: 400, height: 200 });
 });
 
+test.each([
+  ["Link", false],
+  ["Square", true],
+])("a PDF's %s annotation is drawn: %s", async (subtype, expected) => {
+  const annotation = `<</Type/Annot/Subtype/${subtype}/Rect[10 10 90 90]/Border[0 0 2]/C[1 0 0]>>`;
+
+  const { image } = await renderPdfPage(await saveFile(createPdf({ text: "", annotation })), 0, 400);
+
+  expect((await image.raw().toBuffer()).some((value) => value < 128)).toBe(expected);
+});
+
 test("a PDF page gives its text", async () => {
   expect(await readPdfPageText(await saveFile(createPdf()), 0)).toBe("Hello");
 });

@@ -1,12 +1,21 @@
 import { LIMITS, UnreadableFileError } from "../limits";
 import { collapseWhitespace, type ChapterEntry } from "../metadata";
 import type { Bitmap } from "./bitmap";
-import { openPdf, withPage, withTextPage, type PageRequest, type PdfDocument } from "./pdf-document";
+import {
+  openPdf,
+  withPage,
+  withTextPage,
+  type PageRequest,
+  type PdfDocument,
+  type PdfPage,
+} from "./pdf-document";
 import { drawFontNotice, hasUndrawableText, NOTICE_ASPECT_RATIO } from "./pdf-font-notice";
 import { getBytes, readString, withMemory } from "./pdfium";
 
 const FPDF_BITMAP_BGRA = 4;
 const FPDF_ANNOT = 0x01;
+const FPDF_ANNOT_LINK = 2;
+const FPDF_ANNOT_FLAG_HIDDEN = 0x02;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 /** A width and a height, as 32-bit floats. */
@@ -81,12 +90,25 @@ export async function readPdfPageAspectRatio({ path, pageIndex }: PageRequest): 
   });
 }
 
+/** This build of PDFium draws a border around each link, and a link in a page image can't be followed. */
+function hideLinks({ library, handle }: PdfPage): void {
+  const annotationCount = library.FPDFPage_GetAnnotCount(handle);
+  for (let index = 0; index < annotationCount; index += 1) {
+    const annotation = library.FPDFPage_GetAnnot(handle, index);
+    if (library.FPDFAnnot_GetSubtype(annotation) === FPDF_ANNOT_LINK) {
+      library.FPDFAnnot_SetFlags(annotation, FPDF_ANNOT_FLAG_HIDDEN);
+    }
+    library.FPDFPage_CloseAnnot(annotation);
+  }
+}
+
 export function renderPdfPage(request: PageRequest & { width: number }): Promise<PageBitmap> {
   return withPage(request, (page) => {
     const { library, handle } = page;
     const aspectRatio = library.FPDF_GetPageWidthF(handle) / library.FPDF_GetPageHeightF(handle);
     const width = Math.ceil(Math.min(request.width, Math.sqrt(MAXIMUM_PAGE_PIXELS * aspectRatio)));
     const pageHeight = Math.min(Math.ceil(width / aspectRatio), Math.ceil(MAXIMUM_PAGE_PIXELS / width));
+    hideLinks(page);
     const isFontMissing = hasUndrawableText(page);
     // The notice goes above the page, so that it hides nothing that could be drawn.
     const noticeHeight = isFontMissing ? Math.ceil(width / NOTICE_ASPECT_RATIO) : 0;
