@@ -15,8 +15,8 @@ import { awaitHandlersOnClose } from "./running-handlers";
 const MAXIMUM_BODY_BYTES = 1024 * 1024;
 /** For receiving a request. Fastify turns Node's own limit off. */
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
-/** Below this size, compression saves less transfer time on a LAN than it costs. */
-const COMPRESSION_THRESHOLD_BYTES = 8 * 1024;
+/** Below this size, compression costs more time than it saves on a link of 100 Mbit/s. */
+const COMPRESSION_THRESHOLD_BYTES = 16 * 1024;
 
 /** Logs the route's pattern, because a URL can hold a signature or a search term. */
 function serializeRequest(request: FastifyRequest): object {
