@@ -4,6 +4,7 @@ import { pathToFileURL } from "node:url";
 import { z } from "zod";
 import { createNotFoundError } from "../http/errors";
 import { raceWithSignal } from "./abort";
+import { BUNDLED_PLUGINS } from "./bundled/bundled-plugins";
 import type { PluginHostContext } from "./host-context";
 import type { Plugin } from "./plugin";
 
@@ -36,7 +37,6 @@ async function loadModule(filePath: string, takenIds: string[]): Promise<Plugin>
 }
 
 async function loadRegistry({ settings, extraPlugins }: PluginHostContext): Promise<PluginRegistry> {
-  const { BUNDLED_PLUGINS } = await import("./bundled/bundled-plugins");
   const registry: PluginRegistry = { plugins: [...BUNDLED_PLUGINS, ...extraPlugins], failures: [] };
   const directory = path.join(settings.dataDirectory, "plugins");
   const fileNames = await readdir(directory).catch(() => []);

@@ -1,5 +1,6 @@
 import type { ArtworkSource } from "../../catalog/artwork-source";
-import { readAudio, readAudioCover, type AudioDescription } from "../../formats/audio";
+import { readAudio, type AudioDescription } from "../../formats/audio";
+import { readAudioCover } from "../../formats/audio-parser";
 import type { FileEntry } from "../directory-contents";
 import { parseDiscDirectory } from "../naming/names";
 import { parseTrackName } from "../naming/tracks";
