@@ -2,6 +2,9 @@
 -- asked for the file to be read again, as null now does.
 UPDATE media_files SET fingerprint = nullif(nullif(split_part(fingerprint, ':', 2), ''), 'outdated');
 --> statement-breakpoint
+-- Reading a PDF again gives its cover a new artwork ID, in place of one that may be cached without its CJK text.
+UPDATE media_files SET fingerprint = null WHERE container = 'pdf';
+--> statement-breakpoint
 -- Cached totals and facets are keyed by these two revisions. An update has a trigger for the old rows and one for
 -- the new rows, since it can move a row to another library, or make a record incomplete.
 CREATE FUNCTION replace_library_revisions() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,29 +1,23 @@
 import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { pino } from "pino";
 import { afterAll, expect, test } from "vitest";
-import journal from "../../migrations/meta/_journal.json" with { type: "json" };
 import { createServer } from "../../src/create-server";
-import { connectDatabase } from "../../src/database/connection";
-import { migrateToVersion } from "../../src/database/migrations";
 import { openContext, closeContext } from "../../src/open-context";
 import { readSettings } from "../../src/settings";
 import { createApiClient } from "../api-client";
-import { createTemporaryDatabase } from "../databases";
 import { createJpeg, writeFiles } from "../media-fixtures";
 import { HLS_PROFILE } from "../playback/videos";
 import { TEST_PASSWORD } from "../test-server";
+import { createDatabaseAtMigration } from "./first-format-database";
 
 const [MOVIE_ID, EBOOK_ID, AUDIOBOOK_ID] = [31, 32, 33].map(
   (suffix) => `00000000-0000-4000-8000-0000000000${suffix}`,
 );
 
-const database = await createTemporaryDatabase();
-const firstFormat = await connectDatabase(database.url, pino({ level: "silent" }));
-await migrateToVersion(firstFormat, journal.entries.find(({ tag }) => tag === "0001_initial_schema").when);
-await firstFormat.$client.query(await readFile(path.join(import.meta.dirname, "rows.sql"), "utf8"));
-await firstFormat.$client.end();
+const database = await createDatabaseAtMigration("0001_initial_schema");
+await database.client.query(await readFile(path.join(import.meta.dirname, "rows.sql"), "utf8"));
+await database.client.end();
 const dataDirectory = await mkdtemp(path.join(tmpdir(), "mantel-upgrade-"));
 await writeFiles(dataDirectory, { "artwork/poster.jpeg": await createJpeg() });
 

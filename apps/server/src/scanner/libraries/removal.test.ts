@@ -1,15 +1,15 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { expect, onTestFinished, test } from "vitest";
 import { insertItems, insertLibrary } from "../../../test/catalog-rows";
 import { createScannedLibrary } from "../../../test/libraries";
-import { createJpeg } from "../../../test/media-fixtures";
+import { createAudio, createEpub, createJpeg } from "../../../test/media-fixtures";
 import { scanFiles } from "../../../test/scanned-library";
 import { startSuiteServer } from "../../../test/suite-server";
 import { lockCatalog } from "../../catalog/catalog-lock";
 import { libraries, removedLibraries } from "../../catalog/library-schema";
 import { queueScan } from "../scan-jobs";
 import { scans } from "../schema";
-import { deleteRemovedLibrariesJob } from "./removal";
+import { deleteRemovedLibrariesJob, removeLibrary } from "./removal";
 
 const server = await startSuiteServer();
 const { database, admin } = server;
@@ -75,4 +75,23 @@ test("a directory that is added again keeps its artwork when the old rows are de
 
   const [gallery] = await oldLibrary.listItems(`libraryId=${id}`);
   expect((await admin.get(gallery.artworkUrl)).status).toBe(200);
+});
+
+test("a book that is added again is linked before the removed library's rows are deleted", async () => {
+  const book = await createEpub({
+    metadata: "<dc:title>Tides</dc:title><dc:creator>Elin Marsh</dc:creator>",
+  });
+  const oldBooks = await scanFiles(server, "books", { "Tides.epub": book });
+  const audiobooks = await scanFiles(server, "audiobooks", { "Elin Marsh/Tides/1.mp3": await createAudio() });
+  const [{ linkedEditionId: oldEbookId }] = await audiobooks.listItems();
+  await database.transaction(async (transaction) => {
+    await removeLibrary(transaction, oldBooks.id);
+    await transaction.execute(sql`select graphile_worker.remove_job(${deleteRemovedLibrariesJob.name})`);
+  });
+
+  const { id } = await createScannedLibrary(admin, "books", oldBooks.rootPath);
+
+  const [ebook] = await oldBooks.listItems(`libraryId=${id}`);
+  expect(oldEbookId).not.toBeNull();
+  expect(await audiobooks.listItems()).toMatchObject([{ linkedEditionId: ebook.id }]);
 });
