@@ -12,7 +12,7 @@ import { calculateTint } from "./tint";
 /** A ThumbHash keeps at most 7 by 7 frequencies, so more pixels only cost time. */
 const SAMPLE_SIZE = 32;
 const BATCH_SIZE = 100;
-/** After this long, a job saves its results and makes way for others. */
+/** After this long, a job saves its results and queues the next one, so that other jobs run in between. */
 const BATCH_DURATION_MS = 2000;
 
 async function analyzeArtwork(

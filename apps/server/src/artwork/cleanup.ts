@@ -4,7 +4,7 @@ import { lockCatalog } from "../catalog/catalog-lock";
 import type { ServerContext } from "../context";
 import { getCacheDirectory } from "./cache";
 
-/** Forgets scanned artwork that no item uses, with its renditions. Stored images stay, as a rescan can't rebuild them. */
+/** Deletes scanned artwork that no item uses, with its renditions. Stored images stay, as a rescan can't rebuild them. */
 export async function deleteUnusedArtwork({ database, settings }: ServerContext): Promise<void> {
   const { rows } = await database.transaction(async (transaction) => {
     await lockCatalog(transaction);

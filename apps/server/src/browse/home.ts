@@ -85,7 +85,7 @@ async function listContinueIds(database: Database, account: Account): Promise<st
   return rows.map(({ id }) => id);
 }
 
-/** Most recently watched first. The newest records usually name enough series, which spares reading a long history. */
+/** Most recently watched first. The whole history is read only if the newest `RECENT_RECORD_COUNT` name too few series. */
 async function listWatchedSeriesIds(database: Database, account: Account): Promise<string[]> {
   const selectSeries = (recordLimit: number | null): Promise<{ id: string }[]> =>
     getWatchedSeriesStatement(database).execute({ ...bindViewer(account), recordLimit });
@@ -120,7 +120,7 @@ async function listRecentIds(
   );
 }
 
-/** A shared pair is one card. */
+/** A pair whose `linkMode` is `shared` gets one card: that of the edition that wrote the record last. */
 function isLastUsedEdition({ linkMode, linkedEditionId, progress }: Item): boolean {
   return linkMode !== "shared" || progress?.lastItemId !== linkedEditionId;
 }

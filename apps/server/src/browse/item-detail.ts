@@ -77,7 +77,7 @@ async function findNextItemId(database: Database, account: Account, item: Item):
     item.kind === "season" ? episodes.filter(({ seasonId }) => seasonId === item.id) : episodes;
   const skippedEpisodes = candidates.filter(({ progress }) => !progress?.completed);
   const fromStart = candidates.map((episode) => ({ ...episode, progress: null }));
-  // Past the last episode, offer one that was skipped, and after that the first one again.
+  // If no episode follows the last watched one, choose an uncompleted earlier one, or else the first.
   return (chooseNextEpisode(candidates) ?? chooseNextEpisode(skippedEpisodes) ?? chooseNextEpisode(fromStart))
     ?.id;
 }

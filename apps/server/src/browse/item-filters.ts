@@ -31,7 +31,7 @@ function hasAnyGenre(genres: string[]): SQL | undefined {
   return and(sql`${items.genres} <> '{}'`, arrayOverlaps(items.genres, genres));
 }
 
-/** Every filter of `query` but `unwatched` and the search terms. */
+/** Applies every filter of `query` except `unwatched` and `q`. */
 export function createCatalogFilter(
   account: Account,
   query: ItemQuery,

@@ -89,7 +89,7 @@ async function browseItems(database: Database, listing: Listing): Promise<ItemId
   return { itemIds, totalCount };
 }
 
-/** Ranking visits every match, so it counts them too. */
+/** Ranking reads every match, so the same query also counts them. */
 async function searchItems(
   database: Database,
   listing: Listing,

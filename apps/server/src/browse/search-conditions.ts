@@ -4,7 +4,7 @@ import { items } from "../catalog/schema";
 import { allowsTypo, createTypoPatterns } from "./typos";
 
 const TRIGRAM_LENGTH = 3;
-/** When this many titles start with a query of one or two letters, nobody scrolls on to the other matches. */
+/** If this many titles start with a `q` of one or two letters, the other matches are left out. */
 const SUFFICIENT_PREFIX_MATCH_COUNT = 300;
 const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 

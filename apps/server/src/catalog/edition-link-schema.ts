@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { items } from "./schema";
 
-/** `items.linkedEditionId` and `items.linkMode` repeat the active rows, for the sake of list queries. */
+/** `items.linkedEditionId` and `items.linkMode` repeat the active rows, so that list queries need no join. */
 export const editionLinks = pgTable(
   "edition_links",
   {
@@ -18,7 +18,7 @@ export const editionLinks = pgTable(
     isAutomatic: boolean().notNull(),
     manualPairs: jsonb().$type<ChapterPair[]>(),
     alignment: jsonb().$type<Alignment>().notNull(),
-    /** Of the files and chapters that `alignment` was made from. */
+    /** A digest of the files and chapters that `alignment` was made from. */
     sourceDigest: text().notNull(),
   },
   (table) => [

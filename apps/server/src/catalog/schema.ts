@@ -154,7 +154,7 @@ export const mediaFiles = pgTable(
     scannerVersion: integer().notNull().default(1),
     /** True if the cause of `error` lies outside the file's content, so that every scan tries again. */
     hasTransientError: boolean().notNull().default(false),
-    /** Of the size and a part of the content; identifies the file after a move. */
+    /** A hash of the size and a part of the content; identifies the file after a move. */
     contentHash: text(),
     status: text().$type<FileStatus>().notNull(),
     error: text(),

@@ -42,7 +42,7 @@ export async function getEnabledPlugin(
   return configured;
 }
 
-/** Makes a plugin's text fit to store and show. */
+/** Removes the plugin's secrets and NUL from `message`, and truncates it to `MAXIMUM_ERROR_LENGTH`. */
 export function redactMessage({ plugin, settings }: ConfiguredPlugin, message: string): string {
   const secrets = listSecretEntries(plugin, settings).flatMap(([, value]) => [
     String(value),

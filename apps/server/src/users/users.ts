@@ -46,7 +46,7 @@ async function getUser(database: Database, currentLogin: Login, userId: string):
   return user;
 }
 
-/** Rolls `change` back if it leaves no administrator. The lock keeps two from removing each other at once. */
+/** Rolls `change` back if it leaves no administrator. The lock serializes concurrent changes. */
 function runWithAdministratorCheck(
   database: Database,
   change: (transaction: Database) => Promise<unknown>,

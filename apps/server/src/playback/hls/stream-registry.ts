@@ -7,7 +7,7 @@ import { HlsStream } from "./hls-stream";
 import { SegmentCache } from "./segment-cache";
 import { detectVideoEncoder, SOFTWARE_ENCODER, type VideoEncoder } from "./video-encoders";
 
-/** A viewer who paused or vanished frees the process, and later the segments. Both come back on request. */
+/** A stream without requests loses its process, and later its segments. The next request creates them again. */
 const PROCESS_IDLE_TIMEOUT_MS = 30_000;
 const STREAM_IDLE_TIMEOUT_MS = 10 * 60_000;
 const IDLE_CHECK_INTERVAL_MS = 5_000;
@@ -62,8 +62,8 @@ export class StreamRegistry {
   }
 
   /**
-   * At the process limit, a device's new stream takes the place of one that the same device isn't waiting
-   * for. Throws when there is none, and returns undefined below the limit.
+   * At the process limit, a new stream displaces a stream of `loginId` that has no waiting
+   * request. Throws when there is none, and returns undefined below the limit.
    */
   findDisplacedStream(plan: PlaybackPlan, loginId: string): HlsStream | undefined {
     const limit = encodesVideo(plan)

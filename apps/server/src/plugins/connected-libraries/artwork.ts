@@ -10,7 +10,7 @@ import { connectedArtwork } from "./schema";
 /** Every backup holds these images, so they are kept no larger than a screen shows them. */
 const MAXIMUM_SIDE_PIXELS = 1500;
 
-/** Keeps the image in the data directory, so that it outlives the other application. Undefined if it can't be had. */
+/** Keeps the image in the data directory, so that it outlives the other application. Undefined if the download fails. */
 export async function importArtwork(
   context: ServerContext,
   configured: ConfiguredPlugin,

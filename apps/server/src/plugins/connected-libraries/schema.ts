@@ -16,9 +16,9 @@ export const connectedLibraries = pgTable("connected_libraries", {
 });
 export type ConnectedLibraryRow = typeof connectedLibraries.$inferSelect;
 
-/** Spares a sync the download of an image that it already has. */
+/** The images that a sync has stored, so that the next sync doesn't download them again. */
 export const connectedArtwork = pgTable("connected_artwork", {
-  /** Of the library and the plugin's artwork reference. */
+  /** A digest of the library's ID and the plugin's artwork reference. */
   referenceDigest: text().primaryKey(),
   artworkId: text().notNull(),
 });

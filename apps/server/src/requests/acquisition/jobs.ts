@@ -75,7 +75,7 @@ export const advanceDownloadsJob: Job<undefined, PluginHostContext> = {
       .from(requests)
       .innerJoin(acquisitions, IS_OF_REQUEST)
       .where(IS_UNFINISHED);
-    // Its own key keeps this from postponing a check that an approval has just queued.
+    // With the `jobKey` of `queueDownloadCheck`, this would postpone a check that an approval has just queued.
     if (next?.checkAt)
       await enqueueJob(context.database, advanceDownloadsJob, undefined, {
         jobKey: "downloads:next",

@@ -37,11 +37,11 @@ export async function summarizeLibrary(database: Database, libraryId: string): P
   };
 }
 
-/** Forgets missing files, and the items that have nothing else, with their progress. */
+/** Deletes the rows of missing files, and the items that have no other file, with their progress. */
 export async function purgeMissingFiles(context: ServerContext, libraryId: string): Promise<void> {
   await context.database.transaction(async (transaction) => {
     await lockCatalog(transaction);
-    // Until a scan completes, a moved file counts as missing, and a parent's flag may be outdated.
+    // Until a scan completes, a moved file counts as missing, and a parent's `missing` may be outdated.
     if (await hasUnfinishedChanges(transaction, libraryId)) {
       throw new HttpError(
         409,

@@ -37,7 +37,7 @@ export interface ItemNode {
   works: Work[];
   /** The items that the node's files, or its descendants' files, belonged to. */
   previousItems: Set<KnownItem>;
-  /** The row that the node continues. */
+  /** The existing row whose ID the node takes. */
   known?: KnownItem;
 }
 
@@ -167,7 +167,7 @@ export async function identifyItems(
   );
   const getItemsWithKey = ({ draft }: ItemNode): KnownItem[] => itemsByKey.get(draft.naturalKey) ?? [];
 
-  // 2. Another version or child of a visible item.
+  // 2. Added version or child: a visible item has the same key.
   unclaimed = claimItems((node) =>
     getItemsWithKey(node).filter(({ kind, missing }) => isSharedKind(kind) && !missing),
   );
@@ -182,7 +182,7 @@ export async function identifyItems(
 
   // 3. Renamed or retagged: no other file is left in the previous item.
   claimItems(({ previousItems }) => [...previousItems].filter(({ id }) => !idsWithPresentFiles.has(id)));
-  // 4. A replacement for an item whose files are gone.
+  // 4. Replacement: an item with the same key has no file left.
   claimItems((node) =>
     getItemsWithKey(node).filter(({ id, kind }) => isSharedKind(kind) || !idsWithPresentFiles.has(id)),
   );

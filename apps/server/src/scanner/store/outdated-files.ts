@@ -20,7 +20,7 @@ export async function invalidateSiblingFingerprints(
 
 /**
  * A better copy that arrived while the old file was still present became a second item. Once the old file is gone,
- * the old item takes over the copy, provided that the second item is new and unused.
+ * the old item takes over the copy, if the second item is under a day old and has no edit, progress or collection.
  */
 export async function adoptReplacements(database: Database, libraryId: string): Promise<void> {
   await database.execute(sql`

@@ -14,11 +14,11 @@ import { createItemRow } from "./item-rows";
 import { isAnyOf } from "./lookups";
 import { upsertRows } from "./upsert";
 
-/** Counting a larger parent's children in every batch would be quadratic, so it waits for the scan's end. */
+/** Counting a larger parent's children in every batch would be quadratic, so `updateCatalog` counts them. */
 const MAXIMUM_SUMMARIZED_CHILD_COUNT = 1000;
 const MAXIMUM_CHAPTER_TITLE_LENGTH = 500;
 
-/** The previous artwork that this batch didn't see but whose file is unchanged, as in another directory of an album. */
+/** The IDs of artwork that `nodes` had and whose file is unchanged, although it lies outside this batch's directories. */
 async function findRetainedArtwork(
   database: Database,
   nodes: ItemNode[],
