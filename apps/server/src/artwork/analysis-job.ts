@@ -1,18 +1,18 @@
 import { not, sql } from "drizzle-orm";
 import { rgbaToThumbHash } from "thumbhash";
+import { artwork, type Artwork } from "../catalog/artwork-schema";
+import { lockCatalog } from "../catalog/catalog-lock";
+import { copyArtworkColors } from "../catalog/derived-fields";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../jobs/job";
-import { lockCatalog } from "../scanner/store/catalog-lock";
-import { copyArtworkColors } from "../scanner/store/derived-fields";
 import { openArtwork } from "./decode";
-import { artwork, type Artwork } from "./schema";
 import { calculateTint } from "./tint";
 
 /** A ThumbHash keeps at most 7 by 7 frequencies, so more pixels only cost time. */
 const SAMPLE_SIZE = 32;
 const BATCH_SIZE = 100;
-/** After this long, a job saves its results and makes way for others. */
+/** After this long, a job saves its results and queues the next one, so that other jobs run in between. */
 const BATCH_DURATION_MS = 2000;
 
 async function analyzeArtwork(
@@ -33,7 +33,8 @@ async function analyzeArtwork(
 }
 
 export const analyzeArtworkJob: Job<void> = {
-  name: "analyze-artwork",
+  name: "analyze_artwork",
+  formerName: "analyze-artwork",
   async run(context, _payload, abortSignal) {
     const { database, logger } = context;
     const rows = await database.select().from(artwork).where(not(artwork.analyzed)).limit(BATCH_SIZE);

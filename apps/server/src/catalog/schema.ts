@@ -1,6 +1,7 @@
 import type { LinkMode } from "@mantel/contract/editions";
 import type { ItemFormat, ItemKind } from "@mantel/contract/items";
 import type { FileStatus } from "@mantel/contract/library-management";
+import type { PartialMetadata } from "@mantel/contract/metadata-fields";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -17,15 +18,11 @@ import {
   type AnyPgColumn,
 } from "drizzle-orm/pg-core";
 import { sortKeyColumn, timestampColumn } from "../database/columns";
-import { libraries } from "../libraries/schema";
-import type { MediaStreams } from "./media-streams";
+import type { MediaStreams } from "../formats/media-streams";
+import { libraries } from "./library-schema";
 
-/** The fields that a layer above the scanner may set. See `resolveMetadata`. */
-export interface EditableMetadata {
-  title?: string | null;
-  year?: number | null;
-  overview?: string | null;
-  genres?: string[] | null;
+/** A stored metadata layer. Artwork is uploaded or downloaded, so it isn't among `METADATA_FIELDS`. */
+export interface EditableMetadata extends PartialMetadata {
   artworkId?: string | null;
 }
 
@@ -87,7 +84,7 @@ export const items = pgTable(
     ownArtworkId: text(),
     ownBackdropId: text(),
 
-    /** The layers from which the title, year, overview, genres and `ownArtworkId` are resolved. */
+    /** The layers from which the columns of `METADATA_FIELDS` and `ownArtworkId` are resolved. */
     scannedMetadata: jsonb().$type<EditableMetadata>().notNull().default({}),
     connectedMetadata: jsonb().$type<EditableMetadata>(),
     edits: jsonb().$type<EditableMetadata>(),
@@ -151,9 +148,13 @@ export const mediaFiles = pgTable(
     relativePath: text().notNull(),
     sizeBytes: bigint({ mode: "number" }).notNull(),
     modifiedAtMs: bigint({ mode: "number" }).notNull(),
-    /** A digest of the path, then one of the sizes and times of the file and its sidecars. */
-    fingerprint: text().notNull().default(""),
-    /** Of the size and a part of the content; identifies the file after a move. */
+    /** From `createFingerprint`. Null once invalidated, which makes a scan read the file again. */
+    fingerprint: text(),
+    /** The `SCANNER_VERSION` that last read the file. */
+    scannerVersion: integer().notNull().default(1),
+    /** True if the cause of `error` lies outside the file's content, so that every scan tries again. */
+    hasTransientError: boolean().notNull().default(false),
+    /** A hash of the size and a part of the content; identifies the file after a move. */
     contentHash: text(),
     status: text().$type<FileStatus>().notNull(),
     error: text(),

@@ -1,34 +1,41 @@
 import type { ScanTrigger } from "@mantel/contract/library-management";
-import { DrizzleQueryError, eq, sql } from "drizzle-orm";
-import type { ServerContext } from "../context";
+import { DrizzleQueryError, sql } from "drizzle-orm";
+import { findLibraryRow } from "../catalog/libraries";
 import type { Database } from "../database/connection";
 import { isDatabaseUnavailable } from "../database/connection-errors";
 import { getOnlyRow } from "../database/queries";
 import { enqueueJob, type Job } from "../jobs/job";
-import { libraries } from "../libraries/schema";
 import { indexNextBatch } from "./batches";
-import { COMPLETION_STEPS } from "./completion-steps";
 import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
+import { rereadUnits } from "./reread";
 import { assertRootsAvailable, RootUnavailableError } from "./roots";
+import type { ScannerContext } from "./scanner-context";
 import { assertScanRunning, finishScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
 import { scans, type ScanRow } from "./schema";
-import { hasOutdatedFiles } from "./store/survivors";
+import { updateCatalog } from "./store/catalog-update";
+import { hasFilesOfOlderScanner, hasInvalidatedFiles } from "./store/outdated-files";
 
 /** The whole pipeline. Every step can be repeated, so an interrupted scan simply starts again. */
-async function scanLibrary(context: ServerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
+async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
   const { database } = context;
-  const library = getOnlyRow(await database.select().from(libraries).where(eq(libraries.id, scan.libraryId)));
+  const library = await findLibraryRow(database, scan.libraryId);
+  if (!library) throw new ScanStoppedError(`Library ${scan.libraryId} was removed`);
   await assertRootsAvailable(database, library);
-  const { hasUnsettledFiles } = await discoverChanges(database, library, scan, abortSignal);
+  const { hasUnsettledFiles, outdatedUnits } = await discoverChanges(database, library, scan, abortSignal);
   while (await indexNextBatch(database, scan.id, "skip", abortSignal));
   while (await indexNextBatch(database, scan.id, "wait", abortSignal));
+  await rereadUnits(database, library, scan, outdatedUnits, abortSignal);
   await assertScanRunning(database, scan.id);
   if (await hasUnfinishedChanges(database, library.id)) {
-    for (const runStep of COMPLETION_STEPS) await runStep(context, library);
-    if (!hasUnsettledFiles && (await hasOutdatedFiles(database, library.id)))
-      await queueScan(database, library.id, scan.trigger);
+    await updateCatalog(database, library);
+    for (const runStep of context.scanCompletionSteps) await runStep(context, library);
   }
+
   if (hasUnsettledFiles) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
+  else if (await hasInvalidatedFiles(database, library.id))
+    await queueScan(database, library.id, scan.trigger);
+  else if (await hasFilesOfOlderScanner(database, library.id))
+    await queueScan(database, library.id, "schedule");
 }
 
 function enqueueScanJob(database: Database, scan: ScanRow, delayMs = 0): Promise<void> {
@@ -37,8 +44,9 @@ function enqueueScanJob(database: Database, scan: ScanRow, delayMs = 0): Promise
   return enqueueJob(database, scanLibraryJob, { scanId: scan.id }, { ...options, runAt });
 }
 
-export const scanLibraryJob: Job<{ scanId: string }> = {
-  name: "scan-library",
+export const scanLibraryJob: Job<{ scanId: string }, ScannerContext> = {
+  name: "scan_library",
+  formerName: "scan-library",
   async run(context, { scanId }, abortSignal) {
     const { database, logger } = context;
     const scan = await startScan(database, scanId);

@@ -1,9 +1,9 @@
 import { realpath, stat } from "node:fs/promises";
 import { relative, sep } from "node:path";
-import type { AsyncSubscription } from "@parcel/watcher";
+import parcelWatcher, { type AsyncSubscription } from "@parcel/watcher";
 import pLimit from "p-limit";
+import { listLibraryRows } from "../catalog/libraries";
 import type { ServerContext } from "../context";
-import { libraries } from "../libraries/schema";
 import { SETTLE_TIME_MS } from "./discovery";
 import { isSystemName } from "./naming/ignored";
 import { queueScan } from "./scan-jobs";
@@ -45,12 +45,11 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
   }
 
   async function subscribeToRoot(libraryId: string, rootPath: string): Promise<AsyncSubscription> {
-    const { subscribe } = (await import("@parcel/watcher")).default;
     const directory = await realpath(rootPath);
     const isRelevant = ({ path }: { path: string }): boolean =>
       !relative(directory, path).split(sep).some(isSystemName);
     // An error means that events were dropped.
-    return subscribe(
+    return parcelWatcher.subscribe(
       directory,
       (error, events) => (error || events.some(isRelevant)) && scheduleScan(libraryId),
       { backend: BACKEND },
@@ -58,7 +57,7 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
   }
 
   async function updateSubscriptions(): Promise<void> {
-    const rows = isStopped ? [] : await database.select().from(libraries);
+    const rows = isStopped ? [] : await listLibraryRows(database);
     const roots = new Map<string, { libraryId: string; rootPath: string }>();
     for (const { id: libraryId, paths } of rows) {
       for (const rootPath of paths) {

@@ -3,15 +3,16 @@ import { constants, setPriority } from "node:os";
 import type { SeekPreviews } from "@mantel/contract/playback";
 import { eq } from "drizzle-orm";
 import type { Login } from "../../accounts/logins";
+import { createSignedUrl } from "../../accounts/signed-urls";
 import { getAbsolutePath } from "../../catalog/media-files";
-import type { VideoStream } from "../../catalog/media-streams";
 import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
 import { writeFileAtomically } from "../../formats/atomic-write";
 import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
+import { openImage } from "../../formats/image";
+import type { VideoStream } from "../../formats/media-streams";
 import { createToneMapFilter } from "../../formats/tone-map";
-import { createSignedUrl } from "../../http/signed-urls";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
 import type { Settings } from "../../settings";
 import { getDerivedPath } from "../derived-files";
@@ -73,7 +74,6 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
     const video = file?.streams?.video;
     if (!file || !video || existsSync(getCompletionPath(settings, file))) return;
 
-    const { default: sharp } = await import("sharp");
     const thumbnail = getThumbnailSize(video);
     const raw = {
       width: thumbnail.width * COLUMN_COUNT,
@@ -88,9 +88,10 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
 
     let sheetIndex = 0;
     for await (const pixels of readFrames(ffmpeg.stdout, raw.width * raw.height * CHANNEL_COUNT)) {
+      const sheet = await openImage(pixels, { raw });
       await writeFileAtomically(
         getSheetPath(settings, file, sheetIndex),
-        await sharp(pixels, { raw }).jpeg({ quality: 70 }).toBuffer(),
+        await sheet.jpeg({ quality: 70 }).toBuffer(),
       );
       sheetIndex += 1;
     }

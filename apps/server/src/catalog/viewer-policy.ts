@@ -1,0 +1,111 @@
+import type { Library } from "@mantel/contract/libraries";
+import { and, eq, isSQLWrapper, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import type { Account } from "../accounts/accounts";
+import type { Database } from "../database/connection";
+import { parseId, prepareOnce } from "../database/queries";
+import { createNotFoundError } from "../http/errors";
+import { isLibraryActive } from "./libraries";
+import { libraries } from "./library-schema";
+import { items, mediaFiles, type ItemRow, type MediaFileRow } from "./schema";
+
+export interface VisibleLibrary extends Library {
+  revision: string;
+}
+
+// This module alone decides what an account may see. A new restriction is a field of `ViewerValues` and a
+// condition in `isItemVisible`, and thereby reaches every query, total, cache key and request match.
+
+type ViewerValues = Pick<Account, "id" | "libraryIds">;
+
+/** An account, `VIEWER_PLACEHOLDERS` in a prepared statement, or the `accounts` table in a join. */
+export type Viewer = { [Name in keyof ViewerValues]: ViewerValues[Name] | SQLWrapper };
+
+/** The `items` table, or an alias of it. */
+type ItemColumns = Record<"missing" | "libraryId", PgColumn>;
+
+export const VIEWER_PLACEHOLDERS: Viewer = {
+  id: sql.placeholder("accountId"),
+  libraryIds: sql.placeholder("libraryIds"),
+};
+
+/** The values of `VIEWER_PLACEHOLDERS`. */
+export function bindViewer(account: Account): Record<string, unknown> {
+  return { accountId: account.id, libraryIds: account.libraryIds };
+}
+
+/** For a cache key. It differs between accounts, and changes with an account's restrictions. */
+export function createViewerKey(account: Account): string {
+  return JSON.stringify(bindViewer(account));
+}
+
+function isLibraryVisible({ libraryIds }: Viewer, libraryId: PgColumn): SQL {
+  const allowedIds = sql`${isSQLWrapper(libraryIds) ? libraryIds : sql.param(libraryIds)}::uuid[]`;
+  return sql`(${isLibraryActive(libraryId)} and (${allowedIds} is null or ${libraryId} = any(${allowedIds})))`;
+}
+
+/** The filter of every query that reads `items` for an account. */
+export function isItemVisible(viewer: Viewer, item: ItemColumns = items): SQL {
+  return sql`(not ${item.missing} and ${isLibraryVisible(viewer, item.libraryId)})`;
+}
+
+const getLibrariesStatement = prepareOnce((database) =>
+  database
+    .select({ id: libraries.id, name: libraries.name, kind: libraries.kind, revision: libraries.revision })
+    .from(libraries)
+    .where(isLibraryVisible(VIEWER_PLACEHOLDERS, libraries.id))
+    .orderBy(libraries.createdAt, libraries.id)
+    .prepare("visible_libraries"),
+);
+
+export function listVisibleLibraries(database: Database, account: Account): Promise<VisibleLibrary[]> {
+  return getLibrariesStatement(database).execute(bindViewer(account));
+}
+
+const getItemStatement = prepareOnce((database) =>
+  database
+    .select()
+    .from(items)
+    .where(and(eq(items.id, sql.placeholder("itemId")), isItemVisible(VIEWER_PLACEHOLDERS)))
+    .prepare("visible_item"),
+);
+
+/** Throws 404 unless the item exists and the account may see it. */
+export async function getVisibleItemRow(
+  database: Database,
+  account: Account,
+  itemId: string,
+): Promise<ItemRow> {
+  const [item] = await getItemStatement(database).execute({
+    ...bindViewer(account),
+    itemId: parseId(itemId),
+  });
+  if (!item) throw createNotFoundError("item");
+  return item;
+}
+
+const getFileStatement = prepareOnce((database) =>
+  database
+    .select({ file: mediaFiles })
+    .from(mediaFiles)
+    .innerJoin(items, eq(items.id, mediaFiles.itemId))
+    .where(
+      and(
+        eq(mediaFiles.id, sql.placeholder("fileId")),
+        eq(mediaFiles.status, "indexed"),
+        isItemVisible(VIEWER_PLACEHOLDERS),
+      ),
+    )
+    .prepare("visible_file"),
+);
+
+/** Throws 404 unless the file is indexed and the account may see its item. */
+export async function getVisibleFileRow(
+  database: Database,
+  account: Account,
+  fileId: string,
+): Promise<MediaFileRow> {
+  const [row] = await getFileStatement(database).execute({ ...bindViewer(account), fileId: parseId(fileId) });
+  if (!row) throw createNotFoundError("file");
+  return row.file;
+}
