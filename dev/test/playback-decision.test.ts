@@ -33,6 +33,7 @@ const HEVC_HDR = {
   width: 3840,
   height: 2160,
 };
+const STEREO_FLAC = { codec: "flac", lossless: true, bitDepth: 24, bitrate: null };
 const createLosslessAudio = (codec) => [
   { codec, lossless: true, channelCount: 6, bitDepth: 24, bitrate: null },
 ];
@@ -82,10 +83,17 @@ const CASES = [
   ["portrait 4K", { video: { width: 2160, height: 3840, rotationDegrees: 90 } }, {}, "direct", "direct", "direct"],
   ["E-AC-3", { audio: [{ codec: "eac3", channelCount: 6 }] }, {}, "direct", "aac", "aac"],
   ["lossy DTS", { container: "mkv", audio: [{ codec: "dts" }] }, {}, "aac", "aac", "aac"],
-  ["FLAC in Matroska", { container: "mkv", audio: createLosslessAudio("flac") }, {}, "remux", "direct", "direct"],
+  ["surround FLAC in Matroska", { container: "mkv", audio: createLosslessAudio("flac") }, {}, "remux", "flac", "direct"],
+  ["stereo FLAC in Matroska", { container: "mkv", audio: [STEREO_FLAC] }, {}, "remux", "direct", "direct"],
+  ["surround FLAC in MP4", { audio: createLosslessAudio("flac") }, {}, "direct", "direct", "direct"],
+  ["surround FLAC beside encoded video", { video: { codec: "mpeg4" }, audio: createLosslessAudio("flac") }, {}, "video", "video+flac", "video+aac"],
   ["ALAC", { audio: createLosslessAudio("alac") }, {}, "direct", "flac", "aac"],
   ["TrueHD", { container: "mkv", audio: createLosslessAudio("truehd") }, {}, "flac", "flac", "aac"],
   ["DTS-HD MA", { container: "mkv", audio: createLosslessAudio("dts") }, {}, "flac", "flac", "aac"],
+  ["several audio tracks in MP4", { audio: [{ isDefault: true }, { language: "ger" }] }, {}, "remux", "remux", "direct"],
+  ["Matroska with one default audio track", { container: "mkv", audio: [{ isDefault: true }, {}] }, {}, "remux", "direct", "direct"],
+  ["Matroska with two default audio tracks", { container: "mkv", audio: [{ isDefault: true }, { isDefault: true }] }, {}, "remux", "remux", "direct"],
+  ["a rotated recording with two audio tracks", { video: { rotationDegrees: 90 }, audio: [{}, {}] }, {}, "direct", "direct", "direct"],
   ["the second audio track", { audio: [{}, {}] }, { audioTrack: 2 }, "remux", "remux", "remux"],
   ["a preferred audio language", { audio: [{}, { language: "ger", codec: "ac3" }] }, { audioLanguage: "de" }, "remux", "aac", "aac"],
   ["a text subtitle", { subtitles: [{}] }, { subtitleTrack: 10 }, "direct", "direct", "direct"],
@@ -95,7 +103,8 @@ const CASES = [
   ["a lower height", {}, { maxHeight: 720 }, "video", "video", "video"],
   ["a lower bitrate", {}, { maxBitrate: 4_000_000 }, "video", "video", "video"],
   ["lossless audio under a bitrate limit", { audio: createLosslessAudio("flac") }, { maxBitrate: 4_000_000 }, "video+aac", "video+aac", "video+aac"],
-  ["a forced transcode", {}, { forceTranscode: true }, "video", "video", "video"],
+  ["a forced transcode", {}, { forceTranscode: true }, "video+aac", "video+aac", "video+aac"],
+  ["a forced transcode of TrueHD", { container: "mkv", audio: createLosslessAudio("truehd") }, { forceTranscode: true }, "video+aac", "video+aac", "video+aac"],
 ];
 
 describe.each(Object.keys(DEVICE_PROFILES).map((name, column) => ({ name, column })))(
@@ -126,6 +135,36 @@ test("a height limit also bounds a cropped film's width", () => {
   const plan = decideForFile(DEVICE_PROFILES.ios, { video: { height: 800 } }, { maxHeight: 720 });
 
   expect(plan.video.encoding).toMatchObject({ width: 1280, height: 532 });
+});
+
+test.each([
+  ["4K", { width: 3840, height: 2160 }, { width: 1920, height: 1080 }],
+  ["portrait 4K", { width: 2160, height: 3840 }, { width: 1080, height: 1920 }],
+  ["720p", { width: 1280, height: 720 }, { width: 1280, height: 720 }],
+])("a forced transcode of %s is at most 1080p", (_name, video, expectedSize) => {
+  const plan = decideForFile(DEVICE_PROFILES.android, { video }, { forceTranscode: true });
+
+  expect(plan.video.encoding).toMatchObject(expectedSize);
+});
+
+// prettier-ignore
+test.each([
+  ["remuxed HDR10 on iOS", "ios", { container: "mkv", video: HEVC_HDR }, 1080],
+  ["remuxed HLG on iOS", "ios", { container: "mkv", video: { ...HEVC_HDR, hdrFormat: "hlg" } }, 1080],
+  ["remuxed Dolby Vision on iOS", "ios", { container: "mkv", video: { ...HEVC_HDR, hdrFormat: "dolby-vision" } }, undefined],
+  ["remuxed SDR on iOS", "ios", { container: "mkv" }, undefined],
+  ["directly played HDR10 on iOS", "ios", { video: HEVC_HDR }, undefined],
+  ["remuxed HDR10 on Android", "android", { container: "ts", video: HEVC_HDR }, undefined],
+])("the height of the SDR variant: %s", (_name, profileName, file, expectedHeight) => {
+  expect(decideForFile(DEVICE_PROFILES[profileName], file).sdrEncoding?.height).toBe(expectedHeight);
+});
+
+test.each([
+  ["ios", true],
+  ["android", true],
+  ["preview", undefined],
+])("alignsHlsTimestamps of a remux on %s is %s", (profileName, expected) => {
+  expect(decideForFile(DEVICE_PROFILES[profileName], { container: "ts" }).alignsHlsTimestamps).toBe(expected);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import type { ConnectedDatabase } from "./database/connection";
+import type { FfmpegComponent } from "./formats/ffmpeg-components";
 import type { Settings } from "./settings";
 
 /** What every route and job uses. A subject that needs a callback from a higher layer extends it. */
@@ -7,4 +8,6 @@ export interface ServerContext {
   settings: Settings;
   database: ConnectedDatabase;
   logger: Logger;
+  /** Detected once, without delaying the start. */
+  missingFfmpegComponents: Promise<FfmpegComponent[]>;
 }

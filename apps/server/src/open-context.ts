@@ -12,7 +12,7 @@ import { SCAN_COMPLETION_STEPS } from "./scan-completion-steps";
 import type { ScannerContext } from "./scanner/scanner-context";
 import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
-import { assertMediaToolsInstalled } from "./system/media-tools";
+import { assertMediaToolsInstalled, checkFfmpegComponents } from "./system/media-tools";
 
 /** What all subjects together need. The server and each worker process open one. */
 export type ApplicationContext = ScannerContext & PluginHostContext;
@@ -31,6 +31,7 @@ export async function openContext(
     settings,
     database,
     logger,
+    missingFfmpegComponents: checkFfmpegComponents(logger),
     scanCompletionSteps: SCAN_COMPLETION_STEPS,
     extraPlugins,
     // A request may name the title that the other application gave an item.

@@ -123,6 +123,10 @@ export const storageUseSchema = z.object({
 });
 export type StorageUse = z.infer<typeof storageUseSchema>;
 
+/** A part that the server's build of ffmpeg lacks. */
+export const ffmpegProblemSchema = z.object({ title: z.string(), description: z.string() });
+export type FfmpegProblem = z.infer<typeof ffmpegProblemSchema>;
+
 export const BACKUP_REASONS = ["daily", "manual", "migration"] as const;
 export const backupSchema = z.object({
   id: z.string(),

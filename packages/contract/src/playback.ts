@@ -27,6 +27,14 @@ export const deviceProfileSchema = z.object({
   hlsAudioCodecs: nameListSchema.optional(),
   /** The most channels to encode lossy audio with. Default: 2. */
   maxAudioChannelCount: positiveIntegerSchema.optional(),
+  /** The FLAC decoder's input buffer in Matroska and HLS, which state no frame size. Default: unlimited. */
+  maxFlacFrameBytes: positiveIntegerSchema.optional(),
+  /** Of several audio tracks, the player prefers the device's language to an MP4's default. Default: false. */
+  selectsAudioByLocale: z.boolean().optional(),
+  /** The player maps the first timestamp of an HLS stream to position 0, whatever its value. Default: false. */
+  alignsHlsTimestamps: z.boolean().optional(),
+  /** On an SDR display, the player rejects an HLS playlist whose only variant is HDR. Default: false. */
+  requiresSdrVariant: z.boolean().optional(),
 });
 export type DeviceProfile = z.infer<typeof deviceProfileSchema>;
 
@@ -43,7 +51,7 @@ export const playbackRequestSchema = z.object({
   subtitleLanguage: languageSchema.nullish(),
   /** Also limits the width to 16:9 of it, so that 720 turns a cropped 1920 × 800 into 1280 × 532. */
   maxHeight: z.number().int().min(16).optional(),
-  /** Re-encodes the video although the profile allows it, after the device failed to decode it. */
+  /** For a device that failed to decode a stream: H.264 of at most 1080p and AAC, whatever the profile allows. */
   forceTranscode: z.boolean().optional(),
   /** Bits per second. */
   maxBitrate: z.number().int().min(32_000).optional(),

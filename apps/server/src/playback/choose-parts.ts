@@ -4,6 +4,7 @@ import type { ItemRow, MediaFileRow } from "../catalog/schema";
 import type { ServerContext } from "../context";
 import { createNotFoundError, HttpError } from "../http/errors";
 import { decidePlayback } from "./decision/decide-playback";
+import { removeUnsupportedVariant, selectDeliverableVersions } from "./ffmpeg-support";
 import { getKeyframeTimes } from "./keyframes/keyframe-index";
 import { copiesVideoIntoHls, type PlaybackPlan } from "./plan";
 
@@ -35,7 +36,7 @@ async function planFile(
   if (plan.mode !== "direct" && !file.durationMs) {
     throw new HttpError(422, "unreadable_file", "The file states no duration, so it can't be converted");
   }
-  return { file, plan, keyframeTimesMs };
+  return { file, plan: await removeUnsupportedVariant(context, plan), keyframeTimesMs };
 }
 
 /** The larger picture first, then the one with less conversion. */
@@ -72,18 +73,12 @@ export async function chooseParts(
   const isVersionFixed = [request.versionId, request.audioTrack, request.subtitleTrack].some(
     (value) => value !== undefined && value !== null,
   );
-  if (isVersionFixed) return [namedVersion];
-  const alternatives = await planFiles(
-    files.filter(
-      (file) =>
-        file !== namedFile &&
-        Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS,
-    ),
+  const sameCutFiles = files.filter(
+    (file) =>
+      file !== namedFile &&
+      Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS,
   );
-  return [
-    alternatives.reduce(
-      (best, candidate) => (compareQuality(candidate, best) < 0 ? candidate : best),
-      namedVersion,
-    ),
-  ];
+  const alternatives = isVersionFixed ? [] : await planFiles(sameCutFiles);
+  const versions = await selectDeliverableVersions(context, [namedVersion, ...alternatives]);
+  return [versions.reduce((best, candidate) => (compareQuality(candidate, best) < 0 ? candidate : best))];
 }

@@ -24,6 +24,16 @@ export interface PlaybackPlan {
   video: { source: VideoStream; encoding: VideoEncoding | null } | null;
   audio: { source: AudioStream; encoding: AudioEncoding | null } | null;
   subtitle: SubtitleStream | null;
+  /** The profile's field of this name. */
+  alignsHlsTimestamps?: boolean;
+  /** A second HLS variant beside copied HDR video. It is encoded only if the player selects it. */
+  sdrEncoding?: VideoEncoding;
+}
+
+/** The plan of the HLS variant that `sdrEncoding` describes, if there is one. */
+export function getSdrVariantPlan({ sdrEncoding, ...plan }: PlaybackPlan): PlaybackPlan | undefined {
+  if (!sdrEncoding || !plan.video) return undefined;
+  return { ...plan, mode: "transcode", video: { source: plan.video.source, encoding: sdrEncoding } };
 }
 
 /** Such a stream is cut at the file's own keyframes, so it needs their index. */

@@ -1,12 +1,13 @@
 import type { AddressInfo } from "node:net";
 import { serverInfoSchema } from "@mantel/contract/accounts";
-import { serverSettingsSchema, storageUseSchema } from "@mantel/contract/management";
+import { ffmpegProblemSchema, serverSettingsSchema, storageUseSchema } from "@mantel/contract/management";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
 import { listNetworkAddresses } from "./addresses";
+import { describeFfmpegProblem } from "./media-tools";
 import { getServerInfo, renameServer } from "./server-info";
 import { measureStorage } from "./storage";
 
@@ -31,6 +32,12 @@ function registerAdministratorRoutes(app: App, context: ServerContext): void {
 
   app.get("/api/admin/storage", { config, schema: { response: { 200: storageUseSchema } } }, () =>
     measureStorage(context),
+  );
+
+  app.get(
+    "/api/admin/ffmpeg-problems",
+    { config, schema: { response: { 200: z.array(ffmpegProblemSchema) } } },
+    async () => (await context.missingFfmpegComponents).map(describeFfmpegProblem),
   );
 }
 

@@ -12,6 +12,7 @@ import { TextField } from "../../ui/fields";
 import { bindField, Form } from "../../ui/form";
 import { Loaded } from "../../ui/loaded";
 import { Page, Section } from "../../ui/page";
+import { FfmpegProblems } from "./ffmpeg-problems";
 import { ServerAddresses } from "./server-addresses";
 
 function NameForm({ name }: { name: string }): ReactNode {
@@ -42,6 +43,7 @@ export function ServerPage(): ReactNode {
   return (
     <Page title="Server" description={`Mantel ${info.data?.version ?? ""}`} actions={signOutButton}>
       <ErrorToast error={signOut.error} />
+      <FfmpegProblems />
       <Section title="Address to type into the app">
         <ServerAddresses />
       </Section>

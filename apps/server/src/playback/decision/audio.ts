@@ -1,4 +1,4 @@
-import type { DeviceProfile } from "@mantel/contract/playback";
+import type { DeviceProfile, PlaybackRequest } from "@mantel/contract/playback";
 import type { AudioStream } from "../../formats/media-streams";
 import type { AudioEncoding } from "../plan";
 
@@ -7,6 +7,8 @@ const AAC_BITRATES: Record<number, number> = { 1: 96_000, 2: 256_000, 6: 512_000
 const MINIMUM_AAC_BITRATE = 32_000;
 const MAXIMUM_FLAC_CHANNEL_COUNT = 8;
 const MAXIMUM_FLAC_SAMPLE_RATE = 192_000;
+/** The longest frame that ffmpeg writes by default. The reference encoder's are shorter. */
+const SOURCE_FLAC_FRAME_SECONDS = 0.105;
 /** Stands in for the bitrate that Matroska often doesn't state. */
 const LOSSY_BITRATE_PER_CHANNEL = 110_000;
 
@@ -34,12 +36,24 @@ export function estimateAudioBitrate(audio: AudioStream): number {
   );
 }
 
+/** Why the device can't take a FLAC stream in Matroska or HLS, if it can't. A frame may be incompressible. */
+export function findFlacFrameProblem(
+  audio: AudioStream,
+  { maxFlacFrameBytes = Infinity }: DeviceProfile,
+): string | undefined {
+  const frameBytes = (getUncompressedBitrate(audio) / 8) * SOURCE_FLAC_FRAME_SECONDS;
+  return audio.codec === "flac" && frameBytes > maxFlacFrameBytes
+    ? "The FLAC frames are too large for the device's decoder"
+    : undefined;
+}
+
 export function planAudioEncoding(
   audio: AudioStream,
-  profile: DeviceProfile,
+  { profile, forceTranscode }: PlaybackRequest,
   maxBitrate: number,
 ): AudioEncoding {
-  const staysLossless = audio.lossless && profile.lossless && isAudioCodecPlayableInHls("flac", profile);
+  const staysLossless =
+    audio.lossless && profile.lossless && !forceTranscode && isAudioCodecPlayableInHls("flac", profile);
   if (staysLossless && getUncompressedBitrate(audio) <= maxBitrate) {
     return {
       codec: "flac",

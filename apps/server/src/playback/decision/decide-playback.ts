@@ -5,11 +5,12 @@ import type { PlaybackPlan } from "../plan";
 import {
   estimateAudioBitrate,
   findAudioProblem,
+  findFlacFrameProblem,
   isAudioCodecPlayableInHls,
   planAudioEncoding,
 } from "./audio";
 import { chooseAudio, chooseSubtitle, isTextSubtitle } from "./tracks";
-import { findVideoProblem, findVideoRemuxProblem, planVideoEncoding } from "./video";
+import { findVideoProblem, findVideoRemuxProblem, planSdrEncoding, planVideoEncoding } from "./video";
 
 /** The share of a bitrate limit that audio may take beside video. */
 const AUDIO_BITRATE_SHARE = 0.15;
@@ -24,11 +25,20 @@ const CONTAINER_ALIASES: Record<string, string[]> = {
   opus: ["ogg"],
 };
 
+const MATROSKA_CONTAINERS = ["mkv", "mka", "webm"];
+
 export interface MediaSource {
   container: string;
   bitrate: number | null;
   streams: MediaStreams;
   hasKeyframeIndex: boolean;
+}
+
+/** Whether a player with `selectsAudioByLocale` may play another track than `findDefaultAudio` returns. */
+function isDefaultAudioAmbiguous({ container, streams: { video, audio } }: MediaSource): boolean {
+  // Rotated video can't be remuxed. It is a phone's recording, whose tracks are formats of the same sound.
+  if (audio.length < 2 || video?.rotationDegrees) return false;
+  return !MATROSKA_CONTAINERS.includes(container) || audio.filter(({ isDefault }) => isDefault).length !== 1;
 }
 
 function findContainerProblem(
@@ -46,6 +56,8 @@ function findContainerProblem(
     return "The device needs HEVC tagged as hvc1";
   // Native players switch tracks unreliably, so they get a stream that has only the chosen one.
   if (audio !== findDefaultAudio(streams.audio)) return "The chosen audio track isn't the file's default";
+  if (profile.selectsAudioByLocale && isDefaultAudioAmbiguous(source))
+    return "The device would choose among the audio tracks by itself";
   return undefined;
 }
 
@@ -77,8 +89,14 @@ export function decidePlayback(source: MediaSource, request: PlaybackRequest): P
   const bitrateProblem =
     sourceBitrate > maxBitrate ? `Quality is limited to ${Math.round(maxBitrate / 1000)} kbit/s` : undefined;
   const burnProblem = burnedSubtitle ? `${burnedSubtitle.codec} subtitles are burned in` : undefined;
-  let videoProblem = video ? (findVideoProblem(video, request) ?? bitrateProblem ?? burnProblem) : undefined;
-  let audioProblem = audio && (findAudioProblem(audio, profile) ?? (video ? undefined : bitrateProblem));
+  const decodeProblem = request.forceTranscode ? "The device couldn't decode the original" : undefined;
+  let videoProblem = video
+    ? (decodeProblem ?? findVideoProblem(video, request) ?? bitrateProblem ?? burnProblem)
+    : undefined;
+  let audioProblem =
+    audio && (decodeProblem ?? findAudioProblem(audio, profile) ?? (video ? undefined : bitrateProblem));
+  if (audio && MATROSKA_CONTAINERS.includes(source.container))
+    audioProblem ??= findFlacFrameProblem(audio, profile);
   const containerProblem = findContainerProblem(source, audio, profile);
   const isDirect = !videoProblem && !audioProblem && !containerProblem;
 
@@ -87,10 +105,11 @@ export function decidePlayback(source: MediaSource, request: PlaybackRequest): P
   if (!isDirect && audio) {
     if (!isAudioCodecPlayableInHls(audio.codec, profile))
       audioProblem ??= `The device doesn't play ${audio.codec} audio in HLS`;
+    audioProblem ??= findFlacFrameProblem(audio, profile);
     if (videoProblem && estimateAudioBitrate(audio) > maxAudioBitrate) audioProblem ??= videoProblem;
   }
 
-  const audioEncoding = audio && audioProblem ? planAudioEncoding(audio, profile, maxAudioBitrate) : null;
+  const audioEncoding = audio && audioProblem ? planAudioEncoding(audio, request, maxAudioBitrate) : null;
   const audioBitrate = audioEncoding?.bitrate ?? (audio ? estimateAudioBitrate(audio) : 0);
   const videoEncoding =
     video && videoProblem ? planVideoEncoding(video, request, burnedSubtitle, audioBitrate) : null;
@@ -102,6 +121,11 @@ export function decidePlayback(source: MediaSource, request: PlaybackRequest): P
     audio: audio ? { source: audio, encoding: audioEncoding } : null,
     subtitle,
   };
-  if (!isDirect) assertPlanIsPlayable(plan, profile);
-  return plan;
+  if (isDirect) return plan;
+  assertPlanIsPlayable(plan, profile);
+  return {
+    ...plan,
+    alignsHlsTimestamps: profile.alignsHlsTimestamps,
+    sdrEncoding: video && !videoEncoding ? planSdrEncoding(video, request, audioBitrate) : undefined,
+  };
 }

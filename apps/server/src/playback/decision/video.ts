@@ -3,12 +3,16 @@ import type { SubtitleStream, VideoStream } from "../../formats/media-streams";
 import type { VideoEncoding } from "../plan";
 
 const FRAGMENTED_MP4_CODECS = ["h264", "hevc", "av1", "vp9"];
-const FULL_HD_PIXEL_COUNT = 1920 * 1080;
+const FULL_HD = { maxWidth: 1920, maxHeight: 1080 };
+const FULL_HD_PIXEL_COUNT = FULL_HD.maxWidth * FULL_HD.maxHeight;
 const FULL_HD_BITRATE = 10_000_000;
 const MINIMUM_BITRATE = 50_000;
 
-function getProfileScale({ width, height }: VideoStream, profile: DeviceProfile): number {
-  return Math.min(profile.maxWidth / Math.max(width, height), profile.maxHeight / Math.min(width, height));
+function getProfileScale(
+  { width, height }: VideoStream,
+  { maxWidth, maxHeight }: Pick<DeviceProfile, "maxWidth" | "maxHeight">,
+): number {
+  return Math.min(maxWidth / Math.max(width, height), maxHeight / Math.min(width, height));
 }
 
 function getQualityScale({ width, height }: VideoStream, maxHeight = Infinity): number {
@@ -23,9 +27,8 @@ function supportsBitDepth({ codec, bitDepth }: VideoStream, profile: DeviceProfi
 /** Why the device can't take the video stream in any container, if it can't. */
 export function findVideoProblem(
   video: VideoStream,
-  { profile, maxHeight, forceTranscode }: PlaybackRequest,
+  { profile, maxHeight }: PlaybackRequest,
 ): string | undefined {
-  if (forceTranscode) return "The device couldn't decode the original";
   if (!profile.videoCodecs.includes(video.codec)) return `The device doesn't decode ${video.codec} video`;
   if (!supportsBitDepth(video, profile))
     return `The device doesn't decode ${video.bitDepth}-bit ${video.codec}`;
@@ -64,6 +67,7 @@ export function planVideoEncoding(
     1,
     getProfileScale(video, request.profile),
     getQualityScale(video, request.maxHeight),
+    request.forceTranscode ? getProfileScale(video, FULL_HD) : 1,
   );
   const width = roundDownToEven(video.width * scale);
   const height = roundDownToEven(video.height * scale);
@@ -72,4 +76,18 @@ export function planVideoEncoding(
   const availableBitrate = (request.maxBitrate ?? Infinity) - audioBitrate;
   const maxBitrate = Math.round(Math.max(MINIMUM_BITRATE, Math.min(sufficientBitrate, availableBitrate)));
   return { width, height, maxBitrate, burnedSubtitle };
+}
+
+/**
+ * The SDR variant for `video` when it is copied into HLS, if the device needs one. It is the fallback that
+ * `forceTranscode` gives. Dolby Vision without a base layer has none, since tone mapping gives it wrong colours.
+ */
+export function planSdrEncoding(
+  video: VideoStream,
+  request: PlaybackRequest,
+  audioBitrate: number,
+): VideoEncoding | undefined {
+  const isToneMappable = video.hdrFormat === "hdr10" || video.hdrFormat === "hlg";
+  if (!request.profile.requiresSdrVariant || !isToneMappable) return undefined;
+  return planVideoEncoding(video, { ...request, forceTranscode: true }, null, audioBitrate);
 }

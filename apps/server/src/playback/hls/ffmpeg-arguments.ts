@@ -22,6 +22,10 @@ const AUDIO_DECODER_PREROLL_SECONDS = 0.5;
 /** A seek in a container without an index lands on any packet, so it must leave room for a keyframe. */
 const UNINDEXED_SEEK_MARGIN_SECONDS = 12;
 const UNINDEXED_CONTAINERS = ["ts", "mpg", "flv"];
+/** Divides AUDIO_GRID_SAMPLE_COUNT. At 8 channels of 24 bits, a frame still fits Android's 32 KiB input buffer. */
+const FLAC_FRAME_SAMPLE_COUNT = 1024;
+/** With `-strict experimental`, ffmpeg 7 and newer would write 32 bits, which few devices decode. 16 stay 16. */
+const FLAC_MAXIMUM_BIT_DEPTH = 24;
 
 export interface StreamSource {
   filePath: string;
@@ -120,7 +124,12 @@ function createAudioArguments(
     AUDIO_GRID_SAMPLE_COUNT;
   const codecArguments =
     codec === "flac"
-      ? ["-frame_size", String(AUDIO_GRID_SAMPLE_COUNT)]
+      ? [
+          "-frame_size",
+          String(FLAC_FRAME_SAMPLE_COUNT),
+          "-bits_per_raw_sample:a",
+          String(FLAC_MAXIMUM_BIT_DEPTH),
+        ]
       : ["-b:a", String(bitrate), "-aac_coder", "fast"];
   return [
     ...mapArguments,

@@ -1,9 +1,9 @@
+import type { PlaybackPlan } from "../plan";
 import { createBox, getDescendant, getPayload, listChildren, type Box } from "./mp4-boxes";
 
 /**
  * Decode times can't be negative, yet with B-frames the first ones precede position 0. Every timestamp
- * is therefore raised by this much, and an edit list in the init segment takes it off again. ffmpeg's own
- * edit list would depend on where a run started.
+ * is therefore raised by this much.
  */
 export const TIMESTAMP_OFFSET_SECONDS = 10;
 
@@ -15,16 +15,16 @@ export function readTimescale(track: Box): number {
   return mediaHeader.readUInt32BE(mediaHeader[0] === 1 ? 20 : 12);
 }
 
-function createEditBox(timescale: number): Box {
+function createEditBox(mediaTime: number): Box {
   // Version and flags, entry count, duration (0: the whole track), media time, rate.
-  const fields = [0, 1, 0, TIMESTAMP_OFFSET_SECONDS * timescale, NORMAL_RATE];
+  const fields = [0, 1, 0, mediaTime, NORMAL_RATE];
   const payload = Buffer.alloc(fields.length * 4);
   fields.forEach((value, index) => payload.writeUInt32BE(value, index * 4));
   return createBox("edts", [createBox("elst", [payload]).bytes]);
 }
 
-function addEditList(track: Box): Box {
-  const editBox = createEditBox(readTimescale(track));
+function addEditList(track: Box, offsetSeconds: number): Box {
+  const editBox = createEditBox(offsetSeconds * readTimescale(track));
   const children = listChildren(track).flatMap((child) =>
     child.type === "tkhd" ? [child, editBox] : [child],
   );
@@ -34,9 +34,15 @@ function addEditList(track: Box): Box {
   );
 }
 
-export function createInitSegment(fileType: Box, movie: Box): Buffer {
+/**
+ * Adds an edit list that subtracts TIMESTAMP_OFFSET_SECONDS; ffmpeg's own would depend on where a run started.
+ * With `alignsHlsTimestamps` it subtracts 0, so that players which apply it and players which ignore it see
+ * the same timestamps. The box remains, because without one AVPlayer shifts AAC by its default priming.
+ */
+export function createInitSegment(fileType: Box, movie: Box, { alignsHlsTimestamps }: PlaybackPlan): Buffer {
+  const offsetSeconds = alignsHlsTimestamps ? 0 : TIMESTAMP_OFFSET_SECONDS;
   const children = listChildren(movie).map(
-    (child) => (child.type === "trak" ? addEditList(child) : child).bytes,
+    (child) => (child.type === "trak" ? addEditList(child, offsetSeconds) : child).bytes,
   );
   return Buffer.concat([fileType.bytes, createBox("moov", children).bytes]);
 }

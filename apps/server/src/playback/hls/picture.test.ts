@@ -3,7 +3,13 @@ import path from "node:path";
 import { expect, test } from "vitest";
 import { decodeBytes, openHlsStream, probeBytes } from "../../../test/playback/hls-client";
 import { createPgsSubtitle } from "../../../test/playback/pgs";
-import { createMediaItem, encodeFile, HLS_PROFILE, insertMediaItem } from "../../../test/playback/videos";
+import {
+  createMediaItem,
+  encodeFile,
+  HDR_SOURCE,
+  HLS_PROFILE,
+  insertMediaItem,
+} from "../../../test/playback/videos";
 import { startSuiteServer } from "../../../test/suite-server";
 
 const server = await startSuiteServer();
@@ -11,9 +17,9 @@ const supPath = path.join(server.temporaryDirectory, "subtitle.sup");
 await writeFile(supPath, createPgsSubtitle(2.5, 3.9));
 const CROPPED_VIDEO = ["-f", "lavfi", "-i", "color=black:size=480x200:rate=10:duration=6"];
 
-async function openStream(itemId, request = {}) {
+async function openStream(itemId, request = {}, variantIndex = 0) {
   const { body } = await server.admin.post(`/api/playback/${itemId}`, { profile: HLS_PROFILE, ...request });
-  return openHlsStream(server.baseUrl, body.streamUrl);
+  return openHlsStream(server.baseUrl, body.streamUrl, variantIndex);
 }
 
 async function probeVideo(stream) {
@@ -64,13 +70,6 @@ test("rotated video is transcoded upright", async () => {
   expect([top > 200, bottom < 50]).toEqual([true, true]);
 });
 
-const HDR_SOURCE = [
-  ...["-f", "lavfi", "-i", "testsrc2=size=128x72:duration=1", "-pix_fmt", "yuv420p10le", "-c:v", "libx265"],
-  ...[
-    ..."-x265-params log-level=none -color_primaries bt2020 -color_trc smpte2084".split(" "),
-    ..."-colorspace bt2020nc".split(" "),
-  ],
-];
 const hdrItemId = await createMediaItem(server, "hdr.mkv", HDR_SOURCE);
 
 test("HDR is tone-mapped for a device without it", async () => {
@@ -86,6 +85,23 @@ test("remuxed HDR HEVC is declared and tagged as AVPlayer needs", async () => {
     /CODECS="hvc1\.2\.4\.L\d+\.B0",RESOLUTION=128x72,FRAME-RATE=25\.000,VIDEO-RANGE=PQ/,
   );
   expect(await probeVideo(stream)).toMatchObject({ codec_tag_string: "hvc1", color_transfer: "smpte2084" });
+});
+
+test("the SDR variant beside remuxed HDR is tone-mapped H.264", async () => {
+  const stream = await openStream(hdrItemId, { profile: { ...HLS_PROFILE, requiresSdrVariant: true } }, 1);
+
+  expect(stream.masterPlaylist).toMatch(/"hvc1.*VIDEO-RANGE=PQ\n.*\n.*"avc1.*VIDEO-RANGE=SDR\n/);
+  expect(await probeVideo(stream)).toMatchObject({ codec_tag_string: "avc1", color_transfer: "bt709" });
+});
+
+test("the HDR variant keeps its own segments after the SDR variant was played", async () => {
+  const profile = { ...HLS_PROFILE, requiresSdrVariant: true };
+  const { body } = await server.admin.post(`/api/playback/${hdrItemId}`, { profile });
+  await (await openHlsStream(server.baseUrl, body.streamUrl, 1)).fetchPlayableSegment(0);
+
+  const video = await probeVideo(await openHlsStream(server.baseUrl, body.streamUrl, 0));
+
+  expect(video).toMatchObject({ codec_tag_string: "hvc1", color_transfer: "smpte2084" });
 });
 
 /** The 800×80 rectangle, on its canvas scaled from 1080 to 200 rows, in whole pixels. */

@@ -7,14 +7,18 @@ import { sendFile } from "../../http/send-file";
 import { createSignedQuery } from "../../accounts/signed-urls";
 import { getSessionPart } from "../sessions";
 import type { HlsStream } from "./hls-stream";
-import { createMasterPlaylist, createMediaPlaylist } from "./playlists";
+import { createMasterPlaylist, createMediaPlaylist, createSdrVariantQuery } from "./playlists";
 import { INIT_SEGMENT_INDEX } from "./segmenter";
 import { openSessionStream } from "./session-stream";
 import type { StreamRegistry } from "./stream-registry";
 
 const indexSchema = z.coerce.number().int().min(0).max(1_000_000);
 const partParamsSchema = z.object({ id: z.string(), partIndex: indexSchema });
-type PartRequest = FastifyRequest<{ Params: z.infer<typeof partParamsSchema> }>;
+const variantQuerySchema = z.object({ variant: z.literal("sdr").optional() });
+type PartRequest = FastifyRequest<{
+  Params: z.infer<typeof partParamsSchema>;
+  Querystring: z.infer<typeof variantQuerySchema>;
+}>;
 
 function sendPlaylist(reply: FastifyReply, playlist: string): FastifyReply {
   return reply
@@ -25,10 +29,16 @@ function sendPlaylist(reply: FastifyReply, playlist: string): FastifyReply {
 
 export function registerHlsRoutes(app: App, context: ServerContext, registry: StreamRegistry): void {
   const prefix = "/api/playback-sessions/:id/hls/:partIndex";
-  const options = { config: { access: "signed" }, schema: { params: partParamsSchema } } as const;
+  const schema = { params: partParamsSchema, querystring: variantQuerySchema };
+  const options = { config: { access: "signed" }, schema } as const;
 
-  function openStream({ login, params }: PartRequest): Promise<HlsStream> {
-    return openSessionStream(context, registry, { login, sessionId: params.id, partIndex: params.partIndex });
+  function openStream({ login, params, query }: PartRequest): Promise<HlsStream> {
+    return openSessionStream(context, registry, {
+      login,
+      sessionId: params.id,
+      partIndex: params.partIndex,
+      variant: query.variant,
+    });
   }
 
   async function sendSegment(
@@ -58,17 +68,16 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
 
   app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
     const { boundaries } = (await openStream(request)).options.source;
-    return sendPlaylist(
-      reply,
-      createMediaPlaylist(boundaries, createSignedQuery(request.login, request.url)),
-    );
+    const signedQuery = createSignedQuery(request.login, request.url);
+    const query = request.query.variant ? createSdrVariantQuery(signedQuery) : signedQuery;
+    return sendPlaylist(reply, createMediaPlaylist(boundaries, query));
   });
 
   app.get(`${prefix}/init.mp4`, options, (request, reply) => sendSegment(request, reply, INIT_SEGMENT_INDEX));
 
   app.get(
     `${prefix}/:segmentIndex.m4s`,
-    { ...options, schema: { params: partParamsSchema.extend({ segmentIndex: indexSchema }) } },
+    { ...options, schema: { ...schema, params: partParamsSchema.extend({ segmentIndex: indexSchema }) } },
     (request, reply) => sendSegment(request, reply, request.params.segmentIndex),
   );
 }

@@ -55,7 +55,7 @@ export async function* generateSegments(
     previousBox = box;
     if (box.type === "moov" && headerBox) {
       timescale = readTimescale(getDescendant(box, "trak"));
-      yield { index: INIT_SEGMENT_INDEX, chunks: [createInitSegment(headerBox, box)] };
+      yield { index: INIT_SEGMENT_INDEX, chunks: [createInitSegment(headerBox, box, source.plan)] };
     }
     if (box.type !== "mdat" || !headerBox) continue;
 

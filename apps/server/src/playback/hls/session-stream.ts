@@ -2,9 +2,10 @@ import type { Login } from "../../accounts/logins";
 import { getTimelineOriginMs } from "../../catalog/file-revision";
 import { getAbsolutePath } from "../../catalog/media-files";
 import type { ServerContext } from "../../context";
+import { createNotFoundError } from "../../http/errors";
 import type { PlannedFile } from "../choose-parts";
 import { getKeyframeTimes } from "../keyframes/keyframe-index";
-import { copiesVideoIntoHls } from "../plan";
+import { copiesVideoIntoHls, getSdrVariantPlan } from "../plan";
 import { getSessionPart } from "../sessions";
 import type { StreamSource } from "./ffmpeg-arguments";
 import type { HlsStream } from "./hls-stream";
@@ -16,10 +17,11 @@ interface StreamKey {
   login: Login;
   sessionId: string;
   partIndex: number;
+  variant?: "sdr";
 }
 
-function getStreamId({ sessionId, partIndex }: StreamKey): string {
-  return `${sessionId}-part${partIndex}`;
+function getStreamId({ sessionId, partIndex, variant }: StreamKey): string {
+  return `${sessionId}-part${partIndex}${variant ? `-${variant}` : ""}`;
 }
 
 function createStreamSource({ file, plan, keyframeTimesMs }: PlannedFile): StreamSource {
@@ -51,10 +53,16 @@ export async function openSessionStream(
   key: StreamKey,
 ): Promise<HlsStream> {
   const { login, sessionId, partIndex } = key;
-  const { file, plan, startPositionMs } = await getSessionPart(context.database, login, sessionId, partIndex);
+  const {
+    file,
+    plan: partPlan,
+    startPositionMs,
+  } = await getSessionPart(context.database, login, sessionId, partIndex);
   const openedStream = registry.findStream(getStreamId(key));
   if (openedStream) return openedStream;
 
+  const plan = key.variant ? getSdrVariantPlan(partPlan) : partPlan;
+  if (!plan) throw createNotFoundError("variant");
   const keyframeTimesMs = copiesVideoIntoHls(plan) ? await getKeyframeTimes(context, file) : [];
   return openPartStream(registry, key, { file, plan, keyframeTimesMs }, startPositionMs);
 }

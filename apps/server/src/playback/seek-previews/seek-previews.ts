@@ -102,13 +102,14 @@ export const createSeekPreviewsJob: Job<{ fileId: string }> = {
 
 /** Describes a video's previews, and queues their job unless they exist. */
 export async function prepareSeekPreviews(
-  { database, settings }: ServerContext,
+  { database, settings, missingFfmpegComponents }: ServerContext,
   login: Login,
   file: MediaFileRow,
 ): Promise<SeekPreviews | null> {
   const video = file.streams?.video;
   if (!video) return null;
   if (!existsSync(getCompletionPath(settings, file))) {
+    if (video.hdrFormat && (await missingFfmpegComponents).includes("zscale")) return null;
     await enqueueJob(
       database,
       createSeekPreviewsJob,
