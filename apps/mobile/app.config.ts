@@ -1,5 +1,4 @@
 import type { ExpoConfig } from "expo/config";
-import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? "app.mantel.mobile";
@@ -28,16 +27,15 @@ const splashOptions = {
   dark: { image: "./assets/splash-dark.png", backgroundColor: DARK_BACKGROUND },
 };
 
-/** By default, Android's WebView sends usage metrics and Safe Browsing lookups to Google. */
-function withPrivateWebView(baseConfig: ExpoConfig): ExpoConfig {
-  const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
-  return withAndroidManifest(baseConfig, (manifestConfig) => {
-    const application = getMainApplicationOrThrow(manifestConfig.modResults);
-    addMetaDataItemToMainApplication(application, "android.webkit.WebView.MetricsOptOut", "true");
-    addMetaDataItemToMainApplication(application, "android.webkit.WebView.EnableSafeBrowsing", "false");
-    return manifestConfig;
-  });
-}
+const buildProperties = {
+  android: { usesCleartextTraffic: true, minSdkVersion: 27 },
+  ios: {
+    // Built with Xcode 27, an app without the scene life cycle is killed at launch.
+    enableSceneSupport: true,
+    // Expo's binaries are compiled against React Native 0.86.3, whose C++ classes differ from react-native-tvos's.
+    usePrecompiledModules: false,
+  },
+};
 
 const config: ExpoConfig = {
   name: "Mantel",
@@ -81,9 +79,12 @@ const config: ExpoConfig = {
     ["expo-video", { supportsBackgroundPlayback: true, supportsPictureInPicture: true }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", splashOptions],
-    ["expo-build-properties", { android: { usesCleartextTraffic: true, minSdkVersion: 27 } }],
+    ["expo-build-properties", buildProperties],
     ["@react-native-tvos/config-tv", televisionOptions],
+    "./plugins/with-backup-exclusion",
+    "./plugins/with-private-web-view",
+    "./plugins/with-release-signing",
   ],
 };
 
-export default withPrivateWebView(config);
+export default config;

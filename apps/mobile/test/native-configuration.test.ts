@@ -1,6 +1,8 @@
 import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { Platform } from "react-native";
+import { expo } from "../package.json";
 
 const PRIVATE_DATA_PATTERN = /camera|microphone|record_audio|location|contacts/i;
 
@@ -13,7 +15,7 @@ function readNativeConfiguration(isTelevision) {
     encoding: "utf8",
   });
   const { ios, android } = JSON.parse(output)._internal.modResults;
-  return { infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
+  return { infoPlist: ios.infoPlist, podfileProperties: ios.podfileProperties, manifest: android.manifest.manifest };
 }
 
 function listPermissions(manifest) {
@@ -27,13 +29,24 @@ describe.each([
   ["television", true],
 ])("%s build", (_name, isTelevision) => {
   let infoPlist;
+  let podfileProperties;
   let manifest;
 
   beforeAll(() => {
-    ({ infoPlist, manifest } = readNativeConfiguration(isTelevision));
+    ({ infoPlist, podfileProperties, manifest } = readNativeConfiguration(isTelevision));
   });
 
   if (Platform.OS === "ios") {
+    test("adopts the scene life cycle", () => {
+      expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+        UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+      });
+    });
+
+    test("compiles Expo's modules from source", () => {
+      expect(podfileProperties.EXPO_USE_PRECOMPILED_MODULES).toBe("false");
+    });
+
     test("plays audio in the background", () => {
       expect(infoPlist.UIBackgroundModes).toContain("audio");
     });
@@ -80,4 +93,22 @@ describe.each([
       expect(activities.includes("LEANBACK_LAUNCHER")).toBe(isTelevision);
     });
   }
+});
+
+test("every patched package is built from source, since its published binary lacks the patch", () => {
+  const patchNames = readdirSync(path.join(__dirname, "../../../patches"));
+
+  expect(expo.autolinking.buildFromSource).toEqual(patchNames.map((name) => name.split("+")[0]));
+});
+
+// prettier-ignore
+test.each([
+  ["audio takes Android's audio focus permanently", "expo-audio", "android/src/main/java/expo/modules/audio/AudioModule.kt", /DO_NOT_MIX\) \{\s+AudioManager\.AUDIOFOCUS_GAIN\n/],
+  ["audio has precise timing on iOS", "expo-audio", "ios/AudioUtils.swift", /AVURLAssetPreferPreciseDurationAndTimingKey: true/],
+  ["audio pauses when headphones are unplugged on Android", "expo-audio", "android/src/main/java/expo/modules/audio/AudioPlayer.kt", /setHandleAudioBecomingNoisy\(true\)/],
+  ["video pauses when headphones are unplugged on Android", "expo-video", "android/src/main/java/expo/modules/video/player/VideoPlayer.kt", /setHandleAudioBecomingNoisy\(true\)/],
+])("the installed source is patched: %s", (_name, packageName, filePath, expectedPattern) => {
+  const packageDirectory = path.dirname(require.resolve(`${packageName}/package.json`));
+
+  expect(readFileSync(path.join(packageDirectory, filePath), "utf8")).toMatch(expectedPattern);
 });

@@ -1,0 +1,25 @@
+// `lib` in tsconfig.json lists only those of TypeScript's libraries that Hermes implements completely.
+// This file declares what Hermes has of the others. It follows lib/VM/JSLib of the Hermes release that
+// react-native/sdks/.hermesv1version names.
+
+interface String {
+  matchAll(pattern: RegExp): IterableIterator<RegExpExecArray>;
+}
+
+interface ReadonlyArray<T> {
+  findLast<S extends T>(predicate: (value: T, index: number) => value is S): S | undefined;
+  findLast(predicate: (value: T, index: number) => unknown): T | undefined;
+  findLastIndex(predicate: (value: T, index: number) => unknown): number;
+  toReversed(): T[];
+  toSpliced(start: number, deleteCount?: number, ...items: T[]): T[];
+  with(index: number, value: T): T[];
+}
+
+interface Array<T> {
+  findLast<S extends T>(predicate: (value: T, index: number) => value is S): S | undefined;
+  findLast(predicate: (value: T, index: number) => unknown): T | undefined;
+  findLastIndex(predicate: (value: T, index: number) => unknown): number;
+  toReversed(): T[];
+  toSpliced(start: number, deleteCount?: number, ...items: T[]): T[];
+  with(index: number, value: T): T[];
+}
