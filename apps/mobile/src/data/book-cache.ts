@@ -1,61 +1,31 @@
-import type { ReadingManifest } from "@mantel/contract/reading";
 import { z } from "zod";
-import type { Files, KeyValueStorage, Unzip } from "../platform/types";
+import type { Files, KeyValueStorage } from "../platform/types";
 import type { Connection } from "./connection";
 import { readJson, writeJson } from "./storage";
 
 const CACHE_LIMIT_BYTES = 2 * 1024 ** 3;
 const RECENT_ITEM_IDS_KEY = "reader/recentItemIds";
 
-export interface CacheRequest {
-  files: Files;
-  connection: Connection;
-  itemId: string;
-  manifest: Pick<ReadingManifest, "revision" | "downloadUrl">;
-  signal: AbortSignal;
-}
-
-function getPath({ connection, itemId, manifest }: CacheRequest, name: string): string {
-  return `${connection.key}/${itemId}/${manifest.revision}/${name}`;
-}
-
-/** Least recently opened first. */
+/** Least recently opened first. The files of each are under `connection.key/itemId`. */
 export function listCachedBookIds(storage: KeyValueStorage): string[] {
   return readJson(storage, RECENT_ITEM_IDS_KEY, z.array(z.string())) ?? [];
 }
 
-/** Marks the item as the most recently opened, and removes the least recent ones while the cache is over its limit. */
-async function trimCache({ files, connection, itemId }: CacheRequest): Promise<void> {
-  const otherIds = listCachedBookIds(connection.storage).filter((id) => id !== itemId);
-  while (otherIds.length > 0 && (await files.getSizeBytes(connection.key)) > CACHE_LIMIT_BYTES) {
-    await files.removeDirectory(`${connection.key}/${otherIds.shift()}`);
+/** Marks `itemId` as the most recently opened. Removes the books past the limit, and those without files. */
+export async function recordBookUse(
+  { key, storage }: Connection,
+  files: Files,
+  itemId: string,
+): Promise<void> {
+  const listIdsExcept = (excludedId: string): string[] =>
+    listCachedBookIds(storage).filter((id) => id !== excludedId);
+  writeJson(storage, RECENT_ITEM_IDS_KEY, [...listIdsExcept(itemId), itemId]);
+  let totalBytes = 0;
+  for (const id of listCachedBookIds(storage).reverse()) {
+    const sizeBytes = await files.getSizeBytes(`${key}/${id}`);
+    totalBytes += sizeBytes;
+    if (id === itemId || (sizeBytes > 0 && totalBytes <= CACHE_LIMIT_BYTES)) continue;
+    await files.removeDirectory(`${key}/${id}`);
+    writeJson(storage, RECENT_ITEM_IDS_KEY, listIdsExcept(id));
   }
-  writeJson(connection.storage, RECENT_ITEM_IDS_KEY, [...otherIds, itemId]);
-}
-
-/** Replaces whatever is cached of the item, such as an earlier revision. */
-async function downloadItem(request: CacheRequest, path: string): Promise<void> {
-  const { files, connection, itemId, manifest, signal } = request;
-  await files.removeDirectory(`${connection.key}/${itemId}`);
-  await files.download(connection.client.resolveUrl(manifest.downloadUrl), path, signal);
-}
-
-/** Resolves with the EPUB as base64, and downloads it unless it is cached. */
-export async function loadEpub(request: CacheRequest): Promise<string> {
-  const path = getPath(request, "book.epub");
-  await trimCache(request);
-  if (!(await request.files.exists(path))) await downloadItem(request, path);
-  return request.files.readBase64(path);
-}
-
-/** The URIs of a comic's cached pages, by page index. Empty when it isn't cached. */
-export async function listCachedPages(request: CacheRequest): Promise<string[]> {
-  await trimCache(request);
-  return request.files.listUris(getPath(request, "pages"));
-}
-
-export async function downloadComic(request: CacheRequest, unzip: Unzip): Promise<void> {
-  const archivePath = getPath(request, "pages.cbz");
-  await downloadItem(request, archivePath);
-  await unzip(archivePath, getPath(request, "pages"));
 }

@@ -10,6 +10,8 @@ import { activeServerAtom } from "../data/saved-servers";
 const PIXEL_WIDTHS = [160, 240, 360, 480, 720, 1080, 1440, 1920];
 const MAXIMUM_PIXEL_WIDTH = 2560;
 
+export type ArtworkOwner = Pick<Item, "id" | "artworkUrl" | "backdropUrl" | "artworkVersion">;
+
 const baseUrlAtom = atom((get) => get(activeServerAtom)?.baseUrl);
 
 /**
@@ -17,7 +19,7 @@ const baseUrlAtom = atom((get) => get(activeServerAtom)?.baseUrl);
  * Its cache key excludes the URL's signature, so cached artwork outlives a login and an address.
  */
 export function useArtworkSource(
-  item: Pick<Item, "id" | "artworkUrl" | "backdropUrl" | "artworkVersion"> | null | undefined,
+  item: ArtworkOwner | null | undefined,
   image: "artwork" | "backdrop",
   displayWidth: number,
 ): ImageSource | null {

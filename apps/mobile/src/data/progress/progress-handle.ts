@@ -16,7 +16,7 @@ export interface ProgressListener {
 
 /** One player's or reader's access to a session. It starts no timers. */
 export class ProgressHandle implements SessionUser {
-  /** Resolves with the position to start from, once the server has answered or failed to. */
+  /** Resolves with the position to start from, once the server has answered or failed to; offline, at once. */
   readonly ready: Promise<Position>;
   /** The session's position. It changes with each tick, and when another player, reader or device moves it. */
   readonly positionAtom: Atom<Position>;
@@ -39,7 +39,9 @@ export class ProgressHandle implements SessionUser {
     this.positionAtom = atom((get) => completePosition(item, get(session.stateAtom).position));
     this.playerPosition = this.position;
     session.users.add(this);
-    this.ready = session.checkServer(item).then(() => this.position);
+    // Offline, the check still runs, and a newer record in its answer reaches `listener.onSeek`.
+    const serverCheck = session.checkServer(item);
+    this.ready = (session.isOffline ? Promise.resolve() : serverCheck).then(() => this.position);
   }
 
   get position(): Position {

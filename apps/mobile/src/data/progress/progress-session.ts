@@ -15,7 +15,7 @@ import { createSessionState, getSessionKey, shouldAdoptRecord, type SessionState
 
 export interface ProgressDependencies extends Pick<
   Connection,
-  "store" | "storage" | "client" | "pendingWrites" | "createId"
+  "store" | "storage" | "client" | "pendingWrites" | "createId" | "isOfflineAtom"
 > {
   /** Gets each record that a progress route answers with. */
   onRecord?: (recordKey: string, record: Progress) => void;
@@ -57,6 +57,10 @@ export class ProgressSession {
 
   get state(): SessionState {
     return this.dependencies.store.get(this.stateAtom);
+  }
+
+  get isOffline(): boolean {
+    return this.dependencies.store.get(this.dependencies.isOfflineAtom);
   }
 
   notifyUsers(event: SessionEvent): void {

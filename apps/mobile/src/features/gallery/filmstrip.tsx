@@ -1,12 +1,12 @@
-import type { PhotoList } from "@mantel/contract/reading";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import type { Photo } from "../../media/use-photos";
 import { useLayout, type FormFactor } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { PhotoImage, type Photo } from "./photo-image";
+import { PhotoImage } from "./photo-image";
 
 /** `width` includes `gap`. A television's gap leaves room for the focus ring. */
 const CELL_SIZES: Record<FormFactor, { width: number; height: number; gap: number }> = {
@@ -18,16 +18,12 @@ const CELL_SIZES: Record<FormFactor, { width: number; height: number; gap: numbe
 const SELECTED_GROWTH = 8;
 
 interface FilmstripProps {
-  photoList: PhotoList;
+  photos: Photo[];
   index: number;
   onSelect: (index: number) => void;
 }
 
-export function Filmstrip({
-  photoList: { photos, urlTemplate },
-  index,
-  onSelect,
-}: FilmstripProps): ReactNode {
+export function Filmstrip({ photos, index, onSelect }: FilmstripProps): ReactNode {
   const { colors } = useTheme();
   const { width, formFactor } = useLayout();
   const isMotionReduced = useReducedMotion();
@@ -78,7 +74,6 @@ export function Filmstrip({
         >
           <PhotoImage
             photo={photo}
-            urlTemplate={urlTemplate}
             displayWidth={cell.width}
             style={[
               styles.thumbnail,

@@ -6,13 +6,14 @@ import Images from "lucide-react-native/icons/images";
 import { useEffect, useMemo, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useItemPages, usePhotoList } from "../../data/use-items";
+import { useItemPages } from "../../data/use-items";
 import { CardRow } from "../../items/cards/card-row";
 import { ItemCard } from "../../items/cards/item-card";
 import { useItemNavigation } from "../../items/item-navigation";
 import { formatCount, joinMetadataFields, KIND_NOUNS } from "../../items/item-text";
 import type { DetailProps } from "../../items/states/detail-loader";
 import { QueryError } from "../../items/states/query-error";
+import { usePhotos, type Photo } from "../../media/use-photos";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout, type FormFactor } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
@@ -24,7 +25,7 @@ import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT, TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
 import { createRowMapping, justifyRows, type JustifiedRow } from "./justified-rows";
-import { PhotoImage, type Photo } from "./photo-image";
+import { PhotoImage } from "./photo-image";
 
 const GAPS: Record<FormFactor, number> = { phone: 2, tablet: 4, television: 10 };
 const ROW_HEIGHTS: Record<FormFactor, number> = { phone: 160, tablet: 200, television: 140 };
@@ -43,15 +44,7 @@ function usePhotoSpacing(): { gap: number; margin: number } {
   return { gap: GAPS[formFactor], margin: formFactor === "phone" ? 0 : gutter };
 }
 
-function PhotoRow({
-  row,
-  galleryId,
-  urlTemplate,
-}: {
-  row: JustifiedRow<Photo>;
-  galleryId: string;
-  urlTemplate: string;
-}): ReactNode {
+function PhotoRow({ row, galleryId }: { row: JustifiedRow<Photo>; galleryId: string }): ReactNode {
   const { colors } = useTheme();
   const { gap, margin } = usePhotoSpacing();
   return (
@@ -69,7 +62,6 @@ function PhotoRow({
         >
           <PhotoImage
             photo={photo}
-            urlTemplate={urlTemplate}
             displayWidth={Math.max(width, row.height * photo.aspectRatio)}
             style={{ width, height: row.height, backgroundColor: colors.surfaceRaised }}
           />
@@ -92,18 +84,18 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { openItemActions } = useItemNavigation();
   const [isScrolled, handleScroll] = useScrollThreshold(TOP_BAR_HEIGHT);
-  const { data: photoList, error, refresh } = usePhotoList(item.id, item.childCount);
+  const { data: photos, error, refresh } = usePhotos(item.id, item.childCount);
   const galleries = useNestedGalleries(item.id);
   const isPhone = formFactor === "phone";
   const { gap, margin } = usePhotoSpacing();
   const targetHeight = ROW_HEIGHTS[formFactor];
   const rows = useMemo(
-    () => justifyRows(photoList?.photos ?? [], { width: width - 2 * margin, targetHeight, gap }),
-    [photoList, width, margin, targetHeight, gap],
+    () => justifyRows(photos ?? [], { width: width - 2 * margin, targetHeight, gap }),
+    [photos, width, margin, targetHeight, gap],
   );
   const list = useRef<FlashListRef<JustifiedRow<Photo>>>(null);
   const recordAnchor = useScrollAnchor(list, createRowMapping(rows));
-  const photoCount = photoList?.photos.length ?? item.childCount;
+  const photoCount = photos?.length ?? item.childCount;
   const subtitle = joinMetadataFields(
     item.year,
     photoCount > 0 && formatCount(photoCount, KIND_NOUNS.image),
@@ -112,7 +104,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
 
   function renderEmptyState(): ReactNode {
     if (error) return <QueryError error={error} subject="these photos" onRetry={refresh} />;
-    if (photoList && galleries?.length === 0) {
+    if (photos && galleries?.length === 0) {
       return (
         <EmptyState
           icon={Images}
@@ -122,7 +114,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
       );
     }
     return (
-      !photoList && (
+      !photos && (
         <SkeletonGroup style={{ gap, paddingHorizontal: margin }}>
           {[0, 1, 2].map((index) => (
             <Skeleton key={index} height={targetHeight} radius={0} />
@@ -146,9 +138,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
           handleScroll(event);
           recordAnchor(event);
         }}
-        renderItem={({ item: row }) => (
-          <PhotoRow row={row} galleryId={item.id} urlTemplate={photoList?.urlTemplate ?? ""} />
-        )}
+        renderItem={({ item: row }) => <PhotoRow row={row} galleryId={item.id} />}
         contentContainerStyle={{ paddingBottom: useBottomInset() }}
         ListEmptyComponent={
           <View style={{ minHeight: height * STATE_HEIGHT_FRACTION }}>{renderEmptyState()}</View>

@@ -1,45 +1,62 @@
-import type { PhotoList } from "@mantel/contract/reading";
 import { Image, type ImageProps } from "expo-image";
 import { useMemo, type ReactNode } from "react";
+import { ViewerImage } from "../../items/viewer/viewer-image";
 import { useArtworkSource } from "../../media/use-artwork-source";
+import type { Photo } from "../../media/use-photos";
+import { useLayout } from "../../ui/layout";
 import { durationsMs } from "../../ui/tokens";
 
-export type Photo = PhotoList["photos"][number];
+/** The resolution of a zoomed photo, as a multiple of its fitted size. */
+const ZOOMED_SCALE = 4;
 
-interface PhotoImageProps extends Pick<ImageProps, "style" | "allowDownscaling" | "onError"> {
-  photo: Photo;
-  urlTemplate: string;
-  /** The width to request, in points. */
-  displayWidth: number;
-  hasPlaceholder?: boolean;
+function useLoadingProps({ thumbhash }: Photo): Pick<ImageProps, "placeholder" | "transition"> {
+  const transition = durationsMs.imageFade;
+  return useMemo(
+    () => ({ placeholder: thumbhash ? { thumbhash } : null, transition }),
+    [thumbhash, transition],
+  );
 }
 
-export function PhotoImage({
-  photo,
-  urlTemplate,
-  displayWidth,
-  hasPlaceholder = true,
-  ...props
-}: PhotoImageProps): ReactNode {
-  const { id, artworkId, thumbhash } = photo;
-  const artworkUrl = urlTemplate.replace("{artworkId}", artworkId);
-  const source = useArtworkSource(
-    { id, artworkUrl, backdropUrl: null, artworkVersion: artworkId },
-    "artwork",
-    displayWidth,
-  );
-  const placeholder = useMemo(
-    () => (hasPlaceholder && thumbhash ? { thumbhash } : null),
-    [hasPlaceholder, thumbhash],
-  );
+interface PhotoImageProps extends Pick<ImageProps, "style"> {
+  photo: Photo;
+  /** The width to request, in points. */
+  displayWidth: number;
+}
+
+/** A tile of the grid or the filmstrip. */
+export function PhotoImage({ photo, displayWidth, style }: PhotoImageProps): ReactNode {
   return (
     <Image
-      {...props}
-      source={source}
-      placeholder={placeholder}
+      {...useLoadingProps(photo)}
+      source={useArtworkSource(photo, "artwork", displayWidth)}
       placeholderContentFit="cover"
-      recyclingKey={id}
-      transition={durationsMs.imageFade}
+      recyclingKey={photo.id}
+      style={style}
+    />
+  );
+}
+
+interface PhotoSlideProps {
+  photo: Photo;
+  isCurrent: boolean;
+  isZoomed: boolean;
+}
+
+/** One photo of the viewer, fitted to the screen. */
+export function PhotoSlide({ photo, isCurrent, isZoomed }: PhotoSlideProps): ReactNode {
+  const { width, height } = useLayout();
+  const photoWidth = Math.min(width, height * photo.aspectRatio);
+  const zoomedSource = useArtworkSource(photo, "artwork", photoWidth * ZOOMED_SCALE);
+  return (
+    <ViewerImage
+      {...useLoadingProps(photo)}
+      noun="photo"
+      label={photo.title}
+      width={photoWidth}
+      aspectRatio={photo.aspectRatio}
+      isCurrent={isCurrent}
+      sources={[useArtworkSource(photo, "artwork", photoWidth)]}
+      zoomedSources={isZoomed ? [zoomedSource] : []}
     />
   );
 }

@@ -1,58 +1,63 @@
 import type { Chapter } from "@mantel/contract/items";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef, type ReactNode } from "react";
+import { useAtomValue } from "jotai";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatPercent } from "../../items/format-position";
 import { ChapterRow } from "../../items/playback/chapter-row";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import type { ReaderSheetProps } from "./reader-sheet-frame";
+import { ListenFromHere } from "./listen-from-here";
+import type { ReaderProps } from "./reader-sheet-frame";
 
 /** Up to this many rows fit without scrolling, and the sheet is as tall as they are. */
 const SHORT_LIST_LENGTH = 7;
 
-/** Marked with a dot, because a number would count front matter and subsections too. */
-function ContentsRow({ reader, chapter }: ReaderSheetProps & { chapter: Chapter }): ReactNode {
+export function ContentsSheet({ reader, item }: ReaderProps): ReactNode {
   const { colors } = useTheme();
-  const dotColor = chapter.index === reader.chapterIndex ? colors.accent : colors.track;
-  return (
-    <ChapterRow
-      chapter={chapter}
-      currentIndex={reader.chapterIndex ?? -1}
-      label={chapter.title}
-      marker={<View style={[styles.dot, { backgroundColor: dotColor }]} />}
-      detail={reader.chapterLabels[chapter.index]}
-      onPress={() => {
-        reader.goToChapter(chapter.index);
-        goBack();
-      }}
-    />
-  );
-}
-
-export function ContentsSheet({ reader }: ReaderSheetProps): ReactNode {
-  const { chapters } = reader.item;
+  const { chapterIndex, chapterStarts } = useAtomValue(reader.locationAtom);
   const list = useRef<FlashListRef<Chapter>>(null);
-  const hasOwnList = chapters.length > SHORT_LIST_LENGTH;
+  const hasOwnList = item.chapters.length > SHORT_LIST_LENGTH;
+  const startLabels = chapterStarts.map(
+    reader.type === "epub" ? formatPercent : (index) => String(index + 1),
+  );
+
+  /** Marked with a dot, because a number would count front matter and subsections too. */
+  function renderRow(chapter: Chapter): ReactElement {
+    const backgroundColor = chapter.index === chapterIndex ? colors.accent : colors.track;
+    return (
+      <ChapterRow
+        key={hasOwnList ? undefined : chapter.index}
+        chapter={chapter}
+        currentIndex={chapterIndex}
+        label={chapter.title}
+        marker={<View style={[styles.dot, { backgroundColor }]} />}
+        detail={startLabels[chapter.index]}
+        onPress={() => {
+          reader.goToChapter(chapter.index);
+          goBack();
+        }}
+      />
+    );
+  }
+
+  const footer = item.alignment && <ListenFromHere reader={reader} item={item} />;
   return (
-    <Sheet title="Contents" hasOwnList={hasOwnList} footer={reader.action}>
+    <Sheet title="Contents" hasOwnList={hasOwnList} footer={footer}>
       {hasOwnList ? (
         <FlashList
           ref={list}
-          data={chapters}
+          data={item.chapters}
           nestedScrollEnabled
           onLoad={() =>
-            void list.current?.scrollToIndex({ index: reader.chapterIndex ?? 0, viewPosition: 0.4 })
+            void list.current?.scrollToIndex({ index: Math.max(0, chapterIndex), viewPosition: 0.4 })
           }
-          renderItem={({ item }) => <ContentsRow reader={reader} chapter={item} />}
+          renderItem={({ item: chapter }) => renderRow(chapter)}
         />
       ) : (
-        <View style={styles.shortList}>
-          {chapters.map((chapter) => (
-            <ContentsRow key={chapter.index} reader={reader} chapter={chapter} />
-          ))}
-        </View>
+        <View style={styles.shortList}>{item.chapters.map(renderRow)}</View>
       )}
     </Sheet>
   );

@@ -1,30 +1,25 @@
-import type { ItemDetail } from "@mantel/contract/items";
 import { deriveAudioPosition } from "@mantel/contract/position-mapping";
-import { createPosition, type PositionInput } from "@mantel/contract/progress";
+import { createPosition } from "@mantel/contract/progress";
 import { router, usePathname } from "expo-router";
+import { useAtomValue } from "jotai";
 import Headphones from "lucide-react-native/icons/headphones";
 import type { ReactNode } from "react";
 import { useItem } from "../../data/use-items";
 import { useApproximateNotice } from "../../items/approximate-notice";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { Button } from "../../ui/button";
+import type { ReaderProps } from "./reader-sheet-frame";
 
-interface ListenFromHereProps {
-  /** An ebook with a linked audiobook. */
-  item: ItemDetail;
-  /** What the reader shows. */
-  position: PositionInput;
-}
-
-/** Replaces the reader with the player, at the narration of the visible page. */
-export function ListenFromHere({ item, position }: ListenFromHereProps): ReactNode {
+/** Replaces the reader with the player, at the narration of the visible page. Needs a linked audiobook. */
+export function ListenFromHere({ reader, item }: ReaderProps): ReactNode {
+  const { position } = useAtomValue(reader.locationAtom);
   const engine = useAudioEngine();
-  const { data: audiobook } = useItem(item.linkedEditionId);
+  const { data: audiobook } = useItem(item.alignment && item.linkedEditionId);
   const showApproximateNotice = useApproximateNotice(item);
   const isInSheet = usePathname() === "/reader-contents";
 
   function startListening(): void {
-    if (!audiobook || !item.alignment) return;
+    if (!audiobook || !item.alignment || !position) return;
     const { positionMs } = deriveAudioPosition(item.alignment, createPosition(position));
     engine.playAudiobook(audiobook, { positionMs: positionMs ?? 0 });
     if (isInSheet) router.back();
@@ -32,6 +27,7 @@ export function ListenFromHere({ item, position }: ListenFromHereProps): ReactNo
     showApproximateNotice();
   }
 
+  if (!item.alignment) return null;
   return (
     <Button
       label="Listen from here"

@@ -22,7 +22,7 @@ const textSettingsSchema = z.object({
   mode: readingModeSchema,
 });
 export type TextSettings = z.infer<typeof textSettingsSchema>;
-export type ReaderTheme = NonNullable<TextSettings["theme"]>;
+type ReaderTheme = NonNullable<TextSettings["theme"]>;
 
 export const READER_THEME_NAMES = {
   light: "readerLight",

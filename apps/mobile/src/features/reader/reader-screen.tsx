@@ -1,39 +1,36 @@
+import type { ItemDetail } from "@mantel/contract/items";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { hasStatus } from "../../api/errors";
-import { getReadingManifest } from "../../api/playback";
 import { useItem } from "../../data/use-items";
-import { useQuery } from "../../data/use-query";
-import { NotFoundScreen } from "../../items/states/not-found-screen";
-import { QueryError } from "../../items/states/query-error";
-import { PageSkeleton, StateScreen, UnreadableScreen } from "../../items/viewer/reader-states";
+import { ABSENT_ATOM } from "../../data/use-query";
+import { PageSkeleton, PendingScreen, UnreadableScreen } from "../../items/viewer/reader-states";
+import type { ReaderStart } from "../../media/reading/reader-controller";
+import { useOpenReader } from "../../media/reading/use-reader";
+import { usePlatform } from "../../platform/context";
 import { EpubReader } from "./epub/epub-reader";
+import { EpubUnavailable } from "./epub/epub-unavailable";
 import { PageReader } from "./pages/page-reader";
-import type { ReaderProps } from "./use-reading-progress";
 
-export function ReaderScreen({
-  itemId,
-  ...props
-}: Omit<ReaderProps, "item"> & { itemId: string }): ReactNode {
-  const itemQuery = useItem(itemId);
-  const manifestQuery = useQuery(getReadingManifest(itemId));
-  const { data: item } = itemQuery;
-  const { data: manifest } = manifestQuery;
-  const error = itemQuery.error ?? manifestQuery.error;
-
-  if (item?.unreadable || hasStatus(manifestQuery.error, 422)) return <UnreadableScreen />;
-  if (hasStatus(error, 404)) return <NotFoundScreen />;
-  if (!item || !manifest) {
-    const refreshQueries = (): unknown => Promise.all([itemQuery.refresh(), manifestQuery.refresh()]);
-    return (
-      <StateScreen>
-        {error ? <QueryError error={error} subject="this book" onRetry={refreshQueries} /> : <PageSkeleton />}
-      </StateScreen>
-    );
+export function ReaderScreen({ itemId, ...start }: ReaderStart & { itemId: string }): ReactNode {
+  const { data: item, error, refresh } = useItem(itemId);
+  const { WebView } = usePlatform();
+  if (!item || hasStatus(error, 404)) {
+    return <PendingScreen error={error} subject="this book" onRetry={refresh} loader={<PageSkeleton />} />;
   }
-  const key = `${item.id}/${manifest.revision}`;
-  return manifest.pages ? (
-    <PageReader key={key} {...props} item={item} manifest={manifest} pages={manifest.pages} />
+  if (item.unreadable) return <UnreadableScreen />;
+  if (item.format === "epub" && !WebView) return <EpubUnavailable item={item} />;
+  return <OpenBook key={`${item.id}/${item.format}`} item={item} start={start} />;
+}
+
+function OpenBook({ item, start }: { item: ItemDetail; start: ReaderStart }): ReactNode {
+  const reader = useOpenReader(item, start);
+  const error = useAtomValue(reader?.errorAtom ?? ABSENT_ATOM);
+  if (!reader) return null;
+  if (error) return <PendingScreen error={error} subject="this book" onRetry={() => reader.loadSource()} />;
+  return reader.type === "epub" ? (
+    <EpubReader reader={reader} item={item} />
   ) : (
-    <EpubReader key={key} {...props} item={item} manifest={manifest} />
+    <PageReader reader={reader} item={item} />
   );
 }

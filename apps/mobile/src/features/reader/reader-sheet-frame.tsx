@@ -1,24 +1,26 @@
+import type { ItemDetail } from "@mantel/contract/items";
 import { Redirect } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ComponentType, ReactNode } from "react";
+import { ABSENT_ATOM } from "../../data/use-query";
+import { useTopReader, type Reader } from "../../media/reading/use-reader";
 import { SheetTheme } from "../../ui/sheet-theme";
-import { activeReaderAtom, type ActiveReader } from "./active-reader";
+import { useTextThemeName } from "./use-settings";
 
-export interface ReaderSheetProps {
-  reader: ActiveReader;
+export interface ReaderProps<Controller = Reader> {
+  reader: Controller;
+  item: ItemDetail;
 }
 
 /** Draws a sheet in the open reader's theme. A link can open the route with no reader below it. */
-export function ReaderSheetFrame({
-  component: Content,
-}: {
-  component: ComponentType<ReaderSheetProps>;
-}): ReactNode {
-  const reader = useAtomValue(activeReaderAtom);
-  if (!reader) return <Redirect href="/" />;
+export function ReaderSheetFrame({ content: Content }: { content: ComponentType<ReaderProps> }): ReactNode {
+  const reader = useTopReader();
+  const item = useAtomValue(reader?.itemAtom ?? ABSENT_ATOM);
+  const themeName = useTextThemeName();
+  if (!reader || !item) return <Redirect href="/" />;
   return (
-    <SheetTheme name={reader.themeName}>
-      <Content reader={reader} />
+    <SheetTheme name={reader.type === "epub" ? themeName : "dark"}>
+      <Content reader={reader} item={item} />
     </SheetTheme>
   );
 }

@@ -9,7 +9,7 @@ import { spacing } from "../../ui/tokens";
 
 export const DONE_ACTION = { label: "Done", onPress: goBack };
 
-export const MODE_OPTIONS = [
+const MODE_OPTIONS = [
   { value: "paged", label: "Paged", icon: BookOpen },
   { value: "scroll", label: "Scroll", icon: ScrollText },
 ] as const;
@@ -25,6 +25,16 @@ export function ChoiceSetting<Value extends string>(
       <SegmentedControl {...props} />
     </View>
   );
+}
+
+type Mode = (typeof MODE_OPTIONS)[number]["value"];
+
+export function LayoutSetting(props: {
+  value: Mode;
+  onChange: (changes: { mode: Mode }) => void;
+}): ReactNode {
+  const selectMode = (mode: Mode): void => props.onChange({ mode });
+  return <ChoiceSetting label="Layout" options={MODE_OPTIONS} value={props.value} onChange={selectMode} />;
 }
 
 const styles = StyleSheet.create({ setting: { gap: spacing.sm } });

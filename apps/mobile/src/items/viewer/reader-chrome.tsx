@@ -1,19 +1,23 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, use, useState, type PropsWithChildren, type ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePlatform } from "../../platform/context";
+import { useBackAction } from "../../ui/back-action";
+import { RemoteSurface } from "../../ui/focus/remote-surface";
 import { useLayout } from "../../ui/layout";
+import { themes, type ThemeName } from "../../ui/palettes";
 import { BackButton } from "../../ui/screen";
 import { Slider } from "../../ui/slider";
 import { Text } from "../../ui/text";
-import { useTheme } from "../../ui/theme";
+import { ThemeProvider, useTheme } from "../../ui/theme";
 import { COMPACT_FONT_SCALE, durationsMs, MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
 
 export const HEADER_HEIGHT = 50;
 /** Behind pages and photos, in both themes. */
-export const VIEWER_BACKGROUND = "#000000";
+const VIEWER_BACKGROUND = "#000000";
 const VIEWER_BAR_BACKGROUND = "rgba(0,0,0,0.92)";
 const MAXIMUM_FOOTER_WIDTH = 640;
 
@@ -26,57 +30,67 @@ export const CAPTION_PROPS = {
   maxFontSizeMultiplier: COMPACT_FONT_SCALE,
 } as const;
 
-/** The root of a full-screen reader or viewer. */
+/** True over a page image or a photo, where the bars are dark and translucent. */
+const IsOverImageContext = createContext(true);
+
+/** The root of a full-screen reader or viewer. Without `textThemeName` it shows images, and is black. */
 export function ReaderSurface({
-  backgroundColor,
+  textThemeName,
   children,
-}: {
-  backgroundColor: string;
-  children: ReactNode;
-}): ReactNode {
-  const { isDark } = useTheme();
+}: PropsWithChildren<{ textThemeName?: ThemeName }>): ReactNode {
+  const themeName = textThemeName ?? "dark";
+  const { isDark, colors } = themes[themeName];
+  const backgroundColor = textThemeName ? colors.background : VIEWER_BACKGROUND;
   return (
-    <View style={[styles.surface, { backgroundColor }]}>
-      {useIsFocused() && <StatusBar style={isDark ? "light" : "dark"} />}
-      {children}
-    </View>
+    <ThemeProvider name={themeName}>
+      <View style={[styles.surface, { backgroundColor }]}>
+        {useIsFocused() && <StatusBar style={isDark ? "light" : "dark"} />}
+        <IsOverImageContext value={!textThemeName}>{children}</IsOverImageContext>
+      </View>
+    </ThemeProvider>
   );
 }
 
-interface BarProps {
-  /** Dark and translucent, for a bar over a page image or a photo. */
-  isOverImage?: boolean;
-  children?: ReactNode;
+interface ViewerControlsProps extends PropsWithChildren {
+  isVisible: boolean;
+  caption: string | undefined;
+  onStep: (step: number) => void;
+  onToggle: () => void;
 }
 
-function useBarColors(isOverImage = false): { backgroundColor: string; borderColor: string } {
+/** The bars over pages or photos. On a television Back hides them, and the arrows then step through the images. */
+export function ViewerControls({ isVisible, onToggle, children, ...props }: ViewerControlsProps): ReactNode {
+  const { isTelevision } = usePlatform();
+  useBackAction(isTelevision && isVisible ? onToggle : null);
+  if (isVisible) return children;
+  return isTelevision && <RemoteSurface {...props} label="Show controls" onShowControls={onToggle} />;
+}
+
+function Bar({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
   const { colors } = useTheme();
-  return isOverImage
+  const barColors = use(IsOverImageContext)
     ? { backgroundColor: VIEWER_BAR_BACKGROUND, borderColor: "transparent" }
     : { backgroundColor: colors.surface, borderColor: colors.hairline };
+  return (
+    <Animated.View entering={FadeIn.duration(durationsMs.focus)} style={[style, barColors]}>
+      {children}
+    </Animated.View>
+  );
 }
 
-interface ReaderHeaderProps extends BarProps {
+interface ReaderHeaderProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   /** The most icon buttons that `children` holds. */
   actionCount: number;
 }
 
-export function ReaderHeader({
-  title,
-  subtitle,
-  actionCount,
-  isOverImage,
-  children,
-}: ReaderHeaderProps): ReactNode {
+export function ReaderHeader({ title, subtitle, actionCount, children }: ReaderHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { formFactor, gutter } = useLayout();
+  const gap = formFactor === "television" ? spacing.md : 0;
   return (
-    <Animated.View
-      entering={FadeIn.duration(durationsMs.focus)}
-      style={[styles.header, useBarColors(isOverImage), { paddingTop: top }]}
-    >
+    <Bar style={[styles.header, { paddingTop: top }]}>
       <View style={[styles.headerRow, { paddingHorizontal: gutter - spacing.md }]}>
         <View style={styles.side}>
           <BackButton variant="plain" />
@@ -98,31 +112,17 @@ export function ReaderHeader({
             </Text>
           ) : null}
         </View>
-        <View
-          style={[
-            styles.side,
-            styles.actions,
-            { minWidth: actionCount * MINIMUM_TARGET_SIZE },
-            formFactor === "television" && styles.spaced,
-          ]}
-        >
+        <View style={[styles.side, styles.actions, { minWidth: actionCount * MINIMUM_TARGET_SIZE, gap }]}>
           {children}
         </View>
       </View>
-    </Animated.View>
+    </Bar>
   );
 }
 
-export function ReaderFooter({ isOverImage, children }: BarProps): ReactNode {
+export function ReaderFooter({ children }: PropsWithChildren): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
-  return (
-    <Animated.View
-      entering={FadeIn.duration(durationsMs.focus)}
-      style={[styles.footer, useBarColors(isOverImage), { paddingBottom }]}
-    >
-      {children}
-    </Animated.View>
-  );
+  return <Bar style={[styles.footer, { paddingBottom }]}>{children}</Bar>;
 }
 
 interface PositionSliderProps {
@@ -171,33 +171,15 @@ export function PositionSlider({
   );
 }
 
-/** Holds notices just under the header. */
-export function NoticeArea({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View style={[styles.notices, { top: useSafeAreaInsets().top + HEADER_HEIGHT + spacing.sm }]}>
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: "hidden" },
   header: { position: "absolute", top: 0, left: 0, right: 0, borderBottomWidth: 1 },
   headerRow: { flexDirection: "row", alignItems: "center", height: HEADER_HEIGHT - 1 },
   side: { flex: 1, flexDirection: "row", minWidth: MINIMUM_TARGET_SIZE },
   actions: { justifyContent: "flex-end" },
-  spaced: { gap: spacing.md },
   titles: { flexShrink: 1 },
   footer: { position: "absolute", bottom: 0, left: 0, right: 0, borderTopWidth: 1 },
   position: { alignSelf: "center", width: "100%", maxWidth: MAXIMUM_FOOTER_WIDTH, gap: spacing.md },
   captions: { flexDirection: "row", gap: spacing.lg, marginTop: -spacing.sm, pointerEvents: "none" },
   leadingCaption: { flex: 1 },
-  notices: {
-    position: "absolute",
-    left: spacing.md,
-    right: spacing.md,
-    alignItems: "center",
-    gap: spacing.sm,
-    pointerEvents: "box-none",
-  },
 });

@@ -1,13 +1,16 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import FileX from "lucide-react-native/icons/file-x";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { hasStatus } from "../../api/errors";
 import { goBack } from "../../ui/navigation";
 import { BackButton, Screen } from "../../ui/screen";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { ErrorState } from "../../ui/state-view";
 import { spacing } from "../../ui/tokens";
 import { TopBar } from "../../ui/top-bar";
+import { NotFoundScreen } from "../states/not-found-screen";
+import { QueryError } from "../states/query-error";
 
 const LINE_WIDTHS = ["100%", "96%", "100%", "92%", "98%", "54%", "94%", "100%", "97%", "71%"] as const;
 
@@ -36,6 +39,19 @@ export function UnreadableScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+interface PendingScreenProps extends Omit<ComponentProps<typeof QueryError>, "error"> {
+  error: Error | undefined;
+  /** Shown while there is no `error`. */
+  loader?: ReactNode;
+}
+
+/** What a reader or a viewer shows while it has no content. */
+export function PendingScreen({ error, loader, ...props }: PendingScreenProps): ReactNode {
+  if (hasStatus(error, 404)) return <NotFoundScreen />;
+  if (hasStatus(error, 422)) return <UnreadableScreen />;
+  return <StateScreen>{error ? <QueryError {...props} error={error} /> : loader}</StateScreen>;
 }
 
 export function PageSkeleton(): ReactNode {

@@ -1,6 +1,5 @@
-import type { ItemDetail } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
-import { router } from "expo-router";
+import { useAtomValue } from "jotai";
 import ALargeSmall from "lucide-react-native/icons/a-large-small";
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
@@ -15,25 +14,22 @@ import {
   ReaderFooter,
   ReaderHeader,
 } from "../../../items/viewer/reader-chrome";
-import { IconButton } from "../../../ui/button";
+import type { EpubController, EpubState } from "../../../media/reading/epub-controller";
 import { Pressable } from "../../../ui/pressable";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { applyAlpha } from "../../../ui/tint";
 import { spacing } from "../../../ui/tokens";
-import { ContentsButton } from "../contents-button";
-import type { EpubPage } from "./use-epub-page";
+import { ListenFromHere } from "../listen-from-here";
+import { ContentsButton, SheetButton } from "../reader-controls";
+import type { ReaderProps } from "../reader-sheet-frame";
 
 /** That of the position slider, so that it covers no text. */
 export const RUNNING_FOOTER_HEIGHT = 54;
 
-interface EpubControlsProps {
-  item: ItemDetail;
-  page: EpubPage;
-  action: ReactNode;
-}
+type EpubProps = ReaderProps<EpubController>;
 
-function formatRemainingPages({ events: { located } }: EpubPage): string {
+function formatRemainingPages(located: EpubState["located"]): string {
   if (!located) return "";
   if (located.position.percent === 100) return "The end";
   if (located.position.chapterIndex === null) return "";
@@ -43,8 +39,8 @@ function formatRemainingPages({ events: { located } }: EpubPage): string {
     : `${formatCount(pageCount, ["page", "pages"])} left in chapter`;
 }
 
-export function EpubControls({ item, page, action }: EpubControlsProps): ReactNode {
-  const { opened, located } = page.events;
+export function EpubControls({ reader, item }: EpubProps): ReactNode {
+  const { opened, located } = useAtomValue(reader.stateAtom);
   const { colors } = useTheme();
 
   function describePercent(percent: number, isPreview: boolean): [string, string] {
@@ -54,7 +50,7 @@ export function EpubControls({ item, page, action }: EpubControlsProps): ReactNo
     const chapterTitle = item.chapters[chapterIndex ?? -1]?.title;
     return [
       joinMetadataFields(formatPercent(percent), chapterTitle),
-      isPreview ? "" : formatRemainingPages(page),
+      isPreview ? "" : formatRemainingPages(located),
     ];
   }
 
@@ -63,27 +59,20 @@ export function EpubControls({ item, page, action }: EpubControlsProps): ReactNo
       <ReaderHeader title={item.title} actionCount={3}>
         {opened && (
           <>
-            <IconButton
-              label="Search in book"
-              icon={Search}
-              iconSize={19}
-              variant="plain"
-              onPress={() => router.push("/reader-search")}
-            />
+            <SheetButton label="Search in book" icon={Search} iconSize={19} href="/reader-search" />
             <ContentsButton item={item} />
-            <IconButton
+            <SheetButton
               label="Reading settings"
               icon={ALargeSmall}
               iconSize={24}
-              variant="plain"
-              onPress={() => router.push("/reader-text-settings")}
+              href="/reader-text-settings"
             />
           </>
         )}
       </ReaderHeader>
       {opened && located && (
         <ReaderFooter>
-          {action && (
+          {item.alignment && (
             <LinearGradient
               colors={[applyAlpha(colors.background, 0), colors.background]}
               locations={[0, 0.6]}
@@ -96,9 +85,9 @@ export function EpubControls({ item, page, action }: EpubControlsProps): ReactNo
             maximum={100}
             isRightToLeft={opened.isRightToLeft}
             describeValue={describePercent}
-            onCommit={(percent) => page.goTo({ percent })}
+            onCommit={(percent) => reader.goTo({ percent })}
           >
-            {action}
+            <ListenFromHere reader={reader} item={item} />
           </PositionSlider>
         </ReaderFooter>
       )}
@@ -107,13 +96,10 @@ export function EpubControls({ item, page, action }: EpubControlsProps): ReactNo
 }
 
 /** What stays on the page while the controls are hidden. A screen reader turns pages through its actions. */
-export function RunningHeads({
-  item,
-  page,
-  onPress,
-}: Omit<EpubControlsProps, "action"> & { onPress: () => void }): ReactNode {
+export function RunningHeads({ reader, item, onPress }: EpubProps & { onPress: () => void }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const position = page.events.located?.position;
+  const { located } = useAtomValue(reader.stateAtom);
+  const position = located?.position;
   return (
     <>
       <Pressable
@@ -125,7 +111,7 @@ export function RunningHeads({
           { name: "previousPage", label: "Previous page" },
         ]}
         onAccessibilityAction={({ nativeEvent }) =>
-          page.turnPage(nativeEvent.actionName === "nextPage" ? 1 : -1)
+          reader.sendCommand({ type: "turnPage", step: nativeEvent.actionName === "nextPage" ? 1 : -1 })
         }
         style={[styles.line, { top, height: HEADER_HEIGHT }]}
       >
@@ -135,7 +121,7 @@ export function RunningHeads({
       </Pressable>
       <View style={[styles.line, { bottom, height: RUNNING_FOOTER_HEIGHT }]}>
         <Text {...CAPTION_PROPS} color="textTertiary">
-          {position && joinMetadataFields(formatPercent(position.percent), formatRemainingPages(page))}
+          {position && joinMetadataFields(formatPercent(position.percent), formatRemainingPages(located))}
         </Text>
       </View>
     </>

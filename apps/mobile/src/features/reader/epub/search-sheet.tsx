@@ -1,7 +1,9 @@
+import { useAtomValue } from "jotai";
 import { useEffect, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { formatPercent } from "../../../items/format-position";
 import { formatCount, joinMetadataFields } from "../../../items/item-text";
+import type { EpubController, EpubState } from "../../../media/reading/epub-controller";
 import { GutterContext, useHasLargeText } from "../../../ui/layout";
 import { Divider } from "../../../ui/list";
 import { goBack } from "../../../ui/navigation";
@@ -10,21 +12,24 @@ import { SearchField, useSearchQuery } from "../../../ui/search-field";
 import { Sheet } from "../../../ui/sheet";
 import { Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
-import type { SearchResult } from "../active-reader";
-import type { ReaderSheetProps } from "../reader-sheet-frame";
+import type { ReaderProps } from "../reader-sheet-frame";
 
-function summarizeResult({ query, matches, hasMore }: SearchResult): string {
+function summarizeResult({ query, matches, hasMore }: NonNullable<EpubState["searched"]>): string {
   if (matches.length === 0) return `Nothing in this book matches “${query}”.`;
   return hasMore ? `The first ${matches.length} matches` : formatCount(matches.length, ["match", "matches"]);
 }
 
-export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): ReactNode {
-  const [text, setText] = useState(search?.result?.query ?? "");
+export function SearchSheet({ reader, item }: ReaderProps): ReactNode {
+  return reader.type === "epub" && <EpubSearch reader={reader} item={item} />;
+}
+
+function EpubSearch({ reader, item }: ReaderProps<EpubController>): ReactNode {
+  const { searched } = useAtomValue(reader.stateAtom);
+  const result = searched?.query ? searched : null;
+  const [text, setText] = useState(result?.query ?? "");
   const query = useSearchQuery(text);
   const hasLargeText = useHasLargeText();
-  const startSearch = search?.start;
-  const result = search?.result?.query ? search.result : null;
-  useEffect(() => startSearch?.(query), [query, startSearch]);
+  useEffect(() => reader.sendCommand({ type: "search", query }), [reader, query]);
 
   return (
     <Sheet title="Search" hasOwnList>
@@ -48,7 +53,7 @@ export function SearchSheet({ reader: { item, search } }: ReaderSheetProps): Rea
             role="button"
             label={match.textBefore + match.text + match.textAfter}
             onPress={() => {
-              search?.goToMatch(match);
+              reader.goTo({ percent: match.percent }, { shouldHighlight: true });
               goBack();
             }}
             style={styles.match}

@@ -8,9 +8,15 @@ import { Slider } from "../../../ui/slider";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
-import { FONT_SIZE_RANGE, LINE_SPACING_RANGE, MARGIN_RANGE, READER_THEME_NAMES } from "../preferences";
-import { ChoiceSetting, DONE_ACTION, MODE_OPTIONS } from "../setting-controls";
-import { useTextSettings } from "./use-text-settings";
+import {
+  FONT_SIZE_RANGE,
+  LINE_SPACING_RANGE,
+  MARGIN_RANGE,
+  READER_THEME_NAMES,
+  TEXT_SETTINGS,
+} from "../preferences";
+import { ChoiceSetting, DONE_ACTION, LayoutSetting } from "../setting-controls";
+import { useSettings, useTextThemeName } from "../use-settings";
 
 const THEME_OPTIONS = [
   { value: "light", label: "Light" },
@@ -43,19 +49,21 @@ const SLIDERS = [
 export function TextSettingsSheet(): ReactNode {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
-  const { settings, theme, updateSettings } = useTextSettings();
+  const [settings, updateSettings] = useSettings(TEXT_SETTINGS);
+  const themeName = useTextThemeName();
   return (
     <Sheet title="Reading" action={DONE_ACTION}>
       <View role="radiogroup" aria-label="Theme" style={styles.themes}>
         {THEME_OPTIONS.map(({ value, label }) => {
           const { background, text } = themes[READER_THEME_NAMES[value]].colors;
-          const borderColor = value === theme ? colors.accent : colors.hairline;
+          const isSelected = READER_THEME_NAMES[value] === themeName;
+          const borderColor = isSelected ? colors.accent : colors.hairline;
           return (
             <Pressable
               key={value}
               role="radio"
               label={label}
-              aria-checked={value === theme}
+              aria-checked={isSelected}
               onPress={() => updateSettings({ theme: value })}
               style={[styles.theme, { backgroundColor: background, borderColor }]}
             >
@@ -103,12 +111,7 @@ export function TextSettingsSheet(): ReactNode {
           </View>
         ))}
       </View>
-      <ChoiceSetting
-        label="Layout"
-        options={MODE_OPTIONS}
-        value={settings.mode}
-        onChange={(mode) => updateSettings({ mode })}
-      />
+      <LayoutSetting value={settings.mode} onChange={updateSettings} />
     </Sheet>
   );
 }

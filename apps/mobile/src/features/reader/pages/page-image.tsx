@@ -1,26 +1,11 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { getPageText } from "../../../api/playback";
 import { useQuery } from "../../../data/use-query";
-import { ImageFailure } from "../../../items/viewer/image-failure";
-import { useImageFailures } from "../../../items/viewer/use-image-failures";
-import { Text } from "../../../ui/text";
-import { useTheme } from "../../../ui/theme";
-import type { GetPageSources } from "./use-page-sources";
+import { ViewerImage } from "../../../items/viewer/viewer-image";
+import type { PageSet } from "./page-view";
 
 /** The resolution of a zoomed page, as a multiple of its fitted size. */
 const ZOOMED_SCALE = 3;
-
-/** What the paged and the scrolling view both need to draw pages. */
-export interface PageSet {
-  count: number;
-  getSources: GetPageSources;
-  getAspectRatio: (pageIndex: number) => number;
-  reportAspectRatio: (pageIndex: number, aspectRatio: number) => void;
-  /** Set for a PDF, whose pages have text for screen readers. */
-  textItemId: string | null;
-}
 
 interface PageImageProps {
   pages: PageSet;
@@ -31,56 +16,19 @@ interface PageImageProps {
 }
 
 export function PageImage({ pages, pageIndex, width, isCurrent, isZoomed }: PageImageProps): ReactNode {
-  const { failedKeys: failedUris, addFailure } = useImageFailures(isCurrent);
-  const { colors } = useTheme();
-  const pageText = useQuery(isCurrent && pages.textItemId ? getPageText(pages.textItemId, pageIndex) : null, {
-    isPersisted: false,
-  }).data?.text;
-  const findSource = (displayWidth: number): ReturnType<GetPageSources>[number] | undefined =>
-    pages.getSources(pageIndex, displayWidth).find(({ uri }) => !failedUris.includes(uri));
-  const source = findSource(width);
-
+  const textEndpoint = isCurrent && pages.textItemId ? getPageText(pages.textItemId, pageIndex) : null;
+  const pageText = useQuery(textEndpoint, { isPersisted: false }).data?.text;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={pageText ? `Page ${pageIndex + 1}. ${pageText}` : `Page ${pageIndex + 1}`}
-      aria-hidden={!isCurrent}
-      style={[
-        styles.page,
-        { width, height: width / pages.getAspectRatio(pageIndex), backgroundColor: colors.surface },
-      ]}
-    >
-      {source ? (
-        <>
-          <Text variant="title" color="textTertiary">
-            {pageIndex + 1}
-          </Text>
-          <Image
-            source={source}
-            contentFit="contain"
-            priority={isCurrent ? "high" : "low"}
-            onLoad={({ source: size }) => pages.reportAspectRatio(pageIndex, size.width / size.height)}
-            onError={() => addFailure(source.uri)}
-            style={styles.image}
-          />
-          {isZoomed && (
-            <Image
-              source={findSource(width * ZOOMED_SCALE)}
-              contentFit="contain"
-              allowDownscaling={false}
-              style={styles.image}
-            />
-          )}
-        </>
-      ) : (
-        <ImageFailure noun="page" />
-      )}
-    </View>
+    <ViewerImage
+      noun="page"
+      label={pageText ? `Page ${pageIndex + 1}. ${pageText}` : `Page ${pageIndex + 1}`}
+      width={width}
+      aspectRatio={pages.getAspectRatio(pageIndex)}
+      isCurrent={isCurrent}
+      sources={pages.listImages(pageIndex, width)}
+      zoomedSources={isZoomed ? pages.listImages(pageIndex, width * ZOOMED_SCALE) : []}
+      loadingText={String(pageIndex + 1)}
+      onLoad={({ source: size }) => pages.reportAspectRatio(pageIndex, size.width / size.height)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  page: { alignItems: "center", justifyContent: "center" },
-  image: { position: "absolute", width: "100%", height: "100%" },
-});

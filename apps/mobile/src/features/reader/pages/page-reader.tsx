@@ -1,62 +1,59 @@
-import type { ReadingManifest } from "@mantel/contract/reading";
-import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from "react";
+import { useAtomValue } from "jotai";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { AdoptionNotice } from "../../../items/playback/adoption-notice";
-import { NoticeArea, ReaderSurface, VIEWER_BACKGROUND } from "../../../items/viewer/reader-chrome";
+import { ReaderHeader, ReaderSurface, ViewerControls } from "../../../items/viewer/reader-chrome";
+import type { PageController } from "../../../media/reading/page-controller";
 import { usePlatform } from "../../../platform/context";
-import { useBackAction } from "../../../ui/back-action";
-import { RemoteSurface } from "../../../ui/focus/remote-surface";
 import { Spinner } from "../../../ui/spinner";
-import { ThemeProvider } from "../../../ui/theme";
-import { spacing } from "../../../ui/tokens";
-import { usePublishReader, type ActiveReader } from "../active-reader";
-import { ListenFromHere } from "../listen-from-here";
-import { useReadingProgress, type ReaderProps } from "../use-reading-progress";
-import { PageControls } from "./page-controls";
-import type { PageSet } from "./page-image";
+import { PAGE_SETTINGS } from "../preferences";
+import { ContentsButton, ReaderNotice, SheetButton } from "../reader-controls";
+import type { ReaderProps } from "../reader-sheet-frame";
+import { usePageLayout, useSettings } from "../use-settings";
+import { PageFooter } from "./page-footer";
+import type { PageSet } from "./page-view";
 import { PagedPages } from "./paged-pages";
 import { ScrollingPages } from "./scrolling-pages";
-import { getPageIndex, groupPages } from "./spreads";
-import { usePageSettings } from "./use-page-settings";
-import { usePageSources } from "./use-page-sources";
+import { groupPages } from "./spreads";
 
 /** Smaller differences come from rounding, and aren't worth a new layout. */
 const ASPECT_RATIO_TOLERANCE = 0.01;
 
-interface PageReaderProps extends ReaderProps {
-  manifest: ReadingManifest;
-  pages: NonNullable<ReadingManifest["pages"]>;
+/** The reader's pages, with the aspect ratios that their images have shown. Null until the book is open. */
+function usePageSet({ reader, item }: ReaderProps<PageController>): PageSet | null {
+  const source = useAtomValue(reader.pagesAtom);
+  const [aspectRatios, setAspectRatios] = useState<Record<number, number>>({});
+  const textItemId = item.format === "pdf" ? item.id : null;
+  return useMemo(() => {
+    if (!source) return null;
+    const getAspectRatio = (index: number): number => aspectRatios[index] ?? source.aspectRatio;
+    function reportAspectRatio(index: number, measuredRatio: number): void {
+      const isDifferent = Math.abs(measuredRatio / getAspectRatio(index) - 1) > ASPECT_RATIO_TOLERANCE;
+      if (isDifferent) setAspectRatios((ratios) => ({ ...ratios, [index]: measuredRatio }));
+    }
+    return { ...source, getAspectRatio, reportAspectRatio, textItemId };
+  }, [source, aspectRatios, textItemId]);
 }
 
 /** Reads a comic or a PDF. */
-export function PageReader({
-  manifest,
-  pages: { count, aspectRatio, urlTemplate },
-  ...props
-}: PageReaderProps): ReactNode {
-  const { item } = props;
-  const [pageIndex, setPageIndex] = useState<number | null>(null);
-  const { isTelevision } = usePlatform();
-  const [areControlsVisible, setAreControlsVisible] = useState(!isTelevision);
-  const [aspectRatios, setAspectRatios] = useState<Record<number, number>>({});
-  const { settings, direction, canShowSpreads } = usePageSettings(item);
-  const getSources = usePageSources(item, manifest, urlTemplate);
-  const { handle, isReady, reportPosition } = useReadingProgress(props, (position) =>
-    setPageIndex(getPageIndex(position, count)),
-  );
-
+export function PageReader(props: ReaderProps<PageController>): ReactNode {
+  const { reader, item } = props;
+  const pages = usePageSet(props);
+  const pageIndex = useAtomValue(reader.pageIndexAtom);
+  const [areControlsVisible, setAreControlsVisible] = useState(!usePlatform().isTelevision);
+  const [settings] = useSettings(PAGE_SETTINGS);
+  const { direction, canShowSpreads } = usePageLayout(item);
+  const { count = 0, aspectRatio = 1 } = pages ?? {};
   const hasSpreads = canShowSpreads && settings.hasSpreads && aspectRatio < 1;
   const spreads = useMemo(() => groupPages(count, hasSpreads), [count, hasSpreads]);
-  const spreadIndex = spreads.findIndex((pageIndexes) => pageIndexes.includes(pageIndex ?? 0));
+  const spreadIndex = spreads.findIndex((pageIndexes) => pageIndexes.includes(pageIndex));
+  const isPaged = settings.mode === "paged";
+  const isRightToLeft = isPaged && direction === "rtl";
+  const toggleControls = (): void => setAreControlsVisible((isVisible) => !isVisible);
 
-  const goToPage = useCallback(
-    (index: number) => {
-      const lastVisibleIndex = spreads.find((pageIndexes) => pageIndexes.includes(index))?.at(-1) ?? index;
-      setPageIndex(index);
-      reportPosition({ locator: String(index), percent: (100 * (lastVisibleIndex + 1)) / count });
-    },
-    [spreads, count, reportPosition],
-  );
+  function goToPage(index: number): void {
+    reader.goToPage(index, spreads.find((pageIndexes) => pageIndexes.includes(index))?.at(-1));
+  }
 
   /** The controls return at the end, where they offer the next issue. */
   function turnPage(step: number): void {
@@ -65,88 +62,25 @@ export function PageReader({
     setAreControlsVisible(spreadIndex + step >= spreads.length - 1);
   }
 
-  const reader = useMemo<ActiveReader>(() => {
-    const chapterPageIndexes = item.chapters.map(({ textLocator }) => Number(textLocator));
-    const chapterIndex = chapterPageIndexes.findLastIndex((index) => index <= (pageIndex ?? 0));
-    return {
-      item,
-      themeName: "dark",
-      chapterIndex: chapterIndex < 0 ? null : chapterIndex,
-      chapterLabels: chapterPageIndexes.map((index) => String(index + 1)),
-      goToChapter: (index) => goToPage(chapterPageIndexes[index] ?? 0),
-      action: item.alignment && (
-        <ListenFromHere item={item} position={{ locator: String(pageIndex ?? 0), percent: 0 }} />
-      ),
-    };
-  }, [item, pageIndex, goToPage]);
-  usePublishReader(reader);
-
-  const openFirstPage = useEffectEvent(() => {
-    if (props.chapterIndex !== undefined) reader.goToChapter(props.chapterIndex);
-    else if (handle) setPageIndex(getPageIndex(handle.position, count));
-  });
-  useEffect(() => {
-    if (isReady) openFirstPage();
-  }, [isReady]);
-
-  const pages = useMemo<PageSet | null>(() => {
-    const getAspectRatio = (index: number): number => aspectRatios[index] ?? aspectRatio;
-    function reportAspectRatio(index: number, measuredRatio: number): void {
-      const isDifferent = Math.abs(measuredRatio / getAspectRatio(index) - 1) > ASPECT_RATIO_TOLERANCE;
-      if (isDifferent) setAspectRatios((ratios) => ({ ...ratios, [index]: measuredRatio }));
-    }
-    const textItemId = item.format === "pdf" ? item.id : null;
-    return getSources && { count, getSources, getAspectRatio, reportAspectRatio, textItemId };
-  }, [count, getSources, aspectRatios, aspectRatio, item.format, item.id]);
-
-  const isPaged = settings.mode === "paged";
-  const isRightToLeft = isPaged && direction === "rtl";
-  const toggleControls = (): void => setAreControlsVisible((isVisible) => !isVisible);
-  useBackAction(isTelevision && areControlsVisible ? toggleControls : null);
-  const isOpen = isReady && pages !== null && pageIndex !== null;
+  const callbacks = { onTurn: turnPage, onCenterTap: toggleControls };
+  const viewProps = pages && { ...props, ...callbacks, pages, spreads, spreadIndex, isRightToLeft };
   return (
-    <ThemeProvider name="dark">
-      <ReaderSurface backgroundColor={VIEWER_BACKGROUND}>
-        {!isOpen && <Spinner label="Loading pages" size="large" style={StyleSheet.absoluteFill} />}
-        {isOpen && isPaged && (
-          <PagedPages
-            pages={pages}
-            spreads={spreads}
-            spreadIndex={spreadIndex}
-            isRightToLeft={isRightToLeft}
-            onTurn={turnPage}
-            onCenterTap={toggleControls}
-          />
-        )}
-        {isOpen && !isPaged && (
-          <ScrollingPages
-            pages={pages}
-            pageIndex={pageIndex}
-            gap={item.format === "pdf" ? spacing.sm : 0}
-            onPageChange={(index) => turnPage(index - pageIndex)}
-            onTap={toggleControls}
-          />
-        )}
-        {isTelevision && !areControlsVisible && (
-          <RemoteSurface
-            label="Show controls"
-            caption={isOpen ? `Page ${pageIndex + 1} of ${count}` : undefined}
-            onStep={(step) => isOpen && turnPage(isRightToLeft ? -step : step)}
-            onShowControls={toggleControls}
-          />
-        )}
-        {areControlsVisible && (
-          <PageControls
-            item={item}
-            pageCount={count}
-            pageIndexes={spreads[spreadIndex] ?? []}
-            isRightToLeft={isRightToLeft}
-            action={reader.action}
-            onSeek={goToPage}
-          />
-        )}
-        <NoticeArea>{handle && <AdoptionNotice item={item} handle={handle} />}</NoticeArea>
-      </ReaderSurface>
-    </ThemeProvider>
+    <ReaderSurface>
+      {!pages && <Spinner label="Loading pages" size="large" style={StyleSheet.absoluteFill} />}
+      {viewProps && (isPaged ? <PagedPages {...viewProps} /> : <ScrollingPages {...viewProps} />)}
+      <ViewerControls
+        isVisible={areControlsVisible}
+        caption={pages ? `Page ${pageIndex + 1} of ${count}` : undefined}
+        onStep={(step) => pages && turnPage(isRightToLeft ? -step : step)}
+        onToggle={toggleControls}
+      >
+        <ReaderHeader title={item.title} subtitle={item.format?.toUpperCase()} actionCount={2}>
+          <ContentsButton item={item} />
+          <SheetButton label="Reading settings" icon={SlidersHorizontal} href="/reader-page-settings" />
+        </ReaderHeader>
+        {viewProps && <PageFooter {...viewProps} onSeek={goToPage} />}
+      </ViewerControls>
+      <ReaderNotice {...props} />
+    </ReaderSurface>
   );
 }

@@ -3,9 +3,10 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
 import { usePlatform } from "../../../platform/context";
 import { Sheet } from "../../../ui/sheet";
-import type { ReaderSheetProps } from "../reader-sheet-frame";
-import { ChoiceSetting, DONE_ACTION, MODE_OPTIONS } from "../setting-controls";
-import { usePageSettings } from "./use-page-settings";
+import { PAGE_SETTINGS } from "../preferences";
+import type { ReaderProps } from "../reader-sheet-frame";
+import { ChoiceSetting, DONE_ACTION, LayoutSetting } from "../setting-controls";
+import { usePageLayout, useSettings } from "../use-settings";
 
 const DIRECTION_OPTIONS = [
   { value: "ltr", label: "Left to right", icon: ArrowRight },
@@ -17,25 +18,21 @@ const SPREAD_OPTIONS = [
   { value: "spread", label: "Two pages" },
 ] as const;
 
-export function PageSettingsSheet({ reader }: ReaderSheetProps): ReactNode {
-  const { settings, direction, canShowSpreads, updateSettings, setDirection } = usePageSettings(reader.item);
+export function PageSettingsSheet({ item }: ReaderProps): ReactNode {
+  const [settings, updateSettings] = useSettings(PAGE_SETTINGS);
+  const { direction, directionKey, canShowSpreads } = usePageLayout(item);
   const { isTelevision } = usePlatform();
   return (
     <Sheet title="Reading" action={DONE_ACTION}>
-      {!isTelevision && (
-        <ChoiceSetting
-          label="Layout"
-          options={MODE_OPTIONS}
-          value={settings.mode}
-          onChange={(mode) => updateSettings({ mode })}
-        />
-      )}
+      {!isTelevision && <LayoutSetting value={settings.mode} onChange={updateSettings} />}
       {settings.mode === "paged" && (
         <ChoiceSetting
           label="Direction"
           options={DIRECTION_OPTIONS}
           value={direction}
-          onChange={setDirection}
+          onChange={(value) =>
+            updateSettings({ directions: { ...settings.directions, [directionKey]: value } })
+          }
         />
       )}
       {canShowSpreads && (

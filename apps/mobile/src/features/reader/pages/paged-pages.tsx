@@ -2,27 +2,13 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { ZoomPager } from "../../../items/viewer/zoom-pager";
 import { useLayout } from "../../../ui/layout";
-import { PageImage, type PageSet } from "./page-image";
+import { PageImage } from "./page-image";
+import type { PageViewProps } from "./page-view";
 
 const TAP_ZONE_FRACTION = 0.28;
 
-interface PagedPagesProps {
-  pages: PageSet;
-  spreads: number[][];
-  spreadIndex: number;
-  isRightToLeft: boolean;
-  onTurn: (step: number) => void;
-  onCenterTap: () => void;
-}
-
-export function PagedPages({
-  pages,
-  spreads,
-  spreadIndex,
-  isRightToLeft,
-  onTurn,
-  onCenterTap,
-}: PagedPagesProps): ReactNode {
+export function PagedPages(props: PageViewProps): ReactNode {
+  const { pages, spreads, spreadIndex, isRightToLeft, onTurn, onCenterTap } = props;
   const { width, height } = useLayout();
 
   function renderSpread(pageIndexes: number[], isZoomed: boolean): ReactElement {

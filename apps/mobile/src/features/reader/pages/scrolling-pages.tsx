@@ -1,35 +1,22 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type NativeScrollEvent } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HEADER_HEIGHT } from "../../../items/viewer/reader-chrome";
 import { useLayout } from "../../../ui/layout";
-import { PageImage, type PageSet } from "./page-image";
-import { useListZoom } from "./use-list-zoom";
+import { spacing } from "../../../ui/tokens";
+import { ListZoom } from "./list-zoom";
+import { PageImage } from "./page-image";
+import type { PageViewProps } from "./page-view";
 
 const MAXIMUM_PAGE_WIDTH = 900;
 /** The page at this fraction of the screen's height is the current one. */
 const READING_LINE_FRACTION = 0.2;
 
-interface ScrollingPagesProps {
-  pages: PageSet;
-  pageIndex: number;
-  /** 0 joins the panels of a comic strip. */
-  gap: number;
-  onPageChange: (pageIndex: number) => void;
-  onTap: () => void;
-}
-
-export function ScrollingPages({
-  pages,
-  pageIndex,
-  gap,
-  onPageChange,
-  onTap,
-}: ScrollingPagesProps): ReactNode {
+export function ScrollingPages(props: PageViewProps): ReactNode {
+  const { item, pages, spreadIndex: pageIndex, onTurn, onCenterTap } = props;
+  // 0 joins the panels of a comic strip.
+  const gap = item.format === "pdf" ? spacing.sm : 0;
   const { width, height } = useLayout();
-  const { zoomGesture, scrollGesture, zoomStyle, isZoomed } = useListZoom(onTap);
   const list = useRef<FlatList<{ index: number; offset: number; length: number }>>(null);
   const [initialIndex] = useState(pageIndex);
   const shown = useRef({ pageIndex, width, isRequested: pageIndex > 0 });
@@ -60,57 +47,45 @@ export function ScrollingPages({
     shown.current.isRequested = false;
     const isAtEnd = contentOffset.y >= maximumOffset - 1;
     const readingLine = contentOffset.y + height * READING_LINE_FRACTION;
-    const nextIndex = isAtEnd
-      ? pages.count - 1
-      : Math.max(
-          0,
-          rows.findLastIndex(({ offset }) => offset <= readingLine),
-        );
+    const readIndex = rows.findLastIndex(({ offset }) => offset <= readingLine);
+    const nextIndex = isAtEnd ? pages.count - 1 : Math.max(0, readIndex);
     if (nextIndex === shown.current.pageIndex) return;
     shown.current.pageIndex = nextIndex;
-    onPageChange(nextIndex);
+    onTurn(nextIndex - pageIndex);
   }
 
-  return (
-    <GestureDetector gesture={zoomGesture}>
-      <View collapsable={false} style={styles.fill}>
-        <Animated.View style={[styles.fill, zoomStyle]}>
-          <GestureDetector gesture={scrollGesture}>
-            <FlatList
-              ref={list}
-              data={rows}
-              extraData={`${pageIndex}/${isZoomed}`}
-              keyExtractor={({ index }) => String(index)}
-              getItemLayout={(_, index) => rows[index] ?? { index, offset: 0, length: 0 }}
-              initialScrollIndex={initialIndex}
-              initialNumToRender={2}
-              maxToRenderPerBatch={2}
-              windowSize={5}
-              scrollEventThrottle={100}
-              showsVerticalScrollIndicator={false}
-              onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
-              contentContainerStyle={[styles.content, { paddingTop }]}
-              renderItem={({ item: { index, length } }) => (
-                <View style={[styles.row, { height: length }]}>
-                  <PageImage
-                    pages={pages}
-                    pageIndex={index}
-                    width={pageWidth}
-                    isCurrent={index === pageIndex}
-                    isZoomed={isZoomed && Math.abs(index - pageIndex) <= 1}
-                  />
-                </View>
-              )}
-            />
-          </GestureDetector>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+  const renderList = (isZoomed: boolean): ReactElement => (
+    <FlatList
+      ref={list}
+      data={rows}
+      extraData={`${pageIndex}/${isZoomed}`}
+      keyExtractor={({ index }) => String(index)}
+      getItemLayout={(_, index) => rows[index] ?? { index, offset: 0, length: 0 }}
+      initialScrollIndex={initialIndex}
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      scrollEventThrottle={100}
+      showsVerticalScrollIndicator={false}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      contentContainerStyle={[styles.content, { paddingTop }]}
+      renderItem={({ item: { index, length } }) => (
+        <View style={[styles.row, { height: length }]}>
+          <PageImage
+            pages={pages}
+            pageIndex={index}
+            width={pageWidth}
+            isCurrent={index === pageIndex}
+            isZoomed={isZoomed && Math.abs(index - pageIndex) <= 1}
+          />
+        </View>
+      )}
+    />
   );
+  return <ListZoom onTap={onCenterTap} renderList={renderList} />;
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   content: { flexGrow: 1, justifyContent: "center" },
   row: { alignItems: "center" },
 });

@@ -1,4 +1,5 @@
-import { getPageIndex, groupPages } from "./spreads";
+import { getPageIndex } from "../../../media/reading/page-controller";
+import { groupPages } from "./spreads";
 
 test("the cover stands alone and later pages face each other", () => {
   expect(groupPages(6, true)).toEqual([[0], [1, 2], [3, 4], [5]]);

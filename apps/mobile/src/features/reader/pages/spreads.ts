@@ -5,12 +5,3 @@ export function groupPages(pageCount: number, hasSpreads: boolean): number[][] {
     [2 * spreadIndex - 1, 2 * spreadIndex].filter((pageIndex) => pageIndex >= 0 && pageIndex < pageCount),
   );
 }
-
-/** The page of a stored position. Without a page `locator`, as after listening, `percent` decides. */
-export function getPageIndex(
-  { locator, percent }: { locator: string | null; percent: number },
-  pageCount: number,
-): number {
-  const pageIndex = /^\d+$/.test(locator ?? "") ? Number(locator) : Math.floor((percent / 100) * pageCount);
-  return Math.min(pageCount - 1, pageIndex);
-}

@@ -3,5 +3,5 @@ import { ContentsSheet } from "../../../features/reader/contents-sheet";
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
 
 export default function ReaderContentsRoute(): ReactNode {
-  return <ReaderSheetFrame component={ContentsSheet} />;
+  return <ReaderSheetFrame content={ContentsSheet} />;
 }

@@ -3,5 +3,5 @@ import { ExternalLinkSheet } from "../../../features/reader/epub/external-link-s
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
 
 export default function ReaderLinkRoute(): ReactNode {
-  return <ReaderSheetFrame component={ExternalLinkSheet} />;
+  return <ReaderSheetFrame content={ExternalLinkSheet} />;
 }

@@ -3,5 +3,5 @@ import { PageSettingsSheet } from "../../../features/reader/pages/page-settings-
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
 
 export default function ReaderPageSettingsRoute(): ReactNode {
-  return <ReaderSheetFrame component={PageSettingsSheet} />;
+  return <ReaderSheetFrame content={PageSettingsSheet} />;
 }

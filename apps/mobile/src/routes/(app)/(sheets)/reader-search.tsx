@@ -3,5 +3,5 @@ import { SearchSheet } from "../../../features/reader/epub/search-sheet";
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
 
 export default function ReaderSearchRoute(): ReactNode {
-  return <ReaderSheetFrame component={SearchSheet} />;
+  return <ReaderSheetFrame content={SearchSheet} />;
 }

@@ -3,5 +3,5 @@ import { TextSettingsSheet } from "../../../features/reader/epub/text-settings-s
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
 
 export default function ReaderTextSettingsRoute(): ReactNode {
-  return <ReaderSheetFrame component={TextSettingsSheet} />;
+  return <ReaderSheetFrame content={TextSettingsSheet} />;
 }

@@ -1,6 +1,7 @@
-import { useMemo, useState } from "react";
-import { Gesture, type ComposedGesture, type NativeGesture } from "react-native-gesture-handler";
-import { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useLayout } from "../../../ui/layout";
 
@@ -8,21 +9,13 @@ const MAXIMUM_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
 const TAP_DISTANCE = 12;
 
-interface ListZoom {
-  /** For the view around the scaled one. */
-  zoomGesture: ComposedGesture;
-  /** For the list, so that it keeps scrolling while zoomed. */
-  scrollGesture: NativeGesture;
-  zoomStyle: ReturnType<
-    typeof useAnimatedStyle<{
-      transform: ({ translateX: number } | { translateY: number } | { scale: number })[];
-    }>
-  >;
-  isZoomed: boolean;
+interface ListZoomProps {
+  onTap: () => void;
+  renderList: (isZoomed: boolean) => ReactElement;
 }
 
-/** Pinch and double-tap zoom for a vertical list that fills the screen. */
-export function useListZoom(onTap: () => void): ListZoom {
+/** Pinch and double-tap zoom for a vertical list that fills the screen. The list keeps scrolling while zoomed. */
+export function ListZoom({ onTap, renderList }: ListZoomProps): ReactNode {
   const { width, height } = useLayout();
   const [isZoomed, setIsZoomed] = useState(false);
   const zoom = useSharedValue({ scale: 1, x: 0, y: 0 });
@@ -75,6 +68,15 @@ export function useListZoom(onTap: () => void): ListZoom {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  const zoomGesture = Gesture.Simultaneous(pinch, pan, Gesture.Exclusive(doubleTap, tap));
-  return { zoomGesture, scrollGesture, zoomStyle, isZoomed };
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, Gesture.Exclusive(doubleTap, tap))}>
+      <View collapsable={false} style={styles.fill}>
+        <Animated.View style={[styles.fill, zoomStyle]}>
+          <GestureDetector gesture={scrollGesture}>{renderList(isZoomed)}</GestureDetector>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,84 @@
+import { Image, type ImageProps, type ImageSource } from "expo-image";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useIsOffline } from "../../data/account-provider";
+import { Icon } from "../../ui/icon";
+import { Text } from "../../ui/text";
+import { useTheme } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+
+interface ViewerImageProps extends Pick<ImageProps, "placeholder" | "transition" | "onLoad"> {
+  noun: "page" | "photo";
+  label: string;
+  width: number;
+  aspectRatio: number;
+  isCurrent: boolean;
+  /** In the order in which to try them. */
+  sources: (ImageSource | null)[];
+  /** Of a higher resolution, drawn over the first. Empty unless the image is zoomed. */
+  zoomedSources: (ImageSource | null)[];
+  /** Shown on a plain background until the image loads. */
+  loadingText?: string;
+}
+
+/** A page or a photo. After a failure it loads again when reachability or `isCurrent` changes. */
+export function ViewerImage(props: ViewerImageProps): ReactNode {
+  const { noun, label, width, aspectRatio, isCurrent, sources, zoomedSources, loadingText, ...imageProps } =
+    props;
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+  const attemptKey = `${isOffline}/${isCurrent}`;
+  const [attempt, setAttempt] = useState({ attemptKey, failedUris: [] as unknown[] });
+  if (attempt.attemptKey !== attemptKey) setAttempt({ attemptKey, failedUris: [] });
+  const [source, zoomedSource] = [sources, zoomedSources].map((candidates) =>
+    candidates.find((candidate) => !attempt.failedUris.includes(candidate?.uri)),
+  );
+  const backgroundColor = loadingText || !source ? colors.surface : undefined;
+  const layerProps = { contentFit: "contain", transition: props.transition, style: styles.image } as const;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      aria-hidden={!isCurrent}
+      style={[styles.frame, { width, height: width / aspectRatio, backgroundColor }]}
+    >
+      {source ? (
+        <>
+          <Text variant="title" color="textTertiary">
+            {loadingText}
+          </Text>
+          <Image
+            {...imageProps}
+            {...layerProps}
+            source={source}
+            placeholderContentFit="cover"
+            priority={isCurrent ? "high" : "low"}
+            onError={() => setAttempt({ attemptKey, failedUris: [...attempt.failedUris, source.uri] })}
+          />
+          {zoomedSource && <Image {...layerProps} source={zoomedSource} allowDownscaling={false} />}
+        </>
+      ) : (
+        <View style={[styles.frame, styles.failure]}>
+          <Icon icon={ImageOff} size={28} color="textTertiary" />
+          <Text color="textSecondary" align="center">
+            {isOffline ? `This ${noun} will load when you’re back online` : `This ${noun} didn’t load`}
+          </Text>
+          {!isOffline && (
+            <Text variant="footnote" color="textSecondary" align="center">
+              Move to another {noun} and back to try again.
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: "center", justifyContent: "center" },
+  image: { position: "absolute", width: "100%", height: "100%" },
+  failure: { gap: spacing.md, padding: spacing.xl },
+});

@@ -1,0 +1,46 @@
+import { atom } from "jotai";
+import { ReaderController, type ReaderLocation } from "./reader-controller";
+import type { PageSource, ReadingSource } from "./resolve-reading-source";
+
+/** The page of a stored position. Without a page `locator`, as after listening, `percent` decides. */
+export function getPageIndex(
+  { locator, percent }: { locator: string | null; percent: number },
+  pageCount: number,
+): number {
+  const pageIndex = /^\d+$/.test(locator ?? "") ? Number(locator) : Math.floor((percent / 100) * pageCount);
+  return Math.min(pageCount - 1, pageIndex);
+}
+
+/** A comic or a PDF. Its page is derived from the progress store's position. */
+export class PageController extends ReaderController {
+  readonly type = "pages";
+  /** Null until the position to open at is known. */
+  readonly pagesAtom = atom<PageSource | null>(null);
+  readonly pageIndexAtom = atom((get) =>
+    getPageIndex(get(this.progress.positionAtom), get(this.pagesAtom)?.count ?? 1),
+  );
+  readonly locationAtom = atom((get): ReaderLocation => {
+    const pageIndex = get(this.pageIndexAtom);
+    const chapterStarts = get(this.itemAtom).chapters.map(({ textLocator }) => Number(textLocator));
+    const chapterIndex = chapterStarts.findLastIndex((startIndex) => startIndex <= pageIndex);
+    return { position: { locator: String(pageIndex), percent: 0 }, chapterIndex, chapterStarts };
+  });
+
+  /** `lastVisibleIndex` is that of the second page of a spread, which also counts as read. */
+  goToPage(pageIndex: number, lastVisibleIndex = pageIndex): void {
+    if (this.source?.type !== "pages") return;
+    const percent = (100 * (lastVisibleIndex + 1)) / this.source.count;
+    this.reportPosition({ locator: String(pageIndex), percent });
+  }
+
+  goToChapter(chapterIndex: number): void {
+    this.goToPage(Number(this.item.chapters[chapterIndex]?.textLocator ?? 0));
+  }
+
+  protected showSource(source: ReadingSource): void {
+    void this.applyStart().then((chapterIndex) => {
+      if (chapterIndex !== undefined) this.goToChapter(chapterIndex);
+      if (source.type === "pages") this.stores.store.set(this.pagesAtom, source);
+    });
+  }
+}

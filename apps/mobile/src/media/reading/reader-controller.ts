@@ -1,0 +1,140 @@
+import type { ItemDetail } from "@mantel/contract/items";
+import { deriveTextPosition } from "@mantel/contract/position-mapping";
+import {
+  COMPLETED_PERCENT,
+  createPosition,
+  type Position,
+  type PositionInput,
+} from "@mantel/contract/progress";
+import { atom, type Atom } from "jotai";
+import { AppState } from "react-native";
+import { hasStatus } from "../../api/errors";
+import { getItem } from "../../api/items";
+import type { AccountStores } from "../../data/account-stores";
+import { START_POSITION } from "../../data/progress/positions";
+import type { ProgressHandle } from "../../data/progress/progress-handle";
+import type { PlatformAdapters } from "../../platform/types";
+import { resolveReadingSource, type ReadingSource } from "./resolve-reading-source";
+
+const WRITE_DELAY_MS = 5000;
+/** After this long without the server's record, the book opens at the stored position. A later one is adopted. */
+const SERVER_CHECK_TIMEOUT_MS = 1000;
+
+/** Where to open instead of the stored position. */
+export interface ReaderStart {
+  fromStart: boolean;
+  chapterIndex: number | undefined;
+  /** Opens at the text that the linked audiobook narrates at this time. */
+  audioPositionMs: number | undefined;
+}
+
+export interface ReaderLocation {
+  /** Of the visible page. Null until the book is open. */
+  position: PositionInput | null;
+  /** -1 before the first chapter. */
+  chapterIndex: number;
+  /** Each chapter's start: a percentage in an EPUB, otherwise a page index. */
+  chapterStarts: number[];
+}
+
+/** A book that was marked done, or read to its last page, opens at its start. */
+function isFinished({ completed, percent }: Position): boolean {
+  return completed && (percent < COMPLETED_PERCENT || percent >= 100);
+}
+
+/** One open book: its source and its progress. The reader's screen and its sheets read the same one. */
+export abstract class ReaderController {
+  abstract readonly locationAtom: Atom<ReaderLocation>;
+  readonly itemAtom: Atom<ItemDetail>;
+  /** Why the book can't be shown. A failed update of an open book isn't such an error. */
+  readonly errorAtom = atom<Error | null>(null);
+  readonly progress: ProgressHandle;
+  protected source: ReadingSource | null = null;
+  private readonly serverCheck: Promise<unknown>;
+  private readonly listeners: { remove: () => void }[];
+  private hasLoadFailed = false;
+  private isClosed = false;
+  private writeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    protected readonly stores: AccountStores,
+    protected readonly platform: PlatformAdapters,
+    item: ItemDetail,
+    private start: ReaderStart | null,
+  ) {
+    const { store, responses, progress, isOfflineAtom } = stores;
+    this.itemAtom = atom((get) => get(responses.getAtom(getItem(item.id))) ?? item);
+    this.progress = progress.open(item, { onSeek: () => this.showStoredPosition?.(), onPause: () => {} });
+    const timeout = new Promise((resolve) => setTimeout(resolve, SERVER_CHECK_TIMEOUT_MS));
+    this.serverCheck = Promise.race([this.progress.ready, timeout]);
+    const retryLoad = (): unknown => this.hasLoadFailed && !store.get(isOfflineAtom) && this.loadSource();
+    this.listeners = [
+      { remove: store.sub(isOfflineAtom, retryLoad) },
+      AppState.addEventListener("change", (appState) => {
+        if (appState === "active") void this.progress.checkServer();
+        else this.progress.flush();
+      }),
+    ];
+  }
+
+  abstract goToChapter(chapterIndex: number): void;
+  protected abstract showSource(source: ReadingSource, isNewRevision: boolean): void;
+  /** For a view that doesn't follow `progress.positionAtom`. */
+  protected showStoredPosition?(): void;
+
+  /** Shows the book's source, then each of its updates. */
+  async loadSource(): Promise<void> {
+    const { stores, platform } = this;
+    this.hasLoadFailed = false;
+    stores.store.set(this.errorAtom, null);
+    try {
+      let source: ReadingSource | null = await resolveReadingSource(stores, this.item.id, platform);
+      while (source && !this.isClosed) {
+        const isNewRevision = source.revision !== this.source?.revision;
+        this.source = source;
+        this.showSource(source, isNewRevision);
+        source = (await source.resolveUpdate?.()) ?? null;
+      }
+    } catch (error) {
+      this.hasLoadFailed = true;
+      if (this.source && !hasStatus(error, 404) && !hasStatus(error, 422)) return;
+      this.source = null;
+      stores.store.set(this.errorAtom, error as Error);
+    }
+  }
+
+  /** Writes the position if it has moved. */
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.writeTimer);
+    for (const listener of this.listeners) listener.remove();
+    this.source?.release();
+    this.progress.close();
+  }
+
+  protected get item(): ItemDetail {
+    return this.stores.store.get(this.itemAtom);
+  }
+
+  /** Waits for the server's record. The first call applies `start`, and resolves with its `chapterIndex`. */
+  protected async applyStart(): Promise<number | undefined> {
+    await this.serverCheck;
+    if (!this.start || this.isClosed) return undefined;
+    const { fromStart, chapterIndex, audioPositionMs: positionMs } = this.start;
+    const { alignment } = this.item;
+    this.start = null;
+    if (positionMs !== undefined && alignment) {
+      this.progress.jumpTo(deriveTextPosition(alignment, createPosition({ positionMs, percent: 0 })));
+    } else if (chapterIndex === undefined && (fromStart || isFinished(this.progress.position))) {
+      this.progress.jumpTo(START_POSITION);
+    }
+    return chapterIndex;
+  }
+
+  /** The user moved to `position`. */
+  protected reportPosition(position: PositionInput): void {
+    this.progress.reportSeek(position);
+    clearTimeout(this.writeTimer);
+    this.writeTimer = setTimeout(() => this.progress.flush(), WRITE_DELAY_MS);
+  }
+}

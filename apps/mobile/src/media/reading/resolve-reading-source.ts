@@ -1,0 +1,114 @@
+import type { ReadingManifest } from "@mantel/contract/reading";
+import type { ImageSource } from "expo-image";
+import { PixelRatio } from "react-native";
+import { getReadingManifest } from "../../api/playback";
+import type { AccountStores } from "../../data/account-stores";
+import { recordBookUse } from "../../data/book-cache";
+import type { PlatformAdapters } from "../../platform/types";
+
+const PIXEL_WIDTH_STEP = 400;
+const MAXIMUM_PIXEL_WIDTH = 3200;
+/** Lets a comic's first pages load before its download competes with them. */
+const DOWNLOAD_DELAY_MS = 1500;
+
+export interface PageSource {
+  count: number;
+  /** Width divided by height, of a typical page. */
+  aspectRatio: number;
+  /** The images of a page that is shown `displayWidth` points wide, in the order in which to try them. */
+  listImages: (pageIndex: number, displayWidth: number) => ImageSource[];
+}
+
+export type ReadingSource = {
+  /** Changes when the file's content does. */
+  revision: string;
+  /** Resolves with the source that replaces this one: the server's revision, then a comic's cached pages. */
+  resolveUpdate?: () => Promise<ReadingSource | null>;
+  /** Aborts the downloads of this source and of its updates. */
+  release: () => void;
+} & ({ type: "epub"; loadBase64: () => Promise<string> } | ({ type: "pages" } & PageSource));
+
+/**
+ * The EPUB or the pages of `itemId`: what is stored, without a request, or else the server's.
+ * The stored manifest describes the cached file, so a newer one replaces it only after its download.
+ */
+export async function resolveReadingSource(
+  stores: AccountStores,
+  itemId: string,
+  { files, unzip, network }: Pick<PlatformAdapters, "files" | "unzip" | "network">,
+): Promise<ReadingSource> {
+  const { key, client, responses, items } = stores;
+  const endpoint = getReadingManifest(itemId);
+  const downloads = new AbortController();
+  const getPath = (...segments: string[]): string => [key, itemId, ...segments].join("/");
+  // If the cache can't be read, pages still come from the server.
+  const listPageUris = (revision: string): Promise<string[]> =>
+    files.listUris(getPath(revision, "pages")).catch(() => []);
+  const isCached = async ({ revision, pages }: ReadingManifest): Promise<boolean> =>
+    pages ? (await listPageUris(revision)).length > 0 : files.exists(getPath(revision, "book.epub"));
+  const storedManifest = responses.get(endpoint);
+  let cachedRevision = storedManifest && (await isCached(storedManifest)) ? storedManifest.revision : null;
+
+  async function cacheFile(manifest: ReadingManifest): Promise<void> {
+    const { revision, pages, downloadUrl } = manifest;
+    if (!(await isCached(manifest))) {
+      await recordBookUse(stores, files, itemId);
+      if (cachedRevision === null) await files.removeDirectory(getPath());
+      const path = getPath(revision, pages ? "pages.cbz" : "book.epub");
+      await files.download(client.resolveUrl(downloadUrl), path, downloads.signal);
+      if (pages) await unzip?.(path, getPath(revision, "pages"));
+    }
+    if (revision === cachedRevision) return;
+    responses.receive(endpoint.path, manifest);
+    if (cachedRevision !== null) await files.removeDirectory(getPath(cachedRevision));
+    cachedRevision = revision;
+  }
+
+  async function createSource(manifest: ReadingManifest): Promise<ReadingSource> {
+    const { revision, pages } = manifest;
+    const release = (): void => downloads.abort();
+    if (!pages) {
+      const loadBase64 = (): Promise<string> =>
+        cacheFile(manifest).then(() => files.readBase64(getPath(revision, "book.epub")));
+      return { type: "epub", revision, release, loadBase64 };
+    }
+    const { urlTemplate, ...layout } = pages;
+    const cachedUris = await listPageUris(revision);
+    const listImages: PageSource["listImages"] = (pageIndex, displayWidth) => {
+      const stepCount = Math.ceil((displayWidth * PixelRatio.get()) / PIXEL_WIDTH_STEP);
+      const width = Math.min(stepCount * PIXEL_WIDTH_STEP, MAXIMUM_PIXEL_WIDTH);
+      const serverImage = {
+        uri: client.resolveUrl(`${urlTemplate.replace("{index}", String(pageIndex))}&width=${width}`),
+        cacheKey: getPath(revision, `${pageIndex}/${width}`),
+      };
+      const uri = cachedUris[pageIndex];
+      return uri ? [{ uri }, serverImage] : [serverImage];
+    };
+    return { type: "pages", revision, release, ...layout, listImages };
+  }
+
+  /** Off cellular, a comic downloads so that it opens offline. A PDF's pages are rendered by the server. */
+  async function cacheComic(manifest: ReadingManifest): Promise<ReadingSource | null> {
+    if (!unzip || manifest.revision === cachedRevision || items.get(itemId)?.format === "pdf") return null;
+    await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_DELAY_MS));
+    if ((await network.getState()).isCellular || downloads.signal.aborted) return null;
+    await cacheFile(manifest);
+    return createSource(manifest);
+  }
+
+  async function fetchSource(): Promise<ReadingSource> {
+    if (cachedRevision !== null) await recordBookUse(stores, files, itemId);
+    const manifest = await client.send(endpoint);
+    if ((cachedRevision ?? manifest.revision) === manifest.revision)
+      responses.receive(endpoint.path, manifest);
+    if (manifest.pages)
+      return { ...(await createSource(manifest)), resolveUpdate: () => cacheComic(manifest) };
+    // The cached revision stays open until the newer one is on disk.
+    if (cachedRevision !== null) await cacheFile(manifest);
+    return createSource(manifest);
+  }
+
+  // Without a cached file, pages can still come from the image cache.
+  if (!storedManifest || (cachedRevision === null && !storedManifest.pages)) return fetchSource();
+  return { ...(await createSource(storedManifest)), resolveUpdate: fetchSource };
+}
