@@ -1,6 +1,6 @@
 import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
-import { parseCronItems, run, type TaskList, type WorkerEvents } from "graphile-worker";
+import { parseCronItems, run, type Task, type TaskList, type WorkerEvents } from "graphile-worker";
 import type { ServerContext } from "../context";
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from "./abandoned-jobs";
 import type { Job } from "./job";
@@ -14,11 +14,16 @@ export interface JobWorker {
   stop: () => Promise<void>;
 }
 
-function createTaskList(context: ServerContext, jobs: Job<never>[]): TaskList {
+function createTaskList<Context extends ServerContext>(
+  context: Context,
+  jobs: Job<never, Context>[],
+): TaskList {
   const taskList: TaskList = {};
   for (const job of jobs) {
     // `enqueueJob` has type-checked the payload against this job.
-    taskList[job.name] = (payload, helpers) => job.run(context, payload as never, helpers.abortSignal);
+    const task: Task = (payload, helpers) => job.run(context, payload as never, helpers.abortSignal);
+    taskList[job.name] = task;
+    if (job.formerName) taskList[job.formerName] = task;
   }
   return taskList;
 }
@@ -28,7 +33,11 @@ interface Pool extends JobWorker {
   failure: Promise<unknown>;
 }
 
-async function startPool(context: ServerContext, jobs: Job<never>[], concurrency: number): Promise<Pool> {
+async function startPool<Context extends ServerContext>(
+  context: Context,
+  jobs: Job<never, Context>[],
+  concurrency: number,
+): Promise<Pool> {
   const { database, logger } = context;
   const shutdown = new AbortController();
   let poolId = "";
@@ -74,9 +83,9 @@ async function startPool(context: ServerContext, jobs: Job<never>[], concurrency
  * After a lost connection, a pool can hold locks on jobs that it isn't running. Replacing it ends its
  * heartbeat, so `unlockAbandonedJobs` frees them.
  */
-async function startSupervisedPool(
-  context: ServerContext,
-  jobs: Job<never>[],
+async function startSupervisedPool<Context extends ServerContext>(
+  context: Context,
+  jobs: Job<never, Context>[],
   concurrency: number,
 ): Promise<JobWorker> {
   const shutdown = new AbortController();
@@ -109,7 +118,10 @@ async function startSupervisedPool(
   };
 }
 
-export async function startJobWorker(context: ServerContext, jobs: Job<never>[]): Promise<JobWorker> {
+export async function startJobWorker<Context extends ServerContext>(
+  context: Context,
+  jobs: Job<never, Context>[],
+): Promise<JobWorker> {
   const pools = await Promise.all([
     startSupervisedPool(
       context,

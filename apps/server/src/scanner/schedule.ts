@@ -1,5 +1,5 @@
+import { listLibraryRows } from "../catalog/libraries";
 import type { Job } from "../jobs/job";
-import { libraries } from "../libraries/schema";
 import { queueScan } from "./scan-jobs";
 import { listScans } from "./scans";
 import type { ScanRow } from "./schema";
@@ -19,10 +19,11 @@ export function isRescanDue(
 
 /** Finds the changes that no watcher reports, as on a network mount. */
 export const scheduleScansJob: Job<void> = {
-  name: "schedule-scans",
+  name: "schedule_scans",
+  formerName: "schedule-scans",
   schedule: "*/10 * * * *",
   async run({ database }) {
-    for (const { id, paths } of await database.select().from(libraries)) {
+    for (const { id, paths } of await listLibraryRows(database)) {
       const [latestScan] = await listScans(database, id, 1);
       if (paths.length > 0 && isRescanDue(latestScan, Date.now(), process.uptime() * 1000))
         await queueScan(database, id, "schedule");

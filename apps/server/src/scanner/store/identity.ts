@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { ItemKind } from "@mantel/contract/items";
 import { sql, type SQL } from "drizzle-orm";
+import { resolveMetadata } from "../../catalog/precedence";
 import { items, type ItemRow } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
-import { groupBy } from "../group-by";
-import { resolveMetadata } from "../precedence";
+import { groupBy } from "../../utilities/group-by";
 import type { ItemDraft, Work } from "../works";
 import type { KnownFile } from "./files";
 import { isAnyOf, isFoundByAnyOf } from "./lookups";
@@ -37,7 +37,7 @@ export interface ItemNode {
   works: Work[];
   /** The items that the node's files, or its descendants' files, belonged to. */
   previousItems: Set<KnownItem>;
-  /** The row that the node continues. */
+  /** The existing row whose ID the node takes. */
   known?: KnownItem;
 }
 
@@ -105,7 +105,7 @@ function buildNodes(
 }
 
 /** Those of `itemIds` that still have a file, of their own or of a descendant, other than `batchFileIds`. */
-async function findOccupiedItems(
+async function findItemsWithPresentFiles(
   database: Database,
   itemIds: string[],
   batchFileIds: string[],
@@ -167,24 +167,24 @@ export async function identifyItems(
   );
   const getItemsWithKey = ({ draft }: ItemNode): KnownItem[] => itemsByKey.get(draft.naturalKey) ?? [];
 
-  // 2. Another version or child of a visible item.
+  // 2. Added version or child: a visible item has the same key.
   unclaimed = claimItems((node) =>
     getItemsWithKey(node).filter(({ kind, missing }) => isSharedKind(kind) && !missing),
   );
   const candidateIds = unclaimed.flatMap((node) =>
     [...node.previousItems, ...getItemsWithKey(node)].map(({ id }) => id),
   );
-  const occupiedIds = await findOccupiedItems(
+  const idsWithPresentFiles = await findItemsWithPresentFiles(
     database,
     candidateIds,
     files.map(({ id }) => id),
   );
 
   // 3. Renamed or retagged: no other file is left in the previous item.
-  claimItems(({ previousItems }) => [...previousItems].filter(({ id }) => !occupiedIds.has(id)));
-  // 4. A replacement for an item whose files are gone.
+  claimItems(({ previousItems }) => [...previousItems].filter(({ id }) => !idsWithPresentFiles.has(id)));
+  // 4. Replacement: an item with the same key has no file left.
   claimItems((node) =>
-    getItemsWithKey(node).filter(({ id, kind }) => isSharedKind(kind) || !occupiedIds.has(id)),
+    getItemsWithKey(node).filter(({ id, kind }) => isSharedKind(kind) || !idsWithPresentFiles.has(id)),
   );
   return nodes;
 }
