@@ -9,7 +9,8 @@ const OPEN_TIMEOUT_MS = 4000;
 
 const getPage = (page, pageNumber) => page.getByRole("img", { name: `Page ${pageNumber}`, exact: true });
 const getLocator = async (server, item) => (await server.admin.get(`/api/progress/${item.id}`)).body.locator;
-const getContinueCard = (page) => page.getByLabel(new RegExp(`${COMIC_TITLE}.*(%|left)`)).first();
+const getContinueCard = (page) =>
+  page.getByRole("group", { name: "Continue" }).getByRole("button", { name: COMIC_TITLE });
 
 async function swipeToPage(page, pageNumber) {
   await dragMouse(page, [350, 400], [40, 400]);
@@ -27,7 +28,8 @@ async function beginComic({ server, openApp }) {
 }
 
 /** Opens five lists of 1 MB each, which is as much as 100 ordinary pages. */
-async function fillResponseCache(page, item) {
+async function fillResponseCache(page, server) {
+  const [item] = (await server.admin.get("/api/items?kind=ebook&q=Ferns")).body.items;
   const items = Array(Math.ceil(1_000_000 / JSON.stringify(item).length)).fill(item);
   await interceptRequests(page, /\/api\/items$/, async (route) => {
     const response = await route.fetch();
@@ -54,7 +56,7 @@ test("offline, a comic opens at the page that Home showed from another device, a
   await expect(getPage(tablet, 4)).toBeInViewport();
   await expect.poll(() => getLocator(server, comic)).toBe("3");
   await openRoute(phone, "/");
-  await expect(getContinueCard(phone)).toHaveAccessibleName(/41%|7 pages left/);
+  await expect(getContinueCard(phone)).toHaveAccessibleName(/7 pages left/);
 
   const restoreServer = await refuseRequests(phone);
   await getContinueCard(phone).click();
@@ -109,7 +111,7 @@ test("a cached book opens offline after lists have filled the response cache", a
   const book = await server.findItem("ebook", BOOK_TITLE);
   const page = await openApp(`/read/${book.id}`);
   await waitForBook(page);
-  await fillResponseCache(page, await server.findItem("ebook", "An Atlas of Ferns"));
+  await fillResponseCache(page, server);
 
   await refuseRequests(page);
   await openRoute(page, `/read/${book.id}`);

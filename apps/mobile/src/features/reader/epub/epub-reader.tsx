@@ -63,7 +63,7 @@ export function EpubReader(props: ReaderProps<EpubController>): ReactNode {
           icon={CloudOff}
           title="This book didn’t load"
           message="Check your connection, and that this device has free space."
-          onRetry={() => reader.loadBook()}
+          onRetry={() => void reader.loadBook()}
         />
       </StateScreen>
     );
