@@ -93,9 +93,10 @@ export class ResponseStore {
   update<Data>(endpoint: Endpoint<Data>, apply: (data: Data | undefined) => Data | undefined): void {
     const previousData = this.connection.store.get(this.getStoredAtom(endpoint));
     const data = apply(previousData);
-    const { skeleton } = extractItems(data);
+    const { skeleton, items } = extractItems(data);
     if (JSON.stringify(skeleton) === JSON.stringify(extractItems(previousData).skeleton)) return;
     this.lastUpdates.set(endpoint.path, ++this.updateCount);
+    this.items.receive(items, true);
     this.table.set([[endpoint.path, skeleton]], true);
     this.index.recordWrite(endpoint.path, JSON.stringify(data).length);
   }

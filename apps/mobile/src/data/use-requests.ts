@@ -23,13 +23,9 @@ interface RequestActions {
 }
 
 export function useRequestActions(): RequestActions {
-  const { client, responses, items, invalidateQueries } = useAccount();
+  const { client, responses, invalidateQueries } = useAccount();
 
-  function updateList(
-    update: (requests: MediaRequest[]) => MediaRequest[],
-    item?: MediaRequest["item"],
-  ): void {
-    if (item) items.receive([item], true);
+  function updateList(update: (requests: MediaRequest[]) => MediaRequest[]): void {
     responses.update(getRequests(), (requests) => requests && update(requests));
     invalidateQueries();
   }
@@ -37,14 +33,11 @@ export function useRequestActions(): RequestActions {
   return {
     async createRequest(body) {
       const created = await client.send(postRequest(body));
-      updateList((requests) => [created, ...requests.filter(({ id }) => id !== created.id)], created.item);
+      updateList((requests) => [created, ...requests.filter(({ id }) => id !== created.id)]);
     },
     async updateRequest(requestId, body) {
       const updated = await client.send(patchRequest(requestId, body));
-      updateList(
-        (requests) => requests.map((other) => (other.id === requestId ? updated : other)),
-        updated.item,
-      );
+      updateList((requests) => requests.map((other) => (other.id === requestId ? updated : other)));
     },
     async withdrawRequest(requestId) {
       await client.send(deleteRequest(requestId)).catch((error: unknown) => {

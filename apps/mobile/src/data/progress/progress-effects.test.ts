@@ -77,6 +77,15 @@ test("the next episode skips those that are finished", async () => {
   expect(account.responses.get(getItem("series")).nextItem.id).toBe("e3");
 });
 
+test("an item that only a search carried is saved when it enters Continue", async () => {
+  const account = openAccount();
+  account.responses.receive("/api/search", [createItem({ id: "found" })], { shouldSave: false });
+
+  await moveTo(account, "found", { percent: 10 });
+
+  expect(listIds(account.restart().responses.get(getHome()).continueItems)).toEqual(["found"]);
+});
+
 test("a card that was removed from Continue offline stays away", async () => {
   const account = Object.assign(openAccount(), { isOnline: false });
   await moveTo(account, "movie", { percent: 10 });
