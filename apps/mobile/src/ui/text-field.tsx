@@ -1,7 +1,8 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
+import { useController, type FieldValues, type UseControllerProps } from "react-hook-form";
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { usePlatform, useRemote } from "../platform/context";
+import { usePlatform } from "../platform/context";
 import { useFocusTarget } from "./focus/use-focus-target";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -16,7 +17,7 @@ interface InputProps extends TextInputProps {
 /** A focused field confirms its focus, so that content that loads while the viewer types doesn't take it. */
 function RemoteTextInput({ ref, onFocus, ...props }: InputProps): ReactNode {
   const input = useRef<TextInput>(null);
-  const target = useFocusTarget(useRemote(), "normal", () => input.current?.focus());
+  const target = useFocusTarget("normal", () => input.current?.focus());
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
   return (
     <TextInput
@@ -100,16 +101,36 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? <FieldError message={error} /> : null}
+      <FieldError message={error} />
     </LabeledField>
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactNode {
+/** A `TextField` for the field `name` of a react-hook-form form. */
+export function FormField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: UseControllerProps<Values> & TextFieldProps): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value ?? ""}
+      onChangeText={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+/** Draws nothing without `message`. */
+export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
   useEffect(() => {
     // Only Android implements `aria-live`.
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+  if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} size={16} color="danger" />

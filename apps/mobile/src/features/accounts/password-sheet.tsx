@@ -1,14 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { changePasswordRequestSchema } from "@mantel/contract/accounts";
 import type { ReactNode } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
+import { putPassword } from "../../api/accounts";
 import { ApiError, getErrorMessage } from "../../api/errors";
-import { useConnection } from "../../api/session";
+import { useAccount } from "../../data/account-provider";
 import { SheetButtons } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { FieldError, TextField } from "../../ui/text-field";
+import { FieldError, FormField } from "../../ui/text-field";
 import { useToast } from "../../ui/toast";
 
 const formSchema = changePasswordRequestSchema
@@ -26,7 +27,7 @@ const FIELDS = [
 ] as const;
 
 export function PasswordSheet(): ReactNode {
-  const { client, revalidations } = useConnection();
+  const { client, invalidateQueries } = useAccount();
   const showToast = useToast();
   const form = useForm<PasswordForm>({
     resolver: zodResolver(formSchema),
@@ -35,15 +36,14 @@ export function PasswordSheet(): ReactNode {
   const { errors, isSubmitting } = form.formState;
 
   async function changePassword({ currentPassword, newPassword }: PasswordForm): Promise<void> {
-    const body = { currentPassword, newPassword };
     try {
-      await client.send({ method: "PUT", path: "/api/account/password", body }, z.unknown());
+      await client.send(putPassword({ currentPassword, newPassword }));
     } catch (error) {
       const isWrongPassword = error instanceof ApiError && error.code === "wrong_password";
       return form.setError(isWrongPassword ? "currentPassword" : "root", { message: getErrorMessage(error) });
     }
     // The change ended this login's signed URLs. Other screens refetch theirs when they gain focus.
-    revalidations.emit();
+    invalidateQueries();
     goBack();
     showToast({ message: "Password changed" });
   }
@@ -58,29 +58,21 @@ export function PasswordSheet(): ReactNode {
       {FIELDS.map(({ name, ...inputProps }, index) => {
         const nextName = FIELDS[index + 1]?.name;
         return (
-          <Controller
+          <FormField
+            {...inputProps}
             key={name}
             control={form.control}
             name={name}
-            render={({ field, fieldState }) => (
-              <TextField
-                {...inputProps}
-                ref={field.ref}
-                value={field.value}
-                onChangeText={field.onChange}
-                onSubmitEditing={nextName ? () => form.setFocus(nextName) : submit}
-                error={fieldState.error?.message}
-                secureTextEntry
-                autoCapitalize="none"
-                autoCorrect={false}
-                enterKeyHint={nextName ? "next" : "done"}
-                submitBehavior="submit"
-              />
-            )}
+            onSubmitEditing={nextName ? () => form.setFocus(nextName) : submit}
+            secureTextEntry
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint={nextName ? "next" : "done"}
+            submitBehavior="submit"
           />
         );
       })}
-      {errors.root?.message ? <FieldError message={errors.root.message} /> : null}
+      <FieldError message={errors.root?.message} />
     </Sheet>
   );
 }

@@ -1,25 +1,23 @@
 import type { Item } from "@mantel/contract/items";
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Music from "lucide-react-native/icons/music";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useItem, useItemPages } from "../../api/items";
+import { useItem, useItemPages } from "../../data/use-items";
+import { useStartItem } from "../../items/actions/start-item";
+import { RowsSkeleton } from "../../items/cards/card-skeletons";
+import { PagedList } from "../../items/cards/paged-list";
+import { formatTimecode } from "../../items/format-position";
+import { useItemNavigation } from "../../items/item-navigation";
+import { PlayingMark } from "../../items/playback/playing-mark";
+import { DetailLoader, type DetailProps } from "../../items/states/detail-loader";
+import { useIsCurrentTrack } from "../../media/audio/audio-state";
 import { IconButton } from "../../ui/button";
 import { SectionHeader } from "../../ui/section-header";
-import { EmptyState } from "../../ui/state-view";
 import { spacing } from "../../ui/tokens";
-import { useIsCurrentTrack } from "../audio/audio-state";
-import { PlayingMark } from "../audio/playing-mark";
-import { RowsSkeleton } from "../cards/card-skeletons";
-import { useItemNavigation } from "../cards/item-navigation";
-import { PagedList } from "../cards/paged-list";
-import { useStartItem } from "../cards/start-item";
-import { formatTimecode } from "../progress/format-position";
 import { MusicActions } from "./detail-actions";
-import { DetailFrame } from "./detail-frame";
+import { DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
-import { DetailLoader, type DetailProps } from "./detail-loader";
 import { NumberedRow } from "./numbered-row";
 
 export function AlbumScreen({ albumId }: { albumId: string }): ReactNode {
@@ -47,13 +45,7 @@ function AlbumDetail({ item: album }: DetailProps): ReactNode {
             </DetailHero>
           }
           skeleton={<RowsSkeleton width={20} height={20} />}
-          emptyState={
-            <EmptyState
-              icon={Music}
-              title="No songs yet"
-              message="They appear here as your server finds them."
-            />
-          }
+          emptyState={<NoChildren kind="track" />}
           keyExtractor={({ id }) => id}
           renderItem={({ item: track, index }) => (
             <>

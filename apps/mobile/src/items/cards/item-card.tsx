@@ -1,0 +1,96 @@
+import type { Item } from "@mantel/contract/items";
+import { LinearGradient } from "expo-linear-gradient";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePlatform } from "../../platform/context";
+import { SHELF_HEIGHT } from "../../ui/shelf";
+import { useTheme } from "../../ui/theme";
+import { calculateCardGradient } from "../../ui/tint";
+import { radii } from "../../ui/tokens";
+import { Artwork, BookCover, hasJacket } from "../artwork/artwork";
+import { ProgressOverlay } from "../artwork/artwork-overlays";
+import { openItem, useItemNavigation } from "../item-navigation";
+import { formatCardSubtitle, isCompleted } from "../item-text";
+import { ASPECT_RATIOS, hasPortrait, KINDS } from "../kinds";
+import { Card } from "./card";
+
+/** An item's artwork in the shape of its kind. */
+export function ItemArtwork({
+  item,
+  width,
+  children,
+}: {
+  item: Item;
+  width: number;
+  children?: ReactNode;
+}): ReactNode {
+  const { shape, radius } = KINDS[item.kind];
+  if (shape === "book") return <BookCover item={item} width={width} />;
+  if (hasJacket(item)) {
+    return (
+      <LinearGradient
+        colors={calculateCardGradient(item.tint)}
+        style={[styles.sleeve, { width, height: width }]}
+      >
+        <BookCover item={item} width={Math.round(width * 0.56)} />
+        {children}
+      </LinearGradient>
+    );
+  }
+  return (
+    <Artwork item={item} width={width} height={Math.round(width / ASPECT_RATIOS[shape])} radius={radius}>
+      {children}
+    </Artwork>
+  );
+}
+
+/** An item's artwork with a shadow, at the top of its screen. */
+export function HeroCover({ item, width }: { item: Item; width: number }): ReactNode {
+  const boxShadow = `0 12px 28px ${useTheme().colors.shadow}`;
+  const Cover = hasJacket(item) ? BookCover : ItemArtwork;
+  return (
+    <View style={{ borderRadius: hasPortrait(item) ? radii.round : radii.album, boxShadow }}>
+      <Cover item={item} width={width} />
+    </View>
+  );
+}
+
+interface ItemCardProps {
+  item: Item;
+  width: number;
+  subtitle?: string;
+  titleLineCount?: number;
+}
+
+export const ItemCard = memo(function ItemCard({
+  item,
+  width,
+  subtitle,
+  titleLineCount,
+}: ItemCardProps): ReactNode {
+  const { openItemActions } = useItemNavigation();
+  const { shape, radius, keepsProgress, isBook } = KINDS[item.kind];
+  const { isTelevision } = usePlatform();
+  return (
+    <Card
+      title={item.title}
+      subtitle={subtitle ?? formatCardSubtitle(item)}
+      status={!isBook && isCompleted(item) ? "Watched" : undefined}
+      width={width}
+      radius={radius}
+      titleLineCount={titleLineCount ?? (ASPECT_RATIOS[shape] < 1 && !isTelevision ? 2 : 1)}
+      isCentered={hasPortrait(item)}
+      captionOffset={shape === "book" ? SHELF_HEIGHT + 4 : 0}
+      onPress={() => openItem(item)}
+      onLongPress={() => openItemActions(item)}
+    >
+      <ItemArtwork item={item} width={width}>
+        {keepsProgress && <ProgressOverlay item={item} isFlush />}
+      </ItemArtwork>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  sleeve: { alignItems: "center", justifyContent: "center", overflow: "hidden", borderRadius: radii.album },
+});
