@@ -15,13 +15,13 @@ function forbidImports(target, from) {
 }
 
 const IMPORT_ZONES = [
-  ...SERVER_ZONES,
   forbidImports("./packages", ["./apps", "./dev", "./e2e", "./benchmarks"]),
   forbidImports("./apps", ["./dev", "./e2e", "./benchmarks"]),
   forbidImports("./apps/mobile", ["./apps/server", "./apps/admin"]),
   forbidImports("./apps/admin", ["./apps/server", "./apps/mobile"]),
   forbidImports("./apps/server", ["./apps/mobile", "./apps/admin"]),
   ...APP_ZONES,
+  ...SERVER_ZONES,
 ];
 
 const FONT_FACE_RULE = {
