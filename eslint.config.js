@@ -8,7 +8,6 @@ import { APP_ZONES } from "./eslint/app-layers.js";
 import { SERVER_ZONES } from "./eslint/server-layers.js";
 
 const UNTYPED_FILES = ["**/*.{js,cjs,mjs}", "**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
-const HERMES_MESSAGE = "Hermes doesn't implement this API.";
 
 function forbidImports(target, from) {
   return { target, from, message: "Imports point one way; see docs/architecture.md." };
@@ -33,16 +32,6 @@ const ICON_INDEX_RULE = {
   allowTypeImports: true,
   message: "The index bundles every icon; import lucide-react-native/icons/NAME.",
 };
-
-const MISSING_INTL_PROPERTIES = [
-  "DisplayNames",
-  "DurationFormat",
-  "ListFormat",
-  "Locale",
-  "PluralRules",
-  "RelativeTimeFormat",
-  "Segmenter",
-];
 
 export default defineConfig(
   globalIgnores([
@@ -81,22 +70,6 @@ export default defineConfig(
     files: ["apps/mobile/{index.tsx,src/**/*.{ts,tsx}}", "packages/contract/src/**"],
     ignores: UNTYPED_FILES,
     rules: {
-      "no-restricted-globals": [
-        "error",
-        ...["Iterator", "crypto"].map((name) => ({ name, message: HERMES_MESSAGE })),
-        ...["document", "window", "localStorage", "navigator"].map((name) => ({
-          name,
-          message: "A phone has no DOM.",
-        })),
-      ],
-      "no-restricted-properties": [
-        "error",
-        { property: "toSorted", message: HERMES_MESSAGE },
-        { object: "Object", property: "groupBy", message: HERMES_MESSAGE },
-        { object: "Map", property: "groupBy", message: HERMES_MESSAGE },
-        { object: "Array", property: "fromAsync", message: HERMES_MESSAGE },
-        ...MISSING_INTL_PROPERTIES.map((property) => ({ object: "Intl", property, message: HERMES_MESSAGE })),
-      ],
       "no-restricted-syntax": ["error", FONT_FACE_RULE],
       "@typescript-eslint/no-restricted-imports": ["error", ICON_INDEX_RULE],
     },

@@ -23,3 +23,24 @@ interface Array<T> {
   toSpliced(start: number, deleteCount?: number, ...items: T[]): T[];
   with(index: number, value: T): T[];
 }
+
+// Globals of Hermes, React Native and Expo's runtime that React Native's own types omit.
+
+declare function atob(base64: string): string;
+declare function btoa(binary: string): string;
+declare function queueMicrotask(callback: () => void): void;
+declare function structuredClone<T>(value: T): T;
+
+declare const performance: { now: () => number };
+
+declare class TextEncoder {
+  encode(text: string): Uint8Array<ArrayBuffer>;
+}
+
+/** Expo's, which decodes UTF-8 only. */
+declare class TextDecoder {
+  decode(bytes: ArrayBuffer | ArrayBufferView): string;
+}
+
+/** React Native's declaration refuses a promise's `resolve` as `handler`. */
+declare function setTimeout(handler: (value: undefined) => void, timeoutMs: number): number;

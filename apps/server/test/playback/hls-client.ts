@@ -75,6 +75,6 @@ export async function listPackets(bytes: Buffer, track: string) {
   }));
 }
 
-export function decodeBytes(bytes: Buffer, outputArguments: string[]) {
-  return runWithInput("ffmpeg", ["-i", "pipe:0", ...outputArguments, "pipe:1"], bytes);
+export function decodeBytes(bytes: Buffer, outputArguments: string[], inputArguments: string[] = []) {
+  return runWithInput("ffmpeg", [...inputArguments, "-i", "pipe:0", ...outputArguments, "pipe:1"], bytes);
 }

@@ -48,7 +48,8 @@ async function downloadBackwards(fileName, codecArguments, expectedOutput) {
 /** Decodes without looking at timestamps, so a lost or repeated packet shifts every later beep. */
 async function listBeepSeconds(bytes) {
   const [firstPacket] = await listPackets(bytes, "a");
-  const pcm = await decodeBytes(bytes, ["-map", "0:a", "-ac", "1", "-ar", "8000", "-f", "s8"]);
+  // ffmpeg 9 would take the edit list's 10 s for AAC priming, and drop them.
+  const pcm = await decodeBytes(bytes, "-map 0:a -ac 1 -ar 8000 -f s8".split(" "), ["-ignore_editlist", "1"]);
   return findOnsets(new Int8Array(pcm), 20, 2000).map((index) => firstPacket.time + index / 8000);
 }
 
