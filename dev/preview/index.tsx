@@ -1,6 +1,8 @@
 import "@expo/metro-runtime";
 import { App } from "@mantel/mobile/src/app";
+import { createAppStore } from "@mantel/mobile/src/shell/app-providers";
 import { registerRootComponent } from "expo";
+import { releaseTouchesOfDisabledScrollViews } from "./src/adapters/disabled-scroll-views";
 import { ignoreInterruptedPlayback } from "./src/adapters/media-elements";
 import { createPreviewAdapters } from "./src/adapters/preview-adapters";
 import { DEVICES, isDeviceName } from "./src/devices";
@@ -15,7 +17,9 @@ if (isDeviceName(window.name)) {
   applyDeviceStyles(device);
   if (device.fontScale) applyFontScale(device.fontScale);
   ignoreInterruptedPlayback();
-  registerRootComponent(() => <App platform={platform} />);
+  releaseTouchesOfDisabledScrollViews();
+  const store = createAppStore(platform);
+  registerRootComponent(() => <App store={store} />);
 } else {
   registerRootComponent(FramePage);
 }

@@ -1,11 +1,11 @@
 import { ExpoRoot } from "expo-router";
 import type { ReactNode } from "react";
-import type { PlatformAdapters } from "./platform/types";
+import type { Store } from "./data/storage";
 import { AppProviders } from "./shell/app-providers";
 
-export function App({ platform }: { platform: PlatformAdapters }): ReactNode {
+export function App({ store }: { store: Store }): ReactNode {
   return (
-    <AppProviders platform={platform}>
+    <AppProviders store={store}>
       <ExpoRoot context={require.context("./routes")} />
     </AppProviders>
   );

@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { getItem } from "../src/api/items";
 import { createSessionStore } from "../src/data/saved-servers";
-import { saveLoginAtom, saveServerAtom } from "../src/data/session";
+import { activeStoresAtom, saveLoginAtom, saveServerAtom } from "../src/data/session";
 import { AudioEngine } from "../src/media/audio/audio-engine";
 import { createFakePlatform } from "./fake-platform";
 import { MEMBER, SERVER_INFO, SERVER_URL } from "./fixtures";
@@ -29,14 +30,15 @@ export function startEngine({ trackIds = undefined, platform = createFakePlatfor
   const signIn = (user) => store.set(saveLoginAtom, SERVER_INFO.id, { token: user.username, user });
   store.set(saveServerAtom, SERVER_URL, SERVER_INFO);
   signIn(MEMBER);
-  const engine = new AudioEngine(store, platform);
-  engine.start();
+  const stores = store.get(activeStoresAtom);
+  stores.responses.receive(getItem(BOOK.id).path, BOOK);
+  const engine = new AudioEngine(store);
   const { player } = platform.audio;
   const server = mockAudioServer(trackIds);
   const waitForFile = (name) => waitUntil(() => player.playing && player.uri === `${SERVER_URL}/${name}`);
   const waitForWrite = (positionMs) =>
     waitUntil(() => server.progressWrites.at(-1)?.positionMs === positionMs);
-  return { ...server, store, engine, platform, player, signIn, waitForFile, waitForWrite };
+  return { ...server, store, stores, engine, platform, player, signIn, waitForFile, waitForWrite };
 }
 
 export async function playAlbum(options = {}) {

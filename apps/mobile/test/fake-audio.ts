@@ -1,5 +1,5 @@
 /** Like expo-audio's player, it loads and reports asynchronously. It starts no timers. */
-function createFakePlayer(isPatched) {
+function createFakePlayer() {
   const listeners = {};
   const emitStatus = (changes = {}) => {
     const { currentTime, playing, isLoaded } = player;
@@ -46,7 +46,7 @@ function createFakePlayer(isPatched) {
     setPlaybackRate: (rate) => (player.rate = rate),
     setActiveForLockScreen: jest.fn((isActive, metadata) => (player.metadata = isActive ? metadata : null)),
     updateLockScreenMetadata: (metadata) => (player.metadata = metadata),
-    setQueueModes: isPatched ? jest.fn() : undefined,
+    setQueueModes: jest.fn(),
 
     emitTick(seconds) {
       player.currentTime = seconds;
@@ -62,7 +62,7 @@ function createFakePlayer(isPatched) {
 }
 
 /** Call `player.play`, `pause` or `seekTo` to act as the system controls, which bypass JavaScript. */
-export function createFakeAudio({ isPatched = true } = {}) {
-  const player = createFakePlayer(isPatched);
+export function createFakeAudio() {
+  const player = createFakePlayer();
   return { player, createAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => {}) };
 }

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 
 /** Emits the events of expo-video's VideoPlayer, but time passes only through `advanceTo`. */
@@ -6,6 +5,7 @@ export class FakeVideoPlayer {
   source = null;
   status = "idle";
   playing = false;
+  isReleased = false;
   currentTime = 0;
   duration = 0;
   bufferedPosition = 0;
@@ -47,6 +47,10 @@ export class FakeVideoPlayer {
     if (source) this.setStatus(this.canPlay(source) ? "readyToPlay" : "error");
   }
 
+  release() {
+    this.isReleased = true;
+  }
+
   advanceTo(seconds) {
     this.currentTime = seconds;
     this.emit("timeUpdate", { currentTime: seconds, bufferedPosition: seconds });
@@ -69,22 +73,16 @@ export class FakeVideoPlayer {
 export function createFakeVideo() {
   const players: FakeVideoPlayer[] = [];
 
-  function useVideoPlayer(source, setUpPlayer?) {
-    const [player] = useState(() => {
-      const createdPlayer = new FakeVideoPlayer((candidate) => video.canPlay(candidate));
-      players.push(createdPlayer);
-      setUpPlayer?.(createdPlayer);
-      if (source) void createdPlayer.replaceAsync(source);
-      return createdPlayer;
-    });
-    return player;
+  function createVideoPlayer() {
+    players.push(new FakeVideoPlayer((source) => video.canPlay(source)));
+    return players.at(-1);
   }
 
   const video = {
     players,
     /** Replace it to make a source fail to load. */
     canPlay: () => true,
-    useVideoPlayer,
+    createVideoPlayer,
     VideoView: () => <View testID="video-view" />,
     isPictureInPictureSupported: () => true,
     AirPlayButton: null,

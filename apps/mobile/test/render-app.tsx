@@ -1,7 +1,9 @@
 import { configure } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import path from "node:path";
-import { AppProviders } from "../src/shell/app-providers";
+import { useEffect } from "react";
+import { isUnlockedAtom } from "../src/data/saved-servers";
+import { AppProviders, createAppStore } from "../src/shell/app-providers";
 import { createFakePlatform } from "./fake-platform";
 import { MEMBER, SERVER_INFO, SERVER_URL, TOKEN } from "./fixtures";
 import "./mock-server";
@@ -29,10 +31,13 @@ function storeSession(platform, user) {
  */
 export function renderApp(initialUrl = "/", { user = MEMBER, platform = createFakePlatform() } = {}) {
   if (user) storeSession(platform, user);
+  const store = createAppStore(platform);
   function Wrapper({ children }) {
+    // In a test, unmounting stands for the end of the process. Locking the account stops its audio.
+    useEffect(() => () => store.set(isUnlockedAtom, false), []);
     // renderRouter installs fake timers just before it renders; a timer that an effect set on them would never fire.
     jest.useRealTimers();
-    return <AppProviders platform={platform}>{children}</AppProviders>;
+    return <AppProviders store={store}>{children}</AppProviders>;
   }
   return Object.assign(renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: Wrapper }), { platform });
 }

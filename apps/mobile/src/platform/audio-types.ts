@@ -1,4 +1,4 @@
-import type { AudioMode, AudioPlayer as ExpoAudioPlayer, AudioPlayerOptions } from "expo-audio";
+import type { AudioMode, AudioPlayerOptions, AudioPlayer as ExpoAudioPlayer } from "expo-audio";
 
 export type RepeatMode = "off" | "all" | "one";
 export type RemoteCommand =
@@ -11,7 +11,6 @@ export type AudioStatus = Pick<
 
 export interface AudioPlayerEvents {
   playbackStatusUpdate: (status: AudioStatus) => void;
-  /** Emitted only with the patch. */
   remoteCommand: (event: { command: RemoteCommand }) => void;
 }
 
@@ -32,8 +31,7 @@ export interface AudioPlayer extends Pick<
     name: Name,
     listener: AudioPlayerEvents[Name],
   ) => unknown;
-  /** Undefined in a build without the patch. */
-  setQueueModes?: (isShuffled: boolean, repeatMode: RepeatMode) => void;
+  setQueueModes: (isShuffled: boolean, repeatMode: RepeatMode) => void;
 }
 
 export interface Audio {

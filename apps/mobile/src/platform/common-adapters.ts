@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { randomUUID } from "expo-crypto";
-import { isPictureInPictureSupported, useVideoPlayer, VideoAirPlayButton, VideoView } from "expo-video";
+import { createVideoPlayer, isPictureInPictureSupported, VideoAirPlayButton, VideoView } from "expo-video";
 import { AccessibilityInfo, Appearance, Platform } from "react-native";
 import type { Audio } from "./audio-types";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
@@ -30,11 +30,11 @@ export const commonAdapters = {
   network,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   video: {
-    useVideoPlayer,
+    createVideoPlayer,
     VideoView,
     isPictureInPictureSupported,
     AirPlayButton: Platform.OS === "ios" && !Platform.isTV ? VideoAirPlayButton : null,
   },
-  // The package's types lack the event that the patch adds.
+  // The package's types lack the event and the function that the patch adds.
   audio: { createAudioPlayer: createAudioPlayer as Audio["createAudioPlayer"], setAudioModeAsync },
 } satisfies Partial<PlatformAdapters>;

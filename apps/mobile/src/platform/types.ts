@@ -1,5 +1,5 @@
 import type { DeviceProfile } from "@mantel/contract/playback";
-import type { useVideoPlayer, VideoAirPlayButtonProps, VideoView, VideoViewProps } from "expo-video";
+import type { createVideoPlayer, VideoAirPlayButtonProps, VideoView, VideoViewProps } from "expo-video";
 import type { ComponentType, Ref } from "react";
 import type { Audio } from "./audio-types";
 import type { Remote } from "./remote-types";
@@ -48,7 +48,7 @@ export interface Orientation {
 export type VideoViewHandle = VideoView;
 
 export interface Video {
-  useVideoPlayer: typeof useVideoPlayer;
+  createVideoPlayer: typeof createVideoPlayer;
   VideoView: ComponentType<VideoViewProps & { ref?: Ref<VideoViewHandle> }>;
   isPictureInPictureSupported: () => boolean;
   /** Null except on iPhone and iPad. */

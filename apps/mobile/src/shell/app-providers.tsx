@@ -3,38 +3,43 @@ import { Provider } from "jotai";
 import { useState, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AppearanceProvider } from "../data/appearance";
-import { createSessionStore, savedStateAtom } from "../data/saved-servers";
+import { createSessionStore, isUnlockedAtom, platformAtom, savedStateAtom } from "../data/saved-servers";
 import { selectServerAtom, unlockAccountAtom } from "../data/session";
 import type { Store } from "../data/storage";
-import { AudioHost } from "../media/audio/use-audio-engine";
+import { AudioEngine } from "../media/audio/audio-engine";
+import { isPlayingAtom } from "../media/audio/audio-state";
+import { audioEngineAtom } from "../media/audio/use-audio-engine";
 import { PlatformContext } from "../platform/context";
 import type { PlatformAdapters } from "../platform/types";
 import { fontAssets } from "../ui/typography";
 
-interface AppProvidersProps {
-  platform: PlatformAdapters;
-  children: ReactNode;
-}
-
-function createAppStore(platform: PlatformAdapters): Store {
+/** The entry point calls it once. Android unmounts React when the app leaves Recents, and audio plays on. */
+export function createAppStore(platform: PlatformAdapters): Store {
   const store = createSessionStore(platform);
-  const { servers, activeServerId } = store.get(savedStateAtom);
-  // A television that several people share starts at its profile picker.
-  const isShared = platform.isTelevision && servers.flatMap(({ accounts }) => accounts).length > 1;
-  if (isShared) store.set(selectServerAtom, activeServerId);
-  else store.set(unlockAccountAtom, null);
+  store.set(audioEngineAtom, new AudioEngine(store));
   return store;
 }
 
+/** Each launch asks for the PIN or the profile again, unless that would stop audio that is playing. */
+function selectLaunchAccount(store: Store): void {
+  if (store.get(isPlayingAtom)) return;
+  store.set(isUnlockedAtom, false);
+  const { servers, activeServerId } = store.get(savedStateAtom);
+  // A television that several people share starts at its profile picker.
+  const isShared =
+    store.get(platformAtom).isTelevision && servers.flatMap(({ accounts }) => accounts).length > 1;
+  if (isShared) store.set(selectServerAtom, activeServerId);
+  else store.set(unlockAccountAtom, null);
+}
+
 /** Everything that routes need above them. The splash screen stays until the router mounts. */
-export function AppProviders({ platform, children }: AppProvidersProps): ReactNode {
-  const [store] = useState(() => createAppStore(platform));
+export function AppProviders({ store, children }: { store: Store; children: ReactNode }): ReactNode {
+  useState(() => selectLaunchAccount(store));
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   if (!areFontsLoaded && !fontError) return null;
   return (
-    <PlatformContext value={platform}>
+    <PlatformContext value={store.get(platformAtom)}>
       <Provider store={store}>
-        <AudioHost />
         <AppearanceProvider>
           <GestureHandlerRootView>{children}</GestureHandlerRootView>
         </AppearanceProvider>

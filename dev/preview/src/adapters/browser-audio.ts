@@ -2,6 +2,17 @@ import type { Audio, AudioPlayer, AudioPlayerEvents } from "@mantel/mobile/src/p
 
 const STATUS_EVENTS = ["canplay", "playing", "pause", "waiting", "timeupdate", "seeked", "ended", "error"];
 
+function showMetadata(metadata: Parameters<AudioPlayer["updateLockScreenMetadata"]>[0] | undefined): void {
+  navigator.mediaSession.metadata = metadata
+    ? new MediaMetadata({
+        title: metadata.title,
+        artist: metadata.artist,
+        album: metadata.albumTitle,
+        artwork: metadata.artworkUrl ? [{ src: metadata.artworkUrl }] : [],
+      })
+    : null;
+}
+
 /** expo-audio's web player reports a seek as a pause and an empty element as loaded; a phone does neither. */
 function createAudioPlayer(): AudioPlayer {
   const element = document.body.appendChild(document.createElement("audio"));
@@ -23,6 +34,12 @@ function createAudioPlayer(): AudioPlayer {
         });
       });
     }
+  }
+
+  /** Media keys stand in for the lock screen's buttons. A browser has none for shuffle or repeat. */
+  function addRemoteCommandListener(listener: AudioPlayerEvents["remoteCommand"]): void {
+    navigator.mediaSession.setActionHandler("nexttrack", () => listener({ command: "next" }));
+    navigator.mediaSession.setActionHandler("previoustrack", () => listener({ command: "previous" }));
   }
 
   return {
@@ -47,9 +64,13 @@ function createAudioPlayer(): AudioPlayer {
     addListener(name, listener) {
       if (name === "playbackStatusUpdate")
         addStatusListener(listener as AudioPlayerEvents["playbackStatusUpdate"]);
+      else addRemoteCommandListener(listener as AudioPlayerEvents["remoteCommand"]);
     },
-    setActiveForLockScreen() {},
-    updateLockScreenMetadata() {},
+    setActiveForLockScreen: (isActive, metadata) => showMetadata(isActive ? metadata : undefined),
+    updateLockScreenMetadata: showMetadata,
+    setQueueModes(isShuffled, repeatMode) {
+      Object.assign(element.dataset, { isShuffled, repeatMode });
+    },
   };
 }
 

@@ -1,6 +1,6 @@
 import { inertHaptics, inertOrientation } from "@mantel/mobile/src/platform/inert-adapters";
 import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobile/src/platform/types";
-import { useVideoPlayer } from "expo-video";
+import { createVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
 import { browserAudio } from "./browser-audio";
@@ -51,7 +51,7 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
     video: {
-      useVideoPlayer,
+      createVideoPlayer,
       VideoView: BrowserVideoView,
       isPictureInPictureSupported: () => document.pictureInPictureEnabled,
       AirPlayButton: null,

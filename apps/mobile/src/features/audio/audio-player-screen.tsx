@@ -6,13 +6,7 @@ import { useItem } from "../../data/use-items";
 import { useItemNavigation } from "../../items/item-navigation";
 import { joinMetadataFields } from "../../items/item-text";
 import { AdoptionNotice } from "../../items/playback/adoption-notice";
-import {
-  bookAtom,
-  chapterAtom,
-  nowPlayingAtom,
-  type NowPlaying,
-  type OpenBook,
-} from "../../media/audio/audio-state";
+import { bookAtom, chapterAtom, nowPlayingAtom, type NowPlaying } from "../../media/audio/audio-state";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useIsCompactLayout, useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
@@ -23,6 +17,7 @@ import { NothingPlaying } from "./nothing-playing";
 import { PlayerArtwork } from "./player-artwork";
 import { PlayerFrame } from "./player-frame";
 import { PlayerOptions } from "./player-options";
+import { ReadFromHere } from "./read-from-here";
 
 const MAXIMUM_COLUMN_WIDTH = 520;
 
@@ -60,12 +55,7 @@ function PlayerTitles({ nowPlaying }: { nowPlaying: NowPlaying }): ReactNode {
   );
 }
 
-interface AudioPlayerScreenProps {
-  /** Draws a button under an audiobook's transport controls. */
-  renderBookAction?: (book: OpenBook) => ReactNode;
-}
-
-export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps): ReactNode {
+export function AudioPlayerScreen(): ReactNode {
   const nowPlaying = useAtomValue(nowPlayingAtom);
   const book = useAtomValue(bookAtom);
   const { formFactor, height, isWideLandscape } = useLayout();
@@ -85,7 +75,7 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
         <AudioScrubber nowPlaying={nowPlaying} />
       </View>
       <TransportControls isBook={nowPlaying.isBook} />
-      {book && renderBookAction?.(book)}
+      {book && <ReadFromHere audiobook={book.item} />}
       <PlayerOptions />
       {book && <AdoptionNotice item={book.item} handle={book.progress} style={styles.notice} />}
     </>

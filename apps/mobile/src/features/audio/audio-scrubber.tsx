@@ -10,10 +10,11 @@ import {
   isBufferingAtom,
   isPlayingAtom,
   positionMsAtom,
-  sessionAtom,
+  sourceAtom,
   speedAtom,
   type NowPlaying,
 } from "../../media/audio/audio-state";
+import { isFinished } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { Badge } from "../../ui/badge";
 import { Slider } from "../../ui/slider";
@@ -29,8 +30,8 @@ const LABEL_PROPS = {
 } as const;
 
 export function StreamBadge(): ReactNode {
-  const session = useAtomValue(sessionAtom);
-  return session && <Badge label={formatAudioStream(session)} />;
+  const source = useAtomValue(sourceAtom);
+  return source && <Badge label={formatAudioStream(source)} />;
 }
 
 function PlaybackSummary({ positionMs }: { positionMs: number }): ReactNode {
@@ -48,9 +49,11 @@ function PlaybackSummary({ positionMs }: { positionMs: number }): ReactNode {
   if (isPlaying && isBuffering) return <Text {...LABEL_PROPS}>Loading…</Text>;
   if (!book) return <StreamBadge />;
   const remainingMs = ((book.item.durationMs ?? 0) - positionMs) / speed;
+  const isBookFinished =
+    remainingMs <= 0 || (book.item.progress && isFinished(book.item.progress) && !isPlaying);
   return (
     <Text {...LABEL_PROPS}>
-      {remainingMs > 0 ? `${formatDuration(remainingMs)} left in book` : "Finished"}
+      {isBookFinished ? "Finished" : `${formatDuration(remainingMs)} left in book`}
     </Text>
   );
 }

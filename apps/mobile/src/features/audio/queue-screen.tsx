@@ -71,9 +71,6 @@ function UpcomingEntries(): ReactNode {
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const upcomingEntries = useMemo(() => entries.slice(currentIndex + 1), [entries, currentIndex]);
   const rows = useMemo(() => upcomingEntries.slice(0, rowCount), [upcomingEntries, rowCount]);
-  const [draggedRows, setDraggedRows] = useState<QueueEntry[] | null>(null);
-  // The scroll view's gesture handler could otherwise claim a drag. New rows end a drag without onDragEnd.
-  const scrollHandlerProps = { enabled: draggedRows !== rows };
   const durationMs = upcomingEntries.reduce((sum, entry) => sum + (entry.durationMs ?? 0), 0);
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
@@ -105,7 +102,6 @@ function UpcomingEntries(): ReactNode {
         />
       ) : (
         <DraggableFlatList
-          {...scrollHandlerProps}
           data={rows}
           extraData={rows}
           keyExtractor={getRowKey}
@@ -113,13 +109,9 @@ function UpcomingEntries(): ReactNode {
           activationDistance={DRAG_ACTIVATION_DISTANCE}
           windowSize={5}
           onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
-          onDragBegin={() => {
-            setDraggedRows(rows);
-            haptics.signalImpact();
-          }}
+          onDragBegin={haptics.signalImpact}
           onPlaceholderIndexChange={haptics.signalSelection}
           onDragEnd={({ from, to }) => {
-            setDraggedRows(null);
             const entry = rows[from];
             if (entry && to >= 0 && to !== from) engine.moveQueueEntry(entry.key, to - from);
           }}

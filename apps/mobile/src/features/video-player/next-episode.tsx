@@ -7,14 +7,13 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Artwork } from "../../items/artwork/artwork";
 import { formatEpisodeCode, formatLength, joinMetadataFields } from "../../items/item-text";
+import { usePositionValue, useVideo } from "../../media/video/use-video";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { PlayerFrame } from "./player-frame";
 import { PlayerHeader } from "./player-header";
-import { usePositionValue } from "./use-position";
-import type { VideoPlayback } from "./use-video-playback";
 
 const CREDITS_DURATION_MS = 30_000;
 /** Leaving within this share of the end still completes the episode. */
@@ -22,22 +21,18 @@ const CREDITS_FRACTION = 0.04;
 /** Below this, the full label would reach the skip button. */
 const NARROW_WIDTH = 700;
 
-interface NextEpisodeProps {
-  nextItem: Item;
-  playback: VideoPlayback;
-}
-
 /** Keeps the route, so that the phone stays in landscape and Back still leaves the player. */
 function playEpisode({ id }: Item): void {
   router.setParams({ id, versionId: undefined, fromStart: undefined });
 }
 
 /** Appears during the closing credits. */
-export function NextEpisodeButton({ nextItem, playback }: NextEpisodeProps): ReactNode {
-  const { durationMs } = playback;
+export function NextEpisodeButton(): ReactNode {
+  const { item, durationMs } = useVideo();
+  const { nextItem } = item;
   const { width } = useLayout();
   const creditsStartMs = durationMs - Math.min(CREDITS_DURATION_MS, durationMs * CREDITS_FRACTION);
-  if (!usePositionValue(playback, (positionMs) => positionMs > creditsStartMs)) return null;
+  if (!usePositionValue((positionMs) => positionMs > creditsStartMs) || !nextItem) return null;
   return (
     <Button
       label={width < NARROW_WIDTH ? "Next" : "Next episode"}
@@ -51,7 +46,8 @@ export function NextEpisodeButton({ nextItem, playback }: NextEpisodeProps): Rea
   );
 }
 
-export function UpNext({ nextItem, playback }: NextEpisodeProps): ReactNode {
+export function UpNext({ nextItem }: { nextItem: Item }): ReactNode {
+  const { playback } = useVideo();
   const { width, isWideLandscape } = useLayout();
   const stillWidth = Math.round(width * (isWideLandscape ? 0.42 : 0.34));
   return (
@@ -84,7 +80,7 @@ export function UpNext({ nextItem, playback }: NextEpisodeProps): ReactNode {
               icon={RotateCcw}
               variant="secondary"
               size="medium"
-              onPress={playback.togglePlayback}
+              onPress={() => playback.togglePlayback()}
             />
           </View>
         </View>

@@ -1,8 +1,8 @@
-import type { ItemDetail } from "@mantel/contract/items";
-import type { PlaybackMode, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
+import type { PlaybackMode } from "@mantel/contract/playback";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatSpeed } from "../../items/playback/audio-text";
+import { useVideo } from "../../media/video/use-video";
 import type { ColorName } from "../../ui/palettes";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
@@ -32,23 +32,19 @@ function Fact({ label, value, dotColor }: { label: string; value: string; dotCol
   );
 }
 
-interface PausedFactsProps {
-  item: ItemDetail;
-  session: PlaybackSession;
-  subtitle: SubtitleTrack | undefined;
-  speed: number;
-}
-
-export function PausedFacts({ item, session, subtitle, speed }: PausedFactsProps): ReactNode {
-  const version = item.versions.find(({ id }) => id === session.versionId);
+/** Draws nothing unless the video is paused. */
+export function PausedFacts(): ReactNode {
+  const { item, source, subtitle, speed, isPaused } = useVideo();
+  if (!isPaused || !source) return null;
+  const version = item.versions.find(({ id }) => id === source.versionId);
   return (
     <View style={styles.facts}>
-      <Fact label="Stream" value={MODE_NAMES[session.mode]} dotColor={MODE_COLORS[session.mode]} />
-      <Fact label="Resolution" value={describeResolution(session, version)} />
-      <Fact label="Audio" value={describeAudio(session)} />
+      <Fact label="Stream" value={MODE_NAMES[source.mode]} dotColor={MODE_COLORS[source.mode]} />
+      <Fact label="Resolution" value={describeResolution(source, version)} />
+      <Fact label="Audio" value={describeAudio(source)} />
       <Fact
         label="Subtitles"
-        value={subtitle ? formatSubtitleName(subtitle, session.subtitleTracks.indexOf(subtitle)) : "Off"}
+        value={subtitle ? formatSubtitleName(subtitle, source.subtitleTracks.indexOf(subtitle)) : "Off"}
       />
       <Fact label="Speed" value={formatSpeed(speed)} />
     </View>

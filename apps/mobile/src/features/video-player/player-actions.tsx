@@ -5,21 +5,18 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatSpeed } from "../../items/playback/audio-text";
+import { useVideo } from "../../media/video/use-video";
 import { usePlatform } from "../../platform/context";
 import { IconButton } from "../../ui/button";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
-import { openPanel } from "./panels/active-player";
+import { openPanel } from "./panels/panel-navigation";
 
-interface PlayerActionsProps {
-  speed: number;
-  /** Undefined where the device has no picture in picture. */
-  onPictureInPicture: (() => void) | undefined;
-}
-
-export function PlayerActions({ speed, onPictureInPicture }: PlayerActionsProps): ReactNode {
+/** `onPictureInPicture` is undefined where the device has none. */
+export function PlayerActions({ onPictureInPicture }: { onPictureInPicture?: () => void }): ReactNode {
+  const { speed } = useVideo();
   const { AirPlayButton } = usePlatform().video;
   const { colors } = useTheme();
   return (

@@ -1,19 +1,19 @@
-import type { SeekPreviews } from "@mantel/contract/playback";
 import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAccount } from "../../data/account-provider";
 import { formatTimecode } from "../../items/format-position";
+import { useVideo } from "../../media/video/use-video";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { COMPACT_FONT_SCALE, MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
 
 const LONGER_SIDE = 176;
 
-function Thumbnail({ previews, positionMs }: { previews: SeekPreviews; positionMs: number }): ReactNode {
-  const { client } = useAccount();
+function Thumbnail({ positionMs }: { positionMs: number }): ReactNode {
+  const previews = useVideo().source?.seekPreviews;
   const { colors } = useTheme();
   const [missingSheetIndex, setMissingSheetIndex] = useState<number>();
+  if (!previews) return null;
   const { columnCount, rowCount } = previews;
   const scale = LONGER_SIDE / Math.max(previews.width, previews.height);
   const [width, height] = [previews.width * scale, previews.height * scale];
@@ -25,7 +25,7 @@ function Thumbnail({ previews, positionMs }: { previews: SeekPreviews; positionM
     <View style={[styles.thumbnail, { width, height, backgroundColor: colors.surface }]}>
       <Image
         testID="seek-preview"
-        source={{ uri: `${client.resolveUrl(previews.url)}&sheet=${sheetIndex}` }}
+        source={{ uri: previews.getSheetUri(sheetIndex) }}
         cachePolicy="memory"
         contentFit="fill"
         onError={() => setMissingSheetIndex(sheetIndex)}
@@ -41,20 +41,13 @@ function Thumbnail({ previews, positionMs }: { previews: SeekPreviews; positionM
   );
 }
 
-interface SeekPreviewProps {
-  previews: SeekPreviews | null | undefined;
-  positionMs: number;
-  durationMs: number;
-}
-
 /** Floats above the thumb of the slider that it shares a parent with. */
-export function SeekPreview({ previews, positionMs, durationMs }: SeekPreviewProps): ReactNode {
+export function SeekPreview({ positionMs }: { positionMs: number }): ReactNode {
+  const { durationMs } = useVideo();
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.preview, { left: `${(positionMs / Math.max(1, durationMs)) * 100}%` }]}>
-      {previews && (
-        <Thumbnail previews={previews} positionMs={Math.max(0, Math.min(positionMs, durationMs - 1))} />
-      )}
+      <Thumbnail positionMs={Math.max(0, Math.min(positionMs, durationMs - 1))} />
       <Text
         variant="label"
         weight="semibold"

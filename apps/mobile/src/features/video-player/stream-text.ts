@@ -1,7 +1,8 @@
 import type { MediaVersion } from "@mantel/contract/items";
-import type { AudioTrack, PlaybackMode, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
+import type { AudioTrack, PlaybackMode, SubtitleTrack } from "@mantel/contract/playback";
 import { joinMetadataFields } from "../../items/item-text";
 import { formatAudio, formatResolution } from "../../items/version-text";
+import type { MediaSource } from "../../media/resolve-media-source";
 
 export const MODE_NAMES: Record<PlaybackMode, string> = {
   direct: "Direct",
@@ -10,7 +11,7 @@ export const MODE_NAMES: Record<PlaybackMode, string> = {
 };
 
 /** What the device receives, and the source's resolution when that is higher. */
-export function describeResolution({ video }: PlaybackSession, version: MediaVersion | undefined): string {
+export function describeResolution({ video }: MediaSource, version: MediaVersion | undefined): string {
   if (!video) return "Unknown";
   const resolution = formatResolution(video);
   const sourceResolution = version && formatResolution(version);
@@ -19,7 +20,7 @@ export function describeResolution({ video }: PlaybackSession, version: MediaVer
     : joinMetadataFields(video.hdr ? `${resolution} HDR` : resolution, `${video.width} × ${video.height}`);
 }
 
-export function describeAudio({ audioTracks, audioTrack, audio }: PlaybackSession): string {
+export function describeAudio({ audioTracks, audioTrack, audio }: MediaSource): string {
   const track = audioTracks.find(({ index }) => index === audioTrack);
   return audio
     ? joinMetadataFields(track?.languageName, formatAudio(audio.codec, audio.channelCount))

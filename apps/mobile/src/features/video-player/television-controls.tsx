@@ -9,9 +9,9 @@ import Play from "lucide-react-native/icons/play";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { formatByline, joinMetadataFields } from "../../items/item-text";
 import { AdoptionNotice } from "../../items/playback/adoption-notice";
+import { useVideo } from "../../media/video/use-video";
 import { useBackAction } from "../../ui/back-action";
 import { RemoteSurface } from "../../ui/focus/remote-surface";
 import { useRemoteKeys } from "../../ui/focus/use-remote-keys";
@@ -21,13 +21,13 @@ import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { NextEpisodeButton } from "./next-episode";
-import { openPanel, type ActivePlayer } from "./panels/active-player";
+import { openPanel } from "./panels/panel-navigation";
 import { PausedFacts } from "./paused-facts";
 import { PlayerFrame } from "./player-frame";
 import { Scrubber } from "./scrubber";
-import { SubtitleOverlay } from "./subtitles/subtitle-overlay";
+import { SubtitleOverlay } from "./subtitle-overlay";
 import { BufferingIndicator, SKIP_MS } from "./transport-controls";
-import { useControlsVisibility, useIsPaused } from "./use-controls-visibility";
+import { useControlsVisibility } from "./use-controls-visibility";
 
 const SCRIM_COLORS = ["#0C0B0D00", "#0C0B0DC2", "#0C0B0DEB"] as const;
 const SCRIM_LOCATIONS = [0.3, 0.64, 1] as const;
@@ -69,13 +69,9 @@ function ActionButton({ label, icon, iconFilled, onPress }: ActionButtonProps): 
   );
 }
 
-function Actions({
-  isPaused,
-  onTogglePlayback,
-}: {
-  isPaused: boolean;
-  onTogglePlayback: () => void;
-}): ReactNode {
+function Actions({ onTogglePlayback }: { onTogglePlayback: () => void }): ReactNode {
+  const video = useVideo();
+  const isPaused = video.isPaused || video.state === "ended";
   return (
     <View style={styles.actions}>
       <ActionButton
@@ -97,25 +93,22 @@ function Actions({
 }
 
 /** The player's overlay for a remote. Select and play/pause toggle playback; left and right seek. */
-export function TelevisionControls({ item, playback, stream }: ActivePlayer): ReactNode {
-  const { state, speed, progress, togglePlayback } = playback;
-  const { session, subtitle } = stream;
+export function TelevisionControls(): ReactNode {
+  const { item, playback, state, isPaused, source } = useVideo();
   const [isScrubbing, setIsScrubbing] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  const isPaused = useIsPaused(state);
   // Under a panel the controls stay mounted, so that focus returns to the button that opened it.
   const isCovered = !useIsFocused();
-  const controls = useControlsVisibility(isPaused ? "paused" : state, isScrubbing || isCovered);
-  const { bottom } = useSafeAreaInsets();
+  const controls = useControlsVisibility(isScrubbing || isCovered);
 
   useRemoteKeys((key) => {
-    if (key === "playPause") togglePlayback();
+    if (key === "playPause") playback.togglePlayback();
     controls.show();
   });
   useBackAction(controls.isVisible && state === "playing" ? controls.toggle : null);
 
   function toggleAndShow(): void {
-    togglePlayback();
+    playback.togglePlayback();
     controls.show();
   }
 
@@ -133,27 +126,21 @@ export function TelevisionControls({ item, playback, stream }: ActivePlayer): Re
           onSelect={toggleAndShow}
         />
       )}
-      {subtitle?.url && (
-        <View style={[styles.layer, (isCovered || isScrubbing) && styles.invisible]}>
-          <SubtitleOverlay
-            key={subtitle.url}
-            url={subtitle.url}
-            playback={playback}
-            coveredHeight={controls.isVisible ? bottom + spacing.lg + footerHeight : 0}
-          />
-        </View>
-      )}
+      <SubtitleOverlay
+        isHidden={isCovered || isScrubbing}
+        footerHeight={controls.isVisible ? footerHeight : null}
+      />
       <View style={[styles.layer, styles.center]}>
         {!isCovered && state === "loading" && <BufferingIndicator />}
       </View>
       <PlayerFrame>
-        {progress && <AdoptionNotice item={item} handle={progress} />}
+        <AdoptionNotice item={item} handle={playback.progress} />
         {controls.isVisible && (
           <View
             style={[styles.footer, isCovered && styles.invisible]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            {item.nextItem && <NextEpisodeButton nextItem={item.nextItem} playback={playback} />}
+            <NextEpisodeButton />
             <View style={[styles.titleRow, isScrubbing && styles.dimmed]}>
               <View style={styles.titles}>
                 <Text variant="overline" color="textSecondary" numberOfLines={1}>
@@ -163,18 +150,10 @@ export function TelevisionControls({ item, playback, stream }: ActivePlayer): Re
                   {item.title}
                 </Text>
               </View>
-              {session && (
-                <Actions isPaused={isPaused || state === "ended"} onTogglePlayback={toggleAndShow} />
-              )}
+              {source && <Actions onTogglePlayback={toggleAndShow} />}
             </View>
-            <Scrubber
-              playback={playback}
-              previews={session?.seekPreviews}
-              onScrubbingChange={setIsScrubbing}
-            />
-            {isPaused && session && (
-              <PausedFacts item={item} session={session} subtitle={subtitle} speed={speed} />
-            )}
+            <Scrubber onScrubbingChange={setIsScrubbing} />
+            <PausedFacts />
           </View>
         )}
       </PlayerFrame>

@@ -3,9 +3,9 @@ import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SkipButton } from "../../items/playback/skip-button";
+import { useVideo } from "../../media/video/use-video";
 import { IconButton } from "../../ui/button";
 import { Spinner } from "../../ui/spinner";
-import type { VideoPlayback } from "./use-video-playback";
 
 export const SKIP_MS = 10_000;
 const PLAY_BUTTON_SIZE = 68;
@@ -15,19 +15,14 @@ export function BufferingIndicator(): ReactNode {
   return <Spinner label="Loading video" size="large" color="text" style={styles.spinner} />;
 }
 
-interface TransportControlsProps {
-  playback: VideoPlayback;
-  onInteraction: () => void;
-}
-
-export function TransportControls({ playback, onInteraction }: TransportControlsProps): ReactNode {
-  const { state, seekBy, togglePlayback } = playback;
+export function TransportControls({ onInteraction }: { onInteraction: () => void }): ReactNode {
+  const { playback, state } = useVideo();
   const skipProps = {
     variant: "overlay",
     size: 52,
     iconSize: 32,
     onSkip(offsetMs: number) {
-      seekBy(offsetMs);
+      playback.seekBy(offsetMs);
       onInteraction();
     },
   } as const;
@@ -46,7 +41,7 @@ export function TransportControls({ playback, onInteraction }: TransportControls
           size={PLAY_BUTTON_SIZE}
           iconSize={26}
           onPress={() => {
-            togglePlayback();
+            playback.togglePlayback();
             onInteraction();
           }}
         />

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
+import { useVideo } from "../../media/video/use-video";
 import { usePlatform } from "../../platform/context";
-import type { PlaybackState } from "./use-video-playback";
 
 const HIDE_DELAY_MS = 3_500;
 
@@ -15,7 +15,8 @@ interface ControlsVisibility {
  * The controls hide by themselves only during playback, and never while scrubbing or with a screen reader.
  * Pausing shows them; buffering doesn't.
  */
-export function useControlsVisibility(state: PlaybackState, isScrubbing: boolean): ControlsVisibility {
+export function useControlsVisibility(isScrubbing: boolean): ControlsVisibility {
+  const { state, isPaused } = useVideo();
   const { isScreenReaderEnabled } = usePlatform();
   // A new object for every interaction restarts the timer.
   const [visibility, setVisibility] = useState({ isShown: true });
@@ -30,18 +31,10 @@ export function useControlsVisibility(state: PlaybackState, isScrubbing: boolean
     return () => clearTimeout(timer);
   }, [state, isScrubbing, visibility, isScreenReaderEnabled]);
 
-  const isStopped = state === "paused" || state === "ended";
+  const isStopped = isPaused || state === "ended";
   return {
     isVisible: visibility.isShown || isStopped,
     show: () => setVisibility({ isShown: true }),
     toggle: () => setVisibility({ isShown: !visibility.isShown || isStopped }),
   };
-}
-
-/** Buffering after a seek leaves a paused player's overlay in place. */
-export function useIsPaused(state: PlaybackState): boolean {
-  const [isPaused, setIsPaused] = useState(false);
-  const nextIsPaused = state === "loading" ? isPaused : state === "paused";
-  if (nextIsPaused !== isPaused) setIsPaused(nextIsPaused);
-  return isPaused;
 }

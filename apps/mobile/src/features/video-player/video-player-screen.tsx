@@ -1,13 +1,16 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import { useAccount } from "../../data/account-provider";
 import { useItem } from "../../data/use-items";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
+import { useVideo, VideoContext } from "../../media/video/use-video";
+import { VideoController, type VideoStart } from "../../media/video/video-controller";
 import { usePlatform } from "../../platform/context";
 import { ThemeProvider } from "../../ui/theme";
 import { UpNext } from "./next-episode";
-import { usePublishedPlayer } from "./panels/active-player";
 import { PlaybackError } from "./playback-error";
 import { PlayerControls } from "./player-controls";
 import { PlayerFrame } from "./player-frame";
@@ -15,40 +18,21 @@ import { PlayerHeader } from "./player-header";
 import { TelevisionControls } from "./television-controls";
 import { BufferingIndicator } from "./transport-controls";
 import { usePictureInPicture } from "./use-picture-in-picture";
-import { usePlaybackSession } from "./use-playback-session";
-import { useRecovery } from "./use-recovery";
-import { useVideoPlayback } from "./use-video-playback";
 
 const IMMERSIVE_OPTIONS = { autoHideHomeIndicator: true, navigationBarHidden: true };
 
-interface PlaybackOptions {
-  versionId: string | undefined;
-  fromStart: boolean;
-}
-
-function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: ItemDetail }): ReactNode {
+function Player(): ReactNode {
   const { video, isTelevision } = usePlatform();
-  const playback = useVideoPlayback(item, fromStart);
-  const stream = usePlaybackSession(item, versionId, playback);
-  const { hasFailed, retryPlayback } = useRecovery(playback, stream);
-  const pictureInPicture = usePictureInPicture(playback.state === "playing");
-  usePublishedPlayer({ item, playback, stream });
+  const { controller, playback, item, state, failure } = useVideo();
+  const pictureInPicture = usePictureInPicture(state === "playing");
 
   function renderOverlay(): ReactNode {
-    if (hasFailed) return <PlaybackError error={stream.error} onRetry={retryPlayback} />;
+    if (failure) return <PlaybackError error={failure.error} onRetry={() => controller.reloadSource()} />;
     // Android shrinks the whole screen into the picture-in-picture window.
     if (pictureInPicture.isActive && Platform.OS === "android") return null;
-    if (playback.state === "ended" && item.nextItem)
-      return <UpNext nextItem={item.nextItem} playback={playback} />;
-    if (isTelevision) return <TelevisionControls item={item} playback={playback} stream={stream} />;
-    return (
-      <PlayerControls
-        item={item}
-        playback={playback}
-        stream={stream}
-        onPictureInPicture={pictureInPicture.startPictureInPicture}
-      />
-    );
+    if (state === "ended" && item.nextItem) return <UpNext nextItem={item.nextItem} />;
+    if (isTelevision) return <TelevisionControls />;
+    return <PlayerControls onPictureInPicture={pictureInPicture.startPictureInPicture} />;
   }
 
   return (
@@ -66,17 +50,32 @@ function ItemPlayer({ item, versionId, fromStart }: PlaybackOptions & { item: It
   );
 }
 
-export function VideoPlayerScreen({ itemId, ...options }: PlaybackOptions & { itemId: string }): ReactNode {
+/** Keeps a controller open while it is mounted. */
+function Viewing({ item, start }: { item: ItemDetail; start: VideoStart }): ReactNode {
+  const stores = useAccount();
+  const [controller, setController] = useState<VideoController | null>(null);
+  const openController = useEffectEvent(() => new VideoController(stores, item, start));
+  useEffect(() => {
+    const openedController = openController();
+    setController(openedController);
+    return () => openedController.close();
+  }, []);
+  return <VideoContext value={controller}>{controller && <Player />}</VideoContext>;
+}
+
+export function VideoPlayerScreen({ itemId, ...start }: VideoStart & { itemId: string }): ReactNode {
+  const audioEngine = useAudioEngine();
   const { orientation } = usePlatform();
   const { data: item, error, refresh } = useItem(itemId);
 
+  useEffect(() => audioEngine.pause(), [audioEngine]);
   useEffect(() => {
     void orientation.lockLandscape();
     return () => void orientation.restoreDefault();
   }, [orientation]);
 
   function renderContent(): ReactNode {
-    if (item) return <ItemPlayer key={item.id} item={item} {...options} />;
+    if (item) return <Viewing key={item.id} item={item} start={start} />;
     if (error) return <PlaybackError error={error} onRetry={() => void refresh()} />;
     return (
       <>

@@ -168,3 +168,23 @@ test("the end offers the next episode", async () => {
   await waitFor(() => expect(server.sessionEvents.toSorted()).toEqual(["end 1", "open 1", "open 2"]));
   expect(screen).toHavePathname("/watch/next");
 });
+
+test("closing the player releases it and ends its session", async () => {
+  const player = await startPlayer(server);
+
+  fireEvent.press(screen.getByRole("button", { name: "Close player" }));
+
+  await waitFor(() => expect(server.sessionEvents).toEqual(["open 1", "end 1"]));
+  expect(player.isReleased).toBe(true);
+});
+
+test("a change to cellular continues at the cellular limit", async () => {
+  const platform = createFakePlatform();
+  await startPlayer(server, { platform });
+
+  act(() => platform.network.setState({ isCellular: true }));
+
+  await waitFor(() =>
+    expect(server.playbackRequests.at(-1)).toMatchObject({ maxHeight: 720, startPositionMs: 3_600_000 }),
+  );
+});

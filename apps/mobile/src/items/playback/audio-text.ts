@@ -1,4 +1,4 @@
-import type { PlaybackSession } from "@mantel/contract/playback";
+import type { MediaSource } from "../../media/resolve-media-source";
 import { joinMetadataFields } from "../item-text";
 import { formatCodec } from "../version-text";
 
@@ -8,7 +8,7 @@ export function formatSpeed(speed: number): string {
 }
 
 /** "Lossless · FLAC", "Direct · MP3" or "Converted · AAC". */
-export function formatAudioStream({ mode, audio }: PlaybackSession): string {
+export function formatAudioStream({ mode, audio }: MediaSource): string {
   const codec = formatCodec(audio?.codec ?? null);
   if (audio?.reencoded) return joinMetadataFields("Converted", audio.lossless && "Lossless", codec);
   if (audio?.lossless) return joinMetadataFields("Lossless", codec);

@@ -1,17 +1,35 @@
 import type { Item } from "@mantel/contract/items";
 import type { TrackQuery } from "@mantel/contract/tracks";
+import { AppState } from "react-native";
 import { getErrorMessage } from "../../api/errors";
 import { EMPTY_QUEUE, type Queue } from "../../data/queue-storage";
-import { type Store } from "../../data/storage";
-import type { RepeatMode } from "../../platform/audio-types";
-import type { PlatformAdapters } from "../../platform/types";
+import { platformAtom } from "../../data/saved-servers";
+import { activeStoresAtom } from "../../data/session";
+import type { Store } from "../../data/storage";
+import type { RemoteCommand, RepeatMode } from "../../platform/audio-types";
 import { showToastAtom } from "../../ui/toast";
-import { bookRepeatModeAtom, positionMsAtom, queueAtom, repeatModeAtom, sleepTimerAtom } from "./audio-state";
-import type { BookStart } from "./book-playback";
-import { REPEAT_MODE } from "./playback";
-import { PlaybackCoordinator, type AccountAudio } from "./playback-coordinator";
+import { AudioOutput } from "./audio-output";
+import {
+  audioStoresAtom,
+  bookRepeatModeAtom,
+  chapterAtom,
+  failureAtom,
+  isBufferingAtom,
+  isPlayingAtom,
+  positionMsAtom,
+  queueAtom,
+  REPEAT_MODE,
+  sleepTimerAtom,
+  speedAtom,
+  speedPreferenceAtom,
+  unknownEntryAtom,
+} from "./audio-state";
+import { BookPlayback, type BookStart } from "./book-playback";
+import { MusicPlayback } from "./music-playback";
+import type { Playback, PlaybackContext } from "./playback";
 import {
   addTracks,
+  createStartQueue,
   moveEntry,
   removeEntries,
   shuffleQueue,
@@ -19,32 +37,42 @@ import {
   type QueuePlacement,
   type QueueTrack,
 } from "./queue";
-import { createStartQueue, fetchQueueTracks } from "./queue-source";
-import { runRemoteCommand } from "./remote-commands";
-import { createSleepTimer, type SleepLength } from "./sleep-timer";
+import { createSleepTimer, isSleepTimerDue, type SleepLength } from "./sleep-timer";
+import { synchronizeSystemControls } from "./system-controls";
+import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "./timeline";
 
-/** Every audio command of the app. It outlives screens and starts no timers. */
+/**
+ * The audio controller. It follows the active account for the life of `store`, and gives the player to that
+ * account's open book or else to its queue. It starts no timers.
+ */
 export class AudioEngine {
-  private readonly coordinator: PlaybackCoordinator;
+  private readonly output: AudioOutput;
+  /** Null while no account is signed in. */
+  private account: { context: PlaybackContext; music: MusicPlayback } | null = null;
+  private book: BookPlayback | null = null;
   /** Counts the commands that supersede a track list that is still loading. */
   private startCount = 0;
 
-  constructor(
-    private readonly store: Store,
-    platform: PlatformAdapters,
-  ) {
-    this.coordinator = new PlaybackCoordinator(store, platform, (command) =>
-      runRemoteCommand(this, command, Boolean(this.account?.book)),
-    );
+  constructor(private readonly store: Store) {
+    this.output = new AudioOutput(store.get(platformAtom).audio, {
+      onPlayingChange: (isPlaying) => this.handlePlayingChange(isPlaying),
+      onBufferingChange: (isBuffering) => store.set(isBufferingAtom, isBuffering),
+      onPosition: (positionMs) =>
+        this.advancePlayback(() => this.playback?.handlePosition(positionMs), false),
+      onFinish: () => this.advancePlayback(() => this.playback?.handleFinish(), true),
+      onError: () => this.playback?.loader.recoverFromFailure("error", store.get(positionMsAtom)),
+      onRemoteCommand: (command) => this.runRemoteCommand(command),
+    });
+    synchronizeSystemControls(store, this.output);
+    store.sub(speedAtom, () => this.output.setSpeed(store.get(speedAtom)));
+    store.sub(unknownEntryAtom, () => this.fetchUnknownTrack());
+    store.sub(activeStoresAtom, () => this.openActiveAccount());
+    AppState.addEventListener("change", () => this.playback?.savePosition());
+    this.openActiveAccount();
   }
 
-  private get account(): AccountAudio | null {
-    return this.coordinator.account;
-  }
-
-  /** Follows the active account until the returned function is called. */
-  start(): () => void {
-    return this.coordinator.start();
+  private get playback(): Playback | undefined {
+    return this.book ?? this.account?.music;
   }
 
   /** Replaces the queue with an artist, an album, or the album of a track from that track on. */
@@ -71,13 +99,22 @@ export class AudioEngine {
     if (!this.account) return;
     this.startCount += 1;
     const isResuming = start.positionMs === undefined && start.chapterIndex === undefined;
-    if (!isResuming || this.account.book?.item.id !== item.id) this.coordinator.openBook(item, start);
+    if (!isResuming || this.book?.item.id !== item.id) {
+      this.output.pause();
+      this.book?.close();
+      this.account.music.loader.release();
+      this.book = new BookPlayback(this.account.context, item, start);
+    }
     this.play();
   }
 
   /** Returns the player to the queue, paused. */
   closeAudiobook(): void {
-    this.coordinator.closeBook();
+    if (!this.book) return;
+    this.output.pause();
+    this.book.close();
+    this.book = null;
+    this.store.set(failureAtom, null);
   }
 
   playQueueEntry(key: number): void {
@@ -98,16 +135,8 @@ export class AudioEngine {
 
   /** A song that is playing plays on. */
   clearQueue(): void {
-    const { account } = this;
-    if (!account) return;
-    if (account.book) {
-      account.music.positionMs = 0;
-      account.music.setQueue(EMPTY_QUEUE);
-    } else if (this.coordinator.output.isPlaying) {
-      this.editQueue((queue) => removeEntries(queue, () => true));
-    } else {
-      account.music.startQueue(EMPTY_QUEUE);
-    }
+    if (!this.book && this.output.isPlaying) this.editQueue((queue) => removeEntries(queue, () => true));
+    else this.account?.music.startQueue(EMPTY_QUEUE);
   }
 
   setShuffled(isShuffled: boolean): void {
@@ -115,8 +144,7 @@ export class AudioEngine {
   }
 
   setRepeatMode(repeatMode: RepeatMode): void {
-    this.account?.context.connection.preferences.set(REPEAT_MODE, repeatMode);
-    this.store.set(repeatModeAtom, repeatMode);
+    this.account?.context.preferences.set(REPEAT_MODE, repeatMode);
   }
 
   setBookRepeatMode(repeatMode: RepeatMode): void {
@@ -124,22 +152,22 @@ export class AudioEngine {
   }
 
   play(): void {
-    this.coordinator.output.play();
+    this.output.play();
   }
 
   pause(): void {
     this.startCount += 1;
-    this.coordinator.output.pause();
+    this.output.pause();
   }
 
   togglePlayback(): void {
-    if (this.coordinator.output.isPlaying) this.pause();
+    if (this.output.isPlaying) this.pause();
     else this.play();
   }
 
   /** `positionMs` is within the song, or on the book's timeline. */
   seekTo(positionMs: number): void {
-    this.coordinator.playback?.seekTo(positionMs);
+    this.playback?.seekTo(positionMs);
   }
 
   seekBy(offsetMs: number): void {
@@ -147,18 +175,16 @@ export class AudioEngine {
   }
 
   skipToNext(): void {
-    this.coordinator.playback?.skipToNext();
+    this.playback?.skipToNext();
   }
 
   skipToPrevious(): void {
-    this.coordinator.playback?.skipToPrevious();
+    this.playback?.skipToPrevious();
   }
 
   /** Remembered for the open book, or for music. */
   setSpeed(speed: number): void {
-    const { playback } = this.coordinator;
-    if (playback) this.account?.context.connection.preferences.set(playback.speedPreference, speed);
-    this.coordinator.applySpeed();
+    this.account?.context.preferences.set(this.store.get(speedPreferenceAtom), speed);
   }
 
   setSleepTimer(length: SleepLength | null): void {
@@ -174,7 +200,7 @@ export class AudioEngine {
     const { account } = this;
     if (!account) return null;
     try {
-      const tracks = await fetchQueueTracks(account.context.connection, query);
+      const tracks = await account.music.fetchTracks(query);
       if (account !== this.account) return null;
       if (tracks.length > 0) return tracks;
       this.store.set(showToastAtom, { message: "There are no songs to play" });
@@ -191,5 +217,73 @@ export class AudioEngine {
     this.closeAudiobook();
     this.account?.music.startQueue(createStartQueue(tracks, isShuffled, firstTrackId));
     this.play();
+  }
+
+  /** `unknownEntryAtom` changes again when an unreachable server is back, so a failure needs no handling. */
+  private fetchUnknownTrack(): void {
+    const entry = this.store.get(unknownEntryAtom);
+    if (entry) this.account?.music.fetchTracks({ itemId: entry.albumId }).catch(() => {});
+  }
+
+  private openActiveAccount(): void {
+    const { store, output } = this;
+    output.pause();
+    this.closeAudiobook();
+    this.account?.music.loader.release();
+    store.set(queueAtom, EMPTY_QUEUE);
+    store.set(audioStoresAtom, null);
+    store.set(sleepTimerAtom, null);
+    store.set(failureAtom, null);
+
+    const stores = store.get(activeStoresAtom);
+    const context = stores && {
+      ...stores,
+      output,
+      reportFailure: (message: string) => this.reportFailure(message),
+    };
+    this.account = context && { context, music: new MusicPlayback(context) };
+    store.set(audioStoresAtom, stores);
+  }
+
+  private reportFailure(message: string): void {
+    this.output.pause();
+    this.store.set(failureAtom, message);
+    this.store.set(showToastAtom, { message });
+  }
+
+  private handlePlayingChange(isPlaying: boolean): void {
+    this.store.set(isPlayingAtom, isPlaying);
+    if (!isPlaying) return this.playback?.handlePause();
+    if (!this.playback) return this.output.pause();
+    if (isSleepTimerDue(this.store.get(sleepTimerAtom), false)) this.store.set(sleepTimerAtom, null);
+    this.store.set(failureAtom, null);
+    this.playback.handlePlay();
+  }
+
+  /** Applies a player event, then does the work of the timers that Android stops in the background. */
+  private advancePlayback(applyEvent: () => void, isEndOfFile: boolean): void {
+    const previousChapter = this.store.get(chapterAtom);
+    applyEvent();
+    this.account?.context.client.abortOverdueRequests();
+    const hasChapterEnded = previousChapter
+      ? this.store.get(positionMsAtom) >= previousChapter.endMs
+      : isEndOfFile;
+    if (!isSleepTimerDue(this.store.get(sleepTimerAtom), hasChapterEnded)) return;
+    this.store.set(sleepTimerAtom, null);
+    if (this.output.isPlaying) this.output.pause();
+  }
+
+  /** In a book, next and previous move by seconds, so that a stray press on headphones doesn't skip a chapter. */
+  private runRemoteCommand(command: RemoteCommand): void {
+    const handlers: Record<RemoteCommand, () => void> = {
+      next: () => (this.book ? this.seekBy(SKIP_FORWARD_MS) : this.skipToNext()),
+      previous: () => (this.book ? this.seekBy(-SKIP_BACK_MS) : this.skipToPrevious()),
+      shuffleOn: () => this.setShuffled(true),
+      shuffleOff: () => this.setShuffled(false),
+      repeatOff: () => this.setRepeatMode("off"),
+      repeatAll: () => this.setRepeatMode("all"),
+      repeatOne: () => this.setRepeatMode("one"),
+    };
+    handlers[command]();
   }
 }

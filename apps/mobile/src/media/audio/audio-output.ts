@@ -74,6 +74,7 @@ export class AudioOutput {
 
   play(): void {
     if (this.isPlaying) return;
+    if (!this.source) this.listener.onBufferingChange(true);
     this.setPlaying(true);
     // expo-video changes the audio session, so the mode is set each time. A refused mode still allows playback.
     const startIfReady = (): void => {

@@ -1,16 +1,26 @@
 import type { Item } from "@mantel/contract/items";
-import type { PlaybackSession } from "@mantel/contract/playback";
-import { atom, useAtomValue } from "jotai";
+import { atom, useAtomValue, type Atom, type Getter } from "jotai";
 import { useMemo } from "react";
+import { z } from "zod";
+import type { AccountStores } from "../../data/account-stores";
+import type { Preference } from "../../data/preference-store";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
 import { EMPTY_QUEUE } from "../../data/queue-storage";
-import { activeStoresAtom } from "../../data/session";
 import type { RepeatMode } from "../../platform/audio-types";
+import type { MediaSource } from "../resolve-media-source";
 import { getCurrentEntry } from "./queue";
 import type { SleepTimer } from "./sleep-timer";
-import { findSpan, type AudioChapter } from "./timeline";
+import { createAudioChapters, findSpan, getTimeMs, type AudioChapter } from "./timeline";
 
-// Only the engine writes these atoms.
+export const MINIMUM_SPEED = 0.5;
+/** expo-audio's limit. */
+export const MAXIMUM_SPEED = 2;
+
+export const REPEAT_MODE: Preference<RepeatMode> = {
+  key: "audio.repeatMode",
+  schema: z.enum(["off", "all", "one"]),
+  defaultValue: "off",
+};
 
 export interface OpenBook {
   item: Item;
@@ -31,19 +41,20 @@ export interface NowPlaying {
   endMs: number;
 }
 
+// Only the engine writes these atoms.
+/** The account that is listening. It changes only after the previous account's audio has stopped. */
+export const audioStoresAtom = atom<AccountStores | null>(null);
 export const queueAtom = atom(EMPTY_QUEUE);
-export const repeatModeAtom = atom<RepeatMode>("off");
+/** Within the queue's current song, also while a book has the player. */
+export const trackPositionMsAtom = atom(0);
+/** While a book is open, it has the player and the queue waits. */
+export const openBookAtom = atom<{ itemAtom: Atom<Item>; progress: ProgressHandle } | null>(null);
 /** `one` repeats the chapter and `all` the book. Each book opens with it off. */
 export const bookRepeatModeAtom = atom<RepeatMode>("off");
-/** While a book is open, it has the player and the queue waits. */
-export const bookAtom = atom<OpenBook | null>(null);
 /** True from Play to Pause, also while loading. */
 export const isPlayingAtom = atom(false);
 export const isBufferingAtom = atom(false);
-/** Changes on every tick, so only scrubbers and time labels may read it. */
-export const positionMsAtom = atom(0);
-export const speedAtom = atom(1);
-export const sessionAtom = atom<PlaybackSession | null>(null);
+export const sourceAtom = atom<MediaSource | null>(null);
 export const sleepTimerAtom = atom<SleepTimer | null>(null);
 /** Why playback stopped, in the user's words. Play tries again. */
 export const failureAtom = atom<string | null>(null);
@@ -51,6 +62,40 @@ export const failureAtom = atom<string | null>(null);
 export const currentEntryAtom = atom((get) => getCurrentEntry(get(queueAtom)));
 export const isShuffledAtom = atom((get) => get(queueAtom).unshuffledKeys !== null);
 const queueLengthAtom = atom((get) => get(queueAtom).entries.length - get(queueAtom).currentIndex);
+
+export const bookAtom = atom((get): OpenBook | null => {
+  const book = get(openBookAtom);
+  if (!book) return null;
+  const item = get(book.itemAtom);
+  return {
+    item,
+    progress: book.progress,
+    chapters: createAudioChapters(item, get(sourceAtom)?.chapters ?? []),
+  };
+});
+
+/** A book's is the progress store's. It changes on every tick, so only scrubbers and time labels may read it. */
+export const positionMsAtom = atom((get) => {
+  const book = get(bookAtom);
+  return book
+    ? getTimeMs(get(book.progress.positionAtom), book.item.durationMs ?? 0)
+    : get(trackPositionMsAtom);
+});
+
+/** Each book has a speed of its own, and all music has one. */
+export const speedPreferenceAtom = atom((get): Preference<number> => ({
+  key: `audio.speed.${get(bookAtom)?.item.id ?? "music"}`,
+  schema: z.number().min(MINIMUM_SPEED).max(MAXIMUM_SPEED),
+  defaultValue: 1,
+}));
+
+function readPreference<Value>(get: Getter, preference: Preference<Value>): Value {
+  const stores = get(audioStoresAtom);
+  return stores ? get(stores.preferences.getAtom(preference)) : preference.defaultValue;
+}
+
+export const speedAtom = atom((get) => readPreference(get, get(speedPreferenceAtom)));
+export const repeatModeAtom = atom((get) => readPreference(get, REPEAT_MODE));
 
 export const chapterAtom = atom((get) => {
   const book = get(bookAtom);
@@ -63,12 +108,19 @@ export const nowPlayingAtom = atom((get): NowPlaying | null => {
   if (book && chapter)
     return { ...chapter, itemId: book.id, isBook: true, artist: book.author, source: book };
   const entry = get(currentEntryAtom);
-  const items = get(activeStoresAtom)?.items;
+  const items = get(audioStoresAtom)?.items;
   const track = entry && items && get(items.getAtom(entry.id));
   if (!track) return null;
   const source = get(items.getAtom(entry.albumId)) ?? track;
   const { id, title, artist, durationMs } = track;
   return { itemId: id, isBook: false, title, artist, source, startMs: 0, endMs: durationMs ?? 0 };
+});
+
+/** The current entry while the server is reachable and the item store lacks its track, as after a purged cache. */
+export const unknownEntryAtom = atom((get) => {
+  const stores = get(audioStoresAtom);
+  const entry = get(currentEntryAtom);
+  return stores && entry && !get(stores.isOfflineAtom) && !get(stores.items.getAtom(entry.id)) ? entry : null;
 });
 
 /** The current song and those after it. */

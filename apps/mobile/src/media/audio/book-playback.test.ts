@@ -1,5 +1,10 @@
-import { advanceClock, playBook } from "../../../test/audio-engine";
-import { isPlayingAtom, nowPlayingAtom, positionMsAtom } from "./audio-state";
+import { http } from "msw";
+import { advanceClock, playBook, startEngine, waitUntil } from "../../../test/audio-engine";
+import { SERVER_URL } from "../../../test/fixtures";
+import { BOOK } from "../../../test/mock-audio-server";
+import { createErrorResponse, mockServer } from "../../../test/mock-server";
+import { createTimePosition } from "../../data/progress/positions";
+import { bookAtom, isPlayingAtom, nowPlayingAtom, positionMsAtom } from "./audio-state";
 
 test("progress is reported on the book's timeline in its second file", async () => {
   const { player, progressWrites, waitForFile, waitForWrite } = await playBook();
@@ -26,6 +31,71 @@ test("a tick doesn't notify readers of what is playing", async () => {
   store.sub(nowPlayingAtom, listener);
   await player.emitTick(101);
   expect(listener).not.toHaveBeenCalled();
+});
+
+describe("after a reader has moved a paused book to 700 s", () => {
+  async function readAhead() {
+    const app = await playBook();
+    await app.player.emitTick(101);
+    app.engine.pause();
+    const reader = app.stores.progress.open(BOOK, { onSeek: () => {}, onPause: () => {} });
+    reader.reportSeek(createTimePosition(700_000, BOOK.durationMs));
+    reader.close();
+    await app.waitForWrite(700_000);
+    return app;
+  }
+
+  test("the player shows the reader's chapter", async () => {
+    const { store } = await readAhead();
+    expect(store.get(nowPlayingAtom).title).toBe("Slack");
+  });
+
+  test("skipping back starts from the reader's position", async () => {
+    const { engine, store, waitForWrite } = await readAhead();
+    engine.seekBy(-15_000);
+    await waitForWrite(685_000);
+    expect(store.get(positionMsAtom)).toBe(685_000);
+  });
+
+  test("a lock-screen skip from the player's old position doesn't replace it", async () => {
+    const { player, store } = await readAhead();
+    await player.seekTo(91);
+    expect(store.get(positionMsAtom)).toBe(700_000);
+  });
+
+  test("the lock screen's Play continues from the reader's position", async () => {
+    const { player, waitForFile } = await readAhead();
+    player.play();
+    await waitForFile("part1");
+    expect(player.currentTime).toBe(100);
+  });
+});
+
+describe("Mark done", () => {
+  test("pauses the open book and completes its item", async () => {
+    const { stores, store, player } = await playBook();
+    await stores.progress.setCompleted(BOOK, true);
+    expect([player.playing, store.get(bookAtom).item.progress.completed]).toEqual([false, true]);
+  });
+
+  test("makes Play start the open book over", async () => {
+    const { stores, engine, player } = await playBook();
+    await stores.progress.setCompleted(BOOK, true);
+    engine.play();
+    await waitUntil(() => player.playing);
+    expect(player.currentTime).toBe(0);
+  });
+});
+
+test("a position that the server hasn't acknowledged resumes without a rewind", async () => {
+  const { stores, engine, player, waitForFile } = startEngine();
+  mockServer.use(
+    http.put(`${SERVER_URL}/api/progress/book`, () => createErrorResponse(500, "internal_error")),
+  );
+  await stores.progress.restorePosition(BOOK, createTimePosition(100_000, BOOK.durationMs));
+  engine.playAudiobook(BOOK);
+  await waitForFile("part0");
+  expect(player.currentTime).toBe(100);
 });
 
 describe("a book's repeat", () => {

@@ -1,32 +1,24 @@
-import { type Item } from "@mantel/contract/items";
-import type { PlaybackSession } from "@mantel/contract/playback";
-import type { Position } from "@mantel/contract/progress";
+import type { Item } from "@mantel/contract/items";
+import { NO_RECORD_TIMESTAMP } from "@mantel/contract/progress";
+import { atom, type Atom } from "jotai";
 import { getErrorMessage } from "../../api/errors";
-import { getItem } from "../../api/items";
-import type { Preference } from "../../data/preference-store";
 import { createTimePosition, shouldStartOver } from "../../data/progress/positions";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
+import { resolveMediaSource, type MediaSource } from "../resolve-media-source";
+import { SourceLoader } from "../source-loader";
 import {
   bookAtom,
   bookRepeatModeAtom,
   chapterAtom,
-  positionMsAtom,
-  sessionAtom,
+  openBookAtom,
   sleepTimerAtom,
+  sourceAtom,
 } from "./audio-state";
-import {
-  closeSession,
-  createSpeedPreference,
-  isRepeatedError,
-  openSession,
-  RESTART_THRESHOLD_MS,
-  type Playback,
-  type PlaybackContext,
-} from "./playback";
-import { calculateRewindMs, createAudioChapters, findSpan } from "./timeline";
+import { RESTART_THRESHOLD_MS, type Playback, type PlaybackContext } from "./playback";
+import { calculateRewindMs, findSpan, getTimeMs, isFinished } from "./timeline";
 
-/** While paused, a position further than this from the last one is a seek from the system controls. */
-const REMOTE_SEEK_THRESHOLD_MS = 3_000;
+/** The player is at the book's position while it is no further from it than this. */
+const POSITION_TOLERANCE_MS = 3_000;
 
 /** Without either field, the book resumes. */
 export interface BookStart {
@@ -36,51 +28,69 @@ export interface BookStart {
   chapterIndex?: number;
 }
 
-type Part = Pick<PlaybackSession, "streamUrl"> & { startMs: number };
-
-/** Plays the files of one audiobook as one timeline, and reports to the progress module. */
+/** Plays the files of one audiobook as one timeline. Its position is the progress store's, which others move too. */
 export class BookPlayback implements Playback {
-  readonly speedPreference: Preference<number>;
+  readonly loader: SourceLoader;
+  private readonly itemAtom: Atom<Item>;
   private readonly progress: ProgressHandle;
-  private readonly durationMs: number;
-  private session: PlaybackSession | null = null;
-  private parts: Part[] = [];
-  private loadedPart: Part | undefined;
-  /** False from a seek until the player reports its target, so that a late status isn't taken for a seek. */
-  private isSeekConfirmed = false;
-  private isOpening = false;
-  private isReleased = false;
+  private loadedPart: MediaSource["parts"][number] | undefined;
+  /** The player's previous status, on the book's timeline. It only tells a system seek from an outdated status. */
+  private previousStatusMs = Infinity;
   private pausedAtMs: number | null = null;
-  private errorPositionMs: number | null = null;
 
   constructor(
     private readonly context: PlaybackContext,
-    readonly item: Item,
+    item: Item,
     /** Null once it has been applied. */
     private start: BookStart | null,
   ) {
-    this.durationMs = item.durationMs ?? 0;
-    this.speedPreference = createSpeedPreference(item.id);
-    this.progress = context.connection.progress.open(item, {
-      onSeek: (position) => this.movePlayer(this.getTimeMs(position)),
-      onPause: () => context.output.pause(),
+    const { store, items, output } = context;
+    this.itemAtom = atom((get) => get(items.getAtom(item.id)) ?? item);
+    this.progress = context.progress.open(this.item, {
+      onSeek: () => this.movePlayer(),
+      onPause: () => output.pause(),
     });
-    context.store.set(bookRepeatModeAtom, "off");
-    context.store.set(positionMsAtom, start?.positionMs ?? this.getTimeMs(this.progress.position));
-    context.store.set(bookAtom, { item, progress: this.progress, chapters: createAudioChapters(item, []) });
+    this.loader = new SourceLoader({
+      resolveSource: async () => {
+        const choices = { startPositionMs: this.start?.positionMs ?? this.positionMs };
+        const [source] = await Promise.all([
+          resolveMediaSource(context, item.id, choices),
+          this.progress.ready,
+        ]);
+        return source;
+      },
+      loadPlayer: (source) => {
+        store.set(sourceAtom, source);
+        if (this.start) this.applyStart(this.start, source);
+        this.progress.prepareLoad();
+        if (output.isPlaying) this.handlePlay();
+      },
+      unloadPlayer: () => output.unload(),
+      handleFailure: (error) =>
+        context.reportFailure(error ? getErrorMessage(error) : "This part of the audiobook can’t be played"),
+    });
+    store.set(bookRepeatModeAtom, "off");
+    store.set(openBookAtom, { itemAtom: this.itemAtom, progress: this.progress });
+  }
+
+  get item(): Item {
+    return this.context.store.get(this.itemAtom);
+  }
+
+  private get durationMs(): number {
+    return this.item.durationMs ?? 0;
   }
 
   private get positionMs(): number {
-    return this.context.store.get(positionMsAtom);
+    return getTimeMs(this.progress.position, this.durationMs);
   }
 
   seekTo(positionMs: number): void {
     if (this.start) this.start = { positionMs };
     this.pausedAtMs = null;
-    const position = createTimePosition(positionMs, this.durationMs);
-    this.progress.reportSeek(position);
+    this.progress.reportSeek(createTimePosition(positionMs, this.durationMs));
     if (!this.context.output.isPlaying) this.progress.flush();
-    this.movePlayer(this.getTimeMs(position));
+    this.movePlayer();
   }
 
   skipToNext(): void {
@@ -94,15 +104,14 @@ export class BookPlayback implements Playback {
   }
 
   handlePlay(): void {
-    if (!this.session) return void this.open();
+    if (!this.loader.isActive) this.loader.load();
+    if (!this.loader.source) return;
     const rewindMs = calculateRewindMs(Date.now() - (this.pausedAtMs ?? Date.now()));
-    // Another player or reader on this device may have moved the session while this one was paused.
-    const positionMs = this.getTimeMs(this.progress.position);
-    if (positionMs >= this.durationMs) this.progress.jumpTo(createTimePosition(0, this.durationMs));
-    else if (rewindMs > 0) this.seekTo(positionMs - rewindMs);
+    if (isFinished(this.progress.position)) this.progress.jumpTo(createTimePosition(0, this.durationMs));
+    else if (rewindMs > 0) this.seekTo(this.positionMs - rewindMs);
     this.pausedAtMs = null;
     void this.progress.reportPlay();
-    if (!this.context.output.hasSource) this.movePlayer(this.positionMs);
+    if (!this.context.output.hasSource) this.movePlayer();
   }
 
   handlePause(): void {
@@ -113,47 +122,40 @@ export class BookPlayback implements Playback {
   handlePosition(filePositionMs: number): void {
     const positionMs = (this.loadedPart?.startMs ?? 0) + filePositionMs;
     const position = createTimePosition(positionMs, this.durationMs);
-    const isJump = Math.abs(positionMs - this.positionMs) > REMOTE_SEEK_THRESHOLD_MS;
-    if (!isJump) this.isSeekConfirmed = true;
+    const isJump = Math.abs(positionMs - this.positionMs) > POSITION_TOLERANCE_MS;
+    // False after a seek until the player reports its target, and after a reader has moved a paused book.
+    const wasAtPosition = Math.abs(this.previousStatusMs - this.positionMs) <= POSITION_TOLERANCE_MS;
+    this.previousStatusMs = positionMs;
     if (this.context.output.isPlaying) {
       const repeatStartMs = isJump ? null : this.findRepeatStartMs(positionMs);
-      if (repeatStartMs !== null) return this.seekTo(repeatStartMs);
-      this.progress.reportPosition(position);
-    } else if (isJump) {
-      if (!this.isSeekConfirmed) return;
+      if (repeatStartMs === null) this.progress.reportPosition(position);
+      else this.seekTo(repeatStartMs);
+    } else if (isJump && wasAtPosition) {
       this.progress.reportSeek(position);
       this.progress.flush();
     }
-    this.context.store.set(positionMsAtom, positionMs);
   }
 
   handleFinish(): void {
-    const nextPart = this.parts.find(({ startMs }) => startMs > (this.loadedPart?.startMs ?? 0));
+    const nextPart = this.loader.source?.parts.find(
+      ({ startMs }) => startMs > (this.loadedPart?.startMs ?? 0),
+    );
     const repeatStartMs = this.findRepeatStartMs(nextPart?.startMs ?? this.durationMs);
     if (repeatStartMs !== null) return this.seekTo(repeatStartMs);
     if (nextPart) return this.seekTo(nextPart.startMs);
     this.progress.reportSeek(createTimePosition(this.durationMs, this.durationMs));
-    this.context.store.set(positionMsAtom, this.durationMs);
     this.context.output.pause();
-  }
-
-  handleError(): void {
-    this.closeSession();
-    const isRepeated = isRepeatedError(this.errorPositionMs, this.positionMs);
-    this.errorPositionMs = isRepeated ? null : this.positionMs;
-    if (isRepeated) this.context.reportFailure("This part of the audiobook can’t be played");
-    else void this.open();
   }
 
   savePosition(): void {
     this.progress.flush();
   }
 
-  release(): void {
-    this.isReleased = true;
+  close(): void {
     this.progress.close();
-    this.closeSession();
-    this.context.store.set(bookAtom, null);
+    this.loader.release();
+    this.context.store.set(openBookAtom, null);
+    this.context.store.set(sourceAtom, null);
   }
 
   /** Where to return to on reaching `positionMs`, or null to play on. A sleep timer's chapter end wins. */
@@ -166,66 +168,22 @@ export class BookPlayback implements Playback {
     return repeatMode === "all" && positionMs >= this.durationMs ? 0 : null;
   }
 
-  private getTimeMs({ positionMs, percent }: Position): number {
-    return positionMs ?? Math.round((percent / 100) * this.durationMs);
-  }
-
-  private closeSession(): void {
-    this.context.output.unload();
-    closeSession(this.context, this.session);
-    this.session = null;
-    this.parts = [];
-    this.context.store.set(sessionAtom, null);
-  }
-
-  private movePlayer(positionMs: number): void {
-    const { store, output, connection } = this.context;
-    store.set(positionMsAtom, positionMs);
-    this.isSeekConfirmed = false;
-    const part = findSpan(this.parts, positionMs);
+  private movePlayer(): void {
+    const { output } = this.context;
+    const part = findSpan(this.loader.source?.parts ?? [], this.positionMs);
     if (!part) return;
-    if (part === this.loadedPart && output.hasSource) return output.seek(positionMs - part.startMs);
+    if (part === this.loadedPart && output.hasSource) return output.seek(this.positionMs - part.startMs);
     this.loadedPart = part;
-    output.load(connection.client.resolveUrl(part.streamUrl), positionMs - part.startMs);
+    output.load(part.uri, this.positionMs - part.startMs);
   }
 
-  private async open(): Promise<void> {
-    if (this.isOpening) return;
-    const { connection, store, output } = this.context;
-    this.isOpening = true;
-    try {
-      const [detail, session] = await Promise.all([
-        connection.responses.fetch(getItem(this.item.id)),
-        openSession(this.context, this.item.id, this.positionMs),
-        this.progress.ready,
-      ]);
-      if (this.isReleased) return closeSession(this.context, session);
-      store.set(bookAtom, {
-        item: detail,
-        progress: this.progress,
-        chapters: createAudioChapters(detail, detail.chapters),
-      });
-      if (this.start) {
-        const { positionMs, chapterIndex } = this.start;
-        const chapter = detail.chapters.find(({ index }) => index === chapterIndex);
-        this.applyStart(positionMs ?? chapter?.startMs ?? null, detail);
-      }
-      this.session = session;
-      this.parts = session.parts ?? [{ streamUrl: session.streamUrl, startMs: 0 }];
-      store.set(sessionAtom, session);
-      store.set(positionMsAtom, this.getTimeMs(this.progress.prepareLoad()));
-      if (output.isPlaying) this.handlePlay();
-    } catch (error) {
-      if (!this.isReleased) this.context.reportFailure(getErrorMessage(error));
-    } finally {
-      this.isOpening = false;
-    }
-  }
-
-  private applyStart(requestedMs: number | null, { progress: record }: Item): void {
+  private applyStart({ positionMs, chapterIndex }: BookStart, { chapters }: MediaSource): void {
     this.start = null;
+    const requestedMs = positionMs ?? chapters.find(({ index }) => index === chapterIndex)?.startMs;
     const startMs = requestedMs ?? (shouldStartOver(this.progress.position, this.durationMs) ? 0 : null);
     if (startMs !== null) this.progress.jumpTo(createTimePosition(startMs, this.durationMs));
-    this.pausedAtMs = startMs === null && record ? Date.parse(record.updatedAt) : null;
+    // A position that the server hasn't acknowledged has no time, so the length of its pause is unknown.
+    const updatedAt = this.item.progress?.updatedAt ?? NO_RECORD_TIMESTAMP;
+    this.pausedAtMs = startMs === null && updatedAt !== NO_RECORD_TIMESTAMP ? Date.parse(updatedAt) : null;
   }
 }

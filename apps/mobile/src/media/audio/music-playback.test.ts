@@ -1,10 +1,17 @@
 import { http, HttpResponse } from "msw";
 import { playAlbum, startEngine, waitUntil } from "../../../test/audio-engine";
 import { createFakeAudio } from "../../../test/fake-audio";
-import { createFakePlatform } from "../../../test/fake-platform";
+import { createFakePlatform, createMemoryStorage } from "../../../test/fake-platform";
 import { SERVER_URL } from "../../../test/fixtures";
 import { mockServer } from "../../../test/mock-server";
-import { currentEntryAtom, failureAtom, isPlayingAtom, positionMsAtom, queueAtom } from "./audio-state";
+import {
+  currentEntryAtom,
+  failureAtom,
+  isPlayingAtom,
+  nowPlayingAtom,
+  positionMsAtom,
+  queueAtom,
+} from "./audio-state";
 
 test("the next track starts from a URL that was requested before the end", async () => {
   const { player, playbackRequests, waitForFile } = await playAlbum();
@@ -46,4 +53,13 @@ test("the queue is restored, paused, after a restart", async () => {
     42_000,
     false,
   ]);
+});
+
+test("the current song is fetched again after the system has purged the cache", async () => {
+  const { platform } = await playAlbum();
+  const { store } = startEngine({
+    platform: { ...platform, audio: createFakeAudio(), cacheStorage: createMemoryStorage() },
+  });
+  await waitUntil(() => store.get(nowPlayingAtom));
+  expect(store.get(nowPlayingAtom)).toMatchObject({ title: "one", source: { title: "Long Wave" } });
 });

@@ -1,18 +1,14 @@
-import type { PlaybackSession } from "@mantel/contract/playback";
+import type { TrackQuery } from "@mantel/contract/tracks";
 import { ApiError, getErrorMessage } from "../../api/errors";
+import { getTracks } from "../../api/items";
 import { readQueue, writeQueueCursor, writeQueueEntries, type Queue } from "../../data/queue-storage";
+import { platformAtom } from "../../data/saved-servers";
 import { showToastAtom } from "../../ui/toast";
-import { nowPlayingAtom, positionMsAtom, queueAtom, repeatModeAtom, sessionAtom } from "./audio-state";
-import {
-  closeSession,
-  createSpeedPreference,
-  isRepeatedError,
-  openSession,
-  RESTART_THRESHOLD_MS,
-  type Playback,
-  type PlaybackContext,
-} from "./playback";
-import { getAdjacentIndex, getCurrentEntry } from "./queue";
+import { resolveMediaSource, type MediaSource } from "../resolve-media-source";
+import { SourceLoader } from "../source-loader";
+import { nowPlayingAtom, queueAtom, repeatModeAtom, sourceAtom, trackPositionMsAtom } from "./audio-state";
+import { RESTART_THRESHOLD_MS, type Playback, type PlaybackContext } from "./playback";
+import { getAdjacentIndex, getCurrentEntry, type QueueTrack } from "./queue";
 
 const PREFETCH_LEAD_MS = 20_000;
 const SAVE_INTERVAL_MS = 10_000;
@@ -22,19 +18,16 @@ const TELEVISION_STORED_ENTRY_COUNT = 100;
 
 /** Plays one account's queue. It keeps its position while an audiobook has the player. */
 export class MusicPlayback implements Playback {
-  readonly speedPreference = createSpeedPreference("music");
-  positionMs: number;
+  /** The current entry's. */
+  loader: SourceLoader;
   private savedPositionMs = 0;
-  private session: PlaybackSession | null = null;
-  /** Identifies the request whose answer is still expected. */
-  private pendingRequest: Promise<PlaybackSession> | null = null;
-  private prefetch: { trackId: string; request: Promise<PlaybackSession> } | null = null;
-  private errorPositionMs: number | null = null;
+  private prefetch: { trackId: string; request: Promise<MediaSource | null> } | null = null;
   private skippedTrackCount = 0;
 
   constructor(private readonly context: PlaybackContext) {
-    const { queue, positionMs } = readQueue(context.connection.storage);
-    this.positionMs = positionMs;
+    const { queue, positionMs } = readQueue(context.storage);
+    this.loader = this.createLoader();
+    context.store.set(trackPositionMsAtom, positionMs);
     context.store.set(queueAtom, queue);
   }
 
@@ -42,27 +35,34 @@ export class MusicPlayback implements Playback {
     return this.context.store.get(queueAtom);
   }
 
+  private get positionMs(): number {
+    return this.context.store.get(trackPositionMsAtom);
+  }
+
+  async fetchTracks(query: TrackQuery): Promise<QueueTrack[]> {
+    const groups = await this.context.client.send(getTracks(query));
+    this.context.items.receiveTracks(groups);
+    return groups.flatMap(({ album, tracks }) =>
+      tracks.map(({ id, durationMs }) => ({ id, durationMs, albumId: album.id })),
+    );
+  }
+
   /** For a change that leaves the playing entry current. */
   setQueue(queue: Queue): void {
-    const { store, connection, platform } = this.context;
-    if (queue.entries !== this.queue.entries) {
-      writeQueueEntries(
-        connection.storage,
-        queue,
-        platform.isTelevision ? TELEVISION_STORED_ENTRY_COUNT : Infinity,
-      );
-    }
+    const { store, storage } = this.context;
+    const maximumLength = store.get(platformAtom).isTelevision ? TELEVISION_STORED_ENTRY_COUNT : Infinity;
+    if (queue.entries !== this.queue.entries) writeQueueEntries(storage, queue, maximumLength);
     store.set(queueAtom, queue);
     this.savePosition();
   }
 
   /** Replaces the queue, and goes to the start of its current entry. */
   startQueue(queue: Queue): void {
-    this.release();
-    this.errorPositionMs = null;
-    this.setPosition(0);
+    this.loader.release();
+    this.loader = this.createLoader();
+    this.context.store.set(trackPositionMsAtom, 0);
     this.setQueue(queue);
-    if (this.context.output.isPlaying) void this.loadTrack();
+    if (this.context.output.isPlaying && queue.entries.length > 0) this.loader.load();
   }
 
   selectIndex(currentIndex: number): void {
@@ -70,7 +70,8 @@ export class MusicPlayback implements Playback {
   }
 
   seekTo(positionMs: number): void {
-    this.setPosition(Math.max(0, Math.min(positionMs, getCurrentEntry(this.queue)?.durationMs ?? Infinity)));
+    const durationMs = getCurrentEntry(this.queue)?.durationMs ?? Infinity;
+    this.context.store.set(trackPositionMsAtom, Math.max(0, Math.min(positionMs, durationMs)));
     this.context.output.seek(this.positionMs);
     this.savePosition();
   }
@@ -90,7 +91,8 @@ export class MusicPlayback implements Playback {
 
   handlePlay(): void {
     this.skippedTrackCount = 0;
-    if (!this.context.output.hasSource && !this.pendingRequest) void this.loadTrack();
+    if (this.queue.entries.length === 0) this.context.output.pause();
+    else if (!this.loader.isActive) this.loader.load();
   }
 
   handlePause(): void {
@@ -98,7 +100,7 @@ export class MusicPlayback implements Playback {
   }
 
   handlePosition(positionMs: number): void {
-    this.setPosition(positionMs);
+    this.context.store.set(trackPositionMsAtom, positionMs);
     if (positionMs > RESTART_THRESHOLD_MS) this.skippedTrackCount = 0;
     if (Math.abs(positionMs - this.savedPositionMs) >= SAVE_INTERVAL_MS) this.savePosition();
     const remainingMs = (getCurrentEntry(this.queue)?.durationMs ?? 0) - positionMs;
@@ -110,30 +112,9 @@ export class MusicPlayback implements Playback {
     else this.skipToNext();
   }
 
-  /** A player error may be a lost connection, which asking the server again reveals. */
-  handleError(): void {
-    if (isRepeatedError(this.errorPositionMs, this.positionMs)) return this.skipUnplayableTrack();
-    this.errorPositionMs = this.positionMs;
-    this.release();
-    void this.loadTrack();
-  }
-
   savePosition(): void {
     this.savedPositionMs = this.positionMs;
-    writeQueueCursor(this.context.connection.storage, this.queue, this.positionMs);
-  }
-
-  release(): void {
-    this.context.output.unload();
-    closeSession(this.context, this.session);
-    this.session = null;
-    this.pendingRequest = null;
-    this.context.store.set(sessionAtom, null);
-  }
-
-  private setPosition(positionMs: number): void {
-    this.positionMs = positionMs;
-    this.context.store.set(positionMsAtom, positionMs);
+    writeQueueCursor(this.context.storage, this.queue, this.positionMs);
   }
 
   private getAdjacentIndex(direction: 1 | -1): number | null {
@@ -144,36 +125,34 @@ export class MusicPlayback implements Playback {
   private prefetchNextTrack(): void {
     const trackId = this.queue.entries[this.getAdjacentIndex(1) ?? -1]?.id;
     if (trackId === undefined || trackId === this.prefetch?.trackId) return;
-    const request = openSession(this.context, trackId, 0);
-    // `loadTrack` repeats a failed request.
-    request.catch(() => {});
+    // The track's loader repeats a failed request.
+    const request = resolveMediaSource(this.context, trackId, { startPositionMs: 0 }).catch(() => null);
     this.prefetch = { trackId, request };
   }
 
-  private async loadTrack(): Promise<void> {
-    const { connection, output, store } = this.context;
-    const entry = getCurrentEntry(this.queue);
-    if (!entry) return output.pause();
-    const requestSession = (): Promise<PlaybackSession> =>
-      openSession(this.context, entry.id, this.positionMs);
-    const request =
-      this.prefetch?.trackId === entry.id ? this.prefetch.request.catch(requestSession) : requestSession();
-    this.prefetch = null;
-    this.pendingRequest = request;
-    try {
-      const session = await request;
-      if (request !== this.pendingRequest) return closeSession(this.context, session);
-      this.pendingRequest = null;
-      this.session = session;
-      store.set(sessionAtom, session);
-      output.load(connection.client.resolveUrl(session.streamUrl), this.positionMs);
-    } catch (error) {
-      if (request !== this.pendingRequest) return;
-      this.pendingRequest = null;
-      this.errorPositionMs = null;
-      if (error instanceof ApiError && error.kind === "refused") this.skipUnplayableTrack();
-      else this.context.reportFailure(getErrorMessage(error));
-    }
+  private createLoader(): SourceLoader {
+    const { store, output, reportFailure } = this.context;
+    return new SourceLoader({
+      resolveSource: async () => {
+        const { prefetch, positionMs: startPositionMs } = this;
+        const trackId = getCurrentEntry(this.queue)?.id ?? "";
+        this.prefetch = null;
+        const source = prefetch?.trackId === trackId ? await prefetch.request : null;
+        return source ?? resolveMediaSource(this.context, trackId, { startPositionMs });
+      },
+      loadPlayer: (source) => {
+        store.set(sourceAtom, source);
+        output.load(source.parts[0]?.uri ?? "", this.positionMs);
+      },
+      unloadPlayer() {
+        output.unload();
+        store.set(sourceAtom, null);
+      },
+      handleFailure: (error) => {
+        if (!error || (error instanceof ApiError && error.kind === "refused")) this.skipUnplayableTrack();
+        else reportFailure(getErrorMessage(error));
+      },
+    });
   }
 
   private skipUnplayableTrack(): void {

@@ -21,6 +21,13 @@ export function createQueue(tracks: QueueTrack[], currentIndex = 0): Queue {
   return { entries: tracks.map((track, key) => ({ ...track, key })), currentIndex, unshuffledKeys: null };
 }
 
+/** Starts at a random track when `isShuffled`; otherwise at `firstTrackId`, or at the first track. */
+export function createStartQueue(tracks: QueueTrack[], isShuffled: boolean, firstTrackId?: string): Queue {
+  if (isShuffled) return shuffleQueue(createQueue(tracks, Math.floor(Math.random() * tracks.length)));
+  const firstIndex = tracks.findIndex(({ id }) => id === firstTrackId);
+  return createQueue(tracks, Math.max(0, firstIndex));
+}
+
 /** Puts the current entry first and every other entry after it in random order. */
 export function shuffleQueue(queue: Queue, getRandom: () => number = Math.random): Queue {
   const entries = queue.entries

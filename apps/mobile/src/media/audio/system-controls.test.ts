@@ -1,8 +1,5 @@
 import { advanceClock, playAlbum, playBook, waitUntil } from "../../../test/audio-engine";
-import { createFakeAudio } from "../../../test/fake-audio";
-import { createFakePlatform } from "../../../test/fake-platform";
 import { SERVER_URL } from "../../../test/fixtures";
-import { BOOK } from "../../../test/mock-audio-server";
 import {
   currentEntryAtom,
   isPlayingAtom,
@@ -85,11 +82,11 @@ test.each([
   expect(player.setQueueModes).toHaveBeenLastCalledWith(...expectedModes);
 });
 
-test("the system controls are activated only once without the patch", async () => {
-  const { engine, player, waitForFile } = await playAlbum({
-    platform: createFakePlatform({ audio: createFakeAudio({ isPatched: false }) }),
-  });
-  engine.playAudiobook(BOOK);
-  await waitForFile("part0");
-  expect(player.setActiveForLockScreen).toHaveBeenCalledTimes(1);
+test("a progress write doesn't send the system controls their metadata again", async () => {
+  const { player, waitForWrite } = await playBook();
+  const { metadata } = player;
+  advanceClock(11_000);
+  await player.emitTick(111);
+  await waitForWrite(111_000);
+  expect(player.metadata).toBe(metadata);
 });

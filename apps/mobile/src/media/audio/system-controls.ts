@@ -1,49 +1,45 @@
-import type { ApiClient } from "../../api/client";
-import type { AudioPlayer, RepeatMode } from "../../platform/audio-types";
-import type { NowPlaying } from "./audio-state";
+import type { Store } from "../../data/storage";
+import { resolveLockScreenArtwork } from "../resolve-media-source";
+import type { AudioOutput } from "./audio-output";
+import {
+  audioStoresAtom,
+  isPlayingAtom,
+  isShuffledAtom,
+  nowPlayingAtom,
+  repeatModeAtom,
+} from "./audio-state";
 
-const ARTWORK_WIDTH = 720;
+/** Keeps the lock screen and the media notification current. A restored queue doesn't take them until it plays. */
+export function synchronizeSystemControls(store: Store, output: AudioOutput): void {
+  /** Null while the controls are inactive. */
+  let shown: { isBook: boolean; content: string } | null = null;
 
-/** What the lock screen and the media notification show. */
-export class SystemControls {
-  isShown = false;
-  private layout: "skip" | "queue" | null = null;
-
-  constructor(private readonly getPlayer: () => AudioPlayer) {}
-
-  show({ title, artist, source, isBook }: NowPlaying, client: ApiClient): void {
-    const player = this.getPlayer();
-    this.isShown = true;
-    const metadata = {
-      title,
-      artist: artist ?? "",
-      albumTitle: source.title,
-      artworkUrl: source.artworkUrl
-        ? `${client.resolveUrl(source.artworkUrl)}&width=${ARTWORK_WIDTH}`
-        : undefined,
-    };
-    const layout = isBook || !player.setQueueModes ? "skip" : "queue";
-    if (layout === this.layout) return player.updateLockScreenMetadata(metadata);
-    this.layout = layout;
-    const showsSkip = layout === "skip";
-    player.setActiveForLockScreen(true, metadata, {
-      showSeekBackward: showsSkip,
-      showSeekForward: showsSkip,
-    });
+  function updateControls(): void {
+    const nowPlaying = store.get(nowPlayingAtom);
+    const stores = store.get(audioStoresAtom);
+    if (!shown && !output.isPlaying) return;
+    if (!nowPlaying || !stores) {
+      if (shown) output.player.setActiveForLockScreen(false);
+      shown = null;
+      return;
+    }
+    const { title, artist, source, isBook } = nowPlaying;
+    const artworkUrl = resolveLockScreenArtwork(stores, source);
+    const metadata = { title, artist: artist ?? "", albumTitle: source.title, artworkUrl };
+    const modes = [store.get(isShuffledAtom), store.get(repeatModeAtom)] as const;
+    // Each progress write changes a book's item, but nothing that the controls show.
+    const content = JSON.stringify([metadata, modes, isBook, output.isPlaying]);
+    if (content === shown?.content) return;
+    if (isBook === shown?.isBook) output.player.updateLockScreenMetadata(metadata);
+    else
+      output.player.setActiveForLockScreen(true, metadata, {
+        showSeekBackward: isBook,
+        showSeekForward: isBook,
+      });
+    output.player.setQueueModes(...modes);
+    shown = { isBook, content };
   }
 
-  showQueueModes(isShuffled: boolean, repeatMode: RepeatMode): void {
-    this.getPlayer().setQueueModes?.(isShuffled, repeatMode);
-  }
-
-  hide(): void {
-    if (!this.isShown) return;
-    this.isShown = false;
-    const player = this.getPlayer();
-    // Without the patch, iOS adds its command handlers again on each activation, so the controls stay active.
-    if (!player.setQueueModes)
-      return player.updateLockScreenMetadata({ title: "", artist: "", albumTitle: "" });
-    player.setActiveForLockScreen(false);
-    this.layout = null;
-  }
+  for (const shownAtom of [nowPlayingAtom, isPlayingAtom, isShuffledAtom, repeatModeAtom])
+    store.sub(shownAtom, updateControls);
 }

@@ -8,7 +8,7 @@ import { Pressable } from "../../../ui/pressable";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
-import { usePanelSection } from "./active-player";
+import { usePanelSection } from "./panel-navigation";
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
   return (

@@ -1,8 +1,8 @@
 import type { MediaVersion } from "@mantel/contract/items";
-import type { PlaybackSession } from "@mantel/contract/playback";
 import { QUALITIES, QUALITY_LIMITS, type Quality } from "../../../data/playback-preferences";
 import { joinMetadataFields } from "../../../items/item-text";
 import { formatResolution } from "../../../items/version-text";
+import type { MediaSource } from "../../../media/resolve-media-source";
 import { MODE_NAMES } from "../stream-text";
 
 interface QualityOption {
@@ -11,7 +11,7 @@ interface QualityOption {
   details: string;
 }
 
-function describeMode({ mode, reason, video }: PlaybackSession): string {
+function describeMode({ mode, reason, video }: MediaSource): string {
   if (mode === "direct") return "the file as it is";
   if (mode === "remux") return "same picture and sound, new container";
   return video?.reencoded ? (reason ?? "") : "same picture, converted sound";
@@ -28,7 +28,7 @@ function lowersQuality(quality: Quality, { width, height, bitrate }: MediaVersio
 export function listQualityOptions(
   version: MediaVersion | undefined,
   selectedQuality: Quality,
-  session: PlaybackSession,
+  source: MediaSource,
 ): QualityOption[] {
   return QUALITIES.filter(
     (quality) =>
@@ -42,7 +42,7 @@ export function listQualityOptions(
       title: joinMetadataFields("Original", version && formatResolution(version)),
       details:
         quality === selectedQuality
-          ? joinMetadataFields(MODE_NAMES[session.mode], describeMode(session))
+          ? joinMetadataFields(MODE_NAMES[source.mode], describeMode(source))
           : "The best that this device plays",
     };
   });

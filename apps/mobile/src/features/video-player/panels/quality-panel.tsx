@@ -1,21 +1,30 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatSpeed } from "../../../items/playback/audio-text";
+import { useVideo } from "../../../media/video/use-video";
 import { SegmentedControl } from "../../../ui/segmented-control";
 import { spacing } from "../../../ui/tokens";
-import { usePanelSection, type ActivePlayer } from "./active-player";
 import { Option, OptionList, SectionLabel } from "./option-list";
+import { usePanelSection } from "./panel-navigation";
 import { listQualityOptions } from "./quality-options";
 import { SidePanel } from "./side-panel";
 
 const SPEED_OPTIONS = [0.5, 0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: formatSpeed(value) }));
 
-function QualityAndSpeed({ item, playback, stream }: ActivePlayer): ReactNode {
-  const { session, choices, quality: selectedQuality = "original" } = stream;
+function QualityAndSpeed(): ReactNode {
+  const {
+    controller,
+    playback,
+    item,
+    source,
+    choices,
+    speed,
+    quality: selectedQuality = "original",
+  } = useVideo();
   // Under a limit, the server may have chosen a smaller version than the one that "Original" would play.
-  const versionId = selectedQuality === "original" ? session?.versionId : choices.versionId;
+  const versionId = selectedQuality === "original" ? source?.versionId : choices.versionId;
   const version = item.versions.find(({ id }) => id === versionId) ?? item.versions[0];
-  const options = session ? listQualityOptions(version, selectedQuality, session) : [];
+  const options = source ? listQualityOptions(version, selectedQuality, source) : [];
   const section = usePanelSection();
   if (section === "speed") {
     return (
@@ -24,7 +33,7 @@ function QualityAndSpeed({ item, playback, stream }: ActivePlayer): ReactNode {
           <Option
             key={value}
             title={label}
-            isSelected={value === playback.speed}
+            isSelected={value === speed}
             onSelect={() => playback.setSpeed(value)}
           />
         ))}
@@ -40,7 +49,7 @@ function QualityAndSpeed({ item, playback, stream }: ActivePlayer): ReactNode {
             title={title}
             details={details}
             isSelected={quality === selectedQuality}
-            onSelect={() => stream.selectQuality(quality)}
+            onSelect={() => controller.selectQuality(quality)}
           />
         ))}
       </OptionList>
@@ -50,8 +59,8 @@ function QualityAndSpeed({ item, playback, stream }: ActivePlayer): ReactNode {
           <SegmentedControl
             label="Speed"
             options={SPEED_OPTIONS}
-            value={playback.speed}
-            onChange={playback.setSpeed}
+            value={speed}
+            onChange={(value) => playback.setSpeed(value)}
           />
         </View>
       )}
@@ -61,7 +70,9 @@ function QualityAndSpeed({ item, playback, stream }: ActivePlayer): ReactNode {
 
 export function QualityPanel(): ReactNode {
   return (
-    <SidePanel title="Quality and speed">{(activePlayer) => <QualityAndSpeed {...activePlayer} />}</SidePanel>
+    <SidePanel title="Quality and speed">
+      <QualityAndSpeed />
+    </SidePanel>
   );
 }
 

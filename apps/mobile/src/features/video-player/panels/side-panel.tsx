@@ -4,6 +4,8 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { VideoContext } from "../../../media/video/use-video";
+import { videoControllerAtom } from "../../../media/video/video-controller";
 import { IconButton } from "../../../ui/button";
 import { FocusGuide, TRAP_ALL_DIRECTIONS } from "../../../ui/focus/focus-guide";
 import { useLayout } from "../../../ui/layout";
@@ -11,25 +13,26 @@ import { goBack } from "../../../ui/navigation";
 import { Text } from "../../../ui/text";
 import { ThemeProvider } from "../../../ui/theme";
 import { COMPACT_FONT_SCALE, spacing } from "../../../ui/tokens";
-import { activePlayerAtom, usePanelSection, type ActivePlayer } from "./active-player";
+import { usePanelSection } from "./panel-navigation";
 
 const PANEL_WIDTH = 480;
 const MENU_WIDTH = 360;
 const SECTION_TITLES = { audio: "Audio", subtitles: "Subtitles", quality: "Quality", speed: "Speed" };
 
-interface SidePanelProps {
-  title: string;
-  children: (activePlayer: ActivePlayer) => ReactNode;
-}
-
 /** A route's content at the right edge of the player, which keeps playing beside it. */
-export function SidePanel({ title: panelTitle, children }: SidePanelProps): ReactNode {
-  const activePlayer = useAtomValue(activePlayerAtom);
+export function SidePanel({
+  title: panelTitle,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  const controller = useAtomValue(videoControllerAtom);
   const { top, right, bottom } = useSafeAreaInsets();
   const { width, gutter } = useLayout();
   const section = usePanelSection();
   const title = section ? SECTION_TITLES[section] : panelTitle;
-  if (!activePlayer) return <Redirect href="/" />;
+  if (!controller) return <Redirect href="/" />;
   const panelStyle = {
     width: Math.min(width, section ? MENU_WIDTH : PANEL_WIDTH),
     paddingTop: top + spacing.lg,
@@ -58,7 +61,7 @@ export function SidePanel({ title: panelTitle, children }: SidePanelProps): Reac
             </Text>
             <IconButton label="Close" icon={X} focusPriority="low" onPress={goBack} />
           </View>
-          {children(activePlayer)}
+          <VideoContext value={controller}>{children}</VideoContext>
         </View>
       </FocusGuide>
     </ThemeProvider>

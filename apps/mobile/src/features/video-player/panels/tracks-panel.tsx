@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useVideo } from "../../../media/video/use-video";
 import { Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
 import {
@@ -8,13 +9,13 @@ import {
   formatSubtitleName,
   formatTrackName,
 } from "../stream-text";
-import type { VideoStream } from "../use-playback-session";
-import { usePanelSection } from "./active-player";
 import { Option, OptionList } from "./option-list";
+import { usePanelSection } from "./panel-navigation";
 import { SidePanel } from "./side-panel";
 
-function TrackLists({ stream }: { stream: VideoStream }): ReactNode {
-  const { audioTracks = [], subtitleTracks = [], audioTrack } = stream.session ?? {};
+function TrackLists(): ReactNode {
+  const { controller, source, choices, subtitle } = useVideo();
+  const { audioTracks = [], subtitleTracks = [], audioTrack } = source ?? {};
   const section = usePanelSection();
   return (
     <View style={styles.columns}>
@@ -26,8 +27,8 @@ function TrackLists({ stream }: { stream: VideoStream }): ReactNode {
                 key={track.index}
                 title={formatTrackName(track, listIndex)}
                 details={formatAudioDetails(track)}
-                isSelected={track.index === (stream.choices.audioTrack ?? audioTrack)}
-                onSelect={() => stream.selectAudio(track.index)}
+                isSelected={track.index === (choices.audioTrack ?? audioTrack)}
+                onSelect={() => controller.selectAudio(track.index)}
               />
             ))}
             {audioTracks.length === 0 && <EmptyNote>This video has no sound.</EmptyNote>}
@@ -39,16 +40,16 @@ function TrackLists({ stream }: { stream: VideoStream }): ReactNode {
           <OptionList label="Subtitles">
             <Option
               title="Off"
-              isSelected={!stream.subtitle}
-              onSelect={() => stream.selectSubtitle(undefined)}
+              isSelected={!subtitle}
+              onSelect={() => controller.selectSubtitle(undefined)}
             />
             {subtitleTracks.map((track, listIndex) => (
               <Option
                 key={track.index}
                 title={formatSubtitleName(track, listIndex)}
                 details={formatSubtitleDetails(track)}
-                isSelected={track === stream.subtitle}
-                onSelect={() => stream.selectSubtitle(track)}
+                isSelected={track === subtitle}
+                onSelect={() => controller.selectSubtitle(track)}
               />
             ))}
             {subtitleTracks.length === 0 && <EmptyNote>This video has no subtitles.</EmptyNote>}
@@ -68,7 +69,11 @@ function EmptyNote({ children }: { children: string }): ReactNode {
 }
 
 export function TracksPanel(): ReactNode {
-  return <SidePanel title="Audio and subtitles">{({ stream }) => <TrackLists stream={stream} />}</SidePanel>;
+  return (
+    <SidePanel title="Audio and subtitles">
+      <TrackLists />
+    </SidePanel>
+  );
 }
 
 const styles = StyleSheet.create({

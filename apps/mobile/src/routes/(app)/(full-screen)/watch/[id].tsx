@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { VideoPlayerScreen } from "../../../../features/video-player/video-player-screen";
-import { usePauseAudio } from "../../../../media/audio/use-audio-engine";
 
 export default function WatchRoute(): ReactNode {
-  usePauseAudio();
   const { id, versionId, fromStart } = useLocalSearchParams<{
     id: string;
     versionId?: string;

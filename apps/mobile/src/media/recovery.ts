@@ -1,5 +1,5 @@
 /** A failure this close to the previous one, in position and in time, is the stream's and not the network's. */
-const SAME_POSITION_RANGE_MS = 3_000;
+const SAME_POSITION_RANGE_MS = 5_000;
 const REPEAT_INTERVAL_MS = 30_000;
 
 /** `unsupported`: the player has no decoder for the video track. `error` has no reliable cause. */
@@ -18,7 +18,7 @@ export interface FailureRecord {
 export function chooseRecovery(
   current: FailureRecord,
   previous: FailureRecord | undefined,
-  isVideoReencoded: boolean,
+  canTranscode: boolean,
 ): "reload" | "transcode" | "fail" {
   const isRepeated =
     current.failure === "error" &&
@@ -26,5 +26,5 @@ export function chooseRecovery(
     Math.abs(current.positionMs - previous.positionMs) < SAME_POSITION_RANGE_MS &&
     current.timeMs - previous.timeMs < REPEAT_INTERVAL_MS;
   if (!isRepeated && current.failure !== "unsupported") return "reload";
-  return isVideoReencoded ? "fail" : "transcode";
+  return canTranscode ? "transcode" : "fail";
 }

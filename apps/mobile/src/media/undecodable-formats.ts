@@ -1,7 +1,7 @@
 import type { MediaVersion } from "@mantel/contract/items";
 import type { DeviceProfile, PlaybackSession } from "@mantel/contract/playback";
 import { z } from "zod";
-import type { Preference } from "../../data/preference-store";
+import type { Preference } from "../data/preference-store";
 
 /** A damaged file looks like a missing decoder, so the original is tried again after this long. */
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;

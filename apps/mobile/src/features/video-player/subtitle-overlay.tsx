@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet, Text as NativeText, View } from "react-native";
-import { useLayout } from "../../../ui/layout";
-import { Text } from "../../../ui/text";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../../ui/tokens";
-import { fontFamilies } from "../../../ui/typography";
-import { usePositionValue } from "../use-position";
-import type { VideoPlayback } from "../use-video-playback";
-import { useCues } from "./use-cues";
-import { getTextAt, splitIntoSpans } from "./webvtt";
+import { Text as NativeText, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCues } from "../../media/video/use-cues";
+import { usePositionValue, useVideo } from "../../media/video/use-video";
+import { getTextAt, splitIntoSpans } from "../../media/video/webvtt";
+import { useLayout } from "../../ui/layout";
+import { Text } from "../../ui/text";
+import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { fontFamilies } from "../../ui/typography";
 
 const FONT_SIZE_PER_PICTURE_HEIGHT = 0.046;
 const MINIMUM_FONT_SIZE = 16;
@@ -32,21 +32,28 @@ function Notice({ message, delayMs }: { message: string; delayMs: number }): Rea
 }
 
 interface SubtitleOverlayProps {
-  url: string;
-  playback: VideoPlayback;
-  /** The height of the controls at the bottom of the screen, or 0. */
-  coveredHeight: number;
+  /** The cues stay loaded meanwhile. */
+  isHidden: boolean;
+  /** The height of the controls at the bottom of the screen, or null while they are hidden. */
+  footerHeight: number | null;
 }
 
-export function SubtitleOverlay({ url, playback, coveredHeight }: SubtitleOverlayProps): ReactNode {
+export function SubtitleOverlay(props: SubtitleOverlayProps): ReactNode {
+  const uri = useVideo().subtitle?.url;
+  return uri ? <Cues key={uri} uri={uri} {...props} /> : null;
+}
+
+function Cues({ uri, isHidden, footerHeight }: SubtitleOverlayProps & { uri: string }): ReactNode {
+  const bottomInset = useSafeAreaInsets().bottom + spacing.lg;
+  const coveredHeight = footerHeight === null ? 0 : bottomInset + footerHeight;
   const { width, height, gutter } = useLayout();
-  const cues = useCues(url);
-  const text = usePositionValue(playback, (positionMs) => getTextAt(cues ?? [], positionMs));
+  const cues = useCues(uri);
+  const text = usePositionValue((positionMs) => getTextAt(cues ?? [], positionMs));
   const pictureHeight = Math.min(height, (width * 9) / 16);
   const fontSize = Math.max(MINIMUM_FONT_SIZE, Math.round(pictureHeight * FONT_SIZE_PER_PICTURE_HEIGHT));
   const bottom = Math.max(coveredHeight, (height - pictureHeight) / 2 + pictureHeight * 0.08);
   return (
-    <View style={[styles.overlay, { bottom, paddingHorizontal: gutter * 3 }]}>
+    <View style={[styles.overlay, { bottom, paddingHorizontal: gutter * 3 }, isHidden && styles.hidden]}>
       {cues === undefined && <Notice message="Preparing subtitles…" delayMs={LOADING_NOTICE_DELAY_MS} />}
       {cues === null && <Notice message="These subtitles can’t be read" delayMs={0} />}
       {text !== "" && (
@@ -70,6 +77,7 @@ export function SubtitleOverlay({ url, playback, coveredHeight }: SubtitleOverla
 
 const styles = StyleSheet.create({
   overlay: { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "none" },
+  hidden: { display: "none" },
   box: {
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,

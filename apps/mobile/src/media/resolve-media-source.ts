@@ -1,0 +1,106 @@
+import type { Chapter, Item } from "@mantel/contract/items";
+import type { PlaybackMode, PlaybackRequest, PlaybackSession, SeekPreviews } from "@mantel/contract/playback";
+import { getItem } from "../api/items";
+import { deletePlaybackSession, postPlayback } from "../api/playback";
+import type { AccountStores } from "../data/account-stores";
+import {
+  AUDIO_LANGUAGE,
+  CELLULAR_QUALITY,
+  QUALITY_LIMITS,
+  SUBTITLE_LANGUAGE,
+  type Quality,
+} from "../data/playback-preferences";
+import { platformAtom } from "../data/saved-servers";
+import { limitToFullHd, restrictProfile, UNDECODABLE_FORMATS } from "./undecodable-formats";
+
+const LOCK_SCREEN_ARTWORK_WIDTH = 720;
+
+type ChoiceField = "versionId" | "audioTrack" | "subtitleTrack" | "forceTranscode" | "startPositionMs";
+/** An absent field follows the account's preferences. */
+export type MediaChoices = Pick<PlaybackRequest, ChoiceField> & { quality?: Quality };
+
+/** What a player needs for one item. Every URI is absolute, also the `url` of a subtitle track. */
+export interface MediaSource extends Omit<PlaybackSession, "id" | "streamUrl" | "parts" | "seekPreviews"> {
+  quality: Quality;
+  /** In timeline order. Only an audiobook has several. `uri` is an HLS playlist unless `mode` is direct. */
+  parts: { uri: string; mode: PlaybackMode; startMs: number }[];
+  chapters: Chapter[];
+  seekPreviews: (Omit<SeekPreviews, "url"> & { getSheetUri: (sheetIndex: number) => string }) | null;
+  /** Call it once the player has unloaded the parts. It never rejects. */
+  release: () => Promise<void>;
+}
+
+export function getDefaultQuality({ preferences }: AccountStores, isCellular: boolean): Quality {
+  return isCellular ? preferences.get(CELLULAR_QUALITY) : "original";
+}
+
+function createRequest(
+  stores: AccountStores,
+  itemId: string,
+  quality: Quality,
+  choices: MediaChoices,
+): PlaybackRequest {
+  const { store, items, responses, preferences } = stores;
+  const { deviceProfile } = store.get(platformAtom);
+  const { maxHeight, maxVideoBitrate, maxAudioBitrate } = QUALITY_LIMITS[quality];
+  const kind = items.get(itemId)?.kind;
+  if (kind !== "movie" && kind !== "episode")
+    return { ...choices, profile: deviceProfile, maxBitrate: maxAudioBitrate };
+
+  const allVersions = responses.get(getItem(itemId))?.versions ?? [];
+  const versions = allVersions.filter(({ id }) => !choices.versionId || id === choices.versionId);
+  const profile = restrictProfile(deviceProfile, versions, preferences.get(UNDECODABLE_FORMATS), Date.now());
+  return {
+    ...choices,
+    profile: choices.forceTranscode ? limitToFullHd(profile) : profile,
+    audioLanguage: preferences.get(AUDIO_LANGUAGE),
+    subtitleLanguage: preferences.get(SUBTITLE_LANGUAGE),
+    maxHeight,
+    maxBitrate: maxVideoBitrate,
+  };
+}
+
+/** Opens a playback session on the server. The chapters and versions are those of the item's stored detail. */
+export async function resolveMediaSource(
+  stores: AccountStores,
+  itemId: string,
+  { quality: chosenQuality, ...choices }: MediaChoices,
+): Promise<MediaSource> {
+  const { store, client, items, responses } = stores;
+  const { isCellular } = await store.get(platformAtom).network.getState();
+  const quality = chosenQuality ?? getDefaultQuality(stores, isCellular);
+  const request = createRequest(stores, itemId, quality, choices);
+  const [{ id, streamUrl, seekPreviews, ...session }] = await Promise.all([
+    client.send(postPlayback(itemId, request)),
+    // A book can start from a card, and a stored detail's chapters may predate a change of its files.
+    items.get(itemId)?.kind === "audiobook" && responses.fetch(getItem(itemId)),
+  ]);
+  const parts = session.parts ?? [{ mode: session.mode, streamUrl, startMs: 0 }];
+  return {
+    ...session,
+    quality,
+    parts: parts.map(({ streamUrl: path, ...part }) => ({ ...part, uri: client.resolveUrl(path) })),
+    chapters: responses.get(getItem(itemId))?.chapters ?? [],
+    subtitleTracks: session.subtitleTracks.map((track) => ({
+      ...track,
+      url: track.url && client.resolveUrl(track.url),
+    })),
+    seekPreviews: seekPreviews && {
+      ...seekPreviews,
+      getSheetUri: (sheetIndex) => `${client.resolveUrl(seekPreviews.url)}&sheet=${sheetIndex}`,
+    },
+    async release() {
+      if (!session.video && parts.every(({ mode }) => mode === "direct")) return;
+      // The server also ends an idle stream, so a failure needs no handling.
+      await client.send(deletePlaybackSession(id)).catch(() => {});
+    },
+  };
+}
+
+/** Separate from the source, because the lock screen shows an item before its source has resolved. */
+export function resolveLockScreenArtwork(
+  { client }: AccountStores,
+  { artworkUrl }: Item,
+): string | undefined {
+  return artworkUrl ? `${client.resolveUrl(artworkUrl)}&width=${LOCK_SCREEN_ARTWORK_WIDTH}` : undefined;
+}

@@ -1,0 +1,72 @@
+import { chooseRecovery, type FailureRecord, type PlayerFailure } from "./recovery";
+import type { MediaSource } from "./resolve-media-source";
+
+/** `signal` aborts when the loader releases the source, or its request. */
+export interface SourceConsumer {
+  /** May resolve with null once `signal` has aborted. */
+  resolveSource: (signal: AbortSignal) => Promise<MediaSource | null>;
+  loadPlayer: (source: MediaSource, signal: AbortSignal) => void;
+  unloadPlayer: () => void;
+  /** `error` is the request's, or undefined when the player failed and no recovery is left. */
+  handleFailure: (error: unknown) => void;
+}
+
+/** The lifecycle and the recovery of one item's sources, for audio and video. One source is open at a time. */
+export class SourceLoader {
+  /** Null unless one is open. */
+  source: MediaSource | null = null;
+  /** Set once the recovery has given up on the original video. */
+  forceTranscode: true | undefined;
+  private request: { abortController: AbortController; result: Promise<MediaSource | null> } | null = null;
+  private previousRelease: Promise<unknown> = Promise.resolve();
+  private previousFailure: FailureRecord | undefined;
+
+  constructor(private readonly consumer: SourceConsumer) {}
+
+  /** Whether a source is open or being resolved. */
+  get isActive(): boolean {
+    return this.request !== null;
+  }
+
+  /** Releases the current source first, so that its conversion doesn't count against the server's limit. */
+  load(): void {
+    this.release();
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const result = this.previousRelease.then(() =>
+      signal.aborted ? null : this.consumer.resolveSource(signal),
+    );
+    this.request = { abortController, result };
+    result
+      .then((source) => {
+        if (!source || signal.aborted) return;
+        this.source = source;
+        this.consumer.loadPlayer(source, signal);
+      })
+      .catch((error: unknown) => !signal.aborted && this.fail(error));
+  }
+
+  release(): void {
+    if (!this.request) return;
+    this.request.abortController.abort();
+    this.consumer.unloadPlayer();
+    this.previousRelease = this.request.result.then((source) => source?.release()).catch(() => {});
+    this.request = null;
+    this.source = null;
+  }
+
+  recoverFromFailure(failure: PlayerFailure, positionMs: number): void {
+    const record = { failure, positionMs, timeMs: Date.now() };
+    const recovery = chooseRecovery(record, this.previousFailure, this.source?.video?.reencoded === false);
+    this.previousFailure = recovery === "reload" ? record : undefined;
+    if (recovery === "transcode") this.forceTranscode = true;
+    if (recovery === "fail") this.fail(undefined);
+    else this.load();
+  }
+
+  private fail(error: unknown): void {
+    this.previousFailure = undefined;
+    this.release();
+    this.consumer.handleFailure(error);
+  }
+}

@@ -1,0 +1,204 @@
+import type { ItemDetail } from "@mantel/contract/items";
+import type { SubtitleTrack } from "@mantel/contract/playback";
+import { atom, type Atom } from "jotai";
+import { AppState } from "react-native";
+import { getItem } from "../../api/items";
+import type { AccountStores } from "../../data/account-stores";
+import type { Quality } from "../../data/playback-preferences";
+import { createTimePosition, shouldStartOver } from "../../data/progress/positions";
+import { platformAtom } from "../../data/saved-servers";
+import {
+  getDefaultQuality,
+  resolveMediaSource,
+  type MediaChoices,
+  type MediaSource,
+} from "../resolve-media-source";
+import { SourceLoader } from "../source-loader";
+import { addUndecodableFormat, UNDECODABLE_FORMATS } from "../undecodable-formats";
+import { VideoPlayback, type VideoStatus } from "./video-playback";
+
+export interface VideoStart {
+  versionId: string | undefined;
+  fromStart: boolean;
+}
+
+interface Stream {
+  /** The latest one. It stays while its successor loads. */
+  source?: MediaSource;
+  choices: MediaChoices;
+  /** Set when only Retry is left. `error` is the request's, or undefined when the player itself failed. */
+  failure?: { error: unknown };
+}
+
+export interface VideoState extends Stream, Pick<VideoStatus, "durationMs" | "speed"> {
+  item: ItemDetail;
+  state: "loading" | "playing" | "paused" | "ended";
+  /** Stays true while a paused player buffers after a seek. */
+  isPaused: boolean;
+  quality: Quality | undefined;
+  subtitle: SubtitleTrack | undefined;
+}
+
+/** The controller that was opened last, for the panels, which are routes above the player. */
+export const videoControllerAtom = atom<VideoController | null>(null);
+
+function deriveState(item: ItemDetail, stream: Stream, status: VideoStatus): VideoState {
+  const { source, choices } = stream;
+  const { hasEnded, isBuffering, isPlaying, shouldPlay, durationMs, speed } = status;
+  const subtitleIndex = choices.subtitleTrack === undefined ? source?.subtitleTrack : choices.subtitleTrack;
+  const readyState = isPlaying ? "playing" : "paused";
+  const activeState = isBuffering ? "loading" : readyState;
+  return {
+    ...stream,
+    item,
+    durationMs,
+    speed,
+    state: hasEnded ? "ended" : activeState,
+    isPaused: !hasEnded && !(isBuffering ? shouldPlay : isPlaying),
+    quality: choices.quality ?? source?.quality,
+    subtitle: source?.subtitleTracks.find(({ index }) => index === subtitleIndex),
+  };
+}
+
+function isBurnedIn(track: SubtitleTrack | undefined): boolean {
+  return track !== undefined && track.url === undefined;
+}
+
+/** One viewing of one video, from its construction until `close`. It chooses the sources that `playback` plays. */
+export class VideoController {
+  readonly playback: VideoPlayback;
+  readonly stateAtom: Atom<VideoState>;
+  private readonly streamAtom = atom<Stream>({ choices: {} });
+  private readonly unsubscribers: (() => void)[];
+  /** The picture that a transcode would replace. Null once an original has played, and once it has been blamed. */
+  private suspectedVideo: MediaSource["video"] | undefined;
+  private readonly loader: SourceLoader = new SourceLoader({
+    resolveSource: (signal) => this.resolveSource(signal),
+    loadPlayer: (source, signal) => {
+      this.updateStream({ source });
+      if (this.suspectedVideo !== null && source.video?.reencoded === false)
+        this.suspectedVideo = source.video;
+      void this.playback.load(source, this.state.item, signal);
+    },
+    unloadPlayer: () => this.playback.unload(),
+    handleFailure: (error) => this.updateStream({ failure: { error } }),
+  });
+
+  constructor(
+    private readonly stores: AccountStores,
+    item: ItemDetail,
+    /** Null once it has been applied. */
+    private start: VideoStart | null,
+  ) {
+    const { store, responses, isOfflineAtom } = stores;
+    const playback: VideoPlayback = new VideoPlayback(stores, item, (failure) =>
+      this.loader.recoverFromFailure(failure, playback.positionMs),
+    );
+    const itemAtom = responses.getAtom(getItem(item.id));
+    this.playback = playback;
+    this.stateAtom = atom((get) =>
+      deriveState(get(itemAtom) ?? item, get(this.streamAtom), get(playback.statusAtom)),
+    );
+    const appStateSubscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") void playback.progress.checkServer();
+      else playback.progress.flush();
+    });
+    this.unsubscribers = [
+      () => appStateSubscription.remove(),
+      store.sub(playback.statusAtom, () => this.recordUndecodableFormat()),
+      store.sub(
+        isOfflineAtom,
+        () => !store.get(isOfflineAtom) && this.state.failure?.error && this.reloadSource(),
+      ),
+      store.get(platformAtom).network.subscribe(({ isConnected, isCellular }) => {
+        const { source, choices } = this.state;
+        if (!isConnected || !source || choices.quality) return;
+        if (source.quality !== getDefaultQuality(stores, isCellular)) this.reloadSource();
+      }),
+    ];
+    this.reloadSource({ versionId: start?.versionId });
+    store.set(videoControllerAtom, this);
+  }
+
+  private get state(): VideoState {
+    return this.stores.store.get(this.stateAtom);
+  }
+
+  /** Continues at the same position from a new source. */
+  reloadSource(changes: MediaChoices = {}): void {
+    this.updateStream({ failure: undefined }, changes);
+    this.loader.load();
+  }
+
+  /** A track's index belongs to one version, so choosing a track fixes the version. */
+  selectAudio(audioTrack: number): void {
+    const { source, choices } = this.state;
+    if (audioTrack === (choices.audioTrack ?? source?.audioTrack)) return;
+    this.reloadSource({ audioTrack, versionId: source?.versionId });
+  }
+
+  selectSubtitle(track: SubtitleTrack | undefined): void {
+    const { source, subtitle } = this.state;
+    if (track === subtitle) return;
+    this.updateStream(
+      {},
+      track ? { subtitleTrack: track.index, versionId: source?.versionId } : { subtitleTrack: null },
+    );
+    if (isBurnedIn(track) || isBurnedIn(subtitle)) this.reloadSource();
+  }
+
+  selectQuality(quality: Quality): void {
+    if (quality === this.state.quality) this.updateStream({}, { quality });
+    else this.reloadSource({ quality });
+  }
+
+  close(): void {
+    for (const unsubscribe of this.unsubscribers) unsubscribe();
+    this.playback.close();
+    this.loader.release();
+    this.stores.store.set(videoControllerAtom, (controller) => (controller === this ? null : controller));
+  }
+
+  private updateStream(changes: Partial<Stream>, choices?: MediaChoices): void {
+    this.stores.store.set(this.streamAtom, (stream) => ({
+      ...stream,
+      ...changes,
+      choices: { ...stream.choices, ...choices },
+    }));
+  }
+
+  /** Waits for the account's position, because a conversion starts at it. */
+  private async resolveSource(signal: AbortSignal): Promise<MediaSource | null> {
+    const { progress } = this.playback;
+    await progress.ready;
+    if (signal.aborted) return null;
+    const { item, choices, durationMs } = this.state;
+    if (this.start && (this.start.fromStart || shouldStartOver(progress.position, durationMs))) {
+      progress.jumpTo(createTimePosition(0, durationMs));
+    }
+    this.start = null;
+    const { forceTranscode } = this.loader;
+    return resolveMediaSource(this.stores, item.id, {
+      ...choices,
+      forceTranscode,
+      startPositionMs: this.playback.positionMs,
+    });
+  }
+
+  /** A format is blamed only if its forced transcode plays and the original never did. */
+  private recordUndecodableFormat(): void {
+    const { state, source } = this.state;
+    if (state !== "playing" || !this.suspectedVideo) return;
+    if (source?.video?.reencoded) {
+      if (!this.loader.forceTranscode) return;
+      const { preferences } = this.stores;
+      const formats = addUndecodableFormat(
+        preferences.get(UNDECODABLE_FORMATS),
+        this.suspectedVideo,
+        Date.now(),
+      );
+      preferences.set(UNDECODABLE_FORMATS, formats);
+    }
+    this.suspectedVideo = null;
+  }
+}
