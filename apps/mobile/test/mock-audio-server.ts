@@ -57,6 +57,7 @@ export function mockAudioServer(trackIds = ["one", "two", "three"]) {
         parts: id === "book" ? parts : undefined,
       });
     }),
+    http.put(`${SERVER_URL}/api/progress/book/history/:id`, () => new HttpResponse(null, { status: 204 })),
     http.put(`${SERVER_URL}/api/progress/book`, async ({ request }) => {
       const body = await request.json();
       progressWrites.push({ ...body, authorization: request.headers.get("authorization") });

@@ -36,5 +36,5 @@ export const commonAdapters = {
     AirPlayButton: Platform.OS === "ios" && !Platform.isTV ? VideoAirPlayButton : null,
   },
   // The package's types lack the event and the function that the patch adds.
-  audio: { createAudioPlayer: createAudioPlayer as Audio["createAudioPlayer"], setAudioModeAsync },
+  audio: { createAudioPlayer: createAudioPlayer as unknown as Audio["createAudioPlayer"], setAudioModeAsync },
 } satisfies Partial<PlatformAdapters>;

@@ -3,6 +3,7 @@ import { playAlbum } from "../../test/audio-engine";
 import { activeStoresAtom } from "../data/session";
 import { AppProviders } from "./app-providers";
 
+jest.mock("react-native-gesture-handler", () => ({ GestureHandlerRootView: () => null }));
 jest.mock("expo-font", () => ({ useFonts: () => [true] }));
 
 function remountApp(store) {

@@ -8,9 +8,10 @@ import { joinMetadataFields } from "../../items/item-text";
 import { AdoptionNotice } from "../../items/playback/adoption-notice";
 import { bookAtom, chapterAtom, nowPlayingAtom, type NowPlaying } from "../../media/audio/audio-state";
 import { IconButton } from "../../ui/button";
+import { CompactText } from "../../ui/compact-text";
 import { useBottomInset, useIsCompactLayout, useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
 import { AudioScrubber, StreamBadge } from "./audio-scrubber";
 import { TransportControls } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
@@ -82,12 +83,12 @@ export function AudioPlayerScreen(): ReactNode {
   );
   const title = (
     <>
-      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <CompactText variant="overline" color="textSecondary">
         {book ? "Audiobook" : "Playing from"}
-      </Text>
-      <Text variant="label" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      </CompactText>
+      <CompactText variant="label" weight="semibold" numberOfLines={1}>
         {nowPlaying.source.title}
-      </Text>
+      </CompactText>
     </>
   );
   return (

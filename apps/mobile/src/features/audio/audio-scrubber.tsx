@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useState, type ReactNode } from "react";
+import { useState, type ComponentProps, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatTimecode } from "../../items/format-position";
 import { formatDuration } from "../../items/item-text";
@@ -17,17 +17,15 @@ import {
 import { isFinished } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { Badge } from "../../ui/badge";
+import { CompactText } from "../../ui/compact-text";
 import { Slider } from "../../ui/slider";
-import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
 
 const ACCESSIBILITY_STEP_MS = 15_000;
-const LABEL_PROPS = {
-  variant: "caption",
-  color: "textSecondary",
-  tabular: true,
-  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-} as const;
+
+function Label(props: ComponentProps<typeof CompactText>): ReactNode {
+  return <CompactText variant="caption" color="textSecondary" tabular {...props} />;
+}
 
 export function StreamBadge(): ReactNode {
   const source = useAtomValue(sourceAtom);
@@ -42,20 +40,16 @@ function PlaybackSummary({ positionMs }: { positionMs: number }): ReactNode {
   const isBuffering = useAtomValue(isBufferingAtom);
   if (failure)
     return (
-      <Text {...LABEL_PROPS} color="danger" align="center">
+      <Label color="danger" align="center">
         {failure}
-      </Text>
+      </Label>
     );
-  if (isPlaying && isBuffering) return <Text {...LABEL_PROPS}>Loading…</Text>;
+  if (isPlaying && isBuffering) return <Label>Loading…</Label>;
   if (!book) return <StreamBadge />;
-  const remainingMs = ((book.item.durationMs ?? 0) - positionMs) / speed;
-  const isBookFinished =
-    remainingMs <= 0 || (book.item.progress && isFinished(book.item.progress) && !isPlaying);
-  return (
-    <Text {...LABEL_PROPS}>
-      {isBookFinished ? "Finished" : `${formatDuration(remainingMs)} left in book`}
-    </Text>
-  );
+  const { durationMs, progress } = book.item;
+  const remainingMs = ((durationMs ?? 0) - positionMs) / speed;
+  if (remainingMs <= 0 || (!isPlaying && progress && isFinished(progress))) return <Label>Finished</Label>;
+  return <Label>{`${formatDuration(remainingMs)} left in book`}</Label>;
 }
 
 /** Covers the song or the current chapter. */
@@ -82,15 +76,15 @@ export function AudioScrubber({ nowPlaying: { startMs, endMs } }: { nowPlaying: 
         }}
       />
       <View style={styles.labels}>
-        <Text {...LABEL_PROPS} testID="elapsed-time" style={styles.time}>
+        <Label testID="elapsed-time" style={styles.time}>
           {elapsedTime}
-        </Text>
+        </Label>
         <View style={styles.summary}>
           <PlaybackSummary positionMs={displayedMs} />
         </View>
-        <Text {...LABEL_PROPS} align="right" style={styles.time}>
+        <Label align="right" style={styles.time}>
           −{formatTimecode(endMs - displayedMs)}
-        </Text>
+        </Label>
       </View>
     </View>
   );

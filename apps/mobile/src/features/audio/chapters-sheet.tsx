@@ -14,10 +14,10 @@ import {
 } from "../../media/audio/audio-state";
 import type { AudioChapter } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
+import { CompactText } from "../../ui/compact-text";
 import { goBack } from "../../ui/navigation";
 import { ProgressBar } from "../../ui/progress-bar";
-import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
 import { PlayerSheet } from "./player-sheet";
 
 /** More segments than this are too narrow to read. */
@@ -41,21 +41,16 @@ function RemainingTime({ endMs }: { endMs: number }): ReactNode {
   return `${formatDuration((endMs - useAtomValue(positionMsAtom)) / useAtomValue(speedAtom))} left`;
 }
 
-function AudioChapterRow({
-  chapter,
-  currentIndex,
-}: {
-  chapter: AudioChapter;
-  currentIndex: number;
-}): ReactNode {
+function AudioChapterRow({ chapter }: { chapter: AudioChapter }): ReactNode {
+  const currentIndex = useAtomValue(chapterAtom)?.index ?? 0;
   const engine = useAudioEngine();
   const { index, title, startMs, endMs } = chapter;
   const isCurrent = index === currentIndex;
   const duration = formatDuration(endMs - startMs);
   const chapterNumber = (
-    <Text variant="footnote" color="textSecondary" tabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+    <CompactText variant="footnote" color="textSecondary" tabular>
       {index + 1}
-    </Text>
+    </CompactText>
   );
   return (
     <ChapterRow
@@ -83,9 +78,8 @@ export function ChaptersSheet(): ReactNode {
       <FlashList
         nestedScrollEnabled
         data={book.chapters}
-        extraData={currentIndex}
         initialScrollIndex={currentIndex > LEADING_ROW_COUNT ? currentIndex - LEADING_ROW_COUNT : undefined}
-        renderItem={({ item }) => <AudioChapterRow chapter={item} currentIndex={currentIndex} />}
+        renderItem={({ item }) => <AudioChapterRow chapter={item} />}
       />
     </PlayerSheet>
   );

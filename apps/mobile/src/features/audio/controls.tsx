@@ -94,28 +94,30 @@ export function SeekButton({ offsetMs, iconSize = 34 }: { offsetMs: number; icon
   );
 }
 
-export function TransportControls({ isBook }: { isBook: boolean }): ReactNode {
+/** Goes to the next or the previous song or chapter. */
+export function StepButton({
+  isNext,
+  ...props
+}: Pick<ButtonProps, "label" | "iconSize"> & { isNext?: true }): ReactNode {
   const engine = useAudioEngine();
-  const noun = isBook ? "chapter" : "song";
-  const skipLook = { variant: "plain", iconFilled: true, iconSize: isBook ? 22 : 28 } as const;
-  const previousButton = (
-    <IconButton
-      {...skipLook}
-      label={`Previous ${noun}`}
-      icon={SkipBack}
-      onPress={() => engine.skipToPrevious()}
-    />
+  const skip = (): void => (isNext ? engine.skipToNext() : engine.skipToPrevious());
+  return (
+    <IconButton {...props} icon={isNext ? SkipForward : SkipBack} iconFilled variant="plain" onPress={skip} />
   );
-  const nextButton = (
-    <IconButton {...skipLook} label={`Next ${noun}`} icon={SkipForward} onPress={() => engine.skipToNext()} />
-  );
+}
+
+export function TransportControls({ isBook }: { isBook: boolean }): ReactNode {
   return (
     <View style={styles.transport}>
-      {isBook ? previousButton : <ShuffleButton variant="plain" />}
-      {isBook ? <SeekButton offsetMs={-SKIP_BACK_MS} /> : previousButton}
+      {isBook ? <StepButton label="Previous chapter" iconSize={22} /> : <ShuffleButton variant="plain" />}
+      {isBook ? <SeekButton offsetMs={-SKIP_BACK_MS} /> : <StepButton label="Previous song" iconSize={28} />}
       <PlayButton variant="primary" size={74} iconSize={30} />
-      {isBook ? <SeekButton offsetMs={SKIP_FORWARD_MS} /> : nextButton}
-      {isBook ? nextButton : <RepeatButton variant="plain" />}
+      {isBook ? (
+        <SeekButton offsetMs={SKIP_FORWARD_MS} />
+      ) : (
+        <StepButton isNext label="Next song" iconSize={28} />
+      )}
+      {isBook ? <StepButton isNext label="Next chapter" iconSize={22} /> : <RepeatButton variant="plain" />}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import SkipForward from "lucide-react-native/icons/skip-forward";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,13 +13,13 @@ import {
 import { SKIP_BACK_MS } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { IconButton } from "../../ui/button";
+import { CompactText } from "../../ui/compact-text";
 import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { PlayButton, SeekButton } from "./controls";
+import { radii, spacing } from "../../ui/tokens";
+import { PlayButton, SeekButton, StepButton } from "./controls";
 
 function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlaying }): ReactNode {
   const fraction = (useAtomValue(positionMsAtom) - startMs) / Math.max(1, endMs - startMs);
@@ -34,16 +33,7 @@ function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlayi
 function SecondaryButton({ isBook }: { isBook: boolean }): ReactNode {
   const engine = useAudioEngine();
   const isPlaying = useAtomValue(isPlayingAtom);
-  if (!isBook)
-    return (
-      <IconButton
-        label="Next song"
-        icon={SkipForward}
-        iconFilled
-        variant="plain"
-        onPress={() => engine.skipToNext()}
-      />
-    );
+  if (!isBook) return <StepButton isNext label="Next song" />;
   if (isPlaying) return <SeekButton offsetMs={-SKIP_BACK_MS} iconSize={26} />;
   return (
     <IconButton label="Close audiobook" icon={X} variant="plain" onPress={() => engine.closeAudiobook()} />
@@ -56,7 +46,6 @@ export function MiniPlayer({ size = "full" }: { size?: "full" | "compact" | "ico
   if (!nowPlaying) return null;
   const { title, artist, source, isBook } = nowPlaying;
   const subtitle = isBook && source.title !== title ? source.title : artist;
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <ThemeProvider name="dark">
       <View
@@ -77,12 +66,12 @@ export function MiniPlayer({ size = "full" }: { size?: "full" | "compact" | "ico
           <Artwork item={source} width={40} height={40} radius={radii.album} />
           {size !== "icon" && (
             <View style={styles.texts}>
-              <Text {...textProps} variant="label" weight="semibold">
+              <CompactText numberOfLines={1} variant="label" weight="semibold">
                 {title}
-              </Text>
-              <Text {...textProps} variant="caption" color="textSecondary">
+              </CompactText>
+              <CompactText numberOfLines={1} variant="caption" color="textSecondary">
                 {subtitle}
-              </Text>
+              </CompactText>
             </View>
           )}
         </Pressable>

@@ -26,6 +26,12 @@ export function QueueButtonsRow({ entry, index }: { entry: QueueEntry; index: nu
     focusManager.reassignFocus();
   }
 
+  const buttons = [
+    // Disabling the button would take the focus from a song that has just reached the top.
+    { label: `Move ${title} up`, icon: ArrowUp, onPress: () => index > 0 && moveEntry(-1) },
+    { label: `Move ${title} down`, icon: ArrowDown, onPress: () => moveEntry(1) },
+    { label: `Remove ${title}`, icon: Trash2, onPress: () => engine.removeQueueEntry(key) },
+  ];
   return (
     <View style={styles.row}>
       <Pressable
@@ -38,25 +44,9 @@ export function QueueButtonsRow({ entry, index }: { entry: QueueEntry; index: nu
       >
         <EntrySummary entry={entry} artworkSize={40} />
       </Pressable>
-      <IconButton
-        {...BUTTON_LOOK}
-        label={`Move ${title} up`}
-        icon={ArrowUp}
-        // Disabling the button would take the focus from a song that has just reached the top.
-        onPress={() => index > 0 && moveEntry(-1)}
-      />
-      <IconButton
-        {...BUTTON_LOOK}
-        label={`Move ${title} down`}
-        icon={ArrowDown}
-        onPress={() => moveEntry(1)}
-      />
-      <IconButton
-        {...BUTTON_LOOK}
-        label={`Remove ${title}`}
-        icon={Trash2}
-        onPress={() => engine.removeQueueEntry(key)}
-      />
+      {buttons.map((button, buttonIndex) => (
+        <IconButton key={buttonIndex} {...BUTTON_LOOK} {...button} />
+      ))}
     </View>
   );
 }

@@ -1,21 +1,20 @@
 import type { Item } from "@mantel/contract/items";
 import Menu from "lucide-react-native/icons/menu";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { memo, useState, type ReactNode } from "react";
+import { memo, useState, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable as NativePressable, StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import type { QueueEntry } from "../../data/queue-storage";
 import { useItem, useStoredItem } from "../../data/use-items";
 import { Artwork } from "../../items/artwork/artwork";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
+import { CompactText } from "../../ui/compact-text";
 import { Icon } from "../../ui/icon";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 
 const REMOVE_COLOR = "#B3261E";
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
 /** Fetches the track only if the system has purged the cache. */
 export function useQueuedTrack({ id }: QueueEntry): Pick<Item, "title" | "artist"> {
@@ -24,15 +23,9 @@ export function useQueuedTrack({ id }: QueueEntry): Pick<Item, "title" | "artist
   return track ?? { title: "", artist: null };
 }
 
-export function EntrySummary({
-  entry,
-  artworkSize,
-  children,
-}: {
-  entry: QueueEntry;
-  artworkSize: number;
-  children?: ReactNode;
-}): ReactNode {
+type EntrySummaryProps = PropsWithChildren<{ entry: QueueEntry; artworkSize: number }>;
+
+export function EntrySummary({ entry, artworkSize, children }: EntrySummaryProps): ReactNode {
   const { title, artist } = useQueuedTrack(entry);
   const album = useStoredItem(entry.albumId);
   return (
@@ -40,12 +33,12 @@ export function EntrySummary({
       {album && <Artwork item={album} width={artworkSize} height={artworkSize} radius={radii.album} />}
       <View style={styles.fill}>
         {children}
-        <Text {...TEXT_PROPS} variant="bodyMedium">
+        <CompactText numberOfLines={1} variant="bodyMedium">
           {title}
-        </Text>
-        <Text {...TEXT_PROPS} variant="footnote" color="textSecondary">
+        </CompactText>
+        <CompactText numberOfLines={1} variant="footnote" color="textSecondary">
           {artist}
-        </Text>
+        </CompactText>
       </View>
     </>
   );
@@ -88,9 +81,9 @@ export const QueueRow = memo(function QueueRow({
       renderRightActions={() => (
         <Pressable role="button" label={`Remove ${title}`} onPress={removeEntry} style={styles.remove}>
           <Icon icon={Trash2} size={18} />
-          <Text {...TEXT_PROPS} variant="caption" weight="semibold">
+          <CompactText numberOfLines={1} variant="caption" weight="semibold">
             Remove
-          </Text>
+          </CompactText>
         </Pressable>
       )}
     >

@@ -1,4 +1,5 @@
 import { useAtomValue } from "jotai";
+import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -11,11 +12,12 @@ import { bookAtom, currentEntryAtom, isPlayingAtom, queueAtom } from "../../medi
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { usePlatform } from "../../platform/context";
 import { Button, IconButton } from "../../ui/button";
+import { CompactText } from "../../ui/compact-text";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { PlayButton, RepeatButton, ShuffleButton } from "./controls";
+import { radii, spacing } from "../../ui/tokens";
+import { RepeatButton, ShuffleButton } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
 import { PlayerArtwork } from "./player-artwork";
 import { PlayerFrame } from "./player-frame";
@@ -44,22 +46,18 @@ function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
       <EntrySummary entry={entry} artworkSize={64}>
         <View style={styles.status}>
           {isPlaying && <PlayingMark size={14} />}
-          <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <CompactText variant="overline" color="textSecondary">
             {isPlaying ? "Now playing" : "Paused"}
-          </Text>
+          </CompactText>
         </View>
       </EntrySummary>
-      {hasBook ? (
-        <IconButton
-          label="Play"
-          icon={Play}
-          iconFilled
-          variant="primary"
-          onPress={() => engine.playQueueEntry(entry.key)}
-        />
-      ) : (
-        <PlayButton variant="primary" />
-      )}
+      <IconButton
+        label={isPlaying ? "Pause" : "Play"}
+        icon={isPlaying ? Pause : Play}
+        iconFilled
+        variant="primary"
+        onPress={() => (isPlaying ? engine.pause() : engine.playQueueEntry(entry.key))}
+      />
     </View>
   );
 }

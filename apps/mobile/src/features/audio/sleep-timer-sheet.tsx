@@ -1,11 +1,9 @@
 import { useAtomValue } from "jotai";
-import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { bookAtom, sleepTimerAtom } from "../../media/audio/audio-state";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
-import { Icon } from "../../ui/icon";
-import { ListRow } from "../../ui/list";
+import { RadioRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
 import { PlayerSheet } from "./player-sheet";
 
@@ -25,14 +23,12 @@ export function SleepTimerSheet(): ReactNode {
     <PlayerSheet title="Sleep timer">
       <View role="radiogroup" aria-label="Sleep timer">
         {options.map(({ title, length }) => (
-          <ListRow
+          <RadioRow
             key={title}
             isFlush
-            role="radio"
             title={title}
-            aria-checked={length === selectedLength}
+            isSelected={length === selectedLength}
             tone={length === selectedLength ? "accent" : "text"}
-            trailing={length === selectedLength ? <Icon icon={Check} color="accent" /> : null}
             onPress={() => {
               engine.setSleepTimer(length);
               goBack();

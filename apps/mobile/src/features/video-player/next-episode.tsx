@@ -12,8 +12,7 @@ import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
-import { PlayerFrame } from "./player-frame";
-import { PlayerHeader } from "./player-header";
+import { CloseButtonLayer } from "./player-header";
 
 const CREDITS_DURATION_MS = 30_000;
 /** Leaving within this share of the end still completes the episode. */
@@ -85,9 +84,7 @@ export function UpNext({ nextItem }: { nextItem: Item }): ReactNode {
           </View>
         </View>
       </ScrollView>
-      <PlayerFrame>
-        <PlayerHeader />
-      </PlayerFrame>
+      <CloseButtonLayer />
     </>
   );
 }

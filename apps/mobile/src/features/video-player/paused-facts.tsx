@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatSpeed } from "../../items/playback/audio-text";
 import { useVideo } from "../../media/video/use-video";
+import { CompactText } from "../../ui/compact-text";
 import type { ColorName } from "../../ui/palettes";
-import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 import { describeAudio, describeResolution, formatSubtitleName, MODE_NAMES } from "./stream-text";
 
 const MODE_COLORS: Record<PlaybackMode, ColorName> = {
@@ -19,14 +19,12 @@ function Fact({ label, value, dotColor }: { label: string; value: string; dotCol
   const { colors } = useTheme();
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.fact}>
-      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <CompactText variant="overline" color="textSecondary">
         {label}
-      </Text>
+      </CompactText>
       <View style={styles.value}>
         {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
-        <Text variant="bodyMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {value}
-        </Text>
+        <CompactText variant="bodyMedium">{value}</CompactText>
       </View>
     </View>
   );

@@ -11,8 +11,7 @@ import { useLayout } from "../../ui/layout";
 import { ErrorState } from "../../ui/state-view";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
-import { PlayerFrame } from "./player-frame";
-import { PlayerHeader } from "./player-header";
+import { CloseButtonLayer } from "./player-header";
 
 /** In a lower window, the illustration would push Retry off the screen. */
 const MINIMUM_ILLUSTRATED_HEIGHT = 380;
@@ -59,9 +58,7 @@ export function PlaybackError({ error, onRetry }: PlaybackErrorProps): ReactNode
       >
         <ErrorState {...describeFailure(error, isOffline)} isCompact={isCompact} onRetry={onRetry} />
       </ScrollView>
-      <PlayerFrame>
-        <PlayerHeader />
-      </PlayerFrame>
+      <CloseButtonLayer />
     </>
   );
 }

@@ -1,7 +1,4 @@
-import AudioLines from "lucide-react-native/icons/audio-lines";
-import Captions from "lucide-react-native/icons/captions";
 import PictureInPicture from "lucide-react-native/icons/picture-in-picture-2";
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatSpeed } from "../../items/playback/audio-text";
@@ -12,7 +9,12 @@ import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
-import { openPanel } from "./panels/panel-navigation";
+import { openPanel, PANEL_SECTIONS, type PanelSection } from "./panels/panel-navigation";
+
+function PanelButton({ section, label }: { section: PanelSection; label: string }): ReactNode {
+  const { icon } = PANEL_SECTIONS[section];
+  return <IconButton label={label} icon={icon} variant="overlay" onPress={() => openPanel(section)} />;
+}
 
 /** `onPictureInPicture` is undefined where the device has none. */
 export function PlayerActions({ onPictureInPicture }: { onPictureInPicture?: () => void }): ReactNode {
@@ -39,24 +41,14 @@ export function PlayerActions({ onPictureInPicture }: { onPictureInPicture?: () 
           onPress={onPictureInPicture}
         />
       )}
-      <IconButton
-        label="Audio track"
-        icon={AudioLines}
-        variant="overlay"
-        onPress={() => openPanel("tracks")}
-      />
-      <IconButton label="Subtitles" icon={Captions} variant="overlay" onPress={() => openPanel("tracks")} />
-      <IconButton
-        label="Quality"
-        icon={SlidersHorizontal}
-        variant="overlay"
-        onPress={() => openPanel("quality")}
-      />
+      <PanelButton section="audio" label="Audio track" />
+      <PanelButton section="subtitles" label="Subtitles" />
+      <PanelButton section="quality" label="Quality" />
       <Pressable
         role="button"
         label={`Speed, ${formatSpeed(speed)}`}
         focusRadius={radii.round}
-        onPress={() => openPanel("quality")}
+        onPress={() => openPanel("speed")}
         style={styles.disc}
       >
         <Text variant="caption" weight="semibold" allowFontScaling={false}>

@@ -2,9 +2,10 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../ui/button";
+import { CompactText } from "../../ui/compact-text";
 import { goBack } from "../../ui/navigation";
-import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
+import { PlayerFrame } from "./player-frame";
 
 interface PlayerHeaderProps {
   title?: string;
@@ -19,28 +20,27 @@ export function PlayerHeader({ title, subtitle, children }: PlayerHeaderProps): 
       <IconButton label="Close player" icon={X} variant="overlay" focusPriority="low" onPress={goBack} />
       <View style={styles.texts}>
         {title ? (
-          <Text
-            role="heading"
-            variant="sheetTitle"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <CompactText role="heading" variant="sheetTitle" numberOfLines={1}>
             {title}
-          </Text>
+          </CompactText>
         ) : null}
         {subtitle ? (
-          <Text
-            variant="footnote"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <CompactText variant="footnote" color="textSecondary" numberOfLines={1}>
             {subtitle}
-          </Text>
+          </CompactText>
         ) : null}
       </View>
       {children}
     </View>
+  );
+}
+
+/** The header alone, for a screen that has no controls. */
+export function CloseButtonLayer(): ReactNode {
+  return (
+    <PlayerFrame>
+      <PlayerHeader />
+    </PlayerFrame>
   );
 }
 

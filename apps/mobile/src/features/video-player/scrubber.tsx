@@ -3,15 +3,14 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatTimecode } from "../../items/format-position";
 import { usePositionValue, useVideo } from "../../media/video/use-video";
+import { CompactText } from "../../ui/compact-text";
 import { Slider } from "../../ui/slider";
-import { Text } from "../../ui/text";
 import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
 import { SeekPreview } from "./seek-preview";
 import { SKIP_MS } from "./transport-controls";
 
 const ACCESSIBILITY_STEP_MS = 30_000;
 const DIGIT_WIDTH = 8;
-const TIME_PROPS = { variant: "label", tabular: true, maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
 
 export function Scrubber({
   onScrubbingChange,
@@ -33,9 +32,9 @@ export function Scrubber({
   const timeWidth = formatTimecode(durationMs).length * digitWidth;
   return (
     <View style={styles.row}>
-      <Text {...TIME_PROPS} testID="elapsed-time" style={{ minWidth: timeWidth }}>
+      <CompactText variant="label" tabular testID="elapsed-time" style={{ minWidth: timeWidth }}>
         {formatTimecode(positionMs)}
-      </Text>
+      </CompactText>
       <View style={styles.track}>
         <Slider
           label="Position"
@@ -59,9 +58,9 @@ export function Scrubber({
         />
         {draggedMs !== null && <SeekPreview positionMs={draggedMs} />}
       </View>
-      <Text {...TIME_PROPS} align="right" style={{ minWidth: timeWidth + digitWidth }}>
+      <CompactText variant="label" tabular align="right" style={{ minWidth: timeWidth + digitWidth }}>
         {`−${formatTimecode(durationMs - positionMs)}`}
-      </Text>
+      </CompactText>
     </View>
   );
 }

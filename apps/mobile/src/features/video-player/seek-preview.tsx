@@ -3,9 +3,9 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatTimecode } from "../../items/format-position";
 import { useVideo } from "../../media/video/use-video";
-import { Text } from "../../ui/text";
+import { CompactText } from "../../ui/compact-text";
 import { useTheme } from "../../ui/theme";
-import { COMPACT_FONT_SCALE, MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
+import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
 
 const LONGER_SIDE = 176;
 
@@ -48,15 +48,14 @@ export function SeekPreview({ positionMs }: { positionMs: number }): ReactNode {
   return (
     <View aria-hidden style={[styles.preview, { left: `${(positionMs / Math.max(1, durationMs)) * 100}%` }]}>
       <Thumbnail positionMs={Math.max(0, Math.min(positionMs, durationMs - 1))} />
-      <Text
+      <CompactText
         variant="label"
         weight="semibold"
         tabular
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={[styles.time, { backgroundColor: colors.surface }]}
       >
         {formatTimecode(positionMs)}
-      </Text>
+      </CompactText>
     </View>
   );
 }

@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCues } from "../../media/video/use-cues";
 import { usePositionValue, useVideo } from "../../media/video/use-video";
 import { getTextAt, splitIntoSpans } from "../../media/video/webvtt";
+import { CompactText } from "../../ui/compact-text";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 import { fontFamilies } from "../../ui/typography";
 
 const FONT_SIZE_PER_PICTURE_HEIGHT = 0.046;
@@ -57,11 +58,10 @@ function Cues({ uri, isHidden, footerHeight }: SubtitleOverlayProps & { uri: str
       {cues === undefined && <Notice message="Preparing subtitles…" delayMs={LOADING_NOTICE_DELAY_MS} />}
       {cues === null && <Notice message="These subtitles can’t be read" delayMs={0} />}
       {text !== "" && (
-        <Text
+        <CompactText
           testID="subtitle"
           weight="medium"
           align="center"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={[styles.box, { fontSize, lineHeight: Math.round(fontSize * 1.3) }]}
         >
           {splitIntoSpans(text).map((span, index) => (
@@ -69,7 +69,7 @@ function Cues({ uri, isHidden, footerHeight }: SubtitleOverlayProps & { uri: str
               {span.text}
             </NativeText>
           ))}
-        </Text>
+        </CompactText>
       )}
     </View>
   );

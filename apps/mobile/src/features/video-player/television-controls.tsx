@@ -1,12 +1,8 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useIsFocused } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
-import AudioLines from "lucide-react-native/icons/audio-lines";
-import Captions from "lucide-react-native/icons/captions";
-import Gauge from "lucide-react-native/icons/gauge";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatByline, joinMetadataFields } from "../../items/item-text";
@@ -21,7 +17,7 @@ import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { NextEpisodeButton } from "./next-episode";
-import { openPanel } from "./panels/panel-navigation";
+import { openPanel, PANEL_SECTIONS, type PanelSection } from "./panels/panel-navigation";
 import { PausedFacts } from "./paused-facts";
 import { PlayerFrame } from "./player-frame";
 import { Scrubber } from "./scrubber";
@@ -80,14 +76,9 @@ function Actions({ onTogglePlayback }: { onTogglePlayback: () => void }): ReactN
         iconFilled
         onPress={onTogglePlayback}
       />
-      <ActionButton label="Audio" icon={AudioLines} onPress={() => openPanel("tracks", "audio")} />
-      <ActionButton label="Subtitles" icon={Captions} onPress={() => openPanel("tracks", "subtitles")} />
-      <ActionButton
-        label="Quality"
-        icon={SlidersHorizontal}
-        onPress={() => openPanel("quality", "quality")}
-      />
-      <ActionButton label="Speed" icon={Gauge} onPress={() => openPanel("quality", "speed")} />
+      {(Object.keys(PANEL_SECTIONS) as PanelSection[]).map((section) => (
+        <ActionButton key={section} {...PANEL_SECTIONS[section]} onPress={() => openPanel(section, true)} />
+      ))}
     </View>
   );
 }

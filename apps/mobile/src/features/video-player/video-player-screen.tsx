@@ -13,8 +13,7 @@ import { ThemeProvider } from "../../ui/theme";
 import { UpNext } from "./next-episode";
 import { PlaybackError } from "./playback-error";
 import { PlayerControls } from "./player-controls";
-import { PlayerFrame } from "./player-frame";
-import { PlayerHeader } from "./player-header";
+import { CloseButtonLayer } from "./player-header";
 import { TelevisionControls } from "./television-controls";
 import { BufferingIndicator } from "./transport-controls";
 import { usePictureInPicture } from "./use-picture-in-picture";
@@ -80,9 +79,7 @@ export function VideoPlayerScreen({ itemId, ...start }: VideoStart & { itemId: s
     return (
       <>
         <BufferingIndicator />
-        <PlayerFrame>
-          <PlayerHeader />
-        </PlayerFrame>
+        <CloseButtonLayer />
       </>
     );
   }

@@ -6,10 +6,10 @@ import { useAccount } from "../../data/account-provider";
 import type { ProgressItem } from "../../data/progress/positions";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
 import { Button } from "../../ui/button";
+import { CompactText } from "../../ui/compact-text";
 import { Icon } from "../../ui/icon";
-import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 import { formatPosition } from "../format-position";
 
 const MESSAGE = "Continued from another device";
@@ -40,9 +40,9 @@ export function AdoptionNotice({ item, handle, style }: AdoptionNoticeProps): Re
   return (
     <View role="status" style={[styles.notice, { backgroundColor: colors.surfaceRaised }, style]}>
       <Icon icon={MonitorSmartphone} size={18} color="textSecondary" />
-      <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
+      <CompactText variant="label" style={styles.message}>
         {MESSAGE}
-      </Text>
+      </CompactText>
       <Button
         variant="text"
         label="Go back"

@@ -1,12 +1,13 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { CompactText } from "../../ui/compact-text";
 import { Icon } from "../../ui/icon";
 import { useHasLargeText } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 
 const MAXIMUM_INDENT_DEPTH = 4;
 const TITLE_COLORS = { finished: "textSecondary", current: "accent", upcoming: "text" } as const;
@@ -63,9 +64,9 @@ export function ChapterRow({
           {title}
         </Text>
       </View>
-      <Text variant="footnote" color="textSecondary" tabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <CompactText variant="footnote" color="textSecondary" tabular>
         {detail}
-      </Text>
+      </CompactText>
     </Pressable>
   );
 }

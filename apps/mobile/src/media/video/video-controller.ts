@@ -106,10 +106,9 @@ export class VideoController {
     this.unsubscribers = [
       () => appStateSubscription.remove(),
       store.sub(playback.statusAtom, () => this.recordUndecodableFormat()),
-      store.sub(
-        isOfflineAtom,
-        () => !store.get(isOfflineAtom) && this.state.failure?.error && this.reloadSource(),
-      ),
+      store.sub(isOfflineAtom, () => {
+        if (!store.get(isOfflineAtom) && this.state.failure?.error) this.reloadSource();
+      }),
       store.get(platformAtom).network.subscribe(({ isConnected, isCellular }) => {
         const { source, choices } = this.state;
         if (!isConnected || !source || choices.quality) return;
@@ -126,7 +125,8 @@ export class VideoController {
 
   /** Continues at the same position from a new source. */
   reloadSource(changes: MediaChoices = {}): void {
-    this.updateStream({ failure: undefined }, changes);
+    this.updateChoices(changes);
+    this.updateStream({ failure: undefined });
     this.loader.load();
   }
 
@@ -140,15 +140,13 @@ export class VideoController {
   selectSubtitle(track: SubtitleTrack | undefined): void {
     const { source, subtitle } = this.state;
     if (track === subtitle) return;
-    this.updateStream(
-      {},
-      track ? { subtitleTrack: track.index, versionId: source?.versionId } : { subtitleTrack: null },
-    );
+    if (track) this.updateChoices({ subtitleTrack: track.index, versionId: source?.versionId });
+    else this.updateChoices({ subtitleTrack: null });
     if (isBurnedIn(track) || isBurnedIn(subtitle)) this.reloadSource();
   }
 
   selectQuality(quality: Quality): void {
-    if (quality === this.state.quality) this.updateStream({}, { quality });
+    if (quality === this.state.quality) this.updateChoices({ quality });
     else this.reloadSource({ quality });
   }
 
@@ -159,12 +157,12 @@ export class VideoController {
     this.stores.store.set(videoControllerAtom, (controller) => (controller === this ? null : controller));
   }
 
-  private updateStream(changes: Partial<Stream>, choices?: MediaChoices): void {
-    this.stores.store.set(this.streamAtom, (stream) => ({
-      ...stream,
-      ...changes,
-      choices: { ...stream.choices, ...choices },
-    }));
+  private updateStream(changes: Partial<Stream>): void {
+    this.stores.store.set(this.streamAtom, (stream) => ({ ...stream, ...changes }));
+  }
+
+  private updateChoices(changes: MediaChoices): void {
+    this.updateStream({ choices: { ...this.state.choices, ...changes } });
   }
 
   /** Waits for the account's position, because a conversion starts at it. */
@@ -192,12 +190,8 @@ export class VideoController {
     if (source?.video?.reencoded) {
       if (!this.loader.forceTranscode) return;
       const { preferences } = this.stores;
-      const formats = addUndecodableFormat(
-        preferences.get(UNDECODABLE_FORMATS),
-        this.suspectedVideo,
-        Date.now(),
-      );
-      preferences.set(UNDECODABLE_FORMATS, formats);
+      const formats = preferences.get(UNDECODABLE_FORMATS);
+      preferences.set(UNDECODABLE_FORMATS, addUndecodableFormat(formats, this.suspectedVideo, Date.now()));
     }
     this.suspectedVideo = null;
   }

@@ -18,16 +18,6 @@ export function SectionLabel({ children }: { children: string }): ReactNode {
   );
 }
 
-export function OptionList({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  const isOnlySection = usePanelSection() !== undefined;
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.list}>
-      {isOnlySection ? <View style={styles.label} /> : <SectionLabel>{label}</SectionLabel>}
-      <ScrollView>{children}</ScrollView>
-    </View>
-  );
-}
-
 interface OptionProps {
   title: string;
   details?: string;
@@ -35,7 +25,35 @@ interface OptionProps {
   onSelect: () => void;
 }
 
-export function Option({ title, details, isSelected, onSelect }: OptionProps): ReactNode {
+interface OptionListProps {
+  label: string;
+  options: OptionProps[];
+  /** Follows the options. */
+  note?: string | false;
+  /** Shares a row with another list. */
+  isColumn?: boolean;
+}
+
+export function OptionList({ label, options, note, isColumn }: OptionListProps): ReactNode {
+  const isOnlySection = usePanelSection() !== undefined;
+  return (
+    <View role="radiogroup" aria-label={label} style={isColumn ? styles.column : styles.list}>
+      {isOnlySection ? <View style={styles.label} /> : <SectionLabel>{label}</SectionLabel>}
+      <ScrollView>
+        {options.map((option, index) => (
+          <Option key={index} {...option} />
+        ))}
+        {note && (
+          <Text variant="footnote" color="textTertiary" style={styles.note}>
+            {note}
+          </Text>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+function Option({ title, details, isSelected, onSelect }: OptionProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
   return (
@@ -67,6 +85,7 @@ export function Option({ title, details, isSelected, onSelect }: OptionProps): R
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1 },
   list: { flexShrink: 1 },
   label: { paddingLeft: spacing.md, paddingTop: spacing.sm, paddingBottom: 6 },
   option: {
@@ -77,5 +96,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.still,
   },
+  note: { padding: spacing.md },
   texts: { flex: 1 },
 });

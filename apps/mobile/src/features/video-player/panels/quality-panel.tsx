@@ -4,74 +4,50 @@ import { formatSpeed } from "../../../items/playback/audio-text";
 import { useVideo } from "../../../media/video/use-video";
 import { SegmentedControl } from "../../../ui/segmented-control";
 import { spacing } from "../../../ui/tokens";
-import { Option, OptionList, SectionLabel } from "./option-list";
+import { OptionList, SectionLabel } from "./option-list";
 import { usePanelSection } from "./panel-navigation";
 import { listQualityOptions } from "./quality-options";
 import { SidePanel } from "./side-panel";
 
 const SPEED_OPTIONS = [0.5, 0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: formatSpeed(value) }));
 
-function QualityAndSpeed(): ReactNode {
-  const {
-    controller,
-    playback,
-    item,
-    source,
-    choices,
-    speed,
-    quality: selectedQuality = "original",
-  } = useVideo();
+function QualityList(): ReactNode {
+  const { controller, item, source, choices, quality: selectedQuality = "original" } = useVideo();
   // Under a limit, the server may have chosen a smaller version than the one that "Original" would play.
   const versionId = selectedQuality === "original" ? source?.versionId : choices.versionId;
   const version = item.versions.find(({ id }) => id === versionId) ?? item.versions[0];
-  const options = source ? listQualityOptions(version, selectedQuality, source) : [];
-  const section = usePanelSection();
-  if (section === "speed") {
-    return (
-      <OptionList label="Speed">
-        {SPEED_OPTIONS.map(({ value, label }) => (
-          <Option
-            key={value}
-            title={label}
-            isSelected={value === speed}
-            onSelect={() => playback.setSpeed(value)}
-          />
-        ))}
-      </OptionList>
-    );
-  }
+  const options = (source ? listQualityOptions(version, selectedQuality, source) : []).map((option) => ({
+    ...option,
+    isSelected: option.quality === selectedQuality,
+    onSelect: () => controller.selectQuality(option.quality),
+  }));
+  return <OptionList label="Quality" options={options} />;
+}
+
+/** A list as a menu of its own, and one row under the qualities. */
+function SpeedOptions(): ReactNode {
+  const { playback, speed } = useVideo();
+  const setSpeed = (value: number): void => playback.setSpeed(value);
+  const options = SPEED_OPTIONS.map(({ value, label }) => ({
+    title: label,
+    isSelected: value === speed,
+    onSelect: () => setSpeed(value),
+  }));
+  if (usePanelSection()) return <OptionList label="Speed" options={options} />;
   return (
-    <>
-      <OptionList label="Quality">
-        {options.map(({ quality, title, details }) => (
-          <Option
-            key={quality}
-            title={title}
-            details={details}
-            isSelected={quality === selectedQuality}
-            onSelect={() => controller.selectQuality(quality)}
-          />
-        ))}
-      </OptionList>
-      {!section && (
-        <View style={styles.speed}>
-          <SectionLabel>Speed</SectionLabel>
-          <SegmentedControl
-            label="Speed"
-            options={SPEED_OPTIONS}
-            value={speed}
-            onChange={(value) => playback.setSpeed(value)}
-          />
-        </View>
-      )}
-    </>
+    <View style={styles.speed}>
+      <SectionLabel>Speed</SectionLabel>
+      <SegmentedControl label="Speed" options={SPEED_OPTIONS} value={speed} onChange={setSpeed} />
+    </View>
   );
 }
 
 export function QualityPanel(): ReactNode {
+  const section = usePanelSection();
   return (
     <SidePanel title="Quality and speed">
-      <QualityAndSpeed />
+      {section !== "speed" && <QualityList />}
+      {section !== "quality" && <SpeedOptions />}
     </SidePanel>
   );
 }

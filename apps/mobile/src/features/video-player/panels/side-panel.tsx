@@ -7,17 +7,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { VideoContext } from "../../../media/video/use-video";
 import { videoControllerAtom } from "../../../media/video/video-controller";
 import { IconButton } from "../../../ui/button";
+import { CompactText } from "../../../ui/compact-text";
 import { FocusGuide, TRAP_ALL_DIRECTIONS } from "../../../ui/focus/focus-guide";
 import { useLayout } from "../../../ui/layout";
 import { goBack } from "../../../ui/navigation";
-import { Text } from "../../../ui/text";
 import { ThemeProvider } from "../../../ui/theme";
-import { COMPACT_FONT_SCALE, spacing } from "../../../ui/tokens";
-import { usePanelSection } from "./panel-navigation";
+import { spacing } from "../../../ui/tokens";
+import { PANEL_SECTIONS, usePanelSection } from "./panel-navigation";
 
 const PANEL_WIDTH = 480;
 const MENU_WIDTH = 360;
-const SECTION_TITLES = { audio: "Audio", subtitles: "Subtitles", quality: "Quality", speed: "Speed" };
 
 /** A route's content at the right edge of the player, which keeps playing beside it. */
 export function SidePanel({
@@ -31,7 +30,7 @@ export function SidePanel({
   const { top, right, bottom } = useSafeAreaInsets();
   const { width, gutter } = useLayout();
   const section = usePanelSection();
-  const title = section ? SECTION_TITLES[section] : panelTitle;
+  const title = section ? PANEL_SECTIONS[section].label : panelTitle;
   if (!controller) return <Redirect href="/" />;
   const panelStyle = {
     width: Math.min(width, section ? MENU_WIDTH : PANEL_WIDTH),
@@ -50,15 +49,9 @@ export function SidePanel({
           style={[styles.panel, panelStyle]}
         >
           <View style={styles.header}>
-            <Text
-              role="heading"
-              variant="sheetTitle"
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              style={styles.title}
-            >
+            <CompactText role="heading" variant="sheetTitle" numberOfLines={1} style={styles.title}>
               {title}
-            </Text>
+            </CompactText>
             <IconButton label="Close" icon={X} focusPriority="low" onPress={goBack} />
           </View>
           <VideoContext value={controller}>{children}</VideoContext>

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useVideo } from "../../../media/video/use-video";
-import { Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
 import {
   formatAudioDetails,
@@ -9,75 +8,47 @@ import {
   formatSubtitleName,
   formatTrackName,
 } from "../stream-text";
-import { Option, OptionList } from "./option-list";
+import { OptionList } from "./option-list";
 import { usePanelSection } from "./panel-navigation";
 import { SidePanel } from "./side-panel";
 
-function TrackLists(): ReactNode {
-  const { controller, source, choices, subtitle } = useVideo();
-  const { audioTracks = [], subtitleTracks = [], audioTrack } = source ?? {};
-  const section = usePanelSection();
-  return (
-    <View style={styles.columns}>
-      {section !== "subtitles" && (
-        <View style={styles.column}>
-          <OptionList label="Audio">
-            {audioTracks.map((track, listIndex) => (
-              <Option
-                key={track.index}
-                title={formatTrackName(track, listIndex)}
-                details={formatAudioDetails(track)}
-                isSelected={track.index === (choices.audioTrack ?? audioTrack)}
-                onSelect={() => controller.selectAudio(track.index)}
-              />
-            ))}
-            {audioTracks.length === 0 && <EmptyNote>This video has no sound.</EmptyNote>}
-          </OptionList>
-        </View>
-      )}
-      {section !== "audio" && (
-        <View style={styles.column}>
-          <OptionList label="Subtitles">
-            <Option
-              title="Off"
-              isSelected={!subtitle}
-              onSelect={() => controller.selectSubtitle(undefined)}
-            />
-            {subtitleTracks.map((track, listIndex) => (
-              <Option
-                key={track.index}
-                title={formatSubtitleName(track, listIndex)}
-                details={formatSubtitleDetails(track)}
-                isSelected={track === subtitle}
-                onSelect={() => controller.selectSubtitle(track)}
-              />
-            ))}
-            {subtitleTracks.length === 0 && <EmptyNote>This video has no subtitles.</EmptyNote>}
-          </OptionList>
-        </View>
-      )}
-    </View>
-  );
+function AudioList(): ReactNode {
+  const { controller, source, choices } = useVideo();
+  const options = (source?.audioTracks ?? []).map((track, listIndex) => ({
+    title: formatTrackName(track, listIndex),
+    details: formatAudioDetails(track),
+    isSelected: track.index === (choices.audioTrack ?? source?.audioTrack),
+    onSelect: () => controller.selectAudio(track.index),
+  }));
+  const note = options.length === 0 && "This video has no sound.";
+  return <OptionList isColumn label="Audio" options={options} note={note} />;
 }
 
-function EmptyNote({ children }: { children: string }): ReactNode {
-  return (
-    <Text variant="footnote" color="textTertiary" style={styles.note}>
-      {children}
-    </Text>
-  );
+function SubtitleList(): ReactNode {
+  const { controller, source, subtitle } = useVideo();
+  const tracks = source?.subtitleTracks ?? [];
+  const options = [undefined, ...tracks].map((track) => ({
+    title: track ? formatSubtitleName(track, tracks.indexOf(track)) : "Off",
+    details: track && formatSubtitleDetails(track),
+    isSelected: track === subtitle,
+    onSelect: () => controller.selectSubtitle(track),
+  }));
+  const note = tracks.length === 0 && "This video has no subtitles.";
+  return <OptionList isColumn label="Subtitles" options={options} note={note} />;
 }
 
 export function TracksPanel(): ReactNode {
+  const section = usePanelSection();
   return (
     <SidePanel title="Audio and subtitles">
-      <TrackLists />
+      <View style={styles.columns}>
+        {section !== "subtitles" && <AudioList />}
+        {section !== "audio" && <SubtitleList />}
+      </View>
     </SidePanel>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row", gap: spacing.md },
-  column: { flex: 1 },
-  note: { padding: spacing.md },
 });
