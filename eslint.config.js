@@ -5,6 +5,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 import { APP_ZONES } from "./eslint/app-layers.js";
+import { SERVER_ZONES } from "./eslint/server-layers.js";
 
 const UNTYPED_FILES = ["**/*.{js,cjs,mjs}", "**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
 const HERMES_MESSAGE = "Hermes doesn't implement this API.";
@@ -20,6 +21,7 @@ const IMPORT_ZONES = [
   forbidImports("./apps/admin", ["./apps/server", "./apps/mobile"]),
   forbidImports("./apps/server", ["./apps/mobile", "./apps/admin"]),
   ...APP_ZONES,
+  ...SERVER_ZONES,
 ];
 
 const FONT_FACE_RULE = {

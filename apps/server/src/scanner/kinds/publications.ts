@@ -1,17 +1,17 @@
-import type { ArtworkLocation } from "../../artwork/source";
+import type { ArtworkLocation } from "../../catalog/artwork-source";
+import { resolveMetadata } from "../../catalog/precedence";
 import { readComic } from "../../formats/comic";
 import { parseComicInfo } from "../../formats/comic-info";
 import { readEpub } from "../../formats/epub";
 import type { ChapterEntry, Metadata } from "../../formats/metadata";
 import { parseOpf } from "../../formats/opf";
 import { readPdf } from "../../formats/pdf";
+import type { FileEntry } from "../directory-contents";
 import { parseBookName, parseComicName } from "../naming/books";
 import { cleanName, getExtension, getStem } from "../naming/names";
 import { createNaturalKey, foldTitle } from "../natural-keys";
-import { resolveMetadata } from "../precedence";
 import { ARTWORK_EXTENSIONS, findImage, findSidecar, foldName, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
-import type { FileEntry } from "../directory-contents";
 import type { KindScanner, ScanUnit, Work } from "../works";
 import { createBookOrderKey } from "./book-order";
 
@@ -27,6 +27,9 @@ const FORMATS: Record<string, PublicationFormat> = {
   rar: "cbr",
 };
 
+/** A new `rendererVersion` gives every PDF cover a new artwork ID, so that no cache serves the earlier image. */
+const PDF_COVER: ArtworkLocation = { type: "pdf-page", rendererVersion: 2 };
+
 interface Publication {
   format: PublicationFormat;
   metadata?: Metadata;
@@ -40,7 +43,7 @@ async function readPublication(
   format: PublicationFormat,
   reader: UnitReader,
 ): Promise<Publication> {
-  if (format === "pdf") return { format, ...(await readPdf(path)), cover: { type: "pdf-page" } };
+  if (format === "pdf") return { format, ...(await readPdf(path)), cover: PDF_COVER };
   const { coverEntryName, ...details } = await (format === "epub" ? readEpub : readComic)(
     path,
     reader.addWarning,
