@@ -1,3 +1,4 @@
+import type { Item } from "@mantel/contract/items";
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
@@ -5,13 +6,7 @@ import { StyleSheet } from "react-native";
 import { formatDuration } from "../../items/item-text";
 import { ChapterRow } from "../../items/playback/chapter-row";
 import { PlayingMark } from "../../items/playback/playing-mark";
-import {
-  bookAtom,
-  chapterAtom,
-  positionMsAtom,
-  speedAtom,
-  type OpenBook,
-} from "../../media/audio/audio-state";
+import { bookAtom, chapterAtom, positionMsAtom, remainingMsAtom } from "../../media/audio/audio-state";
 import type { AudioChapter } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { CompactText } from "../../ui/compact-text";
@@ -25,7 +20,7 @@ const MAXIMUM_SEGMENT_COUNT = 24;
 /** The list opens with this many finished chapters above the current one. */
 const LEADING_ROW_COUNT = 3;
 
-function BookProgress({ book: { item, chapters } }: { book: OpenBook }): ReactNode {
+function BookProgress({ item, chapters }: { item: Item; chapters: AudioChapter[] }): ReactNode {
   const durationMs = item.durationMs ?? 1;
   const segments = chapters.length <= MAXIMUM_SEGMENT_COUNT ? chapters.slice(1) : [];
   return (
@@ -37,8 +32,8 @@ function BookProgress({ book: { item, chapters } }: { book: OpenBook }): ReactNo
   );
 }
 
-function RemainingTime({ endMs }: { endMs: number }): ReactNode {
-  return `${formatDuration((endMs - useAtomValue(positionMsAtom)) / useAtomValue(speedAtom))} left`;
+function RemainingTime(): ReactNode {
+  return `${formatDuration(useAtomValue(remainingMsAtom))} left`;
 }
 
 function AudioChapterRow({ chapter }: { chapter: AudioChapter }): ReactNode {
@@ -58,7 +53,7 @@ function AudioChapterRow({ chapter }: { chapter: AudioChapter }): ReactNode {
       currentIndex={currentIndex}
       label={`${title}, ${duration}`}
       marker={isCurrent ? <PlayingMark /> : chapterNumber}
-      detail={isCurrent ? <RemainingTime endMs={endMs} /> : duration}
+      detail={isCurrent ? <RemainingTime /> : duration}
       onPress={() => {
         engine.seekTo(startMs);
         engine.play();
@@ -74,7 +69,7 @@ export function ChaptersSheet(): ReactNode {
   if (!book) return <PlayerSheet title="Chapters" subtitle="Start an audiobook to see its chapters." />;
   return (
     <PlayerSheet title="Chapters" hasOwnList>
-      <BookProgress book={book} />
+      <BookProgress {...book} />
       <FlashList
         nestedScrollEnabled
         data={book.chapters}

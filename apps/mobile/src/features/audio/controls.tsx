@@ -10,6 +10,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SkipButton } from "../../items/playback/skip-button";
 import {
+  bookAtom,
   bookRepeatModeAtom,
   isPlayingAtom,
   isShuffledAtom,
@@ -95,29 +96,22 @@ export function SeekButton({ offsetMs, iconSize = 34 }: { offsetMs: number; icon
 }
 
 /** Goes to the next or the previous song or chapter. */
-export function StepButton({
-  isNext,
-  ...props
-}: Pick<ButtonProps, "label" | "iconSize"> & { isNext?: true }): ReactNode {
+export function StepButton({ step, ...look }: ButtonLook & { step: "Previous" | "Next" }): ReactNode {
   const engine = useAudioEngine();
-  const skip = (): void => (isNext ? engine.skipToNext() : engine.skipToPrevious());
-  return (
-    <IconButton {...props} icon={isNext ? SkipForward : SkipBack} iconFilled variant="plain" onPress={skip} />
-  );
+  const label = `${step} ${useAtomValue(bookAtom) ? "chapter" : "song"}`;
+  const icon = step === "Next" ? SkipForward : SkipBack;
+  const skip = (): void => (step === "Next" ? engine.skipToNext() : engine.skipToPrevious());
+  return <IconButton {...look} label={label} icon={icon} iconFilled variant="plain" onPress={skip} />;
 }
 
 export function TransportControls({ isBook }: { isBook: boolean }): ReactNode {
   return (
     <View style={styles.transport}>
-      {isBook ? <StepButton label="Previous chapter" iconSize={22} /> : <ShuffleButton variant="plain" />}
-      {isBook ? <SeekButton offsetMs={-SKIP_BACK_MS} /> : <StepButton label="Previous song" iconSize={28} />}
+      {isBook ? <StepButton step="Previous" iconSize={22} /> : <ShuffleButton variant="plain" />}
+      {isBook ? <SeekButton offsetMs={-SKIP_BACK_MS} /> : <StepButton step="Previous" iconSize={28} />}
       <PlayButton variant="primary" size={74} iconSize={30} />
-      {isBook ? (
-        <SeekButton offsetMs={SKIP_FORWARD_MS} />
-      ) : (
-        <StepButton isNext label="Next song" iconSize={28} />
-      )}
-      {isBook ? <StepButton isNext label="Next chapter" iconSize={22} /> : <RepeatButton variant="plain" />}
+      {isBook ? <SeekButton offsetMs={SKIP_FORWARD_MS} /> : <StepButton step="Next" iconSize={28} />}
+      {isBook ? <StepButton step="Next" iconSize={22} /> : <RepeatButton variant="plain" />}
     </View>
   );
 }

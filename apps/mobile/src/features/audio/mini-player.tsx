@@ -4,12 +4,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Artwork } from "../../items/artwork/artwork";
-import {
-  isPlayingAtom,
-  nowPlayingAtom,
-  positionMsAtom,
-  type NowPlaying,
-} from "../../media/audio/audio-state";
+import { isPlayingAtom, nowPlayingAtom, positionMsAtom } from "../../media/audio/audio-state";
 import { SKIP_BACK_MS } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { IconButton } from "../../ui/button";
@@ -21,7 +16,7 @@ import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
 import { PlayButton, SeekButton, StepButton } from "./controls";
 
-function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlaying }): ReactNode {
+function ProgressLine({ startMs, endMs }: { startMs: number; endMs: number }): ReactNode {
   const fraction = (useAtomValue(positionMsAtom) - startMs) / Math.max(1, endMs - startMs);
   return (
     <View style={styles.track}>
@@ -33,7 +28,7 @@ function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlayi
 function SecondaryButton({ isBook }: { isBook: boolean }): ReactNode {
   const engine = useAudioEngine();
   const isPlaying = useAtomValue(isPlayingAtom);
-  if (!isBook) return <StepButton isNext label="Next song" />;
+  if (!isBook) return <StepButton step="Next" />;
   if (isPlaying) return <SeekButton offsetMs={-SKIP_BACK_MS} iconSize={26} />;
   return (
     <IconButton label="Close audiobook" icon={X} variant="plain" onPress={() => engine.closeAudiobook()} />
@@ -77,7 +72,7 @@ export function MiniPlayer({ size = "full" }: { size?: "full" | "compact" | "ico
         </Pressable>
         <PlayButton variant="plain" />
         {size === "full" && <SecondaryButton isBook={isBook} />}
-        <ProgressLine nowPlaying={nowPlaying} />
+        <ProgressLine {...nowPlaying} />
       </View>
     </ThemeProvider>
   );

@@ -7,13 +7,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatTimecode } from "../../items/format-position";
 import { formatSpeed } from "../../items/playback/audio-text";
-import {
-  bookAtom,
-  nowPlayingAtom,
-  positionMsAtom,
-  sleepTimerAtom,
-  speedAtom,
-} from "../../media/audio/audio-state";
+import { bookAtom, remainingMsAtom, sleepTimerAtom, speedAtom } from "../../media/audio/audio-state";
 import type { SleepTimer } from "../../media/audio/sleep-timer";
 import { Button, IconButton } from "../../ui/button";
 import { useIsCompactLayout } from "../../ui/layout";
@@ -24,13 +18,9 @@ const PILL_PROPS = { variant: "secondary", size: "medium" } as const;
 const openSleepTimer = (): void => router.push("/sleep-timer");
 
 function SleepCountdown({ timer }: { timer: SleepTimer }): ReactNode {
-  const positionMs = useAtomValue(positionMsAtom);
-  const endMs = useAtomValue(nowPlayingAtom)?.endMs ?? 0;
-  const speed = useAtomValue(speedAtom);
+  const remainingMs = useAtomValue(remainingMsAtom);
   const isCompactLayout = useIsCompactLayout();
-  const label = formatTimecode(
-    timer.type === "deadline" ? timer.deadlineMs - Date.now() : (endMs - positionMs) / speed,
-  );
+  const label = formatTimecode(timer.type === "deadline" ? timer.deadlineMs - Date.now() : remainingMs);
   return (
     <Button
       size="medium"

@@ -20,16 +20,12 @@ export function ReadFromHere({ audiobook }: { audiobook: Item }): ReactNode {
   const { linkedEditionId: id } = audiobook;
   if (id === null || (!WebView && ebook?.format !== "pdf")) return null;
 
-  function startReading(ebookId: string): void {
+  const startReading = (): void => {
     engine.pause();
-    router.replace({
-      pathname: "/read/[id]",
-      params: { id: ebookId, audioPositionMs: Math.round(store.get(positionMsAtom)) },
-    });
+    const audioPositionMs = Math.round(store.get(positionMsAtom));
+    router.replace({ pathname: "/read/[id]", params: { id, audioPositionMs } });
     showApproximateNotice();
-  }
+  };
 
-  return (
-    <Button label="Read from here" icon={BookOpen} variant="secondary" onPress={() => startReading(id)} />
-  );
+  return <Button label="Read from here" icon={BookOpen} variant="secondary" onPress={startReading} />;
 }

@@ -12,7 +12,7 @@ import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
-import { CloseButtonLayer } from "./player-header";
+import { CloseButtonLayer } from "./player-frame";
 
 const CREDITS_DURATION_MS = 30_000;
 /** Leaving within this share of the end still completes the episode. */

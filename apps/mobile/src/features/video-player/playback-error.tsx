@@ -11,7 +11,7 @@ import { useLayout } from "../../ui/layout";
 import { ErrorState } from "../../ui/state-view";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
-import { CloseButtonLayer } from "./player-header";
+import { CloseButtonLayer } from "./player-frame";
 
 /** In a lower window, the illustration would push Retry off the screen. */
 const MINIMUM_ILLUSTRATED_HEIGHT = 380;

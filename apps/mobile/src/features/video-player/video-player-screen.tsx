@@ -13,7 +13,7 @@ import { ThemeProvider } from "../../ui/theme";
 import { UpNext } from "./next-episode";
 import { PlaybackError } from "./playback-error";
 import { PlayerControls } from "./player-controls";
-import { CloseButtonLayer } from "./player-header";
+import { CloseButtonLayer } from "./player-frame";
 import { TelevisionControls } from "./television-controls";
 import { BufferingIndicator } from "./transport-controls";
 import { usePictureInPicture } from "./use-picture-in-picture";

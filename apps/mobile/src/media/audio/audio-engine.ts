@@ -26,7 +26,7 @@ import {
 } from "./audio-state";
 import { BookPlayback, type BookStart } from "./book-playback";
 import { MusicPlayback } from "./music-playback";
-import type { Playback, PlaybackContext } from "./playback";
+import type { Playback } from "./playback";
 import {
   addTracks,
   createStartQueue,
@@ -48,7 +48,7 @@ import { SKIP_BACK_MS, SKIP_FORWARD_MS } from "./timeline";
 export class AudioEngine {
   private readonly output: AudioOutput;
   /** Null while no account is signed in. */
-  private account: { context: PlaybackContext; music: MusicPlayback } | null = null;
+  private music: MusicPlayback | null = null;
   private book: BookPlayback | null = null;
   /** Counts the commands that supersede a track list that is still loading. */
   private startCount = 0;
@@ -71,8 +71,8 @@ export class AudioEngine {
     this.openActiveAccount();
   }
 
-  private get playback(): Playback | undefined {
-    return this.book ?? this.account?.music;
+  private get playback(): Playback | null {
+    return this.book ?? this.music;
   }
 
   /** Replaces the queue with an artist, an album, or the album of a track from that track on. */
@@ -96,14 +96,14 @@ export class AudioEngine {
   }
 
   playAudiobook(item: Item, start: BookStart = {}): void {
-    if (!this.account) return;
+    if (!this.music) return;
     this.startCount += 1;
     const isResuming = start.positionMs === undefined && start.chapterIndex === undefined;
     if (!isResuming || this.book?.item.id !== item.id) {
       this.output.pause();
       this.book?.close();
-      this.account.music.loader.release();
-      this.book = new BookPlayback(this.account.context, item, start);
+      this.music.loader.release();
+      this.book = new BookPlayback(this.music.context, item, start);
     }
     this.play();
   }
@@ -121,7 +121,7 @@ export class AudioEngine {
     this.closeAudiobook();
     const { entries, currentIndex } = this.store.get(queueAtom);
     const index = entries.findIndex((entry) => entry.key === key);
-    if (index >= 0 && index !== currentIndex) this.account?.music.selectIndex(index);
+    if (index >= 0 && index !== currentIndex) this.music?.selectIndex(index);
     this.play();
   }
 
@@ -136,7 +136,7 @@ export class AudioEngine {
   /** A song that is playing plays on. */
   clearQueue(): void {
     if (!this.book && this.output.isPlaying) this.editQueue((queue) => removeEntries(queue, () => true));
-    else this.account?.music.startQueue(EMPTY_QUEUE);
+    else this.music?.startQueue(EMPTY_QUEUE);
   }
 
   setShuffled(isShuffled: boolean): void {
@@ -144,7 +144,7 @@ export class AudioEngine {
   }
 
   setRepeatMode(repeatMode: RepeatMode): void {
-    this.account?.context.preferences.set(REPEAT_MODE, repeatMode);
+    this.music?.context.preferences.set(REPEAT_MODE, repeatMode);
   }
 
   setBookRepeatMode(repeatMode: RepeatMode): void {
@@ -184,7 +184,7 @@ export class AudioEngine {
 
   /** Remembered for the open book, or for music. */
   setSpeed(speed: number): void {
-    this.account?.context.preferences.set(this.store.get(speedPreferenceAtom), speed);
+    this.music?.context.preferences.set(this.store.get(speedPreferenceAtom), speed);
   }
 
   setSleepTimer(length: SleepLength | null): void {
@@ -192,16 +192,16 @@ export class AudioEngine {
   }
 
   private editQueue(edit: (queue: Queue) => Queue): void {
-    this.account?.music.setQueue(edit(this.store.get(queueAtom)));
+    this.music?.setQueue(edit(this.store.get(queueAtom)));
   }
 
   /** Null when there are none, the request failed or the account has changed. */
   private async fetchTracks(query: TrackQuery): Promise<QueueTrack[] | null> {
-    const { account } = this;
-    if (!account) return null;
+    const { music } = this;
+    if (!music) return null;
     try {
-      const tracks = await account.music.fetchTracks(query);
-      if (account !== this.account) return null;
+      const tracks = await music.fetchTracks(query);
+      if (music !== this.music) return null;
       if (tracks.length > 0) return tracks;
       this.store.set(showToastAtom, { message: "There are no songs to play" });
     } catch (error) {
@@ -215,33 +215,29 @@ export class AudioEngine {
     const tracks = await this.fetchTracks(query);
     if (!tracks || startCount !== this.startCount) return;
     this.closeAudiobook();
-    this.account?.music.startQueue(createStartQueue(tracks, isShuffled, firstTrackId));
+    this.music?.startQueue(createStartQueue(tracks, isShuffled, firstTrackId));
     this.play();
   }
 
   /** `unknownEntryAtom` changes again when an unreachable server is back, so a failure needs no handling. */
   private fetchUnknownTrack(): void {
     const entry = this.store.get(unknownEntryAtom);
-    if (entry) this.account?.music.fetchTracks({ itemId: entry.albumId }).catch(() => {});
+    if (entry) this.music?.fetchTracks({ itemId: entry.albumId }).catch(() => {});
   }
 
   private openActiveAccount(): void {
     const { store, output } = this;
     output.pause();
     this.closeAudiobook();
-    this.account?.music.loader.release();
+    this.music?.loader.release();
     store.set(queueAtom, EMPTY_QUEUE);
     store.set(audioStoresAtom, null);
     store.set(sleepTimerAtom, null);
     store.set(failureAtom, null);
 
     const stores = store.get(activeStoresAtom);
-    const context = stores && {
-      ...stores,
-      output,
-      reportFailure: (message: string) => this.reportFailure(message),
-    };
-    this.account = context && { context, music: new MusicPlayback(context) };
+    const reportFailure = (message: string): void => this.reportFailure(message);
+    this.music = stores && new MusicPlayback({ ...stores, output, reportFailure });
     store.set(audioStoresAtom, stores);
   }
 
@@ -264,7 +260,7 @@ export class AudioEngine {
   private advancePlayback(applyEvent: () => void, isEndOfFile: boolean): void {
     const previousChapter = this.store.get(chapterAtom);
     applyEvent();
-    this.account?.context.client.abortOverdueRequests();
+    this.music?.context.client.abortOverdueRequests();
     const hasChapterEnded = previousChapter
       ? this.store.get(positionMsAtom) >= previousChapter.endMs
       : isEndOfFile;

@@ -116,6 +116,11 @@ export const nowPlayingAtom = atom((get): NowPlaying | null => {
   return { itemId: id, isBook: false, title, artist, source, startMs: 0, endMs: durationMs ?? 0 };
 });
 
+/** The time that the rest of the song or the chapter takes at the current speed. It changes on every tick. */
+export const remainingMsAtom = atom(
+  (get) => ((get(nowPlayingAtom)?.endMs ?? 0) - get(positionMsAtom)) / get(speedAtom),
+);
+
 /** The current entry while the server is reachable and the item store lacks its track, as after a purged cache. */
 export const unknownEntryAtom = atom((get) => {
   const stores = get(audioStoresAtom);

@@ -24,7 +24,7 @@ export class MusicPlayback implements Playback {
   private prefetch: { trackId: string; request: Promise<MediaSource | null> } | null = null;
   private skippedTrackCount = 0;
 
-  constructor(private readonly context: PlaybackContext) {
+  constructor(readonly context: PlaybackContext) {
     const { queue, positionMs } = readQueue(context.storage);
     this.loader = this.createLoader();
     context.store.set(trackPositionMsAtom, positionMs);
