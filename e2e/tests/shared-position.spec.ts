@@ -1,16 +1,24 @@
 import { expect, pressButton, test, waitForAudio } from "../harness";
-import { setSlider, tapPage, waitForBook } from "../harness/reader";
+import { tapPage, waitForBook } from "../harness/reader";
 
 test("the audio player follows the reader of a shared pair, and Mark done", async ({ server, openApp }) => {
-  const ebook = await server.findItem("ebook", "A Year of Tides");
   const audiobook = await server.findItem("audiobook", "A Year of Tides");
   const getPositionMs = async () => (await server.admin.get(`/api/progress/${audiobook.id}`)).body.positionMs;
   const findChapter = (positionMs) => audiobook.chapters.findLast(({ startMs }) => startMs <= positionMs);
-  const page = await openApp(`/item/${audiobook.id}`);
-  await pressButton(page, "Resume listening");
+  const nextChapter = audiobook.chapters[4];
+  await server.admin.put(`/api/progress/${audiobook.id}`, {
+    positionMs: nextChapter.startMs - 30_000,
+    percent: 40,
+    sessionId: "tablet",
+    clientSessionStartedAt: audiobook.progress.updatedAt,
+  });
+  const page = await openApp("/");
+  await page
+    .getByRole("button", { name: /^A Year of Tides, .*left/ })
+    .first()
+    .click();
   await waitForAudio(page);
-  const nextChapter = audiobook.chapters.find(({ startMs }) => startMs > ebook.progress.positionMs);
-  await setSlider(page, "Position", 0.9);
+  await expect(page.getByRole("heading", { name: audiobook.chapters[3].title })).toBeVisible();
 
   await pressButton(page, "Read from here");
   await waitForBook(page);
