@@ -1,5 +1,18 @@
-import { VideoView, type VideoViewProps } from "expo-video";
+import {
+  createVideoPlayer,
+  VideoView,
+  type VideoPlayer,
+  type VideoSource,
+  type VideoViewProps,
+} from "expo-video";
 import { useMemo, type ReactNode } from "react";
+
+/** expo-video's web player emits `playingChange` before it sets `playing`; a native player sets it first. */
+export function createBrowserVideoPlayer(source: VideoSource): VideoPlayer {
+  const player = createVideoPlayer(source);
+  player.addListener("playingChange", ({ isPlaying }) => Object.assign(player, { playing: isPlaying }));
+  return player;
+}
 
 /** A view of `player` whose `src` keeps its present value. */
 function pinSource<Player extends object>(player: Player): Player {

@@ -1,12 +1,11 @@
 import { inertHaptics, inertOrientation } from "@mantel/mobile/src/platform/inert-adapters";
 import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobile/src/platform/types";
-import { createVideoPlayer } from "expo-video";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
 import { browserAudio } from "./browser-audio";
 import { browserFiles, unzipBrowserFile } from "./browser-files";
 import { browserNetwork } from "./browser-network";
-import { BrowserVideoView } from "./browser-video-view";
+import { BrowserVideoView, createBrowserVideoPlayer } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
 import { CHROMIUM_DEVICE_PROFILE } from "./chromium-profile";
 import { IframeWebView } from "./iframe-web-view";
@@ -51,7 +50,7 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     // A browser doesn't tell, and react-native-web always answers true.
     isScreenReaderEnabled: () => Promise.resolve(false),
     video: {
-      createVideoPlayer,
+      createVideoPlayer: createBrowserVideoPlayer,
       VideoView: BrowserVideoView,
       isPictureInPictureSupported: () => document.pictureInPictureEnabled,
       AirPlayButton: null,
