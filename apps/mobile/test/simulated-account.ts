@@ -1,5 +1,5 @@
-import { createStore } from "jotai";
 import { createAccountStores } from "../src/data/account-stores";
+import { createSessionStore } from "../src/data/saved-servers";
 import { createFakePlatform } from "./fake-platform";
 import { createProgress } from "./fixtures";
 
@@ -35,7 +35,12 @@ export function createSimulatedAccount(responseBodies = {}) {
     };
     return Object.assign(
       account,
-      createAccountStores({ ...options, store: createStore(), platform: account.platform, fetch }),
+      createAccountStores({
+        ...options,
+        store: createSessionStore(account.platform),
+        platform: account.platform,
+        fetch,
+      }),
     );
   }
 

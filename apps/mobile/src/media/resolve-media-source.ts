@@ -11,6 +11,7 @@ import {
   type Quality,
 } from "../data/playback-preferences";
 import { platformAtom } from "../data/saved-servers";
+import { resolveReadingSource, type ReadingSource } from "./reading/resolve-reading-source";
 import { limitToFullHd, restrictProfile, UNDECODABLE_FORMATS } from "./undecodable-formats";
 
 const LOCK_SCREEN_ARTWORK_WIDTH = 720;
@@ -61,7 +62,7 @@ function createRequest(
 }
 
 /** Opens a playback session on the server. The chapters and versions are those of the item's stored detail. */
-export async function resolveMediaSource(
+async function resolvePlaybackSource(
   stores: AccountStores,
   itemId: string,
   { quality: chosenQuality, ...choices }: MediaChoices,
@@ -95,6 +96,23 @@ export async function resolveMediaSource(
       await client.send(deletePlaybackSession(id)).catch(() => {});
     },
   };
+}
+
+/** The one way to an item's media: a book's text or pages without `choices`, and a player's parts with them. */
+export function resolveMediaSource(stores: AccountStores, itemId: string): Promise<ReadingSource>;
+export function resolveMediaSource(
+  stores: AccountStores,
+  itemId: string,
+  choices: MediaChoices,
+): Promise<MediaSource>;
+export function resolveMediaSource(
+  stores: AccountStores,
+  itemId: string,
+  choices?: MediaChoices,
+): Promise<unknown> {
+  return choices
+    ? resolvePlaybackSource(stores, itemId, choices)
+    : resolveReadingSource(stores, itemId, stores.store.get(platformAtom));
 }
 
 /** Separate from the source, because the lock screen shows an item before its source has resolved. */

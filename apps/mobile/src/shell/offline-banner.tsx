@@ -8,7 +8,7 @@ import { useAccount, useIsOffline } from "../data/account-provider";
 import { usePlatform } from "../platform/context";
 import { Button } from "../ui/button";
 import { Icon } from "../ui/icon";
-import { Text } from "../ui/text";
+import { Caption, Text } from "../ui/text";
 import { useTheme } from "../ui/theme";
 import { radii, spacing } from "../ui/tokens";
 
@@ -38,9 +38,7 @@ function Banner({ icon, iconColor, title, message, action }: BannerProps): React
         <Text variant="label" weight="semibold">
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {message}
-        </Text>
+        <Caption>{message}</Caption>
       </View>
       <Button variant="text" {...action} />
     </View>

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { RAIL_WIDTH } from "../ui/layout";
 import { useTheme } from "../ui/theme";
-import { applyAlpha } from "../ui/tint";
+import { applyAlpha, LEFT_TO_RIGHT } from "../ui/tint";
 import { durationsMs } from "../ui/tokens";
 
 export const OPEN_RAIL_WIDTH = 202;
@@ -31,8 +31,7 @@ export function RailPage({ children }: { children: ReactNode }): ReactNode {
           applyAlpha(background, 0.2),
           applyAlpha(background, 0),
         ]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
+        {...LEFT_TO_RIGHT}
         style={styles.edge}
       />
     </Animated.View>

@@ -10,7 +10,7 @@ import { Icon } from "../ui/icon";
 import { SIDEBAR_WIDTH, useLayout } from "../ui/layout";
 import { Logo } from "../ui/logo";
 import { Pressable } from "../ui/pressable";
-import { Text } from "../ui/text";
+import { Caption, Text } from "../ui/text";
 import { useTheme } from "../ui/theme";
 import { applyAlpha } from "../ui/tint";
 import { COMPACT_FONT_SCALE, spacing } from "../ui/tokens";
@@ -128,9 +128,7 @@ function AccountRow({ isSelected, hasLabel, onPress }: RowProps): ReactNode {
           <Text {...TEXT_PROPS} variant="label" weight="semibold">
             {username}
           </Text>
-          <Text {...TEXT_PROPS} variant="caption" color="textSecondary">
-            {serverName}
-          </Text>
+          <Caption {...TEXT_PROPS}>{serverName}</Caption>
         </View>
       )}
     </Pressable>

@@ -5,9 +5,9 @@ import { usePlatform } from "../platform/context";
 import { Icon } from "./icon";
 import { useIsCompactLayout } from "./layout";
 import { Pressable } from "./pressable";
-import { Text } from "./text";
+import { CompactText } from "./text";
 import { useTheme } from "./theme";
-import { COMPACT_FONT_SCALE, radii, spacing } from "./tokens";
+import { radii, spacing } from "./tokens";
 
 interface Segment<Value> {
   value: Value;
@@ -58,16 +58,16 @@ export function SegmentedControl<Value extends string | number>({
             ]}
           >
             {option.icon && <Icon icon={option.icon} size={15} color={color} />}
-            <Text
+            <CompactText
               variant="label"
               weight={isSelected ? "semibold" : "medium"}
               color={color}
               align="center"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+
               style={styles.label}
             >
               {option.label}
-            </Text>
+            </CompactText>
             {option.trailingIcon && (
               <Icon icon={option.trailingIcon} size={14} color={color} strokeWidth={2.2} />
             )}

@@ -3,9 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useLayout } from "./layout";
 import { Pressable } from "./pressable";
-import { Text } from "./text";
+import { CompactText } from "./text";
 import { useTheme } from "./theme";
-import { COMPACT_FONT_SCALE } from "./tokens";
 
 const TAB_PADDING = 12;
 
@@ -61,14 +60,13 @@ export function TextTabs<Value extends string>({
             }}
             style={styles.tab}
           >
-            <Text
+            <CompactText
               variant="bodyMedium"
               weight={isSelected ? "semibold" : "medium"}
               color={isSelected ? "text" : "textSecondary"}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {tab.label}
-            </Text>
+            </CompactText>
             {isSelected && <View style={[styles.underline, { backgroundColor: colors.accent }]} />}
           </Pressable>
         );

@@ -44,3 +44,6 @@ export function calculateCardGradient(artworkColor: string | null | undefined): 
   if (!artworkColor) return [themes.dark.colors.surfaceRaised, themes.dark.colors.surface];
   return [calculateTint(artworkColor, themes.dark), calculateBackdropTint(artworkColor)];
 }
+
+/** The props of a horizontal `LinearGradient`. */
+export const LEFT_TO_RIGHT = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };

@@ -11,9 +11,9 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BarBackground } from "./bar-background";
 import { useLayout } from "./layout";
-import { Text } from "./text";
+import { CompactText } from "./text";
 import { ThemeProvider, useTheme } from "./theme";
-import { COMPACT_FONT_SCALE, durationsMs, spacing } from "./tokens";
+import { durationsMs, spacing } from "./tokens";
 
 export const TOP_BAR_HEIGHT = 52;
 
@@ -63,15 +63,15 @@ export function TopBar({ isOpaque, isOverArtwork, paddingHorizontal, children }:
 
 export function TopBarTitle({ title, style }: { title: string; style?: StyleProp<TextStyle> }): ReactNode {
   return (
-    <Text
+    <CompactText
       variant="button"
       align="center"
       numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+
       style={[styles.title, style]}
     >
       {title}
-    </Text>
+    </CompactText>
   );
 }
 

@@ -61,3 +61,8 @@ export function shouldStartOver(position: Position, durationMs: number): boolean
   const remainingMs = durationMs - (position.positionMs ?? durationMs);
   return position.percent < COMPLETED_PERCENT || remainingMs <= MAXIMUM_END_MARGIN_MS;
 }
+
+/** Marked done, or at its very end. A book that is completed only by its percentage resumes. */
+export function isFinished({ completed, percent }: Position): boolean {
+  return completed && (percent < COMPLETED_PERCENT || percent >= 100);
+}

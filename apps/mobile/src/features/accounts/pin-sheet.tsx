@@ -4,7 +4,7 @@ import { useAccount } from "../../data/account-provider";
 import { Button } from "../../ui/button";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { Text } from "../../ui/text";
+import { Footnote } from "../../ui/text";
 import { useToast } from "../../ui/toast";
 import { PinCheck } from "./pin-check";
 import { PinPad } from "./pin-pad";
@@ -61,11 +61,7 @@ export function PinSheet(): ReactNode {
       {hadPin && isVerified && (
         <Button label="Turn off PIN" variant="danger" size="medium" onPress={() => savePin(null)} />
       )}
-      {!isVerified && (
-        <Text variant="footnote" color="textSecondary" align="center">
-          Forgot it? Signing out removes the PIN.
-        </Text>
-      )}
+      {!isVerified && <Footnote align="center">Forgot it? Signing out removes the PIN.</Footnote>}
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { formatCount } from "../../items/item-text";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { Text } from "../../ui/text";
+import { Footnote } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 
 export function SignOutSheet(reference: AccountReference): ReactNode {
@@ -38,10 +38,10 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
     >
       {writes.length > 0 && <FieldError message={`${unsyncedText} reached the server, and will be lost.`} />}
       {isOffline && (
-        <Text variant="footnote" color="textSecondary">
+        <Footnote>
           The server can’t be told while you’re offline, so it will list this device until an administrator
           removes it or you change your password.
-        </Text>
+        </Footnote>
       )}
     </ConfirmationSheet>
   );

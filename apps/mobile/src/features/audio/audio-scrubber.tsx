@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useState, type ComponentProps, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { isFinished } from "../../data/progress/positions";
 import { formatTimecode } from "../../items/format-position";
 import { formatDuration } from "../../items/item-text";
 import { formatAudioStream } from "../../items/playback/audio-text";
@@ -14,11 +15,10 @@ import {
   speedAtom,
   type NowPlaying,
 } from "../../media/audio/audio-state";
-import { isFinished } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { Badge } from "../../ui/badge";
-import { CompactText } from "../../ui/compact-text";
 import { Slider } from "../../ui/slider";
+import { CompactText } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 
 const ACCESSIBILITY_STEP_MS = 15_000;

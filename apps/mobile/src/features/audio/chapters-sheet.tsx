@@ -9,9 +9,9 @@ import { PlayingMark } from "../../items/playback/playing-mark";
 import { bookAtom, chapterAtom, positionMsAtom, remainingMsAtom } from "../../media/audio/audio-state";
 import type { AudioChapter } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
-import { CompactText } from "../../ui/compact-text";
 import { goBack } from "../../ui/navigation";
 import { ProgressBar } from "../../ui/progress-bar";
+import { CompactText } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { PlayerSheet } from "./player-sheet";
 

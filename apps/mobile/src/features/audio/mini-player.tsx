@@ -8,9 +8,9 @@ import { isPlayingAtom, nowPlayingAtom, positionMsAtom } from "../../media/audio
 import { SKIP_BACK_MS } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { IconButton } from "../../ui/button";
-import { CompactText } from "../../ui/compact-text";
 import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
+import { CompactText } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";

@@ -8,9 +8,9 @@ import type { QueueEntry } from "../../data/queue-storage";
 import { useItem, useStoredItem } from "../../data/use-items";
 import { Artwork } from "../../items/artwork/artwork";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
-import { CompactText } from "../../ui/compact-text";
 import { Icon } from "../../ui/icon";
 import { Pressable } from "../../ui/pressable";
+import { CompactText } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 

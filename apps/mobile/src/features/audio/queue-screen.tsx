@@ -12,10 +12,9 @@ import { bookAtom, currentEntryAtom, isPlayingAtom, queueAtom } from "../../medi
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { usePlatform } from "../../platform/context";
 import { Button, IconButton } from "../../ui/button";
-import { CompactText } from "../../ui/compact-text";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
-import { Text } from "../../ui/text";
+import { CompactText, Footnote, Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { RepeatButton, ShuffleButton } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
@@ -78,14 +77,14 @@ function UpcomingEntries(): ReactNode {
           <Text role="heading" variant="section">
             Up next
           </Text>
-          <Text variant="footnote" color="textSecondary">
+          <Footnote>
             {rows.length > 0
               ? joinMetadataFields(
                   formatKindCount(upcomingEntries.length, "track"),
                   formatDuration(durationMs),
                 )
               : "Nothing after this song"}
-          </Text>
+          </Footnote>
         </View>
         <ShuffleButton />
         <RepeatButton />

@@ -10,7 +10,7 @@ import { CoverHeader } from "../../items/heroes/cover-header";
 import { HeroText } from "../../items/heroes/hero-text";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
@@ -64,9 +64,7 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
       <Text role="heading" variant="title" align="center" numberOfLines={4}>
         {collection.name}
       </Text>
-      <Text variant="footnote" color="textSecondary">
-        {formatItemCount(collection)}
-      </Text>
+      <Footnote>{formatItemCount(collection)}</Footnote>
       {actions}
     </LinearGradient>
   );

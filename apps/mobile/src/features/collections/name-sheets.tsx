@@ -16,7 +16,7 @@ import type { CollectionReference } from "../../items/collection-navigation";
 import { SheetButtons } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { Text } from "../../ui/text";
+import { Caption } from "../../ui/text";
 import { TextField } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
 
@@ -62,9 +62,9 @@ function NameSheet({ title, actionLabel, collection, onSave }: NameSheetProps): 
         enterKeyHint="done"
         error={isTaken ? NAME_TAKEN_MESSAGE : fieldState.error?.message}
         trailing={
-          <Text variant="caption" color="textSecondary" tabular style={styles.counter}>
+          <Caption tabular style={styles.counter}>
             {`${[...field.value.trim()].length}/${MAXIMUM_COLLECTION_NAME_LENGTH}`}
-          </Text>
+          </Caption>
         }
       />
     </Sheet>

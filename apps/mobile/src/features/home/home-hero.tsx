@@ -14,7 +14,7 @@ import { ASPECT_RATIOS, KINDS, LIBRARY_KIND_LABELS } from "../../items/kinds";
 import { Button, IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { ItemSpotlight } from "./item-spotlight";
 
@@ -101,9 +101,7 @@ function PhoneHeroPage({ item }: { item: Item }): ReactNode {
       >
         {item.title}
       </Text>
-      <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-        {formatFacts(item)}
-      </Text>
+      <Footnote numberOfLines={1}>{formatFacts(item)}</Footnote>
       <View style={styles.actions}>
         <StartButton item={item} size="medium" />
         <AddToCollectionButton item={item} label={`Add ${item.title} to a collection`} />

@@ -12,7 +12,7 @@ import { getKindLabel, joinMetadataFields } from "../../items/item-text";
 import { useDebouncedValue } from "../../ui/debounced-value";
 import { useLayout } from "../../ui/layout";
 import { ThemeProvider, useTheme } from "../../ui/theme";
-import { applyAlpha, calculateBackdropTint } from "../../ui/tint";
+import { applyAlpha, calculateBackdropTint, LEFT_TO_RIGHT } from "../../ui/tint";
 import { spacing } from "../../ui/tokens";
 import { ItemSpotlight } from "./item-spotlight";
 
@@ -41,8 +41,7 @@ export function Spotlight({ entry }: { entry: Item | Collection }): ReactNode {
           />
           <LinearGradient
             colors={[background, applyAlpha(background, 0.45), applyAlpha(background, 0)]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
+            {...LEFT_TO_RIGHT}
             style={styles.leftFade}
           />
         </View>

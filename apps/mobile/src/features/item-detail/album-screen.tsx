@@ -10,7 +10,7 @@ import { PagedList } from "../../items/cards/paged-list";
 import { formatTimecode } from "../../items/format-position";
 import { useItemNavigation } from "../../items/item-navigation";
 import { PlayingMark } from "../../items/playback/playing-mark";
-import { DetailLoader, type DetailProps } from "../../items/states/detail-loader";
+import { type DetailProps } from "../../items/states/detail-loader";
 import { useIsCurrentTrack } from "../../media/audio/audio-state";
 import { IconButton } from "../../ui/button";
 import { SectionHeader } from "../../ui/section-header";
@@ -20,11 +20,7 @@ import { DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import { NumberedRow } from "./numbered-row";
 
-export function AlbumScreen({ albumId }: { albumId: string }): ReactNode {
-  return <DetailLoader itemId={albumId} component={AlbumDetail} />;
-}
-
-function AlbumDetail({ item: album }: DetailProps): ReactNode {
+export function AlbumScreen({ item: album }: DetailProps): ReactNode {
   const tracks = useItemPages({ parentId: album.id });
   const isLossless = useItem(tracks.data?.[0]?.id ?? null).data?.versions[0]?.lossless;
   const discNumbers = tracks.data?.map(({ discNumber }) => discNumber ?? 1) ?? [];

@@ -3,18 +3,14 @@ import { useItemPages } from "../../data/use-items";
 import { CardGrid } from "../../items/cards/card-grid";
 import { ItemCard } from "../../items/cards/item-card";
 import { formatLength, joinMetadataFields } from "../../items/item-text";
-import { DetailLoader, type DetailProps } from "../../items/states/detail-loader";
+import { type DetailProps } from "../../items/states/detail-loader";
 import { SectionHeader } from "../../ui/section-header";
 import { MusicActions } from "./detail-actions";
 import { DetailBody, DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import { PhoneOverview } from "./overview";
 
-export function ArtistScreen({ artistId }: { artistId: string }): ReactNode {
-  return <DetailLoader itemId={artistId} component={ArtistDetail} />;
-}
-
-function ArtistDetail({ item: artist }: DetailProps): ReactNode {
+export function ArtistScreen({ item: artist }: DetailProps): ReactNode {
   const albums = useItemPages({ parentId: artist.id });
   const hasAlbumCover = albums.data?.some(({ thumbhash }) => thumbhash === artist.thumbhash) ?? true;
   return (

@@ -13,7 +13,7 @@ import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { useHasLargeText } from "../../ui/layout";
 import { ProgressBar } from "../../ui/progress-bar";
-import { Text } from "../../ui/text";
+import { Caption, Footnote, Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
@@ -57,18 +57,16 @@ export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
             >
               {currentChapter?.title ?? (isCompleted(item) ? "Finished" : "In progress")}
             </Text>
-            <Text variant="footnote" color="textSecondary">
-              {formatRemaining(item)}
-            </Text>
+            <Footnote>{formatRemaining(item)}</Footnote>
           </View>
           <ProgressBar fraction={fraction} boundaries={boundaries} height={5} />
           {isShared && (
             <View style={styles.line}>
               <Icon icon={Link} size={14} color="textSecondary" />
-              <Text variant="caption" color="textSecondary" style={styles.fill}>
+              <Caption style={styles.fill}>
                 {isMappingApproximate(item) ? "Your approximate place" : "Your place"} is shared with the{" "}
                 {otherEdition.name}
-              </Text>
+              </Caption>
             </View>
           )}
         </>

@@ -11,7 +11,7 @@ import { openAddToCollection } from "../../items/item-navigation";
 import { formatRemaining, getProgressFraction } from "../../items/item-text";
 import { Button, IconButton } from "../../ui/button";
 import { ProgressBar } from "../../ui/progress-bar";
-import { Text } from "../../ui/text";
+import { Footnote } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { ActionRow } from "./detail-frame";
 
@@ -74,9 +74,7 @@ export function RemainingBar({ item }: { item: Item }): ReactNode {
   return (
     <View style={styles.remaining}>
       <ProgressBar fraction={fraction} style={styles.fill} />
-      <Text variant="footnote" color="textSecondary">
-        {formatRemaining(item)}
-      </Text>
+      <Footnote>{formatRemaining(item)}</Footnote>
     </View>
   );
 }

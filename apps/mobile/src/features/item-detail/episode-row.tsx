@@ -12,7 +12,7 @@ import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { Caption, Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 
@@ -69,9 +69,9 @@ export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolea
         <Text variant="caption" color={remaining || isNext ? "accent" : "textSecondary"}>
           {status}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.overview}>
+        <Caption numberOfLines={2} style={styles.overview}>
           {episode.overview}
-        </Text>
+        </Caption>
       </Pressable>
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
-import { OptionalText, Text } from "../../ui/text";
+import { Footnote, OptionalText, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 
@@ -61,9 +61,7 @@ export function NumberedRow({
           </Text>
           <OptionalText variant="footnote" color="textSecondary" numberOfLines={1} text={subtitle} />
         </View>
-        <Text variant="footnote" color="textSecondary" tabular>
-          {duration}
-        </Text>
+        <Footnote tabular>{duration}</Footnote>
       </Pressable>
       {trailing}
     </View>

@@ -15,7 +15,7 @@ import { Button, IconButton } from "../../ui/button";
 import { ChipRow, RadioChips } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
-import { Text } from "../../ui/text";
+import { Footnote } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { ActionRow, DetailBody, DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
@@ -35,9 +35,9 @@ function SeasonSummary({ season: storedSeason, episodes }: { season: Item; episo
   const isPartlyWatched = unwatchedCount !== null && unwatchedCount > 0 && unwatchedCount < childCount;
   return (
     <View style={[styles.seasonSummary, { paddingHorizontal: gutter }]}>
-      <Text variant="footnote" color="textSecondary">
+      <Footnote>
         {joinMetadataFields(formatLength(season), isPartlyWatched && `${unwatchedCount} left`)}
-      </Text>
+      </Footnote>
       <Button label={label} variant="text" onPress={onPress} style={styles.seasonAction} />
     </View>
   );

@@ -26,7 +26,7 @@ import { goBack } from "../../ui/navigation";
 import { SegmentedControl } from "../../ui/segmented-control";
 import { Sheet } from "../../ui/sheet";
 import { Switch } from "../../ui/switch";
-import { Text } from "../../ui/text";
+import { Overline } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 
 const ORDERS = { asc: { icon: ArrowUp, label: "ascending" }, desc: { icon: ArrowDown, label: "descending" } };
@@ -56,9 +56,7 @@ export function LibraryFiltersSheet({ kind }: { kind: LibraryKind }): ReactNode 
       }
     >
       <View style={styles.section}>
-        <Text variant="overline" color="textSecondary">
-          Sort by
-        </Text>
+        <Overline>Sort by</Overline>
         <SegmentedControl
           label="Sort by"
           options={itemSortSchema.options.map((sort) => ({
@@ -75,9 +73,7 @@ export function LibraryFiltersSheet({ kind }: { kind: LibraryKind }): ReactNode 
       </View>
       {genres.length > 0 && (
         <View style={styles.section}>
-          <Text variant="overline" color="textSecondary">
-            Genre
-          </Text>
+          <Overline>Genre</Overline>
           <View style={styles.genres}>
             {genres.map((genre) => {
               const isSelected = view.genres.includes(genre);

@@ -21,7 +21,7 @@ import { QueryError } from "../../items/states/query-error";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { SearchField, useSearchQuery } from "../../ui/search-field";
-import { Text } from "../../ui/text";
+import { Footnote } from "../../ui/text";
 import { TextTabs } from "../../ui/text-tabs";
 import { spacing } from "../../ui/tokens";
 import { LibraryToolbar } from "./library-toolbar";
@@ -78,9 +78,9 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
         title={isPhone ? "Library" : LIBRARY_KIND_LABELS[kind]}
         trailing={
           totalCount !== undefined && (
-            <Text variant="footnote" color="textSecondary">
+            <Footnote>
               {formatCount(totalCount, groupBy ? GROUP_NOUNS[groupBy] : KINDS[itemKind].noun)}
-            </Text>
+            </Footnote>
           )
         }
       />

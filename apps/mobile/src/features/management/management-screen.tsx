@@ -16,7 +16,7 @@ import { useLayout } from "../../ui/layout";
 import { BackButton, Screen } from "../../ui/screen";
 import { Spinner } from "../../ui/spinner";
 import { EmptyState } from "../../ui/state-view";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 import { isServerUrl } from "./navigation-filter";
@@ -71,9 +71,7 @@ export function ManagementScreen({ page }: { page: ManagementPage | undefined })
           <Text role="heading" variant="section" numberOfLines={1}>
             Server management
           </Text>
-          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-            {server.name}
-          </Text>
+          <Footnote numberOfLines={1}>{server.name}</Footnote>
         </View>
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

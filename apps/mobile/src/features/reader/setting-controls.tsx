@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { goBack } from "../../ui/navigation";
 import { SegmentedControl } from "../../ui/segmented-control";
-import { Text } from "../../ui/text";
+import { Overline } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 
 export const DONE_ACTION = { label: "Done", onPress: goBack };
@@ -19,9 +19,7 @@ export function ChoiceSetting<Value extends string>(
 ): ReactNode {
   return (
     <View style={styles.setting}>
-      <Text aria-hidden variant="overline" color="textSecondary">
-        {props.label}
-      </Text>
+      <Overline aria-hidden>{props.label}</Overline>
       <SegmentedControl {...props} />
     </View>
   );

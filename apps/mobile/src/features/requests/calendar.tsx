@@ -1,15 +1,15 @@
+import type { LucideIcon } from "lucide-react-native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
-import type { LucideIcon } from "lucide-react-native";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../ui/button";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { CompactText } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { COMPACT_FONT_SCALE, radii } from "../../ui/tokens";
+import { radii } from "../../ui/tokens";
 import { addMonths, formatDate, formatMonth, getToday, listWeeks } from "./calendar-dates";
 
 const WEEKDAY_LABELS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
@@ -35,14 +35,13 @@ function Day({ date, value, onChange }: CalendarProps & { date: string }): React
       onPress={() => onChange(date)}
       style={[styles.day, isSelected && { backgroundColor: colors.accent }]}
     >
-      <Text
+      <CompactText
         tabular
         weight={isSelected || isToday ? "semibold" : "regular"}
         color={isSelected ? "textInverse" : unselectedColor}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {Number(date.slice(-2))}
-      </Text>
+      </CompactText>
     </Pressable>
   );
 }
@@ -64,31 +63,31 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
       <View style={styles.row}>
         {renderStep("Previous year", ChevronsLeft, -12)}
         {renderStep("Previous month", ChevronLeft, -1)}
-        <Text
+        <CompactText
           role="heading"
           aria-live="polite"
           weight="semibold"
           align="center"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+
           style={styles.fill}
         >
           {formatMonth(month)}
-        </Text>
+        </CompactText>
         {renderStep("Next month", ChevronRight, 1)}
         {renderStep("Next year", ChevronsRight, 12)}
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {WEEKDAY_LABELS.map((label) => (
-          <Text
+          <CompactText
             key={label}
             variant="micro"
             color="textTertiary"
             align="center"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+
             style={styles.fill}
           >
             {label}
-          </Text>
+          </CompactText>
         ))}
       </View>
       <View role="radiogroup" aria-label={formatMonth(month)}>

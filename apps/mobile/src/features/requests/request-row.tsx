@@ -12,7 +12,7 @@ import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
 import { Divider } from "../../ui/list";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { describeDownload, DownloadStatus } from "./download-status";
@@ -70,9 +70,7 @@ export function RequestRow({ request, isFirst, isLast }: RequestRowProps): React
           <Text variant="bodyMedium" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="footnote" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
-            {subtitle}
-          </Text>
+          <Footnote numberOfLines={hasLargeText ? 2 : 1}>{subtitle}</Footnote>
           <StatusLine request={request} />
           {acquisition && <DownloadStatus acquisition={acquisition} />}
         </View>

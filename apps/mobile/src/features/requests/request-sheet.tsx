@@ -10,7 +10,7 @@ import { Button } from "../../ui/button";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
 import { DateField, DatePicker } from "./date-field";
@@ -30,9 +30,7 @@ function RequestSummary({ request, byline }: { request: MediaRequest; byline: st
     <>
       <View>
         <Text variant="button">{request.title}</Text>
-        <Text variant="footnote" color="textSecondary">
-          {`${getRequestKindLabel(request.kind)} · requested by ${byline}`}
-        </Text>
+        <Footnote>{`${getRequestKindLabel(request.kind)} · requested by ${byline}`}</Footnote>
         {request.note && <Text style={styles.note}>{`“${request.note}”`}</Text>}
         {request.acquisition && <DownloadStatus acquisition={request.acquisition} />}
       </View>

@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
 import { useHasLargeText } from "../../ui/layout";
 import type { ColorName } from "../../ui/palettes";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { formatRelease, STATUS_LABELS } from "./request-text";
 
 const STATUS_APPEARANCES: Record<RequestStatus, { icon: LucideIcon; color: ColorName }> = {
@@ -37,7 +37,7 @@ export function StatusLine({ request }: { request: MediaRequest }): ReactNode {
       )}
       <Text variant="label" color={color} style={styles.text}>
         {STATUS_LABELS[request.status]}
-        {releaseText && <Text variant="footnote" color="textSecondary">{` · ${releaseText}`}</Text>}
+        {releaseText && <Footnote>{` · ${releaseText}`}</Footnote>}
       </Text>
     </View>
   );

@@ -51,8 +51,7 @@ export function SearchScreen(): ReactNode {
         </ScreenScrollView>
       );
     }
-    if (libraryKind)
-      return <KindResults key={libraryKind} searchText={searchText} libraryKind={libraryKind} />;
+    if (libraryKind) return <KindResults key={libraryKind} text={searchText} libraryKind={libraryKind} />;
     return <AllResults searchText={searchText} onSelectKind={setLibraryKind} />;
   }
 
@@ -79,22 +78,16 @@ export function SearchScreen(): ReactNode {
   );
 }
 
-function KindResults({
-  searchText,
-  libraryKind,
-}: {
-  searchText: string;
-  libraryKind: LibraryKind;
-}): ReactNode {
+function KindResults({ text, libraryKind }: { text: string; libraryKind: LibraryKind }): ReactNode {
   return (
     <PagedList
       hasColumns
-      query={useItemPages({ q: searchText, libraryKind })}
+      query={useItemPages({ q: text, libraryKind })}
       subject="the results"
       skeleton={SKELETON}
-      emptyState={<NoSearchResults searchText={searchText} />}
+      emptyState={<NoSearchResults searchText={text} />}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ItemRow item={item} highlight={searchText} />}
+      renderItem={({ item }) => <ItemRow item={item} highlight={text} />}
     />
   );
 }

@@ -11,7 +11,7 @@ import { ASPECT_RATIOS, KINDS } from "../../items/kinds";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { Footnote, Overline, Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { calculateCardGradient } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
@@ -51,15 +51,11 @@ export function TopResult({ item }: { item: Item }): ReactNode {
         </View>
         <View style={styles.details}>
           <View aria-hidden style={styles.inert}>
-            <Text variant="overline" color="textSecondary">
-              Top result
-            </Text>
+            <Overline>Top result</Overline>
             <Text variant="sheetTitle" numberOfLines={2} style={styles.title}>
               {item.title}
             </Text>
-            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
+            <Footnote numberOfLines={2}>{subtitle}</Footnote>
           </View>
           <Button
             {...getStartButton(item)}

@@ -29,7 +29,7 @@ import { Icon } from "../../ui/icon";
 import { useHasLargeText, useLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 import { useAccountRefresh } from "./use-account-refresh";
 
@@ -78,14 +78,8 @@ function AccountCard({ account }: { account: SavedAccount }): ReactNode {
         <Avatar name={account.username} size={52} />
         <View style={!hasLargeText && styles.accountText}>
           <Text variant="section">{account.username}</Text>
-          <Text variant="footnote" color="textSecondary">
-            {account.isAdmin ? "Administrator" : "Member"}
-          </Text>
-          {serverCount > 1 && (
-            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-              {serverName}
-            </Text>
-          )}
+          <Footnote>{account.isAdmin ? "Administrator" : "Member"}</Footnote>
+          {serverCount > 1 && <Footnote numberOfLines={1}>{serverName}</Footnote>}
         </View>
         <Chip
           label="Switch"

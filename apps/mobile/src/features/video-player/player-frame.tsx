@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../ui/button";
-import { CompactText } from "../../ui/compact-text";
 import { useLayout } from "../../ui/layout";
 import { goBack } from "../../ui/navigation";
+import { CompactText } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 
 /** A layer over the video that keeps its children clear of the camera housing and the home bar. */

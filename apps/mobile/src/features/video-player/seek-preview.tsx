@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatTimecode } from "../../items/format-position";
 import { useVideo } from "../../media/video/use-video";
-import { CompactText } from "../../ui/compact-text";
+import { CompactText } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
 

@@ -4,9 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCues } from "../../media/video/use-cues";
 import { usePositionValue, useVideo } from "../../media/video/use-video";
 import { getTextAt, splitIntoSpans } from "../../media/video/webvtt";
-import { CompactText } from "../../ui/compact-text";
 import { useLayout } from "../../ui/layout";
-import { Text } from "../../ui/text";
+import { CompactText, Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { fontFamilies } from "../../ui/typography";
 

@@ -13,7 +13,7 @@ import { RemoteSurface } from "../../ui/focus/remote-surface";
 import { useRemoteKeys } from "../../ui/focus/use-remote-keys";
 import { Icon } from "../../ui/icon";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { Overline, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { NextEpisodeButton } from "./next-episode";
@@ -134,9 +134,9 @@ export function TelevisionControls(): ReactNode {
             <NextEpisodeButton />
             <View style={[styles.titleRow, isScrubbing && styles.dimmed]}>
               <View style={styles.titles}>
-                <Text variant="overline" color="textSecondary" numberOfLines={1}>
+                <Overline numberOfLines={1}>
                   {joinMetadataFields(isPaused && "Paused", formatByline(item))}
-                </Text>
+                </Overline>
                 <Text role="heading" variant="displayLarge" numberOfLines={1}>
                   {item.title}
                 </Text>

@@ -6,6 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { thumbHashToApproximateAspectRatio } from "thumbhash";
 import { useArtworkSource } from "../../media/use-artwork-source";
 import { useTheme } from "../../ui/theme";
+import { LEFT_TO_RIGHT } from "../../ui/tint";
 import { durationsMs, radii } from "../../ui/tokens";
 import { ASPECT_RATIOS, hasWideArtwork, KINDS } from "../kinds";
 import { MissingArtwork } from "./missing-artwork";
@@ -99,8 +100,7 @@ export function BookCover({ item, width }: { item: ArtworkItem; width: number })
         <LinearGradient
           colors={SPINE_COLORS}
           locations={[0, 0.25, 0.52, 0.7, 1]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
+          {...LEFT_TO_RIGHT}
           style={styles.spine}
         />
       </Artwork>

@@ -1,7 +1,7 @@
 import type { Item } from "@mantel/contract/items";
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useArtworkSource } from "../../media/use-artwork-source";
 import { Icon } from "../../ui/icon";
@@ -20,13 +20,13 @@ interface MissingArtworkProps {
 }
 
 /** Stands in for a missing poster with the item's dimmed backdrop, such as a frame of its video. */
-export function MissingArtwork({ item, width, height }: MissingArtworkProps): ReactNode {
-  const size = Math.min(width, height);
+export function MissingArtwork(props: MissingArtworkProps): ReactNode {
+  const { item, width } = props;
   const backdrop = useArtworkSource(item, "backdrop", width);
-  if (!backdrop) return <ArtworkPlaceholder item={item} size={size} />;
+  if (!backdrop) return <ArtworkPlaceholder {...props} />;
   return (
     <ThemeProvider name="artwork">
-      <ArtworkPlaceholder item={item} size={size}>
+      <ArtworkPlaceholder {...props}>
         <Image
           source={backdrop}
           recyclingKey={item.id}
@@ -42,13 +42,11 @@ export function MissingArtwork({ item, width, height }: MissingArtworkProps): Re
 
 function ArtworkPlaceholder({
   item,
-  size,
+  width,
+  height,
   children,
-}: {
-  item: MissingArtworkProps["item"];
-  size: number;
-  children?: ReactNode;
-}): ReactNode {
+}: PropsWithChildren<MissingArtworkProps>): ReactNode {
+  const size = Math.min(width, height);
   const { colors } = useTheme();
   // An episode's still has a play button in its centre, and its title beside it.
   const hasTitle = size >= MINIMUM_TITLED_SIZE && !hasWideArtwork(item);

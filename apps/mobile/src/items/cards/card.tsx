@@ -2,7 +2,7 @@ import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHasLargeText } from "../../ui/layout";
 import { FocusRing, Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { Caption, Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 
 /** Called when the card inside gains focus. */
@@ -67,9 +67,9 @@ export function Card({
             <Text variant="label" numberOfLines={hasLargeText ? 2 : titleLineCount} align={align}>
               {title}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} align={align}>
+            <Caption numberOfLines={1} align={align}>
               {subtitle || " "}
-            </Text>
+            </Caption>
           </View>
         </>
       )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { Artwork, hasJacket } from "../artwork/artwork";
 import { openItem, useItemNavigation } from "../item-navigation";
@@ -68,9 +68,7 @@ export function ItemRow({ item, highlight = "", hasChevron = true }: ItemRowProp
         <Text variant="bodyMedium" numberOfLines={2}>
           <HighlightedTitle title={item.title} highlight={highlight} />
         </Text>
-        <Text variant="footnote" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
-          {subtitle}
-        </Text>
+        <Footnote numberOfLines={hasLargeText ? 2 : 1}>{subtitle}</Footnote>
       </View>
       {hasChevron && <Icon icon={ChevronRight} size={17} color="textTertiary" />}
     </Pressable>

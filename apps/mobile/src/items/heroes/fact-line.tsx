@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "../../ui/badge";
-import { Text } from "../../ui/text";
+import { Footnote } from "../../ui/text";
 
 interface FactLineProps {
   facts: string;
@@ -13,15 +13,9 @@ interface FactLineProps {
 export function FactLine({ facts, badges = [], isCentered }: FactLineProps): ReactNode {
   return (
     <View style={[styles.line, isCentered && styles.centered]}>
-      <Text
-        variant="footnote"
-        color="textSecondary"
-        align={isCentered ? "center" : undefined}
-        numberOfLines={3}
-        style={styles.facts}
-      >
+      <Footnote align={isCentered ? "center" : undefined} numberOfLines={3} style={styles.facts}>
         {facts}
-      </Text>
+      </Footnote>
       {badges.map((badge) => (
         <Badge key={badge} label={badge} />
       ))}

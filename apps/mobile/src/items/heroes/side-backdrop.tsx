@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useArtworkSource } from "../../media/use-artwork-source";
 import { useLayout } from "../../ui/layout";
-import { applyAlpha, calculateBackdropTint } from "../../ui/tint";
+import { applyAlpha, calculateBackdropTint, LEFT_TO_RIGHT } from "../../ui/tint";
 import { durationsMs } from "../../ui/tokens";
 import { hasWideArtwork } from "../kinds";
 
@@ -51,8 +51,7 @@ export function SideBackdrop({ item, image }: SideBackdropProps): ReactNode {
               : [fade(0.94), fade(0.72), fade(0.38), fade(0.1), fade(0)]
           }
           locations={isSquare ? [0, 0.2, 0.45, 0.75, 1] : [0, 0.67, 0.79, 0.91, 1]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
+          {...LEFT_TO_RIGHT}
           style={[styles.scrim, { width: isSquare ? "50%" : gutter + HERO_TEXT_WIDTH + SCRIM_RAMP_WIDTH }]}
         />
       </View>

@@ -1,11 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { CompactText } from "../../ui/compact-text";
 import { Icon } from "../../ui/icon";
 import { useHasLargeText } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
+import { CompactText, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 

@@ -11,7 +11,7 @@ import { useLayout } from "../../ui/layout";
 import { themes, type ThemeName } from "../../ui/palettes";
 import { BackButton } from "../../ui/screen";
 import { Slider } from "../../ui/slider";
-import { Text } from "../../ui/text";
+import { CompactText, Text } from "../../ui/text";
 import { ThemeProvider, useTheme } from "../../ui/theme";
 import { COMPACT_FONT_SCALE, durationsMs, MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
 
@@ -96,16 +96,15 @@ export function ReaderHeader({ title, subtitle, actionCount, children }: ReaderH
           <BackButton variant="plain" />
         </View>
         <View style={styles.titles}>
-          <Text
+          <CompactText
             role="heading"
             variant="label"
             color={subtitle ? "text" : "textSecondary"}
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {title}
-          </Text>
+          </CompactText>
           {subtitle ? (
             <Text {...CAPTION_PROPS} align="center">
               {subtitle}

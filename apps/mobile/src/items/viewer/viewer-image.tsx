@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../data/account-provider";
 import { Icon } from "../../ui/icon";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 
@@ -66,11 +66,7 @@ export function ViewerImage(props: ViewerImageProps): ReactNode {
           <Text color="textSecondary" align="center">
             {isOffline ? `This ${noun} will load when you’re back online` : `This ${noun} didn’t load`}
           </Text>
-          {!isOffline && (
-            <Text variant="footnote" color="textSecondary" align="center">
-              Move to another {noun} and back to try again.
-            </Text>
-          )}
+          {!isOffline && <Footnote align="center">Move to another {noun} and back to try again.</Footnote>}
         </View>
       )}
     </View>

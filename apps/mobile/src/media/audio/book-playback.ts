@@ -2,7 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import { NO_RECORD_TIMESTAMP } from "@mantel/contract/progress";
 import { atom, type Atom } from "jotai";
 import { getErrorMessage } from "../../api/errors";
-import { createTimePosition, shouldStartOver } from "../../data/progress/positions";
+import { createTimePosition, isFinished, shouldStartOver } from "../../data/progress/positions";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
 import { resolveMediaSource, type MediaSource } from "../resolve-media-source";
 import { SourceLoader } from "../source-loader";
@@ -15,7 +15,7 @@ import {
   sourceAtom,
 } from "./audio-state";
 import { RESTART_THRESHOLD_MS, type Playback, type PlaybackContext } from "./playback";
-import { calculateRewindMs, findSpan, getTimeMs, isFinished } from "./timeline";
+import { calculateRewindMs, findSpan, getTimeMs } from "./timeline";
 
 /** The player is at the book's position while it is no further from it than this. */
 const POSITION_TOLERANCE_MS = 3_000;

@@ -1,5 +1,5 @@
 import type { Chapter, Item } from "@mantel/contract/items";
-import { COMPLETED_PERCENT, type Position } from "@mantel/contract/progress";
+import { type Position } from "@mantel/contract/progress";
 
 export interface AudioChapter {
   /** Among the book's timed chapters, which may be fewer than those of its linked ebook. */
@@ -48,11 +48,6 @@ export function findSpan<Span extends { startMs: number }>(
 
 export function getTimeMs({ positionMs, percent }: Position, durationMs: number): number {
   return positionMs ?? Math.round((percent / 100) * durationMs);
-}
-
-/** Marked done, or heard to the very end. A book that is completed only by its percentage plays on. */
-export function isFinished({ completed, percent }: Position): boolean {
-  return completed && (percent < COMPLETED_PERCENT || percent >= 100);
 }
 
 export function calculateRewindMs(pauseDurationMs: number): number {

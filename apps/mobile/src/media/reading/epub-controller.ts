@@ -10,6 +10,7 @@ import pageAssetId from "@mantel/epub-view/page.html";
 import { atom } from "jotai";
 import { createRef } from "react";
 import { parseJson } from "../../api/parse-response";
+import { platformAtom } from "../../data/saved-servers";
 import type { WebViewHandle } from "../../platform/types";
 import { ReaderController, type ReaderLocation } from "./reader-controller";
 import type { ReadingSource } from "./resolve-reading-source";
@@ -51,7 +52,7 @@ export class EpubController extends ReaderController {
     this.isOpenSent = false;
     this.stores.store.set(this.stateAtom, { loadCount });
     const result = await Promise.all([
-      this.platform.files.readAssetText(pageAssetId),
+      this.stores.store.get(platformAtom).files.readAssetText(pageAssetId),
       this.source.loadBase64(),
     ]).catch(() => null);
     if (loadCount !== this.state.loadCount) return;

@@ -31,7 +31,7 @@ async function openWithSilentServer({ isKnownOffline }) {
   account.isOnline = !isKnownOffline;
   await account.client.send(getServerInfo()).catch(() => {});
   account.isOnline = true;
-  const reader = new PageController(account, account.platform, PDF, null);
+  const reader = new PageController(account, PDF, null);
   void reader.loadSource();
   await jest.advanceTimersByTimeAsync(0);
   const getShownIndex = () => account.store.get(reader.pagesAtom) && account.store.get(reader.pageIndexAtom);

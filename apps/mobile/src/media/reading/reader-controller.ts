@@ -1,20 +1,15 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import { deriveTextPosition } from "@mantel/contract/position-mapping";
-import {
-  COMPLETED_PERCENT,
-  createPosition,
-  type Position,
-  type PositionInput,
-} from "@mantel/contract/progress";
+import { createPosition, type PositionInput } from "@mantel/contract/progress";
 import { atom, type Atom } from "jotai";
 import { AppState } from "react-native";
 import { hasStatus } from "../../api/errors";
 import { getItem } from "../../api/items";
 import type { AccountStores } from "../../data/account-stores";
-import { START_POSITION } from "../../data/progress/positions";
+import { isFinished, START_POSITION } from "../../data/progress/positions";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
-import type { PlatformAdapters } from "../../platform/types";
-import { resolveReadingSource, type ReadingSource } from "./resolve-reading-source";
+import { resolveMediaSource } from "../resolve-media-source";
+import { type ReadingSource } from "./resolve-reading-source";
 
 const WRITE_DELAY_MS = 5000;
 /** After this long without the server's record, the book opens at the stored position. A later one is adopted. */
@@ -37,11 +32,6 @@ export interface ReaderLocation {
   chapterStarts: number[];
 }
 
-/** A book that was marked done, or read to its last page, opens at its start. */
-function isFinished({ completed, percent }: Position): boolean {
-  return completed && (percent < COMPLETED_PERCENT || percent >= 100);
-}
-
 /** One open book: its source and its progress. The reader's screen and its sheets read the same one. */
 export abstract class ReaderController {
   abstract readonly locationAtom: Atom<ReaderLocation>;
@@ -58,7 +48,6 @@ export abstract class ReaderController {
 
   constructor(
     protected readonly stores: AccountStores,
-    protected readonly platform: PlatformAdapters,
     item: ItemDetail,
     private start: ReaderStart | null,
   ) {
@@ -84,11 +73,11 @@ export abstract class ReaderController {
 
   /** Shows the book's source, then each of its updates. */
   async loadSource(): Promise<void> {
-    const { stores, platform } = this;
+    const { stores } = this;
     this.hasLoadFailed = false;
     stores.store.set(this.errorAtom, null);
     try {
-      let source: ReadingSource | null = await resolveReadingSource(stores, this.item.id, platform);
+      let source: ReadingSource | null = await resolveMediaSource(stores, this.item.id);
       while (source && !this.isClosed) {
         const isNewRevision = source.revision !== this.source?.revision;
         this.source = source;

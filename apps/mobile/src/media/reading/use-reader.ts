@@ -2,7 +2,6 @@ import type { ItemDetail } from "@mantel/contract/items";
 import { atom, useAtomValue } from "jotai";
 import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { useAccount } from "../../data/account-provider";
-import { usePlatform } from "../../platform/context";
 import { EpubController } from "./epub-controller";
 import { PageController } from "./page-controller";
 import type { ReaderStart } from "./reader-controller";
@@ -15,10 +14,9 @@ const openReadersAtom = atom<Reader[]>([]);
 /** Keeps `item` open while the component is mounted. Null on the first render. */
 export function useOpenReader(item: ItemDetail, start: ReaderStart): Reader | null {
   const stores = useAccount();
-  const platform = usePlatform();
   const [reader, setReader] = useState<Reader | null>(null);
   const createReader = useEffectEvent(
-    () => new (item.format === "epub" ? EpubController : PageController)(stores, platform, item, start),
+    () => new (item.format === "epub" ? EpubController : PageController)(stores, item, start),
   );
   useLayoutEffect(() => {
     const openedReader = createReader();

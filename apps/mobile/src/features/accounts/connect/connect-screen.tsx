@@ -5,7 +5,7 @@ import { Icon } from "../../../ui/icon";
 import { useIsCompactLayout, useLayout } from "../../../ui/layout";
 import { Logo } from "../../../ui/logo";
 import { FormScrollView, Screen } from "../../../ui/screen";
-import { Text } from "../../../ui/text";
+import { Caption, Text } from "../../../ui/text";
 import { ThemeProvider } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
 import { ConnectForm } from "./connect-form";
@@ -29,9 +29,7 @@ export function ConnectScreen(): ReactNode {
               <ConnectForm />
               <View style={styles.privacyNote}>
                 <Icon icon={Lock} size={13} color="textSecondary" />
-                <Text variant="caption" color="textSecondary" style={styles.privacyText}>
-                  Mantel only ever talks to your server.
-                </Text>
+                <Caption style={styles.privacyText}>Mantel only ever talks to your server.</Caption>
               </View>
             </View>
           </FormScrollView>

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../../ui/icon";
 import { useHasLargeText } from "../../../ui/layout";
-import { Text } from "../../../ui/text";
+import { Footnote, Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
 import { MINIMUM_SERVER_VERSION, type ServerCheck } from "./check-server";
@@ -49,9 +49,7 @@ export function ServerCheckCard({ check }: { check: ServerCheck }): ReactNode {
       )}
       <View style={styles.texts}>
         <Text variant="bodyMedium">{title}</Text>
-        <Text variant="footnote" color="textSecondary">
-          {detail}
-        </Text>
+        <Footnote>{detail}</Footnote>
       </View>
       {isFound && (
         <View style={styles.found}>

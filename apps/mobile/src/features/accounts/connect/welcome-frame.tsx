@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../../ui/layout";
 import { useTheme } from "../../../ui/theme";
-import { applyAlpha } from "../../../ui/tint";
+import { applyAlpha, LEFT_TO_RIGHT } from "../../../ui/tint";
 import posterWall from "./poster-wall.webp";
 
 const FORM_WIDTH = 520;
@@ -22,8 +22,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }): ReactNode {
           <LinearGradient
             colors={[background, applyAlpha(background, 0.55), applyAlpha(background, 0.1)]}
             locations={[0, 0.22, 0.7]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
+            {...LEFT_TO_RIGHT}
             style={StyleSheet.absoluteFill}
           />
         </View>

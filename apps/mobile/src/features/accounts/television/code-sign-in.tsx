@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SavedServer } from "../../../data/saved-servers";
 import { Button } from "../../../ui/button";
-import { Text } from "../../../ui/text";
+import { Overline, Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
 import { useDeviceCode } from "./use-device-code";
@@ -50,9 +50,7 @@ export function CodeSignIn({ server, onUsePassword, onBack }: CodeSignInProps): 
   const { code, errorMessage } = useDeviceCode(server);
   return (
     <View style={styles.column}>
-      <Text variant="overline" color="textSecondary" numberOfLines={1}>
-        {server.name}
-      </Text>
+      <Overline numberOfLines={1}>{server.name}</Overline>
       <Text role="heading" variant="displayLarge">
         Sign in with your phone
       </Text>

@@ -14,7 +14,7 @@ import { Button } from "../../../ui/button";
 import { Icon } from "../../../ui/icon";
 import { useLayout } from "../../../ui/layout";
 import { FocusRing, Pressable } from "../../../ui/pressable";
-import { Text } from "../../../ui/text";
+import { Caption, Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
 
@@ -55,9 +55,7 @@ function Tile({ name, note, hasPin, onPress, children }: TileProps): ReactNode {
               {name}
             </Text>
           </View>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {note ?? " "}
-          </Text>
+          <Caption numberOfLines={1}>{note ?? " "}</Caption>
         </>
       )}
     </Pressable>

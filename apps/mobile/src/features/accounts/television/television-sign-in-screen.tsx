@@ -11,7 +11,7 @@ import {
 import { cancelSelectionAtom, hasPreviousAccountAtom, selectServerAtom } from "../../../data/session";
 import { useBackAction } from "../../../ui/back-action";
 import { FormScrollView } from "../../../ui/screen";
-import { Text } from "../../../ui/text";
+import { Overline, Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
 import { SignInForm } from "../sign-in/sign-in-form";
 import { UnlockView } from "../unlock-view";
@@ -44,9 +44,7 @@ function SignInSteps({ server }: { server: SavedServer }): ReactNode {
   if (step === "password") {
     return (
       <FormScrollView contentContainerStyle={styles.form}>
-        <Text variant="overline" color="textSecondary" numberOfLines={1}>
-          {server.name}
-        </Text>
+        <Overline numberOfLines={1}>{server.name}</Overline>
         <Text role="heading" variant="display" style={styles.heading}>
           Sign in
         </Text>

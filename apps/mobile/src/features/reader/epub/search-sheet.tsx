@@ -10,7 +10,7 @@ import { goBack } from "../../../ui/navigation";
 import { Pressable } from "../../../ui/pressable";
 import { SearchField, useSearchQuery } from "../../../ui/search-field";
 import { Sheet } from "../../../ui/sheet";
-import { Text } from "../../../ui/text";
+import { Caption, Footnote, Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
 import type { ReaderProps } from "../reader-sheet-frame";
 
@@ -44,9 +44,9 @@ function EpubSearch({ reader, item }: ReaderProps<EpubController>): ReactNode {
         contentContainerStyle={styles.list}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
-          <Text role="status" variant="footnote" color="textSecondary" style={styles.summary}>
+          <Footnote role="status" style={styles.summary}>
             {result ? summarizeResult(result) : `Find a name, a word or a line in ${item.title}.`}
-          </Text>
+          </Footnote>
         }
         renderItem={({ item: match }) => (
           <Pressable
@@ -58,12 +58,12 @@ function EpubSearch({ reader, item }: ReaderProps<EpubController>): ReactNode {
             }}
             style={styles.match}
           >
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Caption numberOfLines={1}>
               {joinMetadataFields(
                 formatPercent(match.percent),
                 item.chapters[match.chapterIndex ?? -1]?.title,
               )}
-            </Text>
+            </Caption>
             <Text numberOfLines={hasLargeText ? 4 : 2}>
               {match.textBefore}
               <Text weight="semibold" color="accent">

@@ -5,7 +5,7 @@ import { themes } from "../../../ui/palettes";
 import { Pressable } from "../../../ui/pressable";
 import { Sheet } from "../../../ui/sheet";
 import { Slider } from "../../../ui/slider";
-import { Text } from "../../../ui/text";
+import { Footnote, Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
 import {
@@ -98,16 +98,15 @@ export function TextSettingsSheet(): ReactNode {
               onCommit={(value) => updateSettings({ [name]: value })}
               style={styles.slider}
             />
-            <Text
+            <Footnote
               aria-hidden
-              variant="footnote"
-              color="textSecondary"
+
               align="right"
               tabular
               style={{ minWidth: hasLargeText ? 2 * VALUE_WIDTH : VALUE_WIDTH }}
             >
               {formatValue(settings[name])}
-            </Text>
+            </Footnote>
           </View>
         ))}
       </View>

@@ -5,17 +5,13 @@ import { joinMetadataFields } from "../../../items/item-text";
 import { usePlatform } from "../../../platform/context";
 import { Icon } from "../../../ui/icon";
 import { Pressable } from "../../../ui/pressable";
-import { Text } from "../../../ui/text";
+import { Caption, Overline, Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
 import { usePanelSection } from "./panel-navigation";
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
-  return (
-    <Text variant="overline" color="textSecondary" style={styles.label}>
-      {children}
-    </Text>
-  );
+  return <Overline style={styles.label}>{children}</Overline>;
 }
 
 interface OptionProps {
@@ -73,11 +69,7 @@ function Option({ title, details, isSelected, onSelect }: OptionProps): ReactNod
         <Text variant="bodyMedium" numberOfLines={2}>
           {title}
         </Text>
-        {details ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {details}
-          </Text>
-        ) : null}
+        {details ? <Caption numberOfLines={2}>{details}</Caption> : null}
       </View>
       {isSelected && <Icon icon={Check} size={18} color="accent" strokeWidth={2.2} />}
     </Pressable>

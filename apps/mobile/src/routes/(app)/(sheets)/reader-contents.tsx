@@ -1,7 +1,5 @@
-import type { ReactNode } from "react";
 import { ContentsSheet } from "../../../features/reader/contents-sheet";
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
+import { createRoute } from "../../../shell/create-route";
 
-export default function ReaderContentsRoute(): ReactNode {
-  return <ReaderSheetFrame content={ContentsSheet} />;
-}
+export default createRoute(() => <ReaderSheetFrame content={ContentsSheet} />);

@@ -1,7 +1,5 @@
-import type { ReactNode } from "react";
 import { ExternalLinkSheet } from "../../../features/reader/epub/external-link-sheet";
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
+import { createRoute } from "../../../shell/create-route";
 
-export default function ReaderLinkRoute(): ReactNode {
-  return <ReaderSheetFrame content={ExternalLinkSheet} />;
-}
+export default createRoute(() => <ReaderSheetFrame content={ExternalLinkSheet} />);

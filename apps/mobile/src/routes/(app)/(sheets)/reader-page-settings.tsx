@@ -1,7 +1,5 @@
-import type { ReactNode } from "react";
 import { PageSettingsSheet } from "../../../features/reader/pages/page-settings-sheet";
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
+import { createRoute } from "../../../shell/create-route";
 
-export default function ReaderPageSettingsRoute(): ReactNode {
-  return <ReaderSheetFrame content={PageSettingsSheet} />;
-}
+export default createRoute(() => <ReaderSheetFrame content={PageSettingsSheet} />);

@@ -1,7 +1,5 @@
-import type { ReactNode } from "react";
 import { SearchSheet } from "../../../features/reader/epub/search-sheet";
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
+import { createRoute } from "../../../shell/create-route";
 
-export default function ReaderSearchRoute(): ReactNode {
-  return <ReaderSheetFrame content={SearchSheet} />;
-}
+export default createRoute(() => <ReaderSheetFrame content={SearchSheet} />);

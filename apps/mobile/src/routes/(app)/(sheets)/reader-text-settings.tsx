@@ -1,7 +1,5 @@
-import type { ReactNode } from "react";
 import { TextSettingsSheet } from "../../../features/reader/epub/text-settings-sheet";
 import { ReaderSheetFrame } from "../../../features/reader/reader-sheet-frame";
+import { createRoute } from "../../../shell/create-route";
 
-export default function ReaderTextSettingsRoute(): ReactNode {
-  return <ReaderSheetFrame content={TextSettingsSheet} />;
-}
+export default createRoute(() => <ReaderSheetFrame content={TextSettingsSheet} />);

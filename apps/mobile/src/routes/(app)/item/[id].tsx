@@ -1,4 +1,5 @@
 import { ItemScreen } from "../../../features/item-detail/item-screen";
+import { DetailLoader } from "../../../items/states/detail-loader";
 import { createRoute } from "../../../shell/create-route";
 
-export default createRoute(({ id }) => <ItemScreen key={id} itemId={id} />);
+export default createRoute(({ id }) => <DetailLoader key={id} itemId={id} component={ItemScreen} />);

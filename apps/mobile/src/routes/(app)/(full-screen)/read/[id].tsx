@@ -1,24 +1,17 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
 import { ReaderScreen } from "../../../../features/reader/reader-screen";
+import { createRoute } from "../../../../shell/create-route";
 
 function parseInteger(parameter = ""): number | undefined {
   return /^\d+$/.test(parameter) ? Number(parameter) : undefined;
 }
 
-export default function ReadRoute(): ReactNode {
-  const { id, fromStart, chapterIndex, audioPositionMs } = useLocalSearchParams<{
-    id: string;
-    fromStart?: string;
-    chapterIndex?: string;
-    audioPositionMs?: string;
-  }>();
-  return (
-    <ReaderScreen
-      itemId={id}
-      fromStart={fromStart === "true"}
-      chapterIndex={parseInteger(chapterIndex)}
-      audioPositionMs={parseInteger(audioPositionMs)}
-    />
-  );
-}
+type Params = { id: string; fromStart?: string; chapterIndex?: string; audioPositionMs?: string };
+
+export default createRoute<Params>(({ id, fromStart, chapterIndex, audioPositionMs }) => (
+  <ReaderScreen
+    itemId={id}
+    fromStart={fromStart === "true"}
+    chapterIndex={parseInteger(chapterIndex)}
+    audioPositionMs={parseInteger(audioPositionMs)}
+  />
+));

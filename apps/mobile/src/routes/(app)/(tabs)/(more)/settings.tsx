@@ -1,7 +1,5 @@
-import type { ReactNode } from "react";
 import { AccountList } from "../../../../features/accounts/account-list";
 import { SettingsScreen } from "../../../../features/settings/settings-screen";
+import { createRoute } from "../../../../shell/create-route";
 
-export default function SettingsRoute(): ReactNode {
-  return <SettingsScreen accountList={<AccountList />} />;
-}
+export default createRoute(() => <SettingsScreen accountList={<AccountList />} />);

@@ -1,4 +1,5 @@
 import { AlbumScreen } from "../../../../../features/item-detail/album-screen";
+import { DetailLoader } from "../../../../../items/states/detail-loader";
 import { createRoute } from "../../../../../shell/create-route";
 
-export default createRoute(({ id }) => <AlbumScreen key={id} albumId={id} />);
+export default createRoute(({ id }) => <DetailLoader key={id} itemId={id} component={AlbumScreen} />);
