@@ -19,7 +19,10 @@ function mockWithProfiler(actualModule, exportName, getId) {
 
 // Every screen draws with these three, so any other component's render shows up in them.
 jest.mock("../../ui/text", () =>
-  mockWithProfiler(jest.requireActual("../../ui/text"), "Text", ({ children }) => [children].flat().join("")),
+  ["Text", "CompactText", "Footnote", "Caption", "Overline"].reduce(
+    (textModule, name) => mockWithProfiler(textModule, name, ({ children }) => [children].flat().join("")),
+    jest.requireActual("../../ui/text"),
+  ),
 );
 jest.mock("../../ui/pressable", () =>
   mockWithProfiler(jest.requireActual("../../ui/pressable"), "Pressable", ({ label }) => label),

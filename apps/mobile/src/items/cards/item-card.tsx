@@ -1,6 +1,6 @@
 import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
-import { memo, type ReactNode } from "react";
+import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../../platform/context";
 import { SHELF_HEIGHT } from "../../ui/shelf";
@@ -14,16 +14,13 @@ import { formatCardSubtitle, isCompleted } from "../item-text";
 import { ASPECT_RATIOS, hasPortrait, KINDS } from "../kinds";
 import { Card } from "./card";
 
-/** An item's artwork in the shape of its kind. */
-export function ItemArtwork({
-  item,
-  width,
-  children,
-}: {
+interface CoverProps {
   item: Item;
   width: number;
-  children?: ReactNode;
-}): ReactNode {
+}
+
+/** An item's artwork in the shape of its kind. */
+export function ItemArtwork({ item, width, children }: PropsWithChildren<CoverProps>): ReactNode {
   const { shape, radius } = KINDS[item.kind];
   if (shape === "book") return <BookCover item={item} width={width} />;
   if (hasJacket(item)) {
@@ -45,7 +42,7 @@ export function ItemArtwork({
 }
 
 /** An item's artwork with a shadow, at the top of its screen. */
-export function HeroCover({ item, width }: { item: Item; width: number }): ReactNode {
+export function HeroCover({ item, width }: CoverProps): ReactNode {
   const boxShadow = `0 12px 28px ${useTheme().colors.shadow}`;
   const Cover = hasJacket(item) ? BookCover : ItemArtwork;
   return (
@@ -55,9 +52,7 @@ export function HeroCover({ item, width }: { item: Item; width: number }): React
   );
 }
 
-interface ItemCardProps {
-  item: Item;
-  width: number;
+interface ItemCardProps extends CoverProps {
   subtitle?: string;
   titleLineCount?: number;
 }
