@@ -6,23 +6,18 @@ import { useItem } from "../../data/use-items";
 import { useItemNavigation } from "../../items/item-navigation";
 import { joinMetadataFields } from "../../items/item-text";
 import { AdoptionNotice } from "../../items/playback/adoption-notice";
-import {
-  bookAtom,
-  chapterAtom,
-  nowPlayingAtom,
-  type NowPlaying,
-  type OpenBook,
-} from "../../media/audio/audio-state";
+import { bookAtom, chapterAtom, nowPlayingAtom, type NowPlaying } from "../../media/audio/audio-state";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useIsCompactLayout, useLayout } from "../../ui/layout";
-import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
+import { CompactText, Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
 import { AudioScrubber, StreamBadge } from "./audio-scrubber";
 import { TransportControls } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
 import { PlayerArtwork } from "./player-artwork";
 import { PlayerFrame } from "./player-frame";
 import { PlayerOptions } from "./player-options";
+import { ReadFromHere } from "./read-from-here";
 
 const MAXIMUM_COLUMN_WIDTH = 520;
 
@@ -60,12 +55,7 @@ function PlayerTitles({ nowPlaying }: { nowPlaying: NowPlaying }): ReactNode {
   );
 }
 
-interface AudioPlayerScreenProps {
-  /** Draws a button under an audiobook's transport controls. */
-  renderBookAction?: (book: OpenBook) => ReactNode;
-}
-
-export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps): ReactNode {
+export function AudioPlayerScreen(): ReactNode {
   const nowPlaying = useAtomValue(nowPlayingAtom);
   const book = useAtomValue(bookAtom);
   const { formFactor, height, isWideLandscape } = useLayout();
@@ -85,19 +75,19 @@ export function AudioPlayerScreen({ renderBookAction }: AudioPlayerScreenProps):
         <AudioScrubber nowPlaying={nowPlaying} />
       </View>
       <TransportControls isBook={nowPlaying.isBook} />
-      {book && renderBookAction?.(book)}
+      {book && <ReadFromHere audiobook={book.item} />}
       <PlayerOptions />
       {book && <AdoptionNotice item={book.item} handle={book.progress} style={styles.notice} />}
     </>
   );
   const title = (
     <>
-      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <CompactText variant="overline" color="textSecondary">
         {book ? "Audiobook" : "Playing from"}
-      </Text>
-      <Text variant="label" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      </CompactText>
+      <CompactText variant="label" weight="semibold" numberOfLines={1}>
         {nowPlaying.source.title}
-      </Text>
+      </CompactText>
     </>
   );
   return (

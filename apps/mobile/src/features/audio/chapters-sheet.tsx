@@ -1,3 +1,4 @@
+import type { Item } from "@mantel/contract/items";
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
@@ -5,19 +6,13 @@ import { StyleSheet } from "react-native";
 import { formatDuration } from "../../items/item-text";
 import { ChapterRow } from "../../items/playback/chapter-row";
 import { PlayingMark } from "../../items/playback/playing-mark";
-import {
-  bookAtom,
-  chapterAtom,
-  positionMsAtom,
-  speedAtom,
-  type OpenBook,
-} from "../../media/audio/audio-state";
+import { bookAtom, chapterAtom, positionMsAtom, remainingMsAtom } from "../../media/audio/audio-state";
 import type { AudioChapter } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { goBack } from "../../ui/navigation";
 import { ProgressBar } from "../../ui/progress-bar";
-import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, spacing } from "../../ui/tokens";
+import { CompactText } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
 import { PlayerSheet } from "./player-sheet";
 
 /** More segments than this are too narrow to read. */
@@ -25,7 +20,7 @@ const MAXIMUM_SEGMENT_COUNT = 24;
 /** The list opens with this many finished chapters above the current one. */
 const LEADING_ROW_COUNT = 3;
 
-function BookProgress({ book: { item, chapters } }: { book: OpenBook }): ReactNode {
+function BookProgress({ item, chapters }: { item: Item; chapters: AudioChapter[] }): ReactNode {
   const durationMs = item.durationMs ?? 1;
   const segments = chapters.length <= MAXIMUM_SEGMENT_COUNT ? chapters.slice(1) : [];
   return (
@@ -37,25 +32,20 @@ function BookProgress({ book: { item, chapters } }: { book: OpenBook }): ReactNo
   );
 }
 
-function RemainingTime({ endMs }: { endMs: number }): ReactNode {
-  return `${formatDuration((endMs - useAtomValue(positionMsAtom)) / useAtomValue(speedAtom))} left`;
+function RemainingTime(): ReactNode {
+  return `${formatDuration(useAtomValue(remainingMsAtom))} left`;
 }
 
-function AudioChapterRow({
-  chapter,
-  currentIndex,
-}: {
-  chapter: AudioChapter;
-  currentIndex: number;
-}): ReactNode {
+function AudioChapterRow({ chapter }: { chapter: AudioChapter }): ReactNode {
+  const currentIndex = useAtomValue(chapterAtom)?.index ?? 0;
   const engine = useAudioEngine();
   const { index, title, startMs, endMs } = chapter;
   const isCurrent = index === currentIndex;
   const duration = formatDuration(endMs - startMs);
   const chapterNumber = (
-    <Text variant="footnote" color="textSecondary" tabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+    <CompactText variant="footnote" color="textSecondary" tabular>
       {index + 1}
-    </Text>
+    </CompactText>
   );
   return (
     <ChapterRow
@@ -63,7 +53,7 @@ function AudioChapterRow({
       currentIndex={currentIndex}
       label={`${title}, ${duration}`}
       marker={isCurrent ? <PlayingMark /> : chapterNumber}
-      detail={isCurrent ? <RemainingTime endMs={endMs} /> : duration}
+      detail={isCurrent ? <RemainingTime /> : duration}
       onPress={() => {
         engine.seekTo(startMs);
         engine.play();
@@ -79,13 +69,12 @@ export function ChaptersSheet(): ReactNode {
   if (!book) return <PlayerSheet title="Chapters" subtitle="Start an audiobook to see its chapters." />;
   return (
     <PlayerSheet title="Chapters" hasOwnList>
-      <BookProgress book={book} />
+      <BookProgress {...book} />
       <FlashList
         nestedScrollEnabled
         data={book.chapters}
-        extraData={currentIndex}
         initialScrollIndex={currentIndex > LEADING_ROW_COUNT ? currentIndex - LEADING_ROW_COUNT : undefined}
-        renderItem={({ item }) => <AudioChapterRow chapter={item} currentIndex={currentIndex} />}
+        renderItem={({ item }) => <AudioChapterRow chapter={item} />}
       />
     </PlayerSheet>
   );

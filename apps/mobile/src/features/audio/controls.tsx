@@ -10,6 +10,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SkipButton } from "../../items/playback/skip-button";
 import {
+  bookAtom,
   bookRepeatModeAtom,
   isPlayingAtom,
   isShuffledAtom,
@@ -94,28 +95,23 @@ export function SeekButton({ offsetMs, iconSize = 34 }: { offsetMs: number; icon
   );
 }
 
-export function TransportControls({ isBook }: { isBook: boolean }): ReactNode {
+/** Goes to the next or the previous song or chapter. */
+export function StepButton({ step, ...look }: ButtonLook & { step: "Previous" | "Next" }): ReactNode {
   const engine = useAudioEngine();
-  const noun = isBook ? "chapter" : "song";
-  const skipLook = { variant: "plain", iconFilled: true, iconSize: isBook ? 22 : 28 } as const;
-  const previousButton = (
-    <IconButton
-      {...skipLook}
-      label={`Previous ${noun}`}
-      icon={SkipBack}
-      onPress={() => engine.skipToPrevious()}
-    />
-  );
-  const nextButton = (
-    <IconButton {...skipLook} label={`Next ${noun}`} icon={SkipForward} onPress={() => engine.skipToNext()} />
-  );
+  const label = `${step} ${useAtomValue(bookAtom) ? "chapter" : "song"}`;
+  const icon = step === "Next" ? SkipForward : SkipBack;
+  const skip = (): void => (step === "Next" ? engine.skipToNext() : engine.skipToPrevious());
+  return <IconButton {...look} label={label} icon={icon} iconFilled variant="plain" onPress={skip} />;
+}
+
+export function TransportControls({ isBook }: { isBook: boolean }): ReactNode {
   return (
     <View style={styles.transport}>
-      {isBook ? previousButton : <ShuffleButton variant="plain" />}
-      {isBook ? <SeekButton offsetMs={-SKIP_BACK_MS} /> : previousButton}
+      {isBook ? <StepButton step="Previous" iconSize={22} /> : <ShuffleButton variant="plain" />}
+      {isBook ? <SeekButton offsetMs={-SKIP_BACK_MS} /> : <StepButton step="Previous" iconSize={28} />}
       <PlayButton variant="primary" size={74} iconSize={30} />
-      {isBook ? <SeekButton offsetMs={SKIP_FORWARD_MS} /> : nextButton}
-      {isBook ? nextButton : <RepeatButton variant="plain" />}
+      {isBook ? <SeekButton offsetMs={SKIP_FORWARD_MS} /> : <StepButton step="Next" iconSize={28} />}
+      {isBook ? <StepButton step="Next" iconSize={22} /> : <RepeatButton variant="plain" />}
     </View>
   );
 }

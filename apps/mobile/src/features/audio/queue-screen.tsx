@@ -1,4 +1,5 @@
 import { useAtomValue } from "jotai";
+import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -13,9 +14,9 @@ import { usePlatform } from "../../platform/context";
 import { Button, IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
-import { Text } from "../../ui/text";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { PlayButton, RepeatButton, ShuffleButton } from "./controls";
+import { CompactText, Footnote, Text } from "../../ui/text";
+import { radii, spacing } from "../../ui/tokens";
+import { RepeatButton, ShuffleButton } from "./controls";
 import { NothingPlaying } from "./nothing-playing";
 import { PlayerArtwork } from "./player-artwork";
 import { PlayerFrame } from "./player-frame";
@@ -44,22 +45,18 @@ function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
       <EntrySummary entry={entry} artworkSize={64}>
         <View style={styles.status}>
           {isPlaying && <PlayingMark size={14} />}
-          <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <CompactText variant="overline" color="textSecondary">
             {isPlaying ? "Now playing" : "Paused"}
-          </Text>
+          </CompactText>
         </View>
       </EntrySummary>
-      {hasBook ? (
-        <IconButton
-          label="Play"
-          icon={Play}
-          iconFilled
-          variant="primary"
-          onPress={() => engine.playQueueEntry(entry.key)}
-        />
-      ) : (
-        <PlayButton variant="primary" />
-      )}
+      <IconButton
+        label={isPlaying ? "Pause" : "Play"}
+        icon={isPlaying ? Pause : Play}
+        iconFilled
+        variant="primary"
+        onPress={() => (isPlaying ? engine.pause() : engine.playQueueEntry(entry.key))}
+      />
     </View>
   );
 }
@@ -71,9 +68,6 @@ function UpcomingEntries(): ReactNode {
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const upcomingEntries = useMemo(() => entries.slice(currentIndex + 1), [entries, currentIndex]);
   const rows = useMemo(() => upcomingEntries.slice(0, rowCount), [upcomingEntries, rowCount]);
-  const [draggedRows, setDraggedRows] = useState<QueueEntry[] | null>(null);
-  // The scroll view's gesture handler could otherwise claim a drag. New rows end a drag without onDragEnd.
-  const scrollHandlerProps = { enabled: draggedRows !== rows };
   const durationMs = upcomingEntries.reduce((sum, entry) => sum + (entry.durationMs ?? 0), 0);
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
@@ -83,14 +77,14 @@ function UpcomingEntries(): ReactNode {
           <Text role="heading" variant="section">
             Up next
           </Text>
-          <Text variant="footnote" color="textSecondary">
+          <Footnote>
             {rows.length > 0
               ? joinMetadataFields(
                   formatKindCount(upcomingEntries.length, "track"),
                   formatDuration(durationMs),
                 )
               : "Nothing after this song"}
-          </Text>
+          </Footnote>
         </View>
         <ShuffleButton />
         <RepeatButton />
@@ -105,7 +99,6 @@ function UpcomingEntries(): ReactNode {
         />
       ) : (
         <DraggableFlatList
-          {...scrollHandlerProps}
           data={rows}
           extraData={rows}
           keyExtractor={getRowKey}
@@ -113,13 +106,9 @@ function UpcomingEntries(): ReactNode {
           activationDistance={DRAG_ACTIVATION_DISTANCE}
           windowSize={5}
           onEndReached={() => setRowCount(rows.length + PAGE_SIZE)}
-          onDragBegin={() => {
-            setDraggedRows(rows);
-            haptics.signalImpact();
-          }}
+          onDragBegin={haptics.signalImpact}
           onPlaceholderIndexChange={haptics.signalSelection}
           onDragEnd={({ from, to }) => {
-            setDraggedRows(null);
             const entry = rows[from];
             if (entry && to >= 0 && to !== from) engine.moveQueueEntry(entry.key, to - from);
           }}

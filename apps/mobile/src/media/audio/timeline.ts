@@ -1,4 +1,5 @@
 import type { Chapter, Item } from "@mantel/contract/items";
+import { type Position } from "@mantel/contract/progress";
 
 export interface AudioChapter {
   /** Among the book's timed chapters, which may be fewer than those of its linked ebook. */
@@ -43,6 +44,10 @@ export function findSpan<Span extends { startMs: number }>(
   positionMs: number,
 ): Span | undefined {
   return spans.findLast(({ startMs }) => startMs <= positionMs) ?? spans[0];
+}
+
+export function getTimeMs({ positionMs, percent }: Position, durationMs: number): number {
+  return positionMs ?? Math.round((percent / 100) * durationMs);
 }
 
 export function calculateRewindMs(pauseDurationMs: number): number {
