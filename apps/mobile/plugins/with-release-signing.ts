@@ -22,7 +22,14 @@ const KEYSTORE_CHECK_SOURCE = `gradle.taskGraph.whenReady { graph ->
 const RELEASE_SIGNING_PATTERN = /(buildTypes \{[^]*?release \{[^}]*?signingConfig signingConfigs\.)\w+/;
 
 function insertAfterLine(source: string, anchor: RegExp, insertedSource: string, tag: string): string {
-  return CodeGenerator.mergeContents({ tag, src: source, newSrc: insertedSource, anchor, offset: 1, comment: "//" }).contents;
+  return CodeGenerator.mergeContents({
+    tag,
+    src: source,
+    newSrc: insertedSource,
+    anchor,
+    offset: 1,
+    comment: "//",
+  }).contents;
 }
 
 /** Expo's template signs a release with the debug key, which is public: anyone could sign an update with it. */

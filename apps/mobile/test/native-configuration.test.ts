@@ -15,7 +15,11 @@ function readNativeConfiguration(isTelevision) {
     encoding: "utf8",
   });
   const { ios, android } = JSON.parse(output)._internal.modResults;
-  return { infoPlist: ios.infoPlist, podfileProperties: ios.podfileProperties, manifest: android.manifest.manifest };
+  return {
+    infoPlist: ios.infoPlist,
+    podfileProperties: ios.podfileProperties,
+    manifest: android.manifest.manifest,
+  };
 }
 
 function listPermissions(manifest) {

@@ -9,10 +9,12 @@ import { DEVICE_PROFILES } from "../device-profiles";
 
 const DURATION_SECONDS = 24;
 const FRAME_RATE = 25;
-const SEEK_SECONDS = 15;
+const SEEK_SECONDS = 21;
 /** GStreamer counts from the first decode time, which B-frames put ahead of the first picture. */
 const SEEK_TOLERANCE_SECONDS = 0.2;
 const SAMPLE_RATE = 8000;
+/** An 8 × 2 picture in I420, whose first byte is luma. */
+const FRAME_BYTES = 24;
 const BLACK_LUMA = 16;
 const LUMA_PER_SECOND = 8;
 
@@ -39,24 +41,26 @@ const CASES = [
 
 const server = await startSuiteServer();
 
-/** Decodes from `startSeconds` to the end, as fast as the server delivers. */
+/** Decodes from `startSeconds` to the end. */
 async function playStream(url: string, startSeconds: number) {
   const outputDirectory = await mkdtemp(path.join(server.temporaryDirectory, "output-"));
+  // gst-play seeks after playback has begun. In real time it can't reach the end first, and the seek
+  // truncates an unbuffered file.
+  const sink = `filesink buffer-mode=unbuffered sync=${startSeconds > 0}`;
   const { stderr } = await promisify(execFile)(
     "gst-play-1.0",
     [
       ...["--use-playbin3", "--no-interactive", "--quiet", "--start-position", String(startSeconds)],
-      "--videosink=videoconvert ! videoscale ! video/x-raw,format=I420,width=8,height=2 ! filesink location=video.raw",
-      `--audiosink=audioconvert ! audioresample ! audio/x-raw,format=S8,channels=1,rate=${SAMPLE_RATE} ! filesink location=audio.raw`,
+      `--videosink=videoconvert ! videoscale ! video/x-raw,format=I420,width=8,height=2 ! ${sink} location=video.raw`,
+      `--audiosink=audioconvert ! audioresample ! audio/x-raw,format=S8,channels=1,rate=${SAMPLE_RATE} ! ${sink} location=audio.raw`,
       url,
     ],
-    { cwd: outputDirectory, timeout: 60_000, killSignal: "SIGKILL" },
+    { cwd: outputDirectory, timeout: 45_000, killSignal: "SIGKILL" },
   );
   // The exit code is 0 after an error too.
   expect(stderr).not.toContain("ERROR");
-  const frameBytes = 24;
   const lumas = (await readFile(path.join(outputDirectory, "video.raw"))).filter(
-    (_, index) => index % frameBytes === 0,
+    (_, index) => index % FRAME_BYTES === 0,
   );
   return {
     frameSeconds: Array.from(lumas, (luma) => Math.round((luma - BLACK_LUMA) / LUMA_PER_SECOND)),
