@@ -1,11 +1,10 @@
 import { CSRF_HEADER } from "@mantel/contract/management";
 import type { FastifyRequest } from "fastify";
-import { z } from "zod";
 import type { Database } from "../database/connection";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
 import { findLoginById, findLoginByToken, type Login } from "./logins";
-import { isSignatureValid } from "./signed-urls";
+import { isSignatureExpired, isSignatureValid, signedQuerySchema } from "./signed-urls";
 
 /** `signed` routes take a signed URL as well as a member's token. */
 export type AccessLevel = "public" | "signed" | "member" | "admin";
@@ -21,8 +20,6 @@ declare module "fastify" {
 }
 
 export const MANAGEMENT_COOKIE_NAME = "mantel_management";
-
-const signedQuerySchema = z.object({ login: z.string(), signature: z.string() });
 
 async function findCookieLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
   const token = request.cookies[MANAGEMENT_COOKIE_NAME];
@@ -44,7 +41,12 @@ async function findRequestLogin(database: Database, request: FastifyRequest): Pr
     const { data: query } = signedQuerySchema.safeParse(request.query);
     if (query) {
       const login = await findLoginById(database, query.login);
-      return login && isSignatureValid(login, request.url, query.signature) ? login : undefined;
+      if (!login || !isSignatureValid(login, request.url, query)) return undefined;
+      // Not 401, which tells a client that its login has ended.
+      if (isSignatureExpired(request.url, query)) {
+        throw new HttpError(403, "signature_expired", "The signed URL has expired; request a new one");
+      }
+      return login;
     }
   }
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];

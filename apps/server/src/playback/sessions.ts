@@ -14,6 +14,7 @@ export interface HlsPart {
   file: MediaFileRow;
   plan: PlaybackPlan;
   startPositionMs: number;
+  sessionCreatedAt: Date;
 }
 
 /** Checks library access on every request, so that a stream ends when its viewer loses the library. */
@@ -27,6 +28,7 @@ export async function getSessionPart(
     .select({
       part: sql<SessionPart | null>`${playbackSessions.parts} -> ${partIndex}::int`,
       startPositionMs: playbackSessions.startPositionMs,
+      createdAt: playbackSessions.createdAt,
     })
     .from(playbackSessions)
     .where(and(eq(playbackSessions.id, parseId(sessionId)), eq(playbackSessions.loginId, login.id)));
@@ -36,7 +38,12 @@ export async function getSessionPart(
   if (getFileRevision(file) !== session.part.fileRevision) {
     throw new HttpError(410, "file_changed", "The file was replaced; request playback again");
   }
-  return { file, plan: session.part.plan, startPositionMs: session.startPositionMs };
+  return {
+    file,
+    plan: session.part.plan,
+    startPositionMs: session.startPositionMs,
+    sessionCreatedAt: session.createdAt,
+  };
 }
 
 /** Returns the session's ID as stored. */

@@ -4,8 +4,8 @@ import type { ServerContext } from "../../context";
 import type { App } from "../../http/app";
 import { createNotFoundError } from "../../http/errors";
 import { sendFile } from "../../http/send-file";
-import { createSignedQuery } from "../../accounts/signed-urls";
-import { getSessionPart } from "../sessions";
+import { createSignedQuery, SIGNATURE_LIFETIME_MS } from "../../accounts/signed-urls";
+import { getSessionPart, type HlsPart } from "../sessions";
 import type { HlsStream } from "./hls-stream";
 import { createMasterPlaylist, createMediaPlaylist } from "./playlists";
 import { INIT_SEGMENT_INDEX } from "./segmenter";
@@ -23,9 +23,22 @@ function sendPlaylist(reply: FastifyReply, playlist: string): FastifyReply {
     .send(playlist);
 }
 
+/**
+ * A player loads a playlist once, so its URLs outlast `streamUrl` by the file's duration. The expiry counts from
+ * the session's creation, because counting from the request would let a signed URL renew itself.
+ */
+function createPlaylistQuery({ login, url }: PartRequest, { file, sessionCreatedAt }: HlsPart): string {
+  const expiresAtMs = sessionCreatedAt.getTime() + SIGNATURE_LIFETIME_MS + (file.durationMs ?? 0);
+  return createSignedQuery(login, url, expiresAtMs);
+}
+
 export function registerHlsRoutes(app: App, context: ServerContext, registry: StreamRegistry): void {
   const prefix = "/api/playback-sessions/:id/hls/:partIndex";
   const options = { config: { access: "signed" }, schema: { params: partParamsSchema } } as const;
+
+  function getPart({ login, params }: PartRequest): Promise<HlsPart> {
+    return getSessionPart(context.database, login, params.id, params.partIndex);
+  }
 
   function openStream({ login, params }: PartRequest): Promise<HlsStream> {
     return openSessionStream(context, registry, { login, sessionId: params.id, partIndex: params.partIndex });
@@ -51,17 +64,16 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
     }
   }
 
-  app.get(`${prefix}/master.m3u8`, options, async ({ login, params, url }, reply) => {
-    const { file, plan } = await getSessionPart(context.database, login, params.id, params.partIndex);
-    return sendPlaylist(reply, createMasterPlaylist(plan, file.bitrate ?? 0, createSignedQuery(login, url)));
+  app.get(`${prefix}/master.m3u8`, options, async (request, reply) => {
+    const part = await getPart(request);
+    const signedQuery = createPlaylistQuery(request, part);
+    return sendPlaylist(reply, createMasterPlaylist(part.plan, part.file.bitrate ?? 0, signedQuery));
   });
 
   app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
-    const { boundaries } = (await openStream(request)).options.source;
-    return sendPlaylist(
-      reply,
-      createMediaPlaylist(boundaries, createSignedQuery(request.login, request.url)),
-    );
+    const [stream, part] = await Promise.all([openStream(request), getPart(request)]);
+    const signedQuery = createPlaylistQuery(request, part);
+    return sendPlaylist(reply, createMediaPlaylist(stream.options.source.boundaries, signedQuery));
   });
 
   app.get(`${prefix}/init.mp4`, options, (request, reply) => sendSegment(request, reply, INIT_SEGMENT_INDEX));
