@@ -6,11 +6,22 @@ import { StartupError } from "./startup-error";
 const DATABASE_URL_MESSAGE =
   "Set it to PostgreSQL's address, such as postgres://mantel@localhost:5432/mantel";
 
+const PROXY_MESSAGE = "List addresses or ranges, such as 127.0.0.1,172.18.0.0/16";
+
+const proxySchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXY_MESSAGE)
+  .refine((range) => !range.endsWith("/0"), "A range of /0 would let any client choose its address");
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.string(DATABASE_URL_MESSAGE).regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
     HOST: z.string().default("0.0.0.0"),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4780),
+    TRUSTED_PROXIES: z
+      .string()
+      .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+      .pipe(z.array(proxySchema))
+      .default([]),
     DATA_DIRECTORY: z.string().default("./data"),
     ADMIN_USERNAME: usernameSchema.optional(),
     ADMIN_PASSWORD: newPasswordSchema.optional(),
@@ -27,6 +38,8 @@ export interface Settings {
   databaseUrl: string;
   host: string;
   port: number;
+  /** The addresses and CIDR ranges of the peers whose X-Forwarded-For counts. */
+  trustedProxies: string[];
   /** Absolute. */
   dataDirectory: string;
   firstAdministrator: { username: string; password: string } | null;
@@ -50,6 +63,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     databaseUrl: values.DATABASE_URL,
     host: values.HOST,
     port: values.PORT,
+    trustedProxies: values.TRUSTED_PROXIES,
     dataDirectory: path.resolve(values.DATA_DIRECTORY),
     firstAdministrator: username && password ? { username, password } : null,
     maximumTranscodeCount: values.MAX_TRANSCODES,

@@ -36,8 +36,13 @@ export const createUserRequestSchema = z.object({
   username: usernameSchema,
   password: newPasswordSchema,
   isAdmin: z.boolean().default(false),
+  /** Absent or null allows every library. */
+  libraryIds: z.array(idSchema).max(1000).nullish(),
 });
 export type CreateUserRequest = z.infer<typeof createUserRequestSchema>;
+
+export const passwordCheckSchema = loginRequestSchema.pick({ password: true });
+export type PasswordCheck = z.infer<typeof passwordCheckSchema>;
 
 export const changePasswordRequestSchema = z.object({
   currentPassword: loginRequestSchema.shape.password,

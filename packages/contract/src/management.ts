@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { newPasswordSchema, userSchema, usernameSchema } from "./accounts";
+import { createUserRequestSchema, newPasswordSchema, userSchema, usernameSchema } from "./accounts";
 import { idSchema, textSchema, timestampSchema } from "./common";
 import { itemSchema } from "./items";
 import {
@@ -9,15 +9,6 @@ import {
   type PartialMetadata,
 } from "./metadata-fields";
 import { playbackModeSchema } from "./playback";
-
-/** A request that the management cookie authenticates must carry this header, which a form or an image can't set. */
-export const CSRF_HEADER = "x-mantel-management";
-
-/** The server's address as the client reaches it, since a proxy hides its scheme and path prefix from the server. */
-const baseUrlSchema = z
-  .url({ protocol: /^https?$/ })
-  .max(2000)
-  .regex(/^[^;]*$/, "Remove the semicolon");
 
 export const serverNameSchema = textSchema.trim().min(1, "Enter a name").max(60, "Use at most 60 characters");
 
@@ -35,13 +26,10 @@ export const MANAGEMENT_PAGES = ["libraries", "plugins", "scans", "users"] as co
 export type ManagementPage = (typeof MANAGEMENT_PAGES)[number];
 
 export const managementLinkRequestSchema = z.object({
-  baseUrl: baseUrlSchema,
   page: z.enum(MANAGEMENT_PAGES).default("libraries"),
 });
 export type ManagementLinkRequest = z.infer<typeof managementLinkRequestSchema>;
 export const managementLinkSchema = z.object({ url: z.string() });
-
-export const managementLoginFieldsSchema = z.object({ baseUrl: baseUrlSchema });
 
 export const deviceSchema = z.object({
   id: idSchema,
@@ -53,7 +41,7 @@ export const deviceSchema = z.object({
 export type Device = z.infer<typeof deviceSchema>;
 
 export const managedUserSchema = userSchema.extend({
-  /** Null means every library, also those added later. An administrator always sees every library. */
+  /** Null means every library, also those added later. It has no effect while `isAdmin` is true. */
   libraryIds: z.array(idSchema).nullable(),
   devices: z.array(deviceSchema),
 });
@@ -61,7 +49,7 @@ export type ManagedUser = z.infer<typeof managedUserSchema>;
 
 export const updateUserRequestSchema = z.object({
   isAdmin: z.boolean().optional(),
-  libraryIds: z.array(idSchema).max(1000).nullish(),
+  libraryIds: createUserRequestSchema.shape.libraryIds,
   /** Also signs the user out everywhere. */
   password: newPasswordSchema.optional(),
 });

@@ -1,8 +1,11 @@
+import type { LoginResponse } from "@mantel/contract/accounts";
 import { errorResponseSchema } from "@mantel/contract/common";
-import { CSRF_HEADER } from "@mantel/contract/management";
 
 /** The server's address, with any path prefix of a reverse proxy. */
 export const BASE_URL = new URL("..", location.href).href.replace(/\/$/, "");
+
+/** A browser keeps `localStorage` apart by port, unlike cookies. Servers on one origin differ in `BASE_URL`. */
+const TOKEN_KEY = `mantel.token ${BASE_URL}`;
 
 export class ApiError extends Error {
   constructor(
@@ -14,8 +17,9 @@ export class ApiError extends Error {
   }
 }
 
-function createBodyOptions(body: unknown): { body?: BodyInit; headers: Record<string, string> } {
-  const headers = { [CSRF_HEADER]: "1" };
+function createRequestOptions(body: unknown): { body?: BodyInit; headers: Record<string, string> } {
+  const token = localStorage.getItem(TOKEN_KEY);
+  const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
   if (body === undefined || body instanceof Blob) return { body, headers };
   return { body: JSON.stringify(body), headers: { ...headers, "content-type": "application/json" } };
 }
@@ -28,9 +32,11 @@ export async function sendRequest<Result = undefined>(
   timeoutMs?: number,
 ): Promise<Result> {
   const signal = timeoutMs === undefined ? undefined : AbortSignal.timeout(timeoutMs);
-  const response = await fetch(BASE_URL + path, { method, signal, ...createBodyOptions(body) }).catch(() => {
-    throw new ApiError(0, "unreachable", "Server not reachable");
-  });
+  const response = await fetch(BASE_URL + path, { method, signal, ...createRequestOptions(body) }).catch(
+    () => {
+      throw new ApiError(0, "unreachable", "Server not reachable");
+    },
+  );
   const responseBody: unknown = await response.json().catch(() => undefined);
   if (response.ok) return responseBody as Result;
 
@@ -39,4 +45,11 @@ export async function sendRequest<Result = undefined>(
     message: "Server error, try again",
   };
   throw new ApiError(response.status, code, message);
+}
+
+/** Posts `credentials` to a sign-in route. Later requests use its token, or none if it fails. */
+export async function startSession(path: string, credentials: unknown): Promise<void> {
+  localStorage.removeItem(TOKEN_KEY);
+  const { token } = await sendRequest<LoginResponse>("POST", path, credentials);
+  localStorage.setItem(TOKEN_KEY, token);
 }

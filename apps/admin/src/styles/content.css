@@ -63,7 +63,24 @@ button.row:focus-visible {
 .row.pair.overline {
   min-height: 40px;
 }
-.row.address {
+.join {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 20px;
+  padding: 20px;
+}
+.join > svg {
+  width: 164px;
+  height: 164px;
+  border-radius: 12px;
+}
+.join > .grow {
+  flex-basis: 240px;
+  gap: 12px;
+}
+.address {
   font-size: 1.125rem;
   font-weight: 600;
   user-select: all;

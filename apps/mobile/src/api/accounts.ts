@@ -29,6 +29,10 @@ export function putPassword(body: Accounts.ChangePasswordRequest): Endpoint {
   return { method: "PUT", path: "/api/account/password", body, schema: ANY_BODY };
 }
 
+export function postPasswordCheck(body: Accounts.PasswordCheck): Endpoint {
+  return { method: "POST", path: "/api/account/password-check", body, schema: ANY_BODY };
+}
+
 export function postDeviceCode(deviceName: string): Endpoint<Accounts.DeviceCode> {
   return { method: "POST", path: "/api/auth/device-codes", body: { deviceName }, schema: deviceCodeSchema };
 }
@@ -42,11 +46,11 @@ export function approveDeviceCode(body: Accounts.DeviceCodeApproval): Endpoint {
   return { method: "POST", path: "/api/auth/device-codes/approve", body, schema: ANY_BODY };
 }
 
-export function postManagementLink(baseUrl: string, page?: ManagementPage): Endpoint<{ url: string }> {
+export function postManagementLink(page?: ManagementPage): Endpoint<{ url: string }> {
   return {
     method: "POST",
     path: "/api/admin/management-links",
-    body: { baseUrl, page },
+    body: { page },
     schema: managementLinkSchema,
   };
 }

@@ -1,4 +1,3 @@
-import { CSRF_HEADER } from "@mantel/contract/management";
 import type { FastifyRequest } from "fastify";
 import type { Database } from "../database/connection";
 import type { App } from "../http/app";
@@ -12,6 +11,8 @@ export type AccessLevel = "public" | "signed" | "member" | "admin";
 declare module "fastify" {
   interface FastifyContextConfig {
     access?: AccessLevel;
+    /** Makes an `admin` route take an administrator's signed URL too. */
+    acceptsSignature?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route whose access level isn't `public`. */
@@ -19,25 +20,9 @@ declare module "fastify" {
   }
 }
 
-export const MANAGEMENT_COOKIE_NAME = "mantel_management";
-
-async function findCookieLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
-  const token = request.cookies[MANAGEMENT_COOKIE_NAME];
-  const login = token === undefined ? undefined : await findLoginByToken(database, token);
-  if (!login?.account.isAdmin) return undefined;
-  // SameSite doesn't tell ports or subdomains apart, and a household's other applications often share the host.
-  if (request.method !== "GET" && request.method !== "HEAD" && !request.headers[CSRF_HEADER]) {
-    throw new HttpError(
-      403,
-      "csrf_header_required",
-      `A request with the cookie must have the ${CSRF_HEADER} header`,
-    );
-  }
-  return login;
-}
-
 async function findRequestLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
-  if (request.routeOptions.config.access === "signed") {
+  const { access, acceptsSignature } = request.routeOptions.config;
+  if (access === "signed" || acceptsSignature) {
     const { data: query } = signedQuerySchema.safeParse(request.query);
     if (query) {
       const login = await findLoginById(database, query.login);
@@ -50,7 +35,7 @@ async function findRequestLogin(database: Database, request: FastifyRequest): Pr
     }
   }
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-  return token === undefined ? findCookieLogin(database, request) : findLoginByToken(database, token);
+  return token === undefined ? undefined : findLoginByToken(database, token);
 }
 
 export function enforceAccessLevels(app: App, database: Database): void {

@@ -8,7 +8,7 @@ import { accounts, logins } from "./schema";
 import { createSecret } from "./secrets";
 
 export interface Account extends User {
-  /** The libraries that the account may see; null means all of them. */
+  /** The libraries that the account may see as a member; null means all of them. */
   libraryIds: string[] | null;
 }
 
@@ -20,7 +20,7 @@ export const ACCOUNT_COLUMNS = {
 };
 
 export async function createAccount(database: Database, request: CreateUserRequest): Promise<Account> {
-  const { username, password, isAdmin } = request;
+  const { username, password, isAdmin, libraryIds } = request;
   const [account] = await database
     .insert(accounts)
     .values({
@@ -28,6 +28,7 @@ export async function createAccount(database: Database, request: CreateUserReque
       usernameKey: createNameKey(username),
       passwordHash: await hashPassword(password),
       isAdmin,
+      libraryIds,
     })
     .onConflictDoNothing({ target: accounts.usernameKey })
     .returning(ACCOUNT_COLUMNS);

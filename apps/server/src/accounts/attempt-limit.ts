@@ -1,4 +1,4 @@
-import type { RateLimitOptions } from "@fastify/rate-limit";
+import { normalizeIP, type RateLimitOptions } from "@fastify/rate-limit";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
@@ -10,8 +10,8 @@ const FAILURE_WINDOW_MS = 5 * 60_000;
 export type LimitAttempts = <Result>(reply: FastifyReply, attempt: () => Promise<Result>) => Promise<Result>;
 
 /**
- * Counts failures by the socket's address, which no header changes, and by `getSubject`. A username as the
- * subject keeps one member's failures from locking out a household that shares a proxy's address.
+ * Counts failures by the client's address (for IPv6, its /64) and by `getSubject`. A username as the subject
+ * keeps one member's failures from locking out a household that shares an address.
  */
 export function createAttemptLimit(app: App, getSubject: (request: FastifyRequest) => string): LimitAttempts {
   const options: RateLimitOptions = {
@@ -19,7 +19,7 @@ export function createAttemptLimit(app: App, getSubject: (request: FastifyReques
     timeWindow: FAILURE_WINDOW_MS,
     // More keys than argon2 lets anyone try in one window, so that a counter can't be evicted.
     cache: 100_000,
-    keyGenerator: (request) => `${request.ip} ${getSubject(request)}`,
+    keyGenerator: (request) => `${normalizeIP(request.ip)} ${getSubject(request)}`,
   };
   const countAttempt = app.createRateLimit(options);
 

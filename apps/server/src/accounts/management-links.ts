@@ -1,22 +1,18 @@
-import {
-  managementLinkRequestSchema,
-  managementLinkSchema,
-  type ManagementLinkRequest,
-} from "@mantel/contract/management";
+import { loginResponseSchema } from "@mantel/contract/accounts";
+import { managementLinkRequestSchema, managementLinkSchema } from "@mantel/contract/management";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { App } from "../http/app";
+import { HttpError } from "../http/errors";
 import { findLoginById } from "./logins";
 import { startManagementSession } from "./management-sessions";
 import { createSecret } from "./secrets";
 
 const LINK_LIFETIME_MS = 60_000;
-/** Relative to the link, so that it works below a proxy's path prefix. */
-const PAGES_URL = "../../../admin/";
 
-/** The app's WebView can't send a token, so the app exchanges its token for a link that sets the cookie once. */
+/** The app's WebView doesn't get the app's token, but a link whose code the pages exchange for a session once. */
 export function registerManagementLinkRoutes(app: App, { database }: ServerContext): void {
-  const linksByCode = new Map<string, ManagementLinkRequest & { loginId: string }>();
+  const loginIdsByCode = new Map<string, string>();
 
   app.post(
     "/api/admin/management-links",
@@ -26,33 +22,26 @@ export function registerManagementLinkRoutes(app: App, { database }: ServerConte
     },
     ({ login, body }, reply) => {
       const code = createSecret();
-      linksByCode.set(code, { ...body, loginId: login.id });
-      setTimeout(() => linksByCode.delete(code), LINK_LIFETIME_MS).unref();
+      loginIdsByCode.set(code, login.id);
+      setTimeout(() => loginIdsByCode.delete(code), LINK_LIFETIME_MS).unref();
       void reply.code(201);
-      return { url: `/api/auth/management-links/${code}` };
+      return { url: `/admin/#link=${code}&page=${body.page}` };
     },
   );
 
-  app.get(
-    "/api/auth/management-links/:code",
+  app.post(
+    "/api/auth/management-link",
     {
       config: { access: "public" },
-      exposeHeadRoute: false,
-      schema: { params: z.object({ code: z.string() }) },
+      schema: { body: z.object({ code: z.string().max(100) }), response: { 200: loginResponseSchema } },
     },
-    async ({ params }, reply) => {
-      const link = linksByCode.get(params.code);
-      linksByCode.delete(params.code);
-      const login = link && (await findLoginById(database, link.loginId));
-      // Without the cookie, the pages ask for a password.
-      if (!link || !login?.account.isAdmin) return reply.redirect(PAGES_URL);
-
-      await startManagementSession(database, reply, {
-        accountId: login.account.id,
-        baseUrl: link.baseUrl,
-        parentLoginId: login.id,
-      });
-      return reply.redirect(`${PAGES_URL}#/${link.page}`);
+    async ({ body }) => {
+      const loginId = loginIdsByCode.get(body.code);
+      loginIdsByCode.delete(body.code);
+      const login = loginId === undefined ? undefined : await findLoginById(database, loginId);
+      if (!login?.account.isAdmin)
+        throw new HttpError(401, "unknown_link", "The link was used or has expired");
+      return startManagementSession(database, login.account, login.id);
     },
   );
 }

@@ -1,40 +1,36 @@
-import { not } from "drizzle-orm";
-import type { FastifyReply } from "fastify";
+import type { LoginResponse } from "@mantel/contract/accounts";
+import { and, eq, isNotNull, not } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import { MANAGEMENT_COOKIE_NAME } from "./access";
+import type { Account } from "./accounts";
 import { createLogin, IS_UNEXPIRED } from "./logins";
 import { logins } from "./schema";
 
 const SESSION_DURATION_MS = 12 * 60 * 60_000;
+const DEVICE_NAME = "Management pages";
 
-export interface ManagementSession {
-  accountId: string;
-  /** The server's address as the browser sees it. */
-  baseUrl: string;
-  parentLoginId?: string;
-}
-
-/** Creates a login that expires, and puts its token in a cookie that no script can read. */
+/**
+ * Creates a login that expires, and that ends with `parentLoginId`. Its token is never put in a cookie, because
+ * a browser sends a cookie to every port of the host.
+ */
 export async function startManagementSession(
   database: Database,
-  reply: FastifyReply,
-  session: ManagementSession,
-): Promise<void> {
-  const { accountId, baseUrl, parentLoginId } = session;
+  account: Account,
+  parentLoginId?: string,
+): Promise<LoginResponse> {
   const expiresAt = new Date(Date.now() + SESSION_DURATION_MS);
   await database.delete(logins).where(not(IS_UNEXPIRED));
-  const token = await createLogin(database, accountId, {
-    deviceName: "Management pages",
+  const token = await createLogin(database, account.id, {
+    deviceName: DEVICE_NAME,
     parentLoginId,
     expiresAt,
   });
+  return { token, user: account };
+}
 
-  const { protocol, pathname } = new URL(baseUrl);
-  void reply.setCookie(MANAGEMENT_COOKIE_NAME, token, {
-    httpOnly: true,
-    sameSite: "strict",
-    secure: protocol === "https:",
-    path: `${pathname.replace(/\/$/, "")}/api`,
-    maxAge: SESSION_DURATION_MS / 1000,
-  });
+export async function endManagementSessions(database: Database, accountId: string): Promise<void> {
+  await database
+    .delete(logins)
+    .where(
+      and(eq(logins.accountId, accountId), eq(logins.deviceName, DEVICE_NAME), isNotNull(logins.expiresAt)),
+    );
 }

@@ -109,3 +109,10 @@ test("an invalid body gets a 400 that names the field", async () => {
     message: "password: Use at least 8 characters",
   });
 });
+
+test.each([
+  [TEST_PASSWORD, 204],
+  ["wrong", 400],
+])("checking the account's password %j gives %i", async (password, expectedStatus) => {
+  expect((await server.admin.post("/api/account/password-check", { password })).status).toBe(expectedStatus);
+});

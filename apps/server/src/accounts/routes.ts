@@ -2,10 +2,10 @@ import {
   changePasswordRequestSchema,
   loginRequestSchema,
   loginResponseSchema,
+  passwordCheckSchema,
   userSchema,
   type LoginRequest,
 } from "@mantel/contract/accounts";
-import { managementLoginFieldsSchema } from "@mantel/contract/management";
 import { createNameKey } from "@mantel/contract/text";
 import type { FastifyReply } from "fastify";
 import type { ServerContext } from "../context";
@@ -51,16 +51,12 @@ function registerLoginRoutes(app: App, { database }: ServerContext): void {
     "/api/auth/management-login",
     {
       config: { access: "public" },
-      schema: {
-        body: loginRequestSchema.extend(managementLoginFieldsSchema.shape),
-        response: { 200: userSchema },
-      },
+      schema: { body: loginRequestSchema, response: { 200: loginResponseSchema } },
     },
     async ({ body }, reply) => {
       const account = await authenticateAccount(reply, body);
       if (!account.isAdmin) throw createAdministratorRequiredError();
-      await startManagementSession(database, reply, { accountId: account.id, baseUrl: body.baseUrl });
-      return account;
+      return startManagementSession(database, account);
     },
   );
 }
@@ -73,6 +69,15 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
   registerDeviceCodeRoutes(app, context);
   registerManagementLinkRoutes(app, context);
 
+  function assertPassword(reply: FastifyReply, { username }: Account, password: string): Promise<void> {
+    return limitAttempts(reply, async () => {
+      // Not 401, which tells the app that its login has expired.
+      if (!(await findAccountByCredentials(database, username, password))) {
+        throw new HttpError(400, "wrong_password", "That isn’t your current password");
+      }
+    });
+  }
+
   app.post("/api/auth/logout", { config }, async (request, reply) => {
     await deleteLogin(database, request.login.id);
     return reply.code(204).send();
@@ -84,16 +89,21 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
     (request) => request.login.account,
   );
 
+  // The app accepts the password in place of a forgotten PIN.
+  app.post(
+    "/api/account/password-check",
+    { config, schema: { body: passwordCheckSchema } },
+    async ({ login, body }, reply) => {
+      await assertPassword(reply, login.account, body.password);
+      return reply.code(204).send();
+    },
+  );
+
   app.put(
     "/api/account/password",
     { config, schema: { body: changePasswordRequestSchema } },
     async ({ login, body }, reply) => {
-      await limitAttempts(reply, async () => {
-        // Not 401, which tells the app that its login has expired.
-        if (!(await findAccountByCredentials(database, login.account.username, body.currentPassword))) {
-          throw new HttpError(400, "wrong_password", "That isn’t your current password");
-        }
-      });
+      await assertPassword(reply, login.account, body.currentPassword);
       await setPassword(database, login.account.id, body.newPassword, login.id);
       return reply.code(204).send();
     },

@@ -7,7 +7,7 @@ export const accounts = pgTable("accounts", {
   usernameKey: text().notNull().unique("accounts_username_key"),
   passwordHash: text().notNull(),
   isAdmin: boolean().notNull(),
-  /** The libraries that the account may see; null means all of them. */
+  /** The libraries that the account may see as a member; null means all of them. */
   libraryIds: uuid().array(),
   /** A trigger replaces it after every statement that changes a completed progress record of the account. */
   completionRevision: uuid().notNull().defaultRandom(),

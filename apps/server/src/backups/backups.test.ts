@@ -1,8 +1,8 @@
-import { mkdir, mkdtemp, readFile, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readFile, stat, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { sql } from "drizzle-orm";
 import { pino } from "pino";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { insertItem, insertLibrary, insertProgress } from "../../test/catalog-rows";
 import { createTemporaryDatabase } from "../../test/databases";
 import { createJpeg } from "../../test/media-fixtures";
@@ -165,6 +165,53 @@ test("a truncated backup is refused", async () => {
   await expect(
     restoreBackup(await connectEmptyDatabase(), server.temporaryDirectory, backupPath),
   ).rejects.toThrow("Can't open the backup");
+});
+
+test("a backup with a wrong CRC is refused before the database is changed", async () => {
+  await mkdir(path.join(context.settings.dataDirectory, "plugins"), { recursive: true });
+  await writeFile(path.join(context.settings.dataDirectory, "plugins", "note.txt"), "original text");
+  const backupPath = await downloadNewBackup();
+  const bytes = await readFile(backupPath);
+  bytes.write("modified", bytes.indexOf("original text"));
+  await writeFile(backupPath, bytes);
+  const emptyDatabase = await connectEmptyDatabase();
+
+  const restoration = restoreBackup(emptyDatabase, path.join(server.temporaryDirectory, "crc"), backupPath);
+
+  await expect(restoration).rejects.toThrow("files/plugins/note.txt is damaged");
+  expect(await readSchemaVersion(emptyDatabase)).toBe(0);
+});
+
+test("only the server's user may read a backup and its directory", async () => {
+  const backupPath = getBackupPath(context.settings, (await createBackup(context, "manual")).id);
+
+  const entries = await Promise.all([stat(backupPath), stat(path.dirname(backupPath))]);
+
+  expect(entries.map(({ mode }) => mode & 0o777)).toEqual([0o600, 0o700]);
+});
+
+async function createDownloadLink() {
+  const { id } = (await admin.post("/api/admin/backups")).body;
+  return (await admin.post(`/api/admin/backups/${id}/link`)).body.url;
+}
+
+test("a backup's link needs no header", async () => {
+  expect((await server.anonymous.get(await createDownloadLink())).status).toBe(200);
+});
+
+test("a backup's link expires after a minute", async () => {
+  const url = await createDownloadLink();
+  onTestFinished(() => vi.useRealTimers());
+
+  vi.setSystemTime(Date.now() + 61_000);
+
+  expect((await server.anonymous.get(url)).status).toBe(403);
+});
+
+test("a backup's link can't be exchanged for a new one", async () => {
+  const url = await createDownloadLink();
+
+  expect((await server.anonymous.post(url.replace("?", "/link?"))).status).toBe(401);
 });
 
 test("an older database is backed up before it is migrated", async () => {

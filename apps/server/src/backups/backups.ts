@@ -17,13 +17,18 @@ function getBackupDirectory({ dataDirectory }: Settings): string {
   return path.join(dataDirectory, "backups");
 }
 
+async function createBackupDirectory(settings: Settings): Promise<void> {
+  await mkdir(settings.dataDirectory, { recursive: true });
+  await mkdir(getBackupDirectory(settings), { recursive: true, mode: 0o700 });
+}
+
 export function getBackupPath(settings: Settings, backupId: string): string {
   return path.join(getBackupDirectory(settings), `${backupId}.zip`);
 }
 
 /** Newest first. */
 export async function listBackups(settings: Settings): Promise<Backup[]> {
-  await mkdir(getBackupDirectory(settings), { recursive: true });
+  await createBackupDirectory(settings);
   const fileNames = await readdir(getBackupDirectory(settings));
   const backups: Backup[] = [];
   for (const fileName of fileNames.sort().reverse()) {
@@ -48,7 +53,7 @@ export async function createBackup(
   const createdAt = new Date().toISOString();
   const id = `mantel-${createdAt.replaceAll(":", "-")}-${reason}`;
   const backupPath = getBackupPath(settings, id);
-  await mkdir(getBackupDirectory(settings), { recursive: true });
+  await createBackupDirectory(settings);
   try {
     await writeArchive(database, settings.dataDirectory, backupPath + PARTIAL_SUFFIX);
     await rename(backupPath + PARTIAL_SUFFIX, backupPath);

@@ -3,6 +3,7 @@ import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import { json } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
+import { crc32 } from "node:zlib";
 import pg from "pg";
 import { from as copyFrom } from "pg-copy-streams";
 import { openPromise as openZip, type Entry, type ZipFile } from "yauzl";
@@ -17,6 +18,27 @@ function getEntry(entries: Entries, entryName: string): Entry {
   const entry = entries.get(entryName);
   if (!entry) throw new StartupError(`The file isn't a whole Mantel backup: it has no ${entryName}.`);
   return entry;
+}
+
+async function calculateCrc(zip: ZipFile, entry: Entry): Promise<number> {
+  let crc = 0;
+  for await (const chunk of await zip.openReadStreamPromise(entry)) crc = crc32(chunk as Buffer, crc);
+  return crc;
+}
+
+/** yauzl checks an entry's size, but not its CRC-32. */
+async function verifyEntries(zip: ZipFile, entries: Entries): Promise<void> {
+  for (const [entryName, entry] of entries) {
+    const problem = await calculateCrc(zip, entry).then(
+      (crc) => (crc === entry.crc32 ? undefined : "wrong CRC"),
+      (error: Error) => error.message,
+    );
+    if (problem !== undefined) {
+      throw new StartupError(
+        `The backup's ${entryName} is damaged (${problem}). Nothing was restored; use another copy.`,
+      );
+    }
+  }
 }
 
 /** yauzl has already refused absolute names and names with "..". */
@@ -55,15 +77,14 @@ async function runWithoutForeignKeys(client: pg.ClientBase, load: () => Promise<
 async function restoreTables(
   database: ConnectedDatabase,
   zip: ZipFile,
-  entries: Entries,
-  tableNames: string[],
+  entriesByTableName: Entries,
 ): Promise<void> {
   const client = await database.$client.connect();
   try {
     await client.query("begin");
     await runWithoutForeignKeys(client, async () => {
-      for (const tableName of tableNames) {
-        const rows = await zip.openReadStreamPromise(getEntry(entries, getTableEntryName(tableName)));
+      for (const [tableName, entry] of entriesByTableName) {
+        const rows = await zip.openReadStreamPromise(entry);
         await pipeline(rows, client.query(copyFrom(`copy ${pg.escapeIdentifier(tableName)} from stdin`)));
       }
     });
@@ -93,14 +114,18 @@ export async function restoreBackup(
   try {
     const entries: Entries = new Map();
     for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
+    await verifyEntries(zip, entries);
     const manifest = manifestSchema.parse(
       await json(await zip.openReadStreamPromise(getEntry(entries, MANIFEST_ENTRY_NAME))),
+    );
+    const tableEntries = new Map(
+      manifest.tableNames.map((tableName) => [tableName, getEntry(entries, getTableEntryName(tableName))]),
     );
     if (!(await migrateToVersion(database, manifest.schemaVersion))) {
       throw new StartupError("The backup was made by a newer Mantel. Upgrade this server, then restore it.");
     }
     await restoreFiles(zip, entries, dataDirectory);
-    await restoreTables(database, zip, entries, manifest.tableNames);
+    await restoreTables(database, zip, tableEntries);
   } finally {
     zip.close();
   }

@@ -16,7 +16,7 @@ export interface VisibleLibrary extends Library {
 // This module alone decides what an account may see. A new restriction is a field of `ViewerValues` and a
 // condition in `isItemVisible`, and thereby reaches every query, total, cache key and request match.
 
-type ViewerValues = Pick<Account, "id" | "libraryIds">;
+type ViewerValues = Pick<Account, "id" | "isAdmin" | "libraryIds">;
 
 /** An account, `VIEWER_PLACEHOLDERS` in a prepared statement, or the `accounts` table in a join. */
 export type Viewer = { [Name in keyof ViewerValues]: ViewerValues[Name] | SQLWrapper };
@@ -26,12 +26,13 @@ type ItemColumns = Record<"missing" | "libraryId", PgColumn>;
 
 export const VIEWER_PLACEHOLDERS: Viewer = {
   id: sql.placeholder("accountId"),
+  isAdmin: sql.placeholder("isAdmin"),
   libraryIds: sql.placeholder("libraryIds"),
 };
 
 /** The values of `VIEWER_PLACEHOLDERS`. */
 export function bindViewer(account: Account): Record<string, unknown> {
-  return { accountId: account.id, libraryIds: account.libraryIds };
+  return { accountId: account.id, isAdmin: account.isAdmin, libraryIds: account.libraryIds };
 }
 
 /** For a cache key. It differs between accounts, and changes with an account's restrictions. */
@@ -39,9 +40,11 @@ export function createViewerKey(account: Account): string {
   return JSON.stringify(bindViewer(account));
 }
 
-function isLibraryVisible({ libraryIds }: Viewer, libraryId: PgColumn): SQL {
+/** An administrator's `libraryIds` stay stored, and apply again when the role is taken away. */
+function isLibraryVisible({ isAdmin, libraryIds }: Viewer, libraryId: PgColumn): SQL {
   const allowedIds = sql`${isSQLWrapper(libraryIds) ? libraryIds : sql.param(libraryIds)}::uuid[]`;
-  return sql`(${isLibraryActive(libraryId)} and (${allowedIds} is null or ${libraryId} = any(${allowedIds})))`;
+  const isAllowed = sql`${isAdmin}::boolean or ${allowedIds} is null or ${libraryId} = any(${allowedIds})`;
+  return sql`(${isLibraryActive(libraryId)} and (${isAllowed}))`;
 }
 
 /** The filter of every query that reads `items` for an account. */

@@ -1,5 +1,4 @@
 import compress from "@fastify/compress";
-import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
@@ -30,11 +29,12 @@ function createSerializer({ schema }: { schema: z.ZodType }): (data: unknown) =>
 }
 
 /** A Fastify instance with Mantel's HTTP conventions and no routes. */
-export async function createApp({ logger }: ServerContext): Promise<App> {
+export async function createApp({ logger, settings }: ServerContext): Promise<App> {
   const loggerInstance: FastifyBaseLogger = logger.child({}, { serializers: { req: serializeRequest } });
   const app = Fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustedProxies,
     bodyLimit: MAXIMUM_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // A paused player keeps its stream open, which would block a shutdown.
@@ -73,7 +73,6 @@ export async function createApp({ logger }: ServerContext): Promise<App> {
     respectNoTransform: true,
     globalDecompression: false,
   });
-  await app.register(cookie);
   await app.register(rateLimit, { global: false });
   await app.register(swagger, {
     openapi: {

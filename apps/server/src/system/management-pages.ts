@@ -17,6 +17,7 @@ export function registerPageRoutes(app: App, directory = BUILT_PAGES_DIRECTORY):
 
   app.get("/", { config, schema }, (_request, reply) => reply.redirect("admin/"));
   app.get("/admin", { config, schema }, (_request, reply) => reply.redirect("admin/"));
+  app.get("/join", { config, schema }, (_request, reply) => reply.redirect("admin/#/join"));
 
   app.get("/admin/", { config, schema }, (_request, reply) => {
     const indexPath = path.join(directory, "index.html");

@@ -1,12 +1,11 @@
 import { createUserRequestSchema, userSchema } from "@mantel/contract/accounts";
 import { managedUserSchema, updateUserRequestSchema } from "@mantel/contract/management";
 import { z } from "zod";
-import { createAccount } from "../accounts/accounts";
 import { deleteLogin } from "../accounts/logins";
 import type { ServerContext } from "../context";
 import { parseId } from "../database/queries";
 import { idParamsSchema as params, type App } from "../http/app";
-import { deleteUser, listUsers, updateUser } from "./users";
+import { createUser, deleteUser, listUsers, updateUser } from "./users";
 
 export function registerUserRoutes(app: App, { database }: ServerContext): void {
   const config = { access: "admin" } as const;
@@ -20,7 +19,7 @@ export function registerUserRoutes(app: App, { database }: ServerContext): void 
   app.post(
     "/api/admin/users",
     { config, schema: { body: createUserRequestSchema, response: { 201: userSchema } } },
-    async ({ body }, reply) => reply.code(201).send(await createAccount(database, body)),
+    async ({ body }, reply) => reply.code(201).send(await createUser(database, body)),
   );
 
   app.patch(

@@ -1,12 +1,7 @@
 import { randomInt } from "node:crypto";
 import type { AddressInfo } from "node:net";
-import { userSchema } from "@mantel/contract/accounts";
-import {
-  managementLoginFieldsSchema,
-  setupRequestSchema,
-  setupStatusSchema,
-  type SetupRequest,
-} from "@mantel/contract/management";
+import { loginResponseSchema } from "@mantel/contract/accounts";
+import { setupRequestSchema, setupStatusSchema, type SetupRequest } from "@mantel/contract/management";
 import { sql } from "drizzle-orm";
 import { createAccount, hasAnyAccount, type Account } from "../accounts/accounts";
 import { createAttemptLimit } from "../accounts/attempt-limit";
@@ -76,10 +71,7 @@ export function registerSetupRoutes(app: App, { database, logger }: ServerContex
     "/api/setup",
     {
       config,
-      schema: {
-        body: setupRequestSchema.extend(managementLoginFieldsSchema.shape),
-        response: { 201: userSchema },
-      },
+      schema: { body: setupRequestSchema, response: { 201: loginResponseSchema } },
     },
     async ({ body }, reply) => {
       await assertSetupIsRequired(database);
@@ -93,8 +85,7 @@ export function registerSetupRoutes(app: App, { database, logger }: ServerContex
         }
         return createFirstAccount(database, body);
       });
-      await startManagementSession(database, reply, { accountId: account.id, baseUrl: body.baseUrl });
-      return reply.code(201).send(account);
+      return reply.code(201).send(await startManagementSession(database, account));
     },
   );
 }

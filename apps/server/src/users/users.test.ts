@@ -1,4 +1,5 @@
-import { expect, test } from "vitest";
+import { randomUUID } from "node:crypto";
+import { expect, onTestFinished, test } from "vitest";
 import { insertItem, insertLibrary } from "../../test/catalog-rows";
 import { startSuiteServer } from "../../test/suite-server";
 import { TEST_PASSWORD } from "../../test/test-server";
@@ -65,6 +66,47 @@ test.each(["/api/home", "/api/libraries", "/api/search?q=secret", "/api/items?q=
     expect(JSON.stringify((await member.get(path)).body)).not.toMatch(new RegExp(`Secret|${restricted.id}`));
   },
 );
+
+async function createLimitedMember(libraryIds) {
+  const username = randomUUID();
+  await admin.post("/api/admin/users", { username, password: TEST_PASSWORD, libraryIds });
+  return server.signIn(username);
+}
+
+const listLibraryIds = async (client) => (await client.get("/api/libraries")).body.map(({ id }) => id);
+
+test("a new user sees only the chosen libraries", async () => {
+  const [allowed] = [await insertLibrary(database), await insertLibrary(database)];
+
+  expect(await listLibraryIds(await createLimitedMember([allowed.id]))).toEqual([allowed.id]);
+});
+
+test("a new user with an unknown library is refused", async () => {
+  const request = { username: "ada", password: TEST_PASSWORD, libraryIds: [randomUUID()] };
+
+  expect((await admin.post("/api/admin/users", request)).status).toBe(404);
+});
+
+test("a limited member who becomes an administrator sees every library", async () => {
+  await insertLibrary(database);
+  const member = await createLimitedMember([]);
+  onTestFinished(() => updateUser(member, { isAdmin: false }));
+
+  await updateUser(member, { isAdmin: true });
+
+  expect(await listLibraryIds(member)).toEqual(await listLibraryIds(admin));
+});
+
+test("a member's limit returns after a time as an administrator", async () => {
+  const [allowed] = [await insertLibrary(database), await insertLibrary(database)];
+  const member = await server.createMember();
+  await updateUser(member, { libraryIds: [allowed.id] });
+
+  await updateUser(member, { isAdmin: true });
+  await updateUser(member, { isAdmin: false });
+
+  expect(await listLibraryIds(member)).toEqual([allowed.id]);
+});
 
 test("a removed library leaves the user's access", async () => {
   const [kept, removed] = [await insertLibrary(database), await insertLibrary(database)];

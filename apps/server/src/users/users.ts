@@ -1,7 +1,9 @@
+import type { CreateUserRequest, User } from "@mantel/contract/accounts";
 import type { ManagedUser, UpdateUserRequest } from "@mantel/contract/management";
 import { desc, eq, sql, type SQL } from "drizzle-orm";
-import { ACCOUNT_COLUMNS, setPassword } from "../accounts/accounts";
+import { ACCOUNT_COLUMNS, createAccount, setPassword } from "../accounts/accounts";
 import { IS_UNEXPIRED, type Login } from "../accounts/logins";
+import { endManagementSessions } from "../accounts/management-sessions";
 import { accounts, logins } from "../accounts/schema";
 import { listLibraryRows } from "../catalog/libraries";
 import type { Database } from "../database/connection";
@@ -69,6 +71,11 @@ async function assertLibrariesExist(database: Database, libraryIds: string[]): P
   if (libraryIds.some((id) => !existingIds.includes(id))) throw createNotFoundError("library");
 }
 
+export async function createUser(database: Database, request: CreateUserRequest): Promise<User> {
+  await assertLibrariesExist(database, request.libraryIds ?? []);
+  return createAccount(database, request);
+}
+
 export async function updateUser(
   database: Database,
   currentLogin: Login,
@@ -79,10 +86,8 @@ export async function updateUser(
   await runWithAdministratorCheck(database, async (transaction) => {
     const user = await getUser(transaction, currentLogin, userId);
     const { isAdmin = user.isAdmin, libraryIds = user.libraryIds, password } = request;
-    await transaction
-      .update(accounts)
-      .set({ isAdmin, libraryIds: isAdmin ? null : libraryIds })
-      .where(eq(accounts.id, user.id));
+    await transaction.update(accounts).set({ isAdmin, libraryIds }).where(eq(accounts.id, user.id));
+    if (!isAdmin) await endManagementSessions(transaction, user.id);
     if (password !== undefined) await setPassword(transaction, user.id, password, currentLogin.id);
   });
   return getUser(database, currentLogin, userId);

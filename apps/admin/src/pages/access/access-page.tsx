@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { loginRequestSchema, type ServerInfo } from "@mantel/contract/accounts";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { BASE_URL, sendRequest } from "../../api/client";
+import { startSession } from "../../api/client";
 import { useQuery } from "../../api/queries";
 import { PasswordField, UsernameField } from "../../ui/fields";
 import { bindField, Form } from "../../ui/form";
@@ -19,9 +19,7 @@ function SignIn(): ReactNode {
         form={form}
         submitLabel="Sign in"
         fieldsByErrorCode={{ wrong_credentials: "password" }}
-        onSubmit={(values) =>
-          sendRequest("POST", "/api/auth/management-login", { ...values, baseUrl: BASE_URL })
-        }
+        onSubmit={(values) => startSession("/api/auth/management-login", values)}
       >
         <UsernameField {...bindField(form, "username")} />
         <PasswordField autoComplete="current-password" {...bindField(form, "password")} />

@@ -4,7 +4,7 @@ import { ChevronRight, Plus } from "lucide-react";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useLocation } from "wouter";
-import { BASE_URL, sendRequest } from "../../api/client";
+import { startSession } from "../../api/client";
 import { useLibraries } from "../../api/libraries";
 import { Button } from "../../ui/button";
 import { PasswordField, TextField, UsernameField } from "../../ui/fields";
@@ -13,7 +13,7 @@ import { Loaded } from "../../ui/loaded";
 import { Section } from "../../ui/page";
 import { LibraryForm } from "../libraries/library-form";
 import { ScanRow } from "../scans/scan-row";
-import { ServerAddresses } from "../server/server-addresses";
+import { JoinCode } from "../users/join-code";
 import { CenteredPage } from "./centered-page";
 
 export function AdministratorStep(): ReactNode {
@@ -21,7 +21,7 @@ export function AdministratorStep(): ReactNode {
   const form = useForm({ resolver: zodResolver(setupRequestSchema) });
 
   async function setUpServer(values: SetupRequest): Promise<void> {
-    await sendRequest("POST", "/api/setup", { ...values, baseUrl: BASE_URL });
+    await startSession("/api/setup", values);
     navigate("/setup/library");
   }
 
@@ -87,9 +87,9 @@ export function ReadyStep(): ReactNode {
     <CenteredPage
       overline="Step 3 of 3"
       title="You’re ready"
-      description="Open the Mantel app, type this address and sign in."
+      description="Install the Mantel app on your phone, and sign in with the account that you just made."
     >
-      <ServerAddresses />
+      <JoinCode />
       <div className="stack buttons">
         <Button icon={Plus} onClick={() => navigate("/setup/library")}>
           {libraries.length > 0 ? "Add another library" : "Add a library"}

@@ -3,7 +3,7 @@ import { Archive, Download, Plus } from "lucide-react";
 import type { ReactNode } from "react";
 import { BASE_URL, sendRequest } from "../../api/client";
 import { useAction, useQuery } from "../../api/queries";
-import { Button } from "../../ui/button";
+import { Button, IconButton } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { ErrorToast } from "../../ui/error-toast";
 import { formatBytes, formatDateTime } from "../../ui/format";
@@ -13,22 +13,27 @@ import { IconTile, Row } from "../../ui/row";
 
 const REASON_NAMES = { daily: "Daily", manual: "Manual", migration: "Before an upgrade" };
 
+/** The browser streams the file from a signed URL, so that a large backup is never in memory. */
+async function downloadBackup({ id }: Backup): Promise<void> {
+  const { url } = await sendRequest<{ url: string }>("POST", `/api/admin/backups/${id}/link`);
+  Object.assign(document.createElement("a"), { href: BASE_URL + url, download: "" }).click();
+}
+
 function BackupRow({ backup }: { backup: Backup }): ReactNode {
+  const download = useAction();
   return (
     <Row
       leading={<IconTile icon={Archive} />}
       title={formatDateTime(backup.createdAt)}
       subtitle={`${REASON_NAMES[backup.reason]} · ${formatBytes(backup.sizeBytes)}`}
     >
-      <a
-        className="button secondary round"
-        aria-label="Download"
-        title="Download"
-        href={`${BASE_URL}/api/admin/backups/${backup.id}`}
-        download
-      >
-        <Download />
-      </a>
+      <IconButton
+        label="Download"
+        icon={Download}
+        disabled={download.isPending}
+        onClick={() => void download.run(() => downloadBackup(backup))}
+      />
+      <ErrorToast error={download.error} />
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import { Loaded } from "../../ui/loaded";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
-function AddressList({ addresses }: { addresses: string[] }): ReactNode {
+export function AddressList({ addresses }: { addresses: string[] }): ReactNode {
   return (
     <ul className="card" aria-label="Server address">
       {addresses.map((address) => (
@@ -18,13 +18,17 @@ function AddressList({ addresses }: { addresses: string[] }): ReactNode {
 }
 
 /** The address of these pages, unless that works only on the server itself and the server knows a better one. */
-export function ServerAddresses(): ReactNode {
+export function LoadedAddresses({ children }: { children: (addresses: string[]) => ReactNode }): ReactNode {
   const isLoopback = LOOPBACK_HOSTNAMES.includes(location.hostname);
   const networkAddresses = useQuery<string[]>(isLoopback ? "/api/admin/addresses" : null);
-  if (!isLoopback) return <AddressList addresses={[BASE_URL]} />;
+  if (!isLoopback) return children([BASE_URL]);
   return (
     <Loaded query={networkAddresses} skeleton="line">
-      {(addresses) => <AddressList addresses={addresses.length > 0 ? addresses : [BASE_URL]} />}
+      {(addresses) => children(addresses.length > 0 ? addresses : [BASE_URL])}
     </Loaded>
   );
+}
+
+export function ServerAddresses(): ReactNode {
+  return <LoadedAddresses>{(addresses) => <AddressList addresses={addresses} />}</LoadedAddresses>;
 }

@@ -6,9 +6,14 @@ import { sendRequest } from "../../api/client";
 import { Dialog } from "../../ui/dialog";
 import { PasswordField, Switch, UsernameField } from "../../ui/fields";
 import { bindField, Form } from "../../ui/form";
+import { LibraryAccess } from "./library-access";
 
 export function NewUserDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const form = useForm({ resolver: zodResolver(createUserRequestSchema) });
+  const form = useForm({
+    resolver: zodResolver(createUserRequestSchema),
+    defaultValues: { libraryIds: null },
+  });
+  const { isAdmin, libraryIds = null } = form.watch();
   return (
     <Dialog title="New user" onClose={onClose}>
       <Form
@@ -25,9 +30,12 @@ export function NewUserDialog({ onClose }: { onClose: () => void }): ReactNode {
         />
         <Switch
           label="Administrator"
-          hint="Can open these pages and answer requests."
+          hint="Can open these pages, and sees every library."
           {...form.register("isAdmin")}
         />
+        {!isAdmin && (
+          <LibraryAccess libraryIds={libraryIds} onChange={(ids) => form.setValue("libraryIds", ids)} />
+        )}
       </Form>
     </Dialog>
   );

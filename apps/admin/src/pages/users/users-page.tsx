@@ -7,10 +7,11 @@ import { Button, IconButton } from "../../ui/button";
 import { Confirmation } from "../../ui/dialog";
 import { formatCount, joinFacts } from "../../ui/format";
 import { Loaded } from "../../ui/loaded";
-import { Page } from "../../ui/page";
+import { Page, Section } from "../../ui/page";
 import { Avatar } from "../../ui/row";
 import { AccessDialog } from "./access-dialog";
 import { DevicesDialog } from "./devices-dialog";
+import { JoinCode } from "./join-code";
 import { NewUserDialog } from "./new-user-dialog";
 import { PasswordDialog } from "./password-dialog";
 
@@ -82,6 +83,9 @@ export function UsersPage(): ReactNode {
           </ul>
         )}
       </Loaded>
+      <Section title="Connect a phone">
+        <JoinCode />
+      </Section>
       {isAdding && <NewUserDialog onClose={() => setIsAdding(false)} />}
     </Page>
   );

@@ -35,11 +35,11 @@ function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
   const [{ url, error }, setResult] = useState<{ url?: string; error?: Error }>({});
 
   useEffect(() => {
-    client.send(postManagementLink(baseUrl, page)).then(
+    client.send(postManagementLink(page)).then(
       (link) => setResult({ url: client.resolveUrl(link.url) }),
       (requestError: Error) => setResult({ error: requestError }),
     );
-  }, [client, baseUrl, page]);
+  }, [client, page]);
 
   if (error) return <QueryError error={error} subject="its management pages" onRetry={onRetry} />;
   if (!url) return <Spinner label="Loading" style={styles.fill} />;
