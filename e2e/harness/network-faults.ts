@@ -44,3 +44,12 @@ export async function holdRequests(page: Page, pathPattern = API_PATHS) {
   await interceptRequests(page, pathPattern, (route) => release.then(() => route.fallback()));
   return async () => releaseRequests();
 }
+
+/** Answers the page's requests to `publicUrl` from `baseUrl`, so that a test needs no public host. */
+export function aliasServer(page: Page, publicUrl: string, baseUrl: string) {
+  return page.route(`${publicUrl}/**`, async (route) =>
+    route.fulfill({
+      response: await route.fetch({ url: route.request().url().replace(publicUrl, baseUrl) }),
+    }),
+  );
+}

@@ -4,9 +4,11 @@ import {
   expect,
   openAccountSwitcher,
   openRoute,
+  pressButton,
   refuseRequests,
   submitSignIn,
   test,
+  waitForAudio,
 } from "../harness";
 import { startTestServer } from "../harness/test-server";
 
@@ -210,4 +212,20 @@ test("cancelling a new server returns to the account", async ({ openApp }) => {
   await getButton(page, "Cancel").click();
 
   await expect(getButton(page, "Account, maya")).toBeVisible();
+});
+
+test("music from a library that a member has lost leaves the mini player", async ({ openApp, server }) => {
+  const account = await server.signIn("ada");
+  const [album] = (await account.get("/api/items?kind=album")).body.items;
+  const page = await openApp(`/album/${album.id}`, { account });
+  await pressButton(page, "Play");
+  await waitForAudio(page);
+  await server.admin.patch(`/api/admin/users/${account.user.id}`, { libraryIds: [] });
+
+  await openRoute(page, "/");
+
+  const readStoredQueue = async () =>
+    Object.entries(await readStorage(page)).find(([key]) => key.endsWith("audio/queue"))[1];
+  await expect.poll(readStoredQueue).not.toContain(album.id);
+  await expect(getButton(page, "Play")).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import { DEMO_PASSWORD, expect, refuseRequests, test } from "../harness";
+import { aliasServer, DEMO_PASSWORD, expect, refuseRequests, test } from "../harness";
 
 test.use({ serverContents: "empty" });
 
@@ -72,4 +72,49 @@ test("the right password after a wrong one signs in and stores one token", async
 
   await expect(page.getByText("No libraries yet")).toBeVisible();
   expect(await listSecureKeys(page)).toHaveLength(1);
+});
+
+test("a pasted address of the management pages finds the server", async ({ openApp, server }) => {
+  const page = await openApp("/", { account: null });
+
+  await enterAddress(page, `${server.baseUrl}/admin/#/users`);
+
+  await expect(page.getByText("Found")).toBeVisible();
+});
+
+test("a public name without a scheme is tried over HTTPS alone", async ({ openApp }) => {
+  const page = await openApp("/", { account: null });
+  const requestedUrls = [];
+  await page.route(/media\.example/, (route) => {
+    requestedUrls.push(route.request().url());
+    return route.abort();
+  });
+
+  await enterAddress(page, "media.example");
+
+  await expect(page.getByText("start it with http://")).toBeVisible();
+  expect(requestedUrls).toEqual(["https://media.example/api/info"]);
+});
+
+test("Sign In says that HTTP to a public name is unencrypted", async ({ openApp, server }) => {
+  const page = await openApp("/", { account: null });
+  await aliasServer(page, "http://media.example:4780", server.baseUrl);
+
+  await enterAddress(page, "http://media.example:4780");
+  await page.getByRole("button", { name: "Continue to sign in" }).click();
+
+  await expect(page.getByText("This connection is unencrypted")).toBeVisible();
+});
+
+test("a deleted user's account can be removed from the device", async ({ openApp, server }) => {
+  const account = await server.createMember("theo");
+  await server.admin.delete(`/api/admin/users/${account.user.id}`);
+  const page = await openApp("/", { account });
+
+  await page.getByRole("button", { name: "Remove from this device" }).click();
+  await page.getByRole("button", { name: "Remove", exact: true }).click();
+
+  await expect(page.getByLabel("Username")).toHaveValue("");
+  await expect(page.getByText("theo")).toHaveCount(0);
+  await expect.poll(() => listSecureKeys(page)).toEqual([]);
 });

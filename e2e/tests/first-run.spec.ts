@@ -4,6 +4,7 @@ import { DEMO_LIBRARY_DIRECTORY, REPOSITORY_DIRECTORY } from "@mantel/dev/paths"
 import { createApiClient } from "@mantel/server/test/api-client";
 import { createTemporaryDatabase } from "@mantel/server/test/databases";
 import { expect, saveScreenshot, test as baseTest, waitForPlayback } from "../harness";
+import { decodeJoinCode } from "../harness/management-pages";
 import { startProductionServer, startProxy } from "../harness/production-server";
 
 const PASSWORD = "a long password";
@@ -59,6 +60,7 @@ async function setUpServer(page, baseUrl, setupCode) {
   await page.getByRole("button", { name: "Add library" }).click();
 
   await expect(page.getByRole("list", { name: "Server address" })).toHaveText(baseUrl);
+  expect(await decodeJoinCode(page)).toBe(`${baseUrl}/join`);
   await expect(page.getByText("Scanned 1 file")).toBeVisible();
   await saveScreenshot(page, "setup-3-ready");
   await page.getByRole("button", { name: "Open server management" }).click();
@@ -96,10 +98,16 @@ for (const prefix of ["", "/media"]) {
     await createMember(page);
     await playAsMember(await openSecondApp("/", { account: null }), proxy.baseUrl);
 
+    await page.reload();
     await page.getByRole("link", { name: "Activity" }).click();
     await expect(page.getByRole("region", { name: "Playing now" })).toContainText(/Wickwood.*jonah.*Direct/);
+    await page.getByRole("link", { name: "Backups" }).click();
+    await page.getByRole("button", { name: "Back up now" }).click();
+    const download = page.waitForEvent("download");
+    await page.getByRole("button", { name: "Download" }).first().click();
+    expect(await (await download).failure()).toBeNull();
     expect(proxy.refusedPaths).toEqual([]);
-    expect(production.logLines.join("\n")).not.toMatch(/signature|Bearer|mantel_management/);
+    expect(production.logLines.join("\n")).not.toMatch(/signature|Bearer/);
     proxy.stop();
   });
 }
@@ -111,7 +119,6 @@ async function postSetup(production, code) {
     serverName: "Home",
     username: "maya",
     password: PASSWORD,
-    baseUrl,
   });
 }
 

@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import { readFile } from "node:fs/promises";
+import { createServer } from "node:http";
 import { writeFiles } from "@mantel/server/test/media-fixtures";
 import { expect, pressButton, test } from "../harness";
 import { openManagementPages } from "../harness/management-pages";
@@ -89,4 +92,70 @@ test("removing a library says what is lost first", async ({ page, server }) => {
 
   await expect(page.getByRole("heading", { name: "Libraries" })).toBeVisible();
   await expect(page.getByRole("link", { name: "Movies" })).toBeHidden();
+});
+
+test("another port of the host gets no credential from the browser", async ({ page, server }) => {
+  const receivedHeaders = [];
+  const otherApplication = createServer((request, response) => {
+    receivedHeaders.push(request.headers);
+    response.setHeader("content-type", "text/html").end();
+  });
+  await once(otherApplication.listen(0, "127.0.0.1"), "listening");
+  await openManagementPages(page, server, "/users");
+
+  await page.goto(`http://127.0.0.1:${otherApplication.address().port}/api/status`);
+
+  otherApplication.close().closeAllConnections();
+  expect(receivedHeaders[0].cookie ?? receivedHeaders[0].authorization).toBeUndefined();
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
+test("the pages inside the app stay signed in after a reload, and show artwork", async ({
+  openApp,
+  server,
+}) => {
+  const movie = await server.findItem("movie", "Wickwood");
+  const page = await openApp("/management");
+  await page.frameLocator("iframe").getByRole("link", { name: "Movies" }).waitFor();
+  const [frame] = page.mainFrame().childFrames();
+
+  await frame.goto(`${server.baseUrl}/admin/?reloaded#/libraries/items/${movie.id}`);
+
+  await expect(frame.locator(".cover img").first()).not.toHaveJSProperty("naturalWidth", 0);
+});
+
+test("a new user's libraries are chosen in the form", async ({ page, server }) => {
+  await openManagementPages(page, server, "/users");
+  await pressButton(page, "New user");
+  await page.getByLabel("Username").fill("theo");
+  await page.getByLabel("Password", { exact: true }).fill("a long password");
+  await page.getByRole("switch", { name: /^Every library/ }).uncheck();
+  await page.getByRole("switch", { name: "Movies" }).uncheck();
+
+  await pressButton(page, "Create user");
+
+  await expect(page.getByRole("listitem", { name: "theo" })).toContainText("6 libraries");
+});
+
+test("a backup downloads", async ({ page, server }) => {
+  const { id } = (await server.admin.post("/api/admin/backups")).body;
+  await openManagementPages(page, server, "/backups");
+  const download = page.waitForEvent("download");
+
+  await page.getByRole("button", { name: "Download" }).first().click();
+
+  const expected = (await server.admin.get(`/api/admin/backups/${id}`)).body;
+  expect((await readFile(await (await download).path())).equals(expected)).toBe(true);
+});
+
+test("Download after the session has ended shows the sign-in", async ({ page, server }) => {
+  await server.admin.post("/api/admin/backups");
+  await openManagementPages(page, server, "/backups");
+  const downloadButton = page.getByRole("button", { name: "Download" }).first();
+  await downloadButton.waitFor();
+  await server.admin.post("/api/auth/logout");
+
+  await downloadButton.click();
+
+  await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
 });

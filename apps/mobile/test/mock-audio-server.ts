@@ -1,5 +1,5 @@
 import { http, HttpResponse } from "msw";
-import { createItem, createItemDetail, createProgress, SERVER_URL } from "./fixtures";
+import { createItem, createItemDetail, createProgress, MOVIE_LIBRARY, SERVER_URL } from "./fixtures";
 import { createErrorResponse, mockGet, mockServer } from "./mock-server";
 
 export const ALBUM = createItem({
@@ -30,6 +30,7 @@ export function mockAudioServer(trackIds = ["one", "two", "three"]) {
   const progressWrites = [];
   const tracks = trackIds.map((id) => ({ id, title: id, artist: "Halcyon", durationMs: 200_000 }));
   mockGet("/api/tracks", [{ album: ALBUM, tracks }]);
+  mockGet("/api/libraries", [MOVIE_LIBRARY]);
   mockGet("/api/items/book", BOOK);
   mockServer.use(
     http.post(`${SERVER_URL}/api/playback/:id`, async ({ params: { id }, request }) => {

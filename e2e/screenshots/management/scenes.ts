@@ -110,6 +110,7 @@ async function createDialogScenes(server) {
     { name: "edit-library", route: library, steps: ["Edit library"] },
     { name: "remove-library", route: library, steps: ["Remove library"] },
     { name: "new-user", route: "/users", steps: ["New user"] },
+    { name: "new-user-access", route: "/users", steps: ["New user", toggleSwitch(/^Every library/)] },
     {
       name: "new-user-refused",
       route: "/users",
@@ -279,6 +280,7 @@ function createSignedOutScenes(server) {
   ];
   return [
     { name: "sign-in", route: "/" },
+    { name: "join", route: "/join" },
     {
       name: "sign-in-refused",
       route: "/",

@@ -15,6 +15,7 @@ export type TrackQuery = z.infer<typeof trackQuerySchema>;
 
 export const trackAlbumSchema = itemSchema.pick({
   id: true,
+  libraryId: true,
   kind: true,
   title: true,
   artworkUrl: true,

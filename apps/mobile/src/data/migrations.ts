@@ -11,7 +11,7 @@ import { readJson, writeJson } from "./storage";
 const FORMAT_KEY = "format";
 
 const firstQueueSchema = storedQueueSchema.extend({
-  albums: z.record(z.string(), trackAlbumSchema),
+  albums: z.record(z.string(), trackAlbumSchema.omit({ libraryId: true })),
   entries: z.array(trackSchema.extend({ key: z.number(), albumId: z.string() })),
 });
 

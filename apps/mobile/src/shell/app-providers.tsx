@@ -6,6 +6,7 @@ import { AppearanceProvider } from "../data/appearance";
 import { createSessionStore, isUnlockedAtom, platformAtom, savedStateAtom } from "../data/saved-servers";
 import { selectServerAtom, unlockAccountAtom } from "../data/session";
 import type { Store } from "../data/storage";
+import { watchScreenLock } from "../features/accounts/screen-lock";
 import { AudioEngine } from "../media/audio/audio-engine";
 import { isPlayingAtom } from "../media/audio/audio-state";
 import { audioEngineAtom } from "../media/audio/use-audio-engine";
@@ -17,6 +18,7 @@ import { fontAssets } from "../ui/typography";
 export function createAppStore(platform: PlatformAdapters): Store {
   const store = createSessionStore(platform);
   store.set(audioEngineAtom, new AudioEngine(store));
+  watchScreenLock(store);
   return store;
 }
 

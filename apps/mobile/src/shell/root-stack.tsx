@@ -3,6 +3,8 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { activeServerAtom, lockedAccountAtom } from "../data/saved-servers";
 import { activeStoresAtom } from "../data/session";
+import { usePlatform } from "../platform/context";
+import { getSheetOptions } from "../ui/sheet";
 import { useTheme } from "../ui/theme";
 
 /** The router opens the first route whose guard holds, so their order matters. */
@@ -10,6 +12,7 @@ export function RootStack(): ReactNode {
   const isSignedIn = useAtomValue(activeStoresAtom) !== null;
   const hasServer = Boolean(useAtomValue(activeServerAtom));
   const isLocked = useAtomValue(lockedAccountAtom) !== null;
+  const { hasNativeSheets } = usePlatform();
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (
@@ -26,6 +29,16 @@ export function RootStack(): ReactNode {
         <Stack.Protected guard={!isSignedIn && !isLocked}>
           <Stack.Screen name="connect" />
         </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen
+            name="remove-account"
+            options={{
+              contentStyle: { backgroundColor: colors.surface },
+              ...getSheetOptions(hasNativeSheets),
+            }}
+          />
+        </Stack.Protected>
+        <Stack.Screen name="join" />
       </Stack>
     </NavigationThemeProvider>
   );

@@ -10,16 +10,20 @@ import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { AccountRow } from "./account-row";
 
-/** Every saved server with its accounts. Outside a sheet, each server also leads to its address. */
-export function AccountList({ isInSheet = false }: { isInSheet?: boolean }): ReactNode {
+interface AccountListProps {
+  /** Closes the sheet or the step that shows the list. Without it, each server also leads to its address. */
+  onClose?: () => void;
+}
+
+/** Every saved server with its accounts. */
+export function AccountList({ onClose }: AccountListProps): ReactNode {
   const servers = useAtomValue(savedServersAtom);
   const { activeServerId, activeAccountId } = useAtomValue(savedStateAtom);
   const selectAccount = useSetAtom(selectAccountAtom);
   const selectServer = useSetAtom(selectServerAtom);
-  const onPressActive = isInSheet ? goBack : undefined;
 
   return servers.map(({ id: serverId, name, baseUrl, accounts }) => (
-    <ListGroup key={serverId} title={name} isTranslucent={isInSheet}>
+    <ListGroup key={serverId} title={name} isTranslucent={onClose !== undefined}>
       {accounts.map((account) => {
         const isActive = serverId === activeServerId && account.id === activeAccountId;
         return (
@@ -28,11 +32,11 @@ export function AccountList({ isInSheet = false }: { isInSheet?: boolean }): Rea
             serverId={serverId}
             account={account}
             isActive={isActive}
-            onPress={isActive ? onPressActive : () => selectAccount({ serverId, accountId: account.id })}
+            onPress={isActive ? onClose : () => selectAccount({ serverId, accountId: account.id })}
           />
         );
       })}
-      {!isInSheet && (
+      {!onClose && (
         <ListRow
           title="Server"
           icon={Server}
@@ -51,7 +55,7 @@ export function AccountList({ isInSheet = false }: { isInSheet?: boolean }): Rea
 export function SwitchAccountSheet(): ReactNode {
   return (
     <Sheet title="Switch account">
-      <AccountList isInSheet />
+      <AccountList onClose={goBack} />
     </Sheet>
   );
 }

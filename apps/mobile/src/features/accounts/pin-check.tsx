@@ -20,7 +20,7 @@ export function PinCheck({ pinStore, prompt, onSubmit }: PinCheckProps): ReactNo
   if (remainingCount <= 0) {
     return (
       <Text role="alert" color="danger" align="center">
-        Too many wrong PINs. Sign in with the password to continue.
+        Too many wrong PINs. Use the password to continue.
       </Text>
     );
   }

@@ -4,8 +4,8 @@ import { useAccount } from "../../data/account-provider";
 import { Button } from "../../ui/button";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { Text } from "../../ui/text";
 import { useToast } from "../../ui/toast";
+import { PasswordCheck } from "./password-check";
 import { PinCheck } from "./pin-check";
 import { PinPad } from "./pin-pad";
 
@@ -29,12 +29,13 @@ function NewPinPad({ onChoose }: { onChoose: (pin: string) => void }): ReactNode
   );
 }
 
-/** Sets, changes or removes the active account's PIN. The current PIN comes first. */
+/** Sets, changes or removes the active account's PIN. The current PIN or the password comes first. */
 export function PinSheet(): ReactNode {
   const { pinStore } = useAccount();
   const showToast = useToast();
   const [hadPin] = useState(useAtomValue(pinStore.isSetAtom));
   const [isVerified, setIsVerified] = useState(!hadPin);
+  const [isUsingPassword, setIsUsingPassword] = useState(false);
 
   function verifyPin(pin: string): boolean {
     const isCorrect = pinStore.verify(pin);
@@ -53,18 +54,16 @@ export function PinSheet(): ReactNode {
       title={hadPin ? "Change PIN" : "Set a PIN"}
       subtitle={hadPin ? undefined : "Needed to open your account on this device"}
     >
-      {isVerified ? (
-        <NewPinPad onChoose={savePin} />
-      ) : (
-        <PinCheck pinStore={pinStore} prompt="Enter your current PIN" onSubmit={verifyPin} />
-      )}
-      {hadPin && isVerified && (
+      {isVerified && <NewPinPad onChoose={savePin} />}
+      {isVerified && hadPin && (
         <Button label="Turn off PIN" variant="danger" size="medium" onPress={() => savePin(null)} />
       )}
-      {!isVerified && (
-        <Text variant="footnote" color="textSecondary" align="center">
-          Forgot it? Signing out removes the PIN.
-        </Text>
+      {!isVerified && isUsingPassword && <PasswordCheck onVerified={() => setIsVerified(true)} />}
+      {!isVerified && !isUsingPassword && (
+        <>
+          <PinCheck pinStore={pinStore} prompt="Enter your current PIN" onSubmit={verifyPin} />
+          <Button label="Use password instead" variant="text" onPress={() => setIsUsingPassword(true)} />
+        </>
       )}
     </Sheet>
   );

@@ -13,6 +13,17 @@ import { spacing } from "../../ui/tokens";
 import { PinCheck } from "./pin-check";
 import { useIsCompactHeight } from "./pin-pad";
 
+export function AccountHeading({ username }: { username: string }): ReactNode {
+  return (
+    <>
+      <Avatar name={username} size={useIsCompactHeight() ? 44 : 72} />
+      <Text role="heading" variant="title" align="center" numberOfLines={2}>
+        {username}
+      </Text>
+    </>
+  );
+}
+
 interface UnlockViewProps {
   serverId: string;
   account: SavedAccount;
@@ -37,10 +48,7 @@ export function UnlockView({ serverId, account, onUsePassword }: UnlockViewProps
     <ScreenScrollView>
       <BackRow onPress={cancelSelection} />
       <View style={styles.column}>
-        <Avatar name={account.username} size={isCompact ? 44 : 72} />
-        <Text role="heading" variant="title" align="center" numberOfLines={2}>
-          {account.username}
-        </Text>
+        <AccountHeading username={account.username} />
         <PinCheck pinStore={pinStore} prompt="Enter your PIN" onSubmit={unlockAccount} />
         <Button
           label="Use password instead"

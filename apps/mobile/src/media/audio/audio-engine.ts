@@ -1,7 +1,7 @@
 import type { Item } from "@mantel/contract/items";
 import type { TrackQuery } from "@mantel/contract/tracks";
 import { AppState } from "react-native";
-import { getErrorMessage } from "../../api/errors";
+import { ApiError, getErrorMessage } from "../../api/errors";
 import { EMPTY_QUEUE, type Queue } from "../../data/queue-storage";
 import { platformAtom } from "../../data/saved-servers";
 import { activeStoresAtom } from "../../data/session";
@@ -25,11 +25,14 @@ import {
   unknownEntryAtom,
 } from "./audio-state";
 import { BookPlayback, type BookStart } from "./book-playback";
+import { watchLostLibraries } from "./lost-libraries";
 import { MusicPlayback } from "./music-playback";
 import type { Playback } from "./playback";
 import {
   addTracks,
   createStartQueue,
+  filterEntries,
+  getCurrentEntry,
   moveEntry,
   removeEntries,
   shuffleQueue,
@@ -68,6 +71,7 @@ export class AudioEngine {
     store.sub(unknownEntryAtom, () => this.fetchUnknownTrack());
     store.sub(activeStoresAtom, () => this.openActiveAccount());
     AppState.addEventListener("change", () => this.playback?.savePosition());
+    watchLostLibraries(store, (libraryIds) => this.removeLibraries(libraryIds));
     this.openActiveAccount();
   }
 
@@ -219,10 +223,33 @@ export class AudioEngine {
     this.play();
   }
 
-  /** `unknownEntryAtom` changes again when an unreachable server is back, so a failure needs no handling. */
+  private removeLibraries(libraryIds: Set<string>): void {
+    const { music, book } = this;
+    if (book && libraryIds.has(book.item.libraryId)) this.closeAudiobook();
+    this.removeAlbums((albumId) => libraryIds.has(music?.context.items.get(albumId)?.libraryId ?? ""));
+  }
+
+  /** If the current song is removed, playback pauses at the next one that remains. */
+  private removeAlbums(shouldRemove: (albumId: string) => boolean): void {
+    const previousQueue = this.store.get(queueAtom);
+    const queue = filterEntries(previousQueue, ({ albumId }) => !shouldRemove(albumId));
+    if (getCurrentEntry(queue) === getCurrentEntry(previousQueue)) return this.music?.setQueue(queue);
+    if (!this.book) {
+      this.output.pause();
+      this.store.set(failureAtom, null);
+    }
+    this.music?.startQueue(queue);
+  }
+
+  /** `unknownEntryAtom` changes again when an unreachable server is back, so only a refusal needs handling. */
   private fetchUnknownTrack(): void {
     const entry = this.store.get(unknownEntryAtom);
-    if (entry) this.music?.fetchTracks({ itemId: entry.albumId }).catch(() => {});
+    const { music } = this;
+    if (!entry || !music) return;
+    music.fetchTracks({ itemId: entry.albumId }).catch((error: unknown) => {
+      const isHidden = error instanceof ApiError && error.code === "item_not_found";
+      if (isHidden && music === this.music) this.removeAlbums((albumId) => albumId === entry.albumId);
+    });
   }
 
   private openActiveAccount(): void {

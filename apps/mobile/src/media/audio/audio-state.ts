@@ -121,11 +121,16 @@ export const remainingMsAtom = atom(
   (get) => ((get(nowPlayingAtom)?.endMs ?? 0) - get(positionMsAtom)) / get(speedAtom),
 );
 
-/** The current entry while the server is reachable and the item store lacks its track, as after a purged cache. */
+/**
+ * The current entry while the server is reachable and the item store lacks its track or its album's library, as
+ * after a purged cache or a migration.
+ */
 export const unknownEntryAtom = atom((get) => {
   const stores = get(audioStoresAtom);
   const entry = get(currentEntryAtom);
-  return stores && entry && !get(stores.isOfflineAtom) && !get(stores.items.getAtom(entry.id)) ? entry : null;
+  if (!stores || !entry || get(stores.isOfflineAtom)) return null;
+  const isKnown = get(stores.items.getAtom(entry.id)) && get(stores.items.getAtom(entry.albumId))?.libraryId;
+  return isKnown ? null : entry;
 });
 
 /** The current song and those after it. */

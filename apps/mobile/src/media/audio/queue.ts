@@ -81,6 +81,18 @@ export function removeEntries(queue: Queue, shouldRemove: (key: number) => boole
   return replaceEntries(queue, entries, queue.unshuffledKeys?.filter(isKept) ?? null);
 }
 
+/** If the current entry fails `isKept`, the next one that passes becomes current, or else the first. */
+export function filterEntries(queue: Queue, isKept: (entry: QueueEntry) => boolean): Queue {
+  const entries = queue.entries.filter(isKept);
+  const keptKeys = new Set(entries.map(getKey));
+  const precedingCount = queue.entries.slice(0, queue.currentIndex).filter(isKept).length;
+  return {
+    entries,
+    currentIndex: precedingCount < entries.length ? precedingCount : 0,
+    unshuffledKeys: queue.unshuffledKeys?.filter((key) => keptKeys.has(key)) ?? null,
+  };
+}
+
 /** The index that Next or Previous leads to; null past an end of a queue that doesn't repeat. */
 export function getAdjacentIndex(queue: Queue, direction: 1 | -1, repeatMode: RepeatMode): number | null {
   const { length } = queue.entries;

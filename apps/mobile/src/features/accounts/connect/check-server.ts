@@ -2,13 +2,13 @@ import { type ServerInfo } from "@mantel/contract/accounts";
 import { getServerInfo } from "../../../api/accounts";
 import { createApiClient } from "../../../api/client";
 import { ApiError, isConnectionError } from "../../../api/errors";
-import { listBaseUrls } from "./server-address";
+import { isHttpsAssumed, listBaseUrls } from "./server-address";
 
 export const MINIMUM_SERVER_VERSION = "1.0.0";
 
 export type ServerCheck =
   | { status: "found" | "tooOld"; baseUrl: string; info: ServerInfo }
-  | { status: "invalidAddress" | "unreachable" | "serverError" | "otherProduct" };
+  | { status: "invalidAddress" | "unreachable" | "httpsUnreachable" | "serverError" | "otherProduct" };
 
 export function isVersionSupported(version: string): boolean {
   const numbers = version.split(".").map((part) => parseInt(part, 10) || 0);
@@ -18,7 +18,7 @@ export function isVersionSupported(version: string): boolean {
   return (differences.find((difference) => difference !== 0) ?? 0) >= 0;
 }
 
-async function checkBaseUrl(baseUrl: string): Promise<ServerCheck> {
+export async function checkBaseUrl(baseUrl: string): Promise<ServerCheck> {
   try {
     const info = await createApiClient({ getBaseUrl: () => baseUrl }).send(getServerInfo());
     return { status: isVersionSupported(info.version) ? "found" : "tooOld", baseUrl, info };
@@ -37,5 +37,8 @@ export async function checkServer(typedAddress: string): Promise<ServerCheck> {
     failures.push(check);
   }
   // The other base URLs are guesses: a NAS's own page on port 80 says nothing about this server.
-  return failures[0] ?? { status: "invalidAddress" };
+  const [failure = { status: "invalidAddress" }] = failures;
+  return failure.status === "unreachable" && isHttpsAssumed(typedAddress)
+    ? { status: "httpsUnreachable" }
+    : failure;
 }

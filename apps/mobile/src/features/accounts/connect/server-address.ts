@@ -1,8 +1,18 @@
 const DEFAULT_PORT = 4780;
 const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):\/\//i;
 const EXPLICIT_PORT_PATTERN = /^[^/?#]*:\d+([/?#]|$)/;
-/** An IP address, a name without dots, or a name in a domain that is reserved for home networks. */
-const LOCAL_HOST_PATTERN = /^([\d.]+|[^.]+|.+\.(local|lan|internal|home\.arpa))$/;
+/** The management pages or the join page, whose address people copy from a browser. */
+const PAGE_PATH_PATTERN = /\/(admin|join)$/i;
+const LOCAL_HOST_PATTERNS = [
+  // A name without dots, or in a domain that is reserved for private use.
+  /^([^.:]+|.+\.(local|localhost|lan|internal|home\.arpa))$/,
+  // Private, loopback and link-local IPv4.
+  /^((10|127)\.\d+|172\.(1[6-9]|2\d|3[01])|192\.168|169\.254)\.\d+\.\d+$/,
+  // 100.64.0.0/10, which VPNs use and the internet doesn't route.
+  /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])\.\d+\.\d+$/,
+  // Loopback, unique local and link-local IPv6.
+  /^\[(::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/,
+];
 
 function parseUrl(text: string): URL | null {
   try {
@@ -12,7 +22,28 @@ function parseUrl(text: string): URL | null {
   }
 }
 
-/** The base URLs that a typed address can mean, most likely first. Empty when it isn't an address. */
+function isLocalHost(hostname: string): boolean {
+  return LOCAL_HOST_PATTERNS.some((pattern) => pattern.test(hostname));
+}
+
+/** Whether requests to `baseUrl` may cross the internet without TLS. */
+export function isPublicHttpUrl(baseUrl: string): boolean {
+  const url = parseUrl(baseUrl);
+  return url?.protocol === "http:" && !isLocalHost(url.hostname);
+}
+
+function listOrigins(url: URL, scheme: string | undefined, hasPort: boolean): string[] {
+  const host = scheme === undefined && hasPort ? `${url.hostname}:${url.port || 80}` : url.host;
+  const defaultPortOrigins = hasPort ? [] : [`http://${host}:${DEFAULT_PORT}`];
+  if (scheme === "http") return [`http://${host}`, ...defaultPortOrigins];
+  if (scheme === "https" || !isLocalHost(url.hostname)) return [`https://${host}`];
+  return [...defaultPortOrigins, `http://${host}`, `https://${host}`];
+}
+
+/**
+ * The base URLs that a typed address can mean, most likely first. Empty when it isn't an address.
+ * A public host gets HTTP only when `typedAddress` has that scheme.
+ */
 export function listBaseUrls(typedAddress: string): string[] {
   const address = typedAddress.replace(/\s/g, "");
   const scheme = SCHEME_PATTERN.exec(address)?.[1]?.toLowerCase();
@@ -21,16 +52,15 @@ export function listBaseUrls(typedAddress: string): string[] {
 
   const url = parseUrl(`${scheme ?? "http"}://${location}`);
   if (!url?.hostname || url.username || url.password) return [];
-  const path = url.pathname.replace(/\/+$/, "");
-  const hasPort = EXPLICIT_PORT_PATTERN.test(location);
-  const host = scheme === undefined && hasPort ? `${url.hostname}:${url.port || 80}` : url.host;
+  const typedPath = url.pathname.replace(/\/+$/, "");
+  // `typedPath` stays a candidate, because a proxy's prefix can have a page's name.
+  const paths = new Set([typedPath.replace(PAGE_PATH_PATTERN, ""), typedPath]);
+  const origins = listOrigins(url, scheme, EXPLICIT_PORT_PATTERN.test(location));
+  return [...paths].flatMap((path) => origins.map((origin) => origin + path));
+}
 
-  const secureUrl = `https://${host}${path}`;
-  const plainUrl = `http://${host}${path}`;
-  const defaultPortUrls = hasPort ? [] : [`http://${host}:${DEFAULT_PORT}${path}`];
-  if (scheme === "https") return [secureUrl];
-  if (scheme === "http") return [plainUrl, ...defaultPortUrls];
-  return LOCAL_HOST_PATTERN.test(url.hostname)
-    ? [...defaultPortUrls, plainUrl, secureUrl]
-    : [secureUrl, ...defaultPortUrls, plainUrl];
+/** Whether `typedAddress` is a public host without a scheme, for which only HTTPS is tried. */
+export function isHttpsAssumed(typedAddress: string): boolean {
+  const isHttpsOnly = listBaseUrls(typedAddress).every((baseUrl) => baseUrl.startsWith("https:"));
+  return isHttpsOnly && !SCHEME_PATTERN.test(typedAddress.trim());
 }

@@ -23,6 +23,8 @@ function describeCheck(check: ServerCheck): [title: string, detail: string] {
       return ["Enter your server’s address", "It looks like 192.168.1.5 or nas:4780."];
     case "unreachable":
       return ["Server not reachable", "Check the address and your Wi-Fi."];
+    case "httpsUnreachable":
+      return ["Server not reachable", "Check the address. For a server without HTTPS, start it with http://"];
     case "serverError":
       return ["Server error, try again", "The server may still be starting."];
     case "otherProduct":

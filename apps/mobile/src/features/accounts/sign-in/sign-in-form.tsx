@@ -10,11 +10,13 @@ import { Text } from "../../../ui/text";
 import { FieldError, FormField } from "../../../ui/text-field";
 import { spacing } from "../../../ui/tokens";
 import { AccountRow } from "../account-row";
+import { openRemoveAccountSheet } from "../remove-account-sheet";
+import { UnencryptedNotice } from "../unencrypted-notice";
 import { useSignInForm } from "./use-sign-in-form";
 
 interface SignInFormProps {
   server: SavedServer;
-  /** Called when a saved account that needs no password is chosen. Without it, none are listed. */
+  /** Called when a saved account is chosen. Without it, none are listed. */
   onChooseAccount?: (account: SavedAccount) => void;
 }
 
@@ -26,16 +28,19 @@ export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactN
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
   function chooseAccount(account: SavedAccount): void {
-    if (account.isSignedIn) return onChooseAccount?.(account);
+    onChooseAccount?.(account);
+    if (account.isSignedIn) return;
     form.setValue("username", account.username);
     form.setFocus("password");
   }
 
   return (
     <View style={styles.form}>
+      <UnencryptedNotice baseUrl={server.baseUrl} />
       {expiredAccount && (
         <Text role="status" color="textSecondary">
-          Your session has ended. Sign in again, and anything unsynced will catch up.
+          Your session has ended. Sign in again, and anything unsynced will catch up. If the account was
+          deleted, remove it from this device.
         </Text>
       )}
       <FormField
@@ -71,17 +76,26 @@ export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactN
       />
       <FieldError message={errors.root?.message} />
       <Button label="Sign in" isLoading={isSubmitting} onPress={submit} style={styles.button} />
+      {expiredAccount && (
+        <Button
+          label="Remove from this device"
+          variant="text"
+          onPress={() => openRemoveAccountSheet({ serverId: server.id, accountId: expiredAccount.id })}
+        />
+      )}
       {onChooseAccount && server.accounts.length > 0 && (
-        <ListGroup title="Saved accounts">
-          {server.accounts.map((account) => (
-            <AccountRow
-              key={account.id}
-              serverId={server.id}
-              account={account}
-              onPress={() => chooseAccount(account)}
-            />
-          ))}
-        </ListGroup>
+        <View style={styles.accounts}>
+          <ListGroup title="Saved accounts">
+            {server.accounts.map((account) => (
+              <AccountRow
+                key={account.id}
+                serverId={server.id}
+                account={account}
+                onPress={() => chooseAccount(account)}
+              />
+            ))}
+          </ListGroup>
+        </View>
       )}
     </View>
   );
@@ -89,5 +103,6 @@ export function SignInForm({ server, onChooseAccount }: SignInFormProps): ReactN
 
 const styles = StyleSheet.create({
   form: { gap: spacing.lg },
-  button: { marginTop: spacing.sm, marginBottom: spacing.xxl },
+  button: { marginTop: spacing.sm },
+  accounts: { marginTop: spacing.lg },
 });

@@ -58,7 +58,8 @@ export function SignInScreen(): ReactNode {
               </Text>
             </View>
             <SignInForm
-              key={server.id}
+              // A removed account's name leaves the form.
+              key={`${server.id}/${server.accounts.length}`}
               server={server}
               onChooseAccount={({ id }) => {
                 setIsUsingPassword(false);

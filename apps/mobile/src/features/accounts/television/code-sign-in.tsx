@@ -7,6 +7,7 @@ import { Button } from "../../../ui/button";
 import { Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
+import { UnencryptedNotice } from "../unencrypted-notice";
 import { useDeviceCode } from "./use-device-code";
 
 function CodeDigits({ code }: { code: string | null }): ReactNode {
@@ -43,10 +44,12 @@ function renderMenuName(name: string): ReactNode {
 interface CodeSignInProps {
   server: SavedServer;
   onUsePassword: () => void;
+  /** For a saved account whose login has ended. */
+  onRemoveAccount?: () => void;
   onBack: () => void;
 }
 
-export function CodeSignIn({ server, onUsePassword, onBack }: CodeSignInProps): ReactNode {
+export function CodeSignIn({ server, onUsePassword, onRemoveAccount, onBack }: CodeSignInProps): ReactNode {
   const { code, errorMessage } = useDeviceCode(server);
   return (
     <View style={styles.column}>
@@ -64,6 +67,7 @@ export function CodeSignIn({ server, onUsePassword, onBack }: CodeSignInProps): 
       <Text role="status" variant="label" color={errorMessage ? "danger" : "textSecondary"}>
         {errorMessage ?? "Waiting for your phone. The code renews itself every five minutes."}
       </Text>
+      <UnencryptedNotice baseUrl={server.baseUrl} />
       <View style={styles.actions}>
         <Button
           label="Use a password"
@@ -72,6 +76,14 @@ export function CodeSignIn({ server, onUsePassword, onBack }: CodeSignInProps): 
           size="medium"
           onPress={onUsePassword}
         />
+        {onRemoveAccount && (
+          <Button
+            label="Remove from this device"
+            variant="secondary"
+            size="medium"
+            onPress={onRemoveAccount}
+          />
+        )}
         <Button label="Back" variant="secondary" size="medium" onPress={onBack} />
       </View>
     </View>

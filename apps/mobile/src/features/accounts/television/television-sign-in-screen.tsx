@@ -13,6 +13,7 @@ import { useBackAction } from "../../../ui/back-action";
 import { FormScrollView } from "../../../ui/screen";
 import { Text } from "../../../ui/text";
 import { spacing } from "../../../ui/tokens";
+import { openRemoveAccountSheet } from "../remove-account-sheet";
 import { SignInForm } from "../sign-in/sign-in-form";
 import { UnlockView } from "../unlock-view";
 import { CodeSignIn } from "./code-sign-in";
@@ -39,7 +40,16 @@ function SignInSteps({ server }: { server: SavedServer }): ReactNode {
   useBackAction(step === "profile" ? null : leaveStep);
 
   if (step === "code") {
-    return <CodeSignIn server={server} onUsePassword={() => setStep("password")} onBack={leaveStep} />;
+    return (
+      <CodeSignIn
+        server={server}
+        onUsePassword={() => setStep("password")}
+        onRemoveAccount={
+          account ? () => openRemoveAccountSheet({ serverId: server.id, accountId: account.id }) : undefined
+        }
+        onBack={leaveStep}
+      />
+    );
   }
   if (step === "password") {
     return (
