@@ -38,6 +38,7 @@ for (const [suffix, device] of [
   test(`the PIN sheet after five wrong tries on ${device}`, async ({ openApp }) => {
     const page = await openApp("/settings", { device });
     await setPin(page, "2468");
+    await page.getByText("PIN saved").last().waitFor({ state: "hidden" });
     await pressButton(page, "PIN, On");
     await captureText(page, "Enter your current PIN", "pin-current");
     await enterPin(page, "1111".repeat(5));

@@ -2,7 +2,7 @@ import LockOpen from "lucide-react-native/icons/lock-open";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../ui/icon";
-import { Text } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { isPublicHttpUrl } from "./connect/server-address";
@@ -16,9 +16,7 @@ export function UnencryptedNotice({ baseUrl }: { baseUrl: string }): ReactNode {
       <Icon icon={LockOpen} color="danger" />
       <View style={styles.texts}>
         <Text variant="bodyMedium">This connection is unencrypted</Text>
-        <Text variant="footnote" color="textSecondary">
-          Others on the way could read your password and use your account.
-        </Text>
+        <Footnote>Others on the way could read your password and use your account.</Footnote>
       </View>
     </View>
   );
