@@ -2,6 +2,7 @@ import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, expect, test } from "vitest";
+import { hashSecret } from "../../src/accounts/secrets";
 import { createServer } from "../../src/create-server";
 import { openContext, closeContext } from "../../src/open-context";
 import { readSettings } from "../../src/settings";
@@ -17,6 +18,11 @@ const [MOVIE_ID, EBOOK_ID, AUDIOBOOK_ID] = [31, 32, 33].map(
 
 const database = await createDatabaseAtMigration("0001_initial_schema");
 await database.client.query(await readFile(path.join(import.meta.dirname, "rows.sql"), "utf8"));
+await database.client.query(
+  `insert into logins (account_id, token_hash, signing_key, device_name, expires_at)
+   select account_id, $1, 'key', 'Management pages', now() + interval '12 hours' from logins`,
+  [hashSecret("cookie-token")],
+);
 await database.client.end();
 const dataDirectory = await mkdtemp(path.join(tmpdir(), "mantel-upgrade-"));
 await writeFiles(dataDirectory, { "artwork/poster.jpeg": await createJpeg() });
@@ -105,4 +111,8 @@ test("a first-format plugin keeps its secret", async () => {
   const { fields } = (await client.get("/api/admin/plugins")).body.find(({ id }) => id === "radarr");
 
   expect(fields).toContainEqual(expect.objectContaining({ name: "apiKey", isSet: true }));
+});
+
+test("the token in a management cookie, which a browser still sends, has ended", async () => {
+  expect((await createApiClient(baseUrl, "cookie-token").get("/api/account")).status).toBe(401);
 });
