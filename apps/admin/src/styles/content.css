@@ -80,6 +80,15 @@ button.row:focus-visible {
   flex-basis: 240px;
   gap: 12px;
 }
+/* Where the text wraps below the code. */
+.centered .join {
+  text-align: center;
+}
+@media (max-width: 503px) {
+  .join {
+    text-align: center;
+  }
+}
 .address {
   font-size: 1.125rem;
   font-weight: 600;
