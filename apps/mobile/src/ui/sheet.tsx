@@ -3,8 +3,8 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
-  Platform,
   Pressable as NativePressable,
+  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -18,7 +18,7 @@ import { FocusGuide, TRAP_ALL_DIRECTIONS } from "./focus/focus-guide";
 import { useKeyboardHeight } from "./keyboard";
 import { useLayout } from "./layout";
 import { goBack } from "./navigation";
-import { Text } from "./text";
+import { OptionalText, Text } from "./text";
 import { useTheme } from "./theme";
 import { durationsMs, radii, spacing } from "./tokens";
 
@@ -92,11 +92,7 @@ export function Sheet({
           <Text role="heading" variant="sheetTitle" numberOfLines={2}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <OptionalText variant="footnote" color="textSecondary" numberOfLines={2} text={subtitle} />
         </View>
         {action ? (
           <Button variant="text" {...action} focusPriority="low" style={styles.action} />
@@ -125,7 +121,8 @@ export function Sheet({
 /** The scrim and the entrance that the system supplies for a native sheet. */
 function SheetOverlay({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const { colors } = useTheme();
-  const isDialog = useLayout().formFactor !== "phone";
+  const { formFactor } = useLayout();
+  const isDialog = formFactor !== "phone";
   const entrance = useSharedValue(0);
   useEffect(() => {
     entrance.set(withTiming(1, { duration: durationsMs.sheet, easing: Easing.out(Easing.cubic) }));
@@ -136,14 +133,14 @@ function SheetOverlay({ title, children }: { title: string; children: ReactNode 
       behavior="padding"
       style={[styles.overlay, isDialog && styles.centered, { backgroundColor: colors.scrim }]}
     >
-      <NativePressable
-        aria-label="Dismiss"
-        role="button"
-        focusable={false}
-        tabIndex={-1}
-        onPress={goBack}
-        style={StyleSheet.absoluteFill}
-      />
+      {formFactor !== "television" && (
+        <NativePressable
+          aria-label="Dismiss"
+          role="button"
+          onPress={goBack}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <Animated.View
         role="dialog"
         aria-modal

@@ -5,6 +5,10 @@ import Headphones from "lucide-react-native/icons/headphones";
 import Link from "lucide-react-native/icons/link-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { isMappingApproximate } from "../../items/approximate-notice";
+import { calculateChapterProgress } from "../../items/chapter-progress";
+import { formatRemaining, getProgressFraction, isCompleted } from "../../items/item-text";
+import { KINDS } from "../../items/kinds";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { useHasLargeText } from "../../ui/layout";
@@ -13,9 +17,6 @@ import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
-import { calculateChapterProgress } from "../cards/chapter-progress";
-import { formatRemaining, getProgressFraction, isCompleted } from "../cards/item-text";
-import { isMappingApproximate } from "../editions/approximate-notice";
 import { StartActions } from "./detail-actions";
 
 const OTHER_EDITIONS = {
@@ -29,7 +30,7 @@ export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
   const hasLargeText = useHasLargeText();
   const isShared = item.linkMode === "shared";
   const { boundaries, currentChapter } = calculateChapterProgress(item);
-  const otherEdition = OTHER_EDITIONS[item.kind === "ebook" ? "ebook" : "audiobook"];
+  const otherEdition = OTHER_EDITIONS[KINDS[item.kind].activity === "read" ? "ebook" : "audiobook"];
   const fraction = isCompleted(item) ? 1 : getProgressFraction(item);
 
   if (item.unreadable) {

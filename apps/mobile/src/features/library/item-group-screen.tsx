@@ -2,28 +2,26 @@ import { PRIMARY_ITEM_KINDS, type Item, type ItemGroupQuery } from "@mantel/cont
 import type { LibraryKind } from "@mantel/contract/libraries";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useItemPages } from "../../api/items";
-import { useLibraries } from "../../api/libraries";
+import { useItemPages, useLibraries } from "../../data/use-items";
+import { CardGrid } from "../../items/cards/card-grid";
+import { ItemCard } from "../../items/cards/item-card";
+import {
+  formatKindCount,
+  formatRemaining,
+  formatSeriesPosition,
+  joinMetadataFields,
+} from "../../items/item-text";
+import { KINDS } from "../../items/kinds";
+import { useLibraryView } from "../../items/library-navigation";
+import { getLibraryFilter } from "../../items/library-view";
 import { Screen, ScreenHeader } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
 import { spacing } from "../../ui/tokens";
-import { CardGrid } from "../cards/card-grid";
-import { ItemCard } from "../cards/item-card";
-import {
-  formatCount,
-  formatRemaining,
-  formatSeriesPosition,
-  joinFacts,
-  KIND_NOUNS,
-} from "../cards/item-text";
-import { KIND_APPEARANCES } from "../cards/kinds";
-import { useLibraryView } from "./library-navigation";
-import { getLibraryFilter } from "./library-view";
 
 /** Leaves out a position that the title already ends with. */
 function formatPositionAndYear(item: Item): string {
   const position = formatSeriesPosition(item);
-  return joinFacts(position !== null && !item.title.endsWith(position) && position, item.year);
+  return joinMetadataFields(position !== null && !item.title.endsWith(position) && position, item.year);
 }
 
 interface ItemGroupScreenProps {
@@ -38,14 +36,14 @@ export function ItemGroupScreen({ kind, by, name }: ItemGroupScreenProps): React
   const libraries = useLibraries().data ?? [];
   const items = useItemPages({ ...getLibraryFilter(kind, view, libraries), [by]: name });
   const itemKind = PRIMARY_ITEM_KINDS[kind];
-  const { icon, shape } = KIND_APPEARANCES[itemKind];
-  const count = items.totalCount !== undefined && formatCount(items.totalCount, KIND_NOUNS[itemKind]);
+  const { icon, shape } = KINDS[itemKind];
+  const count = items.totalCount !== undefined && formatKindCount(items.totalCount, itemKind);
   return (
     <Screen>
       <ScreenHeader
         hasBackButton
         title={name}
-        subtitle={joinFacts(by === "author" ? "Author" : "Series", count)}
+        subtitle={joinMetadataFields(by === "author" ? "Author" : "Series", count)}
       />
       <View style={styles.grid}>
         <CardGrid

@@ -2,8 +2,10 @@ import type { MediaRequest, RequestUpdate } from "@mantel/contract/requests";
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { activeAccountAtom } from "../../api/saved-servers";
-import { useAction } from "../../api/use-action";
+import { activeAccountAtom } from "../../data/saved-servers";
+import { useAction } from "../../data/use-action";
+import { useLiveRequests, useRequestActions } from "../../data/use-requests";
+import { PendingSheet } from "../../items/states/pending-sheet";
 import { Button } from "../../ui/button";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
@@ -11,14 +13,12 @@ import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 import { spacing } from "../../ui/tokens";
-import { PendingSheet } from "../shell/pending-sheet";
 import { DateField, DatePicker } from "./date-field";
 import { DownloadStatus } from "./download-status";
 import { LinkedItems } from "./linked-items";
 import { OptionField } from "./option-field";
 import { getRequestKindLabel, STATUS_OPTIONS } from "./request-text";
 import { StatusLine } from "./status-line";
-import { useLiveRequests, useRequestActions } from "./use-requests";
 
 interface RequestProps {
   request: MediaRequest;
@@ -82,7 +82,7 @@ function AdministratorSheet({ request, onWithdraw }: RequestProps): ReactNode {
       title="Edit request"
       footer={
         <>
-          {errorMessage && <FieldError message={errorMessage} />}
+          <FieldError message={errorMessage} />
           <View style={styles.buttons}>
             <Button label="Delete" variant="danger" onPress={onWithdraw} />
             <Button label="Save" isLoading={save.isRunning} onPress={save.run} fillsRow />
@@ -120,7 +120,7 @@ function WithdrawalSheet({ request }: { request: MediaRequest }): ReactNode {
       message={`“${request.title}” leaves the list of requests. Nothing leaves your library.`}
       action={{ label: "Remove", isLoading: withdrawal.isRunning, onPress: withdrawal.run }}
     >
-      {withdrawal.errorMessage && <FieldError message={withdrawal.errorMessage} />}
+      <FieldError message={withdrawal.errorMessage} />
     </ConfirmationSheet>
   );
 }
