@@ -4,8 +4,8 @@ import { importX } from "eslint-plugin-import-x";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
-import { SERVER_ZONES } from "./eslint/server-layers.js";
 import { APP_ZONES } from "./eslint/app-layers.js";
+import { SERVER_ZONES } from "./eslint/server-layers.js";
 
 const UNTYPED_FILES = ["**/*.{js,cjs,mjs}", "**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
 const HERMES_MESSAGE = "Hermes doesn't implement this API.";
