@@ -4,6 +4,7 @@ import { createBackup } from "./backups/backups";
 import type { ServerContext } from "./context";
 import { connectDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
+import { ITEM_MERGE_STEPS } from "./item-merge-steps";
 import { migrateJobQueue } from "./jobs/queue-migration";
 import type { PluginHostContext } from "./plugins/host-context";
 import type { Plugin } from "./plugins/plugin";
@@ -32,6 +33,7 @@ export async function openContext(
     database,
     logger,
     scanCompletionSteps: SCAN_COMPLETION_STEPS,
+    itemMergeSteps: ITEM_MERGE_STEPS,
     extraPlugins,
     // A request may name the title that the other application gave an item.
     onLibrarySynced: () => fulfilRequests(database),

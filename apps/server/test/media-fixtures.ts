@@ -31,6 +31,13 @@ async function encodeMedia(extension: string, ffmpegArguments: string[], inputFi
   }
 }
 
+let distinctCopyCount = 0;
+
+/** Pads `content` to a size of its own, so that the scanner takes it for other content than any earlier copy. */
+export function createDistinctCopy(content: Buffer) {
+  return Buffer.concat([content, Buffer.alloc(++distinctCopyCount)]);
+}
+
 /** One second of a test pattern. */
 export function createVideo(extension = "mkv", size = "64x36") {
   return encodeMedia(extension, ["-f", "lavfi", "-i", `testsrc=d=1:r=5:s=${size}`, "-pix_fmt", "yuv420p"]);

@@ -36,6 +36,12 @@ export const managedLibrarySchema = librarySchema.extend({
 });
 export type ManagedLibrary = z.infer<typeof managedLibrarySchema>;
 
+export const savedLibrarySchema = managedLibrarySchema.extend({
+  /** Another library has the same name, or shares a directory. */
+  warnings: z.array(z.string()),
+});
+export type SavedLibrary = z.infer<typeof savedLibrarySchema>;
+
 export const createLibraryRequestSchema = z.object({
   name: textSchema.trim().min(1, "Enter a name").max(80, "Use at most 80 characters"),
   kind: libraryKindSchema,

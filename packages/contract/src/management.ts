@@ -87,10 +87,18 @@ export const librarySummarySchema = z.object({
   missingFileCount: z.number(),
   /** What removing the library deletes. */
   removal: lossSchema,
-  /** What purging its missing files deletes. */
+  /** What purging its missing files deletes, without those of `emptyDirectories`. */
   purge: lossSchema,
+  /** Directories that held missing files and are now empty, as an absent mount is. Each `path` is absolute. */
+  emptyDirectories: z.array(z.object({ path: z.string(), fileCount: z.number() })),
+  purgeWithEmptyDirectories: lossSchema,
 });
 export type LibrarySummary = z.infer<typeof librarySummarySchema>;
+
+export const purgeRequestSchema = z.object({
+  /** The paths among the summary's `emptyDirectories` whose files are purged too. */
+  emptyDirectories: z.array(textSchema).default([]),
+});
 
 /** An absent field stays as it is, and null clears it. */
 export const itemEditRequestSchema = z

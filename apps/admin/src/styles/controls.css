@@ -157,14 +157,20 @@ select {
   background-position: right 8px center;
   font-size: 0.875rem;
 }
-.error {
+.error,
+.warning {
   display: flex;
   gap: 6px;
   color: var(--danger);
   font-size: 0.8125rem;
   font-weight: 500;
 }
-.error svg {
+.warning {
+  color: var(--accent);
+  overflow-wrap: anywhere;
+}
+.error svg,
+.warning svg {
   width: 16px;
   height: 18px;
 }

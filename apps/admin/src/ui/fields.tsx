@@ -1,4 +1,4 @@
-import { CircleAlert, Eye, EyeOff, Search, type LucideIcon } from "lucide-react";
+import { CircleAlert, Eye, EyeOff, Search, TriangleAlert, type LucideIcon } from "lucide-react";
 import { useId, useState, type ComponentProps, type ReactNode } from "react";
 
 export function ErrorMessage({
@@ -15,6 +15,15 @@ export function ErrorMessage({
         {error.message}
       </p>
     )
+  );
+}
+
+export function WarningMessage({ message }: { message: string }): ReactNode {
+  return (
+    <p className="warning" role="status">
+      <TriangleAlert />
+      {message}
+    </p>
   );
 }
 

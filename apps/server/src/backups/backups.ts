@@ -21,7 +21,11 @@ export function getBackupPath(settings: Settings, backupId: string): string {
   return path.join(getBackupDirectory(settings), `${backupId}.zip`);
 }
 
-/** Newest first. */
+function isInFuture({ createdAt }: Backup): boolean {
+  return Date.parse(createdAt) > Date.now();
+}
+
+/** Newest first. A backup with a future time was made while the clock was ahead, and so before the current ones. */
 export async function listBackups(settings: Settings): Promise<Backup[]> {
   await mkdir(getBackupDirectory(settings), { recursive: true });
   const fileNames = await readdir(getBackupDirectory(settings));
@@ -33,7 +37,7 @@ export async function listBackups(settings: Settings): Promise<Backup[]> {
     const { size } = await stat(getBackupPath(settings, id));
     backups.push({ id, reason, createdAt: `${date}T${time.replaceAll("-", ":")}Z`, sizeBytes: size });
   }
-  return backups;
+  return [...backups.filter((backup) => !isInFuture(backup)), ...backups.filter(isInFuture)];
 }
 
 async function deleteOldBackups(settings: Settings, reason: Backup["reason"]): Promise<void> {
@@ -66,7 +70,8 @@ export const dailyBackupJob: Job<undefined> = {
   schedule: "35 * * * *",
   async run(context) {
     const latest = (await listBackups(context.settings)).find(({ reason }) => reason === "daily");
-    const isDue = !latest || Date.now() - Date.parse(latest.createdAt) > DAY_MS - 30 * 60_000;
+    const isDue =
+      !latest || isInFuture(latest) || Date.now() - Date.parse(latest.createdAt) > DAY_MS - 30 * 60_000;
     if (isDue) await createBackup(context, "daily");
   },
 };

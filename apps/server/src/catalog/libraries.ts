@@ -1,12 +1,11 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { parseId } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
 import { libraries, removedLibraries, type LibraryRow } from "./library-schema";
 
 /** False for a library that was removed, although its rows still exist. */
-export function isLibraryActive(libraryId: PgColumn): SQL {
+export function isLibraryActive(libraryId: SQLWrapper): SQL {
   return sql`${libraryId} not in (select ${removedLibraries.libraryId} from ${removedLibraries})`;
 }
 

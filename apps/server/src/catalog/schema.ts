@@ -42,6 +42,8 @@ export const items = pgTable(
     /** True while no file of the item, or of a descendant, is present. A missing item is hidden. */
     missing: boolean().notNull().default(false),
     addedAt: timestampColumn().notNull().defaultNow(),
+    /** During a scan, the item with which this one is merged at the end, if it has no file then. */
+    successorId: uuid().references((): AnyPgColumn => items.id, { onDelete: "set null" }),
 
     title: text().notNull(),
     /** From `createSortTitle`. */
@@ -103,6 +105,9 @@ export const items = pgTable(
     index("items_by_linked_edition")
       .on(table.linkedEditionId)
       .where(sql`linked_edition_id is not null`),
+    index("items_by_successor")
+      .on(table.successorId)
+      .where(sql`successor_id is not null`),
     index("items_by_title")
       .on(table.libraryId, table.kind, table.sortTitle, table.id)
       .where(sql`not missing`),
@@ -134,6 +139,18 @@ export const items = pgTable(
 );
 export type ItemRow = typeof items.$inferSelect;
 
+/** The IDs of items that were merged into another, so that a device's pending writes for them still arrive. */
+export const itemAliases = pgTable(
+  "item_aliases",
+  {
+    id: uuid().primaryKey(),
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
+  },
+  (table) => [index("item_aliases_by_item").on(table.itemId)],
+);
+
 /** A version of a movie or episode, a part of an audiobook, or the one file of any other item. */
 export const mediaFiles = pgTable(
   "media_files",
@@ -156,6 +173,10 @@ export const mediaFiles = pgTable(
     hasTransientError: boolean().notNull().default(false),
     /** A hash of the size and a part of the content; identifies the file after a move. */
     contentHash: text(),
+    /** True from a move or a return until a scan has read the file at its new path. */
+    hasMoved: boolean().notNull().default(false),
+    /** In a partial unit, what the file must be described together with; see `scanner/partial-units.ts`. */
+    groupKey: text(),
     status: text().$type<FileStatus>().notNull(),
     error: text(),
     versionLabel: text(),
@@ -168,7 +189,14 @@ export const mediaFiles = pgTable(
     streams: jsonb().$type<MediaStreams>(),
   },
   (table) => [
-    uniqueIndex("media_files_path").on(table.libraryId, table.rootPath, table.relativePath),
+    // A missing file keeps its last path, also when other content has taken it.
+    uniqueIndex("media_files_path").on(
+      table.libraryId,
+      table.rootPath,
+      table.relativePath,
+      sql`(case when status = 'missing' then id::text else '' end)`,
+    ),
+    index("media_files_by_content").on(table.contentHash),
     index("media_files_by_item").on(table.itemId),
     index("media_files_missing")
       .on(table.libraryId, table.contentHash)

@@ -7,14 +7,14 @@ import { parseId, prepareOnce } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
 import { isLibraryActive } from "./libraries";
 import { libraries } from "./library-schema";
-import { items, mediaFiles, type ItemRow, type MediaFileRow } from "./schema";
+import { itemAliases, items, mediaFiles, type ItemRow, type MediaFileRow } from "./schema";
 
 export interface VisibleLibrary extends Library {
   revision: string;
 }
 
 // This module alone decides what an account may see. A new restriction is a field of `ViewerValues` and a
-// condition in `isItemVisible`, and thereby reaches every query, total, cache key and request match.
+// condition in `isItemAllowed`, and thereby reaches every query, total, cache key and request match.
 
 type ViewerValues = Pick<Account, "id" | "libraryIds">;
 
@@ -39,14 +39,19 @@ export function createViewerKey(account: Account): string {
   return JSON.stringify(bindViewer(account));
 }
 
-function isLibraryVisible({ libraryIds }: Viewer, libraryId: PgColumn): SQL {
+export function isLibraryVisible({ libraryIds }: Viewer, libraryId: SQLWrapper): SQL {
   const allowedIds = sql`${isSQLWrapper(libraryIds) ? libraryIds : sql.param(libraryIds)}::uuid[]`;
   return sql`(${isLibraryActive(libraryId)} and (${allowedIds} is null or ${libraryId} = any(${allowedIds})))`;
 }
 
+/** As `isItemVisible`, but also true for a missing item. A write for one is kept, since its file may return. */
+export function isItemAllowed(viewer: Viewer, item: ItemColumns = items): SQL {
+  return isLibraryVisible(viewer, item.libraryId);
+}
+
 /** The filter of every query that reads `items` for an account. */
 export function isItemVisible(viewer: Viewer, item: ItemColumns = items): SQL {
-  return sql`(not ${item.missing} and ${isLibraryVisible(viewer, item.libraryId)})`;
+  return sql`(not ${item.missing} and ${isItemAllowed(viewer, item)})`;
 }
 
 const getLibrariesStatement = prepareOnce((database) =>
@@ -77,6 +82,33 @@ export async function getVisibleItemRow(
   itemId: string,
 ): Promise<ItemRow> {
   const [item] = await getItemStatement(database).execute({
+    ...bindViewer(account),
+    itemId: parseId(itemId),
+  });
+  if (!item) throw createNotFoundError("item");
+  return item;
+}
+
+/** The ID of the item that `itemId` was merged into, or else `itemId`. */
+export function resolveItemAlias(itemId: SQLWrapper): SQL {
+  return sql`coalesce((select ${itemAliases.itemId} from ${itemAliases} where ${itemAliases.id} = ${itemId}), ${itemId})`;
+}
+
+const getAllowedItemStatement = prepareOnce((database) =>
+  database
+    .select()
+    .from(items)
+    .where(and(eq(items.id, resolveItemAlias(sql.placeholder("itemId"))), isItemAllowed(VIEWER_PLACEHOLDERS)))
+    .prepare("allowed_item"),
+);
+
+/** For an account's own data about an item, which may be missing, or merged into one with another ID. */
+export async function getAllowedItemRow(
+  database: Database,
+  account: Account,
+  itemId: string,
+): Promise<ItemRow> {
+  const [item] = await getAllowedItemStatement(database).execute({
     ...bindViewer(account),
     itemId: parseId(itemId),
   });

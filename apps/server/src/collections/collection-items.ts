@@ -4,7 +4,7 @@ import { and, count, eq, gte, max, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import { items } from "../catalog/schema";
-import { getVisibleItemRow, isItemVisible } from "../catalog/viewer-policy";
+import { getAllowedItemRow, isItemVisible, resolveItemAlias } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { getOnlyRow, parseId } from "../database/queries";
 import { createNotFoundError } from "../http/errors";
@@ -27,7 +27,10 @@ async function getCollectionId(database: Database, account: Account, publicId: s
 }
 
 function isEntry(collectionId: string, itemId: string): SQL | undefined {
-  return and(eq(collectionItems.collectionId, collectionId), eq(collectionItems.itemId, parseId(itemId)));
+  return and(
+    eq(collectionItems.collectionId, collectionId),
+    eq(collectionItems.itemId, resolveItemAlias(sql`${parseId(itemId)}::uuid`)),
+  );
 }
 
 export async function listCollectionItems(
@@ -92,7 +95,7 @@ export async function addCollectionItem(
   account: Account,
   { publicId, itemId, beforeItemId }: Membership & { beforeItemId?: string },
 ): Promise<void> {
-  await getVisibleItemRow(database, account, itemId);
+  const item = await getAllowedItemRow(database, account, itemId);
   await database.transaction(async (transaction) => {
     // The lock keeps two concurrent additions from taking one position.
     const [collection] = await transaction
@@ -104,7 +107,7 @@ export async function addCollectionItem(
     const position = await allocatePosition(transaction, collection.id, beforeItemId);
     await transaction
       .insert(collectionItems)
-      .values({ collectionId: collection.id, itemId, position })
+      .values({ collectionId: collection.id, itemId: item.id, position })
       .onConflictDoNothing();
   });
 }

@@ -10,7 +10,7 @@ import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import { items } from "../catalog/schema";
-import { isItemVisible } from "../catalog/viewer-policy";
+import { isItemAllowed, isItemVisible, resolveItemAlias } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { isUniqueViolation, parseId } from "../database/queries";
 import { createNotFoundError, HttpError } from "../http/errors";
@@ -64,23 +64,22 @@ export async function getCollection(database: Database, login: Login, publicId: 
   return collection;
 }
 
-/** Throws 404 unless the account may see every item. */
+/** Throws 404 unless every item `isItemAllowed`. */
 async function insertInitialItems(
   database: Database,
   account: Account,
   collectionId: string,
   itemIds: string[],
 ): Promise<void> {
-  const uniqueIds = [...new Set(itemIds.map(parseId))];
-  const insertedRows = await database
+  const allowedItems = sql`unnest(${sql.param(itemIds.map(parseId))}::uuid[]) with ordinality as given (id, position)
+    join ${items} on ${items.id} = ${resolveItemAlias(sql`given.id`)} where ${isItemAllowed(account)}`;
+  const { rowCount } = await database.execute(sql`select from ${allowedItems}`);
+  if (rowCount !== itemIds.length) throw createNotFoundError("item");
+  await database
     .insert(collectionItems)
     .select(
-      sql`select ${collectionId}::uuid, ${items.id}, given.position
-        from unnest(${sql.param(uniqueIds)}::uuid[]) with ordinality as given (id, position)
-        join ${items} on ${items.id} = given.id where ${isItemVisible(account)}`,
-    )
-    .returning({ position: collectionItems.position });
-  if (insertedRows.length < uniqueIds.length) throw createNotFoundError("item");
+      sql`select ${collectionId}::uuid, ${items.id}, min(given.position) from ${allowedItems} group by ${items.id}`,
+    );
 }
 
 /** When the account already has a collection with the given `id`, returns that one unchanged. */

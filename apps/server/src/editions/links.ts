@@ -13,18 +13,34 @@ export function isLinkOf({ ebookId, audiobookId }: EditionPair): SQL | undefined
   return and(eq(editionLinks.ebookId, ebookId), eq(editionLinks.audiobookId, audiobookId));
 }
 
+export function isActiveLinkOf(itemIds: string[]): SQL | undefined {
+  return and(
+    IS_ACTIVE_LINK,
+    or(inArray(editionLinks.ebookId, itemIds), inArray(editionLinks.audiobookId, itemIds)),
+  );
+}
+
+export async function copyLinkToItems(
+  transaction: Database,
+  { ebookId, audiobookId, linkMode }: EditionPair & { linkMode: LinkMode | null },
+): Promise<void> {
+  await transaction
+    .update(items)
+    .set({ linkedEditionId: audiobookId, linkMode })
+    .where(eq(items.id, ebookId));
+  await transaction
+    .update(items)
+    .set({ linkedEditionId: ebookId, linkMode })
+    .where(eq(items.id, audiobookId));
+}
+
 /** Each edition keeps its copy of the progress record, so nobody loses a position. */
 export async function deactivateLinks(transaction: Database, itemIds: string[]): Promise<void> {
   await lockCatalog(transaction);
   const links = await transaction
     .update(editionLinks)
     .set({ linkMode: null })
-    .where(
-      and(
-        IS_ACTIVE_LINK,
-        or(inArray(editionLinks.ebookId, itemIds), inArray(editionLinks.audiobookId, itemIds)),
-      ),
-    )
+    .where(isActiveLinkOf(itemIds))
     .returning({ ebookId: editionLinks.ebookId, audiobookId: editionLinks.audiobookId });
   const linkedIds = links.flatMap(({ ebookId, audiobookId }) => [ebookId, audiobookId]);
   await transaction
@@ -61,14 +77,7 @@ export async function saveLink(
     .insert(editionLinks)
     .values({ ebookId, audiobookId, ...values })
     .onConflictDoUpdate({ target: [editionLinks.ebookId, editionLinks.audiobookId], set: values });
-  await transaction
-    .update(items)
-    .set({ linkedEditionId: audiobookId, linkMode })
-    .where(eq(items.id, ebookId));
-  await transaction
-    .update(items)
-    .set({ linkedEditionId: ebookId, linkMode })
-    .where(eq(items.id, audiobookId));
+  await copyLinkToItems(transaction, settings);
   if (linkMode === "shared" && !wasShared) await mergeProgress(transaction, settings, alignment);
   return { usesManualPairs };
 }

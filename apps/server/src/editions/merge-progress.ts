@@ -7,7 +7,7 @@ import type { EditionPair } from "../catalog/edition-link-schema";
 import type { Database } from "../database/connection";
 import { addHistoryEntry } from "../progress/history";
 import { storeRecord } from "../progress/records";
-import { progressRecords } from "../progress/schema";
+import { progressRecords, type ProgressRow } from "../progress/schema";
 import { groupBy } from "../utilities/group-by";
 
 /** When a pair becomes shared, each account continues from its newer position; the older one goes into the history. */
@@ -15,6 +15,7 @@ export async function mergeProgress(
   transaction: Database,
   pair: EditionPair,
   alignment: Alignment,
+  needsMerge: (newer: ProgressRow, older: ProgressRow | undefined) => boolean = () => true,
 ): Promise<void> {
   const itemIds = [pair.audiobookId, pair.ebookId];
   const records = await transaction
@@ -25,6 +26,7 @@ export async function mergeProgress(
     .for("update");
 
   for (const [newer, older] of groupBy(records, ({ accountId }) => accountId).values()) {
+    if (!needsMerge(newer, older)) continue;
     const derivePosition = (record: typeof newer): ReturnType<typeof createPosition> =>
       deriveSharedPosition(
         alignment,
@@ -49,4 +51,13 @@ export async function mergeProgress(
     const record = { ...newer, ...derivePosition(newer), ...session, lastItemId: newer.itemId };
     for (const itemId of itemIds) await storeRecord(transaction, { ...record, itemId });
   }
+}
+
+/** As `mergeProgress`, for a pair that is already shared: only where the editions' records are no longer copies. */
+export function mergeDivergentProgress(
+  transaction: Database,
+  pair: EditionPair,
+  alignment: Alignment,
+): Promise<void> {
+  return mergeProgress(transaction, pair, alignment, (newer, older) => newer.sessionId !== older?.sessionId);
 }

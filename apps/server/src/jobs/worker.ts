@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { parseCronItems, run, type Task, type TaskList, type WorkerEvents } from "graphile-worker";
 import type { ServerContext } from "../context";
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from "./abandoned-jobs";
+import { resetFutureJobs, watchClock } from "./clock-changes";
 import type { Job } from "./job";
 import { createJobLogger } from "./job-logger";
 
@@ -29,7 +30,7 @@ function createTaskList<Context extends ServerContext>(
 }
 
 interface Pool extends JobWorker {
-  /** Resolves when the pool has failed to read or update the queue. */
+  /** Resolves when the pool has failed to read or update the queue, or its schedules follow an outdated clock. */
   failure: Promise<unknown>;
 }
 
@@ -40,12 +41,15 @@ async function startPool<Context extends ServerContext>(
 ): Promise<Pool> {
   const { database, logger } = context;
   const shutdown = new AbortController();
+  const clockChange = new AbortController();
+  const hasClockChanged = watchClock();
   let poolId = "";
   const events = new EventEmitter() as WorkerEvents;
   events.on("pool:create", ({ workerPool }) => (poolId = workerPool.id));
   const failure = new Promise((resolve) => {
     events.once("pool:fatalError", resolve);
     events.once("worker:getJob:error", resolve);
+    clockChange.signal.addEventListener("abort", resolve);
   });
   const release = new Promise((resolve) => events.once("pool:release", resolve));
   const runner = await run({
@@ -63,8 +67,11 @@ async function startPool<Context extends ServerContext>(
     ),
   });
   const heartbeatTimer = setInterval(() => {
+    // graphile-worker's cron would wait for the old time to come again, or queue every run in between.
+    if (hasClockChanged()) clockChange.abort();
     recordHeartbeat(database, poolId)
       .then(() => unlockAbandonedJobs(database))
+      .then(() => resetFutureJobs(database))
       .catch((error: unknown) => logger.warn({ err: error }, "Worker heartbeat failed"));
   }, HEARTBEAT_INTERVAL_MS);
 

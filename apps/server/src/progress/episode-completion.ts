@@ -3,7 +3,7 @@ import { COMPLETED_PERCENT, type EpisodeCompletionRequest } from "@mantel/contra
 import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import { items } from "../catalog/schema";
-import { getVisibleItemRow, isItemVisible } from "../catalog/viewer-policy";
+import { getAllowedItemRow, isItemAllowed, isItemVisible } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import { HttpError } from "../http/errors";
 import { isProgressOfItem } from "./item-selection";
@@ -25,7 +25,7 @@ export async function setEpisodesCompleted(
   parentId: string,
   { completed, episodeIds }: EpisodeCompletionRequest,
 ): Promise<string[]> {
-  const parent = await getVisibleItemRow(database, account, parentId);
+  const parent = await getAllowedItemRow(database, account, parentId);
   if (parent.kind !== "series" && parent.kind !== "season") {
     throw new HttpError(400, "no_episodes", `An item of kind ${parent.kind} has no episodes`);
   }
@@ -52,7 +52,8 @@ export async function setEpisodesCompleted(
     .leftJoin(progressRecords, isProgressOfItem(account))
     .where(
       and(
-        isItemVisible(account),
+        // Missing episodes count if the request names them, or if the whole parent is missing.
+        episodeIds || parent.missing ? isItemAllowed(account) : isItemVisible(account),
         eq(items.kind, "episode"),
         or(eq(items.seriesId, parent.id), eq(items.parentId, parent.id)),
         episodeIds && eq(items.id, sql`any(${sql.param(episodeIds)}::uuid[])`),

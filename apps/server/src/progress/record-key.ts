@@ -3,7 +3,7 @@ import type { Position } from "@mantel/contract/progress";
 import type { Account } from "../accounts/accounts";
 import { findLink } from "../catalog/edition-links";
 import type { ItemRow } from "../catalog/schema";
-import { getVisibleItemRow } from "../catalog/viewer-policy";
+import { getAllowedItemRow } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
 import type { RecordKey } from "./schema";
 
@@ -14,13 +14,13 @@ export interface ResolvedRecord {
   completePosition: (position: Position) => Position;
 }
 
-/** The one place that decides which record an item uses. Throws 404 unless the account may see the item. */
+/** The one place that decides which record an item uses. Throws 404 unless `isItemAllowed`. */
 export async function resolveRecordKey(
   database: Database,
   account: Account,
   itemId: string,
 ): Promise<ResolvedRecord> {
-  const item = await getVisibleItemRow(database, account, itemId);
+  const item = await getAllowedItemRow(database, account, itemId);
   const link = item.linkMode === "shared" ? await findLink(database, item.id) : undefined;
   if (!link)
     return {

@@ -12,6 +12,7 @@ import {
   type ProgressWrite,
 } from "@mantel/contract/progress";
 import type { Login } from "../accounts/logins";
+import type { ItemRow } from "../catalog/schema";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { idParamsSchema, type App } from "../http/app";
@@ -27,7 +28,6 @@ const config = { access: "member" } as const;
 const params = idParamsSchema;
 
 function getWritingSession(login: Login, write: ProgressWrite, itemId: string): WritingSession {
-  assertSessionStartNotInFuture(write);
   const clientSessionStartedAt = new Date(write.clientSessionStartedAt);
   return {
     sessionId: write.sessionId ?? `${login.id}@${clientSessionStartedAt.getTime()}`,
@@ -43,11 +43,11 @@ async function resolvePosition(
   login: Login,
   itemId: string,
   write: Parameters<typeof createPosition>[0],
-): Promise<{ key: RecordKey; position: Position }> {
+): Promise<{ item: ItemRow; key: RecordKey; position: Position }> {
   const position = createPosition(write);
   const { item, key, completePosition } = await resolveRecordKey(database, login.account, itemId);
   await assertPositionInItem(database, item, position);
-  return { key, position: completePosition(position) };
+  return { item, key, position: completePosition(position) };
 }
 
 export function registerProgressRoutes(app: App, { database }: ServerContext): void {
@@ -55,8 +55,8 @@ export function registerProgressRoutes(app: App, { database }: ServerContext): v
     "/api/progress/:id",
     { config, schema: { params, response: { 200: progressSchema } } },
     async (request) => {
-      const { item, key } = await resolveRecordKey(database, request.login.account, request.params.id);
-      return { ...serializeProgress(await getRecord(database, key)), itemId: item.id };
+      const { key } = await resolveRecordKey(database, request.login.account, request.params.id);
+      return { ...serializeProgress(await getRecord(database, key)), itemId: request.params.id };
     },
   );
 
@@ -67,13 +67,14 @@ export function registerProgressRoutes(app: App, { database }: ServerContext): v
       schema: { params, body: progressWriteSchema, response: { 200: progressSchema, 409: progressSchema } },
     },
     async (request, reply) => {
-      const session = getWritingSession(request.login, request.body, request.params.id);
-      const { key, position } = await resolvePosition(
+      assertSessionStartNotInFuture(request.body);
+      const { item, key, position } = await resolvePosition(
         database,
         request.login,
         request.params.id,
         request.body,
       );
+      const session = getWritingSession(request.login, request.body, item.id);
       const { record, isConflict } = await writeRecord(database, key, session, position);
       return reply
         .code(isConflict ? 409 : 200)

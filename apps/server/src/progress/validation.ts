@@ -1,6 +1,6 @@
 import type { Position, ProgressWrite } from "@mantel/contract/progress";
-import { listPresentFiles } from "../catalog/media-files";
-import type { ItemRow } from "../catalog/schema";
+import { eq } from "drizzle-orm";
+import { mediaFiles, type ItemRow } from "../catalog/schema";
 import type { Database } from "../database/connection";
 import { HttpError } from "../http/errors";
 
@@ -12,8 +12,10 @@ function createPositionError(message: string): HttpError {
   return new HttpError(400, "position_out_of_range", message);
 }
 
+/** Includes missing files, as a device may have played one before its mount went. */
 async function getLongestDurationMs(database: Database, item: ItemRow): Promise<number> {
-  const files = await listPresentFiles(database, item.id);
+  const { startMs, durationMs, itemId } = mediaFiles;
+  const files = await database.select({ startMs, durationMs }).from(mediaFiles).where(eq(itemId, item.id));
   return Math.max(item.durationMs ?? 0, ...files.map((file) => file.startMs + (file.durationMs ?? 0)));
 }
 

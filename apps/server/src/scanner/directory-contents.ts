@@ -1,6 +1,6 @@
 import { stat, type Dirent } from "node:fs";
 import { readdir } from "node:fs/promises";
-import { isSystemName } from "./naming/ignored";
+import { isIgnoreMarker, isSystemName } from "./naming/ignored";
 import { getExtension } from "./naming/names";
 
 export interface FileEntry {
@@ -47,8 +47,7 @@ export async function readDirectoryContents(
 ): Promise<DirectoryContents> {
   const prefix = segments.map((segment) => `${segment}/`).join("");
   const allEntries = await readdir(`${rootPath}/${prefix}`, { withFileTypes: true });
-  // An .ignore or .nomedia file hides its directory, unless it is the root.
-  if (segments.length > 0 && allEntries.some(({ name }) => name === ".ignore" || name === ".nomedia"))
+  if (segments.length > 0 && allEntries.some(({ name }) => isIgnoreMarker(name)))
     return { files: [], directoriesAndLinks: [] };
 
   const entries = allEntries

@@ -1,79 +1,95 @@
-import { and, isNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
+import pLimit from "p-limit";
 import { lockCatalog } from "../catalog/catalog-lock";
 import type { LibraryRow } from "../catalog/library-schema";
 import { mediaFiles } from "../catalog/schema";
 import type { Database } from "../database/connection";
-import { queueBatchJobs } from "./batches";
-import { createFingerprint } from "./fingerprints";
-import { compareUnit, isPresentInLibrary, loadIndexedFiles, type IndexedFiles } from "./indexed-files";
+import { queueBatches } from "./batches";
+import type { FilePath } from "./identity/catalog-files";
+import { relocateFiles, type HashedUnit } from "./identity/relocate-files";
+import { compareUnit, loadIndexedFiles } from "./indexed-files";
 import { KIND_SCANNERS } from "./kinds/kind-scanners";
+import { listUnits } from "./list-units";
 import { assertRootsAvailable } from "./roots";
 import { addScanCounts } from "./scans";
-import { scanBatches, type BatchUnit, type ScanRow } from "./schema";
-import { isAnyOf } from "./store/lookups";
-import { invalidateSiblingFingerprints } from "./store/outdated-files";
-import { walkLibrary } from "./walk";
-import type { KindScanner, ScanUnit } from "./works";
+import type { BatchUnit, ScanRow } from "./schema";
+import { UnitReader } from "./unit-reader";
+import { countFiles, type ScanUnit } from "./works";
 
 /** A file that was written more recently than this may still be growing. */
 export const SETTLE_TIME_MS = 5000;
 const UNCHANGED_FILES_PER_REPORT = 5000;
 /** Bounds the memory and the duration of one scan. The next one continues with the remaining units. */
 const MAXIMUM_OUTDATED_UNIT_COUNT = 20_000;
+const CONCURRENT_HASH_COUNT = 4;
 
 export interface Discovery {
-  hasUnsettledFiles: boolean;
   /** For `rereadUnits`. Empty unless the scan's trigger is `schedule`, since nobody waits for such a scan. */
   outdatedUnits: BatchUnit[];
-}
-
-async function* listUnits(rootPath: string, scanner: KindScanner): AsyncGenerator<ScanUnit> {
-  for await (const listing of walkLibrary(rootPath, scanner)) {
-    for (const unit of scanner.planUnits(listing)) yield { rootPath, segments: listing.segments, ...unit };
-    // Reported like a file, so that the administrator sees the cause.
-    for (const directory of listing.unreadableDirectories) {
-      yield { rootPath, segments: listing.segments, files: [directory], sidecars: {}, isDirectory: true };
-    }
-  }
+  /** For `rereadSplitGroups`: the large units of which the scan reads a part. */
+  dividedUnits: ScanUnit[];
+  hasInvalidatedSiblings: boolean;
 }
 
 function isUnsettled({ files }: ScanUnit): boolean {
   return files.some((file) => Math.abs(Date.now() - file.modifiedAtMs) < SETTLE_TIME_MS);
 }
 
-async function markMissing(
+/** Leaves out the units with a file that has gone or changed since the walk. */
+async function hashUnits(
+  libraryId: string,
+  units: BatchUnit[],
+  abortSignal: AbortSignal,
+): Promise<HashedUnit[]> {
+  const results = await pLimit(CONCURRENT_HASH_COUNT).map(units, async (unit) => {
+    if (abortSignal.aborted) return [];
+    const reader = new UnitReader(unit.rootPath);
+    const contentHashes = await reader.hashFiles(unit.files);
+    if (!contentHashes || (await reader.hasVanishedFile())) return [];
+    const files = unit.files.map(({ path }, index) => ({
+      libraryId,
+      rootPath: unit.rootPath,
+      relativePath: path,
+      contentHash: contentHashes[index] ?? null,
+    }));
+    return [{ unit, files }];
+  });
+  abortSignal.throwIfAborted();
+  return results.flat();
+}
+
+/** Matches the changes with the catalog and queues their batches, in one transaction. */
+async function queueChanges(
   database: Database,
   library: LibraryRow,
   scan: ScanRow,
-  unseenFiles: IndexedFiles,
-): Promise<void> {
-  for (const [rootPath, filesByPath] of unseenFiles) {
-    if (filesByPath.size === 0) continue;
-    // The mount may have gone during the walk.
-    await assertRootsAvailable(database, library);
-    await database.transaction(async (transaction) => {
-      await lockCatalog(transaction);
-      const isUnseen = and(
-        isPresentInLibrary(library.id, rootPath),
-        isAnyOf(mediaFiles.relativePath, [...filesByPath.keys()]),
-      );
-      // Nothing refers to a file that never had an item.
-      await transaction.delete(mediaFiles).where(and(isUnseen, isNull(mediaFiles.itemId)));
-      const rows = await transaction
-        .update(mediaFiles)
-        .set({ status: "missing", error: null })
-        .where(isUnseen)
-        .returning({ itemId: mediaFiles.itemId });
-      await invalidateSiblingFingerprints(
-        transaction,
-        rows.map(({ itemId }) => itemId),
-      );
-      await addScanCounts(transaction, scan.id, { missingFileCount: rows.length });
+  { units, vanishedPaths }: { units: BatchUnit[]; vanishedPaths: FilePath[] },
+  abortSignal: AbortSignal,
+): Promise<{ hasInvalidatedSiblings: boolean }> {
+  if (units.length + vanishedPaths.length === 0) return { hasInvalidatedSiblings: false };
+  const changedUnits = await hashUnits(library.id, units, abortSignal);
+  // The mount may have gone during the walk.
+  await assertRootsAvailable(database, library);
+  return database.transaction(async (transaction) => {
+    await lockCatalog(transaction);
+    const isConsistent = changedUnits.length === units.length;
+    const relocation = await relocateFiles(transaction, library, {
+      changedUnits,
+      vanishedPaths,
+      isConsistent,
     });
-  }
+    const deferredFileCount = countFiles(units) - countFiles(relocation.units);
+    await addScanCounts(transaction, scan.id, {
+      missingFileCount: relocation.missingFileCount,
+      processedFileCount: deferredFileCount,
+      deferredFileCount,
+    });
+    await queueBatches(transaction, library, scan.id, relocation.units);
+    return relocation;
+  });
 }
 
-/** Compares the directories with the catalog, without opening a file, and queues what changed in batches. */
+/** Compares the directories with the catalog, and queues what changed in batches. It opens only changed files. */
 export async function discoverChanges(
   database: Database,
   library: LibraryRow,
@@ -82,49 +98,58 @@ export async function discoverChanges(
 ): Promise<Discovery> {
   const scanner = KIND_SCANNERS[library.kind];
   const unseenFiles = await loadIndexedFiles(database, library.id);
-  // In any later scan, a batch waits for the walk's end, which distinguishes a moved file from a copied one.
-  const isFirstScan = unseenFiles.size === 0;
+  // A first scan has nothing to match, so its batches needn't wait for the walk's end.
+  const isFirstScan =
+    unseenFiles.size === 0 && (await database.$count(mediaFiles, eq(mediaFiles.libraryId, library.id))) === 0;
   const outdatedUnitLimit = scan.trigger === "schedule" ? MAXIMUM_OUTDATED_UNIT_COUNT : 0;
-  const discovery: Discovery = { hasUnsettledFiles: false, outdatedUnits: [] };
-  let batchCount = 0;
-  let pending = { units: [] as BatchUnit[], changedCount: 0, unchangedCount: 0 };
+  const outdatedUnits: BatchUnit[] = [];
+  const dividedUnits = new Set<ScanUnit>();
+  const units: BatchUnit[] = [];
+  let counts = { changed: 0, unchanged: 0, deferred: 0 };
 
-  async function flushPending(): Promise<void> {
-    const { units, changedCount, unchangedCount } = pending;
-    pending = { units: [], changedCount: 0, unchangedCount: 0 };
+  async function reportProgress(): Promise<void> {
+    const { changed, unchanged, deferred } = counts;
+    counts = { changed: 0, unchanged: 0, deferred: 0 };
     await addScanCounts(database, scan.id, {
-      totalFileCount: changedCount + unchangedCount,
-      processedFileCount: unchangedCount,
+      totalFileCount: changed + unchanged,
+      processedFileCount: unchanged,
+      deferredFileCount: deferred,
     });
-    if (units.length === 0) return;
-    await database.insert(scanBatches).values({ scanId: scan.id, units });
-    if (isFirstScan) await queueBatchJobs(database, scan.id, 1);
-    else batchCount++;
+    if (isFirstScan) await queueBatches(database, library, scan.id, units.splice(0));
   }
 
   for (const rootPath of library.paths) {
-    for await (const scanUnit of listUnits(rootPath, scanner)) {
+    const unseenInRoot = unseenFiles.get(rootPath);
+    for await (const { unit, dividedUnit } of listUnits(rootPath, scanner, unseenInRoot)) {
       abortSignal.throwIfAborted();
-      const unit = { ...scanUnit, digest: createFingerprint(scanUnit) };
       const state = compareUnit(unseenFiles, unit);
-      for (const { path } of unit.files) unseenFiles.get(rootPath)?.delete(path);
-      if (state === "outdated" && discovery.outdatedUnits.length < outdatedUnitLimit) {
-        discovery.outdatedUnits.push(unit);
+      for (const { path } of unit.files) unseenInRoot?.delete(path);
+      if (state !== "current" && dividedUnit) dividedUnits.add(dividedUnit);
+      if (state === "outdated" && outdatedUnits.length < outdatedUnitLimit) {
+        outdatedUnits.push(unit);
       } else if (state !== "changed") {
-        pending.unchangedCount += unit.files.length;
+        counts.unchanged += unit.files.length;
       } else if (scan.trigger !== "request" && isUnsettled(unit)) {
-        discovery.hasUnsettledFiles = true;
+        counts.deferred += unit.files.length;
       } else {
-        pending.units.push(unit);
-        pending.changedCount += unit.files.length;
+        units.push(unit);
+        counts.changed += unit.files.length;
       }
-      if (pending.changedCount >= scanner.batchSize || pending.unchangedCount >= UNCHANGED_FILES_PER_REPORT)
-        await flushPending();
+      if (counts.changed >= scanner.batchSize || counts.unchanged >= UNCHANGED_FILES_PER_REPORT)
+        await reportProgress();
     }
-    await flushPending();
+    await reportProgress();
   }
 
-  await markMissing(database, library, scan, unseenFiles);
-  await queueBatchJobs(database, scan.id, batchCount);
-  return discovery;
+  const vanishedPaths = [...unseenFiles].flatMap(([rootPath, filesByPath]) =>
+    [...filesByPath.keys()].map((relativePath) => ({ rootPath, relativePath })),
+  );
+  const { hasInvalidatedSiblings } = await queueChanges(
+    database,
+    library,
+    scan,
+    { units, vanishedPaths },
+    abortSignal,
+  );
+  return { outdatedUnits, dividedUnits: [...dividedUnits], hasInvalidatedSiblings };
 }

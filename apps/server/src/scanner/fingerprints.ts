@@ -16,8 +16,14 @@ export function createFingerprint(unit: ScanUnit): string {
   return createDigest(JSON.stringify([FINGERPRINT_FORMAT, unit]));
 }
 
-/** Reads only the start and the middle of the file at `path`. */
-export async function createContentHash(path: string, sizeBytes: number): Promise<string> {
-  const bytes = await readFileRanges(path, [0, Math.floor(sizeBytes / 2)], HASHED_RANGE_BYTES);
-  return `${sizeBytes}:${createDigest(bytes)}`;
+/** Hashes the start and the middle of the file at `path`. Null if the file's size is no longer `sizeBytes`. */
+export async function createContentHash(path: string, sizeBytes: number): Promise<string | null> {
+  const offsets = [0, Math.floor(sizeBytes / 2)];
+  const hashedByteCount = offsets.reduce(
+    (sum, offset) => sum + Math.min(sizeBytes - offset, HASHED_RANGE_BYTES),
+    0,
+  );
+  // The last range is one byte long exactly if the size is unchanged.
+  const bytes = await readFileRanges(path, [...offsets, sizeBytes - 1], HASHED_RANGE_BYTES);
+  return bytes.length === hashedByteCount + 1 ? `${sizeBytes}:${createDigest(bytes.subarray(0, -1))}` : null;
 }

@@ -4,7 +4,10 @@ import type { Database } from "../database/connection";
 import { SCANNER_VERSION } from "./fingerprints";
 import type { BatchUnit } from "./schema";
 
-type IndexedFile = Pick<MediaFileRow, "fingerprint" | "scannerVersion" | "hasTransientError">;
+export type IndexedFile = Pick<
+  MediaFileRow,
+  "fingerprint" | "scannerVersion" | "hasTransientError" | "groupKey"
+>;
 
 /** By root path, then by relative path. */
 export type IndexedFiles = Map<string, Map<string, IndexedFile>>;
@@ -20,7 +23,7 @@ export function isPresentInLibrary(libraryId: string, rootPath?: string): SQL | 
 
 /** The library's files that aren't missing, also those below a root that it no longer has. */
 export async function loadIndexedFiles(database: Database, libraryId: string): Promise<IndexedFiles> {
-  const { rootPath, relativePath, fingerprint, scannerVersion, hasTransientError } = mediaFiles;
+  const { rootPath, relativePath, fingerprint, scannerVersion, hasTransientError, groupKey } = mediaFiles;
   const roots = await database
     .selectDistinct({ rootPath })
     .from(mediaFiles)
@@ -28,7 +31,7 @@ export async function loadIndexedFiles(database: Database, libraryId: string): P
   const indexedFiles: IndexedFiles = new Map();
   for (const root of roots) {
     const files = await database
-      .select({ relativePath, fingerprint, scannerVersion, hasTransientError })
+      .select({ relativePath, fingerprint, scannerVersion, hasTransientError, groupKey })
       .from(mediaFiles)
       .where(isPresentInLibrary(libraryId, root.rootPath));
     indexedFiles.set(root.rootPath, new Map(files.map((file) => [file.relativePath, file])));

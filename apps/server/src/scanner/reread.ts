@@ -1,25 +1,12 @@
 import type { LibraryRow } from "../catalog/library-schema";
 import type { Database } from "../database/connection";
-import { indexNextBatch } from "./batches";
-import { KIND_SCANNERS } from "./kinds/kind-scanners";
+import { indexAllBatches, indexNextBatch, queueBatches, splitIntoBatches } from "./batches";
+import { compareUnit, loadIndexedFiles } from "./indexed-files";
+import { divideUnit } from "./partial-units";
 import { assertRootsAvailable } from "./roots";
 import { addScanCounts, hasQueuedScan } from "./scans";
 import { scanBatches, type BatchUnit, type ScanRow } from "./schema";
-
-function countFiles(units: BatchUnit[]): number {
-  return units.reduce((fileCount, { files }) => fileCount + files.length, 0);
-}
-
-/** Each batch has units of one root, and ends with the unit that brings it to `batchSize` files. */
-function splitIntoBatches(units: BatchUnit[], batchSize: number): BatchUnit[][] {
-  const batches: BatchUnit[][] = [];
-  for (const unit of units) {
-    const batch = batches.at(-1);
-    if (batch?.[0]?.rootPath === unit.rootPath && countFiles(batch) < batchSize) batch.push(unit);
-    else batches.push([unit]);
-  }
-  return batches;
-}
+import { countFiles, type ScanUnit } from "./works";
 
 /**
  * Reads unchanged `units` that an older scanner described, one batch at a time. It stops as soon as another
@@ -34,16 +21,39 @@ export async function rereadUnits(
 ): Promise<void> {
   if (units.length === 0) return;
   await addScanCounts(database, scan.id, { totalFileCount: countFiles(units) });
-  const batches = splitIntoBatches(units, KIND_SCANNERS[library.kind].batchSize);
+  const batches = splitIntoBatches(library, units);
   for (const [index, batch] of batches.entries()) {
     if (await hasQueuedScan(database, library.id)) {
-      return addScanCounts(database, scan.id, {
-        processedFileCount: countFiles(batches.slice(index).flat()),
-      });
+      await addScanCounts(database, scan.id, { processedFileCount: countFiles(batches.slice(index).flat()) });
+      return;
     }
     // Files on a mount that has gone since the walk would otherwise all become unreadable.
     await assertRootsAvailable(database, library);
     await database.insert(scanBatches).values({ scanId: scan.id, units: batch });
     await indexNextBatch(database, scan.id, "wait", abortSignal);
   }
+}
+
+/** Reads those groups of `dividedUnits` as a whole whose files the scan has read in several parts. */
+export async function rereadSplitGroups(
+  database: Database,
+  library: LibraryRow,
+  scan: ScanRow,
+  dividedUnits: ScanUnit[],
+  abortSignal: AbortSignal,
+): Promise<void> {
+  if (dividedUnits.length === 0) return;
+  const indexedFiles = await loadIndexedFiles(database, library.id);
+  const units = dividedUnits.flatMap((dividedUnit) => {
+    const filesByPath = indexedFiles.get(dividedUnit.rootPath);
+    return divideUnit(dividedUnit, (path) => filesByPath?.get(path)?.groupKey).filter(
+      (unit) =>
+        compareUnit(indexedFiles, unit) === "changed" &&
+        // A file without a fingerprint was deferred.
+        unit.files.every(({ path }) => filesByPath?.get(path)?.fingerprint),
+    );
+  });
+  await addScanCounts(database, scan.id, { processedFileCount: -countFiles(units) });
+  await queueBatches(database, library, scan.id, units);
+  await indexAllBatches(database, scan.id, abortSignal);
 }

@@ -5,12 +5,12 @@ import type { Database } from "../database/connection";
 import { isDatabaseUnavailable } from "../database/connection-errors";
 import { getOnlyRow } from "../database/queries";
 import { enqueueJob, type Job } from "../jobs/job";
-import { indexNextBatch } from "./batches";
+import { indexAllBatches } from "./batches";
 import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
-import { rereadUnits } from "./reread";
+import { rereadSplitGroups, rereadUnits } from "./reread";
 import { assertRootsAvailable, RootUnavailableError } from "./roots";
 import type { ScannerContext } from "./scanner-context";
-import { assertScanRunning, finishScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
+import { finishScan, getRunningScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
 import { scans, type ScanRow } from "./schema";
 import { updateCatalog } from "./store/catalog-update";
 import { hasFilesOfOlderScanner, hasInvalidatedFiles } from "./store/outdated-files";
@@ -21,18 +21,18 @@ async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: 
   const library = await findLibraryRow(database, scan.libraryId);
   if (!library) throw new ScanStoppedError(`Library ${scan.libraryId} was removed`);
   await assertRootsAvailable(database, library);
-  const { hasUnsettledFiles, outdatedUnits } = await discoverChanges(database, library, scan, abortSignal);
-  while (await indexNextBatch(database, scan.id, "skip", abortSignal));
-  while (await indexNextBatch(database, scan.id, "wait", abortSignal));
-  await rereadUnits(database, library, scan, outdatedUnits, abortSignal);
-  await assertScanRunning(database, scan.id);
+  const discovery = await discoverChanges(database, library, scan, abortSignal);
+  await indexAllBatches(database, scan.id, abortSignal);
+  await rereadUnits(database, library, scan, discovery.outdatedUnits, abortSignal);
+  await rereadSplitGroups(database, library, scan, discovery.dividedUnits, abortSignal);
+  const { deferredFileCount } = await getRunningScan(database, scan.id);
   if (await hasUnfinishedChanges(database, library.id)) {
-    await updateCatalog(database, library);
+    await updateCatalog(context, library);
     for (const runStep of context.scanCompletionSteps) await runStep(context, library);
   }
 
-  if (hasUnsettledFiles) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
-  else if (await hasInvalidatedFiles(database, library.id))
+  if (deferredFileCount > 0) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
+  else if (discovery.hasInvalidatedSiblings && (await hasInvalidatedFiles(database, library.id)))
     await queueScan(database, library.id, scan.trigger);
   else if (await hasFilesOfOlderScanner(database, library.id))
     await queueScan(database, library.id, "schedule");

@@ -1,3 +1,4 @@
+import type { ItemMergeStep } from "../catalog/item-merge";
 import type { LibraryRow } from "../catalog/library-schema";
 import type { ServerContext } from "../context";
 
@@ -10,4 +11,6 @@ export interface ScannerContext extends ServerContext {
    * `completed`. A crash repeats them, so each must be idempotent.
    */
   scanCompletionSteps: ScanCompletionStep[];
+  /** These run in order when two items become one. */
+  itemMergeSteps: ItemMergeStep[];
 }

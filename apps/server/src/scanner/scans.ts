@@ -25,7 +25,7 @@ export function listScans(database: Database, libraryId: string, limit = HISTORY
     .select()
     .from(scans)
     .where(eq(scans.libraryId, libraryId))
-    .orderBy(desc(scans.queuedAt))
+    .orderBy(desc(scans.sequenceNumber))
     .limit(limit);
 }
 
@@ -47,7 +47,10 @@ export async function startScan(database: Database, scanId: string): Promise<Sca
     .where(and(eq(scans.libraryId, scan.libraryId), eq(scans.status, "running"), ne(scans.id, scanId)));
   // The counts are reset after the batches are deleted, since a worker that holds a batch still adds to them.
   await deleteBatches(database, scan.libraryId);
-  await database.update(scans).set({ processedFileCount: 0, totalFileCount: 0 }).where(eq(scans.id, scanId));
+  await database
+    .update(scans)
+    .set({ processedFileCount: 0, totalFileCount: 0, deferredFileCount: 0 })
+    .where(eq(scans.id, scanId));
   return scan;
 }
 
@@ -57,16 +60,22 @@ export async function deleteBatches(database: Database, libraryId: string): Prom
   await database.delete(scanBatches).where(inArray(scanBatches.scanId, scanIds));
 }
 
-/** Throws `ScanStoppedError` unless the scan is running. */
-export async function addScanCounts(database: Database, scanId: string, counts: ScanCounts): Promise<void> {
+/** Returns the updated scan. Throws `ScanStoppedError` unless it is running. */
+export async function addScanCounts(
+  database: Database,
+  scanId: string,
+  counts: ScanCounts,
+): Promise<ScanRow> {
   const increments = Object.entries(counts).map(
     ([name, count]) => [name, sql`greatest(${scans[name as keyof ScanCounts]} + ${count}, 0)`] as const,
   );
-  const { rowCount } = await database
+  const [scan] = await database
     .update(scans)
     .set(Object.fromEntries(increments))
-    .where(and(eq(scans.id, scanId), eq(scans.status, "running")));
-  if (rowCount === 0) throw new ScanStoppedError(`Scan ${scanId} is no longer running`);
+    .where(and(eq(scans.id, scanId), eq(scans.status, "running")))
+    .returning();
+  if (!scan) throw new ScanStoppedError(`Scan ${scanId} is no longer running`);
+  return scan;
 }
 
 export async function finishScan(database: Database, scan: ScanRow, error: string | null): Promise<void> {
@@ -79,7 +88,7 @@ export async function finishScan(database: Database, scan: ScanRow, error: strin
     .select({ id: scans.id })
     .from(scans)
     .where(eq(scans.libraryId, scan.libraryId))
-    .orderBy(desc(scans.queuedAt))
+    .orderBy(desc(scans.sequenceNumber))
     .offset(HISTORY_LENGTH);
   await database.delete(scans).where(inArray(scans.id, oldScanIds));
 }
@@ -106,6 +115,7 @@ export async function hasUnfinishedChanges(database: Database, libraryId: string
   );
 }
 
-export function assertScanRunning(database: Database, scanId: string): Promise<void> {
+/** Throws `ScanStoppedError` unless the scan is running. */
+export function getRunningScan(database: Database, scanId: string): Promise<ScanRow> {
   return addScanCounts(database, scanId, { processedFileCount: 0 });
 }

@@ -14,7 +14,9 @@ export function isRescanDue(
 ): boolean {
   if (!latestScan || latestScan.status === "failed") return true;
   if (!latestScan.finishedAt) return false;
-  return nowMs - latestScan.finishedAt.getTime() >= Math.min(RESCAN_INTERVAL_MS, uptimeMs);
+  // A negative age means that the clock was ahead then.
+  const ageMs = nowMs - latestScan.finishedAt.getTime();
+  return ageMs < 0 || ageMs >= Math.min(RESCAN_INTERVAL_MS, uptimeMs);
 }
 
 /** Finds the changes that no watcher reports, as on a network mount. */

@@ -9,6 +9,8 @@ export const scans = pgTable(
   "scans",
   {
     id: uuid().primaryKey().defaultRandom(),
+    /** Orders the scans, which their times don't after the clock was wrong. */
+    sequenceNumber: bigserial({ mode: "number" }),
     libraryId: uuid()
       .notNull()
       .references(() => libraries.id, { onDelete: "cascade" }),
@@ -19,13 +21,15 @@ export const scans = pgTable(
     changedFileCount: integer().notNull().default(0),
     unreadableFileCount: integer().notNull().default(0),
     missingFileCount: integer().notNull().default(0),
+    /** Files that were moving or being written, and that the next scan reads. */
+    deferredFileCount: integer().notNull().default(0),
     error: text(),
     queuedAt: timestampColumn().notNull().defaultNow(),
     startedAt: timestampColumn(),
     finishedAt: timestampColumn(),
   },
   (table) => [
-    index("scans_by_library").on(table.libraryId, table.queuedAt),
+    index("scans_by_library").on(table.libraryId, table.sequenceNumber),
     uniqueIndex("scans_one_queued")
       .on(table.libraryId)
       .where(sql`status = 'queued'`),

@@ -5,6 +5,8 @@ import { assertFileReadable } from "../formats/file-bytes";
 import { assertImageSignature } from "../formats/image";
 import { readTextFile } from "../formats/text";
 import type { FileEntry } from "./directory-contents";
+import { createFileLocator } from "./file-locator";
+import { createContentHash } from "./fingerprints";
 import { getExtension } from "./naming/names";
 import { ARTWORK_EXTENSIONS, type Sidecars } from "./sidecars";
 
@@ -54,6 +56,29 @@ export class UnitReader {
       this.failures.set(file.path, describeFailure(accessError ?? error));
       return undefined;
     }
+  }
+
+  /**
+   * The `createContentHash` of each of `files`, with null for an unreadable one. Undefined if one has changed
+   * its size since the walk.
+   */
+  async hashFiles(files: FileEntry[]): Promise<(string | null)[] | undefined> {
+    const contentHashes: (string | null)[] = [];
+    for (const file of files) {
+      const contentHash = await this.readMedia(file, (path) => createContentHash(path, file.sizeBytes));
+      if (contentHash === null) return undefined;
+      contentHashes.push(contentHash ?? null);
+    }
+    return contentHashes;
+  }
+
+  /** True if a read failed because the file or its mount has gone since the walk. That says nothing about the file. */
+  async hasVanishedFile(): Promise<boolean> {
+    const locateFile = createFileLocator();
+    for (const [path, { isTransient }] of this.failures) {
+      if (isTransient && (await locateFile(this.rootPath, path)).state !== "present") return true;
+    }
+    return false;
   }
 
   readonly addWarning = (error: unknown, subject = "Some metadata"): undefined => {

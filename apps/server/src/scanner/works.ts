@@ -18,6 +18,8 @@ export interface ScanUnit {
   siblingCount?: number;
   /** The only entry of `files` is a directory that can't be listed. */
   isDirectory?: boolean;
+  /** `files` are only some of those that the kind planned as one unit; see `partial-units.ts`. */
+  isPartial?: boolean;
 }
 
 export interface ItemDraft {
@@ -40,6 +42,8 @@ export interface FileDraft extends Partial<MediaProperties> {
   entry: FileEntry;
   versionLabel?: string;
   startMs?: number;
+  /** Equal for the files of a directory that must be described together, such as the tracks of an album. */
+  groupKey?: string;
 }
 
 /** One movie, episode, track, book or image, with its files. */
@@ -55,6 +59,8 @@ export interface Work {
 export interface KindScanner extends WalkRules {
   /** Files per job: about a second of work. */
   batchSize: number;
+  /** True if `describeUnit` sets each file's `groupKey`, so that a large unit can be read in parts. */
+  hasDivisibleUnits?: boolean;
   /** Decides from names alone. */
   planUnits: (listing: DirectoryListing) => Iterable<Omit<ScanUnit, "rootPath" | "segments">>;
   /** Opens the unit's files. */
@@ -64,4 +70,8 @@ export interface KindScanner extends WalkRules {
 /** The path of `file` relative to the unit's directory. */
 export function getFileName({ segments }: ScanUnit, file: FileEntry): string {
   return file.path.split("/").slice(segments.length).join("/");
+}
+
+export function countFiles(units: ScanUnit[]): number {
+  return units.reduce((fileCount, { files }) => fileCount + files.length, 0);
 }

@@ -5,12 +5,13 @@ import {
   type CreateLibraryRequest,
   type ManagedLibrary,
 } from "@mantel/contract/library-management";
+import { listLibraryWarnings, type LibraryWarning } from "@mantel/contract/library-warnings";
 import { Folder, FolderPlus, X } from "lucide-react";
 import { useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { sendRequest } from "../../api/client";
 import { Button, IconButton } from "../../ui/button";
-import { Choice, ErrorMessage, TextField } from "../../ui/fields";
+import { Choice, ErrorMessage, TextField, WarningMessage } from "../../ui/fields";
 import { bindField, Form } from "../../ui/form";
 import { Row } from "../../ui/row";
 import { DirectoryPicker, getParentPath } from "./directory-picker";
@@ -45,6 +46,13 @@ export function LibraryForm({ library, otherLibraries = [], ...formProps }: Libr
     fieldState,
   } = useController({ control: form.control, name: "paths" });
   const lastPath = paths.at(-1) ?? otherLibraries.at(-1)?.paths.at(-1);
+  const warnings = listLibraryWarnings({ name: form.watch("name"), kind, paths }, otherLibraries);
+
+  function renderWarnings(field: LibraryWarning["field"]): ReactNode {
+    return warnings
+      .filter((warning) => warning.field === field)
+      .map(({ message }, index) => <WarningMessage key={index} message={message} />);
+  }
 
   function changeKind(newKind: LibraryKind): void {
     if (form.getValues("name") === LIBRARY_KIND_DETAILS[kind].label)
@@ -80,7 +88,10 @@ export function LibraryForm({ library, otherLibraries = [], ...formProps }: Libr
           onChange={changeKind}
         />
       )}
-      <TextField label="Name" {...bindField(form, "name")} />
+      <div className="field">
+        <TextField label="Name" {...bindField(form, "name")} />
+        {renderWarnings("name")}
+      </div>
       <fieldset className="field">
         <legend>Folders</legend>
         {paths.length > 0 && (
@@ -96,6 +107,7 @@ export function LibraryForm({ library, otherLibraries = [], ...formProps }: Libr
             ))}
           </ul>
         )}
+        {renderWarnings("paths")}
         <div>
           <Button ref={focusRef} icon={FolderPlus} onClick={() => setIsPickerOpen(true)}>
             Add folder

@@ -2,7 +2,7 @@ import type { ManagedLibrary } from "@mantel/contract/library-management";
 import { ChevronRight, Pencil, Trash2 } from "lucide-react";
 import { useState, type ReactNode } from "react";
 import { sendRequest } from "../../api/client";
-import { useLibrarySummary } from "../../api/libraries";
+import { useLibraries, useLibrarySummary } from "../../api/libraries";
 import { IconButton } from "../../ui/button";
 import { Confirmation, Dialog } from "../../ui/dialog";
 import { formatPaths } from "../../ui/format";
@@ -39,6 +39,7 @@ function RemovalConfirmation({
 function LibraryDetails({ library }: { library: ManagedLibrary }): ReactNode {
   const [openDialog, setOpenDialog] = useState<"edit" | "remove">();
   const closeDialog = (): void => setOpenDialog(undefined);
+  const otherLibraries = useLibraries().data?.filter(({ id }) => id !== library.id);
   const actions = (
     <>
       <ScanButton library={library} />
@@ -64,7 +65,7 @@ function LibraryDetails({ library }: { library: ManagedLibrary }): ReactNode {
       </Section>
       {openDialog === "edit" && (
         <Dialog title="Edit library" onClose={closeDialog}>
-          <LibraryForm library={library} onSuccess={closeDialog} />
+          <LibraryForm library={library} otherLibraries={otherLibraries} onSuccess={closeDialog} />
         </Dialog>
       )}
       {openDialog === "remove" && <RemovalConfirmation library={library} onClose={closeDialog} />}

@@ -1,17 +1,15 @@
 import type { Page as ListPage } from "@mantel/contract/common";
 import type { FileStatus, LibraryFile, ManagedLibrary, Scan } from "@mantel/contract/library-management";
 import { useState, type ReactNode } from "react";
-import { sendRequest } from "../../api/client";
 import { useLibraryQuery, useLibrarySummary } from "../../api/libraries";
 import { Button } from "../../ui/button";
-import { Confirmation } from "../../ui/dialog";
 import { formatDateTime, joinFacts } from "../../ui/format";
 import { Loaded, LoadedList } from "../../ui/loaded";
 import { Page, Section } from "../../ui/page";
 import { Pagination } from "../../ui/pagination";
 import { EmptyRow, Row } from "../../ui/row";
 import { LoadedLibrary } from "../libraries/loaded-library";
-import { LossDescription } from "../libraries/loss-description";
+import { PurgeConfirmation } from "./purge-confirmation";
 import { ScanButton } from "./scan-button";
 import { ScanStatus } from "./scan-status";
 
@@ -33,8 +31,8 @@ function FileList({
       {(list) => (
         <>
           <ul className="card">
-            {list.items.map((file) => (
-              <Row key={file.rootPath + file.path} title={file.path} isPath subtitle={file.error} />
+            {list.items.map((file, index) => (
+              <Row key={index} title={file.path} isPath subtitle={file.error} />
             ))}
             {list.totalCount === 0 && <li className="row hint">{emptyText}</li>}
           </ul>
@@ -61,14 +59,7 @@ function MissingFiles({ library }: { library: ManagedLibrary }): ReactNode {
         emptyText="None. A file that vanishes is hidden, and keeps its progress until you purge it."
       />
       {isPurging && summary && (
-        <Confirmation
-          title="Purge missing files?"
-          actionLabel="Purge"
-          onClose={() => setIsPurging(false)}
-          onConfirm={() => sendRequest("DELETE", `/api/admin/libraries/${library.id}/missing-files`)}
-        >
-          <LossDescription loss={summary.purge} />
-        </Confirmation>
+        <PurgeConfirmation libraryId={library.id} summary={summary} onClose={() => setIsPurging(false)} />
       )}
     </Section>
   );

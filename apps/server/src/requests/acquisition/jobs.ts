@@ -1,6 +1,6 @@
 import { PRIMARY_ITEM_KINDS, type ItemKind } from "@mantel/contract/items";
 import type { Acquisition } from "@mantel/contract/plugins";
-import { and, eq, isNull, lte, min, ne, sql } from "drizzle-orm";
+import { and, eq, isNull, min, ne, sql } from "drizzle-orm";
 import { listLibraryRows } from "../../catalog/libraries";
 import type { Database } from "../../database/connection";
 import { enqueueJob, type Job } from "../../jobs/job";
@@ -19,6 +19,8 @@ const CHECK_INTERVALS_MS: Record<Acquisition["state"], number> = {
 };
 const IS_APPROVED = eq(requests.status, "approved");
 const IS_UNFINISHED = and(IS_APPROVED, ne(acquisitions.state, "imported"));
+/** A check that is further ahead than every one of `CHECK_INTERVALS_MS` was planned while the clock was wrong. */
+const IS_DUE = sql`${acquisitions.nextCheckAt} not between now() and now() + interval '1 hour'`;
 const IS_OF_REQUEST = eq(acquisitions.requestId, requests.id);
 
 /** Gives each approved request in free text to the first plugin that handles its kind. */
@@ -52,7 +54,7 @@ async function advanceDueDownloads(context: PluginHostContext, abortSignal: Abor
     .select({ request: requests, acquisition: acquisitions })
     .from(requests)
     .innerJoin(acquisitions, IS_OF_REQUEST)
-    .where(and(IS_UNFINISHED, lte(acquisitions.nextCheckAt, sql`now()`)))
+    .where(and(IS_UNFINISHED, IS_DUE))
     .orderBy(acquisitions.nextCheckAt);
 
   for (const { request, acquisition } of dueRows) {

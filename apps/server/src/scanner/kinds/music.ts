@@ -5,6 +5,7 @@ import { createNaturalSortKey } from "../../utilities/natural-order";
 import { splitDiscNumber } from "../naming/names";
 import { parseAlbumName, type AlbumName } from "../naming/tracks";
 import { createNaturalKey, foldTitle } from "../natural-keys";
+import { MINIMUM_SLICE_FILE_COUNT } from "../partial-units";
 import { ARTWORK_EXTENSIONS, findCoverImage, findImage, findSidecar, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { ItemDraft, KindScanner, ScanUnit, Work } from "../works";
@@ -16,7 +17,6 @@ import {
   type AudioFile,
 } from "./audio-files";
 
-const MAXIMUM_UNIT_FILE_COUNT = 500;
 const VARIOUS_ARTISTS = "Various Artists";
 
 function getAlbumTitle({ tags }: AudioFile, path: AlbumName): string {
@@ -38,14 +38,16 @@ function chooseAlbumArtist(tracks: AudioFile[], path: AlbumName): string {
   return majority?.[0] ?? VARIOUS_ARTISTS;
 }
 
+/** Loose tracks without an album tag stay with their own artist. */
+function createGroupKey(track: AudioFile, path: AlbumName): string {
+  return track.tags.albumTitle
+    ? foldTitle(getAlbumTitle(track, path))
+    : `/${foldTitle(chooseAlbumArtist([track], path))}`;
+}
+
 /** Tracks of one album title form one album, unless their album artist tags disagree. */
 function groupAlbums(tracks: AudioFile[], path: AlbumName): AudioFile[][] {
-  // Loose tracks without an album tag stay with their own artist.
-  const getKey = (track: AudioFile): string =>
-    track.tags.albumTitle
-      ? foldTitle(getAlbumTitle(track, path))
-      : `/${foldTitle(chooseAlbumArtist([track], path))}`;
-  return [...groupBy(tracks, getKey).values()].flatMap((group) => {
+  return [...groupBy(tracks, (track) => createGroupKey(track, path)).values()].flatMap((group) => {
     const defaultArtist = chooseAlbumArtist(group, path);
     return [...groupBy(group, ({ tags }) => foldTitle(tags.albumArtist?.trim() || defaultArtist)).values()];
   });
@@ -93,7 +95,7 @@ function describeTrack(track: AudioFile, path: AlbumName, album: ItemDraft, arti
       durationMs: track.properties.durationMs,
     },
     ancestors: [album, artist],
-    files: [{ entry: track.entry, ...track.properties }],
+    files: [{ entry: track.entry, ...track.properties, groupKey: createGroupKey(track, path) }],
     chapters: [],
   };
 }
@@ -101,6 +103,7 @@ function describeTrack(track: AudioFile, path: AlbumName, album: ItemDraft, arti
 export const musicScanner: KindScanner = {
   extensions: new Set([...AUDIO_EXTENSIONS, ...ARTWORK_EXTENSIONS, "nfo"]),
   batchSize: 100,
+  hasDivisibleUnits: true,
   classifyDirectory: (name, depth) => (isDiscDirectory(name, depth) ? "merge" : undefined),
 
   *planUnits(listing) {
@@ -113,15 +116,15 @@ export const musicScanner: KindScanner = {
       artistImage: findImage(listing.parent, ["artist", "folder", "poster", "thumb"]),
       artistBackdrop: findImage(listing.parent, ["fanart", "backdrop", "background"]),
     };
-    for (let start = 0; start < files.length; start += MAXIMUM_UNIT_FILE_COUNT) {
-      yield { files: files.slice(start, start + MAXIMUM_UNIT_FILE_COUNT), sidecars };
-    }
+    yield { files, sidecars };
   },
 
   async describeUnit(unit, reader) {
     const path = parseAlbumName(unit.segments);
     const albums = groupAlbums(await readAudioFiles(unit, reader, "music"), path);
-    const isOnlyAlbum = albums.length === 1;
+    // A partial unit of fewer files is one of its directory's many albums.
+    const isOnlyAlbum =
+      albums.length === 1 && (!unit.isPartial || unit.files.length >= MINIMUM_SLICE_FILE_COUNT);
     const cover = reader.createArtwork(unit.sidecars.cover);
     const sidecar = await reader.readSidecar(isOnlyAlbum ? unit.sidecars.albumNfo : undefined, (text) =>
       parseNfo(text, "album"),

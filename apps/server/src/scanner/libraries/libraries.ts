@@ -4,9 +4,11 @@ import type {
   LibraryFile,
   LibraryFileQuery,
   ManagedLibrary,
+  SavedLibrary,
   UpdateLibraryRequest,
 } from "@mantel/contract/library-management";
-import { and, eq } from "drizzle-orm";
+import { listLibraryWarnings } from "@mantel/contract/library-warnings";
+import { and, eq, ne } from "drizzle-orm";
 import { listLibraryRows } from "../../catalog/libraries";
 import { libraries, type LibraryRow } from "../../catalog/library-schema";
 import { mediaFiles } from "../../catalog/schema";
@@ -25,6 +27,11 @@ export async function describeLibrary(database: Database, library: LibraryRow): 
 export async function listManagedLibraries(database: Database): Promise<ManagedLibrary[]> {
   const rows = await listLibraryRows(database);
   return Promise.all(rows.map((library) => describeLibrary(database, library)));
+}
+
+export async function addWarnings(database: Database, library: ManagedLibrary): Promise<SavedLibrary> {
+  const otherLibraries = await listLibraryRows(database, ne(libraries.id, library.id));
+  return { ...library, warnings: listLibraryWarnings(library, otherLibraries).map(({ message }) => message) };
 }
 
 /** Also queues the library's first scan. */
@@ -70,7 +77,7 @@ export async function listLibraryFiles(
     .select({ rootPath, path: relativePath, status: mediaFiles.status, itemId, error })
     .from(mediaFiles)
     .where(condition)
-    .orderBy(rootPath, relativePath)
+    .orderBy(rootPath, relativePath, mediaFiles.status)
     .limit(PAGE_SIZE)
     .offset((page - 1) * PAGE_SIZE);
   return {

@@ -1,5 +1,9 @@
 import { textSchema } from "@mantel/contract/common";
-import { directoryListingSchema, librarySummarySchema } from "@mantel/contract/management";
+import {
+  directoryListingSchema,
+  librarySummarySchema,
+  purgeRequestSchema,
+} from "@mantel/contract/management";
 import { z } from "zod";
 import { getLibraryRow } from "../../catalog/libraries";
 import type { ServerContext } from "../../context";
@@ -24,16 +28,16 @@ export function registerLibraryMaintenanceRoutes(app: App, context: ServerContex
     { config, schema: { params, response: { 200: librarySummarySchema } } },
     async (request) => {
       const library = await getLibraryRow(database, request.params.id);
-      return summarizeLibrary(database, library.id);
+      return summarizeLibrary(database, library);
     },
   );
 
   app.delete(
     "/api/admin/libraries/:id/missing-files",
-    { config, schema: { params } },
+    { config, schema: { params, body: purgeRequestSchema.nullish() } },
     async (request, reply) => {
       const library = await getLibraryRow(database, request.params.id);
-      await purgeMissingFiles(context, library.id);
+      await purgeMissingFiles(context, library, request.body?.emptyDirectories ?? []);
       return reply.code(204).send();
     },
   );

@@ -4,7 +4,7 @@ import path from "node:path";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { createScannedLibrary, listLibraryFiles, rescanLibrary } from "../../../test/libraries";
-import { createJpeg, createVideo, writeFiles } from "../../../test/media-fixtures";
+import { createDistinctCopy, createJpeg, createVideo, writeFiles } from "../../../test/media-fixtures";
 import { HLS_PROFILE } from "../../../test/playback/videos";
 import { startSuiteServer } from "../../../test/suite-server";
 
@@ -16,7 +16,7 @@ async function createMovies() {
   const directory = path.join(server.temporaryDirectory, randomUUID());
   await writeFiles(directory, {
     "Kept (2001).mkv": VIDEO,
-    "Lost (2002).mkv": Buffer.concat([VIDEO, Buffer.alloc(1)]),
+    "Lost (2002).mkv": createDistinctCopy(VIDEO),
   });
   const { id: libraryId } = await createScannedLibrary(admin, "movies", directory);
   const [kept, lost] = (await admin.get(`/api/items?libraryId=${libraryId}`)).body.items;

@@ -3,6 +3,7 @@ import {
   libraryFilePageSchema,
   libraryFileQuerySchema,
   managedLibrarySchema,
+  savedLibrarySchema,
   scanSchema,
   updateLibraryRequestSchema,
 } from "@mantel/contract/library-management";
@@ -13,6 +14,7 @@ import { idParamsSchema as params, type App } from "../../http/app";
 import { queueScan } from "../scan-jobs";
 import { cancelScans, listScans, serializeScan } from "../scans";
 import {
+  addWarnings,
   createLibrary,
   describeLibrary,
   listLibraryFiles,
@@ -71,11 +73,11 @@ export function registerLibraryRoutes(app: App, context: ServerContext, refreshW
 
   app.post(
     "/api/admin/libraries",
-    { config, schema: { body: createLibraryRequestSchema, response: { 201: managedLibrarySchema } } },
+    { config, schema: { body: createLibraryRequestSchema, response: { 201: savedLibrarySchema } } },
     async (request, reply) => {
       const library = await createLibrary(database, request.body);
       refreshWatcher();
-      return reply.code(201).send(library);
+      return reply.code(201).send(await addWarnings(database, library));
     },
   );
 
@@ -85,7 +87,7 @@ export function registerLibraryRoutes(app: App, context: ServerContext, refreshW
 
   app.patch(
     "/api/admin/libraries/:id",
-    { config, schema: { params, body: updateLibraryRequestSchema, response } },
+    { config, schema: { params, body: updateLibraryRequestSchema, response: { 200: savedLibrarySchema } } },
     async (request) => {
       const library = await updateLibrary(
         database,
@@ -93,7 +95,7 @@ export function registerLibraryRoutes(app: App, context: ServerContext, refreshW
         request.body,
       );
       refreshWatcher();
-      return library;
+      return addWarnings(database, library);
     },
   );
 

@@ -22,3 +22,8 @@ export function isExtrasDirectory(name: string, depth: number): boolean {
 export function isExtraFile(stem: string): boolean {
   return EXTRA_FILE_PATTERN.test(stem) || LOWER_CASE_EXTRA_FILE_PATTERN.test(stem);
 }
+
+/** Such a file hides its directory, unless that is a root. */
+export function isIgnoreMarker(name: string): boolean {
+  return name === ".ignore" || name === ".nomedia";
+}

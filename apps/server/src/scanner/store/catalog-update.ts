@@ -2,16 +2,22 @@ import { sql } from "drizzle-orm";
 import { lockCatalog } from "../../catalog/catalog-lock";
 import { updateDerivedFields, updateMissingItems } from "../../catalog/derived-fields";
 import type { LibraryRow } from "../../catalog/library-schema";
-import type { Database } from "../../database/connection";
-import { adoptReplacements } from "./outdated-files";
+import { findContentCopies, mergeCopies } from "../identity/merge-copies";
+import type { ScannerContext } from "../scanner-context";
 
 /** Updates what depends on all files of `library`, once a scan has stored its last batch. */
-export async function updateCatalog(database: Database, library: LibraryRow): Promise<void> {
+export async function updateCatalog(
+  { database, itemMergeSteps }: ScannerContext,
+  library: LibraryRow,
+): Promise<void> {
+  const contentCopies = await findContentCopies(database, library.kind);
   await database.transaction(async (transaction) => {
     await lockCatalog(transaction);
-    await adoptReplacements(transaction, library.id);
-    const scope = sql`item.library_id = ${library.id}`;
-    await updateMissingItems(transaction, scope);
-    await updateDerivedFields(transaction, scope);
+    const changedLibraryIds = await mergeCopies(transaction, library, contentCopies, itemMergeSteps);
+    for (const libraryId of new Set([library.id, ...changedLibraryIds])) {
+      const scope = sql`item.library_id = ${libraryId}`;
+      await updateMissingItems(transaction, scope);
+      await updateDerivedFields(transaction, scope);
+    }
   });
 }

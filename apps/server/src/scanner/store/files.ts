@@ -1,72 +1,40 @@
 import { randomUUID } from "node:crypto";
-import { basename } from "node:path";
-import { and, eq } from "drizzle-orm";
 import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
-import { groupBy } from "../../utilities/group-by";
 import type { FileEntry } from "../directory-contents";
+import { isPresentInLibrary } from "../indexed-files";
 import type { FileDraft } from "../works";
 import { isFoundByAnyOf } from "./lookups";
 
 export interface ScannedFile extends Pick<
   MediaFileRow,
-  "rootPath" | "fingerprint" | "scannerVersion" | "hasTransientError" | "contentHash" | "status" | "error"
+  | "rootPath"
+  | "fingerprint"
+  | "groupKey"
+  | "scannerVersion"
+  | "hasTransientError"
+  | "contentHash"
+  | "status"
+  | "error"
 > {
   entry: FileEntry;
 }
 
-export type KnownFile = Pick<MediaFileRow, "id" | "itemId" | "relativePath" | "contentHash"> & {
-  hasMoved?: boolean;
-};
+export type KnownFile = Pick<MediaFileRow, "id" | "itemId" | "contentHash" | "hasMoved">;
 
-const knownFileColumns = {
-  id: mediaFiles.id,
-  itemId: mediaFiles.itemId,
-  relativePath: mediaFiles.relativePath,
-  contentHash: mediaFiles.contentHash,
-};
-
-/** Finds the row of each file, all of one root: by its path, or else a missing file with its content. Keyed by path. */
-export async function matchFiles(
+/** The rows at the paths of `files`, which are all of one root, by path. */
+export async function findKnownFiles(
   database: Database,
   libraryId: string,
   files: ScannedFile[],
 ): Promise<Map<string, KnownFile>> {
-  const isInLibrary = eq(mediaFiles.libraryId, libraryId);
-  const isInRoot = and(isInLibrary, eq(mediaFiles.rootPath, files[0]?.rootPath ?? ""));
+  const { id, itemId, relativePath, contentHash, hasMoved } = mediaFiles;
   const paths = files.map(({ entry }) => entry.path);
-  const rowsAtPath = await database
-    .select(knownFileColumns)
+  const rows = await database
+    .select({ id, itemId, relativePath, contentHash, hasMoved })
     .from(mediaFiles)
-    .where(isFoundByAnyOf(mediaFiles.relativePath, paths, isInRoot));
-  const matches = new Map<string, KnownFile>(rowsAtPath.map((row) => [row.relativePath, row]));
-
-  const newFiles = files.filter(({ entry }) => !matches.has(entry.path));
-  const contentHashes = newFiles.map(({ contentHash }) => contentHash);
-  const missingRows = await database
-    .select(knownFileColumns)
-    .from(mediaFiles)
-    .where(
-      isFoundByAnyOf(
-        mediaFiles.contentHash,
-        contentHashes,
-        and(isInLibrary, eq(mediaFiles.status, "missing")),
-      ),
-    )
-    .orderBy(mediaFiles.relativePath);
-  const matchedIds = new Set(rowsAtPath.map(({ id }) => id));
-  const candidatesByHash = groupBy(
-    missingRows.filter(({ id }) => !matchedIds.has(id)),
-    ({ contentHash }) => contentHash,
-  );
-  for (const { entry, contentHash } of newFiles) {
-    const candidates: KnownFile[] = candidatesByHash.get(contentHash) ?? [];
-    // Among identical copies, the one of the same name is the one that moved.
-    const index = candidates.findIndex(({ relativePath }) => basename(relativePath) === basename(entry.path));
-    const [row] = candidates.splice(Math.max(index, 0), 1);
-    if (row) matches.set(entry.path, { ...row, hasMoved: true });
-  }
-  return matches;
+    .where(isFoundByAnyOf(relativePath, paths, isPresentInLibrary(libraryId, files[0]?.rootPath ?? "")));
+  return new Map(rows.map((row) => [row.relativePath, row]));
 }
 
 export function createFileRow(
@@ -78,9 +46,11 @@ export function createFileRow(
   return {
     id: known?.id ?? randomUUID(),
     libraryId,
-    // A file that has become unreadable keeps its item, for when it is repaired.
-    itemId: draft?.itemId ?? known?.itemId ?? null,
     ...file,
+    // A file that has become unreadable keeps its item and its hash, for when it is repaired or moved.
+    itemId: draft?.itemId ?? known?.itemId ?? null,
+    contentHash: file.contentHash ?? known?.contentHash ?? null,
+    hasMoved: !draft && known?.hasMoved === true,
     relativePath: entry.path,
     sizeBytes: entry.sizeBytes,
     modifiedAtMs: entry.modifiedAtMs,

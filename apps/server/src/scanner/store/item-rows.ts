@@ -2,7 +2,7 @@ import { pickMetadataFields } from "@mantel/contract/metadata-fields";
 import { resolveItemColumns } from "../../catalog/item-columns";
 import { resolveMetadata } from "../../catalog/precedence";
 import type { ItemRow } from "../../catalog/schema";
-import type { ItemNode } from "./identity";
+import type { ItemNode } from "../identity/identify-items";
 
 export type ScannedItemRow = Omit<
   ItemRow,
@@ -50,6 +50,7 @@ export function createItemRow(libraryId: string, node: ItemNode, artwork: Scanne
     format: draft.format ?? null,
     parentId: node.parent?.id ?? null,
     missing: false,
+    successorId: null,
     orderKey: draft.orderKey ?? "",
     ...searchable,
     ...resolved,

@@ -2,14 +2,16 @@ import { stat } from "node:fs/promises";
 import { sql, type SQL } from "drizzle-orm";
 import { artwork, type Artwork } from "../../catalog/artwork-schema";
 import type { ArtworkSource } from "../../catalog/artwork-source";
-import { lockCatalog } from "../../catalog/catalog-lock";
 import { inheritFromParents, summarizeChildren } from "../../catalog/derived-fields";
+import type { LibraryRow } from "../../catalog/library-schema";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
 import { createDigest } from "../../utilities/digest";
+import { isSharedKind } from "../identity/claim-items";
+import { identifyItems, type ItemNode } from "../identity/identify-items";
+import { nameSuccessors } from "../identity/successors";
 import type { Work } from "../works";
-import { createFileRow, matchFiles, type ScannedFile } from "./files";
-import { identifyItems, isSharedKind, type ItemNode } from "./identity";
+import { createFileRow, type KnownFile, type ScannedFile } from "./files";
 import { createItemRow } from "./item-rows";
 import { isAnyOf } from "./lookups";
 import { upsertRows } from "./upsert";
@@ -93,17 +95,17 @@ async function deriveFromRelatives(database: Database, nodes: ItemNode[]): Promi
   if (children.length > 0) await inheritFromParents(database, createScope(children));
 }
 
-/** Writes one batch. `files` lists all of its files, including the unreadable ones that no work has. */
+/** Writes one batch, under `lockCatalog`. `files` also lists the unreadable files, which no work has. */
 export async function storeWorks(
   transaction: Database,
-  libraryId: string,
+  library: LibraryRow,
   works: Work[],
   files: ScannedFile[],
-): Promise<{ movedFileCount: number }> {
-  await lockCatalog(transaction);
-  const knownFiles = await matchFiles(transaction, libraryId, files);
-  const nodes = await identifyItems(transaction, libraryId, works, knownFiles);
-  await storeItems(transaction, libraryId, nodes);
+  knownFiles: Map<string, KnownFile>,
+): Promise<void> {
+  const { nodes, abandonedItems } = await identifyItems(transaction, library, works, files, knownFiles);
+  await storeItems(transaction, library.id, nodes);
+  await nameSuccessors(transaction, abandonedItems);
 
   const leaves = nodes.filter((node) => node.works.length > 0);
   await storeChapters(transaction, leaves);
@@ -113,10 +115,9 @@ export async function storeWorks(
     ),
   );
   const fileRows = files.map((file) =>
-    createFileRow(libraryId, file, knownFiles.get(file.entry.path), drafts.get(file.entry.path)),
+    createFileRow(library.id, file, knownFiles.get(file.entry.path), drafts.get(file.entry.path)),
   );
   await upsertRows(transaction, mediaFiles, fileRows);
 
   await deriveFromRelatives(transaction, nodes);
-  return { movedFileCount: [...knownFiles.values()].filter(({ hasMoved }) => hasMoved).length };
 }
