@@ -33,6 +33,7 @@ const SERVER_LAYERS = [
   "context.ts",
   "database",
   "formats",
+  "storage",
   "settings.ts",
   "startup-error.ts",
   "server-version.ts",

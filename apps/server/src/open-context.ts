@@ -1,6 +1,7 @@
 import { mkdir } from "node:fs/promises";
 import { pino } from "pino";
 import { createBackup } from "./backups/backups";
+import { listLibraryRows } from "./catalog/libraries";
 import type { ServerContext } from "./context";
 import { connectDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
@@ -12,6 +13,7 @@ import { SCAN_COMPLETION_STEPS } from "./scan-completion-steps";
 import type { ScannerContext } from "./scanner/scanner-context";
 import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
+import { registerRoots, setVolumeTimeout } from "./storage/volumes";
 import { assertMediaToolsInstalled } from "./system/media-tools";
 
 /** What all subjects together need. The server and each worker process open one. */
@@ -41,6 +43,8 @@ export async function openContext(
       createBackup: () => createBackup(context, "migration"),
       migrateJobQueue: () => migrateJobQueue(context),
     });
+    setVolumeTimeout(settings.mediaTimeoutMs);
+    registerRoots((await listLibraryRows(database)).flatMap(({ paths }) => paths));
     return context;
   } catch (error) {
     await closeContext(context);

@@ -16,6 +16,7 @@ const environmentSchema = z
     ADMIN_PASSWORD: newPasswordSchema.optional(),
     MAX_TRANSCODES: z.coerce.number().int().min(1).default(4),
     STREAM_CACHE_MEGABYTES: z.coerce.number().int().min(1).default(4096),
+    MEDIA_TIMEOUT_SECONDS: z.coerce.number().min(1).default(15),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   })
   .refine((values) => (values.ADMIN_USERNAME === undefined) === (values.ADMIN_PASSWORD === undefined), {
@@ -32,6 +33,8 @@ export interface Settings {
   firstAdministrator: { username: string; password: string } | null;
   maximumTranscodeCount: number;
   streamCacheBytes: number;
+  /** A directory counts as unresponsive once one file system call in it has taken this long. */
+  mediaTimeoutMs: number;
   logLevel: string;
 }
 
@@ -54,6 +57,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     firstAdministrator: username && password ? { username, password } : null,
     maximumTranscodeCount: values.MAX_TRANSCODES,
     streamCacheBytes: values.STREAM_CACHE_MEGABYTES * 1024 * 1024,
+    mediaTimeoutMs: values.MEDIA_TIMEOUT_SECONDS * 1000,
     logLevel: values.LOG_LEVEL,
   };
 }

@@ -31,6 +31,8 @@ export type Scan = z.infer<typeof scanSchema>;
 
 export const managedLibrarySchema = librarySchema.extend({
   paths: z.array(z.string()),
+  /** The roots, and the mounts below them, whose disk or network mount doesn't respond. */
+  unresponsivePaths: z.array(z.string()),
   /** The running scan, or else the latest one. */
   scan: scanSchema.nullable(),
 });

@@ -3,12 +3,13 @@ import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
-import { getFileNameLowLevel, openPromise, type Entry } from "yauzl";
+import { fromRandomAccessReaderPromise, getFileNameLowLevel, type Entry } from "yauzl";
+import { withMediaFile, type OpenFile } from "../storage/open-file";
 import { ArchiveEntryList, type ArchiveEntry } from "./archive-entries";
 import { runDecodeTask } from "./decode-pool";
-import { readFileRanges } from "./file-bytes";
 import { enforceLimit, LIMITS, UnreadableFileError } from "./limits";
 import { decodeText } from "./text";
+import { ZipReader } from "./zip-reader";
 
 /** Starts the name of each directory that reading a RAR's entry creates in the system's temporary directory. */
 export const RAR_DIRECTORY_PREFIX = "mantel-rar-";
@@ -17,27 +18,25 @@ export interface Archive {
   format: "zip" | "rar";
   entries: ArchiveEntry[];
   readEntry: (entry: ArchiveEntry) => Promise<Buffer>;
-  close: () => void;
 }
 
-async function openZip(path: string): Promise<Archive> {
-  const zip = await openPromise(path, { autoClose: false, decodeStrings: false });
+async function openZip(file: OpenFile): Promise<Archive> {
+  const { size } = await file.readStats();
+  const zip = await fromRandomAccessReaderPromise(new ZipReader(file), size, {
+    autoClose: false,
+    decodeStrings: false,
+  });
   const list = new ArchiveEntryList();
   const zipEntries = new Map<string, Entry>();
-  try {
-    enforceLimit("The archive's entry count", zip.entryCount, LIMITS.archiveEntryCount);
-    for await (const entry of zip.eachEntry()) {
-      // macOS writes UTF-8 names without setting the flag for them.
-      const name = isUtf8(entry.fileNameRaw)
-        ? entry.fileNameRaw.toString().replaceAll("\\", "/")
-        : getFileNameLowLevel(entry.generalPurposeBitFlag, entry.fileNameRaw, entry.extraFields, false);
-      const flags = { directory: name.endsWith("/"), encrypted: entry.isEncrypted() };
-      list.add({ name, sizeBytes: entry.uncompressedSize }, flags);
-      if (!zipEntries.has(name)) zipEntries.set(name, entry);
-    }
-  } catch (error) {
-    zip.close();
-    throw error;
+  enforceLimit("The archive's entry count", zip.entryCount, LIMITS.archiveEntryCount);
+  for await (const entry of zip.eachEntry()) {
+    // macOS writes UTF-8 names without setting the flag for them.
+    const name = isUtf8(entry.fileNameRaw)
+      ? entry.fileNameRaw.toString().replaceAll("\\", "/")
+      : getFileNameLowLevel(entry.generalPurposeBitFlag, entry.fileNameRaw, entry.extraFields, false);
+    const flags = { directory: name.endsWith("/"), encrypted: entry.isEncrypted() };
+    list.add({ name, sizeBytes: entry.uncompressedSize }, flags);
+    if (!zipEntries.has(name)) zipEntries.set(name, entry);
   }
   return {
     format: "zip",
@@ -49,7 +48,6 @@ async function openZip(path: string): Promise<Archive> {
       enforceLimit(`The size of "${name}" in bytes`, entry.uncompressedSize, LIMITS.archiveEntryBytes);
       return buffer(await zip.openReadStreamPromise(entry));
     },
-    close: () => zip.close(),
   };
 }
 
@@ -75,25 +73,21 @@ async function openRar(path: string): Promise<Archive> {
         await rm(outputDirectory, { recursive: true, force: true });
       }
     },
-    close: () => undefined,
   };
 }
 
 /** Opens a ZIP or RAR archive, told apart by content, for the duration of `read`. */
-export async function withArchive<Result>(
+export function withArchive<Result>(
   path: string,
   read: (archive: Archive) => Result | Promise<Result>,
 ): Promise<Result> {
-  const signature = (await readFileRanges(path, [0], 4)).toString("latin1");
-  if (signature !== "Rar!" && !signature.startsWith("PK")) {
-    throw new UnreadableFileError("The file is neither a ZIP nor a RAR archive");
-  }
-  const archive = await (signature === "Rar!" ? openRar(path) : openZip(path));
-  try {
-    return await read(archive);
-  } finally {
-    archive.close();
-  }
+  return withMediaFile(path, async (file) => {
+    const signature = (await file.readBytes(0, 4)).toString("latin1");
+    if (signature !== "Rar!" && !signature.startsWith("PK")) {
+      throw new UnreadableFileError("The file is neither a ZIP nor a RAR archive");
+    }
+    return read(await (signature === "Rar!" ? openRar(path) : openZip(file)));
+  });
 }
 
 /** Prefers the exact name, then one that differs only in letter case or Unicode form. */

@@ -6,7 +6,7 @@ import {
   type INormalizedReadChunkOptions,
   type IRandomAccessFileInfo,
 } from "strtok3";
-import { withOpenFile, type ReadRange } from "./file-bytes";
+import { withMediaFile, type OpenFile } from "../storage/open-file";
 import { LIMITS } from "./limits";
 
 const READ_AHEAD = { windowSize: 32 * 1024, maxBufferSize: LIMITS.audioTagBytes };
@@ -14,7 +14,7 @@ const READ_AHEAD = { windowSize: 32 * 1024, maxBufferSize: LIMITS.audioTagBytes 
 class RangeTokenizer extends AbstractRandomAccessTokenizer {
   constructor(
     readonly fileInfo: IRandomAccessFileInfo,
-    private readonly readRange: ReadRange,
+    private readonly file: OpenFile,
   ) {
     super({ maxBufferSize: LIMITS.audioTagBytes });
   }
@@ -23,7 +23,7 @@ class RangeTokenizer extends AbstractRandomAccessTokenizer {
     target: Uint8Array,
     { length, position, mayBeLess }: INormalizedReadChunkOptions,
   ): Promise<number> {
-    const byteCount = await this.readRange(target.subarray(0, length), position);
+    const byteCount = await this.file.readInto(target.subarray(0, length), position);
     if (byteCount < length && !mayBeLess) throw new EndOfStreamError();
     return byteCount;
   }
@@ -31,9 +31,9 @@ class RangeTokenizer extends AbstractRandomAccessTokenizer {
 
 /** As music-metadata's `parseFile`, which makes a system call for every field of an MP4, but with read-ahead. */
 export function parseAudioFile(path: string, sizeBytes: number, options: IOptions): Promise<IAudioMetadata> {
-  return withOpenFile(path, (readRange) => {
-    const file = new RangeTokenizer({ path, size: sizeBytes }, readRange);
-    return parseFromTokenizer(new ReadAheadTokenizer(file, READ_AHEAD), options);
+  return withMediaFile(path, (file) => {
+    const tokenizer = new RangeTokenizer({ path, size: sizeBytes }, file);
+    return parseFromTokenizer(new ReadAheadTokenizer(tokenizer, READ_AHEAD), options);
   });
 }
 

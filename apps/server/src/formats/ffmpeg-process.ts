@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import type { Readable } from "node:stream";
-import { assertFileReadable } from "./file-bytes";
+import { assertFileReadable, monitorFile } from "../storage/external-reads";
+import { getVolume } from "../storage/volumes";
 
 const RETAINED_ERROR_LENGTH = 2000;
 
@@ -17,7 +18,10 @@ export interface MediaProcessOptions {
   abortSignal?: AbortSignal;
   extraOutputCount?: number;
   input?: string;
-  /** ffmpeg takes a read error for the file's end and exits with 0, so `waitForExit` checks this file too. */
+  /**
+   * The process is killed if this file's volume becomes unresponsive. ffmpeg takes a read error for the file's end
+   * and exits with 0, so `waitForExit` checks the file too.
+   */
   inputPath?: string;
 }
 
@@ -30,6 +34,7 @@ export function startMediaProcess(
   programArguments: string[],
   { abortSignal, extraOutputCount = 0, input, inputPath }: MediaProcessOptions = {},
 ): MediaProcess {
+  if (inputPath !== undefined) getVolume(inputPath).assertResponsive();
   const child = spawn(program, ["-v", "error", ...programArguments], {
     stdio: Array.from({ length: 3 + extraOutputCount }, () => "pipe" as const),
     signal: abortSignal,
@@ -44,6 +49,8 @@ export function startMediaProcess(
     "data",
     (chunk: Buffer) => (errorText = (errorText + chunk.toString()).slice(-RETAINED_ERROR_LENGTH)),
   );
+  const outputs = [child.stdout, ...(child.stdio.slice(3) as Readable[])];
+  let stopMonitoring: (() => void) | undefined;
   const failure = new Promise<Error | undefined>((resolve) => {
     child.on("error", resolve);
     child.on("close", (code, signal) =>
@@ -51,12 +58,20 @@ export function startMediaProcess(
         code === 0 ? undefined : new Error(`${program} exited with ${signal ?? code}: ${errorText.trim()}`),
       ),
     );
+    if (inputPath === undefined) return;
+    stopMonitoring = monitorFile(inputPath, (error) => {
+      resolve(error);
+      child.kill("SIGKILL");
+      // A process that is blocked on a mount may not exit, so its outputs wouldn't end.
+      for (const output of outputs) output.on("error", () => undefined).destroy(error);
+    });
   });
+  void failure.then(() => stopMonitoring?.());
 
   return {
     pid: child.pid,
     stdout: child.stdout,
-    extraOutputs: child.stdio.slice(3) as Readable[],
+    extraOutputs: outputs.slice(1),
     async waitForExit() {
       const error = await failure;
       if (inputPath !== undefined) await assertFileReadable(inputPath);

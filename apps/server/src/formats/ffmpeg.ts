@@ -20,6 +20,7 @@ export class MediaToolCrashError extends Error {}
 export async function runMediaTool(
   program: "ffmpeg" | "ffprobe",
   programArguments: string[],
+  abortSignal?: AbortSignal,
 ): Promise<Buffer> {
   try {
     const { stdout } = await promisify(execFile)(program, ["-v", "error", ...programArguments], {
@@ -27,9 +28,11 @@ export async function runMediaTool(
       maxBuffer: MAXIMUM_OUTPUT_BYTES,
       timeout: LIMITS.decodeTimeoutMs,
       killSignal: "SIGKILL",
+      signal: abortSignal,
     });
     return stdout;
   } catch (error) {
+    abortSignal?.throwIfAborted();
     const { code, signal, killed, stderr } = error as ExecFileException;
     if (signal && !killed) throw new MediaToolCrashError(`${program} crashed (${signal})`);
     if (typeof code !== "number") {

@@ -1,6 +1,8 @@
 import exifr from "exifr";
 import type sharp from "sharp";
 import type { Sharp, SharpOptions } from "sharp";
+import { getVolume } from "../storage/volumes";
+import { VolumeTimeoutError } from "../storage/volume";
 import { runDecodeTask } from "./decode-pool";
 import { readFileRanges } from "./file-bytes";
 import { enforceLimit, LIMITS, UnreadableFileError } from "./limits";
@@ -47,8 +49,8 @@ export function openBitmap({ data, width, height }: Bitmap): Promise<Sharp> {
   return openImage(data, { raw: { width, height, channels: 4 } });
 }
 
-export async function decodeHeic(path: string): Promise<Sharp> {
-  return openBitmap(await runDecodeTask("decodeHeic", { path }));
+export async function decodeHeic(path: string, abortSignal?: AbortSignal): Promise<Sharp> {
+  return openBitmap(await runDecodeTask("decodeHeic", { path }, abortSignal));
 }
 
 /** A capture time without an offset is read as UTC, so that it doesn't depend on the server's zone. */
@@ -70,7 +72,10 @@ async function parseCaptureTime(exif: Buffer): Promise<Date | undefined> {
 /** Reads only the header. */
 export async function readImage(input: string | Uint8Array): Promise<ImageDescription> {
   const image = await openImage(input, { limitInputPixels: false });
-  const { format, autoOrient, compression, exif } = await image.metadata().catch((error: unknown) => {
+  const metadata =
+    typeof input === "string" ? getVolume(input).runCall(() => image.metadata()) : image.metadata();
+  const { format, autoOrient, compression, exif } = await metadata.catch((error: unknown) => {
+    if (error instanceof VolumeTimeoutError) throw error;
     throw new UnreadableFileError("The file is damaged or isn't a supported image", { cause: error });
   });
   const isHeic = compression === "hevc";

@@ -38,14 +38,19 @@ export async function renderPdfPage(
   path: string,
   pageIndex: number,
   width: number,
+  abortSignal?: AbortSignal,
 ): Promise<RenderedPdfPage> {
-  const { isFontMissing, ...bitmap } = await runDecodeTask("renderPdfPage", { path, pageIndex, width });
+  const { isFontMissing, ...bitmap } = await runDecodeTask(
+    "renderPdfPage",
+    { path, pageIndex, width },
+    abortSignal,
+  );
   return { image: await openBitmap(bitmap), isFontMissing };
 }
 
 /** Throws if the first page needs a font that isn't installed, because a cover is cached without expiry. */
-export async function renderPdfCover(path: string, width: number): Promise<Sharp> {
-  const { image, isFontMissing } = await renderPdfPage(path, 0, width);
+export async function renderPdfCover(path: string, width: number, abortSignal?: AbortSignal): Promise<Sharp> {
+  const { image, isFontMissing } = await renderPdfPage(path, 0, width, abortSignal);
   if (isFontMissing) throw new Error("The PDF's first page needs a CJK font, and none is installed");
   return image;
 }

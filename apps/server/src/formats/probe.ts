@@ -1,4 +1,5 @@
 import { extname } from "node:path";
+import { runExternalRead } from "../storage/external-reads";
 import { createInputArguments, runMediaTool } from "./ffmpeg";
 import { LIMITS } from "./limits";
 import type { MediaStreams } from "./media-streams";
@@ -74,10 +75,13 @@ function getContainer(path: string, format: ProbeOutput["format"], { video, audi
 }
 
 export async function probeMedia(path: string): Promise<ProbeResult> {
-  const output = await runMediaTool("ffprobe", [
+  const probeArguments = [
     ...["-of", "json", "-show_format", "-show_streams", "-show_chapters"],
     ...createInputArguments(path),
-  ]);
+  ];
+  const output = await runExternalRead(path, (timeoutSignal) =>
+    runMediaTool("ffprobe", probeArguments, timeoutSignal),
+  );
   const { format, streams: probeStreams = [], chapters = [] } = JSON.parse(output.toString()) as ProbeOutput;
   const selectStreams = (type: string): ProbeStream[] =>
     probeStreams.filter((stream) => stream.codec_type === type);

@@ -1,8 +1,8 @@
 import { isUtf8 } from "node:buffer";
-import { readFile, stat } from "node:fs/promises";
 import { analyse } from "chardet";
 import iconv from "iconv-lite";
-import { enforceLimit, LIMITS } from "./limits";
+import { readWholeFile } from "./file-bytes";
+import { LIMITS } from "./limits";
 
 /** Bytes that reach this aren't UTF-8, whatever they declare. */
 const DECLARED_ENCODING_PATTERN = /^<\?xml[^>]+encoding=["'](?!utf)([\w-]+)/i;
@@ -23,6 +23,5 @@ export function decodeText(bytes: Buffer, legacyEncodings?: string[]): string {
 }
 
 export async function readTextFile(path: string): Promise<string> {
-  enforceLimit("The document's size in bytes", (await stat(path)).size, LIMITS.documentBytes);
-  return decodeText(await readFile(path));
+  return decodeText(await readWholeFile(path, "The document", LIMITS.documentBytes));
 }

@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+import { runExternalRead } from "../storage/external-reads";
 import { createInputArguments, runMediaTool } from "./ffmpeg";
 import { UnreadableFileError } from "./limits";
 import type { VideoStream } from "./media-streams";
@@ -11,24 +13,53 @@ export interface FrameSelection {
 
 const SCALE_FILTER = "scale='min(1920,iw*sar)':'ow/dar',setsar=1";
 
-function extractFrameAt(path: string, streamIndex: number, timeMs: number, filter: string): Promise<Buffer> {
-  return runMediaTool("ffmpeg", [
-    ...["-nostdin", "-threads", "1", "-filter_threads", "1"],
-    ...(timeMs > 0 ? ["-noaccurate_seek", "-ss", String(timeMs / 1000)] : []),
-    ...createInputArguments(path),
-    ...["-map", `0:${streamIndex}`, "-frames:v", "1", "-vf", filter],
-    ...["-c:v", "mjpeg", "-q:v", "3", "-f", "image2pipe", "pipe:1"],
-  ]);
+const limitExtraction = pLimit(2);
+
+function extractFrameAt(
+  path: string,
+  streamIndex: number,
+  timeMs: number,
+  filter: string,
+  abortSignal: AbortSignal,
+): Promise<Buffer> {
+  return runMediaTool(
+    "ffmpeg",
+    [
+      ...["-nostdin", "-threads", "1", "-filter_threads", "1"],
+      ...(timeMs > 0 ? ["-noaccurate_seek", "-ss", String(timeMs / 1000)] : []),
+      ...createInputArguments(path),
+      ...["-map", `0:${streamIndex}`, "-frames:v", "1", "-vf", filter],
+      ...["-c:v", "mjpeg", "-q:v", "3", "-f", "image2pipe", "pipe:1"],
+    ],
+    abortSignal,
+  );
+}
+
+async function extractFrameOrFirst(
+  path: string,
+  selection: FrameSelection,
+  abortSignal: AbortSignal,
+): Promise<Buffer> {
+  const { streamIndex, timeMs, hdrFormat } = selection;
+  const filter = hdrFormat ? `${SCALE_FILTER},${createToneMapFilter(hdrFormat)}` : SCALE_FILTER;
+  const frame = await extractFrameAt(path, streamIndex, timeMs, filter, abortSignal).catch(() => undefined);
+  if (frame?.length) return frame;
+  abortSignal.throwIfAborted();
+  // A file without an index may not seek, and some ffmpeg builds lack zscale.
+  const firstFrame = await extractFrameAt(path, streamIndex, 0, SCALE_FILTER, abortSignal);
+  if (firstFrame.length === 0) throw new UnreadableFileError("The video has no decodable frame");
+  return firstFrame;
 }
 
 /** A JPEG of the keyframe before `timeMs`. */
-export async function extractVideoFrame(path: string, selection: FrameSelection): Promise<Buffer> {
-  const { streamIndex, timeMs, hdrFormat } = selection;
-  const filter = hdrFormat ? `${SCALE_FILTER},${createToneMapFilter(hdrFormat)}` : SCALE_FILTER;
-  const frame = await extractFrameAt(path, streamIndex, timeMs, filter).catch(() => undefined);
-  if (frame?.length) return frame;
-  // A file without an index may not seek, and some ffmpeg builds lack zscale.
-  const firstFrame = await extractFrameAt(path, streamIndex, 0, SCALE_FILTER);
-  if (firstFrame.length === 0) throw new UnreadableFileError("The video has no decodable frame");
-  return firstFrame;
+export function extractVideoFrame(
+  path: string,
+  selection: FrameSelection,
+  abortSignal = new AbortController().signal,
+): Promise<Buffer> {
+  return runExternalRead(
+    path,
+    (timeoutSignal) => extractFrameOrFirst(path, selection, AbortSignal.any([abortSignal, timeoutSignal])),
+    { limit: limitExtraction, abortSignal },
+  );
 }

@@ -3,6 +3,7 @@ import { DrizzleQueryError } from "drizzle-orm";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import { isDatabaseUnavailable } from "../database/connection-errors";
+import { VolumeTimeoutError } from "../storage/volume";
 
 /** An error whose code and message are meant for the client. */
 export class HttpError extends Error {
@@ -10,8 +11,9 @@ export class HttpError extends Error {
     readonly statusCode: number,
     readonly code: string,
     message: string,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 
@@ -20,8 +22,8 @@ export function createNotFoundError(entityName: string): HttpError {
   return new HttpError(404, `${entityName.replaceAll(" ", "_")}_not_found`, `No such ${entityName}`);
 }
 
-export function createFileUnavailableError(): HttpError {
-  return new HttpError(404, "file_unavailable", "The file is missing or unreadable on the server");
+export function createFileUnavailableError(cause?: unknown): HttpError {
+  return new HttpError(404, "file_unavailable", "The file is missing or unreadable on the server", { cause });
 }
 
 /** True for a full disk, an exceeded quota and a file size limit. */
@@ -31,6 +33,7 @@ export function isDiskFull(error: unknown): boolean {
 
 function convertToHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
+  if (error instanceof VolumeTimeoutError) return createFileUnavailableError(error);
   if (isDiskFull(error)) return new HttpError(507, "disk_full", "The server's disk is full");
   if (isDatabaseUnavailable(error))
     return new HttpError(503, "database_unavailable", "PostgreSQL doesn't answer");
@@ -56,7 +59,11 @@ export function sendErrorResponse(error: FastifyError, request: FastifyRequest, 
       "Request failed",
     );
   }
+  // A file that failed before its first byte has already set its headers.
+  void reply.removeHeader("etag").removeHeader("last-modified");
+  if (statusCode !== 416) void reply.removeHeader("content-range");
   void reply
+    .header("cache-control", "no-store")
     .code(statusCode)
     .type("application/json")
     .send(JSON.stringify({ error: { code, message } }));

@@ -1,5 +1,11 @@
-import send from "@fastify/send";
+import type { Stats } from "node:fs";
+import type { IncomingHttpHeaders } from "node:http";
+import { Readable } from "node:stream";
 import type { FastifyReply } from "fastify";
+import isFresh from "fresh";
+import parseRange, { type Range } from "range-parser";
+import { openLocalFile, openMediaFile, type OpenFile } from "../storage/open-file";
+import { getDisconnectionSignal } from "./disconnection";
 import { createFileUnavailableError, HttpError } from "./errors";
 
 export interface SendFileOptions {
@@ -8,36 +14,93 @@ export interface SendFileOptions {
   immutable?: boolean;
 }
 
-/** Node's default of 64 KiB costs several times the CPU per gigabyte of video. */
-const READ_BUFFER_BYTES = 512 * 1024;
+type Validators = Record<"etag" | "last-modified", string>;
 
-/** Sends a file by absolute path, with Range and conditional requests. */
+function createValidators({ size, mtime }: Stats): Validators {
+  return {
+    etag: `W/"${size.toString(16)}-${mtime.getTime().toString(16)}"`,
+    "last-modified": mtime.toUTCString(),
+  };
+}
+
+/** `condition` is a list of entity tags, or a date. */
+function isUnchanged(condition: string | string[] | undefined, validators: Validators): boolean {
+  if (typeof condition !== "string") return true;
+  const conditionName = /"|^\*$/.test(condition) ? "if-none-match" : "if-modified-since";
+  return isFresh({ [conditionName]: condition }, validators);
+}
+
+/** Undefined if the whole file is sent: `Range` is absent, malformed or outdated, or has several ranges. */
+function selectRange(
+  headers: IncomingHttpHeaders,
+  size: number,
+  validators: Validators,
+): Range | "unsatisfiable" | undefined {
+  if (!headers.range?.startsWith("bytes=") || !isUnchanged(headers["if-range"], validators)) return undefined;
+  // A suffix that is longer than the file selects all of it, which range-parser takes for unsatisfiable.
+  const rangeHeader = Number(/^bytes=-(\d+)$/.exec(headers.range)?.[1]) > size ? "bytes=0-" : headers.range;
+  const ranges = parseRange(size, rangeHeader, { combine: true });
+  if (ranges === -1) return "unsatisfiable";
+  return ranges !== -2 && ranges.length === 1 ? ranges[0] : undefined;
+}
+
+function rethrowAsUnavailable(error: unknown): never {
+  throw createFileUnavailableError(error);
+}
+
+async function sendOpenFile(
+  reply: FastifyReply,
+  file: OpenFile,
+  options: SendFileOptions,
+): Promise<FastifyReply> {
+  const disconnectionSignal = getDisconnectionSignal(reply);
+  if (disconnectionSignal.aborted) file.close();
+  disconnectionSignal.throwIfAborted();
+  reply.raw.once("close", () => file.close());
+
+  const stats = await file.readStats().catch(rethrowAsUnavailable);
+  if (!stats.isFile()) throw createFileUnavailableError();
+  const { headers, method } = reply.request;
+  const validators = createValidators(stats);
+  if (!isUnchanged(headers["if-match"] ?? headers["if-unmodified-since"], validators))
+    throw new HttpError(412, "precondition_failed", "The file has changed");
+  const isCached = isFresh(headers, validators);
+  const range = isCached ? undefined : selectRange(headers, stats.size, validators);
+  if (range === "unsatisfiable") {
+    void reply.header("content-range", `bytes */${stats.size}`);
+    throw new HttpError(416, "range_not_satisfiable", "The Range header lies outside the file");
+  }
+
+  const freshness = options.immutable ? "max-age=31536000, immutable" : "no-cache";
+  void reply.headers({
+    ...validators,
+    "accept-ranges": "bytes",
+    "cache-control": `private, ${freshness}, no-transform`,
+  });
+  if (isCached) return reply.code(304).send();
+
+  const { start, end } = range ?? { start: 0, end: stats.size - 1 };
+  if (range) void reply.code(206).header("content-range", `bytes ${start}-${end}/${stats.size}`);
+  return reply
+    .type(options.contentType)
+    .header("content-length", end + 1 - start)
+    .send(method === "HEAD" ? Readable.from([]) : file.createReadStream(start, end + 1));
+}
+
+/** Sends a file of the server or of its data directory, with Range and conditional requests. */
 export async function sendFile(
   reply: FastifyReply,
   filePath: string,
   options: SendFileOptions,
 ): Promise<FastifyReply> {
-  // `send` takes a URL path, which it decodes.
-  const result = await send(reply.request.raw, encodeURIComponent(filePath), {
-    dotfiles: "allow",
-    index: false,
-    contentType: false,
-    cacheControl: false,
-    highWaterMark: READ_BUFFER_BYTES,
-  });
-  if (result.statusCode === 416) {
-    void reply.header("content-range", result.headers["Content-Range"]);
-    throw new HttpError(416, "range_not_satisfiable", "The Range header lies outside the file");
-  }
-  if (result.statusCode === 412) throw new HttpError(412, "precondition_failed", "The file has changed");
-  if (result.type !== "file") {
-    throw createFileUnavailableError();
-  }
-  const freshness = options.immutable ? "max-age=31536000, immutable" : "no-cache";
-  return reply
-    .code(result.statusCode)
-    .headers(result.headers)
-    .type(options.contentType)
-    .header("cache-control", `private, ${freshness}, no-transform`)
-    .send(result.stream);
+  return sendOpenFile(reply, await openLocalFile(filePath).catch(rethrowAsUnavailable), options);
+}
+
+/** As `sendFile`, for a path that may lie in a library. */
+export async function sendMediaFile(
+  reply: FastifyReply,
+  filePath: string,
+  options: SendFileOptions,
+): Promise<FastifyReply> {
+  return sendOpenFile(reply, await openMediaFile(filePath).catch(rethrowAsUnavailable), options);
 }

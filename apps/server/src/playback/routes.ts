@@ -5,7 +5,7 @@ import { getAbsolutePath } from "../catalog/media-files";
 import { getVisibleFileRow } from "../catalog/viewer-policy";
 import type { ServerContext } from "../context";
 import { idParamsSchema, type App } from "../http/app";
-import { sendFile } from "../http/send-file";
+import { sendFile, sendMediaFile } from "../http/send-file";
 import { listPlaybacks } from "./activity";
 import { getContentType } from "./content-types";
 import { registerHlsRoutes } from "./hls/routes";
@@ -50,7 +50,7 @@ export function registerPlaybackRoutes(app: App, context: ServerContext): void {
     { config: { access: "signed" }, schema: { params: idParamsSchema } },
     async ({ login, params }, reply) => {
       const file = await getVisibleFileRow(database, login.account, params.id);
-      return sendFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) });
+      return sendMediaFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) });
     },
   );
 

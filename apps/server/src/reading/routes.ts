@@ -15,7 +15,7 @@ import { UnreadableFileError } from "../formats/limits";
 import { readPdfPageText } from "../formats/pdf";
 import { idParamsSchema, type App } from "../http/app";
 import { createNotFoundError, HttpError } from "../http/errors";
-import { sendFile } from "../http/send-file";
+import { sendMediaFile } from "../http/send-file";
 import { createPageArchive, getReadablePath } from "./page-archive";
 import { describePages, readComicPageImage, renderPdfPageImage } from "./pages";
 
@@ -91,7 +91,7 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
     { config: { access: "signed" }, schema: { params: idParamsSchema } },
     (request, reply) =>
       withPublication(request, async (file) =>
-        sendFile(reply, await getReadablePath(settings, file), {
+        sendMediaFile(reply, await getReadablePath(settings, file), {
           contentType: CONTENT_TYPES[file.container ?? ""] ?? COMIC_CONTENT_TYPE,
         }),
       ),

@@ -1,5 +1,6 @@
-import { stat, type Dirent } from "node:fs";
-import { readdir } from "node:fs/promises";
+import type { Dirent } from "node:fs";
+import { readdir, stat } from "../storage/media-file-system";
+import { VolumeTimeoutError } from "../storage/volume";
 import { isSystemName } from "./naming/ignored";
 import { getExtension } from "./naming/names";
 
@@ -18,7 +19,7 @@ export interface DirectoryContents {
   directoriesAndLinks: Dirent[];
 }
 
-/** Bounds the requests that wait in libuv's thread pool, which also serves streams. */
+/** Bounds the calls that wait for the root's volume, which also serves streams. */
 const STAT_BATCH_SIZE = 16;
 
 export function createErrorEntry(path: string, error: NodeJS.ErrnoException): FileEntry {
@@ -30,13 +31,15 @@ export function createErrorEntry(path: string, error: NodeJS.ErrnoException): Fi
 }
 
 function examineFile(rootPath: string, path: string): Promise<FileEntry | undefined> {
-  return new Promise((resolve) => {
-    stat(`${rootPath}/${path}`, (error, stats) => {
-      if (error) resolve(createErrorEntry(path, error));
-      else if (!stats.isFile()) resolve(undefined);
-      else resolve({ path, sizeBytes: stats.size, modifiedAtMs: Math.trunc(stats.mtimeMs) });
-    });
-  });
+  return stat(`${rootPath}/${path}`).then(
+    (stats) =>
+      stats.isFile() ? { path, sizeBytes: stats.size, modifiedAtMs: Math.trunc(stats.mtimeMs) } : undefined,
+    (error: NodeJS.ErrnoException) => {
+      // It says nothing about the file, so the whole directory counts as unreadable.
+      if (error instanceof VolumeTimeoutError) throw error;
+      return createErrorEntry(path, error);
+    },
+  );
 }
 
 /** Of the directory at `segments` below `rootPath`. Only files with one of `extensions` are examined. */
@@ -46,7 +49,7 @@ export async function readDirectoryContents(
   extensions: Set<string>,
 ): Promise<DirectoryContents> {
   const prefix = segments.map((segment) => `${segment}/`).join("");
-  const allEntries = await readdir(`${rootPath}/${prefix}`, { withFileTypes: true });
+  const allEntries = await readdir(`${rootPath}/${prefix}`);
   // An .ignore or .nomedia file hides its directory, unless it is the root.
   if (segments.length > 0 && allEntries.some(({ name }) => name === ".ignore" || name === ".nomedia"))
     return { files: [], directoriesAndLinks: [] };

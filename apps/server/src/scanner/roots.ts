@@ -1,7 +1,9 @@
-import { readdir } from "node:fs/promises";
 import type { LibraryRow } from "../catalog/library-schema";
 import { mediaFiles } from "../catalog/schema";
 import type { Database } from "../database/connection";
+import { readdir } from "../storage/media-file-system";
+import { VolumeTimeoutError } from "../storage/volume";
+import { registerRoots } from "../storage/volumes";
 import { isPresentInLibrary } from "./indexed-files";
 import { isSystemName } from "./naming/ignored";
 
@@ -9,12 +11,14 @@ import { isSystemName } from "./naming/ignored";
 export class RootUnavailableError extends Error {}
 
 async function isRootEmpty(rootPath: string): Promise<boolean> {
-  const names = await readdir(rootPath).catch((error: NodeJS.ErrnoException) => {
+  registerRoots([rootPath]);
+  const entries = await readdir(rootPath).catch((error: NodeJS.ErrnoException) => {
+    if (error instanceof VolumeTimeoutError) throw new RootUnavailableError(error.message);
     throw new RootUnavailableError(
       `${rootPath} can't be read (${error.code}). Check that it is mounted and readable.`,
     );
   });
-  return names.every(isSystemName);
+  return entries.every(({ name }) => isSystemName(name));
 }
 
 /** An absent mount looks like an empty directory. A root that never held a file may be empty beside others. */

@@ -5,6 +5,7 @@ import type { Database } from "../database/connection";
 import { isDatabaseUnavailable } from "../database/connection-errors";
 import { getOnlyRow } from "../database/queries";
 import { enqueueJob, type Job } from "../jobs/job";
+import { VolumeTimeoutError } from "../storage/volume";
 import { indexNextBatch } from "./batches";
 import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
 import { rereadUnits } from "./reread";
@@ -60,7 +61,9 @@ export const scanLibraryJob: Job<{ scanId: string }, ScannerContext> = {
       // The job runs again once PostgreSQL is back.
       if (isDatabaseUnavailable(error)) throw error;
       const cause = (error instanceof DrizzleQueryError ? error.cause : error) as Error;
-      const isExpected = cause instanceof RootUnavailableError || cause instanceof ScanStoppedError;
+      const isExpected = [RootUnavailableError, ScanStoppedError, VolumeTimeoutError].some(
+        (type) => cause instanceof type,
+      );
       if (!isExpected) logger.error({ err: cause, libraryId: scan.libraryId }, "Scan failed");
       await finishScan(database, scan, cause.message);
     }

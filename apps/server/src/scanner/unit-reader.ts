@@ -1,9 +1,11 @@
 import { join } from "node:path";
 import type { ArtworkSource, ArtworkLocation } from "../catalog/artwork-source";
 import { MediaToolCrashError } from "../formats/ffmpeg";
-import { assertFileReadable } from "../formats/file-bytes";
 import { assertImageSignature } from "../formats/image";
 import { readTextFile } from "../formats/text";
+import { assertFileReadable } from "../storage/external-reads";
+import { VolumeTimeoutError } from "../storage/volume";
+import { registerRoots } from "../storage/volumes";
 import type { FileEntry } from "./directory-contents";
 import { getExtension } from "./naming/names";
 import { ARTWORK_EXTENSIONS, type Sidecars } from "./sidecars";
@@ -15,6 +17,8 @@ export interface FileFailure {
 }
 
 function describeFailure(error: unknown): FileFailure {
+  // It fails the scan, so that the files keep what is known about them.
+  if (error instanceof VolumeTimeoutError) throw error;
   const { message, syscall, code, cause } = error as NodeJS.ErrnoException;
   const systemCode = syscall ? code : (cause as NodeJS.ErrnoException | undefined)?.code;
   return {
@@ -25,13 +29,15 @@ function describeFailure(error: unknown): FileFailure {
   };
 }
 
-/** Opens the files of one unit, and records what goes wrong instead of throwing. */
+/** Opens the files of one unit, and records what goes wrong. It throws only `VolumeTimeoutError`. */
 export class UnitReader {
   readonly failures = new Map<string, FileFailure>();
   /** Problems that leave the files playable, such as a broken sidecar. */
   readonly warnings: FileFailure[] = [];
 
-  constructor(private readonly rootPath: string) {}
+  constructor(private readonly rootPath: string) {
+    registerRoots([rootPath]);
+  }
 
   getPath(file: FileEntry): string {
     return join(this.rootPath, file.path);

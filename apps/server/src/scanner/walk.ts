@@ -1,6 +1,6 @@
 import type { Dirent } from "node:fs";
-import { realpath, stat } from "node:fs/promises";
 import { join, sep } from "node:path";
+import { realpath, stat } from "../storage/media-file-system";
 import {
   createErrorEntry,
   readDirectoryContents,

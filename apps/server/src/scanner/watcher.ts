@@ -1,9 +1,13 @@
-import { realpath, stat } from "node:fs/promises";
 import { relative, sep } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import parcelWatcher, { type AsyncSubscription } from "@parcel/watcher";
 import pLimit from "p-limit";
 import { listLibraryRows } from "../catalog/libraries";
 import type { ServerContext } from "../context";
+import { trackBlockingCall } from "../storage/external-reads";
+import { readdir, realpath, stat, statfs } from "../storage/media-file-system";
+import type { Volume } from "../storage/volume";
+import { listVolumesOfRoot, volumeEvents } from "../storage/volumes";
 import { SETTLE_TIME_MS } from "./discovery";
 import { isSystemName } from "./naming/ignored";
 import { queueScan } from "./scan-jobs";
@@ -11,6 +15,8 @@ import { queueScan } from "./scan-jobs";
 /** A steady stream of changes, such as a long copy, starts a scan this often. */
 const MAXIMUM_DELAY_MS = 60_000;
 const REFRESH_INTERVAL_MS = 10 * 60_000;
+/** A subscription that began before its mount hung blocks every later call of the library. */
+const STOP_TIMEOUT_MS = 1000;
 /** Left to choose on Linux, the library first starts a shell to look for Watchman. */
 const BACKEND = process.platform === "linux" ? "inotify" : undefined;
 
@@ -18,6 +24,20 @@ export interface LibraryWatcher {
   /** Follows the libraries' current roots. */
   refresh: () => Promise<void>;
   stop: () => Promise<void>;
+}
+
+/**
+ * A root that was mounted or created again is another directory, which needs a new subscription. Undefined unless
+ * every mount of the root answers, because subscribing visits all its directories under one process-wide lock.
+ */
+async function identifyRoot(rootPath: string): Promise<string | undefined> {
+  const directories = listVolumesOfRoot(rootPath).map(({ directory }) => directory);
+  const [stats] = await Promise.all([
+    stat(rootPath).catch(() => undefined),
+    Promise.allSettled(directories.flatMap((directory) => [statfs(directory), readdir(directory)])),
+  ]);
+  const isResponsive = !listVolumesOfRoot(rootPath).some(({ isUnresponsive }) => isUnresponsive);
+  return stats && isResponsive ? `${stats.dev}:${stats.ino}` : undefined;
 }
 
 /** Queues a scan of a library once its directories have been quiet for a moment. */
@@ -49,22 +69,22 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
     const isRelevant = ({ path }: { path: string }): boolean =>
       !relative(directory, path).split(sep).some(isSystemName);
     // An error means that events were dropped.
-    return parcelWatcher.subscribe(
-      directory,
-      (error, events) => (error || events.some(isRelevant)) && scheduleScan(libraryId),
-      { backend: BACKEND },
+    return trackBlockingCall(
+      parcelWatcher.subscribe(
+        directory,
+        (error, events) => (error || events.some(isRelevant)) && scheduleScan(libraryId),
+        { backend: BACKEND },
+      ),
     );
   }
 
   async function updateSubscriptions(): Promise<void> {
     const rows = isStopped ? [] : await listLibraryRows(database);
     const roots = new Map<string, { libraryId: string; rootPath: string }>();
-    for (const { id: libraryId, paths } of rows) {
-      for (const rootPath of paths) {
-        // A root that was mounted or created again is another directory, which needs a new subscription.
-        const stats = await stat(rootPath).catch(() => undefined);
-        if (stats) roots.set(`${libraryId}:${stats.dev}:${stats.ino}`, { libraryId, rootPath });
-      }
+    const allRoots = rows.flatMap(({ id, paths }) => paths.map((rootPath) => ({ libraryId: id, rootPath })));
+    const identities = await Promise.all(allRoots.map(({ rootPath }) => identifyRoot(rootPath)));
+    for (const [index, root] of allRoots.entries()) {
+      if (identities[index]) roots.set(`${root.libraryId}:${identities[index]}`, root);
     }
     for (const [libraryId, { timer }] of pendingScans) {
       if (rows.some(({ id }) => id === libraryId)) continue;
@@ -74,9 +94,9 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
     for (const [key, subscription] of subscriptions) {
       if (roots.has(key)) continue;
       subscriptions.delete(key);
-      await subscription
-        .unsubscribe()
-        .catch((error: Error) => logger.debug(`Can't stop a watcher: ${error.message}`));
+      await trackBlockingCall(subscription.unsubscribe()).catch((error: Error) =>
+        logger.debug(`Can't stop a watcher: ${error.message}`),
+      );
     }
     for (const [key, { libraryId, rootPath }] of roots) {
       if (subscriptions.has(key)) continue;
@@ -94,13 +114,29 @@ export function createLibraryWatcher({ database, logger }: ServerContext): Libra
     );
   }
 
+  async function scanLibrariesOfVolume(volume: Volume): Promise<void> {
+    for (const { id, paths } of await listLibraryRows(database)) {
+      if (paths.flatMap(listVolumesOfRoot).includes(volume)) scheduleScan(id);
+    }
+  }
+
+  /** The volume's changes were missed meanwhile, and its last scan may have failed. */
+  function handleRecovery(volume: Volume): void {
+    void refreshSubscriptions();
+    scanLibrariesOfVolume(volume).catch((error: unknown) =>
+      logger.warn({ err: error }, "Can't queue a scan"),
+    );
+  }
+
+  volumeEvents.on("recovery", handleRecovery);
   const refreshTimer = setInterval(() => void refreshSubscriptions(), REFRESH_INTERVAL_MS).unref();
   return {
     refresh: refreshSubscriptions,
     stop() {
       isStopped = true;
       clearInterval(refreshTimer);
-      return refreshSubscriptions();
+      volumeEvents.off("recovery", handleRecovery);
+      return Promise.race([refreshSubscriptions(), sleep(STOP_TIMEOUT_MS, undefined, { ref: false })]);
     },
   };
 }

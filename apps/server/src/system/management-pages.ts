@@ -1,6 +1,5 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import send from "@fastify/send";
 import { z } from "zod";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
@@ -8,6 +7,14 @@ import { sendFile } from "../http/send-file";
 import { PACKAGE_DIRECTORY } from "../package-directory";
 
 const BUILT_PAGES_DIRECTORY = path.join(PACKAGE_DIRECTORY, "..", "admin", "dist");
+const ASSET_CONTENT_TYPES: Record<string, string> = {
+  ".css": "text/css",
+  ".js": "text/javascript",
+  ".svg": "image/svg+xml",
+  ".ttf": "font/ttf",
+  ".woff": "font/woff",
+  ".woff2": "font/woff2",
+};
 const assetParamsSchema = z.object({ fileName: z.string().regex(/^\w[\w.-]*$/) });
 
 /** The pages hold no data, so they are public. Every URL is relative, for a proxy's path prefix. */
@@ -29,7 +36,7 @@ export function registerPageRoutes(app: App, directory = BUILT_PAGES_DIRECTORY):
     "/admin/assets/:fileName",
     { config, schema: { ...schema, params: assetParamsSchema } },
     ({ params }, reply) => {
-      const contentType = send.mime.getType(params.fileName) ?? "application/octet-stream";
+      const contentType = ASSET_CONTENT_TYPES[path.extname(params.fileName)] ?? "application/octet-stream";
       return sendFile(reply, path.join(directory, "assets", params.fileName), {
         contentType,
         immutable: true,

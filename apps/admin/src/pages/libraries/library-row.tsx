@@ -1,7 +1,7 @@
 import type { ManagedLibrary } from "@mantel/contract/library-management";
 import type { ReactNode } from "react";
 import { formatPaths } from "../../ui/format";
-import { IconTile, Row } from "../../ui/row";
+import { IconTile, Row, Status } from "../../ui/row";
 import { ScanStatus } from "../scans/scan-status";
 import { LIBRARY_KIND_DETAILS } from "./library-kinds";
 
@@ -15,6 +15,16 @@ export interface LibraryRowProps {
   children?: ReactNode;
 }
 
+function LibraryStatus({ library: { unresponsivePaths, scan } }: { library: ManagedLibrary }): ReactNode {
+  if (unresponsivePaths.length === 0) return scan && <ScanStatus scan={scan} />;
+  return (
+    <Status tone="danger">
+      Not responding: {unresponsivePaths.join(", ")} · Check the disk or network mount. Mantel carries on when
+      it’s back.
+    </Status>
+  );
+}
+
 export function LibraryRow({ library, href, title, subtitle, children }: LibraryRowProps): ReactNode {
   return (
     <Row
@@ -22,7 +32,7 @@ export function LibraryRow({ library, href, title, subtitle, children }: Library
       title={title ?? library.name}
       href={href}
       subtitle={subtitle ?? formatPaths(library.paths)}
-      detail={library.scan && <ScanStatus scan={library.scan} />}
+      detail={<LibraryStatus library={library} />}
     >
       {children}
     </Row>

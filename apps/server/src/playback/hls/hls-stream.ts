@@ -1,6 +1,6 @@
 import type { Logger } from "pino";
-import { assertFileReadable } from "../../formats/file-bytes";
 import { createFileUnavailableError, HttpError, isDiskFull } from "../../http/errors";
+import { assertFileReadable } from "../../storage/external-reads";
 import type { StreamSource } from "./ffmpeg-arguments";
 import { FfmpegRun } from "./ffmpeg-run";
 import type { SegmentCache } from "./segment-cache";

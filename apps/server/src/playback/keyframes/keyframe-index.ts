@@ -5,6 +5,7 @@ import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
+import { VolumeTimeoutError } from "../../storage/volume";
 import { keyframeIndexes } from "../schema";
 import { readMatroskaKeyframes } from "./matroska";
 import { readMp4Keyframes } from "./mp4";
@@ -58,6 +59,7 @@ export async function getKeyframeTimes(
 
   const timesMs = await CONTAINER_INDEX_READERS[file.container ?? ""]?.(getAbsolutePath(file)).catch(
     (error: unknown) => {
+      if (error instanceof VolumeTimeoutError) throw error;
       logger.warn(
         { err: error, fileId: file.id },
         "The container's index is unreadable; scanning its packets instead",

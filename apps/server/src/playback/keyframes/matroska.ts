@@ -1,4 +1,4 @@
-import { open, type FileHandle } from "node:fs/promises";
+import { withMediaFile, type OpenFile } from "../../storage/open-file";
 import { findChildren, findUnsigned, MAXIMUM_HEADER_BYTES, readHeader } from "./ebml";
 
 /** Element IDs of RFC 9559. */
@@ -26,11 +26,6 @@ const NANOSECONDS_PER_MILLISECOND = 1_000_000;
 const MAXIMUM_ELEMENT_BYTES = 32 * 1024 * 1024;
 const MAXIMUM_VISITED_ELEMENT_COUNT = 100;
 
-async function readBytes(file: FileHandle, position: number, length: number): Promise<Buffer> {
-  const { buffer, bytesRead } = await file.read(Buffer.alloc(length), 0, length, position);
-  return buffer.subarray(0, bytesRead);
-}
-
 function listSeekTargets(seekHead: Buffer): number[] {
   return findChildren(seekHead, ID.seek)
     .filter((seek) => INDEX_ELEMENT_IDS.includes(findUnsigned(seek, ID.seekId) ?? 0))
@@ -38,12 +33,12 @@ function listSeekTargets(seekHead: Buffer): number[] {
 }
 
 /** Reads the top-level elements before the first cluster, and those that a SeekHead points to. */
-async function readIndexElements(file: FileHandle): Promise<Map<number, Buffer>> {
-  const fileHeader = readHeader(await readBytes(file, 0, MAXIMUM_HEADER_BYTES));
+async function readIndexElements(file: OpenFile): Promise<Map<number, Buffer>> {
+  const fileHeader = readHeader(await file.readBytes(0, MAXIMUM_HEADER_BYTES));
   const segmentOffset = fileHeader.headerSize + fileHeader.dataSize;
   const dataOffset =
-    segmentOffset + readHeader(await readBytes(file, segmentOffset, MAXIMUM_HEADER_BYTES)).headerSize;
-  const { size: fileSize } = await file.stat();
+    segmentOffset + readHeader(await file.readBytes(segmentOffset, MAXIMUM_HEADER_BYTES)).headerSize;
+  const { size: fileSize } = await file.readStats();
 
   const elements = new Map<number, Buffer>();
   // Iteration over a Set also visits the positions that are added during it, each once.
@@ -52,13 +47,13 @@ async function readIndexElements(file: FileHandle): Promise<Map<number, Buffer>>
     if (positions.size > MAXIMUM_VISITED_ELEMENT_COUNT) break;
     if (dataOffset + position >= fileSize) continue;
     const { id, headerSize, dataSize } = readHeader(
-      await readBytes(file, dataOffset + position, MAXIMUM_HEADER_BYTES),
+      await file.readBytes(dataOffset + position, MAXIMUM_HEADER_BYTES),
     );
     if (id === ID.cluster) continue;
     positions.add(position + headerSize + dataSize);
     if (!INDEX_ELEMENT_IDS.includes(id) || dataSize > MAXIMUM_ELEMENT_BYTES) continue;
 
-    const data = await readBytes(file, dataOffset + position + headerSize, dataSize);
+    const data = await file.readBytes(dataOffset + position + headerSize, dataSize);
     elements.set(id, data);
     if (id === ID.seekHead) for (const target of listSeekTargets(data)) positions.add(target);
   }
@@ -67,8 +62,7 @@ async function readIndexElements(file: FileHandle): Promise<Map<number, Buffer>>
 
 /** The first video track's cue times, in milliseconds. Empty when the file has no Cues element. */
 export async function readMatroskaKeyframes(filePath: string): Promise<number[]> {
-  const file = await open(filePath);
-  const elements = await readIndexElements(file).finally(() => file.close());
+  const elements = await withMediaFile(filePath, readIndexElements);
   const getData = (id: number): Buffer => elements.get(id) ?? Buffer.alloc(0);
 
   const timestampScale = findUnsigned(getData(ID.info), ID.timestampScale) ?? NANOSECONDS_PER_MILLISECOND;

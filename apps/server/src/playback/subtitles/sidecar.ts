@@ -1,7 +1,7 @@
-import { readFile, stat } from "node:fs/promises";
 import { text } from "node:stream/consumers";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
-import { enforceLimit, LIMITS, UnreadableFileError } from "../../formats/limits";
+import { readWholeFile } from "../../formats/file-bytes";
+import { LIMITS, UnreadableFileError } from "../../formats/limits";
 import { decodeText } from "../../formats/text";
 import { listLegacyEncodings } from "./encodings";
 
@@ -38,8 +38,8 @@ function detectFormat(subtitleText: string): string {
 
 /** Converts an SRT, ASS or WebVTT file in any common encoding to WebVTT. */
 export async function convertSidecarSubtitle(filePath: string, language: string | null): Promise<string> {
-  enforceLimit("The subtitle file's size in bytes", (await stat(filePath)).size, MAXIMUM_SUBTITLE_BYTES);
-  const decodedText = decodeText(await readFile(filePath), listLegacyEncodings(language));
+  const bytes = await readWholeFile(filePath, "The subtitle file", MAXIMUM_SUBTITLE_BYTES);
+  const decodedText = decodeText(bytes, listLegacyEncodings(language));
   const input = normalizeSubtitleText(decodedText);
   const ffmpeg = startMediaProcess(
     "ffmpeg",

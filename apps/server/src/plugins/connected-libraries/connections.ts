@@ -1,4 +1,3 @@
-import { existsSync } from "node:fs";
 import { isDeepStrictEqual } from "node:util";
 import {
   remoteLibrarySchema,
@@ -12,6 +11,7 @@ import { libraries } from "../../catalog/library-schema";
 import type { Database } from "../../database/connection";
 import { getOnlyRow } from "../../database/queries";
 import { createNotFoundError, HttpError } from "../../http/errors";
+import { access } from "../../storage/media-file-system";
 import { createLibrary } from "../../scanner/libraries/libraries";
 import { callPlugin, getEnabledPlugin, type ConfiguredPlugin } from "../calls";
 import type { PluginHostContext } from "../host-context";
@@ -46,15 +46,23 @@ export function listRemoteLibraries(
 }
 
 /** Maps the library's roots, after checking that each of them, and at least one of some items, exists here. */
-function mapRoots(
+async function mapRoots(
   pluginName: string,
   mapping: PathMapping,
   rootPaths: string[],
   samplePaths: string[],
-): string[] {
-  const existsLocally = (remotePath: string): boolean => existsSync(mapRemotePath(mapping, remotePath) ?? "");
-  const examplePath = samplePaths.some(existsLocally) ? undefined : samplePaths[0];
-  const wrongPath = examplePath ?? rootPaths.find((rootPath) => !existsLocally(rootPath));
+): Promise<string[]> {
+  const existsLocally = (remotePath: string): Promise<boolean> =>
+    access(mapRemotePath(mapping, remotePath) ?? "").then(
+      () => true,
+      () => false,
+    );
+  const [samplesExist, rootsExist] = await Promise.all([
+    Promise.all(samplePaths.map(existsLocally)),
+    Promise.all(rootPaths.map(existsLocally)),
+  ]);
+  const examplePath = samplesExist.includes(true) ? undefined : samplePaths[0];
+  const wrongPath = examplePath ?? rootPaths[rootsExist.indexOf(false)];
   if (wrongPath !== undefined)
     throw new HttpError(400, "wrong_path_mapping", explainWrongMapping(pluginName, mapping, wrongPath));
   return rootPaths.flatMap((rootPath) => mapRemotePath(mapping, rootPath) ?? []);
@@ -74,7 +82,7 @@ export async function connectLibrary(
   const samples = await listRemoteItems(context, configured, remoteLibrary.id, {
     maximumCount: SAMPLED_ITEM_COUNT,
   });
-  const paths = mapRoots(
+  const paths = await mapRoots(
     configured.plugin.name,
     request,
     remoteLibrary.paths,

@@ -12,6 +12,7 @@ import { libraries, type LibraryRow } from "../../catalog/library-schema";
 import { mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
 import { getOnlyRow } from "../../database/queries";
+import { listVolumesOfRoot } from "../../storage/volumes";
 import { queueScan } from "../scan-jobs";
 import { listScans, serializeScan } from "../scans";
 import { validateRootPaths } from "./root-paths";
@@ -19,7 +20,11 @@ import { validateRootPaths } from "./root-paths";
 export async function describeLibrary(database: Database, library: LibraryRow): Promise<ManagedLibrary> {
   const recentScans = await listScans(database, library.id, 2);
   const scan = recentScans.find(({ status }) => status === "running") ?? recentScans[0];
-  return { ...library, scan: scan ? serializeScan(scan) : null };
+  const unresponsivePaths = library.paths
+    .flatMap(listVolumesOfRoot)
+    .filter(({ isUnresponsive }) => isUnresponsive)
+    .map(({ directory }) => directory);
+  return { ...library, unresponsivePaths, scan: scan ? serializeScan(scan) : null };
 }
 
 export async function listManagedLibraries(database: Database): Promise<ManagedLibrary[]> {
@@ -40,7 +45,11 @@ export async function createLibrary(
         .values({ ...request, paths })
         .returning(),
     );
-    return { ...library, scan: serializeScan(await queueScan(transaction, library.id, "request")) };
+    return {
+      ...library,
+      unresponsivePaths: [],
+      scan: serializeScan(await queueScan(transaction, library.id, "request")),
+    };
   });
 }
 

@@ -1,7 +1,7 @@
 import { constants } from "node:fs";
-import { access, stat } from "node:fs/promises";
 import { isAbsolute, join, resolve } from "node:path";
 import { HttpError } from "../../http/errors";
+import { access, stat } from "../../storage/media-file-system";
 
 function createPathError(message: string): HttpError {
   return new HttpError(400, "invalid_library_path", message);

@@ -1,4 +1,3 @@
-import { stat } from "node:fs/promises";
 import { sql, type SQL } from "drizzle-orm";
 import { artwork, type Artwork } from "../../catalog/artwork-schema";
 import type { ArtworkSource } from "../../catalog/artwork-source";
@@ -6,6 +5,7 @@ import { lockCatalog } from "../../catalog/catalog-lock";
 import { inheritFromParents, summarizeChildren } from "../../catalog/derived-fields";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
+import { stat } from "../../storage/media-file-system";
 import { createDigest } from "../../utilities/digest";
 import type { Work } from "../works";
 import { createFileRow, matchFiles, type ScannedFile } from "./files";

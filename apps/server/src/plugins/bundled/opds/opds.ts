@@ -1,7 +1,9 @@
-import { access, constants } from "node:fs/promises";
+import { constants } from "node:fs";
 import path from "node:path";
 import type { ItemKind } from "@mantel/contract/items";
 import { z } from "zod";
+import { runExternalRead } from "../../../storage/external-reads";
+import { access } from "../../../storage/media-file-system";
 import type { Plugin, PluginContext } from "../../plugin";
 import { createServiceClient, type ServiceClient } from "../service-client";
 import { serviceUrlSchema } from "../service-settings";
@@ -90,7 +92,10 @@ export const opdsPlugin: Plugin<Settings> = {
       const stem = createFileStem(
         author && kind === "ebook" ? `${author} - ${publication.title}` : publication.title,
       );
-      return importFile(await client.sendRequest(downloadUrl), { directory, stem, extension }, reportPercent);
+      const response = await client.sendRequest(downloadUrl);
+      return runExternalRead(directory, () =>
+        importFile(response, { directory, stem, extension }, reportPercent),
+      );
     },
 
     // `startDownload` returns only once the file is saved.

@@ -1,0 +1,91 @@
+import pLimit from "p-limit";
+import { THREAD_LIMITS } from "./thread-pool";
+
+const SLOW_CALL_MS = 500;
+
+/** Has the shape of a system call's error, so that no caller takes it for a damaged file. */
+export class VolumeTimeoutError extends Error {
+  readonly code = "ETIMEDOUT";
+  readonly syscall = "access";
+
+  constructor(readonly directory: string) {
+    super(`${directory} isn't responding. Check its disk or its network mount.`);
+  }
+}
+
+export type Limit = <Result>(run: () => Promise<Result>) => Promise<Result>;
+
+/**
+ * A circuit breaker for the file system calls below one directory. A blocked call can't be cancelled, so it keeps
+ * its thread, and the breaker stays open until it has returned.
+ */
+export class Volume {
+  state: "responsive" | "slow" | "unresponsive" = "responsive";
+  /** Each is called once, when the volume becomes unresponsive. */
+  readonly timeoutListeners = new Set<(error: VolumeTimeoutError) => void>();
+  /** Oldest first. */
+  private readonly runningCalls = new Set<{ startTimeMs: number }>();
+  private readonly limitCalls = pLimit(THREAD_LIMITS.volume);
+
+  constructor(
+    readonly directory: string,
+    /** Undefined for the mount on "/", and on a system without a mount table. */
+    readonly mountId: string | undefined,
+    private readonly limitThreads: Limit,
+  ) {}
+
+  get isUnresponsive(): boolean {
+    return this.state === "unresponsive";
+  }
+
+  get hasRunningCalls(): boolean {
+    return this.runningCalls.size > 0;
+  }
+
+  assertResponsive(): void {
+    if (this.isUnresponsive) throw new VolumeTimeoutError(this.directory);
+  }
+
+  /** `discardResult` gets a result that arrives after the returned promise was rejected. */
+  runCall<Result>(call: () => Promise<Result>, discardResult?: (result: Result) => void): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      this.assertResponsive();
+      this.timeoutListeners.add(reject);
+      this.queueCall(async () => {
+        if (!this.timeoutListeners.has(reject)) return;
+        const result = await call();
+        if (this.timeoutListeners.delete(reject)) resolve(result);
+        else discardResult?.(result);
+      }).catch((error: Error) => {
+        this.timeoutListeners.delete(reject);
+        reject(error);
+      });
+    });
+  }
+
+  /** Also while the volume is unresponsive, for a call that must run eventually, such as `close`. */
+  queueCall(call: () => Promise<void>): Promise<void> {
+    return this.limitCalls(async () => {
+      const runningCall = { startTimeMs: performance.now() };
+      this.runningCalls.add(runningCall);
+      try {
+        await this.limitThreads(call);
+      } finally {
+        this.runningCalls.delete(runningCall);
+      }
+    });
+  }
+
+  /** Opens the breaker if a call has run for longer than `timeoutMs`, and closes it otherwise. */
+  updateState(timeoutMs: number): void {
+    const [oldestCall] = this.runningCalls;
+    const durationMs = oldestCall ? performance.now() - oldestCall.startTimeMs : 0;
+    if (durationMs <= timeoutMs) {
+      this.state = durationMs > SLOW_CALL_MS ? "slow" : "responsive";
+      return;
+    }
+    this.state = "unresponsive";
+    for (const listener of this.timeoutListeners) listener(new VolumeTimeoutError(this.directory));
+    this.timeoutListeners.clear();
+  }
+}
