@@ -1,5 +1,6 @@
-import { readdir } from "node:fs/promises";
 import { join } from "node:path";
+import { readdir } from "../storage/media-file-system";
+import { registerRoots } from "../storage/volumes";
 import { isIgnoreMarker, isSystemName } from "./naming/ignored";
 
 export type FileLocation =
@@ -13,7 +14,7 @@ export function createFileLocator(): (rootPath: string, relativePath: string) =>
 
   async function listDirectory(directory: string, isRoot: boolean): Promise<Set<string> | FileLocation> {
     try {
-      const names = await readdir(directory);
+      const names = (await readdir(directory)).map(({ name }) => name);
       if (!isRoot && names.some(isIgnoreMarker)) return { state: "gone" };
       return names.every(isSystemName) ? { state: "in_empty_directory", directory } : new Set(names);
     } catch (error) {
@@ -24,6 +25,7 @@ export function createFileLocator(): (rootPath: string, relativePath: string) =>
   }
 
   return async (rootPath, relativePath) => {
+    if (!listings.has(rootPath)) registerRoots([rootPath]);
     let directory = rootPath;
     for (const name of relativePath.split("/")) {
       const listing = listings.get(directory) ?? (await listDirectory(directory, directory === rootPath));

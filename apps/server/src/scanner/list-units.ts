@@ -2,7 +2,7 @@ import { createFingerprint } from "./fingerprints";
 import type { IndexedFile } from "./indexed-files";
 import { divideUnit, MAXIMUM_UNIT_FILE_COUNT } from "./partial-units";
 import type { BatchUnit } from "./schema";
-import { walkLibrary, type DirectoryListing } from "./walk";
+import { walkLibrary } from "./walk";
 import type { KindScanner, ScanUnit } from "./works";
 
 interface ListedUnit {
@@ -15,15 +15,14 @@ function addDigest(unit: ScanUnit): BatchUnit {
   return { ...unit, digest: createFingerprint(unit) };
 }
 
-function listUnreachablePaths(listing: DirectoryListing, unseenFiles: Map<string, IndexedFile>): string[] {
-  return listing.unreadableDirectories.flatMap((directory) =>
-    [...unseenFiles.keys()].filter((path) => path.startsWith(`${directory.path}/`)),
-  );
+function isMergedDirectory(scanner: KindScanner, path: string): boolean {
+  const segments = path.split("/");
+  return scanner.classifyDirectory?.(segments.at(-1) ?? "", segments.length, segments.at(-2) ?? "") === "merge";
 }
 
 /**
  * Walks `rootPath`. The files below an unreadable directory are removed from `unseenFiles`, so that the scan leaves
- * them as they are. So are the files that share a listing with them, as the other discs of an audiobook do.
+ * them as they are. If it is a merged directory, such as one disc of an audiobook, so are the other files of its listing.
  */
 export async function* listUnits(
   rootPath: string,
@@ -32,9 +31,13 @@ export async function* listUnits(
 ): AsyncGenerator<ListedUnit> {
   for await (const listing of walkLibrary(rootPath, scanner)) {
     const { segments } = listing;
-    const unreachablePaths = listUnreachablePaths(listing, unseenFiles);
-    if (unreachablePaths.length > 0) {
-      for (const path of unreachablePaths) unseenFiles.delete(path);
+    let isIncomplete = false;
+    for (const directory of listing.unreadableDirectories) {
+      const paths = [...unseenFiles.keys()].filter((path) => path.startsWith(`${directory.path}/`));
+      for (const path of paths) unseenFiles.delete(path);
+      isIncomplete ||= paths.length > 0 && isMergedDirectory(scanner, directory.path);
+    }
+    if (isIncomplete) {
       for (const { path } of listing.files.values()) unseenFiles.delete(path);
     } else {
       for (const plannedUnit of scanner.planUnits(listing)) {

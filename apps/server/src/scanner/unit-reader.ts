@@ -1,9 +1,11 @@
 import { join } from "node:path";
 import type { ArtworkSource, ArtworkLocation } from "../catalog/artwork-source";
 import { MediaToolCrashError } from "../formats/ffmpeg";
-import { assertFileReadable } from "../formats/file-bytes";
 import { assertImageSignature } from "../formats/image";
 import { readTextFile } from "../formats/text";
+import { assertFileReadable } from "../storage/external-reads";
+import { VolumeTimeoutError } from "../storage/volume";
+import { registerRoots } from "../storage/volumes";
 import type { FileEntry } from "./directory-contents";
 import { createFileLocator } from "./file-locator";
 import { createContentHash } from "./fingerprints";
@@ -17,6 +19,8 @@ export interface FileFailure {
 }
 
 function describeFailure(error: unknown): FileFailure {
+  // It fails the scan, so that the files keep what is known about them.
+  if (error instanceof VolumeTimeoutError) throw error;
   const { message, syscall, code, cause } = error as NodeJS.ErrnoException;
   const systemCode = syscall ? code : (cause as NodeJS.ErrnoException | undefined)?.code;
   return {
@@ -27,13 +31,15 @@ function describeFailure(error: unknown): FileFailure {
   };
 }
 
-/** Opens the files of one unit, and records what goes wrong instead of throwing. */
+/** Opens the files of one unit, and records what goes wrong. It throws only `VolumeTimeoutError`. */
 export class UnitReader {
   readonly failures = new Map<string, FileFailure>();
   /** Problems that leave the files playable, such as a broken sidecar. */
   readonly warnings: FileFailure[] = [];
 
-  constructor(private readonly rootPath: string) {}
+  constructor(private readonly rootPath: string) {
+    registerRoots([rootPath]);
+  }
 
   getPath(file: FileEntry): string {
     return join(this.rootPath, file.path);

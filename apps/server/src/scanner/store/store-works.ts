@@ -1,4 +1,3 @@
-import { stat } from "node:fs/promises";
 import { sql, type SQL } from "drizzle-orm";
 import { artwork, type Artwork } from "../../catalog/artwork-schema";
 import type { ArtworkSource } from "../../catalog/artwork-source";
@@ -6,6 +5,7 @@ import { inheritFromParents, summarizeChildren } from "../../catalog/derived-fie
 import type { LibraryRow } from "../../catalog/library-schema";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
+import { stat } from "../../storage/media-file-system";
 import { createDigest } from "../../utilities/digest";
 import { isSharedKind } from "../identity/claim-items";
 import { identifyItems, type ItemNode } from "../identity/identify-items";
