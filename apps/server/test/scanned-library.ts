@@ -17,6 +17,11 @@ export async function scanFiles(server: TestServer, kind: LibraryKind, files: Fi
   const getFile = async (filePath: string) =>
     (await listLibraryFiles(admin, id)).find((file) => file.path === filePath);
 
+  async function move(from: string, to: string) {
+    await mkdir(path.dirname(path.join(rootPath, to)), { recursive: true });
+    await rename(path.join(rootPath, from), path.join(rootPath, to));
+  }
+
   return {
     id,
     scan,
@@ -29,9 +34,11 @@ export async function scanFiles(server: TestServer, kind: LibraryKind, files: Fi
     rescan: async () => (await rescanLibrary(admin, id)).scan,
     write: (newFiles: FileContents) => writeFiles(rootPath, newFiles),
     remove: (filePath: string) => rm(path.join(rootPath, filePath), { recursive: true }),
-    async move(from: string, to: string) {
-      await mkdir(path.dirname(path.join(rootPath, to)), { recursive: true });
-      await rename(path.join(rootPath, from), path.join(rootPath, to));
+    move,
+    async swap(first: string, second: string) {
+      await move(first, ".swapped");
+      await move(second, first);
+      await move(".swapped", second);
     },
   };
 }

@@ -96,6 +96,17 @@ async function createDialogScenes(server) {
       route: "/libraries",
       steps: ["New library", fillField("Name", ""), "Add library"],
     },
+    {
+      name: "new-library-duplicate",
+      route: "/libraries",
+      steps: [
+        ...openPicker,
+        typePath("Movies/"),
+        waitForText("Up one level"),
+        "Use this folder",
+        waitForText("already uses"),
+      ],
+    },
     { name: "folder-picker", route: "/libraries", steps: [...openPicker, waitForText("Up one level")] },
     {
       name: "folder-picker-typing",
@@ -192,8 +203,10 @@ async function createProblemScenes(server) {
     "Trip/Gone.jpg": await createJpeg("red"),
     [`${LONG_NAME}/Damaged.jpg`]: "not an image",
     "Empty.jpg": "",
+    "Archive disk/2019/Lake.jpg": await createJpeg("navy"),
   });
   await photos.remove("Trip");
+  await photos.remove("Archive disk/2019");
   await photos.rescan();
   const scanChanges = [
     { status: "running", processedFileCount: 4210, totalFileCount: 12_480 },
@@ -210,6 +223,11 @@ async function createProblemScenes(server) {
     { name: "scans-every-status", route: "/scans", fault: showEveryStatus },
     { name: "library-scans-problems", route: `/scans/${photos.id}` },
     { name: "purge-files", route: `/scans/${photos.id}`, steps: ["Purge"] },
+    {
+      name: "purge-empty-folder",
+      route: `/scans/${photos.id}`,
+      steps: ["Purge", toggleSwitch(/^Also purge/)],
+    },
     { name: "item-not-found", route: "/libraries/items/absent" },
     { name: "unreachable", route: "/libraries", fault: (page) => refuseRequests(page) },
     {

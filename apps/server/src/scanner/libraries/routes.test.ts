@@ -31,6 +31,21 @@ test.each([
   expect([status, body.error.message]).toEqual([400, expect.stringMatching(message)]);
 });
 
+test("a second library with the same name and directory is saved with two warnings", async () => {
+  const { rootPath } = await scanFiles(server, "images", { "a.jpg": photo });
+
+  const { status, body } = await admin.post("/api/admin/libraries", {
+    name: "Images",
+    kind: "images",
+    paths: [rootPath],
+  });
+
+  expect([status, body.warnings]).toEqual([
+    201,
+    [expect.stringMatching(/already called/), expect.stringContaining(rootPath)],
+  ]);
+});
+
 test("a scan reports its counts", async () => {
   const { scan } = await scanFiles(server, "images", {
     "a.jpg": photo,
