@@ -8,6 +8,7 @@ import { enqueueJob, type Job } from "../jobs/job";
 import { VolumeTimeoutError } from "../storage/volume";
 import { indexAllBatches } from "./batches";
 import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
+import { findContentCopies } from "./identity/merge-copies";
 import { rereadSplitGroups, rereadUnits } from "./reread";
 import { assertRootsAvailable, RootUnavailableError } from "./roots";
 import type { ScannerContext } from "./scanner-context";
@@ -27,8 +28,10 @@ async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: 
   await rereadUnits(database, library, scan, discovery.outdatedUnits, abortSignal);
   await rereadSplitGroups(database, library, scan, discovery.dividedUnits, abortSignal);
   const { deferredFileCount } = await getRunningScan(database, scan.id);
-  if (await hasUnfinishedChanges(database, library.id)) {
-    await updateCatalog(context, library);
+  // A copy's mount may have returned, which changes no file.
+  const contentCopies = await findContentCopies(database, library.kind);
+  if (contentCopies.length > 0 || (await hasUnfinishedChanges(database, library.id))) {
+    await updateCatalog(context, library, contentCopies);
     for (const runStep of context.scanCompletionSteps) await runStep(context, library);
   }
 

@@ -166,6 +166,20 @@ test("an audiobook keeps its timeline while one disc's directory fails", async (
   expect(await library.listItems()).toMatchObject([{ durationMs }]);
 });
 
+test("a deleted original's position reaches its copy when the copy's mount answers again", async () => {
+  const content = createDistinctCopy(video);
+  const library = await scanFiles(server, "series", { "Old/S01E01.mkv": content, [EPISODE_PATH]: content });
+  await savePercent(admin, (await library.getFile("Old/S01E01.mkv")).itemId, 40);
+  diskFaults.failingDirectories.add(path.join(library.rootPath, "Mount"));
+  await library.remove("Old");
+  await library.rescan();
+
+  diskFaults.failingDirectories.clear();
+  await library.rescan();
+
+  expect(await library.getItemOfFile(EPISODE_PATH)).toMatchObject({ progress: { percent: 40 } });
+});
+
 test("a position that is written for a missing item is there when it returns", async () => {
   const { library, episode, emptyMount, restoreFile } = await createSeries();
   await emptyMount();

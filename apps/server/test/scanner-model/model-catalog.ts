@@ -124,7 +124,7 @@ export class ModelCatalog {
     const reachableWorks = new Set(worksByItemId.values());
     for (const [work, positions] of this.positionsByWork) {
       // While a copy can be played, all data is on such a copy. Otherwise it only has to exist.
-      const isPlayable = reachableWorks.has(work) && !this.disk.isBehindFailingMount(work);
+      const isPlayable = reachableWorks.has(work) && !this.disk.wasOnFailingMount(work);
       const keptFacts = facts
         .filter(({ itemId, token }) => getWork(token) === work && (!isPlayable || worksByItemId.has(itemId)))
         .map(({ type, token }) => `${type} ${token}`);

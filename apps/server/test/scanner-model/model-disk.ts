@@ -19,6 +19,10 @@ export interface Entry extends Location {
   trashPath?: string;
 }
 
+function addToSet<Value>(sets: Map<number, Set<Value>>, key: number, value: Value) {
+  sets.set(key, new Set(sets.get(key)).add(value));
+}
+
 /**
  * Two roots of real files, and what each one is. It makes every change that a scanner can in principle follow:
  * - New or upgraded content stays where it is until a scan has seen it, since an upgrade is known only by its location.
@@ -34,6 +38,7 @@ export class ModelDisk {
   private readonly changedWorks = new Set<number>();
   private readonly directoriesByName = new Map<number, Set<string>>();
   private readonly worksByName = new Map<number, Set<number>>();
+  private readonly directoriesByWork = new Map<number, Set<string>>();
   private idCount = 0;
 
   constructor(
@@ -51,8 +56,18 @@ export class ModelDisk {
     return this.entries.filter(({ directory, trashPath }) => !trashPath && this.isReachable(directory));
   }
 
-  isBehindFailingMount(work: number) {
-    return this.listCopies(work).some(({ directory }) => diskFaults.failingDirectories.has(directory));
+  /** The scanner then has to assume that a copy is still there. */
+  wasOnFailingMount(work: number) {
+    return [...diskFaults.failingDirectories].some((directory) =>
+      this.directoriesByWork.get(work)?.has(directory),
+    );
+  }
+
+  /** False if a work may have moved onto an absent mount, where nothing can tell it from a deleted one. */
+  canPurge() {
+    return this.entries.every(
+      ({ directory, work }) => this.isReachable(directory) || this.directoriesByWork.get(work)?.size === 1,
+    );
   }
 
   listFilePaths(entry: Entry) {
@@ -271,10 +286,8 @@ export class ModelDisk {
       `${operation} work ${entry.work}: ${path.relative(this.baseDirectory, this.getPath(entry))}`,
     );
     this.changedWorks.add(entry.work);
-    this.directoriesByName.set(
-      entry.name,
-      new Set(this.directoriesByName.get(entry.name)).add(entry.directory),
-    );
-    this.worksByName.set(entry.name, new Set(this.worksByName.get(entry.name)).add(entry.work));
+    addToSet(this.directoriesByName, entry.name, entry.directory);
+    addToSet(this.directoriesByWork, entry.work, entry.directory);
+    addToSet(this.worksByName, entry.name, entry.work);
   }
 }

@@ -137,7 +137,7 @@ async function runHistory(kind, history) {
       const entries = disk.listReachableEntries();
       for (const index of entries.length > 0 ? usedIndexes : [])
         await catalog.use(entries[index % entries.length]);
-      if (purges) await catalog.purge();
+      if (purges && disk.canPurge()) await catalog.purge();
     }
     disk.restoreMounts();
     await scanAndCheck(disk, catalog, 0);
@@ -155,6 +155,8 @@ test.each(KINDS)(
     const histories = fc.array(rounds, { minLength: 2, maxLength: 4 });
     const parameters = {
       seed: SEED * KINDS.length + KINDS.indexOf(kind),
+      // Shrinking would take minutes, and the error lists every step.
+      endOnFailure: true,
       numRuns: Math.ceil(HISTORY_COUNT / KINDS.length),
     };
 

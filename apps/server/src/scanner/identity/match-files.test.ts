@@ -45,3 +45,10 @@ test.each([
 
   expect(foundFiles.map((file) => matches.get(file)?.id)).toEqual(expectedIds);
 });
+
+test("new content at the path of a replaced file doesn't match while that file's item moves", () => {
+  const foundFiles = parseFiles("a.avi=9 b.mkv=2");
+  const candidates = parseFiles("a.avi=1! a.mkv=2").map((row) => ({ ...row, itemId: "a" }));
+
+  expect([...matchFiles(foundFiles, candidates, [])]).toEqual([[foundFiles[1], candidates[1]]]);
+});

@@ -55,6 +55,11 @@ export function matchFiles(
     matchByKey((file) => file.contentHash && `${file.contentHash}\0${getLikeness(file)}`);
   }
 
+  // The path of a missing file says nothing about an item whose content was just found.
+  const foundItemIds = new Set([...matches.values()].map(({ itemId }) => itemId));
+  for (const row of unmatchedRows)
+    if (isMissing(row) && foundItemIds.has(row.itemId)) unmatchedRows.delete(row);
+
   const rowsByHash = groupBy([...candidates, ...otherRows], ({ contentHash }) => contentHash);
   rowsByHash.delete(null);
   // Whatever replaces an unreadable file repairs it.
