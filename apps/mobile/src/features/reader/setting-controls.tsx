@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { goBack } from "../../ui/navigation";
 import { SegmentedControl } from "../../ui/segmented-control";
-import { Text } from "../../ui/text";
+import { Overline } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 
 export const DONE_ACTION = { label: "Done", onPress: goBack };
 
-export const MODE_OPTIONS = [
+const MODE_OPTIONS = [
   { value: "paged", label: "Paged", icon: BookOpen },
   { value: "scroll", label: "Scroll", icon: ScrollText },
 ] as const;
@@ -19,12 +19,20 @@ export function ChoiceSetting<Value extends string>(
 ): ReactNode {
   return (
     <View style={styles.setting}>
-      <Text aria-hidden variant="overline" color="textSecondary">
-        {props.label}
-      </Text>
+      <Overline aria-hidden>{props.label}</Overline>
       <SegmentedControl {...props} />
     </View>
   );
+}
+
+type Mode = (typeof MODE_OPTIONS)[number]["value"];
+
+export function LayoutSetting(props: {
+  value: Mode;
+  onChange: (changes: { mode: Mode }) => void;
+}): ReactNode {
+  const selectMode = (mode: Mode): void => props.onChange({ mode });
+  return <ChoiceSetting label="Layout" options={MODE_OPTIONS} value={props.value} onChange={selectMode} />;
 }
 
 const styles = StyleSheet.create({ setting: { gap: spacing.sm } });

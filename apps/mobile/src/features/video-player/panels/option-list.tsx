@@ -5,27 +5,13 @@ import { joinMetadataFields } from "../../../items/item-text";
 import { usePlatform } from "../../../platform/context";
 import { Icon } from "../../../ui/icon";
 import { Pressable } from "../../../ui/pressable";
-import { Text } from "../../../ui/text";
+import { Caption, Overline, Text } from "../../../ui/text";
 import { useTheme } from "../../../ui/theme";
 import { radii, spacing } from "../../../ui/tokens";
-import { usePanelSection } from "./active-player";
+import { usePanelSection } from "./panel-navigation";
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
-  return (
-    <Text variant="overline" color="textSecondary" style={styles.label}>
-      {children}
-    </Text>
-  );
-}
-
-export function OptionList({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  const isOnlySection = usePanelSection() !== undefined;
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.list}>
-      {isOnlySection ? <View style={styles.label} /> : <SectionLabel>{label}</SectionLabel>}
-      <ScrollView>{children}</ScrollView>
-    </View>
-  );
+  return <Overline style={styles.label}>{children}</Overline>;
 }
 
 interface OptionProps {
@@ -35,7 +21,35 @@ interface OptionProps {
   onSelect: () => void;
 }
 
-export function Option({ title, details, isSelected, onSelect }: OptionProps): ReactNode {
+interface OptionListProps {
+  label: string;
+  options: OptionProps[];
+  /** Follows the options. */
+  note?: string | false;
+  /** Shares a row with another list. */
+  isColumn?: boolean;
+}
+
+export function OptionList({ label, options, note, isColumn }: OptionListProps): ReactNode {
+  const isOnlySection = usePanelSection() !== undefined;
+  return (
+    <View role="radiogroup" aria-label={label} style={isColumn ? styles.column : styles.list}>
+      {isOnlySection ? <View style={styles.label} /> : <SectionLabel>{label}</SectionLabel>}
+      <ScrollView>
+        {options.map((option, index) => (
+          <Option key={index} {...option} />
+        ))}
+        {note && (
+          <Text variant="footnote" color="textTertiary" style={styles.note}>
+            {note}
+          </Text>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+function Option({ title, details, isSelected, onSelect }: OptionProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
   return (
@@ -55,11 +69,7 @@ export function Option({ title, details, isSelected, onSelect }: OptionProps): R
         <Text variant="bodyMedium" numberOfLines={2}>
           {title}
         </Text>
-        {details ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {details}
-          </Text>
-        ) : null}
+        {details ? <Caption numberOfLines={2}>{details}</Caption> : null}
       </View>
       {isSelected && <Icon icon={Check} size={18} color="accent" strokeWidth={2.2} />}
     </Pressable>
@@ -67,6 +77,7 @@ export function Option({ title, details, isSelected, onSelect }: OptionProps): R
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1 },
   list: { flexShrink: 1 },
   label: { paddingLeft: spacing.md, paddingTop: spacing.sm, paddingBottom: 6 },
   option: {
@@ -77,5 +88,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.still,
   },
+  note: { padding: spacing.md },
   texts: { flex: 1 },
 });
