@@ -32,6 +32,7 @@ const SERVER_LAYERS = [
   "jobs",
   "context.ts",
   "database",
+  "disk-cache.ts",
   "formats",
   "storage",
   "settings.ts",

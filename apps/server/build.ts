@@ -19,7 +19,11 @@ const PROGRAM_NAMES = ["main", "worker-main", "reset-password-main", "restore-ma
 
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: [...PROGRAM_NAMES.map((name) => `src/${name}.ts`), "src/formats/worker/decode-worker.ts"],
+  entryPoints: [
+    ...PROGRAM_NAMES.map((name) => `src/${name}.ts`),
+    "src/formats/worker/decode-worker.ts",
+    "src/storage/programs/spawner-process.ts",
+  ],
   entryNames: "[name]",
   outdir: "dist",
   outExtension: { ".js": ".mjs" },

@@ -1,16 +1,17 @@
 import { analyzeArtworkJob } from "./artwork/analysis-job";
 import { dailyBackupJob } from "./backups/backups";
+import { deleteOutdatedDerivedFilesJob } from "./catalog/derived-files";
 import { updateStatisticsJob } from "./catalog/statistics";
 import type { Job } from "./jobs/job";
 import type { ApplicationContext } from "./open-context";
 import { PLAYBACK_JOBS } from "./playback/jobs";
 import { scheduleSyncsJob, syncLibraryJob } from "./plugins/connected-libraries/sync";
-import { deleteUnusedComicsJob } from "./reading/page-archive";
 import { advanceDownloadsJob, scheduleDownloadCheckJob } from "./requests/acquisition/jobs";
 import { indexBatchJob } from "./scanner/batches";
 import { deleteRemovedLibrariesJob } from "./scanner/libraries/removal";
 import { scanLibraryJob } from "./scanner/scan-jobs";
 import { scheduleScansJob } from "./scanner/schedule";
+import { trimCacheJob } from "./system/cache-trim";
 import { deleteTemporaryFilesJob } from "./system/temporary-files";
 
 export const ALL_JOBS: Job<never, ApplicationContext>[] = [
@@ -19,7 +20,8 @@ export const ALL_JOBS: Job<never, ApplicationContext>[] = [
   scheduleScansJob,
   deleteRemovedLibrariesJob,
   analyzeArtworkJob,
-  deleteUnusedComicsJob,
+  trimCacheJob,
+  deleteOutdatedDerivedFilesJob,
   deleteTemporaryFilesJob,
   dailyBackupJob,
   updateStatisticsJob,

@@ -1,10 +1,12 @@
 import { mkdir } from "node:fs/promises";
+import { join } from "node:path";
 import { pino } from "pino";
 import { createBackup } from "./backups/backups";
 import { listLibraryRows } from "./catalog/libraries";
 import type { ServerContext } from "./context";
 import { connectDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
+import { DiskCache } from "./disk-cache";
 import { migrateJobQueue } from "./jobs/queue-migration";
 import type { PluginHostContext } from "./plugins/host-context";
 import type { Plugin } from "./plugins/plugin";
@@ -32,6 +34,7 @@ export async function openContext(
   const context: ApplicationContext = {
     settings,
     database,
+    cache: new DiskCache(join(settings.dataDirectory, "cache"), settings.cacheBytes, logger),
     logger,
     scanCompletionSteps: SCAN_COMPLETION_STEPS,
     extraPlugins,

@@ -6,6 +6,9 @@ import { StartupError } from "./startup-error";
 const DATABASE_URL_MESSAGE =
   "Set it to PostgreSQL's address, such as postgres://mantel@localhost:5432/mantel";
 
+/** By default, the budget of all caches exceeds STREAM_CACHE_MEGABYTES by this much. */
+const OTHER_CACHE_MEGABYTES = 6144;
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.string(DATABASE_URL_MESSAGE).regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
@@ -15,6 +18,7 @@ const environmentSchema = z
     ADMIN_USERNAME: usernameSchema.optional(),
     ADMIN_PASSWORD: newPasswordSchema.optional(),
     MAX_TRANSCODES: z.coerce.number().int().min(1).default(4),
+    CACHE_MEGABYTES: z.coerce.number().int().min(1).optional(),
     STREAM_CACHE_MEGABYTES: z.coerce.number().int().min(1).default(4096),
     MEDIA_TIMEOUT_SECONDS: z.coerce.number().min(1).default(15),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
@@ -32,6 +36,9 @@ export interface Settings {
   dataDirectory: string;
   firstAdministrator: { username: string; password: string } | null;
   maximumTranscodeCount: number;
+  /** Of all caches together. */
+  cacheBytes: number;
+  /** The part of `cacheBytes` that segments may take. */
   streamCacheBytes: number;
   /** A directory counts as unresponsive once one file system call in it has taken this long. */
   mediaTimeoutMs: number;
@@ -49,6 +56,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
   }
   const values = result.data;
   const { ADMIN_USERNAME: username, ADMIN_PASSWORD: password } = values;
+  const cacheMegabytes = values.CACHE_MEGABYTES ?? values.STREAM_CACHE_MEGABYTES + OTHER_CACHE_MEGABYTES;
   return {
     databaseUrl: values.DATABASE_URL,
     host: values.HOST,
@@ -56,7 +64,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
     dataDirectory: path.resolve(values.DATA_DIRECTORY),
     firstAdministrator: username && password ? { username, password } : null,
     maximumTranscodeCount: values.MAX_TRANSCODES,
-    streamCacheBytes: values.STREAM_CACHE_MEGABYTES * 1024 * 1024,
+    cacheBytes: cacheMegabytes * 1024 * 1024,
+    streamCacheBytes: Math.min(values.STREAM_CACHE_MEGABYTES, cacheMegabytes) * 1024 * 1024,
     mediaTimeoutMs: values.MEDIA_TIMEOUT_SECONDS * 1000,
     logLevel: values.LOG_LEVEL,
   };

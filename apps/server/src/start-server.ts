@@ -8,6 +8,7 @@ import { closeContext, openContext, type ApplicationContext } from "./open-conte
 import { queueRemovedLibraryDeletion } from "./scanner/libraries/removal";
 import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
+import { queueCacheTrim } from "./system/cache-trim";
 import { ensureServerIdentity } from "./system/server-info";
 import { queueTemporaryFileDeletion } from "./system/temporary-files";
 
@@ -52,6 +53,7 @@ export async function startServer(
     await ensureServerIdentity(context.database);
     await createFirstAdministrator(context);
     await queueTemporaryFileDeletion(context.database);
+    await queueCacheTrim(context.database);
     await queueRemovedLibraryDeletion(context.database);
     const app = await createServer(context, extensions);
     cleanupSteps.push(() => app.close());

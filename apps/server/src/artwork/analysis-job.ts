@@ -1,12 +1,14 @@
-import { not, sql } from "drizzle-orm";
+import { and, not, sql } from "drizzle-orm";
+import type { Sharp } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
-import { artwork, type Artwork } from "../catalog/artwork-schema";
+import { artwork } from "../catalog/artwork-schema";
 import { lockCatalog } from "../catalog/catalog-lock";
 import { copyArtworkColors } from "../catalog/derived-fields";
-import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../jobs/job";
-import { openArtwork } from "./decode";
+import { VolumeTimeoutError } from "../storage/volume";
+import { listUnresponsiveVolumes } from "../storage/volumes";
+import { processArtwork } from "./decode";
 import { calculateTint } from "./tint";
 
 /** A ThumbHash keeps at most 7 by 7 frequencies, so more pixels only cost time. */
@@ -14,12 +16,9 @@ const SAMPLE_SIZE = 32;
 const BATCH_SIZE = 100;
 /** After this long, a job saves its results and queues the next one, so that other jobs run in between. */
 const BATCH_DURATION_MS = 2000;
+const UNRESPONSIVE_RETRY_DELAY_MS = 60_000;
 
-async function analyzeArtwork(
-  context: ServerContext,
-  row: Artwork,
-): Promise<{ thumbhash: string; tint: string }> {
-  const image = await openArtwork(context, row);
+async function analyzeImage(image: Sharp): Promise<{ thumbhash: string; tint: string }> {
   const { data, info } = await image
     .resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: "inside" })
     .toColorspace("srgb")
@@ -37,17 +36,33 @@ export const analyzeArtworkJob: Job<void> = {
   formerName: "analyze-artwork",
   async run(context, _payload, abortSignal) {
     const { database, logger } = context;
-    const rows = await database.select().from(artwork).where(not(artwork.analyzed)).limit(BATCH_SIZE);
-    if (rows.length === 0) return;
+    const skippedPrefixes = listUnresponsiveVolumes().map(({ directory }) => `${directory}/`);
+    const isSkipped = sql`${artwork.source} ->> 'path' ^@ any(${sql.param(skippedPrefixes)}::text[])`;
+    const rows = await database
+      .select()
+      .from(artwork)
+      .where(and(not(artwork.analyzed), sql`not (${isSkipped})`))
+      .limit(BATCH_SIZE);
+    if (rows.length === 0) {
+      if (skippedPrefixes.length > 0) await queueArtworkAnalysis(database, UNRESPONSIVE_RETRY_DELAY_MS);
+      return;
+    }
 
     const deadline = Date.now() + BATCH_DURATION_MS;
     const results: { id: string }[] = [];
     for (const row of rows) {
       if (abortSignal.aborted || Date.now() > deadline) break;
-      const colors = await analyzeArtwork(context, row).catch((error: Error) => {
-        logger.warn({ path: row.source.path }, `Can't decode artwork: ${error.message}`);
-      });
-      results.push({ id: row.id, ...colors });
+      try {
+        results.push({
+          id: row.id,
+          ...(await processArtwork(context, row, { abortSignal, encode: analyzeImage })),
+        });
+      } catch (error) {
+        // Neither says anything about the image, so a later job analyzes it.
+        if (abortSignal.aborted || error instanceof VolumeTimeoutError) break;
+        logger.warn({ path: row.source.path }, `Can't decode artwork: ${(error as Error).message}`);
+        results.push({ id: row.id });
+      }
     }
     await database.transaction(async (transaction) => {
       await lockCatalog(transaction);
@@ -65,11 +80,12 @@ export const analyzeArtworkJob: Job<void> = {
   },
 };
 
-export function queueArtworkAnalysis(database: Database): Promise<void> {
+export function queueArtworkAnalysis(database: Database, delayMs = 0): Promise<void> {
   const { name } = analyzeArtworkJob;
   return enqueueJob(database, analyzeArtworkJob, undefined, {
     jobKey: name,
     queueName: name,
     priority: JOB_PRIORITY.low,
+    runAt: delayMs > 0 ? new Date(Date.now() + delayMs) : undefined,
   });
 }

@@ -1,55 +1,89 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import pLimit from "p-limit";
 import type { Sharp } from "sharp";
 import type { Artwork } from "../catalog/artwork-schema";
 import type { ServerContext } from "../context";
 import { readArchiveEntry } from "../formats/archive";
 import { readAudioCover } from "../formats/audio-parser";
-import { decodeHeic, openImage } from "../formats/image";
+import { decodeHeic, limitEncoding, openImage, runEncoding } from "../formats/image";
 import { UnreadableFileError } from "../formats/limits";
 import { renderPdfCover } from "../formats/pdf";
 import { extractVideoFrame } from "../formats/video-frame";
-import { createCachedFile, getCacheDirectory } from "./cache";
+import { runExternalRead } from "../storage/external-reads";
+import { getVolume } from "../storage/volumes";
+import { raceWithAbort } from "../utilities/abort";
+import { createKeyedLimit } from "../utilities/keyed-limit";
+import { getCacheDirectory, readOrCreateCachedFile } from "./cache";
 
 const PDF_COVER_WIDTH = 1280;
 const MASTER_QUALITY = 92;
 
-const limitFrameExtraction = pLimit(2);
+/**
+ * Per volume and source type. Further artwork waits here, before any read, where dropping it costs nothing. sharp
+ * can't be interrupted, so one slot of `limitEncoding` stays free for the request that follows abandoned ones.
+ */
+const limitSources = createKeyedLimit(limitEncoding.concurrency - 1);
+
+export interface ArtworkProcessing<Result> {
+  abortSignal: AbortSignal;
+  /** Whether an animation is opened with all its frames. */
+  isAnimated?: boolean;
+  /** Gets the artwork at full size. */
+  encode: (image: Sharp) => Promise<Result>;
+}
 
 function encodeMaster(image: Sharp): Promise<Buffer> {
   return image.flatten({ background: "white" }).jpeg({ quality: MASTER_QUALITY }).toBuffer();
 }
 
-/** Opens the artwork at full size. One that is slow to decode is kept in the cache as a JPEG. */
-export async function openArtwork(
-  { settings, logger }: ServerContext,
+/** Undefined if the file at `source.path` is the image. One that is slow to decode is kept in the cache as a JPEG. */
+async function extractImage(
+  context: ServerContext,
   { id, source }: Artwork,
-): Promise<Sharp> {
-  async function openMaster(create: () => Promise<Buffer>): Promise<Sharp> {
-    const path = join(getCacheDirectory(settings.dataDirectory, id), "master.jpg");
-    const logWriteError = (error: unknown): void => logger.warn({ err: error }, "Can't cache artwork");
-    return openImage(await readFile(path).catch(() => createCachedFile(path, create, logWriteError)));
+  abortSignal: AbortSignal,
+): Promise<Uint8Array | undefined> {
+  function readMaster(create: (abortSignal: AbortSignal) => Promise<Buffer>): Promise<Buffer> {
+    const path = join(getCacheDirectory(context.cache, id), "master.jpg");
+    return readOrCreateCachedFile(context, path, abortSignal, create);
   }
 
   switch (source.type) {
     case "image":
     case "animation":
-      return openImage(source.path);
+      return undefined;
     case "stored":
-      return openImage(await readFile(join(settings.dataDirectory, source.path)));
+      return readFile(join(context.settings.dataDirectory, source.path));
     case "archive-entry":
-      return openImage(await readArchiveEntry(source.path, source.entryName));
+      return readArchiveEntry(source.path, source.entryName);
     case "audio-cover": {
       const cover = await readAudioCover(source.path, source.sizeBytes);
       if (!cover) throw new UnreadableFileError("The file no longer holds a cover");
-      return openImage(cover);
+      return cover;
     }
     case "heic":
-      return openMaster(() => decodeHeic(source.path).then(encodeMaster));
+      return readMaster((signal) => decodeHeic(source.path, signal).then(encodeMaster));
     case "pdf-page":
-      return openMaster(() => renderPdfCover(source.path, PDF_COVER_WIDTH).then(encodeMaster));
+      return readMaster((signal) => renderPdfCover(source.path, PDF_COVER_WIDTH, signal).then(encodeMaster));
     case "video-frame":
-      return openMaster(() => limitFrameExtraction(() => extractVideoFrame(source.path, source)));
+      return readMaster((signal) => extractVideoFrame(source.path, source, signal));
   }
+}
+
+/** Each step that hasn't started when `abortSignal` fires is dropped. */
+export function processArtwork<Result>(
+  context: ServerContext,
+  artwork: Artwork,
+  { abortSignal, isAnimated = false, encode }: ArtworkProcessing<Result>,
+): Promise<Result> {
+  const { type, path } = artwork.source;
+  const queueKey = type === "stored" ? type : `${type}:${getVolume(path).directory}`;
+  return limitSources(queueKey, abortSignal, async () => {
+    const bytes = await extractImage(context, artwork, abortSignal);
+    const encodeImage = (): Promise<Result> =>
+      openImage(bytes ?? path, { animated: isAnimated }).then(encode);
+    const encoding = bytes
+      ? runEncoding(encodeImage, abortSignal)
+      : runExternalRead(path, encodeImage, { limit: limitEncoding, abortSignal });
+    return raceWithAbort(encoding, abortSignal);
+  });
 }

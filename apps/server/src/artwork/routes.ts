@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { and, eq, or, sql } from "drizzle-orm";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
@@ -8,8 +7,10 @@ import { bindViewer, isItemVisible, VIEWER_PLACEHOLDERS } from "../catalog/viewe
 import type { ServerContext } from "../context";
 import { parseId, prepareOnce } from "../database/queries";
 import type { App } from "../http/app";
+import { getDisconnectionSignal } from "../http/disconnection";
 import { createNotFoundError, HttpError } from "../http/errors";
-import { createRendition, getRendition } from "./renditions";
+import { VolumeTimeoutError } from "../storage/volume";
+import { getRendition } from "./renditions";
 
 const DEFAULT_WIDTH = 1280;
 
@@ -39,17 +40,14 @@ export async function sendRendition(
   row: Artwork,
   width: number,
 ): Promise<FastifyReply> {
-  const rendition = getRendition(context.settings.dataDirectory, row, width);
-  const bytes = await readFile(rendition.path)
-    .catch(() => createRendition(context, row, rendition))
-    .catch((error: unknown) => {
+  const { bytes, contentType } = await getRendition(context, row, width, getDisconnectionSignal(reply)).catch(
+    (error: unknown) => {
+      if (error instanceof HttpError || error instanceof VolumeTimeoutError) throw error;
       reply.log.warn({ err: error, path: row.source.path }, "Can't decode artwork");
       throw new HttpError(422, "unreadable_file", "This image can't be opened");
-    });
-  return reply
-    .type(rendition.contentType)
-    .header("cache-control", "private, max-age=31536000, immutable")
-    .send(bytes);
+    },
+  );
+  return reply.type(contentType).header("cache-control", "private, max-age=31536000, immutable").send(bytes);
 }
 
 export function registerArtworkRoutes(app: App, context: ServerContext): void {

@@ -1,5 +1,6 @@
-import { execFile, spawnSync } from "node:child_process";
-import { promisify } from "node:util";
+import { spawnSync } from "node:child_process";
+import { text } from "node:stream/consumers";
+import { startProgram } from "../storage/programs/programs";
 
 // Both functions ask fontconfig on each call, so a newly installed font needs no restart. A system without
 // fontconfig counts as one without fonts.
@@ -16,10 +17,12 @@ export interface FontFile {
 
 /** The languages that at least one installed font covers. */
 export async function listInstalledCjkLanguages(): Promise<CjkLanguage[]> {
-  const { stdout } = await promisify(execFile)("fc-list", ["--format=%{lang}|", ":", "lang"]).catch(() => ({
-    stdout: "",
-  }));
-  const installedLanguages = new Set(stdout.split("|"));
+  const [stdout, stderr] = startProgram({
+    program: "fc-list",
+    programArguments: ["--format=%{lang}|", ":", "lang"],
+  }).outputs;
+  stderr.resume();
+  const installedLanguages = new Set((await text(stdout).catch(() => "")).split("|"));
   return CJK_LANGUAGES.filter((language) => installedLanguages.has(language));
 }
 

@@ -1,23 +1,26 @@
-import { spawn } from "node:child_process";
 import type { Readable } from "node:stream";
+import { finished } from "node:stream/promises";
 import { assertFileReadable, monitorFile } from "../storage/external-reads";
+import type { ProgramExit, ProgramRequest } from "../storage/programs/local-program";
+import { startProgram } from "../storage/programs/programs";
 import { getVolume } from "../storage/volumes";
 
 const RETAINED_ERROR_LENGTH = 2000;
 
 export interface MediaProcess {
-  pid: number | undefined;
   stdout: Readable;
   /** File descriptors 3 and up, as many as `extraOutputCount`. */
   extraOutputs: Readable[];
-  /** Resolves when the process exits with code 0, and otherwise rejects with the end of its standard error. */
+  /** Resolves when the process exits with code 0, and otherwise rejects with `MediaProcessError`. */
   waitForExit: () => Promise<void>;
 }
 
-export interface MediaProcessOptions {
+export interface MediaProcessOptions extends Pick<
+  ProgramRequest,
+  "input" | "extraOutputCount" | "isLowPriority"
+> {
+  /** Kills the process. Its outputs and `waitForExit` then fail with the signal's reason. */
   abortSignal?: AbortSignal;
-  extraOutputCount?: number;
-  input?: string;
   /**
    * The process is killed if this file's volume becomes unresponsive. ffmpeg takes a read error for the file's end
    * and exits with 0, so `waitForExit` checks the file too.
@@ -25,53 +28,64 @@ export interface MediaProcessOptions {
   inputPath?: string;
 }
 
+export class MediaProcessError extends Error {
+  constructor(
+    program: string,
+    readonly exit: ProgramExit,
+    /** The start of the standard error, which names the first cause. */
+    readonly errorText: string,
+  ) {
+    super(exit.startError ?? `${program} exited with ${exit.signal ?? exit.code}: ${errorText.trim()}`);
+  }
+}
+
 /**
- * Starts a long-running ffmpeg or ffprobe. Have it write only to pipes: a reader that pauses then throttles
- * it, and if this process is killed, its next write fails and it exits.
+ * Starts ffmpeg or ffprobe. Have it write only to pipes: a reader that pauses then throttles it, and if this
+ * process is killed, its next write fails and it exits.
  */
 export function startMediaProcess(
   program: "ffmpeg" | "ffprobe",
   programArguments: string[],
-  { abortSignal, extraOutputCount = 0, input, inputPath }: MediaProcessOptions = {},
+  { abortSignal, inputPath, ...options }: MediaProcessOptions = {},
 ): MediaProcess {
+  abortSignal?.throwIfAborted();
   if (inputPath !== undefined) getVolume(inputPath).assertResponsive();
-  const child = spawn(program, ["-v", "error", ...programArguments], {
-    stdio: Array.from({ length: 3 + extraOutputCount }, () => "pipe" as const),
-    signal: abortSignal,
-    // After SIGTERM, ffmpeg would still try to flush into a full pipe.
-    killSignal: "SIGKILL",
+  const { outputs, exit, kill } = startProgram({
+    program,
+    programArguments: ["-v", "error", ...programArguments],
+    ...options,
   });
-  // An early exit breaks this pipe; the exit code reports the cause.
-  child.stdin.on("error", () => undefined).end(input);
+  const [stdout, stderr, ...extraOutputs] = outputs;
 
   let errorText = "";
-  child.stderr.on(
+  stderr.on(
     "data",
-    (chunk: Buffer) => (errorText = (errorText + chunk.toString()).slice(-RETAINED_ERROR_LENGTH)),
+    (chunk: Buffer) => (errorText = (errorText + chunk.toString()).slice(0, RETAINED_ERROR_LENGTH)),
   );
-  const outputs = [child.stdout, ...(child.stdio.slice(3) as Readable[])];
-  let stopMonitoring: (() => void) | undefined;
+
   const failure = new Promise<Error | undefined>((resolve) => {
-    child.on("error", resolve);
-    child.on("close", (code, signal) =>
-      resolve(
-        code === 0 ? undefined : new Error(`${program} exited with ${signal ?? code}: ${errorText.trim()}`),
-      ),
-    );
-    if (inputPath === undefined) return;
-    stopMonitoring = monitorFile(inputPath, (error) => {
+    const stopMonitoring = inputPath === undefined ? undefined : monitorFile(inputPath, abandonProcess);
+    const handleAbort = (): void => abandonProcess(abortSignal?.reason as Error);
+    function settle(error: Error | undefined): void {
+      stopMonitoring?.();
+      abortSignal?.removeEventListener("abort", handleAbort);
       resolve(error);
-      child.kill("SIGKILL");
-      // A process that is blocked on a mount may not exit, so its outputs wouldn't end.
+    }
+    /** A process that is blocked on a mount may not exit, so nothing waits for it. */
+    function abandonProcess(error: Error): void {
+      kill();
       for (const output of outputs) output.on("error", () => undefined).destroy(error);
-    });
+      settle(error);
+    }
+    abortSignal?.addEventListener("abort", handleAbort);
+    void Promise.all([exit, finished(stderr).catch(() => undefined)]).then(([result]) =>
+      settle(result.code === 0 ? undefined : new MediaProcessError(program, result, errorText)),
+    );
   });
-  void failure.then(() => stopMonitoring?.());
 
   return {
-    pid: child.pid,
-    stdout: child.stdout,
-    extraOutputs: outputs.slice(1),
+    stdout,
+    extraOutputs,
     async waitForExit() {
       const error = await failure;
       if (inputPath !== undefined) await assertFileReadable(inputPath);

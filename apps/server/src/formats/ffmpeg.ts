@@ -1,5 +1,4 @@
-import { execFile, type ExecFileException } from "node:child_process";
-import { promisify } from "node:util";
+import { MediaProcessError, startMediaProcess } from "./ffmpeg-process";
 import { LIMITS, UnreadableFileError } from "./limits";
 
 const MAXIMUM_OUTPUT_BYTES = 64 * 1024 * 1024;
@@ -16,30 +15,40 @@ export function createInputArguments(path: string): string[] {
 /** A signal that this process didn't send ended the program, as when the system ran out of memory. */
 export class MediaToolCrashError extends Error {}
 
+function explainFailure(program: string, error: unknown): unknown {
+  if (!(error instanceof MediaProcessError) || error.exit.startError) return error;
+  if (error.exit.signal) return new MediaToolCrashError(`${program} crashed (${error.exit.signal})`);
+  const firstLine = error.errorText.split("\n")[0] ?? "";
+  const cause = firstLine.replace(/^\[.*?\] |^file:.*: /, "");
+  return new UnreadableFileError(`The file is damaged or isn't a supported media file: ${cause}`);
+}
+
 /** Returns the program's standard output. */
 export async function runMediaTool(
   program: "ffmpeg" | "ffprobe",
   programArguments: string[],
   abortSignal?: AbortSignal,
 ): Promise<Buffer> {
+  const limits = new AbortController();
+  const exceedLimit = (limit: string): void =>
+    limits.abort(new Error(`${program} didn't finish within ${limit}`));
+  const { stdout, waitForExit } = startMediaProcess(program, programArguments, {
+    abortSignal: abortSignal ? AbortSignal.any([abortSignal, limits.signal]) : limits.signal,
+  });
+  const timer = setTimeout(() => exceedLimit(`${LIMITS.decodeTimeoutMs} ms`), LIMITS.decodeTimeoutMs);
   try {
-    const { stdout } = await promisify(execFile)(program, ["-v", "error", ...programArguments], {
-      encoding: "buffer",
-      maxBuffer: MAXIMUM_OUTPUT_BYTES,
-      timeout: LIMITS.decodeTimeoutMs,
-      killSignal: "SIGKILL",
-      signal: abortSignal,
-    });
-    return stdout;
-  } catch (error) {
-    abortSignal?.throwIfAborted();
-    const { code, signal, killed, stderr } = error as ExecFileException;
-    if (signal && !killed) throw new MediaToolCrashError(`${program} crashed (${signal})`);
-    if (typeof code !== "number") {
-      throw new Error(`${program} didn't finish (${signal ?? String(code)})`, { cause: error });
+    const chunks: Buffer[] = [];
+    let byteCount = 0;
+    for await (const chunk of stdout as AsyncIterable<Buffer>) {
+      chunks.push(chunk);
+      byteCount += chunk.length;
+      if (byteCount > MAXIMUM_OUTPUT_BYTES) exceedLimit(`${MAXIMUM_OUTPUT_BYTES} bytes of output`);
     }
-    const firstLine = String(stderr).split("\n")[0] ?? "";
-    const cause = firstLine.replace(/^\[.*?\] |^file:.*: /, "");
-    throw new UnreadableFileError(`The file is damaged or isn't a supported media file: ${cause}`);
+    await waitForExit();
+    return Buffer.concat(chunks);
+  } catch (error) {
+    throw explainFailure(program, error);
+  } finally {
+    clearTimeout(timer);
   }
 }

@@ -1,4 +1,5 @@
 import exifr from "exifr";
+import pLimit from "p-limit";
 import type sharp from "sharp";
 import type { Sharp, SharpOptions } from "sharp";
 import { getVolume } from "../storage/volumes";
@@ -19,6 +20,9 @@ export interface ImageDescription {
 }
 
 const SIGNATURE_PATTERN = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF....WEBP|....ftyp(avi[fs]|mif1))/s;
+
+/** Bounds the CPU and the memory that sharp takes for requests. */
+export const limitEncoding = pLimit(4);
 
 let sharpPromise: Promise<typeof sharp> | undefined;
 
@@ -42,6 +46,17 @@ export async function openImage(
     failOn: "none",
     limitInputPixels: LIMITS.imagePixels,
     ...options,
+  });
+}
+
+/** Drops `encode` if `abortSignal` fires while it waits for `limitEncoding`. */
+export function runEncoding<Result>(
+  encode: () => Promise<Result>,
+  abortSignal: AbortSignal,
+): Promise<Result> {
+  return limitEncoding(() => {
+    abortSignal.throwIfAborted();
+    return encode();
   });
 }
 

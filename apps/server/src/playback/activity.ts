@@ -15,11 +15,18 @@ const IS_RECENTLY_ACTIVE = sql`greatest(
   ${progressRecords.updatedAt}
 ) > now() - interval '45 seconds'`;
 
-export async function listPlaybacks(database: Database, login: Login): Promise<ActivePlayback[]> {
-  const sessions = await database
+interface ActiveSession extends Omit<ActivePlayback, "item"> {
+  itemId: string;
+  fileId: string;
+}
+
+/** The latest session of each device that is playing. */
+function listActiveSessions(database: Database): Promise<ActiveSession[]> {
+  return database
     .selectDistinctOn([playbackSessions.loginId], {
       id: playbackSessions.id,
       itemId: items.id,
+      fileId: sql<string>`${playbackSessions.parts} -> 0 ->> 'fileId'`,
       username: accounts.username,
       deviceName: logins.deviceName,
       percent: progressRecords.percent,
@@ -36,6 +43,14 @@ export async function listPlaybacks(database: Database, login: Login): Promise<A
     )
     .where(and(isNull(playbackSessions.endedAt), IS_RECENTLY_ACTIVE))
     .orderBy(playbackSessions.loginId, desc(playbackSessions.createdAt));
+}
+
+export async function isFilePlaying(database: Database, fileId: string): Promise<boolean> {
+  return (await listActiveSessions(database)).some((session) => session.fileId === fileId);
+}
+
+export async function listPlaybacks(database: Database, login: Login): Promise<ActivePlayback[]> {
+  const sessions = await listActiveSessions(database);
   const resolveItems = await preloadItems(
     database,
     login,

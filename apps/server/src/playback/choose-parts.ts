@@ -1,8 +1,9 @@
 import type { PlaybackRequest } from "@mantel/contract/playback";
-import { listPresentFiles } from "../catalog/media-files";
+import { getAbsolutePath, listPresentFiles } from "../catalog/media-files";
 import type { ItemRow, MediaFileRow } from "../catalog/schema";
 import type { ServerContext } from "../context";
-import { createNotFoundError, HttpError } from "../http/errors";
+import { createFileUnavailableError, createNotFoundError, HttpError } from "../http/errors";
+import { getVolume } from "../storage/volumes";
 import { decidePlayback } from "./decision/decide-playback";
 import { getKeyframeTimes } from "./keyframes/keyframe-index";
 import { copiesVideoIntoHls, type PlaybackPlan } from "./plan";
@@ -38,6 +39,10 @@ async function planFile(
   return { file, plan, keyframeTimesMs };
 }
 
+function isResponsive(file: MediaFileRow): boolean {
+  return !getVolume(getAbsolutePath(file)).isUnresponsive;
+}
+
 /** The larger picture first, then the one with less conversion. */
 function compareQuality({ plan: left }: PlannedFile, { plan: right }: PlannedFile): number {
   const getWidth = ({ video }: PlaybackPlan): number => (video?.encoding ?? video?.source)?.width ?? 0;
@@ -57,8 +62,11 @@ export async function chooseParts(
   const files = (await listPresentFiles(context.database, item.id)).filter(
     ({ status }) => status === "indexed",
   );
-  const namedFile = files.find(({ id }) => request.versionId === undefined || id === request.versionId);
-  if (!namedFile) throw createNotFoundError("version");
+  const namedFiles = files.filter(({ id }) => request.versionId === undefined || id === request.versionId);
+  if (namedFiles.length === 0) throw createNotFoundError("version");
+  // A native player shows no response body, so a hung mount is reported here, where the app can explain it.
+  const namedFile = namedFiles.find(isResponsive);
+  if (!namedFile) throw createFileUnavailableError();
   const planFiles = (selectedFiles: MediaFileRow[]): Promise<PlannedFile[]> =>
     Promise.all(selectedFiles.map((file) => planFile(context, file, request)));
 
@@ -77,6 +85,7 @@ export async function chooseParts(
     files.filter(
       (file) =>
         file !== namedFile &&
+        isResponsive(file) &&
         Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS,
     ),
   );

@@ -1,11 +1,5 @@
-import { deleteOutdatedDerivedFilesJob } from "./derived-files";
 import { indexKeyframesJob } from "./keyframes/keyframe-index";
 import { createSeekPreviewsJob } from "./seek-previews/seek-previews";
 import { deleteOldSessionsJob } from "./sessions";
 
-export const PLAYBACK_JOBS = [
-  indexKeyframesJob,
-  createSeekPreviewsJob,
-  deleteOldSessionsJob,
-  deleteOutdatedDerivedFilesJob,
-];
+export const PLAYBACK_JOBS = [indexKeyframesJob, createSeekPreviewsJob, deleteOldSessionsJob];

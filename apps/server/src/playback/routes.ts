@@ -11,6 +11,7 @@ import { getContentType } from "./content-types";
 import { registerHlsRoutes } from "./hls/routes";
 import { StreamRegistry } from "./hls/stream-registry";
 import { createPlaybackSession } from "./playback-session";
+import { retryAfterRename } from "./renamed-files";
 import { getSheetPath } from "./seek-previews/seek-previews";
 import { endSession } from "./sessions";
 import { registerSubtitleRoutes } from "./subtitles/routes";
@@ -18,7 +19,7 @@ import { registerSubtitleRoutes } from "./subtitles/routes";
 const sheetQuerySchema = z.object({ sheet: z.coerce.number().int().min(0) });
 
 export function registerPlaybackRoutes(app: App, context: ServerContext): void {
-  const { database, settings } = context;
+  const { database, cache } = context;
   const registry = new StreamRegistry(context);
   app.addHook("onReady", () => registry.cache.clear());
   app.addHook("onClose", () => registry.close());
@@ -48,10 +49,13 @@ export function registerPlaybackRoutes(app: App, context: ServerContext): void {
   app.get(
     "/api/files/:id/original",
     { config: { access: "signed" }, schema: { params: idParamsSchema } },
-    async ({ login, params }, reply) => {
-      const file = await getVisibleFileRow(database, login.account, params.id);
-      return sendMediaFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) });
-    },
+    ({ login, params }, reply) =>
+      retryAfterRename(
+        database,
+        async () => ({ file: await getVisibleFileRow(database, login.account, params.id) }),
+        ({ file }) =>
+          sendMediaFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) }),
+      ),
   );
 
   app.get(
@@ -59,7 +63,7 @@ export function registerPlaybackRoutes(app: App, context: ServerContext): void {
     { config: { access: "signed" }, schema: { params: idParamsSchema, querystring: sheetQuerySchema } },
     async ({ login, params, query }, reply) => {
       const file = await getVisibleFileRow(database, login.account, params.id);
-      return sendFile(reply, getSheetPath(settings, file, query.sheet), { contentType: "image/jpeg" });
+      return sendFile(reply, getSheetPath(cache, file, query.sheet), { contentType: "image/jpeg" });
     },
   );
 

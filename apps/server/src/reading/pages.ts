@@ -2,7 +2,7 @@ import { getAbsolutePath } from "../catalog/media-files";
 import type { MediaFileRow } from "../catalog/schema";
 import { withArchive } from "../formats/archive";
 import { listComicPages } from "../formats/comic";
-import { openImage, readImage } from "../formats/image";
+import { openImage, readImage, runEncoding } from "../formats/image";
 import { readPdf, readPdfPageAspectRatio, renderPdfPage } from "../formats/pdf";
 import { createNotFoundError } from "../http/errors";
 
@@ -21,17 +21,32 @@ export interface PageImage {
   isFontMissing?: boolean;
 }
 
-export async function renderPdfPageImage(path: string, index: number, width: number): Promise<PageImage> {
-  const { image, isFontMissing } = await renderPdfPage(path, index, Math.min(width, MAXIMUM_WIDTH));
+export async function renderPdfPageImage(
+  path: string,
+  index: number,
+  width: number,
+  abortSignal: AbortSignal,
+): Promise<PageImage> {
+  const { image, isFontMissing } = await renderPdfPage(
+    path,
+    index,
+    Math.min(width, MAXIMUM_WIDTH),
+    abortSignal,
+  );
   return {
-    bytes: await image.jpeg({ quality: QUALITY }).toBuffer(),
+    bytes: await runEncoding(() => image.jpeg({ quality: QUALITY }).toBuffer(), abortSignal),
     contentType: "image/jpeg",
     isFontMissing,
   };
 }
 
 /** A page that is at most `width` pixels wide is sent as it is stored. */
-export async function readComicPageImage(path: string, index: number, width: number): Promise<PageImage> {
+export async function readComicPageImage(
+  path: string,
+  index: number,
+  width: number,
+  abortSignal: AbortSignal,
+): Promise<PageImage> {
   const bytes = await withArchive(path, (archive) => {
     const page = listComicPages(archive)[index];
     if (!page) throw createNotFoundError("page");
@@ -48,7 +63,10 @@ export async function readComicPageImage(path: string, index: number, width: num
   }
   const image = (await openImage(bytes)).resize({ ...size, fit: "inside", withoutEnlargement: true });
   return {
-    bytes: await image.flatten({ background: "white" }).jpeg({ quality: QUALITY }).toBuffer(),
+    bytes: await runEncoding(
+      () => image.flatten({ background: "white" }).jpeg({ quality: QUALITY }).toBuffer(),
+      abortSignal,
+    ),
     contentType: "image/jpeg",
   };
 }

@@ -14,6 +14,7 @@ import { listComicPages } from "../formats/comic";
 import { UnreadableFileError } from "../formats/limits";
 import { readPdfPageText } from "../formats/pdf";
 import { idParamsSchema, type App } from "../http/app";
+import { getDisconnectionSignal } from "../http/disconnection";
 import { createNotFoundError, HttpError } from "../http/errors";
 import { sendMediaFile } from "../http/send-file";
 import { createPageArchive, getReadablePath } from "./page-archive";
@@ -43,7 +44,7 @@ function assertPageExists({ pageCount, format }: ItemRow, index: number): void {
   if (format === "epub" || index >= (pageCount ?? 0)) throw createNotFoundError("page");
 }
 
-export function registerReadingRoutes(app: App, { database, settings }: ServerContext): void {
+export function registerReadingRoutes(app: App, { database, cache }: ServerContext): void {
   /** Calls `read` with the file of the requested book or comic. A failure to read it gives 422. */
   async function withPublication<Result>(
     { login, params, log }: FastifyRequest<{ Params: { id: string } }>,
@@ -91,7 +92,7 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
     { config: { access: "signed" }, schema: { params: idParamsSchema } },
     (request, reply) =>
       withPublication(request, async (file) =>
-        sendMediaFile(reply, await getReadablePath(settings, file), {
+        sendMediaFile(reply, await getReadablePath(cache, file), {
           contentType: CONTENT_TYPES[file.container ?? ""] ?? COMIC_CONTENT_TYPE,
         }),
       ),
@@ -104,7 +105,7 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
     (request, reply) =>
       withPublication(request, async (file) => {
         if (!isComic(file)) throw createNotFoundError("comic");
-        await withArchive(await getReadablePath(settings, file), async (archive) => {
+        await withArchive(await getReadablePath(cache, file), async (archive) => {
           void reply
             .type(COMIC_CONTENT_TYPE)
             .send(createPageArchive(listComicPages(archive), archive.readEntry));
@@ -124,9 +125,10 @@ export function registerReadingRoutes(app: App, { database, settings }: ServerCo
         assertPageExists(item, params.index);
         const readPage = isComic(file) ? readComicPageImage : renderPdfPageImage;
         const { bytes, contentType, isFontMissing } = await readPage(
-          await getReadablePath(settings, file),
+          await getReadablePath(cache, file),
           params.index,
           query.width,
+          getDisconnectionSignal(reply),
         );
         const isImmutable =
           !isFontMissing && query.revision?.split(FONT_SUFFIX_MARKER)[0] === getFileRevision(file);

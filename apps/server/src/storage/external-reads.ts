@@ -1,3 +1,4 @@
+import { raceWithAbort } from "../utilities/abort";
 import { statfs } from "./media-file-system";
 import { withMediaFile } from "./open-file";
 import type { Limit } from "./volume";
@@ -60,12 +61,9 @@ export async function runExternalRead<Result>(
     abortSignal?.throwIfAborted();
     getVolume(path).assertResponsive();
     const timeout = new AbortController();
-    const timeoutRejection = new Promise<never>((_resolve, reject) => {
-      timeout.signal.addEventListener("abort", () => reject(timeout.signal.reason as Error));
-    });
     const stopMonitoring = monitorFile(path, (error) => timeout.abort(error));
     try {
-      return await Promise.race([timeoutRejection, trackBlockingCall(read(timeout.signal))]);
+      return await raceWithAbort(trackBlockingCall(read(timeout.signal)), timeout.signal);
     } finally {
       stopMonitoring();
     }

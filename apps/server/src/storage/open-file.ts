@@ -1,6 +1,7 @@
 import { close, fstat, open, read, type Stats } from "node:fs";
 import { Readable } from "node:stream";
 import { promisify } from "node:util";
+import { prepareSpawner } from "./programs/programs";
 import type { Volume } from "./volume";
 import { getVolume } from "./volumes";
 
@@ -93,6 +94,7 @@ export class OpenFile {
 
 /** Every call goes through the volume of `path`. */
 export async function openMediaFile(path: string): Promise<OpenFile> {
+  prepareSpawner();
   const volume = getVolume(path);
   const descriptor = await volume.runCall(
     () => openDescriptor(path, "r"),

@@ -10,6 +10,7 @@ import { SOFTWARE_ENCODER, type VideoEncoder } from "./video-encoders";
 export interface HlsStreamOptions {
   id: string;
   loginId: string;
+  fileId: string;
   source: StreamSource;
   /** The segment that the player is expected to request first. */
   startIndex: number;
@@ -75,6 +76,12 @@ export class HlsStream {
     if (!this.findSegment(index)) await this.options.cache.addSegment(this.options.id, index, chunks);
   }
 
+  private async assertSourceReadable(): Promise<void> {
+    await assertFileReadable(this.options.source.filePath).catch((error: unknown) => {
+      throw createFileUnavailableError(error);
+    });
+  }
+
   private startRun(index: number): FfmpegRun {
     if (this.isClosed)
       throw new HttpError(410, "playback_ended", "The playback session ended during this request");
@@ -93,14 +100,15 @@ export class HlsStream {
     const awaitedPath = this.findSegment(index);
     if (awaitedPath) return awaitedPath;
 
+    // Before a process slot is claimed, which a hung mount would keep from the streams of other disks.
+    await this.assertSourceReadable();
+    abortSignal.throwIfAborted();
     const run = this.startRun(index);
     await run.waitForSegment(index, abortSignal);
     const producedPath = this.findSegment(index);
     if (producedPath) return producedPath;
     if (run.error instanceof HttpError || isDiskFull(run.error)) throw run.error;
-    await assertFileReadable(this.options.source.filePath).catch(() => {
-      throw createFileUnavailableError();
-    });
+    await this.assertSourceReadable();
 
     this.options.logger.warn(
       { err: run.error, index, encoder: this.encoder.name },

@@ -2,10 +2,12 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { App } from "../../http/app";
+import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError } from "../../http/errors";
 import { sendFile } from "../../http/send-file";
 import { createSignedQuery } from "../../accounts/signed-urls";
-import { getSessionPart } from "../sessions";
+import { retryAfterRename } from "../renamed-files";
+import { getSessionPart, type HlsPart } from "../sessions";
 import type { HlsStream } from "./hls-stream";
 import { createMasterPlaylist, createMediaPlaylist } from "./playlists";
 import { INIT_SEGMENT_INDEX } from "./segmenter";
@@ -27,8 +29,17 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   const prefix = "/api/playback-sessions/:id/hls/:partIndex";
   const options = { config: { access: "signed" }, schema: { params: partParamsSchema } } as const;
 
-  function openStream({ login, params }: PartRequest): Promise<HlsStream> {
-    return openSessionStream(context, registry, { login, sessionId: params.id, partIndex: params.partIndex });
+  function getPart({ login, params }: PartRequest): Promise<HlsPart> {
+    return getSessionPart(context.database, login, params.id, params.partIndex);
+  }
+
+  function openStream({ login, params }: PartRequest, part: HlsPart): Promise<HlsStream> {
+    return openSessionStream(
+      context,
+      registry,
+      { login, sessionId: params.id, partIndex: params.partIndex },
+      part,
+    );
   }
 
   async function sendSegment(
@@ -36,17 +47,19 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
     reply: FastifyReply,
     index: number,
   ): Promise<FastifyReply> {
-    const disconnection = new AbortController();
-    reply.raw.once("close", () => disconnection.abort());
-    const stream = await openStream(request);
-    const { plan, boundaries } = stream.options.source;
-    if (index > boundaries.length - 2) throw createNotFoundError("segment");
+    const disconnectionSignal = getDisconnectionSignal(reply);
+    async function sendFromPart(part: HlsPart): Promise<FastifyReply> {
+      const stream = await openStream(request, part);
+      if (index > stream.options.source.boundaries.length - 2) throw createNotFoundError("segment");
+      const filePath = await stream.getSegment(index, disconnectionSignal);
+      await context.cache.markUsed(filePath);
+      return sendFile(reply, filePath, { contentType: part.plan.video ? "video/mp4" : "audio/mp4" });
+    }
     try {
-      const filePath = await stream.getSegment(index, disconnection.signal);
-      return await sendFile(reply, filePath, { contentType: plan.video ? "video/mp4" : "audio/mp4" });
+      return await retryAfterRename(context.database, () => getPart(request), sendFromPart);
     } catch (error) {
       // Players cancel a request whenever the viewer seeks.
-      if (disconnection.signal.aborted) return reply.hijack();
+      if (disconnectionSignal.aborted) return reply.hijack();
       throw error;
     }
   }
@@ -57,7 +70,7 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   });
 
   app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
-    const { boundaries } = (await openStream(request)).options.source;
+    const { boundaries } = (await openStream(request, await getPart(request))).options.source;
     return sendPlaylist(
       reply,
       createMediaPlaylist(boundaries, createSignedQuery(request.login, request.url)),

@@ -12,6 +12,8 @@ export class SegmentCache {
   constructor(
     private readonly directory: string,
     private readonly maximumBytes: number,
+    /** Counts a segment toward the budget of all caches. */
+    private readonly onWrite?: (sizeBytes: number) => void,
   ) {
     this.sizesByPath = new LRUCache({
       maxSize: maximumBytes,
@@ -35,7 +37,7 @@ export class SegmentCache {
       throw new HttpError(
         507,
         "stream_cache_full",
-        "This video needs a larger stream cache (STREAM_CACHE_MEGABYTES) on the server",
+        "This video needs a larger stream cache (STREAM_CACHE_MEGABYTES and CACHE_MEGABYTES) on the server",
       );
     }
     const filePath = this.getPath(streamId, index);
@@ -43,6 +45,7 @@ export class SegmentCache {
     this.sizesByPath.set(filePath, size);
     await writeFileAtomically(filePath, Buffer.concat(chunks));
     this.sizesByPath.set(filePath, size);
+    this.onWrite?.(size);
   }
 
   async removeStream(streamId: string): Promise<void> {

@@ -5,7 +5,7 @@ import type { ServerContext } from "../../context";
 import type { PlannedFile } from "../choose-parts";
 import { getKeyframeTimes } from "../keyframes/keyframe-index";
 import { copiesVideoIntoHls } from "../plan";
-import { getSessionPart } from "../sessions";
+import type { HlsPart } from "../sessions";
 import type { StreamSource } from "./ffmpeg-arguments";
 import type { HlsStream } from "./hls-stream";
 import { INIT_SEGMENT_INDEX } from "./segmenter";
@@ -42,18 +42,26 @@ function openPartStream(
 ): Promise<HlsStream> {
   const source = createStreamSource(part);
   const startIndex = findSegmentIndex(source.boundaries, (startPositionMs - part.file.startMs) / 1000);
-  return registry.openStream(getStreamId(key), key.login.id, source, startIndex);
+  return registry.openStream(
+    getStreamId(key),
+    { loginId: key.login.id, fileId: part.file.id },
+    source,
+    startIndex,
+  );
 }
 
 export async function openSessionStream(
   context: ServerContext,
   registry: StreamRegistry,
   key: StreamKey,
+  { file, plan, startPositionMs }: HlsPart,
 ): Promise<HlsStream> {
-  const { login, sessionId, partIndex } = key;
-  const { file, plan, startPositionMs } = await getSessionPart(context.database, login, sessionId, partIndex);
   const openedStream = registry.findStream(getStreamId(key));
-  if (openedStream) return openedStream;
+  if (openedStream) {
+    // A scan may have found the file under another name since the stream was opened.
+    openedStream.options.source.filePath = getAbsolutePath(file);
+    return openedStream;
+  }
 
   const keyframeTimesMs = copiesVideoIntoHls(plan) ? await getKeyframeTimes(context, file) : [];
   return openPartStream(registry, key, { file, plan, keyframeTimesMs }, startPositionMs);

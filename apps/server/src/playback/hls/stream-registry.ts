@@ -1,6 +1,6 @@
-import path from "node:path";
 import type { ServerContext } from "../../context";
 import { HttpError } from "../../http/errors";
+import { findActiveFile } from "../background-reads";
 import type { PlaybackPlan } from "../plan";
 import type { StreamSource } from "./ffmpeg-arguments";
 import { HlsStream } from "./hls-stream";
@@ -27,8 +27,10 @@ export class StreamRegistry {
   private isClosed = false;
 
   constructor(private readonly context: ServerContext) {
-    const { dataDirectory, streamCacheBytes } = context.settings;
-    this.cache = new SegmentCache(path.join(dataDirectory, "cache", "streams"), streamCacheBytes);
+    const { cache, settings } = context;
+    this.cache = new SegmentCache(cache.getPath("streams"), settings.streamCacheBytes, (sizeBytes) =>
+      cache.recordWrite(sizeBytes),
+    );
   }
 
   findStream(id: string): HlsStream | undefined {
@@ -37,7 +39,7 @@ export class StreamRegistry {
 
   async openStream(
     id: string,
-    loginId: string,
+    { loginId, fileId }: { loginId: string; fileId: string },
     source: StreamSource,
     startIndex: number,
   ): Promise<HlsStream> {
@@ -50,6 +52,7 @@ export class StreamRegistry {
       new HlsStream({
         id,
         loginId,
+        fileId,
         source,
         startIndex,
         encoder,
@@ -103,14 +106,18 @@ export class StreamRegistry {
 
   private releaseIdleStreams(): void {
     const now = Date.now();
-    for (const [id, stream] of this.streams) {
+    for (const stream of this.streams.values()) {
       const idleMs = stream.waitingRequestCount > 0 ? 0 : now - stream.lastRequestTime;
       if (idleMs > PROCESS_IDLE_TIMEOUT_MS) stream.stopProcess();
-      if (idleMs > STREAM_IDLE_TIMEOUT_MS) {
-        this.closeStreams((candidateId) => candidateId === id).catch((error: unknown) =>
-          this.context.logger.warn({ err: error }, "Segments were not deleted"),
-        );
-      }
+      if (idleMs < IDLE_CHECK_INTERVAL_MS) continue;
+      this.closeIfUnused(stream, idleMs).catch((error: unknown) =>
+        this.context.logger.warn({ err: error }, "Segments were not deleted"),
+      );
     }
+  }
+
+  private async closeIfUnused({ options }: HlsStream, idleMs: number): Promise<void> {
+    if (idleMs > STREAM_IDLE_TIMEOUT_MS || !(await findActiveFile(this.context.database, options.fileId)))
+      await this.closeStreams((id) => id === options.id);
   }
 }

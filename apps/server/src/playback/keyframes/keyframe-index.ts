@@ -1,11 +1,12 @@
 import { and, eq } from "drizzle-orm";
 import { getFileRevision } from "../../catalog/file-revision";
 import { getAbsolutePath } from "../../catalog/media-files";
-import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
+import type { MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
 import { VolumeTimeoutError } from "../../storage/volume";
+import { findActiveFile, runWhileNeeded } from "../background-reads";
 import { keyframeIndexes } from "../schema";
 import { readMatroskaKeyframes } from "./matroska";
 import { readMp4Keyframes } from "./mp4";
@@ -36,13 +37,13 @@ export const indexKeyframesJob: Job<{ fileId: string }> = {
   name: "index_keyframes",
   isBackground: true,
   async run({ database }, { fileId }, abortSignal) {
-    const [file] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, fileId));
-    if (!file?.streams?.video) return;
-    await saveKeyframes(
-      database,
-      file,
-      await scanKeyframes(getAbsolutePath(file), file.streams.video.index, abortSignal),
+    const file = await findActiveFile(database, fileId);
+    const video = file?.streams?.video;
+    if (!file || !video) return;
+    const timesMs = await runWhileNeeded(database, { fileId, abortSignal }, (signal) =>
+      scanKeyframes(getAbsolutePath(file), video.index, signal),
     );
+    await saveKeyframes(database, file, timesMs);
   },
 };
 

@@ -1,21 +1,18 @@
-import { existsSync } from "node:fs";
-import { constants, setPriority } from "node:os";
 import type { SeekPreviews } from "@mantel/contract/playback";
-import { eq } from "drizzle-orm";
 import type { Login } from "../../accounts/logins";
 import { createSignedUrl } from "../../accounts/signed-urls";
+import { getDerivedPath } from "../../catalog/derived-files";
 import { getAbsolutePath } from "../../catalog/media-files";
-import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
+import type { MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
-import { writeFileAtomically } from "../../formats/atomic-write";
+import type { DiskCache } from "../../disk-cache";
 import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 import { openImage } from "../../formats/image";
 import type { VideoStream } from "../../formats/media-streams";
 import { createToneMapFilter } from "../../formats/tone-map";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
-import type { Settings } from "../../settings";
-import { getDerivedPath } from "../derived-files";
+import { findActiveFile, runWhileNeeded } from "../background-reads";
 
 const INTERVAL_SECONDS = 10;
 const LONGER_SIDE_PIXELS = 240;
@@ -31,12 +28,12 @@ function getThumbnailSize({ width, height }: VideoStream): { width: number; heig
   return { width: scaleToEven(width), height: scaleToEven(height) };
 }
 
-export function getSheetPath(settings: Settings, file: MediaFileRow, sheetIndex: number): string {
-  return getDerivedPath(settings, file, `seek-previews-${sheetIndex}.jpg`);
+export function getSheetPath(cache: DiskCache, file: MediaFileRow, sheetIndex: number): string {
+  return getDerivedPath(cache, file, `seek-previews-${sheetIndex}.jpg`);
 }
 
-function getCompletionPath(settings: Settings, file: MediaFileRow): string {
-  return getDerivedPath(settings, file, "seek-previews-complete");
+function getCompletionPath(cache: DiskCache, file: MediaFileRow): string {
+  return getDerivedPath(cache, file, "seek-previews-complete");
 }
 
 function createSheetArguments(file: MediaFileRow, video: VideoStream): string[] {
@@ -66,49 +63,61 @@ async function* readFrames(stream: AsyncIterable<Buffer>, frameBytes: number): A
   }
 }
 
+async function createSheets(
+  cache: DiskCache,
+  file: MediaFileRow,
+  video: VideoStream,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  const thumbnail = getThumbnailSize(video);
+  const raw = {
+    width: thumbnail.width * COLUMN_COUNT,
+    height: thumbnail.height * ROW_COUNT,
+    channels: CHANNEL_COUNT,
+  } as const;
+  const ffmpeg = startMediaProcess("ffmpeg", createSheetArguments(file, video), {
+    abortSignal,
+    inputPath: getAbsolutePath(file),
+    isLowPriority: true,
+  });
+
+  let sheetIndex = 0;
+  for await (const pixels of readFrames(ffmpeg.stdout, raw.width * raw.height * CHANNEL_COUNT)) {
+    const sheet = await openImage(pixels, { raw });
+    await cache.writeFile(
+      getSheetPath(cache, file, sheetIndex),
+      await sheet.jpeg({ quality: 70 }).toBuffer(),
+    );
+    sheetIndex += 1;
+  }
+  await ffmpeg.waitForExit();
+  // If the entry was evicted meanwhile, its first sheets are gone, and the next playback creates all again.
+  const hasEverySheet = sheetIndex === 0 || (await cache.markUsed(getSheetPath(cache, file, 0)));
+  if (hasEverySheet) await cache.writeFile(getCompletionPath(cache, file), Buffer.alloc(0));
+}
+
 export const createSeekPreviewsJob: Job<{ fileId: string }> = {
   name: "create_seek_previews",
   isBackground: true,
-  async run({ database, settings }, { fileId }, abortSignal) {
-    const [file] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, fileId));
+  async run({ database, cache }, { fileId }, abortSignal) {
+    const file = await findActiveFile(database, fileId);
     const video = file?.streams?.video;
-    if (!file || !video || existsSync(getCompletionPath(settings, file))) return;
-
-    const thumbnail = getThumbnailSize(video);
-    const raw = {
-      width: thumbnail.width * COLUMN_COUNT,
-      height: thumbnail.height * ROW_COUNT,
-      channels: CHANNEL_COUNT,
-    } as const;
-    const ffmpeg = startMediaProcess("ffmpeg", createSheetArguments(file, video), {
-      abortSignal,
-      inputPath: getAbsolutePath(file),
-    });
-    if (ffmpeg.pid) setPriority(ffmpeg.pid, constants.priority.PRIORITY_LOW);
-
-    let sheetIndex = 0;
-    for await (const pixels of readFrames(ffmpeg.stdout, raw.width * raw.height * CHANNEL_COUNT)) {
-      const sheet = await openImage(pixels, { raw });
-      await writeFileAtomically(
-        getSheetPath(settings, file, sheetIndex),
-        await sheet.jpeg({ quality: 70 }).toBuffer(),
-      );
-      sheetIndex += 1;
-    }
-    await ffmpeg.waitForExit();
-    await writeFileAtomically(getCompletionPath(settings, file), "");
+    if (!file || !video || (await cache.markUsed(getCompletionPath(cache, file)))) return;
+    await runWhileNeeded(database, { fileId, abortSignal }, (signal) =>
+      createSheets(cache, file, video, signal),
+    );
   },
 };
 
 /** Describes a video's previews, and queues their job unless they exist. */
 export async function prepareSeekPreviews(
-  { database, settings }: ServerContext,
+  { database, cache }: ServerContext,
   login: Login,
   file: MediaFileRow,
 ): Promise<SeekPreviews | null> {
   const video = file.streams?.video;
   if (!video) return null;
-  if (!existsSync(getCompletionPath(settings, file))) {
+  if (!(await cache.markUsed(getCompletionPath(cache, file)))) {
     await enqueueJob(
       database,
       createSeekPreviewsJob,

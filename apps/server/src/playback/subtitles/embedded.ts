@@ -1,32 +1,45 @@
-import { existsSync } from "node:fs";
-import { readFile } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
+import { getDerivedPath } from "../../catalog/derived-files";
 import { getAbsolutePath } from "../../catalog/media-files";
 import type { MediaFileRow } from "../../catalog/schema";
-import { writeFileAtomically } from "../../formats/atomic-write";
+import type { ServerContext } from "../../context";
+import type { DiskCache } from "../../disk-cache";
 import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 import { UnreadableFileError } from "../../formats/limits";
-import type { Settings } from "../../settings";
-import { createSingleFlight } from "../../utilities/single-flight";
+import { createKeyedLimit } from "../../utilities/keyed-limit";
+import { isFilePlaying } from "../activity";
+import { runWhileNeeded } from "../background-reads";
 import { isTextSubtitle } from "../decision/tracks";
-import { getDerivedPath } from "../derived-files";
 import { MAXIMUM_SUBTITLE_BYTES } from "./sidecar";
 
 const FIRST_EXTRA_DESCRIPTOR = 3;
+/** Each reads its whole file as fast as the disk allows. */
+const CONCURRENT_EXTRACTIONS_PER_ROOT = 2;
 
-export type ReadEmbeddedSubtitle = (file: MediaFileRow, streamIndex: number) => Promise<string>;
+/** `disconnectionSignal` fires when the client no longer waits for the result. */
+export type ReadEmbeddedSubtitle = (
+  file: MediaFileRow,
+  streamIndex: number,
+  disconnectionSignal: AbortSignal,
+) => Promise<string>;
 
-function getSubtitlePath(settings: Settings, file: MediaFileRow, streamIndex: number): string {
-  return getDerivedPath(settings, file, `subtitle-${streamIndex}.vtt`);
+interface Extraction {
+  /** WebVTT by stream index. */
+  tracks: Promise<Map<number, Buffer>>;
+  disconnectionSignals: AbortSignal[];
+}
+
+function getSubtitlePath(cache: DiskCache, file: MediaFileRow, streamIndex: number): string {
+  return getDerivedPath(cache, file, `subtitle-${streamIndex}.vtt`);
 }
 
 /** Cues are spread through the whole container, so one pass extracts every text track. */
 async function extractAllSubtitles(
-  settings: Settings,
+  cache: DiskCache,
   file: MediaFileRow,
   abortSignal: AbortSignal,
-): Promise<void> {
+): Promise<Map<number, Buffer>> {
   const subtitles = (file.streams?.subtitles ?? []).filter(
     (subtitle) => subtitle.sidecarPath === null && isTextSubtitle(subtitle),
   );
@@ -49,22 +62,49 @@ async function extractAllSubtitles(
     if ("syscall" in error) throw error;
     throw new UnreadableFileError("The embedded subtitles can't be extracted", { cause: error });
   });
-  for (const [outputIndex, { index }] of subtitles.entries()) {
-    await writeFileAtomically(getSubtitlePath(settings, file, index), outputs[outputIndex] ?? "");
-  }
+  const tracks = new Map(
+    subtitles.map(({ index }, outputIndex) => [index, outputs[outputIndex] ?? Buffer.alloc(0)]),
+  );
+  for (const [index, webVtt] of tracks) await cache.writeFile(getSubtitlePath(cache, file, index), webVtt);
+  return tracks;
 }
 
-/** Requests for one file share one extraction, which goes on when a client gives up, so that its retry is quick. */
+/**
+ * Requests for one file share one extraction. It runs while a client waits for it, or while the file is playing,
+ * so that the retry of a player that timed out is quick.
+ */
 export function createEmbeddedSubtitleReader(
-  settings: Settings,
+  { database, cache }: ServerContext,
   shutdownSignal: AbortSignal,
 ): ReadEmbeddedSubtitle {
-  const shareExtraction = createSingleFlight<void>();
-  return async (file, streamIndex) => {
-    const subtitlePath = getSubtitlePath(settings, file, streamIndex);
-    if (!existsSync(subtitlePath)) {
-      await shareExtraction(file.id, () => extractAllSubtitles(settings, file, shutdownSignal));
+  const extractionsByFileId = new Map<string, Extraction>();
+  const limitExtractions = createKeyedLimit(CONCURRENT_EXTRACTIONS_PER_ROOT);
+
+  function startExtraction(file: MediaFileRow): Extraction {
+    const disconnectionSignals: AbortSignal[] = [];
+    const isNeeded = async (): Promise<boolean> =>
+      (await isFilePlaying(database, file.id)) || disconnectionSignals.some(({ aborted }) => !aborted);
+    const tracks = runWhileNeeded(
+      database,
+      { fileId: file.id, abortSignal: shutdownSignal, isNeeded },
+      (signal) => {
+        // A cancelled extraction may still wait for its turn, and a new request mustn't share it.
+        signal.addEventListener("abort", removeExtraction);
+        return limitExtractions(file.rootPath, signal, () => extractAllSubtitles(cache, file, signal));
+      },
+    ).finally(removeExtraction);
+    function removeExtraction(): void {
+      if (extractionsByFileId.get(file.id)?.tracks === tracks) extractionsByFileId.delete(file.id);
     }
-    return readFile(subtitlePath, "utf8");
+    return { tracks, disconnectionSignals };
+  }
+
+  return async (file, streamIndex, disconnectionSignal) => {
+    const cachedTrack = await cache.readFile(getSubtitlePath(cache, file, streamIndex));
+    if (cachedTrack) return cachedTrack.toString();
+    const extraction = extractionsByFileId.get(file.id) ?? startExtraction(file);
+    extractionsByFileId.set(file.id, extraction);
+    extraction.disconnectionSignals.push(disconnectionSignal);
+    return (await extraction.tracks).get(streamIndex)?.toString() ?? "";
   };
 }

@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import path from "node:path";
 import { z } from "zod";
 import { getAbsolutePath } from "../../catalog/media-files";
@@ -5,6 +6,7 @@ import { getVisibleFileRow } from "../../catalog/viewer-policy";
 import type { ServerContext } from "../../context";
 import { UnreadableFileError } from "../../formats/limits";
 import type { App } from "../../http/app";
+import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError, HttpError } from "../../http/errors";
 import { isTextSubtitle } from "../decision/tracks";
 import { createEmbeddedSubtitleReader } from "./embedded";
@@ -17,13 +19,15 @@ function rethrowAsHttpError(error: NodeJS.ErrnoException): never {
   throw error.code === "ENOENT" ? createNotFoundError("subtitle") : error;
 }
 
-export function registerSubtitleRoutes(app: App, { database, settings }: ServerContext): void {
+export function registerSubtitleRoutes(app: App, context: ServerContext): void {
+  const { database } = context;
   const shutdown = new AbortController();
+  setMaxListeners(0, shutdown.signal);
   app.addHook("preClose", (done) => {
-    shutdown.abort();
+    shutdown.abort(new HttpError(503, "shutting_down", "The server is shutting down"));
     done();
   });
-  const readEmbeddedSubtitle = createEmbeddedSubtitleReader(settings, shutdown.signal);
+  const readEmbeddedSubtitle = createEmbeddedSubtitleReader(context, shutdown.signal);
 
   app.get(
     "/api/files/:id/subtitles/:streamIndex.vtt",
@@ -35,7 +39,7 @@ export function registerSubtitleRoutes(app: App, { database, settings }: ServerC
 
       const conversion =
         subtitle.sidecarPath === null
-          ? readEmbeddedSubtitle(file, subtitle.index)
+          ? readEmbeddedSubtitle(file, subtitle.index, getDisconnectionSignal(reply))
           : convertSidecarSubtitle(
               path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath),
               subtitle.language,

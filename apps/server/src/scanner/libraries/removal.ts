@@ -1,6 +1,7 @@
 import { and, eq, exists, isNull, or } from "drizzle-orm";
-import { deleteUnusedArtwork } from "../../artwork/cleanup";
+import { deleteUnusedArtwork, deleteUnusedStoredRenditions } from "../../artwork/cleanup";
 import { lockCatalog } from "../../catalog/catalog-lock";
+import { deleteOutdatedDerivedFiles } from "../../catalog/derived-files";
 import { editionLinks } from "../../catalog/edition-link-schema";
 import { libraries, removedLibraries } from "../../catalog/library-schema";
 import { items } from "../../catalog/schema";
@@ -46,7 +47,10 @@ export const deleteRemovedLibrariesJob: Job<undefined> = {
   async run(context, _payload, abortSignal) {
     const rows = await context.database.select().from(removedLibraries);
     for (const { libraryId } of rows) await deleteLibraryRows(context.database, libraryId, abortSignal);
-    if (rows.length > 0) await deleteUnusedArtwork(context);
+    if (rows.length === 0) return;
+    await deleteUnusedArtwork(context);
+    await deleteUnusedStoredRenditions(context);
+    await deleteOutdatedDerivedFiles(context);
   },
 };
 
