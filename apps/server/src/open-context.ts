@@ -7,6 +7,7 @@ import type { ServerContext } from "./context";
 import { connectDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
 import { DiskCache } from "./disk-cache";
+import { ITEM_MERGE_STEPS } from "./item-merge-steps";
 import { migrateJobQueue } from "./jobs/queue-migration";
 import type { PluginHostContext } from "./plugins/host-context";
 import type { Plugin } from "./plugins/plugin";
@@ -37,6 +38,7 @@ export async function openContext(
     cache: new DiskCache(join(settings.dataDirectory, "cache"), settings.cacheBytes, logger),
     logger,
     scanCompletionSteps: SCAN_COMPLETION_STEPS,
+    itemMergeSteps: ITEM_MERGE_STEPS,
     extraPlugins,
     // A request may name the title that the other application gave an item.
     onLibrarySynced: () => fulfilRequests(database),

@@ -1,7 +1,7 @@
 import type { Dirent } from "node:fs";
 import { readdir, stat } from "../storage/media-file-system";
 import { VolumeTimeoutError } from "../storage/volume";
-import { isSystemName } from "./naming/ignored";
+import { isIgnoreMarker, isSystemName } from "./naming/ignored";
 import { getExtension } from "./naming/names";
 
 export interface FileEntry {
@@ -50,8 +50,7 @@ export async function readDirectoryContents(
 ): Promise<DirectoryContents> {
   const prefix = segments.map((segment) => `${segment}/`).join("");
   const allEntries = await readdir(`${rootPath}/${prefix}`);
-  // An .ignore or .nomedia file hides its directory, unless it is the root.
-  if (segments.length > 0 && allEntries.some(({ name }) => name === ".ignore" || name === ".nomedia"))
+  if (segments.length > 0 && allEntries.some(({ name }) => isIgnoreMarker(name)))
     return { files: [], directoriesAndLinks: [] };
 
   const entries = allEntries
