@@ -11,7 +11,7 @@ import { renderPdfCover } from "../formats/pdf";
 import { extractVideoFrame } from "../formats/video-frame";
 import { runExternalRead } from "../storage/external-reads";
 import { getVolume } from "../storage/volumes";
-import { raceWithAbort } from "../utilities/abort";
+import { raceWithSignal } from "../utilities/abort";
 import { createKeyedLimit } from "../utilities/keyed-limit";
 import { getCacheDirectory, readOrCreateCachedFile } from "./cache";
 
@@ -84,6 +84,6 @@ export function processArtwork<Result>(
     const encoding = bytes
       ? runEncoding(encodeImage, abortSignal)
       : runExternalRead(path, encodeImage, { limit: limitEncoding, abortSignal });
-    return raceWithAbort(encoding, abortSignal);
+    return raceWithSignal(encoding, abortSignal);
   });
 }

@@ -1,7 +1,7 @@
 import type { PluginSettings } from "@mantel/contract/plugins";
 import { and, eq, sql } from "drizzle-orm";
 import { HttpError } from "../http/errors";
-import { raceWithSignal } from "./abort";
+import { raceWithSignal } from "../utilities/abort";
 import type { PluginHostContext } from "./host-context";
 import type { Plugin, PluginContext } from "./plugin";
 import { getPluginRegistry } from "./registry";

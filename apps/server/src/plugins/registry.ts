@@ -3,7 +3,7 @@ import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { z } from "zod";
 import { createNotFoundError } from "../http/errors";
-import { raceWithSignal } from "./abort";
+import { raceWithSignal } from "../utilities/abort";
 import { BUNDLED_PLUGINS } from "./bundled/bundled-plugins";
 import type { PluginHostContext } from "./host-context";
 import type { Plugin } from "./plugin";

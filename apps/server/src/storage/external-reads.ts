@@ -1,4 +1,4 @@
-import { raceWithAbort } from "../utilities/abort";
+import { raceWithSignal } from "../utilities/abort";
 import { statfs } from "./media-file-system";
 import { withMediaFile } from "./open-file";
 import type { Limit } from "./volume";
@@ -63,7 +63,7 @@ export async function runExternalRead<Result>(
     const timeout = new AbortController();
     const stopMonitoring = monitorFile(path, (error) => timeout.abort(error));
     try {
-      return await raceWithAbort(trackBlockingCall(read(timeout.signal)), timeout.signal);
+      return await raceWithSignal(trackBlockingCall(read(timeout.signal)), timeout.signal);
     } finally {
       stopMonitoring();
     }

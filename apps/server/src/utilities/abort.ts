@@ -1,9 +1,9 @@
-/** Settles as `work` does, or rejects with the reason of `abortSignal` as soon as that fires. `work` continues. */
-export function raceWithAbort<Result>(work: Promise<Result>, abortSignal: AbortSignal): Promise<Result> {
+/** Rejects when `signal` fires, also if the code behind `promise` ignores the signal. */
+export function raceWithSignal<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const rejectWithReason = (): void => reject(abortSignal.reason as Error);
-    if (abortSignal.aborted) rejectWithReason();
-    abortSignal.addEventListener("abort", rejectWithReason);
-    void work.then(resolve, reject).finally(() => abortSignal.removeEventListener("abort", rejectWithReason));
+    const rejectWithReason = (): void => reject(signal.reason as Error);
+    if (signal.aborted) rejectWithReason();
+    signal.addEventListener("abort", rejectWithReason);
+    void promise.then(resolve, reject).finally(() => signal.removeEventListener("abort", rejectWithReason));
   });
 }
