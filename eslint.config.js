@@ -102,6 +102,23 @@ export default defineConfig(
     },
   },
   {
+    files: ["apps/server/src/scanner/**"],
+    ignores: UNTYPED_FILES,
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          paths: ["node:fs", "node:fs/promises"].map((name) => ({
+            name,
+            allowImportNames: ["constants"],
+            allowTypeImports: true,
+            message: "A call on a hung mount never returns; use storage/media-file-system.",
+          })),
+        },
+      ],
+    },
+  },
+  {
     files: ["apps/mobile/src/**"],
     ignores: ["apps/mobile/src/api/**", ...UNTYPED_FILES],
     rules: {

@@ -1,7 +1,6 @@
 import { rm, writeFile } from "node:fs/promises";
 import { build } from "esbuild";
 import packageJson from "./package.json" with { type: "json" };
-import { THREAD_POOL_SIZE } from "./src/storage/thread-pool";
 
 /** The contract is TypeScript source. The others have many modules, which take most of the start time. */
 const BUNDLED_PACKAGES = [
@@ -15,12 +14,13 @@ const BUNDLED_PACKAGES = [
   "zod",
 ];
 
-const PROGRAM_NAMES = ["main", "worker-main", "reset-password-main", "restore-main"];
+const SERVICE_NAMES = ["main", "worker-main"];
+const COMMAND_NAMES = ["reset-password-main", "restore-main"];
 
 await rm("dist", { recursive: true, force: true });
 await build({
   entryPoints: [
-    ...PROGRAM_NAMES.map((name) => `src/${name}.ts`),
+    ...[...SERVICE_NAMES, ...COMMAND_NAMES].map((name) => `src/${name}.ts`),
     "src/formats/worker/decode-worker.ts",
     "src/storage/programs/spawner-process.ts",
   ],
@@ -37,9 +37,19 @@ await build({
   external: Object.keys(packageJson.dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
 });
 
-// Loading an ES module starts libuv's thread pool, so only a CommonJS launcher can still set its size.
+// The documented entry points, such as dist/main.js, are CommonJS. launcher.ts gives the reason.
+await build({
+  entryPoints: ["src/launcher.ts"],
+  outdir: "dist",
+  platform: "node",
+  target: "node20",
+  bundle: true,
+});
 await writeFile("dist/package.json", JSON.stringify({ type: "commonjs" }));
-for (const name of PROGRAM_NAMES) {
-  const launcher = `process.env.UV_THREADPOOL_SIZE = "${THREAD_POOL_SIZE}";\nimport("./${name}.mjs");\n`;
-  await writeFile(`dist/${name}.js`, launcher);
+for (const name of SERVICE_NAMES) {
+  await writeFile(
+    `dist/${name}.js`,
+    `require("./launcher.js").launchService(require.resolve("./${name}.mjs"));\n`,
+  );
 }
+for (const name of COMMAND_NAMES) await writeFile(`dist/${name}.js`, `import("./${name}.mjs");\n`);

@@ -17,7 +17,9 @@ function addDigest(unit: ScanUnit): BatchUnit {
 
 function isMergedDirectory(scanner: KindScanner, path: string): boolean {
   const segments = path.split("/");
-  return scanner.classifyDirectory?.(segments.at(-1) ?? "", segments.length, segments.at(-2) ?? "") === "merge";
+  return (
+    scanner.classifyDirectory?.(segments.at(-1) ?? "", segments.length, segments.at(-2) ?? "") === "merge"
+  );
 }
 
 /**

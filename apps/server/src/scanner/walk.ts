@@ -90,7 +90,8 @@ async function addContents(
     const realPath = await resolveDirectory(walk, location, entry).catch((error: NodeJS.ErrnoException) => {
       // A link whose target doesn't answer may lead to a directory, unless it has a media file's name.
       const path = [...location.segments, entry.name].join("/");
-      if (!walk.rules.extensions.has(getExtension(path))) listing.unreadableDirectories.push(createErrorEntry(path, error));
+      if (!walk.rules.extensions.has(getExtension(path)))
+        listing.unreadableDirectories.push(createErrorEntry(path, error));
       return undefined;
     });
     if (realPath === undefined) continue;

@@ -1,7 +1,4 @@
-/**
- * libuv's thread pool, in which every file system call blocks one thread. libuv reads UV_THREADPOOL_SIZE once,
- * before the first ES module has loaded, so the build writes a CommonJS launcher for each entry point.
- */
+/** libuv's thread pool, in which every file system call blocks one thread. `launcher.ts` applies it. */
 export const THREAD_POOL_SIZE = 96;
 
 /** The most threads that calls on media can occupy. The rest serve the data directory, passwords and sharp. */
