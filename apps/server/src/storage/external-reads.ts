@@ -1,7 +1,7 @@
+import type { LimitFunction } from "p-limit";
 import { raceWithSignal } from "../utilities/abort";
 import { statfs } from "./media-file-system";
 import { withMediaFile } from "./open-file";
-import type { Limit } from "./volume";
 import { getVolume, hasRunningCalls } from "./volumes";
 
 // ffmpeg, sharp and the decode threads open a path themselves, so no volume sees their calls. A probe of the same
@@ -46,7 +46,7 @@ export function trackBlockingCall<Result>(call: Promise<Result>): Promise<Result
 
 export interface ExternalReadOptions {
   /** Shared with other volumes, so a slot is taken only once `path` has answered, and is freed at a timeout. */
-  limit?: Limit;
+  limit?: LimitFunction;
   /** Drops a read that hasn't started. */
   abortSignal?: AbortSignal;
 }

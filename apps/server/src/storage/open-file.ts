@@ -16,11 +16,14 @@ const STREAM_CHUNK_BYTES = 512 * 1024;
 
 type CallRunner = Pick<Volume, "runCall" | "queueCall">;
 
-const DIRECT_CALL_RUNNER: CallRunner = { runCall: (call) => call(), queueCall: (call) => call() };
+const DIRECT_CALL_RUNNER: CallRunner = {
+  runCall: (call) => call(),
+  queueCall: (call) => void call().catch(() => undefined),
+};
 
 export class OpenFile {
   private isClosed = false;
-  private readonly pendingCalls = new Set<Promise<unknown>>();
+  private pendingCallCount = 0;
 
   constructor(
     private readonly descriptor: number,
@@ -57,17 +60,22 @@ export class OpenFile {
 
   /** `end` is exclusive. The stream fails if the file ends before it, and doesn't close the file. */
   createReadStream(start: number, end: number): Readable {
-    return Readable.from(this.readChunks(start, end), { objectMode: false });
+    return Readable.from(this.readChunks(start, end), {
+      objectMode: false,
+      highWaterMark: STREAM_CHUNK_BYTES,
+    });
   }
 
   /** Doesn't wait, since `close` can block too. It follows the pending calls, as the descriptor is reused. */
   close(): void {
     if (this.isClosed) return;
     this.isClosed = true;
-    Promise.allSettled(this.pendingCalls)
-      .then(() => this.runner.queueCall(() => closeDescriptor(this.descriptor)))
-      // The descriptor is released even if the call fails, and nothing was written.
-      .catch(() => undefined);
+    this.closeIfIdle();
+  }
+
+  private closeIfIdle(): void {
+    if (this.isClosed && this.pendingCallCount === 0)
+      this.runner.queueCall(() => closeDescriptor(this.descriptor));
   }
 
   private async *readChunks(start: number, end: number): AsyncGenerator<Buffer> {
@@ -82,12 +90,12 @@ export class OpenFile {
 
   private async runCall<Result>(call: () => Promise<Result>): Promise<Result> {
     if (this.isClosed) throw new Error(`Descriptor ${this.descriptor} is closed`);
-    const result = this.runner.runCall(call);
-    this.pendingCalls.add(result);
+    this.pendingCallCount += 1;
     try {
-      return await result;
+      return await this.runner.runCall(call);
     } finally {
-      this.pendingCalls.delete(result);
+      this.pendingCallCount -= 1;
+      this.closeIfIdle();
     }
   }
 }

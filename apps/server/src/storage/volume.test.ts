@@ -1,12 +1,13 @@
 import { setImmediate as waitForTick, setTimeout as sleep } from "node:timers/promises";
 import { expect, test, vi } from "vitest";
 import { parseMountTable } from "./mount-table";
+import { Semaphore } from "./semaphore";
 import { THREAD_LIMITS } from "./thread-pool";
 import { Volume, VolumeTimeoutError } from "./volume";
 import { getVolume, registerRoots } from "./volumes";
 
 async function createBlockedVolume(discardResult?) {
-  const volume = new Volume("/media", undefined, (run) => run());
+  const volume = new Volume("/media", undefined, new Semaphore(100));
   let finishCall;
   const result = volume.runCall(() => new Promise((resolve) => (finishCall = resolve)), discardResult);
   result.catch(() => undefined);

@@ -1,4 +1,4 @@
-import pLimit from "p-limit";
+import { Semaphore } from "./semaphore";
 import { THREAD_LIMITS } from "./thread-pool";
 
 const SLOW_CALL_MS = 500;
@@ -13,8 +13,6 @@ export class VolumeTimeoutError extends Error {
   }
 }
 
-export type Limit = <Result>(run: () => Promise<Result>) => Promise<Result>;
-
 /**
  * A circuit breaker for the file system calls below one directory. A blocked call can't be cancelled, so it keeps
  * its thread, and the breaker stays open until it has returned.
@@ -25,13 +23,14 @@ export class Volume {
   readonly timeoutListeners = new Set<(error: VolumeTimeoutError) => void>();
   /** Oldest first. */
   private readonly runningCalls = new Set<{ startTimeMs: number }>();
-  private readonly limitCalls = pLimit(THREAD_LIMITS.volume);
+  private readonly ownThreads = new Semaphore(THREAD_LIMITS.volume);
 
   constructor(
     readonly directory: string,
     /** Undefined for the mount on "/", and on a system without a mount table. */
     readonly mountId: string | undefined,
-    private readonly limitThreads: Limit,
+    /** Waiting for one of these counts toward the timeout. */
+    private readonly sharedThreads: Semaphore,
   ) {}
 
   get isUnresponsive(): boolean {
@@ -53,26 +52,29 @@ export class Volume {
       this.timeoutListeners.add(reject);
       this.queueCall(async () => {
         if (!this.timeoutListeners.has(reject)) return;
-        const result = await call();
-        if (this.timeoutListeners.delete(reject)) resolve(result);
-        else discardResult?.(result);
-      }).catch((error: Error) => {
-        this.timeoutListeners.delete(reject);
-        reject(error);
+        try {
+          const result = await call();
+          if (this.timeoutListeners.delete(reject)) resolve(result);
+          else discardResult?.(result);
+        } catch (error) {
+          this.timeoutListeners.delete(reject);
+          reject(error as Error);
+        }
       });
     });
   }
 
-  /** Also while the volume is unresponsive, for a call that must run eventually, such as `close`. */
-  queueCall(call: () => Promise<void>): Promise<void> {
-    return this.limitCalls(async () => {
+  /** Also while the volume is unresponsive, for a call that must run eventually, such as `close`. Ignores its error. */
+  queueCall(call: () => Promise<void>): void {
+    this.ownThreads.acquire(() => {
       const runningCall = { startTimeMs: performance.now() };
       this.runningCalls.add(runningCall);
-      try {
-        await this.limitThreads(call);
-      } finally {
+      const releaseThread = (): void => {
         this.runningCalls.delete(runningCall);
-      }
+        this.sharedThreads.release();
+        this.ownThreads.release();
+      };
+      this.sharedThreads.acquire(() => void call().then(releaseThread, releaseThread));
     });
   }
 

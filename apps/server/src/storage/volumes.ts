@@ -1,10 +1,10 @@
 import { EventEmitter } from "node:events";
 import { statfs } from "node:fs/promises";
 import { join } from "node:path";
-import pLimit from "p-limit";
 import { getMounts } from "./mount-table";
+import { Semaphore } from "./semaphore";
 import { THREAD_LIMITS } from "./thread-pool";
-import { Volume, type Limit } from "./volume";
+import { Volume } from "./volume";
 
 // The thread pool and the mounts belong to the process, so this state does too.
 
@@ -12,8 +12,8 @@ const STATE_UPDATE_INTERVAL_MS = 100;
 
 const rootPaths = new Set<string>();
 const volumes = new Map<string, Volume>();
-const limitsByMountId = new Map<string, Limit>();
-const limitAllThreads: Limit = pLimit(THREAD_LIMITS.total);
+const threadsByMountId = new Map<string, Semaphore>();
+const allThreads = new Semaphore(THREAD_LIMITS.total);
 let timeoutMs = Infinity;
 
 export const volumeEvents = new EventEmitter<{ timeout: [Volume]; recovery: [Volume] }>().setMaxListeners(0);
@@ -38,11 +38,11 @@ function findAncestor(path: string, directories: { has: (path: string) => boolea
 }
 
 /** The mount on "/" has no limit of its own, because links lead from it to any other mount. */
-function getThreadLimit(mountId: string | undefined): Limit {
-  if (mountId === undefined) return limitAllThreads;
-  const limitMountThreads: Limit = limitsByMountId.get(mountId) ?? pLimit(THREAD_LIMITS.mount);
-  limitsByMountId.set(mountId, limitMountThreads);
-  return (run) => limitMountThreads(() => limitAllThreads(run));
+function getSharedThreads(mountId: string | undefined): Semaphore {
+  if (mountId === undefined) return allThreads;
+  const threads = threadsByMountId.get(mountId) ?? new Semaphore(THREAD_LIMITS.mount, allThreads);
+  threadsByMountId.set(mountId, threads);
+  return threads;
 }
 
 /**
@@ -57,7 +57,7 @@ export function getVolume(path: string): Volume {
   const mountId = mounts.get(findAncestor(directory, mounts) ?? "")?.id;
   // After a forced unmount, the old mount's calls may stay blocked. The new mount gets a new volume.
   const key = `${mountId}:${directory}`;
-  const volume = volumes.get(key) ?? new Volume(directory, mountId, getThreadLimit(mountId));
+  const volume = volumes.get(key) ?? new Volume(directory, mountId, getSharedThreads(mountId));
   volumes.set(key, volume);
   return volume;
 }
