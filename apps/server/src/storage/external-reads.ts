@@ -1,6 +1,7 @@
+import type { LimitFunction } from "p-limit";
+import { raceWithSignal } from "../utilities/abort";
 import { statfs } from "./media-file-system";
 import { withMediaFile } from "./open-file";
-import type { Limit } from "./volume";
 import { getVolume, hasRunningCalls } from "./volumes";
 
 // ffmpeg, sharp and the decode threads open a path themselves, so no volume sees their calls. A probe of the same
@@ -45,7 +46,7 @@ export function trackBlockingCall<Result>(call: Promise<Result>): Promise<Result
 
 export interface ExternalReadOptions {
   /** Shared with other volumes, so a slot is taken only once `path` has answered, and is freed at a timeout. */
-  limit?: Limit;
+  limit?: LimitFunction;
   /** Drops a read that hasn't started. */
   abortSignal?: AbortSignal;
 }
@@ -60,12 +61,9 @@ export async function runExternalRead<Result>(
     abortSignal?.throwIfAborted();
     getVolume(path).assertResponsive();
     const timeout = new AbortController();
-    const timeoutRejection = new Promise<never>((_resolve, reject) => {
-      timeout.signal.addEventListener("abort", () => reject(timeout.signal.reason as Error));
-    });
     const stopMonitoring = monitorFile(path, (error) => timeout.abort(error));
     try {
-      return await Promise.race([timeoutRejection, trackBlockingCall(read(timeout.signal))]);
+      return await raceWithSignal(trackBlockingCall(read(timeout.signal)), timeout.signal);
     } finally {
       stopMonitoring();
     }
