@@ -74,8 +74,9 @@ test("a series whose directory is renamed keeps its item across batches", async 
 });
 
 test("a movie that is renamed after the walk keeps its item", async () => {
-  const library = await scanFiles(server, "movies", createFiles(video, ["A (2001).mkv"]));
+  const library = await scanFiles(server, "movies", createFiles(video, ["A (2001).mkv", "Gone (2003).mkv"]));
   const [{ id }] = await library.listItems();
+  await library.remove("Gone (2003).mkv");
   await library.write({ "A (2001).nfo": "<movie><plot>A plot.</plot></movie>" });
 
   // The lock holds the scan between its walk and its batch.
@@ -116,6 +117,20 @@ test("an episode that is renamed to a deleted one's name doesn't get its progres
   await library.rescan();
 
   expect(await library.getItemOfFile(getEpisodePath(2))).toMatchObject({ episodeNumber: 2, progress: null });
+});
+
+test("a returning episode doesn't get the progress of a deleted one that had taken its name", async () => {
+  const library = await scanFiles(server, "series", createFiles(video, [1, 2, 3].map(getEpisodePath)));
+  await savePercent(admin, (await library.getFile(getEpisodePath(1))).itemId, 40);
+  await library.move(getEpisodePath(2), ".trash");
+  await library.move(getEpisodePath(1), getEpisodePath(2));
+  await library.rescan();
+
+  await library.remove(getEpisodePath(2));
+  await library.move(".trash", getEpisodePath(4));
+  await library.rescan();
+
+  expect(await library.getItemOfFile(getEpisodePath(4))).toMatchObject({ progress: null });
 });
 
 test("a movie that is renamed to be a version of another brings its progress", async () => {

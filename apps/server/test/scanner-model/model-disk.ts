@@ -138,7 +138,7 @@ export class ModelDisk {
     const canInsert =
       this.changedWorks.size === 0 &&
       !diskFaults.onAccess &&
-      entries.every(({ work }) => this.listCopies(work).length === 1);
+      entries.every(({ work }) => !this.mayHaveCopies(work));
     let name = this.idCount++;
     for (const entry of entries.toSorted((first, second) => second.name - first.name)) {
       const vacatedName = entry.name;
@@ -153,7 +153,7 @@ export class ModelDisk {
   /** Replaces the content, at the same path or under the same name with another extension. */
   upgrade(index: number, choice: number) {
     const entry = this.chooseEntry(index);
-    if (!entry || this.changedWorks.has(entry.work) || this.listCopies(entry.work).length > 1) return;
+    if (!entry || this.changedWorks.has(entry.work) || this.mayHaveCopies(entry.work)) return;
     rmSync(this.getPath(entry), { recursive: true });
     entry.extension = choice % 2 ? this.layout.extension : this.layout.extension.toUpperCase();
     this.writeContent(entry);
@@ -229,6 +229,10 @@ export class ModelDisk {
 
   private isTransferable({ name }: Location) {
     return this.directoriesByName.get(name)?.size === 1;
+  }
+
+  private mayHaveCopies(work: number) {
+    return this.listCopies(work).length > 1 || this.wasOnFailingMount(work);
   }
 
   private listCopies(work: number) {

@@ -98,8 +98,14 @@ export async function relocateFiles(
   const matchedIds = new Set([...matches.values()].map(({ id }) => id));
   const lostRows = presentRows.filter(({ id }) => !matchedIds.has(id));
   const updates = [...matches].filter(([file, row]) => !isDeferred(file) && !isUnchanged(file, row));
+  const lostItemIds = lostRows.flatMap(({ itemId }) => itemId ?? []);
+  await markMissing(transaction, lostRows);
+  await nameOtherCopiesAsSuccessors(transaction, lostItemIds);
   // The updated rows leave the unique index of paths first, as two of them may exchange their paths.
-  await markMissing(transaction, [...lostRows, ...updates.map(([, row]) => row)]);
+  await markMissing(
+    transaction,
+    updates.map(([, row]) => row),
+  );
   await updateRows(transaction, updates);
 
   // Nothing refers to a file that never had an item.
@@ -107,12 +113,10 @@ export async function relocateFiles(
   await transaction
     .delete(mediaFiles)
     .where(and(isAnyOf(mediaFiles.id, lostFileIds), isNull(mediaFiles.itemId)));
-  const lostItemIds = lostRows.flatMap(({ itemId }) => itemId ?? []);
   const movedItemIds = updates.flatMap(
     ([file, row]) => (file.contentHash === row.contentHash && row.itemId) || [],
   );
   await invalidateSiblingFingerprints(transaction, [...lostItemIds, ...movedItemIds]);
-  await nameOtherCopiesAsSuccessors(transaction, lostItemIds);
   return {
     units: changedUnits.filter(({ files }) => !files.some(isDeferred)).map(({ unit }) => unit),
     missingFileCount: lostItemIds.length,

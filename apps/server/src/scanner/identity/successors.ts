@@ -19,7 +19,7 @@ export async function nameSuccessors(transaction: Database, pairs: ItemPair[]): 
 
 /**
  * For each of `lostItemIds` that has no file left, names a present item with its natural key. It must run before the
- * scan's batches: afterwards, an item with that key may be another work that was renamed.
+ * scan moves any row: afterwards, an item with that key may be another work that was renamed or has returned.
  */
 export async function nameOtherCopiesAsSuccessors(
   transaction: Database,
@@ -31,8 +31,8 @@ export async function nameOtherCopiesAsSuccessors(
     from items as lost
     join items as copy on copy.natural_key = lost.natural_key and copy.library_id = lost.library_id
     where lost.id = any(${sql.param(lostItemIds)}::uuid[])
-      and not exists (select from media_files where item_id = lost.id and status <> 'missing')
-      and exists (select from media_files where item_id = copy.id and status = 'indexed')
+      and not exists (select from media_files where item_id = lost.id and (status <> 'missing' or has_moved))
+      and exists (select from media_files where item_id = copy.id and status = 'indexed' and not has_moved)
     order by lost.id, copy.added_at desc`);
   await nameSuccessors(transaction, rows);
 }
