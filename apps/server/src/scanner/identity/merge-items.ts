@@ -7,7 +7,6 @@ import { isAnyOf } from "../store/lookups";
 import { upsertRows } from "../store/upsert";
 
 /** Two items of one work. The merged item is described as `presentId` is. */
-// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- a query's row type needs an implicit index signature
 export type ItemPair = { lostId: string; presentId: string };
 
 export interface MergedPair extends ItemMerge {
