@@ -17,6 +17,11 @@ function getBackupDirectory({ dataDirectory }: Settings): string {
   return path.join(dataDirectory, "backups");
 }
 
+async function createBackupDirectory(settings: Settings): Promise<void> {
+  await mkdir(settings.dataDirectory, { recursive: true });
+  await mkdir(getBackupDirectory(settings), { recursive: true, mode: 0o700 });
+}
+
 export function getBackupPath(settings: Settings, backupId: string): string {
   return path.join(getBackupDirectory(settings), `${backupId}.zip`);
 }
@@ -27,7 +32,7 @@ function isInFuture({ createdAt }: Backup): boolean {
 
 /** Newest first. A backup with a future time was made while the clock was ahead, and so before the current ones. */
 export async function listBackups(settings: Settings): Promise<Backup[]> {
-  await mkdir(getBackupDirectory(settings), { recursive: true });
+  await createBackupDirectory(settings);
   const fileNames = await readdir(getBackupDirectory(settings));
   const backups: Backup[] = [];
   for (const fileName of fileNames.sort().reverse()) {
@@ -52,7 +57,7 @@ export async function createBackup(
   const createdAt = new Date().toISOString();
   const id = `mantel-${createdAt.replaceAll(":", "-")}-${reason}`;
   const backupPath = getBackupPath(settings, id);
-  await mkdir(getBackupDirectory(settings), { recursive: true });
+  await createBackupDirectory(settings);
   try {
     await writeArchive(database, settings.dataDirectory, backupPath + PARTIAL_SUFFIX);
     await rename(backupPath + PARTIAL_SUFFIX, backupPath);

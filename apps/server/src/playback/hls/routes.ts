@@ -5,7 +5,7 @@ import type { App } from "../../http/app";
 import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError } from "../../http/errors";
 import { sendFile } from "../../http/send-file";
-import { createSignedQuery } from "../../accounts/signed-urls";
+import { createSignedQuery, SIGNATURE_LIFETIME_MS } from "../../accounts/signed-urls";
 import { retryAfterRename } from "../renamed-files";
 import { getSessionPart, type HlsPart } from "../sessions";
 import type { HlsStream } from "./hls-stream";
@@ -23,6 +23,15 @@ function sendPlaylist(reply: FastifyReply, playlist: string): FastifyReply {
     .type("application/vnd.apple.mpegurl")
     .header("cache-control", "private, no-cache")
     .send(playlist);
+}
+
+/**
+ * A player loads a playlist once, so its URLs outlast `streamUrl` by the file's duration. The expiry counts from
+ * the session's creation, because counting from the request would let a signed URL renew itself.
+ */
+function createPlaylistQuery({ login, url }: PartRequest, { file, sessionCreatedAt }: HlsPart): string {
+  const expiresAtMs = sessionCreatedAt.getTime() + SIGNATURE_LIFETIME_MS + (file.durationMs ?? 0);
+  return createSignedQuery(login, url, expiresAtMs);
 }
 
 export function registerHlsRoutes(app: App, context: ServerContext, registry: StreamRegistry): void {
@@ -64,17 +73,16 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
     }
   }
 
-  app.get(`${prefix}/master.m3u8`, options, async ({ login, params, url }, reply) => {
-    const { file, plan } = await getSessionPart(context.database, login, params.id, params.partIndex);
-    return sendPlaylist(reply, createMasterPlaylist(plan, file.bitrate ?? 0, createSignedQuery(login, url)));
+  app.get(`${prefix}/master.m3u8`, options, async (request, reply) => {
+    const part = await getPart(request);
+    const signedQuery = createPlaylistQuery(request, part);
+    return sendPlaylist(reply, createMasterPlaylist(part.plan, part.file.bitrate ?? 0, signedQuery));
   });
 
   app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
-    const { boundaries } = (await openStream(request, await getPart(request))).options.source;
-    return sendPlaylist(
-      reply,
-      createMediaPlaylist(boundaries, createSignedQuery(request.login, request.url)),
-    );
+    const part = await getPart(request);
+    const { boundaries } = (await openStream(request, part)).options.source;
+    return sendPlaylist(reply, createMediaPlaylist(boundaries, createPlaylistQuery(request, part)));
   });
 
   app.get(`${prefix}/init.mp4`, options, (request, reply) => sendSegment(request, reply, INIT_SEGMENT_INDEX));
