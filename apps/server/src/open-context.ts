@@ -1,9 +1,13 @@
 import { mkdir } from "node:fs/promises";
+import { join } from "node:path";
 import { pino } from "pino";
 import { createBackup } from "./backups/backups";
+import { listLibraryRows } from "./catalog/libraries";
 import type { ServerContext } from "./context";
 import { connectDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
+import { DiskCache } from "./disk-cache";
+import { ITEM_MERGE_STEPS } from "./item-merge-steps";
 import { migrateJobQueue } from "./jobs/queue-migration";
 import type { PluginHostContext } from "./plugins/host-context";
 import type { Plugin } from "./plugins/plugin";
@@ -12,6 +16,7 @@ import { SCAN_COMPLETION_STEPS } from "./scan-completion-steps";
 import type { ScannerContext } from "./scanner/scanner-context";
 import type { Settings } from "./settings";
 import { StartupError } from "./startup-error";
+import { registerRoots, setVolumeTimeout } from "./storage/volumes";
 import { assertMediaToolsInstalled, checkFfmpegComponents } from "./system/media-tools";
 
 /** What all subjects together need. The server and each worker process open one. */
@@ -30,9 +35,11 @@ export async function openContext(
   const context: ApplicationContext = {
     settings,
     database,
+    cache: new DiskCache(join(settings.dataDirectory, "cache"), settings.cacheBytes, logger),
     logger,
     missingFfmpegComponents: checkFfmpegComponents(logger),
     scanCompletionSteps: SCAN_COMPLETION_STEPS,
+    itemMergeSteps: ITEM_MERGE_STEPS,
     extraPlugins,
     // A request may name the title that the other application gave an item.
     onLibrarySynced: () => fulfilRequests(database),
@@ -42,6 +49,8 @@ export async function openContext(
       createBackup: () => createBackup(context, "migration"),
       migrateJobQueue: () => migrateJobQueue(context),
     });
+    setVolumeTimeout(settings.mediaTimeoutMs);
+    registerRoots((await listLibraryRows(database)).flatMap(({ paths }) => paths));
     return context;
   } catch (error) {
     await closeContext(context);

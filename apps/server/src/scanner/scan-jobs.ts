@@ -5,12 +5,14 @@ import type { Database } from "../database/connection";
 import { isDatabaseUnavailable } from "../database/connection-errors";
 import { getOnlyRow } from "../database/queries";
 import { enqueueJob, type Job } from "../jobs/job";
-import { indexNextBatch } from "./batches";
+import { VolumeTimeoutError } from "../storage/volume";
+import { indexAllBatches } from "./batches";
 import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
-import { rereadUnits } from "./reread";
+import { findContentCopies } from "./identity/merge-copies";
+import { rereadSplitGroups, rereadUnits } from "./reread";
 import { assertRootsAvailable, RootUnavailableError } from "./roots";
 import type { ScannerContext } from "./scanner-context";
-import { assertScanRunning, finishScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
+import { finishScan, getRunningScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
 import { scans, type ScanRow } from "./schema";
 import { updateCatalog } from "./store/catalog-update";
 import { hasFilesOfOlderScanner, hasInvalidatedFiles } from "./store/outdated-files";
@@ -21,18 +23,20 @@ async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: 
   const library = await findLibraryRow(database, scan.libraryId);
   if (!library) throw new ScanStoppedError(`Library ${scan.libraryId} was removed`);
   await assertRootsAvailable(database, library);
-  const { hasUnsettledFiles, outdatedUnits } = await discoverChanges(database, library, scan, abortSignal);
-  while (await indexNextBatch(database, scan.id, "skip", abortSignal));
-  while (await indexNextBatch(database, scan.id, "wait", abortSignal));
-  await rereadUnits(database, library, scan, outdatedUnits, abortSignal);
-  await assertScanRunning(database, scan.id);
-  if (await hasUnfinishedChanges(database, library.id)) {
-    await updateCatalog(database, library);
+  const discovery = await discoverChanges(database, library, scan, abortSignal);
+  await indexAllBatches(database, scan.id, abortSignal);
+  await rereadUnits(database, library, scan, discovery.outdatedUnits, abortSignal);
+  await rereadSplitGroups(database, library, scan, discovery.dividedUnits, abortSignal);
+  const { deferredFileCount } = await getRunningScan(database, scan.id);
+  // A copy's mount may have returned, which changes no file.
+  const contentCopies = await findContentCopies(database, library.kind);
+  if (contentCopies.length > 0 || (await hasUnfinishedChanges(database, library.id))) {
+    await updateCatalog(context, library, contentCopies);
     for (const runStep of context.scanCompletionSteps) await runStep(context, library);
   }
 
-  if (hasUnsettledFiles) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
-  else if (await hasInvalidatedFiles(database, library.id))
+  if (deferredFileCount > 0) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
+  else if (discovery.hasInvalidatedSiblings && (await hasInvalidatedFiles(database, library.id)))
     await queueScan(database, library.id, scan.trigger);
   else if (await hasFilesOfOlderScanner(database, library.id))
     await queueScan(database, library.id, "schedule");
@@ -60,7 +64,9 @@ export const scanLibraryJob: Job<{ scanId: string }, ScannerContext> = {
       // The job runs again once PostgreSQL is back.
       if (isDatabaseUnavailable(error)) throw error;
       const cause = (error instanceof DrizzleQueryError ? error.cause : error) as Error;
-      const isExpected = cause instanceof RootUnavailableError || cause instanceof ScanStoppedError;
+      const isExpected = [RootUnavailableError, ScanStoppedError, VolumeTimeoutError].some(
+        (type) => cause instanceof type,
+      );
       if (!isExpected) logger.error({ err: cause, libraryId: scan.libraryId }, "Scan failed");
       await finishScan(database, scan, cause.message);
     }

@@ -2,9 +2,11 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { App } from "../../http/app";
+import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError } from "../../http/errors";
 import { sendFile } from "../../http/send-file";
 import { createSignedQuery, SIGNATURE_LIFETIME_MS } from "../../accounts/signed-urls";
+import { retryAfterRename } from "../renamed-files";
 import { getSessionPart, type HlsPart } from "../sessions";
 import type { HlsStream } from "./hls-stream";
 import { createMasterPlaylist, createMediaPlaylist, createSdrVariantQuery } from "./playlists";
@@ -45,13 +47,9 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
     return getSessionPart(context.database, login, params.id, params.partIndex);
   }
 
-  function openStream({ login, params, query }: PartRequest): Promise<HlsStream> {
-    return openSessionStream(context, registry, {
-      login,
-      sessionId: params.id,
-      partIndex: params.partIndex,
-      variant: query.variant,
-    });
+  function openStream({ login, params, query }: PartRequest, part: HlsPart): Promise<HlsStream> {
+    const key = { login, sessionId: params.id, partIndex: params.partIndex, variant: query.variant };
+    return openSessionStream(context, registry, key, part);
   }
 
   async function sendSegment(
@@ -59,17 +57,19 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
     reply: FastifyReply,
     index: number,
   ): Promise<FastifyReply> {
-    const disconnection = new AbortController();
-    reply.raw.once("close", () => disconnection.abort());
-    const stream = await openStream(request);
-    const { plan, boundaries } = stream.options.source;
-    if (index > boundaries.length - 2) throw createNotFoundError("segment");
+    const disconnectionSignal = getDisconnectionSignal(reply);
+    async function sendFromPart(part: HlsPart): Promise<FastifyReply> {
+      const stream = await openStream(request, part);
+      if (index > stream.options.source.boundaries.length - 2) throw createNotFoundError("segment");
+      const filePath = await stream.getSegment(index, disconnectionSignal);
+      await context.cache.markUsed(filePath);
+      return sendFile(reply, filePath, { contentType: part.plan.video ? "video/mp4" : "audio/mp4" });
+    }
     try {
-      const filePath = await stream.getSegment(index, disconnection.signal);
-      return await sendFile(reply, filePath, { contentType: plan.video ? "video/mp4" : "audio/mp4" });
+      return await retryAfterRename(context.database, () => getPart(request), sendFromPart);
     } catch (error) {
       // Players cancel a request whenever the viewer seeks.
-      if (disconnection.signal.aborted) return reply.hijack();
+      if (disconnectionSignal.aborted) return reply.hijack();
       throw error;
     }
   }
@@ -81,10 +81,11 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   });
 
   app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
-    const [stream, part] = await Promise.all([openStream(request), getPart(request)]);
+    const part = await getPart(request);
+    const { boundaries } = (await openStream(request, part)).options.source;
     const signedQuery = createPlaylistQuery(request, part);
     const query = request.query.variant ? createSdrVariantQuery(signedQuery) : signedQuery;
-    return sendPlaylist(reply, createMediaPlaylist(stream.options.source.boundaries, query));
+    return sendPlaylist(reply, createMediaPlaylist(boundaries, query));
   });
 
   app.get(`${prefix}/init.mp4`, options, (request, reply) => sendSegment(request, reply, INIT_SEGMENT_INDEX));

@@ -6,7 +6,7 @@ import { createNotFoundError } from "../../http/errors";
 import type { PlannedFile } from "../choose-parts";
 import { getKeyframeTimes } from "../keyframes/keyframe-index";
 import { copiesVideoIntoHls, getSdrVariantPlan } from "../plan";
-import { getSessionPart } from "../sessions";
+import type { HlsPart } from "../sessions";
 import type { StreamSource } from "./ffmpeg-arguments";
 import type { HlsStream } from "./hls-stream";
 import { INIT_SEGMENT_INDEX } from "./segmenter";
@@ -44,22 +44,26 @@ function openPartStream(
 ): Promise<HlsStream> {
   const source = createStreamSource(part);
   const startIndex = findSegmentIndex(source.boundaries, (startPositionMs - part.file.startMs) / 1000);
-  return registry.openStream(getStreamId(key), key.login.id, source, startIndex);
+  return registry.openStream(
+    getStreamId(key),
+    { loginId: key.login.id, fileId: part.file.id },
+    source,
+    startIndex,
+  );
 }
 
 export async function openSessionStream(
   context: ServerContext,
   registry: StreamRegistry,
   key: StreamKey,
+  { file, plan: partPlan, startPositionMs }: HlsPart,
 ): Promise<HlsStream> {
-  const { login, sessionId, partIndex } = key;
-  const {
-    file,
-    plan: partPlan,
-    startPositionMs,
-  } = await getSessionPart(context.database, login, sessionId, partIndex);
   const openedStream = registry.findStream(getStreamId(key));
-  if (openedStream) return openedStream;
+  if (openedStream) {
+    // A scan may have found the file under another name since the stream was opened.
+    openedStream.options.source.filePath = getAbsolutePath(file);
+    return openedStream;
+  }
 
   const plan = key.variant ? getSdrVariantPlan(partPlan) : partPlan;
   if (!plan) throw createNotFoundError("variant");

@@ -4,14 +4,17 @@ import type {
   LibraryFile,
   LibraryFileQuery,
   ManagedLibrary,
+  SavedLibrary,
   UpdateLibraryRequest,
 } from "@mantel/contract/library-management";
-import { and, eq } from "drizzle-orm";
+import { listLibraryWarnings } from "@mantel/contract/library-warnings";
+import { and, eq, ne } from "drizzle-orm";
 import { listLibraryRows } from "../../catalog/libraries";
 import { libraries, type LibraryRow } from "../../catalog/library-schema";
 import { mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
 import { getOnlyRow } from "../../database/queries";
+import { listVolumesOfRoot } from "../../storage/volumes";
 import { queueScan } from "../scan-jobs";
 import { listScans, serializeScan } from "../scans";
 import { validateRootPaths } from "./root-paths";
@@ -19,12 +22,21 @@ import { validateRootPaths } from "./root-paths";
 export async function describeLibrary(database: Database, library: LibraryRow): Promise<ManagedLibrary> {
   const recentScans = await listScans(database, library.id, 2);
   const scan = recentScans.find(({ status }) => status === "running") ?? recentScans[0];
-  return { ...library, scan: scan ? serializeScan(scan) : null };
+  const unresponsivePaths = library.paths
+    .flatMap(listVolumesOfRoot)
+    .filter(({ isUnresponsive }) => isUnresponsive)
+    .map(({ directory }) => directory);
+  return { ...library, unresponsivePaths, scan: scan ? serializeScan(scan) : null };
 }
 
 export async function listManagedLibraries(database: Database): Promise<ManagedLibrary[]> {
   const rows = await listLibraryRows(database);
   return Promise.all(rows.map((library) => describeLibrary(database, library)));
+}
+
+export async function addWarnings(database: Database, library: ManagedLibrary): Promise<SavedLibrary> {
+  const otherLibraries = await listLibraryRows(database, ne(libraries.id, library.id));
+  return { ...library, warnings: listLibraryWarnings(library, otherLibraries).map(({ message }) => message) };
 }
 
 /** Also queues the library's first scan. */
@@ -40,7 +52,11 @@ export async function createLibrary(
         .values({ ...request, paths })
         .returning(),
     );
-    return { ...library, scan: serializeScan(await queueScan(transaction, library.id, "request")) };
+    return {
+      ...library,
+      unresponsivePaths: [],
+      scan: serializeScan(await queueScan(transaction, library.id, "request")),
+    };
   });
 }
 
@@ -70,7 +86,7 @@ export async function listLibraryFiles(
     .select({ rootPath, path: relativePath, status: mediaFiles.status, itemId, error })
     .from(mediaFiles)
     .where(condition)
-    .orderBy(rootPath, relativePath)
+    .orderBy(rootPath, relativePath, mediaFiles.status)
     .limit(PAGE_SIZE)
     .offset((page - 1) * PAGE_SIZE);
   return {
