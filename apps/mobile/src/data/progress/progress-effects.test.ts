@@ -77,6 +77,21 @@ test("the next episode skips those that are finished", async () => {
   expect(account.responses.get(getItem("series")).nextItem.id).toBe("e3");
 });
 
+test("the last episode of a season leads to the first of the next season", async () => {
+  const account = Object.assign(openAccount(), { isOnline: false });
+  const receiveChildren = (parentId, children) =>
+    account.responses.receive(getPage(getItems({ parentId }), 1).path, createPage(children));
+  receiveChildren("series", [
+    createItem({ id: "season", kind: "season", seasonNumber: 1, childCount: EPISODES.length }),
+    createItem({ id: "season-2", kind: "season", seasonNumber: 2, childCount: 1 }),
+  ]);
+  receiveChildren("season-2", [{ ...EPISODES[0], id: "s2e1", parentId: "season-2", seasonNumber: 2 }]);
+
+  await moveTo(account, "e3", { percent: 100 });
+
+  expect(account.responses.get(getItem("series")).nextItem.id).toBe("s2e1");
+});
+
 test("an item that only a search carried is saved when it enters Continue", async () => {
   const account = openAccount();
   account.responses.receive("/api/search", [createItem({ id: "found" })], { shouldSave: false });

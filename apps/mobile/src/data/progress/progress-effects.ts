@@ -25,15 +25,24 @@ function moveToStartOfContinue(home: Home, item: Item): Home {
   return { ...home, continueItems: [item, ...removeFromContinue(home, item).continueItems] };
 }
 
-/** From the episode's detail, which a player has loaded, or else from its season's list. */
-function findFollowingEpisode(episode: Item, { getResponse }: EffectSource): Item | null {
-  const detail = getResponse(getItem(episode.id));
-  if (detail) return detail.nextItem;
-  const list = getItems({ parentId: episode.parentId ?? "" });
-  const episodes: Item[] = [];
+function listStoredChildren(parentId: string | null, { getResponse }: EffectSource): Item[] {
+  const list = getItems({ parentId: parentId ?? "" });
+  const children: Item[] = [];
   for (let page = getResponse(getPage(list, 1)); page; page = getResponse(getPage(list, page.page + 1))) {
-    episodes.push(...page.items);
+    children.push(...page.items);
   }
+  return children;
+}
+
+/** From the episode's detail, which a player has loaded, or else from the lists of its season and the next. */
+function findFollowingEpisode(episode: Item, source: EffectSource): Item | null {
+  const detail = source.getResponse(getItem(episode.id));
+  if (detail) return detail.nextItem;
+  const episodes = listStoredChildren(episode.parentId, source);
+  const seasons = listStoredChildren(episode.seriesId, source).filter((season) => season.seasonNumber !== 0);
+  const seasonIndex = seasons.findIndex(({ id }) => id === episode.parentId);
+  const nextSeason = seasons[seasonIndex]?.childCount === episodes.length && seasons[seasonIndex + 1];
+  if (nextSeason) episodes.push(...listStoredChildren(nextSeason.id, source));
   const index = episodes.findIndex(({ id }) => id === episode.id);
   return index === -1 ? null : (episodes[index + 1] ?? null);
 }
