@@ -152,3 +152,14 @@ describe("after Home has shown another device's newer page", () => {
     });
   });
 });
+
+test("offline, Mark done doesn't wait for a silent server", async () => {
+  const account = Object.assign(openAccount(), { isOnline: false });
+  await account.responses.fetch(getHome()).catch(() => {});
+  account.responseBodies["/api/progress/movie"] = new Promise(() => {});
+  account.isOnline = true;
+
+  await account.progress.setCompleted(MOVIE, true);
+
+  expect(account.items.get("movie").progress.completed).toBe(true);
+});

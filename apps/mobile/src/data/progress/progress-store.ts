@@ -95,7 +95,7 @@ export class ProgressStore {
     getPosition: (position: Position) => Position,
   ): Promise<Position> {
     const session = this.getSession(item);
-    await session.checkServer(item);
+    if (!session.isOffline) await session.checkServer(item);
     const previousPosition = session.state.position;
     session.jumpTo(item, getPosition(previousPosition), this);
     return previousPosition;
