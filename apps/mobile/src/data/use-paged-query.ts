@@ -54,11 +54,12 @@ export function usePagedQuery<Entry>(
   const storedPages = useAtomValue(pagesAtom);
 
   const key = list && JSON.stringify([path, listNearbyPages(range)]);
-  const requests = useRef({ key, freshPaths: new Set<string>() });
-  /** A new `key` is a scroll, which needs only the pages that are stale. The same one makes all pages stale. */
+  const requests = useRef({ key, path, freshPaths: new Set<string>() });
+  /** A scroll needs only the pages that are stale. Any other cause makes all pages stale. */
   async function fetchStalePages(): Promise<void> {
-    const freshPaths = key === requests.current.key ? new Set<string>() : requests.current.freshPaths;
-    requests.current = { key, freshPaths };
+    const isScroll = path === requests.current.path && key !== requests.current.key;
+    const freshPaths = isScroll ? requests.current.freshPaths : new Set<string>();
+    requests.current = { key, path, freshPaths };
     const pageFetches = listNearbyPages(range).map(async (pageNumber) => {
       const page = list && getPage(list, pageNumber);
       if (!page || freshPaths.has(page.path)) return;

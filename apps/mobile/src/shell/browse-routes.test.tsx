@@ -65,6 +65,20 @@ test("one of several libraries of a kind can be chosen", async () => {
   await waitFor(() => expect(queries.at(-1)).toMatchObject({ libraryId: "library-family" }));
 });
 
+test("returning to a kind fetches its list again", async () => {
+  mockCatalog([MOVIE], [MOVIE_LIBRARY, { id: "library-comics", name: "Comics", kind: "comics" }]);
+  mockGet("/api/items", createPage([]));
+  renderApp("/library");
+  await screen.findByText("0 movies");
+  await pressControl("tab", "Comics");
+  await screen.findByText("0 comics");
+  mockGet("/api/items", createPage([MOVIE]));
+
+  await pressControl("tab", "Movies");
+
+  expect(await screen.findByText("1 movie")).toBeOnTheScreen();
+});
+
 test("a series opens on the season of its next episode", async () => {
   const createSeason = (seasonNumber) =>
     createItemDetail({
