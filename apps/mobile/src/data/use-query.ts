@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation, useRoute } from "expo-router";
 import { atom, useAtomValue } from "jotai";
 import { useCallback, useRef, useState } from "react";
-import useSWR from "swr";
+import useSWR, { type SWRResponse } from "swr";
 import type { Endpoint } from "../api/endpoint";
 import { useAccount } from "./account-provider";
 
@@ -40,13 +40,23 @@ export function useRevalidation<Data>(
   storedData: Data | undefined,
   { keepPreviousData = false, shouldPoll }: QueryOptions<Data>,
 ): Query<Data> {
+  const { store, invalidationCountAtom } = useAccount();
   const navigation = useNavigation();
   const route = useRoute();
   const isPolling = storedData !== undefined && Boolean(shouldPoll?.(storedData));
-  const request = useSWR<void, Error>(
+  const request: SWRResponse<number, Error> = useSWR(
     key === null ? null : [route.key, key],
-    async () => void (await fetchData()),
+    async () => {
+      const invalidationCount = store.get(invalidationCountAtom);
+      await fetchData();
+      return invalidationCount;
+    },
     {
+      // SWR drops a reconnect event while a request is running, although that request may predate the change.
+      onSuccess(invalidationCount: number) {
+        if (invalidationCount !== store.get(invalidationCountAtom) && navigation.isFocused())
+          void request.mutate();
+      },
       isVisible: () => navigation.isFocused(),
       refreshInterval: isPolling ? POLL_INTERVAL_MS : 0,
       shouldRetryOnError: isPolling,

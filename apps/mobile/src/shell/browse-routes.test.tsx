@@ -79,6 +79,34 @@ test("returning to a kind fetches its list again", async () => {
   expect(await screen.findByText("1 movie")).toBeOnTheScreen();
 });
 
+test("a series that is marked done while its detail is loading shows as done", async () => {
+  const series = createItemDetail({
+    id: "series",
+    kind: "series",
+    title: "Polar Station",
+    childCount: 1,
+    unwatchedCount: 2,
+  });
+  mockCatalog([series]);
+  mockGet("/api/items/series", { ...series, unwatchedCount: 0 });
+  let sendStaleResponse;
+  const staleResponse = new Promise((resolve) => (sendStaleResponse = resolve));
+  mockServer.use(
+    http.get(`${SERVER_URL}/api/items/series`, () => staleResponse, { once: true }),
+    http.put(`${SERVER_URL}/api/progress/series/episodes`, () =>
+      HttpResponse.json({ changedEpisodeIds: [] }),
+    ),
+  );
+  renderApp("/library");
+  await pressControl("button", /^Polar Station/);
+  await pressControl("button", "Mark done");
+  await screen.findByText("Marked as done");
+
+  sendStaleResponse(HttpResponse.json(series));
+
+  expect(await screen.findByRole("button", { name: "Mark not done" })).toBeOnTheScreen();
+});
+
 test("a series opens on the season of its next episode", async () => {
   const createSeason = (seasonNumber) =>
     createItemDetail({
