@@ -39,5 +39,5 @@ export function renderApp(initialUrl = "/", { user = MEMBER, platform = createFa
     jest.useRealTimers();
     return <AppProviders store={store}>{children}</AppProviders>;
   }
-  return Object.assign(renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: Wrapper }), { platform });
+  return Object.assign(renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: Wrapper }), { platform, store });
 }

@@ -2,6 +2,7 @@ import type { LoginResponse, ServerInfo } from "@mantel/contract/accounts";
 import { Image } from "expo-image";
 import { atom } from "jotai";
 import { postLogout } from "../api/accounts";
+import { dismissToastAtom } from "../ui/toast";
 import { createAccountStores, type AccountStores } from "./account-stores";
 import { getConnectionKey, type Connection } from "./connection";
 import {
@@ -70,12 +71,13 @@ export const forgetServerAtom = atom(null, (get, set, serverId: string) => {
 /** The account that was in use before the current selection, to which `cancelSelectionAtom` returns. */
 const previousAccountAtom = atom<AccountReference | null>(null);
 
-/** Every change of selection locks, which also closes the previous account's screens. */
+/** Every change of selection locks, which also closes the previous account's screens and its toast. */
 const changeSelectionAtom = atom(null, (get, set, serverId: string | null, accountId: string | null) => {
   const server = get(activeServerAtom);
   const account = get(activeAccountAtom);
   if (server && account) set(previousAccountAtom, { serverId: server.id, accountId: account.id });
   set(isUnlockedAtom, false);
+  set(dismissToastAtom);
   set(savedStateAtom, { activeServerId: serverId, activeAccountId: accountId });
 });
 

@@ -24,6 +24,8 @@ export const showToastAtom = atom(null, (_get, set, toast: Toast) => {
   AccessibilityInfo.announceForAccessibility(toast.message);
 });
 
+export const dismissToastAtom = atom(null, (_get, set) => set(toastAtom, null));
+
 /** Returns the function that shows a toast, which replaces the previous one. */
 export function useToast(): (toast: Toast) => void {
   return useSetAtom(showToastAtom);
