@@ -1,3 +1,7 @@
+import { Platform } from "react-native";
+
+const IS_IOS = Platform.OS === "ios";
+
 /** Like expo-audio's player, it loads and reports asynchronously. It starts no timers. */
 function createFakePlayer() {
   const listeners = {};
@@ -39,8 +43,9 @@ function createFakePlayer() {
         return emitStatus(player.isLoaded ? {} : { error: "Source error" });
       });
     },
-    seekTo(seconds) {
-      player.currentTime = seconds;
+    seekTo(seconds, toleranceBeforeMs = Infinity) {
+      // The default tolerance of AudioPlayer.swift is infinite, so the position may be any earlier one.
+      player.currentTime = IS_IOS ? Math.max(0, seconds - toleranceBeforeMs / 1000) : seconds;
       return emitStatus();
     },
     setPlaybackRate: (rate) => (player.rate = rate),
@@ -55,6 +60,11 @@ function createFakePlayer() {
     emitFinish() {
       player.playing = false;
       return emitStatus({ didJustFinish: true });
+    },
+    /** The end of a call. `resumePlayback` in AudioPlayer.swift plays at 1×. */
+    resumeAfterInterruption() {
+      if (IS_IOS) player.rate = 1;
+      setPlaying(true);
     },
     emitRemoteCommand: (command) => listeners.remoteCommand({ command }),
   };

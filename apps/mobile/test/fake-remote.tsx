@@ -14,6 +14,7 @@ export function createFakeRemote() {
     requestFocus: jest.fn(),
     addKeyListener: addListener(keyListeners),
     addBackListener: addListener(backListeners),
+    pressBack: () => act(() => void [...backListeners].reverse().some((listener) => listener())),
     pressKey: (key) => act(() => [...keyListeners].forEach((listener) => listener(key))),
   };
 }

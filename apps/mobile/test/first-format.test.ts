@@ -7,6 +7,7 @@ import { readQueue } from "../src/data/queue-storage";
 import { createSessionStore } from "../src/data/saved-servers";
 import { activeStoresAtom, unlockAccountAtom } from "../src/data/session";
 import { PAGE_SETTINGS, TEXT_SETTINGS } from "../src/features/reader/preferences";
+import { UNDECODABLE_FORMATS } from "../src/media/undecodable-formats";
 import { createFakePlatform } from "./fake-platform";
 // What the first release stores. Never edit it for a later format: migrate instead.
 import browsingSnapshot from "./first-format-browsing.json";
@@ -95,6 +96,17 @@ test.each([TEXT_SETTINGS, PAGE_SETTINGS, SUBTITLE_LANGUAGE, AUDIO_LANGUAGE, CELL
     expect(openSnapshot().connection.preferences.get(preference)).toEqual(expected);
   },
 );
+
+test("the failed codecs are discarded, as they may all stem from one damaged file", () => {
+  const format = { codec: "hevc", isHdr: false, exceedsFullHd: false, failedAtMs: Date.now() };
+  const durable = {
+    "accounts/server-1.user-jonah/preferences/playback.undecodableFormats": [format, format],
+  };
+
+  const { preferences } = openSnapshot({ snapshots: [snapshot, { durable }] }).connection;
+
+  expect(preferences.get(UNDECODABLE_FORMATS)).toEqual([]);
+});
 
 test("the appearance keeps its value", () => {
   expect(openSnapshot().store.get(appearanceAtom)).toBe("light");

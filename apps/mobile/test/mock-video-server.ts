@@ -20,7 +20,7 @@ const VERSION = {
 export const MOVIE = createItemDetail({
   id: "movie",
   progress: createProgress({ itemId: "movie" }),
-  versions: [VERSION],
+  versions: [VERSION, { ...VERSION, id: "second" }],
 });
 const TRACK = { language: "eng", languageName: "English", title: null, isDefault: false };
 const AUDIO = { codec: "eac3", channelCount: 6, lossless: false };
@@ -51,8 +51,11 @@ const TRANSCODE = {
   video: { codec: "h264", width: 1920, height: 1080, hdr: false, reencoded: true },
 };
 
-/** Serves `MOVIE`, which is half watched. `sessionEvents` holds "open N" and "end N", in order. */
-export function mockVideoServer() {
+/**
+ * Serves `MOVIE`, which is half watched. `sessionEvents` holds "open N" and "end N", in order.
+ * `sessionOverrides` apply to a session without `forceTranscode`.
+ */
+export function mockVideoServer(sessionOverrides = {}) {
   const playbackRequests = [];
   const sessionEvents = [];
   const progressWrites = [];
@@ -62,7 +65,12 @@ export function mockVideoServer() {
       const body = await request.json();
       const id = String(playbackRequests.push(body));
       sessionEvents.push(`open ${id}`);
-      return HttpResponse.json({ ...SESSION, ...(body.forceTranscode && TRANSCODE), id });
+      return HttpResponse.json({
+        ...SESSION,
+        ...(body.forceTranscode ? TRANSCODE : sessionOverrides),
+        id,
+        versionId: body.versionId ?? SESSION.versionId,
+      });
     }),
     http.delete(`${SERVER_URL}/api/playback-sessions/:id`, ({ params }) => {
       sessionEvents.push(`end ${params.id}`);

@@ -12,7 +12,7 @@ import {
 } from "../data/playback-preferences";
 import { platformAtom } from "../data/saved-servers";
 import { resolveReadingSource, type ReadingSource } from "./reading/resolve-reading-source";
-import { limitToFullHd, restrictProfile, UNDECODABLE_FORMATS } from "./undecodable-formats";
+import { restrictProfile, UNDECODABLE_FORMATS } from "./undecodable-formats";
 
 const LOCK_SCREEN_ARTWORK_WIDTH = 720;
 
@@ -53,7 +53,7 @@ function createRequest(
   const profile = restrictProfile(deviceProfile, versions, preferences.get(UNDECODABLE_FORMATS), Date.now());
   return {
     ...choices,
-    profile: choices.forceTranscode ? limitToFullHd(profile) : profile,
+    profile,
     audioLanguage: preferences.get(AUDIO_LANGUAGE),
     subtitleLanguage: preferences.get(SUBTITLE_LANGUAGE),
     maxHeight,

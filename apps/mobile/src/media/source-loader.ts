@@ -15,7 +15,7 @@ export interface SourceConsumer {
 export class SourceLoader {
   /** Null unless one is open. */
   source: MediaSource | null = null;
-  /** Set once the recovery has given up on the original video. */
+  /** Set once the recovery has given up on the stream that the device's profile gives. */
   forceTranscode: true | undefined;
   private request: { abortController: AbortController; result: Promise<MediaSource | null> } | null = null;
   private previousRelease: Promise<unknown> = Promise.resolve();
@@ -57,7 +57,9 @@ export class SourceLoader {
 
   recoverFromFailure(failure: PlayerFailure, positionMs: number): void {
     const record = { failure, positionMs, timeMs: Date.now() };
-    const recovery = chooseRecovery(record, this.previousFailure, this.source?.video?.reencoded === false);
+    // Re-encoded video qualifies too: it may be above 1080p, or its audio may be what failed.
+    const canTranscode = Boolean(this.source?.video) && !this.forceTranscode;
+    const recovery = chooseRecovery(record, this.previousFailure, canTranscode);
     this.previousFailure = recovery === "reload" ? record : undefined;
     if (recovery === "transcode") this.forceTranscode = true;
     if (recovery === "fail") this.fail(undefined);

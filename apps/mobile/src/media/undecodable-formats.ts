@@ -3,13 +3,16 @@ import type { DeviceProfile, PlaybackSession } from "@mantel/contract/playback";
 import { z } from "zod";
 import type { Preference } from "../data/preference-store";
 
-/** A damaged file looks like a missing decoder, so the original is tried again after this long. */
+/** A damaged file looks like a missing decoder, so one file's failure restricts nothing. */
+const MINIMUM_FILE_COUNT = 2;
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 const FULL_HD = { maxWidth: 1920, maxHeight: 1080 };
 /** Every device decodes it up to 1080p, and transcodes use it. */
 const BASELINE_CODEC = "h264";
 
+/** One file's failure. Format 1 stored no `versionId`, so its entries fail this schema and are discarded. */
 const formatSchema = z.object({
+  versionId: z.string(),
   codec: z.string(),
   isHdr: z.boolean(),
   exceedsFullHd: z.boolean(),
@@ -31,46 +34,53 @@ function listCurrentFormats(formats: UndecodableFormat[], nowMs: number): Undeco
   return formats.filter(({ failedAtMs }) => nowMs - failedAtMs < RETENTION_MS);
 }
 
+/** Keeps one entry per file. */
 export function addUndecodableFormat(
   formats: UndecodableFormat[],
-  video: NonNullable<PlaybackSession["video"]>,
+  { versionId, video, audio }: Pick<PlaybackSession, "versionId" | "video" | "audio">,
   nowMs: number,
 ): UndecodableFormat[] {
+  // The transcode also replaced lossless audio, which may have been what failed.
+  if (!video || audio?.lossless) return formats;
   if (video.codec === BASELINE_CODEC && !exceedsFullHd(video)) return formats;
   return [
-    ...listCurrentFormats(formats, nowMs),
-    { codec: video.codec, isHdr: video.hdr, exceedsFullHd: exceedsFullHd(video), failedAtMs: nowMs },
+    ...listCurrentFormats(formats, nowMs).filter((format) => format.versionId !== versionId),
+    {
+      versionId,
+      codec: video.codec,
+      isHdr: video.hdr,
+      exceedsFullHd: exceedsFullHd(video),
+      failedAtMs: nowMs,
+    },
   ];
 }
 
-export function limitToFullHd(profile: DeviceProfile): DeviceProfile {
-  return {
-    ...profile,
-    maxWidth: Math.min(profile.maxWidth, FULL_HD.maxWidth),
-    maxHeight: Math.min(profile.maxHeight, FULL_HD.maxHeight),
-  };
+/** A failure with 4K or HDR says nothing about the codec at 1080p or in SDR. */
+function isUndecodable(version: MediaVersion, formats: UndecodableFormat[]): boolean {
+  const matchingFormats = formats.filter(
+    (format) =>
+      version.videoCodec === format.codec &&
+      (version.hdr || !format.isHdr) &&
+      (exceedsFullHd(version) || !format.exceedsFullHd),
+  );
+  return matchingFormats.length >= MINIMUM_FILE_COUNT;
 }
 
-/** The profile for one item. A failure with 4K or HDR says nothing about the codec at 1080p or in SDR. */
+/** The profile for an item that has `versions`. */
 export function restrictProfile(
   profile: DeviceProfile,
   versions: MediaVersion[],
   formats: UndecodableFormat[],
   nowMs: number,
 ): DeviceProfile {
-  const failedCodecs = listCurrentFormats(formats, nowMs)
-    .filter((format) =>
-      versions.some(
-        (version) =>
-          version.videoCodec === format.codec &&
-          (version.hdr || !format.isHdr) &&
-          (exceedsFullHd(version) || !format.exceedsFullHd),
-      ),
-    )
-    .map(({ codec }) => codec);
+  const failedCodecs = versions
+    .filter((version) => isUndecodable(version, listCurrentFormats(formats, nowMs)))
+    .map(({ videoCodec }) => videoCodec);
   if (failedCodecs.length === 0) return profile;
   return {
-    ...limitToFullHd(profile),
+    ...profile,
+    maxWidth: Math.min(profile.maxWidth, FULL_HD.maxWidth),
+    maxHeight: Math.min(profile.maxHeight, FULL_HD.maxHeight),
     videoCodecs: profile.videoCodecs.filter(
       (codec) => codec === BASELINE_CODEC || !failedCodecs.includes(codec),
     ),

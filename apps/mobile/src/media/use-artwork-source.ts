@@ -2,9 +2,10 @@ import type { Item } from "@mantel/contract/items";
 import type { ImageSource } from "expo-image";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
-import { PixelRatio } from "react-native";
 import { useAccount } from "../data/account-provider";
 import { activeServerAtom } from "../data/saved-servers";
+import { usePlatform } from "../platform/context";
+import { getPixelsPerPoint } from "../ui/canvas-scale";
 
 /** Few widths, so that cards of similar sizes share one cached image. */
 const PIXEL_WIDTHS = [160, 240, 360, 480, 720, 1080, 1440, 1920];
@@ -26,7 +27,7 @@ export function useArtworkSource(
   const baseUrl = useAtomValue(baseUrlAtom);
   const connectionKey = useAccount().key;
   const path = image === "artwork" ? item?.artworkUrl : item?.backdropUrl;
-  const requiredWidth = displayWidth * PixelRatio.get();
+  const requiredWidth = displayWidth * getPixelsPerPoint(usePlatform().isTelevision);
   const width = PIXEL_WIDTHS.find((pixelWidth) => pixelWidth >= requiredWidth) ?? MAXIMUM_PIXEL_WIDTH;
 
   const uri = path && `${baseUrl}${path}${path.includes("?") ? "&" : "?"}width=${width}`;

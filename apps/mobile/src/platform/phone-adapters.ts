@@ -1,6 +1,6 @@
 import * as ExpoHaptics from "expo-haptics";
-import { lockAsync, OrientationLock } from "expo-screen-orientation";
-import { Dimensions } from "react-native";
+import { lockAsync, OrientationLock, unlockAsync } from "expo-screen-orientation";
+import { Dimensions, Platform } from "react-native";
 import { commonAdapters } from "./common-adapters";
 import { NativeWebView } from "./native-web-view";
 import type { Haptics, Orientation, PlatformAdapters } from "./types";
@@ -22,7 +22,10 @@ function isPhone(): boolean {
 
 /** A phone is locked to portrait outside the video player; a tablet always follows its sensor. */
 async function lockPhoneOrientation(orientationLock: OrientationLock): Promise<void> {
-  if (isPhone()) await lockAsync(orientationLock);
+  // A foldable may still have the lock from when it was closed.
+  const lock = isPhone() ? lockAsync(orientationLock) : Platform.OS === "android" && unlockAsync();
+  // Android rejects once its activity is destroyed, which is also what unmounts the video player.
+  await Promise.allSettled([lock]);
 }
 
 const orientation: Orientation = {
@@ -30,9 +33,7 @@ const orientation: Orientation = {
   restoreDefault: () => lockPhoneOrientation(OrientationLock.PORTRAIT_UP),
 };
 
-/** Also applies the default orientation, which the manifest can't set for phones alone. */
 export function createPhoneAdapters(): PlatformAdapters {
-  void orientation.restoreDefault();
   return {
     ...commonAdapters,
     isTelevision: false,

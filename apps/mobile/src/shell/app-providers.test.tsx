@@ -1,5 +1,5 @@
 import { render } from "@testing-library/react-native";
-import { playAlbum } from "../../test/audio-engine";
+import { playAlbum, startEngine } from "../../test/audio-engine";
 import { activeStoresAtom } from "../data/session";
 import { AppProviders } from "./app-providers";
 
@@ -27,4 +27,12 @@ test("mounting again without audio asks for the PIN", async () => {
   remountApp(store);
 
   expect(store.get(activeStoresAtom)).toBeNull();
+});
+
+test("each mount locks the orientation, which a new Android activity doesn't inherit", () => {
+  const { store, platform } = startEngine();
+
+  remountApp(store);
+
+  expect(platform.orientation.restoreDefault).toHaveBeenCalledTimes(2);
 });

@@ -1,6 +1,6 @@
 import { useFonts } from "expo-font";
 import { Provider } from "jotai";
-import { useState, type ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AppearanceProvider } from "../data/appearance";
 import { createSessionStore, isUnlockedAtom, platformAtom, savedStateAtom } from "../data/saved-servers";
@@ -35,10 +35,13 @@ function selectLaunchAccount(store: Store): void {
 /** Everything that routes need above them. The splash screen stays until the router mounts. */
 export function AppProviders({ store, children }: { store: Store; children: ReactNode }): ReactNode {
   useState(() => selectLaunchAccount(store));
+  const platform = store.get(platformAtom);
+  // The manifest can't lock phones alone, and each Android activity starts without the lock of the previous one.
+  useLayoutEffect(() => void platform.orientation.restoreDefault(), [platform]);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   if (!areFontsLoaded && !fontError) return null;
   return (
-    <PlatformContext value={store.get(platformAtom)}>
+    <PlatformContext value={platform}>
       <Provider store={store}>
         <AppearanceProvider>
           <GestureHandlerRootView>{children}</GestureHandlerRootView>

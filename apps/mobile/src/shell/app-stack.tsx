@@ -1,11 +1,12 @@
-import { Stack, type NativeStackNavigationOptions } from "expo-router";
-import type { ReactNode } from "react";
+import { type NativeStackNavigationOptions } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
 import { AccountProvider } from "../data/account-provider";
 import { usePlatform } from "../platform/context";
 import { getSheetOptions } from "../ui/sheet";
 import { useTheme } from "../ui/theme";
 import { ToastHost } from "../ui/toast";
 import { BannerFrame } from "./banner-frame";
+import { RouteStack } from "./route-stack";
 
 const isSheet = (routeName: string): boolean => routeName.startsWith("(sheets)/");
 const isPanel = (routeName: string): boolean => routeName.startsWith("(full-screen)/(panels)/");
@@ -15,6 +16,15 @@ const FULL_SCREEN_OPTIONS = {
   animation: "fade",
   gestureEnabled: false,
 } satisfies NativeStackNavigationOptions;
+
+function renderLayout(routeName: string, children: ReactElement): ReactElement {
+  return (
+    <>
+      {isSheet(routeName) || isFullScreen(routeName) ? children : <BannerFrame>{children}</BannerFrame>}
+      {routeName !== "(tabs)" && <ToastHost />}
+    </>
+  );
+}
 
 /**
  * The stack of every route that needs an account. A route's directory decides how it is presented:
@@ -35,19 +45,7 @@ export function AppStack(): ReactNode {
 
   return (
     <AccountProvider>
-      <Stack
-        screenOptions={({ route }) => ({ headerShown: false, ...getOptions(route.name) })}
-        screenLayout={({ route, children }) => (
-          <>
-            {isSheet(route.name) || isFullScreen(route.name) ? (
-              children
-            ) : (
-              <BannerFrame>{children}</BannerFrame>
-            )}
-            {route.name !== "(tabs)" && <ToastHost />}
-          </>
-        )}
-      />
+      <RouteStack getOptions={getOptions} renderLayout={renderLayout} />
     </AccountProvider>
   );
 }

@@ -1,9 +1,10 @@
-import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider, Stack } from "expo-router";
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { activeServerAtom, lockedAccountAtom } from "../data/saved-servers";
 import { activeStoresAtom } from "../data/session";
 import { useTheme } from "../ui/theme";
+import { RouteStack } from "./route-stack";
 
 /** The router opens the first route whose guard holds, so their order matters. */
 export function RootStack(): ReactNode {
@@ -16,17 +17,14 @@ export function RootStack(): ReactNode {
     <NavigationThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(app)" options={{ animation: "fade" }} />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn && hasServer}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn && !isLocked}>
-          <Stack.Screen name="connect" />
-        </Stack.Protected>
-      </Stack>
+      <RouteStack
+        guards={{
+          "(app)": isSignedIn,
+          "sign-in": !isSignedIn && hasServer,
+          connect: !isSignedIn && !isLocked,
+        }}
+        getOptions={(routeName) => (routeName === "(app)" ? { animation: "fade" } : {})}
+      />
     </NavigationThemeProvider>
   );
 }

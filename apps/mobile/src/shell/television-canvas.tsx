@@ -4,11 +4,10 @@ import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from "r
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { useRemote } from "../platform/context";
+import { TELEVISION_CANVAS_WIDTH } from "../ui/canvas-scale";
 import { FocusManager, FocusManagerContext } from "../ui/focus/focus-manager";
 import { usePlayPauseKey } from "./use-play-pause-key";
 
-/** Android TV's width in points. Apple TV reports 1920. */
-const CANVAS_WIDTH = 960;
 /** Five percent of the height. Screens apply the horizontal margin as their gutter. */
 const OVERSCAN_INSETS = { top: 27, right: 0, bottom: 27, left: 0 };
 
@@ -22,8 +21,11 @@ function useRouterBackKey(): void {
 /** Lays the app out 960 points wide on every television, within the overscan margins. */
 export function TelevisionCanvas({ children }: { children: ReactNode }): ReactNode {
   const { width, height } = useWindowDimensions();
-  const scale = width / CANVAS_WIDTH;
-  const frame = useMemo(() => ({ x: 0, y: 0, width: CANVAS_WIDTH, height: height / scale }), [height, scale]);
+  const scale = width / TELEVISION_CANVAS_WIDTH;
+  const frame = useMemo(
+    () => ({ x: 0, y: 0, width: TELEVISION_CANVAS_WIDTH, height: height / scale }),
+    [height, scale],
+  );
   const remote = useRemote();
   const store = useStore();
   const [focusManager] = useState(() => new FocusManager(store));

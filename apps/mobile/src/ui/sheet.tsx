@@ -31,8 +31,7 @@ export function getSheetOptions(hasNativeSheets: boolean): NativeStackNavigation
   return hasNativeSheets
     ? { presentation: "formSheet", sheetAllowedDetents: "fitToContents", sheetCornerRadius: radii.sheet }
     : {
-        // tvOS focuses a view on request only inside the root view, which a plain modal is outside of.
-        presentation: Platform.isTV ? "containedTransparentModal" : "transparentModal",
+        presentation: "transparentModal",
         animation: "fade",
         contentStyle: { backgroundColor: "transparent" },
       };

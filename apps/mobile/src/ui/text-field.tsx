@@ -1,36 +1,14 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useController, type FieldValues, type UseControllerProps } from "react-hook-form";
-import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, View } from "react-native";
 import { usePlatform } from "../platform/context";
-import { useFocusTarget } from "./focus/use-focus-target";
+import { RemoteTextInput, type InputProps } from "./focus/remote-text-input";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { useTheme } from "./theme";
 import { MAXIMUM_FONT_SCALE, radii, spacing } from "./tokens";
 import { fontFamilies } from "./typography";
-
-interface InputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
-}
-
-/** A focused field confirms its focus, so that content that loads while the viewer types doesn't take it. */
-function RemoteTextInput({ ref, onFocus, ...props }: InputProps): ReactNode {
-  const input = useRef<TextInput>(null);
-  const target = useFocusTarget("normal", () => input.current?.focus());
-  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
-  return (
-    <TextInput
-      {...props}
-      ref={input}
-      onFocus={(event) => {
-        target.recordFocus();
-        target.confirmFocus();
-        onFocus?.(event);
-      }}
-    />
-  );
-}
 
 /** Themed text entry without a frame, for a field that draws its own. */
 export function Input({ style, ...props }: InputProps): ReactNode {

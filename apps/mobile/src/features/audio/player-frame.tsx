@@ -46,7 +46,7 @@ export function PlayerFrame({
   const tint = calculateTint(artworkColor, themes.dark);
   return (
     <ThemeProvider name="dark">
-      <Stack.Screen options={{ ...SCREEN_OPTIONS, animation }} />
+      {formFactor !== "television" && <Stack.Screen options={{ ...SCREEN_OPTIONS, animation }} />}
       <Screen>
         <LinearGradient
           colors={[tint, applyAlpha(tint, tintHeight ? 0 : 0.2)]}

@@ -1,8 +1,9 @@
-import { Image, type ImageProps } from "expo-image";
+import type { ImageProps } from "expo-image";
 import { useMemo, type ReactNode } from "react";
 import { ViewerImage } from "../../items/viewer/viewer-image";
 import { useArtworkSource } from "../../media/use-artwork-source";
 import type { Photo } from "../../media/use-photos";
+import { Image } from "../../ui/image";
 import { useLayout } from "../../ui/layout";
 import { durationsMs } from "../../ui/tokens";
 

@@ -3,8 +3,7 @@ import { Redirect } from "expo-router";
 import { useAtomValue } from "jotai";
 import Laptop from "lucide-react-native/icons/laptop";
 import { useEffect, useState, type ComponentType, type ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 import { postManagementLink } from "../../api/accounts";
 import { ApiError } from "../../api/errors";
 import { useAccount } from "../../data/account-provider";
@@ -12,6 +11,7 @@ import { activeAccountAtom, activeServerAtom } from "../../data/saved-servers";
 import { QueryError } from "../../items/states/query-error";
 import { usePlatform } from "../../platform/context";
 import type { WebViewProps } from "../../platform/types";
+import { useKeyboardInset } from "../../ui/keyboard";
 import { useLayout } from "../../ui/layout";
 import { BackButton, Screen } from "../../ui/screen";
 import { Spinner } from "../../ui/spinner";
@@ -57,14 +57,14 @@ function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
 export function ManagementScreen({ page }: { page: ManagementPage | undefined }): ReactNode {
   const { WebView } = usePlatform();
   const { gutter } = useLayout();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useKeyboardInset();
   const account = useAtomValue(activeAccountAtom);
   const server = useAtomValue(activeServerAtom);
   const [attemptCount, setAttemptCount] = useState(0);
   if (!account?.isAdmin || !server) return <Redirect href="/" />;
 
   return (
-    <Screen style={{ paddingBottom: bottom }}>
+    <Screen style={{ paddingBottom }}>
       <View style={[styles.header, { paddingHorizontal: gutter }]}>
         <BackButton />
         <View style={styles.fill}>
@@ -74,7 +74,7 @@ export function ManagementScreen({ page }: { page: ManagementPage | undefined })
           <Footnote numberOfLines={1}>{server.name}</Footnote>
         </View>
       </View>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>
         {WebView ? (
           <Pages
             key={attemptCount}
@@ -90,7 +90,7 @@ export function ManagementScreen({ page }: { page: ManagementPage | undefined })
             message={`On a phone or a computer, go to ${server.baseUrl}/admin`}
           />
         )}
-      </KeyboardAvoidingView>
+      </View>
     </Screen>
   );
 }

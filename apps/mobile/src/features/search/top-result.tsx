@@ -20,11 +20,23 @@ const PORTRAIT_WIDTH = 80;
 const SQUARE_WIDTH = 104;
 
 export function TopResult({ item }: { item: Item }): ReactNode {
-  const { gutter, isWide } = useLayout();
+  const { formFactor, gutter, isWide } = useLayout();
   const { openItemActions } = useItemNavigation();
   const startItem = useStartItem();
   const subtitle = joinMetadataFields(getKindLabel(item.kind), formatByline(item));
   const aspectRatio = ASPECT_RATIOS[KINDS[item.kind].shape];
+  const artwork =
+    aspectRatio > 1 ? (
+      <Artwork item={item} width={SQUARE_WIDTH} height={SQUARE_WIDTH} />
+    ) : (
+      <ItemArtwork item={item} width={aspectRatio < 1 ? PORTRAIT_WIDTH : SQUARE_WIDTH} />
+    );
+  const openProps = {
+    role: "button",
+    label: `Top result: ${item.title}, ${subtitle}`,
+    onPress: () => openItem(item),
+    onLongPress: () => openItemActions(item),
+  } as const;
   return (
     <ThemeProvider name="artwork">
       <LinearGradient
@@ -33,22 +45,16 @@ export function TopResult({ item }: { item: Item }): ReactNode {
         end={{ x: 1, y: 1 }}
         style={[styles.card, { marginHorizontal: gutter }]}
       >
-        {/* A sibling of the start button, because a screen reader can't reach a button inside another. */}
-        <Pressable
-          role="button"
-          label={`Top result: ${item.title}, ${subtitle}`}
-          focusRadius={radii.card}
-          onPress={() => openItem(item)}
-          onLongPress={() => openItemActions(item)}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={styles.inert}>
-          {aspectRatio > 1 ? (
-            <Artwork item={item} width={SQUARE_WIDTH} height={SQUARE_WIDTH} />
-          ) : (
-            <ItemArtwork item={item} width={aspectRatio < 1 ? PORTRAIT_WIDTH : SQUARE_WIDTH} />
-          )}
-        </View>
+        {formFactor === "television" ? (
+          // A remote can't reach a control that lies under other views, nor one inside the focused control.
+          <Pressable {...openProps}>{artwork}</Pressable>
+        ) : (
+          <>
+            {/* A sibling of the start button, because a screen reader can't reach a button inside another. */}
+            <Pressable {...openProps} style={StyleSheet.absoluteFill} />
+            <View style={styles.inert}>{artwork}</View>
+          </>
+        )}
         <View style={styles.details}>
           <View aria-hidden style={styles.inert}>
             <Overline>Top result</Overline>

@@ -6,6 +6,7 @@ import { useCallback, useState, type ReactNode } from "react";
 import { platformAtom, savedServersAtom } from "../../data/saved-servers";
 import { openAccountAtom } from "../../data/session";
 import { useAction } from "../../data/use-action";
+import { UNDECODABLE_FORMATS } from "../../media/undecodable-formats";
 import { ListRow } from "../../ui/list";
 import { useToast } from "../../ui/toast";
 
@@ -24,10 +25,11 @@ const measureCacheAtom = atom(null, async (get, set) => {
   return sizeBytes;
 });
 
-/** Removes only what the server can send again. Pending writes and settings are in durable storage. */
+/** Removes what the server can send again, and the codecs that failed. Pending writes and settings stay. */
 const clearCacheAtom = atom(null, async (get, set) => {
-  for (const { key, responses } of set(openAllAccountsAtom)) {
+  for (const { key, responses, preferences } of set(openAllAccountsAtom)) {
     responses.index.clear();
+    preferences.set(UNDECODABLE_FORMATS, []);
     await get(platformAtom).files.removeDirectory(key);
   }
   await Image.clearDiskCache();

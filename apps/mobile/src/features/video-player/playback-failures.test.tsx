@@ -1,4 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { Image } from "expo-image";
 import { router } from "expo-router";
 import { http, HttpResponse } from "msw";
 import { createFakePlatform } from "../../../test/fake-platform";
@@ -25,35 +26,90 @@ test("a player error reloads the original where playback stopped", async () => {
   expect(server.playbackRequests.map(({ forceTranscode }) => forceTranscode)).toEqual([undefined, undefined]);
 });
 
-function renderWithPlayableSources(canPlay) {
+function renderWithVideo(overrides) {
   const platform = createFakePlatform();
-  platform.video.canPlay = canPlay;
+  Object.assign(platform.video, overrides);
   return renderApp("/watch/movie", { platform });
 }
 
-const isTranscode = ({ contentType }) => contentType === "hls";
+const isForcedTranscode = ({ uri }) => uri.endsWith("master.m3u8");
+
+async function waitForPlayback({ video }, playerCount) {
+  await waitFor(() => expect(video.players[playerCount - 1]?.playing).toBe(true));
+}
+
+/** Plays each version through its fallback, and closes the player. */
+async function failVersions(secondVersionId) {
+  const { platform } = renderWithVideo({ canDecode: isForcedTranscode });
+  await waitForPlayback(platform, 1);
+  fireEvent.press(screen.getByRole("button", { name: "Close player" }));
+  act(() => router.push(`/watch/movie?versionId=${secondVersionId}`));
+  await waitForPlayback(platform, 2);
+  fireEvent.press(screen.getByRole("button", { name: "Close player" }));
+}
+
+async function requestVideoCodecs() {
+  const requestIndex = server.playbackRequests.length;
+  act(() => router.push("/watch/movie"));
+  await waitFor(() => expect(server.playbackRequests[requestIndex]).toBeDefined());
+  return server.playbackRequests[requestIndex].profile.videoCodecs;
+}
 
 test("an undecodable codec is transcoded", async () => {
-  renderWithPlayableSources(isTranscode);
+  const { platform } = renderWithVideo({ canDecode: isForcedTranscode });
+  await waitForPlayback(platform, 1);
 
-  await fireEventAsync.press(await screen.findByRole("button", { name: "Pause" }));
+  await fireEventAsync.press(screen.getByRole("button", { name: "Pause" }));
 
   expect(screen.getByLabelText("Resolution: 1080p · from 4K")).toBeOnTheScreen();
 });
 
-test("an undecodable codec is left out of the next viewing's profile", async () => {
-  renderWithPlayableSources(isTranscode);
-  await screen.findByRole("button", { name: "Pause" });
-  fireEvent.press(screen.getByRole("button", { name: "Close player" }));
+test.each([
+  ["4K video", { video: { codec: "h264", width: 3840, height: 2160, hdr: false, reencoded: true } }],
+  [
+    "surround FLAC",
+    {
+      video: { codec: "h264", width: 1920, height: 1080, hdr: false, reencoded: true },
+      audio: { codec: "flac", channelCount: 8, lossless: true, reencoded: true },
+    },
+  ],
+])("a transcode with %s that fails falls back to a forced one", async (_name, session) => {
+  server = mockVideoServer({ mode: "transcode", ...session });
 
-  act(() => router.push("/watch/movie"));
+  await waitForPlayback(renderWithVideo({ canPlay: isForcedTranscode }).platform, 1);
 
-  await waitFor(() => expect(server.playbackRequests[3]).toBeDefined());
-  expect(server.playbackRequests[3].profile.videoCodecs).not.toContain("hevc");
+  expect(server.playbackRequests.map(({ forceTranscode }) => forceTranscode)).toEqual([
+    undefined,
+    undefined,
+    true,
+  ]);
+});
+
+test("one file that failed twice doesn't restrict its codec", async () => {
+  await failVersions("version");
+
+  expect(await requestVideoCodecs()).toContain("hevc");
+});
+
+test("two files that failed restrict their codec", async () => {
+  await failVersions("second");
+
+  expect(await requestVideoCodecs()).not.toContain("hevc");
+});
+
+test("Clear cache lifts the restriction", async () => {
+  jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
+  await failVersions("second");
+  act(() => router.push("/settings"));
+
+  fireEvent.press(await screen.findByRole("button", { name: /^Clear cache/ }));
+  await screen.findByText("Cache cleared");
+
+  expect(await requestVideoCodecs()).toContain("hevc");
 });
 
 test("a video whose transcode fails too can't be played", async () => {
-  renderWithPlayableSources(() => false);
+  renderWithVideo({ canPlay: () => false });
 
   expect(await screen.findByText("This video can’t be played")).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatTimecode } from "../../items/format-position";
 import { useVideo } from "../../media/video/use-video";
+import { Image } from "../../ui/image";
 import { CompactText } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";

@@ -105,17 +105,8 @@ export function TelevisionControls(): ReactNode {
 
   return (
     <>
-      {controls.isVisible ? (
-        !isCovered && (
-          <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.layer} />
-        )
-      ) : (
-        <RemoteSurface
-          label="Pause"
-          onStep={(step) => playback.seekBy(step * SKIP_MS)}
-          onShowControls={controls.show}
-          onSelect={toggleAndShow}
-        />
+      {controls.isVisible && !isCovered && (
+        <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.layer} />
       )}
       <SubtitleOverlay
         isHidden={isCovered || isScrubbing}
@@ -148,6 +139,15 @@ export function TelevisionControls(): ReactNode {
           </View>
         )}
       </PlayerFrame>
+      {/* Last, because tvOS refuses focus to a covered view, whatever the `pointerEvents` of its cover. */}
+      {!controls.isVisible && (
+        <RemoteSurface
+          label="Pause"
+          onStep={(step) => playback.seekBy(step * SKIP_MS)}
+          onShowControls={controls.show}
+          onSelect={toggleAndShow}
+        />
+      )}
     </>
   );
 }

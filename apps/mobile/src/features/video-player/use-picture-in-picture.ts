@@ -1,5 +1,6 @@
 import type { VideoViewProps } from "expo-video";
 import { useRef, useState, type Ref } from "react";
+import { useVideo } from "../../media/video/use-video";
 import { usePlatform } from "../../platform/context";
 import type { VideoViewHandle } from "../../platform/types";
 import { useToast } from "../../ui/toast";
@@ -12,12 +13,18 @@ interface PictureInPicture {
 }
 
 /** Leaving the app during playback also starts picture in picture. */
-export function usePictureInPicture(isPlaying: boolean): PictureInPicture {
+export function usePictureInPicture(): PictureInPicture {
   const { video, isTelevision } = usePlatform();
+  const { playback, state } = useVideo();
   const showToast = useToast();
   const viewRef = useRef<VideoViewHandle>(null);
   const [isSupported] = useState(() => !isTelevision && video.isPictureInPictureSupported());
   const [isActive, setIsActive] = useState(false);
+
+  function updateIsActive(isNowActive: boolean): void {
+    setIsActive(isNowActive);
+    playback.backgroundGuard.setPictureInPicture(isNowActive);
+  }
 
   function startPictureInPicture(): void {
     viewRef.current
@@ -31,9 +38,9 @@ export function usePictureInPicture(isPlaying: boolean): PictureInPicture {
     viewProps: {
       ref: viewRef,
       allowsPictureInPicture: isSupported,
-      startsPictureInPictureAutomatically: isSupported && isPlaying,
-      onPictureInPictureStart: () => setIsActive(true),
-      onPictureInPictureStop: () => setIsActive(false),
+      startsPictureInPictureAutomatically: isSupported && state === "playing",
+      onPictureInPictureStart: () => updateIsActive(true),
+      onPictureInPictureStop: () => updateIsActive(false),
     },
   };
 }

@@ -23,7 +23,7 @@ const IMMERSIVE_OPTIONS = { autoHideHomeIndicator: true, navigationBarHidden: tr
 function Player(): ReactNode {
   const { video, isTelevision } = usePlatform();
   const { controller, playback, item, state, failure } = useVideo();
-  const pictureInPicture = usePictureInPicture(state === "playing");
+  const pictureInPicture = usePictureInPicture();
 
   function renderOverlay(): ReactNode {
     if (failure) return <PlaybackError error={failure.error} onRetry={() => controller.reloadSource()} />;

@@ -124,10 +124,18 @@ test("a speed chosen while paused waits for playback", async () => {
   await act(async () => player.pause());
 
   await chooseInPanel("Quality", "2.0×");
-  expect(player.playbackRate).toBe(1);
+  expect(player).toMatchObject({ playbackRate: 1, playing: false });
 
   await act(async () => player.play());
   expect(player.playbackRate).toBe(2);
+});
+
+test("a higher speed keeps the pitch", async () => {
+  const player = await startPlayer(server);
+
+  await chooseInPanel("Quality", "2.0×");
+
+  expect(player).toMatchObject({ playbackRate: 2, pitch: 1 });
 });
 
 test("the subtitle language and the cellular limit are requested", async () => {
@@ -161,7 +169,7 @@ test("the end offers the next episode", async () => {
   const nextItem = createItem({ id: "next", kind: "episode", title: "Tree Line" });
   mockCatalog([{ ...MOVIE, kind: "episode", nextItem }, createItemDetail(nextItem)]);
   const player = await startPlayer(server);
-  act(() => player.emit("playToEnd"));
+  act(() => player.playToEnd());
 
   fireEvent.press(screen.getByRole("button", { name: "Play next episode" }));
 

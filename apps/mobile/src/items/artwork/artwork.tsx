@@ -1,10 +1,11 @@
 import type { Item } from "@mantel/contract/items";
-import { Image, type ImageSource } from "expo-image";
+import type { ImageSource } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { thumbHashToApproximateAspectRatio } from "thumbhash";
 import { useArtworkSource } from "../../media/use-artwork-source";
+import { Image } from "../../ui/image";
 import { useTheme } from "../../ui/theme";
 import { LEFT_TO_RIGHT } from "../../ui/tint";
 import { durationsMs, radii } from "../../ui/tokens";

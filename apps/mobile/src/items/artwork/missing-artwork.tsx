@@ -1,10 +1,10 @@
 import type { Item } from "@mantel/contract/items";
-import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useArtworkSource } from "../../media/use-artwork-source";
 import { Icon } from "../../ui/icon";
+import { Image } from "../../ui/image";
 import { Text } from "../../ui/text";
 import { ThemeProvider, useTheme } from "../../ui/theme";
 import { durationsMs, spacing } from "../../ui/tokens";

@@ -1,10 +1,10 @@
 import type { Item } from "@mantel/contract/items";
-import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Image } from "../../ui/image";
 import { useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { ThemeProvider, useTheme } from "../../ui/theme";

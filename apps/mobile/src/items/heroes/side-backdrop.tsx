@@ -1,9 +1,10 @@
 import type { Item } from "@mantel/contract/items";
-import { Image, type ImageSource } from "expo-image";
+import type { ImageSource } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useArtworkSource } from "../../media/use-artwork-source";
+import { Image } from "../../ui/image";
 import { useLayout } from "../../ui/layout";
 import { applyAlpha, calculateBackdropTint, LEFT_TO_RIGHT } from "../../ui/tint";
 import { durationsMs } from "../../ui/tokens";

@@ -1,9 +1,10 @@
-import { Image, type ImageProps, type ImageSource } from "expo-image";
+import type { ImageProps, ImageSource } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsOffline } from "../../data/account-provider";
 import { Icon } from "../../ui/icon";
+import { Image } from "../../ui/image";
 import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";

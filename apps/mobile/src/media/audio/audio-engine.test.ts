@@ -46,6 +46,18 @@ test("a book's speed is remembered", async () => {
   expect(player.rate).toBe(1.5);
 });
 
+test("a book keeps its speed after a call", async () => {
+  const { engine, player } = await playBook();
+  engine.setSpeed(1.5);
+  player.pause();
+  await player.emitTick(100);
+
+  player.resumeAfterInterruption();
+  await player.emitTick(101);
+
+  expect(player.rate).toBe(1.5);
+});
+
 test("another account doesn't see the queue", async () => {
   const { store, player, signIn } = await playAlbum();
   signIn(ADMINISTRATOR);

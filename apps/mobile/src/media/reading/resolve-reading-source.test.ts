@@ -1,3 +1,4 @@
+import { Dimensions } from "react-native";
 import { createItem, createItemDetail, createPage } from "../../../test/fixtures";
 import { createSimulatedAccount } from "../../../test/simulated-account";
 import { getItem } from "../../api/items";
@@ -136,4 +137,15 @@ test("the least recently opened book is removed when the cache is over its limit
 
   expect(listCachedBookIds(account.storage)).toEqual(["second", "third"]);
   expect(account.platform.files.entries.size).toBe(2);
+});
+
+test("Apple TV requests a page at the resolution of its enlarged canvas", async () => {
+  Dimensions.set({ window: { width: 1920, height: 1080, scale: 2, fontScale: 1 } });
+  const account = createAccount();
+  account.platform.isTelevision = true;
+  publishRevision(account, "1", { pages: PAGES });
+
+  const [{ uri }] = (await resolveSource(account)).listImages(0, 400);
+
+  expect(uri).toMatch(/width=1600$/);
 });

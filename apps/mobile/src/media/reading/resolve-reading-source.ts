@@ -1,10 +1,10 @@
 import type { ReadingManifest } from "@mantel/contract/reading";
 import type { ImageSource } from "expo-image";
-import { PixelRatio } from "react-native";
 import { getReadingManifest } from "../../api/playback";
 import type { AccountStores } from "../../data/account-stores";
 import { recordBookUse } from "../../data/book-cache";
 import type { PlatformAdapters } from "../../platform/types";
+import { getPixelsPerPoint } from "../../ui/canvas-scale";
 
 const PIXEL_WIDTH_STEP = 400;
 const MAXIMUM_PIXEL_WIDTH = 3200;
@@ -35,7 +35,7 @@ export type ReadingSource = {
 export async function resolveReadingSource(
   stores: AccountStores,
   itemId: string,
-  { files, unzip, network }: Pick<PlatformAdapters, "files" | "unzip" | "network">,
+  { files, unzip, network, isTelevision }: PlatformAdapters,
 ): Promise<ReadingSource> {
   const { key, client, responses, items } = stores;
   const endpoint = getReadingManifest(itemId);
@@ -75,7 +75,7 @@ export async function resolveReadingSource(
     const { urlTemplate, ...layout } = pages;
     const cachedUris = await listPageUris(revision);
     const listImages: PageSource["listImages"] = (pageIndex, displayWidth) => {
-      const stepCount = Math.ceil((displayWidth * PixelRatio.get()) / PIXEL_WIDTH_STEP);
+      const stepCount = Math.ceil((displayWidth * getPixelsPerPoint(isTelevision)) / PIXEL_WIDTH_STEP);
       const width = Math.min(stepCount * PIXEL_WIDTH_STEP, MAXIMUM_PIXEL_WIDTH);
       const serverImage = {
         uri: client.resolveUrl(`${urlTemplate.replace("{index}", String(pageIndex))}&width=${width}`),

@@ -70,14 +70,13 @@ export class VideoController {
   readonly stateAtom: Atom<VideoState>;
   private readonly streamAtom = atom<Stream>({ choices: {} });
   private readonly unsubscribers: (() => void)[];
-  /** The picture that a transcode would replace. Null once an original has played, and once it has been blamed. */
-  private suspectedVideo: MediaSource["video"] | undefined;
+  /** The last source with the original video. Null once an original has played, and once it has been recorded. */
+  private suspectedSource: MediaSource | null | undefined;
   private readonly loader: SourceLoader = new SourceLoader({
     resolveSource: (signal) => this.resolveSource(signal),
     loadPlayer: (source, signal) => {
       this.updateStream({ source });
-      if (this.suspectedVideo !== null && source.video?.reencoded === false)
-        this.suspectedVideo = source.video;
+      if (this.suspectedSource !== null && source.video?.reencoded === false) this.suspectedSource = source;
       void this.playback.load(source, this.state.item, signal);
     },
     unloadPlayer: () => this.playback.unload(),
@@ -183,16 +182,16 @@ export class VideoController {
     });
   }
 
-  /** A format is blamed only if its forced transcode plays and the original never did. */
+  /** A format is recorded only if its forced transcode plays and the original never did. */
   private recordUndecodableFormat(): void {
     const { state, source } = this.state;
-    if (state !== "playing" || !this.suspectedVideo) return;
+    if (state !== "playing" || !this.suspectedSource) return;
     if (source?.video?.reencoded) {
       if (!this.loader.forceTranscode) return;
       const { preferences } = this.stores;
       const formats = preferences.get(UNDECODABLE_FORMATS);
-      preferences.set(UNDECODABLE_FORMATS, addUndecodableFormat(formats, this.suspectedVideo, Date.now()));
+      preferences.set(UNDECODABLE_FORMATS, addUndecodableFormat(formats, this.suspectedSource, Date.now()));
     }
-    this.suspectedVideo = null;
+    this.suspectedSource = null;
   }
 }

@@ -7,6 +7,7 @@ import type { ProgressHandle } from "../../data/progress/progress-handle";
 import { platformAtom } from "../../data/saved-servers";
 import type { PlayerFailure } from "../recovery";
 import type { MediaSource } from "../resolve-media-source";
+import { BackgroundGuard } from "./background-guard";
 
 /** Subtitles change on ticks. */
 const TICK_INTERVAL_SECONDS = 0.1;
@@ -26,6 +27,7 @@ export type VideoStatus = typeof INITIAL_STATUS;
 /** Owns the native player, and reports what it does to the progress store. */
 export class VideoPlayback {
   readonly player: VideoPlayer;
+  readonly backgroundGuard: BackgroundGuard;
   readonly progress: ProgressHandle;
   readonly statusAtom = atom(INITIAL_STATUS);
   private sourcePhase: "none" | "opening" | "open" = "none";
@@ -40,7 +42,10 @@ export class VideoPlayback {
     const player = stores.store.get(platformAtom).video.createVideoPlayer(null);
     player.timeUpdateEventInterval = TICK_INTERVAL_SECONDS;
     player.keepScreenOnWhilePlaying = true;
+    // Android's default is false, although the documentation says true.
+    player.preservesPitch = true;
     this.player = player;
+    this.backgroundGuard = new BackgroundGuard(player);
     this.updateStatus({ durationMs: item.durationMs ?? 0 });
     this.progress = stores.progress.open(item, {
       onSeek: () => this.movePlayer(),
@@ -48,6 +53,11 @@ export class VideoPlayback {
     });
     this.subscriptions = [
       player.addListener("timeUpdate", () => this.reportPlayerPosition()),
+      player.addListener("timeUpdate", () => this.backgroundGuard.pauseIfHidden()),
+      // Otherwise iOS pauses AirPlay when the phone locks.
+      player.addListener("isExternalPlaybackActiveChange", ({ isExternalPlaybackActive }) => {
+        player.staysActiveInBackground = isExternalPlaybackActive;
+      }),
       player.addListener("statusChange", ({ status }) => this.handleStatusChange(status)),
       player.addListener("playingChange", ({ isPlaying }) => this.handlePlayingChange(isPlaying)),
       player.addListener("sourceLoad", ({ availableVideoTracks: tracks }) => {

@@ -53,7 +53,7 @@ export class FocusManager {
   /** Returns the function that removes `target`. */
   addTarget(target: FocusTarget): () => void {
     this.#targets.add(target);
-    this.#scheduleAssignment();
+    this.scheduleAssignment();
     return () => {
       this.#targets.delete(target);
       if (target !== this.#focusedTarget) return;
@@ -76,11 +76,11 @@ export class FocusManager {
 
   reassignFocus(): void {
     this.#store.set(this.isProvisionalAtom, true);
-    this.#scheduleAssignment();
+    this.scheduleAssignment();
   }
 
-  /** Runs once after a commit, when all of its controls have been added. */
-  #scheduleAssignment(): void {
+  /** Runs once after a commit, when all of its controls have been added. It leaves confirmed focus alone. */
+  scheduleAssignment(): void {
     if (!this.#isProvisional) return;
     clearTimeout(this.#assignmentTimer);
     this.#assignmentTimer = setTimeout(() => this.#assignFocus());

@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { useIsFocused } from "expo-router";
 import { getDefaultStore } from "jotai";
+import { Platform, TextInput } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { createFakePlatform } from "../../../test/fake-platform";
 import { createFakeRemote } from "../../../test/fake-remote";
@@ -8,6 +9,7 @@ import { PlatformContext } from "../../platform/context";
 import { Button } from "../button";
 import { Sheet } from "../sheet";
 import { Slider } from "../slider";
+import { TextField } from "../text-field";
 import { FocusManager, FocusManagerContext } from "./focus-manager";
 
 jest.mock("expo-router", () => ({ useIsFocused: jest.fn() }));
@@ -96,3 +98,33 @@ test("a slider previews each arrow and commits once on Select", () => {
   expect(onChange.mock.calls).toEqual([[30], [40]]);
   expect(onCommit.mock.calls).toEqual([[40]]);
 });
+
+if (Platform.OS === "ios") {
+  function renderField(props) {
+    const remote = renderOnTelevision(<TextField label="Note" {...props} />);
+    const input = screen.UNSAFE_getByType(TextInput);
+    input.instance.focus.mockClear();
+    return { remote, input };
+  }
+
+  test("on Apple TV, a field takes focus without opening the keyboard", async () => {
+    const { remote, input } = renderField({ autoFocus: true });
+
+    await waitFor(() => expect(remote.requestFocus).toHaveBeenCalled());
+
+    expect(input.instance.focus).not.toHaveBeenCalled();
+    expect(input.props.autoFocus).toBeUndefined();
+  });
+
+  test("on Apple TV, Select opens a field's keyboard", () => {
+    const { input } = renderField();
+
+    fireEvent.press(screen.getByRole("button", { name: "Note" }));
+
+    expect(input.instance.focus).toHaveBeenCalledTimes(1);
+  });
+
+  test("on Apple TV, a multiline field has one line", () => {
+    expect(renderField({ multiline: true }).input.props.multiline).toBe(false);
+  });
+}

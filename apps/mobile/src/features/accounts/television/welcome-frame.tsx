@@ -1,8 +1,8 @@
-import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Image } from "../../../ui/image";
 import { useLayout } from "../../../ui/layout";
 import { Logo } from "../../../ui/logo";
 import { Screen } from "../../../ui/screen";

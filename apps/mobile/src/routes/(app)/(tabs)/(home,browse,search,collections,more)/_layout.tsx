@@ -1,5 +1,5 @@
-import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { RouteStack } from "../../../../shell/route-stack";
 
 export const unstable_settings = {
   home: { anchor: "index" },
@@ -14,5 +14,5 @@ export const unstable_settings = {
  * an active tab, the router takes the group whose name sorts first, so the Library tab is named `(browse)`.
  */
 export default function TabStackLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <RouteStack />;
 }
