@@ -1,12 +1,18 @@
-import { type NativeStackNavigationOptions } from "expo-router";
+import type { NativeStackNavigationOptions } from "expo-router";
+import { useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { AccountProvider } from "../data/account-provider";
+import { isScreenLockedAtom } from "../features/accounts/screen-lock";
 import { usePlatform } from "../platform/context";
 import { getSheetOptions } from "../ui/sheet";
 import { useTheme } from "../ui/theme";
 import { ToastHost } from "../ui/toast";
 import { BannerFrame } from "./banner-frame";
+import { LockableRoute } from "./lockable-route";
 import { RouteStack } from "./route-stack";
+
+const LOCK_ROUTE_NAME = "(full-screen)/locked";
+const VIDEO_ROUTE_NAME = "(full-screen)/watch/[id]";
 
 const isSheet = (routeName: string): boolean => routeName.startsWith("(sheets)/");
 const isPanel = (routeName: string): boolean => routeName.startsWith("(full-screen)/(panels)/");
@@ -17,15 +23,6 @@ const FULL_SCREEN_OPTIONS = {
   gestureEnabled: false,
 } satisfies NativeStackNavigationOptions;
 
-function renderLayout(routeName: string, children: ReactElement): ReactElement {
-  return (
-    <>
-      {isSheet(routeName) || isFullScreen(routeName) ? children : <BannerFrame>{children}</BannerFrame>}
-      {routeName !== "(tabs)" && <ToastHost />}
-    </>
-  );
-}
-
 /**
  * The stack of every route that needs an account. A route's directory decides how it is presented:
  * `(sheets)` holds sheets, `(full-screen)` holds players and readers, its `(panels)` lie over them, and
@@ -33,9 +30,12 @@ function renderLayout(routeName: string, children: ReactElement): ReactElement {
  */
 export function AppStack(): ReactNode {
   const { hasNativeSheets } = usePlatform();
+  const isLocked = useAtomValue(isScreenLockedAtom);
   const { colors } = useTheme();
 
   function getOptions(routeName: string): NativeStackNavigationOptions {
+    // Only a modal covers an open sheet.
+    if (routeName === LOCK_ROUTE_NAME) return { ...FULL_SCREEN_OPTIONS, presentation: "fullScreenModal" };
     if (isPanel(routeName)) return getSheetOptions(false);
     if (isSheet(routeName)) {
       return { contentStyle: { backgroundColor: colors.surface }, ...getSheetOptions(hasNativeSheets) };
@@ -43,9 +43,26 @@ export function AppStack(): ReactNode {
     return isFullScreen(routeName) ? FULL_SCREEN_OPTIONS : {};
   }
 
+  function renderLayout(routeName: string, children: ReactElement): ReactElement {
+    if (routeName === LOCK_ROUTE_NAME) return children;
+    return (
+      <LockableRoute
+        isVisibleInBackground={routeName === VIDEO_ROUTE_NAME}
+        fitsContent={hasNativeSheets && isSheet(routeName)}
+      >
+        {isSheet(routeName) || isFullScreen(routeName) ? children : <BannerFrame>{children}</BannerFrame>}
+        {routeName !== "(tabs)" && <ToastHost />}
+      </LockableRoute>
+    );
+  }
+
   return (
     <AccountProvider>
-      <RouteStack getOptions={getOptions} renderLayout={renderLayout} />
+      <RouteStack
+        guards={{ "(tabs)": true, [LOCK_ROUTE_NAME]: isLocked }}
+        getOptions={getOptions}
+        renderLayout={renderLayout}
+      />
     </AccountProvider>
   );
 }
