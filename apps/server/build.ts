@@ -1,4 +1,4 @@
-import { rm } from "node:fs/promises";
+import { rm, writeFile } from "node:fs/promises";
 import { build } from "esbuild";
 import packageJson from "./package.json" with { type: "json" };
 
@@ -14,17 +14,19 @@ const BUNDLED_PACKAGES = [
   "zod",
 ];
 
+const SERVICE_NAMES = ["main", "worker-main"];
+const COMMAND_NAMES = ["reset-password-main", "restore-main"];
+
 await rm("dist", { recursive: true, force: true });
 await build({
   entryPoints: [
-    "src/main.ts",
-    "src/worker-main.ts",
-    "src/reset-password-main.ts",
-    "src/restore-main.ts",
+    ...[...SERVICE_NAMES, ...COMMAND_NAMES].map((name) => `src/${name}.ts`),
     "src/formats/worker/decode-worker.ts",
+    "src/storage/programs/spawner-process.ts",
   ],
   entryNames: "[name]",
   outdir: "dist",
+  outExtension: { ".js": ".mjs" },
   platform: "node",
   target: "node20",
   format: "esm",
@@ -34,3 +36,20 @@ await build({
   banner: { js: 'const require = process.getBuiltinModule("node:module").createRequire(import.meta.url);' },
   external: Object.keys(packageJson.dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
 });
+
+// The documented entry points, such as dist/main.js, are CommonJS. launcher.ts gives the reason.
+await build({
+  entryPoints: ["src/launcher.ts"],
+  outdir: "dist",
+  platform: "node",
+  target: "node20",
+  bundle: true,
+});
+await writeFile("dist/package.json", JSON.stringify({ type: "commonjs" }));
+for (const name of SERVICE_NAMES) {
+  await writeFile(
+    `dist/${name}.js`,
+    `require("./launcher.js").launchService(require.resolve("./${name}.mjs"));\n`,
+  );
+}
+for (const name of COMMAND_NAMES) await writeFile(`dist/${name}.js`, `import("./${name}.mjs");\n`);

@@ -31,10 +31,18 @@ export type Scan = z.infer<typeof scanSchema>;
 
 export const managedLibrarySchema = librarySchema.extend({
   paths: z.array(z.string()),
+  /** The roots, and the mounts below them, whose disk or network mount doesn't respond. */
+  unresponsivePaths: z.array(z.string()),
   /** The running scan, or else the latest one. */
   scan: scanSchema.nullable(),
 });
 export type ManagedLibrary = z.infer<typeof managedLibrarySchema>;
+
+export const savedLibrarySchema = managedLibrarySchema.extend({
+  /** Another library has the same name, or shares a directory. */
+  warnings: z.array(z.string()),
+});
+export type SavedLibrary = z.infer<typeof savedLibrarySchema>;
 
 export const createLibraryRequestSchema = z.object({
   name: textSchema.trim().min(1, "Enter a name").max(80, "Use at most 80 characters"),

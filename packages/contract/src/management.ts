@@ -75,10 +75,18 @@ export const librarySummarySchema = z.object({
   missingFileCount: z.number(),
   /** What removing the library deletes. */
   removal: lossSchema,
-  /** What purging its missing files deletes. */
+  /** What purging its missing files deletes, without those of `emptyDirectories`. */
   purge: lossSchema,
+  /** Directories that held missing files and are now empty, as an absent mount is. Each `path` is absolute. */
+  emptyDirectories: z.array(z.object({ path: z.string(), fileCount: z.number() })),
+  purgeWithEmptyDirectories: lossSchema,
 });
 export type LibrarySummary = z.infer<typeof librarySummarySchema>;
+
+export const purgeRequestSchema = z.object({
+  /** The paths among the summary's `emptyDirectories` whose files are purged too. */
+  emptyDirectories: z.array(textSchema).default([]),
+});
 
 /** An absent field stays as it is, and null clears it. */
 export const itemEditRequestSchema = z
@@ -110,6 +118,10 @@ export const storageUseSchema = z.object({
   disk: z.object({ freeBytes: z.number(), totalBytes: z.number() }),
 });
 export type StorageUse = z.infer<typeof storageUseSchema>;
+
+/** A part that the server's build of ffmpeg lacks. */
+export const ffmpegProblemSchema = z.object({ title: z.string(), description: z.string() });
+export type FfmpegProblem = z.infer<typeof ffmpegProblemSchema>;
 
 export const BACKUP_REASONS = ["daily", "manual", "migration"] as const;
 export const backupSchema = z.object({

@@ -1,9 +1,11 @@
 import type { PlaybackRequest } from "@mantel/contract/playback";
-import { listPresentFiles } from "../catalog/media-files";
+import { getAbsolutePath, listPresentFiles } from "../catalog/media-files";
 import type { ItemRow, MediaFileRow } from "../catalog/schema";
 import type { ServerContext } from "../context";
-import { createNotFoundError, HttpError } from "../http/errors";
+import { createFileUnavailableError, createNotFoundError, HttpError } from "../http/errors";
+import { getVolume } from "../storage/volumes";
 import { decidePlayback } from "./decision/decide-playback";
+import { removeUnsupportedVariant, selectDeliverableVersions } from "./ffmpeg-support";
 import { getKeyframeTimes } from "./keyframes/keyframe-index";
 import { copiesVideoIntoHls, type PlaybackPlan } from "./plan";
 
@@ -35,7 +37,11 @@ async function planFile(
   if (plan.mode !== "direct" && !file.durationMs) {
     throw new HttpError(422, "unreadable_file", "The file states no duration, so it can't be converted");
   }
-  return { file, plan, keyframeTimesMs };
+  return { file, plan: await removeUnsupportedVariant(context, plan), keyframeTimesMs };
+}
+
+function isResponsive(file: MediaFileRow): boolean {
+  return !getVolume(getAbsolutePath(file)).isUnresponsive;
 }
 
 /** The larger picture first, then the one with less conversion. */
@@ -57,8 +63,11 @@ export async function chooseParts(
   const files = (await listPresentFiles(context.database, item.id)).filter(
     ({ status }) => status === "indexed",
   );
-  const namedFile = files.find(({ id }) => request.versionId === undefined || id === request.versionId);
-  if (!namedFile) throw createNotFoundError("version");
+  const namedFiles = files.filter(({ id }) => request.versionId === undefined || id === request.versionId);
+  if (namedFiles.length === 0) throw createNotFoundError("version");
+  // A native player shows no response body, so a hung mount is reported here, where the app can explain it.
+  const namedFile = namedFiles.find(isResponsive);
+  if (!namedFile) throw createFileUnavailableError();
   const planFiles = (selectedFiles: MediaFileRow[]): Promise<PlannedFile[]> =>
     Promise.all(selectedFiles.map((file) => planFile(context, file, request)));
 
@@ -72,18 +81,13 @@ export async function chooseParts(
   const isVersionFixed = [request.versionId, request.audioTrack, request.subtitleTrack].some(
     (value) => value !== undefined && value !== null,
   );
-  if (isVersionFixed) return [namedVersion];
-  const alternatives = await planFiles(
-    files.filter(
-      (file) =>
-        file !== namedFile &&
-        Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS,
-    ),
+  const sameCutFiles = files.filter(
+    (file) =>
+      file !== namedFile &&
+      isResponsive(file) &&
+      Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS,
   );
-  return [
-    alternatives.reduce(
-      (best, candidate) => (compareQuality(candidate, best) < 0 ? candidate : best),
-      namedVersion,
-    ),
-  ];
+  const alternatives = isVersionFixed ? [] : await planFiles(sameCutFiles);
+  const versions = await selectDeliverableVersions(context, [namedVersion, ...alternatives]);
+  return [versions.reduce((best, candidate) => (compareQuality(candidate, best) < 0 ? candidate : best))];
 }

@@ -1,10 +1,12 @@
 import { and, eq } from "drizzle-orm";
 import { getFileRevision } from "../../catalog/file-revision";
 import { getAbsolutePath } from "../../catalog/media-files";
-import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
+import type { MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
+import { VolumeTimeoutError } from "../../storage/volume";
+import { findActiveFile, runWhileNeeded } from "../background-reads";
 import { keyframeIndexes } from "../schema";
 import { readMatroskaKeyframes } from "./matroska";
 import { readMp4Keyframes } from "./mp4";
@@ -35,13 +37,13 @@ export const indexKeyframesJob: Job<{ fileId: string }> = {
   name: "index_keyframes",
   isBackground: true,
   async run({ database }, { fileId }, abortSignal) {
-    const [file] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, fileId));
-    if (!file?.streams?.video) return;
-    await saveKeyframes(
-      database,
-      file,
-      await scanKeyframes(getAbsolutePath(file), file.streams.video.index, abortSignal),
+    const file = await findActiveFile(database, fileId);
+    const video = file?.streams?.video;
+    if (!file || !video) return;
+    const timesMs = await runWhileNeeded(database, { fileId, abortSignal }, (signal) =>
+      scanKeyframes(getAbsolutePath(file), video.index, signal),
     );
+    await saveKeyframes(database, file, timesMs);
   },
 };
 
@@ -58,6 +60,7 @@ export async function getKeyframeTimes(
 
   const timesMs = await CONTAINER_INDEX_READERS[file.container ?? ""]?.(getAbsolutePath(file)).catch(
     (error: unknown) => {
+      if (error instanceof VolumeTimeoutError) throw error;
       logger.warn(
         { err: error, fileId: file.id },
         "The container's index is unreadable; scanning its packets instead",
