@@ -5,11 +5,10 @@ import type { Artwork } from "../catalog/artwork-schema";
 import type { ServerContext } from "../context";
 import { readArchiveEntry } from "../formats/archive";
 import { readAudioCover } from "../formats/audio-parser";
-import { decodeHeic, limitEncoding, openImage, runEncoding } from "../formats/image";
+import { decodeHeic, limitEncoding, openImage, readImageBytes, runEncoding } from "../formats/image";
 import { UnreadableFileError } from "../formats/limits";
 import { renderPdfCover } from "../formats/pdf";
 import { extractVideoFrame } from "../formats/video-frame";
-import { runExternalRead } from "../storage/external-reads";
 import { getVolume } from "../storage/volumes";
 import { raceWithSignal } from "../utilities/abort";
 import { createKeyedLimit } from "../utilities/keyed-limit";
@@ -36,12 +35,12 @@ function encodeMaster(image: Sharp): Promise<Buffer> {
   return image.flatten({ background: "white" }).jpeg({ quality: MASTER_QUALITY }).toBuffer();
 }
 
-/** Undefined if the file at `source.path` is the image. One that is slow to decode is kept in the cache as a JPEG. */
+/** An image that is slow to decode is kept in the cache as a JPEG. */
 async function extractImage(
   context: ServerContext,
   { id, source }: Artwork,
   abortSignal: AbortSignal,
-): Promise<Uint8Array | undefined> {
+): Promise<Uint8Array> {
   function readMaster(create: (abortSignal: AbortSignal) => Promise<Buffer>): Promise<Buffer> {
     const path = join(getCacheDirectory(context.cache, id), "master.jpg");
     return readOrCreateCachedFile(context, path, abortSignal, create);
@@ -50,7 +49,7 @@ async function extractImage(
   switch (source.type) {
     case "image":
     case "animation":
-      return undefined;
+      return readImageBytes(source.path);
     case "stored":
       return readFile(join(context.settings.dataDirectory, source.path));
     case "archive-entry":
@@ -79,11 +78,7 @@ export function processArtwork<Result>(
   const queueKey = type === "stored" ? type : `${type}:${getVolume(path).directory}`;
   return limitSources(queueKey, abortSignal, async () => {
     const bytes = await extractImage(context, artwork, abortSignal);
-    const encodeImage = (): Promise<Result> =>
-      openImage(bytes ?? path, { animated: isAnimated }).then(encode);
-    const encoding = bytes
-      ? runEncoding(encodeImage, abortSignal)
-      : runExternalRead(path, encodeImage, { limit: limitEncoding, abortSignal });
-    return raceWithSignal(encoding, abortSignal);
+    const encodeImage = (): Promise<Result> => openImage(bytes, { animated: isAnimated }).then(encode);
+    return raceWithSignal(runEncoding(encodeImage, abortSignal), abortSignal);
   });
 }

@@ -5,7 +5,7 @@ import type { Sharp, SharpOptions } from "sharp";
 import { getVolume } from "../storage/volumes";
 import { VolumeTimeoutError } from "../storage/volume";
 import { runDecodeTask } from "./decode-pool";
-import { readFileRanges } from "./file-bytes";
+import { readFileRanges, readWholeFile } from "./file-bytes";
 import { enforceLimit, LIMITS, UnreadableFileError } from "./limits";
 import type { Bitmap } from "./worker/bitmap";
 
@@ -20,6 +20,8 @@ export interface ImageDescription {
 }
 
 const SIGNATURE_PATTERN = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF....WEBP|....ftyp(avi[fs]|mif1))/s;
+const MAPPED_SIGNATURE_PATTERN = /^(\xff\xd8|GIF8|RIFF)/;
+const USUAL_HEADER_BYTES = 128 * 1024;
 
 /** Bounds the CPU and the memory that sharp takes for requests. */
 export const limitEncoding = pLimit(4);
@@ -84,8 +86,25 @@ async function parseCaptureTime(exif: Buffer): Promise<Date | undefined> {
   return Number.isNaN(date.getTime()) ? undefined : date;
 }
 
-/** Reads only the header. */
+/** libvips would map a JPEG, WebP or GIF into memory, and the process gets SIGBUS if that file is then truncated. */
+export function readImageBytes(path: string): Promise<Buffer> {
+  return readWholeFile(path, "The image", LIMITS.imageBytes);
+}
+
+/** Reads only the header where it can. See `readImageBytes` for the formats whose path sharp must not get. */
 export async function readImage(input: string | Uint8Array): Promise<ImageDescription> {
+  if (typeof input !== "string") return describeImage(input);
+  const header = await readFileRanges(input, [0], USUAL_HEADER_BYTES);
+  const signature = header.toString("latin1", 0, 12);
+  if (!MAPPED_SIGNATURE_PATTERN.test(signature)) return describeImage(input);
+  // A JPEG's metadata precedes its pixels, but may be longer than `header`.
+  const description = signature.startsWith("\xff")
+    ? await describeImage(header).catch(() => undefined)
+    : undefined;
+  return description ?? describeImage(await readImageBytes(input));
+}
+
+async function describeImage(input: string | Uint8Array): Promise<ImageDescription> {
   const image = await openImage(input, { limitInputPixels: false });
   const metadata =
     typeof input === "string" ? getVolume(input).runCall(() => image.metadata()) : image.metadata();

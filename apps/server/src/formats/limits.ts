@@ -10,6 +10,7 @@ export const LIMITS = {
   xmlDepth: 100,
   xmlElementCount: 200_000,
   imagePixels: 268_000_000,
+  imageBytes: 512 * MEBIBYTE,
   heicPixels: 64_000_000,
   heicBytes: 128 * MEBIBYTE,
   pdfBytes: 1024 * MEBIBYTE,
