@@ -95,6 +95,8 @@ export function readImageBytes(path: string): Promise<Buffer> {
 export async function readImage(input: string | Uint8Array): Promise<ImageDescription> {
   if (typeof input !== "string") return describeImage(input);
   const header = await readFileRanges(input, [0], USUAL_HEADER_BYTES);
+  // The file may be in the middle of being written, and be a JPEG by the time that sharp opens it.
+  if (header.length === 0) throw new UnreadableFileError("The file is empty");
   const signature = header.toString("latin1", 0, 12);
   if (!MAPPED_SIGNATURE_PATTERN.test(signature)) return describeImage(input);
   // A JPEG's metadata precedes its pixels, but may be longer than `header`.
