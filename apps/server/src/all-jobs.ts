@@ -1,3 +1,4 @@
+import { deleteExpiredLoginsJob } from "./accounts/login-cleanup";
 import { analyzeArtworkJob } from "./artwork/analysis-job";
 import { dailyBackupJob } from "./backups/backups";
 import { updateStatisticsJob } from "./catalog/statistics";
@@ -21,6 +22,7 @@ export const ALL_JOBS: Job<never, ApplicationContext>[] = [
   analyzeArtworkJob,
   deleteUnusedComicsJob,
   deleteTemporaryFilesJob,
+  deleteExpiredLoginsJob,
   dailyBackupJob,
   updateStatisticsJob,
   syncLibraryJob,

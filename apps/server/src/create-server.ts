@@ -21,7 +21,7 @@ import { registerRequestRoutes } from "./requests/routes";
 import { registerLibraryRoutes } from "./scanner/libraries/routes";
 import { createLibraryWatcher } from "./scanner/watcher";
 import { registerPageRoutes } from "./system/management-pages";
-import { registerSystemRoutes } from "./system/routes";
+import { addServerIdHeader, registerSystemRoutes } from "./system/routes";
 import { registerUserRoutes } from "./users/routes";
 import { registerSetupRoutes } from "./users/setup";
 
@@ -37,6 +37,7 @@ export interface ServerExtensions {
 export async function createServer(context: ApplicationContext, extensions: ServerExtensions): Promise<App> {
   const app = await createApp(context);
   await extensions.configureApp?.(app);
+  await addServerIdHeader(app, context);
   enforceAccessLevels(app, context.database);
 
   const watcher = createLibraryWatcher(context);

@@ -132,4 +132,23 @@ export const backupSchema = z.object({
 });
 export type Backup = z.infer<typeof backupSchema>;
 
-export const serverSettingsSchema = z.object({ name: serverNameSchema });
+/** Takes an address as people type or paste it: without a scheme, or as the address of a management page. */
+const publicUrlSchema = textSchema
+  .trim()
+  .max(2000, "Use at most 2,000 characters")
+  .transform((text, context) => {
+    if (text === "") return null;
+    const address = text.includes("://") ? text : `https://${text}`;
+    const url = z.url({ protocol: /^https?$/ }).safeParse(address).success ? new URL(address) : null;
+    if (url && !url.username && !url.password) {
+      return url.origin + url.pathname.replace(/\/admin(\/.*)?$/, "").replace(/\/+$/, "");
+    }
+    context.addIssue("Enter an address such as https://home.example.org");
+    return z.NEVER;
+  });
+
+export const serverSettingsSchema = z.object({
+  name: serverNameSchema,
+  publicUrl: publicUrlSchema.nullable(),
+});
+export type ServerSettings = z.infer<typeof serverSettingsSchema>;

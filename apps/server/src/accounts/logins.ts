@@ -8,7 +8,7 @@ import { createSecret, hashSecret } from "./secrets";
 
 const LAST_USED_RESOLUTION_MS = 10 * 60_000;
 
-export const IS_UNEXPIRED = sql`coalesce(${logins.expiresAt} > now(), true)`;
+export const IS_UNEXPIRED = sql`(coalesce(${logins.expiresAt} > now(), true) and ${logins.lastUsedAt} > now() - interval '180 days')`;
 
 /** One sign-in of an account on one device. */
 export interface Login {

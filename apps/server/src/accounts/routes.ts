@@ -18,6 +18,7 @@ import { registerDeviceCodeRoutes } from "./device-codes";
 import { createLogin, deleteLogin } from "./logins";
 import { registerManagementLinkRoutes } from "./management-links";
 import { startManagementSession } from "./management-sessions";
+import { registerServerProofRoute } from "./server-proof";
 
 function registerLoginRoutes(app: App, { database }: ServerContext): void {
   const limitAttempts = createAttemptLimit(app, (request) =>
@@ -70,6 +71,7 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
   const config = { access: "member" } as const;
   const limitAttempts = createAttemptLimit(app, (request) => request.login.account.id);
   registerLoginRoutes(app, context);
+  registerServerProofRoute(app, context);
   registerDeviceCodeRoutes(app, context);
   registerManagementLinkRoutes(app, context);
 

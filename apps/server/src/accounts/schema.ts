@@ -27,10 +27,16 @@ export const logins = pgTable(
     deviceName: text(),
     /** For a management session: the app's login that opened it, with which it ends. */
     parentLoginId: uuid().references((): AnyPgColumn => logins.id, { onDelete: "cascade" }),
-    /** Only a management session expires. */
+    /** Only a management session has one. Any login expires after 180 days without use. */
     expiresAt: timestampColumn(),
     createdAt: timestampColumn().notNull().defaultNow(),
     lastUsedAt: timestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.accountId)],
 );
+
+/** A trigger adds each app login that is deleted. Its hash still keys the server's proof, so the app believes the 401. */
+export const endedLogins = pgTable("ended_logins", {
+  tokenHash: text().primaryKey(),
+  endedAt: timestampColumn().notNull().defaultNow(),
+});

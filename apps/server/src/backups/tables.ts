@@ -3,6 +3,7 @@ import type pg from "pg";
 /** Logins are left out so that a restore revives no revoked token. The others are rebuilt as needed. */
 const EXCLUDED_TABLES = [
   "logins",
+  "ended_logins",
   "playback_sessions",
   "scans",
   "scan_batches",

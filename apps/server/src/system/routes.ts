@@ -1,5 +1,6 @@
 import type { AddressInfo } from "node:net";
 import { serverInfoSchema } from "@mantel/contract/accounts";
+import { SERVER_ID_HEADER, serverAddressesSchema } from "@mantel/contract/addresses";
 import { serverSettingsSchema, storageUseSchema } from "@mantel/contract/management";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
@@ -7,7 +8,7 @@ import type { ServerContext } from "../context";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
 import { listNetworkAddresses } from "./addresses";
-import { getServerInfo, renameServer } from "./server-info";
+import { getPublicUrl, getServerInfo, updateServerSettings } from "./server-info";
 import { measureStorage } from "./storage";
 
 const healthSchema = z.object({ status: z.literal("ok") });
@@ -18,9 +19,9 @@ function registerAdministratorRoutes(app: App, context: ServerContext): void {
 
   app.patch(
     "/api/admin/server",
-    { config, schema: { body: serverSettingsSchema, response: { 200: serverInfoSchema } } },
+    { config, schema: { body: serverSettingsSchema.partial(), response: { 200: serverInfoSchema } } },
     async ({ body }) => {
-      await renameServer(database, body.name);
+      await updateServerSettings(database, body);
       return getServerInfo(database);
     },
   );
@@ -34,6 +35,15 @@ function registerAdministratorRoutes(app: App, context: ServerContext): void {
   );
 }
 
+/** Call it before `enforceAccessLevels`, so that a 401 has the header too. */
+export async function addServerIdHeader(app: App, { database }: ServerContext): Promise<void> {
+  const { id } = await getServerInfo(database);
+  app.addHook("onRequest", (_request, reply, done) => {
+    void reply.header(SERVER_ID_HEADER, id);
+    done();
+  });
+}
+
 export function registerSystemRoutes(app: App, context: ServerContext): void {
   const { database } = context;
   const config = { access: "public" } as const;
@@ -41,6 +51,15 @@ export function registerSystemRoutes(app: App, context: ServerContext): void {
 
   app.get("/api/info", { config, schema: { response: { 200: serverInfoSchema } } }, () =>
     getServerInfo(database),
+  );
+
+  app.get(
+    "/api/addresses",
+    { config: { access: "member" }, schema: { response: { 200: serverAddressesSchema } } },
+    async () => ({
+      publicUrl: await getPublicUrl(database),
+      lanUrls: listNetworkAddresses(app.server.address() as AddressInfo),
+    }),
   );
 
   app.get("/api/health", { config, schema: { response: { 200: healthSchema } } }, async () => {

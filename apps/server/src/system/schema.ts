@@ -7,6 +7,8 @@ export const serverIdentity = pgTable(
     singleton: boolean().primaryKey().default(true),
     id: uuid().notNull().defaultRandom(),
     name: text().notNull().default("Mantel"),
+    /** The base URL at which apps reach the server away from home. */
+    publicUrl: text(),
   },
   (table) => [check("server_identity_single_row", sql`${table.singleton}`)],
 );

@@ -11,7 +11,7 @@ const personalData = await createPersonalData(member, media.movie.id);
 const signedUrls = await collectSignedUrls(member, media);
 
 const PUBLIC_API_PATTERN =
-  /^\/api\/(info|health|setup|openapi\.json|auth\/(login|management-login|management-links\/:code|device-codes(\/poll)?))$/;
+  /^\/api\/(info|health|setup|openapi\.json|auth\/(login|proof|management-login|management-links\/:code|device-codes(\/poll)?))$/;
 const guardedRoutes = routes.filter(({ access }) => access !== "public");
 const memberRoutes = guardedRoutes.filter(({ access }) => access !== "admin");
 const adminRoutes = guardedRoutes.filter(({ access }) => access === "admin");

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ServerInfo } from "@mantel/contract/accounts";
-import { serverSettingsSchema } from "@mantel/contract/management";
+import type { ServerAddresses as Addresses } from "@mantel/contract/addresses";
+import { serverSettingsSchema, type ServerSettings } from "@mantel/contract/management";
 import { LogOut } from "lucide-react";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -14,8 +15,8 @@ import { Loaded } from "../../ui/loaded";
 import { Page, Section } from "../../ui/page";
 import { ServerAddresses } from "./server-addresses";
 
-function NameForm({ name }: { name: string }): ReactNode {
-  const form = useForm({ resolver: zodResolver(serverSettingsSchema), values: { name } });
+function SettingsForm({ name, publicUrl }: ServerSettings): ReactNode {
+  const form = useForm({ resolver: zodResolver(serverSettingsSchema), values: { name, publicUrl } });
   return (
     <Form
       form={form}
@@ -23,12 +24,26 @@ function NameForm({ name }: { name: string }): ReactNode {
       onSubmit={(values) => sendRequest("PATCH", "/api/admin/server", values)}
     >
       <TextField label="Server name" hint="Your household sees it in the app." {...bindField(form, "name")} />
+      <TextField
+        label="Public address"
+        hint={
+          publicUrl?.startsWith("http:")
+            ? "This address isn’t encrypted. Use it only inside a VPN."
+            : "Where your reverse proxy serves Mantel. Signed-in apps learn it, and use it away from home."
+        }
+        placeholder="https://home.example.org"
+        inputMode="url"
+        autoCapitalize="none"
+        spellCheck={false}
+        {...bindField(form, "publicUrl")}
+      />
     </Form>
   );
 }
 
 export function ServerPage(): ReactNode {
   const info = useQuery<ServerInfo>("/api/info");
+  const addresses = useQuery<Addresses>("/api/addresses");
   const signOut = useAction();
   const signOutButton = (
     <Button
@@ -47,7 +62,11 @@ export function ServerPage(): ReactNode {
       </Section>
       <Section title="Settings">
         <Loaded query={info} skeleton="line">
-          {({ name }) => <NameForm name={name} />}
+          {({ name }) => (
+            <Loaded query={addresses} skeleton="line">
+              {({ publicUrl }) => <SettingsForm name={name} publicUrl={publicUrl} />}
+            </Loaded>
+          )}
         </Loaded>
       </Section>
     </Page>
