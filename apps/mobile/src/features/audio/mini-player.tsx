@@ -1,28 +1,22 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import SkipForward from "lucide-react-native/icons/skip-forward";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Artwork } from "../../items/artwork/artwork";
-import {
-  isPlayingAtom,
-  nowPlayingAtom,
-  positionMsAtom,
-  type NowPlaying,
-} from "../../media/audio/audio-state";
+import { isPlayingAtom, nowPlayingAtom, positionMsAtom } from "../../media/audio/audio-state";
 import { SKIP_BACK_MS } from "../../media/audio/timeline";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { IconButton } from "../../ui/button";
+import { CompactText } from "../../ui/compact-text";
 import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
-import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
-import { PlayButton, SeekButton } from "./controls";
+import { radii, spacing } from "../../ui/tokens";
+import { PlayButton, SeekButton, StepButton } from "./controls";
 
-function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlaying }): ReactNode {
+function ProgressLine({ startMs, endMs }: { startMs: number; endMs: number }): ReactNode {
   const fraction = (useAtomValue(positionMsAtom) - startMs) / Math.max(1, endMs - startMs);
   return (
     <View style={styles.track}>
@@ -34,16 +28,7 @@ function ProgressLine({ nowPlaying: { startMs, endMs } }: { nowPlaying: NowPlayi
 function SecondaryButton({ isBook }: { isBook: boolean }): ReactNode {
   const engine = useAudioEngine();
   const isPlaying = useAtomValue(isPlayingAtom);
-  if (!isBook)
-    return (
-      <IconButton
-        label="Next song"
-        icon={SkipForward}
-        iconFilled
-        variant="plain"
-        onPress={() => engine.skipToNext()}
-      />
-    );
+  if (!isBook) return <StepButton step="Next" />;
   if (isPlaying) return <SeekButton offsetMs={-SKIP_BACK_MS} iconSize={26} />;
   return (
     <IconButton label="Close audiobook" icon={X} variant="plain" onPress={() => engine.closeAudiobook()} />
@@ -56,7 +41,6 @@ export function MiniPlayer({ size = "full" }: { size?: "full" | "compact" | "ico
   if (!nowPlaying) return null;
   const { title, artist, source, isBook } = nowPlaying;
   const subtitle = isBook && source.title !== title ? source.title : artist;
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <ThemeProvider name="dark">
       <View
@@ -77,18 +61,18 @@ export function MiniPlayer({ size = "full" }: { size?: "full" | "compact" | "ico
           <Artwork item={source} width={40} height={40} radius={radii.album} />
           {size !== "icon" && (
             <View style={styles.texts}>
-              <Text {...textProps} variant="label" weight="semibold">
+              <CompactText numberOfLines={1} variant="label" weight="semibold">
                 {title}
-              </Text>
-              <Text {...textProps} variant="caption" color="textSecondary">
+              </CompactText>
+              <CompactText numberOfLines={1} variant="caption" color="textSecondary">
                 {subtitle}
-              </Text>
+              </CompactText>
             </View>
           )}
         </Pressable>
         <PlayButton variant="plain" />
         {size === "full" && <SecondaryButton isBook={isBook} />}
-        <ProgressLine nowPlaying={nowPlaying} />
+        <ProgressLine {...nowPlaying} />
       </View>
     </ThemeProvider>
   );

@@ -1,12 +1,12 @@
-import type { ItemDetail } from "@mantel/contract/items";
-import type { PlaybackMode, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
+import type { PlaybackMode } from "@mantel/contract/playback";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatSpeed } from "../../items/playback/audio-text";
+import { useVideo } from "../../media/video/use-video";
+import { CompactText } from "../../ui/compact-text";
 import type { ColorName } from "../../ui/palettes";
-import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
-import { COMPACT_FONT_SCALE, radii, spacing } from "../../ui/tokens";
+import { radii, spacing } from "../../ui/tokens";
 import { describeAudio, describeResolution, formatSubtitleName, MODE_NAMES } from "./stream-text";
 
 const MODE_COLORS: Record<PlaybackMode, ColorName> = {
@@ -19,36 +19,30 @@ function Fact({ label, value, dotColor }: { label: string; value: string; dotCol
   const { colors } = useTheme();
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.fact}>
-      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <CompactText variant="overline" color="textSecondary">
         {label}
-      </Text>
+      </CompactText>
       <View style={styles.value}>
         {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
-        <Text variant="bodyMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {value}
-        </Text>
+        <CompactText variant="bodyMedium">{value}</CompactText>
       </View>
     </View>
   );
 }
 
-interface PausedFactsProps {
-  item: ItemDetail;
-  session: PlaybackSession;
-  subtitle: SubtitleTrack | undefined;
-  speed: number;
-}
-
-export function PausedFacts({ item, session, subtitle, speed }: PausedFactsProps): ReactNode {
-  const version = item.versions.find(({ id }) => id === session.versionId);
+/** Draws nothing unless the video is paused. */
+export function PausedFacts(): ReactNode {
+  const { item, source, subtitle, speed, isPaused } = useVideo();
+  if (!isPaused || !source) return null;
+  const version = item.versions.find(({ id }) => id === source.versionId);
   return (
     <View style={styles.facts}>
-      <Fact label="Stream" value={MODE_NAMES[session.mode]} dotColor={MODE_COLORS[session.mode]} />
-      <Fact label="Resolution" value={describeResolution(session, version)} />
-      <Fact label="Audio" value={describeAudio(session)} />
+      <Fact label="Stream" value={MODE_NAMES[source.mode]} dotColor={MODE_COLORS[source.mode]} />
+      <Fact label="Resolution" value={describeResolution(source, version)} />
+      <Fact label="Audio" value={describeAudio(source)} />
       <Fact
         label="Subtitles"
-        value={subtitle ? formatSubtitleName(subtitle, session.subtitleTracks.indexOf(subtitle)) : "Off"}
+        value={subtitle ? formatSubtitleName(subtitle, source.subtitleTracks.indexOf(subtitle)) : "Off"}
       />
       <Fact label="Speed" value={formatSpeed(speed)} />
     </View>
