@@ -6,6 +6,8 @@ import type { TestAccount, TestServer } from "./test-server";
 export interface AppOptions {
   /** Default: the administrator. With null, the app starts as a fresh install. */
   account?: TestAccount | null;
+  /** The address that the app has saved. Default: the server's own. */
+  baseUrl?: string;
   device?: DeviceName;
   colorScheme?: "dark" | "light";
 }
@@ -34,9 +36,9 @@ async function emulateDevice(page: Page, deviceName: DeviceName) {
 }
 
 /** Writes once, not on each load, so that a reload keeps what the app has stored since. */
-async function storeSession(page: Page, server: TestServer, { user, token }: TestAccount) {
+async function storeSession(page: Page, server: TestServer, { user, token }: TestAccount, baseUrl: string) {
   const serverInfo = (await server.anonymous.get("/api/info")).body;
-  const session = createStoredSession({ baseUrl: server.baseUrl, serverInfo, user, token });
+  const session = createStoredSession({ baseUrl, serverInfo, user, token });
   const blankUrl = `${process.env.PREVIEW_URL}/blank`;
   await page.route(blankUrl, (route) => route.fulfill({ contentType: "text/html", body: "" }), { times: 1 });
   await page.goto(blankUrl);
@@ -48,10 +50,10 @@ async function storeSession(page: Page, server: TestServer, { user, token }: Tes
 }
 
 export async function openAppInPage(page: Page, server: TestServer, route: string, options: AppOptions) {
-  const { account = server.admin, device = "phone", colorScheme } = options;
+  const { account = server.admin, baseUrl = server.baseUrl, device = "phone", colorScheme } = options;
   await emulateDevice(page, device);
   if (colorScheme) await page.emulateMedia({ colorScheme });
-  if (account) await storeSession(page, server, account);
+  if (account) await storeSession(page, server, account, baseUrl);
   await page.goto(process.env.PREVIEW_URL + route);
   return page;
 }

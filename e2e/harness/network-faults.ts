@@ -1,9 +1,21 @@
+import { SERVER_ID_HEADER } from "@mantel/contract/addresses";
 import type { Page, Route } from "@playwright/test";
 import { setTimeout } from "node:timers/promises";
 
 // Each function affects only `page`'s requests whose path matches, and returns the function that ends the fault.
 
 const API_PATHS = /\/api\//;
+
+/** Makes a simulated response count as that of the server at `url`. The app ignores any other. */
+export async function createServerHeaders(url: string) {
+  // The server may have stopped at the end of the test.
+  const response = await fetch(new URL("/api/info", url), { method: "HEAD" }).catch(() => null);
+  return {
+    "access-control-allow-origin": "*",
+    "access-control-expose-headers": "*",
+    [SERVER_ID_HEADER]: response?.headers.get(SERVER_ID_HEADER) ?? "",
+  };
+}
 
 export async function interceptRequests(
   page: Page,
@@ -21,10 +33,10 @@ export function refuseRequests(page: Page, pathPattern = API_PATHS) {
 }
 
 export function failRequests(page: Page, pathPattern = API_PATHS, status = 500) {
-  return interceptRequests(page, pathPattern, (route) =>
+  return interceptRequests(page, pathPattern, async (route) =>
     route.fulfill({
       status,
-      headers: { "access-control-allow-origin": "*" },
+      headers: await createServerHeaders(route.request().url()),
       json: { error: { code: "simulated_failure", message: "Simulated failure" } },
     }),
   );

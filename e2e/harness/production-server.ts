@@ -33,11 +33,12 @@ export async function startProductionServer(environment: Record<string, string>)
 }
 
 /** A reverse proxy that forwards only `prefix`. It also answers CORS, which the preview needs and a phone doesn't. */
-export async function startProxy(targetUrl: string, prefix: string) {
+export async function startProxy(targetUrl: string, prefix: string, port = 0) {
   const corsHeaders = {
     "access-control-allow-origin": "*",
     "access-control-allow-methods": "*",
     "access-control-allow-headers": "authorization, content-type",
+    "access-control-expose-headers": "*",
   };
   const refusedPaths: string[] = [];
   const proxy = createServer((request, response) => {
@@ -56,7 +57,7 @@ export async function startProxy(targetUrl: string, prefix: string) {
     );
     request.pipe(forwarded.on("error", () => response.destroy()));
   });
-  await once(proxy.listen(0, "127.0.0.1"), "listening");
+  await once(proxy.listen(port, "127.0.0.1"), "listening");
   return {
     baseUrl: `http://127.0.0.1:${proxy.address().port}${prefix}`,
     refusedPaths,

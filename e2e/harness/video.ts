@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { interceptRequests } from "./network-faults";
+import { createServerHeaders, interceptRequests } from "./network-faults";
 
 export function getVideoSeconds(page: Page) {
   return page.locator("video").evaluate((video: HTMLVideoElement) => video.currentTime);
@@ -40,10 +40,10 @@ export async function seekToEnd(page: Page) {
 /** Answers each request for a stream as a server at its limit does. Returns the function that ends the fault. */
 export function refuseTranscodes(page: Page) {
   const message = "The server is at its limit of 4 for simultaneous conversions. Try again when one ends.";
-  return interceptRequests(page, /\/api\/playback\//, (route) =>
+  return interceptRequests(page, /\/api\/playback\//, async (route) =>
     route.fulfill({
       status: 503,
-      headers: { "access-control-allow-origin": "*" },
+      headers: await createServerHeaders(route.request().url()),
       json: { error: { code: "transcode_limit_reached", message } },
     }),
   );

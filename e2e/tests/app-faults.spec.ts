@@ -1,6 +1,5 @@
 import { expect, failRequests, openRoute, pressButton, test } from "../harness";
-
-const HEADERS = { "access-control-allow-origin": "*" };
+import { createServerHeaders } from "../harness/network-faults";
 
 test("a corrupt cache and an unexpected response give Retry, and keep a pending write", async ({
   openApp,
@@ -12,7 +11,8 @@ test("a corrupt cache and an unexpected response give Retry, and keep a pending 
   await pressButton(page, "Mark done");
   await page.waitForFunction(() => Object.values(localStorage).join().includes('"type":"progress"'));
 
-  const answerUnexpectedly = (route) => route.fulfill({ headers: HEADERS, json: { id: [] } });
+  const headers = await createServerHeaders(server.baseUrl);
+  const answerUnexpectedly = (route) => route.fulfill({ headers, json: { id: [] } });
   await page.route(`**/api/items/${movie.id}`, answerUnexpectedly);
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage))

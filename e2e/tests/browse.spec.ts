@@ -1,4 +1,5 @@
 import { expect, failRequests, holdRequests, test } from "../harness";
+import { createServerHeaders } from "../harness/network-faults";
 
 /** react-native-web reports the last offset of a scroll on a 100 ms timer. */
 const SCROLL_END_DELAY_MS = 500;
@@ -8,7 +9,7 @@ const getGridCards = (page) => page.getByTestId("library-grid").getByTestId("car
 /** Answers every list with `itemCount` copies of `item`, and returns the page numbers requested. */
 async function serveLargeLibrary(page, item, itemCount) {
   const requestedPages = [];
-  await page.route(/\/api\/items\?/, (route) => {
+  await page.route(/\/api\/items\?/, async (route) => {
     const pageNumber = Number(new URL(route.request().url()).searchParams.get("page"));
     requestedPages.push(pageNumber);
     const items = Array.from({ length: 50 }, (_, index) => {
@@ -16,7 +17,7 @@ async function serveLargeLibrary(page, item, itemCount) {
       return { ...item, id: `copy-${number}`, title: `Copy ${number}` };
     });
     return route.fulfill({
-      headers: { "access-control-allow-origin": "*" },
+      headers: await createServerHeaders(route.request().url()),
       json: { items, page: pageNumber, pageSize: 50, totalCount: itemCount },
     });
   });
@@ -159,7 +160,7 @@ test("a warm start draws Home before any response", async ({ openApp }) => {
   await expect(page.getByText("Offline")).toBeHidden();
 });
 
-test("a warm start refreshes Home with one request", async ({ openApp }) => {
+test("a warm start takes one round trip for the proof, and one request for Home", async ({ openApp }) => {
   const page = await openCachedHome(openApp);
   const paths = [];
   page.on(
@@ -170,7 +171,8 @@ test("a warm start refreshes Home with one request", async ({ openApp }) => {
   await Promise.all([page.waitForResponse(/\/api\/home$/), page.reload()]);
   await expect(page.getByRole("group", { name: "Collections" })).toBeAttached();
 
-  expect(paths.filter((path) => path.startsWith("/api/"))).toEqual(["/api/home"]);
+  const [firstPath, ...parallelPaths] = paths.filter((path) => path.startsWith("/api/"));
+  expect([firstPath, parallelPaths.sort()]).toEqual(["/api/auth/proof", ["/api/addresses", "/api/home"]]);
 });
 
 test("a detail draws from the card before its own response", async ({ openApp }) => {

@@ -59,6 +59,7 @@ export function createFakePlatform(overrides = {}) {
     durableStorage: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
     getImageCacheSizeBytes: () => 0,
+    findCachedImage: async () => null,
     setColorScheme: jest.fn(),
     network: createFakeNetwork(),
     haptics: {

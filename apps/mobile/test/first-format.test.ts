@@ -12,6 +12,7 @@ import { createFakePlatform } from "./fake-platform";
 import browsingSnapshot from "./first-format-browsing.json";
 import snapshot from "./first-format-storage.json";
 import { createItem } from "./fixtures";
+import { answerProof, createReply } from "./server-replies";
 
 function openSnapshot({ pin = "1234", snapshots = [snapshot] } = {}) {
   const platform = createFakePlatform();
@@ -33,11 +34,18 @@ test("the account stays locked without its PIN", () => {
 });
 
 test("pending writes reach the saved server in order, with the saved token", async () => {
-  const fetch = jest.spyOn(globalThis, "fetch").mockResolvedValue({ status: 204, text: async () => "" });
+  const fetch = jest
+    .spyOn(globalThis, "fetch")
+    .mockImplementation(async (url, { body }) =>
+      url.endsWith("/proof")
+        ? createReply(200, answerProof(JSON.parse(body), "mantel.test", ["first-format-token"]))
+        : createReply(204),
+    );
 
   await openSnapshot().connection.pendingWrites.flush();
 
   expect(fetch.mock.calls.map(([url, { headers }]) => [url, headers.Authorization])).toEqual([
+    ["http://mantel.test/api/auth/proof", undefined],
     ["http://mantel.test/api/progress/movie-1", "Bearer first-format-token"],
     ["http://mantel.test/api/collections/weekend", "Bearer first-format-token"],
   ]);

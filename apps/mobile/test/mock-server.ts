@@ -1,3 +1,4 @@
+import { SERVER_ID_HEADER } from "@mantel/contract/addresses";
 import { http, HttpResponse } from "msw";
 import { setupServer } from "msw/node";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
@@ -12,6 +13,9 @@ import {
   SERVER_URL,
   TOKEN,
 } from "./fixtures";
+import { answerProof } from "./server-replies";
+
+const KNOWN_TOKENS = [TOKEN, ADMINISTRATOR.username, MEMBER.username];
 
 export function createErrorResponse(status, code, message = code) {
   return HttpResponse.json({ error: { code, message } }, { status });
@@ -24,6 +28,11 @@ function createJsonHandler(path, body) {
 /** Importing this module starts a server with no libraries; handlers added by a test end with it. */
 export const mockServer = setupServer(
   createJsonHandler("/api/info", SERVER_INFO),
+  createJsonHandler("/api/addresses", { publicUrl: null, lanUrls: [] }),
+  http.post(`${SERVER_URL}/api/auth/proof`, async ({ request }) => {
+    const answer = answerProof(await request.json(), new URL(request.url).host, KNOWN_TOKENS);
+    return answer ? HttpResponse.json(answer) : createErrorResponse(404, "login_not_found");
+  }),
   createJsonHandler("/api/home", createHome()),
   createJsonHandler("/api/libraries", []),
   createJsonHandler("/api/collections", []),
@@ -76,7 +85,20 @@ async function waitForPendingRequests() {
   while (pendingRequestIds.size > 0);
 }
 
-beforeAll(() => mockServer.listen({ onUnhandledRequest: "error" }));
+/** As the server does, so that no handler has to. */
+function addServerIdHeader() {
+  const interceptedFetch = globalThis.fetch;
+  globalThis.fetch = async (url, init) => {
+    const response = await interceptedFetch(url, init);
+    response.headers.set(SERVER_ID_HEADER, SERVER_INFO.id);
+    return response;
+  };
+}
+
+beforeAll(() => {
+  mockServer.listen({ onUnhandledRequest: "error" });
+  addServerIdHeader();
+});
 afterEach(async () => {
   await waitForPendingRequests();
   mockServer.resetHandlers();

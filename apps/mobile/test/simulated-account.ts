@@ -1,7 +1,7 @@
-import { createStore } from "jotai";
 import { createAccountStores } from "../src/data/account-stores";
 import { createFakePlatform } from "./fake-platform";
 import { createProgress } from "./fixtures";
+import { createConnectionOptions, createReply } from "./server-replies";
 
 /**
  * An account's real stores. Its server answers a GET from `responseBodies`, by path, and accepts every write.
@@ -23,20 +23,11 @@ export function createSimulatedAccount(responseBodies = {}) {
     if (!account.isOnline) throw new TypeError("Network request failed");
     const data =
       method === "GET" ? await account.responseBodies[path] : answerWrite(path, body && JSON.parse(body));
-    return { status: data ? 200 : 404, text: async () => JSON.stringify(data ?? {}) };
+    return createReply(data ? 200 : 404, data ?? {});
   }
 
   function restart() {
-    const options = {
-      serverId: "server",
-      accountId: "account",
-      getBaseUrl: () => "",
-      onUnauthorized: () => {},
-    };
-    return Object.assign(
-      account,
-      createAccountStores({ ...options, store: createStore(), platform: account.platform, fetch }),
-    );
+    return Object.assign(account, createAccountStores(createConnectionOptions(account.platform, fetch)));
   }
 
   return restart();

@@ -13,6 +13,7 @@ const HISTORY_COUNT = Number(process.env.PROGRESS_HISTORY_COUNT ?? 200);
 const SHARD_SEEDS = [1, 2, 3, 4];
 
 const server = await startSuiteServer();
+const serverId = (await server.anonymous.get("/api/info")).body.id;
 const library = await insertLibrary(server.database);
 
 async function createAccount(stepMs) {
@@ -100,7 +101,7 @@ async function runHistory(history) {
     durationMs: DURATION_MS,
   });
   const checker = new InvariantChecker();
-  const network = new SimulatedNetwork(server.app, checker);
+  const network = new SimulatedNetwork(server.app, serverId, checker);
   const devices = [0, 1, 2].map(() => new SimulatedDevice(network, accounts, item));
 
   for (const { name, deviceIndex, value } of history) {

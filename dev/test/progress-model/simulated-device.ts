@@ -1,4 +1,4 @@
-import { createStore } from "jotai";
+import { atom, createStore } from "jotai";
 import { randomUUID } from "node:crypto";
 import { createConnection } from "../../../apps/mobile/src/data/connection";
 import { createTimePosition } from "../../../apps/mobile/src/data/progress/positions";
@@ -51,11 +51,11 @@ export class SimulatedDevice {
 
   openAccount(account) {
     const connection = createConnection({
-      serverId: "server",
+      serverId: this.network.serverId,
       accountId: account.id,
       store: createStore(),
       platform: this.platform,
-      getBaseUrl: () => "",
+      knownAddressesAtom: atom({ baseUrl: "http://127.0.0.1:4780" }),
       onUnauthorized: () => {},
       fetch: (url, init) => this.network.sendRequest(this, account, url, init),
     });

@@ -6,6 +6,7 @@ export class SimulatedNetwork {
 
   constructor(
     readonly app,
+    readonly serverId,
     readonly checker,
   ) {}
 
@@ -33,7 +34,8 @@ export class SimulatedNetwork {
     const { request, response, caller } = message;
     if (response) {
       if (caller) this.checker.observeDelivery(request, response);
-      caller?.resolve({ status: response.statusCode, text: async () => response.body });
+      const headers = new Headers(response.headers);
+      caller?.resolve({ status: response.statusCode, headers, text: async () => response.body });
     } else {
       const { method, headers, body } = request.init;
       message.response = await this.app.inject({ url: request.url, method, headers, payload: body });

@@ -6,6 +6,12 @@ import {
   serverInfoSchema,
   userSchema,
 } from "@mantel/contract/accounts";
+import {
+  proofResponseSchema,
+  serverAddressesSchema,
+  type ProofRequest,
+  type ServerAddresses,
+} from "@mantel/contract/addresses";
 import { managementLinkSchema, type ManagementPage } from "@mantel/contract/management";
 import { ANY_BODY, type Endpoint } from "./endpoint";
 
@@ -13,20 +19,28 @@ export function getServerInfo(): Endpoint<Accounts.ServerInfo> {
   return { method: "GET", path: "/api/info", schema: serverInfoSchema };
 }
 
+export function getServerAddresses(): Endpoint<ServerAddresses> {
+  return { method: "GET", path: "/api/addresses", schema: serverAddressesSchema };
+}
+
+export function postProof(body: ProofRequest): Endpoint<{ proof: string }> {
+  return { method: "POST", path: "/api/auth/proof", body, schema: proofResponseSchema };
+}
+
 export function getAccount(): Endpoint<Accounts.User> {
   return { method: "GET", path: "/api/account", schema: userSchema };
 }
 
 export function postLogin(body: Accounts.LoginRequest): Endpoint<Accounts.LoginResponse> {
-  return { method: "POST", path: "/api/auth/login", body, schema: loginResponseSchema };
+  return { method: "POST", path: "/api/auth/login", body, schema: loginResponseSchema, isRepeatable: true };
 }
 
 export function postLogout(): Endpoint {
-  return { method: "POST", path: "/api/auth/logout", schema: ANY_BODY };
+  return { method: "POST", path: "/api/auth/logout", schema: ANY_BODY, isRepeatable: true };
 }
 
 export function putPassword(body: Accounts.ChangePasswordRequest): Endpoint {
-  return { method: "PUT", path: "/api/account/password", body, schema: ANY_BODY };
+  return { method: "PUT", path: "/api/account/password", body, schema: ANY_BODY, isRepeatable: false };
 }
 
 export function postDeviceCode(deviceName: string): Endpoint<Accounts.DeviceCode> {

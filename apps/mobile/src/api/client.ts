@@ -1,95 +1,84 @@
-import { errorResponseSchema } from "@mantel/contract/common";
+import { probeAddress, type ServerIdentity } from "./address-probe";
+import { AddressSelector, type AddressState } from "./address-selector";
+import type { AddressList } from "./addresses";
 import type { Endpoint } from "./endpoint";
-import { ApiError } from "./errors";
-import { parseJson, parseResponse } from "./parse-response";
+import { ApiError, isConnectionError } from "./errors";
+import { readReply, Transport, type Fetch, type Reply } from "./transport";
 
-const REQUEST_TIMEOUT_MS = 8_000;
-/** What a reverse proxy answers, without JSON, while the server behind it is down. */
-const GATEWAY_STATUSES = [502, 503, 504];
-
+/** Talks to one saved server, at whichever of its addresses works. Any other device's answer counts as none. */
 export interface ApiClient {
   /** Rejects with an `ApiError`. */
   send: <Data>(endpoint: Endpoint<Data>) => Promise<Data>;
-  /** Makes a URL from a response, such as `streamUrl`, absolute. */
-  resolveUrl: (path: string) => string;
-  /** Applies the timeout without a timer, which Android stops in the background. */
+  /** Makes a URL from a response, such as `downloadUrl`, absolute, for use at once. Rejects with an `ApiError`. */
+  resolveUrl: (path: string) => Promise<string>;
+  addressSelector: AddressSelector;
+  /** Applies the timeouts without a timer, which Android stops in the background. */
   abortOverdueRequests: () => void;
 }
 
-export interface ApiClientOptions {
-  getBaseUrl: () => string;
-  getToken?: () => string | null;
+export interface ApiClientOptions extends ServerIdentity {
+  addresses: AddressList;
   /** Called when the server answers 401 to the current token. */
   onUnauthorized?: () => void;
   onReachability?: (isReachable: boolean) => void;
-  fetch?: (url: string, init: RequestInit) => Promise<Response>;
-}
-
-function createStatusError(request: Endpoint, status: number, body: unknown): ApiError {
-  const error = errorResponseSchema.safeParse(body).data?.error;
-  const message = error?.message ?? `${request.method} ${request.path} returned status ${status}`;
-  const response = { status, code: error?.code, body };
-  if (status >= 500) return new ApiError("server", message, response);
-  if (status === 401) return new ApiError("unauthorized", message, response);
-  // A 4xx without a JSON body comes from a proxy or a captive portal, not from the server.
-  return new ApiError(body === undefined ? "unexpectedResponse" : "refused", message, response);
+  onAddressChange?: (state: AddressState) => void;
+  fetch?: Fetch;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const deadlines = new Map<AbortController, number>();
-  const resolveUrl = (path: string): string => options.getBaseUrl() + path;
+  const transport = new Transport(options.fetch);
+  /** The base URL of each running request that may be sent again. */
+  const repeatableRequests = new Map<AbortController, string>();
+  const addressSelector = new AddressSelector(options.addresses, {
+    probe: (url) => probeAddress(transport, url, options),
+    timeouts: transport.timeouts,
+    onChange(state) {
+      for (const [controller, url] of repeatableRequests) if (url !== state.url) controller.abort();
+      options.onAddressChange?.(state);
+    },
+  });
 
-  async function fetchResponse(
-    request: Endpoint,
-    token: string | null | undefined,
-  ): Promise<{ status: number; body: unknown }> {
+  /** If the address fails or is replaced meanwhile, a repeatable request goes to the next one. */
+  async function fetchReply(request: Endpoint, failedUrls: string[] = []): Promise<Reply> {
+    const { url } = await addressSelector.resolveAddress();
+    const token = options.login?.getToken();
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    deadlines.set(controller, Date.now() + REQUEST_TIMEOUT_MS);
+    const isRepeatable = request.isRepeatable ?? request.method !== "POST";
+    if (isRepeatable) repeatableRequests.set(controller, url);
     try {
-      const response = await (options.fetch ?? fetch)(resolveUrl(request.path), {
-        method: request.method,
-        headers: {
-          ...(token ? { Authorization: `Bearer ${token}` } : {}),
-          ...(request.body === undefined ? {} : { "Content-Type": "application/json" }),
-        },
-        body: request.body === undefined ? undefined : JSON.stringify(request.body),
-        credentials: "omit",
-        signal: controller.signal,
-      });
-      return { status: response.status, body: parseJson(await response.text()) };
+      const reply = await transport.exchange(url, request, token, controller);
+      if (reply.serverId !== options.serverId) {
+        throw new ApiError("unreachable", `${request.path} got status ${reply.status} from another server`);
+      }
+      if (reply.status === 401 && token === options.login?.getToken()) options.onUnauthorized?.();
+      return reply;
     } catch (error) {
-      options.onReachability?.(false);
-      const kind = controller.signal.aborted ? "timeout" : "unreachable";
-      throw new ApiError(kind, `${request.method} ${request.path} failed: ${String(error)}`);
+      if (url === addressSelector.state.url) {
+        addressSelector.suspendTrust();
+        const selection = addressSelector.select();
+        if (addressSelector.hasAlternatives) await selection;
+      }
+      const triedUrls = [...failedUrls, url];
+      if (!isRepeatable || triedUrls.includes(addressSelector.state.url)) throw error;
+      return await fetchReply(request, triedUrls);
     } finally {
-      clearTimeout(timer);
-      deadlines.delete(controller);
+      repeatableRequests.delete(controller);
     }
   }
 
-  async function sendRequest<Data>(request: Endpoint<Data>): Promise<Data> {
-    const token = options.getToken?.();
-    const { status, body } = await fetchResponse(request, token);
-    options.onReachability?.(body !== undefined || !GATEWAY_STATUSES.includes(status));
-    if (status === 401 && token === options.getToken?.()) options.onUnauthorized?.();
-    if (status >= 400) throw createStatusError(request, status, body);
-
-    if (body === undefined && status !== 204) {
-      throw new ApiError("unexpectedResponse", `${request.path} returned a body that isn't JSON`, { status });
-    }
-    const result = parseResponse(request.schema, body);
-    if (result.success) return result.data;
-    throw new ApiError("unexpectedResponse", `${request.path}: ${result.error.message}`, { status, body });
+  function reportFailure(error: unknown): never {
+    options.onReachability?.(!isConnectionError(error));
+    throw error;
   }
 
   return {
-    send: sendRequest,
-    resolveUrl,
-    abortOverdueRequests() {
-      for (const [controller, deadline] of deadlines) {
-        if (Date.now() > deadline) controller.abort();
-      }
+    addressSelector,
+    async send(request) {
+      const reply = await fetchReply(request).catch(reportFailure);
+      options.onReachability?.(true);
+      return readReply(request, reply);
     },
+    resolveUrl: (path) => addressSelector.resolveAddress().then(({ url }) => url + path, reportFailure),
+    abortOverdueRequests: () => transport.timeouts.fireOverdue(),
   };
 }

@@ -7,6 +7,8 @@ export interface Endpoint<Data = unknown> {
   path: string;
   body?: unknown;
   schema: z.ZodType<Data>;
+  /** Whether it may be sent again, to another address, when it got no answer. Default: unless it is a POST. */
+  isRepeatable?: boolean;
 }
 
 /** For a response whose body the app ignores. */

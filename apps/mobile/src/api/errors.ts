@@ -1,5 +1,5 @@
 export type ApiErrorKind =
-  /** The request got no response. */
+  /** The request got no complete response from the server. A proxy or another device may have answered. */
   | "unreachable"
   | "timeout"
   /** Status 401. */
@@ -8,7 +8,7 @@ export type ApiErrorKind =
   | "refused"
   /** A 5xx status. */
   | "server"
-  /** The body doesn't match the schema, or comes from something other than the server. */
+  /** The body doesn't match the schema. */
   | "unexpectedResponse";
 
 interface ErrorResponse {

@@ -5,7 +5,8 @@ import { getItem } from "./items";
 
 /** Asks the server how to play an item. The response's URLs belong to one login. */
 export function postPlayback(itemId: string, body: PlaybackRequest): Endpoint<PlaybackSession> {
-  return { method: "POST", path: `/api/playback/${itemId}`, body, schema: playbackSessionSchema };
+  const path = `/api/playback/${itemId}`;
+  return { method: "POST", path, body, schema: playbackSessionSchema, isRepeatable: true };
 }
 
 /** Stops the session's ffmpeg and frees its segments. */

@@ -12,7 +12,8 @@ import { AppState } from "react-native";
 import { SWRConfig } from "swr";
 import { usePlatform } from "../platform/context";
 import type { AccountStores } from "./account-stores";
-import { activeStoresAtom, openAccountAtom, refreshServerAtom, type AccountReference } from "./session";
+import { updateServerAtom } from "./saved-servers";
+import { activeStoresAtom, openAccountAtom, type AccountReference } from "./session";
 import { startSynchronization } from "./synchronization";
 
 type SwrConfiguration = Parameters<typeof SWRConfig>[0]["value"];
@@ -46,15 +47,17 @@ function createSwrConfiguration({
 /** Hands the active account's stores to its routes. Routes that are closing after a sign-out keep them. */
 export function AccountProvider({ children }: PropsWithChildren): ReactNode {
   const { network } = usePlatform();
-  const refreshServer = useSetAtom(refreshServerAtom);
+  const updateServer = useSetAtom(updateServerAtom);
   const activeStores = useAtomValue(activeStoresAtom);
   const [stores, setStores] = useState(activeStores);
   if (activeStores && activeStores !== stores) setStores(activeStores);
   const configuration = useMemo(() => stores && createSwrConfiguration(stores), [stores]);
-  useEffect(
-    () => (activeStores ? startSynchronization(activeStores, network, refreshServer) : undefined),
-    [activeStores, network, refreshServer],
-  );
+  useEffect(() => {
+    if (!activeStores) return;
+    return startSynchronization(activeStores, network, (update) =>
+      updateServer(activeStores.serverId, () => update),
+    );
+  }, [activeStores, network, updateServer]);
   if (!stores || !configuration) return null;
   return (
     <AccountContext key={stores.key} value={stores}>

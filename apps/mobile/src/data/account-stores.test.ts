@@ -1,7 +1,7 @@
-import { createStore } from "jotai";
 import { z } from "zod";
 import { createFakePlatform } from "../../test/fake-platform";
 import { createHome, createItem } from "../../test/fixtures";
+import { createConnectionOptions, createReply } from "../../test/server-replies";
 import { getHome } from "../api/items";
 import { createAccountStores } from "./account-stores";
 
@@ -10,19 +10,12 @@ const FONT_SIZE = { key: "reader.fontSize", schema: z.number().max(32), defaultV
 /** `respond` returns the status for a path, or throws for a lost connection. */
 function openConnection(platform, respond = () => 200, accountId = "maya") {
   const sentPaths = [];
-  const connection = createAccountStores({
-    serverId: "server",
-    store: createStore(),
-    accountId,
-    platform,
-    getBaseUrl: () => "",
-    onUnauthorized: () => {},
-    async fetch(path) {
-      const status = respond(path);
-      sentPaths.push(path);
-      return { status, text: async () => JSON.stringify({ error: { code: "code", message: "Refused" } }) };
-    },
-  });
+  async function fetch(path) {
+    const status = respond(path);
+    sentPaths.push(path);
+    return createReply(status, { error: { code: "code", message: "Refused" } });
+  }
+  const connection = createAccountStores(createConnectionOptions(platform, fetch, accountId));
   return { ...connection, sentPaths };
 }
 

@@ -54,7 +54,10 @@ export function createAccountStores(options: ConnectionOptions): AccountStores {
     if (!result) return;
     if (result.error) retryRefusedCreation(connection, result);
     else responses.applyAcceptedWrite(result.write);
-    const isLastWrite = pendingWrites.getState().writes.every(({ id }) => id === result.write.id);
+    const stalledWrites = store.get(pendingWrites.stalledWritesAtom);
+    const isLastWrite = pendingWrites
+      .getState()
+      .writes.every((write) => write.id === result.write.id || stalledWrites.includes(write));
     if (isLastWrite && !result.write.skipRevalidation) connection.invalidateQueries();
   });
   migrateStorage(connection, items, responses);

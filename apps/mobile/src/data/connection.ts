@@ -1,4 +1,6 @@
 import { atom, type Atom } from "jotai";
+import type { AddressState } from "../api/address-selector";
+import { listAddresses, type KnownAddresses } from "../api/addresses";
 import { createApiClient, type ApiClient, type ApiClientOptions } from "../api/client";
 import type { KeyValueStorage, PlatformAdapters } from "../platform/types";
 import { createPendingWriteQueue, type PendingWriteQueue } from "./pending-writes";
@@ -8,6 +10,8 @@ import { createScopedStorage, type Store } from "./storage";
 export interface Connection {
   /** Identifies the server and the account. */
   key: string;
+  serverId: string;
+  accountId: string;
   store: Store;
   client: ApiClient;
   /** Durable storage for this account alone. */
@@ -18,16 +22,20 @@ export interface Connection {
   createId: () => string;
   /** True while the last request got no response. */
   isOfflineAtom: Atom<boolean>;
+  /** The address in use. */
+  addressAtom: Atom<AddressState>;
   /** Counts the calls of `invalidateQueries`. */
   invalidationCountAtom: Atom<number>;
   /** Makes the focused screen refetch. Other screens refetch when they gain focus. */
   invalidateQueries: () => void;
+  getToken: () => string | null;
   setToken: (token: string) => void;
   /** Removes the token and everything in `storage` and `cache`. */
   destroy: () => Promise<void>;
 }
 
-export interface ConnectionOptions extends Pick<ApiClientOptions, "getBaseUrl" | "fetch"> {
+export interface ConnectionOptions extends Pick<ApiClientOptions, "fetch"> {
+  knownAddressesAtom: Atom<KnownAddresses>;
   serverId: string;
   accountId: string;
   store: Store;
@@ -50,34 +58,46 @@ export function createConnection({ store, ...options }: ConnectionOptions): Conn
   let token = secureStorage.getItem(tokenKey);
   let isDestroyed = false;
 
-  const client = createApiClient({
-    getBaseUrl: options.getBaseUrl,
+  const client: ApiClient = createApiClient({
+    serverId: options.serverId,
+    addresses: listAddresses(store.get(options.knownAddressesAtom)),
     fetch: options.fetch,
-    getToken: () => token,
+    login: { getToken: () => token, createNonce: createId },
+    onAddressChange: (state) => store.set(addressAtom, state),
     onUnauthorized() {
       if (!isDestroyed) options.onUnauthorized();
     },
     onReachability: (isReachable) => store.set(isOfflineAtom, !isReachable),
   });
+  const addressAtom = atom(client.addressSelector.state);
+  const unsubscribeFromAddresses = store.sub(options.knownAddressesAtom, () =>
+    client.addressSelector.setAddresses(listAddresses(store.get(options.knownAddressesAtom))),
+  );
 
   return {
     key,
+    serverId: options.serverId,
+    accountId: options.accountId,
     store,
     client,
     storage,
     cache,
     createId,
     isOfflineAtom,
+    addressAtom,
     invalidationCountAtom,
     invalidateQueries: () => store.set(invalidationCountAtom, (count) => count + 1),
     pendingWrites: createPendingWriteQueue({ store, storage, client, createId }),
+    getToken: () => token,
     setToken(nextToken) {
       secureStorage.setItem(tokenKey, nextToken);
       token = nextToken;
+      client.addressSelector.invalidate();
     },
     async destroy() {
       isDestroyed = true;
       token = null;
+      unsubscribeFromAddresses();
       storage.destroy();
       cache.destroy();
       await secureStorage.removeItem(tokenKey);

@@ -5,9 +5,11 @@ import { ANY_BODY, type Endpoint } from "../api/endpoint";
 import { ApiError } from "../api/errors";
 import type { KeyValueStorage } from "../platform/types";
 import { readJson, writeJson, type Store } from "./storage";
+import { areWritesDependent, getResourcePath } from "./write-dependencies";
 
 const STORAGE_KEY = "pending-writes";
-const RETRYABLE_STATUSES = [408, 425, 429];
+/** These say nothing about one write, so the others would fare no better. */
+const BUSY_STATUSES = [408, 425, 429, 503];
 
 const pendingWriteSchema = z.object({
   id: z.string(),
@@ -25,6 +27,8 @@ const pendingWriteSchema = z.object({
   description: z.string(),
   /** A new write replaces the queued one that has the same key. */
   coalescingKey: z.string().optional(),
+  /** Writes that share a key keep their order, as do those of one resource. */
+  dependencyKeys: z.array(z.string()).optional(),
   /** 4xx statuses that the owner expects, such as 404 for a repeated DELETE. They aren't refusals. */
   expectedStatuses: z.array(z.number()).optional(),
   /** Set on frequent writes, after which screens needn't refetch. */
@@ -65,11 +69,13 @@ export interface PendingWriteQueue {
   remove: (predicate: (write: PendingWrite) => boolean) => void;
   /** For a migration. */
   replaceAll: (replaceWrite: (write: PendingWrite) => PendingWrite) => void;
-  /** Sends the writes in order. Resolves when none is left, or when the first must be retried later. */
+  /** Sends the writes in order. Resolves when each is done or must be retried later. */
   flush: () => Promise<void>;
   dismissRefusal: (id: string) => void;
   getState: () => QueueState;
   stateAtom: Atom<QueueState>;
+  /** The writes that the server answered with a failure, such as 500, and those that wait behind them. */
+  stalledWritesAtom: Atom<PendingWrite[]>;
   /** The write that the server accepted or refused last. It is set before the write leaves the queue. */
   resultAtom: Atom<WriteResult | null>;
 }
@@ -81,15 +87,32 @@ interface QueueDependencies {
   createId: () => string;
 }
 
-/** Null when the write got no final answer and must stay in the queue. */
-async function sendWrite(client: ApiClient, write: PendingWrite): Promise<WriteResult | null> {
+/** The write stays queued after a `failed` or `busy` server, and when it is `unanswered`, which includes a 401. */
+async function sendWrite(
+  client: ApiClient,
+  write: PendingWrite,
+): Promise<WriteResult | "failed" | "busy" | "unanswered"> {
   try {
-    return { write, error: null, body: await client.send({ ...write.payload, schema: ANY_BODY }) };
+    const body = await client.send({ ...write.payload, schema: ANY_BODY, isRepeatable: true });
+    return { write, error: null, body };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    const isFinal = error.kind === "refused" && !RETRYABLE_STATUSES.includes(error.status ?? 0);
-    return isFinal ? { write, error, body: error.body } : null;
+    if (BUSY_STATUSES.includes(error.status ?? 0)) return "busy";
+    if (error.kind === "refused") return { write, error, body: error.body };
+    return error.kind === "server" ? "failed" : "unanswered";
   }
+}
+
+function listStalledWrites(writes: PendingWrite[], failedPaths: string[]): PendingWrite[] {
+  const stalledWrites: PendingWrite[] = [];
+  if (failedPaths.length === 0) return stalledWrites;
+  for (const write of writes) {
+    const isStalled =
+      failedPaths.includes(getResourcePath(write)) ||
+      stalledWrites.some((earlierWrite) => areWritesDependent(earlierWrite, write));
+    if (isStalled) stalledWrites.push(write);
+  }
+  return stalledWrites;
 }
 
 export function createPendingWriteQueue({
@@ -100,6 +123,9 @@ export function createPendingWriteQueue({
 }: QueueDependencies): PendingWriteQueue {
   const stateAtom = atom(readJson(storage, STORAGE_KEY, queueStateSchema) ?? { writes: [], refusals: [] });
   const resultAtom = atom<WriteResult | null>(null);
+  /** By resource, so that a failure outlasts the replacement of its write by a coalesced one. */
+  const failedPathsAtom = atom<string[]>([]);
+  const stalledWritesAtom = atom((get) => listStalledWrites(get(stateAtom).writes, get(failedPathsAtom)));
   const getState = (): QueueState => store.get(stateAtom);
   let activeFlush: Promise<void> | null = null;
 
@@ -109,8 +135,16 @@ export function createPendingWriteQueue({
     store.set(stateAtom, state);
   }
 
+  function setFailed(write: PendingWrite, hasFailed: boolean): void {
+    const path = getResourcePath(write);
+    const paths = store.get(failedPathsAtom);
+    if (paths.includes(path) === hasFailed) return;
+    store.set(failedPathsAtom, hasFailed ? [...paths, path] : paths.filter((other) => other !== path));
+  }
+
   function completeWrite(result: WriteResult): void {
     const { write, error } = result;
+    setFailed(write, false);
     store.set(resultAtom, result);
     const state = getState();
     const isRefusal = error !== null && !write.expectedStatuses?.includes(error.status ?? 0);
@@ -124,11 +158,21 @@ export function createPendingWriteQueue({
   }
 
   async function sendWrites(): Promise<void> {
+    const heldWrites: PendingWrite[] = [];
+    const findNextWrite = (): PendingWrite | undefined =>
+      getState().writes.find((write) => !heldWrites.includes(write));
     try {
-      for (let write = getState().writes[0]; write; write = getState().writes[0]) {
+      for (let write = findNextWrite(); write; write = findNextWrite()) {
+        if (heldWrites.some((heldWrite) => areWritesDependent(heldWrite, write))) {
+          heldWrites.push(write);
+          continue;
+        }
         const result = await sendWrite(client, write);
-        if (!result) return;
-        completeWrite(result);
+        if (result === "unanswered") return;
+        if (typeof result === "object") completeWrite(result);
+        else setFailed(write, true);
+        if (result === "busy") return;
+        if (result === "failed") heldWrites.push(write);
       }
     } finally {
       activeFlush = null;
@@ -145,6 +189,7 @@ export function createPendingWriteQueue({
     flush: flushWrites,
     getState,
     stateAtom,
+    stalledWritesAtom,
     resultAtom,
     enqueue(write) {
       const otherWrites = getState().writes.filter(

@@ -38,3 +38,10 @@ export const CELLULAR_QUALITY: Preference<Quality> = {
   schema: z.enum(QUALITIES),
   defaultValue: "720p",
 };
+
+/** For any network but cellular, while the address in use isn't a home address. */
+export const AWAY_QUALITY: Preference<Quality> = {
+  key: "playback.awayQuality",
+  schema: z.enum(QUALITIES),
+  defaultValue: "original",
+};

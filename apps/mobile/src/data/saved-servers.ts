@@ -1,5 +1,6 @@
 import { userSchema } from "@mantel/contract/accounts";
-import { atom, createStore } from "jotai";
+import { serverAddressesSchema } from "@mantel/contract/addresses";
+import { atom, createStore, type Atom } from "jotai";
 import { z } from "zod";
 import type { PlatformAdapters } from "../platform/types";
 import { readJson, writeJson, type Store } from "./storage";
@@ -12,11 +13,16 @@ const savedAccountSchema = userSchema.extend({
 });
 export type SavedAccount = z.infer<typeof savedAccountSchema>;
 
-const savedServerSchema = z.object({
-  /** The `id` of `/api/info`, which outlives a change of address. */
-  id: z.string(),
+export const knownAddressesSchema = z.object({
   /** Has no trailing slash. */
   baseUrl: z.string(),
+  learnedAddresses: serverAddressesSchema.optional(),
+  allowsHttp: z.boolean().optional(),
+});
+
+const savedServerSchema = knownAddressesSchema.extend({
+  /** The `id` of `/api/info`, which outlives a change of address. */
+  id: z.string(),
   name: z.string(),
   version: z.string(),
   lastReachableAt: z.string(),
@@ -66,6 +72,16 @@ export const savedStateAtom = atom(
 );
 
 export const savedServersAtom = atom((get) => get(savedStateAtom).servers);
+
+/** Follows a saved server, and keeps its last value once it is forgotten. */
+export function createServerAtom(serverId: string): Atom<SavedServer> {
+  let server: SavedServer | undefined;
+  return atom((get) => {
+    server = get(savedServersAtom).find(({ id }) => id === serverId) ?? server;
+    if (!server) throw new Error(`No saved server has the ID ${serverId}`);
+    return server;
+  });
+}
 
 export const updateServerAtom = atom(
   null,

@@ -1,12 +1,14 @@
 import type { LoginResponse, ServerInfo } from "@mantel/contract/accounts";
 import { Image } from "expo-image";
 import { atom } from "jotai";
-import { postLogout } from "../api/accounts";
+import { showToastAtom } from "../ui/toast";
 import { createAccountStores, type AccountStores } from "./account-stores";
-import { getConnectionKey, type Connection } from "./connection";
+import { getConnectionKey } from "./connection";
+import { revokeTokenAtom } from "./revocations";
 import {
   activeAccountAtom,
   activeServerAtom,
+  createServerAtom,
   environmentAtom,
   isUnlockedAtom,
   platformAtom,
@@ -34,7 +36,7 @@ export const openAccountAtom = atom(null, (get, _set, { serverId, accountId }: A
       accountId,
       store,
       platform,
-      getBaseUrl: () => store.get(savedServersAtom).find(({ id }) => id === serverId)?.baseUrl ?? "",
+      knownAddressesAtom: createServerAtom(serverId),
       onUnauthorized: () => store.set(updateAccountAtom, serverId, accountId, { isSignedIn: false }),
     });
   get(storesByKeyAtom).set(stores.key, stores);
@@ -109,23 +111,20 @@ export const hasPreviousAccountAtom = atom((get) => get(previousAccountAtom) !==
 export const unlockAccountAtom = atom(null, (get, set, pin: string | null) => {
   const { activeServerId: serverId, activeAccountId: accountId } = get(savedStateAtom);
   if (!serverId || !accountId) return false;
-  const { pinStore } = set(openAccountAtom, { serverId, accountId });
+  const { pinStore, client } = set(openAccountAtom, { serverId, accountId });
+  // Only the active account follows network changes.
+  client.addressSelector.invalidate();
   const isUnlocked = !get(pinStore.isSetAtom) || (pin !== null && pinStore.verify(pin));
   if (isUnlocked) set(completeSelectionAtom);
   return isUnlocked;
 });
-
-/** Ends the connection's current token. It never rejects, as signing out must work offline. */
-async function revokeLogin({ client }: Connection): Promise<void> {
-  await Promise.allSettled([client.send(postLogout())]);
-}
 
 /** Stores a new login and makes its account active. The password stands in for the PIN. */
 export const saveLoginAtom = atom(null, (get, set, serverId: string, { token, user }: LoginResponse) => {
   const stores = set(openAccountAtom, { serverId, accountId: user.id });
   const server = get(savedServersAtom).find(({ id }) => id === serverId);
   const savedAccount = server?.accounts.find(({ id }) => id === user.id);
-  if (savedAccount?.isSignedIn) void revokeLogin(stores);
+  if (savedAccount?.isSignedIn) void set(revokeTokenAtom, serverId, stores.getToken());
   stores.setToken(token);
 
   const account = { ...user, isSignedIn: true };
@@ -141,12 +140,15 @@ export const saveLoginAtom = atom(null, (get, set, serverId: string, { token, us
   set(completeSelectionAtom);
 });
 
-/** Revokes the token if the server is reachable, and clears all of the account's data, unsent writes too. */
+/** Revokes the token, and clears all of the account's data, unsent writes too. */
 export const signOutAtom = atom(null, async (get, set, reference: AccountReference) => {
   const stores = set(openAccountAtom, reference);
   stores.progress.flush();
   await stores.pendingWrites.flush();
-  const revocation = revokeLogin(stores);
+  const revocation = set(revokeTokenAtom, reference.serverId, stores.getToken()).then((hasEnded) => {
+    if (!hasEnded)
+      set(showToastAtom, { message: "Signed out. The server will be told when it’s next reached." });
+  });
 
   set(updateServerAtom, reference.serverId, ({ accounts }) => ({
     accounts: accounts.filter(({ id }) => id !== reference.accountId),

@@ -1,6 +1,6 @@
-import { createStore } from "jotai";
 import { createFakePlatform } from "../../test/fake-platform";
 import { SERVER_INFO } from "../../test/fixtures";
+import { createConnectionOptions, createReply } from "../../test/server-replies";
 import { getServerInfo } from "../api/accounts";
 import { createConnection } from "./connection";
 import { startSynchronization } from "./synchronization";
@@ -13,20 +13,13 @@ test("a write that gets no answer while reads do isn't retried in a tight loop",
   jest.useFakeTimers();
   const platform = createFakePlatform();
   let writeAttemptCount = 0;
-  const connection = createConnection({
-    serverId: "server",
-    store: createStore(),
-    accountId: "maya",
-    platform,
-    getBaseUrl: () => "",
-    onUnauthorized: () => {},
-    async fetch(_path, { method }) {
-      if (method === "PUT" && ++writeAttemptCount < MAXIMUM_WRITE_ATTEMPT_COUNT)
-        throw new TypeError("Network request failed");
-      await new Promise((resolve) => setTimeout(resolve, 10));
-      return { status: 200, text: async () => JSON.stringify(SERVER_INFO) };
-    },
-  });
+  async function fetch(_path, { method }) {
+    if (method === "PUT" && ++writeAttemptCount < MAXIMUM_WRITE_ATTEMPT_COUNT)
+      throw new TypeError("Network request failed");
+    await new Promise((resolve) => setTimeout(resolve, 10));
+    return createReply(200, SERVER_INFO);
+  }
+  const connection = createConnection(createConnectionOptions(platform, fetch));
   connection.store.sub(connection.invalidationCountAtom, () => void connection.client.send(getServerInfo()));
   connection.pendingWrites.enqueue({
     type: "test",

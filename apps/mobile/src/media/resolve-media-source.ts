@@ -5,6 +5,7 @@ import { deletePlaybackSession, postPlayback } from "../api/playback";
 import type { AccountStores } from "../data/account-stores";
 import {
   AUDIO_LANGUAGE,
+  AWAY_QUALITY,
   CELLULAR_QUALITY,
   QUALITY_LIMITS,
   SUBTITLE_LANGUAGE,
@@ -14,24 +15,39 @@ import { platformAtom } from "../data/saved-servers";
 import { limitToFullHd, restrictProfile, UNDECODABLE_FORMATS } from "./undecodable-formats";
 
 const LOCK_SCREEN_ARTWORK_WIDTH = 720;
+/** Half the lifetime of a signed URL, so that a source which is resumed lasts to its end. */
+const RENEWAL_AGE_MS = 12 * 60 * 60_000;
 
 type ChoiceField = "versionId" | "audioTrack" | "subtitleTrack" | "forceTranscode" | "startPositionMs";
 /** An absent field follows the account's preferences. */
 export type MediaChoices = Pick<PlaybackRequest, ChoiceField> & { quality?: Quality };
 
-/** What a player needs for one item. Every URI is absolute, also the `url` of a subtitle track. */
+/** What a player needs for one item. A part's `uri` is absolute. What is requested later, such as subtitles, is relative. */
 export interface MediaSource extends Omit<PlaybackSession, "id" | "streamUrl" | "parts" | "seekPreviews"> {
   quality: Quality;
+  /** The address in each part's `uri`. */
+  baseUrl: string;
+  resolvedAtMs: number;
   /** In timeline order. Only an audiobook has several. `uri` is an HLS playlist unless `mode` is direct. */
   parts: { uri: string; mode: PlaybackMode; startMs: number }[];
   chapters: Chapter[];
-  seekPreviews: (Omit<SeekPreviews, "url"> & { getSheetUri: (sheetIndex: number) => string }) | null;
+  seekPreviews: (Omit<SeekPreviews, "url"> & { getSheetPath: (sheetIndex: number) => string }) | null;
   /** Call it once the player has unloaded the parts. It never rejects. */
   release: () => Promise<void>;
 }
 
-export function getDefaultQuality({ preferences }: AccountStores, isCellular: boolean): Quality {
-  return isCellular ? preferences.get(CELLULAR_QUALITY) : "original";
+export function getDefaultQuality(
+  { store, addressAtom, preferences }: AccountStores,
+  isCellular: boolean,
+): Quality {
+  if (isCellular) return preferences.get(CELLULAR_QUALITY);
+  return store.get(addressAtom).isHome ? "original" : preferences.get(AWAY_QUALITY);
+}
+
+/** Whether a player must stop using `source`, for its address or for its age. */
+export function isSourceOutdated({ store, addressAtom }: AccountStores, source: MediaSource): boolean {
+  const { url, trust } = store.get(addressAtom);
+  return source.baseUrl !== url || trust === "untrusted" || Date.now() - source.resolvedAtMs > RENEWAL_AGE_MS;
 }
 
 function createRequest(
@@ -68,6 +84,7 @@ export async function resolveMediaSource(
 ): Promise<MediaSource> {
   const { store, client, items, responses } = stores;
   const { isCellular } = await store.get(platformAtom).network.getState();
+  const baseUrl = await client.resolveUrl("");
   const quality = chosenQuality ?? getDefaultQuality(stores, isCellular);
   const request = createRequest(stores, itemId, quality, choices);
   const [{ id, streamUrl, seekPreviews, ...session }] = await Promise.all([
@@ -79,15 +96,13 @@ export async function resolveMediaSource(
   return {
     ...session,
     quality,
-    parts: parts.map(({ streamUrl: path, ...part }) => ({ ...part, uri: client.resolveUrl(path) })),
+    baseUrl,
+    resolvedAtMs: Date.now(),
+    parts: parts.map(({ streamUrl: path, ...part }) => ({ ...part, uri: baseUrl + path })),
     chapters: responses.get(getItem(itemId))?.chapters ?? [],
-    subtitleTracks: session.subtitleTracks.map((track) => ({
-      ...track,
-      url: track.url && client.resolveUrl(track.url),
-    })),
     seekPreviews: seekPreviews && {
       ...seekPreviews,
-      getSheetUri: (sheetIndex) => `${client.resolveUrl(seekPreviews.url)}&sheet=${sheetIndex}`,
+      getSheetPath: (sheetIndex) => `${seekPreviews.url}&sheet=${sheetIndex}`,
     },
     async release() {
       if (!session.video && parts.every(({ mode }) => mode === "direct")) return;
@@ -97,10 +112,17 @@ export async function resolveMediaSource(
   };
 }
 
-/** Separate from the source, because the lock screen shows an item before its source has resolved. */
+/**
+ * Separate from the source, because the lock screen shows an item before its source has resolved. The system requests
+ * the URL itself, so an address that isn't trusted gets none, except `shownUrl` while it is being checked.
+ */
 export function resolveLockScreenArtwork(
-  { client }: AccountStores,
+  { store, addressAtom }: AccountStores,
   { artworkUrl }: Item,
+  shownUrl: string | undefined,
 ): string | undefined {
-  return artworkUrl ? `${client.resolveUrl(artworkUrl)}&width=${LOCK_SCREEN_ARTWORK_WIDTH}` : undefined;
+  if (!artworkUrl) return undefined;
+  const { url: baseUrl, trust } = store.get(addressAtom);
+  const url = `${baseUrl}${artworkUrl}&width=${LOCK_SCREEN_ARTWORK_WIDTH}`;
+  return trust === "trusted" || (trust === "unconfirmed" && url === shownUrl) ? url : undefined;
 }

@@ -1,5 +1,9 @@
+import type { AccountStores } from "../data/account-stores";
 import { chooseRecovery, type FailureRecord, type PlayerFailure } from "./recovery";
-import type { MediaSource } from "./resolve-media-source";
+import { isSourceOutdated, type MediaSource } from "./resolve-media-source";
+
+/** Between two networks a device briefly has none, which is no reason to show an error. */
+const ADDRESS_TIMEOUT_MS = 5_000;
 
 /** `signal` aborts when the loader releases the source, or its request. */
 export interface SourceConsumer {
@@ -7,6 +11,8 @@ export interface SourceConsumer {
   resolveSource: (signal: AbortSignal) => Promise<MediaSource | null>;
   loadPlayer: (source: MediaSource, signal: AbortSignal) => void;
   unloadPlayer: () => void;
+  /** While it returns true, an outdated source is only released. */
+  isIdle?: () => boolean;
   /** `error` is the request's, or undefined when the player failed and no recovery is left. */
   handleFailure: (error: unknown) => void;
 }
@@ -21,7 +27,10 @@ export class SourceLoader {
   private previousRelease: Promise<unknown> = Promise.resolve();
   private previousFailure: FailureRecord | undefined;
 
-  constructor(private readonly consumer: SourceConsumer) {}
+  constructor(
+    private readonly stores: AccountStores,
+    private readonly consumer: SourceConsumer,
+  ) {}
 
   /** Whether a source is open or being resolved. */
   get isActive(): boolean {
@@ -29,18 +38,24 @@ export class SourceLoader {
   }
 
   /** Releases the current source first, so that its conversion doesn't count against the server's limit. */
-  load(): void {
+  load({ waitsForAddress = false } = {}): void {
     this.release();
     const abortController = new AbortController();
     const { signal } = abortController;
-    const result = this.previousRelease.then(() =>
-      signal.aborted ? null : this.consumer.resolveSource(signal),
+    const result = Promise.all([this.previousRelease, waitsForAddress && this.waitForTrustedAddress()]).then(
+      () => (signal.aborted ? null : this.consumer.resolveSource(signal)),
     );
     this.request = { abortController, result };
     result
       .then((source) => {
         if (!source || signal.aborted) return;
+        if (isSourceOutdated(this.stores, source)) return this.load();
         this.source = source;
+        const { store, addressAtom } = this.stores;
+        signal.addEventListener(
+          "abort",
+          store.sub(addressAtom, () => this.replaceOutdatedSource()),
+        );
         this.consumer.loadPlayer(source, signal);
       })
       .catch((error: unknown) => !signal.aborted && this.fail(error));
@@ -55,6 +70,14 @@ export class SourceLoader {
     this.source = null;
   }
 
+  /** Continues from the address in use, with new signed URLs. */
+  replaceOutdatedSource(): void {
+    if (!this.source || !isSourceOutdated(this.stores, this.source)) return;
+    this.previousFailure = undefined;
+    if (this.consumer.isIdle?.()) this.release();
+    else this.load({ waitsForAddress: true });
+  }
+
   recoverFromFailure(failure: PlayerFailure, positionMs: number): void {
     const record = { failure, positionMs, timeMs: Date.now() };
     const recovery = chooseRecovery(record, this.previousFailure, this.source?.video?.reencoded === false);
@@ -62,6 +85,22 @@ export class SourceLoader {
     if (recovery === "transcode") this.forceTranscode = true;
     if (recovery === "fail") this.fail(undefined);
     else this.load();
+  }
+
+  /** Also resolves after `ADDRESS_TIMEOUT_MS`. */
+  private waitForTrustedAddress(): Promise<void> {
+    const { store, addressAtom } = this.stores;
+    return new Promise((resolve) => {
+      const finishIfTrusted = (): void => void (store.get(addressAtom).trust === "trusted" && finish());
+      const unsubscribe = store.sub(addressAtom, finishIfTrusted);
+      const timer = setTimeout(finish, ADDRESS_TIMEOUT_MS);
+      function finish(): void {
+        unsubscribe();
+        clearTimeout(timer);
+        resolve();
+      }
+      finishIfTrusted();
+    });
   }
 
   private fail(error: unknown): void {

@@ -1,10 +1,8 @@
 import type { Item } from "@mantel/contract/items";
 import type { ImageSource } from "expo-image";
-import { atom, useAtomValue } from "jotai";
-import { useMemo } from "react";
 import { PixelRatio } from "react-native";
 import { useAccount } from "../data/account-provider";
-import { activeServerAtom } from "../data/saved-servers";
+import { useImageSource, type ImageReference } from "./use-image-source";
 
 /** Few widths, so that cards of similar sizes share one cached image. */
 const PIXEL_WIDTHS = [160, 240, 360, 480, 720, 1080, 1440, 1920];
@@ -12,24 +10,29 @@ const MAXIMUM_PIXEL_WIDTH = 2560;
 
 export type ArtworkOwner = Pick<Item, "id" | "artworkUrl" | "backdropUrl" | "artworkVersion">;
 
-const baseUrlAtom = atom((get) => get(activeServerAtom)?.baseUrl);
-
-/**
- * An expo-image source for `image` shown `displayWidth` points wide, or null when the item has none.
- * Its cache key excludes the URL's signature, so cached artwork outlives a login and an address.
- */
-export function useArtworkSource(
+type ArtworkRequest = [
   item: ArtworkOwner | null | undefined,
   image: "artwork" | "backdrop",
   displayWidth: number,
-): ImageSource | null {
-  const baseUrl = useAtomValue(baseUrlAtom);
+];
+
+/**
+ * The item's `image` for a view `displayWidth` points wide, or null when it has none.
+ * Its cache key excludes the URL's signature, so cached artwork outlives a login and an address.
+ */
+export function useArtworkReference(...[item, image, displayWidth]: ArtworkRequest): ImageReference | null {
   const connectionKey = useAccount().key;
   const path = image === "artwork" ? item?.artworkUrl : item?.backdropUrl;
+  if (!item || !path) return null;
   const requiredWidth = displayWidth * PixelRatio.get();
   const width = PIXEL_WIDTHS.find((pixelWidth) => pixelWidth >= requiredWidth) ?? MAXIMUM_PIXEL_WIDTH;
+  return {
+    path: `${path}${path.includes("?") ? "&" : "?"}width=${width}`,
+    cacheKey: [connectionKey, item.id, image, item.artworkVersion, width].join("/"),
+  };
+}
 
-  const uri = path && `${baseUrl}${path}${path.includes("?") ? "&" : "?"}width=${width}`;
-  const cacheKey = [connectionKey, item?.id, image, item?.artworkVersion, width].join("/");
-  return useMemo(() => (uri ? { uri, cacheKey } : null), [uri, cacheKey]);
+/** `useImageSource` of that image. */
+export function useArtworkSource(...request: ArtworkRequest): ImageSource | null | undefined {
+  return useImageSource(useArtworkReference(...request));
 }

@@ -5,7 +5,7 @@ import { AccessibilityInfo, Appearance, Platform } from "react-native";
 import type { Audio } from "./audio-types";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
 import { files } from "./files";
-import { getImageCacheSizeBytes } from "./image-cache";
+import { findCachedImage, getImageCacheSizeBytes } from "./image-cache";
 import { network } from "./network";
 import { createSqliteStorage, secureStorage } from "./storage";
 import type { PlatformAdapters } from "./types";
@@ -26,6 +26,7 @@ export const commonAdapters = {
   cacheStorage: createSqliteStorage("cache.db"),
   files,
   getImageCacheSizeBytes,
+  findCachedImage,
   setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   network,
   isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),

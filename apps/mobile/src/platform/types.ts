@@ -115,6 +115,8 @@ export interface PlatformAdapters {
   cacheStorage: KeyValueStorage;
   /** The disk space that expo-image uses for artwork. */
   getImageCacheSizeBytes: () => number;
+  /** A URI that loads the cached copy of `image` without a request, or null when there is none. */
+  findCachedImage: (image: { uri: string; cacheKey: string }) => Promise<string | null>;
   /** For the views that the system draws, such as sheets and the keyboard. */
   setColorScheme: (scheme: "light" | "dark" | "unspecified") => void;
   network: Network;

@@ -1,8 +1,9 @@
 import { useFonts } from "expo-font";
 import { Provider } from "jotai";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AppearanceProvider } from "../data/appearance";
+import { startRevocationRetries } from "../data/revocations";
 import { createSessionStore, isUnlockedAtom, platformAtom, savedStateAtom } from "../data/saved-servers";
 import { selectServerAtom, unlockAccountAtom } from "../data/session";
 import type { Store } from "../data/storage";
@@ -35,6 +36,7 @@ function selectLaunchAccount(store: Store): void {
 /** Everything that routes need above them. The splash screen stays until the router mounts. */
 export function AppProviders({ store, children }: { store: Store; children: ReactNode }): ReactNode {
   useState(() => selectLaunchAccount(store));
+  useEffect(() => startRevocationRetries(store), [store]);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   if (!areFontsLoaded && !fontError) return null;
   return (

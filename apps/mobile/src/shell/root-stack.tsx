@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { activeServerAtom, lockedAccountAtom } from "../data/saved-servers";
 import { activeStoresAtom } from "../data/session";
 import { useTheme } from "../ui/theme";
+import { ToastHost } from "../ui/toast";
 
 /** The router opens the first route whose guard holds, so their order matters. */
 export function RootStack(): ReactNode {
@@ -16,7 +17,15 @@ export function RootStack(): ReactNode {
     <NavigationThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <>
+            {children}
+            {route.name !== "(app)" && <ToastHost />}
+          </>
+        )}
+      >
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(app)" options={{ animation: "fade" }} />
         </Stack.Protected>

@@ -4,6 +4,7 @@ import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
 import { browserAudio } from "./browser-audio";
 import { browserFiles, unzipBrowserFile } from "./browser-files";
+import { findLoadedImage } from "./browser-image-cache";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView, createBrowserVideoPlayer } from "./browser-video-view";
 import { createBrowserStorage } from "./browser-storage";
@@ -43,6 +44,7 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     cacheStorage: createBrowserStorage("cache"),
     // A page can't measure the browser's cache, and has no system views to recolour.
     getImageCacheSizeBytes: () => 0,
+    findCachedImage: findLoadedImage,
     setColorScheme() {},
     network: browserNetwork,
     haptics: inertHaptics,

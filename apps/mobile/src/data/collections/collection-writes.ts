@@ -1,3 +1,4 @@
+import { createNameKey } from "@mantel/contract/text";
 import * as api from "../../api/collections";
 import type { Endpoint } from "../../api/endpoint";
 import { showToastAtom } from "../../ui/toast";
@@ -27,11 +28,20 @@ function describeEdit(edit: CollectionEdit, itemTitle: string): [payload: Endpoi
   }
 }
 
-/** Writes aren't coalesced: whether a name is free depends on their order. */
-export function enqueueEdit(queue: PendingWriteQueue, edit: CollectionEdit, itemTitle = ""): void {
+/**
+ * Writes aren't coalesced: whether a name is free depends on their order. `previousName` is the one that a rename or
+ * a deletion frees.
+ */
+export function enqueueEdit(
+  queue: PendingWriteQueue,
+  edit: CollectionEdit,
+  { itemTitle = "", previousName }: { itemTitle?: string; previousName?: string } = {},
+): void {
   const [payload, description] = describeEdit(edit, itemTitle);
   const expectedStatuses = payload.method === "DELETE" ? [404] : undefined;
-  queue.enqueue({ type: WRITE_TYPE, payload, context: edit, description, expectedStatuses });
+  const names = ["name" in edit ? edit.name : undefined, previousName];
+  const dependencyKeys = names.flatMap((name) => (name ? `collection-name/${createNameKey(name)}` : []));
+  queue.enqueue({ type: WRITE_TYPE, payload, context: edit, description, expectedStatuses, dependencyKeys });
 }
 
 /** Undefined for a write of another type. */

@@ -26,9 +26,15 @@ export function useCoverItems({ itemIds }: Collection): Item[] {
 
 /** Returns the function that applies an edit at once and queues it for the server. */
 export function useEditCollection(): (edit: CollectionEdit) => void {
-  const { pendingWrites, items } = useAccount();
-  return (edit) =>
-    enqueueEdit(pendingWrites, edit, edit.action === "addItem" ? items.save(edit.itemId)?.title : "");
+  const { pendingWrites, items, responses } = useAccount();
+  return (edit) => {
+    if (edit.action === "addItem") {
+      return enqueueEdit(pendingWrites, edit, { itemTitle: items.save(edit.itemId)?.title });
+    }
+    const collection = responses.get(getCollections())?.find(({ id }) => id === edit.collectionId);
+    const previousName = edit.action === "removeItem" ? undefined : collection?.name;
+    enqueueEdit(pendingWrites, edit, { previousName });
+  };
 }
 
 /** `collection.itemIds` decides what is listed and in which order; the pages only load the items. */

@@ -112,6 +112,8 @@ export class ProgressSession {
       payload,
       description: isHidden ? `Remove “${item.title}” from Continue` : `Put “${item.title}” back in Continue`,
       coalescingKey: payload.path,
+      // The other edition of a shared pair writes the same record under another path.
+      dependencyKeys: [this.storageKey],
     });
   }
 

@@ -1,6 +1,6 @@
-import { createStore } from "jotai";
 import { createFakePlatform } from "../../../test/fake-platform";
 import { createItem, createProgress } from "../../../test/fixtures";
+import { createConnectionOptions, createReply } from "../../../test/server-replies";
 import { createConnection } from "../connection";
 import { createTimePosition, shouldStartOver } from "./positions";
 import { ProgressStore } from "./progress-store";
@@ -15,19 +15,12 @@ const NEWER_RECORD = createRecord(30, "2025-01-02T00:00:00.000Z");
 /** A device whose server answers each PUT with `putStatus`, and every request with `record`. */
 function createDevice() {
   const device = { timeMs: 0, record: ITEM.progress, putStatus: 200, writes: [] };
-  const connection = createConnection({
-    serverId: "server",
-    store: createStore(),
-    accountId: "account",
-    platform: createFakePlatform(),
-    getBaseUrl: () => "",
-    onUnauthorized: () => {},
-    async fetch(path, { method, body }) {
-      const isWrite = method === "PUT" && !path.includes("history");
-      if (method === "PUT") device.writes.push({ path, ...JSON.parse(body) });
-      return { status: isWrite ? device.putStatus : 200, text: async () => JSON.stringify(device.record) };
-    },
-  });
+  async function fetch(path, { method, body }) {
+    const isWrite = method === "PUT" && !path.includes("history");
+    if (method === "PUT") device.writes.push({ path, ...JSON.parse(body) });
+    return createReply(isWrite ? device.putStatus : 200, device.record);
+  }
+  const connection = createConnection(createConnectionOptions(createFakePlatform(), fetch));
   const store = new ProgressStore({ ...connection, getTimeMs: () => device.timeMs });
   return Object.assign(device, {
     store,

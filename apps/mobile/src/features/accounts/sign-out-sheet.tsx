@@ -39,8 +39,7 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
       {writes.length > 0 && <FieldError message={`${unsyncedText} reached the server, and will be lost.`} />}
       {isOffline && (
         <Text variant="footnote" color="textSecondary">
-          The server can’t be told while you’re offline, so it will list this device until an administrator
-          removes it or you change your password.
+          You’re offline, so the server will be told when this device next reaches it.
         </Text>
       )}
     </ConfirmationSheet>

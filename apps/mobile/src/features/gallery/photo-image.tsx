@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from "expo-image";
 import { useMemo, type ReactNode } from "react";
 import { ViewerImage } from "../../items/viewer/viewer-image";
-import { useArtworkSource } from "../../media/use-artwork-source";
+import { useArtworkReference, useArtworkSource } from "../../media/use-artwork-source";
 import type { Photo } from "../../media/use-photos";
 import { useLayout } from "../../ui/layout";
 import { durationsMs } from "../../ui/tokens";
@@ -46,7 +46,7 @@ interface PhotoSlideProps {
 export function PhotoSlide({ photo, isCurrent, isZoomed }: PhotoSlideProps): ReactNode {
   const { width, height } = useLayout();
   const photoWidth = Math.min(width, height * photo.aspectRatio);
-  const zoomedSource = useArtworkSource(photo, "artwork", photoWidth * ZOOMED_SCALE);
+  const zoomedSource = useArtworkReference(photo, "artwork", photoWidth * ZOOMED_SCALE);
   return (
     <ViewerImage
       {...useLoadingProps(photo)}
@@ -55,7 +55,7 @@ export function PhotoSlide({ photo, isCurrent, isZoomed }: PhotoSlideProps): Rea
       width={photoWidth}
       aspectRatio={photo.aspectRatio}
       isCurrent={isCurrent}
-      sources={[useArtworkSource(photo, "artwork", photoWidth)]}
+      sources={[useArtworkReference(photo, "artwork", photoWidth)]}
       zoomedSources={isZoomed ? [zoomedSource] : []}
     />
   );

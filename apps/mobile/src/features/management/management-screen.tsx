@@ -28,7 +28,10 @@ interface PagesProps {
   onRetry: () => void;
 }
 
-/** A link works once, so each mount asks for a new one, and it is never cached. */
+/**
+ * A link works once, so each mount asks for a new one, and it is never cached. The pages send their own secret to
+ * `baseUrl`, so they are remounted when it changes or loses its proof.
+ */
 function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
   const { client } = useAccount();
   const { colors } = useTheme();
@@ -36,7 +39,7 @@ function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
 
   useEffect(() => {
     client.send(postManagementLink(baseUrl, page)).then(
-      (link) => setResult({ url: client.resolveUrl(link.url) }),
+      (link) => setResult({ url: baseUrl + link.url }),
       (requestError: Error) => setResult({ error: requestError }),
     );
   }, [client, baseUrl, page]);
@@ -60,6 +63,7 @@ export function ManagementScreen({ page }: { page: ManagementPage | undefined })
   const { bottom } = useSafeAreaInsets();
   const account = useAtomValue(activeAccountAtom);
   const server = useAtomValue(activeServerAtom);
+  const address = useAtomValue(useAccount().addressAtom);
   const [attemptCount, setAttemptCount] = useState(0);
   if (!account?.isAdmin || !server) return <Redirect href="/" />;
 
@@ -79,9 +83,9 @@ export function ManagementScreen({ page }: { page: ManagementPage | undefined })
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {WebView ? (
           <Pages
-            key={attemptCount}
+            key={`${attemptCount} ${address.url} ${address.trust === "untrusted"}`}
             WebView={WebView}
-            baseUrl={server.baseUrl}
+            baseUrl={address.url}
             page={page}
             onRetry={() => setAttemptCount(attemptCount + 1)}
           />

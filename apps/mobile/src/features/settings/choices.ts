@@ -4,9 +4,11 @@ import AudioLines from "lucide-react-native/icons/audio-lines";
 import Captions from "lucide-react-native/icons/captions";
 import Signal from "lucide-react-native/icons/signal";
 import SunMoon from "lucide-react-native/icons/sun-moon";
+import Wifi from "lucide-react-native/icons/wifi";
 import { appearanceAtom, type Appearance } from "../../data/appearance";
 import {
   AUDIO_LANGUAGE,
+  AWAY_QUALITY,
   CELLULAR_QUALITY,
   SUBTITLE_LANGUAGE,
   type Quality,
@@ -15,7 +17,8 @@ import { usePreference } from "../../data/use-preference";
 import type { MenuOption } from "../../ui/menu";
 import { LANGUAGE_OPTIONS } from "./languages";
 
-export type ChoiceName = "subtitle-language" | "audio-language" | "cellular-quality" | "appearance";
+export type ChoiceName =
+  "subtitle-language" | "audio-language" | "cellular-quality" | "away-quality" | "appearance";
 
 interface Option<Value> {
   value: Value;
@@ -80,6 +83,11 @@ export function useChoices(): Record<ChoiceName, Choice> {
       title: "Quality on cellular",
       icon: Signal,
       options: bindOptions(QUALITY_OPTIONS, usePreference(CELLULAR_QUALITY)),
+    },
+    "away-quality": {
+      title: "Quality on Wi-Fi away",
+      icon: Wifi,
+      options: bindOptions(QUALITY_OPTIONS, usePreference(AWAY_QUALITY)),
     },
     appearance: {
       title: "Appearance",

@@ -15,6 +15,7 @@ import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { spacing } from "../../ui/tokens";
 import { CacheRow } from "./cache-row";
 import { ChoiceRow } from "./choice-views";
+import { ConnectionRow } from "./connection-views";
 
 export function SettingsScreen({ accountList }: { accountList: ReactNode }): ReactNode {
   const { isTelevision } = usePlatform();
@@ -35,6 +36,7 @@ export function SettingsScreen({ accountList }: { accountList: ReactNode }): Rea
                 <ChoiceRow name="subtitle-language" />
                 <ChoiceRow name="audio-language" />
                 {!isTelevision && <ChoiceRow name="cellular-quality" />}
+                <ChoiceRow name="away-quality" />
               </ListGroup>
             </>
           }
@@ -50,6 +52,7 @@ export function SettingsScreen({ accountList }: { accountList: ReactNode }): Rea
                 <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
               </ListGroup>
               <ListGroup title="This device" footer="Changes that are waiting to sync are kept.">
+                <ConnectionRow />
                 {!isTelevision && <ChoiceRow name="appearance" />}
                 <CacheRow />
               </ListGroup>

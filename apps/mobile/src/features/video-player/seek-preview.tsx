@@ -1,6 +1,8 @@
 import { Image } from "expo-image";
+import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAccount } from "../../data/account-provider";
 import { formatTimecode } from "../../items/format-position";
 import { useVideo } from "../../media/video/use-video";
 import { CompactText } from "../../ui/compact-text";
@@ -13,7 +15,8 @@ function Thumbnail({ positionMs }: { positionMs: number }): ReactNode {
   const previews = useVideo().source?.seekPreviews;
   const { colors } = useTheme();
   const [missingSheetIndex, setMissingSheetIndex] = useState<number>();
-  if (!previews) return null;
+  const address = useAtomValue(useAccount().addressAtom);
+  if (!previews || address.trust !== "trusted") return null;
   const { columnCount, rowCount } = previews;
   const scale = LONGER_SIDE / Math.max(previews.width, previews.height);
   const [width, height] = [previews.width * scale, previews.height * scale];
@@ -25,7 +28,7 @@ function Thumbnail({ positionMs }: { positionMs: number }): ReactNode {
     <View style={[styles.thumbnail, { width, height, backgroundColor: colors.surface }]}>
       <Image
         testID="seek-preview"
-        source={{ uri: previews.getSheetUri(sheetIndex) }}
+        source={{ uri: address.url + previews.getSheetPath(sheetIndex) }}
         cachePolicy="memory"
         contentFit="fill"
         onError={() => setMissingSheetIndex(sheetIndex)}

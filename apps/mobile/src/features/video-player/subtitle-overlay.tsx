@@ -40,15 +40,15 @@ interface SubtitleOverlayProps {
 }
 
 export function SubtitleOverlay(props: SubtitleOverlayProps): ReactNode {
-  const uri = useVideo().subtitle?.url;
-  return uri ? <Cues key={uri} uri={uri} {...props} /> : null;
+  const path = useVideo().subtitle?.url;
+  return path ? <Cues key={path} path={path} {...props} /> : null;
 }
 
-function Cues({ uri, isHidden, footerHeight }: SubtitleOverlayProps & { uri: string }): ReactNode {
+function Cues({ path, isHidden, footerHeight }: SubtitleOverlayProps & { path: string }): ReactNode {
   const bottomInset = useSafeAreaInsets().bottom + spacing.lg;
   const coveredHeight = footerHeight === null ? 0 : bottomInset + footerHeight;
   const { width, height, gutter } = useLayout();
-  const cues = useCues(uri);
+  const cues = useCues(path);
   const text = usePositionValue((positionMs) => getTextAt(cues ?? [], positionMs));
   const pictureHeight = Math.min(height, (width * 9) / 16);
   const fontSize = Math.max(MINIMUM_FONT_SIZE, Math.round(pictureHeight * FONT_SIZE_PER_PICTURE_HEIGHT));

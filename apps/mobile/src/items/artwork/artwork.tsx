@@ -41,13 +41,13 @@ export function Artwork({
   // A frame that crops an episode's still shows only part of its width.
   const imageWidth = hasWideArtwork(item) ? Math.max(width, height * ASPECT_RATIOS.episode) : width;
   const source = useArtworkSource(item, image, imageWidth);
-  const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
+  const [failedSource, setFailedSource] = useState<ImageSource | null | undefined>(null);
   const thumbhash = image === "artwork" ? item.thumbhash : null;
   const placeholder = useMemo(() => (thumbhash ? { thumbhash } : null), [thumbhash]);
   const backgroundColor = theme.colors.surfaceRaised;
   return (
     <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius, backgroundColor }, style]}>
-      {source && source !== failedSource ? (
+      {source !== null && source !== failedSource ? (
         <Image
           source={source}
           placeholder={placeholder}

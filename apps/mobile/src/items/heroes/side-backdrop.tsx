@@ -17,7 +17,11 @@ const COVER_POSITION = { left: "50%", top: "62%" } as const;
 /** `cover` is the item's artwork without its top, where a cover's title usually is. Null draws the tint alone. */
 export type HeroImage = "artwork" | "cover" | "backdrop" | null;
 
-export function useHeroSource(item: Item, image: HeroImage, displayWidth: number): ImageSource | null {
+export function useHeroSource(
+  item: Item,
+  image: HeroImage,
+  displayWidth: number,
+): ImageSource | null | undefined {
   return useArtworkSource(image && item, image === "backdrop" ? "backdrop" : "artwork", displayWidth);
 }
 

@@ -1,8 +1,10 @@
-import { Image, type ImageProps, type ImageSource } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
+import { useAtomValue } from "jotai";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsOffline } from "../../data/account-provider";
+import { useAccount, useIsOffline } from "../../data/account-provider";
+import { getImageLocation, useImageSource, type ImageReference } from "../../media/use-image-source";
 import { Icon } from "../../ui/icon";
 import { Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
@@ -15,26 +17,53 @@ interface ViewerImageProps extends Pick<ImageProps, "placeholder" | "transition"
   aspectRatio: number;
   isCurrent: boolean;
   /** In the order in which to try them. */
-  sources: (ImageSource | null)[];
+  sources: (ImageReference | null)[];
   /** Of a higher resolution, drawn over the first. Empty unless the image is zoomed. */
-  zoomedSources: (ImageSource | null)[];
+  zoomedSources: (ImageReference | null)[];
+  /** Runs before a failure is shown, and may replace sources whose signature has expired. It never rejects. */
+  renewSources?: () => Promise<void>;
   /** Shown on a plain background until the image loads. */
   loadingText?: string;
 }
 
-/** A page or a photo. After a failure it loads again when reachability or `isCurrent` changes. */
+/** A page or a photo. After a failure it loads again when reachability, the address or `isCurrent` changes. */
 export function ViewerImage(props: ViewerImageProps): ReactNode {
-  const { noun, label, width, aspectRatio, isCurrent, sources, zoomedSources, loadingText, ...imageProps } =
-    props;
+  const {
+    noun,
+    label,
+    width,
+    aspectRatio,
+    isCurrent,
+    sources,
+    zoomedSources,
+    renewSources,
+    loadingText,
+    ...imageProps
+  } = props;
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  const attemptKey = `${isOffline}/${isCurrent}`;
-  const [attempt, setAttempt] = useState({ attemptKey, failedUris: [] as unknown[] });
-  if (attempt.attemptKey !== attemptKey) setAttempt({ attemptKey, failedUris: [] });
-  const [source, zoomedSource] = [sources, zoomedSources].map((candidates) =>
-    candidates.find((candidate) => !attempt.failedUris.includes(candidate?.uri)),
+  const attemptKey = `${isOffline} ${useAtomValue(useAccount().addressAtom).url} ${isCurrent}`;
+  const [attempt, setAttempt] = useState({ attemptKey, failedLocations: [] as string[] });
+  if (attempt.attemptKey !== attemptKey) setAttempt({ attemptKey, failedLocations: [] });
+  const [image, zoomedImage] = [sources, zoomedSources].map((candidates) =>
+    candidates.find(
+      (candidate) => candidate && !attempt.failedLocations.includes(getImageLocation(candidate)),
+    ),
   );
-  const backgroundColor = loadingText || !source ? colors.surface : undefined;
+  const source = useImageSource(image);
+  const zoomedSource = useImageSource(zoomedImage);
+
+  async function recordFailure(): Promise<void> {
+    if (!image) return;
+    if ("path" in image) await renewSources?.();
+    setAttempt((current) =>
+      current.attemptKey === attemptKey
+        ? { attemptKey, failedLocations: [...current.failedLocations, getImageLocation(image)] }
+        : current,
+    );
+  }
+
+  const backgroundColor = loadingText || source === null ? colors.surface : undefined;
   const layerProps = { contentFit: "contain", transition: props.transition, style: styles.image } as const;
 
   return (
@@ -45,7 +74,7 @@ export function ViewerImage(props: ViewerImageProps): ReactNode {
       aria-hidden={!isCurrent}
       style={[styles.frame, { width, height: width / aspectRatio, backgroundColor }]}
     >
-      {source ? (
+      {source !== null ? (
         <>
           <Text variant="title" color="textTertiary">
             {loadingText}
@@ -56,7 +85,7 @@ export function ViewerImage(props: ViewerImageProps): ReactNode {
             source={source}
             placeholderContentFit="cover"
             priority={isCurrent ? "high" : "low"}
-            onError={() => setAttempt({ attemptKey, failedUris: [...attempt.failedUris, source.uri] })}
+            onError={() => void recordFailure()}
           />
           {zoomedSource && <Image {...layerProps} source={zoomedSource} allowDownscaling={false} />}
         </>

@@ -253,6 +253,7 @@ export class AudioEngine {
     if (!this.playback) return this.output.pause();
     if (isSleepTimerDue(this.store.get(sleepTimerAtom), false)) this.store.set(sleepTimerAtom, null);
     this.store.set(failureAtom, null);
+    this.playback.loader.replaceOutdatedSource();
     this.playback.handlePlay();
   }
 

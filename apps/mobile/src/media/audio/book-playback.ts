@@ -50,7 +50,8 @@ export class BookPlayback implements Playback {
       onSeek: () => this.movePlayer(),
       onPause: () => output.pause(),
     });
-    this.loader = new SourceLoader({
+    this.loader = new SourceLoader(context, {
+      isIdle: () => !output.isPlaying,
       resolveSource: async () => {
         const choices = { startPositionMs: this.start?.positionMs ?? this.positionMs };
         const [source] = await Promise.all([

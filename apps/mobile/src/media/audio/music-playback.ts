@@ -132,7 +132,8 @@ export class MusicPlayback implements Playback {
 
   private createLoader(): SourceLoader {
     const { store, output, reportFailure } = this.context;
-    return new SourceLoader({
+    return new SourceLoader(this.context, {
+      isIdle: () => !output.isPlaying,
       resolveSource: async () => {
         const { prefetch, positionMs: startPositionMs } = this;
         const trackId = getCurrentEntry(this.queue)?.id ?? "";

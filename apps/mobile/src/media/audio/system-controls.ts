@@ -1,3 +1,4 @@
+import { atom } from "jotai";
 import type { Store } from "../../data/storage";
 import { resolveLockScreenArtwork } from "../resolve-media-source";
 import type { AudioOutput } from "./audio-output";
@@ -9,10 +10,15 @@ import {
   repeatModeAtom,
 } from "./audio-state";
 
+const audioAddressAtom = atom((get) => {
+  const stores = get(audioStoresAtom);
+  return stores && get(stores.addressAtom);
+});
+
 /** Keeps the lock screen and the media notification current. A restored queue doesn't take them until it plays. */
 export function synchronizeSystemControls(store: Store, output: AudioOutput): void {
   /** Null while the controls are inactive. */
-  let shown: { isBook: boolean; content: string } | null = null;
+  let shown: { isBook: boolean; content: string; artworkUrl?: string } | null = null;
 
   function updateControls(): void {
     const nowPlaying = store.get(nowPlayingAtom);
@@ -24,7 +30,7 @@ export function synchronizeSystemControls(store: Store, output: AudioOutput): vo
       return;
     }
     const { title, artist, source, isBook } = nowPlaying;
-    const artworkUrl = resolveLockScreenArtwork(stores, source);
+    const artworkUrl = resolveLockScreenArtwork(stores, source, shown?.artworkUrl);
     const metadata = { title, artist: artist ?? "", albumTitle: source.title, artworkUrl };
     const modes = [store.get(isShuffledAtom), store.get(repeatModeAtom)] as const;
     // Each progress write changes a book's item, but nothing that the controls show.
@@ -37,9 +43,9 @@ export function synchronizeSystemControls(store: Store, output: AudioOutput): vo
         showSeekForward: isBook,
       });
     output.player.setQueueModes(...modes);
-    shown = { isBook, content };
+    shown = { isBook, content, artworkUrl };
   }
 
-  for (const shownAtom of [nowPlayingAtom, isPlayingAtom, isShuffledAtom, repeatModeAtom])
+  for (const shownAtom of [nowPlayingAtom, isPlayingAtom, isShuffledAtom, repeatModeAtom, audioAddressAtom])
     store.sub(shownAtom, updateControls);
 }

@@ -2,6 +2,9 @@ import { atom } from "jotai";
 import { ReaderController, type ReaderLocation } from "./reader-controller";
 import type { PageSource, ReadingSource } from "./resolve-reading-source";
 
+/** A page that fails again within this time after a renewal didn't fail for its signature. */
+const RENEWAL_INTERVAL_MS = 60_000;
+
 /** The page of a stored position. Without a page `locator`, as after listening, `percent` decides. */
 export function getPageIndex(
   { locator, percent }: { locator: string | null; percent: number },
@@ -26,6 +29,17 @@ export class PageController extends ReaderController {
     return { position: { locator: String(pageIndex), percent: 0 }, chapterIndex, chapterStarts };
   });
 
+  private renewal: { startedAtMs: number; result: Promise<void> } | null = null;
+
+  /** Replaces the pages' signed URLs, which may have expired. Pages that fail together share one request. */
+  renewPages(): Promise<void> {
+    if (!this.renewal || Date.now() - this.renewal.startedAtMs > RENEWAL_INTERVAL_MS) {
+      const result = this.replacePages().catch(() => void (this.renewal = null));
+      this.renewal = { startedAtMs: Date.now(), result };
+    }
+    return this.renewal.result;
+  }
+
   /** `lastVisibleIndex` is that of the second page of a spread, which also counts as read. */
   goToPage(pageIndex: number, lastVisibleIndex = pageIndex): void {
     if (this.source?.type !== "pages") return;
@@ -35,6 +49,13 @@ export class PageController extends ReaderController {
 
   goToChapter(chapterIndex: number): void {
     this.goToPage(Number(this.item.chapters[chapterIndex]?.textLocator ?? 0));
+  }
+
+  private async replacePages(): Promise<void> {
+    const { store } = this.stores;
+    const pages = store.get(this.pagesAtom);
+    const renewedPages = await pages?.resolveRenewal();
+    if (renewedPages && pages === store.get(this.pagesAtom)) store.set(this.pagesAtom, renewedPages);
   }
 
   protected showSource(source: ReadingSource): void {

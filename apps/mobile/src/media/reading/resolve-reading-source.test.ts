@@ -9,11 +9,13 @@ import { resolveReadingSource } from "./resolve-reading-source";
 const BOOK = createItemDetail({ id: "book", kind: "ebook", format: "epub" });
 const PAGES = { count: 1, urlTemplate: "/pages/{index}?signature=1", aspectRatio: 0.7 };
 
-/** The content of each downloaded file is its URL. */
+/** The content of each downloaded file is its name in the URL. */
 function createAccount() {
   const account = createSimulatedAccount({ [getItem("book").path]: BOOK });
   const { files } = account.platform;
-  files.download = jest.fn(async (url, path) => void files.entries.set(path, Buffer.from(url)));
+  files.download = jest.fn(
+    async (url, path) => void files.entries.set(path, Buffer.from(url.split("/").at(-1))),
+  );
   account.platform.unzip = async (_archivePath, path) =>
     void files.entries.set(`${path}/0`, Buffer.from("0"));
   return account;
@@ -22,7 +24,7 @@ function createAccount() {
 function publishRevision(account, revision, { itemId = "book", pages = null } = {}) {
   account.responseBodies[getReadingManifest(itemId).path] = {
     revision,
-    downloadUrl: `file-${revision}`,
+    downloadUrl: `/file-${revision}`,
     pages,
   };
 }

@@ -1,10 +1,10 @@
 import type { ReadingManifest } from "@mantel/contract/reading";
-import type { ImageSource } from "expo-image";
 import { PixelRatio } from "react-native";
 import { getReadingManifest } from "../../api/playback";
 import type { AccountStores } from "../../data/account-stores";
 import { recordBookUse } from "../../data/book-cache";
 import type { PlatformAdapters } from "../../platform/types";
+import type { ImageReference } from "../use-image-source";
 
 const PIXEL_WIDTH_STEP = 400;
 const MAXIMUM_PIXEL_WIDTH = 3200;
@@ -16,7 +16,9 @@ export interface PageSource {
   /** Width divided by height, of a typical page. */
   aspectRatio: number;
   /** The images of a page that is shown `displayWidth` points wide, in the order in which to try them. */
-  listImages: (pageIndex: number, displayWidth: number) => ImageSource[];
+  listImages: (pageIndex: number, displayWidth: number) => ImageReference[];
+  /** The same revision with new signed URLs, or null when the file has changed. */
+  resolveRenewal: () => Promise<PageSource | null>;
 }
 
 export type ReadingSource = {
@@ -55,7 +57,7 @@ export async function resolveReadingSource(
       await recordBookUse(stores, files, itemId);
       if (cachedRevision === null) await files.removeDirectory(getPath());
       const path = getPath(revision, pages ? "pages.cbz" : "book.epub");
-      await files.download(client.resolveUrl(downloadUrl), path, downloads.signal);
+      await files.download(await client.resolveUrl(downloadUrl), path, downloads.signal);
       if (pages) await unzip?.(path, getPath(revision, "pages"));
     }
     if (revision === cachedRevision) return;
@@ -78,13 +80,17 @@ export async function resolveReadingSource(
       const stepCount = Math.ceil((displayWidth * PixelRatio.get()) / PIXEL_WIDTH_STEP);
       const width = Math.min(stepCount * PIXEL_WIDTH_STEP, MAXIMUM_PIXEL_WIDTH);
       const serverImage = {
-        uri: client.resolveUrl(`${urlTemplate.replace("{index}", String(pageIndex))}&width=${width}`),
+        path: `${urlTemplate.replace("{index}", String(pageIndex))}&width=${width}`,
         cacheKey: getPath(revision, `${pageIndex}/${width}`),
       };
       const uri = cachedUris[pageIndex];
       return uri ? [{ uri }, serverImage] : [serverImage];
     };
-    return { type: "pages", revision, release, ...layout, listImages };
+    async function resolveRenewal(): Promise<PageSource | null> {
+      const source = await createSource(await client.send(endpoint));
+      return source.type === "pages" && source.revision === revision ? source : null;
+    }
+    return { type: "pages", revision, release, ...layout, listImages, resolveRenewal };
   }
 
   /** Off cellular, a comic downloads so that it opens offline. A PDF's pages are rendered by the server. */

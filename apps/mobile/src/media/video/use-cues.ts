@@ -1,23 +1,27 @@
 import { useEffect, useState } from "react";
+import type { ApiClient } from "../../api/client";
+import { useAccount } from "../../data/account-provider";
 import { parseCues, type Cue } from "./webvtt";
 
 const FIRST_RETRY_DELAY_MS = 2_000;
 
 /** Not through the API client, whose timeout is too short: the server may read a whole file to extract a track. */
-async function fetchCues(uri: string): Promise<Cue[] | null> {
-  const response = await fetch(uri, { credentials: "omit" });
+async function fetchCues(client: ApiClient, path: string): Promise<Cue[] | null> {
+  const response = await fetch(await client.resolveUrl(path), { credentials: "omit" });
   if (response.status >= 500) throw new Error(`The subtitle request returned status ${response.status}`);
   return response.ok ? parseCues(await response.text()) : null;
 }
 
-/** Undefined while loading, which includes retries, and null for an unreadable track. Key the component by `uri`. */
-export function useCues(uri: string): Cue[] | null | undefined {
+/** Undefined while loading, which includes retries, and null for an unreadable track. Key the component by `path`. */
+export function useCues(path: string): Cue[] | null | undefined {
+  const { client } = useAccount();
   const [cues, setCues] = useState<Cue[] | null>();
   const [failureCount, setFailureCount] = useState(0);
   useEffect(() => {
-    const loadCues = (): void => void fetchCues(uri).then(setCues, () => setFailureCount(failureCount + 1));
+    const loadCues = (): void =>
+      void fetchCues(client, path).then(setCues, () => setFailureCount(failureCount + 1));
     const timer = setTimeout(loadCues, FIRST_RETRY_DELAY_MS * (2 ** failureCount - 1));
     return () => clearTimeout(timer);
-  }, [uri, failureCount]);
+  }, [client, path, failureCount]);
   return cues;
 }

@@ -72,17 +72,7 @@ export class VideoController {
   private readonly unsubscribers: (() => void)[];
   /** The picture that a transcode would replace. Null once an original has played, and once it has been blamed. */
   private suspectedVideo: MediaSource["video"] | undefined;
-  private readonly loader: SourceLoader = new SourceLoader({
-    resolveSource: (signal) => this.resolveSource(signal),
-    loadPlayer: (source, signal) => {
-      this.updateStream({ source });
-      if (this.suspectedVideo !== null && source.video?.reencoded === false)
-        this.suspectedVideo = source.video;
-      void this.playback.load(source, this.state.item, signal);
-    },
-    unloadPlayer: () => this.playback.unload(),
-    handleFailure: (error) => this.updateStream({ failure: { error } }),
-  });
+  private readonly loader: SourceLoader;
 
   constructor(
     private readonly stores: AccountStores,
@@ -91,6 +81,17 @@ export class VideoController {
     private start: VideoStart | null,
   ) {
     const { store, responses, isOfflineAtom } = stores;
+    this.loader = new SourceLoader(stores, {
+      resolveSource: (signal) => this.resolveSource(signal),
+      loadPlayer: (source, signal) => {
+        this.updateStream({ source });
+        if (this.suspectedVideo !== null && source.video?.reencoded === false)
+          this.suspectedVideo = source.video;
+        void this.playback.load(source, this.state.item, signal);
+      },
+      unloadPlayer: () => this.playback.unload(),
+      handleFailure: (error) => this.updateStream({ failure: { error } }),
+    });
     const playback: VideoPlayback = new VideoPlayback(stores, item, (failure) =>
       this.loader.recoverFromFailure(failure, playback.positionMs),
     );
@@ -100,8 +101,9 @@ export class VideoController {
       deriveState(get(itemAtom) ?? item, get(this.streamAtom), get(playback.statusAtom)),
     );
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") void playback.progress.checkServer();
-      else playback.progress.flush();
+      if (appState !== "active") return playback.progress.flush();
+      void playback.progress.checkServer();
+      this.loader.replaceOutdatedSource();
     });
     this.unsubscribers = [
       () => appStateSubscription.remove(),
@@ -143,6 +145,7 @@ export class VideoController {
     if (track) this.updateChoices({ subtitleTrack: track.index, versionId: source?.versionId });
     else this.updateChoices({ subtitleTrack: null });
     if (isBurnedIn(track) || isBurnedIn(subtitle)) this.reloadSource();
+    else this.loader.replaceOutdatedSource();
   }
 
   selectQuality(quality: Quality): void {

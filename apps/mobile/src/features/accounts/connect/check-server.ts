@@ -1,7 +1,7 @@
 import { type ServerInfo } from "@mantel/contract/accounts";
 import { getServerInfo } from "../../../api/accounts";
-import { createApiClient } from "../../../api/client";
 import { ApiError, isConnectionError } from "../../../api/errors";
+import { sendAnonymousRequest } from "../../../api/transport";
 import { listBaseUrls } from "./server-address";
 
 export const MINIMUM_SERVER_VERSION = "1.0.0";
@@ -20,7 +20,7 @@ export function isVersionSupported(version: string): boolean {
 
 async function checkBaseUrl(baseUrl: string): Promise<ServerCheck> {
   try {
-    const info = await createApiClient({ getBaseUrl: () => baseUrl }).send(getServerInfo());
+    const info = await sendAnonymousRequest(baseUrl, getServerInfo());
     return { status: isVersionSupported(info.version) ? "found" : "tooOld", baseUrl, info };
   } catch (error) {
     if (isConnectionError(error)) return { status: "unreachable" };

@@ -3,10 +3,10 @@ import { loginRequestSchema, type LoginRequest } from "@mantel/contract/accounts
 import { useSetAtom } from "jotai";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { postLogin } from "../../../api/accounts";
-import { createApiClient } from "../../../api/client";
 import { getErrorMessage, hasStatus } from "../../../api/errors";
 import type { SavedServer } from "../../../data/saved-servers";
 import { saveLoginAtom } from "../../../data/session";
+import { createSignInClient } from "../../../data/sign-in-client";
 import { usePlatform } from "../../../platform/context";
 
 const MAXIMUM_DEVICE_NAME_LENGTH = 100;
@@ -26,7 +26,7 @@ export function useSignInForm(server: SavedServer, username: string): SignInForm
   });
 
   async function signIn(credentials: LoginRequest): Promise<void> {
-    const client = createApiClient({ getBaseUrl: () => server.baseUrl });
+    const client = createSignInClient(server);
     const body = { ...credentials, deviceName: deviceName.slice(0, MAXIMUM_DEVICE_NAME_LENGTH) };
     try {
       const login = await client.send(postLogin(body));

@@ -2,10 +2,10 @@ import { type DeviceCode } from "@mantel/contract/accounts";
 import { useSetAtom } from "jotai";
 import { useEffect, useState } from "react";
 import { pollDeviceCode, postDeviceCode } from "../../../api/accounts";
-import { createApiClient } from "../../../api/client";
 import { getErrorMessage, hasStatus } from "../../../api/errors";
 import type { SavedServer } from "../../../data/saved-servers";
 import { saveLoginAtom } from "../../../data/session";
+import { createSignInClient } from "../../../data/sign-in-client";
 import { usePlatform } from "../../../platform/context";
 
 const POLL_INTERVAL_MS = 1_500;
@@ -17,13 +17,13 @@ interface DeviceCodeState {
 }
 
 /** Gets a code, replaces it when it expires, and signs in once it is approved. It retries after any failure. */
-export function useDeviceCode({ id: serverId, baseUrl }: SavedServer): DeviceCodeState {
+export function useDeviceCode(server: SavedServer): DeviceCodeState {
   const { deviceName } = usePlatform();
   const saveLogin = useSetAtom(saveLoginAtom);
   const [state, setState] = useState<DeviceCodeState>({ code: null, errorMessage: null });
 
   useEffect(() => {
-    const client = createApiClient({ getBaseUrl: () => baseUrl });
+    const client = createSignInClient(server);
     let deviceCode: DeviceCode | null = null;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isStopped = false;
@@ -34,7 +34,7 @@ export function useDeviceCode({ id: serverId, baseUrl }: SavedServer): DeviceCod
         const { code, secret } = deviceCode;
         const { login } = await client.send(pollDeviceCode(secret));
         if (isStopped) return;
-        if (login) return saveLogin(serverId, login);
+        if (login) return saveLogin(server.id, login);
         setState({ code, errorMessage: null });
       } catch (error) {
         const hasExpired = deviceCode !== null && hasStatus(error, 404);
@@ -49,7 +49,7 @@ export function useDeviceCode({ id: serverId, baseUrl }: SavedServer): DeviceCod
       isStopped = true;
       clearTimeout(timer);
     };
-  }, [serverId, baseUrl, deviceName, saveLogin]);
+  }, [server, deviceName, saveLogin]);
 
   return state;
 }

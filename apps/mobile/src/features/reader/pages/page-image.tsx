@@ -27,6 +27,7 @@ export function PageImage({ pages, pageIndex, width, isCurrent, isZoomed }: Page
       isCurrent={isCurrent}
       sources={pages.listImages(pageIndex, width)}
       zoomedSources={isZoomed ? pages.listImages(pageIndex, width * ZOOMED_SCALE) : []}
+      renewSources={pages.renewImages}
       loadingText={String(pageIndex + 1)}
       onLoad={({ source: size }) => pages.reportAspectRatio(pageIndex, size.width / size.height)}
     />

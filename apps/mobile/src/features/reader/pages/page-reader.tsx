@@ -31,8 +31,14 @@ function usePageSet({ reader, item }: ReaderProps<PageController>): PageSet | nu
       const isDifferent = Math.abs(measuredRatio / getAspectRatio(index) - 1) > ASPECT_RATIO_TOLERANCE;
       if (isDifferent) setAspectRatios((ratios) => ({ ...ratios, [index]: measuredRatio }));
     }
-    return { ...source, getAspectRatio, reportAspectRatio, textItemId };
-  }, [source, aspectRatios, textItemId]);
+    return {
+      ...source,
+      getAspectRatio,
+      reportAspectRatio,
+      renewImages: () => reader.renewPages(),
+      textItemId,
+    };
+  }, [reader, source, aspectRatios, textItemId]);
 }
 
 /** Reads a comic or a PDF. */

@@ -4,6 +4,7 @@ import type { ReaderProps } from "../reader-sheet-frame";
 export interface PageSet extends PageSource {
   getAspectRatio: (pageIndex: number) => number;
   reportAspectRatio: (pageIndex: number, aspectRatio: number) => void;
+  renewImages: () => Promise<void>;
   /** Set for a PDF, whose pages have text for screen readers. */
   textItemId: string | null;
 }

@@ -1,0 +1,1 @@
+export { ConnectionSheet as default } from "../../../features/settings/connection-views";
