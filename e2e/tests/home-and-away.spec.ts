@@ -1,5 +1,4 @@
 import {
-  DEMO_PASSWORD,
   expect,
   failRequests,
   getVideoSeconds,
@@ -107,7 +106,7 @@ test("a restored server, which knows no login, offers Sign In", async ({ openApp
   await expect(page.getByText("The server doesn’t know this device")).toBeVisible();
 
   await pressButton(page, "Sign in");
-  await submitSignIn(page, server.admin.user.username, DEMO_PASSWORD);
+  await submitSignIn(page, server.admin.user.username);
 
   await expect(page.getByRole("group", { name: "Collections" })).toBeAttached();
 });

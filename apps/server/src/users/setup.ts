@@ -18,7 +18,7 @@ import type { Database } from "../database/connection";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
 import { listBrowserAddresses } from "../system/addresses";
-import { renameServer } from "../system/server-info";
+import { updateServerSettings } from "../system/server-info";
 
 /** Without the letters and digits that look alike. */
 const CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789";
@@ -46,7 +46,7 @@ function createFirstAccount(
   return database.transaction(async (transaction) => {
     await transaction.execute(sql`lock table ${accounts} in exclusive mode`);
     await assertSetupIsRequired(transaction);
-    await renameServer(transaction, serverName);
+    await updateServerSettings(transaction, { name: serverName });
     return createAccount(transaction, { username, password, isAdmin: true });
   });
 }

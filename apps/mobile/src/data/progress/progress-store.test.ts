@@ -125,6 +125,7 @@ test("Mark done pauses the player and keeps its position", async () => {
   const { onPause } = await device.startPlayer();
 
   await device.store.setCompleted(ITEM, true);
+  await device.flush();
 
   expect(onPause).toHaveBeenCalledTimes(1);
   expect(device.writes.at(-1)).toMatchObject({ percent: 10, completed: true });
