@@ -1,4 +1,5 @@
 import { createAccountStores } from "../src/data/account-stores";
+import { createSessionStore } from "../src/data/saved-servers";
 import { createFakePlatform } from "./fake-platform";
 import { createProgress } from "./fixtures";
 import { createConnectionOptions, createReply } from "./server-replies";
@@ -27,7 +28,11 @@ export function createSimulatedAccount(responseBodies = {}) {
   }
 
   function restart() {
-    return Object.assign(account, createAccountStores(createConnectionOptions(account.platform, fetch)));
+    const options = createConnectionOptions(account.platform, fetch);
+    return Object.assign(
+      account,
+      createAccountStores({ ...options, store: createSessionStore(account.platform) }),
+    );
   }
 
   return restart();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../platform/context";
 import { Button } from "../ui/button";
 import { Icon } from "../ui/icon";
-import { Text } from "../ui/text";
+import { Caption, Text } from "../ui/text";
 import { useTheme } from "../ui/theme";
 import { radii, spacing } from "../ui/tokens";
 import type { BannerContent } from "./use-banner";
@@ -26,9 +26,7 @@ export function Banner({ icon, iconColor, title, message, action }: BannerConten
         <Text variant="label" weight="semibold">
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {message}
-        </Text>
+        <Caption>{message}</Caption>
       </View>
       <Button variant="text" {...action} />
     </View>

@@ -8,7 +8,7 @@ import { formatCount } from "../../items/item-text";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
-import { Text } from "../../ui/text";
+import { Footnote } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
 
 export function SignOutSheet(reference: AccountReference): ReactNode {
@@ -38,9 +38,7 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
     >
       {writes.length > 0 && <FieldError message={`${unsyncedText} reached the server, and will be lost.`} />}
       {isOffline && (
-        <Text variant="footnote" color="textSecondary">
-          You’re offline, so the server will be told when this device next reaches it.
-        </Text>
+        <Footnote>You’re offline, so the server will be told when this device next reaches it.</Footnote>
       )}
     </ConfirmationSheet>
   );

@@ -13,7 +13,7 @@ import { Icon } from "../../ui/icon";
 import { ListGroup, ListRow } from "../../ui/list";
 import { Sheet } from "../../ui/sheet";
 import { Switch } from "../../ui/switch";
-import { Text } from "../../ui/text";
+import { Footnote } from "../../ui/text";
 import { MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
 
 const removeScheme = (url: string): string => url.replace(/^https?:\/\//, "");
@@ -86,10 +86,10 @@ export function ConnectionSheet(): ReactNode {
             onChange={(allowsHttp) => updateServer(server.id, () => ({ allowsHttp }))}
             style={styles.consent}
           />
-          <Text variant="footnote" color="textSecondary">
+          <Footnote>
             Faster at home, and it works without internet. Others on the same network could see what you play,
             and use your sign-in.
-          </Text>
+          </Footnote>
         </View>
       )}
     </Sheet>

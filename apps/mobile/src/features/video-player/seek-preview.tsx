@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../data/account-provider";
 import { formatTimecode } from "../../items/format-position";
 import { useVideo } from "../../media/video/use-video";
-import { CompactText } from "../../ui/compact-text";
+import { CompactText } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { MINIMUM_TARGET_SIZE, radii, spacing } from "../../ui/tokens";
 
