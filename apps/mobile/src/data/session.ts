@@ -14,6 +14,7 @@ import {
   platformAtom,
   savedServersAtom,
   savedStateAtom,
+  selectedAccountAtom,
   updateAccountAtom,
   updateServerAtom,
 } from "./saved-servers";
@@ -110,7 +111,8 @@ export const hasPreviousAccountAtom = atom((get) => get(previousAccountAtom) !==
 /** Makes the selected account active if it has no PIN or `pin` is right, and returns whether it did. */
 export const unlockAccountAtom = atom(null, (get, set, pin: string | null) => {
   const { activeServerId: serverId, activeAccountId: accountId } = get(savedStateAtom);
-  if (!serverId || !accountId) return false;
+  // The stored selection outlasts a sign-out, and its server may have been forgotten since.
+  if (!serverId || !accountId || !get(selectedAccountAtom)) return false;
   const { pinStore, client } = set(openAccountAtom, { serverId, accountId });
   // Only the active account follows network changes.
   client.addressSelector.invalidate();

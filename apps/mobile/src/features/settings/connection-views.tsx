@@ -5,7 +5,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Globe from "lucide-react-native/icons/globe";
 import House from "lucide-react-native/icons/house";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { isEncrypted, listAddresses, type ServerAddress } from "../../api/addresses";
 import { useAccount, useIsOffline } from "../../data/account-provider";
 import { activeServerAtom, updateServerAtom } from "../../data/saved-servers";
@@ -13,8 +13,7 @@ import { Icon } from "../../ui/icon";
 import { ListGroup, ListRow } from "../../ui/list";
 import { Sheet } from "../../ui/sheet";
 import { Switch } from "../../ui/switch";
-import { Footnote } from "../../ui/text";
-import { MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
 
 const removeScheme = (url: string): string => url.replace(/^https?:\/\//, "");
 const describeLocation = ({ isHome }: ServerAddress): string => (isHome ? "Home" : "Away");
@@ -79,21 +78,20 @@ export function ConnectionSheet(): ReactNode {
         ))}
       </ListGroup>
       {needsConsent && (
-        <View>
+        <ListGroup
+          isTranslucent
+          footer="Faster at home, and it works without internet. Others on the same network could see what you play, and use your sign-in."
+        >
           <Switch
             label="Use unencrypted addresses"
             value={server.allowsHttp ?? false}
             onChange={(allowsHttp) => updateServer(server.id, () => ({ allowsHttp }))}
             style={styles.consent}
           />
-          <Footnote>
-            Faster at home, and it works without internet. Others on the same network could see what you play,
-            and use your sign-in.
-          </Footnote>
-        </View>
+        </ListGroup>
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ consent: { minHeight: MINIMUM_TARGET_SIZE, marginBottom: spacing.xs } });
+const styles = StyleSheet.create({ consent: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg } });
