@@ -33,13 +33,12 @@ export function refuseRequests(page: Page, pathPattern = API_PATHS) {
 }
 
 export function failRequests(page: Page, pathPattern = API_PATHS, status = 500) {
-  return interceptRequests(page, pathPattern, async (route) =>
-    route.fulfill({
-      status,
-      headers: await createServerHeaders(route.request().url()),
-      json: { error: { code: "simulated_failure", message: "Simulated failure" } },
-    }),
-  );
+  const json = { error: { code: "simulated_failure", message: "Simulated failure" } };
+  return interceptRequests(page, pathPattern, async (route) => {
+    const headers = await createServerHeaders(route.request().url());
+    // If the fault has ended meanwhile, the request is on its way to the server.
+    await route.fulfill({ status, headers, json }).catch(() => {});
+  });
 }
 
 export function delayRequests(page: Page, delayMs: number, pathPattern = API_PATHS) {
@@ -55,4 +54,13 @@ export async function holdRequests(page: Page, pathPattern = API_PATHS) {
   const release = new Promise((resolve) => (releaseRequests = resolve));
   await interceptRequests(page, pathPattern, (route) => release.then(() => route.fallback()));
   return async () => releaseRequests();
+}
+
+/** Answers the page's requests to `publicUrl` from `baseUrl`, so that a test needs no public host. */
+export function aliasServer(page: Page, publicUrl: string, baseUrl: string) {
+  return page.route(`${publicUrl}/**`, async (route) =>
+    route.fulfill({
+      response: await route.fetch({ url: route.request().url().replace(publicUrl, baseUrl) }),
+    }),
+  );
 }

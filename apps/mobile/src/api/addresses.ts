@@ -4,7 +4,7 @@ const PRIVATE_IPV4_PATTERN = /^(10\.\d+|127\.\d+|169\.254|172\.(1[6-9]|2\d|3[01]
 /** Loopback, unique local and link-local. */
 const PRIVATE_IPV6_PATTERN = /^\[(::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/;
 /** A name without dots, or in a domain that is reserved for home networks. */
-const LOCAL_NAME_PATTERN = /^([^.:]+|.+\.(local|lan|internal|home\.arpa))$/;
+const LOCAL_NAME_PATTERN = /^([^.:]+|.+\.(local|localhost|lan|internal|home\.arpa))$/;
 
 export interface ServerAddress {
   /** A base URL without a trailing slash. */

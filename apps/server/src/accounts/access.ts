@@ -1,11 +1,9 @@
-import { CSRF_HEADER } from "@mantel/contract/management";
 import type { FastifyRequest } from "fastify";
-import { z } from "zod";
 import type { Database } from "../database/connection";
 import type { App } from "../http/app";
 import { HttpError } from "../http/errors";
 import { findLoginById, findLoginByToken, type Login } from "./logins";
-import { isSignatureValid } from "./signed-urls";
+import { isSignatureExpired, isSignatureValid, signedQuerySchema } from "./signed-urls";
 
 /** `signed` routes take a signed URL as well as a member's token. */
 export type AccessLevel = "public" | "signed" | "member" | "admin";
@@ -13,6 +11,8 @@ export type AccessLevel = "public" | "signed" | "member" | "admin";
 declare module "fastify" {
   interface FastifyContextConfig {
     access?: AccessLevel;
+    /** Makes an `admin` route take an administrator's signed URL too. */
+    acceptsSignature?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route whose access level isn't `public`. */
@@ -20,35 +20,22 @@ declare module "fastify" {
   }
 }
 
-export const MANAGEMENT_COOKIE_NAME = "mantel_management";
-
-const signedQuerySchema = z.object({ login: z.string(), signature: z.string() });
-
-async function findCookieLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
-  const token = request.cookies[MANAGEMENT_COOKIE_NAME];
-  const login = token === undefined ? undefined : await findLoginByToken(database, token);
-  if (!login?.account.isAdmin) return undefined;
-  // SameSite doesn't tell ports or subdomains apart, and a household's other applications often share the host.
-  if (request.method !== "GET" && request.method !== "HEAD" && !request.headers[CSRF_HEADER]) {
-    throw new HttpError(
-      403,
-      "csrf_header_required",
-      `A request with the cookie must have the ${CSRF_HEADER} header`,
-    );
-  }
-  return login;
-}
-
 async function findRequestLogin(database: Database, request: FastifyRequest): Promise<Login | undefined> {
-  if (request.routeOptions.config.access === "signed") {
+  const { access, acceptsSignature } = request.routeOptions.config;
+  if (access === "signed" || acceptsSignature) {
     const { data: query } = signedQuerySchema.safeParse(request.query);
     if (query) {
       const login = await findLoginById(database, query.login);
-      return login && isSignatureValid(login, request.url, query.signature) ? login : undefined;
+      if (!login || !isSignatureValid(login, request.url, query)) return undefined;
+      // Not 401, which tells a client that its login has ended.
+      if (isSignatureExpired(request.url, query)) {
+        throw new HttpError(403, "signature_expired", "The signed URL has expired; request a new one");
+      }
+      return login;
     }
   }
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-  return token === undefined ? findCookieLogin(database, request) : findLoginByToken(database, token);
+  return token === undefined ? undefined : findLoginByToken(database, token);
 }
 
 export function enforceAccessLevels(app: App, database: Database): void {

@@ -38,7 +38,7 @@ function Pages({ WebView, baseUrl, page, onRetry }: PagesProps): ReactNode {
   const [{ url, error }, setResult] = useState<{ url?: string; error?: Error }>({});
 
   useEffect(() => {
-    client.send(postManagementLink(baseUrl, page)).then(
+    client.send(postManagementLink(page)).then(
       (link) => setResult({ url: baseUrl + link.url }),
       (requestError: Error) => setResult({ error: requestError }),
     );
