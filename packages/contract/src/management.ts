@@ -127,10 +127,10 @@ const publicUrlSchema = textSchema
   .transform((text, context) => {
     if (text === "") return null;
     const address = text.includes("://") ? text : `https://${text}`;
-    const url = z.url({ protocol: /^https?$/ }).safeParse(address).success ? new URL(address) : null;
-    if (url && !url.username && !url.password) {
-      return url.origin + url.pathname.replace(/\/admin(\/.*)?$/, "").replace(/\/+$/, "");
-    }
+    const url = z.url({ normalize: true }).safeParse(address).data ?? "";
+    // The pattern excludes credentials, and leaves out a query and a fragment.
+    const [, origin, path = ""] = /^(https?:\/\/[^/@]+)(\/[^?#]*)/.exec(url) ?? [];
+    if (origin) return origin + path.replace(/\/admin(\/.*)?$/, "").replace(/\/+$/, "");
     context.addIssue("Enter an address such as https://home.example.org");
     return z.NEVER;
   });

@@ -44,12 +44,13 @@ export class ResponseStore {
 
   /** The response with the pending writes applied. This is the only place that applies them. */
   getAtom<Data>(endpoint: Endpoint<Data>): Atom<Data | undefined> {
+    const storedAtom = this.getStoredAtom(endpoint);
     const currentAtom =
       this.currentAtoms.get(endpoint.path) ??
       atom((get) =>
         get(this.pendingEffectsAtom)
           .filter((effect) => effect.endpoint.path === endpoint.path)
-          .reduce<unknown>((data, effect) => effect.apply(data), get(this.getStoredAtom(endpoint))),
+          .reduce<unknown>((data, effect) => effect.apply(data), get(storedAtom)),
       );
     this.currentAtoms.set(endpoint.path, currentAtom);
     return currentAtom as Atom<Data | undefined>;
@@ -115,10 +116,12 @@ export class ResponseStore {
   }
 
   private getStoredAtom<Data>({ path, schema }: Endpoint<Data>): Atom<Data | undefined> {
+    // Outside the derived atom, which would keep a storage error and throw it again after Retry.
+    const rowAtom = this.table.getAtom(path);
     const storedAtom =
       this.storedAtoms.get(path) ??
       atom((get) => {
-        const data = resolveItems(get(this.table.getAtom(path)), (itemId) => get(this.items.getAtom(itemId)));
+        const data = resolveItems(get(rowAtom), (itemId) => get(this.items.getAtom(itemId)));
         // A response from disk may be of another release, or name an item that the system has purged.
         return this.receivedPaths.has(path) || schema.safeParse(data).success ? data : undefined;
       });

@@ -8,10 +8,10 @@ interface Write {
 
 const creationSchema = z.object({ id: z.string() });
 
-/** What the write changes, such as `/api/collections/{id}` for the collection and for its items. */
+/** What the write changes, such as `collections/{id}` for the collection and for its items. */
 export function getResourcePath({ payload: { path, body } }: Write): string {
   const [, , type, id = creationSchema.safeParse(body).data?.id] = path.split(/[/?]/);
-  return `/api/${type}/${id}`;
+  return `${type}/${id}`;
 }
 
 function listKeys(write: Write): string[] {
