@@ -128,8 +128,8 @@ const publicUrlSchema = textSchema
     if (text === "") return null;
     const address = text.includes("://") ? text : `https://${text}`;
     const url = z.url({ normalize: true }).safeParse(address).data ?? "";
-    // The pattern excludes credentials, and leaves out a query and a fragment.
-    const [, origin, path = ""] = /^(https?:\/\/[^/@]+)(\/[^?#]*)/.exec(url) ?? [];
+    // The pattern excludes credentials and the spaces that Chromium encodes in a host. It leaves out a query and a fragment.
+    const [, origin, path = ""] = /^(https?:\/\/[^/@%]+)(\/[^?#]*)/.exec(url) ?? [];
     if (origin) return origin + path.replace(/\/admin(\/.*)?$/, "").replace(/\/+$/, "");
     context.addIssue("Enter an address such as https://home.example.org");
     return z.NEVER;
