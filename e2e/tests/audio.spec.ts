@@ -68,7 +68,7 @@ test("starting a video pauses the music", async ({ server, openApp }) => {
 
   await page.getByRole("tab", { name: "Home" }).click();
   await page
-    .getByLabel(/Salt Meridian.*left/)
+    .getByRole("button", { name: /Salt Meridian.*left/ })
     .first()
     .click();
 

@@ -1,7 +1,8 @@
 import type { Item } from "@mantel/contract/items";
 import type { ImageSource } from "expo-image";
-import { PixelRatio } from "react-native";
 import { useAccount } from "../data/account-provider";
+import { usePlatform } from "../platform/context";
+import { getPixelsPerPoint } from "../ui/canvas-scale";
 import { useImageSource, type ImageReference } from "./use-image-source";
 
 /** Few widths, so that cards of similar sizes share one cached image. */
@@ -23,8 +24,8 @@ type ArtworkRequest = [
 export function useArtworkReference(...[item, image, displayWidth]: ArtworkRequest): ImageReference | null {
   const connectionKey = useAccount().key;
   const path = image === "artwork" ? item?.artworkUrl : item?.backdropUrl;
+  const requiredWidth = displayWidth * getPixelsPerPoint(usePlatform().isTelevision);
   if (!item || !path) return null;
-  const requiredWidth = displayWidth * PixelRatio.get();
   const width = PIXEL_WIDTHS.find((pixelWidth) => pixelWidth >= requiredWidth) ?? MAXIMUM_PIXEL_WIDTH;
   return {
     path: `${path}${path.includes("?") ? "&" : "?"}width=${width}`,

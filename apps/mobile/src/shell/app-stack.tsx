@@ -1,6 +1,6 @@
-import { Stack, type NativeStackNavigationOptions } from "expo-router";
+import type { NativeStackNavigationOptions } from "expo-router";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { AccountProvider } from "../data/account-provider";
 import { isScreenLockedAtom } from "../features/accounts/screen-lock";
 import { usePlatform } from "../platform/context";
@@ -9,6 +9,7 @@ import { useTheme } from "../ui/theme";
 import { ToastHost } from "../ui/toast";
 import { BannerFrame } from "./banner-frame";
 import { LockableRoute } from "./lockable-route";
+import { RouteStack } from "./route-stack";
 
 const LOCK_ROUTE_NAME = "(full-screen)/locked";
 const VIDEO_ROUTE_NAME = "(full-screen)/watch/[id]";
@@ -28,11 +29,13 @@ const FULL_SCREEN_OPTIONS = {
  * any other route is pushed.
  */
 export function AppStack(): ReactNode {
-  const { hasNativeSheets, isTelevision } = usePlatform();
+  const { hasNativeSheets } = usePlatform();
   const isLocked = useAtomValue(isScreenLockedAtom);
   const { colors } = useTheme();
 
   function getOptions(routeName: string): NativeStackNavigationOptions {
+    // Only a modal covers an open sheet.
+    if (routeName === LOCK_ROUTE_NAME) return { ...FULL_SCREEN_OPTIONS, presentation: "fullScreenModal" };
     if (isPanel(routeName)) return getSheetOptions(false);
     if (isSheet(routeName)) {
       return { contentStyle: { backgroundColor: colors.surface }, ...getSheetOptions(hasNativeSheets) };
@@ -40,37 +43,26 @@ export function AppStack(): ReactNode {
     return isFullScreen(routeName) ? FULL_SCREEN_OPTIONS : {};
   }
 
+  function renderLayout(routeName: string, children: ReactElement): ReactElement {
+    if (routeName === LOCK_ROUTE_NAME) return children;
+    return (
+      <LockableRoute
+        isVisibleInBackground={routeName === VIDEO_ROUTE_NAME}
+        fitsContent={hasNativeSheets && isSheet(routeName)}
+      >
+        {isSheet(routeName) || isFullScreen(routeName) ? children : <BannerFrame>{children}</BannerFrame>}
+        {routeName !== "(tabs)" && <ToastHost />}
+      </LockableRoute>
+    );
+  }
+
   return (
     <AccountProvider>
-      <Stack
-        screenOptions={({ route }) => ({ headerShown: false, ...getOptions(route.name) })}
-        screenLayout={({ route, children }) =>
-          route.name === LOCK_ROUTE_NAME ? (
-            children
-          ) : (
-            <LockableRoute
-              isVisibleInBackground={route.name === VIDEO_ROUTE_NAME}
-              fitsContent={hasNativeSheets && isSheet(route.name)}
-            >
-              {isSheet(route.name) || isFullScreen(route.name) ? (
-                children
-              ) : (
-                <BannerFrame>{children}</BannerFrame>
-              )}
-              {route.name !== "(tabs)" && <ToastHost />}
-            </LockableRoute>
-          )
-        }
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Protected guard={isLocked}>
-          <Stack.Screen
-            name={LOCK_ROUTE_NAME}
-            // Only a modal covers an open sheet. tvOS focuses a view on request only inside the root view.
-            options={{ presentation: isTelevision ? "containedModal" : "fullScreenModal" }}
-          />
-        </Stack.Protected>
-      </Stack>
+      <RouteStack
+        guards={{ "(tabs)": true, [LOCK_ROUTE_NAME]: isLocked }}
+        getOptions={getOptions}
+        renderLayout={renderLayout}
+      />
     </AccountProvider>
   );
 }

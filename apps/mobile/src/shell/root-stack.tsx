@@ -1,4 +1,9 @@
-import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider, Stack } from "expo-router";
+import {
+  DarkTheme,
+  DefaultTheme,
+  ThemeProvider as NavigationThemeProvider,
+  type NativeStackNavigationOptions,
+} from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { activeServerAtom, lockedAccountAtom } from "../data/saved-servers";
@@ -7,6 +12,7 @@ import { usePlatform } from "../platform/context";
 import { getSheetOptions } from "../ui/sheet";
 import { useTheme } from "../ui/theme";
 import { ToastHost } from "../ui/toast";
+import { RouteStack } from "./route-stack";
 
 /** The router opens the first route whose guard holds, so their order matters. */
 export function RootStack(): ReactNode {
@@ -16,39 +22,34 @@ export function RootStack(): ReactNode {
   const { hasNativeSheets } = usePlatform();
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  function getOptions(routeName: string): NativeStackNavigationOptions {
+    if (routeName === "remove-account") {
+      return { contentStyle: { backgroundColor: colors.surface }, ...getSheetOptions(hasNativeSheets) };
+    }
+    return routeName === "(app)" ? { animation: "fade" } : {};
+  }
+
   return (
     <NavigationThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => (
+      <RouteStack
+        guards={{
+          "(app)": isSignedIn,
+          "sign-in": !isSignedIn && hasServer,
+          connect: !isSignedIn && !isLocked,
+          "remove-account": !isSignedIn,
+          join: true,
+        }}
+        getOptions={getOptions}
+        renderLayout={(routeName, children) => (
           <>
             {children}
-            {route.name !== "(app)" && <ToastHost />}
+            {routeName !== "(app)" && <ToastHost />}
           </>
         )}
-      >
-        <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(app)" options={{ animation: "fade" }} />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn && hasServer}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn && !isLocked}>
-          <Stack.Screen name="connect" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen
-            name="remove-account"
-            options={{
-              contentStyle: { backgroundColor: colors.surface },
-              ...getSheetOptions(hasNativeSheets),
-            }}
-          />
-        </Stack.Protected>
-        <Stack.Screen name="join" />
-      </Stack>
+      />
     </NavigationThemeProvider>
   );
 }

@@ -1,10 +1,14 @@
 import { join } from "node:path";
 import type { ArtworkSource, ArtworkLocation } from "../catalog/artwork-source";
 import { MediaToolCrashError } from "../formats/ffmpeg";
-import { assertFileReadable } from "../formats/file-bytes";
 import { assertImageSignature } from "../formats/image";
 import { readTextFile } from "../formats/text";
+import { assertFileReadable } from "../storage/external-reads";
+import { VolumeTimeoutError } from "../storage/volume";
+import { registerRoots } from "../storage/volumes";
 import type { FileEntry } from "./directory-contents";
+import { createFileLocator } from "./file-locator";
+import { createContentHash } from "./fingerprints";
 import { getExtension } from "./naming/names";
 import { ARTWORK_EXTENSIONS, type Sidecars } from "./sidecars";
 
@@ -15,6 +19,8 @@ export interface FileFailure {
 }
 
 function describeFailure(error: unknown): FileFailure {
+  // It fails the scan, so that the files keep what is known about them.
+  if (error instanceof VolumeTimeoutError) throw error;
   const { message, syscall, code, cause } = error as NodeJS.ErrnoException;
   const systemCode = syscall ? code : (cause as NodeJS.ErrnoException | undefined)?.code;
   return {
@@ -25,13 +31,15 @@ function describeFailure(error: unknown): FileFailure {
   };
 }
 
-/** Opens the files of one unit, and records what goes wrong instead of throwing. */
+/** Opens the files of one unit, and records what goes wrong. It throws only `VolumeTimeoutError`. */
 export class UnitReader {
   readonly failures = new Map<string, FileFailure>();
   /** Problems that leave the files playable, such as a broken sidecar. */
   readonly warnings: FileFailure[] = [];
 
-  constructor(private readonly rootPath: string) {}
+  constructor(private readonly rootPath: string) {
+    registerRoots([rootPath]);
+  }
 
   getPath(file: FileEntry): string {
     return join(this.rootPath, file.path);
@@ -54,6 +62,29 @@ export class UnitReader {
       this.failures.set(file.path, describeFailure(accessError ?? error));
       return undefined;
     }
+  }
+
+  /**
+   * The `createContentHash` of each of `files`, with null for an unreadable one. Undefined if one has changed
+   * its size since the walk.
+   */
+  async hashFiles(files: FileEntry[]): Promise<(string | null)[] | undefined> {
+    const contentHashes: (string | null)[] = [];
+    for (const file of files) {
+      const contentHash = await this.readMedia(file, (path) => createContentHash(path, file.sizeBytes));
+      if (contentHash === null) return undefined;
+      contentHashes.push(contentHash ?? null);
+    }
+    return contentHashes;
+  }
+
+  /** True if a read failed because the file or its mount has gone since the walk. That says nothing about the file. */
+  async hasVanishedFile(): Promise<boolean> {
+    const locateFile = createFileLocator();
+    for (const [path, { isTransient }] of this.failures) {
+      if (isTransient && (await locateFile(this.rootPath, path)).state !== "present") return true;
+    }
+    return false;
   }
 
   readonly addWarning = (error: unknown, subject = "Some metadata"): undefined => {

@@ -1,12 +1,13 @@
 import type { Dirent } from "node:fs";
-import { realpath, stat } from "node:fs/promises";
 import { join, sep } from "node:path";
+import { realpath, stat } from "../storage/media-file-system";
 import {
   createErrorEntry,
   readDirectoryContents,
   type DirectoryContents,
   type FileEntry,
 } from "./directory-contents";
+import { getExtension } from "./naming/names";
 
 export interface DirectoryListing {
   rootPath: string;
@@ -40,6 +41,7 @@ interface Walk {
 
 /** Sibling directories that are read at once. Waiting for each in turn costs more than reading it, above all on a NAS. */
 const READ_AHEAD_DIRECTORY_COUNT = 8;
+const BROKEN_LINK_CODES = new Set<string | undefined>(["ENOENT", "ENOTDIR", "ELOOP"]);
 
 function isWithin(path: string, directory: string): boolean {
   return path === directory || path.startsWith(directory === sep ? sep : directory + sep);
@@ -49,7 +51,10 @@ function isWithin(path: string, directory: string): boolean {
 async function resolveDirectory(walk: Walk, parent: Location, entry: Dirent): Promise<string | undefined> {
   let path = join(parent.realPath, entry.name);
   if (entry.isSymbolicLink()) {
-    path = await realpath(path).catch(() => "");
+    path = await realpath(path).catch((error: NodeJS.ErrnoException) => {
+      if (BROKEN_LINK_CODES.has(error.code)) return "";
+      throw error;
+    });
     const isDirectory = path !== "" && (await stat(path)).isDirectory();
     if (!isDirectory || isWithin(path, walk.realRootPath) || isWithin(walk.realRootPath, path))
       return undefined;
@@ -82,7 +87,13 @@ async function addContents(
 
   const subdirectories: Location[] = [];
   for (const entry of contents.directoriesAndLinks) {
-    const realPath = await resolveDirectory(walk, location, entry);
+    const realPath = await resolveDirectory(walk, location, entry).catch((error: NodeJS.ErrnoException) => {
+      // A link whose target doesn't answer may lead to a directory, unless it has a media file's name.
+      const path = [...location.segments, entry.name].join("/");
+      if (!walk.rules.extensions.has(getExtension(path)))
+        listing.unreadableDirectories.push(createErrorEntry(path, error));
+      return undefined;
+    });
     if (realPath === undefined) continue;
     const child = { segments: [...location.segments, entry.name], realPath };
     const parentName = location.segments.at(-1) ?? "";

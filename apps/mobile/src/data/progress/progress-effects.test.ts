@@ -77,6 +77,21 @@ test("the next episode skips those that are finished", async () => {
   expect(account.responses.get(getItem("series")).nextItem.id).toBe("e3");
 });
 
+test("the last episode of a season leads to the first of the next season", async () => {
+  const account = Object.assign(openAccount(), { isOnline: false });
+  const receiveChildren = (parentId, children) =>
+    account.responses.receive(getPage(getItems({ parentId }), 1).path, createPage(children));
+  receiveChildren("series", [
+    createItem({ id: "season", kind: "season", seasonNumber: 1, childCount: EPISODES.length }),
+    createItem({ id: "season-2", kind: "season", seasonNumber: 2, childCount: 1 }),
+  ]);
+  receiveChildren("season-2", [{ ...EPISODES[0], id: "s2e1", parentId: "season-2", seasonNumber: 2 }]);
+
+  await moveTo(account, "e3", { percent: 100 });
+
+  expect(account.responses.get(getItem("series")).nextItem.id).toBe("s2e1");
+});
+
 test("an item that only a search carried is saved when it enters Continue", async () => {
   const account = openAccount();
   account.responses.receive("/api/search", [createItem({ id: "found" })], { shouldSave: false });
@@ -136,4 +151,15 @@ describe("after Home has shown another device's newer page", () => {
       clientSessionStartedAt: TABLET_RECORD.updatedAt,
     });
   });
+});
+
+test("offline, Mark done doesn't wait for a silent server", async () => {
+  const account = Object.assign(openAccount(), { isOnline: false });
+  await account.responses.fetch(getHome()).catch(() => {});
+  account.responseBodies["/api/progress/movie"] = new Promise(() => {});
+  account.isOnline = true;
+
+  await account.progress.setCompleted(MOVIE, true);
+
+  expect(account.items.get("movie").progress.completed).toBe(true);
 });

@@ -1,4 +1,4 @@
-import { Image, type ImageProps } from "expo-image";
+import type { ImageProps } from "expo-image";
 import { useAtomValue } from "jotai";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useState, type ReactNode } from "react";
@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useAccount, useIsOffline } from "../../data/account-provider";
 import { getImageLocation, useImageSource, type ImageReference } from "../../media/use-image-source";
 import { Icon } from "../../ui/icon";
+import { Image } from "../../ui/image";
 import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";

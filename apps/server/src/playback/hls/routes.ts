@@ -2,19 +2,25 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { App } from "../../http/app";
+import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError } from "../../http/errors";
 import { sendFile } from "../../http/send-file";
 import { createSignedQuery, SIGNATURE_LIFETIME_MS } from "../../accounts/signed-urls";
+import { retryAfterRename } from "../renamed-files";
 import { getSessionPart, type HlsPart } from "../sessions";
 import type { HlsStream } from "./hls-stream";
-import { createMasterPlaylist, createMediaPlaylist } from "./playlists";
+import { createMasterPlaylist, createMediaPlaylist, createSdrVariantQuery } from "./playlists";
 import { INIT_SEGMENT_INDEX } from "./segmenter";
 import { openSessionStream } from "./session-stream";
 import type { StreamRegistry } from "./stream-registry";
 
 const indexSchema = z.coerce.number().int().min(0).max(1_000_000);
 const partParamsSchema = z.object({ id: z.string(), partIndex: indexSchema });
-type PartRequest = FastifyRequest<{ Params: z.infer<typeof partParamsSchema> }>;
+const variantQuerySchema = z.object({ variant: z.literal("sdr").optional() });
+type PartRequest = FastifyRequest<{
+  Params: z.infer<typeof partParamsSchema>;
+  Querystring: z.infer<typeof variantQuerySchema>;
+}>;
 
 function sendPlaylist(reply: FastifyReply, playlist: string): FastifyReply {
   return reply
@@ -34,14 +40,16 @@ function createPlaylistQuery({ login, url }: PartRequest, { file, sessionCreated
 
 export function registerHlsRoutes(app: App, context: ServerContext, registry: StreamRegistry): void {
   const prefix = "/api/playback-sessions/:id/hls/:partIndex";
-  const options = { config: { access: "signed" }, schema: { params: partParamsSchema } } as const;
+  const schema = { params: partParamsSchema, querystring: variantQuerySchema };
+  const options = { config: { access: "signed" }, schema } as const;
 
   function getPart({ login, params }: PartRequest): Promise<HlsPart> {
     return getSessionPart(context.database, login, params.id, params.partIndex);
   }
 
-  function openStream({ login, params }: PartRequest): Promise<HlsStream> {
-    return openSessionStream(context, registry, { login, sessionId: params.id, partIndex: params.partIndex });
+  function openStream({ login, params, query }: PartRequest, part: HlsPart): Promise<HlsStream> {
+    const key = { login, sessionId: params.id, partIndex: params.partIndex, variant: query.variant };
+    return openSessionStream(context, registry, key, part);
   }
 
   async function sendSegment(
@@ -49,17 +57,19 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
     reply: FastifyReply,
     index: number,
   ): Promise<FastifyReply> {
-    const disconnection = new AbortController();
-    reply.raw.once("close", () => disconnection.abort());
-    const stream = await openStream(request);
-    const { plan, boundaries } = stream.options.source;
-    if (index > boundaries.length - 2) throw createNotFoundError("segment");
+    const disconnectionSignal = getDisconnectionSignal(reply);
+    async function sendFromPart(part: HlsPart): Promise<FastifyReply> {
+      const stream = await openStream(request, part);
+      if (index > stream.options.source.boundaries.length - 2) throw createNotFoundError("segment");
+      const filePath = await stream.getSegment(index, disconnectionSignal);
+      await context.cache.markUsed(filePath);
+      return sendFile(reply, filePath, { contentType: part.plan.video ? "video/mp4" : "audio/mp4" });
+    }
     try {
-      const filePath = await stream.getSegment(index, disconnection.signal);
-      return await sendFile(reply, filePath, { contentType: plan.video ? "video/mp4" : "audio/mp4" });
+      return await retryAfterRename(context.database, () => getPart(request), sendFromPart);
     } catch (error) {
       // Players cancel a request whenever the viewer seeks.
-      if (disconnection.signal.aborted) return reply.hijack();
+      if (disconnectionSignal.aborted) return reply.hijack();
       throw error;
     }
   }
@@ -71,16 +81,18 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   });
 
   app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
-    const [stream, part] = await Promise.all([openStream(request), getPart(request)]);
+    const part = await getPart(request);
+    const { boundaries } = (await openStream(request, part)).options.source;
     const signedQuery = createPlaylistQuery(request, part);
-    return sendPlaylist(reply, createMediaPlaylist(stream.options.source.boundaries, signedQuery));
+    const query = request.query.variant ? createSdrVariantQuery(signedQuery) : signedQuery;
+    return sendPlaylist(reply, createMediaPlaylist(boundaries, query));
   });
 
   app.get(`${prefix}/init.mp4`, options, (request, reply) => sendSegment(request, reply, INIT_SEGMENT_INDEX));
 
   app.get(
     `${prefix}/:segmentIndex.m4s`,
-    { ...options, schema: { params: partParamsSchema.extend({ segmentIndex: indexSchema }) } },
+    { ...options, schema: { ...schema, params: partParamsSchema.extend({ segmentIndex: indexSchema }) } },
     (request, reply) => sendSegment(request, reply, request.params.segmentIndex),
   );
 }

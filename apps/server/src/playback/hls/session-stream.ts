@@ -2,10 +2,11 @@ import type { Login } from "../../accounts/logins";
 import { getTimelineOriginMs } from "../../catalog/file-revision";
 import { getAbsolutePath } from "../../catalog/media-files";
 import type { ServerContext } from "../../context";
+import { createNotFoundError } from "../../http/errors";
 import type { PlannedFile } from "../choose-parts";
 import { getKeyframeTimes } from "../keyframes/keyframe-index";
-import { copiesVideoIntoHls } from "../plan";
-import { getSessionPart } from "../sessions";
+import { copiesVideoIntoHls, getSdrVariantPlan } from "../plan";
+import type { HlsPart } from "../sessions";
 import type { StreamSource } from "./ffmpeg-arguments";
 import type { HlsStream } from "./hls-stream";
 import { INIT_SEGMENT_INDEX } from "./segmenter";
@@ -16,10 +17,11 @@ interface StreamKey {
   login: Login;
   sessionId: string;
   partIndex: number;
+  variant?: "sdr";
 }
 
-function getStreamId({ sessionId, partIndex }: StreamKey): string {
-  return `${sessionId}-part${partIndex}`;
+function getStreamId({ sessionId, partIndex, variant }: StreamKey): string {
+  return `${sessionId}-part${partIndex}${variant ? `-${variant}` : ""}`;
 }
 
 function createStreamSource({ file, plan, keyframeTimesMs }: PlannedFile): StreamSource {
@@ -42,19 +44,29 @@ function openPartStream(
 ): Promise<HlsStream> {
   const source = createStreamSource(part);
   const startIndex = findSegmentIndex(source.boundaries, (startPositionMs - part.file.startMs) / 1000);
-  return registry.openStream(getStreamId(key), key.login.id, source, startIndex);
+  return registry.openStream(
+    getStreamId(key),
+    { loginId: key.login.id, fileId: part.file.id },
+    source,
+    startIndex,
+  );
 }
 
 export async function openSessionStream(
   context: ServerContext,
   registry: StreamRegistry,
   key: StreamKey,
+  { file, plan: partPlan, startPositionMs }: HlsPart,
 ): Promise<HlsStream> {
-  const { login, sessionId, partIndex } = key;
-  const { file, plan, startPositionMs } = await getSessionPart(context.database, login, sessionId, partIndex);
   const openedStream = registry.findStream(getStreamId(key));
-  if (openedStream) return openedStream;
+  if (openedStream) {
+    // A scan may have found the file under another name since the stream was opened.
+    openedStream.options.source.filePath = getAbsolutePath(file);
+    return openedStream;
+  }
 
+  const plan = key.variant ? getSdrVariantPlan(partPlan) : partPlan;
+  if (!plan) throw createNotFoundError("variant");
   const keyframeTimesMs = copiesVideoIntoHls(plan) ? await getKeyframeTimes(context, file) : [];
   return openPartStream(registry, key, { file, plan, keyframeTimesMs }, startPositionMs);
 }
