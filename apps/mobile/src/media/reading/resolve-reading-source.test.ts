@@ -147,7 +147,7 @@ test("Apple TV requests a page at the resolution of its enlarged canvas", async 
   account.platform.isTelevision = true;
   publishRevision(account, "1", { pages: PAGES });
 
-  const [{ uri }] = (await resolveSource(account)).listImages(0, 400);
+  const [{ path }] = (await resolveSource(account)).listImages(0, 400);
 
-  expect(uri).toMatch(/width=1600$/);
+  expect(path).toMatch(/width=1600$/);
 });
