@@ -45,7 +45,7 @@ test("seek while paused writes the book's position", async () => {
   const { engine, player, store, waitForWrite } = await playBook();
   await player.emitTick(101);
   engine.pause();
-  await player.seekTo(400);
+  await player.seekTo(400, 0);
   await waitForWrite(400_000);
   expect(store.get(positionMsAtom)).toBe(400_000);
 });
