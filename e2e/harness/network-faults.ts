@@ -1,9 +1,21 @@
+import { SERVER_ID_HEADER } from "@mantel/contract/addresses";
 import type { Page, Route } from "@playwright/test";
 import { setTimeout } from "node:timers/promises";
 
 // Each function affects only `page`'s requests whose path matches, and returns the function that ends the fault.
 
 const API_PATHS = /\/api\//;
+
+/** Makes a simulated response count as that of the server at `url`. The app ignores any other. */
+export async function createServerHeaders(url: string) {
+  // The server may have stopped at the end of the test.
+  const response = await fetch(new URL("/api/info", url), { method: "HEAD" }).catch(() => null);
+  return {
+    "access-control-allow-origin": "*",
+    "access-control-expose-headers": "*",
+    [SERVER_ID_HEADER]: response?.headers.get(SERVER_ID_HEADER) ?? "",
+  };
+}
 
 export async function interceptRequests(
   page: Page,
@@ -21,13 +33,12 @@ export function refuseRequests(page: Page, pathPattern = API_PATHS) {
 }
 
 export function failRequests(page: Page, pathPattern = API_PATHS, status = 500) {
-  return interceptRequests(page, pathPattern, (route) =>
-    route.fulfill({
-      status,
-      headers: { "access-control-allow-origin": "*" },
-      json: { error: { code: "simulated_failure", message: "Simulated failure" } },
-    }),
-  );
+  const json = { error: { code: "simulated_failure", message: "Simulated failure" } };
+  return interceptRequests(page, pathPattern, async (route) => {
+    const headers = await createServerHeaders(route.request().url());
+    // If the fault has ended meanwhile, the request is on its way to the server.
+    await route.fulfill({ status, headers, json }).catch(() => {});
+  });
 }
 
 export function delayRequests(page: Page, delayMs: number, pathPattern = API_PATHS) {

@@ -1,3 +1,4 @@
+import { deleteExpiredLoginsJob } from "./accounts/login-cleanup";
 import { analyzeArtworkJob } from "./artwork/analysis-job";
 import { dailyBackupJob } from "./backups/backups";
 import { deleteOutdatedDerivedFilesJob } from "./catalog/derived-files";
@@ -23,6 +24,7 @@ export const ALL_JOBS: Job<never, ApplicationContext>[] = [
   trimCacheJob,
   deleteOutdatedDerivedFilesJob,
   deleteTemporaryFilesJob,
+  deleteExpiredLoginsJob,
   dailyBackupJob,
   updateStatisticsJob,
   syncLibraryJob,

@@ -79,7 +79,17 @@ async function createDemoScenes(server) {
     {
       name: "server-saved",
       route: "/server",
-      steps: [fillField("Server name", "Home"), "Save", waitForText("Saved")],
+      steps: [
+        fillField("Server name", "Home"),
+        fillField("Public address", "home.example.org"),
+        "Save",
+        waitForText("Saved"),
+      ],
+    },
+    {
+      name: "server-invalid",
+      route: "/server",
+      steps: [fillField("Public address", "my house"), "Save", waitForText("Enter an address")],
     },
   ];
 }

@@ -11,6 +11,7 @@ import { activeStoresAtom } from "../data/session";
 import { usePlatform } from "../platform/context";
 import { getSheetOptions } from "../ui/sheet";
 import { useTheme } from "../ui/theme";
+import { ToastHost } from "../ui/toast";
 import { RouteStack } from "./route-stack";
 
 /** The router opens the first route whose guard holds, so their order matters. */
@@ -42,6 +43,12 @@ export function RootStack(): ReactNode {
           join: true,
         }}
         getOptions={getOptions}
+        renderLayout={(routeName, children) => (
+          <>
+            {children}
+            {routeName !== "(app)" && <ToastHost />}
+          </>
+        )}
       />
     </NavigationThemeProvider>
   );

@@ -38,10 +38,7 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
     >
       {writes.length > 0 && <FieldError message={`${unsyncedText} reached the server, and will be lost.`} />}
       {isOffline && (
-        <Footnote>
-          The server can’t be told while you’re offline, so it will list this device until an administrator
-          removes it or you change your password.
-        </Footnote>
+        <Footnote>You’re offline, so the server will be told when this device next reaches it.</Footnote>
       )}
     </ConfirmationSheet>
   );

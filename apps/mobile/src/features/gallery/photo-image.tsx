@@ -1,7 +1,7 @@
 import type { ImageProps } from "expo-image";
 import { useMemo, type ReactNode } from "react";
 import { ViewerImage } from "../../items/viewer/viewer-image";
-import { useArtworkSource } from "../../media/use-artwork-source";
+import { useArtworkReference, useArtworkSource } from "../../media/use-artwork-source";
 import type { Photo } from "../../media/use-photos";
 import { Image } from "../../ui/image";
 import { useLayout } from "../../ui/layout";
@@ -47,7 +47,7 @@ interface PhotoSlideProps {
 export function PhotoSlide({ photo, isCurrent, isZoomed }: PhotoSlideProps): ReactNode {
   const { width, height } = useLayout();
   const photoWidth = Math.min(width, height * photo.aspectRatio);
-  const zoomedSource = useArtworkSource(photo, "artwork", photoWidth * ZOOMED_SCALE);
+  const zoomedSource = useArtworkReference(photo, "artwork", photoWidth * ZOOMED_SCALE);
   return (
     <ViewerImage
       {...useLoadingProps(photo)}
@@ -56,7 +56,7 @@ export function PhotoSlide({ photo, isCurrent, isZoomed }: PhotoSlideProps): Rea
       width={photoWidth}
       aspectRatio={photo.aspectRatio}
       isCurrent={isCurrent}
-      sources={[useArtworkSource(photo, "artwork", photoWidth)]}
+      sources={[useArtworkReference(photo, "artwork", photoWidth)]}
       zoomedSources={isZoomed ? [zoomedSource] : []}
     />
   );

@@ -72,16 +72,7 @@ export class VideoController {
   private readonly unsubscribers: (() => void)[];
   /** The last source with the original video. Null once an original has played, and once it has been recorded. */
   private suspectedSource: MediaSource | null | undefined;
-  private readonly loader: SourceLoader = new SourceLoader({
-    resolveSource: (signal) => this.resolveSource(signal),
-    loadPlayer: (source, signal) => {
-      this.updateStream({ source });
-      if (this.suspectedSource !== null && source.video?.reencoded === false) this.suspectedSource = source;
-      void this.playback.load(source, this.state.item, signal);
-    },
-    unloadPlayer: () => this.playback.unload(),
-    handleFailure: (error) => this.updateStream({ failure: { error } }),
-  });
+  private readonly loader: SourceLoader;
 
   constructor(
     private readonly stores: AccountStores,
@@ -90,6 +81,16 @@ export class VideoController {
     private start: VideoStart | null,
   ) {
     const { store, responses, isOfflineAtom } = stores;
+    this.loader = new SourceLoader(stores, {
+      resolveSource: (signal) => this.resolveSource(signal),
+      loadPlayer: (source, signal) => {
+        this.updateStream({ source });
+        if (this.suspectedSource !== null && source.video?.reencoded === false) this.suspectedSource = source;
+        void this.playback.load(source, this.state.item, signal);
+      },
+      unloadPlayer: () => this.playback.unload(),
+      handleFailure: (error) => this.updateStream({ failure: { error } }),
+    });
     const playback: VideoPlayback = new VideoPlayback(stores, item, (failure) =>
       this.loader.recoverFromFailure(failure, playback.positionMs),
     );
@@ -99,8 +100,9 @@ export class VideoController {
       deriveState(get(itemAtom) ?? item, get(this.streamAtom), get(playback.statusAtom)),
     );
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") void playback.progress.checkServer();
-      else playback.progress.flush();
+      if (appState !== "active") return playback.progress.flush();
+      void playback.progress.checkServer();
+      this.loader.replaceOutdatedSource();
     });
     this.unsubscribers = [
       () => appStateSubscription.remove(),
@@ -142,6 +144,7 @@ export class VideoController {
     if (track) this.updateChoices({ subtitleTrack: track.index, versionId: source?.versionId });
     else this.updateChoices({ subtitleTrack: null });
     if (isBurnedIn(track) || isBurnedIn(subtitle)) this.reloadSource();
+    else this.loader.replaceOutdatedSource();
   }
 
   selectQuality(quality: Quality): void {

@@ -1,18 +1,12 @@
+import { isLocalHostname } from "../../../api/addresses";
+
 const DEFAULT_PORT = 4780;
 const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):\/\//i;
 const EXPLICIT_PORT_PATTERN = /^[^/?#]*:\d+([/?#]|$)/;
 /** The management pages or the join page, whose address people copy from a browser. */
 const PAGE_PATH_PATTERN = /\/(admin|join)$/i;
-const LOCAL_HOST_PATTERNS = [
-  // A name without dots, or in a domain that is reserved for private use.
-  /^([^.:]+|.+\.(local|localhost|lan|internal|home\.arpa))$/,
-  // Private, loopback and link-local IPv4.
-  /^((10|127)\.\d+|172\.(1[6-9]|2\d|3[01])|192\.168|169\.254)\.\d+\.\d+$/,
-  // 100.64.0.0/10, which VPNs use and the internet doesn't route.
-  /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])\.\d+\.\d+$/,
-  // Loopback, unique local and link-local IPv6.
-  /^\[(::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/,
-];
+/** 100.64.0.0/10, which VPNs use and the internet doesn't route. */
+const VPN_HOST_PATTERN = /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])\.\d+\.\d+$/;
 
 function parseUrl(text: string): URL | null {
   try {
@@ -23,7 +17,7 @@ function parseUrl(text: string): URL | null {
 }
 
 function isLocalHost(hostname: string): boolean {
-  return LOCAL_HOST_PATTERNS.some((pattern) => pattern.test(hostname));
+  return isLocalHostname(hostname) || VPN_HOST_PATTERN.test(hostname);
 }
 
 /** Whether requests to `baseUrl` may cross the internet without TLS. */
