@@ -92,6 +92,16 @@ test("the last episode of a season leads to the first of the next season", async
   expect(account.responses.get(getItem("series")).nextItem.id).toBe("s2e1");
 });
 
+test("an episode that is marked not done offline is the next one again", async () => {
+  const account = openAccount();
+  await moveTo(account, "e1", { percent: 100 });
+  account.isOnline = false;
+
+  await account.progress.setCompleted(account.items.get("e1"), false);
+
+  expect(account.responses.get(getItem("series")).nextItem.id).toBe("e1");
+});
+
 test("an item that only a search carried is saved when it enters Continue", async () => {
   const account = openAccount();
   account.responses.receive("/api/search", [createItem({ id: "found" })], { shouldSave: false });

@@ -59,9 +59,23 @@ function findNextEpisode(episode: Item, source: EffectSource): Item | null {
   return candidate?.progress?.completed ? null : candidate;
 }
 
+/** An episode that was marked not done becomes the next one, if the one that follows it was. */
+function listResetEffects(episode: Item, seriesId: string, source: EffectSource): WriteEffect[] {
+  const followingId = findFollowingEpisode(episode, source)?.id;
+  const replaceFollowing = (other: Item): Item => (other.id === followingId ? episode : other);
+  return [
+    createEffect(getItem(seriesId), (series) => ({
+      ...series,
+      nextItem: series.nextItem && replaceFollowing(series.nextItem),
+    })),
+    createEffect(getHome(), (home) => ({ ...home, nextEpisodes: home.nextEpisodes.map(replaceFollowing) })),
+  ];
+}
+
 function listEpisodeEffects(episode: Item, source: EffectSource): WriteEffect[] {
   const { seriesId, seasonNumber } = episode;
-  if (seriesId === null || seasonNumber === 0 || !isStarted(episode)) return [];
+  if (seriesId === null || seasonNumber === 0) return [];
+  if (!isStarted(episode)) return listResetEffects(episode, seriesId, source);
   const nextItem = findNextEpisode(episode, source);
   return [
     createEffect(getItem(seriesId), (series) => ({ ...series, nextItem })),
