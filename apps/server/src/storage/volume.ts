@@ -58,7 +58,7 @@ export class Volume {
           else discardResult?.(result);
         } catch (error) {
           this.timeoutListeners.delete(reject);
-          reject(error);
+          reject(error instanceof Error ? error : new Error(String(error)));
         }
       });
     });
