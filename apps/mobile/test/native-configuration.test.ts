@@ -111,6 +111,7 @@ test.each([
   ["audio has precise timing on iOS", "expo-audio", "ios/AudioUtils.swift", /AVURLAssetPreferPreciseDurationAndTimingKey: true/],
   ["audio pauses when headphones are unplugged on Android", "expo-audio", "android/src/main/java/expo/modules/audio/AudioPlayer.kt", /setHandleAudioBecomingNoisy\(true\)/],
   ["video pauses when headphones are unplugged on Android", "expo-video", "android/src/main/java/expo/modules/video/player/VideoPlayer.kt", /setHandleAudioBecomingNoisy\(true\)/],
+  ["picture in picture uses Android's current activity", "expo-video", "android/src/main/java/expo/modules/video/managers/PictureInPictureManager.kt", /mainActivity = WeakReference\(appContext\.get\(\)\?\.currentActivity\)\s+addPiPHelperFragment/],
 ])("the installed source is patched: %s", (_name, packageName, filePath, expectedPattern) => {
   const packageDirectory = path.dirname(require.resolve(`${packageName}/package.json`));
 
