@@ -14,6 +14,8 @@ export function createFakeRemote() {
     requestFocus: jest.fn(),
     addKeyListener: addListener(keyListeners),
     addBackListener: addListener(backListeners),
+    /** tvOS leaves the app on Menu only while this is false; see `native-remote.ts`. */
+    isMenuKeyEnabled: () => backListeners.size > 0,
     pressBack: () => act(() => void [...backListeners].reverse().some((listener) => listener())),
     pressKey: (key) => act(() => [...keyListeners].forEach((listener) => listener(key))),
   };

@@ -1,8 +1,10 @@
 import { router, usePathname } from "expo-router";
+import { useAtomValue } from "jotai";
 import { useStore } from "jotai";
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { isScreenLockedAtom } from "../features/accounts/screen-lock";
 import { useRemote } from "../platform/context";
 import { TELEVISION_CANVAS_WIDTH } from "../ui/canvas-scale";
 import { FocusManager, FocusManagerContext } from "../ui/focus/focus-manager";
@@ -11,11 +13,18 @@ import { usePlayPauseKey } from "./use-play-pause-key";
 /** Five percent of the height. Screens apply the horizontal margin as their gutter. */
 const OVERSCAN_INSETS = { top: 27, right: 0, bottom: 27, left: 0 };
 
-/** A listener enables Apple TV's Menu key, which then reaches the router. At the root, Menu leaves the app. */
+/**
+ * A listener enables Apple TV's Menu key, which then reaches the router.
+ * At the root and on the lock screen, Menu leaves the app.
+ */
 function useRouterBackKey(): void {
   const remote = useRemote();
   const pathname = usePathname();
-  useEffect(() => (router.canGoBack() ? remote.addBackListener(() => false) : undefined), [remote, pathname]);
+  const isLocked = useAtomValue(isScreenLockedAtom);
+  useEffect(
+    () => (!isLocked && router.canGoBack() ? remote.addBackListener(() => false) : undefined),
+    [remote, pathname, isLocked],
+  );
 }
 
 /** Lays the app out 960 points wide on every television, within the overscan margins. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { router } from "expo-router";
-import { Dimensions } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import { ScreenStack } from "react-native-screens";
 import { createFakePlatform } from "../../test/fake-platform";
 import { createFakeRemote } from "../../test/fake-remote";
@@ -10,6 +10,7 @@ import { mockGet } from "../../test/mock-server";
 import { mockVideoServer } from "../../test/mock-video-server";
 import { renderApp } from "../../test/render-app";
 import { startPlayer } from "../../test/video-player";
+import { isScreenLockedAtom } from "../features/accounts/screen-lock";
 
 beforeAll(() => Dimensions.set({ window: { width: 1920, height: 1080, scale: 2, fontScale: 1 } }));
 
@@ -36,6 +37,19 @@ test("no route is in a native stack, which would take Menu before the app", asyn
 
   expect(screen.UNSAFE_queryAllByType(ScreenStack)).toHaveLength(0);
 });
+
+if (Platform.OS === "ios") {
+  test("Menu leaves the app from the lock screen", async () => {
+    const platform = createAppleTv();
+    const { store } = renderApp("/", { platform });
+    await screen.findByText("No libraries yet");
+
+    act(() => store.set(isScreenLockedAtom, true));
+    await screen.findByText("Enter your PIN");
+
+    expect(platform.remote.isMenuKeyEnabled()).toBe(false);
+  });
+}
 
 test("Back hides the video's controls and stays in the player", async () => {
   await startPlayerWithoutControls();

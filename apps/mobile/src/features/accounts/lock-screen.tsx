@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { useAccount } from "../../data/account-provider";
 import { activeAccountAtom } from "../../data/saved-servers";
 import { usePlatform } from "../../platform/context";
@@ -17,6 +17,9 @@ import { isScreenLockedAtom } from "./screen-lock";
 import { WelcomeFrame } from "./television/welcome-frame";
 import { AccountHeading } from "./unlock-view";
 
+/** `BackHandler.exitApp` does nothing on tvOS, which leaves the app itself while Menu has no listener. */
+const exitApp = Platform.OS === "ios" ? null : (): void => BackHandler.exitApp();
+
 /** Covers the account's screens until it gets the PIN or the password. */
 export function LockScreen(): ReactNode {
   const { isTelevision } = usePlatform();
@@ -26,7 +29,7 @@ export function LockScreen(): ReactNode {
   const isCompact = useIsCompactHeight();
   const [step, setStep] = useState<"pin" | "password" | "accounts">("pin");
   const showPinStep = (): void => setStep("pin");
-  useBackAction(step === "pin" ? () => BackHandler.exitApp() : showPinStep);
+  useBackAction(step === "pin" ? exitApp : showPinStep);
 
   function verifyPin(pin: string): boolean {
     const isCorrect = pinStore.verify(pin);
