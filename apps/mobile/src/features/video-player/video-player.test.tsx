@@ -1,5 +1,6 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { http, HttpResponse } from "msw";
 import { AppState } from "react-native";
 import { createFakePlatform } from "../../../test/fake-platform";
 import {
@@ -10,7 +11,7 @@ import {
   SERVER_INFO,
   SERVER_URL,
 } from "../../../test/fixtures";
-import { mockCatalog, mockGet } from "../../../test/mock-server";
+import { mockCatalog, mockGet, mockServer } from "../../../test/mock-server";
 import { mockVideoServer, MOVIE } from "../../../test/mock-video-server";
 import { startPlayer } from "../../../test/video-player";
 
@@ -109,6 +110,17 @@ test("a text subtitle is drawn without a new session", async () => {
 
   expect(await screen.findByText("Listen.")).toBeOnTheScreen();
   expect(server.playbackRequests).toHaveLength(1);
+});
+
+test("a subtitle that was cut off is requested again", async () => {
+  const respondPartially = () => new HttpResponse("WEBVTT\n", { headers: { "content-length": "60" } });
+  mockServer.use(http.get(`${SERVER_URL}/api/subtitle.vtt`, respondPartially, { once: true }));
+  const player = await startPlayer(server);
+
+  await chooseInPanel("Subtitles", "English");
+  act(() => player.advanceTo(3602));
+
+  expect(await screen.findByText("Listen.", {}, { timeout: 10_000 })).toBeOnTheScreen();
 });
 
 test("a bitmap subtitle is requested from the server", async () => {

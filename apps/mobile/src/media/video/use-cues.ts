@@ -9,7 +9,13 @@ const FIRST_RETRY_DELAY_MS = 2_000;
 async function fetchCues(client: ApiClient, path: string): Promise<Cue[] | null> {
   const response = await fetch(await client.resolveUrl(path), { credentials: "omit" });
   if (response.status >= 500) throw new Error(`The subtitle request returned status ${response.status}`);
-  return response.ok ? parseCues(await response.text()) : null;
+  if (!response.ok) return null;
+  const bytes = await response.arrayBuffer();
+  // On Android, `arrayBuffer` resolves with a partial body when the connection ends midway.
+  if (bytes.byteLength < Number(response.headers.get("content-length"))) {
+    throw new Error("The subtitle response is shorter than its Content-Length");
+  }
+  return parseCues(new TextDecoder().decode(bytes));
 }
 
 /** Undefined while loading, which includes retries, and null for an unreadable track. Key the component by `path`. */

@@ -67,6 +67,12 @@ test.each([
   expect(String(response.body)).toBe(createExpectedVtt(line));
 });
 
+test("a long track keeps its Content-Length", async () => {
+  const { headers, body } = await fetchSidecar("long.srt", createSrt("word ".repeat(10_000)));
+
+  expect(Number(headers.get("content-length"))).toBe(Buffer.byteLength(body));
+});
+
 test("a sidecar without cues gets 422 with the cause", async () => {
   const response = await fetchSidecar("prose.srt", "Nothing but prose");
 

@@ -45,7 +45,11 @@ export function registerSubtitleRoutes(app: App, context: ServerContext): void {
               subtitle.language,
             );
       const webVtt = await conversion.catch(rethrowAsHttpError);
-      return reply.type("text/vtt; charset=utf-8").header("cache-control", "private, no-cache").send(webVtt);
+      // `no-transform` keeps Content-Length, by which the app detects a response that was cut off.
+      return reply
+        .type("text/vtt; charset=utf-8")
+        .header("cache-control", "private, no-cache, no-transform")
+        .send(webVtt);
     },
   );
 }
