@@ -151,3 +151,15 @@ test("Apple TV requests a page at the resolution of its enlarged canvas", async 
 
   expect(path).toMatch(/width=1600$/);
 });
+
+test("the retry of a failed download uses a new signed URL", async () => {
+  const account = createAccount();
+  publishRevision(account, "1");
+  const source = await resolveSource(account);
+  account.platform.files.download.mockRejectedValueOnce(new Error("Connection lost"));
+  await expect(source.loadBase64()).rejects.toThrow("Connection lost");
+
+  account.responseBodies[getReadingManifest("book").path].downloadUrl = "/renewed-file";
+
+  expect(await readText(source)).toBe("renewed-file");
+});

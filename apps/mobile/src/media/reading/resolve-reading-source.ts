@@ -50,13 +50,17 @@ export async function resolveReadingSource(
     pages ? (await listPageUris(revision)).length > 0 : files.exists(getPath(revision, "book.epub"));
   const storedManifest = responses.get(endpoint);
   let cachedRevision = storedManifest && (await isCached(storedManifest)) ? storedManifest.revision : null;
+  let hasStartedDownload = false;
 
   async function cacheFile(manifest: ReadingManifest): Promise<void> {
-    const { revision, pages, downloadUrl } = manifest;
+    const { revision, pages } = manifest;
     if (!(await isCached(manifest))) {
       await recordBookUse(stores, files, itemId);
       if (cachedRevision === null) await files.removeDirectory(getPath());
       const path = getPath(revision, pages ? "pages.cbz" : "book.epub");
+      // The signature of `manifest.downloadUrl` may have expired by the time of a retry.
+      const { downloadUrl } = hasStartedDownload ? await client.send(endpoint) : manifest;
+      hasStartedDownload = true;
       await files.download(await client.resolveUrl(downloadUrl), path, downloads.signal);
       if (pages) await unzip?.(path, getPath(revision, "pages"));
     }
