@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
-import { expect, openRoute, pressButton, scrubTo, test, waitForAudio } from "../harness";
+import { DEMO_PASSWORD, expect, openRoute, pressButton, scrubTo, test, waitForAudio } from "../harness";
 
 const DRAGGED_ROW_COLOR = "rgb(39, 36, 42)";
 
@@ -157,4 +157,22 @@ test("acceptance check 9: a stale paused audiobook jumps to the newer position",
 
   await expect(deviceA.getByRole("heading", { name: newerChapter.title })).toBeVisible();
   expect(await getStoredChapter()).toBe(newerChapter.title);
+});
+
+test("the player shows its cover after a password change has ended the stored URL", async ({
+  server,
+  openApp,
+}) => {
+  const album = await server.findItem("album", "Warm Static");
+  const page = await openApp(`/album/${album.id}`);
+  await pressButton(page, "Play");
+  await waitForAudio(page);
+  const passwords = { currentPassword: DEMO_PASSWORD, newPassword: "a longer secret" };
+  await server.admin.put("/api/account/password", passwords);
+  const { artworkUrl } = await server.findItem("album", "Warm Static");
+
+  await pressButton(page, /^Open player/);
+
+  await expect(page.locator(`img[src*="${artworkUrl}"]`).last()).not.toHaveJSProperty("naturalWidth", 0);
+  expect(artworkUrl).not.toBe(album.artworkUrl);
 });

@@ -15,6 +15,7 @@ import { ThemeProvider } from "../../ui/theme";
 import { calculateTint } from "../../ui/tint";
 import { radii, spacing } from "../../ui/tokens";
 import { PlayButton, SeekButton, StepButton } from "./controls";
+import { useArtworkRenewal } from "./use-artwork-renewal";
 
 function ProgressLine({ startMs, endMs }: { startMs: number; endMs: number }): ReactNode {
   const fraction = (useAtomValue(positionMsAtom) - startMs) / Math.max(1, endMs - startMs);
@@ -38,6 +39,7 @@ function SecondaryButton({ isBook }: { isBook: boolean }): ReactNode {
 /** `compact` fits a sidebar by leaving out the second button; `icon` stacks the artwork on the play button. */
 export function MiniPlayer({ size = "full" }: { size?: "full" | "compact" | "icon" }): ReactNode {
   const nowPlaying = useAtomValue(nowPlayingAtom);
+  const renewArtwork = useArtworkRenewal();
   if (!nowPlaying) return null;
   const { title, artist, source, isBook } = nowPlaying;
   const subtitle = isBook && source.title !== title ? source.title : artist;
@@ -58,7 +60,13 @@ export function MiniPlayer({ size = "full" }: { size?: "full" | "compact" | "ico
           onPress={() => router.push("/player")}
           style={size === "icon" ? styles.iconMain : styles.main}
         >
-          <Artwork item={source} width={40} height={40} radius={radii.album} />
+          <Artwork
+            item={source}
+            width={40}
+            height={40}
+            radius={radii.album}
+            onError={() => renewArtwork(source.id)}
+          />
           {size !== "icon" && (
             <View style={styles.texts}>
               <CompactText numberOfLines={1} variant="label" weight="semibold">

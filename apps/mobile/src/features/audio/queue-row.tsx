@@ -13,6 +13,7 @@ import { Pressable } from "../../ui/pressable";
 import { CompactText } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
+import { useArtworkRenewal } from "./use-artwork-renewal";
 
 const REMOVE_COLOR = "#B3261E";
 
@@ -28,9 +29,18 @@ type EntrySummaryProps = PropsWithChildren<{ entry: QueueEntry; artworkSize: num
 export function EntrySummary({ entry, artworkSize, children }: EntrySummaryProps): ReactNode {
   const { title, artist } = useQueuedTrack(entry);
   const album = useStoredItem(entry.albumId);
+  const renewArtwork = useArtworkRenewal();
   return (
     <>
-      {album && <Artwork item={album} width={artworkSize} height={artworkSize} radius={radii.album} />}
+      {album && (
+        <Artwork
+          item={album}
+          width={artworkSize}
+          height={artworkSize}
+          radius={radii.album}
+          onError={() => renewArtwork(album.id)}
+        />
+      )}
       <View style={styles.fill}>
         {children}
         <CompactText numberOfLines={1} variant="bodyMedium">

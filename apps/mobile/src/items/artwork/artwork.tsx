@@ -26,6 +26,7 @@ interface ArtworkProps {
   image?: "artwork" | "backdrop";
   radius?: number;
   style?: StyleProp<ViewStyle>;
+  onError?: () => void;
   children?: ReactNode;
 }
 
@@ -37,6 +38,7 @@ export function Artwork({
   image = "artwork",
   radius = radii.poster,
   style,
+  onError,
   children,
 }: ArtworkProps): ReactNode {
   const theme = useTheme();
@@ -58,7 +60,10 @@ export function Artwork({
           recyclingKey={item.id}
           cachePolicy="memory-disk"
           transition={durationsMs.imageFade}
-          onError={() => setFailedSource(source)}
+          onError={() => {
+            setFailedSource(source);
+            onError?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       ) : (
@@ -93,11 +98,22 @@ const SPINE_COLORS = [
 ] as const;
 
 /** A 2:3 jacket with a spine and a shadow. */
-export function BookCover({ item, width }: { item: ArtworkItem; width: number }): ReactNode {
+export function BookCover({
+  item,
+  width,
+  onError,
+}: Pick<ArtworkProps, "item" | "width" | "onError">): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.jacket, { width, boxShadow: `2px 3px ${width / 12}px ${colors.shadow}` }]}>
-      <Artwork item={item} width={width} height={Math.round(width * 1.5)} radius={2} style={styles.jacket}>
+      <Artwork
+        item={item}
+        width={width}
+        height={Math.round(width * 1.5)}
+        radius={2}
+        style={styles.jacket}
+        onError={onError}
+      >
         <LinearGradient
           colors={SPINE_COLORS}
           locations={[0, 0.25, 0.52, 0.7, 1]}
