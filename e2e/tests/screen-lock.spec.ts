@@ -129,3 +129,17 @@ test("Settings takes the password after five wrong PINs", async ({ openApp }) =>
 
   await expect(page.getByText("Choose a new PIN")).toBeVisible();
 });
+
+test("over a video, a phone turns upright for the PIN and back afterwards", async ({ openApp }) => {
+  const page = await openWithPin(openApp);
+  const isLandscape = () => page.viewportSize().width > page.viewportSize().height;
+  await page.getByRole("tab", { name: "Home" }).click();
+  await page.getByRole("button", { name: /^Play/ }).first().click();
+  await expect.poll(isLandscape).toBe(true);
+
+  await leaveApp(page, 5);
+
+  await expect(page.getByRole("button", { name: "Use password instead" })).toBeInViewport();
+  await enterPin(page, "2468");
+  await expect.poll(isLandscape).toBe(true);
+});

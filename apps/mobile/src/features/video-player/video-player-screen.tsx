@@ -62,16 +62,23 @@ function Viewing({ item, start }: { item: ItemDetail; start: VideoStart }): Reac
   return <VideoContext value={controller}>{controller && <Player />}</VideoContext>;
 }
 
-export function VideoPlayerScreen({ itemId, ...start }: VideoStart & { itemId: string }): ReactNode {
+interface VideoPlayerScreenProps extends VideoStart {
+  itemId: string;
+  /** While the lock screen covers the player. Its keypad doesn't fit a phone in landscape. */
+  isLocked: boolean;
+}
+
+export function VideoPlayerScreen({ itemId, isLocked, ...start }: VideoPlayerScreenProps): ReactNode {
   const audioEngine = useAudioEngine();
   const { orientation } = usePlatform();
   const { data: item, error, refresh } = useItem(itemId);
 
   useEffect(() => audioEngine.pause(), [audioEngine]);
   useEffect(() => {
+    if (isLocked) return;
     void orientation.lockLandscape();
     return () => void orientation.restoreDefault();
-  }, [orientation]);
+  }, [orientation, isLocked]);
 
   function renderContent(): ReactNode {
     if (item) return <Viewing key={item.id} item={item} start={start} />;
