@@ -50,3 +50,12 @@ test("a link to a host with a saved server's ID doesn't replace its address", as
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("media.example");
 });
+
+test("the QR code can hold the public address", async ({ page, server }) => {
+  await server.admin.patch("/api/admin/server", { publicUrl: "https://media.example/mantel" });
+  await openManagementPages(page, server, "/users");
+
+  await page.getByText("Away from home").click();
+
+  expect(await decodeJoinCode(page)).toBe("https://media.example/mantel/join");
+});

@@ -1,12 +1,16 @@
+import type { ServerAddresses } from "@mantel/contract/addresses";
 import { QRCodeSVG } from "qrcode.react";
 import { useState, type ReactNode } from "react";
+import { useQuery } from "../../api/queries";
 import { Choice } from "../../ui/fields";
 import { LoadedAddresses } from "../server/server-addresses";
 
 /** The quiet zone that the QR standard requires, in modules. */
 const MARGIN_SIZE = 4;
 
-function JoinCard({ addresses }: { addresses: string[] }): ReactNode {
+function JoinCard({ ownAddresses }: { ownAddresses: string[] }): ReactNode {
+  const publicUrl = useQuery<ServerAddresses>("/api/addresses").data?.publicUrl;
+  const addresses = [...new Set(publicUrl ? [...ownAddresses, publicUrl] : ownAddresses)];
   const [address, setAddress] = useState(addresses[0] ?? "");
   return (
     <div className="card join">
@@ -21,8 +25,11 @@ function JoinCard({ addresses }: { addresses: string[] }): ReactNode {
         </ul>
         {addresses.length > 1 && (
           <Choice
-            label="This server’s networks"
-            options={addresses.map((value) => ({ value, label: new URL(value).hostname }))}
+            label="Where the phone connects"
+            options={addresses.map((value) => ({
+              value,
+              label: value === publicUrl ? "Away from home" : new URL(value).hostname,
+            }))}
             value={address}
             onChange={setAddress}
           />
@@ -34,5 +41,5 @@ function JoinCard({ addresses }: { addresses: string[] }): ReactNode {
 
 /** A QR code of the server's join page. It holds no secret. */
 export function JoinCode(): ReactNode {
-  return <LoadedAddresses>{(addresses) => <JoinCard addresses={addresses} />}</LoadedAddresses>;
+  return <LoadedAddresses>{(addresses) => <JoinCard ownAddresses={addresses} />}</LoadedAddresses>;
 }
