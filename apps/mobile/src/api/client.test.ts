@@ -4,6 +4,7 @@ import { createApiClient } from "./client";
 import { buildPath } from "./endpoint";
 import { getErrorMessage } from "./errors";
 import { getHome } from "./items";
+import { getReadingManifest, postPlayback } from "./playback";
 
 function createClient(fetch, options = {}) {
   const addresses = [{ url: "https://mantel.test", isHome: false }];
@@ -31,6 +32,21 @@ test("a request times out after 8 s", async () => {
   await jest.advanceTimersByTimeAsync(8_000);
 
   expect(await request).toMatchObject({ kind: "timeout" });
+});
+
+test.each([
+  ["a playback request", postPlayback("movie", {})],
+  ["a reading manifest", getReadingManifest("book")],
+])("%s times out only after 20 s", async (_name, endpoint) => {
+  jest.useFakeTimers();
+  const startTimeMs = Date.now();
+  const failure = createClient(waitForAbort)
+    .send(endpoint)
+    .catch(({ kind }) => ({ kind, elapsedMs: Date.now() - startTimeMs }));
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(await failure).toEqual({ kind: "timeout", elapsedMs: 20_000 });
 });
 
 test("abortOverdueRequests applies the timeout while timers are stopped", async () => {

@@ -9,6 +9,8 @@ export interface Endpoint<Data = unknown> {
   schema: z.ZodType<Data>;
   /** Whether it may be sent again, to another address, when it got no answer. Default: unless it is a POST. */
   isRepeatable?: boolean;
+  /** Default: 8 s. */
+  timeoutMs?: number;
 }
 
 /** For a response whose body the app ignores. */

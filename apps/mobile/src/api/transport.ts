@@ -5,7 +5,7 @@ import { ApiError } from "./errors";
 import { parseJson, parseResponse } from "./parse-response";
 import { Timeouts } from "./timeouts";
 
-const REQUEST_TIMEOUT_MS = 8_000;
+const DEFAULT_TIMEOUT_MS = 8_000;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -26,11 +26,11 @@ export class Transport {
   /** Rejects with an `ApiError` when there is no complete response. */
   async exchange(
     baseUrl: string,
-    { method, path, body }: Endpoint,
+    { method, path, body, timeoutMs = DEFAULT_TIMEOUT_MS }: Endpoint,
     token?: string | null,
     controller = new AbortController(),
   ): Promise<Reply> {
-    const cancelTimeout = this.timeouts.start(REQUEST_TIMEOUT_MS, () => controller.abort());
+    const cancelTimeout = this.timeouts.start(timeoutMs, () => controller.abort());
     try {
       const response = await (this.customFetch ?? fetch)(baseUrl + path, {
         method,
