@@ -42,6 +42,16 @@ export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
 }
 
+/** The item exists, but the server can't read its file just now. */
+export function isFileUnavailable(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "file_unavailable";
+}
+
+/** The resource was removed or is hidden from the account. `file_unavailable` has the same status, and is temporary. */
+export function isNotFound(error: unknown): boolean {
+  return hasStatus(error, 404) && !isFileUnavailable(error);
+}
+
 /** The sentence that the user sees for `error`. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return "Something went wrong, try again";
@@ -53,7 +63,7 @@ export function getErrorMessage(error: unknown): string {
     case "unauthorized":
       return "Sign in again to continue";
     case "refused":
-      return error.message;
+      return isFileUnavailable(error) ? "The file or its disk is unavailable" : error.message;
     case "server":
       return "Server error, try again";
     case "unexpectedResponse":

@@ -2,7 +2,7 @@ import type { Home } from "@mantel/contract/home";
 import { atom, type Atom, type Getter } from "jotai";
 import { getCollections } from "../api/collections";
 import type { Endpoint } from "../api/endpoint";
-import { hasStatus } from "../api/errors";
+import { isNotFound } from "../api/errors";
 import { getHome } from "../api/items";
 import { CachedTable } from "./cached-table";
 import type { Connection } from "./connection";
@@ -76,7 +76,7 @@ export class ResponseStore {
       }
       return this.get(endpoint) ?? data;
     } catch (error) {
-      if (hasStatus(error, 404)) this.table.remove(endpoint.path);
+      if (isNotFound(error)) this.table.remove(endpoint.path);
       throw error;
     }
   }

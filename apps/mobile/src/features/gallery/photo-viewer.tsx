@@ -3,7 +3,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Play from "lucide-react-native/icons/play";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { hasStatus } from "../../api/errors";
+import { isNotFound } from "../../api/errors";
 import { useItem } from "../../data/use-items";
 import { NotFoundScreen } from "../../items/states/not-found-screen";
 import { ReaderFooter, ReaderHeader, ReaderSurface, ViewerControls } from "../../items/viewer/reader-chrome";
@@ -28,7 +28,7 @@ interface PhotoViewerScreenProps {
 export function PhotoViewerScreen({ galleryId, imageId }: PhotoViewerScreenProps): ReactNode {
   const { data: gallery } = useItem(galleryId);
   const { data: photos, error, refresh } = usePhotos(galleryId, gallery?.childCount);
-  if (hasStatus(error, 404) || photos?.length === 0) return <NotFoundScreen />;
+  if (isNotFound(error) || photos?.length === 0) return <NotFoundScreen />;
   if (photos) return <PhotoViewer title={gallery?.title ?? ""} photos={photos} initialPhotoId={imageId} />;
   const spinner = <Spinner label="Loading photos" size="large" style={StyleSheet.absoluteFill} />;
   return (

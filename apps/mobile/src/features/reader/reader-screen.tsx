@@ -1,7 +1,7 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { hasStatus } from "../../api/errors";
+import { isNotFound } from "../../api/errors";
 import { useItem } from "../../data/use-items";
 import { ABSENT_ATOM } from "../../data/use-query";
 import { PageSkeleton, PendingScreen, UnreadableScreen } from "../../items/viewer/reader-states";
@@ -15,7 +15,7 @@ import { PageReader } from "./pages/page-reader";
 export function ReaderScreen({ itemId, ...start }: ReaderStart & { itemId: string }): ReactNode {
   const { data: item, error, refresh } = useItem(itemId);
   const { WebView } = usePlatform();
-  if (!item || hasStatus(error, 404)) {
+  if (!item || isNotFound(error)) {
     return <PendingScreen error={error} subject="this book" onRetry={refresh} loader={<PageSkeleton />} />;
   }
   if (item.unreadable) return <UnreadableScreen />;

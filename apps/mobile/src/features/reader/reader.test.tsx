@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { http, HttpResponse } from "msw";
 import { AppState } from "react-native";
 import { createFakePlatform } from "../../../test/fake-platform";
 import { createItemDetail, createProgress, SERVER_URL } from "../../../test/fixtures";
-import { mockCatalog, mockGet, mockServer } from "../../../test/mock-server";
+import { createErrorResponse, mockCatalog, mockGet, mockServer } from "../../../test/mock-server";
 import { renderApp } from "../../../test/render-app";
 
 const BOOK = createItemDetail({ id: "book", kind: "ebook", format: "epub", progress: null });
@@ -77,4 +77,15 @@ test("a device without a WebView points to a phone or tablet", async () => {
   renderApp("/read/book", { platform: createFakePlatform({ WebView: null }) });
 
   expect(await screen.findByText("Open it on a phone or tablet")).toBeTruthy();
+});
+
+test("a book whose file is unavailable opens on Retry", async () => {
+  const respond = () => createErrorResponse(404, "file_unavailable");
+  mockServer.use(http.get(`${SERVER_URL}/api/items/book/reading`, respond, { once: true }));
+  renderApp("/read/book");
+  await screen.findByText("The file or its disk is unavailable");
+
+  fireEvent.press(screen.getByText("Retry"));
+
+  expect(await screen.findByTestId("web-view")).toBeTruthy();
 });

@@ -5,7 +5,7 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import ServerCrash from "lucide-react-native/icons/server-crash";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { ApiError, getErrorMessage, isConnectionError } from "../../api/errors";
+import { ApiError, getErrorMessage, isConnectionError, isFileUnavailable } from "../../api/errors";
 import { useIsOffline } from "../../data/account-provider";
 import { useLayout } from "../../ui/layout";
 import { ErrorState } from "../../ui/state-view";
@@ -37,6 +37,9 @@ function describeFailure(
   }
   if (apiError?.code === "transcode_limit_reached") {
     return { icon: Hourglass, title: "The server is busy", message: apiError.message };
+  }
+  if (isFileUnavailable(error)) {
+    return { icon: FileX, title: getErrorMessage(error), message: "Your place is saved." };
   }
   if (apiError?.kind === "server") {
     return { icon: ServerCrash, title: getErrorMessage(error), message: "Your place is saved." };

@@ -120,6 +120,11 @@ test.each([
     () => createErrorResponse(503, "transcode_limit_reached", "At its limit of 4"),
     "At its limit of 4",
   ],
+  [
+    "an unavailable file",
+    () => createErrorResponse(404, "file_unavailable"),
+    "The file or its disk is unavailable",
+  ],
   ["a server error", () => createErrorResponse(500, "internal_error"), "Server error, try again"],
   ["an unreachable server", () => HttpResponse.error(), "Playback needs the server"],
 ])("%s is named as the cause", async (_name, createResponse, expectedText) => {

@@ -1,7 +1,7 @@
 import type { Item, ItemDetail } from "@mantel/contract/items";
 import { useMemo, type ComponentType, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { hasStatus } from "../../api/errors";
+import { isNotFound } from "../../api/errors";
 import { useItem, useStoredItem } from "../../data/use-items";
 import type { Query } from "../../data/use-query";
 import { useLayout } from "../../ui/layout";
@@ -36,7 +36,7 @@ export function DetailLoader({ itemId, component: Detail }: DetailLoaderProps): 
     () => query.data ?? (storedItem && createProvisionalDetail(storedItem)),
     [query.data, storedItem],
   );
-  if (hasStatus(query.error, 404)) return <NotFoundScreen />;
+  if (isNotFound(query.error)) return <NotFoundScreen />;
   if (item) return <Detail item={item} query={query} />;
   return (
     <Screen>

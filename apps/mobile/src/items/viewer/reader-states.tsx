@@ -2,7 +2,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import FileX from "lucide-react-native/icons/file-x";
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { hasStatus } from "../../api/errors";
+import { hasStatus, isNotFound } from "../../api/errors";
 import { goBack } from "../../ui/navigation";
 import { BackButton, Screen } from "../../ui/screen";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
@@ -49,7 +49,7 @@ interface PendingScreenProps extends Omit<ComponentProps<typeof QueryError>, "er
 
 /** What a reader or a viewer shows while it has no content. */
 export function PendingScreen({ error, loader, ...props }: PendingScreenProps): ReactNode {
-  if (hasStatus(error, 404)) return <NotFoundScreen />;
+  if (isNotFound(error)) return <NotFoundScreen />;
   if (hasStatus(error, 422)) return <UnreadableScreen />;
   return <StateScreen>{error ? <QueryError {...props} error={error} /> : loader}</StateScreen>;
 }

@@ -271,7 +271,7 @@ export class AudioEngine {
   private reportFailure(message: string): void {
     this.output.pause();
     this.store.set(failureAtom, message);
-    this.store.set(showToastAtom, { message });
+    this.store.set(showToastAtom, { message, action: { label: "Retry", onPress: () => this.play() } });
   }
 
   private handlePlayingChange(isPlaying: boolean): void {

@@ -3,7 +3,7 @@ import { playAlbum, startEngine, waitUntil } from "../../../test/audio-engine";
 import { createFakeAudio } from "../../../test/fake-audio";
 import { createFakePlatform, createMemoryStorage } from "../../../test/fake-platform";
 import { SERVER_URL } from "../../../test/fixtures";
-import { mockServer } from "../../../test/mock-server";
+import { createErrorResponse, mockServer } from "../../../test/mock-server";
 import {
   currentEntryAtom,
   failureAtom,
@@ -35,6 +35,19 @@ test("an unreachable server pauses the queue instead of skipping through it", as
   await player.emitFinish();
   await waitUntil(() => !store.get(isPlayingAtom));
   expect([store.get(currentEntryAtom).id, store.get(failureAtom)]).toEqual(["two", "Server not reachable"]);
+});
+
+test("an unavailable file pauses the queue instead of skipping through it", async () => {
+  const { player, store } = await playAlbum();
+  mockServer.use(
+    http.post(`${SERVER_URL}/api/playback/:id`, () => createErrorResponse(404, "file_unavailable")),
+  );
+  await player.emitFinish();
+  await waitUntil(() => !store.get(isPlayingAtom));
+  expect([store.get(currentEntryAtom).id, store.get(failureAtom)]).toEqual([
+    "two",
+    "The file or its disk is unavailable",
+  ]);
 });
 
 test("the cellular limit applies to audio", async () => {

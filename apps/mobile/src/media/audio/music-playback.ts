@@ -1,5 +1,5 @@
 import type { TrackQuery } from "@mantel/contract/tracks";
-import { ApiError, getErrorMessage } from "../../api/errors";
+import { ApiError, getErrorMessage, isFileUnavailable } from "../../api/errors";
 import { getTracks } from "../../api/items";
 import { readQueue, writeQueueCursor, writeQueueEntries, type Queue } from "../../data/queue-storage";
 import { platformAtom } from "../../data/saved-servers";
@@ -150,7 +150,9 @@ export class MusicPlayback implements Playback {
         store.set(sourceAtom, null);
       },
       handleFailure: (error) => {
-        if (!error || (error instanceof ApiError && error.kind === "refused")) this.skipUnplayableTrack();
+        const isRefused = error instanceof ApiError && error.kind === "refused";
+        // The following tracks are probably on the same unavailable disk.
+        if (!error || (isRefused && !isFileUnavailable(error))) this.skipUnplayableTrack();
         else reportFailure(getErrorMessage(error));
       },
     });

@@ -1,6 +1,7 @@
 import { createItemDetail, createProgress } from "../../../test/fixtures";
 import { createSimulatedAccount } from "../../../test/simulated-account";
 import { getServerInfo } from "../../api/accounts";
+import { ApiError } from "../../api/errors";
 import { getReadingManifest } from "../../api/playback";
 import { getProgress } from "../../api/progress";
 import { PageController } from "./page-controller";
@@ -68,4 +69,18 @@ test("the page follows a position that another user of the session sets", async 
   account.progress.open(PDF, { onSeek() {}, onPause() {} }).reportSeek({ locator: "4", percent: 50 });
 
   expect(getShownIndex()).toBe(4);
+});
+
+test.each([
+  ["file_unavailable", "leaves a stored book open", false],
+  ["item_not_found", "closes a stored book", true],
+])("%s %s", async (code, _effect, isErrorExpected) => {
+  const account = createSimulatedAccount({});
+  account.responses.receive(getReadingManifest("pdf").path, MANIFEST);
+  jest.spyOn(account.client, "send").mockRejectedValue(new ApiError("refused", code, { status: 404, code }));
+  const reader = new PageController(account, PDF, null);
+
+  await reader.loadSource();
+
+  expect(account.store.get(reader.errorAtom) !== null).toBe(isErrorExpected);
 });

@@ -3,7 +3,7 @@ import { deriveTextPosition } from "@mantel/contract/position-mapping";
 import { createPosition, type PositionInput } from "@mantel/contract/progress";
 import { atom, type Atom } from "jotai";
 import { AppState } from "react-native";
-import { hasStatus } from "../../api/errors";
+import { hasStatus, isNotFound } from "../../api/errors";
 import { getItem } from "../../api/items";
 import type { AccountStores } from "../../data/account-stores";
 import { isFinished, START_POSITION } from "../../data/progress/positions";
@@ -86,7 +86,7 @@ export abstract class ReaderController {
       }
     } catch (error) {
       this.hasLoadFailed = true;
-      if (this.source && !hasStatus(error, 404) && !hasStatus(error, 422)) return;
+      if (this.source && !isNotFound(error) && !hasStatus(error, 422)) return;
       this.source = null;
       stores.store.set(this.errorAtom, error as Error);
     }
