@@ -68,8 +68,12 @@ async function queueChanges(
 ): Promise<{ hasInvalidatedSiblings: boolean }> {
   if (units.length + vanishedPaths.length === 0) return { hasInvalidatedSiblings: false };
   const changedUnits = await hashUnits(library.id, units, abortSignal);
-  // The mount may have gone during the walk.
-  await assertRootsAvailable(database, library);
+  // A mount may have gone during the walk, and an emptied root's content may be among the changed files.
+  await assertRootsAvailable(
+    database,
+    library,
+    changedUnits.flatMap(({ files }) => files),
+  );
   return database.transaction(async (transaction) => {
     await lockCatalog(transaction);
     const isConsistent = changedUnits.length === units.length;

@@ -1,6 +1,7 @@
 import type { ScanTrigger } from "@mantel/contract/library-management";
-import { DrizzleQueryError, sql } from "drizzle-orm";
-import { findLibraryRow } from "../catalog/libraries";
+import { and, DrizzleQueryError, eq, ne, sql } from "drizzle-orm";
+import { findLibraryRow, isLibraryActive } from "../catalog/libraries";
+import { libraries, type LibraryRow } from "../catalog/library-schema";
 import type { Database } from "../database/connection";
 import { isDatabaseUnavailable } from "../database/connection-errors";
 import { getOnlyRow } from "../database/queries";
@@ -10,19 +11,41 @@ import { indexAllBatches } from "./batches";
 import { discoverChanges, SETTLE_TIME_MS } from "./discovery";
 import { findContentCopies } from "./identity/merge-copies";
 import { rereadSplitGroups, rereadUnits } from "./reread";
-import { assertRootsAvailable, RootUnavailableError } from "./roots";
+import { listEmptiedRoots, RootUnavailableError } from "./roots";
 import type { ScannerContext } from "./scanner-context";
-import { finishScan, getRunningScan, hasUnfinishedChanges, ScanStoppedError, startScan } from "./scans";
+import {
+  finishScan,
+  getRunningScan,
+  hasUnfinishedChanges,
+  listScans,
+  ScanStoppedError,
+  startScan,
+} from "./scans";
 import { scans, type ScanRow } from "./schema";
 import { updateCatalog } from "./store/catalog-update";
 import { hasFilesOfOlderScanner, hasInvalidatedFiles } from "./store/outdated-files";
+
+/** The content that `library` has just indexed may have come from an emptied root, which failed its own scan. */
+async function retryFailedScans(database: Database, library: LibraryRow): Promise<void> {
+  const otherLibraries = await database
+    .select({ id: libraries.id })
+    .from(libraries)
+    .where(
+      and(eq(libraries.kind, library.kind), ne(libraries.id, library.id), isLibraryActive(libraries.id)),
+    );
+  for (const { id } of otherLibraries) {
+    const [latestScan] = await listScans(database, id, 1);
+    if (latestScan?.status === "failed") await queueScan(database, id, "watcher");
+  }
+}
 
 /** The whole pipeline. Every step can be repeated, so an interrupted scan simply starts again. */
 async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: AbortSignal): Promise<void> {
   const { database } = context;
   const library = await findLibraryRow(database, scan.libraryId);
   if (!library) throw new ScanStoppedError(`Library ${scan.libraryId} was removed`);
-  await assertRootsAvailable(database, library);
+  // Fails before the walk if a root can't be read.
+  await listEmptiedRoots(database, library);
   const discovery = await discoverChanges(database, library, scan, abortSignal);
   await indexAllBatches(database, scan.id, abortSignal);
   await rereadUnits(database, library, scan, discovery.outdatedUnits, abortSignal);
@@ -33,6 +56,7 @@ async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: 
   if (contentCopies.length > 0 || (await hasUnfinishedChanges(database, library.id))) {
     await updateCatalog(context, library, contentCopies);
     for (const runStep of context.scanCompletionSteps) await runStep(context, library);
+    await retryFailedScans(database, library);
   }
 
   if (deferredFileCount > 0) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
