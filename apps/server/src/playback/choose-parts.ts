@@ -3,6 +3,8 @@ import { getAbsolutePath, listPresentFiles } from "../catalog/media-files";
 import type { ItemRow, MediaFileRow } from "../catalog/schema";
 import type { ServerContext } from "../context";
 import { createFileUnavailableError, createNotFoundError, HttpError } from "../http/errors";
+import { createFileLocator } from "../scanner/file-locator";
+import { stat } from "../storage/media-file-system";
 import { getVolume } from "../storage/volumes";
 import { decidePlayback } from "./decision/decide-playback";
 import { removeUnsupportedVariant, selectDeliverableVersions } from "./ffmpeg-support";
@@ -44,6 +46,19 @@ function isResponsive(file: MediaFileRow): boolean {
   return !getVolume(getAbsolutePath(file)).isUnresponsive;
 }
 
+/**
+ * Reports an absent or failing mount, which the player would take for a damaged file. A file that has only left its
+ * directory passes, as its stream looks for the new name.
+ */
+async function assertDiskAvailable(file: MediaFileRow): Promise<void> {
+  try {
+    await stat(getAbsolutePath(file));
+  } catch (error) {
+    const { state } = await createFileLocator()(file.rootPath, file.relativePath);
+    if (state !== "gone") throw createFileUnavailableError(error);
+  }
+}
+
 /** The larger picture first, then the one with less conversion. */
 function compareQuality({ plan: left }: PlannedFile, { plan: right }: PlannedFile): number {
   const getWidth = ({ video }: PlaybackPlan): number => (video?.encoding ?? video?.source)?.width ?? 0;
@@ -73,6 +88,7 @@ export async function chooseParts(
 
   if (item.kind === "audiobook") {
     const [firstFile = namedFile, ...otherFiles] = files;
+    await assertDiskAvailable(firstFile);
     return [await planFile(context, firstFile, request), ...(await planFiles(otherFiles))];
   }
 
@@ -89,5 +105,9 @@ export async function chooseParts(
   );
   const alternatives = isVersionFixed ? [] : await planFiles(sameCutFiles);
   const versions = await selectDeliverableVersions(context, [namedVersion, ...alternatives]);
-  return [versions.reduce((best, candidate) => (compareQuality(candidate, best) < 0 ? candidate : best))];
+  const version = versions.reduce((best, candidate) =>
+    compareQuality(candidate, best) < 0 ? candidate : best,
+  );
+  await assertDiskAvailable(version.file);
+  return [version];
 }

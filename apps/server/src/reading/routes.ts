@@ -15,8 +15,9 @@ import { UnreadableFileError } from "../formats/limits";
 import { readPdfPageText } from "../formats/pdf";
 import { idParamsSchema, type App } from "../http/app";
 import { getDisconnectionSignal } from "../http/disconnection";
-import { createNotFoundError, HttpError } from "../http/errors";
+import { createFileUnavailableError, createNotFoundError, HttpError } from "../http/errors";
 import { sendMediaFile } from "../http/send-file";
+import { stat } from "../storage/media-file-system";
 import { createPageArchive, getReadablePath } from "./page-archive";
 import { describePages, readComicPageImage, renderPdfPageImage } from "./pages";
 
@@ -72,6 +73,10 @@ export function registerReadingRoutes(app: App, { database, cache }: ServerConte
     },
     (request) =>
       withPublication(request, async (file, { id }) => {
+        // A failed download or page image doesn't tell the app its cause.
+        await stat(getAbsolutePath(file)).catch((error: unknown) => {
+          throw createFileUnavailableError(error);
+        });
         const [fontSuffix, pages] = await Promise.all([
           createFontSuffix(file),
           file.container === "epub" ? null : describePages(file),

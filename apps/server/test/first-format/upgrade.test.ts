@@ -1,8 +1,10 @@
 import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { eq } from "drizzle-orm";
 import { afterAll, expect, test } from "vitest";
 import { hashSecret } from "../../src/accounts/secrets";
+import { mediaFiles } from "../../src/catalog/schema";
 import { createServer } from "../../src/create-server";
 import { openContext, closeContext } from "../../src/open-context";
 import { readSettings } from "../../src/settings";
@@ -94,6 +96,13 @@ test("a first-format password signs in", async () => {
 });
 
 test("a first-format file has a playback decision", async () => {
+  const [{ relativePath }] = await context.database
+    .update(mediaFiles)
+    .set({ rootPath: dataDirectory })
+    .where(eq(mediaFiles.itemId, MOVIE_ID))
+    .returning();
+  await writeFiles(dataDirectory, { [relativePath]: "video" });
+
   const { body } = await client.post(`/api/playback/${MOVIE_ID}`, {
     profile: { ...HLS_PROFILE, containers: ["mp4"] },
   });
