@@ -27,12 +27,15 @@ export async function saveAccounts(page: Page, accounts: TestAccount[]) {
   await page.getByRole("tablist", { name: "Main" }).waitFor();
   await page.evaluate(
     (logins) => {
-      const state = JSON.parse(localStorage.getItem("durable:servers"));
-      for (const { user, token } of logins) {
-        state.servers[0].accounts.push({ ...user, isSignedIn: true });
-        localStorage.setItem(`secure:token.${state.activeServerId}.${user.id}`, token);
-      }
-      localStorage.setItem("durable:servers", JSON.stringify(state));
+      // The running app would overwrite an earlier write when it stores the server's addresses.
+      addEventListener("pagehide", () => {
+        const state = JSON.parse(localStorage.getItem("durable:servers"));
+        for (const { user, token } of logins) {
+          state.servers[0].accounts.push({ ...user, isSignedIn: true });
+          localStorage.setItem(`secure:token.${state.activeServerId}.${user.id}`, token);
+        }
+        localStorage.setItem("durable:servers", JSON.stringify(state));
+      });
     },
     accounts.map(({ user, token }) => ({ user, token })),
   );
