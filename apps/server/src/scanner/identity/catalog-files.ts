@@ -29,6 +29,7 @@ function selectFiles(database: Database, condition: SQL | undefined): Promise<Ca
       itemId,
       status,
       naturalKey: items.naturalKey,
+      isDamaged: sql<boolean>`${status} = 'unreadable' and ${mediaFiles.sizeBytes} > 0 and not ${mediaFiles.hasTransientError}`,
     })
     .from(mediaFiles)
     .leftJoin(items, eq(items.id, itemId))

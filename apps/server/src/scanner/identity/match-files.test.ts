@@ -1,14 +1,14 @@
 import { expect, test } from "vitest";
 import { matchFiles } from "./match-files";
 
-/** "path=content", then "!" for a missing row or "?" for an unreadable one. A row's natural key is its path. */
+/** "path=content", then "!" (missing), "?" (damaged) or "#" (inaccessible). A row's natural key is its path. */
 function parseFiles(text) {
   return text
     .split(" ")
     .filter(Boolean)
     .map((id) => {
-      const [, relativePath, contentHash, mark] = /^(.+)=(\w*)([!?]?)$/.exec(id);
-      const status = { "!": "missing", "?": "unreadable" }[mark] ?? "indexed";
+      const [, relativePath, contentHash, mark] = /^(.+)=(\w*)([!?#]?)$/.exec(id);
+      const status = { "!": "missing", "?": "unreadable", "#": "unreadable" }[mark] ?? "indexed";
       const location = { libraryId: "library", rootPath: "/root", relativePath };
       return {
         ...location,
@@ -17,6 +17,7 @@ function parseFiles(text) {
         naturalKey: relativePath,
         contentHash: contentHash || null,
         status,
+        isDamaged: mark === "?",
       };
     });
 }
@@ -30,7 +31,8 @@ test.each([
   ["an upgrade at the same path", "a=9", "a=1", "", ["a=1"]],
   ["an upgrade at the path of a missing file", "a=9", "a=1!", "", ["a=1!"]],
   ["a copy of another work over a file", "a=2", "a=1", "b=2", [undefined]],
-  ["a copy over an unreadable file", "a=2", "a=1?", "b=2", ["a=1?"]],
+  ["a copy over a damaged file", "a=2", "a=1?", "b=2", ["a=1?"]],
+  ["a copy of another work over an inaccessible file", "a=2", "a=1#", "b=2", [undefined]],
   ["a copy beside its original", "b=1 a=1", "a=1", "", [undefined, "a=1"]],
   ["a file that can't be read", "a=", "a=1", "", ["a=1"]],
   ["a rename that leaves an unreadable file behind", "a= b=1", "a=1", "", [undefined, "a=1"]],

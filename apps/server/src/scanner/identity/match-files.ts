@@ -8,6 +8,8 @@ export type FoundFile = Pick<MediaFileRow, "libraryId" | "rootPath" | "relativeP
 export interface CatalogFile extends FoundFile, Pick<MediaFileRow, "id" | "itemId" | "status"> {
   /** Of the file's item. */
   naturalKey: string | null;
+  /** True if `contentHash` is that of damaged content. A file that can't be opened keeps its earlier hash. */
+  isDamaged: boolean;
 }
 
 export function createLocationKey(file: Omit<FoundFile, "contentHash">): string {
@@ -62,11 +64,10 @@ export function matchFiles(
 
   const rowsByHash = groupBy([...candidates, ...otherRows], ({ contentHash }) => contentHash);
   rowsByHash.delete(null);
-  // Whatever replaces an unreadable file repairs it.
+  // Whatever replaces a damaged file repairs it.
   matchByKey(
     createLocationKey,
-    (file, row) =>
-      row.status === "unreadable" || !isOtherWork(rowsByHash.get(file.contentHash) ?? [], row.naturalKey),
+    (file, row) => row.isDamaged || !isOtherWork(rowsByHash.get(file.contentHash) ?? [], row.naturalKey),
   );
   return matches;
 }
