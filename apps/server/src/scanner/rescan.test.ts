@@ -156,12 +156,14 @@ test.each([
 });
 
 test("a file that was damaged for a while returns as the same item", async () => {
-  const library = await scanFiles(server, "images", { "a.jpg": photo });
+  // A copy of `photo` would count as the moved content of an earlier test's emptied library.
+  const uniquePhoto = await createJpeg("green", 72);
+  const library = await scanFiles(server, "images", { "a.jpg": uniquePhoto });
   const { id } = await library.getItemOfFile("a.jpg");
   await library.write({ "a.jpg": "half a file" });
   await library.rescan();
 
-  await library.write({ "a.jpg": photo });
+  await library.write({ "a.jpg": uniquePhoto });
   await library.rescan();
 
   expect(await library.getItem(id)).toMatchObject({ title: "a" });
