@@ -6,10 +6,10 @@ import { createConnectionOptions, createReply } from "./server-replies";
 
 /**
  * An account's real stores. Its server answers a GET from `responseBodies`, by path, and accepts every write.
- * `restart` replaces the stores and keeps only what they put on disk.
+ * `restartApp` replaces the stores and keeps only what they put on disk.
  */
 export function createSimulatedAccount(responseBodies = {}) {
-  const account = { platform: createFakePlatform(), responseBodies, isOnline: true, writes: [], restart };
+  const account = { platform: createFakePlatform(), responseBodies, isOnline: true, writes: [], restartApp };
   let writeCount = 0;
 
   function answerWrite(path, body) {
@@ -27,7 +27,7 @@ export function createSimulatedAccount(responseBodies = {}) {
     return createReply(data ? 200 : 404, data ?? {});
   }
 
-  function restart() {
+  function restartApp() {
     const options = createConnectionOptions(account.platform, fetch);
     return Object.assign(
       account,
@@ -35,5 +35,5 @@ export function createSimulatedAccount(responseBodies = {}) {
     );
   }
 
-  return restart();
+  return restartApp();
 }

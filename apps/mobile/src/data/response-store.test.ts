@@ -36,7 +36,7 @@ describe("one copy of an item", () => {
 
     await account.responses.fetch(getHome());
 
-    expect(account.restart().responses.get(getItem("movie")).title).toBe("Renamed");
+    expect(account.restartApp().responses.get(getItem("movie")).title).toBe("Renamed");
   });
 
   test("a field that a response clears is cleared", async () => {
@@ -109,7 +109,7 @@ describe("collection edits", () => {
     enqueueEdit(account.pendingWrites, rename);
     await account.pendingWrites.flush();
 
-    expect(account.restart().responses.get(getCollections())).toMatchObject([{ name: "Sunday" }]);
+    expect(account.restartApp().responses.get(getCollections())).toMatchObject([{ name: "Sunday" }]);
   });
 
   test("a response that was requested before an accepted edit doesn't undo it", async () => {
@@ -135,7 +135,7 @@ describe("the cache on disk", () => {
 
     for (const path of ["/a", "/b", "/a", "/c"]) account.responses.receive(path, text);
 
-    const { responses } = account.restart();
+    const { responses } = account.restartApp();
     const storedPaths = ["/a", "/b", "/c"].filter((path) => responses.get({ path, schema: z.string() }));
     expect(storedPaths).toEqual(["/a", "/c"]);
   });
@@ -146,7 +146,7 @@ describe("the cache on disk", () => {
 
     browsePages(account, 150);
 
-    expect(account.restart().items.get("movie")).toBeUndefined();
+    expect(account.restartApp().items.get("movie")).toBeUndefined();
   });
 
   test("keeps the play queue's tracks when it is cleared", () => {
@@ -157,7 +157,7 @@ describe("the cache on disk", () => {
 
     account.responses.index.clear();
 
-    expect(account.restart().items.get("track").title).toBe("Low Water");
+    expect(account.restartApp().items.get("track").title).toBe("Low Water");
   });
 
   test.each(["/api/items", "items/movie"])("a list is absent when the entry %s is corrupt", (key) => {
@@ -166,6 +166,6 @@ describe("the cache on disk", () => {
 
     account.cache.setItem(key, '{"trunc');
 
-    expect(account.restart().responses.get(getItems({}))).toBeUndefined();
+    expect(account.restartApp().responses.get(getItems({}))).toBeUndefined();
   });
 });

@@ -93,15 +93,15 @@ export class SourceLoader {
   private waitForTrustedAddress(): Promise<void> {
     const { store, addressAtom } = this.stores;
     return new Promise((resolve) => {
-      const finishIfTrusted = (): void => void (store.get(addressAtom).trust === "trusted" && finish());
-      const unsubscribe = store.sub(addressAtom, finishIfTrusted);
-      const timer = setTimeout(finish, ADDRESS_TIMEOUT_MS);
-      function finish(): void {
+      const endWaitIfTrusted = (): void => void (store.get(addressAtom).trust === "trusted" && endWait());
+      const unsubscribe = store.sub(addressAtom, endWaitIfTrusted);
+      const timer = setTimeout(endWait, ADDRESS_TIMEOUT_MS);
+      function endWait(): void {
         unsubscribe();
         clearTimeout(timer);
         resolve();
       }
-      finishIfTrusted();
+      endWaitIfTrusted();
     });
   }
 

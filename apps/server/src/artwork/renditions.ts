@@ -32,7 +32,7 @@ export async function getRendition(
   const isAnimated = artwork.source.type === "animation";
   const format = isAnimated ? "webp" : "jpeg";
 
-  function encode(image: Sharp): Promise<Buffer> {
+  function encodeImage(image: Sharp): Promise<Buffer> {
     const output = isAnimated
       ? image.webp({ quality: QUALITY, effort: 0 })
       : image.flatten({ background: "white" }).jpeg({ quality: QUALITY });
@@ -43,7 +43,7 @@ export async function getRendition(
 
   const path = join(getCacheDirectory(context.cache, artwork.id), `${width}.${format}`);
   const bytes = await readOrCreateCachedFile(context, path, abortSignal, (sharedSignal) =>
-    processArtwork(context, artwork, { abortSignal: sharedSignal, isAnimated, encode }),
+    processArtwork(context, artwork, { abortSignal: sharedSignal, isAnimated, encode: encodeImage }),
   );
   return { bytes, contentType: `image/${format}` };
 }

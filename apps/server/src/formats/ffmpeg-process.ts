@@ -66,7 +66,7 @@ export function startMediaProcess(
   const failure = new Promise<Error | undefined>((resolve) => {
     const stopMonitoring = inputPath === undefined ? undefined : monitorFile(inputPath, abandonProcess);
     const handleAbort = (): void => abandonProcess(abortSignal?.reason as Error);
-    function settle(error: Error | undefined): void {
+    function settlePromise(error: Error | undefined): void {
       stopMonitoring?.();
       abortSignal?.removeEventListener("abort", handleAbort);
       resolve(error);
@@ -75,11 +75,11 @@ export function startMediaProcess(
     function abandonProcess(error: Error): void {
       kill();
       for (const output of outputs) output.on("error", () => undefined).destroy(error);
-      settle(error);
+      settlePromise(error);
     }
     abortSignal?.addEventListener("abort", handleAbort);
     void Promise.all([exit, finished(stderr).catch(() => undefined)]).then(([result]) =>
-      settle(result.code === 0 ? undefined : new MediaProcessError(program, result, errorText)),
+      settlePromise(result.code === 0 ? undefined : new MediaProcessError(program, result, errorText)),
     );
   });
 

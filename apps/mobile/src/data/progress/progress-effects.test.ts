@@ -44,7 +44,7 @@ describe.each([
   async function restartAfter(itemId, percent) {
     const account = Object.assign(openAccount(), { isOnline });
     await moveTo(account, itemId, { percent });
-    return account.restart().responses;
+    return account.restartApp().responses;
   }
 
   test("puts a begun movie in Continue", async () => {
@@ -108,7 +108,7 @@ test("an item that only a search carried is saved when it enters Continue", asyn
 
   await moveTo(account, "found", { percent: 10 });
 
-  expect(listIds(account.restart().responses.get(getHome()).continueItems)).toEqual(["found"]);
+  expect(listIds(account.restartApp().responses.get(getHome()).continueItems)).toEqual(["found"]);
 });
 
 test("a card that was removed from Continue offline stays away", async () => {
@@ -117,7 +117,7 @@ test("a card that was removed from Continue offline stays away", async () => {
 
   account.progress.setHiddenFromContinue(MOVIE, true);
 
-  expect(account.restart().responses.get(getHome()).continueItems).toEqual([]);
+  expect(account.restartApp().responses.get(getHome()).continueItems).toEqual([]);
 });
 
 describe("after Home has shown another device's newer page", () => {
@@ -138,7 +138,7 @@ describe("after Home has shown another device's newer page", () => {
     await account.responses.fetch(getItem("comic"));
     await moveTo(account, "comic", { locator: "1", percent: 16 });
     await account.responses.fetch(getHome());
-    return Object.assign(account.restart(), { isOnline: false });
+    return Object.assign(account.restartApp(), { isOnline: false });
   }
 
   test("a comic opens offline at that page", async () => {

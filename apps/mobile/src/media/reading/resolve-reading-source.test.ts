@@ -45,7 +45,7 @@ function fillResponseCache({ responses }) {
   for (let index = 0; index < pageCount; index++) responses.receive(`/api/items?page=${index}`, page);
 }
 
-const restartOffline = (account) => Object.assign(account.restart(), { isOnline: false });
+const restartOffline = (account) => Object.assign(account.restartApp(), { isOnline: false });
 
 test("a cached book and its detail open offline after lists have filled the response cache", async () => {
   const account = await cacheBook(createAccount());
@@ -70,7 +70,7 @@ test("so does a book that format 1 cached", async () => {
   storage.setItem("reader/recentItemIds", `["book"]`);
   platform.files.entries.set(`${key}/book/1/book.epub`, Buffer.from("file-1"));
 
-  fillResponseCache(account.restart());
+  fillResponseCache(account.restartApp());
   restartOffline(account);
 
   expect(account.responses.get(getItem("book")).title).toBe(BOOK.title);
