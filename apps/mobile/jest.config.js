@@ -8,6 +8,8 @@ const ESM_PACKAGES = [
   "lucide-react-native",
   "@shopify",
   "@noble",
+  "p-limit",
+  "yocto-queue",
 ];
 
 function createProject(platform) {

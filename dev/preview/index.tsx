@@ -13,13 +13,14 @@ import { applyDeviceStyles } from "./src/device-styles";
 // A window named after a device (the frame page's iframe, or a test's page) runs the app as that device.
 if (isDeviceName(window.name)) {
   const device = DEVICES[window.name];
-  const platform = createPreviewAdapters(device);
   applyDeviceStyles(device);
   if (device.fontScale) applyFontScale(device.fontScale);
   ignoreInterruptedPlayback();
   releaseTouchesOfDisabledScrollViews();
-  const store = createAppStore(platform);
-  registerRootComponent(() => <App store={store} />);
+  void createPreviewAdapters(device).then((platform) => {
+    const store = createAppStore(platform);
+    registerRootComponent(() => <App store={store} />);
+  });
 } else {
   registerRootComponent(FramePage);
 }

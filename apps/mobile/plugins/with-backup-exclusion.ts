@@ -2,7 +2,7 @@ import type { ExpoConfig } from "expo/config";
 import { CodeGenerator, withAppDelegate } from "expo/config-plugins";
 
 /** Below the app's Documents directory. `SQLite` is expo-sqlite's `defaultDatabaseDirectory`. */
-const EXCLUDED_DIRECTORY_NAMES = ["SQLite"];
+const EXCLUDED_DIRECTORY_NAMES = ["SQLite", "downloads"];
 
 // tvOS has no writable Documents directory, and keeps the databases in Caches.
 const EXCLUSION_SOURCE = `#if os(iOS)

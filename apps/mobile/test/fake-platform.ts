@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
 import { createFakeAudio } from "./fake-audio";
+import { createFakeDownloadFiles } from "./fake-download-files";
 import { createFakeFiles } from "./fake-files";
 import { createFakeVideo } from "./fake-video";
 import { createFakeWebView } from "./fake-web-view";
@@ -58,6 +59,8 @@ export function createFakePlatform(overrides = {}) {
     secureStorage: createFakeSecureStorage(),
     durableStorage: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
+    downloadStorage: createMemoryStorage(),
+    downloadFiles: overrides.isTelevision ? null : createFakeDownloadFiles(),
     getImageCacheSizeBytes: () => 0,
     findCachedImage: async () => null,
     setColorScheme: jest.fn(),

@@ -4,7 +4,7 @@ import { ANY_BODY, type Endpoint } from "./endpoint";
 import { getItem } from "./items";
 
 /** For a request that opens a media file. It exceeds a disk's spin-up and the server's default media timeout of 15 s. */
-const MEDIA_TIMEOUT_MS = 20_000;
+export const MEDIA_TIMEOUT_MS = 20_000;
 
 /** Asks the server how to play an item. The response's URLs belong to one login. */
 export function postPlayback(itemId: string, body: PlaybackRequest): Endpoint<PlaybackSession> {

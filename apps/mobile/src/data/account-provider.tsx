@@ -58,6 +58,7 @@ export function AccountProvider({ children }: PropsWithChildren): ReactNode {
       updateServer(activeStores.serverId, () => update),
     );
   }, [activeStores, network, updateServer]);
+  useEffect(() => activeStores?.downloads?.start(), [activeStores]);
   if (!stores || !configuration) return null;
   return (
     <AccountContext key={stores.key} value={stores}>

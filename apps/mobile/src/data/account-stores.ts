@@ -4,6 +4,7 @@ import { parseProgressItemId } from "../api/progress";
 import { listCachedBookIds } from "./book-cache";
 import { listCollectionEffects, readEdit, retryRefusedCreation } from "./collections/collection-writes";
 import { createConnection, type Connection, type ConnectionOptions } from "./connection";
+import { DownloadStore } from "./downloads/download-store";
 import { ItemStore } from "./item-store";
 import { migrateStorage } from "./migrations";
 import { createPinStore, type PinStore } from "./pin-store";
@@ -21,6 +22,8 @@ export interface AccountStores extends Connection {
   progress: ProgressStore;
   preferences: PreferenceStore;
   pinStore: PinStore;
+  /** Null on a television. */
+  downloads: DownloadStore | null;
 }
 
 /** What the cached books, the play queue and the pending writes need in order to work offline. */
@@ -62,12 +65,16 @@ export function createAccountStores(options: ConnectionOptions): AccountStores {
   });
   migrateStorage(connection, items, responses);
 
+  const { platform } = options;
+  const preferences = createPreferenceStore(store, storage);
+  const files = platform.downloadFiles;
   return {
     ...connection,
     items,
     responses,
     progress,
-    preferences: createPreferenceStore(store, storage),
-    pinStore: createPinStore(store, options.platform, `pin.${key}`),
+    preferences,
+    pinStore: createPinStore(store, platform, `pin.${key}`),
+    downloads: files && new DownloadStore({ ...connection, items, responses, preferences, files, platform }),
   };
 }

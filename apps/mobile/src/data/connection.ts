@@ -18,6 +18,8 @@ export interface Connection {
   storage: KeyValueStorage;
   /** Storage for this account alone, of what the server can send again. */
   cache: KeyValueStorage;
+  /** Storage for this account alone, of its downloads and what they pin. */
+  downloadStorage: KeyValueStorage;
   pendingWrites: PendingWriteQueue;
   createId: () => string;
   /** True while the last request got no response. */
@@ -30,7 +32,7 @@ export interface Connection {
   invalidateQueries: () => void;
   getToken: () => string | null;
   setToken: (token: string) => void;
-  /** Removes the token and everything in `storage` and `cache`. */
+  /** Removes the token and everything in `storage`, `cache` and `downloadStorage`. */
   destroy: () => Promise<void>;
 }
 
@@ -39,7 +41,7 @@ export interface ConnectionOptions extends Pick<ApiClientOptions, "fetch"> {
   serverId: string;
   accountId: string;
   store: Store;
-  platform: Pick<PlatformAdapters, "secureStorage" | "durableStorage" | "cacheStorage" | "createRandomId">;
+  platform: PlatformAdapters;
   onUnauthorized: () => void;
 }
 
@@ -53,6 +55,7 @@ export function createConnection({ store, ...options }: ConnectionOptions): Conn
   const tokenKey = `token.${key}`;
   const storage = createScopedStorage(durableStorage, `accounts/${key}`);
   const cache = createScopedStorage(cacheStorage, `responses/${key}`);
+  const downloadStorage = createScopedStorage(options.platform.downloadStorage, key);
   const isOfflineAtom = atom(false);
   const invalidationCountAtom = atom(0);
   let token = secureStorage.getItem(tokenKey);
@@ -82,6 +85,7 @@ export function createConnection({ store, ...options }: ConnectionOptions): Conn
     client,
     storage,
     cache,
+    downloadStorage,
     createId,
     isOfflineAtom,
     addressAtom,
@@ -100,6 +104,7 @@ export function createConnection({ store, ...options }: ConnectionOptions): Conn
       unsubscribeFromAddresses();
       storage.destroy();
       cache.destroy();
+      downloadStorage.destroy();
       await secureStorage.removeItem(tokenKey);
     },
   };

@@ -2,6 +2,7 @@ import { itemSchema, type Item } from "@mantel/contract/items";
 import { NO_RECORD_TIMESTAMP, progressSchema, type Progress } from "@mantel/contract/progress";
 import type { TrackList } from "@mantel/contract/tracks";
 import { atom, type Atom } from "jotai";
+import type { z } from "zod";
 import { CachedTable } from "./cached-table";
 import type { Connection } from "./connection";
 import { getProgressRecordKey } from "./progress/positions";
@@ -45,11 +46,16 @@ export class ItemStore {
     private readonly connection: Connection,
     private readonly progress: ProgressStore,
   ) {
-    const { store, cache } = connection;
-    const rowStorage = createScopedStorage(cache, "items");
-    const recordStorage = createScopedStorage(cache, "records");
-    this.rows = new CachedTable(store, rowStorage, (value) => rowSchema.safeParse(value).data);
-    this.records = new CachedTable(store, recordStorage, (value) => recordSchema.safeParse(value).data);
+    const { store, cache, downloadStorage } = connection;
+    const createTable = <Row>(scope: string, schema: z.ZodType<Row>): CachedTable<Row> =>
+      new CachedTable(
+        store,
+        createScopedStorage(cache, scope),
+        createScopedStorage(downloadStorage, scope),
+        (value) => schema.safeParse(value).data,
+      );
+    this.rows = createTable<ItemFields>("items", rowSchema);
+    this.records = createTable("records", recordSchema);
   }
 
   get savedCount(): number {
@@ -91,6 +97,17 @@ export class ItemStore {
     return item;
   }
 
+  /** Keeps the items and their records on disk, outside the cache. */
+  pin(itemIds: string[]): void {
+    this.rows.pin(itemIds);
+    this.records.pin(this.listRecordKeys(itemIds));
+  }
+
+  unpinExcept(retainedIds: Set<string>): void {
+    this.records.unpinExcept(new Set(this.listRecordKeys([...retainedIds])));
+    this.rows.unpinExcept(retainedIds);
+  }
+
   receiveTracks(trackList: TrackList): void {
     const items = trackList.flatMap(({ album, tracks }) => [
       album,
@@ -127,6 +144,12 @@ export class ItemStore {
       itemIds.filter((id) => this.records.savedKeys.has(id) && this.rows.get(id)?.linkMode !== "shared"),
     );
     this.rows.evict(itemIds);
+  }
+
+  /** A track has no record. */
+  private listRecordKeys(itemIds: string[]): string[] {
+    const rows = itemIds.flatMap((itemId) => this.rows.get(itemId) ?? []);
+    return rows.filter(({ kind }) => kind !== "track").map(getProgressRecordKey);
   }
 
   private isOutdated(recordKey: string, record: Progress | null): boolean {

@@ -1,3 +1,5 @@
+import type { ItemKind } from "@mantel/contract/items";
+import type { PlaybackRequest } from "@mantel/contract/playback";
 import { z } from "zod";
 import type { Preference } from "./preference-store";
 
@@ -32,6 +34,15 @@ export const QUALITY_LIMITS: Record<Quality, QualityLimit> = {
   "720p": { maxHeight: 720, maxVideoBitrate: 4_000_000, maxAudioBitrate: 260_000 },
   "480p": { maxHeight: 480, maxVideoBitrate: 1_500_000, maxAudioBitrate: 130_000 },
 };
+
+export function getQualityLimits(
+  kind: ItemKind,
+  quality: Quality,
+): Pick<PlaybackRequest, "maxHeight" | "maxBitrate"> {
+  const { maxHeight, maxVideoBitrate, maxAudioBitrate } = QUALITY_LIMITS[quality];
+  const isVideo = kind === "movie" || kind === "episode";
+  return isVideo ? { maxHeight, maxBitrate: maxVideoBitrate } : { maxBitrate: maxAudioBitrate };
+}
 
 export const CELLULAR_QUALITY: Preference<Quality> = {
   key: "playback.cellularQuality",

@@ -6,10 +6,11 @@ import { isNotFound } from "../api/errors";
 import { getHome } from "../api/items";
 import { CachedTable } from "./cached-table";
 import type { Connection } from "./connection";
-import { extractItems, resolveItems } from "./item-references";
+import { extractItems, listReferencedIds, resolveItems } from "./item-references";
 import type { ItemStore } from "./item-store";
 import type { PendingWrite } from "./pending-writes";
 import { ResponseIndex, type RetainedEntries } from "./response-index";
+import { createScopedStorage } from "./storage";
 import type { EffectSource, WriteEffect } from "./write-effects";
 
 interface ResponseRules {
@@ -35,7 +36,8 @@ export class ResponseStore {
     private readonly items: ItemStore,
     private readonly rules: ResponseRules,
   ) {
-    this.table = new CachedTable(connection.store, connection.cache, (value) => value);
+    const pinnedStorage = createScopedStorage(connection.downloadStorage, "responses");
+    this.table = new CachedTable(connection.store, connection.cache, pinnedStorage, (value) => value);
     this.index = new ResponseIndex(connection.cache, this.table, items, rules.listRetainedEntries);
     this.pendingEffectsAtom = atom((get) =>
       get(connection.pendingWrites.stateAtom).writes.flatMap((write) => this.listEffects(get, write)),
@@ -86,6 +88,7 @@ export class ResponseStore {
     const { skeleton, items } = extractItems(data);
     this.items.receive(items, shouldSave);
     this.items.receiveRecords(items, recordVersion, shouldSave);
+    if (this.table.pinnedKeys.has(path)) this.items.pin(listReferencedIds(skeleton));
     this.table.set([[path, skeleton]], shouldSave);
     if (shouldSave) this.index.recordWrite(path, JSON.stringify(data).length);
   }
@@ -98,8 +101,25 @@ export class ResponseStore {
     if (JSON.stringify(skeleton) === JSON.stringify(extractItems(previousData).skeleton)) return;
     this.lastUpdates.set(endpoint.path, ++this.updateCount);
     this.items.receive(items, true);
+    if (this.isPinned(endpoint)) this.items.pin(listReferencedIds(skeleton));
     this.table.set([[endpoint.path, skeleton]], true);
     this.index.recordWrite(endpoint.path, JSON.stringify(data).length);
+  }
+
+  isPinned({ path }: Endpoint): boolean {
+    return this.table.pinnedKeys.has(path);
+  }
+
+  /** Keeps the stored response and its items on disk, outside the cache. Later responses replace it; a 404 doesn't. */
+  pin({ path }: Endpoint): void {
+    this.items.pin(listReferencedIds(this.table.get(path)));
+    this.table.pin([path]);
+  }
+
+  /** Returns the IDs of the items that the remaining pinned responses reference. */
+  unpinExcept(retainedPaths: Set<string>): string[] {
+    this.table.unpinExcept(retainedPaths);
+    return [...this.table.pinnedKeys].flatMap((path) => listReferencedIds(this.table.get(path)));
   }
 
   /** Keeps the effects of a write that is about to leave the queue. */

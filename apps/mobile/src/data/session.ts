@@ -159,7 +159,7 @@ export const signOutAtom = atom(null, async (get, set, reference: AccountReferen
   get(storesByKeyAtom).delete(stores.key);
   const bookRemoval = get(platformAtom).files.removeDirectory(stores.key);
   await Promise.all([
-    Promise.allSettled([revocation, bookRemoval, Image.clearDiskCache()]),
+    Promise.allSettled([revocation, bookRemoval, stores.downloads?.destroy(), Image.clearDiskCache()]),
     stores.destroy(),
     stores.pinStore.destroy(),
   ]);

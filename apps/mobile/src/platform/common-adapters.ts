@@ -24,6 +24,7 @@ export const commonAdapters = {
   secureStorage,
   durableStorage: createSqliteStorage("durable.db"),
   cacheStorage: createSqliteStorage("cache.db"),
+  downloadStorage: createSqliteStorage("downloads.db"),
   files,
   getImageCacheSizeBytes,
   findCachedImage,

@@ -2,6 +2,7 @@ import * as ExpoHaptics from "expo-haptics";
 import { lockAsync, OrientationLock, unlockAsync } from "expo-screen-orientation";
 import { Dimensions, Platform } from "react-native";
 import { commonAdapters } from "./common-adapters";
+import { downloadFiles } from "./download-files";
 import { NativeWebView } from "./native-web-view";
 import type { Haptics, Orientation, PlatformAdapters } from "./types";
 import { unzip } from "./zip";
@@ -43,6 +44,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     haptics,
     orientation,
     unzip,
+    downloadFiles,
     WebView: NativeWebView,
   };
 }

@@ -15,6 +15,7 @@ export function createTelevisionAdapters(): PlatformAdapters {
     haptics: inertHaptics,
     orientation: inertOrientation,
     unzip: null,
+    downloadFiles: null,
     WebView: null,
   };
 }

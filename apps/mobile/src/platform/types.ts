@@ -2,6 +2,7 @@ import type { DeviceProfile } from "@mantel/contract/playback";
 import type { createVideoPlayer, VideoAirPlayButtonProps, VideoView, VideoViewProps } from "expo-video";
 import type { ComponentType, Ref } from "react";
 import type { Audio } from "./audio-types";
+import type { DownloadFiles } from "./download-types";
 import type { Remote } from "./remote-types";
 
 /** The Keychain or Keystore. Keys contain only letters, digits, `.`, `-` and `_`. */
@@ -113,6 +114,10 @@ export interface PlatformAdapters {
   durableStorage: KeyValueStorage;
   /** Server responses; the system may purge it. */
   cacheStorage: KeyValueStorage;
+  /** The downloads, and the items and responses that they need. */
+  downloadStorage: KeyValueStorage;
+  /** Null on a television. */
+  downloadFiles: DownloadFiles | null;
   /** The disk space that expo-image uses for artwork. */
   getImageCacheSizeBytes: () => number;
   /** A URI that loads the cached copy of `image` without a request, or null when there is none. */

@@ -3,11 +3,12 @@ import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobil
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
 import { browserAudio } from "./browser-audio";
+import { browserDownloadFiles } from "./browser-download-files";
 import { browserFiles, unzipBrowserFile } from "./browser-files";
 import { findLoadedImage } from "./browser-image-cache";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView, createBrowserVideoPlayer } from "./browser-video-view";
-import { createBrowserStorage } from "./browser-storage";
+import { createBrowserStorage, loadIndexedStorage } from "./browser-storage";
 import { CHROMIUM_DEVICE_PROFILE } from "./chromium-profile";
 import { IframeWebView } from "./iframe-web-view";
 import { createKeyboardRemote } from "./keyboard-remote";
@@ -28,7 +29,7 @@ function createSecureStorage(): SecureStorage {
   return { ...storage, removeItem: (key) => Promise.resolve(storage.removeItems([key])) };
 }
 
-export function createPreviewAdapters(device: Device): PlatformAdapters {
+export async function createPreviewAdapters(device: Device): Promise<PlatformAdapters> {
   const serverPort = process.env.EXPO_PUBLIC_SERVER_PORT;
   return {
     isTelevision: device.formFactor === "tv",
@@ -42,6 +43,8 @@ export function createPreviewAdapters(device: Device): PlatformAdapters {
     secureStorage: createSecureStorage(),
     durableStorage: createBrowserStorage("durable"),
     cacheStorage: createBrowserStorage("cache"),
+    downloadStorage: await loadIndexedStorage("downloads"),
+    downloadFiles: device.formFactor === "tv" ? null : browserDownloadFiles,
     // A page can't measure the browser's cache, and has no system views to recolour.
     getImageCacheSizeBytes: () => 0,
     findCachedImage: findLoadedImage,

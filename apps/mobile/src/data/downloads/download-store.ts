@@ -1,0 +1,226 @@
+import { MAXIMUM_DOWNLOAD_ITEM_COUNT, type DownloadRequest } from "@mantel/contract/downloads";
+import type { Item } from "@mantel/contract/items";
+import { atom } from "jotai";
+import { AppState } from "react-native";
+import { deleteDownload, postDownloadAccess } from "../../api/downloads";
+import type { DownloadFiles } from "../../platform/download-types";
+import type { NetworkState, PlatformAdapters } from "../../platform/types";
+import type { Connection } from "../connection";
+import type { ItemStore } from "../item-store";
+import { AUDIO_LANGUAGE, getQualityLimits, SUBTITLE_LANGUAGE } from "../playback-preferences";
+import type { PreferenceStore } from "../preference-store";
+import type { ResponseStore } from "../response-store";
+import { DownloadDirectory } from "./download-directory";
+import { DownloadIndex, type DownloadEntry, type DownloadFailure } from "./download-index";
+import { DownloadPins } from "./download-pins";
+import { DOWNLOAD_ONLY_ON_WIFI } from "./download-preferences";
+import { DownloadQueue } from "./download-queue";
+
+/** After these, Retry continues from the bytes that have arrived. Any other failure removes them. */
+const RESUMABLE_FAILURES: DownloadFailure[] = ["connectionLost", "serverError"];
+
+export type DownloadChoices = Pick<DownloadEntry, "quality" | "versionId" | "audioTrack" | "allowsCellular">;
+
+export interface DownloadStoreOptions extends Connection {
+  items: ItemStore;
+  responses: ResponseStore;
+  preferences: PreferenceStore;
+  files: DownloadFiles;
+  platform: Pick<PlatformAdapters, "network" | "deviceProfile">;
+}
+
+/** One account's downloads. The queue runs only between `start` and the call of its result. */
+export class DownloadStore {
+  readonly index: DownloadIndex;
+  readonly directory: DownloadDirectory;
+  readonly queue: DownloadQueue;
+  /** Null while the store is stopped. */
+  readonly networkAtom = atom<NetworkState | null>(null);
+  private readonly pins: DownloadPins;
+
+  constructor(private readonly options: DownloadStoreOptions) {
+    const { key, store, client, downloadStorage, items, responses, files } = options;
+    this.index = new DownloadIndex(store, downloadStorage);
+    this.directory = new DownloadDirectory(files, key);
+    this.pins = new DownloadPins(items, responses);
+    this.queue = new DownloadQueue({
+      store,
+      client,
+      index: this.index,
+      directory: this.directory,
+      pins: this.pins,
+      createRequest: (entry) => this.createRequest(entry),
+      canRun: (entry) => this.canRun(entry),
+      onEnd: (itemId, failure) => this.endDownload(itemId, failure),
+    });
+  }
+
+  /** Returns the function that stops it. */
+  start(): () => void {
+    const { store, addressAtom, isOfflineAtom, preferences, platform } = this.options;
+    let isStopped = false;
+    let baseUrl = store.get(addressAtom).url;
+    const updateRuns = (): void => this.queue.updateRuns();
+    const setNetwork = (state: NetworkState | null): void => {
+      store.set(this.networkAtom, isStopped ? null : state);
+      updateRuns();
+    };
+    // Without an answer, every download stays.
+    const checkAccess = (): void => void this.removeRevoked().catch(() => {});
+    const appStateSubscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") checkAccess();
+    });
+    const unsubscribers = [
+      platform.network.subscribe(setNetwork),
+      store.sub(preferences.getAtom(DOWNLOAD_ONLY_ON_WIFI), updateRuns),
+      store.sub(isOfflineAtom, () => {
+        updateRuns();
+        if (!store.get(isOfflineAtom)) checkAccess();
+      }),
+      () => appStateSubscription.remove(),
+      store.sub(addressAtom, () => {
+        const { url, trust } = store.get(addressAtom);
+        // A running transfer holds a signed URL of the previous address.
+        if (url !== baseUrl || trust === "untrusted") void this.queue.abortRuns();
+        baseUrl = url;
+      }),
+    ];
+    // An event that arrives first is newer than this answer.
+    void platform.network.getState().then((state) => setNetwork(store.get(this.networkAtom) ?? state));
+    checkAccess();
+    void this.removeOrphanedFiles();
+    return () => {
+      isStopped = true;
+      for (const unsubscribe of unsubscribers) unsubscribe();
+      setNetwork(null);
+    };
+  }
+
+  /** Queues each item that has no download yet. `sizeBytes` may be approximate. */
+  add(requests: { item: Item; sizeBytes: number }[], choices: DownloadChoices): void {
+    const newRequests = requests.filter(({ item }) => !this.index.getEntry(item.id));
+    const newItems = newRequests.map(({ item }) => item);
+    this.options.items.receive(newItems, false);
+    this.options.items.pin(newItems.map(({ id }) => id));
+    const lastSequenceNumber = this.index.listEntries().at(-1)?.sequenceNumber ?? 0;
+    this.index.setEntries(
+      newRequests.map(({ item: { id, kind, parentId }, sizeBytes }, requestIndex) => ({
+        ...choices,
+        itemId: id,
+        kind,
+        groupId: (kind !== "gallery" && parentId) || id,
+        state: "queued",
+        sizeBytes,
+        sequenceNumber: lastSequenceNumber + requestIndex + 1,
+      })),
+    );
+    this.queue.updateRuns();
+  }
+
+  pause(itemIds: string[]): void {
+    const queuedIds = itemIds.filter((itemId) => this.index.getEntry(itemId)?.state === "queued");
+    this.index.updateEntries(queuedIds, { state: "paused" });
+    this.queue.updateRuns();
+  }
+
+  /** Continues paused downloads, and retries failed ones. */
+  resume(itemIds: string[], changes: Pick<DownloadEntry, "allowsCellular"> = {}): void {
+    const incompleteIds = itemIds.filter((itemId) => this.index.getEntry(itemId)?.state !== "complete");
+    this.index.updateEntries(incompleteIds, { ...changes, state: "queued", failure: undefined });
+    this.queue.updateRuns();
+  }
+
+  /** Cancels the downloads, or deletes their files. */
+  async remove(itemIds: string[]): Promise<void> {
+    const entries = itemIds.flatMap((itemId) => this.index.getEntry(itemId) ?? []);
+    if (entries.length === 0) return;
+    this.index.removeEntries(entries);
+    await this.queue.abortRuns(itemIds);
+    for (const entry of entries) this.releaseOnServer(entry);
+    this.pins.unpinExcept(this.index.listEntries());
+    for (const groupId of new Set(entries.map((entry) => entry.groupId)))
+      await this.removeUnusedFiles(groupId);
+  }
+
+  /** Removes the downloads that the account may no longer see. One that the server has lost stays. */
+  async removeRevoked(): Promise<void> {
+    const itemIds = this.index.listEntries().map(({ itemId }) => itemId);
+    for (let start = 0; start < itemIds.length; start += MAXIMUM_DOWNLOAD_ITEM_COUNT) {
+      const batchIds = itemIds.slice(start, start + MAXIMUM_DOWNLOAD_ITEM_COUNT);
+      const access = await this.options.client.send(postDownloadAccess(batchIds));
+      await this.remove(batchIds.filter((itemId) => access[itemId] === "revoked"));
+    }
+  }
+
+  /** Deletes the directories that a kill during a removal has left. */
+  async removeOrphanedFiles(): Promise<void> {
+    const storedGroupIds = await this.directory.listGroupIds();
+    const groupIds = new Set(this.index.listEntries().map(({ groupId }) => groupId));
+    for (const groupId of storedGroupIds) if (!groupIds.has(groupId)) await this.removeUnusedFiles(groupId);
+  }
+
+  /** For a sign-out. */
+  async destroy(): Promise<void> {
+    this.index.removeEntries(this.index.listEntries());
+    await this.queue.abortRuns();
+    await this.directory.removeAll();
+  }
+
+  /** Whether `entry` is held back only because the device is on cellular. */
+  isWaitingForWifi(entry: DownloadEntry): boolean {
+    const { store, preferences } = this.options;
+    const isCellular = store.get(this.networkAtom)?.isCellular ?? false;
+    return isCellular && !entry.allowsCellular && preferences.get(DOWNLOAD_ONLY_ON_WIFI);
+  }
+
+  private canRun(entry: DownloadEntry): boolean {
+    const { store, isOfflineAtom } = this.options;
+    const isConnected = store.get(this.networkAtom)?.isConnected ?? false;
+    return isConnected && !store.get(isOfflineAtom) && !this.isWaitingForWifi(entry);
+  }
+
+  private createRequest({ itemId, kind, quality, versionId, audioTrack }: DownloadEntry): DownloadRequest {
+    const { platform, preferences } = this.options;
+    return {
+      ...getQualityLimits(kind, quality),
+      itemId,
+      versionId,
+      audioTrack,
+      profile: platform.deviceProfile,
+      audioLanguage: preferences.get(AUDIO_LANGUAGE),
+      subtitleLanguage: preferences.get(SUBTITLE_LANGUAGE),
+    };
+  }
+
+  private async endDownload(itemId: string, failure: DownloadFailure | null): Promise<void> {
+    const entry = this.index.getEntry(itemId);
+    if (!entry) return;
+    if (failure && RESUMABLE_FAILURES.includes(failure)) {
+      return this.index.updateEntries([itemId], { state: "failed", failure });
+    }
+    if (failure) {
+      // First, because a full disk has no room for the entry's new state.
+      await this.removeUnusedFiles(entry.groupId, itemId);
+      this.index.removeManifests([itemId]);
+    }
+    const state = failure ? "failed" : "complete";
+    this.index.updateEntries([itemId], { state, failure: failure ?? undefined, downloadId: undefined });
+    this.releaseOnServer(entry);
+    // An earlier attempt may have received files of a source that has changed since.
+    if (!failure) await this.removeUnusedFiles(entry.groupId);
+  }
+
+  /** The server also deletes a download after seven days, so a failure needs no handling. */
+  private releaseOnServer({ downloadId }: DownloadEntry): void {
+    if (downloadId) this.options.client.send(deleteDownload(downloadId)).catch(() => {});
+  }
+
+  private removeUnusedFiles(groupId: string, discardedItemId?: string): Promise<void> {
+    return this.directory.removeOtherFiles(groupId, () =>
+      this.index
+        .listEntries()
+        .filter((entry) => entry.groupId === groupId && entry.itemId !== discardedItemId)
+        .flatMap(({ itemId }) => this.index.getManifest(itemId)?.files ?? []),
+    );
+  }
+}
