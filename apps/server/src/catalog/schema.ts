@@ -19,6 +19,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { sortKeyColumn, timestampColumn } from "../database/columns";
 import type { MediaStreams } from "../formats/media-streams";
+import type { ProviderIds } from "../formats/provider-ids";
 import { libraries } from "./library-schema";
 
 /** A stored metadata layer. Artwork is uploaded or downloaded, so it isn't among `METADATA_FIELDS`. */
@@ -63,7 +64,7 @@ export const items = pgTable(
     albumTitle: text(),
     seriesTitle: text(),
     seasonNumber: integer(),
-    episodeNumber: integer(),
+    episodeNumber: doublePrecision(),
     lastEpisodeNumber: integer(),
     discNumber: integer(),
     trackNumber: integer(),
@@ -151,7 +152,7 @@ export const itemAliases = pgTable(
   (table) => [index("item_aliases_by_item").on(table.itemId)],
 );
 
-/** A version of a movie or episode, a part of an audiobook, or the one file of any other item. */
+/** A version of a video or a part of one, a part of an audiobook, or the one file of any other item. */
 export const mediaFiles = pgTable(
   "media_files",
   {
@@ -180,7 +181,13 @@ export const mediaFiles = pgTable(
     status: text().$type<FileStatus>().notNull(),
     error: text(),
     versionLabel: text(),
-    /** Offset of an audiobook part on the item's timeline; 0 for every other file. */
+    /** Equal for the files that are the parts of one version of a video. Null for every other file. */
+    partGroup: text(),
+    /** True if the names in the file's `partGroup` show that it lacks a part. */
+    hasMissingPart: boolean().notNull().default(false),
+    /** Of the file's movie or series, as its names and its NFO state them. */
+    providerIds: jsonb().$type<ProviderIds>(),
+    /** Offset of a part on the timeline of its audiobook or version; 0 for every other file. */
     startMs: bigint({ mode: "number" }).notNull().default(0),
     durationMs: bigint({ mode: "number" }),
     /** The usual extension of the file's real container, such as `mp4`, `mkv`, `m4a`, `mp3` or `cbz`. */

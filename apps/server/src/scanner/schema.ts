@@ -1,6 +1,16 @@
 import type { ScanStatus, ScanTrigger } from "@mantel/contract/library-management";
 import { sql } from "drizzle-orm";
-import { bigserial, index, integer, json, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  bigserial,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { libraries } from "../catalog/library-schema";
 import { timestampColumn } from "../database/columns";
 import type { ScanUnit } from "./works";
@@ -50,3 +60,18 @@ export const scanBatches = pgTable("scan_batches", {
     .references(() => scans.id, { onDelete: "cascade" }),
   units: json().$type<BatchUnit[]>().notNull(),
 });
+
+/** Media that the latest scan found in a format that the library doesn't read. No item refers to such a file. */
+export const skippedFiles = pgTable(
+  "skipped_files",
+  {
+    libraryId: uuid()
+      .notNull()
+      .references(() => libraries.id, { onDelete: "cascade" }),
+    rootPath: text().notNull(),
+    /** Relative to `rootPath`. A disc structure has one row, for its directory. */
+    relativePath: text().notNull(),
+    reason: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.libraryId, table.rootPath, table.relativePath] })],
+);

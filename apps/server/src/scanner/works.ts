@@ -2,6 +2,7 @@ import type { ItemFormat, ItemKind } from "@mantel/contract/items";
 import type { ArtworkSource } from "../catalog/artwork-source";
 import type { ChapterEntry, Metadata } from "../formats/metadata";
 import type { MediaProperties } from "../formats/probe";
+import type { ProviderIds } from "../formats/provider-ids";
 import type { FileEntry } from "./directory-contents";
 import type { Sidecars } from "./sidecars";
 import type { UnitReader } from "./unit-reader";
@@ -41,6 +42,9 @@ export interface ItemDraft {
 export interface FileDraft extends Partial<MediaProperties> {
   entry: FileEntry;
   versionLabel?: string;
+  partGroup?: string;
+  hasMissingPart?: boolean;
+  providerIds?: ProviderIds;
   startMs?: number;
   /** Equal for the files of a directory that must be described together, such as the tracks of an album. */
   groupKey?: string;
