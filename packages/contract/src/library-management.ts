@@ -55,7 +55,7 @@ export type CreateLibraryRequest = z.infer<typeof createLibraryRequestSchema>;
 export const updateLibraryRequestSchema = createLibraryRequestSchema.omit({ kind: true }).partial();
 export type UpdateLibraryRequest = z.infer<typeof updateLibraryRequestSchema>;
 
-export const fileStatusSchema = z.enum(["indexed", "unreadable", "missing"]);
+export const fileStatusSchema = z.enum(["indexed", "unreadable", "missing", "skipped"]);
 export type FileStatus = z.infer<typeof fileStatusSchema>;
 
 export const libraryFileSchema = z.object({
@@ -64,7 +64,7 @@ export const libraryFileSchema = z.object({
   path: z.string(),
   status: fileStatusSchema,
   itemId: idSchema.nullable(),
-  /** Why the file is unreadable, or which of an indexed file's metadata was skipped. */
+  /** Why the file is unreadable or skipped, or which of an indexed file's metadata was skipped. */
   error: z.string().nullable(),
 });
 export type LibraryFile = z.infer<typeof libraryFileSchema>;

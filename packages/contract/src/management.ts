@@ -73,6 +73,8 @@ export const librarySummarySchema = z.object({
   fileCount: z.number(),
   unreadableFileCount: z.number(),
   missingFileCount: z.number(),
+  /** Media in a format that the library doesn't read. */
+  skippedFileCount: z.number(),
   /** What removing the library deletes. */
   removal: lossSchema,
   /** What purging its missing files deletes, without those of `emptyDirectories`. */

@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from "drizzle-orm";
 import type { Account } from "../accounts/accounts";
 import type { Login } from "../accounts/logins";
 import { findLink } from "../catalog/edition-links";
-import { listPresentFiles, serializeVersion } from "../catalog/media-files";
+import { groupVersions, listPresentFiles, serializeVersion, sumDurationsMs } from "../catalog/media-files";
 import { chapters, items, type MediaFileRow } from "../catalog/schema";
 import { isItemVisible } from "../catalog/viewer-policy";
 import type { Database } from "../database/connection";
@@ -11,6 +11,7 @@ import { parseId, prepareOnce } from "../database/queries";
 import { addStartTimes, addTextLocators } from "../editions/linked-chapters";
 import { createNotFoundError } from "../http/errors";
 import { loadItems } from "../progress/item-selection";
+import { groupBy } from "../utilities/group-by";
 import { listEpisodes } from "./episodes";
 import { chooseNextEpisode } from "./next-episode";
 
@@ -83,10 +84,15 @@ async function findNextItemId(database: Database, account: Account, item: Item):
 }
 
 function listVersions(item: Item, indexedFiles: MediaFileRow[]): MediaVersion[] {
-  const versions = indexedFiles.map((file) => serializeVersion(item.id, file));
-  const [firstPart] = versions;
-  if (item.kind !== "audiobook" || !firstPart) return versions;
-  return [{ ...firstPart, sizeBytes: versions.reduce((total, { sizeBytes }) => total + sizeBytes, 0) }];
+  const versions =
+    item.kind === "audiobook"
+      ? [...groupBy(indexedFiles, ({ itemId }) => itemId).values()]
+      : groupVersions(indexedFiles);
+  return versions.map((files) => ({
+    ...serializeVersion(item.id, files[0]),
+    sizeBytes: files.reduce((total, { sizeBytes }) => total + sizeBytes, 0),
+    durationMs: sumDurationsMs(files) || null,
+  }));
 }
 
 export async function getItemDetail(

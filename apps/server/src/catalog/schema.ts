@@ -178,7 +178,7 @@ export const mediaFiles = pgTable(
     hasMoved: boolean().notNull().default(false),
     /** In a partial unit, what the file must be described together with; see `scanner/partial-units.ts`. */
     groupKey: text(),
-    status: text().$type<FileStatus>().notNull(),
+    status: text().$type<Exclude<FileStatus, "skipped">>().notNull(),
     error: text(),
     versionLabel: text(),
     /** Equal for the files that are the parts of one version of a video. Null for every other file. */

@@ -13,9 +13,11 @@ export interface FileEntry {
   error?: string;
 }
 
-/** Both lists are in order of name. */
+/** The lists are in order of name. */
 export interface DirectoryContents {
   files: FileEntry[];
+  /** Of the files with any other extension, which aren't examined. */
+  otherFilePaths: string[];
   directoriesAndLinks: Dirent[];
 }
 
@@ -51,14 +53,16 @@ export async function readDirectoryContents(
   const prefix = segments.map((segment) => `${segment}/`).join("");
   const allEntries = await readdir(`${rootPath}/${prefix}`);
   if (segments.length > 0 && allEntries.some(({ name }) => isIgnoreMarker(name)))
-    return { files: [], directoriesAndLinks: [] };
+    return { files: [], otherFilePaths: [], directoriesAndLinks: [] };
 
   const entries = allEntries
     .filter(({ name }) => !isSystemName(name))
     .sort((first, second) => (first.name < second.name ? -1 : 1));
-  const filePaths = entries
-    .filter((entry) => !entry.isDirectory() && extensions.has(getExtension(entry.name)))
-    .map(({ name }) => prefix + name);
+  const [filePaths, otherFilePaths]: [string[], string[]] = [[], []];
+  for (const entry of entries) {
+    if (!entry.isDirectory())
+      (extensions.has(getExtension(entry.name)) ? filePaths : otherFilePaths).push(prefix + entry.name);
+  }
   const files: FileEntry[] = [];
   for (let start = 0; start < filePaths.length; start += STAT_BATCH_SIZE) {
     const paths = filePaths.slice(start, start + STAT_BATCH_SIZE);
@@ -68,6 +72,7 @@ export async function readDirectoryContents(
   }
   return {
     files,
+    otherFilePaths,
     directoriesAndLinks: entries.filter((entry) => entry.isDirectory() || entry.isSymbolicLink()),
   };
 }

@@ -13,6 +13,7 @@ import { listUnits } from "./list-units";
 import { assertRootsAvailable } from "./roots";
 import { addScanCounts } from "./scans";
 import type { BatchUnit, ScanRow } from "./schema";
+import { SkippedFileCollector } from "./store/skipped-files";
 import { UnitReader } from "./unit-reader";
 import { countFiles, type ScanUnit } from "./works";
 
@@ -109,6 +110,7 @@ export async function discoverChanges(
   const outdatedUnits: BatchUnit[] = [];
   const dividedUnits = new Set<ScanUnit>();
   const units: BatchUnit[] = [];
+  const skippedFiles = new SkippedFileCollector(library);
   let counts = { changed: 0, unchanged: 0, deferred: 0 };
 
   async function reportProgress(): Promise<void> {
@@ -124,7 +126,12 @@ export async function discoverChanges(
 
   for (const rootPath of library.paths) {
     const unseenInRoot = unseenFiles.get(rootPath);
-    for await (const { unit, dividedUnit } of listUnits(rootPath, scanner, unseenInRoot)) {
+    for await (const { unit, dividedUnit } of listUnits(
+      rootPath,
+      scanner,
+      unseenInRoot,
+      skippedFiles.addListing,
+    )) {
       abortSignal.throwIfAborted();
       const state = compareUnit(unseenFiles, unit);
       for (const { path } of unit.files) unseenInRoot?.delete(path);
@@ -155,5 +162,6 @@ export async function discoverChanges(
     { units, vanishedPaths },
     abortSignal,
   );
+  await skippedFiles.storeChanges(database);
   return { outdatedUnits, dividedUnits: [...dividedUnits], hasInvalidatedSiblings };
 }

@@ -6,7 +6,7 @@ import type { ScanUnit } from "./works";
  * Stored with each file. Raise it when the scanner would describe the same files differently: scheduled scans
  * then read the files of a lower version again.
  */
-export const SCANNER_VERSION = 1;
+export const SCANNER_VERSION = 2;
 /** Every stored fingerprint includes it. Another value would make all files count as changed. */
 const FINGERPRINT_FORMAT = 1;
 const HASHED_RANGE_BYTES = 8192;

@@ -2,7 +2,7 @@ import { createFingerprint } from "./fingerprints";
 import type { IndexedFile } from "./indexed-files";
 import { divideUnit, MAXIMUM_UNIT_FILE_COUNT } from "./partial-units";
 import type { BatchUnit } from "./schema";
-import { walkLibrary } from "./walk";
+import { walkLibrary, type DirectoryListing } from "./walk";
 import type { KindScanner, ScanUnit } from "./works";
 
 interface ListedUnit {
@@ -30,8 +30,10 @@ export async function* listUnits(
   rootPath: string,
   scanner: KindScanner,
   unseenFiles = new Map<string, IndexedFile>(),
+  onListing?: (listing: DirectoryListing) => void,
 ): AsyncGenerator<ListedUnit> {
   for await (const listing of walkLibrary(rootPath, scanner)) {
+    onListing?.(listing);
     const { segments } = listing;
     let isIncomplete = false;
     for (const directory of listing.unreadableDirectories) {

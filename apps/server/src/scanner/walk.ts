@@ -17,6 +17,9 @@ export interface DirectoryListing {
   /** By path relative to this directory. Includes the files of merged directories. */
   files: Map<string, FileEntry>;
   unreadableDirectories: FileEntry[];
+  /** What `WalkRules` leave out, relative to the root. */
+  otherFilePaths: string[];
+  skippedDirectoryPaths: string[];
 }
 
 export interface WalkRules {
@@ -100,9 +103,11 @@ async function addContents(
     const treatment = walk.rules.classifyDirectory?.(entry.name, child.segments.length, parentName);
     if (treatment === "merge")
       subdirectories.push(...(await addContents(walk, listing, child, await readContents(walk, child))));
-    else if (treatment !== "skip") subdirectories.push(child);
+    else if (treatment === "skip") listing.skippedDirectoryPaths.push(child.segments.join("/"));
+    else subdirectories.push(child);
   }
 
+  listing.otherFilePaths = listing.otherFilePaths.concat(contents.otherFilePaths);
   const listingPrefixLength = listing.segments.reduce((length, segment) => length + segment.length + 1, 0);
   for (const file of contents.files) listing.files.set(file.path.slice(listingPrefixLength), file);
   return subdirectories;
@@ -121,6 +126,8 @@ async function* visitDirectory(
     parent,
     files: new Map(),
     unreadableDirectories: [],
+    otherFilePaths: [],
+    skippedDirectoryPaths: [],
   };
   const subdirectories = await addContents(walk, listing, location, contents);
   yield listing;

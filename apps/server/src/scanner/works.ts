@@ -17,6 +17,10 @@ export interface ScanUnit {
   subtitles?: FileEntry[];
   /** The number of media files in the directory, up to 2, where it affects the meaning of a name. */
   siblingCount?: number;
+  /** From the function of this name. Set only where it changes the meaning of the unit's names. */
+  hasAbsoluteNumbers?: true;
+  /** From `splitDoubtfulVersions`: what tells the unit from another with the same episode number. */
+  distinction?: string;
   /** The only entry of `files` is a directory that can't be listed. */
   isDirectory?: boolean;
   /** `files` are only some of those that the kind planned as one unit; see `partial-units.ts`. */
@@ -44,7 +48,6 @@ export interface FileDraft extends Partial<MediaProperties> {
   versionLabel?: string;
   partGroup?: string;
   hasMissingPart?: boolean;
-  providerIds?: ProviderIds;
   startMs?: number;
   /** Equal for the files of a directory that must be described together, such as the tracks of an album. */
   groupKey?: string;
@@ -57,6 +60,8 @@ export interface Work {
   ancestors: ItemDraft[];
   files: FileDraft[];
   chapters: ChapterEntry[];
+  /** Of the movie or the series. They keep apart works that have one natural key; see `identity/namesakes.ts`. */
+  providerIds?: ProviderIds;
 }
 
 /** The conventions of one library kind. */

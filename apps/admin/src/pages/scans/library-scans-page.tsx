@@ -106,6 +106,13 @@ export function LibraryScansPage({ libraryId }: { libraryId: string }): ReactNod
             <FileList library={library} status="unreadable" emptyText="None. Every file could be read." />
           </Section>
           <MissingFiles library={library} />
+          <Section title="Skipped files">
+            <FileList
+              library={library}
+              status="skipped"
+              emptyText="None. All media here is in a format that Mantel reads."
+            />
+          </Section>
           <Section title="History">
             <History library={library} />
           </Section>

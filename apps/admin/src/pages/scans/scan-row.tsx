@@ -4,10 +4,15 @@ import { useLibrarySummary } from "../../api/libraries";
 import { formatCount, joinFacts } from "../../ui/format";
 import { LibraryRow, type LibraryRowProps } from "../libraries/library-row";
 
-function describeProblems({ unreadableFileCount, missingFileCount }: LibrarySummary): string {
+function describeProblems({
+  unreadableFileCount,
+  missingFileCount,
+  skippedFileCount,
+}: LibrarySummary): string {
   const problems = joinFacts([
     unreadableFileCount && formatCount(unreadableFileCount, "unreadable file"),
     missingFileCount && formatCount(missingFileCount, "missing file"),
+    skippedFileCount && formatCount(skippedFileCount, "skipped file"),
   ]);
   return problems || "No problem files";
 }

@@ -1,25 +1,132 @@
 import { resolveMetadata } from "../../catalog/precedence";
-import { parseNfo } from "../../formats/nfo";
-import { groupBy } from "../../utilities/group-by";
+import { parseNfoWithIds, type Nfo } from "../../formats/nfo";
+import { compareProviderIds, type ProviderIds } from "../../formats/provider-ids";
+import { groupBy, type NonEmptyArray } from "../../utilities/group-by";
 import type { FileEntry } from "../directory-contents";
-import { isExtrasDirectory } from "../naming/ignored";
-import { parseMovieName, type MovieName } from "../naming/movies";
-import { getStem } from "../naming/names";
+import { isExtraFile, isExtrasDirectory } from "../naming/ignored";
+import { groupMovieParts, parseMovieName, type MovieName } from "../naming/movies";
+import { getStem, parseProviderIds } from "../naming/names";
+import { describeLateStart, isPartDirectory, type VersionName } from "../naming/parts";
 import { createNaturalKey, foldTitle } from "../natural-keys";
-import { findImage, findSidecar } from "../sidecars";
-import type { KindScanner } from "../works";
+import { findImage, findSidecar, type Sidecars } from "../sidecars";
+import type { UnitReader } from "../unit-reader";
+import type { DirectoryListing } from "../walk";
+import { getFileName, type KindScanner, type ScanUnit, type Work } from "../works";
+import { indexSubtitles, isSubtitleDirectory } from "./video-subtitles";
 import {
-  indexSubtitles,
-  isSubtitleDirectory,
-  listVideos,
+  createFileDrafts,
+  describeVideo,
+  listSidecarStems,
+  listVersionEntries,
+  listVideoNames,
   readVersions,
   VIDEO_BATCH_SIZE,
   VIDEO_LIBRARY_EXTENSIONS,
+  type Version,
 } from "./videos";
 
+type Location = Pick<ScanUnit, "segments" | "siblingCount">;
+
+function parseVersionName({ fileName }: VersionName, { segments, siblingCount = 1 }: Location): MovieName {
+  return parseMovieName(fileName, segments.at(-1), siblingCount);
+}
+
 /** Without a year, equal titles in different directories are different movies, as home videos often are. */
-function createMovieKey({ title, year }: MovieName, segments: string[]): string {
-  return createNaturalKey("movie", [foldTitle(title), year ?? segments.join("/").normalize()]);
+function createMovieKey(version: VersionName, location: Location): string {
+  const { title, year, doubtfulText } = parseVersionName(version, location);
+  const distinctions = [doubtfulText && foldTitle(doubtfulText), describeLateStart(version)].filter(Boolean);
+  return createNaturalKey("movie", [
+    foldTitle(title),
+    year ?? location.segments.join("/").normalize(),
+    ...distinctions,
+  ]);
+}
+
+/** A name such as poster.jpg counts only if the movie has `ownDirectory`. */
+function findSidecars(listing: DirectoryListing, stems: string[], ownDirectory?: DirectoryListing): Sidecars {
+  const addSuffixes = (suffixes: string[]): string[] =>
+    stems.flatMap((stem) => suffixes.map((suffix) => stem + suffix));
+  return {
+    nfo: findSidecar(listing, addSuffixes([".nfo"])) ?? findSidecar(ownDirectory, ["movie.nfo"]),
+    poster:
+      findImage(listing, addSuffixes(["-poster", "-cover", ""])) ??
+      findImage(ownDirectory, ["poster", "folder", "cover", "movie", "default"]),
+    backdrop:
+      findImage(listing, addSuffixes(["-fanart", "-backdrop", "-landscape"])) ??
+      findImage(ownDirectory, ["fanart", "backdrop", "background", "art", "backdrop1", "landscape"]),
+  };
+}
+
+function getOwnRole(role: string, version: VersionName): string {
+  return `${role} ${version.fileName}`;
+}
+
+/** Each version's own sidecars, since their NFO files may show that they are different movies. */
+function findOwnSidecars(listing: DirectoryListing, versions: VersionName[]): Sidecars {
+  return Object.fromEntries(
+    versions.flatMap((version) =>
+      Object.entries(findSidecars(listing, listSidecarStems([version]))).map(([role, file]) => [
+        getOwnRole(role, version),
+        file,
+      ]),
+    ),
+  );
+}
+
+interface Movie {
+  versions: NonEmptyArray<Version>;
+  providerIds: ProviderIds;
+  ownNfo: Nfo | undefined;
+}
+
+/** Splits the `versions` of one title and year where their names or NFO files state different provider IDs. */
+async function groupByProviderIds(
+  unit: ScanUnit,
+  versions: Version[],
+  commonNfo: Nfo | undefined,
+  reader: UnitReader,
+): Promise<Movie[]> {
+  const movies: Movie[] = [];
+  for (const version of versions) {
+    const nfoFile = unit.sidecars[getOwnRole("nfo", version.name)];
+    const ownNfo = await reader.readSidecar(nfoFile, (text) => parseNfoWithIds(text, "movie"));
+    const providerIds = {
+      ...(ownNfo ?? commonNfo)?.providerIds,
+      ...parseProviderIds(unit.segments.at(-1) ?? ""),
+      ...parseProviderIds(version.name.fileName),
+    };
+    const movie = movies.find((other) => compareProviderIds(other.providerIds, providerIds) !== "different");
+    movie?.versions.push(version);
+    if (movie) movie.providerIds = { ...providerIds, ...movie.providerIds };
+    else movies.push({ versions: [version], providerIds, ownNfo });
+  }
+  return movies;
+}
+
+function describeMovie(
+  unit: ScanUnit,
+  { versions, providerIds }: Movie,
+  { nfo, poster, backdrop }: { nfo?: Nfo; poster?: FileEntry; backdrop?: FileEntry },
+  reader: UnitReader,
+): Work {
+  const video = describeVideo(versions, reader);
+  const { title, year } = parseVersionName(versions[0].name, unit);
+  return {
+    item: {
+      kind: "movie",
+      naturalKey: createMovieKey(versions[0].name, unit),
+      metadata: resolveMetadata({ sidecar: nfo?.metadata, path: { title, year } }),
+      artwork: reader.createArtwork(poster) ?? video.embeddedCover,
+      backdrop: reader.createArtwork(backdrop) ?? video.frame,
+      ...video.fields,
+    },
+    ancestors: [],
+    files: versions.flatMap((version) =>
+      createFileDrafts(version, parseVersionName(version.name, unit).versionLabel),
+    ),
+    chapters: video.chapters,
+    providerIds,
+  };
 }
 
 export const movieScanner: KindScanner = {
@@ -28,63 +135,47 @@ export const movieScanner: KindScanner = {
 
   classifyDirectory(name, depth, parentName) {
     if (isExtrasDirectory(name, depth)) return "skip";
-    return isSubtitleDirectory(name, depth, parentName) ? "merge" : undefined;
+    return isSubtitleDirectory(name, depth, parentName) || (depth > 1 && isPartDirectory(name))
+      ? "merge"
+      : undefined;
   },
 
   *planUnits(listing) {
     const { segments } = listing;
-    const videos = listVideos(listing);
+    const allVersions = groupMovieParts(listVideoNames(listing), segments.at(-1));
+    const videos = allVersions.filter(({ fileName }) => !isExtraFile(getStem(fileName)));
     const siblingCount = Math.min(videos.length, 2);
-    const movies = groupBy(videos, ([name]) =>
-      createMovieKey(parseMovieName(name, segments.at(-1), siblingCount), segments),
-    );
-    const findSubtitles = indexSubtitles(listing);
-    // A name such as poster.jpg belongs to a movie only in a directory of its own.
+    const movies = groupBy(videos, (version) => createMovieKey(version, { segments, siblingCount }));
+    const findSubtitles = indexSubtitles(listing, allVersions);
     const isOnlyMovie = movies.size === 1;
-    const ownDirectory = isOnlyMovie ? listing : undefined;
     for (const versions of movies.values()) {
-      const names = versions.map(([name]) => name);
-      const stems = [...names.map(getStem), ...(isOnlyMovie ? segments.slice(-1) : [])];
-      const addSuffixes = (suffixes: string[]): string[] =>
-        stems.flatMap((stem) => suffixes.map((suffix) => stem + suffix));
+      const stems = [...listSidecarStems(versions), ...(isOnlyMovie ? segments.slice(-1) : [])];
       yield {
-        files: versions.map(([, file]) => file),
+        files: listVersionEntries(listing, versions),
         siblingCount,
-        subtitles: findSubtitles(names, isOnlyMovie),
+        subtitles: findSubtitles(versions, isOnlyMovie),
         sidecars: {
-          nfo: findSidecar(listing, addSuffixes([".nfo"])) ?? findSidecar(ownDirectory, ["movie.nfo"]),
-          poster:
-            findImage(listing, addSuffixes(["-poster", "-cover", ""])) ??
-            findImage(ownDirectory, ["poster", "folder", "cover", "movie", "default"]),
-          backdrop:
-            findImage(listing, addSuffixes(["-fanart", "-backdrop", "-landscape"])) ??
-            findImage(ownDirectory, ["fanart", "backdrop", "background", "art", "backdrop1", "landscape"]),
+          ...findSidecars(listing, stems, isOnlyMovie ? listing : undefined),
+          ...(versions.length > 1 && findOwnSidecars(listing, versions)),
         },
       };
     }
   },
 
   async describeUnit(unit, reader) {
-    const video = await readVersions(unit, reader);
-    if (!video?.files[0]) return [];
-    const parseName = ({ path }: FileEntry): MovieName =>
-      parseMovieName(path, unit.segments.at(-1), unit.siblingCount ?? 1);
-    const { title, year } = parseName(video.files[0].entry);
-    const sidecar = await reader.readSidecar(unit.sidecars.nfo, (text) => parseNfo(text, "movie"));
-    return [
-      {
-        item: {
-          kind: "movie",
-          naturalKey: createMovieKey({ title, year }, unit.segments),
-          metadata: resolveMetadata({ sidecar, path: { title, year } }),
-          artwork: reader.createArtwork(unit.sidecars.poster) ?? video.embeddedCover,
-          backdrop: reader.createArtwork(unit.sidecars.backdrop) ?? video.frame,
-          ...video.fields,
-        },
-        ancestors: [],
-        files: video.files.map((file) => ({ ...file, versionLabel: parseName(file.entry).versionLabel })),
-        chapters: video.chapters,
-      },
-    ];
+    const fileNames = unit.files.map((file) => getFileName(unit, file));
+    const versions = await readVersions(unit, groupMovieParts(fileNames, unit.segments.at(-1)), reader);
+    if (versions.length === 0) return [];
+    const commonNfo = await reader.readSidecar(unit.sidecars.nfo, (text) => parseNfoWithIds(text, "movie"));
+    const movies = await groupByProviderIds(unit, versions, commonNfo, reader);
+    return movies.map((movie) => {
+      const getOwnSidecar = (role: string): FileEntry | undefined =>
+        unit.sidecars[getOwnRole(role, movie.versions[0].name)];
+      const sidecars =
+        movies.length === 1
+          ? { ...unit.sidecars, nfo: commonNfo }
+          : { nfo: movie.ownNfo, poster: getOwnSidecar("poster"), backdrop: getOwnSidecar("backdrop") };
+      return describeMovie(unit, movie, sidecars, reader);
+    });
   },
 };

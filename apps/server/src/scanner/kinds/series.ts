@@ -1,21 +1,31 @@
 import { basename } from "node:path";
 import { resolveMetadata } from "../../catalog/precedence";
-import { parseYear } from "../../formats/metadata";
-import { parseNfo } from "../../formats/nfo";
+import { parseYear, type Metadata } from "../../formats/metadata";
+import { parseNfo, parseNfoWithIds } from "../../formats/nfo";
 import { groupBy } from "../../utilities/group-by";
 import { createNaturalSortKey } from "../../utilities/natural-order";
-import { parseEpisodeName, parseSeasonDirectory, type EpisodeName } from "../naming/episodes";
+import { hasAbsoluteNumbers, isEpisodeExtra, splitDoubtfulVersions } from "../naming/episode-groups";
+import {
+  groupEpisodeParts,
+  parseEpisodeName,
+  parseSeasonDirectory,
+  type EpisodeName,
+} from "../naming/episodes";
 import { isExtrasDirectory } from "../naming/ignored";
-import { getStem } from "../naming/names";
+import { getStem, parseProviderIds } from "../naming/names";
+import { describeLateStart, type VersionName } from "../naming/parts";
 import { createNaturalKey, foldTitle } from "../natural-keys";
 import { findImage, findSidecar } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { DirectoryListing } from "../walk";
-import type { ItemDraft, KindScanner, ScanUnit } from "../works";
+import { getFileName, type ItemDraft, type KindScanner, type ScanUnit } from "../works";
+import { indexSubtitles, isSubtitleDirectory } from "./video-subtitles";
 import {
-  indexSubtitles,
-  isSubtitleDirectory,
-  listVideos,
+  createFileDrafts,
+  describeVideo,
+  listSidecarStems,
+  listVersionEntries,
+  listVideoNames,
   readVersions,
   VIDEO_BATCH_SIZE,
   VIDEO_LIBRARY_EXTENSIONS,
@@ -28,15 +38,47 @@ function getSeasonOrder(seasonNumber: number): number {
   return seasonNumber === 0 ? SPECIALS_ORDER : seasonNumber;
 }
 
-function createEpisodeKey(name: EpisodeName, fileName: string): string {
-  const position =
-    name.episodeNumber ?? `${name.airDate} ${foldTitle(name.title ?? (name.airDate ? "" : fileName))}`;
+interface Video {
+  version: VersionName;
+  name: EpisodeName;
+}
+
+function createEpisodeKey({ version, name }: Video, distinction?: string): string {
+  const { episodeNumber, airDate, title } = name;
+  const position = episodeNumber ?? `${airDate} ${foldTitle(title ?? (airDate ? "" : version.fileName))}`;
+  const distinctions = [
+    name.lastEpisodeNumber,
+    ...name.sections,
+    episodeNumber === undefined ? name.videoId : undefined,
+    describeLateStart(version),
+    distinction,
+  ];
   return createNaturalKey("episode", [
     foldTitle(name.seriesTitle),
     name.seriesYear,
     name.seasonNumber,
     position,
+    ...distinctions.filter(Boolean),
   ]);
+}
+
+function parseVideo(
+  version: VersionName,
+  { segments, rootPath }: Pick<ScanUnit, "segments" | "rootPath">,
+  isAbsolute?: boolean,
+): Video {
+  return { version, name: parseEpisodeName(version.fileName, segments, basename(rootPath), isAbsolute) };
+}
+
+function removeExtras(videos: Video[]): Video[] {
+  const episodes = groupBy(
+    videos,
+    ({ name }) => `${name.seasonNumber} ${name.episodeNumber} ${name.airDate}`,
+  );
+  return [...episodes.values()].flatMap((group) => {
+    const names = group.map(({ name }) => name);
+    return group.filter(({ version, name }) => !isEpisodeExtra(version.fileName, name, names));
+  });
 }
 
 function findSeriesListing(
@@ -70,13 +112,14 @@ async function describeParents(
   reader: UnitReader,
   name: EpisodeName,
   seasonNumber: number,
+  seriesMetadata: Metadata | undefined,
 ): Promise<[season: ItemDraft, series: ItemDraft]> {
   const keyParts = [foldTitle(name.seriesTitle), name.seriesYear];
   const series: ItemDraft = {
     kind: "series",
     naturalKey: createNaturalKey("series", keyParts),
     metadata: resolveMetadata({
-      sidecar: await reader.readSidecar(sidecars.seriesNfo, (text) => parseNfo(text, "tvshow")),
+      sidecar: seriesMetadata,
       path: { title: name.seriesTitle, year: name.seriesYear },
     }),
     artwork: reader.createArtwork(sidecars.seriesPoster),
@@ -111,22 +154,24 @@ export const seriesScanner: KindScanner = {
   },
 
   *planUnits(listing) {
-    const videos = listVideos(listing).map(([fileName, file]) => {
-      return {
-        fileName,
-        file,
-        name: parseEpisodeName(fileName, listing.segments, basename(listing.rootPath)),
-      };
-    });
-    const findSubtitles = indexSubtitles(listing);
-    for (const versions of groupBy(videos, ({ name, fileName }) =>
-      createEpisodeKey(name, fileName),
-    ).values()) {
-      const fileNames = versions.map(({ fileName }) => fileName);
-      const stems = fileNames.map(getStem);
+    const allVersions = groupEpisodeParts(listVideoNames(listing));
+    const findSubtitles = indexSubtitles(listing, allVersions);
+    const parsedVideos = removeExtras(allVersions.map((version) => parseVideo(version, listing)));
+    const isAbsolute = hasAbsoluteNumbers(parsedVideos.map(({ name }) => name));
+    const videos = parsedVideos.map((video) =>
+      isAbsolute && video.name.isSeasonPrefixed
+        ? { ...parseVideo(video.version, listing, true), hasAbsoluteNumbers: true as const }
+        : { ...video, hasAbsoluteNumbers: undefined },
+    );
+    const episodes = [...groupBy(videos, (video) => createEpisodeKey(video)).values()];
+    for (const [distinction, group] of episodes.flatMap((episode) => [...splitDoubtfulVersions(episode)])) {
+      const versions = group.map(({ version }) => version);
+      const stems = listSidecarStems(versions);
       yield {
-        files: versions.map(({ file }) => file),
-        subtitles: findSubtitles(fileNames, false),
+        files: listVersionEntries(listing, versions),
+        subtitles: findSubtitles(versions, false),
+        hasAbsoluteNumbers: group[0].hasAbsoluteNumbers,
+        distinction,
         sidecars: {
           nfo: findSidecar(
             listing,
@@ -136,17 +181,19 @@ export const seriesScanner: KindScanner = {
             listing,
             stems.flatMap((stem) => [`${stem}-thumb`, stem, `metadata/${stem}`]),
           ),
-          ...findParentSidecars(listing, versions[0].name),
+          ...findParentSidecars(listing, group[0].name),
         },
       };
     }
   },
 
   async describeUnit(unit, reader) {
-    const video = await readVersions(unit, reader);
-    const fileName = basename(video?.files[0]?.entry.path ?? "");
-    if (!video) return [];
-    const name = parseEpisodeName(fileName, unit.segments, basename(unit.rootPath));
+    const fileNames = unit.files.map((file) => getFileName(unit, file));
+    const [firstVersion, ...otherVersions] = await readVersions(unit, groupEpisodeParts(fileNames), reader);
+    if (!firstVersion) return [];
+    const video = describeVideo([firstVersion, ...otherVersions], reader);
+    const { version, name } = parseVideo(firstVersion.name, unit, unit.hasAbsoluteNumbers);
+    const { fileName } = version;
     const { title, airDate, lastEpisodeNumber } = name;
     const metadata = resolveMetadata({
       sidecar: await reader.readSidecar(unit.sidecars.nfo, (text) => parseNfo(text, "episodedetails")),
@@ -159,13 +206,20 @@ export const seriesScanner: KindScanner = {
       },
     });
     const { seasonNumber = name.seasonNumber, episodeNumber } = metadata;
-    metadata.title ??=
-      episodeNumber === undefined ? (airDate ?? getStem(fileName)) : `Episode ${episodeNumber}`;
+    // Two episodes with one number need titles that tell them apart.
+    const isNumberUnique = episodeNumber !== undefined && !unit.distinction;
+    metadata.title ??= isNumberUnique ? `Episode ${episodeNumber}` : (airDate ?? getStem(fileName));
+    const seriesNfo = await reader.readSidecar(unit.sidecars.seriesNfo, (text) =>
+      parseNfoWithIds(text, "tvshow"),
+    );
     return [
       {
         item: {
           kind: "episode",
-          naturalKey: createEpisodeKey({ ...name, seasonNumber, episodeNumber }, fileName),
+          naturalKey: createEpisodeKey(
+            { version, name: { ...name, seasonNumber, episodeNumber } },
+            unit.distinction,
+          ),
           metadata,
           orderKey: createNaturalSortKey(
             `${getSeasonOrder(seasonNumber)} ${episodeNumber ?? airDate ?? `x ${fileName}`}`,
@@ -173,9 +227,13 @@ export const seriesScanner: KindScanner = {
           artwork: reader.createArtwork(unit.sidecars.still) ?? video.frame,
           ...video.fields,
         },
-        ancestors: await describeParents(unit, reader, name, seasonNumber),
-        files: video.files,
+        ancestors: await describeParents(unit, reader, name, seasonNumber, seriesNfo?.metadata),
+        files: [firstVersion, ...otherVersions].flatMap((each) => createFileDrafts(each)),
         chapters: video.chapters,
+        providerIds: {
+          ...seriesNfo?.providerIds,
+          ...parseProviderIds(unit.segments[name.seriesDirectoryIndex] ?? ""),
+        },
       },
     ];
   },

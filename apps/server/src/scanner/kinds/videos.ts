@@ -3,24 +3,19 @@ import { UnreadableFileError } from "../../formats/limits";
 import type { VideoStream } from "../../formats/media-streams";
 import type { ChapterEntry } from "../../formats/metadata";
 import { probeMedia, type ProbeResult } from "../../formats/probe";
-import { parseVobSubLanguages } from "../../formats/vobsub";
+import { createDigest } from "../../utilities/digest";
+import type { NonEmptyArray } from "../../utilities/group-by";
 import type { FileEntry } from "../directory-contents";
-import { isExtraFile } from "../naming/ignored";
-import { getExtension, getStem } from "../naming/names";
-import {
-  FIRST_SIDECAR_INDEX,
-  parseSubtitleName,
-  SUBTITLE_CODECS,
-  type SidecarTrack,
-} from "../naming/subtitles";
-import { ARTWORK_EXTENSIONS, findSidecar, foldName, listFiles } from "../sidecars";
+import { getStem } from "../naming/names";
+import { isPartDirectory, type VersionName } from "../naming/parts";
+import { ARTWORK_EXTENSIONS, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { DirectoryListing } from "../walk";
 import { getFileName, type FileDraft, type ItemDraft, type ScanUnit } from "../works";
+import { readSidecarSubtitles, SUBTITLE_EXTENSIONS } from "./video-subtitles";
 
 const VIDEO_EXTENSIONS =
   "mkv mp4 m4v mov avi webm ts m2ts mts mpg mpeg wmv flv ogv ogm 3gp divx vob rmvb".split(" ");
-const SUBTITLE_EXTENSIONS = Object.keys(SUBTITLE_CODECS);
 export const VIDEO_LIBRARY_EXTENSIONS = new Set([
   ...VIDEO_EXTENSIONS,
   ...SUBTITLE_EXTENSIONS,
@@ -33,56 +28,41 @@ export const VIDEO_BATCH_SIZE = 8;
 
 /** Past the logos and titles, and before anything that spoils the plot. */
 const FRAME_POSITION = 0.2;
-const SUBTITLE_DIRECTORY_PATTERN = /^(subs|subtitles)$/i;
 
-export function isSubtitleDirectory(name: string, depth: number, parentName: string): boolean {
-  return (
-    (depth > 1 && SUBTITLE_DIRECTORY_PATTERN.test(name)) ||
-    (depth > 2 && SUBTITLE_DIRECTORY_PATTERN.test(parentName))
-  );
+/** Includes the extras, and the videos of merged directories such as "CD1". */
+export function listVideoNames(listing: DirectoryListing): string[] {
+  return listFiles(listing, VIDEO_EXTENSIONS)
+    .map(([name]) => name)
+    .filter((name) => !name.includes("/") || isPartDirectory(name.slice(0, name.lastIndexOf("/"))));
 }
 
-export function listVideos(listing: DirectoryListing): [name: string, file: FileEntry][] {
-  return listFiles(listing, VIDEO_EXTENSIONS).filter(
-    ([name]) => !name.includes("/") && !isExtraFile(getStem(name)),
-  );
+export function listVersionEntries(listing: DirectoryListing, versions: VersionName[]): FileEntry[] {
+  return versions.flatMap(({ files }) => files.flatMap(({ name }) => listing.files.get(name) ?? []));
 }
 
-/** The longest of `videoStems` that starts the subtitle's name, or that names its directory below "Subs". */
-function findSubtitleOwner(subtitleName: string, videoStems: Set<string>): string | undefined {
-  const parts = foldName(getStem(subtitleName)).split(".");
-  const candidates = parts.map((_part, index) => parts.slice(0, parts.length - index).join("."));
-  return [...candidates, foldName(subtitleName).split("/").at(-2) ?? ""].find((stem) => videoStems.has(stem));
+/** The paths without extension by which a sidecar names one of `versions`: the common name of parts, then each part's. */
+export function listSidecarStems(versions: VersionName[]): string[] {
+  const stems = versions.flatMap(({ fileName, files }) => [
+    getStem(fileName),
+    ...files.map(({ name }) => name.replace(/\.[^.]*$/, "")),
+  ]);
+  return [...new Set(stems)];
 }
 
-/** Returns a lookup of the subtitles of some videos. The directory's only work also gets those that name no video. */
-export function indexSubtitles(
-  listing: DirectoryListing,
-): (videoNames: string[], isOnlyWork: boolean) => FileEntry[] {
-  const videoStems = new Set(listFiles(listing, VIDEO_EXTENSIONS).map(([name]) => foldName(getStem(name))));
-  const subtitlesByOwner = new Map<string | undefined, FileEntry[]>();
-  for (const [name, file] of listFiles(listing, SUBTITLE_EXTENSIONS)) {
-    const owner = findSubtitleOwner(name, videoStems);
-    const isComplete = getExtension(name) !== "idx" || findSidecar(listing, [name.replace(/idx$/i, "sub")]);
-    if (file.sizeBytes > 0 && isComplete)
-      subtitlesByOwner.set(owner, [...(subtitlesByOwner.get(owner) ?? []), file]);
-  }
-  return (videoNames, isOnlyWork) => {
-    const owners = new Set([
-      ...videoNames.map((name) => foldName(getStem(name))),
-      ...(isOnlyWork ? [undefined] : []),
-    ]);
-    return [...owners].flatMap((owner) => subtitlesByOwner.get(owner) ?? []);
-  };
-}
-
-interface Version extends ProbeResult {
+interface ProbedFile extends ProbeResult {
   entry: FileEntry;
   video: VideoStream;
 }
 
+export interface Version {
+  name: VersionName;
+  /** The readable files, in timeline order. */
+  files: NonEmptyArray<ProbedFile & { partNumber?: number; draft: FileDraft }>;
+  /** Such as "Part 2 is missing". */
+  missingPartsText: string | undefined;
+}
+
 export interface VideoDescription {
-  files: FileDraft[];
   /** These and the fields below are those of the best version. */
   fields: Pick<ItemDraft, "format" | "durationMs" | "width" | "height">;
   chapters: ChapterEntry[];
@@ -90,71 +70,104 @@ export interface VideoDescription {
   frame: ArtworkSource | undefined;
 }
 
-async function readVersion(entry: FileEntry, path: string): Promise<Version> {
+async function probeVideo(entry: FileEntry, path: string, isPart: boolean): Promise<ProbedFile> {
   const probe = await probeMedia(path);
   const { video } = probe.properties.streams;
   if (!video || video.width === 0) throw new UnreadableFileError("The file holds no video");
+  if (isPart && !probe.properties.durationMs)
+    throw new UnreadableFileError("The file states no duration, so it can't be joined with the other parts");
   return { ...probe, entry, video };
 }
 
-/** One track per file, except that a VobSub index has one per language. */
-async function readSidecarTracks(
-  file: FileEntry,
-  stream: SidecarTrack,
+function describeMissingParts(partCount: number, presentNumbers: number[]): string | undefined {
+  const numbers = Array.from({ length: partCount }, (_, index) => index + 1).filter(
+    (partNumber) => !presentNumbers.includes(partNumber),
+  );
+  if (numbers.length === 0) return undefined;
+  return numbers.length === 1 ? `Part ${numbers[0]} is missing` : `Parts ${numbers.join(", ")} are missing`;
+}
+
+async function readVersion(
+  unit: ScanUnit,
+  unitVersions: VersionName[],
+  name: VersionName,
   reader: UnitReader,
-): Promise<SidecarTrack[]> {
-  if (stream.codec !== SUBTITLE_CODECS.idx) return [stream];
-  const languages =
-    (await reader.readSidecar(file, (text) => Promise.resolve(parseVobSubLanguages(text)))) ?? [];
-  // Tools write "en" by default, so a single track's file name is the better source.
-  const namedLanguage = languages.length === 1 ? stream.language : null;
-  return languages.map((language, sidecarStreamIndex) => ({
-    ...stream,
-    language: namedLanguage ?? language,
-    sidecarStreamIndex,
+): Promise<Version | undefined> {
+  const isInParts = name.partCount > 1;
+  const partGroup = isInParts
+    ? createDigest(JSON.stringify([unit.rootPath, unit.segments, name.files[0].name]))
+    : undefined;
+  const files: Version["files"][number][] = [];
+  let startMs = 0;
+  for (const file of name.files) {
+    const entry = unit.files.find((candidate) => getFileName(unit, candidate) === file.name);
+    const probed = entry && (await reader.readMedia(entry, (path) => probeVideo(entry, path, isInParts)));
+    if (!probed) continue;
+    const { streams, durationMs } = probed.properties;
+    const subtitles = [
+      ...streams.subtitles,
+      ...(await readSidecarSubtitles(unit, unitVersions, name, file, reader)),
+    ];
+    const draft = { ...probed.properties, entry, streams: { ...streams, subtitles }, partGroup, startMs };
+    files.push({ ...probed, partNumber: file.partNumber, draft });
+    startMs += durationMs ?? 0;
+  }
+  const [firstFile, ...laterFiles] = files;
+  const presentNumbers = files.map(({ partNumber = 1 }) => partNumber);
+  const missingPartsText = describeMissingParts(name.partCount, presentNumbers);
+  return firstFile && { name, files: [firstFile, ...laterFiles], missingPartsText };
+}
+
+/** Probes the unit's files, which form the versions `names`. Leaves out a version without a readable file. */
+export async function readVersions(
+  unit: ScanUnit,
+  names: VersionName[],
+  reader: UnitReader,
+): Promise<Version[]> {
+  const versions: Version[] = [];
+  for (const name of names) {
+    const version = await readVersion(unit, names, name, reader);
+    if (version) versions.push(version);
+  }
+  return versions;
+}
+
+/** The label of an incomplete version says so, since a viewer would otherwise notice only at the gap. */
+export function createFileDrafts({ files, missingPartsText }: Version, label?: string): FileDraft[] {
+  const versionLabel = [label, missingPartsText].filter(Boolean).join(" · ");
+  return files.map(({ draft }) => ({
+    ...draft,
+    versionLabel,
+    hasMissingPart: missingPartsText !== undefined,
   }));
 }
 
-async function createFileDraft(
-  unit: ScanUnit,
-  { entry, properties }: Version,
-  reader: UnitReader,
-): Promise<FileDraft> {
-  const stem = getStem(entry.path);
-  const videoStems = new Set(unit.files.map(({ path }) => foldName(getStem(path))));
-  const tracksByFile = await Promise.all(
-    (unit.subtitles ?? [])
-      .map((file) => ({ file, name: getFileName(unit, file) }))
-      .filter(({ name }) => (findSubtitleOwner(name, videoStems) ?? foldName(stem)) === foldName(stem))
-      .sort((first, second) => (first.name < second.name ? -1 : 1))
-      .map(({ file, name }) => readSidecarTracks(file, parseSubtitleName(name, stem), reader)),
+function listChapters({ files }: Version): ChapterEntry[] {
+  if (files.every(({ chapters }) => chapters.length === 0)) return [];
+  return files.flatMap(({ chapters, partNumber, draft: { startMs = 0 } }) =>
+    chapters.length === 0
+      ? { title: `Part ${partNumber}`, startMs }
+      : chapters.map((chapter) => ({ ...chapter, startMs: startMs + (chapter.startMs ?? 0) })),
   );
-  const sidecarStreams = tracksByFile
-    .flat()
-    .map((track, position) => ({ ...track, index: FIRST_SIDECAR_INDEX + position }));
-  const subtitles = [...properties.streams.subtitles, ...sidecarStreams];
-  return { ...properties, entry, streams: { ...properties.streams, subtitles } };
 }
 
-/** Probes the unit's files, which are versions of one video. Undefined when none is readable. */
-export async function readVersions(
-  unit: ScanUnit,
-  reader: UnitReader,
-): Promise<VideoDescription | undefined> {
-  const versions: Version[] = [];
-  for (const entry of unit.files) {
-    const version = await reader.readMedia(entry, (path) => readVersion(entry, path));
-    if (version) versions.push(version);
-  }
-  const [best] = versions.toSorted((first, second) => second.video.width - first.video.width);
-  if (!best) return undefined;
+/** Complete versions first, then the widest. */
+function compareVersions(first: Version, second: Version): number {
+  return (
+    Number(Boolean(first.missingPartsText)) - Number(Boolean(second.missingPartsText)) ||
+    second.files[0].video.width - first.files[0].video.width
+  );
+}
 
-  const { entry, video, properties, coverStreamIndex } = best;
+export function describeVideo(versions: NonEmptyArray<Version>, reader: UnitReader): VideoDescription {
+  const [best = versions[0]] = versions.toSorted(compareVersions);
+  const [{ entry, video, properties, coverStreamIndex }] = best.files;
+  const durationMs =
+    properties.durationMs && best.files.reduce((totalMs, { draft }) => totalMs + (draft.durationMs ?? 0), 0);
   const timeMs = Math.round((properties.durationMs ?? 0) * FRAME_POSITION);
   return {
-    files: await Promise.all(versions.map((version) => createFileDraft(unit, version, reader))),
-    fields: { format: "video", durationMs: properties.durationMs, width: video.width, height: video.height },
-    chapters: best.chapters,
+    fields: { format: "video", durationMs, width: video.width, height: video.height },
+    chapters: listChapters(best),
     embeddedCover:
       coverStreamIndex === undefined
         ? undefined

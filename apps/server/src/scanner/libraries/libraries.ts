@@ -1,6 +1,7 @@
 import { PAGE_SIZE, type Page } from "@mantel/contract/common";
 import type {
   CreateLibraryRequest,
+  FileStatus,
   LibraryFile,
   LibraryFileQuery,
   ManagedLibrary,
@@ -8,7 +9,8 @@ import type {
   UpdateLibraryRequest,
 } from "@mantel/contract/library-management";
 import { listLibraryWarnings } from "@mantel/contract/library-warnings";
-import { and, eq, ne } from "drizzle-orm";
+import { count, eq, ne, sql } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
 import { listLibraryRows } from "../../catalog/libraries";
 import { libraries, type LibraryRow } from "../../catalog/library-schema";
 import { mediaFiles } from "../../catalog/schema";
@@ -17,6 +19,7 @@ import { getOnlyRow } from "../../database/queries";
 import { listVolumesOfRoot } from "../../storage/volumes";
 import { queueScan } from "../scan-jobs";
 import { listScans, serializeScan } from "../scans";
+import { skippedFiles } from "../schema";
 import { validateRootPaths } from "./root-paths";
 
 export async function describeLibrary(database: Database, library: LibraryRow): Promise<ManagedLibrary> {
@@ -80,19 +83,38 @@ export async function listLibraryFiles(
   libraryId: string,
   { page, status }: LibraryFileQuery,
 ): Promise<Page<LibraryFile>> {
-  const { rootPath, relativePath, itemId, error } = mediaFiles;
-  const condition = and(eq(mediaFiles.libraryId, libraryId), status && eq(mediaFiles.status, status));
-  const files = await database
-    .select({ rootPath, path: relativePath, status: mediaFiles.status, itemId, error })
-    .from(mediaFiles)
-    .where(condition)
-    .orderBy(rootPath, relativePath, mediaFiles.status)
-    .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE);
-  return {
-    items: files,
-    page,
-    pageSize: PAGE_SIZE,
-    totalCount: await database.$count(mediaFiles, condition),
-  };
+  const files = unionAll(
+    database
+      .select({
+        rootPath: mediaFiles.rootPath,
+        path: mediaFiles.relativePath,
+        status: sql<FileStatus>`${mediaFiles.status}`.as("status"),
+        itemId: mediaFiles.itemId,
+        error: mediaFiles.error,
+      })
+      .from(mediaFiles)
+      .where(eq(mediaFiles.libraryId, libraryId)),
+    database
+      .select({
+        rootPath: skippedFiles.rootPath,
+        path: skippedFiles.relativePath,
+        status: sql<FileStatus>`'skipped'`.as("status"),
+        itemId: sql<string | null>`null`.as("item_id"),
+        error: skippedFiles.reason,
+      })
+      .from(skippedFiles)
+      .where(eq(skippedFiles.libraryId, libraryId)),
+  ).as("files");
+  const condition = status && eq(files.status, status);
+  const [pageItems, totals] = await Promise.all([
+    database
+      .select()
+      .from(files)
+      .where(condition)
+      .orderBy(files.rootPath, files.path, sql`${files.status}`)
+      .limit(PAGE_SIZE)
+      .offset((page - 1) * PAGE_SIZE),
+    database.select({ totalCount: count() }).from(files).where(condition),
+  ]);
+  return { items: pageItems, page, pageSize: PAGE_SIZE, ...getOnlyRow(totals) };
 }

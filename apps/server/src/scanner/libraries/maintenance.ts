@@ -1,10 +1,9 @@
-import type { FileStatus } from "@mantel/contract/library-management";
 import type { LibrarySummary, Loss } from "@mantel/contract/management";
 import { and, eq, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
 import { deleteUnusedArtwork } from "../../artwork/cleanup";
 import { lockCatalog } from "../../catalog/catalog-lock";
 import type { LibraryRow } from "../../catalog/library-schema";
-import { items, mediaFiles } from "../../catalog/schema";
+import { items, mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { HttpError } from "../../http/errors";
@@ -12,6 +11,7 @@ import { progressRecords } from "../../progress/schema";
 import { groupBy } from "../../utilities/group-by";
 import { createFileLocator } from "../file-locator";
 import { hasUnfinishedChanges } from "../scans";
+import { skippedFiles } from "../schema";
 import { isAnyOf } from "../store/lookups";
 
 interface PurgeableFile {
@@ -20,7 +20,7 @@ interface PurgeableFile {
   emptyDirectory?: string;
 }
 
-function hasFileStatus(libraryId: string, status: FileStatus): SQL | undefined {
+function hasFileStatus(libraryId: string, status: MediaFileRow["status"]): SQL | undefined {
   return and(eq(mediaFiles.libraryId, libraryId), eq(mediaFiles.status, status));
 }
 
@@ -75,6 +75,7 @@ export async function summarizeLibrary(database: Database, library: LibraryRow):
     fileCount: await database.$count(mediaFiles, hasFileStatus(library.id, "indexed")),
     unreadableFileCount: await database.$count(mediaFiles, hasFileStatus(library.id, "unreadable")),
     missingFileCount: await database.$count(mediaFiles, hasFileStatus(library.id, "missing")),
+    skippedFileCount: await database.$count(skippedFiles, eq(skippedFiles.libraryId, library.id)),
     removal: await countDeletions(database, eq(items.libraryId, library.id)),
     purge: await countDeletions(database, isPurgedWith(library.id, filesByDirectory.get(undefined) ?? [])),
     emptyDirectories: [...filesByDirectory].flatMap(([path, { length }]) =>

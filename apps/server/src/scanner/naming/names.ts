@@ -1,8 +1,15 @@
 import { collapseWhitespace } from "../../formats/metadata";
+import { createProviderIds, PROVIDER_NAMES, type ProviderIds } from "../../formats/provider-ids";
 
 export const YEAR = String.raw`(?:18|19|20)\d\d`;
 
-const PROVIDER_TAG_PATTERN = /[[{](?:imdb|tmdb|tvdb|tvmaze|anidb|anilist|edition)(?:id)?[-=][^\]}]*[\]}]/gi;
+const PROVIDER_TAG_PATTERN = new RegExp(
+  String.raw`[[{](${PROVIDER_NAMES.join("|")}|edition)(?:id)?[-=]([^\]}]*)[\]}]`,
+  "gi",
+);
+/** Words that tell versions of one video apart, but that a title may have too. */
+const EDITION_WORD_PATTERN =
+  /\b(?:sd|f?hd|3d|dvd|vhs|web|imax|proper|repack|extended|remastered|restored|uncut|theatrical|original|final|special|dubbed|subbed|cut|edition|version|copy|v\d)\b/gi;
 const BRACKETED_YEAR_PATTERN = new RegExp(String.raw`^(.+?)\s*[([](${YEAR})(?:[-–]\d{0,4})?[)\]](.*)$`, "s");
 const BARE_YEAR_PATTERN = new RegExp(String.raw`(?<=\S[\s.])(${YEAR})(?=[\s.]|$)`, "g");
 /** Words that describe a release. Ordinary words, such as "web" or "proper", count only beside another. */
@@ -40,6 +47,17 @@ export function cleanVideoName(name: string): string {
   return cleanName(untagged).replace(/(?<![\p{L}\p{N}])(?:\p{Lu}\.){2,}|\./gu, (dots) =>
     dots === "." ? " " : `${dots} `,
   );
+}
+
+/** Reads "[imdbid-tt1]" and "{tmdb-1}". */
+export function parseProviderIds(name: string): ProviderIds {
+  return createProviderIds(
+    [...name.matchAll(PROVIDER_TAG_PATTERN)].map(([, provider, id]) => [provider, id]),
+  );
+}
+
+export function removeEditionWords(text: string): string {
+  return trimSeparators(text.replace(EDITION_WORD_PATTERN, " "));
 }
 
 /** Splits a name before the first word that describes the release. */

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
+import type { ProviderIds } from "../../formats/provider-ids";
 import type { FileEntry } from "../directory-contents";
 import { isPresentInLibrary } from "../indexed-files";
 import type { FileDraft } from "../works";
@@ -20,7 +21,7 @@ export interface ScannedFile extends Pick<
   entry: FileEntry;
 }
 
-export type KnownFile = Pick<MediaFileRow, "id" | "itemId" | "contentHash" | "hasMoved">;
+export type KnownFile = Pick<MediaFileRow, "id" | "itemId" | "contentHash" | "hasMoved" | "partGroup">;
 
 /** The rows at the paths of `files`, which are all of one root, by path. */
 export async function findKnownFiles(
@@ -28,10 +29,10 @@ export async function findKnownFiles(
   libraryId: string,
   files: ScannedFile[],
 ): Promise<Map<string, KnownFile>> {
-  const { id, itemId, relativePath, contentHash, hasMoved } = mediaFiles;
+  const { id, itemId, relativePath, contentHash, hasMoved, partGroup } = mediaFiles;
   const paths = files.map(({ entry }) => entry.path);
   const rows = await database
-    .select({ id, itemId, relativePath, contentHash, hasMoved })
+    .select({ id, itemId, relativePath, contentHash, hasMoved, partGroup })
     .from(mediaFiles)
     .where(isFoundByAnyOf(relativePath, paths, isPresentInLibrary(libraryId, files[0]?.rootPath ?? "")));
   return new Map(rows.map((row) => [row.relativePath, row]));
@@ -41,7 +42,7 @@ export function createFileRow(
   libraryId: string,
   { entry, ...file }: ScannedFile,
   known: KnownFile | undefined,
-  draft: (FileDraft & { itemId: string }) | undefined,
+  draft: (FileDraft & { itemId: string; providerIds?: ProviderIds }) | undefined,
 ): MediaFileRow {
   return {
     id: known?.id ?? randomUUID(),

@@ -9,6 +9,8 @@ import { stat } from "../../storage/media-file-system";
 import { createDigest } from "../../utilities/digest";
 import { isSharedKind } from "../identity/claim-items";
 import { identifyItems, type ItemNode } from "../identity/identify-items";
+import { moveProgressWithFiles } from "../identity/move-progress";
+import { separateNamesakes } from "../identity/namesakes";
 import { nameSuccessors } from "../identity/successors";
 import type { Work } from "../works";
 import { createFileRow, type KnownFile, type ScannedFile } from "./files";
@@ -103,7 +105,14 @@ export async function storeWorks(
   files: ScannedFile[],
   knownFiles: Map<string, KnownFile>,
 ): Promise<void> {
-  const { nodes, abandonedItems } = await identifyItems(transaction, library, works, files, knownFiles);
+  const distinctWorks = await separateNamesakes(transaction, library.id, works, knownFiles);
+  const { nodes, abandonedItems } = await identifyItems(
+    transaction,
+    library,
+    distinctWorks,
+    files,
+    knownFiles,
+  );
   await storeItems(transaction, library.id, nodes);
   await nameSuccessors(transaction, abandonedItems);
 
@@ -111,12 +120,18 @@ export async function storeWorks(
   await storeChapters(transaction, leaves);
   const drafts = new Map(
     leaves.flatMap((node) =>
-      node.works.flatMap((work) => work.files.map((file) => [file.entry.path, { ...file, itemId: node.id }])),
+      node.works.flatMap((work) =>
+        work.files.map((file) => [
+          file.entry.path,
+          { ...file, itemId: node.id, providerIds: work.providerIds },
+        ]),
+      ),
     ),
   );
   const fileRows = files.map((file) =>
     createFileRow(library.id, file, knownFiles.get(file.entry.path), drafts.get(file.entry.path)),
   );
+  await moveProgressWithFiles(transaction, fileRows, knownFiles);
   await upsertRows(transaction, mediaFiles, fileRows);
 
   await deriveFromRelatives(transaction, nodes);
