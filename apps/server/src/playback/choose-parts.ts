@@ -1,37 +1,39 @@
 import type { PlaybackRequest } from "@mantel/contract/playback";
-import { getAbsolutePath, listPresentFiles } from "../catalog/media-files";
+import {
+  getAbsolutePath,
+  groupVersions,
+  listPresentFiles,
+  sumDurationsMs,
+  type VersionFiles,
+} from "../catalog/media-files";
 import type { ItemRow, MediaFileRow } from "../catalog/schema";
 import type { ServerContext } from "../context";
 import { createFileUnavailableError, createNotFoundError, HttpError } from "../http/errors";
 import { createFileLocator } from "../scanner/file-locator";
 import { stat } from "../storage/media-file-system";
 import { getVolume } from "../storage/volumes";
+import type { NonEmptyArray } from "../utilities/group-by";
 import { decidePlayback } from "./decision/decide-playback";
 import { removeUnsupportedVariant, selectDeliverableVersions } from "./ffmpeg-support";
 import { getKeyframeTimes } from "./keyframes/keyframe-index";
-import { copiesVideoIntoHls, type PlaybackPlan } from "./plan";
+import { planTimeline } from "./parts/plan-timeline";
+import { copiesVideoIntoHls, type PlannedFile, type PlaybackPlan } from "./plan";
 
 /** Versions whose running times differ by more are different cuts, and don't stand in for each other. */
 const SAME_CUT_TOLERANCE_MS = 5000;
 const CONVERSION_COSTS = { direct: 0, remux: 1, transcode: 2 };
 
-export interface PlannedFile {
-  file: MediaFileRow;
-  plan: PlaybackPlan;
-  /** Empty unless the plan copies video into HLS. */
-  keyframeTimesMs: number[];
-}
-
 async function planFile(
   context: ServerContext,
   file: MediaFileRow,
   request: PlaybackRequest,
+  allowsVideoCopy = true,
 ): Promise<PlannedFile> {
   const { container, bitrate, streams } = file;
   if (!container || !streams) throw new HttpError(422, "unreadable_file", "This file can't be opened");
   const source = { container, bitrate, streams };
 
-  let plan = decidePlayback({ ...source, hasKeyframeIndex: true }, request);
+  let plan = decidePlayback({ ...source, hasKeyframeIndex: allowsVideoCopy }, request);
   const keyframeTimesMs = copiesVideoIntoHls(plan) ? await getKeyframeTimes(context, file) : [];
   if (copiesVideoIntoHls(plan) && keyframeTimesMs.length === 0) {
     plan = decidePlayback({ ...source, hasKeyframeIndex: false }, request);
@@ -42,7 +44,24 @@ async function planFile(
   return { file, plan: await removeUnsupportedVariant(context, plan), keyframeTimesMs };
 }
 
-function isResponsive(file: MediaFileRow): boolean {
+/** The fields of its first part, which stands for all in a comparison. */
+interface PlannedVersion extends PlannedFile {
+  parts: NonEmptyArray<PlannedFile>;
+}
+
+async function planVersion(
+  context: ServerContext,
+  files: VersionFiles,
+  request: PlaybackRequest,
+): Promise<PlannedVersion> {
+  const parts: PlannedVersion["parts"] =
+    files.length === 1
+      ? [await planFile(context, files[0], request)]
+      : await planTimeline(files, request, (...parameters) => planFile(context, ...parameters));
+  return { ...parts[0], parts };
+}
+
+function isResponsive([file]: VersionFiles): boolean {
   return !getVolume(getAbsolutePath(file)).isUnresponsive;
 }
 
@@ -69,7 +88,7 @@ function compareQuality({ plan: left }: PlannedFile, { plan: right }: PlannedFil
   return hasSimilarWidth ? getCost(left) - getCost(right) : getWidth(right) - getWidth(left);
 }
 
-/** Every part of an audiobook, or the one version of anything else. */
+/** Every part of an audiobook, or of the one version of anything else. */
 export async function chooseParts(
   context: ServerContext,
   item: ItemRow,
@@ -78,36 +97,48 @@ export async function chooseParts(
   const files = (await listPresentFiles(context.database, item.id)).filter(
     ({ status }) => status === "indexed",
   );
-  const namedFiles = files.filter(({ id }) => request.versionId === undefined || id === request.versionId);
-  if (namedFiles.length === 0) throw createNotFoundError("version");
+  const allVersions = groupVersions(files);
+  // A client may know a part's ID from when each part was a version.
+  const namedVersions = allVersions.filter((version) =>
+    version.some(({ id }) => request.versionId === undefined || id === request.versionId),
+  );
+  if (namedVersions.length === 0) throw createNotFoundError("version");
   // A native player shows no response body, so a hung mount is reported here, where the app can explain it.
-  const namedFile = namedFiles.find(isResponsive);
-  if (!namedFile) throw createFileUnavailableError();
-  const planFiles = (selectedFiles: MediaFileRow[]): Promise<PlannedFile[]> =>
-    Promise.all(selectedFiles.map((file) => planFile(context, file, request)));
+  const namedFiles = namedVersions.find(isResponsive);
+  if (!namedFiles) throw createFileUnavailableError();
 
   if (item.kind === "audiobook") {
-    const [firstFile = namedFile, ...otherFiles] = files;
+    const [firstFile = namedFiles[0], ...otherFiles] = files;
     await assertDiskAvailable(firstFile);
-    return [await planFile(context, firstFile, request), ...(await planFiles(otherFiles))];
+    return [
+      await planFile(context, firstFile, request),
+      ...(await Promise.all(otherFiles.map((file) => planFile(context, file, request)))),
+    ];
   }
 
-  const namedVersion = await planFile(context, namedFile, request);
+  const namedVersion = await planVersion(context, namedFiles, request);
   // A track index is meaningful only within one version.
   const isVersionFixed = [request.versionId, request.audioTrack, request.subtitleTrack].some(
     (value) => value !== undefined && value !== null,
   );
-  const sameCutFiles = files.filter(
-    (file) =>
-      file !== namedFile &&
-      isResponsive(file) &&
-      Math.abs((file.durationMs ?? 0) - (namedFile.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS,
+  const sameCutVersions = allVersions.filter(
+    (version) =>
+      version !== namedFiles &&
+      isResponsive(version) &&
+      !version[0].hasMissingPart &&
+      Math.abs(sumDurationsMs(version) - sumDurationsMs(namedFiles)) <= SAME_CUT_TOLERANCE_MS,
   );
-  const alternatives = isVersionFixed ? [] : await planFiles(sameCutFiles);
-  const versions = await selectDeliverableVersions(context, [namedVersion, ...alternatives]);
+  const alternatives = await Promise.allSettled(
+    (isVersionFixed ? [] : sameCutVersions).map((version) => planVersion(context, version, request)),
+  );
+  // An alternative that the device can't play, such as parts without HLS, doesn't stop the named version.
+  const playableAlternatives = alternatives.flatMap((result) =>
+    result.status === "fulfilled" ? result.value : [],
+  );
+  const versions = await selectDeliverableVersions(context, [namedVersion, ...playableAlternatives]);
   const version = versions.reduce((best, candidate) =>
     compareQuality(candidate, best) < 0 ? candidate : best,
   );
   await assertDiskAvailable(version.file);
-  return [version];
+  return version.parts;
 }

@@ -1,4 +1,5 @@
 import type { PlaybackMode } from "@mantel/contract/playback";
+import type { MediaFileRow } from "../catalog/schema";
 import type { AudioStream, SubtitleStream, VideoStream } from "../formats/media-streams";
 
 /** To 8-bit SDR H.264 with square pixels. */
@@ -28,6 +29,13 @@ export interface PlaybackPlan {
   alignsHlsTimestamps?: boolean;
   /** A second HLS variant beside copied HDR video. It is encoded only if the player selects it. */
   sdrEncoding?: VideoEncoding;
+}
+
+export interface PlannedFile {
+  file: MediaFileRow;
+  plan: PlaybackPlan;
+  /** Empty unless the plan copies video into HLS. */
+  keyframeTimesMs: number[];
 }
 
 /** The plan of the HLS variant that `sdrEncoding` describes, if there is one. */

@@ -1,18 +1,24 @@
 import { randomUUID } from "node:crypto";
-import type { PlaybackRequest, PlaybackSession, SubtitleTrack } from "@mantel/contract/playback";
+import type {
+  PlaybackRequest,
+  PlaybackSession,
+  SeekPreviews,
+  SubtitleTrack,
+} from "@mantel/contract/playback";
 import type { Login } from "../accounts/logins";
 import { createSignedUrl } from "../accounts/signed-urls";
 import { getFileRevision } from "../catalog/file-revision";
-import type { MediaFileRow } from "../catalog/schema";
+import { sumDurationsMs, type VersionFiles } from "../catalog/media-files";
 import { getVisibleItemRow } from "../catalog/viewer-policy";
 import type { ServerContext } from "../context";
 import { HttpError } from "../http/errors";
-import { chooseParts, type PlannedFile } from "./choose-parts";
+import { chooseParts } from "./choose-parts";
 import { getLanguageName } from "./decision/languages";
-import { isTextSubtitle, listSupportedSubtitles } from "./decision/tracks";
+import { isTextSubtitle } from "./decision/tracks";
 import { startStreamEarly } from "./hls/session-stream";
 import type { StreamRegistry } from "./hls/stream-registry";
-import type { PlaybackPlan } from "./plan";
+import { listTimelineSubtitles } from "./parts/tracks";
+import type { PlannedFile, PlaybackPlan } from "./plan";
 import { playbackSessions } from "./schema";
 import { prepareSeekPreviews } from "./seek-previews/seek-previews";
 
@@ -31,14 +37,30 @@ function describeOutput({ video, audio }: PlaybackPlan): Pick<PlaybackSession, "
   };
 }
 
-function listSubtitleTracks(login: Login, file: MediaFileRow): SubtitleTrack[] {
-  return (file.streams ? listSupportedSubtitles(file.streams) : []).map((subtitle) => ({
+function listSubtitleTracks(login: Login, files: VersionFiles): SubtitleTrack[] {
+  const resourcePath = `/api/files/${files[0].id}/${files.length > 1 ? "timeline-subtitles" : "subtitles"}`;
+  return listTimelineSubtitles(files).map((subtitle) => ({
     ...subtitle,
     languageName: getLanguageName(subtitle.language),
     url: isTextSubtitle(subtitle)
-      ? createSignedUrl(login, `/api/files/${file.id}/subtitles/${subtitle.index}.vtt`)
+      ? createSignedUrl(login, `${resourcePath}/${subtitle.index}.vtt`)
       : undefined,
   }));
+}
+
+async function prepareVersionPreviews(
+  context: ServerContext,
+  login: Login,
+  files: VersionFiles,
+): Promise<SeekPreviews | null> {
+  const previews = await Promise.all(files.map((file) => prepareSeekPreviews(context, login, file)));
+  const [firstPreviews] = previews;
+  if (!firstPreviews || previews.includes(null)) return null;
+  if (files.length === 1) return firstPreviews;
+  return {
+    ...firstPreviews,
+    url: createSignedUrl(login, `/api/files/${files[0].id}/timeline-seek-previews`),
+  };
 }
 
 function createStreamUrl(
@@ -66,15 +88,20 @@ export async function createPlaybackSession(
     throw new HttpError(400, "not_playable", `An item of kind ${item.kind} has no audio or video`);
   }
   const parts = await chooseParts(context, item, request);
-  const [{ file, plan }] = parts;
+  const [{ file, plan }, ...laterParts] = parts;
+  // The parts of a video are one stream, whereas an audiobook's player gets each part.
+  const versionFiles: VersionFiles = [file, ...(plan.video ? laterParts.map((part) => part.file) : [])];
   // A native player shows no response body, so the limit is reported here, where the app can explain it.
   if (plan.mode !== "direct") registry.findDisplacedStream(plan, login.id);
 
   const id = randomUUID();
-  const startPositionMs = Math.round(Math.min(request.startPositionMs ?? 0, item.durationMs ?? 0));
+  const durationMs = Math.max(item.durationMs ?? 0, sumDurationsMs(versionFiles));
+  const startPositionMs = Math.round(Math.min(request.startPositionMs ?? 0, durationMs));
   // ffmpeg takes longer to start than everything else that precedes the first segment, so it starts first.
   if (plan.video && plan.mode !== "direct" && request.startPositionMs !== undefined) {
-    startStreamEarly(registry, { login, sessionId: id, partIndex: 0 }, parts[0], startPositionMs).catch(
+    const startPart = parts.findLast((part) => part.file.startMs <= startPositionMs) ?? parts[0];
+    const key = { login, sessionId: id, partIndex: parts.indexOf(startPart) };
+    startStreamEarly(registry, key, startPart, startPositionMs).catch(
       // The failure recurs at the player's own request.
       (error: unknown) => context.logger.debug({ err: error }, "The stream didn't start early"),
     );
@@ -87,6 +114,7 @@ export async function createPlaybackSession(
       fileId: part.file.id,
       fileRevision: getFileRevision(part.file),
       plan: part.plan,
+      timelineOffsetMs: versionFiles.length > 1 ? part.file.startMs : undefined,
     })),
     startPositionMs,
   });
@@ -110,8 +138,8 @@ export async function createPlaybackSession(
       ...audio,
       languageName: getLanguageName(audio.language),
     })),
-    subtitleTracks: listSubtitleTracks(login, file),
-    seekPreviews: await prepareSeekPreviews(context, login, file),
-    parts: streams.length > 1 ? streams : undefined,
+    subtitleTracks: listSubtitleTracks(login, versionFiles),
+    seekPreviews: await prepareVersionPreviews(context, login, versionFiles),
+    parts: streams.length > 1 && !plan.video ? streams : undefined,
   };
 }

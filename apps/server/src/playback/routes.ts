@@ -10,13 +10,12 @@ import { listPlaybacks } from "./activity";
 import { getContentType } from "./content-types";
 import { registerHlsRoutes } from "./hls/routes";
 import { StreamRegistry } from "./hls/stream-registry";
+import { registerTimelineRoutes } from "./parts/routes";
 import { createPlaybackSession } from "./playback-session";
 import { retryAfterRename } from "./renamed-files";
-import { getSheetPath } from "./seek-previews/seek-previews";
+import { getSheetPath, sheetQuerySchema } from "./seek-previews/seek-previews";
 import { endSession } from "./sessions";
 import { registerSubtitleRoutes } from "./subtitles/routes";
-
-const sheetQuerySchema = z.object({ sheet: z.coerce.number().int().min(0) });
 
 export function registerPlaybackRoutes(app: App, context: ServerContext): void {
   const { database, cache } = context;
@@ -74,5 +73,6 @@ export function registerPlaybackRoutes(app: App, context: ServerContext): void {
   );
 
   registerHlsRoutes(app, context, registry);
-  registerSubtitleRoutes(app, context);
+  const readSubtitle = registerSubtitleRoutes(app, context);
+  registerTimelineRoutes(app, context, readSubtitle);
 }

@@ -9,6 +9,8 @@ export interface SessionPart {
   /** From `getFileRevision`: a plan is valid only for the content that it was made for. */
   fileRevision: string;
   plan: PlaybackPlan;
+  /** Set for each part of a video in several files: where it starts in their common HLS stream. */
+  timelineOffsetMs?: number;
 }
 
 /** Stored, so that a stream's URLs keep working after a long pause or a restart. */
@@ -22,7 +24,7 @@ export const playbackSessions = pgTable(
     itemId: uuid()
       .notNull()
       .references(() => items.id, { onDelete: "cascade" }),
-    /** One, except for an audiobook of several files. */
+    /** One, except for an audiobook or a video in several files. */
     parts: jsonb().$type<SessionPart[]>().notNull(),
     startPositionMs: bigint({ mode: "number" }).notNull(),
     createdAt: timestampColumn().notNull().defaultNow(),

@@ -13,6 +13,10 @@ import { playbackSessions, type SessionPart } from "./schema";
 export interface HlsPart {
   file: MediaFileRow;
   plan: PlaybackPlan;
+  /** As in `SessionPart`. */
+  timelineOffsetMs: number | undefined;
+  /** The number of parts in the session. */
+  partCount: number;
   startPositionMs: number;
   sessionCreatedAt: Date;
 }
@@ -27,6 +31,7 @@ export async function getSessionPart(
   const [session] = await database
     .select({
       part: sql<SessionPart | null>`${playbackSessions.parts} -> ${partIndex}::int`,
+      partCount: sql<number>`jsonb_array_length(${playbackSessions.parts})`,
       startPositionMs: playbackSessions.startPositionMs,
       createdAt: playbackSessions.createdAt,
     })
@@ -41,6 +46,8 @@ export async function getSessionPart(
   return {
     file,
     plan: session.part.plan,
+    timelineOffsetMs: session.part.timelineOffsetMs,
+    partCount: session.partCount,
     startPositionMs: session.startPositionMs,
     sessionCreatedAt: session.createdAt,
   };

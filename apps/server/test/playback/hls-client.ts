@@ -20,7 +20,12 @@ export async function openHlsStream(baseUrl: string, streamUrl: string, variantI
     startSeconds += segment.durationSeconds;
     return segment;
   });
-  const fetchInit = () => fetchBytes(new URL(/#EXT-X-MAP:URI="(.+)"/.exec(mediaPlaylist)[1], mediaUrl));
+  const initUrls = [...mediaPlaylist.matchAll(/#EXT-X-MAP:URI="(.+)"/g)].map(
+    ([, uri]) => new URL(uri, mediaUrl),
+  );
+  /** That of the part which has the segment at `index`. */
+  const fetchInit = (index = 0) =>
+    fetchBytes(initUrls.find(({ href }) => href.startsWith(new URL(".", segments[index].url).href)));
   const fetchSegment = (index: number) => fetchBytes(segments[index].url);
 
   return {
@@ -31,7 +36,7 @@ export async function openHlsStream(baseUrl: string, streamUrl: string, variantI
     fetchSegment,
     /** One segment as a file that ffprobe can read. */
     fetchPlayableSegment: async (index: number) =>
-      Buffer.concat([await fetchInit(), await fetchSegment(index)]),
+      Buffer.concat([await fetchInit(index), await fetchSegment(index)]),
     /** Requests the last segment first, so that each comes from its own ffmpeg run. */
     async fetchSegmentsBackwards() {
       const bodies = [];

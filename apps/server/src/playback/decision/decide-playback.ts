@@ -13,7 +13,7 @@ import { chooseAudio, chooseSubtitle, isTextSubtitle } from "./tracks";
 import { findVideoProblem, findVideoRemuxProblem, planSdrEncoding, planVideoEncoding } from "./video";
 
 /** The share of a bitrate limit that audio may take beside video. */
-const AUDIO_BITRATE_SHARE = 0.15;
+export const AUDIO_BITRATE_SHARE = 0.15;
 
 /** Extensions that name the same container. */
 const CONTAINER_ALIASES: Record<string, string[]> = {

@@ -53,16 +53,33 @@ export function createMasterPlaylist(plan: PlaybackPlan, fileBitrate: number, si
   ].join("\n");
 }
 
-export function createMediaPlaylist(boundaries: SegmentBoundaries, signedQuery: string): string {
-  const durations = boundaries.slice(1).map((end, index) => end - (boundaries[index] ?? 0));
-  const longestDuration = durations.reduce((longest, duration) => Math.max(longest, duration), 0);
+export interface PlaylistPart {
+  boundaries: SegmentBoundaries;
+  /** Of the part's segments, relative to the playlist. Empty, or with a final slash. */
+  directory: string;
+}
+
+function listDurations({ boundaries }: PlaylistPart): number[] {
+  return boundaries.slice(1).map((end, index) => end - (boundaries[index] ?? 0));
+}
+
+/** Each of `parts` is another file, with its own codec parameters, so it has its own init segment. */
+export function createMediaPlaylist(parts: PlaylistPart[], signedQuery: string): string {
+  const longestDuration = parts
+    .flatMap(listDurations)
+    .reduce((longest, duration) => Math.max(longest, duration), 0);
   return [
     ...HEADER_LINES,
     `#EXT-X-TARGETDURATION:${Math.max(MINIMUM_TARGET_DURATION_SECONDS, Math.ceil(longestDuration))}`,
     "#EXT-X-MEDIA-SEQUENCE:0",
     "#EXT-X-PLAYLIST-TYPE:VOD",
-    `#EXT-X-MAP:URI="init.mp4?${signedQuery}"`,
-    ...durations.map((duration, index) => `#EXTINF:${duration.toFixed(6)},\n${index}.m4s?${signedQuery}`),
+    ...parts.flatMap((part, partIndex) => [
+      ...(partIndex > 0 ? ["#EXT-X-DISCONTINUITY"] : []),
+      `#EXT-X-MAP:URI="${part.directory}init.mp4?${signedQuery}"`,
+      ...listDurations(part).map(
+        (duration, index) => `#EXTINF:${duration.toFixed(6)},\n${part.directory}${index}.m4s?${signedQuery}`,
+      ),
+    ]),
     "#EXT-X-ENDLIST",
     "",
   ].join("\n");

@@ -1,11 +1,14 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
+import { sumDurationsMs } from "../../catalog/media-files";
 import type { ServerContext } from "../../context";
 import type { App } from "../../http/app";
 import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError } from "../../http/errors";
 import { sendFile } from "../../http/send-file";
 import { createSignedQuery, SIGNATURE_LIFETIME_MS } from "../../accounts/signed-urls";
+import type { NonEmptyArray } from "../../utilities/group-by";
+import { shiftSegment } from "../parts/shift-segment";
 import { retryAfterRename } from "../renamed-files";
 import { getSessionPart, type HlsPart } from "../sessions";
 import type { HlsStream } from "./hls-stream";
@@ -30,11 +33,12 @@ function sendPlaylist(reply: FastifyReply, playlist: string): FastifyReply {
 }
 
 /**
- * A player loads a playlist once, so its URLs outlast `streamUrl` by the file's duration. The expiry counts from
+ * A player loads a playlist once, so its URLs outlast `streamUrl` by its duration. The expiry counts from
  * the session's creation, because counting from the request would let a signed URL renew itself.
  */
-function createPlaylistQuery({ login, url }: PartRequest, { file, sessionCreatedAt }: HlsPart): string {
-  const expiresAtMs = sessionCreatedAt.getTime() + SIGNATURE_LIFETIME_MS + (file.durationMs ?? 0);
+function createPlaylistQuery({ login, url }: PartRequest, parts: NonEmptyArray<HlsPart>): string {
+  const durationMs = sumDurationsMs(parts.map(({ file }) => file));
+  const expiresAtMs = parts[0].sessionCreatedAt.getTime() + SIGNATURE_LIFETIME_MS + durationMs;
   return createSignedQuery(login, url, expiresAtMs);
 }
 
@@ -43,12 +47,25 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   const schema = { params: partParamsSchema, querystring: variantQuerySchema };
   const options = { config: { access: "signed" }, schema } as const;
 
-  function getPart({ login, params }: PartRequest): Promise<HlsPart> {
-    return getSessionPart(context.database, login, params.id, params.partIndex);
+  function getPart({ login, params }: PartRequest, partIndex = params.partIndex): Promise<HlsPart> {
+    return getSessionPart(context.database, login, params.id, partIndex);
   }
 
-  function openStream({ login, params, query }: PartRequest, part: HlsPart): Promise<HlsStream> {
-    const key = { login, sessionId: params.id, partIndex: params.partIndex, variant: query.variant };
+  /** The playlist of a video's part goes on through the later parts. */
+  async function listPlaylistParts(request: PartRequest): Promise<NonEmptyArray<HlsPart>> {
+    const parts: NonEmptyArray<HlsPart> = [await getPart(request)];
+    if (parts[0].timelineOffsetMs === undefined) return parts;
+    for (let partIndex = request.params.partIndex + 1; partIndex < parts[0].partCount; partIndex++)
+      parts.push(await getPart(request, partIndex));
+    return parts;
+  }
+
+  function openStream(
+    { login, params, query }: PartRequest,
+    part: HlsPart,
+    partIndex = params.partIndex,
+  ): Promise<HlsStream> {
+    const key = { login, sessionId: params.id, partIndex, variant: query.variant };
     return openSessionStream(context, registry, key, part);
   }
 
@@ -63,6 +80,13 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
       if (index > stream.options.source.boundaries.length - 2) throw createNotFoundError("segment");
       const filePath = await stream.getSegment(index, disconnectionSignal);
       await context.cache.markUsed(filePath);
+      if (part.timelineOffsetMs && index !== INIT_SEGMENT_INDEX) {
+        const initPath = await stream.getSegment(INIT_SEGMENT_INDEX, disconnectionSignal);
+        return reply
+          .type("video/mp4")
+          .header("cache-control", "private, no-cache")
+          .send(await shiftSegment(filePath, initPath, part.timelineOffsetMs));
+      }
       return sendFile(reply, filePath, { contentType: part.plan.video ? "video/mp4" : "audio/mp4" });
     }
     try {
@@ -75,17 +99,24 @@ export function registerHlsRoutes(app: App, context: ServerContext, registry: St
   }
 
   app.get(`${prefix}/master.m3u8`, options, async (request, reply) => {
-    const part = await getPart(request);
-    const signedQuery = createPlaylistQuery(request, part);
-    return sendPlaylist(reply, createMasterPlaylist(part.plan, part.file.bitrate ?? 0, signedQuery));
+    const parts = await listPlaylistParts(request);
+    const signedQuery = createPlaylistQuery(request, parts);
+    const fileBitrate = Math.max(...parts.map(({ file }) => file.bitrate ?? 0));
+    return sendPlaylist(reply, createMasterPlaylist(parts[0].plan, fileBitrate, signedQuery));
   });
 
   app.get(`${prefix}/media.m3u8`, options, async (request, reply) => {
-    const part = await getPart(request);
-    const { boundaries } = (await openStream(request, part)).options.source;
-    const signedQuery = createPlaylistQuery(request, part);
+    const parts = await listPlaylistParts(request);
+    const playlistParts = await Promise.all(
+      parts.map(async (part, offset) => {
+        const partIndex = request.params.partIndex + offset;
+        const { boundaries } = (await openStream(request, part, partIndex)).options.source;
+        return { boundaries, directory: offset === 0 ? "" : `../${partIndex}/` };
+      }),
+    );
+    const signedQuery = createPlaylistQuery(request, parts);
     const query = request.query.variant ? createSdrVariantQuery(signedQuery) : signedQuery;
-    return sendPlaylist(reply, createMediaPlaylist(boundaries, query));
+    return sendPlaylist(reply, createMediaPlaylist(playlistParts, query));
   });
 
   app.get(`${prefix}/init.mp4`, options, (request, reply) => sendSegment(request, reply, INIT_SEGMENT_INDEX));

@@ -1,4 +1,5 @@
 import type { SeekPreviews } from "@mantel/contract/playback";
+import { z } from "zod";
 import type { Login } from "../../accounts/logins";
 import { createSignedUrl } from "../../accounts/signed-urls";
 import { getDerivedPath } from "../../catalog/derived-files";
@@ -14,15 +15,17 @@ import { createToneMapFilter } from "../../formats/tone-map";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
 import { findActiveFile, runWhileNeeded } from "../background-reads";
 
-const INTERVAL_SECONDS = 10;
+export const INTERVAL_SECONDS = 10;
 const LONGER_SIDE_PIXELS = 240;
-const COLUMN_COUNT = 6;
-const ROW_COUNT = 6;
+export const COLUMN_COUNT = 6;
+export const ROW_COUNT = 6;
 const CHANNEL_COUNT = 3;
 /** Lets playback start before the job reads the same file. */
 const JOB_DELAY_MS = 3000;
 
-function getThumbnailSize({ width, height }: VideoStream): { width: number; height: number } {
+export const sheetQuerySchema = z.object({ sheet: z.coerce.number().int().min(0) });
+
+export function getThumbnailSize({ width, height }: VideoStream): { width: number; height: number } {
   const scale = LONGER_SIDE_PIXELS / Math.max(width, height);
   const scaleToEven = (size: number): number => Math.max(2, Math.round((size * scale) / 2) * 2);
   return { width: scaleToEven(width), height: scaleToEven(height) };

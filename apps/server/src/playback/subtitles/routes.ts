@@ -1,10 +1,13 @@
 import { setMaxListeners } from "node:events";
 import path from "node:path";
+import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { getAbsolutePath } from "../../catalog/media-files";
+import type { MediaFileRow } from "../../catalog/schema";
 import { getVisibleFileRow } from "../../catalog/viewer-policy";
 import type { ServerContext } from "../../context";
 import { UnreadableFileError } from "../../formats/limits";
+import type { SubtitleStream } from "../../formats/media-streams";
 import type { App } from "../../http/app";
 import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError, HttpError } from "../../http/errors";
@@ -19,7 +22,22 @@ function rethrowAsHttpError(error: NodeJS.ErrnoException): never {
   throw error.code === "ENOENT" ? createNotFoundError("subtitle") : error;
 }
 
-export function registerSubtitleRoutes(app: App, context: ServerContext): void {
+/** Gives one stream of a file as WebVTT. */
+export type ReadSubtitle = (
+  file: MediaFileRow,
+  subtitle: SubtitleStream,
+  abortSignal: AbortSignal,
+) => Promise<string>;
+
+export function sendWebVtt(reply: FastifyReply, webVtt: string): FastifyReply {
+  // `no-transform` keeps Content-Length, by which the app detects a response that was cut off.
+  return reply
+    .type("text/vtt; charset=utf-8")
+    .header("cache-control", "private, no-cache, no-transform")
+    .send(webVtt);
+}
+
+export function registerSubtitleRoutes(app: App, context: ServerContext): ReadSubtitle {
   const { database } = context;
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
@@ -29,6 +47,17 @@ export function registerSubtitleRoutes(app: App, context: ServerContext): void {
   });
   const readEmbeddedSubtitle = createEmbeddedSubtitleReader(context, shutdown.signal);
 
+  const readSubtitle: ReadSubtitle = (file, subtitle, abortSignal) => {
+    const conversion =
+      subtitle.sidecarPath === null
+        ? readEmbeddedSubtitle(file, subtitle.index, abortSignal)
+        : convertSidecarSubtitle(
+            path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath),
+            subtitle.language,
+          );
+    return conversion.catch(rethrowAsHttpError);
+  };
+
   app.get(
     "/api/files/:id/subtitles/:streamIndex.vtt",
     { config: { access: "signed" }, schema: { params: paramsSchema } },
@@ -37,19 +66,8 @@ export function registerSubtitleRoutes(app: App, context: ServerContext): void {
       const subtitle = file.streams?.subtitles.find(({ index }) => index === params.streamIndex);
       if (!subtitle || !isTextSubtitle(subtitle)) throw createNotFoundError("subtitle");
 
-      const conversion =
-        subtitle.sidecarPath === null
-          ? readEmbeddedSubtitle(file, subtitle.index, getDisconnectionSignal(reply))
-          : convertSidecarSubtitle(
-              path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath),
-              subtitle.language,
-            );
-      const webVtt = await conversion.catch(rethrowAsHttpError);
-      // `no-transform` keeps Content-Length, by which the app detects a response that was cut off.
-      return reply
-        .type("text/vtt; charset=utf-8")
-        .header("cache-control", "private, no-cache, no-transform")
-        .send(webVtt);
+      return sendWebVtt(reply, await readSubtitle(file, subtitle, getDisconnectionSignal(reply)));
     },
   );
+  return readSubtitle;
 }
