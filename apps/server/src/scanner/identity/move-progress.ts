@@ -14,6 +14,7 @@ import {
   calculateDurationMs,
   calculatePercentError,
   findPlayedFile,
+  PERCENT_TOLERANCE,
   type PlaybackEvidence,
 } from "./played-file";
 
@@ -41,19 +42,21 @@ function translateRecord(
   const file = newRows.find(({ id }) => id === played?.file.id);
   if (!played || !file?.itemId) return undefined;
   const version = file.partGroup ? newRows.filter(({ partGroup }) => partGroup === file.partGroup) : [file];
-  const durationMs = calculateDurationMs(version);
+  const percentError = calculatePercentError(record, version);
   const isTimelineChanged =
     (file.partGroup ?? played.file.partGroup) !== null &&
-    (file.startMs !== played.file.startMs || durationMs !== calculateDurationMs(played.version)) &&
+    (file.startMs !== played.file.startMs || percentError > PERCENT_TOLERANCE) &&
     // A record from before a part went missing is on the new timeline already once that part is back.
-    calculatePercentError(record, version) >= calculatePercentError(record, played.version);
+    percentError >= calculatePercentError(record, played.version);
   if (file.itemId === record.itemId && !isTimelineChanged) return undefined;
 
   const versionId = version.find(({ startMs }) => startMs === 0)?.id;
   const movedRecord = { ...record, itemId: file.itemId, lastItemId: null, versionId };
   if (!isTimelineChanged || record.positionMs === null) return movedRecord;
   const positionMs = record.positionMs - played.file.startMs + file.startMs;
-  const percent = record.completed ? record.percent : Math.min(100, (100 * positionMs) / durationMs);
+  const percent = record.completed
+    ? record.percent
+    : Math.min(100, (100 * positionMs) / calculateDurationMs(version));
   return { ...movedRecord, positionMs, percent };
 }
 

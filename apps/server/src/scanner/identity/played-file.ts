@@ -2,7 +2,7 @@ import type { MediaFileRow } from "../../catalog/schema";
 import { groupBy } from "../../utilities/group-by";
 
 /** A device's duration differs slightly from the container's, and it may round `percent`. */
-const PERCENT_TOLERANCE = 1;
+export const PERCENT_TOLERANCE = 1;
 /** Errors of `percent` that are closer than this don't tell two versions apart. */
 const PERCENT_RESOLUTION = 0.02;
 

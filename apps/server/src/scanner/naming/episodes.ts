@@ -127,7 +127,9 @@ function cleanEpisodeName(stem: string): string {
   const name = cleanVideoName(stem.replace(CHECKSUM_PATTERN, "[]").replace(VIDEO_ID_PATTERN, "[]"));
   // The dots of "Show.S01E10.5.1080p" became spaces. In "Show.S01E10.5.Days", the 5 may start the title.
   const [title, details] = splitReleaseDetails(name);
-  return stem.includes(" ") ? name : title.replace(/((?:e|\dx)\d+) (\d)(?=$|\s?\[)/i, "$1.$2") + details;
+  const restoreDot = (digits: string): string =>
+    stem.includes(digits.replace(" ", ".")) ? digits.replace(" ", ".") : digits;
+  return title.replace(/\d \d(?=$|\s?\[)/, restoreDot) + details;
 }
 
 function findEpisodeMatch(name: string): RegExpExecArray | undefined {
