@@ -2,7 +2,8 @@ import { execFile } from "node:child_process";
 import { mkdtemp, readFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
-import { createMediaItem } from "@mantel/server/test/playback/videos";
+import { createMediaItem, encodeFile } from "@mantel/server/test/playback/videos";
+import { scanFiles } from "@mantel/server/test/scanned-library";
 import { startSuiteServer } from "@mantel/server/test/suite-server";
 import { describe, expect, test } from "vitest";
 import { DEVICE_PROFILES } from "../device-profiles";
@@ -37,6 +38,8 @@ const CASES = [
   { name: "a remux", fileName: "remux.mp4", codecArguments: ["-map", "0", "-map", "1", "-map", "1", ...H264, "-c:a", "aac"], expected: { video: copied, audio: copied } },
   { name: "an audio transcode", fileName: "truehd.mkv", codecArguments: [...H264, "-c:a", "truehd", "-ac", "6"], expected: { video: copied, audio: { codec: "flac" } } },
   { name: "a full transcode", fileName: "transcode.mkv", codecArguments: ["-c:v", "mpeg4", "-q:v", "2", "-c:a", "mp2"], expected: { video: encoded, audio: encoded } },
+  { name: "copied parts", fileName: "copied.mp4", isInParts: true, codecArguments: [...H264, "-c:a", "aac"], expected: { video: copied, audio: copied } },
+  { name: "encoded parts", fileName: "encoded.mov", isInParts: true, codecArguments: ["-c:v", "mpeg4", "-q:v", "2", "-c:a", "pcm_s16le"], expected: { video: encoded, audio: encoded } },
 ];
 
 const server = await startSuiteServer();
@@ -75,8 +78,24 @@ function countBeeps(samples: Int8Array) {
   ).length;
 }
 
-describe.each(CASES)("$name", async ({ fileName, codecArguments, expected }) => {
-  const itemId = await createMediaItem(server, fileName, [...CLOCK_INPUTS, ...codecArguments]);
+/** Scans the halves of the clock as two parts, and returns their item's ID. */
+async function createItemInParts(fileName: string, ffmpegArguments: string[]) {
+  const partSeconds = DURATION_SECONDS / 2;
+  const files = {};
+  for (const partIndex of [0, 1]) {
+    const partName = fileName.replace(".", `-cd${partIndex + 1}.`);
+    const range = ["-ss", String(partIndex * partSeconds), "-t", String(partSeconds)];
+    files[partName] = await readFile(await encodeFile(server, partName, [...ffmpegArguments, ...range]));
+  }
+  const [movie] = await (await scanFiles(server, "movies", files)).listItems();
+  return movie.id;
+}
+
+describe.each(CASES)("$name", async ({ fileName, isInParts, codecArguments, expected }) => {
+  const ffmpegArguments = [...CLOCK_INPUTS, ...codecArguments];
+  const itemId = await (isInParts
+    ? createItemInParts(fileName, ffmpegArguments)
+    : createMediaItem(server, fileName, ffmpegArguments));
 
   async function playItem(profileName: string, startSeconds: number) {
     const { body } = await server.admin.post(`/api/playback/${itemId}`, {

@@ -214,6 +214,8 @@ async function createProblemScenes(server) {
     "Trip/Gone.jpg": await createJpeg("red"),
     [`${LONG_NAME}/Damaged.jpg`]: "not an image",
     "Empty.jpg": "",
+    "Garden/IMG_0412.CR3": "raw",
+    "Garden/IMG_0413.MOV": "video",
     "Archive disk/2019/Lake.jpg": await createJpeg("navy"),
   });
   await photos.remove("Trip");
