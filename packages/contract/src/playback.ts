@@ -29,6 +29,8 @@ export const deviceProfileSchema = z.object({
   maxAudioChannelCount: positiveIntegerSchema.optional(),
   /** The FLAC decoder's input buffer in Matroska and HLS, which state no frame size. Default: unlimited. */
   maxFlacFrameBytes: positiveIntegerSchema.optional(),
+  /** The AAC decoder fails on channel configuration 0, a layout in a program config element. Default: false. */
+  requiresStandardAacLayout: z.boolean().optional(),
   /** Of several audio tracks, the player prefers the device's language to an MP4's default. Default: false. */
   selectsAudioByLocale: z.boolean().optional(),
   /** The player maps the first timestamp of an HLS stream to position 0, whatever its value. Default: false. */

@@ -5,7 +5,7 @@ import type { Artwork } from "../catalog/artwork-schema";
 import type { ServerContext } from "../context";
 import { readArchiveEntry } from "../formats/archive";
 import { readAudioCover } from "../formats/audio-parser";
-import { decodeHeic, limitEncoding, openImage, readImageBytes, runEncoding } from "../formats/image";
+import { convertHeicToJpeg, limitEncoding, openImage, readImageBytes, runEncoding } from "../formats/image";
 import { UnreadableFileError } from "../formats/limits";
 import { renderPdfCover } from "../formats/pdf";
 import { extractVideoFrame } from "../formats/video-frame";
@@ -60,7 +60,7 @@ async function extractImage(
       return cover;
     }
     case "heic":
-      return readMaster((signal) => decodeHeic(source.path, signal).then(encodeMaster));
+      return readMaster((signal) => convertHeicToJpeg(source.path, encodeMaster, signal));
     case "pdf-page":
       return readMaster((signal) => renderPdfCover(source.path, PDF_COVER_WIDTH, signal).then(encodeMaster));
     case "video-frame":

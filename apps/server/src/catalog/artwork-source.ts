@@ -2,10 +2,10 @@ import type { FrameSelection } from "../formats/video-frame";
 
 /** Where in a file an image lies. */
 export type ArtworkLocation =
-  | { type: "image" | "animation" | "heic" | "audio-cover" | "stored" }
-  | { type: "pdf-page"; rendererVersion?: number }
+  | { type: "image" | "animation" | "audio-cover" | "stored" }
+  | { type: "pdf-page" | "heic"; rendererVersion?: number }
   | { type: "archive-entry"; entryName: string }
-  | ({ type: "video-frame" } & FrameSelection);
+  | ({ type: "video-frame"; rendererVersion?: number } & FrameSelection);
 
 /** An artwork's ID is a digest of this, so it changes when the file does. */
 export type ArtworkSource = ArtworkLocation & {

@@ -1,5 +1,6 @@
 import { MediaProcessError, startMediaProcess } from "./ffmpeg-process";
 import { LIMITS, UnreadableFileError } from "./limits";
+import type { ByteRange, StretchList } from "./media-streams";
 
 const MAXIMUM_OUTPUT_BYTES = 64 * 1024 * 1024;
 
@@ -7,8 +8,44 @@ const MAXIMUM_OUTPUT_BYTES = 64 * 1024 * 1024;
 const SELF_CONTAINED_FORMATS =
   "mov,matroska,avi,mpegts,mpeg,mpegvideo,asf,flv,ogg,rm,mp3,flac,wav,w64,aiff,aac,ac3,eac3,dts,ape,wv,tta,mpc,mpc8,dsf,iff,caf";
 
+const RECORDING_FORMATS = "mpegts,mpeg";
+
+function createByteRangeUrl(path: string, { startOffset, endOffset }: ByteRange): string {
+  return `subfile,,start,${startOffset},end,${endOffset},,:file:${path}`;
+}
+
+/** Opens a part of a recording as a file of its own. */
+export function createByteRangeInputArguments(path: string, range: ByteRange): string[] {
+  return [
+    ...["-protocol_whitelist", "subfile,file", "-format_whitelist", RECORDING_FORMATS],
+    ...["-i", createByteRangeUrl(path, range)],
+  ];
+}
+
+/** ffmpeg's concat demuxer moves each stretch's timestamps to the end of the previous one, also for a seek. */
+function createStretchInputArguments(path: string, { stretches, streamIds }: StretchList): string[] {
+  const scriptLines = [
+    "ffconcat version 1.0",
+    ...streamIds.flatMap((id) => ["stream", `exact_stream_id ${id}`]),
+    ...stretches.flatMap((stretch) => [
+      `file '${createByteRangeUrl(path, stretch).replaceAll("'", "'\\''")}'`,
+      `duration ${stretch.durationSeconds}`,
+    ]),
+  ];
+  return [
+    ...["-protocol_whitelist", "data,subfile,file", "-format_whitelist", `concat,${RECORDING_FORMATS}`],
+    ...["-f", "concat", "-safe", "0", "-i", `data:text/plain,${scriptLines.join("\n")}\n`],
+  ];
+}
+
+/** A line of a concat script can't hold a line break. */
+export function canJoinStretches(path: string): boolean {
+  return !/[\r\n]/.test(path);
+}
+
 /** ffmpeg's or ffprobe's arguments for a media file. Neither its name nor its content can open anything else. */
-export function createInputArguments(path: string): string[] {
+export function createInputArguments(path: string, stretchList?: StretchList): string[] {
+  if (stretchList && canJoinStretches(path)) return createStretchInputArguments(path, stretchList);
   return ["-protocol_whitelist", "file", "-format_whitelist", SELF_CONTAINED_FORMATS, "-i", `file:${path}`];
 }
 

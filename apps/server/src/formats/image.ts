@@ -6,6 +6,7 @@ import { getVolume } from "../storage/volumes";
 import { VolumeTimeoutError } from "../storage/volume";
 import { runDecodeTask } from "./decode-pool";
 import { readFileRanges, readWholeFile } from "./file-bytes";
+import { embedIccProfile } from "./jpeg-profile";
 import { enforceLimit, LIMITS, UnreadableFileError } from "./limits";
 import type { Bitmap } from "./worker/bitmap";
 
@@ -66,8 +67,15 @@ export function openBitmap({ data, width, height }: Bitmap): Promise<Sharp> {
   return openImage(data, { raw: { width, height, channels: 4 } });
 }
 
-export async function decodeHeic(path: string, abortSignal?: AbortSignal): Promise<Sharp> {
-  return openBitmap(await runDecodeTask("decodeHeic", { path }, abortSignal));
+/** The JPEG that `encodeJpeg` makes of a HEIC's pixels, with the HEIC's ICC profile, which sharp applies on opening it. */
+export async function convertHeicToJpeg(
+  path: string,
+  encodeJpeg: (image: Sharp) => Promise<Buffer>,
+  abortSignal?: AbortSignal,
+): Promise<Buffer> {
+  const bitmap = await runDecodeTask("decodeHeic", { path }, abortSignal);
+  const jpeg = await encodeJpeg(await openBitmap(bitmap));
+  return bitmap.iccProfile ? embedIccProfile(jpeg, bitmap.iccProfile) : jpeg;
 }
 
 /** A capture time without an offset is read as UTC, so that it doesn't depend on the server's zone. */

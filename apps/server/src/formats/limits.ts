@@ -15,6 +15,7 @@ export const LIMITS = {
   heicBytes: 128 * MEBIBYTE,
   pdfBytes: 1024 * MEBIBYTE,
   chapterCount: 5000,
+  stretchCount: 200,
   decodeTimeoutMs: 60_000,
 } as const;
 

@@ -1,3 +1,21 @@
+/** `endOffset` is exclusive. */
+export interface ByteRange {
+  startOffset: number;
+  endOffset: number;
+}
+
+/** A part of a recording whose timestamps are continuous. */
+export interface Stretch extends ByteRange {
+  durationSeconds: number;
+}
+
+/** The stretches play one after another, on a timeline that starts at 0. */
+export interface StretchList {
+  stretches: Stretch[];
+  /** By stream index. Empty if every stretch has its streams in the same order, as in MPEG-TS. */
+  streamIds: number[];
+}
+
 export interface VideoStream {
   /** ffprobe's stream index. */
   index: number;
@@ -8,7 +26,7 @@ export interface VideoStream {
   level: number | null;
   pixelFormat: string | null;
   bitDepth: number;
-  /** Names the base layer; "dolby-vision" only when there is no HDR10 or HLG one. */
+  /** Names the base layer; "dolby-vision" only when there is no HDR10, HLG or SDR one. */
   hdrFormat: "hdr10" | "hlg" | "dolby-vision" | null;
   dolbyVisionProfile: number | null;
   /** Display size, after rotation and pixel aspect ratio. */
@@ -22,6 +40,8 @@ export interface VideoStream {
   frameRate: number | null;
   interlaced: boolean;
   bitrate: number | null;
+  /** Set for a recording whose timestamps restart, jump or wrap. */
+  stretchList?: StretchList;
 }
 
 export interface AudioStream {
@@ -31,6 +51,8 @@ export interface AudioStream {
   codec: string;
   profile: string | null;
   channelCount: number;
+  /** True for AAC that describes its channels in a program config element instead of naming a standard layout. */
+  hasCustomLayout?: boolean;
   sampleRate: number | null;
   bitDepth: number | null;
   bitrate: number | null;
@@ -57,6 +79,9 @@ export interface SubtitleStream {
   width: number | null;
   height: number | null;
 }
+
+/** A first timestamp up to this is a codec's delay, and no player's position differs noticeably for it. */
+export const NEGLIGIBLE_START_TIME_MS = 500;
 
 export interface MediaStreams {
   /** The container's first timestamp; MPEG-TS rarely starts at 0. */

@@ -3,6 +3,8 @@ import type { AudioStream, SubtitleStream, VideoStream } from "./media-streams";
 /** The fields that Mantel reads from a stream of `ffprobe -show_streams`. */
 export interface ProbeStream {
   index: number;
+  /** The PID or stream ID of an MPEG stream, such as "0x100". */
+  id?: string;
   codec_type?: string;
   codec_name?: string;
   codec_tag_string?: string;
@@ -21,14 +23,19 @@ export interface ProbeStream {
   bit_rate?: string;
   bits_per_sample?: number;
   bits_per_raw_sample?: string;
+  extradata_size?: number;
   disposition?: Record<string, number>;
   tags?: Record<string, string>;
-  side_data_list?: { rotation?: number; dv_profile?: number }[];
+  side_data_list?: { rotation?: number; dv_profile?: number; dv_bl_signal_compatibility_id?: number }[];
 }
 
 const LOSSLESS_CODEC_PATTERN =
   /^(flac|alac|truehd|mlp|ape|wavpack|tta|wmalossless|pcm_[suf]\d.*|pcm_bluray|pcm_dvd|dsd_.*)$/;
 const HDR_FORMATS: Record<string, VideoStream["hdrFormat"]> = { smpte2084: "hdr10", "arib-std-b67": "hlg" };
+/** By Dolby Vision's compatibility ID. 2 is SDR. */
+const BASE_LAYER_FORMATS: Record<number, VideoStream["hdrFormat"]> = { 1: "hdr10", 4: "hlg", 6: "hdr10" };
+/** With compatibility ID 0, their pictures are in Dolby's IPT colour space, whatever the stream's tags say. */
+const IPT_DOLBY_VISION_PROFILES = [5, 10, 20];
 
 /** Containers differ in the letter case of their tag names. */
 export function getTag(tags: Record<string, string> | undefined, name: string): string | undefined {
@@ -59,6 +66,17 @@ function getTrackLabels(stream: ProbeStream): Pick<AudioStream, "language" | "ti
   };
 }
 
+/** Dolby Vision with an HDR10, HLG or SDR base layer plays as that. */
+function getHdrFormat({
+  side_data_list: sideData,
+  color_transfer: transfer,
+}: ProbeStream): VideoStream["hdrFormat"] {
+  const { dv_profile: profile = 0, dv_bl_signal_compatibility_id: compatibilityId = 0 } =
+    sideData?.find((data) => data.dv_profile !== undefined) ?? {};
+  if (compatibilityId === 0 && IPT_DOLBY_VISION_PROFILES.includes(profile)) return "dolby-vision";
+  return HDR_FORMATS[transfer ?? ""] ?? BASE_LAYER_FORMATS[compatibilityId] ?? null;
+}
+
 export function describeVideoStream(stream: ProbeStream): VideoStream {
   const { width: storedWidth = 0, height: storedHeight = 0, side_data_list: sideData = [] } = stream;
   // ffprobe reports counterclockwise degrees.
@@ -67,8 +85,6 @@ export function describeVideoStream(stream: ProbeStream): VideoStream {
   const isSideways = rotationDegrees % 180 === 90;
   const scaledWidth = Math.round(storedWidth * Math.min(parseRatio(stream.sample_aspect_ratio) ?? 1, 100));
   const dolbyVisionProfile = sideData.find((data) => data.dv_profile !== undefined)?.dv_profile ?? null;
-  // Dolby Vision with an HDR10 or HLG base layer plays as that, so `hdrFormat` names the base layer.
-  const baseHdrFormat = HDR_FORMATS[stream.color_transfer ?? ""];
   return {
     index: stream.index,
     codec: stream.codec_name ?? "unknown",
@@ -77,7 +93,7 @@ export function describeVideoStream(stream: ProbeStream): VideoStream {
     level: parsePositive(stream.level),
     pixelFormat: stream.pix_fmt ?? null,
     bitDepth: Number(/(9|1[0246])[lb]e$/.exec(stream.pix_fmt ?? "")?.[1] ?? 8),
-    hdrFormat: baseHdrFormat ?? (dolbyVisionProfile === null ? null : "dolby-vision"),
+    hdrFormat: getHdrFormat(stream),
     dolbyVisionProfile,
     width: isSideways ? storedHeight : scaledWidth,
     height: isSideways ? scaledWidth : storedHeight,

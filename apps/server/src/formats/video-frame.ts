@@ -2,13 +2,14 @@ import pLimit from "p-limit";
 import { runExternalRead } from "../storage/external-reads";
 import { createInputArguments, runMediaTool } from "./ffmpeg";
 import { UnreadableFileError } from "./limits";
-import type { VideoStream } from "./media-streams";
+import type { StretchList, VideoStream } from "./media-streams";
 import { createToneMapFilter } from "./tone-map";
 
 export interface FrameSelection {
   streamIndex: number;
   timeMs: number;
   hdrFormat: VideoStream["hdrFormat"];
+  stretchList?: StretchList;
 }
 
 const SCALE_FILTER = "scale='min(1920,iw*sar)':'ow/dar',setsar=1";
@@ -17,8 +18,7 @@ const limitExtraction = pLimit(2);
 
 function extractFrameAt(
   path: string,
-  streamIndex: number,
-  timeMs: number,
+  { streamIndex, timeMs, stretchList }: FrameSelection,
   filter: string,
   abortSignal: AbortSignal,
 ): Promise<Buffer> {
@@ -27,7 +27,7 @@ function extractFrameAt(
     [
       ...["-nostdin", "-threads", "1", "-filter_threads", "1"],
       ...(timeMs > 0 ? ["-noaccurate_seek", "-ss", String(timeMs / 1000)] : []),
-      ...createInputArguments(path),
+      ...createInputArguments(path, stretchList),
       ...["-map", `0:${streamIndex}`, "-frames:v", "1", "-vf", filter],
       ...["-c:v", "mjpeg", "-q:v", "3", "-f", "image2pipe", "pipe:1"],
     ],
@@ -40,13 +40,13 @@ async function extractFrameOrFirst(
   selection: FrameSelection,
   abortSignal: AbortSignal,
 ): Promise<Buffer> {
-  const { streamIndex, timeMs, hdrFormat } = selection;
+  const { hdrFormat } = selection;
   const filter = hdrFormat ? `${SCALE_FILTER},${createToneMapFilter(hdrFormat)}` : SCALE_FILTER;
-  const frame = await extractFrameAt(path, streamIndex, timeMs, filter, abortSignal).catch(() => undefined);
+  const frame = await extractFrameAt(path, selection, filter, abortSignal).catch(() => undefined);
   if (frame?.length) return frame;
   abortSignal.throwIfAborted();
   // A file without an index may not seek, and some ffmpeg builds lack zscale.
-  const firstFrame = await extractFrameAt(path, streamIndex, 0, SCALE_FILTER, abortSignal);
+  const firstFrame = await extractFrameAt(path, { ...selection, timeMs: 0 }, SCALE_FILTER, abortSignal);
   if (firstFrame.length === 0) throw new UnreadableFileError("The video has no decodable frame");
   return firstFrame;
 }

@@ -17,11 +17,26 @@ async function findMissingComponent(
   return undefined;
 }
 
+/** Its colours need the reshaping that Dolby's metadata describes, which ffmpeg applies only with a Vulkan GPU. */
+function encodesDolbyVision({ video }: PlaybackPlan): boolean {
+  return Boolean(video?.encoding) && video?.source.hdrFormat === "dolby-vision";
+}
+
+function createDolbyVisionError({ reason }: PlaybackPlan): HttpError {
+  return new HttpError(
+    422,
+    "dolby_vision_unsupported",
+    `This video is Dolby Vision only, and converting it would turn it purple and green. It plays at original quality on a device with Dolby Vision. ${reason}.`,
+  );
+}
+
 /** The versions that the server's ffmpeg can deliver. If there is none, throws an error that names the cause. */
 export async function selectDeliverableVersions<Version extends { plan: PlaybackPlan }>(
   context: ServerContext,
-  versions: Version[],
+  allVersions: Version[],
 ): Promise<Version[]> {
+  const versions = allVersions.filter(({ plan }) => !encodesDolbyVision(plan));
+  if (versions.length === 0 && allVersions[0]) throw createDolbyVisionError(allVersions[0].plan);
   const missingComponents = await Promise.all(
     versions.map(({ plan }) => findMissingComponent(context, plan)),
   );

@@ -16,6 +16,8 @@ const LOSSY_BITRATE_PER_CHANNEL = 110_000;
 export function findAudioProblem(audio: AudioStream, profile: DeviceProfile): string | undefined {
   if (!profile.audioCodecs.includes(audio.codec)) return `The device doesn't decode ${audio.codec} audio`;
   if (audio.lossless && !profile.lossless) return "The device doesn't play lossless audio";
+  if (audio.hasCustomLayout && profile.requiresStandardAacLayout)
+    return "The device doesn't decode AAC without a standard channel layout";
   return undefined;
 }
 

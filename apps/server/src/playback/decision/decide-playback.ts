@@ -1,5 +1,11 @@
 import type { DeviceProfile, PlaybackRequest } from "@mantel/contract/playback";
-import { findDefaultAudio, type AudioStream, type MediaStreams } from "../../formats/media-streams";
+import {
+  findDefaultAudio,
+  NEGLIGIBLE_START_TIME_MS,
+  type AudioStream,
+  type MediaStreams,
+} from "../../formats/media-streams";
+import { isRecordingContainer } from "../../formats/recordings/stretches";
 import { HttpError } from "../../http/errors";
 import type { PlaybackPlan } from "../plan";
 import {
@@ -41,6 +47,15 @@ function isDefaultAudioAmbiguous({ container, streams: { video, audio } }: Media
   return !MATROSKA_CONTAINERS.includes(container) || audio.filter(({ isDefault }) => isDefault).length !== 1;
 }
 
+/** A player's position in such a file is its timestamp, whereas subtitles, chapters and progress count from the first frame. */
+function hasLateStart({ container, streams }: MediaSource): boolean {
+  return (
+    streams.video !== null &&
+    !isRecordingContainer(container) &&
+    streams.startTimeMs > NEGLIGIBLE_START_TIME_MS
+  );
+}
+
 function findContainerProblem(
   source: MediaSource,
   audio: AudioStream | undefined,
@@ -52,6 +67,9 @@ function findContainerProblem(
   ) {
     return `The device doesn't play the ${container} container`;
   }
+  if (streams.video?.stretchList) return "The recording's timestamps aren't continuous";
+  if (hasLateStart(source) && profile.containers.includes("hls"))
+    return "The file's timestamps don't start at 0";
   if (profile.requiresHvc1 && streams.video?.codecTag === "hev1")
     return "The device needs HEVC tagged as hvc1";
   // Native players switch tracks unreliably, so they get a stream that has only the chosen one.
@@ -107,6 +125,8 @@ export function decidePlayback(source: MediaSource, request: PlaybackRequest): P
       audioProblem ??= `The device doesn't play ${audio.codec} audio in HLS`;
     audioProblem ??= findFlacFrameProblem(audio, profile);
     if (videoProblem && estimateAudioBitrate(audio) > maxAudioBitrate) audioProblem ??= videoProblem;
+    // A recording's channel count may change, which only the index of a remux rules out.
+    if (isRecordingContainer(source.container)) audioProblem ??= videoProblem;
   }
 
   const audioEncoding = audio && audioProblem ? planAudioEncoding(audio, request, maxAudioBitrate) : null;

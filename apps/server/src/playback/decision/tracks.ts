@@ -9,7 +9,7 @@ import { HttpError } from "../../http/errors";
 import { isSameLanguage } from "./languages";
 
 const BITMAP_SUBTITLE_CODECS = ["hdmv_pgs_subtitle", "dvd_subtitle", "dvb_subtitle", "xsub"];
-const TEXT_SUBTITLE_CODECS = ["subrip", "ass", "ssa", "webvtt", "mov_text", "text"];
+const TEXT_SUBTITLE_CODECS = ["subrip", "ass", "ssa", "webvtt", "microdvd", "mov_text", "text"];
 
 export function isTextSubtitle({ codec }: SubtitleStream): boolean {
   return TEXT_SUBTITLE_CODECS.includes(codec);

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { createInputArguments } from "../../formats/ffmpeg";
 import type { AudioStream, VideoStream } from "../../formats/media-streams";
+import { isRecordingContainer } from "../../formats/recordings/stretches";
 import type { AudioEncoding, PlaybackPlan, VideoEncoding } from "../plan";
 import { calculateH264Level } from "./codec-strings";
 import { TIMESTAMP_OFFSET_SECONDS } from "./init-segment";
@@ -22,6 +23,8 @@ const AUDIO_DECODER_PREROLL_SECONDS = 0.5;
 /** A seek in a container without an index lands on any packet, so it must leave room for a keyframe. */
 const UNINDEXED_SEEK_MARGIN_SECONDS = 12;
 const UNINDEXED_CONTAINERS = ["ts", "mpg", "flv"];
+/** A cue that spans the start of a run began at most this much earlier. */
+const SIDECAR_SEEK_MARGIN_SECONDS = 60;
 /** Divides AUDIO_GRID_SAMPLE_COUNT. At 8 channels of 24 bits, a frame still fits Android's 32 KiB input buffer. */
 const FLAC_FRAME_SAMPLE_COUNT = 1024;
 /** With `-strict experimental`, ffmpeg 7 and newer would write 32 bits, which few devices decode. 16 stay 16. */
@@ -36,6 +39,13 @@ export interface StreamSource {
   boundaries: SegmentBoundaries;
 }
 
+export interface RunOptions {
+  /** The start of an embedded bitmap cue that is still shown at the run's first segment. */
+  cueStartSeconds?: number;
+  /** Without it, ffmpeg exits with an error where the audio's channel count or sample rate changes. */
+  allowsAudioFormatChange?: boolean;
+}
+
 function calculatePrerollSeconds({ video, audio }: PlaybackPlan): number {
   if (video?.encoding) {
     const frameRate = getOutputFrameRate(video.source);
@@ -45,24 +55,33 @@ function calculatePrerollSeconds({ video, audio }: PlaybackPlan): number {
   return COPIED_VIDEO_PREROLL_SECONDS;
 }
 
+/** The filters cut at exact frames and samples, so ffmpeg's own trimming is off. */
+function createSeekArguments(seconds: number): string[] {
+  return seconds > 0 ? ["-noaccurate_seek", "-ss", seconds.toFixed(6)] : [];
+}
+
 function createSourceArguments(
   { filePath, container, originSeconds, plan }: StreamSource,
   startSeconds: number,
+  { cueStartSeconds = Infinity, allowsAudioFormatChange }: RunOptions,
 ): string[] {
   const videoMargin = UNINDEXED_CONTAINERS.includes(container) ? UNINDEXED_SEEK_MARGIN_SECONDS : 0;
-  const seekSeconds = startSeconds - (plan.video ? videoMargin : AUDIO_DECODER_PREROLL_SECONDS);
-  // The filters cut at exact frames and samples, so ffmpeg's own trimming is off.
-  const seekArguments = seekSeconds > 0 ? ["-noaccurate_seek", "-ss", seekSeconds.toFixed(6)] : [];
+  const seekSeconds =
+    Math.min(startSeconds, cueStartSeconds) - (plan.video ? videoMargin : AUDIO_DECODER_PREROLL_SECONDS);
   const sidecarPath = plan.video?.encoding?.burnedSubtitle?.sidecarPath;
   const mediaArguments = [
     ...["-copyts", "-itsoffset", (-originSeconds).toFixed(6)],
-    ...seekArguments,
-    ...createInputArguments(filePath),
+    // At a change of format, ffmpeg would rebuild the filters, which would pad again from the start of the run.
+    ...(plan.video?.source.rotationDegrees === 0 ? ["-reinit_filter:v", "0"] : []),
+    ...(allowsAudioFormatChange ? [] : ["-reinit_filter:a", "0"]),
+    ...createSeekArguments(seekSeconds),
+    ...createInputArguments(filePath, plan.video?.source.stretchList),
   ];
   if (!sidecarPath) return mediaArguments;
   return [
     ...mediaArguments,
-    ...seekArguments,
+    // Without `seek_timestamp`, the position would count from the sidecar's first cue.
+    ...["-seek_timestamp", "1", ...createSeekArguments(startSeconds - SIDECAR_SEEK_MARGIN_SECONDS)],
     // A VobSub index opens its .sub file with the MPEG demuxer.
     ...["-protocol_whitelist", "file", "-format_whitelist", "sup,vobsub,mpeg"],
     ...["-i", `file:${path.join(path.dirname(filePath), sidecarPath)}`],
@@ -86,6 +105,7 @@ function createVideoEncodeArguments(
   encoding: VideoEncoding,
   encoder: VideoEncoder,
   times: RunTimes,
+  container: string,
 ): string[] {
   const segmentFrameCount = getSegmentFrameCount(source);
   const prerollFrameCount = Math.round(
@@ -93,6 +113,7 @@ function createVideoEncodeArguments(
   );
   const filterGraph = createVideoFilterGraph({
     source,
+    isRecording: isRecordingContainer(container),
     encoding,
     ...times,
     outputFilter: encoder.outputFilter,
@@ -107,11 +128,22 @@ function createVideoEncodeArguments(
   ];
 }
 
+/** Starts at a sample of the grid. `async` fills gaps so that audio stays in sync. */
+function createAudioFilter(sampleRate: number, startSeconds: number, options: RunOptions): string {
+  const firstSample =
+    Math.floor(Math.round(startSeconds * sampleRate) / AUDIO_GRID_SAMPLE_COUNT) * AUDIO_GRID_SAMPLE_COUNT;
+  // `first_pts` also pads a late start, which filters that may be rebuilt must not do.
+  return options.allowsAudioFormatChange
+    ? `aresample=${sampleRate}:async=1,atrim=start_pts=${firstSample}`
+    : `aresample=${sampleRate}:async=1:first_pts=${firstSample}`;
+}
+
 function createAudioArguments(
   source: AudioStream,
   encoding: AudioEncoding | null,
   hasVideo: boolean,
   times: RunTimes,
+  options: RunOptions,
 ): string[] {
   const mapArguments = ["-map", hasVideo ? `0:${source.index}` : "0:a:0"];
   // `delay_moov` turns off ffmpeg's automatic conversion of the ADTS frames in MPEG-TS.
@@ -119,9 +151,6 @@ function createAudioArguments(
     return [...mapArguments, "-c:a", "copy", ...(source.codec === "aac" ? ["-bsf:a", "aac_adtstoasc"] : [])];
 
   const { codec, channelCount, sampleRate, bitrate } = encoding;
-  const firstSample =
-    Math.floor(Math.round(times.startSeconds * sampleRate) / AUDIO_GRID_SAMPLE_COUNT) *
-    AUDIO_GRID_SAMPLE_COUNT;
   const codecArguments =
     codec === "flac"
       ? [
@@ -133,8 +162,7 @@ function createAudioArguments(
       : ["-b:a", String(bitrate), "-aac_coder", "fast"];
   return [
     ...mapArguments,
-    // `first_pts` trims or pads the start to the sample, and `async` fills gaps so that audio stays in sync.
-    ...["-af", `aresample=${sampleRate}:async=1:first_pts=${firstSample}`],
+    ...["-af", createAudioFilter(sampleRate, times.startSeconds, options)],
     ...["-ac", String(channelCount), "-c:a", codec, ...codecArguments],
   ];
 }
@@ -154,18 +182,21 @@ export function createStreamArguments(
   source: StreamSource,
   segmentIndex: number,
   encoder: VideoEncoder,
+  options: RunOptions = {},
 ): string[] {
-  const { plan, boundaries } = source;
+  const { plan, boundaries, container } = source;
   const { video, audio } = plan;
   const firstSegmentSeconds = boundaries[segmentIndex] ?? 0;
   const startSeconds = Math.max(0, firstSegmentSeconds - calculatePrerollSeconds(plan));
   const times = { startSeconds, firstSegmentSeconds, durationSeconds: boundaries.at(-1) ?? 0 };
   return [
     ...["-nostdin", ...(video?.encoding ? encoder.globalArguments : [])],
-    ...createSourceArguments(source, startSeconds),
-    ...(video?.encoding ? createVideoEncodeArguments(video.source, video.encoding, encoder, times) : []),
+    ...createSourceArguments(source, startSeconds, options),
+    ...(video?.encoding
+      ? createVideoEncodeArguments(video.source, video.encoding, encoder, times, container)
+      : []),
     ...(video && !video.encoding ? createVideoCopyArguments(video.source) : []),
-    ...(audio ? createAudioArguments(audio.source, audio.encoding, video !== null, times) : []),
+    ...(audio ? createAudioArguments(audio.source, audio.encoding, video !== null, times, options) : []),
     ...["-map_metadata", "-1", "-map_chapters", "-1", "-max_muxing_queue_size", "4096"],
     ...["-output_ts_offset", String(TIMESTAMP_OFFSET_SECONDS)],
     ...["-avoid_negative_ts", "disabled", "-use_editlist", "0"],

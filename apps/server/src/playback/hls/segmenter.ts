@@ -1,5 +1,6 @@
-import { startMediaProcess } from "../../formats/ffmpeg-process";
-import { createStreamArguments, type StreamSource } from "./ffmpeg-arguments";
+import { MediaProcessError, startMediaProcess } from "../../formats/ffmpeg-process";
+import { findSpanningCueStart } from "../subtitles/spanning-cue";
+import { createStreamArguments, type RunOptions, type StreamSource } from "./ffmpeg-arguments";
 import { readFragmentTimes, type FragmentTimes } from "./fragment-times";
 import { createInitSegment, readTimescale } from "./init-segment";
 import { getDescendant, readBoxes, type Box } from "./mp4-boxes";
@@ -30,18 +31,17 @@ function completesSegment({ boundaries }: StreamSource, segmentIndex: number, ti
   );
 }
 
-/**
- * Runs ffmpeg, and yields the init segment, then segment `firstIndex` and those after it. Fragments are
- * grouped by their own timestamps, so a segment is the same wherever the run started. ffmpeg blocks on its
- * pipe while the caller doesn't ask for more.
- */
-export async function* generateSegments(
+/** One ffmpeg process. Fragments are grouped by their own timestamps, so a segment is the same wherever it started. */
+async function* generateProcessSegments(
   source: StreamSource,
   firstIndex: number,
   encoder: VideoEncoder,
   abortSignal: AbortSignal,
+  allowsAudioFormatChange: boolean,
 ): AsyncGenerator<Segment> {
-  const ffmpeg = startMediaProcess("ffmpeg", createStreamArguments(source, firstIndex, encoder), {
+  const cueStartSeconds = await findSpanningCueStart(source, source.boundaries[firstIndex] ?? 0, abortSignal);
+  const options: RunOptions = { cueStartSeconds, allowsAudioFormatChange };
+  const ffmpeg = startMediaProcess("ffmpeg", createStreamArguments(source, firstIndex, encoder, options), {
     abortSignal,
     inputPath: source.filePath,
   });
@@ -78,4 +78,28 @@ export async function* generateSegments(
   // After a crash the last segment is incomplete, so it is yielded only after a clean exit.
   await ffmpeg.waitForExit();
   if (segment.chunks.length > 0) yield segment;
+}
+
+/**
+ * Runs ffmpeg, and yields the init segment, then segment `firstIndex` and those after it. ffmpeg blocks on its pipe
+ * while the caller doesn't ask for more. If it exits at a change of the audio's format, a second process continues.
+ */
+export async function* generateSegments(
+  source: StreamSource,
+  firstIndex: number,
+  encoder: VideoEncoder,
+  abortSignal: AbortSignal,
+): AsyncGenerator<Segment> {
+  let nextIndex = firstIndex;
+  try {
+    for await (const segment of generateProcessSegments(source, firstIndex, encoder, abortSignal, false)) {
+      nextIndex = Math.max(nextIndex, segment.index + 1);
+      yield segment;
+    }
+  } catch (error) {
+    // The exit code doesn't name the cause, and a recording's decoding errors can fill the retained error text.
+    const hasErrorExit = error instanceof MediaProcessError && error.exit.code !== null;
+    if (!hasErrorExit || !source.plan.audio?.encoding) throw error;
+    yield* generateProcessSegments(source, nextIndex, encoder, abortSignal, true);
+  }
 }

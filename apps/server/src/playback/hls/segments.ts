@@ -17,9 +17,14 @@ export const FRAME_RATE_DENOMINATOR = 1001;
 /** Segment `index` lasts from `boundaries[index]` to `boundaries[index + 1]`, in seconds. */
 export type SegmentBoundaries = number[];
 
-/** Encoded video has a constant frame rate, so that a segment is a whole number of frames. */
-export function getOutputFrameRate({ frameRate }: VideoStream): number {
-  const boundedRate = Math.min(60, Math.max(5, frameRate ?? 25));
+/** An interlaced stream that states a higher rate counts its fields already. */
+const MAXIMUM_INTERLACED_FRAME_RATE = 31;
+
+/** Encoded video has a constant frame rate, so that a segment is a whole number of frames. Each field becomes a frame. */
+export function getOutputFrameRate({ frameRate, interlaced }: VideoStream): number {
+  const sourceRate = frameRate ?? 25;
+  const pictureRate = interlaced && sourceRate <= MAXIMUM_INTERLACED_FRAME_RATE ? 2 * sourceRate : sourceRate;
+  const boundedRate = Math.min(60, Math.max(5, pictureRate));
   return Math.round(boundedRate * FRAME_RATE_DENOMINATOR) / FRAME_RATE_DENOMINATOR;
 }
 

@@ -4,6 +4,7 @@ import { getAbsolutePath } from "../../catalog/media-files";
 import type { MediaFileRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
+import { isRecordingContainer } from "../../formats/recordings/stretches";
 import { enqueueJob, JOB_PRIORITY, type Job } from "../../jobs/job";
 import { VolumeTimeoutError } from "../../storage/volume";
 import { findActiveFile, runWhileNeeded } from "../background-reads";
@@ -19,13 +20,19 @@ const CONTAINER_INDEX_READERS: Record<string, (filePath: string) => Promise<numb
   mov: readMp4Keyframes,
 };
 
+/** A recording's index also depends on its stretches. Without the suffix, it wasn't checked for format changes. */
+function getIndexRevision(file: MediaFileRow): string {
+  if (!isRecordingContainer(file.container ?? "")) return getFileRevision(file);
+  return `${getFileRevision(file)}-${file.streams?.video?.stretchList?.stretches.length ?? 0}`;
+}
+
 async function saveKeyframes(
   database: Database,
   file: MediaFileRow,
   exactTimesMs: number[],
 ): Promise<number[]> {
   const timesMs = exactTimesMs.map(Math.round).sort((left, right) => left - right);
-  const values = { fileRevision: getFileRevision(file), timesMs };
+  const values = { fileRevision: getIndexRevision(file), timesMs };
   await database
     .insert(keyframeIndexes)
     .values({ fileId: file.id, ...values })
@@ -41,7 +48,7 @@ export const indexKeyframesJob: Job<{ fileId: string }> = {
     const video = file?.streams?.video;
     if (!file || !video) return;
     const timesMs = await runWhileNeeded(database, { fileId, abortSignal }, (signal) =>
-      scanKeyframes(getAbsolutePath(file), video.index, signal),
+      scanKeyframes(getAbsolutePath(file), video, isRecordingContainer(file.container ?? ""), signal),
     );
     await saveKeyframes(database, file, timesMs);
   },
@@ -55,7 +62,9 @@ export async function getKeyframeTimes(
   const [stored] = await database
     .select()
     .from(keyframeIndexes)
-    .where(and(eq(keyframeIndexes.fileId, file.id), eq(keyframeIndexes.fileRevision, getFileRevision(file))));
+    .where(
+      and(eq(keyframeIndexes.fileId, file.id), eq(keyframeIndexes.fileRevision, getIndexRevision(file))),
+    );
   if (stored) return stored.timesMs;
 
   const timesMs = await CONTAINER_INDEX_READERS[file.container ?? ""]?.(getAbsolutePath(file)).catch(

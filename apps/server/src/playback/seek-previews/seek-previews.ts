@@ -28,12 +28,19 @@ function getThumbnailSize({ width, height }: VideoStream): { width: number; heig
   return { width: scaleToEven(width), height: scaleToEven(height) };
 }
 
+/** Differs wherever a scan's description of the video changes the previews, so that earlier ones aren't served. */
+function getCacheName({ streams }: MediaFileRow): string {
+  const { stretchList, dolbyVisionProfile, hdrFormat } = streams?.video ?? {};
+  if (stretchList) return "seek-previews-joined";
+  return dolbyVisionProfile ? `seek-previews-${hdrFormat ?? "sdr"}` : "seek-previews";
+}
+
 export function getSheetPath(cache: DiskCache, file: MediaFileRow, sheetIndex: number): string {
-  return getDerivedPath(cache, file, `seek-previews-${sheetIndex}.jpg`);
+  return getDerivedPath(cache, file, `${getCacheName(file)}-${sheetIndex}.jpg`);
 }
 
 function getCompletionPath(cache: DiskCache, file: MediaFileRow): string {
-  return getDerivedPath(cache, file, "seek-previews-complete");
+  return getDerivedPath(cache, file, `${getCacheName(file)}-complete`);
 }
 
 function createSheetArguments(file: MediaFileRow, video: VideoStream): string[] {
@@ -47,7 +54,10 @@ function createSheetArguments(file: MediaFileRow, video: VideoStream): string[] 
     `tile=${COLUMN_COUNT}x${ROW_COUNT}`,
   ];
   return [
-    ...["-nostdin", "-threads", "1", "-skip_frame", "nokey", ...createInputArguments(getAbsolutePath(file))],
+    ...["-nostdin", "-threads", "1", "-skip_frame", "nokey"],
+    // Rebuilding the filters at a change of picture size would start the sheets again. `scale` adapts by itself.
+    ...(video.rotationDegrees === 0 ? ["-reinit_filter", "0"] : []),
+    ...createInputArguments(getAbsolutePath(file), video.stretchList),
     ...["-map", `0:${video.index}`, "-filter_threads", "1", "-vf", filters.join(",")],
     ...["-fps_mode", "passthrough"],
     ...["-pix_fmt", "rgb24", "-f", "rawvideo", "pipe:1"],

@@ -7,15 +7,27 @@ import type { DiskCache } from "../../disk-cache";
 import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 import { UnreadableFileError } from "../../formats/limits";
+import type { SubtitleStream } from "../../formats/media-streams";
 import { createKeyedLimit } from "../../utilities/keyed-limit";
 import { isFilePlaying } from "../activity";
 import { runWhileNeeded } from "../background-reads";
 import { isTextSubtitle } from "../decision/tracks";
-import { MAXIMUM_SUBTITLE_BYTES } from "./sidecar";
+import { formatWebVtt } from "./text/cues";
+import { MAXIMUM_SUBTITLE_BYTES, parseSubtitles } from "./text/parse-subtitles";
 
 const FIRST_EXTRA_DESCRIPTOR = 3;
 /** Each reads its whole file as fast as the disk allows. */
 const CONCURRENT_EXTRACTIONS_PER_ROOT = 2;
+/** Raise it when a conversion's result changes, so that no earlier one is served from the cache. */
+const CONVERTER_VERSION = 2;
+/** Stands for a track above MAXIMUM_SUBTITLE_BYTES, so that a further request doesn't read the file again. */
+const OVERSIZED_TRACK = Buffer.alloc(0);
+/** ffmpeg's conversion to WebVTT loses text, so a track is extracted in its own format, or else as SRT. */
+const EXTRACTION_ARGUMENTS: Record<string, string[]> = {
+  ass: ["-c:s", "copy", "-f", "ass", "-ignore_readorder", "1"],
+  subrip: ["-c:s", "copy", "-f", "srt"],
+  webvtt: ["-c:s", "copy", "-f", "webvtt"],
+};
 
 /** `disconnectionSignal` fires when the client no longer waits for the result. */
 export type ReadEmbeddedSubtitle = (
@@ -31,7 +43,20 @@ interface Extraction {
 }
 
 function getSubtitlePath(cache: DiskCache, file: MediaFileRow, streamIndex: number): string {
-  return getDerivedPath(cache, file, `subtitle-${streamIndex}.vtt`);
+  return getDerivedPath(cache, file, `subtitle-${streamIndex}-v${CONVERTER_VERSION}.vtt`);
+}
+
+function convertTrack(bytes: Buffer, { language }: SubtitleStream): Buffer {
+  if (bytes.length > MAXIMUM_SUBTITLE_BYTES) return OVERSIZED_TRACK;
+  return Buffer.from(formatWebVtt(parseSubtitles(bytes, { language })));
+}
+
+function unwrapTrack(track: Buffer): string {
+  if (track.equals(OVERSIZED_TRACK))
+    throw new UnreadableFileError(
+      `The subtitle track's size is above the limit of ${MAXIMUM_SUBTITLE_BYTES} bytes`,
+    );
+  return track.toString();
 }
 
 /** Cues are spread through the whole container, so one pass extracts every text track. */
@@ -43,9 +68,10 @@ async function extractAllSubtitles(
   const subtitles = (file.streams?.subtitles ?? []).filter(
     (subtitle) => subtitle.sidecarPath === null && isTextSubtitle(subtitle),
   );
-  const outputArguments = subtitles.flatMap(({ index }, outputIndex) => [
-    ...["-map", `0:${index}`, "-fs", String(MAXIMUM_SUBTITLE_BYTES)],
-    ...["-f", "webvtt", `pipe:${FIRST_EXTRA_DESCRIPTOR + outputIndex}`],
+  const outputArguments = subtitles.flatMap(({ index, codec }, outputIndex) => [
+    ...["-map", `0:${index}`, "-fs", String(MAXIMUM_SUBTITLE_BYTES + 1)],
+    ...(EXTRACTION_ARGUMENTS[codec] ?? ["-f", "srt"]),
+    `pipe:${FIRST_EXTRA_DESCRIPTOR + outputIndex}`,
   ]);
   const ffmpeg = startMediaProcess(
     "ffmpeg",
@@ -63,7 +89,10 @@ async function extractAllSubtitles(
     throw new UnreadableFileError("The embedded subtitles can't be extracted", { cause: error });
   });
   const tracks = new Map(
-    subtitles.map(({ index }, outputIndex) => [index, outputs[outputIndex] ?? Buffer.alloc(0)]),
+    subtitles.map((subtitle, outputIndex) => [
+      subtitle.index,
+      convertTrack(outputs[outputIndex] ?? Buffer.alloc(0), subtitle),
+    ]),
   );
   for (const [index, webVtt] of tracks) await cache.writeFile(getSubtitlePath(cache, file, index), webVtt);
   return tracks;
@@ -101,10 +130,11 @@ export function createEmbeddedSubtitleReader(
 
   return async (file, streamIndex, disconnectionSignal) => {
     const cachedTrack = await cache.readFile(getSubtitlePath(cache, file, streamIndex));
-    if (cachedTrack) return cachedTrack.toString();
+    if (cachedTrack) return unwrapTrack(cachedTrack);
     const extraction = extractionsByFileId.get(file.id) ?? startExtraction(file);
     extractionsByFileId.set(file.id, extraction);
     extraction.disconnectionSignals.push(disconnectionSignal);
-    return (await extraction.tracks).get(streamIndex)?.toString() ?? "";
+    const track = (await extraction.tracks).get(streamIndex);
+    return track ? unwrapTrack(track) : "";
   };
 }

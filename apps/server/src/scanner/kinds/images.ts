@@ -25,7 +25,8 @@ function listGalleries({ rootPath, segments }: ScanUnit): ItemDraft[] {
 }
 
 function getArtworkLocation({ isHeic, format }: ImageDescription): ArtworkLocation {
-  if (isHeic) return { type: "heic" };
+  // A new `rendererVersion` gives a new artwork ID, so that no cache serves the earlier image.
+  if (isHeic) return { type: "heic", rendererVersion: 2 };
   return { type: format === "gif" ? "animation" : "image" };
 }
 

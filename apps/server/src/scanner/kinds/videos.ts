@@ -2,6 +2,7 @@ import type { ArtworkSource } from "../../catalog/artwork-source";
 import { UnreadableFileError } from "../../formats/limits";
 import type { VideoStream } from "../../formats/media-streams";
 import type { ChapterEntry } from "../../formats/metadata";
+import { assertTextSubtitle } from "../../formats/microdvd";
 import { probeMedia, type ProbeResult } from "../../formats/probe";
 import { parseVobSubLanguages } from "../../formats/vobsub";
 import type { FileEntry } from "../directory-contents";
@@ -26,8 +27,6 @@ export const VIDEO_LIBRARY_EXTENSIONS = new Set([
   ...SUBTITLE_EXTENSIONS,
   ...ARTWORK_EXTENSIONS,
   "nfo",
-  // The pictures of a VobSub index.
-  "sub",
 ]);
 export const VIDEO_BATCH_SIZE = 8;
 
@@ -64,7 +63,8 @@ export function indexSubtitles(
   for (const [name, file] of listFiles(listing, SUBTITLE_EXTENSIONS)) {
     const owner = findSubtitleOwner(name, videoStems);
     const isComplete = getExtension(name) !== "idx" || findSidecar(listing, [name.replace(/idx$/i, "sub")]);
-    if (file.sizeBytes > 0 && isComplete)
+    const isVobSubData = getExtension(name) === "sub" && findSidecar(listing, [name.replace(/sub$/i, "idx")]);
+    if (file.sizeBytes > 0 && isComplete && !isVobSubData)
       subtitlesByOwner.set(owner, [...(subtitlesByOwner.get(owner) ?? []), file]);
   }
   return (videoNames, isOnlyWork) => {
@@ -103,6 +103,8 @@ async function readSidecarTracks(
   stream: SidecarTrack,
   reader: UnitReader,
 ): Promise<SidecarTrack[]> {
+  if (stream.codec === SUBTITLE_CODECS.sub)
+    return (await reader.readSidecar(file, assertTextSubtitle)) ? [stream] : [];
   if (stream.codec !== SUBTITLE_CODECS.idx) return [stream];
   const languages =
     (await reader.readSidecar(file, (text) => Promise.resolve(parseVobSubLanguages(text)))) ?? [];
@@ -169,6 +171,8 @@ export async function readVersions(
       streamIndex: video.index,
       timeMs,
       hdrFormat: video.hdrFormat,
+      ...(video.stretchList && { stretchList: video.stretchList }),
+      ...(video.hdrFormat === "dolby-vision" && { rendererVersion: 2 }),
     }),
   };
 }

@@ -6,6 +6,8 @@ export const SUBTITLE_CODECS: Record<string, string> = {
   vtt: "webvtt",
   ass: "ass",
   ssa: "ass",
+  // Beside an .idx, it holds the pictures of a VobSub instead.
+  sub: "microdvd",
   idx: "dvd_subtitle",
   sup: "hdmv_pgs_subtitle",
 };
