@@ -41,10 +41,11 @@ const createLosslessAudio = (codec) => [
 /** `file` holds what differs from an H.264 and AAC MP4. Audio tracks count from 1, subtitles from 10. */
 function decideForFile(
   profile,
-  { container = "mp4", video = {}, audio = [{}], subtitles = [], hasKeyframeIndex = true },
+  { container = "mp4", video = {}, audio = [{}], subtitles = [], hasKeyframeIndex = true, startTimeMs = 0 },
   request = {},
 ) {
   const streams = {
+    startTimeMs,
     video: { ...VIDEO, ...video },
     audio: audio.map((track, position) => ({ ...AUDIO, index: 1 + position, ...track })),
     subtitles: subtitles.map((track, position) => ({ ...SUBTITLE, index: 10 + position, ...track })),
@@ -69,7 +70,9 @@ const CASES = [
   ["a video without sound", { audio: [] }, {}, "direct", "direct", "direct"],
   ["Matroska", { container: "mkv" }, {}, "remux", "direct", "direct"],
   ["MPEG-TS", { container: "ts" }, {}, "remux", "remux", "remux"],
-  ["MPEG-TS without keyframe index", { container: "ts", hasKeyframeIndex: false }, {}, "video", "video", "video"],
+  ["MPEG-TS without keyframe index", { container: "ts", hasKeyframeIndex: false }, {}, "video+aac", "video+aac", "video+aac"],
+  ["Matroska whose timestamps start at 7 s", { container: "mkv", startTimeMs: 7000 }, {}, "remux", "remux", "remux"],
+  ["AAC without a standard layout", { audio: [{ channelCount: 6, hasCustomLayout: true }] }, {}, "direct", "aac", "direct"],
   ["MPEG-4 and MP3 in AVI", { container: "avi", video: { codec: "mpeg4" }, audio: [{ codec: "mp3" }] }, {}, "video+aac", "video", "video+aac"],
   ["VP9 and Opus in WebM", { container: "webm", video: { codec: "vp9" }, audio: [{ codec: "opus" }] }, {}, "video+aac", "direct", "direct"],
   ["AV1", { video: { codec: "av1" } }, {}, "video", "direct", "direct"],

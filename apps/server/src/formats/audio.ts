@@ -55,6 +55,8 @@ function getProperties(format: IFormat): MediaProperties | undefined {
   const codec = getCodec(format);
   const durationMs = convertToMilliseconds(format.duration);
   if (!container || !codec || durationMs === null) return undefined;
+  // The tag reader doesn't tell whether surround AAC has a standard layout.
+  if (codec === "aac" && (format.numberOfChannels ?? 0) > 2) return undefined;
   const lossless = isLosslessCodec(codec);
   const bitrate = roundBitrate(format.bitrate);
   const audio = {

@@ -22,21 +22,19 @@ function encodesDolbyVision({ video }: PlaybackPlan): boolean {
   return Boolean(video?.encoding) && video?.source.hdrFormat === "dolby-vision";
 }
 
-function createDolbyVisionError({ reason }: PlaybackPlan): HttpError {
-  return new HttpError(
-    422,
-    "dolby_vision_unsupported",
-    `This video is Dolby Vision only, and converting it would turn it purple and green. It plays at original quality on a device with Dolby Vision. ${reason}.`,
-  );
-}
-
 /** The versions that the server's ffmpeg can deliver. If there is none, throws an error that names the cause. */
 export async function selectDeliverableVersions<Version extends { plan: PlaybackPlan }>(
   context: ServerContext,
   allVersions: Version[],
 ): Promise<Version[]> {
   const versions = allVersions.filter(({ plan }) => !encodesDolbyVision(plan));
-  if (versions.length === 0 && allVersions[0]) throw createDolbyVisionError(allVersions[0].plan);
+  if (versions.length === 0) {
+    throw new HttpError(
+      422,
+      "dolby_vision_unsupported",
+      "This video is Dolby Vision only, and converting it would turn it purple and green. It plays on a device with Dolby Vision, at Original quality and without picture-based subtitles.",
+    );
+  }
   const missingComponents = await Promise.all(
     versions.map(({ plan }) => findMissingComponent(context, plan)),
   );

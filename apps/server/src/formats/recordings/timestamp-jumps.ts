@@ -2,7 +2,7 @@ import type { OpenFile } from "../../storage/open-file";
 import { getElapsedSeconds, type PacketParser, type TimedPacket } from "./mpeg-timestamps";
 
 /** A smaller step is a dropout, which plays as it was received. */
-const MINIMUM_JUMP_SECONDS = 3;
+export const MINIMUM_JUMP_SECONDS = 3;
 const SAMPLE_COUNT = 48;
 /** A sample reads more only if it finds no reference packet. */
 const SAMPLE_READ_BYTES = [32 * 1024, 256 * 1024, 2048 * 1024];

@@ -1,10 +1,19 @@
 import type { Bitmap } from "./bitmap";
 import type { ColorDescription } from "./heif-color";
 
+/** Rows of RGBA samples. */
+export interface SourcePixels {
+  width: number;
+  height: number;
+  data: Uint8Array | Uint16Array;
+  bitDepth: number;
+}
+
 type Matrix = [number, number, number, number, number, number, number, number, number];
 
 const PQ_TRANSFER = 16;
 const HLG_TRANSFER = 18;
+const SRGB: ColorDescription = { primaries: 1, transfer: 13 };
 const IDENTITY: Matrix = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 /** From linear light to BT.709's primaries, by the code point of the primaries: BT.2020 and Display P3. */
 const PRIMARIES_MATRICES: Record<number, Matrix> = {
@@ -29,11 +38,15 @@ function decodePq(signal: number): number {
   return nits / REFERENCE_WHITE_NITS;
 }
 
-/** ITU-R BT.2100, with the system gamma applied to each channel. */
+/** ITU-R BT.2100. The result is scene light, of at most 1. */
 function decodeHlg(signal: number): number {
-  const sceneLight =
-    signal <= 0.5 ? signal ** 2 / 3 : (Math.exp((signal - 0.55991073) / 0.17883277) + 0.28466892) / 12;
-  return (HLG_PEAK_NITS * sceneLight ** HLG_SYSTEM_GAMMA) / REFERENCE_WHITE_NITS;
+  return signal <= 0.5 ? signal ** 2 / 3 : (Math.exp((signal - 0.55991073) / 0.17883277) + 0.28466892) / 12;
+}
+
+/** The factor from HLG's scene light to display light. */
+function calculateHlgGain(red: number, green: number, blue: number): number {
+  const luminance = Math.max(0, 0.2126 * red + 0.7152 * green + 0.0722 * blue);
+  return (HLG_PEAK_NITS * luminance ** (HLG_SYSTEM_GAMMA - 1)) / REFERENCE_WHITE_NITS;
 }
 
 function decodeSrgb(signal: number): number {
@@ -59,14 +72,17 @@ export function isHdr({ transfer }: ColorDescription): boolean {
   return transfer === PQ_TRANSFER || transfer === HLG_TRANSFER;
 }
 
-/** Converts wide-gamut or HDR pixels in place. sRGB pixels stay as they are. */
-export function convertToSrgb({ data }: Bitmap, description: ColorDescription): void {
+/** Converts wide-gamut and HDR pixels. Those without a `description` are sRGB already. */
+export function convertToSrgb({ width, height, data, bitDepth }: SourcePixels, description = SRGB): Bitmap {
   const matrix = PRIMARIES_MATRICES[description.primaries];
   const needsToneMap = isHdr(description);
-  if (!matrix && !needsToneMap) return;
+  if (!matrix && !needsToneMap && data instanceof Uint8Array) return { width, height, data };
+  const maximumSignal = 2 ** bitDepth - 1;
   const decodeHdr = description.transfer === PQ_TRANSFER ? decodePq : decodeHlg;
   const [decodeSignal, encodeLight] = needsToneMap ? [decodeHdr, encodeGamma] : [decodeSrgb, encodeSrgb];
-  const lights = Float64Array.from({ length: 256 }, (_, signal) => decodeSignal(signal / 255));
+  const lights = Float64Array.from({ length: maximumSignal + 1 }, (_, signal) =>
+    decodeSignal(signal / maximumSignal),
+  );
   const signals = Uint8ClampedArray.from(
     { length: ENCODING_STEP_COUNT + 1 },
     (_, step) => 255 * encodeLight(step / ENCODING_STEP_COUNT),
@@ -75,6 +91,7 @@ export function convertToSrgb({ data }: Bitmap, description: ColorDescription): 
   const getSignal = (light: number): number =>
     signals[Math.round(Math.min(1, Math.max(0, light)) * ENCODING_STEP_COUNT)] ?? 0;
 
+  const output = new Uint8Array(data.length);
   const weights = matrix ?? IDENTITY;
   for (let offset = 0; offset < data.length; offset += 4) {
     const sourceRed = readLight(offset);
@@ -83,9 +100,14 @@ export function convertToSrgb({ data }: Bitmap, description: ColorDescription): 
     const red = weights[0] * sourceRed + weights[1] * sourceGreen + weights[2] * sourceBlue;
     const green = weights[3] * sourceRed + weights[4] * sourceGreen + weights[5] * sourceBlue;
     const blue = weights[6] * sourceRed + weights[7] * sourceGreen + weights[8] * sourceBlue;
-    const gain = needsToneMap ? calculateToneMapGain(Math.max(red, green, blue)) : 1;
-    data[offset] = getSignal(gain * red);
-    data[offset + 1] = getSignal(gain * green);
-    data[offset + 2] = getSignal(gain * blue);
+    const displayGain = description.transfer === HLG_TRANSFER ? calculateHlgGain(red, green, blue) : 1;
+    const gain = needsToneMap
+      ? displayGain * calculateToneMapGain(displayGain * Math.max(red, green, blue))
+      : 1;
+    output[offset] = getSignal(gain * red);
+    output[offset + 1] = getSignal(gain * green);
+    output[offset + 2] = getSignal(gain * blue);
+    output[offset + 3] = (255 * (data[offset + 3] ?? 0)) / maximumSignal;
   }
+  return { width, height, data: output };
 }

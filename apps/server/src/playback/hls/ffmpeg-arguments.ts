@@ -13,7 +13,7 @@ import {
   type SegmentBoundaries,
 } from "./segments";
 import type { VideoEncoder } from "./video-encoders";
-import { createVideoFilterGraph } from "./video-filters";
+import { createVideoFilterGraph, PLAUSIBLE_TIMESTAMP_EXPRESSION } from "./video-filters";
 
 // A run starts a little before its first segment, and that pre-roll is discarded. The audio encoder is
 // then primed, and the segment holds the same audio packets as it does in a run that started earlier.
@@ -93,29 +93,29 @@ function createVideoCopyArguments({ index, codec, hdrFormat }: VideoStream): str
   return ["-map", `0:${index}`, "-c:v", "copy", ...(codec === "hevc" ? ["-tag:v", hevcTag] : [])];
 }
 
-interface RunTimes {
+interface RunTimeline {
   /** The start of the pre-roll. */
   startSeconds: number;
   firstSegmentSeconds: number;
   durationSeconds: number;
+  /** A recording's timestamps and formats may change at any frame. */
+  isRecording: boolean;
 }
 
 function createVideoEncodeArguments(
   source: VideoStream,
   encoding: VideoEncoding,
   encoder: VideoEncoder,
-  times: RunTimes,
-  container: string,
+  timeline: RunTimeline,
 ): string[] {
   const segmentFrameCount = getSegmentFrameCount(source);
   const prerollFrameCount = Math.round(
-    (times.firstSegmentSeconds - times.startSeconds) * getOutputFrameRate(source),
+    (timeline.firstSegmentSeconds - timeline.startSeconds) * getOutputFrameRate(source),
   );
   const filterGraph = createVideoFilterGraph({
     source,
-    isRecording: isRecordingContainer(container),
     encoding,
-    ...times,
+    ...timeline,
     outputFilter: encoder.outputFilter,
   });
   return [
@@ -129,20 +129,26 @@ function createVideoEncodeArguments(
 }
 
 /** Starts at a sample of the grid. `async` fills gaps so that audio stays in sync. */
-function createAudioFilter(sampleRate: number, startSeconds: number, options: RunOptions): string {
+function createAudioFilter(
+  sampleRate: number,
+  { startSeconds, isRecording }: RunTimeline,
+  options: RunOptions,
+): string {
   const firstSample =
     Math.floor(Math.round(startSeconds * sampleRate) / AUDIO_GRID_SAMPLE_COUNT) * AUDIO_GRID_SAMPLE_COUNT;
   // `first_pts` also pads a late start, which filters that may be rebuilt must not do.
-  return options.allowsAudioFormatChange
-    ? `aresample=${sampleRate}:async=1,atrim=start_pts=${firstSample}`
-    : `aresample=${sampleRate}:async=1:first_pts=${firstSample}`;
+  const start = options.allowsAudioFormatChange
+    ? `,atrim=start_pts=${firstSample}`
+    : `:first_pts=${firstSample}`;
+  const selection = isRecording ? `aselect=${PLAUSIBLE_TIMESTAMP_EXPRESSION},` : "";
+  return `${selection}aresample=${sampleRate}:async=1${start}`;
 }
 
 function createAudioArguments(
   source: AudioStream,
   encoding: AudioEncoding | null,
   hasVideo: boolean,
-  times: RunTimes,
+  timeline: RunTimeline,
   options: RunOptions,
 ): string[] {
   const mapArguments = ["-map", hasVideo ? `0:${source.index}` : "0:a:0"];
@@ -162,7 +168,7 @@ function createAudioArguments(
       : ["-b:a", String(bitrate), "-aac_coder", "fast"];
   return [
     ...mapArguments,
-    ...["-af", createAudioFilter(sampleRate, times.startSeconds, options)],
+    ...["-af", createAudioFilter(sampleRate, timeline, options)],
     ...["-ac", String(channelCount), "-c:a", codec, ...codecArguments],
   ];
 }
@@ -188,15 +194,18 @@ export function createStreamArguments(
   const { video, audio } = plan;
   const firstSegmentSeconds = boundaries[segmentIndex] ?? 0;
   const startSeconds = Math.max(0, firstSegmentSeconds - calculatePrerollSeconds(plan));
-  const times = { startSeconds, firstSegmentSeconds, durationSeconds: boundaries.at(-1) ?? 0 };
+  const timeline = {
+    startSeconds,
+    firstSegmentSeconds,
+    durationSeconds: boundaries.at(-1) ?? 0,
+    isRecording: isRecordingContainer(container),
+  };
   return [
     ...["-nostdin", ...(video?.encoding ? encoder.globalArguments : [])],
     ...createSourceArguments(source, startSeconds, options),
-    ...(video?.encoding
-      ? createVideoEncodeArguments(video.source, video.encoding, encoder, times, container)
-      : []),
+    ...(video?.encoding ? createVideoEncodeArguments(video.source, video.encoding, encoder, timeline) : []),
     ...(video && !video.encoding ? createVideoCopyArguments(video.source) : []),
-    ...(audio ? createAudioArguments(audio.source, audio.encoding, video !== null, times, options) : []),
+    ...(audio ? createAudioArguments(audio.source, audio.encoding, video !== null, timeline, options) : []),
     ...["-map_metadata", "-1", "-map_chapters", "-1", "-max_muxing_queue_size", "4096"],
     ...["-output_ts_offset", String(TIMESTAMP_OFFSET_SECONDS)],
     ...["-avoid_negative_ts", "disabled", "-use_editlist", "0"],

@@ -151,3 +151,23 @@ test("the last frame is held when the audio outlasts the video", async () => {
 
   expect(countWhitePixels(await decodeFrame(stream, stream.segments.length - 1, 0))).toBe(64 * 64);
 });
+
+test.each(["sidecar", "embedded"])("a %s PGS cue that began before a seek is shown", async (kind) => {
+  const cuePath = path.join(server.temporaryDirectory, `${kind}.sup`);
+  await writeFile(cuePath, createPgsSubtitle(70, 79));
+  const video = ["-f", "lavfi", "-i", "color=black:size=192x108:rate=5:duration=82"];
+  const muxArguments =
+    kind === "embedded" ? ["-copyts", "-i", cuePath, ..."-map 0 -map 1 -c:s copy".split(" ")] : [];
+  const videoPath = await encodeFile(server, `${kind}-seek.mkv`, [...video, ...muxArguments, "-g", "5"]);
+  const itemId = await insertMediaItem(server, videoPath, [
+    { codec: "hdmv_pgs_subtitle", sidecarPath: `${kind}.sup` },
+  ]);
+  const stream = await openStream(itemId, {
+    subtitleTrack: kind === "embedded" ? 1 : 1000,
+    startPositionMs: 76_000,
+  });
+
+  const frames = [await decodeFrame(stream, 38, 0), await decodeFrame(stream, 40, 0)];
+
+  expect(frames.map((frame) => countWhitePixels(frame) > 0)).toEqual([true, false]);
+});

@@ -8,6 +8,9 @@ const MAXIMUM_FREEZE_SECONDS = 60;
 /** 704 and 720 pixels of a line differ by less. */
 const ASPECT_RATIO_TOLERANCE = 0.05;
 
+/** For `select` and `aselect`. It drops a recording's frame whose damaged timestamp the stream would be padded up to. */
+export const PLAUSIBLE_TIMESTAMP_EXPRESSION = "'not(gt(t-prev_t,30))'";
+
 export interface VideoFilterOptions {
   source: VideoStream;
   isRecording: boolean;
@@ -45,6 +48,7 @@ export function createVideoFilterGraph(options: VideoFilterOptions): string {
   // ffmpeg inserts the rotation before these filters. `fps` drops or repeats frames to start on time.
   const pictureFilters = [
     ...createSizeFilters(options),
+    ...(options.isRecording ? [`select=${PLAUSIBLE_TIMESTAMP_EXPRESSION}`] : []),
     `tpad=stop_mode=clone:stop_duration=${MAXIMUM_FREEZE_SECONDS}`,
     // `trim` spares `bwdif` the frames between the seek's keyframe and the start.
     ...(source.interlaced ? [`trim=start=${(startSeconds - 0.5).toFixed(6)}`, "bwdif=mode=send_field"] : []),

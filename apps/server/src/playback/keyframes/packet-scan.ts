@@ -2,6 +2,7 @@ import { createInterface } from "node:readline";
 import { createInputArguments } from "../../formats/ffmpeg";
 import { startMediaProcess } from "../../formats/ffmpeg-process";
 import type { VideoStream } from "../../formats/media-streams";
+import { MINIMUM_JUMP_SECONDS } from "../../formats/recordings/timestamp-jumps";
 
 const PACKET_ENTRIES = "packet=stream_index,pts_time,flags";
 const FRAME_ENTRIES = "frame=stream_index,width,height,channels";
@@ -30,8 +31,8 @@ function createFormatChangeDetector(): (frame: Entry) => boolean {
 
 /**
  * Reads the whole file. Empty if it can't be remuxed: when a packet has no presentation time, as in AVI, or when a
- * recording changes its picture size or channel count, which an init segment states once. To see that, it decodes a
- * recording's keyframes and audio.
+ * recording has a jump that the scan missed, or changes its picture size or channel count, which an init segment
+ * states once. To see that, it decodes a recording's keyframes and audio.
  */
 export async function scanKeyframes(
   filePath: string,
@@ -56,13 +57,17 @@ export async function scanKeyframes(
   );
   const hasFormatChanged = createFormatChangeDetector();
   const timesMs: number[] = [];
+  let previousSeconds: number | undefined;
   let isRemuxable = true;
   for await (const line of createInterface(probe.stdout)) {
     const entry = parseEntry(line);
     if (entry.section === "frame" && hasFormatChanged(entry)) isRemuxable = false;
     if (entry.section !== "packet" || entry.stream_index !== String(video.index)) continue;
-    if (entry.pts_time === "N/A") isRemuxable = false;
-    else if (entry.flags?.startsWith("K")) timesMs.push(Number(entry.pts_time) * 1000);
+    const seconds = Number(entry.pts_time);
+    const isJump = isRecording && Math.abs(seconds - (previousSeconds ?? seconds)) > MINIMUM_JUMP_SECONDS;
+    previousSeconds = seconds;
+    if (Number.isNaN(seconds) || isJump) isRemuxable = false;
+    else if (entry.flags?.startsWith("K")) timesMs.push(seconds * 1000);
   }
   await probe.waitForExit();
   return isRemuxable ? timesMs : [];

@@ -1,8 +1,9 @@
-import { writeFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import iconv from "iconv-lite";
 import { expect, test } from "vitest";
 import { createMediaItem, encodeFile, HLS_PROFILE, insertMediaItem } from "../../../test/playback/videos";
+import { scanFiles } from "../../../test/scanned-library";
 import { startSuiteServer } from "../../../test/suite-server";
 
 const server = await startSuiteServer();
@@ -117,4 +118,43 @@ test("forced and default flags are told apart", async () => {
     { languageName: "French", isDefault: true, isForced: false },
     { languageName: "Russian", isDefault: false, isForced: true },
   ]);
+});
+
+async function createEmbeddedItem(fileName, content, codec = "copy") {
+  const subtitlePath = path.join(server.temporaryDirectory, `${fileName}.txt`);
+  await writeFile(subtitlePath, content);
+  return createMediaItem(server, fileName, [...VIDEO_INPUT, "-i", subtitlePath, "-c:s", codec]);
+}
+
+test.each([
+  ["drawings.mkv", ASS.replace(FRENCH_LINE, "{\\p1}m 0 0 l 9 9{\\p0}\\NIt's{note}\\N\\Nhere"), "copy"],
+  ["references.mkv", createSrt("It&#39;s\nhere"), "copy"],
+  ["webvtt.mkv", createExpectedVtt("<v Ann>It&#39;s\nhere"), "copy"],
+  ["timed-text.mp4", createSrt("It's\nhere"), "mov_text"],
+])("the embedded track of %s gives only its text", async (fileName, content, codec) => {
+  const [track] = await listTracks(await createEmbeddedItem(fileName, content, codec));
+
+  expect(String((await server.anonymous.get(track.url)).body)).toBe(createExpectedVtt("It's\nhere"));
+});
+
+test("an embedded track above the size limit is refused, also from the cache", async () => {
+  const dialogue = `Dialogue: 0,0:00:01.50,0:00:03.00,Default,,0,0,0,,${"x".repeat(1024 * 1024)}\n`;
+  const [track] = await listTracks(await createEmbeddedItem("oversized.mkv", ASS + dialogue.repeat(34)));
+
+  const responses = [await server.anonymous.get(track.url), await server.anonymous.get(track.url)];
+
+  const refusal = { status: 422, body: { error: { message: expect.stringContaining("above the limit") } } };
+  expect(responses).toMatchObject([refusal, refusal]);
+});
+
+test("a scan finds a MicroDVD sidecar, and not a VobSub that has lost its index", async () => {
+  const library = await scanFiles(server, "movies", {
+    "Film (2001).mp4": await readFile(videoPath),
+    "Film (2001).fr.sub": "{1}{1}10\n{15}{30}Bonjour\n",
+    "Film (2001).de.sub": Buffer.from([0, 0, 1, 0xba, 0x44, 0, 4, 0]),
+  });
+  const tracks = await listTracks((await library.listItems())[0].id);
+
+  expect(tracks).toMatchObject([{ languageName: "French" }]);
+  expect(String((await server.anonymous.get(tracks[0].url)).body)).toBe(createExpectedVtt("Bonjour"));
 });

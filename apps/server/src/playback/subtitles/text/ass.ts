@@ -7,6 +7,8 @@ const BLOCK_PATTERN = /(?<!\\)\{([^{}]*)\}/;
 /** A digit or the tag's end must follow, which tells `\b` from `\blur` and `\p` from `\pos`. */
 const OVERRIDE_PATTERN = /\\(?:([ibup])(\d*)(?![a-z])|r([^\\]*))/g;
 const ESCAPES: Record<string, string> = { N: "\n", n: "\n", h: " ", "{": "{", "}": "}" };
+/** A style has 23. */
+const MAXIMUM_FIELD_COUNT = 32;
 const MINIMUM_BOLD_WEIGHT = 600;
 
 /** The state of an event's text. In drawing mode, the text is vector commands. */
@@ -66,7 +68,7 @@ export function parseAss(script: string): Cue[] {
   for (const line of script.split("\n")) {
     const [, keyword = "", values = ""] = LINE_PATTERN.exec(line) ?? [];
     if (/^format/i.test(keyword)) {
-      const names = values.split(",").map((name) => name.trim().toLowerCase());
+      const names = values.split(",", MAXIMUM_FIELD_COUNT).map((name) => name.trim().toLowerCase());
       if (names.includes("text")) eventFormat = names;
       else styleFormat = names;
     } else if (/^style/i.test(keyword)) {

@@ -18,9 +18,13 @@ export interface Cue {
   spans: Span[];
 }
 
-/** `[hours:]minutes:seconds`, with any number of decimals after a point, a comma or a third colon. */
+/** `[hours:]minutes:seconds`, with any number of decimals after a point, a comma or a third colon. Negative times are 0. */
 export function parseTimestamp(timestamp: string): number {
-  const [clock = "", decimals = "0"] = timestamp.replace(/^(\d+:\d+:\d+):/, "$1.").split(/[.,]/);
+  if (timestamp.startsWith("-")) return 0;
+  const [clock = "", decimals = "0"] = timestamp
+    .replaceAll(" ", "")
+    .replace(/^(\d+:\d+:\d+):/, "$1.")
+    .split(/[.,]/);
   const seconds = clock.split(":").reduce((total, field) => total * 60 + Number(field), 0);
   return Math.round((seconds + Number(`0.${decimals}`)) * 1000);
 }

@@ -1,10 +1,15 @@
 import { applyOverrides, type OverrideState } from "./ass";
 import { parseTimestamp, type Cue, type Span } from "./cues";
 
-const TIMESTAMP = String.raw`\d{1,4}(?::\d{1,2}){1,2}(?:[.,:]\d{1,6})?`;
-const TIMING_PATTERN = new RegExp(String.raw`^(${TIMESTAMP})\s*--?>\s*(${TIMESTAMP}).*`, "m");
+const TIMESTAMP = String.raw`-?\d{1,4}(?:: ?\d{1,2}){1,2}(?:[.,:] ?\d{1,6})?`;
+const TIMING_PATTERN = new RegExp(String.raw`^(${TIMESTAMP})[ \t]*--?>[ \t]*(${TIMESTAMP}).*`, "m");
+/** Any other word in angle brackets, such as `<whispering>`, is text. */
+const TAG_NAMES = "b|i|u|s|br|c|v|p|em|div|font|lang|rt|ruby|span|strong";
 /** An HTML or WebVTT tag, a WebVTT timestamp, or ASS or MicroDVD codes that a converter left in. */
-const MARKUP_PATTERN = /(<\/?[a-z][a-z\d]*(?:[ ./][^<>\n]*)?>|<[\d:.]{9,}>|\{(?:\\|[a-z]:)[^{}\n]*\})/i;
+const MARKUP_PATTERN = new RegExp(
+  String.raw`(<\/?(?:${TAG_NAMES})(?:[ ./][^<>\n]*)?>|<[\d:.]{9,}>|\{(?:\\|[a-z]:)[^{}\n]*\})`,
+  "i",
+);
 const STYLE_TAG_PATTERN = /^<(\/?)([biu])\b/i;
 
 function parseMarkup(cueText: string): Span[] {
@@ -37,9 +42,7 @@ function parseBlocks(subtitleText: string, extractText: (block: string, isLast: 
 
 /** A cue's text may hold empty lines, so it lasts until the next cue's number. */
 export function parseSrt(subtitleText: string): Cue[] {
-  return parseBlocks(subtitleText, (block, isLast) =>
-    isLast ? block : block.replace(/\n\uFEFF?\d+\n$/, ""),
-  );
+  return parseBlocks(subtitleText, (block, isLast) => (isLast ? block : block.replace(/\n\d+\n$/, "")));
 }
 
 /** What follows an empty line is a note, a style or the next cue's identifier. */
