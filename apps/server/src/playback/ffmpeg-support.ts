@@ -17,11 +17,24 @@ async function findMissingComponent(
   return undefined;
 }
 
+/** Its colours need the reshaping that Dolby's metadata describes, which ffmpeg applies only with a Vulkan GPU. */
+function encodesDolbyVision({ video }: PlaybackPlan): boolean {
+  return Boolean(video?.encoding) && video?.source.hdrFormat === "dolby-vision";
+}
+
 /** The versions that the server's ffmpeg can deliver. If there is none, throws an error that names the cause. */
 export async function selectDeliverableVersions<Version extends { plan: PlaybackPlan }>(
   context: ServerContext,
-  versions: Version[],
+  allVersions: Version[],
 ): Promise<Version[]> {
+  const versions = allVersions.filter(({ plan }) => !encodesDolbyVision(plan));
+  if (versions.length === 0) {
+    throw new HttpError(
+      422,
+      "dolby_vision_unsupported",
+      "This video is Dolby Vision only, and converting it would turn it purple and green. It plays on a device with Dolby Vision, at Original quality and without picture-based subtitles.",
+    );
+  }
   const missingComponents = await Promise.all(
     versions.map(({ plan }) => findMissingComponent(context, plan)),
   );

@@ -51,10 +51,10 @@ export function registerSubtitleRoutes(app: App, context: ServerContext): ReadSu
     const conversion =
       subtitle.sidecarPath === null
         ? readEmbeddedSubtitle(file, subtitle.index, abortSignal)
-        : convertSidecarSubtitle(
-            path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath),
-            subtitle.language,
-          );
+        : convertSidecarSubtitle(path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath), {
+            language: subtitle.language,
+            frameRate: file.streams?.video?.frameRate,
+          });
     return conversion.catch(rethrowAsHttpError);
   };
 

@@ -1,5 +1,6 @@
 import { posix } from "node:path";
 import type { SubtitleStream } from "../../formats/media-streams";
+import { assertTextSubtitle } from "../../formats/microdvd";
 import { parseVobSubLanguages } from "../../formats/vobsub";
 import type { FileEntry } from "../directory-contents";
 import { getExtension, getStem } from "../naming/names";
@@ -51,7 +52,8 @@ export function indexSubtitles(
   for (const [name, file] of listFiles(listing, SUBTITLE_EXTENSIONS)) {
     const owner = findSubtitleOwner(name, videoStems);
     const isComplete = getExtension(name) !== "idx" || findSidecar(listing, [name.replace(/idx$/i, "sub")]);
-    if (file.sizeBytes > 0 && isComplete)
+    const isVobSubData = getExtension(name) === "sub" && findSidecar(listing, [name.replace(/sub$/i, "idx")]);
+    if (file.sizeBytes > 0 && isComplete && !isVobSubData)
       subtitlesByOwner.set(owner, [...(subtitlesByOwner.get(owner) ?? []), file]);
   }
   return (versions, isOnlyWork) =>
@@ -66,6 +68,8 @@ async function readSidecarTracks(
   stream: SidecarTrack,
   reader: UnitReader,
 ): Promise<SidecarTrack[]> {
+  if (stream.codec === SUBTITLE_CODECS.sub)
+    return (await reader.readSidecar(file, assertTextSubtitle)) ? [stream] : [];
   if (stream.codec !== SUBTITLE_CODECS.idx) return [stream];
   const languages =
     (await reader.readSidecar(file, (text) => Promise.resolve(parseVobSubLanguages(text)))) ?? [];
