@@ -5,6 +5,7 @@ import type { Database } from "../database/connection";
 import { prepareOnce } from "../database/queries";
 import { findDefaultAudio } from "../formats/media-streams";
 import { mediaFiles, type MediaFileRow } from "./schema";
+import { removeTrackSuffix } from "./track-paths";
 
 const getFilesStatement = prepareOnce((database) =>
   database
@@ -26,7 +27,7 @@ export function listPresentFiles(database: Database, itemId: string): Promise<Me
 }
 
 export function getAbsolutePath(file: Pick<MediaFileRow, "rootPath" | "relativePath">): string {
-  return path.join(file.rootPath, file.relativePath);
+  return path.join(file.rootPath, removeTrackSuffix(file.relativePath));
 }
 
 export function serializeVersion(itemId: string, file: MediaFileRow): MediaVersion {

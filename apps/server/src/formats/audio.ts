@@ -1,4 +1,5 @@
 import type { IAudioMetadata, IFormat } from "music-metadata";
+import { describeExcerpt } from "./audio-excerpt";
 import { parseAudioFile } from "./audio-parser";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
@@ -9,12 +10,15 @@ import {
   type ChapterEntry,
   type Metadata,
 } from "./metadata";
+import { hasStaleLengthHeader, measureMp3DurationMs } from "./mp3-duration";
 import { convertToMilliseconds, probeMedia, roundBitrate, type MediaProperties } from "./probe";
 import { getTag, isLosslessCodec } from "./probe-streams";
 
 export interface AudioTags extends Metadata {
   albumArtist?: string;
   isCompilation?: boolean;
+  /** MusicBrainz's ID of the album. */
+  releaseId?: string;
 }
 
 export interface AudioDescription {
@@ -22,6 +26,8 @@ export interface AudioDescription {
   tags: AudioTags;
   chapters: ChapterEntry[];
 }
+
+const DURATION_TOLERANCE_MS = 500;
 
 /** From music-metadata's names to file extensions and ffprobe's codec names. */
 const CONTAINERS: [RegExp, string][] = [
@@ -92,6 +98,7 @@ function getMusicTags({ common }: IAudioMetadata): AudioTags {
     albumTitle: common.album,
     albumArtist: common.albumArtist ?? common.albumArtists?.[0],
     isCompilation: common.compilation,
+    releaseId: common.mbReleaseId?.trim().toLowerCase() || undefined,
     year: parseYear(common.year),
     genres: splitGenres(common.genres ?? []),
     discNumber: parseInteger(common.discNumber) || undefined,
@@ -139,6 +146,23 @@ async function probeAudio(path: string): Promise<AudioDescription> {
   };
 }
 
+/** A player trusts a stale header too, so such a file is served as an excerpt, which gets a new one. */
+async function correctMp3Duration(
+  path: string,
+  sizeBytes: number,
+  properties: MediaProperties,
+): Promise<MediaProperties> {
+  const sampleRate = properties.streams.audio[0]?.sampleRate;
+  if (properties.container !== "mp3" || !sampleRate || !(await hasStaleLengthHeader(path, sizeBytes)))
+    return properties;
+  const durationMs = await measureMp3DurationMs(path, sampleRate);
+  if (Math.abs(durationMs - (properties.durationMs ?? 0)) <= DURATION_TOLERANCE_MS) return properties;
+  const bitrate = roundBitrate((8000 * sizeBytes) / Math.max(1, durationMs));
+  const audio = properties.streams.audio.map((stream) => ({ ...stream, bitrate }));
+  const streams = { ...properties.streams, audio };
+  return describeExcerpt({ ...properties, durationMs, bitrate, streams }, { startSeconds: 0 });
+}
+
 /** Reads tags in process, and starts ffprobe only for a file that the tag reader can't describe. */
 export async function readAudio(
   path: string,
@@ -148,7 +172,8 @@ export async function readAudio(
   const isAudiobook = purpose === "audiobook";
   const parsed = await parseAudioFile(path, sizeBytes, {
     duration: true,
-    estimateDuration: true,
+    // An error in the length of a part would shift every later one, so a variable bitrate is counted, not sampled.
+    ...(isAudiobook ? { estimateCbrDuration: true } : { estimateDuration: true }),
     skipCovers: true,
     skipPostHeaders: true,
     id3v23Separator: "",
@@ -160,7 +185,8 @@ export async function readAudio(
   const tags = { ...getMusicTags(parsed), ...(isAudiobook && getAudiobookTags(parsed)) };
   const chapters = getChapters(parsed.format);
   const properties = getProperties(parsed.format);
-  if (properties) return { properties, tags, chapters };
+  if (properties)
+    return { properties: await correctMp3Duration(path, sizeBytes, properties), tags, chapters };
   const probed = await probeAudio(path);
   return { properties: probed.properties, tags, chapters: chapters.length > 0 ? chapters : probed.chapters };
 }

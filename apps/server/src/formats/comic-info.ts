@@ -16,6 +16,7 @@ export function parseComicInfo(text: string): Metadata {
     seriesTitle: getChildText(root, "series"),
     issueNumber: parseDecimal(getChildText(root, "number")),
     // American comics put the year in which the series began in Volume.
+    runYear: parseYear(volume),
     volumeNumber: parseYear(volume) ? undefined : parseDecimal(volume),
     year: parseYear(getChildText(root, "year")),
     overview: convertToParagraphs(getChildren(root, "summary")[0]),

@@ -58,7 +58,15 @@ export interface SubtitleStream {
   height: number | null;
 }
 
+/** A span of an audio file that plays as a file of its own. Without `endSeconds` it lasts to the file's end. */
+export interface AudioExcerpt {
+  startSeconds: number;
+  endSeconds?: number;
+}
+
 export interface MediaStreams {
+  /** If set, the streams, and the row's container and duration, describe this excerpt as it is served. */
+  excerpt?: AudioExcerpt;
   /** The container's first timestamp; MPEG-TS rarely starts at 0. */
   startTimeMs: number;
   video: VideoStream | null;

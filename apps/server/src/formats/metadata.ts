@@ -8,6 +8,8 @@ export interface Metadata extends Partial<MetadataValues> {
   narrator?: string;
   albumTitle?: string;
   seriesTitle?: string;
+  /** The year in which a comic's run began. The scanner makes it part of `seriesTitle`. */
+  runYear?: number;
   seasonNumber?: number;
   episodeNumber?: number;
   lastEpisodeNumber?: number;

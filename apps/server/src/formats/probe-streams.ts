@@ -27,7 +27,7 @@ export interface ProbeStream {
 }
 
 const LOSSLESS_CODEC_PATTERN =
-  /^(flac|alac|truehd|mlp|ape|wavpack|tta|wmalossless|pcm_[suf]\d.*|pcm_bluray|pcm_dvd|dsd_.*)$/;
+  /^(flac|alac|truehd|mlp|ape|wavpack|tta|wmalossless|pcm_[suf]\d.*|pcm_bluray|pcm_dvd|dst|dsd_.*)$/;
 const HDR_FORMATS: Record<string, VideoStream["hdrFormat"]> = { smpte2084: "hdr10", "arib-std-b67": "hlg" };
 
 /** Containers differ in the letter case of their tag names. */

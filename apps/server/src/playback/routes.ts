@@ -8,6 +8,7 @@ import { idParamsSchema, type App } from "../http/app";
 import { sendFile, sendMediaFile } from "../http/send-file";
 import { listPlaybacks } from "./activity";
 import { getContentType } from "./content-types";
+import { resolveExcerpt } from "./excerpts";
 import { registerHlsRoutes } from "./hls/routes";
 import { StreamRegistry } from "./hls/stream-registry";
 import { createPlaybackSession } from "./playback-session";
@@ -53,8 +54,10 @@ export function registerPlaybackRoutes(app: App, context: ServerContext): void {
       retryAfterRename(
         database,
         async () => ({ file: await getVisibleFileRow(database, login.account, params.id) }),
-        ({ file }) =>
-          sendMediaFile(reply, getAbsolutePath(file), { contentType: getContentType(file.container) }),
+        async ({ file }) =>
+          sendMediaFile(reply, getAbsolutePath(await resolveExcerpt(cache, file)), {
+            contentType: getContentType(file.container),
+          }),
       ),
   );
 

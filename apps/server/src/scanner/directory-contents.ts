@@ -1,4 +1,6 @@
 import type { Dirent } from "node:fs";
+import type { AudioTags } from "../formats/audio";
+import type { AudioExcerpt } from "../formats/media-streams";
 import { readdir, stat } from "../storage/media-file-system";
 import { VolumeTimeoutError } from "../storage/volume";
 import { isIgnoreMarker, isSystemName } from "./naming/ignored";
@@ -11,6 +13,9 @@ export interface FileEntry {
   modifiedAtMs: number;
   /** Why the file, or the directory at this path, can't be examined. */
   error?: string;
+  /** For a track of a cue sheet; see `kinds/cue-tracks.ts`. Without `excerpt`, the track is the whole file. */
+  cueTags?: AudioTags;
+  excerpt?: AudioExcerpt;
 }
 
 /** Both lists are in order of name. */

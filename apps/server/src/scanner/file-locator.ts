@@ -1,4 +1,5 @@
 import { join } from "node:path";
+import { removeTrackSuffix } from "../catalog/track-paths";
 import { readdir } from "../storage/media-file-system";
 import { registerRoots } from "../storage/volumes";
 import { isIgnoreMarker, isSystemName } from "./naming/ignored";
@@ -27,7 +28,7 @@ export function createFileLocator(): (rootPath: string, relativePath: string) =>
   return async (rootPath, relativePath) => {
     if (!listings.has(rootPath)) registerRoots([rootPath]);
     let directory = rootPath;
-    for (const name of relativePath.split("/")) {
+    for (const name of removeTrackSuffix(relativePath).split("/")) {
       const listing = listings.get(directory) ?? (await listDirectory(directory, directory === rootPath));
       listings.set(directory, listing);
       if (!(listing instanceof Set)) return listing;

@@ -43,7 +43,8 @@ export async function* listUnits(
       for (const { path } of listing.files.values()) unseenFiles.delete(path);
     } else {
       for (const plannedUnit of scanner.planUnits(listing)) {
-        const unit = { rootPath, segments, ...plannedUnit };
+        const unexpandedUnit = { rootPath, segments, ...plannedUnit };
+        const unit = (await scanner.expandUnit?.(unexpandedUnit)) ?? unexpandedUnit;
         if (scanner.hasDivisibleUnits && unit.files.length > MAXIMUM_UNIT_FILE_COUNT) {
           const parts = divideUnit(unit, (path) => unseenFiles.get(path)?.groupKey);
           for (const part of parts) yield { unit: part, dividedUnit: unit };

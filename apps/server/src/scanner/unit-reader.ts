@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import type { ArtworkSource, ArtworkLocation } from "../catalog/artwork-source";
+import { removeTrackSuffix } from "../catalog/track-paths";
 import { MediaToolCrashError } from "../formats/ffmpeg";
 import { assertImageSignature } from "../formats/image";
 import { readTextFile } from "../formats/text";
@@ -42,7 +43,7 @@ export class UnitReader {
   }
 
   getPath(file: FileEntry): string {
-    return join(this.rootPath, file.path);
+    return join(this.rootPath, removeTrackSuffix(file.path));
   }
 
   async readMedia<Result>(
@@ -73,7 +74,9 @@ export class UnitReader {
     for (const file of files) {
       const contentHash = await this.readMedia(file, (path) => createContentHash(path, file.sizeBytes));
       if (contentHash === null) return undefined;
-      contentHashes.push(contentHash ?? null);
+      // The tracks of one file differ by their start. The first has the hash of the file, and so continues its item.
+      const suffix = file.excerpt?.startSeconds ? `@${file.excerpt.startSeconds}` : "";
+      contentHashes.push(contentHash ? contentHash + suffix : null);
     }
     return contentHashes;
   }

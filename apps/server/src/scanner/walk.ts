@@ -17,6 +17,8 @@ export interface DirectoryListing {
   /** By path relative to this directory. Includes the files of merged directories. */
   files: Map<string, FileEntry>;
   unreadableDirectories: FileEntry[];
+  /** Of the directories that get listings of their own. */
+  subdirectoryNames?: string[];
 }
 
 export interface WalkRules {
@@ -115,7 +117,7 @@ async function* visitDirectory(
   parent?: DirectoryListing,
 ): AsyncGenerator<DirectoryListing> {
   const { rootPath } = walk;
-  const listing = {
+  const listing: DirectoryListing = {
     rootPath,
     segments: location.segments,
     parent,
@@ -123,6 +125,7 @@ async function* visitDirectory(
     unreadableDirectories: [],
   };
   const subdirectories = await addContents(walk, listing, location, contents);
+  listing.subdirectoryNames = subdirectories.map(({ segments }) => segments.at(-1) ?? "");
   yield listing;
   for (let start = 0; start < subdirectories.length; start += READ_AHEAD_DIRECTORY_COUNT) {
     const reads = subdirectories

@@ -63,6 +63,8 @@ export interface KindScanner extends WalkRules {
   hasDivisibleUnits?: boolean;
   /** Decides from names alone. */
   planUnits: (listing: DirectoryListing) => Iterable<Omit<ScanUnit, "rootPath" | "segments">>;
+  /** Runs in every scan, on each planned unit. It may replace a file with the tracks that it holds. */
+  expandUnit?: (unit: ScanUnit) => Promise<ScanUnit>;
   /** Opens the unit's files. */
   describeUnit: (unit: ScanUnit, reader: UnitReader) => Promise<Work[]>;
 }

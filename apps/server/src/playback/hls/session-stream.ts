@@ -4,6 +4,7 @@ import { getAbsolutePath } from "../../catalog/media-files";
 import type { ServerContext } from "../../context";
 import { createNotFoundError } from "../../http/errors";
 import type { PlannedFile } from "../choose-parts";
+import { resolveExcerpt } from "../excerpts";
 import { getKeyframeTimes } from "../keyframes/keyframe-index";
 import { copiesVideoIntoHls, getSdrVariantPlan } from "../plan";
 import type { HlsPart } from "../sessions";
@@ -56,8 +57,9 @@ export async function openSessionStream(
   context: ServerContext,
   registry: StreamRegistry,
   key: StreamKey,
-  { file, plan: partPlan, startPositionMs }: HlsPart,
+  { file: catalogFile, plan: partPlan, startPositionMs }: HlsPart,
 ): Promise<HlsStream> {
+  const file = await resolveExcerpt(context.cache, catalogFile);
   const openedStream = registry.findStream(getStreamId(key));
   if (openedStream) {
     // A scan may have found the file under another name since the stream was opened.

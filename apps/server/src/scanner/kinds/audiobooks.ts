@@ -1,5 +1,6 @@
 import { resolveMetadata } from "../../catalog/precedence";
 import { parseAudiobookshelfSidecar } from "../../formats/audiobookshelf";
+import { CUE_FRAMES_PER_SECOND } from "../../formats/cue-sheet";
 import { LIMITS } from "../../formats/limits";
 import type { ChapterEntry, Metadata } from "../../formats/metadata";
 import { parseOpf } from "../../formats/opf";
@@ -20,6 +21,7 @@ import {
   type AudioFile,
 } from "./audio-files";
 import { createBookOrderKey } from "./book-order";
+import { findCueSidecar, listCueSidecars, readCues, type FileCues } from "./cue-sheets";
 
 /** By disc and track tags when they give every part a position of its own, and otherwise by file name. */
 function sortParts(parts: AudioFile[]): AudioFile[] {
@@ -30,6 +32,18 @@ function sortParts(parts: AudioFile[]): AudioFile[] {
     return parts.toSorted((first, second) => getPosition(first) - getPosition(second));
   }
   return parts.toSorted((first, second) => comparePaths(first.fileName, second.fileName));
+}
+
+/** A sheet replaces the part's own marks, unless it only names the whole part and they divide it. */
+function addCueChapters(part: AudioFile, cues: FileCues | undefined): AudioFile {
+  if (!cues) return part;
+  const chapters = cues.tracks
+    .map(({ title = "", startFrame }, index) => ({
+      title,
+      startMs: index === 0 ? 0 : Math.round((1000 * startFrame) / CUE_FRAMES_PER_SECOND),
+    }))
+    .filter(({ startMs }) => startMs < (part.properties.durationMs ?? 0));
+  return chapters.length > 1 || part.chapters.length === 0 ? { ...part, chapters } : part;
 }
 
 /** Lays the parts end to end. A part without chapter marks is one chapter. */
@@ -136,7 +150,7 @@ async function describeBook(
 }
 
 export const audiobookScanner: KindScanner = {
-  extensions: new Set([...AUDIO_EXTENSIONS, ...ARTWORK_EXTENSIONS, "json", "opf", "txt"]),
+  extensions: new Set([...AUDIO_EXTENSIONS, ...ARTWORK_EXTENSIONS, "json", "opf", "txt", "cue"]),
   batchSize: 200,
   classifyDirectory: (name, depth) =>
     isDiscDirectory(name, depth) || (depth > 1 && /^part\s*\d+$/i.test(name)) ? "merge" : undefined,
@@ -168,13 +182,16 @@ export const audiobookScanner: KindScanner = {
             (ownDirectory && listFiles(ownDirectory, ["opf"])[0]?.[1]),
           description: findSidecar(ownDirectory, ["desc.txt"]),
           narrator: findSidecar(ownDirectory, ["reader.txt"]),
+          ...(name === "" || ownDirectory ? listCueSidecars(listing) : findCueSidecar(listing, name)),
         },
       };
     }
   },
 
   async describeUnit(unit, reader) {
-    const books = groupBooks(await readAudioFiles(unit, reader, "audiobook"));
+    const cuesByPath = await readCues(unit, ({ sheet, error }) => reader.addWarning(error, sheet.path));
+    const parts = await readAudioFiles(unit, reader, "audiobook");
+    const books = groupBooks(parts.map((part) => addCueChapters(part, cuesByPath.get(part.entry.path))));
     const works: Work[] = [];
     for (const files of books) works.push(await describeBook(unit, reader, files, books.length === 1));
     return works;

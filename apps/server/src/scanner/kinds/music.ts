@@ -1,3 +1,4 @@
+import type { ArtworkSource } from "../../catalog/artwork-source";
 import { resolveMetadata } from "../../catalog/precedence";
 import { parseNfo } from "../../formats/nfo";
 import { groupBy } from "../../utilities/group-by";
@@ -9,6 +10,7 @@ import { MINIMUM_SLICE_FILE_COUNT } from "../partial-units";
 import { ARTWORK_EXTENSIONS, findCoverImage, findImage, findSidecar, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
 import type { ItemDraft, KindScanner, ScanUnit, Work } from "../works";
+import { isInDiscSet, listReleaseKeyParts } from "./album-identity";
 import {
   AUDIO_EXTENSIONS,
   findEmbeddedCover,
@@ -16,6 +18,8 @@ import {
   readAudioFiles,
   type AudioFile,
 } from "./audio-files";
+import { listCueSidecars, readCues } from "./cue-sheets";
+import { expandCueTracks } from "./cue-tracks";
 
 const VARIOUS_ARTISTS = "Various Artists";
 
@@ -69,7 +73,33 @@ async function describeArtist(unit: ScanUnit, reader: UnitReader, name: string):
   };
 }
 
-function describeTrack(track: AudioFile, path: AlbumName, album: ItemDraft, artist: ItemDraft): Work {
+interface AlbumArtwork {
+  albumArtwork: ArtworkSource | undefined;
+  /** By the index of the track. A track without an entry shows the album's. */
+  trackArtworks: (ArtworkSource | undefined)[];
+}
+
+/** Tracks without an album tag may only share a directory, so each keeps its own picture and takes no other's. */
+async function findEmbeddedArtwork(
+  tracks: AudioFile[],
+  path: AlbumName,
+  reader: UnitReader,
+): Promise<AlbumArtwork> {
+  if (tracks.some(({ tags, entry }) => tags.albumTitle || entry.excerpt))
+    return { albumArtwork: await findEmbeddedCover(tracks, reader), trackArtworks: [] };
+  const trackArtworks: AlbumArtwork["trackArtworks"] = [];
+  for (const track of tracks) trackArtworks.push(await findEmbeddedCover([track], reader));
+  // "Unknown Album" can have tracks in other roots too.
+  const hasAlbumArtwork = path.title !== undefined && trackArtworks.every(Boolean);
+  return { albumArtwork: hasAlbumArtwork ? trackArtworks[0] : undefined, trackArtworks };
+}
+
+function describeTrack(
+  track: AudioFile,
+  path: AlbumName,
+  [album, artist]: [ItemDraft, ItemDraft],
+  artwork: ArtworkSource | undefined,
+): Work {
   const { title, artist: trackArtist, year, genres, trackNumber, albumTitle = "" } = track.tags;
   // A disc directory outranks the tag, as rippers often number every disc 1.
   const directoryDisc = track.fileName.includes("/") ? track.name.discNumber : path.discNumber;
@@ -93,6 +123,7 @@ function describeTrack(track: AudioFile, path: AlbumName, album: ItemDraft, arti
       metadata,
       orderKey: createNaturalSortKey(`${position} ${track.fileName}`),
       durationMs: track.properties.durationMs,
+      artwork,
     },
     ancestors: [album, artist],
     files: [{ entry: track.entry, ...track.properties, groupKey: createGroupKey(track, path) }],
@@ -101,7 +132,7 @@ function describeTrack(track: AudioFile, path: AlbumName, album: ItemDraft, arti
 }
 
 export const musicScanner: KindScanner = {
-  extensions: new Set([...AUDIO_EXTENSIONS, ...ARTWORK_EXTENSIONS, "nfo"]),
+  extensions: new Set([...AUDIO_EXTENSIONS, ...ARTWORK_EXTENSIONS, "nfo", "cue"]),
   batchSize: 100,
   hasDivisibleUnits: true,
   classifyDirectory: (name, depth) => (isDiscDirectory(name, depth) ? "merge" : undefined),
@@ -115,12 +146,17 @@ export const musicScanner: KindScanner = {
       artistNfo: findSidecar(listing.parent, ["artist.nfo"]),
       artistImage: findImage(listing.parent, ["artist", "folder", "poster", "thumb"]),
       artistBackdrop: findImage(listing.parent, ["fanart", "backdrop", "background"]),
+      ...listCueSidecars(listing),
     };
-    yield { files, sidecars };
+    yield { files, sidecars, siblingCount: isInDiscSet(listing) ? 2 : undefined };
   },
+
+  expandUnit: expandCueTracks,
 
   async describeUnit(unit, reader) {
     const path = parseAlbumName(unit.segments);
+    // The sheets that `expandCueTracks` has left among the sidecars are unreadable, and this reports why.
+    await readCues(unit, ({ sheet, error }) => reader.addWarning(error, sheet.path));
     const albums = groupAlbums(await readAudioFiles(unit, reader, "music"), path);
     // A partial unit of fewer files is one of its directory's many albums.
     const isOnlyAlbum =
@@ -143,14 +179,30 @@ export const musicScanner: KindScanner = {
         },
         path: { year: path.year },
       });
+      const { albumArtwork, trackArtworks } =
+        isOnlyAlbum && cover
+          ? { albumArtwork: cover, trackArtworks: [] }
+          : await findEmbeddedArtwork(tracks, path, reader);
+      const releaseKeyParts = listReleaseKeyParts(
+        unit,
+        tracks,
+        metadata.year === path.year ? undefined : metadata.year,
+      );
       const album: ItemDraft = {
         kind: "album",
-        naturalKey: createNaturalKey("album", [artist.naturalKey, foldTitle(title), path.year]),
+        naturalKey: createNaturalKey("album", [
+          artist.naturalKey,
+          foldTitle(title),
+          path.year,
+          ...releaseKeyParts,
+        ]),
         metadata,
         orderKey: createNaturalSortKey(`${metadata.year ?? "x"} ${title}`),
-        artwork: (isOnlyAlbum ? cover : undefined) ?? (await findEmbeddedCover(tracks, reader)) ?? cover,
+        artwork: albumArtwork ?? cover,
       };
-      works.push(...tracks.map((track) => describeTrack(track, path, album, artist)));
+      works.push(
+        ...tracks.map((track, index) => describeTrack(track, path, [album, artist], trackArtworks[index])),
+      );
     }
     return works;
   },

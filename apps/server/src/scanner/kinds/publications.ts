@@ -7,8 +7,8 @@ import type { ChapterEntry, Metadata } from "../../formats/metadata";
 import { parseOpf } from "../../formats/opf";
 import { readPdf } from "../../formats/pdf";
 import type { FileEntry } from "../directory-contents";
-import { parseBookName, parseComicName } from "../naming/books";
-import { cleanName, getExtension, getStem } from "../naming/names";
+import { parseBookName, parseComicName, parseRunYear } from "../naming/books";
+import { cleanName, getExtension, getStem, parseBracketedYear } from "../naming/names";
 import { createNaturalKey, foldTitle } from "../natural-keys";
 import { ARTWORK_EXTENSIONS, findImage, findSidecar, foldName, listFiles } from "../sidecars";
 import type { UnitReader } from "../unit-reader";
@@ -60,6 +60,14 @@ function createNumberedTitle({ seriesTitle, volumeNumber, issueNumber }: Metadat
   return [seriesTitle, volume, issueNumber === undefined ? "" : `#${issueNumber}`].filter(Boolean).join(" ");
 }
 
+/** Each run of a comic is a series of its own, such as "Batman (2011)" and "Batman (2016)". */
+function createRunTitle(metadata: Metadata, { path }: FileEntry, { segments }: ScanUnit): string | undefined {
+  const { seriesTitle } = metadata;
+  if (seriesTitle === undefined || parseBracketedYear(seriesTitle).year !== undefined) return seriesTitle;
+  const runYear = metadata.runYear ?? parseRunYear(metadata, path, segments);
+  return runYear === undefined ? seriesTitle : `${seriesTitle} (${runYear})`;
+}
+
 /** An unreadable file still has an item, so that the reader can say why it doesn't open. */
 async function describePublication(
   kind: PublicationKind,
@@ -77,6 +85,7 @@ async function describePublication(
     embedded: publication?.metadata,
     path: (kind === "comic" ? parseComicName : parseBookName)(entry.path, unit.segments),
   });
+  if (kind === "comic") metadata.seriesTitle = createRunTitle(metadata, entry, unit);
   metadata.title ??= createNumberedTitle(metadata) || cleanName(getStem(entry.path));
 
   const { title, author = "", seriesTitle = "", volumeNumber, issueNumber } = metadata;

@@ -8,10 +8,11 @@ import type {
   UpdateLibraryRequest,
 } from "@mantel/contract/library-management";
 import { listLibraryWarnings } from "@mantel/contract/library-warnings";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, notLike, or } from "drizzle-orm";
 import { listLibraryRows } from "../../catalog/libraries";
 import { libraries, type LibraryRow } from "../../catalog/library-schema";
 import { mediaFiles } from "../../catalog/schema";
+import { TRACK_PATH_SEPARATOR } from "../../catalog/track-paths";
 import type { Database } from "../../database/connection";
 import { getOnlyRow } from "../../database/queries";
 import { listVolumesOfRoot } from "../../storage/volumes";
@@ -75,13 +76,23 @@ export async function updateLibrary(
   return describeLibrary(database, { ...library, ...changes });
 }
 
+/** A file with a cue sheet is listed once, and its other tracks only if something is wrong with them. */
+const isListedFile = or(
+  ne(mediaFiles.status, "indexed"),
+  notLike(mediaFiles.relativePath, `%${TRACK_PATH_SEPARATOR}%`),
+);
+
 export async function listLibraryFiles(
   database: Database,
   libraryId: string,
   { page, status }: LibraryFileQuery,
 ): Promise<Page<LibraryFile>> {
   const { rootPath, relativePath, itemId, error } = mediaFiles;
-  const condition = and(eq(mediaFiles.libraryId, libraryId), status && eq(mediaFiles.status, status));
+  const condition = and(
+    eq(mediaFiles.libraryId, libraryId),
+    status && eq(mediaFiles.status, status),
+    isListedFile,
+  );
   const files = await database
     .select({ rootPath, path: relativePath, status: mediaFiles.status, itemId, error })
     .from(mediaFiles)

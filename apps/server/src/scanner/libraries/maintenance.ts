@@ -5,6 +5,7 @@ import { deleteUnusedArtwork } from "../../artwork/cleanup";
 import { lockCatalog } from "../../catalog/catalog-lock";
 import type { LibraryRow } from "../../catalog/library-schema";
 import { items, mediaFiles } from "../../catalog/schema";
+import { TRACK_PATH_SEPARATOR } from "../../catalog/track-paths";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { HttpError } from "../../http/errors";
@@ -30,7 +31,8 @@ async function listPurgeableFiles(database: Database, library: LibraryRow): Prom
   const isReplaced = sql<boolean>`exists (
     select from media_files as other
     where (other.library_id, other.root_path, other.relative_path)
-      = (media_files.library_id, media_files.root_path, media_files.relative_path) and other.status <> 'missing')`;
+      = (media_files.library_id, media_files.root_path, split_part(media_files.relative_path, ${TRACK_PATH_SEPARATOR}, 1))
+      and other.status <> 'missing')`;
   const rows = await database
     .select({ id, rootPath, relativePath, isReplaced })
     .from(mediaFiles)

@@ -1,11 +1,13 @@
 import { normalizeSearchText } from "@mantel/contract/text";
 import { parseDecimal, type Metadata } from "../../formats/metadata";
+import { isPersonName } from "./books";
 import { cleanName, getStem, splitDiscNumber, trimSeparators } from "./names";
 import { parseDatedTitle } from "./tracks";
 
 const VOLUME = String.raw`(?:vol(?:ume)?\.?|book)\s*(\d{1,3}(?:\.\d+)?)`;
 const LEADING_VOLUME_PATTERN = new RegExp(String.raw`^${VOLUME}(?:\s*[-–.:]\s*|\s+)(?=\S)`, "i");
 const TRAILING_VOLUME_PATTERN = new RegExp(String.raw`\s*[-–,]\s*${VOLUME}(?=$|\s-\s)`, "i");
+const VOLUME_NAME_PATTERN = new RegExp(`^${VOLUME}$`, "i");
 const BARE_VOLUME_PATTERN = /^(\d{1,3}(?:\.\d+)?)(?:\s*[-–]\s+|\.\s+)(?=\S)/;
 const PART_WORD = "audiobook|book|chapters?|ch|part|pt|track|cd|dis[ck]|teil|kapitel";
 const GENERIC_NAME_PATTERN = new RegExp(String.raw`^(?:${PART_WORD})?[\s._-]*[\d\s._-]*$`, "i");
@@ -42,16 +44,36 @@ function parseBookName(rawName: string, isInSeries: boolean): Metadata & { title
   };
 }
 
-/** `segments` are "Author/Series/Book", "Author/Book" or "Book"; the last may be a file's stem. */
+function parseCollectionNumber(name: string): number | undefined {
+  return parseDecimal(VOLUME_NAME_PATTERN.exec(name)?.[1]) ?? parseBookName(name, true).volumeNumber;
+}
+
+/** Of a book's `directories`, the outermost that names a person and leaves room for a series; else the last but one. */
+function findAuthorIndex(directories: string[]): number {
+  const personIndex = directories.slice(0, -1).map(cleanName).findIndex(isPersonName);
+  return personIndex < 0 ? Math.max(0, directories.length - 2) : personIndex;
+}
+
+/**
+ * `segments` are "Author/Series/Book", "Author/Book" or "Book"; the last may be a file's stem. Categories may precede
+ * the author, and a series may have subseries, or a volume that collects several stories.
+ */
 export function parseAudiobookName(segments: string[]): Metadata {
-  const [bookName = "", ...parents] = segments.slice(-3).reverse();
-  const author = parents.at(-1);
-  const seriesTitle = parents.length === 2 ? parents[0] : undefined;
-  const book = parseBookName(bookName, seriesTitle !== undefined);
+  const parents = segments.slice(0, -1);
+  const collectionNumber = parents.length > 2 ? parseCollectionNumber(parents.at(-1) ?? "") : undefined;
+  const directories = collectionNumber === undefined ? parents : parents.slice(0, -1);
+  const author = directories[findAuthorIndex(directories)];
+  const seriesTitle = directories.length > 1 ? directories.at(-1) : undefined;
+  // A story keeps its number in its title, which orders it within the volume.
+  const book = parseBookName(
+    segments.at(-1) ?? "",
+    seriesTitle !== undefined && collectionNumber === undefined,
+  );
   const [prefix, ...rest] = book.title.split(" - ");
   const startsWithAuthor = rest.length > 0 && (author === undefined || cleanName(author) === prefix);
   return {
     ...book,
+    volumeNumber: collectionNumber ?? book.volumeNumber,
     title: startsWithAuthor ? rest.join(" - ") : book.title,
     author: startsWithAuthor ? prefix : author && cleanName(author),
     seriesTitle: seriesTitle && cleanName(seriesTitle),

@@ -17,10 +17,20 @@ const BARE_ISSUE_PATTERN = new RegExp(
   "i",
 );
 const BRACKETED_YEAR_PATTERN = new RegExp(String.raw`[([](?:[a-z]+,?\s)?(${YEAR})(?:-\d\d){0,2}[)\]]`, "gi");
+const VOLUME_WORD = String.raw`(?:vol(?:ume)?\.?\s*|v)`;
+const RUN_PATTERN = new RegExp(
+  String.raw`^(.+?)(\s${VOLUME_WORD}\d{1,2})?(?:\s*[([]${VOLUME_WORD}?(${YEAR})(?:\s?[-–]\s?(?:${YEAR})?)?[)\]]|\s${VOLUME_WORD}(${YEAR})\b)(.*)$`,
+  "is",
+);
 const PERSON_NAME_PATTERN =
   /^\p{Lu}[\p{L}.'’-]*,?(?: (?:\p{Lu}[\p{L}.'’-]*|v[ao]n|de[lr]?|d[aiu]|l[ae])){1,3}$/u;
 const CATEGORY_PATTERN =
-  /\b(the|my|new|to|fiction|books?|ebooks?|library|manuals?|magazines?|papers?|stories|series|science|comics?)\b/i;
+  /\b(the|my|new|to|fiction|books?|ebooks?|library|manuals?|magazines?|papers?|stories|series|science|comics?|audiobooks?|fantasy|sci-fi|thrillers?|mystery|romance|horror|crime|history|adult)\b/i;
+
+/** True for a directory's name such as "Nora Halvard", and false for one such as "Science Fiction". */
+export function isPersonName(name: string): boolean {
+  return PERSON_NAME_PATTERN.test(name) && !CATEGORY_PATTERN.test(name);
+}
 
 function isSameName(first: string | undefined, second: string | undefined): boolean {
   return (
@@ -49,7 +59,7 @@ export function parseBookName(fileName: string, directories: string[]): Metadata
       (directory) =>
         parts.length > 1 && directory === directoryNames.at(-2) && isSameName(directory, parts.at(-1)),
     ) ??
-    people.find((directory) => PERSON_NAME_PATTERN.test(directory) && !CATEGORY_PATTERN.test(directory)) ??
+    people.find(isPersonName) ??
     directoryNames.find(
       (directory) =>
         !volume && parts.length > 1 && isSameName(directory, parts[0]) && PERSON_NAME_PATTERN.test(directory),
@@ -95,4 +105,36 @@ export function parseComicName(fileName: string, directories: string[]): Metadat
     issueNumber: getMatchedNumber(issue),
     year,
   };
+}
+
+/** The year in "Batman (2016)", "Batman Vol. 3 (2016)" or "Batman v2016", if `name` starts so for `seriesTitle`. */
+function parseRunName(
+  name: string,
+  seriesTitle: string,
+  allowsVolume: boolean,
+): { year: number; suffix: string } | undefined {
+  const [, title, volume, bracketedYear, volumeYear, suffix = ""] = RUN_PATTERN.exec(cleanName(name)) ?? [];
+  if (!isSameName(title, seriesTitle) || (volume && !allowsVolume)) return undefined;
+  return { year: Number(bracketedYear ?? volumeYear), suffix };
+}
+
+/**
+ * The year in which a comic's run began: the one between its series and its number, or else that of the nearest
+ * directory that names the series. A year after the number is the issue's own.
+ */
+export function parseRunYear(
+  { seriesTitle = "", issueNumber }: Metadata,
+  fileName: string,
+  directories: string[],
+): number | undefined {
+  // Without issue numbers, "Vol. 2 (2013)" is a book of the series and its year.
+  const allowsVolume = issueNumber !== undefined;
+  const fileRun = parseRunName(getStem(fileName), seriesTitle, allowsVolume);
+  if (fileRun && /\d/.test(removeBracketedText(fileRun.suffix))) return fileRun.year;
+  const directoryRuns = directories.flatMap((directory, index) => [
+    // "Batman/Volume 3 (2016)"
+    parseRunName(`${directories[index - 1] ?? ""} ${directory}`, seriesTitle, allowsVolume),
+    parseRunName(directory, seriesTitle, allowsVolume),
+  ]);
+  return directoryRuns.findLast(Boolean)?.year;
 }

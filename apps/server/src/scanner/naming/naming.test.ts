@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { parseAudiobookName } from "./audiobooks";
-import { parseBookName, parseComicName } from "./books";
+import { parseBookName, parseComicName, parseRunYear } from "./books";
 import { parseEpisodeName } from "./episodes";
 import { isExtraFile, isSystemName } from "./ignored";
 import { parseMovieName } from "./movies";
@@ -88,6 +88,14 @@ test.each([
     { title: "Reeds", year: 1994, volumeNumber: 1, narrator: "Sam Roe" },
   ],
   ["Ann Lee/Fens/2. Embers [B002V0QK4C]", { title: "Embers", volumeNumber: 2, seriesTitle: "Fens" }],
+  [
+    "Ann Lee/Long War/20 - Collected/01 Oars",
+    { title: "01 Oars", author: "Ann Lee", seriesTitle: "Long War", volumeNumber: 20 },
+  ],
+  ["Homer/Long War/Book 2/Oars", { author: "Homer", seriesTitle: "Long War", volumeNumber: 2 }],
+  ["Ann Lee/Fens/Early Years/1 - Reeds", { author: "Ann Lee", seriesTitle: "Early Years", volumeNumber: 1 }],
+  ["Science Fiction/Ann Lee/Fens/Reeds", { author: "Ann Lee", seriesTitle: "Fens" }],
+  ["Classics/Homer/Fens/Reeds", { author: "Homer", seriesTitle: "Fens" }],
   ["Ann Lee/1984", { title: "1984", author: "Ann Lee" }],
   ["Ann Lee/101 Boats", { title: "101 Boats", volumeNumber: undefined }],
   ["Ann Lee - Reeds (Unabridged)", { title: "Reeds", author: "Ann Lee" }],
@@ -114,6 +122,23 @@ test.each([
   ["The Lamp (2011).cbz", { title: "The Lamp", year: 2011 }],
 ])("comic %s", (path, expected) => {
   expect(parseComicName(...splitPath(path))).toMatchObject(expected);
+});
+
+test.each([
+  ["Moth (2016)/Moth 001 (2017).cbz", 2016],
+  ["Moth (2016-2020)/Year One/Moth 001.cbz", 2016],
+  ["Moth (2011)/Moth (2016) #1 (2017).cbz", 2016],
+  ["Moth v2016 001.cbz", 2016],
+  ["Moth Vol.2016 #001 (June, 2017).cbz", 2016],
+  ["Moth Vol. 3 (2016)/Moth 001.cbz", 2016],
+  ["Moth/Volume 3 (2016)/Moth 001.cbz", 2016],
+  ["Moth (2016)/001.cbz", 2016],
+  ["Moth/Moth 001 (2017).cbz", undefined],
+  ["Moth/Moth v02 (2017).cbz", undefined],
+  ["Moth Vol. 2 (2017)/Moth v02.cbz", undefined],
+  ["Weekly Pack (2017)/Moth 001.cbz", undefined],
+])("the run of comic %s began in %s", (path, year) => {
+  expect(parseRunYear(parseComicName(...splitPath(path)), ...splitPath(path))).toBe(year);
 });
 
 test.each([

@@ -25,12 +25,16 @@ async function findRetainedArtwork(
   database: Database,
   nodes: ItemNode[],
 ): Promise<Set<string | null | undefined>> {
+  // An album no longer keeps a picture that has become the artwork of one of its tracks.
+  const tracks = nodes.filter(({ draft }) => draft.kind === "track" && draft.artwork);
+  const trackArtworkIds = new Set(tracks.map(({ draft }) => createDigest(JSON.stringify(draft.artwork))));
   const artworkIds = nodes
     .filter(({ draft }) => isSharedKind(draft.kind))
     .flatMap(({ draft, known }) => [
       draft.artwork ? null : known?.scannedMetadata.artworkId,
       draft.backdrop ? null : known?.ownBackdropId,
-    ]);
+    ])
+    .filter((id) => id && !trackArtworkIds.has(id));
   const retainedIds = new Set<string>();
   if (!artworkIds.some(Boolean)) return retainedIds;
   for (const { id, source } of await database.select().from(artwork).where(isAnyOf(artwork.id, artworkIds))) {

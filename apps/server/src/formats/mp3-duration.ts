@@ -1,0 +1,60 @@
+import { runExternalRead } from "../storage/external-reads";
+import { withMediaFile } from "../storage/open-file";
+import { createInputArguments, runMediaTool } from "./ffmpeg";
+
+const ID3_HEADER_BYTES = 10;
+/** Covers the first frame's header, also after some padding. */
+const SEARCH_BYTES = 4096;
+/** ID3v1 and APE tags without a picture follow the audio, and the header doesn't count them. */
+const SIZE_TOLERANCE_BYTES = 4096;
+const XING_FRAME_COUNT_FLAG = 1;
+const XING_BYTE_COUNT_FLAG = 2;
+/** MPEG-2 and 2.5, which are below this rate, have frames of half the length. */
+const MINIMUM_MPEG1_SAMPLE_RATE = 32_000;
+const MPEG1_FRAME_SAMPLE_COUNT = 1152;
+
+/** Its size field has 7 bits in each byte. */
+function getId3Length(start: Buffer): number {
+  if (start.toString("latin1", 0, 3) !== "ID3") return 0;
+  return ID3_HEADER_BYTES + start.subarray(6, ID3_HEADER_BYTES).reduce((size, byte) => size * 128 + byte, 0);
+}
+
+/** The byte count in a Xing, Info or VBRI header. Undefined without a header, and 0 if the header has none. */
+function parseDeclaredByteCount(audioStart: Buffer): number | undefined {
+  const match = /(Xing|Info)\0\0\0.{9}|VBRI\0.{9}/s.exec(audioStart.toString("latin1"));
+  if (!match) return undefined;
+  if (!match[1]) return audioStart.readUInt32BE(match.index + 10);
+  const flags = audioStart.readUInt32BE(match.index + 4);
+  if (!(flags & XING_BYTE_COUNT_FLAG)) return 0;
+  return audioStart.readUInt32BE(match.index + (flags & XING_FRAME_COUNT_FLAG ? 12 : 8));
+}
+
+/** True if the MP3 has a header that states its length for another size, as after it was cut or joined. */
+export function hasStaleLengthHeader(path: string, sizeBytes: number): Promise<boolean> {
+  return withMediaFile(path, async (file) => {
+    const audioOffset = getId3Length(await file.readBytes(0, ID3_HEADER_BYTES));
+    const byteCount = parseDeclaredByteCount(await file.readBytes(audioOffset, SEARCH_BYTES));
+    return byteCount !== undefined && Math.abs(sizeBytes - audioOffset - byteCount) > SIZE_TOLERANCE_BYTES;
+  });
+}
+
+/** Counts the frames, and so reads the whole file. */
+export async function measureMp3DurationMs(path: string, sampleRate: number): Promise<number> {
+  const probeArguments = [
+    ...[
+      "-select_streams",
+      "a:0",
+      "-count_packets",
+      "-show_entries",
+      "stream=nb_read_packets",
+      "-of",
+      "csv=p=0",
+    ],
+    ...createInputArguments(path),
+  ];
+  const output = await runExternalRead(path, (timeoutSignal) =>
+    runMediaTool("ffprobe", probeArguments, timeoutSignal),
+  );
+  const frameSampleCount = MPEG1_FRAME_SAMPLE_COUNT / (sampleRate < MINIMUM_MPEG1_SAMPLE_RATE ? 2 : 1);
+  return Math.round((1000 * (Number.parseInt(output.toString()) || 0) * frameSampleCount) / sampleRate);
+}
