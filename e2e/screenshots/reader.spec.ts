@@ -1,7 +1,9 @@
+import { NO_RECORD_TIMESTAMP } from "@mantel/contract/progress";
 import { expect, openRoute, pressButton, refuseRequests } from "../harness";
 import { ALL_SIZES, captureFlow, PHONE_SIZES } from "../harness/flow-variants";
 import { addBook, formatParagraphs, getSection, setSlider, tapPage, waitForBook } from "../harness/reader";
 import { captureScreenStates, createItemRoute, REQUEST_STATE_NAMES } from "../harness/screen-states";
+import { addWebtoon, chooseScrolling, scrollBy } from "../harness/webtoon";
 
 const LAYOUT_VARIANTS = [...ALL_SIZES, "longTitles"];
 const PHOTOS_PATH = /\/photos$/;
@@ -69,6 +71,27 @@ captureFlow("a comic", LAYOUT_VARIANTS, async ({ page, server, startApp, saveIma
   await saveImage("comic");
   await setSlider(page, "Page", 1);
   await saveImage("comic-end");
+});
+
+captureFlow("a webtoon", ["phone", "tablet", "television"], async ({ page, server, startApp, saveImage }) => {
+  const webtoon = await addWebtoon(server);
+  await server.admin.put(`/api/progress/${webtoon.id}`, {
+    locator: "0.42",
+    percent: 21,
+    clientSessionStartedAt: NO_RECORD_TIMESTAMP,
+  });
+  await startApp(`/read/${webtoon.id}`);
+  await expect(page.getByRole("img", { name: "Page 1, part 11 of 25" })).toBeInViewport();
+  await saveImage("webtoon");
+});
+
+captureFlow("a scrolling webtoon", ["phone", "tablet"], async ({ page, server, startApp, saveImage }) => {
+  await startApp(`/read/${(await addWebtoon(server)).id}`);
+  await chooseScrolling(page);
+  await scrollBy(page, 2300);
+  await saveImage("webtoon-scroll");
+  await scrollBy(page, 100_000);
+  await saveImage("webtoon-end");
 });
 
 captureFlow("a PDF", [...PHONE_SIZES, "tablet"], async ({ page, server, startApp, saveImage }) => {

@@ -12,7 +12,8 @@ export function createFakeFiles() {
       entries.set(path, Buffer.from(await response.arrayBuffer()));
     },
     readBase64: async (path) => entries.get(path).toString("base64"),
-    listUris: async (directoryPath) => listPaths(directoryPath).map((path) => `file:///${path}`),
+    listFiles: async (directoryPath) =>
+      listPaths(directoryPath).map((path) => ({ name: path.split("/").at(-1), uri: `file:///${path}` })),
     getSizeBytes: async (directoryPath) =>
       listPaths(directoryPath).reduce((sum, path) => sum + entries.get(path).length, 0),
     removeDirectory: async (directoryPath) =>

@@ -60,7 +60,8 @@ function getTextOffset(
   alignment: Alignment,
   { chapterIndex, chapterFraction, locator, percent }: Position,
 ): number {
-  if (alignment.textUnit === "page" && locator !== null && /^\d+$/.test(locator)) return Number(locator);
+  if (alignment.textUnit === "page" && locator !== null && /^\d+(\.\d+)?$/.test(locator))
+    return Number(locator);
   const chapterOffset = chapterIndex === null ? undefined : alignment.chapterOffsets[chapterIndex];
   if (chapterOffset === undefined) return (percent / 100) * alignment.textLength;
   return chapterOffset + (chapterFraction ?? 0) * getChapterLength(alignment, chapterOffset);

@@ -8,7 +8,7 @@ export const NO_RECORD_TIMESTAMP = "1970-01-01T00:00:00.000Z";
 
 export const positionSchema = z.object({
   positionMs: z.number().nullable(),
-  /** An EPUB CFI, or the zero-based page index of a comic or PDF. */
+  /** An EPUB CFI, or the zero-based page index of a comic or PDF; see `formatPageLocator`. */
   locator: z.string().nullable(),
   /** The `index` of an EPUB's chapter, and the fraction of its characters before the position. */
   chapterIndex: z.number().nullable(),

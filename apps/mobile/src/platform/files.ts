@@ -22,14 +22,14 @@ export const files: Files = {
     await partialFile.move(getFile(path), { overwrite: true });
   },
   readBase64: (path) => getFile(path).base64(),
-  listUris(directoryPath) {
+  listFiles(directoryPath) {
     const directory = getDirectory(directoryPath);
     return Promise.resolve(
       directory.exists
         ? directory
             .list()
-            .map(({ uri }) => uri)
-            .sort()
+            .map(({ name, uri }) => ({ name, uri }))
+            .sort((first, second) => (first.name < second.name ? -1 : 1))
         : [],
     );
   },

@@ -64,12 +64,18 @@ export interface Files {
   /** The file appears only once it is complete. Rejects on a status other than 2xx. */
   download: (url: string, path: string, signal: AbortSignal) => Promise<void>;
   readBase64: (path: string) => Promise<string>;
-  /** URIs that an image can load, sorted by file name. Empty when the directory doesn't exist. */
-  listUris: (directoryPath: string) => Promise<string[]>;
+  /** Sorted by name. Empty when the directory doesn't exist. */
+  listFiles: (directoryPath: string) => Promise<StoredFile[]>;
   getSizeBytes: (directoryPath: string) => Promise<number>;
   removeDirectory: (directoryPath: string) => Promise<void>;
   /** Reads a file that is bundled with the app. */
   readAssetText: (assetId: number) => Promise<string>;
+}
+
+export interface StoredFile {
+  name: string;
+  /** An image can load it. */
+  uri: string;
 }
 
 /** Replaces an archive in `Files` with a directory of its entries, which appears only once it is complete. */

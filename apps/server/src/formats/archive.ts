@@ -3,6 +3,7 @@ import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
+import { constants, inflateRawSync } from "node:zlib";
 import { fromRandomAccessReaderPromise, getFileNameLowLevel, type Entry } from "yauzl";
 import { withMediaFile, type OpenFile } from "../storage/open-file";
 import { ArchiveEntryList, type ArchiveEntry } from "./archive-entries";
@@ -17,7 +18,8 @@ export const RAR_DIRECTORY_PREFIX = "mantel-rar-";
 export interface Archive {
   format: "zip" | "rar";
   entries: ArchiveEntry[];
-  readEntry: (entry: ArchiveEntry) => Promise<Buffer>;
+  /** With `storedByteCount`, a ZIP may give only the start of the entry, from that many bytes of the archive. */
+  readEntry: (entry: ArchiveEntry, storedByteCount?: number) => Promise<Buffer>;
 }
 
 async function openZip(file: OpenFile): Promise<Archive> {
@@ -41,12 +43,17 @@ async function openZip(file: OpenFile): Promise<Archive> {
   return {
     format: "zip",
     entries: list.entries,
-    async readEntry({ name }) {
+    async readEntry({ name }, storedByteCount = Infinity) {
       const entry = zipEntries.get(name);
       if (!entry) throw new UnreadableFileError(`The archive has no entry "${name}"`);
       // yauzl ends the stream with an error when an entry outgrows its declared size.
       enforceLimit(`The size of "${name}" in bytes`, entry.uncompressedSize, LIMITS.archiveEntryBytes);
-      return buffer(await zip.openReadStreamPromise(entry));
+      if (entry.compressedSize <= storedByteCount) return buffer(await zip.openReadStreamPromise(entry));
+      const range = { decodeFileData: false, start: 0, end: storedByteCount };
+      const start = await buffer(await zip.openReadStreamPromise(entry, range));
+      return entry.compressionMethod === 0
+        ? start
+        : inflateRawSync(start, { finishFlush: constants.Z_SYNC_FLUSH });
     },
   };
 }

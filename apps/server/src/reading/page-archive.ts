@@ -12,21 +12,56 @@ import { extractRarEntries, withArchive } from "../formats/archive";
 import type { ArchiveEntry } from "../formats/archive-entries";
 import { listComicPages } from "../formats/comic";
 import { createSingleFlight } from "../utilities/single-flight";
+import { createComicPageImage, MAXIMUM_WIDTH } from "./pages";
 
 const shareConversion = createSingleFlight<void>();
 
-/** A ZIP of `pages`, named by index, that holds one page in memory at a time. */
+interface PageEntry {
+  name: string;
+  readBytes: () => Promise<Buffer>;
+}
+
+type ReadPage = (page: ArchiveEntry, index: number) => Promise<Buffer>;
+
+/** For the pages with an entry above 1 in `sliceCounts`. */
+interface PageSlicing {
+  sliceCounts: number[];
+  abortSignal: AbortSignal;
+}
+
+/** A page is named by its index, as "00007.png", and a slice by both indexes, as "00007-012.jpg". */
+function listPageEntries(
+  page: ArchiveEntry,
+  index: number,
+  readPage: ReadPage,
+  slicing?: PageSlicing,
+): PageEntry[] {
+  const stem = String(index).padStart(5, "0");
+  const sliceCount = slicing?.sliceCounts[index] ?? 1;
+  if (!slicing || sliceCount === 1)
+    return [{ name: stem + extname(page.name).toLowerCase(), readBytes: () => readPage(page, index) }];
+  return Array.from({ length: sliceCount }, (_, sliceIndex) => ({
+    name: `${stem}-${String(sliceIndex).padStart(3, "0")}.jpg`,
+    async readBytes() {
+      const region = { width: MAXIMUM_WIDTH, sliceIndex, sliceCount };
+      return (await createComicPageImage(await readPage(page, index), region, slicing.abortSignal)).bytes;
+    },
+  }));
+}
+
+/** A ZIP of `pages`, whose names sort in reading order, that holds one page in memory at a time. */
 export function createPageArchive(
   pages: ArchiveEntry[],
-  readPage: (page: ArchiveEntry, index: number) => Promise<Buffer>,
+  readPage: ReadPage,
+  slicing?: PageSlicing,
 ): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   zip.on("error", (error: Error) => output.destroy(error));
-  for (const [index, page] of pages.entries()) {
-    const name = `${String(index).padStart(5, "0")}${extname(page.name).toLowerCase()}`;
+  const entries = pages.flatMap((page, index) => listPageEntries(page, index, readPage, slicing));
+  for (const { name, readBytes } of entries) {
     zip.addReadStreamLazy(name, { compress: false }, (provideStream) => {
-      readPage(page, index).then(
+      readBytes().then(
         (bytes) => provideStream(null, Readable.from(bytes)),
         (error: Error) => output.destroy(error),
       );

@@ -1,16 +1,14 @@
-import { getAbsolutePath } from "../catalog/media-files";
-import type { MediaFileRow } from "../catalog/schema";
+import type { Sharp } from "sharp";
 import { withArchive } from "../formats/archive";
 import { listComicPages } from "../formats/comic";
 import { openImage, readImage, runEncoding } from "../formats/image";
-import { readPdf, readPdfPageAspectRatio, renderPdfPage } from "../formats/pdf";
+import { renderPdfPage } from "../formats/pdf";
 import { createNotFoundError } from "../http/errors";
 
-const MAXIMUM_WIDTH = 4096;
-/** The limit of many GPUs' textures. */
-const MAXIMUM_HEIGHT = 16_383;
+export const MAXIMUM_WIDTH = 4096;
+/** JPEG's limit. A strip keeps its width, and a client that can't draw it whole asks for slices. */
+const MAXIMUM_HEIGHT = 65_500;
 const QUALITY = 88;
-const DEFAULT_ASPECT_RATIO = 2 / 3;
 /** Every client decodes these. */
 const PASS_THROUGH_FORMATS = ["jpeg", "png", "webp", "gif"];
 
@@ -21,30 +19,57 @@ export interface PageImage {
   isFontMissing?: boolean;
 }
 
+/** The slice with `sliceIndex`, of `sliceCount` of equal height, at most `width` pixels wide. */
+export interface PageRegion {
+  width: number;
+  sliceIndex: number;
+  sliceCount: number;
+}
+
+async function encodeRegion(image: Sharp, region: PageRegion, abortSignal: AbortSignal): Promise<PageImage> {
+  const { width, height } = (await image.metadata()).autoOrient;
+  const { sliceIndex, sliceCount } = region;
+  const top = Math.floor((height * sliceIndex) / sliceCount);
+  const bottom = Math.max(top + 1, Math.floor((height * (sliceIndex + 1)) / sliceCount));
+  // After `extract`, libvips no longer shrinks a JPEG while it decodes it.
+  const slice = sliceCount > 1 ? image.extract({ left: 0, top, width, height: bottom - top }) : image;
+  const output = slice
+    .resize(Math.min(region.width, MAXIMUM_WIDTH), MAXIMUM_HEIGHT, {
+      fit: "inside",
+      withoutEnlargement: true,
+    })
+    .flatten({ background: "white" })
+    .jpeg({ quality: QUALITY });
+  return { bytes: await runEncoding(() => output.toBuffer(), abortSignal), contentType: "image/jpeg" };
+}
+
 export async function renderPdfPageImage(
   path: string,
   index: number,
-  width: number,
+  region: PageRegion,
   abortSignal: AbortSignal,
 ): Promise<PageImage> {
-  const { image, isFontMissing } = await renderPdfPage(
-    path,
-    index,
-    Math.min(width, MAXIMUM_WIDTH),
-    abortSignal,
-  );
-  return {
-    bytes: await runEncoding(() => image.jpeg({ quality: QUALITY }).toBuffer(), abortSignal),
-    contentType: "image/jpeg",
-    isFontMissing,
-  };
+  const width = Math.min(region.width, MAXIMUM_WIDTH);
+  const { image, isFontMissing } = await renderPdfPage(path, index, width, abortSignal);
+  return { ...(await encodeRegion(image, region, abortSignal)), isFontMissing };
 }
 
-/** A page that is at most `width` pixels wide is sent as it is stored. */
+/** A whole page that fits `region` is returned as it is stored. */
+export async function createComicPageImage(
+  bytes: Buffer,
+  region: PageRegion,
+  abortSignal: AbortSignal,
+): Promise<PageImage> {
+  const { format, width } = await readImage(bytes);
+  const fitsRegion = region.sliceCount === 1 && width <= Math.min(region.width, MAXIMUM_WIDTH);
+  if (fitsRegion && PASS_THROUGH_FORMATS.includes(format)) return { bytes, contentType: `image/${format}` };
+  return encodeRegion(await openImage(bytes), region, abortSignal);
+}
+
 export async function readComicPageImage(
   path: string,
   index: number,
-  width: number,
+  region: PageRegion,
   abortSignal: AbortSignal,
 ): Promise<PageImage> {
   const bytes = await withArchive(path, (archive) => {
@@ -52,47 +77,5 @@ export async function readComicPageImage(
     if (!page) throw createNotFoundError("page");
     return archive.readEntry(page);
   });
-  const original = await readImage(bytes);
-  const size = { width: Math.min(width, MAXIMUM_WIDTH), height: MAXIMUM_HEIGHT };
-  if (
-    PASS_THROUGH_FORMATS.includes(original.format) &&
-    original.width <= size.width &&
-    original.height <= size.height
-  ) {
-    return { bytes, contentType: `image/${original.format}` };
-  }
-  const image = (await openImage(bytes)).resize({ ...size, fit: "inside", withoutEnlargement: true });
-  return {
-    bytes: await runEncoding(
-      () => image.flatten({ background: "white" }).jpeg({ quality: QUALITY }).toBuffer(),
-      abortSignal,
-    ),
-    contentType: "image/jpeg",
-  };
-}
-
-/** Measures the second page, since a cover often differs. A damaged page doesn't make the file unreadable. */
-export async function describePages(file: MediaFileRow): Promise<{ count: number; aspectRatio: number }> {
-  const path = getAbsolutePath(file);
-  if (file.container === "pdf") {
-    const { pageCount } = await readPdf(path);
-    const aspectRatio = readPdfPageAspectRatio(path, Math.min(1, pageCount - 1));
-    return { count: pageCount, aspectRatio: await aspectRatio.catch(() => DEFAULT_ASPECT_RATIO) };
-  }
-  return withArchive(path, async (archive) => {
-    const pages = listComicPages(archive);
-    const page = pages[Math.min(1, pages.length - 1)];
-    // An entry of a solid RAR can cost as much as the whole archive.
-    const canMeasure = page && archive.format === "zip";
-    return {
-      count: pages.length,
-      aspectRatio: canMeasure
-        ? await archive
-            .readEntry(page)
-            .then(readImage)
-            .then(({ width, height }) => width / height)
-            .catch(() => DEFAULT_ASPECT_RATIO)
-        : DEFAULT_ASPECT_RATIO,
-    };
-  });
+  return createComicPageImage(bytes, region, abortSignal);
 }

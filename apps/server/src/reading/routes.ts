@@ -1,4 +1,5 @@
 import { finished } from "node:stream/promises";
+import { countSlices, MAXIMUM_SLICE_COUNT } from "@mantel/contract/pages";
 import { pageTextSchema, readingManifestSchema } from "@mantel/contract/reading";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
@@ -19,7 +20,8 @@ import { createFileUnavailableError, createNotFoundError, HttpError } from "../h
 import { sendMediaFile } from "../http/send-file";
 import { stat } from "../storage/media-file-system";
 import { createPageArchive, getReadablePath } from "./page-archive";
-import { describePages, readComicPageImage, renderPdfPageImage } from "./pages";
+import { describePages, getPageSizes } from "./page-sizes";
+import { readComicPageImage, renderPdfPageImage } from "./pages";
 
 const DEFAULT_WIDTH = 1600;
 const FONT_SUFFIX_MARKER = "_fonts.";
@@ -29,8 +31,11 @@ const CONTENT_TYPES: Record<string, string> = { epub: "application/epub+zip", pd
 const pageParamsSchema = z.object({ id: z.string(), index: z.coerce.number().int().min(0) });
 const pageQuerySchema = z.object({
   width: z.coerce.number().int().positive().default(DEFAULT_WIDTH),
+  sliceIndex: z.coerce.number().int().min(0).default(0),
+  sliceCount: z.coerce.number().int().min(1).max(MAXIMUM_SLICE_COUNT).default(1),
   revision: z.string().optional(),
 });
+const archiveQuerySchema = z.object({ sliced: z.stringbool().default(false) });
 
 function isComic({ container }: MediaFileRow): boolean {
   return container === "cbz" || container === "cbr";
@@ -79,7 +84,7 @@ export function registerReadingRoutes(app: App, { database, cache }: ServerConte
         });
         const [fontSuffix, pages] = await Promise.all([
           createFontSuffix(file),
-          file.container === "epub" ? null : describePages(file),
+          file.container === "epub" ? null : describePages(cache, file),
         ]);
         const revision = getFileRevision(file) + fontSuffix;
         const createUrl = (path: string): string =>
@@ -106,14 +111,19 @@ export function registerReadingRoutes(app: App, { database, cache }: ServerConte
   // A comic's own entry names may be in an encoding that a phone can't unpack, so these are renamed.
   app.get(
     "/api/items/:id/pages",
-    { config: { access: "signed" }, schema: { params: idParamsSchema } },
+    { config: { access: "signed" }, schema: { params: idParamsSchema, querystring: archiveQuerySchema } },
     (request, reply) =>
       withPublication(request, async (file) => {
         if (!isComic(file)) throw createNotFoundError("comic");
+        const sizes = request.query.sliced ? await getPageSizes(cache, file) : [];
+        const slicing = {
+          sliceCounts: sizes.map((size) => (size ? countSlices(size.width / size.height) : 1)),
+          abortSignal: getDisconnectionSignal(reply),
+        };
         await withArchive(await getReadablePath(cache, file), async (archive) => {
           void reply
             .type(COMIC_CONTENT_TYPE)
-            .send(createPageArchive(listComicPages(archive), archive.readEntry));
+            .send(createPageArchive(listComicPages(archive), (page) => archive.readEntry(page), slicing));
           // The archive stays open until the response ends, or the client leaves.
           await Promise.allSettled([finished(reply.raw)]);
         });
@@ -128,11 +138,12 @@ export function registerReadingRoutes(app: App, { database, cache }: ServerConte
       withPublication(request, async (file, item) => {
         const { params, query } = request;
         assertPageExists(item, params.index);
+        if (query.sliceIndex >= query.sliceCount) throw createNotFoundError("slice");
         const readPage = isComic(file) ? readComicPageImage : renderPdfPageImage;
         const { bytes, contentType, isFontMissing } = await readPage(
           await getReadablePath(cache, file),
           params.index,
-          query.width,
+          query,
           getDisconnectionSignal(reply),
         );
         const isImmutable =

@@ -32,8 +32,13 @@ export const browserFiles: Files = {
     await new Promise((resolve) => reader.addEventListener("loadend", resolve));
     return (reader.result as string).split(",")[1] ?? "";
   },
-  listUris: async (directoryPath) =>
-    (await listBlobs(directoryPath)).map((blob) => URL.createObjectURL(blob)),
+  async listFiles(directoryPath) {
+    const files = (await listPaths(directoryPath)).map(async (path) => ({
+      name: path.slice(directoryPath.length + 1),
+      uri: URL.createObjectURL(await readBlob(path)),
+    }));
+    return Promise.all(files);
+  },
   getSizeBytes: async (directoryPath) =>
     (await listBlobs(directoryPath)).reduce((sum, { size }) => sum + size, 0),
   removeDirectory: async (directoryPath) => delMany(await listPaths(directoryPath)),

@@ -29,6 +29,11 @@ export function usePageLayout(item: Item): PageLayout {
   const [{ directions, mode }] = useSettings(PAGE_SETTINGS);
   const { width, height } = useLayout();
   const directionKey = item.seriesTitle === null ? `item/${item.id}` : `series/${item.seriesTitle}`;
-  const direction = directions[directionKey] ?? item.readingDirection ?? "ltr";
+  // A choice for "Moth" also holds for its runs, such as "Moth (2016)".
+  const direction =
+    directions[directionKey] ??
+    directions[directionKey.replace(/ \(\d{4}\)$/, "")] ??
+    item.readingDirection ??
+    "ltr";
   return { directionKey, direction, canShowSpreads: width > height && mode === "paged" };
 }

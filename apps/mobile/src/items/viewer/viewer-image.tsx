@@ -11,7 +11,7 @@ import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 
-interface ViewerImageProps extends Pick<ImageProps, "placeholder" | "transition" | "onLoad"> {
+interface ViewerImageProps extends Pick<ImageProps, "contentFit" | "placeholder" | "transition" | "onLoad"> {
   noun: "page" | "photo";
   label: string;
   width: number;
@@ -65,7 +65,11 @@ export function ViewerImage(props: ViewerImageProps): ReactNode {
   }
 
   const backgroundColor = loadingText || source === null ? colors.surface : undefined;
-  const layerProps = { contentFit: "contain", transition: props.transition, style: styles.image } as const;
+  const layerProps = {
+    contentFit: props.contentFit ?? "contain",
+    transition: props.transition,
+    style: styles.image,
+  };
 
   return (
     <View

@@ -1,3 +1,4 @@
+import { formatPageLocator, parsePageLocator, WHOLE_PAGE } from "@mantel/contract/pages";
 import { atom } from "jotai";
 import { ReaderController, type ReaderLocation } from "./reader-controller";
 import type { PageSource, ReadingSource } from "./resolve-reading-source";
@@ -10,7 +11,7 @@ export function getPageIndex(
   { locator, percent }: { locator: string | null; percent: number },
   pageCount: number,
 ): number {
-  const pageIndex = /^\d+$/.test(locator ?? "") ? Number(locator) : Math.floor((percent / 100) * pageCount);
+  const pageIndex = parsePageLocator(locator)?.pageIndex ?? Math.floor((percent / 100) * pageCount);
   return Math.min(pageCount - 1, pageIndex);
 }
 
@@ -21,6 +22,10 @@ export class PageController extends ReaderController {
   readonly pagesAtom = atom<PageSource | null>(null);
   readonly pageIndexAtom = atom((get) =>
     getPageIndex(get(this.progress.positionAtom), get(this.pagesAtom)?.count ?? 1),
+  );
+  /** The fraction of a strip that lies above the screen. */
+  readonly pageOffsetAtom = atom(
+    (get) => parsePageLocator(get(this.progress.positionAtom).locator)?.offset ?? 0,
   );
   readonly locationAtom = atom((get): ReaderLocation => {
     const pageIndex = get(this.pageIndexAtom);
@@ -41,10 +46,10 @@ export class PageController extends ReaderController {
   }
 
   /** `lastVisibleIndex` is that of the second page of a spread, which also counts as read. */
-  goToPage(pageIndex: number, lastVisibleIndex = pageIndex): void {
+  goToPage(pageIndex: number, lastVisibleIndex = pageIndex, { top, bottom } = WHOLE_PAGE): void {
     if (this.source?.type !== "pages") return;
-    const percent = (100 * (lastVisibleIndex + 1)) / this.source.count;
-    this.reportPosition({ locator: String(pageIndex), percent });
+    const percent = (100 * (lastVisibleIndex + bottom)) / this.source.count;
+    this.reportPosition({ locator: formatPageLocator({ pageIndex, offset: top }), percent });
   }
 
   goToChapter(chapterIndex: number): void {

@@ -1,8 +1,8 @@
-import type { ReadingManifest } from "@mantel/contract/reading";
+import type { PageSize, ReadingManifest } from "@mantel/contract/reading";
 import { getReadingManifest } from "../../api/playback";
 import type { AccountStores } from "../../data/account-stores";
 import { recordBookUse } from "../../data/book-cache";
-import type { PlatformAdapters } from "../../platform/types";
+import type { PlatformAdapters, StoredFile } from "../../platform/types";
 import { getPixelsPerPoint } from "../../ui/canvas-scale";
 import type { ImageReference } from "../use-image-source";
 
@@ -11,12 +11,18 @@ const MAXIMUM_PIXEL_WIDTH = 3200;
 /** Lets a comic's first pages load before its download competes with them. */
 const DOWNLOAD_DELAY_MS = 1500;
 
+const WHOLE_IMAGE = { sliceIndex: 0, sliceCount: 1 };
+
 export interface PageSource {
   count: number;
   /** Width divided by height, of a typical page. */
   aspectRatio: number;
-  /** The images of a page that is shown `displayWidth` points wide, in the order in which to try them. */
-  listImages: (pageIndex: number, displayWidth: number) => ImageReference[];
+  /** By page index, if the server knows them. */
+  sizes?: (PageSize | null)[];
+  /** The number of files in which the page is cached, if it is. */
+  getCachedSliceCount: (pageIndex: number) => number | undefined;
+  /** The images of a page or a slice that is shown `displayWidth` points wide, in the order in which to try them. */
+  listImages: (pageIndex: number, displayWidth: number, slice?: typeof WHOLE_IMAGE) => ImageReference[];
   /** The same revision with new signed URLs, or null when the file has changed. */
   resolveRenewal: () => Promise<PageSource | null>;
 }
@@ -29,6 +35,13 @@ export type ReadingSource = {
   /** Aborts the downloads of this source and of its updates. */
   release: () => void;
 } & ({ type: "epub"; loadBase64: () => Promise<string> } | ({ type: "pages" } & PageSource));
+
+/** By page index. A file's name starts with that index, and the slices of a strip follow each other. */
+function groupPageUris(files: StoredFile[]): string[][] {
+  const pageUris: string[][] = [];
+  for (const { name, uri } of files) (pageUris[Number.parseInt(name, 10)] ??= []).push(uri);
+  return pageUris;
+}
 
 /**
  * The EPUB or the pages of `itemId`: what is stored, without a request, or else the server's.
@@ -44,8 +57,8 @@ export async function resolveReadingSource(
   const downloads = new AbortController();
   const getPath = (...segments: string[]): string => [key, itemId, ...segments].join("/");
   // If the cache can't be read, pages still come from the server.
-  const listPageUris = (revision: string): Promise<string[]> =>
-    files.listUris(getPath(revision, "pages")).catch(() => []);
+  const listPageUris = (revision: string): Promise<string[][]> =>
+    files.listFiles(getPath(revision, "pages")).then(groupPageUris, () => []);
   const isCached = async ({ revision, pages }: ReadingManifest): Promise<boolean> =>
     pages ? (await listPageUris(revision)).length > 0 : files.exists(getPath(revision, "book.epub"));
   const storedManifest = responses.get(endpoint);
@@ -61,7 +74,8 @@ export async function resolveReadingSource(
       // The signature of `manifest.downloadUrl` may have expired by the time of a retry.
       const { downloadUrl } = hasStartedDownload ? await client.send(endpoint) : manifest;
       hasStartedDownload = true;
-      await files.download(await client.resolveUrl(downloadUrl), path, downloads.signal);
+      const url = await client.resolveUrl(pages ? `${downloadUrl}&sliced=true` : downloadUrl);
+      await files.download(url, path, downloads.signal);
       if (pages) await unzip?.(path, getPath(revision, "pages"));
     }
     if (revision === cachedRevision) return;
@@ -80,21 +94,27 @@ export async function resolveReadingSource(
     }
     const { urlTemplate, ...layout } = pages;
     const cachedUris = await listPageUris(revision);
-    const listImages: PageSource["listImages"] = (pageIndex, displayWidth) => {
+    const listImages: PageSource["listImages"] = (
+      pageIndex,
+      displayWidth,
+      { sliceIndex, sliceCount } = WHOLE_IMAGE,
+    ) => {
       const stepCount = Math.ceil((displayWidth * getPixelsPerPoint(isTelevision)) / PIXEL_WIDTH_STEP);
       const width = Math.min(stepCount * PIXEL_WIDTH_STEP, MAXIMUM_PIXEL_WIDTH);
+      const sliceQuery = sliceCount > 1 ? `&sliceIndex=${sliceIndex}&sliceCount=${sliceCount}` : "";
       const serverImage = {
-        path: `${urlTemplate.replace("{index}", String(pageIndex))}&width=${width}`,
-        cacheKey: getPath(revision, `${pageIndex}/${width}`),
+        path: `${urlTemplate.replace("{index}", String(pageIndex))}&width=${width}${sliceQuery}`,
+        cacheKey: getPath(revision, `${pageIndex}/${width}${sliceQuery}`),
       };
-      const uri = cachedUris[pageIndex];
+      const uri = cachedUris[pageIndex]?.[sliceIndex];
       return uri ? [{ uri }, serverImage] : [serverImage];
     };
+    const getCachedSliceCount = (pageIndex: number): number | undefined => cachedUris[pageIndex]?.length;
     async function resolveRenewal(): Promise<PageSource | null> {
       const source = await createSource(await client.send(endpoint));
       return source.type === "pages" && source.revision === revision ? source : null;
     }
-    return { type: "pages", revision, release, ...layout, listImages, resolveRenewal };
+    return { type: "pages", revision, release, ...layout, getCachedSliceCount, listImages, resolveRenewal };
   }
 
   /** Off cellular, a comic downloads so that it opens offline. A PDF's pages are rendered by the server. */

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ReaderHeader, ReaderSurface, ViewerControls } from "../../../items/viewer/reader-chrome";
 import type { PageController } from "../../../media/reading/page-controller";
@@ -11,65 +11,44 @@ import { ContentsButton, ReaderNotice, SheetButton } from "../reader-controls";
 import type { ReaderProps } from "../reader-sheet-frame";
 import { usePageLayout, useSettings } from "../use-settings";
 import { PageFooter } from "./page-footer";
-import type { PageSet } from "./page-view";
 import { PagedPages } from "./paged-pages";
 import { ScrollingPages } from "./scrolling-pages";
-import { groupPages } from "./spreads";
-
-/** Smaller differences come from rounding, and aren't worth a new layout. */
-const ASPECT_RATIO_TOLERANCE = 0.01;
-
-/** The reader's pages, with the aspect ratios that their images have shown. Null until the book is open. */
-function usePageSet({ reader, item }: ReaderProps<PageController>): PageSet | null {
-  const source = useAtomValue(reader.pagesAtom);
-  const [aspectRatios, setAspectRatios] = useState<Record<number, number>>({});
-  const textItemId = item.format === "pdf" ? item.id : null;
-  return useMemo(() => {
-    if (!source) return null;
-    const getAspectRatio = (index: number): number => aspectRatios[index] ?? source.aspectRatio;
-    function reportAspectRatio(index: number, measuredRatio: number): void {
-      const isDifferent = Math.abs(measuredRatio / getAspectRatio(index) - 1) > ASPECT_RATIO_TOLERANCE;
-      if (isDifferent) setAspectRatios((ratios) => ({ ...ratios, [index]: measuredRatio }));
-    }
-    return {
-      ...source,
-      getAspectRatio,
-      reportAspectRatio,
-      renewImages: () => reader.renewPages(),
-      textItemId,
-    };
-  }, [reader, source, aspectRatios, textItemId]);
-}
+import { findSpreadIndex, type Spread } from "./spreads";
+import { usePageSet } from "./use-page-set";
+import { useSpreads } from "./use-spreads";
 
 /** Reads a comic or a PDF. */
 export function PageReader(props: ReaderProps<PageController>): ReactNode {
   const { reader, item } = props;
   const pages = usePageSet(props);
   const pageIndex = useAtomValue(reader.pageIndexAtom);
+  const location = { pageIndex, offset: useAtomValue(reader.pageOffsetAtom) };
   const [areControlsVisible, setAreControlsVisible] = useState(!usePlatform().isTelevision);
   const [settings] = useSettings(PAGE_SETTINGS);
   const { direction, canShowSpreads } = usePageLayout(item);
   const { count = 0, aspectRatio = 1 } = pages ?? {};
   const hasSpreads = canShowSpreads && settings.hasSpreads && aspectRatio < 1;
-  const spreads = useMemo(() => groupPages(count, hasSpreads), [count, hasSpreads]);
-  const spreadIndex = spreads.findIndex((pageIndexes) => pageIndexes.includes(pageIndex));
+  const spreads = useSpreads(pages, hasSpreads);
+  const spreadIndex = findSpreadIndex(spreads, location);
   const isPaged = settings.mode === "paged";
   const isRightToLeft = isPaged && direction === "rtl";
   const toggleControls = (): void => setAreControlsVisible((isVisible) => !isVisible);
 
-  function goToPage(index: number): void {
-    reader.goToPage(index, spreads.find((pageIndexes) => pageIndexes.includes(index))?.at(-1));
+  function goToSpread(spread: Spread | undefined): void {
+    if (spread) reader.goToPage(spread.pageIndexes[0] ?? 0, spread.pageIndexes.at(-1), spread);
   }
 
   /** The controls return at the end, where they offer the next issue. */
-  function turnPage(step: number): void {
-    const [nextPageIndex] = spreads[spreadIndex + step] ?? (step > 0 ? spreads.slice(-1).flat() : []);
-    if (nextPageIndex !== undefined) goToPage(nextPageIndex);
-    setAreControlsVisible(spreadIndex + step >= spreads.length - 1);
+  function readOn(spread: Spread | undefined): void {
+    goToSpread(spread);
+    setAreControlsVisible(spread?.pageIndexes.at(-1) === count - 1 && spread.bottom === 1);
   }
 
-  const callbacks = { onTurn: turnPage, onCenterTap: toggleControls };
-  const viewProps = pages && { ...props, ...callbacks, pages, spreads, spreadIndex, isRightToLeft };
+  const turnPage = (step: number): void => readOn(spreads[Math.min(spreadIndex + step, spreads.length - 1)]);
+  const goToPage = (index: number): void =>
+    goToSpread(spreads[findSpreadIndex(spreads, { pageIndex: index, offset: 0 })]);
+  const callbacks = { onTurn: turnPage, onMove: readOn, onCenterTap: toggleControls };
+  const viewProps = pages && { ...props, ...callbacks, pages, location, spreads, spreadIndex, isRightToLeft };
   return (
     <ReaderSurface>
       {!pages && <Spinner label="Loading pages" size="large" style={StyleSheet.absoluteFill} />}

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { formatPageLocator, WHOLE_PAGE, type PageLocation } from "@mantel/contract/pages";
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type NativeScrollEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HEADER_HEIGHT } from "../../../items/viewer/reader-chrome";
@@ -6,77 +7,130 @@ import { useLayout } from "../../../ui/layout";
 import { spacing } from "../../../ui/tokens";
 import { ListZoom } from "./list-zoom";
 import { PageImage } from "./page-image";
-import type { PageViewProps } from "./page-view";
+import type { PageSet, PageViewProps } from "./page-view";
+import { layOutSlices, type Slice } from "./slices";
 
 const MAXIMUM_PAGE_WIDTH = 900;
 /** The page at this fraction of the screen's height is the current one. */
 const READING_LINE_FRACTION = 0.2;
+/** Within a strip, the position follows the scrolling in steps of this fraction of the screen's height. */
+const STRIP_STEP_FRACTION = 0.05;
+
+/** A page, or a slice of a strip. `index`, `offset` and `length` are as `getItemLayout` returns them. */
+interface Row {
+  index: number;
+  offset: number;
+  length: number;
+  pageIndex: number;
+  slice: Slice;
+}
+
+interface ListLayout {
+  rows: Row[];
+  pageFrames: { top: number; height: number }[];
+}
+
+function layOutPages(pages: PageSet, pageWidth: number, gap: number): ListLayout {
+  const layout: ListLayout = { rows: [], pageFrames: [] };
+  let top = 0;
+  for (let pageIndex = 0; pageIndex < pages.count; pageIndex++) {
+    const slices = layOutSlices(pageWidth / pages.getAspectRatio(pageIndex), pages.getSliceCount(pageIndex));
+    const height = slices.reduce((sum, slice) => sum + slice.height, 0);
+    for (const slice of slices) {
+      const length = slice.height + (slice === slices.at(-1) ? gap : 0);
+      layout.rows.push({ index: layout.rows.length, offset: top + slice.top, length, pageIndex, slice });
+    }
+    layout.pageFrames.push({ top, height });
+    top += height + gap;
+  }
+  return layout;
+}
 
 export function ScrollingPages(props: PageViewProps): ReactNode {
-  const { item, pages, spreadIndex: pageIndex, onTurn, onCenterTap } = props;
+  const { item, pages, location, onMove, onCenterTap } = props;
   // 0 joins the panels of a comic strip.
   const gap = item.format === "pdf" ? spacing.sm : 0;
   const { width, height } = useLayout();
-  const list = useRef<FlatList<{ index: number; offset: number; length: number }>>(null);
-  const [initialIndex] = useState(pageIndex);
-  const shown = useRef({ pageIndex, width, isRequested: pageIndex > 0 });
-  // Row offsets leave this out, so a page that is scrolled to starts under the header.
+  const list = useRef<FlatList<Row>>(null);
+  // Row offsets leave this out, so a position that is scrolled to starts under the header.
   const paddingTop = useSafeAreaInsets().top + HEADER_HEIGHT;
   const pageWidth = Math.min(width, MAXIMUM_PAGE_WIDTH);
+  const { rows, pageFrames } = useMemo(() => layOutPages(pages, pageWidth, gap), [pages, pageWidth, gap]);
 
-  const rows = useMemo(() => {
-    let offset = 0;
-    return Array.from({ length: pages.count }, (_, index) => {
-      const row = { index, offset, length: pageWidth / pages.getAspectRatio(index) + gap };
-      offset += row.length;
-      return row;
-    });
-  }, [pages, pageWidth, gap]);
+  function getScrollOffset({ pageIndex, offset }: PageLocation): number {
+    const frame = pageFrames[pageIndex];
+    return frame ? frame.top + offset * frame.height : 0;
+  }
 
-  useEffect(() => {
-    if (shown.current.pageIndex === pageIndex && shown.current.width === width) return;
-    shown.current = { pageIndex, width, isRequested: true };
-    list.current?.scrollToIndex({ index: pageIndex, animated: false });
-  }, [pageIndex, width]);
+  const locationOffset = getScrollOffset(location);
+  const locator = formatPageLocator(location);
+  const [initialRow] = useState(() => rows.findLast(({ offset }) => offset <= locationOffset));
+  /** `isRequested` holds from a scroll that the reader made by itself until the user scrolls. */
+  const shown = useRef({ location, width, isRequested: locationOffset > 0, isAtEnd: false });
 
-  function handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
+  useLayoutEffect(() => {
+    if (formatPageLocator(shown.current.location) === locator && shown.current.width === width) return;
+    shown.current = { location, width, isRequested: true, isAtEnd: false };
+    list.current?.scrollToOffset({ offset: locationOffset, animated: false });
+  }, [location, locator, locationOffset, width]);
+
+  /** `initialScrollIndex` reaches only the top of a slice, and a page's size may become known late. */
+  function restoreRequestedOffset(): void {
+    if (shown.current.isRequested) list.current?.scrollToOffset({ offset: locationOffset, animated: false });
+  }
+
+  function handleScroll({ contentOffset: { y }, contentSize }: NativeScrollEvent): void {
     const maximumOffset = contentSize.height - height;
-    const requestedOffset = Math.min(rows[shown.current.pageIndex]?.offset ?? 0, maximumOffset);
-    // Only the user's scrolling changes the page.
-    if (shown.current.isRequested && Math.abs(contentOffset.y - requestedOffset) < 2) return;
+    const shownOffset = getScrollOffset(shown.current.location);
+    const isAt = (offset = 0): boolean => Math.abs(y - Math.min(offset, maximumOffset)) < 2;
+    // Only the user's scrolling changes the position.
+    if (shown.current.isRequested && (isAt(shownOffset) || isAt(initialRow?.offset))) return;
     shown.current.isRequested = false;
-    const isAtEnd = contentOffset.y >= maximumOffset - 1;
-    const readingLine = contentOffset.y + height * READING_LINE_FRACTION;
-    const readIndex = rows.findLastIndex(({ offset }) => offset <= readingLine);
-    const nextIndex = isAtEnd ? pages.count - 1 : Math.max(0, readIndex);
-    if (nextIndex === shown.current.pageIndex) return;
-    shown.current.pageIndex = nextIndex;
-    onTurn(nextIndex - pageIndex);
+
+    const isAtEnd = y >= maximumOffset - 1;
+    const readingLine = y + height * READING_LINE_FRACTION;
+    const readIndex = pageFrames.findLastIndex(({ top }) => top <= readingLine);
+    const pageIndex = isAtEnd ? pages.count - 1 : Math.max(0, readIndex);
+    const frame = pages.isStrip(pageIndex) ? pageFrames[pageIndex] : undefined;
+    const hasMovedInStrip =
+      frame &&
+      (Math.abs(y - shownOffset) >= height * STRIP_STEP_FRACTION || isAtEnd !== shown.current.isAtEnd);
+    if (pageIndex === shown.current.location.pageIndex && !hasMovedInStrip) return;
+
+    const getFraction = (offset: number): number =>
+      frame ? Math.min(1, Math.max(0, (offset - frame.top) / frame.height)) : 0;
+    const span = frame
+      ? { top: getFraction(y), bottom: isAtEnd ? 1 : getFraction(y + height - paddingTop) }
+      : WHOLE_PAGE;
+    shown.current = { ...shown.current, location: { pageIndex, offset: span.top }, isAtEnd };
+    onMove({ pageIndexes: [pageIndex], ...span });
   }
 
   const renderList = (isZoomed: boolean): ReactElement => (
     <FlatList
       ref={list}
       data={rows}
-      extraData={`${pageIndex}/${isZoomed}`}
-      keyExtractor={({ index }) => String(index)}
+      extraData={`${location.pageIndex}/${isZoomed}`}
+      keyExtractor={({ pageIndex, slice }) => `${pageIndex}/${slice.sliceIndex}`}
       getItemLayout={(_, index) => rows[index] ?? { index, offset: 0, length: 0 }}
-      initialScrollIndex={initialIndex}
+      initialScrollIndex={initialRow?.index}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       windowSize={5}
       scrollEventThrottle={100}
       showsVerticalScrollIndicator={false}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      onContentSizeChange={restoreRequestedOffset}
       contentContainerStyle={[styles.content, { paddingTop }]}
-      renderItem={({ item: { index, length } }) => (
+      renderItem={({ item: { pageIndex, slice, length } }) => (
         <View style={[styles.row, { height: length }]}>
           <PageImage
             pages={pages}
-            pageIndex={index}
+            pageIndex={pageIndex}
+            slice={slice}
             width={pageWidth}
-            isCurrent={index === pageIndex}
-            isZoomed={isZoomed && Math.abs(index - pageIndex) <= 1}
+            isCurrent={pageIndex === location.pageIndex}
+            isZoomed={isZoomed && Math.abs(pageIndex - location.pageIndex) <= 1}
           />
         </View>
       )}
