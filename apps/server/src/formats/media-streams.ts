@@ -65,13 +65,13 @@ export interface AudioExcerpt {
 }
 
 export interface MediaStreams {
-  /** If set, the streams, and the row's container and duration, describe this excerpt as it is served. */
-  excerpt?: AudioExcerpt;
   /** The container's first timestamp; MPEG-TS rarely starts at 0. */
   startTimeMs: number;
   video: VideoStream | null;
   audio: AudioStream[];
   subtitles: SubtitleStream[];
+  /** If set, the streams, and the row's container and duration, describe this excerpt as it is served. */
+  excerpt?: AudioExcerpt;
 }
 
 /** The track that a player picks by itself. */

@@ -5,6 +5,7 @@ import pLimit from "p-limit";
 import { getDerivedPath } from "../catalog/derived-files";
 import { getAbsolutePath } from "../catalog/media-files";
 import type { MediaFileRow } from "../catalog/schema";
+import type { ServerContext } from "../context";
 import type { DiskCache } from "../disk-cache";
 import { createExcerptArguments } from "../formats/audio-excerpt";
 import { createInputArguments } from "../formats/ffmpeg";
@@ -41,6 +42,14 @@ async function writeExcerpt(
     if (!(error instanceof MediaProcessError)) throw createFileUnavailableError(error);
     throw new HttpError(422, "unreadable_file", "This track can't be cut from its file", { cause: error });
   }
+}
+
+/** Starts `resolveExcerpt`, so that the next song of a queue is ready when the player asks for it. */
+export function prepareExcerpt({ cache, logger }: ServerContext, file: MediaFileRow): void {
+  // The failure recurs at the player's own request.
+  resolveExcerpt(cache, file).catch((error: unknown) =>
+    logger.debug({ err: error }, "The excerpt wasn't prepared"),
+  );
 }
 
 /** `file` itself, except that an excerpt is written to the cache once, and then stands in with its own path. */

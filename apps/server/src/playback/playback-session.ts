@@ -10,6 +10,7 @@ import { HttpError } from "../http/errors";
 import { chooseParts, type PlannedFile } from "./choose-parts";
 import { getLanguageName } from "./decision/languages";
 import { isTextSubtitle, listSupportedSubtitles } from "./decision/tracks";
+import { prepareExcerpt } from "./excerpts";
 import { startStreamEarly } from "./hls/session-stream";
 import type { StreamRegistry } from "./hls/stream-registry";
 import type { PlaybackPlan } from "./plan";
@@ -91,6 +92,7 @@ export async function createPlaybackSession(
     startPositionMs,
   });
 
+  if (parts.length === 1) prepareExcerpt(context, file);
   const streams = parts.map((part, partIndex) => ({
     mode: part.plan.mode,
     streamUrl: createStreamUrl(login, id, part, partIndex),

@@ -17,7 +17,7 @@ const DEFAULT_ASPECT_RATIO = 2 / 3;
 /** Holds the header of most JPEG and PNG pages. */
 const HEADER_BYTES = 16 * 1024;
 /** The first page waits for the manifest, so a slower measurement only serves the next opening. */
-const MEASUREMENT_TIMEOUT_MS = 500;
+const MEASUREMENT_TIMEOUT_MS = 150;
 
 /** Null for a damaged page. */
 type PageSizes = (PageSize | null)[];

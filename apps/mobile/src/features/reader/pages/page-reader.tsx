@@ -45,8 +45,6 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
   }
 
   const turnPage = (step: number): void => readOn(spreads[Math.min(spreadIndex + step, spreads.length - 1)]);
-  const goToPage = (index: number): void =>
-    goToSpread(spreads[findSpreadIndex(spreads, { pageIndex: index, offset: 0 })]);
   const callbacks = { onTurn: turnPage, onMove: readOn, onCenterTap: toggleControls };
   const viewProps = pages && { ...props, ...callbacks, pages, location, spreads, spreadIndex, isRightToLeft };
   return (
@@ -63,7 +61,7 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
           <ContentsButton item={item} />
           <SheetButton label="Reading settings" icon={SlidersHorizontal} href="/reader-page-settings" />
         </ReaderHeader>
-        {viewProps && <PageFooter {...viewProps} onSeek={goToPage} />}
+        {viewProps && <PageFooter {...viewProps} onSeek={goToSpread} />}
       </ViewerControls>
       <ReaderNotice {...props} />
     </ReaderSurface>

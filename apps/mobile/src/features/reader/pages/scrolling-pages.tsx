@@ -1,5 +1,13 @@
-import { formatPageLocator, WHOLE_PAGE, type PageLocation } from "@mantel/contract/pages";
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { formatPageLocator, WHOLE_PAGE, type PageLocation, type PageSpan } from "@mantel/contract/pages";
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { FlatList, StyleSheet, View, type NativeScrollEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HEADER_HEIGHT } from "../../../items/viewer/reader-chrome";
@@ -25,9 +33,14 @@ interface Row {
   slice: Slice;
 }
 
+interface PageFrame {
+  top: number;
+  height: number;
+}
+
 interface ListLayout {
   rows: Row[];
-  pageFrames: { top: number; height: number }[];
+  pageFrames: PageFrame[];
 }
 
 function layOutPages(pages: PageSet, pageWidth: number, gap: number): ListLayout {
@@ -46,8 +59,14 @@ function layOutPages(pages: PageSet, pageWidth: number, gap: number): ListLayout
   return layout;
 }
 
+function measureSpan(frame: PageFrame, topOffset: number, bottomOffset: number): PageSpan {
+  const getFraction = (offset: number): number =>
+    Math.min(1, Math.max(0, (offset - frame.top) / frame.height));
+  return { top: getFraction(topOffset), bottom: getFraction(bottomOffset) };
+}
+
 export function ScrollingPages(props: PageViewProps): ReactNode {
-  const { item, pages, location, onMove, onCenterTap } = props;
+  const { item, pages, location, spreads, onMove, onCenterTap } = props;
   // 0 joins the panels of a comic strip.
   const gap = item.format === "pdf" ? spacing.sm : 0;
   const { width, height } = useLayout();
@@ -65,45 +84,46 @@ export function ScrollingPages(props: PageViewProps): ReactNode {
   const locationOffset = getScrollOffset(location);
   const locator = formatPageLocator(location);
   const [initialRow] = useState(() => rows.findLast(({ offset }) => offset <= locationOffset));
-  /** `isRequested` holds from a scroll that the reader made by itself until the user scrolls. */
-  const shown = useRef({ location, width, isRequested: locationOffset > 0, isAtEnd: false });
+  const shown = useRef({ location, width, isAtEnd: false });
+  /** Where the reader has scrolled by itself since the user last did. Those scrolls are reported late. */
+  const requestedOffsets = useRef(initialRow && locationOffset > 0 ? [initialRow.offset] : []);
+
+  const requestScroll = useCallback(() => {
+    requestedOffsets.current.push(locationOffset);
+    list.current?.scrollToOffset({ offset: locationOffset, animated: false });
+  }, [locationOffset]);
 
   useLayoutEffect(() => {
     if (formatPageLocator(shown.current.location) === locator && shown.current.width === width) return;
-    shown.current = { location, width, isRequested: true, isAtEnd: false };
-    list.current?.scrollToOffset({ offset: locationOffset, animated: false });
-  }, [location, locator, locationOffset, width]);
+    shown.current = { location, width, isAtEnd: false };
+    requestScroll();
+  }, [location, locator, width, requestScroll]);
 
   /** `initialScrollIndex` reaches only the top of a slice, and a page's size may become known late. */
-  function restoreRequestedOffset(): void {
-    if (shown.current.isRequested) list.current?.scrollToOffset({ offset: locationOffset, animated: false });
+  function repeatRequestedScroll(): void {
+    if (requestedOffsets.current.length > 0) requestScroll();
   }
 
   function handleScroll({ contentOffset: { y }, contentSize }: NativeScrollEvent): void {
     const maximumOffset = contentSize.height - height;
-    const shownOffset = getScrollOffset(shown.current.location);
-    const isAt = (offset = 0): boolean => Math.abs(y - Math.min(offset, maximumOffset)) < 2;
     // Only the user's scrolling changes the position.
-    if (shown.current.isRequested && (isAt(shownOffset) || isAt(initialRow?.offset))) return;
-    shown.current.isRequested = false;
+    if (requestedOffsets.current.some((offset) => Math.abs(y - Math.min(offset, maximumOffset)) < 2)) return;
+    requestedOffsets.current = [];
 
     const isAtEnd = y >= maximumOffset - 1;
     const readingLine = y + height * READING_LINE_FRACTION;
     const readIndex = pageFrames.findLastIndex(({ top }) => top <= readingLine);
     const pageIndex = isAtEnd ? pages.count - 1 : Math.max(0, readIndex);
     const frame = pages.isStrip(pageIndex) ? pageFrames[pageIndex] : undefined;
-    const hasMovedInStrip =
-      frame &&
-      (Math.abs(y - shownOffset) >= height * STRIP_STEP_FRACTION || isAtEnd !== shown.current.isAtEnd);
-    if (pageIndex === shown.current.location.pageIndex && !hasMovedInStrip) return;
+    const distance = Math.abs(y - getScrollOffset(shown.current.location));
+    const hasMovedInStrip = distance >= height * STRIP_STEP_FRACTION || isAtEnd !== shown.current.isAtEnd;
+    if (pageIndex === shown.current.location.pageIndex && !(frame && hasMovedInStrip)) return;
 
-    const getFraction = (offset: number): number =>
-      frame ? Math.min(1, Math.max(0, (offset - frame.top) / frame.height)) : 0;
-    const span = frame
-      ? { top: getFraction(y), bottom: isAtEnd ? 1 : getFraction(y + height - paddingTop) }
-      : WHOLE_PAGE;
-    shown.current = { ...shown.current, location: { pageIndex, offset: span.top }, isAtEnd };
-    onMove({ pageIndexes: [pageIndex], ...span });
+    const span = frame ? measureSpan(frame, y, y + height - paddingTop) : WHOLE_PAGE;
+    // At the end, the position is that of the last screen, which can start lower.
+    const spread = (isAtEnd && spreads.at(-1)) || { pageIndexes: [pageIndex], ...span };
+    shown.current = { width, location: { pageIndex, offset: spread.top }, isAtEnd };
+    onMove(spread);
   }
 
   const renderList = (isZoomed: boolean): ReactElement => (
@@ -120,7 +140,7 @@ export function ScrollingPages(props: PageViewProps): ReactNode {
       scrollEventThrottle={100}
       showsVerticalScrollIndicator={false}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
-      onContentSizeChange={restoreRequestedOffset}
+      onContentSizeChange={repeatRequestedScroll}
       contentContainerStyle={[styles.content, { paddingTop }]}
       renderItem={({ item: { pageIndex, slice, length } }) => (
         <View style={[styles.row, { height: length }]}>
