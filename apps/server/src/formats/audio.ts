@@ -155,9 +155,11 @@ async function correctMp3Duration(
   const sampleRate = properties.streams.audio[0]?.sampleRate;
   if (properties.container !== "mp3" || !sampleRate || !(await hasStaleLengthHeader(path, sizeBytes)))
     return properties;
-  const durationMs = await measureMp3DurationMs(path, sampleRate);
-  if (Math.abs(durationMs - (properties.durationMs ?? 0)) <= DURATION_TOLERANCE_MS) return properties;
-  const bitrate = roundBitrate((8000 * sizeBytes) / Math.max(1, durationMs));
+  // A file that can't be counted in time still plays by its header.
+  const durationMs = await measureMp3DurationMs(path, sampleRate).catch(() => 0);
+  if (durationMs === 0 || Math.abs(durationMs - (properties.durationMs ?? 0)) <= DURATION_TOLERANCE_MS)
+    return properties;
+  const bitrate = roundBitrate((8000 * sizeBytes) / durationMs);
   const audio = properties.streams.audio.map((stream) => ({ ...stream, bitrate }));
   const streams = { ...properties.streams, audio };
   return describeExcerpt({ ...properties, durationMs, bitrate, streams }, { startSeconds: 0 });

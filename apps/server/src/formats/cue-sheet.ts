@@ -47,7 +47,8 @@ function removeQuotes(value: string): string {
 function listCommands(text: string): Command[] {
   return text.split(/\r\n?|\n/).flatMap((line, index) => {
     // `trim` would also remove the byte 0xA0, which can end a character of a legacy encoding.
-    const [, name, value = ""] = COMMAND_PATTERN.exec(line.replace(/^\s+|[ \t\0\x1a]+$/g, "")) ?? [];
+    const [, name, value = ""] =
+      COMMAND_PATTERN.exec(line.trimStart().replace(/(?<=[^\0- ])[\0- ]+$/, "")) ?? [];
     if (!name) return [];
     const unquotedValue = removeQuotes(/^file$/i.test(name) ? value.replace(FILE_TYPE_PATTERN, "") : value);
     return { name: name.toUpperCase(), value: unquotedValue, lineNumber: index + 1 };

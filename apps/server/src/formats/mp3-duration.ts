@@ -5,8 +5,8 @@ import { createInputArguments, runMediaTool } from "./ffmpeg";
 const ID3_HEADER_BYTES = 10;
 /** Covers the first frame's header, also after some padding. */
 const SEARCH_BYTES = 4096;
-/** ID3v1 and APE tags without a picture follow the audio, and the header doesn't count them. */
-const SIZE_TOLERANCE_BYTES = 4096;
+/** Tags without a picture can follow the audio. This is about a second of speech. */
+const SIZE_TOLERANCE_BYTES = 8192;
 const XING_FRAME_COUNT_FLAG = 1;
 const XING_BYTE_COUNT_FLAG = 2;
 /** MPEG-2 and 2.5, which are below this rate, have frames of half the length. */
@@ -19,13 +19,13 @@ function getId3Length(start: Buffer): number {
   return ID3_HEADER_BYTES + start.subarray(6, ID3_HEADER_BYTES).reduce((size, byte) => size * 128 + byte, 0);
 }
 
-/** The byte count in a Xing, Info or VBRI header. Undefined without a header, and 0 if the header has none. */
+/** The byte count in a Xing, Info or VBRI header. Undefined without one. */
 function parseDeclaredByteCount(audioStart: Buffer): number | undefined {
   const match = /(Xing|Info)\0\0\0.{9}|VBRI\0.{9}/s.exec(audioStart.toString("latin1"));
   if (!match) return undefined;
   if (!match[1]) return audioStart.readUInt32BE(match.index + 10);
   const flags = audioStart.readUInt32BE(match.index + 4);
-  if (!(flags & XING_BYTE_COUNT_FLAG)) return 0;
+  if (!(flags & XING_BYTE_COUNT_FLAG)) return undefined;
   return audioStart.readUInt32BE(match.index + (flags & XING_FRAME_COUNT_FLAG ? 12 : 8));
 }
 
@@ -34,11 +34,15 @@ export function hasStaleLengthHeader(path: string, sizeBytes: number): Promise<b
   return withMediaFile(path, async (file) => {
     const audioOffset = getId3Length(await file.readBytes(0, ID3_HEADER_BYTES));
     const byteCount = parseDeclaredByteCount(await file.readBytes(audioOffset, SEARCH_BYTES));
-    return byteCount !== undefined && Math.abs(sizeBytes - audioOffset - byteCount) > SIZE_TOLERANCE_BYTES;
+    if (byteCount === undefined) return false;
+    // Some encoders count the ID3v2 tag too.
+    return [sizeBytes - audioOffset, sizeBytes].every(
+      (size) => Math.abs(size - byteCount) > SIZE_TOLERANCE_BYTES,
+    );
   });
 }
 
-/** Counts the frames, and so reads the whole file. */
+/** Counts the frames, and so reads the whole file. 0 if it has none. */
 export async function measureMp3DurationMs(path: string, sampleRate: number): Promise<number> {
   const probeArguments = [
     ...[

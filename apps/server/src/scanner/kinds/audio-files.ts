@@ -40,8 +40,8 @@ export function isDiscDirectory(name: string, depth: number): boolean {
 }
 
 function listTexts({ tags, chapters }: AudioDescription): string[] {
-  const values: unknown[] = [...Object.values(tags).flat(), ...chapters.map(({ title }) => title)];
-  return values.filter((value) => typeof value === "string");
+  const tagTexts = TEXT_TAG_NAMES.flatMap((name) => tags[name] ?? []);
+  return [...tagTexts, ...(tags.genres ?? []), ...chapters.map(({ title }) => title)];
 }
 
 /** ID3 declares Latin-1 for text in any legacy encoding. One album's files decide together, so that they agree. */
@@ -88,7 +88,7 @@ export async function readAudioFiles(
     const fileDescription = descriptionsByPath.get(removeTrackSuffix(entry.path));
     const description =
       fileDescription &&
-      (await reader.readMedia(entry, async () => describeCueTrack(fileDescription, entry)));
+      (await reader.readMedia(entry, () => Promise.resolve(describeCueTrack(fileDescription, entry))));
     const fileName = removeTrackSuffix(getFileName(unit, entry));
     if (description) files.push({ ...description, entry, fileName, name: parseTrackName(fileName) });
   }
