@@ -12,7 +12,7 @@ export function formatTimecode(timeMs: number): string {
 /** A time, a page, or a percentage for a reflowable book. */
 export function formatPosition({ positionMs, locator, percent }: Position): string {
   if (positionMs !== null) return formatTimecode(positionMs);
-  if (locator !== null && /^\d/.test(locator)) return `Page ${Number.parseInt(locator) + 1}`;
+  if (locator !== null && /^\d+$/.test(locator)) return `Page ${Number(locator) + 1}`;
   return percent > 0 ? `${Math.round(percent)}%` : "Beginning";
 }
 

@@ -14,11 +14,11 @@ export interface DirectoryListing {
   /** The directory's path below the root; empty for the root. */
   segments: string[];
   parent: DirectoryListing | undefined;
+  /** Of the directories that get listings of their own. */
+  subdirectoryNames?: string[];
   /** By path relative to this directory. Includes the files of merged directories. */
   files: Map<string, FileEntry>;
   unreadableDirectories: FileEntry[];
-  /** Of the directories that get listings of their own. */
-  subdirectoryNames?: string[];
 }
 
 export interface WalkRules {

@@ -8,11 +8,11 @@ import type {
   UpdateLibraryRequest,
 } from "@mantel/contract/library-management";
 import { listLibraryWarnings } from "@mantel/contract/library-warnings";
-import { and, eq, ne, notLike, or } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 import { listLibraryRows } from "../../catalog/libraries";
 import { libraries, type LibraryRow } from "../../catalog/library-schema";
 import { mediaFiles } from "../../catalog/schema";
-import { TRACK_PATH_SEPARATOR } from "../../catalog/track-paths";
+import { isListedFile } from "../../catalog/track-paths";
 import type { Database } from "../../database/connection";
 import { getOnlyRow } from "../../database/queries";
 import { listVolumesOfRoot } from "../../storage/volumes";
@@ -75,12 +75,6 @@ export async function updateLibrary(
   });
   return describeLibrary(database, { ...library, ...changes });
 }
-
-/** A file with a cue sheet is listed once, and its other tracks only if something is wrong with them. */
-const isListedFile = or(
-  ne(mediaFiles.status, "indexed"),
-  notLike(mediaFiles.relativePath, `%${TRACK_PATH_SEPARATOR}%`),
-);
 
 export async function listLibraryFiles(
   database: Database,
