@@ -6,6 +6,7 @@ import { prepareOnce } from "../database/queries";
 import { findDefaultAudio } from "../formats/media-streams";
 import { groupBy, type NonEmptyArray } from "../utilities/group-by";
 import { mediaFiles, type MediaFileRow } from "./schema";
+import { removeTrackSuffix } from "./track-paths";
 
 /** Parts in timeline order, and among the first parts, the best version's first. */
 export const VERSION_ORDER = [
@@ -52,7 +53,7 @@ export function sumDurationsMs(files: Pick<MediaFileRow, "durationMs">[]): numbe
 }
 
 export function getAbsolutePath(file: Pick<MediaFileRow, "rootPath" | "relativePath">): string {
-  return path.join(file.rootPath, file.relativePath);
+  return path.join(file.rootPath, removeTrackSuffix(file.relativePath));
 }
 
 export function serializeVersion(itemId: string, file: MediaFileRow): MediaVersion {

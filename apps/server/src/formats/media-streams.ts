@@ -83,12 +83,20 @@ export interface SubtitleStream {
 /** A first timestamp up to this is a codec's delay, and no player's position differs noticeably for it. */
 export const NEGLIGIBLE_START_TIME_MS = 500;
 
+/** A span of an audio file that plays as a file of its own. Without `endSeconds` it lasts to the file's end. */
+export interface AudioExcerpt {
+  startSeconds: number;
+  endSeconds?: number;
+}
+
 export interface MediaStreams {
   /** The container's first timestamp; MPEG-TS rarely starts at 0. */
   startTimeMs: number;
   video: VideoStream | null;
   audio: AudioStream[];
   subtitles: SubtitleStream[];
+  /** If set, the streams, and the row's container and duration, describe this excerpt as it is served. */
+  excerpt?: AudioExcerpt;
 }
 
 /** The track that a player picks by itself. */

@@ -30,7 +30,7 @@ export interface ProbeStream {
 }
 
 const LOSSLESS_CODEC_PATTERN =
-  /^(flac|alac|truehd|mlp|ape|wavpack|tta|wmalossless|pcm_[suf]\d.*|pcm_bluray|pcm_dvd|dsd_.*)$/;
+  /^(flac|alac|truehd|mlp|ape|wavpack|tta|wmalossless|pcm_[suf]\d.*|pcm_bluray|pcm_dvd|dst|dsd_.*)$/;
 const HDR_FORMATS: Record<string, VideoStream["hdrFormat"]> = { smpte2084: "hdr10", "arib-std-b67": "hlg" };
 /** By Dolby Vision's compatibility ID. 2 is SDR. */
 const BASE_LAYER_FORMATS: Record<number, VideoStream["hdrFormat"]> = { 1: "hdr10", 4: "hlg", 6: "hdr10" };

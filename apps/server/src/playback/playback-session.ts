@@ -15,6 +15,7 @@ import { HttpError } from "../http/errors";
 import { chooseParts } from "./choose-parts";
 import { getLanguageName } from "./decision/languages";
 import { isTextSubtitle } from "./decision/tracks";
+import { prepareExcerpt } from "./excerpts";
 import { startStreamEarly } from "./hls/session-stream";
 import type { StreamRegistry } from "./hls/stream-registry";
 import { listTimelineSubtitles } from "./parts/tracks";
@@ -119,6 +120,7 @@ export async function createPlaybackSession(
     startPositionMs,
   });
 
+  if (parts.length === 1) prepareExcerpt(context, file);
   const streams = parts.map((part, partIndex) => ({
     mode: part.plan.mode,
     streamUrl: createStreamUrl(login, id, part, partIndex),

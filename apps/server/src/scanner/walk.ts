@@ -14,6 +14,8 @@ export interface DirectoryListing {
   /** The directory's path below the root; empty for the root. */
   segments: string[];
   parent: DirectoryListing | undefined;
+  /** Of the directories that get listings of their own. */
+  subdirectoryNames?: string[];
   /** By path relative to this directory. Includes the files of merged directories. */
   files: Map<string, FileEntry>;
   unreadableDirectories: FileEntry[];
@@ -120,7 +122,7 @@ async function* visitDirectory(
   parent?: DirectoryListing,
 ): AsyncGenerator<DirectoryListing> {
   const { rootPath } = walk;
-  const listing = {
+  const listing: DirectoryListing = {
     rootPath,
     segments: location.segments,
     parent,
@@ -130,6 +132,7 @@ async function* visitDirectory(
     skippedDirectoryPaths: [],
   };
   const subdirectories = await addContents(walk, listing, location, contents);
+  listing.subdirectoryNames = subdirectories.map(({ segments }) => segments.at(-1) ?? "");
   yield listing;
   for (let start = 0; start < subdirectories.length; start += READ_AHEAD_DIRECTORY_COUNT) {
     const reads = subdirectories

@@ -14,6 +14,7 @@ import { unionAll } from "drizzle-orm/pg-core";
 import { listLibraryRows } from "../../catalog/libraries";
 import { libraries, type LibraryRow } from "../../catalog/library-schema";
 import { mediaFiles } from "../../catalog/schema";
+import { isListedFile } from "../../catalog/track-paths";
 import type { Database } from "../../database/connection";
 import { getOnlyRow } from "../../database/queries";
 import { listVolumesOfRoot } from "../../storage/volumes";
@@ -93,7 +94,7 @@ export async function listLibraryFiles(
         error: mediaFiles.error,
       })
       .from(mediaFiles)
-      .where(eq(mediaFiles.libraryId, libraryId)),
+      .where(and(eq(mediaFiles.libraryId, libraryId), isListedFile)),
     database
       .select({
         rootPath: skippedFiles.rootPath,
