@@ -9,7 +9,7 @@ import type {
   UpdateLibraryRequest,
 } from "@mantel/contract/library-management";
 import { listLibraryWarnings } from "@mantel/contract/library-warnings";
-import { count, eq, ne, sql } from "drizzle-orm";
+import { and, count, eq, ne, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { listLibraryRows } from "../../catalog/libraries";
 import { libraries, type LibraryRow } from "../../catalog/library-schema";
