@@ -13,6 +13,7 @@ const SERVER_LAYERS = [
   "users",
   "backups",
   "item-edits",
+  "downloads",
   "reading",
   "playback",
   "requests",

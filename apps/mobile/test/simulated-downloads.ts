@@ -51,7 +51,11 @@ export function createSimulatedDownloads(details, files) {
     if (!server.isOnline) throw new TypeError("Network request failed");
     server.requests.push(`${method} ${path}`);
     const [, , resource, id] = path.split("/");
-    if (resource === "download-access") return createReply(200, server.access);
+    if (resource === "download-access")
+      return createReply(
+        200,
+        JSON.parse(body).itemIds.map((itemId) => server.access[itemId] ?? "allowed"),
+      );
     if (method === "DELETE") return createReply(204);
     if (resource === "downloads") {
       const itemId = id ?? JSON.parse(body).itemId;

@@ -3,6 +3,8 @@ import { analyzeArtworkJob } from "./artwork/analysis-job";
 import { dailyBackupJob } from "./backups/backups";
 import { deleteOutdatedDerivedFilesJob } from "./catalog/derived-files";
 import { updateStatisticsJob } from "./catalog/statistics";
+import { deleteExpiredDownloadsJob } from "./downloads/cleanup";
+import { prepareDownloadJob } from "./downloads/preparations";
 import type { Job } from "./jobs/job";
 import type { ApplicationContext } from "./open-context";
 import { PLAYBACK_JOBS } from "./playback/jobs";
@@ -31,5 +33,7 @@ export const ALL_JOBS: Job<never, ApplicationContext>[] = [
   scheduleSyncsJob,
   advanceDownloadsJob,
   scheduleDownloadCheckJob,
+  prepareDownloadJob,
+  deleteExpiredDownloadsJob,
   ...PLAYBACK_JOBS,
 ];

@@ -4,6 +4,7 @@ import { registerArtworkRoutes } from "./artwork/routes";
 import { registerBackupRoutes } from "./backups/routes";
 import { registerBrowseRoutes } from "./browse/routes";
 import { registerCollectionRoutes } from "./collections/routes";
+import { registerDownloadRoutes } from "./downloads/routes";
 import { registerEditionRoutes } from "./editions/routes";
 import type { App } from "./http/app";
 import { createApp } from "./http/create-app";
@@ -59,6 +60,7 @@ export async function createServer(context: ApplicationContext, extensions: Serv
   registerProgressRoutes(app, context);
   registerReadingRoutes(app, context);
   registerGalleryRoutes(app, context);
+  registerDownloadRoutes(app, context);
   registerEditionRoutes(app, context);
   registerCollectionRoutes(app, context);
   registerRequestRoutes(app, context);

@@ -1,5 +1,6 @@
 import { moveReferences, type ItemMergeStep } from "./catalog/item-merge";
 import { collectionItems } from "./collections/schema";
+import { downloadedItems, downloadPreparations } from "./downloads/schema";
 import { mergeEditionLinks } from "./editions/merge-links";
 import { playbackSessions } from "./playback/schema";
 import { mergeProgressRecords } from "./progress/merge-records";
@@ -14,4 +15,7 @@ export const ITEM_MERGE_STEPS: ItemMergeStep[] = [
     moveReferences(transaction, merges, collectionItems.itemId, [collectionItems.collectionId]),
   (transaction, merges) => moveReferences(transaction, merges, requests.itemId),
   (transaction, merges) => moveReferences(transaction, merges, playbackSessions.itemId),
+  (transaction, merges) => moveReferences(transaction, merges, downloadPreparations.itemId),
+  (transaction, merges) =>
+    moveReferences(transaction, merges, downloadedItems.itemId, [downloadedItems.accountId]),
 ];

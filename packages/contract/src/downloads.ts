@@ -108,6 +108,6 @@ export const downloadAccessRequestSchema = z.object({
   itemIds: z.array(idSchema).max(MAXIMUM_DOWNLOAD_ITEM_COUNT),
 });
 
-/** By item ID. `missing`: the server no longer has the item or its file. `revoked`: the account may not see it. */
-export const downloadAccessSchema = z.record(idSchema, z.enum(["allowed", "missing", "revoked"]));
+/** In the order of `itemIds`. `missing`: the server no longer has the item or its file. `revoked`: the account may not see it. */
+export const downloadAccessSchema = z.array(z.enum(["allowed", "missing", "revoked"]));
 export type DownloadAccess = z.infer<typeof downloadAccessSchema>;

@@ -5,6 +5,8 @@ const EXCLUDED_TABLES = [
   "logins",
   "ended_logins",
   "playback_sessions",
+  "downloads",
+  "download_preparations",
   "scans",
   "scan_batches",
   "worker_heartbeats",

@@ -23,7 +23,7 @@ import type { PlannedFile, PlaybackPlan } from "./plan";
 import { playbackSessions } from "./schema";
 import { prepareSeekPreviews } from "./seek-previews/seek-previews";
 
-function describeOutput({ video, audio }: PlaybackPlan): Pick<PlaybackSession, "video" | "audio"> {
+export function describeOutput({ video, audio }: PlaybackPlan): Pick<PlaybackSession, "video" | "audio"> {
   return {
     video:
       video &&

@@ -21,7 +21,8 @@ interface PageEntry {
   readBytes: () => Promise<Buffer>;
 }
 
-type ReadPage = (page: ArchiveEntry, index: number) => Promise<Buffer>;
+type NamedPage = Pick<ArchiveEntry, "name">;
+type ReadPage<Page> = (page: Page, index: number) => Promise<Buffer>;
 
 /** For the pages with an entry above 1 in `sliceCounts`. */
 interface PageSlicing {
@@ -30,10 +31,10 @@ interface PageSlicing {
 }
 
 /** A page is named by its index, as "00007.png", and a slice by both indexes, as "00007-012.jpg". */
-function listPageEntries(
-  page: ArchiveEntry,
+function listPageEntries<Page extends NamedPage>(
+  page: Page,
   index: number,
-  readPage: ReadPage,
+  readPage: ReadPage<Page>,
   slicing?: PageSlicing,
 ): PageEntry[] {
   const stem = String(index).padStart(5, "0");
@@ -50,9 +51,9 @@ function listPageEntries(
 }
 
 /** A ZIP of `pages`, whose names sort in reading order, that holds one page in memory at a time. */
-export function createPageArchive(
-  pages: ArchiveEntry[],
-  readPage: ReadPage,
+export function createPageArchive<Page extends NamedPage>(
+  pages: Page[],
+  readPage: ReadPage<Page>,
   slicing?: PageSlicing,
 ): Readable {
   const zip = new ZipFile();

@@ -10,7 +10,6 @@ import type { ItemRow, MediaFileRow } from "../catalog/schema";
 import { getVisibleItemRow } from "../catalog/viewer-policy";
 import type { ServerContext } from "../context";
 import { withArchive } from "../formats/archive";
-import { listInstalledCjkLanguages } from "../formats/cjk-fonts";
 import { listComicPages } from "../formats/comic";
 import { UnreadableFileError } from "../formats/limits";
 import { readPdfPageText } from "../formats/pdf";
@@ -22,9 +21,9 @@ import { stat } from "../storage/media-file-system";
 import { createPageArchive, getReadablePath } from "./page-archive";
 import { describePages, getPageSizes } from "./page-sizes";
 import { readComicPageImage, renderPdfPageImage } from "./pages";
+import { FONT_SUFFIX_MARKER, getReadingRevision } from "./revision";
 
 const DEFAULT_WIDTH = 1600;
-const FONT_SUFFIX_MARKER = "_fonts.";
 const COMIC_CONTENT_TYPE = "application/vnd.comicbook+zip";
 const CONTENT_TYPES: Record<string, string> = { epub: "application/epub+zip", pdf: "application/pdf" };
 
@@ -39,11 +38,6 @@ const archiveQuerySchema = z.object({ sliced: z.stringbool().default(false) });
 
 function isComic({ container }: MediaFileRow): boolean {
   return container === "cbz" || container === "cbr";
-}
-
-/** Devices cache pages by revision whatever the headers say, so a PDF's revision also names the installed fonts. */
-async function createFontSuffix({ container }: MediaFileRow): Promise<string> {
-  return container === "pdf" ? FONT_SUFFIX_MARKER + (await listInstalledCjkLanguages()).join(".") : "";
 }
 
 function assertPageExists({ pageCount, format }: ItemRow, index: number): void {
@@ -82,11 +76,10 @@ export function registerReadingRoutes(app: App, { database, cache }: ServerConte
         await stat(getAbsolutePath(file)).catch((error: unknown) => {
           throw createFileUnavailableError(error);
         });
-        const [fontSuffix, pages] = await Promise.all([
-          createFontSuffix(file),
+        const [revision, pages] = await Promise.all([
+          getReadingRevision(file),
           file.container === "epub" ? null : describePages(cache, file),
         ]);
-        const revision = getFileRevision(file) + fontSuffix;
         const createUrl = (path: string): string =>
           createSignedUrl(request.login, `/api/items/${id}/${path}`);
         return {

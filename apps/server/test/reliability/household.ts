@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { DOWNLOAD_PROFILE, requestDownload } from "../downloads";
 import { createEpub, createJpeg, createVideo, createZip } from "../media-fixtures";
 import { HLS_PROFILE } from "../playback/videos";
 import { scanFiles } from "../scanned-library";
@@ -44,6 +45,7 @@ export async function collectSignedUrls(account: TestAccount, { movie, book, com
     comicManifest.downloadUrl,
     comicManifest.pages.urlTemplate.replace("{index}", "0"),
     urlTemplate.replace("{artworkId}", photos[0].artworkId),
+    (await requestDownload(account, book.id)).files[0].url,
   ];
 }
 
@@ -54,5 +56,6 @@ export async function createPersonalData(account: TestAccount, movieId: string) 
     collectionId: await createEntity("/api/collections", { name: randomUUID(), itemIds: [movieId] }),
     requestId: await createEntity("/api/requests", { title: "Tides", kind: "movie" }),
     sessionId: await createEntity(`/api/playback/${movieId}`, { profile: HLS_PROFILE }),
+    downloadId: await createEntity("/api/downloads", { itemId: movieId, profile: DOWNLOAD_PROFILE }),
   };
 }

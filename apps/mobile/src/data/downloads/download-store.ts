@@ -148,7 +148,7 @@ export class DownloadStore {
     for (let start = 0; start < itemIds.length; start += MAXIMUM_DOWNLOAD_ITEM_COUNT) {
       const batchIds = itemIds.slice(start, start + MAXIMUM_DOWNLOAD_ITEM_COUNT);
       const access = await this.options.client.send(postDownloadAccess(batchIds));
-      await this.remove(batchIds.filter((itemId) => access[itemId] === "revoked"));
+      await this.remove(batchIds.filter((_, index) => access[index] === "revoked"));
     }
   }
 

@@ -183,12 +183,12 @@ function createFragmentArguments({ video, audio }: PlaybackPlan): string[] {
   return ["-movflags", flags, "-frag_duration", String(fragmentMicroseconds)];
 }
 
-/** Writes fragmented MP4 to standard output, from just before `segmentIndex` to the end of the file. */
-export function createStreamArguments(
+/** The input and its tracks, without an output, from just before `segmentIndex` to the end of the file. */
+export function createConversionArguments(
   source: StreamSource,
-  segmentIndex: number,
   encoder: VideoEncoder,
-  options: RunOptions = {},
+  options: RunOptions,
+  segmentIndex = 0,
 ): string[] {
   const { plan, boundaries, container } = source;
   const { video, audio } = plan;
@@ -207,9 +207,21 @@ export function createStreamArguments(
     ...(video && !video.encoding ? createVideoCopyArguments(video.source) : []),
     ...(audio ? createAudioArguments(audio.source, audio.encoding, video !== null, timeline, options) : []),
     ...["-map_metadata", "-1", "-map_chapters", "-1", "-max_muxing_queue_size", "4096"],
+  ];
+}
+
+/** Writes that conversion to standard output, as fragmented MP4. */
+export function createStreamArguments(
+  source: StreamSource,
+  segmentIndex: number,
+  encoder: VideoEncoder,
+  options: RunOptions = {},
+): string[] {
+  return [
+    ...createConversionArguments(source, encoder, options, segmentIndex),
     ...["-output_ts_offset", String(TIMESTAMP_OFFSET_SECONDS)],
     ...["-avoid_negative_ts", "disabled", "-use_editlist", "0"],
     // ffmpeg 5 calls FLAC in MP4 experimental.
-    ...["-strict", "experimental", ...createFragmentArguments(plan), "-f", "mp4", "pipe:1"],
+    ...["-strict", "experimental", ...createFragmentArguments(source.plan), "-f", "mp4", "pipe:1"],
   ];
 }

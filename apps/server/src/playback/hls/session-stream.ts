@@ -24,7 +24,7 @@ function getStreamId({ sessionId, partIndex, variant }: StreamKey): string {
   return `${sessionId}-part${partIndex}${variant ? `-${variant}` : ""}`;
 }
 
-function createStreamSource({ file, plan, keyframeTimesMs }: PlannedFile): StreamSource {
+export function createStreamSource({ file, plan, keyframeTimesMs }: PlannedFile): StreamSource {
   const originMs = getTimelineOriginMs(file);
   const keyframeSeconds = keyframeTimesMs.map((timeMs) => (timeMs - originMs) / 1000);
   return {

@@ -8,9 +8,9 @@ import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError } from "../../http/errors";
 import { isTextSubtitle } from "../decision/tracks";
 import { sheetQuerySchema } from "../seek-previews/seek-previews";
-import { sendWebVtt, type ReadSubtitle } from "../subtitles/routes";
+import { readTimelineSubtitle, type ReadSubtitle } from "../subtitles/read-subtitle";
+import { sendWebVtt } from "../subtitles/routes";
 import { createTimelineSheet } from "./join-previews";
-import { joinSubtitles } from "./join-subtitles";
 import { listTimelineSubtitles } from "./tracks";
 
 const subtitleParamsSchema = idParamsSchema.extend({ streamIndex: z.coerce.number().int() });
@@ -35,16 +35,7 @@ export function registerTimelineRoutes(
       const track = listTimelineSubtitles(files).find(({ index }) => index === params.streamIndex);
       if (!track || !isTextSubtitle(track)) throw createNotFoundError("subtitle");
       const abortSignal = getDisconnectionSignal(reply);
-      const parts = await Promise.all(
-        files.map(async (file) => {
-          const stream = track.streamsByFileId.get(file.id);
-          return {
-            startMs: file.startMs,
-            webVtt: stream ? await readSubtitle(file, stream, abortSignal) : "",
-          };
-        }),
-      );
-      return sendWebVtt(reply, joinSubtitles(parts));
+      return sendWebVtt(reply, await readTimelineSubtitle(readSubtitle, files, track, abortSignal));
     },
   );
 

@@ -1,33 +1,15 @@
 import { setMaxListeners } from "node:events";
-import path from "node:path";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
-import { getAbsolutePath } from "../../catalog/media-files";
-import type { MediaFileRow } from "../../catalog/schema";
 import { getVisibleFileRow } from "../../catalog/viewer-policy";
 import type { ServerContext } from "../../context";
-import { UnreadableFileError } from "../../formats/limits";
-import type { SubtitleStream } from "../../formats/media-streams";
 import type { App } from "../../http/app";
 import { getDisconnectionSignal } from "../../http/disconnection";
 import { createNotFoundError, HttpError } from "../../http/errors";
 import { isTextSubtitle } from "../decision/tracks";
-import { createEmbeddedSubtitleReader } from "./embedded";
-import { convertSidecarSubtitle } from "./sidecar";
+import { createSubtitleReader, type ReadSubtitle } from "./read-subtitle";
 
 const paramsSchema = z.object({ id: z.string(), streamIndex: z.coerce.number().int() });
-
-function rethrowAsHttpError(error: NodeJS.ErrnoException): never {
-  if (error instanceof UnreadableFileError) throw new HttpError(422, "unreadable_file", error.message);
-  throw error.code === "ENOENT" ? createNotFoundError("subtitle") : error;
-}
-
-/** Gives one stream of a file as WebVTT. */
-export type ReadSubtitle = (
-  file: MediaFileRow,
-  subtitle: SubtitleStream,
-  abortSignal: AbortSignal,
-) => Promise<string>;
 
 export function sendWebVtt(reply: FastifyReply, webVtt: string): FastifyReply {
   // `no-transform` keeps Content-Length, by which the app detects a response that was cut off.
@@ -45,18 +27,7 @@ export function registerSubtitleRoutes(app: App, context: ServerContext): ReadSu
     shutdown.abort(new HttpError(503, "shutting_down", "The server is shutting down"));
     done();
   });
-  const readEmbeddedSubtitle = createEmbeddedSubtitleReader(context, shutdown.signal);
-
-  const readSubtitle: ReadSubtitle = (file, subtitle, abortSignal) => {
-    const conversion =
-      subtitle.sidecarPath === null
-        ? readEmbeddedSubtitle(file, subtitle.index, abortSignal)
-        : convertSidecarSubtitle(path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath), {
-            language: subtitle.language,
-            frameRate: file.streams?.video?.frameRate,
-          });
-    return conversion.catch(rethrowAsHttpError);
-  };
+  const readSubtitle = createSubtitleReader(context, shutdown.signal);
 
   app.get(
     "/api/files/:id/subtitles/:streamIndex.vtt",
