@@ -22,6 +22,7 @@ const encodeVideo = async (fileName, seconds, outputArguments = [], size = undef
   readFile(
     await encodeFile(server, fileName, [
       ...createSignalInputs(seconds, size),
+      ...["-c:v", "libx264"],
       "-c:a",
       "aac",
       ...outputArguments,
