@@ -27,8 +27,13 @@ const positionColumns = {
   locator: text(),
   chapterIndex: integer(),
   chapterFraction: doublePrecision(),
+  /** Neither is a foreign key, as a position outlasts its file. */
+  versionId: uuid(),
+  partId: uuid(),
+  partOffsetMs: bigint({ mode: "number" }),
   percent: doublePrecision().notNull(),
   completed: boolean().notNull(),
+  markedDone: boolean().notNull().default(false),
 };
 
 export const progressRecords = pgTable(
@@ -37,6 +42,7 @@ export const progressRecords = pgTable(
     ...positionColumns,
     /** The edition of a shared pair that wrote the record. */
     lastItemId: uuid(),
+    deviceName: text(),
     hiddenFromContinue: boolean().notNull().default(false),
     updatedAt: timestampColumn().notNull(),
     clientSessionStartedAt: timestampColumn().notNull(),
