@@ -102,6 +102,7 @@ export const mediaVersionSchema = z.object({
   hdr: z.boolean(),
   lossless: z.boolean(),
   sizeBytes: z.number(),
+  durationMs: z.number().nullish(),
 });
 export type MediaVersion = z.infer<typeof mediaVersionSchema>;
 

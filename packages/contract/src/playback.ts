@@ -125,6 +125,6 @@ export const playbackSessionSchema = streamSchema.extend({
   subtitleTracks: z.array(subtitleTrackSchema),
   seekPreviews: seekPreviewsSchema.nullable(),
   /** The files of an audiobook that has several, in timeline order. */
-  parts: z.array(streamSchema.extend({ startMs: z.number() })).optional(),
+  parts: z.array(streamSchema.extend({ id: idSchema.optional(), startMs: z.number() })).optional(),
 });
 export type PlaybackSession = z.infer<typeof playbackSessionSchema>;

@@ -1,5 +1,5 @@
 import type { Alignment } from "./editions";
-import { COMPLETED_PERCENT, createPosition, type Position } from "./progress";
+import { createPosition, type Position } from "./progress";
 
 /** The reader's position: a fraction of the text between an entry of the table of contents and the next. */
 export interface TextPosition {
@@ -76,8 +76,11 @@ export function deriveAudioPosition(alignment: Alignment, position: Position): P
   return createPosition({
     ...position,
     positionMs,
+    partId: null,
+    partOffsetMs: null,
     percent: calculatePercent(alignment, positionMs),
-    completed: isMarkedDone(position),
+    completed: false,
+    markedDone: isDoneInBothEditions(position),
   });
 }
 
@@ -91,14 +94,16 @@ export function deriveTextPosition(alignment: Alignment, position: Position): Po
     positionMs,
     ...findTextPosition(alignment, textOffset),
     locator: alignment.textUnit === "page" ? String(pageIndex) : null,
+    partId: position.partId,
+    partOffsetMs: position.partOffsetMs,
     percent: calculatePercent(alignment, positionMs),
-    completed: isMarkedDone(position),
+    markedDone: isDoneInBothEditions(position),
   });
 }
 
 /** Completed by the user's choice, or read or heard to the very end, rather than by passing 95% of one edition. */
-function isMarkedDone({ completed, percent }: Position): boolean {
-  return completed && (percent < COMPLETED_PERCENT || percent === 100);
+function isDoneInBothEditions(position: Position): boolean {
+  return createPosition(position).markedDone || position.percent === 100;
 }
 
 /**
@@ -118,6 +123,7 @@ export function deriveSharedPosition(
 
   const fromText = deriveAudioPosition(alignment, position);
   const isConsistent = Math.abs((fromText.positionMs ?? 0) - position.positionMs) <= 1;
-  if (isConsistent || (source === "ebook" && position.locator !== null)) return fromText;
+  if (isConsistent) return { ...fromText, partId: position.partId, partOffsetMs: position.partOffsetMs };
+  if (source === "ebook" && position.locator !== null) return fromText;
   return deriveTextPosition(alignment, position);
 }

@@ -14,6 +14,7 @@ export const IS_UNEXPIRED = sql`(coalesce(${logins.expiresAt} > now(), true) and
 export interface Login {
   id: string;
   signingKey: string;
+  deviceName: string | null;
   account: Account;
 }
 
@@ -44,6 +45,7 @@ function createLoginLookup(column: PgColumn): FindLogin {
       .select({
         id: logins.id,
         signingKey: logins.signingKey,
+        deviceName: logins.deviceName,
         lastUsedAt: logins.lastUsedAt,
         account: ACCOUNT_COLUMNS,
       })

@@ -86,7 +86,8 @@ function listVersions(item: Item, indexedFiles: MediaFileRow[]): MediaVersion[] 
   const versions = indexedFiles.map((file) => serializeVersion(item.id, file));
   const [firstPart] = versions;
   if (item.kind !== "audiobook" || !firstPart) return versions;
-  return [{ ...firstPart, sizeBytes: versions.reduce((total, { sizeBytes }) => total + sizeBytes, 0) }];
+  const sizeBytes = versions.reduce((total, version) => total + version.sizeBytes, 0);
+  return [{ ...firstPart, sizeBytes, durationMs: item.durationMs }];
 }
 
 export async function getItemDetail(

@@ -46,5 +46,6 @@ export function serializeVersion(itemId: string, file: MediaFileRow): MediaVersi
     hdr: Boolean(video?.hdrFormat),
     lossless: audio?.lossless ?? false,
     sizeBytes: file.sizeBytes,
+    durationMs: file.durationMs,
   };
 }

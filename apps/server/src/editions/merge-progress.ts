@@ -38,7 +38,7 @@ export async function mergeProgress(
         ...derivePosition(older),
         id: randomUUID(),
         sequenceNumber: null,
-        reason: "replaced",
+        reason: "merged",
       } as const;
       await addHistoryEntry(transaction, { accountId: older.accountId, itemId: pair.audiobookId }, entry);
     }

@@ -92,6 +92,7 @@ export async function createPlaybackSession(
   });
 
   const streams = parts.map((part, partIndex) => ({
+    id: part.file.id,
     mode: part.plan.mode,
     streamUrl: createStreamUrl(login, id, part, partIndex),
     startMs: part.file.startMs,

@@ -1,6 +1,7 @@
-import type { HistoryEntry, Position } from "@mantel/contract/progress";
+import { createPosition, type HistoryEntry, type Position } from "@mantel/contract/progress";
 import { and, desc, eq, inArray, notInArray, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../database/connection";
+import { groupBy } from "../utilities/group-by";
 import { listItemIds, progressHistory, type RecordKey } from "./schema";
 
 const MAXIMUM_ENTRY_COUNT = 20;
@@ -36,17 +37,17 @@ export async function addHistoryEntry(database: Database, key: RecordKey, entry:
   await database.delete(progressHistory).where(and(hasKey(key), notInArray(progressHistory.id, newestIds)));
 }
 
-/** Newest first, each position once. */
+/** Newest first, each position once. A device's own reason for leaving a position outranks `replaced`. */
 export async function listHistory(database: Database, key: RecordKey): Promise<HistoryEntry[]> {
   const rows = await database
     .select()
     .from(progressHistory)
     .where(hasKey(key))
     .orderBy(...NEWEST_FIRST);
+  const keptRows = [...groupBy(rows, ({ positionMs, locator }) => `${positionMs} ${locator}`).values()].map(
+    (copies) => copies.find(({ reason }) => reason !== "replaced") ?? copies[0],
+  );
   return rows
-    .filter(
-      (row) =>
-        row === rows.find((other) => other.positionMs === row.positionMs && other.locator === row.locator),
-    )
-    .map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+    .filter((row) => keptRows.includes(row))
+    .map((row) => ({ ...row, ...createPosition(row), createdAt: row.createdAt.toISOString() }));
 }

@@ -30,7 +30,7 @@ export async function mergeProgressRecords(transaction: Database, merges: ItemMe
     const key = { accountId: newer.accountId, itemId: keptIds.get(newer.itemId) ?? newer.itemId };
     if (older) {
       const entry = { ...createPosition(older), id: randomUUID(), sequenceNumber: null };
-      await addHistoryEntry(transaction, key, { ...entry, reason: "replaced" });
+      await addHistoryEntry(transaction, key, { ...entry, reason: "merged" });
     }
     // The record keeps its session, so a device that is playing either item writes on without a conflict.
     if (newer.itemId !== key.itemId) {

@@ -12,6 +12,7 @@ export interface WritingSession {
   clientSessionStartedAt: Date;
   /** The item that the write names. */
   lastItemId: string;
+  deviceName: string | null;
 }
 
 export const CURRENT_TIME = sql`date_trunc('milliseconds', clock_timestamp())`;
@@ -45,9 +46,14 @@ const getWriteStatement = prepareOnce((database) => {
     locator: sql`${sql.placeholder("locator")}`,
     chapterIndex: sql`${sql.placeholder("chapterIndex")}`,
     chapterFraction: sql`${sql.placeholder("chapterFraction")}`,
+    versionId: sql`${sql.placeholder("versionId")}`,
+    partId: sql`${sql.placeholder("partId")}`,
+    partOffsetMs: sql`${sql.placeholder("partOffsetMs")}`,
     lastItemId: sql`${sql.placeholder("lastItemId")}`,
+    deviceName: sql`${sql.placeholder("deviceName")}`,
     percent: sql`${sql.placeholder("percent")}`,
     completed: sql`${sql.placeholder("completed")}`,
+    markedDone: sql`${sql.placeholder("markedDone")}`,
     sessionId: sql`${sql.placeholder("sessionId")}`,
     sequenceNumber: sql`${sql.placeholder("sequenceNumber")}`,
     clientSessionStartedAt: sql`${sql.placeholder("clientSessionStartedAt")}`,

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { NO_RECORD_TIMESTAMP } from "@mantel/contract/progress";
 import { describe, expect, test } from "vitest";
 import { insertItem, insertItems, insertLibrary } from "../../test/catalog-rows";
@@ -108,11 +109,28 @@ describe("writes", () => {
     expect(body).toMatchObject({ completed: true, positionMs: 95 * MINUTE_MS });
   });
 
+  test("the record keeps versionId and markedDone", async () => {
+    const fields = { versionId: randomUUID(), markedDone: true };
+    const path = await createMovie();
+
+    await writeMinutes(path, 96, fields);
+
+    expect((await admin.get(path)).body).toMatchObject(fields);
+  });
+
+  test("the last page's index is accepted", async () => {
+    expect((await writeMinutes(await createMovie({ pageCount: 20 }), 50, { locator: "19" })).status).toBe(
+      200,
+    );
+  });
+
   test.each([
     ["percent of 106", { percent: 106 }],
     ["positionMs at 106% of the duration", { positionMs: 106 * MINUTE_MS }],
     ["negative positionMs", { positionMs: -1 }],
     ["page past the last", { locator: "21" }],
+    ["page index equal to pageCount", { locator: "20" }],
+    ["versionId that isn't an ID", { versionId: "director's cut" }],
     ["start in the year 0", { clientSessionStartedAt: "0000-01-01T00:00:00Z" }],
     [
       "future start without sessionId",
@@ -136,6 +154,16 @@ describe("history", () => {
     await writeMinutes(path, 11, { sequenceNumber: 2 });
 
     expect((await admin.get(`${path}/history`)).body).toMatchObject([{ percent: 12, reason: "refused" }]);
+  });
+
+  test("lists a position that a device took over and then left once, with that device's reason", async () => {
+    const path = await createMovie();
+    const { body } = await writeMinutes(path, 10);
+    const entry = { positionMs: 10 * MINUTE_MS, percent: 10, sequenceNumber: 1, reason: "restart" };
+    await admin.put(`${path}/history/entry`, entry);
+    await writeMinutes(path, 0, { sessionId: "b", clientSessionStartedAt: body.updatedAt });
+
+    expect((await admin.get(`${path}/history`)).body).toMatchObject([{ percent: 10, reason: "restart" }]);
   });
 
   test("holds at most 20 entries", async () => {

@@ -18,6 +18,7 @@ import type { Database } from "../database/connection";
 import { idParamsSchema, type App } from "../http/app";
 import { setEpisodesCompleted } from "./episode-completion";
 import { addHistoryEntry, listHistory } from "./history";
+import { addPart, listParts, locateInParts } from "./part-positions";
 import { resolveRecordKey } from "./record-key";
 import { getRecord, hideFromContinue, showInContinue, writeRecord, type WritingSession } from "./records";
 import type { RecordKey } from "./schema";
@@ -34,20 +35,23 @@ function getWritingSession(login: Login, write: ProgressWrite, itemId: string): 
     sequenceNumber: write.sequenceNumber ?? null,
     clientSessionStartedAt,
     lastItemId: itemId,
+    deviceName: login.deviceName,
   };
 }
 
-/** Checks a written position against its item, and adds the position in a linked edition. */
+/** Puts a written position on its item's current timeline, checks it, and adds the position in a linked edition. */
 async function resolvePosition(
   database: Database,
   login: Login,
   itemId: string,
   write: Parameters<typeof createPosition>[0],
 ): Promise<{ item: ItemRow; key: RecordKey; position: Position }> {
-  const position = createPosition(write);
   const { item, key, completePosition } = await resolveRecordKey(database, login.account, itemId);
+  const hasParts = item.kind === "audiobook" || key.copyItemId !== undefined;
+  const parts = hasParts ? await listParts(database, key.itemId) : [];
+  const position = locateInParts(createPosition(write), parts);
   await assertPositionInItem(database, item, position);
-  return { item, key, position: completePosition(position) };
+  return { item, key, position: addPart(completePosition(position), parts) };
 }
 
 export function registerProgressRoutes(app: App, { database }: ServerContext): void {
@@ -105,7 +109,7 @@ export function registerProgressRoutes(app: App, { database }: ServerContext): v
         ...position,
         id: request.params.entryId,
         sequenceNumber: request.body.sequenceNumber,
-        reason: "saved",
+        reason: request.body.reason,
       });
       return reply.code(204).send();
     },

@@ -1,4 +1,4 @@
-import type { Position, ProgressWrite } from "@mantel/contract/progress";
+import { parsePageIndex, type Position, type ProgressWrite } from "@mantel/contract/progress";
 import { eq } from "drizzle-orm";
 import { mediaFiles, type ItemRow } from "../catalog/schema";
 import type { Database } from "../database/connection";
@@ -31,8 +31,8 @@ export async function assertPositionInItem(
       throw createPositionError(`positionMs ${positionMs} is past the item's duration of ${durationMs} ms`);
     }
   }
-  if (item.format !== "epub" && item.pageCount && Number(locator) > item.pageCount) {
-    throw createPositionError(`locator ${locator} is past the item's ${item.pageCount} pages`);
+  if (item.format !== "epub" && item.pageCount && (parsePageIndex(locator) ?? 0) >= item.pageCount) {
+    throw createPositionError(`locator ${locator} is past the item's last page index, ${item.pageCount - 1}`);
   }
 }
 

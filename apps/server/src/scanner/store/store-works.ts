@@ -5,6 +5,7 @@ import { inheritFromParents, summarizeChildren } from "../../catalog/derived-fie
 import type { LibraryRow } from "../../catalog/library-schema";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
+import { relocatePositions } from "../../progress/relocate-positions";
 import { stat } from "../../storage/media-file-system";
 import { createDigest } from "../../utilities/digest";
 import { isSharedKind } from "../identity/claim-items";
@@ -118,6 +119,10 @@ export async function storeWorks(
     createFileRow(library.id, file, knownFiles.get(file.entry.path), drafts.get(file.entry.path)),
   );
   await upsertRows(transaction, mediaFiles, fileRows);
+  await relocatePositions(
+    transaction,
+    leaves.flatMap(({ known }) => known ?? []),
+  );
 
   await deriveFromRelatives(transaction, nodes);
 }
