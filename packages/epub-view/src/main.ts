@@ -27,7 +27,7 @@ async function navigateToTarget(
   openReader: Reader,
   command: Extract<Command, { target: unknown }>,
 ): Promise<void> {
-  await openReader.goTo(openReader.positions.resolveTarget(command.target), command.isUserAction);
+  await openReader.goTo(openReader.positions.resolveTarget(command.target), command.cause);
   if (command.shouldHighlight) openReader.highlightParagraph();
 }
 

@@ -19,12 +19,16 @@ export interface Target {
   percent: number;
 }
 
+/** `turn` includes scrolling. `seek` is the position slider. `lookup` is a link, the contents or a search hit. */
+const moveCauseSchema = z.enum(["turn", "seek", "lookup"]);
+export type MoveCause = z.infer<typeof moveCauseSchema>;
+
 interface Navigation {
   target: Target;
   /** Briefly marks the paragraph at the target. */
   shouldHighlight: boolean;
   /** Is echoed in the `located` event. */
-  isUserAction: boolean;
+  cause: MoveCause | null;
 }
 
 /** From the app to the page. */
@@ -64,11 +68,11 @@ export const pageEventSchema = z.discriminatedUnion("type", [
     type: z.literal("located"),
     position: bookPositionSchema,
     remainingPageCount: z.number(),
-    isUserAction: z.boolean(),
+    /** Null unless the user moved. */
+    cause: moveCauseSchema.nullable(),
   }),
   z.object({ type: z.literal("centerTapped") }),
   z.object({ type: z.literal("pageTurned") }),
-  z.object({ type: z.literal("linkFollowed"), origin: bookPositionSchema }),
   z.object({ type: z.literal("externalLinkTapped"), url: z.string() }),
   z.object({
     type: z.literal("searched"),

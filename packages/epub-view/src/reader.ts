@@ -1,6 +1,6 @@
 import type { Book, BookSection } from "./book";
 import { listenForGestures } from "./gestures";
-import type { Appearance, BookPosition, PageEvent } from "./messages";
+import type { Appearance, MoveCause, PageEvent } from "./messages";
 import { PagedView } from "./paged-view";
 import type { Anchor, Positions } from "./positions";
 import { ScrollView } from "./scroll-view";
@@ -10,8 +10,6 @@ import { findTextOffset, getTextOffset, isText } from "./text-offsets";
 import type { View, ViewHost } from "./view";
 
 const TAP_ZONE_FRACTION = 0.28;
-/** A note at the end of the book would complete it, so a link and this many moves after it aren't progress. */
-const MOVES_AFTER_LINK_COUNT = 2;
 const HIGHLIGHT_DURATION_MS = 3000;
 // A shadow, because the theme's rules make every background transparent.
 const HIGHLIGHT_SHADOW = "inset 0 0 0 2000px rgba(244, 178, 102, 0.35)";
@@ -24,8 +22,6 @@ function getViewport(): Viewport {
 export class Reader implements ViewHost {
   private view: View;
   private anchor: Anchor;
-  private position: BookPosition | undefined;
-  private unreportedMoveCount = 0;
 
   constructor(
     readonly book: Book,
@@ -51,11 +47,10 @@ export class Reader implements ViewHost {
     return frame;
   }
 
-  async goTo(anchor: Anchor, isUserAction: boolean): Promise<void> {
+  async goTo(anchor: Anchor, cause: MoveCause | null): Promise<void> {
     this.anchor = anchor;
-    if (isUserAction) this.unreportedMoveCount = 0;
     await this.view.goTo(anchor);
-    this.reportLocation(isUserAction);
+    this.reportLocation(cause);
   }
 
   turnPage(step: 1 | -1): Promise<void> {
@@ -71,7 +66,7 @@ export class Reader implements ViewHost {
       this.view = this.createView();
     }
     for (const frame of this.view.frames) await frame.applyLayout(appearance, getViewport());
-    await this.goTo(this.anchor, false);
+    await this.goTo(this.anchor, null);
   }
 
   reportMove(): void {
@@ -81,8 +76,7 @@ export class Reader implements ViewHost {
     this.anchor = this.positions.resolveTarget(
       this.positions.describeRange(section, document, start.frame.findRange(start.distance)),
     );
-    this.reportLocation(this.unreportedMoveCount === 0);
-    this.unreportedMoveCount = Math.max(0, this.unreportedMoveCount - 1);
+    this.reportLocation("turn");
     this.postEvent({ type: "pageTurned" });
   }
 
@@ -106,14 +100,14 @@ export class Reader implements ViewHost {
     return this.view.frames.find(({ section }) => section === this.anchor.section);
   }
 
-  private reportLocation(isUserAction: boolean): void {
+  private reportLocation(cause: MoveCause | null): void {
     const frame = this.findAnchorFrame();
     if (!frame) return;
     const range = this.anchor.createRange(frame.document);
-    this.position = this.positions.describeRange(frame.section, frame.document, range);
-    const remainingPageCount = this.countRemainingPages(frame, range, this.position.chapterIndex);
-    if (this.view.isAtEnd()) this.position.percent = 100;
-    this.postEvent({ type: "located", position: this.position, remainingPageCount, isUserAction });
+    const position = this.positions.describeRange(frame.section, frame.document, range);
+    const remainingPageCount = this.countRemainingPages(frame, range, position.chapterIndex);
+    if (this.view.isAtEnd()) position.percent = 100;
+    this.postEvent({ type: "located", position, remainingPageCount, cause });
   }
 
   /** Exact within the frame's section. The chapter's text in later sections is estimated at this one's density. */
@@ -134,12 +128,9 @@ export class Reader implements ViewHost {
     if (/^[a-z][\w+.-]*:/i.test(href.trim()))
       return this.postEvent({ type: "externalLinkTapped", url: href.trim() });
     const anchor = this.positions.resolveHref(section.source.resolveHref(href));
-    const origin = this.position;
-    if (!anchor || !origin) return;
-    await this.goTo(anchor, false);
-    this.unreportedMoveCount = MOVES_AFTER_LINK_COUNT;
+    if (!anchor) return;
+    await this.goTo(anchor, "lookup");
     this.highlightParagraph();
-    this.postEvent({ type: "linkFollowed", origin });
   }
 
   private attachGestures(target: Document, section?: BookSection): void {

@@ -6,6 +6,7 @@ import { listCollectionEffects, readEdit, retryRefusedCreation } from "./collect
 import { createConnection, type Connection, type ConnectionOptions } from "./connection";
 import { ItemStore } from "./item-store";
 import { migrateStorage } from "./migrations";
+import { readOpenBookId } from "./open-book-storage";
 import { createPinStore, type PinStore } from "./pin-store";
 import { createPreferenceStore, type PreferenceStore } from "./preference-store";
 import { listProgressEffects } from "./progress/progress-effects";
@@ -23,15 +24,20 @@ export interface AccountStores extends Connection {
   pinStore: PinStore;
 }
 
-/** What the cached books, the play queue and the pending writes need in order to work offline. */
+/** What the cached books, the audio player and the pending writes need in order to work offline. */
 function listRetainedEntries({ storage, pendingWrites }: Connection): RetainedEntries {
   const writtenItemIds = pendingWrites.getState().writes.flatMap((write) => {
     const edit = readEdit(write);
     if (edit?.action === "addItem") return edit.itemId;
     return write.type === "progress" ? parseProgressItemId(write.payload.path) : [];
   });
+  const openBookId = readOpenBookId(storage);
+  const bookPaths = listCachedBookIds(storage).flatMap((id) => [
+    getItem(id).path,
+    getReadingManifest(id).path,
+  ]);
   return {
-    paths: listCachedBookIds(storage).flatMap((id) => [getItem(id).path, getReadingManifest(id).path]),
+    paths: openBookId ? [...bookPaths, getItem(openBookId).path] : bookPaths,
     listItemIds: () => [...writtenItemIds, ...listQueueItemIds(storage)],
   };
 }

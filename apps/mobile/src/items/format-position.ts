@@ -1,4 +1,4 @@
-import type { Position } from "@mantel/contract/progress";
+import { parsePageIndex, type Position } from "@mantel/contract/progress";
 
 /** `42:18` or `1:15:42`. */
 export function formatTimecode(timeMs: number): string {
@@ -9,14 +9,15 @@ export function formatTimecode(timeMs: number): string {
   return hours > 0 ? `${hours}:${String(minutes).padStart(2, "0")}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** A time, a page, or a percentage for a reflowable book. */
-export function formatPosition({ positionMs, locator, percent }: Position): string {
-  if (positionMs !== null) return formatTimecode(positionMs);
-  if (locator !== null && /^\d+$/.test(locator)) return `Page ${Number(locator) + 1}`;
-  return percent > 0 ? `${Math.round(percent)}%` : "Beginning";
+/** A time, a page, or a percentage for a reflowable book. `isRead` prefers the text of a shared pair to its time. */
+export function formatPosition({ positionMs, locator, percent }: Position, isRead = false): string {
+  if (positionMs !== null && !isRead) return formatTimecode(positionMs);
+  const pageIndex = parsePageIndex(locator);
+  if (pageIndex !== null) return `Page ${pageIndex + 1}`;
+  return percent > 0 ? formatPercent(percent) : "Beginning";
 }
 
-/** Rounds down, so that only the end of a book reads 100%. */
+/** Only the start of a book reads 0%, and only its end 100%. */
 export function formatPercent(percent: number): string {
-  return `${Math.floor(percent)}%`;
+  return `${percent > 0 ? Math.max(1, Math.floor(percent)) : 0}%`;
 }

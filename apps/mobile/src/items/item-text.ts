@@ -1,4 +1,7 @@
 import type { Item, ItemKind } from "@mantel/contract/items";
+import { parsePageIndex } from "@mantel/contract/progress";
+import { getDurationMs, isFinished } from "../data/progress/completion";
+import { formatPercent } from "./format-position";
 import { KINDS, type Noun } from "./kinds";
 
 const PAGE_NOUN: Noun = ["page", "pages"];
@@ -38,29 +41,39 @@ export function formatEpisodeCode({ seasonNumber, episodeNumber, lastEpisodeNumb
   return `${season}E${episodeNumber}${range}`;
 }
 
+/** Whether the item shows as done. A book that the server counts as completed doesn't while it has more to read. */
 export function isCompleted(item: Item): boolean {
   if (item.unwatchedCount !== null) return item.unwatchedCount === 0 && item.childCount > 0;
-  return item.progress?.completed ?? false;
+  if (!item.progress) return false;
+  return KINDS[item.kind].isBook ? isFinished(item, item.progress) : item.progress.completed;
 }
 
 /** From 0 to 1 while the item is started and not completed; otherwise null. */
-export function getProgressFraction({ progress }: Item): number | null {
-  return progress && !progress.completed && progress.percent > 0 ? progress.percent / 100 : null;
+export function getProgressFraction(item: Item): number | null {
+  return isCompleted(item) ? null : getResumeFraction(item);
+}
+
+/** From 0 to 1 if starting the item resumes it, which a completed video may too; otherwise null. */
+export function getResumeFraction(item: Item): number | null {
+  const { progress } = item;
+  return progress && progress.percent > 0 && !isFinished(item, progress) ? progress.percent / 100 : null;
 }
 
 /** "48 min left", "9 pages left" or "27% read"; null unless the item is in progress. */
-export function formatRemaining(item: Item): string | null {
-  const fraction = getProgressFraction(item);
-  if (fraction === null) return null;
+export function formatRemaining(item: Item, fraction = getProgressFraction(item)): string | null {
+  const { progress, pageCount } = item;
+  if (fraction === null || !progress) return null;
   const isRead = KINDS[item.kind].activity === "read";
-  if (!isRead && item.durationMs) {
-    const positionMs = item.progress?.positionMs ?? item.durationMs * fraction;
-    return `${formatDuration(item.durationMs - positionMs)} left`;
+  const durationMs = isRead ? null : getDurationMs(item, progress);
+  if (durationMs)
+    return `${formatDuration(durationMs - (progress.positionMs ?? durationMs * fraction))} left`;
+  if (pageCount && item.format !== "epub") {
+    // A shared pair's percentage follows the narration, and not the pages.
+    const pageIndex = item.linkMode === "shared" ? parsePageIndex(progress.locator) : null;
+    const readCount = pageIndex === null ? Math.round(pageCount * fraction) : pageIndex + 1;
+    return `${formatCount(Math.max(1, pageCount - readCount), PAGE_NOUN)} left`;
   }
-  if (item.pageCount && item.format !== "epub") {
-    return `${formatCount(Math.max(1, Math.round(item.pageCount * (1 - fraction))), PAGE_NOUN)} left`;
-  }
-  return `${Math.max(1, Math.round(fraction * 100))}% ${isRead ? "read" : "played"}`;
+  return `${formatPercent(progress.percent)} ${isRead ? "read" : "played"}`;
 }
 
 /** The item's children, duration or pages. */

@@ -30,7 +30,7 @@ export interface MediaSource extends Omit<PlaybackSession, "id" | "streamUrl" | 
   baseUrl: string;
   resolvedAtMs: number;
   /** In timeline order. Only an audiobook has several. `uri` is an HLS playlist unless `mode` is direct. */
-  parts: { uri: string; mode: PlaybackMode; startMs: number }[];
+  parts: { id?: string; uri: string; mode: PlaybackMode; startMs: number }[];
   chapters: Chapter[];
   seekPreviews: (Omit<SeekPreviews, "url"> & { getSheetPath: (sheetIndex: number) => string }) | null;
   /** Call it once the player has unloaded the parts. It never rejects. */
@@ -93,7 +93,7 @@ async function resolvePlaybackSource(
     // A book can start from a card, and a stored detail's chapters may predate a change of its files.
     items.get(itemId)?.kind === "audiobook" && responses.fetch(getItem(itemId)),
   ]);
-  const parts = session.parts ?? [{ mode: session.mode, streamUrl, startMs: 0 }];
+  const parts = session.parts ?? [{ id: session.versionId, mode: session.mode, streamUrl, startMs: 0 }];
   return {
     ...session,
     quality,

@@ -1,21 +1,33 @@
 import type { Item, ItemDetail } from "@mantel/contract/items";
 import { deriveSharedPosition } from "@mantel/contract/position-mapping";
-import { COMPLETED_PERCENT, createPosition, type Position } from "@mantel/contract/progress";
+import { createPosition, moveToTime, parsePageIndex, type Position } from "@mantel/contract/progress";
 
 const NOTICEABLE_DISTANCE_MS = 2_000;
-const MAXIMUM_END_MARGIN_MS = 10_000;
+const LARGE_DISTANCE_MS = 60_000;
+export const FEW_PAGES_COUNT = 3;
+/** A few pages of an EPUB, whose page count depends on the layout. */
+export const FEW_PAGES_PERCENT = 0.5;
 
 export const START_POSITION: Position = createPosition({ percent: 0 });
 
 /** What the progress module needs to know about an item. */
 export type ProgressItem = Pick<Item, "id" | "title" | "progress"> &
-  Partial<Pick<ItemDetail, "kind" | "linkMode" | "linkedEditionId" | "alignment">>;
+  Partial<
+    Pick<
+      ItemDetail,
+      "kind" | "linkMode" | "linkedEditionId" | "alignment" | "durationMs" | "pageCount" | "chapters"
+    >
+  >;
 
 /** Items with the same key share one progress record, and so one session. */
 export function getProgressRecordKey(
   item: Pick<ProgressItem, "id" | "kind" | "linkMode" | "linkedEditionId">,
 ): string {
   return (isSharedEbook(item) && item.linkedEditionId) || item.id;
+}
+
+export function isVideo({ kind }: Pick<ProgressItem, "kind">): boolean {
+  return kind === "movie" || kind === "episode";
 }
 
 function isSharedEbook({ kind, linkMode }: Pick<ProgressItem, "kind" | "linkMode">): boolean {
@@ -31,11 +43,7 @@ export function completePosition(item: ProgressItem, position: Position): Positi
 
 /** Clamps `positionMs` to the item, because players overshoot its end by a few frames. */
 export function createTimePosition(positionMs: number, durationMs: number): Position {
-  const clampedMs = Math.max(0, Math.min(positionMs, durationMs));
-  return createPosition({
-    positionMs: clampedMs,
-    percent: durationMs > 0 ? (clampedMs / durationMs) * 100 : 0,
-  });
+  return moveToTime(START_POSITION, positionMs, durationMs);
 }
 
 export function isSamePosition(first: Position, second: Position): boolean {
@@ -43,7 +51,8 @@ export function isSamePosition(first: Position, second: Position): boolean {
     first.positionMs === second.positionMs &&
     first.locator === second.locator &&
     first.percent === second.percent &&
-    first.completed === second.completed
+    first.completed === second.completed &&
+    first.markedDone === second.markedDone
   );
 }
 
@@ -55,14 +64,13 @@ export function isNoticeableJump(first: Position, second: Position): boolean {
   );
 }
 
-/** True when the item was marked done or played to its end. Any other completed item still resumes. */
-export function shouldStartOver(position: Position, durationMs: number): boolean {
-  if (!position.completed) return false;
-  const remainingMs = durationMs - (position.positionMs ?? durationMs);
-  return position.percent < COMPLETED_PERCENT || remainingMs <= MAXIMUM_END_MARGIN_MS;
-}
-
-/** Marked done, or at its very end. A book that is completed only by its percentage resumes. */
-export function isFinished({ completed, percent }: Position): boolean {
-  return completed && (percent < COMPLETED_PERCENT || percent >= 100);
+/** Whether the positions are more than a minute or a few pages apart. */
+export function isLargeMove(first: Position, second: Position): boolean {
+  if (first.positionMs !== null || second.positionMs !== null)
+    return Math.abs((first.positionMs ?? 0) - (second.positionMs ?? 0)) > LARGE_DISTANCE_MS;
+  const firstIndex = parsePageIndex(first.locator);
+  const secondIndex = parsePageIndex(second.locator);
+  if (firstIndex !== null || secondIndex !== null)
+    return Math.abs((firstIndex ?? 0) - (secondIndex ?? 0)) > FEW_PAGES_COUNT;
+  return Math.abs(first.percent - second.percent) > FEW_PAGES_PERCENT;
 }

@@ -1,9 +1,9 @@
 import type { Home } from "@mantel/contract/home";
 import type { Item } from "@mantel/contract/items";
-import { CONTINUE_MINIMUM_PERCENT } from "@mantel/contract/progress";
+import { CONTINUE_MINIMUM_PERCENT, historyEntrySchema } from "@mantel/contract/progress";
 import { getPage } from "../../api/endpoint";
 import { getHome, getItem, getItems } from "../../api/items";
-import { parseProgressItemId } from "../../api/progress";
+import { getHistory, parseProgressItemId } from "../../api/progress";
 import type { PendingWrite } from "../pending-writes";
 import { createEffect, type EffectSource, type WriteEffect } from "../write-effects";
 import { getProgressRecordKey } from "./positions";
@@ -86,8 +86,22 @@ function listEpisodeEffects(episode: Item, source: EffectSource): WriteEffect[] 
   ];
 }
 
-/** How a position or a hidden flag changes Continue, Next up and a series' next episode. */
-export function listProgressEffects({ type, payload }: PendingWrite, source: EffectSource): WriteEffect[] {
+/** So that a jump can be undone offline. */
+function listHistoryEffects({ payload: { path, body }, createdAt }: PendingWrite): WriteEffect[] {
+  const entry = historyEntrySchema.safeParse({
+    ...(body as object),
+    id: path.split("/").at(-1),
+    createdAt,
+  }).data;
+  if (!entry) return [];
+  const history = getHistory(parseProgressItemId(path));
+  return [createEffect(history, (entries) => [entry, ...entries.filter(({ id }) => id !== entry.id)], [])];
+}
+
+/** How a position, a history entry or a hidden flag changes Continue, Next up, a series' next episode and the history. */
+export function listProgressEffects(write: PendingWrite, source: EffectSource): WriteEffect[] {
+  const { type, payload } = write;
+  if (type === "progress-history") return listHistoryEffects(write);
   if (type !== "progress" && type !== "continue-visibility") return [];
   const item = source.getItem(parseProgressItemId(payload.path));
   if (!item) return [];

@@ -1,11 +1,14 @@
 import { createPosition, type Position, type PositionInput } from "@mantel/contract/progress";
 import { atom, type Atom } from "jotai";
 import { completePosition, isNoticeableJump, type ProgressItem } from "./positions";
-import type { ProgressSession, SessionEvent, SessionUser } from "./progress-session";
+import type { JumpReason, ProgressSession, SessionEvent, SessionUser } from "./progress-session";
 
 const WRITE_INTERVAL_MS = 10_000;
 /** How far a player may advance between a request to seek and the seek. */
 const LATE_TICK_RANGE_MS = 10_000;
+/** A tick that is further from the previous one than playback at `MAXIMUM_SPEED` explains, plus this, follows a seek. */
+const TICK_TOLERANCE_MS = 5_000;
+const MAXIMUM_SPEED = 2;
 
 export interface ProgressListener {
   /** Move the player or reader to `position`, without calling `reportSeek`. */
@@ -20,9 +23,12 @@ export class ProgressHandle implements SessionUser {
   readonly ready: Promise<Position>;
   /** The session's position. It changes with each tick, and when another player, reader or device moves it. */
   readonly positionAtom: Atom<Position>;
+  /** Where a jump began, while the way back is on offer. */
+  readonly jumpOriginAtom: Atom<Position | null>;
   isPlaying = false;
   private isClosed = false;
   private lastWriteTimeMs = 0;
+  private lastTickTimeMs = 0;
   /** Includes ignored ticks, which still tell where the player is. */
   private lastTickMs = 0;
   /** Where the player is, or is seeking to. */
@@ -34,9 +40,9 @@ export class ProgressHandle implements SessionUser {
     private readonly session: ProgressSession,
     private readonly item: ProgressItem,
     private readonly listener: ProgressListener,
-    private readonly getTimeMs: () => number,
   ) {
     this.positionAtom = atom((get) => completePosition(item, get(session.stateAtom).position));
+    this.jumpOriginAtom = session.jumpOriginAtom;
     this.playerPosition = this.position;
     session.users.add(this);
     // Offline, the check still runs, and a newer record in its answer reaches `listener.onSeek`.
@@ -55,12 +61,18 @@ export class ProgressHandle implements SessionUser {
     return this.position;
   }
 
+  /** Before `prepareLoad`, states the position on the timeline of the source that is about to load. */
+  restatePosition(position: Position): void {
+    this.session.restatePosition(position);
+  }
+
   /** Playback started, from the app or the lock screen. Checks the server, then writes at once. */
   async reportPlay(): Promise<void> {
     if (this.isPlaying || this.isClosed) return;
     this.session.notifyUsers({ type: "activated", source: this });
     this.isPlaying = true;
-    this.lastWriteTimeMs = this.getTimeMs();
+    this.session.dismissRefusal();
+    this.lastWriteTimeMs = this.lastTickTimeMs = this.session.timeMs;
     this.seekToSessionPosition();
     await this.session.checkServer(this.item);
     if (this.isPlaying) this.session.writePosition(this.item, { isForced: true });
@@ -71,19 +83,29 @@ export class ProgressHandle implements SessionUser {
     const position = createPosition(input);
     this.lastTickMs = position.positionMs ?? 0;
     if (!this.isPlaying || this.isFromBeforeSeek(position)) return;
+    if (this.isSystemSeek(position)) this.session.trackSeek(this.item, position);
+    this.lastTickTimeMs = this.session.timeMs;
     this.positionsBeforeSeekMs = [];
     this.playerPosition = position;
     this.session.setPosition(position);
 
     // The absolute value keeps writes going after the clock is set back.
-    if (Math.abs(this.getTimeMs() - this.lastWriteTimeMs) < WRITE_INTERVAL_MS) return;
-    this.lastWriteTimeMs = this.getTimeMs();
+    if (Math.abs(this.session.timeMs - this.lastWriteTimeMs) < WRITE_INTERVAL_MS) return;
+    this.lastWriteTimeMs = this.session.timeMs;
     this.session.writePosition(this.item, { isPeriodic: true });
   }
 
-  /** The user scrubbed, skipped or turned a page. Follow it with `flush` to write the position. */
+  /** The user scrubbed, skipped or chose a chapter. A large move keeps the earlier position in the history. */
   reportSeek(input: PositionInput): void {
     if (this.isClosed) return;
+    this.session.trackSeek(this.item, completePosition(this.item, createPosition(input)));
+    this.reportMove(input);
+  }
+
+  /** A page turn, or a seek that is part of playback, such as to the next file. `flush` writes it. */
+  reportMove(input: PositionInput): void {
+    if (this.isClosed) return;
+    this.session.dismissRefusal();
     this.session.notifyUsers({ type: "activated", source: this });
     this.expectSeek(completePosition(this.item, createPosition(input)));
     this.session.setPosition(this.playerPosition);
@@ -101,8 +123,21 @@ export class ProgressHandle implements SessionUser {
   }
 
   /** Seeks to `position` and keeps the current one in the history, as for "Go back" or starting over. */
-  jumpTo(position: Position): void {
-    this.session.jumpTo(this.item, position, this);
+  jumpTo(position: Position, reason: JumpReason): void {
+    this.session.jumpTo(this.item, completePosition(this.item, position), reason, this);
+  }
+
+  /** Adds a position that the reader shows, and that isn't the stored one, to the history. */
+  keepLookup(position: Position): void {
+    this.session.keepPosition(this.item, position, "lookup");
+  }
+
+  dismissRefusal(): void {
+    this.session.dismissRefusal();
+  }
+
+  dismissJump(): void {
+    this.session.dismissJump();
   }
 
   /** A reader calls this when it returns to the foreground; `reportPlay` does it for a player. */
@@ -115,6 +150,7 @@ export class ProgressHandle implements SessionUser {
     this.reportPause();
     this.isClosed = true;
     this.session.users.delete(this);
+    if (this.session.users.size === 0) this.dismissJump();
   }
 
   handleSessionEvent(event: SessionEvent): void {
@@ -136,6 +172,13 @@ export class ProgressHandle implements SessionUser {
     // For a position without a time, such as that of an unplayed item marked done, the player is at 0.
     this.positionsBeforeSeekMs.push(this.playerPosition.positionMs ?? 0, this.lastTickMs);
     this.playerPosition = target;
+  }
+
+  /** The lock screen, picture in picture and AirPlay seek the native player directly. */
+  private isSystemSeek({ positionMs }: Position): boolean {
+    const distanceMs = (positionMs ?? 0) - (this.playerPosition.positionMs ?? 0);
+    const playableMs = Math.abs(this.session.timeMs - this.lastTickTimeMs) * MAXIMUM_SPEED;
+    return distanceMs < -TICK_TOLERANCE_MS || distanceMs > playableMs + TICK_TOLERANCE_MS;
   }
 
   /** Without this check, a late tick would write the old position under the adopted session. */

@@ -1,4 +1,4 @@
-import { createPosition, type Position, type Progress } from "@mantel/contract/progress";
+import { type HistoryReason, type Position, type Progress } from "@mantel/contract/progress";
 import { atom, type PrimitiveAtom } from "jotai";
 import { ApiError } from "../../api/errors";
 import {
@@ -9,9 +9,23 @@ import {
   putProgress,
 } from "../../api/progress";
 import type { Connection } from "../connection";
+import type { PendingWrite } from "../pending-writes";
 import { writeJson } from "../storage";
-import { isNoticeableJump, isSamePosition, type ProgressItem } from "./positions";
-import { createSessionState, getSessionKey, shouldAdoptRecord, type SessionState } from "./session-state";
+import { isFinished } from "./completion";
+import { extendRun, type JumpRun } from "./jump-run";
+import { isLargeMove, isNoticeableJump, isSamePosition, isVideo, type ProgressItem } from "./positions";
+import {
+  createSessionState,
+  getSessionKey,
+  isCurrentRecord,
+  shouldAdoptRecord,
+  type SessionState,
+} from "./session-state";
+
+/** A player whose last answer is more recent than this was online, and shows a conflict itself. */
+const ONLINE_INTERVAL_MS = 30_000;
+
+export type JumpReason = Extract<HistoryReason, "jump" | "restart" | "restore">;
 
 export interface ProgressDependencies extends Pick<
   Connection,
@@ -19,7 +33,7 @@ export interface ProgressDependencies extends Pick<
 > {
   /** Gets each record that a progress route answers with. */
   onRecord?: (recordKey: string, record: Progress) => void;
-  /** Only spaces out periodic writes. Default: `Date.now`. */
+  /** Only measures intervals, such as that of periodic writes. Default: `Date.now`. */
   getTimeMs?: () => number;
 }
 
@@ -41,9 +55,13 @@ export class ProgressSession {
   readonly users = new Set<SessionUser>();
   /** Changes with each playback tick and page turn. */
   readonly stateAtom: PrimitiveAtom<SessionState>;
+  /** Where the last jump began, while players and readers offer the way back. */
+  readonly jumpOriginAtom = atom<Position | null>(null);
   /** Also the coalescing key of the session's writes. */
   private readonly storageKey: string;
   private hasUnwrittenPosition = false;
+  private jumpRun: JumpRun | null = null;
+  private lastAnswerTimeMs = -Infinity;
 
   constructor(
     private readonly dependencies: ProgressDependencies,
@@ -63,6 +81,14 @@ export class ProgressSession {
     return this.dependencies.store.get(this.dependencies.isOfflineAtom);
   }
 
+  get timeMs(): number {
+    return this.dependencies.getTimeMs?.() ?? Date.now();
+  }
+
+  get isPlaying(): boolean {
+    return [...this.users].some(({ isPlaying }) => isPlaying);
+  }
+
   notifyUsers(event: SessionEvent): void {
     for (const user of [...this.users]) user.handleSessionEvent(event);
   }
@@ -72,6 +98,26 @@ export class ProgressSession {
     if (isSamePosition(position, this.state.position)) return;
     this.hasUnwrittenPosition = true;
     this.setState({ ...this.state, position });
+  }
+
+  /** The same position, as another timeline or version states it. It needs no write. */
+  restatePosition(position: Position): void {
+    this.setState({ ...this.state, position });
+  }
+
+  /** Call it before the user's seek to `target`. It keeps where a run of seeks began, once the run leads far. */
+  trackSeek(item: ProgressItem, target: Position): void {
+    const previousRun = this.jumpRun;
+    const run = extendRun(previousRun, this.state.position, target, this.timeMs);
+    this.jumpRun = run;
+    if (!run.isLarge) return;
+    const isKept = previousRun?.isLarge && previousRun.origin === run.origin;
+    if (!isKept) this.keepPosition(item, run.origin, "jump");
+    this.offerReturn(item, run.origin, target);
+  }
+
+  keepPosition(item: ProgressItem, position: Position, reason: HistoryReason): void {
+    if (position.percent > 0) this.addHistoryEntry(item, this.dependencies.createId(), position, reason);
   }
 
   /** Does nothing for an unmoved position, unless `isForced`. */
@@ -92,12 +138,17 @@ export class ProgressSession {
   }
 
   /** Moves to a position that the user chose outside a player, and keeps the previous one in the history. */
-  jumpTo(item: ProgressItem, position: Position, source: unknown): void {
+  jumpTo(item: ProgressItem, position: Position, reason: JumpReason, source: unknown): void {
     this.notifyUsers({ type: "activated", source });
-    if (this.state.position.percent > 0 && isNoticeableJump(this.state.position, position)) {
-      this.addHistoryEntry(item, this.dependencies.createId());
+    const origin = this.state.position;
+    if (reason === "jump") this.trackSeek(item, position);
+    else {
+      this.jumpRun = null;
+      this.dismissJump();
+      if (isNoticeableJump(origin, position)) this.keepPosition(item, origin, reason);
+      if (reason === "restart" && isLargeMove(origin, position)) this.offerReturn(item, origin, position);
     }
-    this.setState({ ...this.state, position, positionBeforeAdoption: null });
+    this.setState({ ...this.state, position, positionBeforeAdoption: null, refusedPosition: null });
     this.writePosition(item, { isForced: true });
     this.notifyUsers({ type: "jumped", shouldPause: false });
   }
@@ -117,6 +168,14 @@ export class ProgressSession {
     });
   }
 
+  dismissJump(): void {
+    this.dependencies.store.set(this.jumpOriginAtom, null);
+  }
+
+  dismissRefusal(): void {
+    if (this.state.refusedPosition) this.saveState({ ...this.state, refusedPosition: null });
+  }
+
   dismissAdoption(): void {
     if (this.state.positionBeforeAdoption) this.saveState({ ...this.state, positionBeforeAdoption: null });
   }
@@ -125,35 +184,72 @@ export class ProgressSession {
   async checkServer(item: ProgressItem): Promise<void> {
     try {
       const record = await this.dependencies.client.send(getProgress(item.id));
-      this.dependencies.onRecord?.(this.recordKey, record);
-      this.reconcile(item, record);
+      this.handleAnswer(record);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
     }
   }
 
+  /** For the record that a progress route has answered with. */
+  handleAnswer(record: Progress, { isConflict = false } = {}): void {
+    this.dependencies.onRecord?.(this.recordKey, record);
+    this.reconcile({ id: record.itemId }, record, { isConflict });
+    this.lastAnswerTimeMs = this.timeMs;
+  }
+
   /** Adopts `record` if another session wrote it after this one started. */
   reconcile(item: Pick<ProgressItem, "id">, record: Progress, { isConflict = false } = {}): void {
-    if (!shouldAdoptRecord(this.state, record)) return;
+    if (!shouldAdoptRecord(this.state, record)) return this.followTimeline(record);
 
     const { pendingWrites, createId } = this.dependencies;
-    const { sessionId, sequenceNumber, position, positionBeforeAdoption } = this.state;
+    const { sessionId, sequenceNumber, position, positionBeforeAdoption, refusedPosition } = this.state;
+    const isOwnWrite = ({ coalescingKey }: PendingWrite): boolean => coalescingKey === this.storageKey;
+    const isUnsent = this.hasUnwrittenPosition || pendingWrites.getState().writes.some(isOwnWrite);
     const hasOwnPosition = sequenceNumber > 0 || this.hasUnwrittenPosition;
     const previousPosition = hasOwnPosition ? position : positionBeforeAdoption;
-    const isNoticeable = previousPosition && isNoticeableJump(previousPosition, createPosition(record));
+    const isNoticeable = previousPosition && isNoticeableJump(previousPosition, record);
+    const wasOnline = this.isPlaying && Math.abs(this.timeMs - this.lastAnswerTimeMs) < ONLINE_INTERVAL_MS;
+    const isLost = isLargeMove(position, record) || (position.completed && !record.completed);
 
-    pendingWrites.remove(({ coalescingKey }) => coalescingKey === this.storageKey);
-    if (hasOwnPosition && isNoticeable) this.addHistoryEntry(item, sessionId);
+    pendingWrites.remove(isOwnWrite);
+    if (hasOwnPosition && isNoticeable)
+      this.addHistoryEntry(item, sessionId, position, isUnsent ? "refused" : "replaced");
     this.hasUnwrittenPosition = false;
+    this.jumpRun = null;
+    this.dismissJump();
     this.saveState({
       ...createSessionState(createId(), record),
       positionBeforeAdoption: isNoticeable ? previousPosition : null,
+      refusedPosition: isUnsent && isLost && !wasOnline ? position : refusedPosition,
     });
     this.notifyUsers({ type: "jumped", shouldPause: isConflict });
   }
 
-  private addHistoryEntry(item: Pick<ProgressItem, "id">, entryId: string): void {
-    const body = { ...this.state.position, sequenceNumber: this.state.sequenceNumber + 1 };
+  /** The server moves an audiobook's record with its file, without a new `updatedAt`. */
+  private followTimeline(record: Progress): void {
+    const { positionMs, partId, partOffsetMs, percent, completed } = record;
+    if (!partId || this.hasUnwrittenPosition || this.isPlaying || !isCurrentRecord(this.state, record))
+      return;
+    const position = { ...this.state.position, positionMs, partId, partOffsetMs, percent, completed };
+    if (isSamePosition(position, this.state.position) && partId === this.state.position.partId) return;
+    this.saveState({ ...this.state, position });
+    this.notifyUsers({ type: "jumped", shouldPause: false });
+  }
+
+  /** A book offers the way back from any jump, and a video from one that completes it. */
+  private offerReturn(item: ProgressItem, origin: Position, target: Position): void {
+    const isOffered =
+      (target.completed || (!isVideo(item) && origin.percent > 0)) && !isFinished(item, origin);
+    this.dependencies.store.set(this.jumpOriginAtom, isOffered ? origin : null);
+  }
+
+  private addHistoryEntry(
+    item: Pick<ProgressItem, "id">,
+    entryId: string,
+    position: Position,
+    reason: HistoryReason,
+  ): void {
+    const body = { ...position, reason, sequenceNumber: this.state.sequenceNumber + 1 };
     this.dependencies.pendingWrites.enqueue({
       type: "progress-history",
       payload: putHistoryEntry(item.id, entryId, body),

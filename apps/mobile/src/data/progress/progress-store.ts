@@ -1,5 +1,4 @@
 import {
-  COMPLETED_PERCENT,
   createPosition,
   NO_RECORD_TIMESTAMP,
   progressSchema,
@@ -9,13 +8,15 @@ import {
 import { atom, type Atom, type Getter, type PrimitiveAtom } from "jotai";
 import type { WriteResult } from "../pending-writes";
 import { readJson } from "../storage";
-import { getProgressRecordKey, START_POSITION, type ProgressItem } from "./positions";
+import { isFinished } from "./completion";
+import { getProgressRecordKey, isVideo, START_POSITION, type ProgressItem } from "./positions";
 import { ProgressHandle, type ProgressListener } from "./progress-handle";
-import { ProgressSession, type ProgressDependencies } from "./progress-session";
+import { ProgressSession, type JumpReason, type ProgressDependencies } from "./progress-session";
 import { pruneStoredSessions, recordSessionUse } from "./session-pruning";
 import {
   createSessionState,
   getSessionKey,
+  isCurrentRecord,
   SESSION_KEY_PREFIX,
   sessionStateSchema,
   shouldAdoptRecord,
@@ -42,7 +43,7 @@ export class ProgressStore {
 
   /** Opens `item` for a player or a reader, which must close the handle. */
   open(item: ProgressItem, listener: ProgressListener): ProgressHandle {
-    return new ProgressHandle(this.getSession(item), item, listener, this.dependencies.getTimeMs ?? Date.now);
+    return new ProgressHandle(this.getSession(item), item, listener);
   }
 
   /** The item's session as of its last write, adoption or dismissed notice. A playback tick doesn't change it. */
@@ -50,18 +51,19 @@ export class ProgressStore {
     return this.getSavedStateAtom(getProgressRecordKey(item));
   }
 
-  /** `item.progress` with this device's position, unless the device has none or that record is newer. */
+  /** `item.progress` with this device's position, unless the device has none or that record is as new. */
   readCurrentProgress(get: Getter, item: ProgressItem): Progress | null {
     const state = get(this.getStateAtom(item));
     if (!state?.sequenceNumber && !state?.positionBeforeAdoption) return item.progress;
-    if (item.progress && shouldAdoptRecord(state, item.progress)) return item.progress;
+    const record = item.progress;
+    if (record && (shouldAdoptRecord(state, record) || isCurrentRecord(state, record))) return record;
     return { ...UNSENT_RECORD, itemId: item.id, ...item.progress, ...state.position };
   }
 
   /** Moves a paused player or an open reader to a newer `record`. One that plays finds it at its next write. */
   followRecord(recordKey: string, record: Progress): void {
     const session = this.sessions.get(recordKey);
-    if (!session?.users.size || [...session.users].some(({ isPlaying }) => isPlaying)) return;
+    if (!session?.users.size || session.isPlaying) return;
     session.reconcile({ id: record.itemId }, record);
   }
 
@@ -74,15 +76,17 @@ export class ProgressStore {
     this.findSession(getProgressRecordKey(item))?.dismissAdoption();
   }
 
-  /** Keeps the position, except that an item past `COMPLETED_PERCENT` can only be undone to its start. */
-  setCompleted(item: ProgressItem, completed: boolean): Promise<Position> {
-    return this.updatePosition(item, (position) =>
-      !completed && position.percent >= COMPLETED_PERCENT ? START_POSITION : { ...position, completed },
-    );
+  /** Keeps the position, except that one which would still count as done can only be undone to the start. */
+  setCompleted(item: ProgressItem, markedDone: boolean): Promise<Position> {
+    return this.updatePosition(item, "restart", (previousPosition) => {
+      const position = createPosition({ ...previousPosition, markedDone, completed: markedDone });
+      const isDone = isVideo(item) ? position.completed : isFinished(item, position);
+      return isDone && !markedDone ? START_POSITION : position;
+    });
   }
 
   restorePosition(item: ProgressItem, position: Position): Promise<Position> {
-    return this.updatePosition(item, () => createPosition(position));
+    return this.updatePosition(item, "restore", () => createPosition(position));
   }
 
   setHiddenFromContinue(item: ProgressItem, isHidden: boolean): void {
@@ -92,12 +96,13 @@ export class ProgressStore {
   /** Resolves with the position that was replaced. */
   private async updatePosition(
     item: ProgressItem,
+    reason: JumpReason,
     getPosition: (position: Position) => Position,
   ): Promise<Position> {
     const session = this.getSession(item);
     if (!session.isOffline) await session.checkServer(item);
     const previousPosition = session.state.position;
-    session.jumpTo(item, getPosition(previousPosition), this);
+    session.jumpTo(item, getPosition(previousPosition), reason, this);
     return previousPosition;
   }
 
@@ -105,10 +110,9 @@ export class ProgressStore {
     const recordKey = result?.write.coalescingKey?.slice(SESSION_KEY_PREFIX.length);
     const record = progressSchema.safeParse(result?.body).data;
     if (result?.write.type !== "progress" || recordKey === undefined || !record) return;
-    this.dependencies.onRecord?.(recordKey, record);
-    this.findSession(recordKey)?.reconcile({ id: record.itemId }, record, {
-      isConflict: result.error !== null,
-    });
+    const session = this.findSession(recordKey);
+    if (session) session.handleAnswer(record, { isConflict: result.error !== null });
+    else this.dependencies.onRecord?.(recordKey, record);
   }
 
   private getSavedStateAtom(recordKey: string): PrimitiveAtom<SessionState | null> {

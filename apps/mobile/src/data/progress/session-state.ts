@@ -22,6 +22,8 @@ export const sessionStateSchema = z.object({
   position: positionSchema,
   /** Where this device was before it adopted another's record, until the user answers the notice. */
   positionBeforeAdoption: positionSchema.nullable(),
+  /** The position that this device couldn't send in time, until the user continues from it or from the record. */
+  refusedPosition: positionSchema.nullable().default(null),
 });
 export type SessionState = z.infer<typeof sessionStateSchema>;
 
@@ -32,6 +34,7 @@ export function createSessionState(sessionId: string, record: Progress | null): 
     clientSessionStartedAt: record?.updatedAt ?? NO_RECORD_TIMESTAMP,
     position: record ? createPosition(record) : START_POSITION,
     positionBeforeAdoption: null,
+    refusedPosition: null,
   };
 }
 
@@ -39,4 +42,10 @@ export function shouldAdoptRecord(state: SessionState, record: Progress): boolea
   // The session's own record is ahead of it only when the device was restored from a backup.
   if (record.sessionId === state.sessionId) return (record.sequenceNumber ?? 0) > state.sequenceNumber;
   return Date.parse(record.updatedAt) > Date.parse(state.clientSessionStartedAt);
+}
+
+/** Whether `record` is the session's last write, or the record that it started from if it has none. */
+export function isCurrentRecord(state: SessionState, record: Progress): boolean {
+  if (state.sequenceNumber === 0) return record.updatedAt === state.clientSessionStartedAt;
+  return record.sessionId === state.sessionId && record.sequenceNumber === state.sequenceNumber;
 }

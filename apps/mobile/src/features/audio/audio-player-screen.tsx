@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useItem } from "../../data/use-items";
 import { useItemNavigation } from "../../items/item-navigation";
 import { joinMetadataFields } from "../../items/item-text";
-import { AdoptionNotice } from "../../items/playback/adoption-notice";
+import { PositionNotice } from "../../items/playback/position-notice";
 import { bookAtom, chapterAtom, nowPlayingAtom, type NowPlaying } from "../../media/audio/audio-state";
 import { IconButton } from "../../ui/button";
 import { useBottomInset, useIsCompactLayout, useLayout } from "../../ui/layout";
@@ -77,7 +77,7 @@ export function AudioPlayerScreen(): ReactNode {
       <TransportControls isBook={nowPlaying.isBook} />
       {book && <ReadFromHere audiobook={book.item} />}
       <PlayerOptions />
-      {book && <AdoptionNotice item={book.item} handle={book.progress} style={styles.notice} />}
+      {book && <PositionNotice item={book.item} handle={book.progress} style={styles.notice} />}
     </>
   );
   const title = (

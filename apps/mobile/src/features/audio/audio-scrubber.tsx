@@ -1,7 +1,7 @@
-import { useAtomValue } from "jotai";
-import { useState, type ComponentProps, type ReactNode } from "react";
+import { useAtomValue, useSetAtom } from "jotai";
+import { useEffect, useState, type ComponentProps, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { isFinished } from "../../data/progress/positions";
+import { isAtEnd } from "../../data/progress/completion";
 import { formatTimecode } from "../../items/format-position";
 import { formatDuration } from "../../items/item-text";
 import { formatAudioStream } from "../../items/playback/audio-text";
@@ -16,9 +16,11 @@ import {
   type NowPlaying,
 } from "../../media/audio/audio-state";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
+import { FILE_GONE_MESSAGE } from "../../media/failure-text";
 import { Badge } from "../../ui/badge";
 import { Slider } from "../../ui/slider";
 import { CompactText } from "../../ui/text";
+import { dismissToastAtom } from "../../ui/toast";
 import { spacing } from "../../ui/tokens";
 
 const ACCESSIBILITY_STEP_MS = 15_000;
@@ -38,6 +40,9 @@ function PlaybackSummary({ positionMs }: { positionMs: number }): ReactNode {
   const failure = useAtomValue(failureAtom);
   const isPlaying = useAtomValue(isPlayingAtom);
   const isBuffering = useAtomValue(isBufferingAtom);
+  const dismissToast = useSetAtom(dismissToastAtom);
+  // Its toast has no action, so here it would only repeat the label.
+  useEffect(() => void (failure === FILE_GONE_MESSAGE && dismissToast()), [failure, dismissToast]);
   if (failure)
     return (
       <Label color="danger" align="center">
@@ -48,7 +53,8 @@ function PlaybackSummary({ positionMs }: { positionMs: number }): ReactNode {
   if (!book) return <StreamBadge />;
   const { durationMs, progress } = book.item;
   const remainingMs = ((durationMs ?? 0) - positionMs) / speed;
-  if (remainingMs <= 0 || (!isPlaying && progress && isFinished(progress))) return <Label>Finished</Label>;
+  if (remainingMs <= 0 || (!isPlaying && progress && isAtEnd(book.item, progress)))
+    return <Label>Finished</Label>;
   return <Label>{`${formatDuration(remainingMs)} left in book`}</Label>;
 }
 

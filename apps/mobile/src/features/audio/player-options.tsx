@@ -3,24 +3,40 @@ import { useAtomValue } from "jotai";
 import List from "lucide-react-native/icons/list";
 import ListMusic from "lucide-react-native/icons/list-music";
 import Moon from "lucide-react-native/icons/moon";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatTimecode } from "../../items/format-position";
 import { formatSpeed } from "../../items/playback/audio-text";
 import { bookAtom, remainingMsAtom, sleepTimerAtom, speedAtom } from "../../media/audio/audio-state";
 import type { SleepTimer } from "../../media/audio/sleep-timer";
+import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { Button, IconButton } from "../../ui/button";
 import { useIsCompactLayout } from "../../ui/layout";
 import { spacing } from "../../ui/tokens";
 import { RepeatButton } from "./controls";
 
 const PILL_PROPS = { variant: "secondary", size: "medium" } as const;
+const CLOCK_INTERVAL_MS = 500;
 const openSleepTimer = (): void => router.push("/sleep-timer");
+
+/** A deadline also approaches while playback is paused, and so without ticks. */
+function useCurrentTimeMs(): number {
+  const [timeMs, setTimeMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setTimeMs(Date.now()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return timeMs;
+}
 
 function SleepCountdown({ timer }: { timer: SleepTimer }): ReactNode {
   const remainingMs = useAtomValue(remainingMsAtom);
   const isCompactLayout = useIsCompactLayout();
-  const label = formatTimecode(timer.type === "deadline" ? timer.deadlineMs - Date.now() : remainingMs);
+  const engine = useAudioEngine();
+  const timeMs = useCurrentTimeMs();
+  const isOverdue = timer.type === "deadline" && timeMs >= timer.deadlineMs;
+  useEffect(() => void (isOverdue && engine.applySleepTimer()), [isOverdue, engine]);
+  const label = formatTimecode(timer.type === "deadline" ? timer.deadlineMs - timeMs : remainingMs);
   return (
     <Button
       size="medium"

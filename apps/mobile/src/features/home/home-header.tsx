@@ -12,6 +12,7 @@ import { ThemeProvider } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 import { TOP_BAR_HEIGHT } from "../../ui/top-bar";
 import { HomeHero } from "./home-hero";
+import { RefusalCallouts } from "./refusal-callouts";
 
 const renderContinueCard = (item: Item, width: number): ReactElement => (
   <ContinueCard item={item} width={width} />
@@ -30,6 +31,7 @@ export function HomeHeader({ home, featuredItems }: HomeHeaderProps): ReactNode 
       <HomeHero items={featuredItems} />
       {isPhone && <KindTabs home={home} isOverHero={featuredItems.length > 0} />}
       <CardRow title="Continue" entries={home.continueItems} shape="wide" renderCard={renderContinueCard} />
+      <RefusalCallouts continueItems={home.continueItems} />
       <CardRow title="Next up" entries={home.nextEpisodes} shape="wide" renderCard={renderContinueCard} />
     </>
   );

@@ -13,6 +13,7 @@ import { ItemCard } from "../../items/cards/item-card";
 import { KINDS } from "../../items/kinds";
 import { useLayout, type CardShape } from "../../ui/layout";
 import { Screen } from "../../ui/screen";
+import { RefusalCallouts } from "./refusal-callouts";
 import { Spotlight, SPOTLIGHT_HEIGHT } from "./television-spotlight";
 
 interface Row {
@@ -20,11 +21,18 @@ interface Row {
   title: string;
   shape: CardShape;
   entries: (Item | Collection)[];
+  footer?: ReactNode;
 }
 
 function listRows(home: Home, collections: Collection[]): Row[] {
   const rows: Row[] = [
-    { key: "continue", title: "Continue", shape: "wide", entries: home.continueItems },
+    {
+      key: "continue",
+      title: "Continue",
+      shape: "wide",
+      entries: home.continueItems,
+      footer: <RefusalCallouts continueItems={home.continueItems} />,
+    },
     { key: "next", title: "Next up", shape: "wide", entries: home.nextEpisodes },
     ...home.recentlyAdded.map(({ library, items }) => ({
       key: library.id,
@@ -61,7 +69,7 @@ export function TelevisionHome({ home }: { home: Home }): ReactNode {
   }, [focus, rowOffsets, isMotionReduced]);
 
   const renderRow = useCallback(
-    ({ key, title, shape, entries }: Row) => (
+    ({ key, title, shape, entries, footer }: Row) => (
       <View key={key} onLayout={({ nativeEvent }) => rowOffsets.set(key, nativeEvent.layout.y)}>
         <CardRow
           title={title}
@@ -73,6 +81,7 @@ export function TelevisionHome({ home }: { home: Home }): ReactNode {
             </CardFocusContext>
           )}
         />
+        {footer}
       </View>
     ),
     [rowOffsets],

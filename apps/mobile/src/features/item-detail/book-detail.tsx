@@ -7,6 +7,7 @@ import { PagedList } from "../../items/cards/paged-list";
 import { calculateChapterProgress } from "../../items/chapter-progress";
 import { formatDuration, formatSeriesPosition, joinMetadataFields } from "../../items/item-text";
 import { KINDS } from "../../items/kinds";
+import { RefusedPositionCard } from "../../items/playback/refused-position-notice";
 import type { DetailProps } from "../../items/states/detail-loader";
 import { formatVersionDetails } from "../../items/version-text";
 import { useLayout } from "../../ui/layout";
@@ -45,6 +46,7 @@ function BookSummary({ item }: Pick<DetailProps, "item">): ReactNode {
     <>
       <DetailHero item={item}>
         <BookProgressCard item={item} />
+        <RefusedPositionCard item={item} />
         <SecondaryActions item={item} />
         {!isPhone && credits}
       </DetailHero>

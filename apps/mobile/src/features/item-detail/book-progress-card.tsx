@@ -9,6 +9,7 @@ import { isMappingApproximate } from "../../items/approximate-notice";
 import { calculateChapterProgress } from "../../items/chapter-progress";
 import { formatRemaining, getProgressFraction, isCompleted } from "../../items/item-text";
 import { KINDS } from "../../items/kinds";
+import { useRefusedPosition } from "../../items/playback/refused-position";
 import { Button } from "../../ui/button";
 import { Icon } from "../../ui/icon";
 import { useHasLargeText } from "../../ui/layout";
@@ -28,6 +29,7 @@ const OTHER_EDITIONS = {
 export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  const refusedPosition = useRefusedPosition(item);
   const isShared = item.linkMode === "shared";
   const { boundaries, currentChapter } = calculateChapterProgress(item);
   const otherEdition = OTHER_EDITIONS[KINDS[item.kind].activity === "read" ? "ebook" : "audiobook"];
@@ -59,7 +61,21 @@ export function BookProgressCard({ item }: { item: ItemDetail }): ReactNode {
             </Text>
             <Footnote>{formatRemaining(item)}</Footnote>
           </View>
-          <ProgressBar fraction={fraction} boundaries={boundaries} height={5} />
+          <View style={styles.bar}>
+            <ProgressBar fraction={fraction} boundaries={boundaries} height={5} />
+            {refusedPosition && (
+              <View
+                style={[
+                  styles.marker,
+                  {
+                    left: `${refusedPosition.percent}%`,
+                    backgroundColor: colors.info,
+                    borderColor: colors.surface,
+                  },
+                ]}
+              />
+            )}
+          </View>
           {isShared && (
             <View style={styles.line}>
               <Icon icon={Link} size={14} color="textSecondary" />
@@ -90,5 +106,14 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
   line: { flexDirection: "row", alignItems: "center", gap: 6 },
   fill: { flex: 1 },
+  bar: { justifyContent: "center" },
+  marker: {
+    position: "absolute",
+    width: 13,
+    height: 13,
+    marginLeft: -6.5,
+    borderWidth: 2,
+    borderRadius: radii.round,
+  },
   buttons: { gap: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { useDoneAction } from "../../items/actions/done-action";
 import { AddToQueueButton } from "../../items/actions/queue-actions";
 import { getStartButton, useStartItem } from "../../items/actions/start-item";
 import { openAddToCollection } from "../../items/item-navigation";
-import { formatRemaining, getProgressFraction } from "../../items/item-text";
+import { formatRemaining, getResumeFraction } from "../../items/item-text";
 import { Button, IconButton } from "../../ui/button";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Footnote } from "../../ui/text";
@@ -21,7 +21,7 @@ export function StartActions({ item, versionId }: { item: Item; versionId?: stri
   return (
     <ActionRow>
       <Button {...getStartButton(item)} onPress={() => startItem(item, { versionId })} fillsRow />
-      {getProgressFraction(item) !== null && (
+      {getResumeFraction(item) !== null && (
         <IconButton
           label="Start over"
           icon={RotateCcw}
@@ -69,12 +69,12 @@ export function SecondaryActions({ item }: { item: Item }): ReactNode {
 }
 
 export function RemainingBar({ item }: { item: Item }): ReactNode {
-  const fraction = getProgressFraction(item);
+  const fraction = getResumeFraction(item);
   if (fraction === null) return null;
   return (
     <View style={styles.remaining}>
       <ProgressBar fraction={fraction} style={styles.fill} />
-      <Footnote>{formatRemaining(item)}</Footnote>
+      <Footnote>{formatRemaining(item, fraction)}</Footnote>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Item } from "@mantel/contract/items";
-import type { HistoryEntry } from "@mantel/contract/progress";
+import type { HistoryEntry, Position } from "@mantel/contract/progress";
 import type { ReactNode } from "react";
 import { getHistory } from "../../api/progress";
 import { useAccount } from "../../data/account-provider";
@@ -7,6 +7,7 @@ import { isNoticeableJump } from "../../data/progress/positions";
 import { useItem } from "../../data/use-items";
 import { useQuery } from "../../data/use-query";
 import { formatPosition } from "../../items/format-position";
+import { KINDS } from "../../items/kinds";
 import { InlineError } from "../../items/states/inline-error";
 import { ListGroup, ListRow } from "../../ui/list";
 import { goBack } from "../../ui/navigation";
@@ -18,8 +19,13 @@ import { radii } from "../../ui/tokens";
 
 const REASON_LABELS: Record<HistoryEntry["reason"], string> = {
   replaced: "Before another device took over",
-  refused: "From a device that was out of date",
-  saved: "Before a jump",
+  refused: "Not applied: another device had moved on",
+  merged: "From another copy or edition",
+  jump: "Before a jump",
+  restart: "Before starting over",
+  restore: "Before going to an earlier position",
+  lookup: "A page you looked up",
+  saved: "An earlier position",
 };
 
 function describeEntry({ reason, createdAt }: HistoryEntry): string {
@@ -31,33 +37,37 @@ function HistoryList({ item, entries }: { item: Item; entries: HistoryEntry[] })
   const store = useAccount().progress;
   const showToast = useToast();
   const { progress } = item;
+  const describePosition = (position: Position): string =>
+    formatPosition(position, KINDS[item.kind].activity === "read");
   const earlierEntries = entries.filter((entry) => !progress || isNoticeableJump(entry, progress));
 
   async function restoreEntry(entry: HistoryEntry): Promise<void> {
     goBack();
-    await store.restorePosition(item, entry);
-    showToast({ message: `Moved to ${formatPosition(entry)}` });
+    // The user wants the position, and not its done mark, with which the item would start over.
+    await store.restorePosition(item, { ...entry, completed: false, markedDone: false });
+    showToast({ message: `Moved to ${describePosition(entry)}` });
   }
 
   return (
     <>
       {progress && (
         <ListGroup isTranslucent>
-          <ListRow title={formatPosition(progress)} subtitle="Where you are now" />
+          <ListRow title={describePosition(progress)} subtitle="Where you are now" />
         </ListGroup>
       )}
       {earlierEntries.length === 0 ? (
         <Text color="textSecondary">
-          No earlier positions yet. When another device moves your place, the old one is kept here.
+          No earlier positions yet. When you jump, or another device moves your place, the old one is kept
+          here.
         </Text>
       ) : (
         <ListGroup title="Earlier" isTranslucent>
           {earlierEntries.map((entry) => (
             <ListRow
               key={entry.id}
-              title={formatPosition(entry)}
+              title={describePosition(entry)}
               subtitle={describeEntry(entry)}
-              label={`Restore ${formatPosition(entry)}, ${describeEntry(entry)}`}
+              label={`Restore ${describePosition(entry)}, ${describeEntry(entry)}`}
               trailing={
                 <Text variant="bodyMedium" weight="semibold" color="accent">
                   Restore

@@ -10,7 +10,7 @@ import type { ReactNode } from "react";
 import { useItem, useStoredItem } from "../../data/use-items";
 import { useDoneAction } from "../../items/actions/done-action";
 import { useQueueActions } from "../../items/actions/queue-actions";
-import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { getStartButton, useItemWithCredits, useStartItem } from "../../items/actions/start-item";
 import { useProgressActions } from "../../items/actions/use-progress-actions";
 import { ItemThumbnail } from "../../items/cards/item-row";
 import { openAddToCollection, openItem } from "../../items/item-navigation";
@@ -18,7 +18,7 @@ import {
   formatByline,
   formatRemaining,
   getKindLabel,
-  getProgressFraction,
+  getResumeFraction,
   joinMetadataFields,
 } from "../../items/item-text";
 import { KINDS } from "../../items/kinds";
@@ -32,7 +32,7 @@ function useItemActions(item: Item, isOverDetail: boolean): MenuAction[] {
   const getQueueActions = useQueueActions();
   const getDoneAction = useDoneAction();
   const { activity, keepsProgress, childKind, isShownInParent } = KINDS[item.kind];
-  const isStarted = keepsProgress && getProgressFraction(item) !== null;
+  const isStarted = keepsProgress && getResumeFraction(item) !== null;
   const hasTracks = activity === "music" && childKind !== undefined;
   const hasDetail = activity !== "view" && !isShownInParent;
   const isOnScreen = activity === "view" && isShownInParent && isOverDetail;
@@ -49,7 +49,12 @@ function useItemActions(item: Item, isOverDetail: boolean): MenuAction[] {
     hasDetail && !isOverDetail && { label: "Details", icon: Info, onPress: () => openItem(item) },
     { label: "Add to collection", icon: Plus, onPress: () => openAddToCollection(item) },
     keepsProgress && getDoneAction(item),
-    isStarted && { label: "Remove from Continue", icon: EyeOff, onPress: () => removeFromContinue(item) },
+    isStarted &&
+      !item.progress?.completed && {
+        label: "Remove from Continue",
+        icon: EyeOff,
+        onPress: () => removeFromContinue(item),
+      },
     keepsProgress &&
       item.progress !== null && {
         label: "Earlier positions",
@@ -76,7 +81,7 @@ export function ItemActionsSheet({ itemId, isOverDetail }: ItemActionsSheetProps
 }
 
 function LoadedSheet({ item, isOverDetail }: { item: Item; isOverDetail: boolean }): ReactNode {
-  const actions = useItemActions(item, isOverDetail);
+  const actions = useItemActions(useItemWithCredits(item), isOverDetail);
   return (
     <Sheet
       title={item.title}

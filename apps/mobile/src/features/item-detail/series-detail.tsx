@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useItemPages } from "../../data/use-items";
 import { AddToCollectionButton } from "../../items/actions/add-to-collection-button";
 import { useDoneAction } from "../../items/actions/done-action";
-import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { getStartButton, useItemWithCredits, useStartItem } from "../../items/actions/start-item";
 import { RowsSkeleton } from "../../items/cards/card-skeletons";
 import { PagedList } from "../../items/cards/paged-list";
 import { formatEpisodeCode, formatLength, isCompleted, joinMetadataFields } from "../../items/item-text";
@@ -63,7 +63,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
   const season = seasons.data?.find(({ id }) => id === selectedSeasonId);
 
   const startTarget = series.nextItem ?? (isCompleted(series) ? episodes.data?.[0] : undefined) ?? series;
-  const startButton = getStartButton(startTarget);
+  const startButton = getStartButton(useItemWithCredits(startTarget));
 
   const header = (
     <>

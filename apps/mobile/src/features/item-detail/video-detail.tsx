@@ -1,9 +1,12 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatDuration, joinMetadataFields } from "../../items/item-text";
 import { hasWideArtwork } from "../../items/kinds";
+import { RefusedPositionCard } from "../../items/playback/refused-position-notice";
 import type { DetailProps } from "../../items/states/detail-loader";
 import { formatVersionDetails, formatVersionTitle, getVersionBadges } from "../../items/version-text";
+import { findPositionVersion, isOfAnotherCut } from "../../media/video/video-start";
 import { Columns } from "../../ui/columns";
 import { useLayout } from "../../ui/layout";
 import { ListGroup, ListRow, RadioRow } from "../../ui/list";
@@ -15,13 +18,15 @@ import { DetailHero } from "./detail-hero";
 import { EpisodeRow } from "./episode-row";
 import { PhoneOverview } from "./overview";
 
-/** A movie or an episode. Until the user picks a version, the server chooses the best one for the device. */
+/** A movie or an episode. Until the user picks a version, the server chooses the device's best of the position's edition. */
 export function VideoDetail({ item, query }: DetailProps): ReactNode {
   const [selectedVersionId, setSelectedVersionId] = useState<string>();
   const isPhone = useLayout().formFactor === "phone";
   const { versions, seriesId, seriesTitle, nextItem } = item;
   const selectedVersion = versions.find(({ id }) => id === selectedVersionId);
-  const displayedVersion = selectedVersion ?? versions[0];
+  const displayedVersion = selectedVersion ?? findPositionVersion(item, item.progress) ?? versions[0];
+  const hasPosition = item.progress && !isOfAnotherCut(item, item.progress, displayedVersion);
+  const versionItem = hasPosition ? item : { ...item, progress: null };
   const seriesLink =
     seriesId && seriesTitle
       ? { label: seriesTitle, onPress: () => router.push(`/item/${seriesId}?seasonId=${item.parentId}`) }
@@ -30,13 +35,14 @@ export function VideoDetail({ item, query }: DetailProps): ReactNode {
   return (
     <ScrollingDetail item={item} query={query}>
       <DetailHero
-        item={item}
+        item={{ ...item, durationMs: displayedVersion?.durationMs ?? item.durationMs }}
         height={hasWideArtwork(item) ? 400 : 480}
         parentLink={seriesLink}
         badges={getVersionBadges(displayedVersion)}
       >
-        <StartActions item={item} versionId={selectedVersion?.id} />
-        <RemainingBar item={item} />
+        <StartActions item={versionItem} versionId={selectedVersion?.id} />
+        <RemainingBar item={versionItem} />
+        <RefusedPositionCard item={item} />
         {!isPhone && <SecondaryActions item={item} />}
       </DetailHero>
       <DetailBody>
@@ -52,7 +58,10 @@ export function VideoDetail({ item, query }: DetailProps): ReactNode {
                 {versions.map((version) => {
                   const texts = {
                     title: formatVersionTitle(version),
-                    subtitle: formatVersionDetails(version),
+                    subtitle: joinMetadataFields(
+                      versions.length > 1 && version.durationMs && formatDuration(version.durationMs),
+                      formatVersionDetails(version),
+                    ),
                   };
                   return versions.length === 1 ? (
                     <ListRow key={version.id} {...texts} />

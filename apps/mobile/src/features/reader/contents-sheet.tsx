@@ -20,8 +20,8 @@ export function ContentsSheet({ reader, item }: ReaderProps): ReactNode {
   const { chapterIndex, chapterStarts } = useAtomValue(reader.locationAtom);
   const list = useRef<FlashListRef<Chapter>>(null);
   const hasOwnList = item.chapters.length > SHORT_LIST_LENGTH;
-  const startLabels = chapterStarts.map(
-    reader.type === "epub" ? formatPercent : (index) => String(index + 1),
+  const startLabels = chapterStarts.map((start) =>
+    reader.type === "epub" ? formatPercent(reader.calculatePercentAt(start)) : String(start + 1),
   );
 
   /** Marked with a dot, because a number would count front matter and subsections too. */
@@ -36,7 +36,7 @@ export function ContentsSheet({ reader, item }: ReaderProps): ReactNode {
         marker={<View style={[styles.dot, { backgroundColor }]} />}
         detail={startLabels[chapter.index]}
         onPress={() => {
-          reader.goToChapter(chapter.index);
+          reader.goToChapter(chapter.index, "lookup");
           goBack();
         }}
       />

@@ -3,7 +3,7 @@ import List from "lucide-react-native/icons/list";
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AdoptionNotice } from "../../items/playback/adoption-notice";
+import { AdoptionNotice } from "../../items/playback/position-notice";
 import { HEADER_HEIGHT } from "../../items/viewer/reader-chrome";
 import { IconButton } from "../../ui/button";
 import { spacing } from "../../ui/tokens";

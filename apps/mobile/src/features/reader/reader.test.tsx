@@ -8,7 +8,7 @@ import { renderApp } from "../../../test/render-app";
 
 const BOOK = createItemDetail({ id: "book", kind: "ebook", format: "epub", progress: null });
 const POSITION = { locator: "epubcfi(/6/4!/4/2)", percent: 40, chapterIndex: 1, chapterFraction: 0.5 };
-const PAGE_TURN = { type: "located", position: POSITION, remainingPageCount: 2, isUserAction: true };
+const PAGE_TURN = { type: "located", position: POSITION, remainingPageCount: 2, cause: "turn" };
 
 let writes;
 
@@ -53,7 +53,7 @@ test("a relayout doesn't replace the position of a page turn", async () => {
   const { emitEvent } = await openBook();
   emitEvent(PAGE_TURN);
 
-  emitEvent({ ...PAGE_TURN, position: { ...POSITION, percent: 39 }, isUserAction: false });
+  emitEvent({ ...PAGE_TURN, position: { ...POSITION, percent: 39 }, cause: null });
 
   moveToBackground();
   await waitFor(() => expect(writes).toMatchObject([POSITION]));

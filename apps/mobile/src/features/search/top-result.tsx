@@ -2,7 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { getStartButton, useItemWithCredits, useStartItem } from "../../items/actions/start-item";
 import { Artwork } from "../../items/artwork/artwork";
 import { ItemArtwork } from "../../items/cards/item-card";
 import { openItem, useItemNavigation } from "../../items/item-navigation";
@@ -23,6 +23,7 @@ export function TopResult({ item }: { item: Item }): ReactNode {
   const { formFactor, gutter, isWide } = useLayout();
   const { openItemActions } = useItemNavigation();
   const startItem = useStartItem();
+  const startButton = getStartButton(useItemWithCredits(item));
   const subtitle = joinMetadataFields(getKindLabel(item.kind), formatByline(item));
   const aspectRatio = ASPECT_RATIOS[KINDS[item.kind].shape];
   const artwork =
@@ -63,12 +64,7 @@ export function TopResult({ item }: { item: Item }): ReactNode {
             </Text>
             <Footnote numberOfLines={2}>{subtitle}</Footnote>
           </View>
-          <Button
-            {...getStartButton(item)}
-            size="medium"
-            onPress={() => startItem(item)}
-            style={styles.start}
-          />
+          <Button {...startButton} size="medium" onPress={() => startItem(item)} style={styles.start} />
         </View>
         {isWide && item.overview ? (
           <Text color="textSecondary" numberOfLines={4} style={[styles.inert, styles.overview]}>

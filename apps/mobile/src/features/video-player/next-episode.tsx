@@ -1,12 +1,13 @@
 import type { Item } from "@mantel/contract/items";
 import { router } from "expo-router";
-import Play from "lucide-react-native/icons/play";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { getStartButton, useItemWithCredits } from "../../items/actions/start-item";
 import { Artwork } from "../../items/artwork/artwork";
 import { formatEpisodeCode, formatLength, joinMetadataFields } from "../../items/item-text";
+import { PositionNotice } from "../../items/playback/position-notice";
 import { usePositionValue, useVideo } from "../../media/video/use-video";
 import { Button } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
@@ -46,7 +47,8 @@ export function NextEpisodeButton(): ReactNode {
 }
 
 export function UpNext({ nextItem }: { nextItem: Item }): ReactNode {
-  const { playback } = useVideo();
+  const { item, playback } = useVideo();
+  const startButton = getStartButton(useItemWithCredits(nextItem));
   const { width, isWideLandscape } = useLayout();
   const stillWidth = Math.round(width * (isWideLandscape ? 0.42 : 0.34));
   return (
@@ -67,10 +69,8 @@ export function UpNext({ nextItem }: { nextItem: Item }): ReactNode {
           ) : null}
           <View style={styles.actions}>
             <Button
-              label="Play"
-              accessibilityLabel="Play next episode"
-              icon={Play}
-              iconFilled
+              {...startButton}
+              accessibilityLabel={`${startButton.label} next episode`}
               size="medium"
               onPress={() => playEpisode(nextItem)}
             />
@@ -84,6 +84,7 @@ export function UpNext({ nextItem }: { nextItem: Item }): ReactNode {
           </View>
         </View>
       </ScrollView>
+      <PositionNotice item={item} handle={playback.progress} style={styles.notice} />
       <CloseButtonLayer />
     </>
   );
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxl,
     padding: spacing.xxxl,
   },
+  notice: { position: "absolute", top: spacing.xl },
   texts: { flexShrink: 1, maxWidth: 400, gap: 6 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -5,8 +5,15 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import ServerCrash from "lucide-react-native/icons/server-crash";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { ApiError, getErrorMessage, isConnectionError, isFileUnavailable } from "../../api/errors";
+import {
+  ApiError,
+  getErrorMessage,
+  isConnectionError,
+  isFileUnavailable,
+  isNotFound,
+} from "../../api/errors";
 import { useIsOffline } from "../../data/account-provider";
+import { FILE_GONE_MESSAGE } from "../../media/failure-text";
 import { useLayout } from "../../ui/layout";
 import { ErrorState } from "../../ui/state-view";
 import { useTheme } from "../../ui/theme";
@@ -40,6 +47,9 @@ function describeFailure(
   }
   if (isFileUnavailable(error)) {
     return { icon: FileX, title: getErrorMessage(error), message: "Your place is saved." };
+  }
+  if (isNotFound(error)) {
+    return { icon: FileX, title: FILE_GONE_MESSAGE, message: "Your place is saved, in case it comes back." };
   }
   if (apiError?.kind === "server") {
     return { icon: ServerCrash, title: getErrorMessage(error), message: "Your place is saved." };

@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatByline } from "../../items/item-text";
-import { AdoptionNotice } from "../../items/playback/adoption-notice";
+import { PositionNotice } from "../../items/playback/position-notice";
 import { useVideo } from "../../media/video/use-video";
 import type { VideoState } from "../../media/video/video-controller";
 import { NextEpisodeButton } from "./next-episode";
@@ -60,7 +60,7 @@ export function PlayerControls({ onPictureInPicture }: { onPictureInPicture?: ()
             {source && <PlayerActions onPictureInPicture={onPictureInPicture} />}
           </PlayerHeader>
         )}
-        <AdoptionNotice item={item} handle={playback.progress} style={styles.notice} />
+        <PositionNotice item={item} handle={playback.progress} style={styles.notice} />
         <View style={styles.footer}>
           {!isScrubbing && <NextEpisodeButton />}
           {isVisible && (

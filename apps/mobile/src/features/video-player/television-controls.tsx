@@ -6,7 +6,7 @@ import Play from "lucide-react-native/icons/play";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatByline, joinMetadataFields } from "../../items/item-text";
-import { AdoptionNotice } from "../../items/playback/adoption-notice";
+import { PositionNotice } from "../../items/playback/position-notice";
 import { useVideo } from "../../media/video/use-video";
 import { useBackAction } from "../../ui/back-action";
 import { RemoteSurface } from "../../ui/focus/remote-surface";
@@ -116,7 +116,7 @@ export function TelevisionControls(): ReactNode {
         {!isCovered && state === "loading" && <BufferingIndicator />}
       </View>
       <PlayerFrame>
-        <AdoptionNotice item={item} handle={playback.progress} />
+        <PositionNotice item={item} handle={playback.progress} />
         {controls.isVisible && (
           <View
             style={[styles.footer, isCovered && styles.invisible]}

@@ -8,10 +8,12 @@ import Play from "lucide-react-native/icons/play";
 import { getErrorMessage } from "../../api/errors";
 import { getItem } from "../../api/items";
 import { useAccount } from "../../data/account-provider";
+import { isVideo } from "../../data/progress/positions";
+import { useItem } from "../../data/use-items";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
 import { useToast } from "../../ui/toast";
 import { openItem } from "../item-navigation";
-import { getProgressFraction } from "../item-text";
+import { getResumeFraction } from "../item-text";
 import { KINDS, type Activity } from "../kinds";
 
 const PLAY_BUTTON = { label: "Play", resumeLabel: "Resume", icon: Play, iconFilled: true };
@@ -71,8 +73,14 @@ export function useStartItem(): (item: Item, options?: StartOptions) => void {
   return startItem;
 }
 
+/** `item` with its chapters, where they decide between Play and Resume: those of a completed video may name its credits. */
+export function useItemWithCredits(item: Item): Item {
+  const isUndecided = isVideo(item) && item.progress?.completed && getResumeFraction(item) !== null;
+  return useItem(isUndecided ? item.id : null, { isRevalidated: false }).data ?? item;
+}
+
 /** The label and icon of the button that starts `item`, as props for `Button`. */
 export function getStartButton(item: Item): { label: string; icon: LucideIcon; iconFilled: boolean } {
   const { resumeLabel, ...button } = START_BUTTONS[KINDS[item.kind].activity];
-  return getProgressFraction(item) === null ? button : { ...button, label: resumeLabel };
+  return getResumeFraction(item) === null ? button : { ...button, label: resumeLabel };
 }

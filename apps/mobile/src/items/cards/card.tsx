@@ -3,7 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { useHasLargeText } from "../../ui/layout";
 import { FocusRing, Pressable } from "../../ui/pressable";
 import { Caption, Text } from "../../ui/text";
+import { ThemeProvider } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
+import { REFUSAL_STATUS, RefusalBadge } from "../playback/refusal-badge";
 
 /** Called when the card inside gains focus. */
 export const CardFocusContext = createContext<(() => void) | undefined>(undefined);
@@ -15,6 +17,8 @@ interface CardProps {
   subtitle: string;
   /** A state that only the artwork shows, for screen readers. */
   status?: string;
+  /** Marks the artwork: this device's position in the item was refused. */
+  hasRefusal?: boolean;
   width: number;
   radius?: number;
   titleLineCount?: number;
@@ -32,6 +36,7 @@ export function Card({
   title,
   subtitle,
   status,
+  hasRefusal,
   width,
   radius = radii.poster,
   titleLineCount = 1,
@@ -49,7 +54,7 @@ export function Card({
     <Pressable
       testID="card"
       role="button"
-      label={[title, subtitle, status].filter(Boolean).join(", ")}
+      label={[title, subtitle, status, hasRefusal && REFUSAL_STATUS].filter(Boolean).join(", ")}
       focusEffect="scale"
       focusPriority="high"
       onFocus={onFocus}
@@ -61,6 +66,11 @@ export function Card({
         <>
           <View>
             {children}
+            {hasRefusal && (
+              <ThemeProvider name="artwork">
+                <RefusalBadge size={24} style={styles.badge} />
+              </ThemeProvider>
+            )}
             {isFocused && <FocusRing radius={radius} />}
           </View>
           <View style={[styles.caption, { marginTop: captionOffset, paddingRight: captionInset }]}>
@@ -77,4 +87,7 @@ export function Card({
   );
 }
 
-const styles = StyleSheet.create({ caption: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  caption: { paddingTop: spacing.sm },
+  badge: { position: "absolute", top: 5, right: 5 },
+});

@@ -17,6 +17,7 @@ import { calculateChapterProgress } from "../chapter-progress";
 import { useItemNavigation } from "../item-navigation";
 import { formatEpisodeCode, formatRemaining, getProgressFraction, joinMetadataFields } from "../item-text";
 import { ASPECT_RATIOS, hasWideArtwork, KINDS } from "../kinds";
+import { useRefusedPosition } from "../playback/refused-position";
 import { Card } from "./card";
 
 const COVER_INSET = 9;
@@ -30,6 +31,7 @@ export function getLandscapeImage(item: Item): "artwork" | "backdrop" | null {
 /** A 16:9 card that says what is left. A press resumes the item; a long press offers its details. */
 export function ContinueCard({ item, width }: { item: Item; width: number }): ReactNode {
   const { openItemActions } = useItemNavigation();
+  const hasRefusal = useRefusedPosition(item) !== null;
   const startItem = useStartItem();
   const height = Math.round(width / ASPECT_RATIOS.wide);
   const image = getLandscapeImage(item);
@@ -38,6 +40,7 @@ export function ContinueCard({ item, width }: { item: Item; width: number }): Re
       title={(item.kind === "episode" && item.seriesTitle) || item.title}
       subtitle={joinMetadataFields(formatEpisodeCode(item), formatRemaining(item) ?? item.title)}
       width={width}
+      hasRefusal={hasRefusal}
       radius={radii.still}
       onPress={() => startItem(item)}
       onLongPress={() => openItemActions(item)}

@@ -12,6 +12,7 @@ import { ProgressOverlay } from "../artwork/artwork-overlays";
 import { openItem, useItemNavigation } from "../item-navigation";
 import { formatCardSubtitle, isCompleted } from "../item-text";
 import { ASPECT_RATIOS, hasPortrait, KINDS } from "../kinds";
+import { useRefusedPosition } from "../playback/refused-position";
 import { Card } from "./card";
 
 interface CoverProps {
@@ -64,12 +65,14 @@ export const ItemCard = memo(function ItemCard({
   titleLineCount,
 }: ItemCardProps): ReactNode {
   const { openItemActions } = useItemNavigation();
+  const hasRefusal = useRefusedPosition(item) !== null;
   const { shape, radius, keepsProgress, isBook } = KINDS[item.kind];
   const { isTelevision } = usePlatform();
   return (
     <Card
       title={item.title}
       subtitle={subtitle ?? formatCardSubtitle(item)}
+      hasRefusal={hasRefusal}
       status={!isBook && isCompleted(item) ? "Watched" : undefined}
       width={width}
       radius={radius}

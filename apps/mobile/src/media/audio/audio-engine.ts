@@ -2,12 +2,15 @@ import type { Item } from "@mantel/contract/items";
 import type { TrackQuery } from "@mantel/contract/tracks";
 import { AppState } from "react-native";
 import { ApiError, getErrorMessage } from "../../api/errors";
+import { getItem } from "../../api/items";
+import { readOpenBookId, writeOpenBookId } from "../../data/open-book-storage";
 import { EMPTY_QUEUE, type Queue } from "../../data/queue-storage";
 import { platformAtom } from "../../data/saved-servers";
 import { activeStoresAtom } from "../../data/session";
 import type { Store } from "../../data/storage";
 import type { RemoteCommand, RepeatMode } from "../../platform/audio-types";
 import { showToastAtom } from "../../ui/toast";
+import { FILE_GONE_MESSAGE } from "../failure-text";
 import { AudioOutput } from "./audio-output";
 import {
   audioStoresAtom,
@@ -103,10 +106,13 @@ export class AudioEngine {
     if (!this.music) return;
     this.startCount += 1;
     const isResuming = start.positionMs === undefined && start.chapterIndex === undefined;
-    if (!isResuming || this.book?.item.id !== item.id) {
+    const { book } = this;
+    const isOpen = book?.item.id === item.id && (this.output.isPlaying || !book.isFinished);
+    if (!isResuming || !isOpen) {
+      this.releaseBook();
       this.output.pause();
-      this.book?.close();
       this.music.loader.release();
+      writeOpenBookId(this.music.context.storage, item.id);
       this.book = new BookPlayback(this.music.context, item, start);
     }
     this.play();
@@ -114,11 +120,8 @@ export class AudioEngine {
 
   /** Returns the player to the queue, paused. */
   closeAudiobook(): void {
-    if (!this.book) return;
-    this.output.pause();
-    this.book.close();
-    this.book = null;
-    this.store.set(failureAtom, null);
+    if (this.music) writeOpenBookId(this.music.context.storage, null);
+    this.releaseBook();
   }
 
   playQueueEntry(key: number): void {
@@ -175,7 +178,7 @@ export class AudioEngine {
   }
 
   seekBy(offsetMs: number): void {
-    this.seekTo(this.store.get(positionMsAtom) + offsetMs);
+    this.playback?.seekBy(offsetMs);
   }
 
   skipToNext(): void {
@@ -193,6 +196,36 @@ export class AudioEngine {
 
   setSleepTimer(length: SleepLength | null): void {
     this.store.set(sleepTimerAtom, length === null ? null : createSleepTimer(length));
+  }
+
+  /** Ends a timer that is due, and pauses. */
+  applySleepTimer(hasChapterEnded = false): void {
+    if (!isSleepTimerDue(this.store.get(sleepTimerAtom), hasChapterEnded)) return;
+    this.store.set(sleepTimerAtom, null);
+    if (this.output.isPlaying) this.output.pause();
+  }
+
+  private releaseBook(): void {
+    if (!this.book) return;
+    this.output.pause();
+    this.book.close();
+    this.book = null;
+    this.store.set(failureAtom, null);
+  }
+
+  /** Gives the player, paused, to the book that had it when the app ended. */
+  private restoreBook({ context }: MusicPlayback): void {
+    const itemId = readOpenBookId(context.storage);
+    if (itemId === null) return;
+    const openBook = (item: Item): void => {
+      const isIdle = this.music?.context === context && !this.book && !this.output.isPlaying;
+      if (isIdle && readOpenBookId(context.storage) === itemId)
+        this.book = new BookPlayback(context, item, { isRestored: true });
+    };
+    const storedItem = context.items.get(itemId);
+    // The system may have purged the cache. If the request fails too, the queue keeps the player.
+    if (storedItem) openBook(storedItem);
+    else context.responses.fetch(getItem(itemId)).then(openBook, () => {});
   }
 
   private editQueue(edit: (queue: Queue) => Queue): void {
@@ -255,7 +288,7 @@ export class AudioEngine {
   private openActiveAccount(): void {
     const { store, output } = this;
     output.pause();
-    this.closeAudiobook();
+    this.releaseBook();
     this.music?.loader.release();
     store.set(queueAtom, EMPTY_QUEUE);
     store.set(audioStoresAtom, null);
@@ -266,12 +299,14 @@ export class AudioEngine {
     const reportFailure = (message: string): void => this.reportFailure(message);
     this.music = stores && new MusicPlayback({ ...stores, output, reportFailure });
     store.set(audioStoresAtom, stores);
+    if (this.music) this.restoreBook(this.music);
   }
 
   private reportFailure(message: string): void {
     this.output.pause();
     this.store.set(failureAtom, message);
-    this.store.set(showToastAtom, { message, action: { label: "Retry", onPress: () => this.play() } });
+    const action = message === FILE_GONE_MESSAGE ? undefined : { label: "Retry", onPress: () => this.play() };
+    this.store.set(showToastAtom, { message, action });
   }
 
   private handlePlayingChange(isPlaying: boolean): void {
@@ -292,9 +327,7 @@ export class AudioEngine {
     const hasChapterEnded = previousChapter
       ? this.store.get(positionMsAtom) >= previousChapter.endMs
       : isEndOfFile;
-    if (!isSleepTimerDue(this.store.get(sleepTimerAtom), hasChapterEnded)) return;
-    this.store.set(sleepTimerAtom, null);
-    if (this.output.isPlaying) this.output.pause();
+    this.applySleepTimer(hasChapterEnded);
   }
 
   /** In a book, next and previous move by seconds, so that a stray press on headphones doesn't skip a chapter. */

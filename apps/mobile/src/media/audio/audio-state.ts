@@ -2,6 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import { atom, useAtomValue, type Atom, type Getter } from "jotai";
 import { useMemo } from "react";
 import { z } from "zod";
+import { getItem } from "../../api/items";
 import type { AccountStores } from "../../data/account-stores";
 import type { Preference } from "../../data/preference-store";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
@@ -67,11 +68,9 @@ export const bookAtom = atom((get): OpenBook | null => {
   const book = get(openBookAtom);
   if (!book) return null;
   const item = get(book.itemAtom);
-  return {
-    item,
-    progress: book.progress,
-    chapters: createAudioChapters(item, get(sourceAtom)?.chapters ?? []),
-  };
+  const detailAtom = get(audioStoresAtom)?.responses.getAtom(getItem(item.id));
+  const chapters = get(sourceAtom)?.chapters ?? (detailAtom && get(detailAtom)?.chapters) ?? [];
+  return { item, progress: book.progress, chapters: createAudioChapters(item, chapters) };
 });
 
 /** A book's is the progress store's. It changes on every tick, so only scrubbers and time labels may read it. */

@@ -76,6 +76,10 @@ export class MusicPlayback implements Playback {
     this.savePosition();
   }
 
+  seekBy(offsetMs: number): void {
+    this.seekTo(this.positionMs + offsetMs);
+  }
+
   /** Past the last track, the queue returns to its first and pauses. */
   skipToNext(): void {
     const index = this.getAdjacentIndex(1);

@@ -16,6 +16,7 @@ export interface PlaybackContext extends AccountStores {
 export interface Playback {
   readonly loader: SourceLoader;
   seekTo: (positionMs: number) => void;
+  seekBy: (offsetMs: number) => void;
   skipToNext: () => void;
   skipToPrevious: () => void;
   handlePlay: () => void;

@@ -1,5 +1,6 @@
 import type { Chapter, Item } from "@mantel/contract/items";
-import { type Position } from "@mantel/contract/progress";
+import { moveToTime, type Position } from "@mantel/contract/progress";
+import { createTimePosition } from "../../data/progress/positions";
 
 export interface AudioChapter {
   /** Among the book's timed chapters, which may be fewer than those of its linked ebook. */
@@ -48,6 +49,26 @@ export function findSpan<Span extends { startMs: number }>(
 
 export function getTimeMs({ positionMs, percent }: Position, durationMs: number): number {
   return positionMs ?? Math.round((percent / 100) * durationMs);
+}
+
+/** A file of an audiobook. */
+interface Part {
+  id?: string;
+  startMs: number;
+}
+
+/** The position at `positionMs` of a book, with the file that holds it. */
+export function createBookPosition(parts: Part[], positionMs: number, durationMs: number): Position {
+  const position = createTimePosition(positionMs, durationMs);
+  const clampedMs = position.positionMs ?? 0;
+  const part = findSpan(parts, clampedMs);
+  return part?.id ? { ...position, partId: part.id, partOffsetMs: clampedMs - part.startMs } : position;
+}
+
+/** `position` on the timeline of `parts`. It is unchanged if they don't include its file. */
+export function locateInParts(position: Position, parts: Part[], durationMs: number): Position {
+  const part = parts.find(({ id }) => id === position.partId);
+  return part ? moveToTime(position, part.startMs + (position.partOffsetMs ?? 0), durationMs) : position;
 }
 
 export function calculateRewindMs(pauseDurationMs: number): number {

@@ -1,8 +1,9 @@
+import { createPosition } from "@mantel/contract/progress";
 import {
   pageEventSchema,
   type Appearance,
-  type BookPosition,
   type Command,
+  type MoveCause,
   type PageEvent,
   type Target,
 } from "@mantel/epub-view/messages";
@@ -10,6 +11,7 @@ import pageAssetId from "@mantel/epub-view/page.html";
 import { atom } from "jotai";
 import { createRef } from "react";
 import { parseJson } from "../../api/parse-response";
+import { completePosition } from "../../data/progress/positions";
 import { platformAtom } from "../../data/saved-servers";
 import type { WebViewHandle } from "../../platform/types";
 import { ReaderController, type ReaderLocation } from "./reader-controller";
@@ -24,8 +26,6 @@ export type EpubState = { [Event in PageEvent as Event["type"]]?: Event } & {
   loadCount: number;
   page?: { html: string };
   hasLoadFailed?: boolean;
-  /** Where a link within the book was followed, until the user reads on. */
-  linkOrigin?: BookPosition;
 };
 
 /** Drives the page of `packages/epub-view` in a WebView. */
@@ -70,11 +70,10 @@ export class EpubController extends ReaderController {
     const event = pageEventSchema.safeParse(parseJson(message)).data;
     if (event) this.updateState({ [event.type]: event });
     if (event?.type === "ready") void this.openBook(appearance);
-    if (event?.type === "linkFollowed")
-      this.updateState({ linkOrigin: this.state.linkOrigin ?? event.origin });
-    if (event?.type === "located" && event.isUserAction) {
-      this.updateState({ linkOrigin: undefined });
-      this.reportPosition(event.position);
+    if (event?.type === "located") {
+      if (event.cause) this.position.reportMove(event.position, event.cause);
+      else if (!this.state.opened && event.position.percent === 100 && this.position.shown.percent === 0)
+        this.position.reportOnlyPage(event.position);
     }
     return event;
   }
@@ -83,20 +82,37 @@ export class EpubController extends ReaderController {
     this.webViewRef.current?.postMessage(JSON.stringify(command));
   }
 
-  goTo(target: Target, { shouldHighlight = false } = {}): void {
-    this.sendCommand({ type: "goTo", target, shouldHighlight, isUserAction: true });
+  goTo(target: Target, cause: MoveCause, { shouldHighlight = false } = {}): void {
+    this.sendCommand({ type: "goTo", target, shouldHighlight, cause });
   }
 
-  goToChapter(chapterIndex: number): void {
-    this.goTo({ chapterIndex, percent: 0 });
+  /** The percentage that is stored and shown for `textPercent` of the text. In a shared pair it follows the narration. */
+  calculatePercentAt(textPercent: number): number {
+    const starts = this.state.opened?.chapterPercents ?? [];
+    const start = Math.max(0, ...starts.filter((percent) => percent <= textPercent));
+    const end = Math.min(100, ...starts.filter((percent) => percent > textPercent));
+    const chapterIndex = starts.includes(start) ? starts.lastIndexOf(start) : null;
+    const chapterFraction = end > start ? (textPercent - start) / (end - start) : 0;
+    return completePosition(
+      this.item,
+      createPosition({ percent: textPercent, chapterIndex, chapterFraction }),
+    ).percent;
+  }
+
+  goToChapter(chapterIndex: number, cause: MoveCause): void {
+    this.goTo({ chapterIndex, percent: 0 }, cause);
+  }
+
+  stayHere(): void {
+    this.position.stayHere(true);
   }
 
   protected showSource(_source: ReadingSource, isNewRevision: boolean): void {
     if (isNewRevision) void this.loadBook();
   }
 
-  protected override showStoredPosition(): void {
-    if (this.isOpenSent) this.sendCommand({ type: "goTo", ...this.createStoredNavigation() });
+  protected override showPosition(): void {
+    if (this.isOpenSent) this.sendCommand({ type: "goTo", ...this.createNavigation() });
   }
 
   private get state(): EpubState {
@@ -108,9 +124,9 @@ export class EpubController extends ReaderController {
   }
 
   /** A position without a locator comes from the audiobook, so the paragraph is pointed out. */
-  private createStoredNavigation(): { target: Target; shouldHighlight: boolean; isUserAction: boolean } {
-    const target = this.progress.position;
-    return { target, shouldHighlight: !target.locator && target.chapterIndex !== null, isUserAction: false };
+  private createNavigation(): { target: Target; shouldHighlight: boolean; cause: null } {
+    const target = this.position.shown;
+    return { target, shouldHighlight: !target.locator && target.chapterIndex !== null, cause: null };
   }
 
   private async openBook(appearance: Appearance): Promise<void> {
@@ -126,8 +142,8 @@ export class EpubController extends ReaderController {
       appearance,
       chapterLocators: this.item.chapters.map(({ textLocator }) => textLocator ?? ""),
       ...(chapterIndex === undefined
-        ? this.createStoredNavigation()
-        : { target: { chapterIndex, percent: 0 }, shouldHighlight: false, isUserAction: true }),
+        ? this.createNavigation()
+        : { target: { chapterIndex, percent: 0 }, shouldHighlight: false, cause: "seek" }),
     });
   }
 }

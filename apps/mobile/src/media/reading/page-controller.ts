@@ -1,3 +1,5 @@
+import { parsePageIndex } from "@mantel/contract/progress";
+import type { MoveCause } from "@mantel/epub-view/messages";
 import { atom } from "jotai";
 import { ReaderController, type ReaderLocation } from "./reader-controller";
 import type { PageSource, ReadingSource } from "./resolve-reading-source";
@@ -10,17 +12,17 @@ export function getPageIndex(
   { locator, percent }: { locator: string | null; percent: number },
   pageCount: number,
 ): number {
-  const pageIndex = /^\d+$/.test(locator ?? "") ? Number(locator) : Math.floor((percent / 100) * pageCount);
+  const pageIndex = parsePageIndex(locator) ?? Math.floor((percent / 100) * pageCount);
   return Math.min(pageCount - 1, pageIndex);
 }
 
-/** A comic or a PDF. Its page is derived from the progress store's position. */
+/** A comic or a PDF. A page counts as read only once its image has loaded. */
 export class PageController extends ReaderController {
   readonly type = "pages";
   /** Null until the position to open at is known. */
   readonly pagesAtom = atom<PageSource | null>(null);
   readonly pageIndexAtom = atom((get) =>
-    getPageIndex(get(this.progress.positionAtom), get(this.pagesAtom)?.count ?? 1),
+    getPageIndex(get(this.position.shownAtom), get(this.pagesAtom)?.count ?? 1),
   );
   readonly locationAtom = atom((get): ReaderLocation => {
     const pageIndex = get(this.pageIndexAtom);
@@ -29,6 +31,9 @@ export class PageController extends ReaderController {
     return { position: { locator: String(pageIndex), percent: 0 }, chapterIndex, chapterStarts };
   });
 
+  private readonly loadedIndexes = new Set<number>();
+  /** The pages of the last move. */
+  private visibleIndexes: number[] = [];
   private renewal: { startedAtMs: number; result: Promise<void> } | null = null;
 
   /** Replaces the pages' signed URLs, which may have expired. Pages that fail together share one request. */
@@ -41,14 +46,31 @@ export class PageController extends ReaderController {
   }
 
   /** `lastVisibleIndex` is that of the second page of a spread, which also counts as read. */
-  goToPage(pageIndex: number, lastVisibleIndex = pageIndex): void {
+  goToPage(pageIndex: number, lastVisibleIndex = pageIndex, cause: MoveCause = "turn"): void {
     if (this.source?.type !== "pages") return;
     const percent = (100 * (lastVisibleIndex + 1)) / this.source.count;
-    this.reportPosition({ locator: String(pageIndex), percent });
+    this.visibleIndexes = [pageIndex, lastVisibleIndex];
+    this.position.reportMove({ locator: String(pageIndex), percent }, cause, this.areVisiblePagesLoaded);
   }
 
-  goToChapter(chapterIndex: number): void {
-    this.goToPage(Number(this.item.chapters[chapterIndex]?.textLocator ?? 0));
+  goToChapter(chapterIndex: number, cause: MoveCause): void {
+    const pageIndex = Number(this.item.chapters[chapterIndex]?.textLocator ?? 0);
+    this.goToPage(pageIndex, pageIndex, cause);
+  }
+
+  stayHere(): void {
+    this.position.stayHere(this.areVisiblePagesLoaded);
+  }
+
+  reportPageLoad(pageIndex: number): void {
+    this.loadedIndexes.add(pageIndex);
+    if (this.areVisiblePagesLoaded) this.position.reportLoad();
+    if (this.stores.store.get(this.pagesAtom)?.count === 1)
+      this.position.reportOnlyPage({ locator: "0", percent: 100 });
+  }
+
+  private get areVisiblePagesLoaded(): boolean {
+    return this.visibleIndexes.every((pageIndex) => this.loadedIndexes.has(pageIndex));
   }
 
   private async replacePages(): Promise<void> {
@@ -60,7 +82,7 @@ export class PageController extends ReaderController {
 
   protected showSource(source: ReadingSource): void {
     void this.applyStart().then((chapterIndex) => {
-      if (chapterIndex !== undefined) this.goToChapter(chapterIndex);
+      if (chapterIndex !== undefined) this.goToChapter(chapterIndex, "seek");
       if (source.type === "pages") this.stores.store.set(this.pagesAtom, source);
     });
   }

@@ -1,17 +1,19 @@
 import type { ItemDetail } from "@mantel/contract/items";
 import { deriveTextPosition } from "@mantel/contract/position-mapping";
 import { createPosition, type PositionInput } from "@mantel/contract/progress";
+import type { MoveCause } from "@mantel/epub-view/messages";
 import { atom, type Atom } from "jotai";
 import { AppState } from "react-native";
 import { hasStatus, isNotFound } from "../../api/errors";
 import { getItem } from "../../api/items";
 import type { AccountStores } from "../../data/account-stores";
-import { isFinished, START_POSITION } from "../../data/progress/positions";
+import { isFinished } from "../../data/progress/completion";
+import { START_POSITION } from "../../data/progress/positions";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
 import { resolveMediaSource } from "../resolve-media-source";
+import { ReadingPosition } from "./reading-position";
 import { type ReadingSource } from "./resolve-reading-source";
 
-const WRITE_DELAY_MS = 5000;
 /** After this long without the server's record, the book opens at the stored position. A later one is adopted. */
 const SERVER_CHECK_TIMEOUT_MS = 1000;
 
@@ -39,12 +41,12 @@ export abstract class ReaderController {
   /** Why the book can't be shown. A failed update of an open book isn't such an error. */
   readonly errorAtom = atom<Error | null>(null);
   readonly progress: ProgressHandle;
+  readonly position: ReadingPosition;
   protected source: ReadingSource | null = null;
   private readonly serverCheck: Promise<unknown>;
   private readonly listeners: { remove: () => void }[];
   private hasLoadFailed = false;
   private isClosed = false;
-  private writeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     protected readonly stores: AccountStores,
@@ -53,7 +55,14 @@ export abstract class ReaderController {
   ) {
     const { store, responses, progress, isOfflineAtom } = stores;
     this.itemAtom = atom((get) => get(responses.getAtom(getItem(item.id))) ?? item);
-    this.progress = progress.open(item, { onSeek: () => this.showStoredPosition?.(), onPause: () => {} });
+    this.progress = progress.open(item, {
+      onSeek: () => {
+        this.position.followStoredPosition();
+        this.showPosition?.();
+      },
+      onPause: () => {},
+    });
+    this.position = new ReadingPosition(store, item, this.progress);
     const timeout = new Promise((resolve) => setTimeout(resolve, SERVER_CHECK_TIMEOUT_MS));
     this.serverCheck = Promise.race([this.progress.ready, timeout]);
     const retryLoad = (): unknown => this.hasLoadFailed && !store.get(isOfflineAtom) && this.loadSource();
@@ -66,10 +75,16 @@ export abstract class ReaderController {
     ];
   }
 
-  abstract goToChapter(chapterIndex: number): void;
+  abstract goToChapter(chapterIndex: number, cause: MoveCause): void;
+  abstract stayHere(): void;
   protected abstract showSource(source: ReadingSource, isNewRevision: boolean): void;
-  /** For a view that doesn't follow `progress.positionAtom`. */
-  protected showStoredPosition?(): void;
+  /** For a view that doesn't follow `position.shownAtom`. */
+  protected showPosition?(): void;
+
+  goBack(): void {
+    this.position.goBack();
+    this.showPosition?.();
+  }
 
   /** Shows the book's source, then each of its updates. */
   async loadSource(): Promise<void> {
@@ -95,7 +110,7 @@ export abstract class ReaderController {
   /** Writes the position if it has moved. */
   close(): void {
     this.isClosed = true;
-    clearTimeout(this.writeTimer);
+    this.position.close();
     for (const listener of this.listeners) listener.remove();
     this.source?.release();
     this.progress.close();
@@ -110,20 +125,17 @@ export abstract class ReaderController {
     await this.serverCheck;
     if (!this.start || this.isClosed) return undefined;
     const { fromStart, chapterIndex, audioPositionMs: positionMs } = this.start;
-    const { alignment } = this.item;
+    const { alignment, linkMode } = this.item;
     this.start = null;
+    this.progress.dismissRefusal();
     if (positionMs !== undefined && alignment) {
-      this.progress.jumpTo(deriveTextPosition(alignment, createPosition({ positionMs, percent: 0 })));
-    } else if (chapterIndex === undefined && (fromStart || isFinished(this.progress.position))) {
-      this.progress.jumpTo(START_POSITION);
+      // A shared pair is at the player's position already, or at a newer one from another device.
+      const position = deriveTextPosition(alignment, createPosition({ positionMs, percent: 0 }));
+      if (linkMode !== "shared") this.position.jumpTo(position, "jump");
+    } else if (chapterIndex === undefined) {
+      if (fromStart) this.position.jumpTo(START_POSITION, "restart");
+      else if (isFinished(this.item, this.progress.position)) this.position.reopenAtStart();
     }
     return chapterIndex;
-  }
-
-  /** The user moved to `position`. */
-  protected reportPosition(position: PositionInput): void {
-    this.progress.reportSeek(position);
-    clearTimeout(this.writeTimer);
-    this.writeTimer = setTimeout(() => this.progress.flush(), WRITE_DELAY_MS);
   }
 }

@@ -5,7 +5,6 @@ import { AppState } from "react-native";
 import { getItem } from "../../api/items";
 import type { AccountStores } from "../../data/account-stores";
 import type { Quality } from "../../data/playback-preferences";
-import { createTimePosition, shouldStartOver } from "../../data/progress/positions";
 import { platformAtom } from "../../data/saved-servers";
 import {
   getDefaultQuality,
@@ -16,11 +15,13 @@ import {
 import { SourceLoader } from "../source-loader";
 import { addUndecodableFormat, UNDECODABLE_FORMATS } from "../undecodable-formats";
 import { VideoPlayback, type VideoStatus } from "./video-playback";
-
-export interface VideoStart {
-  versionId: string | undefined;
-  fromStart: boolean;
-}
+import {
+  findPositionVersion,
+  findStartJump,
+  findVersion,
+  isSameEdition,
+  type VideoStart,
+} from "./video-start";
 
 interface Stream {
   /** The latest one. It stays while its successor loads. */
@@ -84,16 +85,23 @@ export class VideoController {
     this.loader = new SourceLoader(stores, {
       resolveSource: (signal) => this.resolveSource(signal),
       loadPlayer: (source, signal) => {
+        // The position may have moved to another version during the request.
+        if (this.selectPositionVersion()) return this.loader.load();
         this.updateStream({ source });
+        this.applyStart(source);
         if (this.suspectedSource !== null && source.video?.reencoded === false) this.suspectedSource = source;
         void this.playback.load(source, this.state.item, signal);
       },
       unloadPlayer: () => this.playback.unload(),
-      handleFailure: (error) => this.updateStream({ failure: { error } }),
+      handleFailure: (error) => {
+        this.playback.gate.discardCommands();
+        this.updateStream({ failure: { error } });
+      },
     });
-    const playback: VideoPlayback = new VideoPlayback(stores, item, (failure) =>
-      this.loader.recoverFromFailure(failure, playback.positionMs),
-    );
+    const playback: VideoPlayback = new VideoPlayback(stores, item, {
+      onFailure: (failure) => this.loader.recoverFromFailure(failure, playback.positionMs),
+      onJump: () => this.loader.source && this.selectPositionVersion() && this.reloadSource(),
+    });
     const itemAtom = responses.getAtom(getItem(item.id));
     this.playback = playback;
     this.stateAtom = atom((get) =>
@@ -171,18 +179,46 @@ export class VideoController {
   private async resolveSource(signal: AbortSignal): Promise<MediaSource | null> {
     const { progress } = this.playback;
     await progress.ready;
+    const { versionId } = progress.position;
+    // A stored detail may predate the position's version.
+    if (versionId !== null && !this.state.item.versions.some(({ id }) => id === versionId))
+      await this.stores.responses.fetch(getItem(this.state.item.id));
     if (signal.aborted) return null;
-    const { item, choices, durationMs } = this.state;
-    if (this.start && (this.start.fromStart || shouldStartOver(progress.position, durationMs))) {
-      progress.jumpTo(createTimePosition(0, durationMs));
-    }
-    this.start = null;
+    this.selectPositionVersion();
+    const { item, choices } = this.state;
     const { forceTranscode } = this.loader;
+    const { positionMs } = this.findStartJump(choices.versionId)?.position ?? progress.position;
     return resolveMediaSource(this.stores, item.id, {
       ...choices,
       forceTranscode,
-      startPositionMs: this.playback.positionMs,
+      startPositionMs: positionMs ?? 0,
     });
+  }
+
+  /** Chooses the position's edition, unless the viewer is starting another. Returns whether the choice changed. */
+  private selectPositionVersion(): boolean {
+    const { item, choices } = this.state;
+    const version = findPositionVersion(item, this.playback.progress.position);
+    const chosenVersion = findVersion(item, choices.versionId);
+    if (this.start?.versionId || !version || !chosenVersion || isSameEdition(version, chosenVersion))
+      return false;
+    this.updateChoices({ versionId: version.id, audioTrack: undefined, subtitleTrack: undefined });
+    return true;
+  }
+
+  private findStartJump(versionId: string | undefined): ReturnType<typeof findStartJump> {
+    const { item } = this.state;
+    const { position } = this.playback.progress;
+    return this.start && findStartJump(item, position, findVersion(item, versionId), this.start.fromStart);
+  }
+
+  /** It waits for `source`, so that a video that can't be played keeps its position. */
+  private applyStart({ versionId }: MediaSource): void {
+    const { progress } = this.playback;
+    const jump = this.findStartJump(versionId);
+    this.start = null;
+    if (jump) progress.jumpTo(jump.position, jump.reason);
+    else progress.restatePosition({ ...progress.position, versionId });
   }
 
   /** A format is recorded only if its forced transcode plays and the original never did. */

@@ -1,4 +1,5 @@
-import type { Item } from "@mantel/contract/items";
+import type { Item, ItemDetail } from "@mantel/contract/items";
+import type { Position } from "@mantel/contract/progress";
 import type { VideoPlayer, VideoPlayerStatus } from "expo-video";
 import { atom } from "jotai";
 import type { AccountStores } from "../../data/account-stores";
@@ -7,7 +8,9 @@ import type { ProgressHandle } from "../../data/progress/progress-handle";
 import { platformAtom } from "../../data/saved-servers";
 import type { PlayerFailure } from "../recovery";
 import type { MediaSource } from "../resolve-media-source";
+import { TimelineGate } from "../timeline-gate";
 import { BackgroundGuard } from "./background-guard";
+import { findVersion } from "./video-start";
 
 /** Subtitles change on ticks. */
 const TICK_INTERVAL_SECONDS = 0.1;
@@ -24,12 +27,21 @@ const INITIAL_STATUS = {
 };
 export type VideoStatus = typeof INITIAL_STATUS;
 
+interface PlaybackListener {
+  onFailure: (failure: PlayerFailure) => void;
+  /** The position has moved by another's doing, and may belong to another version. */
+  onJump: () => void;
+}
+
 /** Owns the native player, and reports what it does to the progress store. */
 export class VideoPlayback {
   readonly player: VideoPlayer;
   readonly backgroundGuard: BackgroundGuard;
   readonly progress: ProgressHandle;
   readonly statusAtom = atom(INITIAL_STATUS);
+  readonly gate = new TimelineGate();
+  /** Of the latest source. */
+  private versionId: string | null = null;
   private sourcePhase: "none" | "opening" | "open" = "none";
   private stallTimer: ReturnType<typeof setInterval> | undefined;
   private readonly subscriptions: { remove: () => void }[];
@@ -37,7 +49,7 @@ export class VideoPlayback {
   constructor(
     private readonly stores: AccountStores,
     item: Item,
-    private readonly onFailure: (failure: PlayerFailure) => void,
+    private readonly listener: PlaybackListener,
   ) {
     const player = stores.store.get(platformAtom).video.createVideoPlayer(null);
     player.timeUpdateEventInterval = TICK_INTERVAL_SECONDS;
@@ -48,7 +60,10 @@ export class VideoPlayback {
     this.backgroundGuard = new BackgroundGuard(player);
     this.updateStatus({ durationMs: item.durationMs ?? 0 });
     this.progress = stores.progress.open(item, {
-      onSeek: () => this.movePlayer(),
+      onSeek: () => {
+        listener.onJump();
+        this.movePlayer();
+      },
       onPause: () => this.setShouldPlay(false),
     });
     this.subscriptions = [
@@ -65,13 +80,14 @@ export class VideoPlayback {
         // The app draws subtitles; the player would add a track that the file flags as default.
         player.subtitleTrack = null;
         // Media3 plays the sound alone, without an error, when it has no decoder for the picture.
-        if (tracks.length > 0 && tracks.every(({ isSupported }) => !isSupported)) onFailure("unsupported");
+        if (tracks.length > 0 && tracks.every(({ isSupported }) => !isSupported))
+          listener.onFailure("unsupported");
       }),
       player.addListener("playToEnd", () => {
         // Media3 also reports the end of an empty playlist.
         if (this.sourcePhase !== "open") return;
         this.updateStatus({ hasEnded: true });
-        this.progress.reportSeek(createTimePosition(this.status.durationMs, this.status.durationMs));
+        this.progress.reportMove(this.createPosition(this.status.durationMs));
         this.progress.reportPause();
       }),
     ];
@@ -88,18 +104,20 @@ export class VideoPlayback {
 
   togglePlayback(): void {
     const { hasEnded, isPlaying } = this.status;
-    if (hasEnded) this.seekTo(0);
+    if (hasEnded) this.progress.jumpTo(this.createPosition(0), "restart");
     this.setShouldPlay(hasEnded || !isPlaying);
   }
 
   seekTo(positionMs: number): void {
-    this.progress.reportSeek(createTimePosition(positionMs, this.status.durationMs));
-    if (!this.status.isPlaying) this.progress.flush();
-    this.movePlayer();
+    this.gate.runCommand(() => {
+      this.progress.reportSeek(this.createPosition(positionMs));
+      if (!this.status.isPlaying) this.progress.flush();
+      this.movePlayer();
+    });
   }
 
   seekBy(offsetMs: number): void {
-    this.seekTo(this.positionMs + offsetMs);
+    this.gate.runCommand(() => this.seekTo(this.positionMs + offsetMs));
   }
 
   setSpeed(speed: number): void {
@@ -107,7 +125,15 @@ export class VideoPlayback {
   }
 
   /** Continues at the current position, and stays paused if the viewer had paused. */
-  async load({ parts: [part] }: MediaSource, item: Item, signal: AbortSignal): Promise<void> {
+  async load(
+    { parts: [part], versionId }: MediaSource,
+    item: ItemDetail,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const durationMs = findVersion(item, versionId)?.durationMs;
+    if (durationMs && versionId !== this.versionId) this.updateStatus({ durationMs });
+    this.versionId = versionId;
+    this.gate.open();
     this.progress.prepareLoad();
     this.sourcePhase = "opening";
     try {
@@ -120,7 +146,7 @@ export class VideoPlayback {
       this.movePlayer();
       this.setShouldPlay(this.status.shouldPlay);
     } catch {
-      if (!signal.aborted) this.onFailure("error");
+      if (!signal.aborted) this.listener.onFailure("error");
     }
   }
 
@@ -151,9 +177,13 @@ export class VideoPlayback {
     clearInterval(this.stallTimer);
     if (!status.isBuffering || status.hasEnded) return;
     this.stallTimer = setInterval(
-      () => this.sourcePhase === "open" && this.onFailure("stalled"),
+      () => this.sourcePhase === "open" && this.listener.onFailure("stalled"),
       STALL_TIMEOUT_MS,
     );
+  }
+
+  private createPosition(positionMs: number): Position {
+    return { ...createTimePosition(positionMs, this.status.durationMs), versionId: this.versionId };
   }
 
   private movePlayer(): void {
@@ -171,12 +201,12 @@ export class VideoPlayback {
   private reportPlayerPosition(): void {
     const { status, currentTime } = this.player;
     if (this.sourcePhase !== "open" || status !== "readyToPlay" || !Number.isFinite(currentTime)) return;
-    this.progress.reportPosition(createTimePosition(currentTime * 1000, this.status.durationMs));
+    this.progress.reportPosition(this.createPosition(currentTime * 1000));
   }
 
   private handleStatusChange(status: VideoPlayerStatus): void {
     if (this.sourcePhase === "none") return;
-    if (status === "error") return this.onFailure("error");
+    if (status === "error") return this.listener.onFailure("error");
     if (status === "readyToPlay") this.sourcePhase = "open";
     const { duration } = this.player;
     this.updateStatus({

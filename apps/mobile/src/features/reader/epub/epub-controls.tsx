@@ -23,9 +23,7 @@ import { spacing } from "../../../ui/tokens";
 import { ListenFromHere } from "../listen-from-here";
 import { ContentsButton, SheetButton } from "../reader-controls";
 import type { ReaderProps } from "../reader-sheet-frame";
-
-/** That of the position slider, so that it covers no text. */
-export const RUNNING_FOOTER_HEIGHT = 54;
+import { SLIDER_HEIGHT } from "../return-buttons";
 
 type EpubProps = ReaderProps<EpubController>;
 
@@ -41,6 +39,7 @@ function formatRemainingPages(located: EpubState["located"]): string {
 
 export function EpubControls({ reader, item }: EpubProps): ReactNode {
   const { opened, located } = useAtomValue(reader.stateAtom);
+  const shownPercent = useAtomValue(reader.position.shownAtom).percent;
   const { colors } = useTheme();
 
   function describePercent(percent: number, isPreview: boolean): [string, string] {
@@ -49,7 +48,10 @@ export function EpubControls({ reader, item }: EpubProps): ReactNode {
       : located?.position.chapterIndex;
     const chapterTitle = item.chapters[chapterIndex ?? -1]?.title;
     return [
-      joinMetadataFields(formatPercent(percent), chapterTitle),
+      joinMetadataFields(
+        formatPercent(isPreview ? reader.calculatePercentAt(percent) : shownPercent),
+        chapterTitle,
+      ),
       isPreview ? "" : formatRemainingPages(located),
     ];
   }
@@ -85,7 +87,7 @@ export function EpubControls({ reader, item }: EpubProps): ReactNode {
             maximum={100}
             isRightToLeft={opened.isRightToLeft}
             describeValue={describePercent}
-            onCommit={(percent) => reader.goTo({ percent })}
+            onCommit={(percent) => reader.goTo({ percent }, "seek")}
           >
             <ListenFromHere reader={reader} item={item} />
           </PositionSlider>
@@ -100,6 +102,7 @@ export function RunningHeads({ reader, item, onPress }: EpubProps & { onPress: (
   const { top, bottom } = useSafeAreaInsets();
   const { located } = useAtomValue(reader.stateAtom);
   const position = located?.position;
+  const shownPercent = useAtomValue(reader.position.shownAtom).percent;
   return (
     <>
       <Pressable
@@ -119,9 +122,9 @@ export function RunningHeads({ reader, item, onPress }: EpubProps & { onPress: (
           {item.chapters[position?.chapterIndex ?? -1]?.title ?? item.title}
         </Text>
       </Pressable>
-      <View style={[styles.line, { bottom, height: RUNNING_FOOTER_HEIGHT }]}>
+      <View style={[styles.line, { bottom, height: SLIDER_HEIGHT }]}>
         <Text {...CAPTION_PROPS} color="textTertiary">
-          {position && joinMetadataFields(formatPercent(position.percent), formatRemainingPages(located))}
+          {position && joinMetadataFields(formatPercent(shownPercent), formatRemainingPages(located))}
         </Text>
       </View>
     </>

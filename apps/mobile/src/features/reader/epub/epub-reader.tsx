@@ -10,15 +10,13 @@ import type { EpubController } from "../../../media/reading/epub-controller";
 import { usePlatform } from "../../../platform/context";
 import { themes } from "../../../ui/palettes";
 import { ErrorState } from "../../../ui/state-view";
-import { MINIMUM_TARGET_SIZE, spacing } from "../../../ui/tokens";
+import { spacing } from "../../../ui/tokens";
 import { TEXT_SETTINGS } from "../preferences";
 import { ReaderNotice } from "../reader-controls";
 import type { ReaderProps } from "../reader-sheet-frame";
+import { ReturnButtons, useFooterHeight } from "../return-buttons";
 import { useSettings, useTextThemeName } from "../use-settings";
-import { EpubControls, RUNNING_FOOTER_HEIGHT, RunningHeads } from "./epub-controls";
-import { LinkReturnButtons } from "./link-return-buttons";
-
-const FOOTER_ACTION_HEIGHT = MINIMUM_TARGET_SIZE + spacing.md;
+import { EpubControls, RunningHeads } from "./epub-controls";
 
 /** The book's documents are blob: frames; nothing else may load. */
 function isPageUrl(url: string): boolean {
@@ -30,7 +28,7 @@ export function EpubReader(props: ReaderProps<EpubController>): ReactNode {
   const { WebView } = usePlatform();
   const insets = useSafeAreaInsets();
   const marginTop = insets.top + HEADER_HEIGHT + spacing.sm;
-  const footerHeight = Math.max(insets.bottom, spacing.lg) + RUNNING_FOOTER_HEIGHT;
+  const footerHeight = useFooterHeight();
   const [settings] = useSettings(TEXT_SETTINGS);
   const themeName = useTextThemeName();
   const { background, text, accent } = themes[themeName].colors;
@@ -39,9 +37,7 @@ export function EpubReader(props: ReaderProps<EpubController>): ReactNode {
     [settings, background, text, accent],
   );
   const [areControlsVisible, setAreControlsVisible] = useState(true);
-  const { loadCount, page, opened, located, linkOrigin, failed, hasLoadFailed } = useAtomValue(
-    reader.stateAtom,
-  );
+  const { loadCount, page, opened, located, failed, hasLoadFailed } = useAtomValue(reader.stateAtom);
 
   useEffect(() => {
     if (opened) reader.sendCommand({ type: "setAppearance", appearance });
@@ -95,12 +91,8 @@ export function EpubReader(props: ReaderProps<EpubController>): ReactNode {
       ) : (
         <RunningHeads {...props} onPress={() => setAreControlsVisible(true)} />
       )}
-      {linkOrigin && located && (
-        <LinkReturnButtons
-          footerHeight={footerHeight + (areControlsVisible && item.alignment ? FOOTER_ACTION_HEIGHT : 0)}
-          onReturn={() => reader.goTo(linkOrigin)}
-          onStay={() => reader.goTo(located.position)}
-        />
+      {located && (
+        <ReturnButtons reader={reader} actionCount={areControlsVisible && item.alignment ? 1 : 0} />
       )}
       <ReaderNotice {...props} />
     </ReaderSurface>

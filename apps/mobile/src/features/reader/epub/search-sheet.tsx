@@ -53,14 +53,14 @@ function EpubSearch({ reader, item }: ReaderProps<EpubController>): ReactNode {
             role="button"
             label={match.textBefore + match.text + match.textAfter}
             onPress={() => {
-              reader.goTo({ percent: match.percent }, { shouldHighlight: true });
+              reader.goTo({ percent: match.percent }, "lookup", { shouldHighlight: true });
               goBack();
             }}
             style={styles.match}
           >
             <Caption numberOfLines={1}>
               {joinMetadataFields(
-                formatPercent(match.percent),
+                formatPercent(reader.calculatePercentAt(match.percent)),
                 item.chapters[match.chapterIndex ?? -1]?.title,
               )}
             </Caption>

@@ -1,3 +1,4 @@
+import type { MoveCause } from "@mantel/epub-view/messages";
 import { useAtomValue } from "jotai";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useMemo, useState, type ReactNode } from "react";
@@ -9,6 +10,7 @@ import { Spinner } from "../../../ui/spinner";
 import { PAGE_SETTINGS } from "../preferences";
 import { ContentsButton, ReaderNotice, SheetButton } from "../reader-controls";
 import type { ReaderProps } from "../reader-sheet-frame";
+import { ReturnButtons } from "../return-buttons";
 import { usePageLayout, useSettings } from "../use-settings";
 import { PageFooter } from "./page-footer";
 import type { PageSet } from "./page-view";
@@ -28,6 +30,8 @@ function usePageSet({ reader, item }: ReaderProps<PageController>): PageSet | nu
     if (!source) return null;
     const getAspectRatio = (index: number): number => aspectRatios[index] ?? source.aspectRatio;
     function reportAspectRatio(index: number, measuredRatio: number): void {
+      // Only an image that has loaded has a measured ratio.
+      reader.reportPageLoad(index);
       const isDifferent = Math.abs(measuredRatio / getAspectRatio(index) - 1) > ASPECT_RATIO_TOLERANCE;
       if (isDifferent) setAspectRatios((ratios) => ({ ...ratios, [index]: measuredRatio }));
     }
@@ -55,16 +59,20 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
   const spreadIndex = spreads.findIndex((pageIndexes) => pageIndexes.includes(pageIndex));
   const isPaged = settings.mode === "paged";
   const isRightToLeft = isPaged && direction === "rtl";
+  const isAtEnd = spreadIndex === spreads.length - 1;
+  const actionCount = areControlsVisible
+    ? Number(Boolean(item.alignment)) + Number(isAtEnd && item.nextItem !== null)
+    : 0;
   const toggleControls = (): void => setAreControlsVisible((isVisible) => !isVisible);
 
-  function goToPage(index: number): void {
-    reader.goToPage(index, spreads.find((pageIndexes) => pageIndexes.includes(index))?.at(-1));
+  function goToPage(index: number, cause: MoveCause): void {
+    reader.goToPage(index, spreads.find((pageIndexes) => pageIndexes.includes(index))?.at(-1), cause);
   }
 
   /** The controls return at the end, where they offer the next issue. */
   function turnPage(step: number): void {
     const [nextPageIndex] = spreads[spreadIndex + step] ?? (step > 0 ? spreads.slice(-1).flat() : []);
-    if (nextPageIndex !== undefined) goToPage(nextPageIndex);
+    if (nextPageIndex !== undefined) goToPage(nextPageIndex, "turn");
     setAreControlsVisible(spreadIndex + step >= spreads.length - 1);
   }
 
@@ -84,8 +92,9 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
           <ContentsButton item={item} />
           <SheetButton label="Reading settings" icon={SlidersHorizontal} href="/reader-page-settings" />
         </ReaderHeader>
-        {viewProps && <PageFooter {...viewProps} onSeek={goToPage} />}
+        {viewProps && <PageFooter {...viewProps} onSeek={(index) => goToPage(index, "seek")} />}
       </ViewerControls>
+      {pages && <ReturnButtons reader={reader} actionCount={actionCount} />}
       <ReaderNotice {...props} />
     </ReaderSurface>
   );
