@@ -28,6 +28,8 @@ export const BOOK = createItemDetail({
 export function mockAudioServer(trackIds = ["one", "two", "three"]) {
   const playbackRequests = [];
   const progressWrites = [];
+  const historyWrites = [];
+  const partIds = ["part0", "part1"];
   const tracks = trackIds.map((id) => ({ id, title: id, artist: "Halcyon", durationMs: 200_000 }));
   mockGet("/api/tracks", [{ album: ALBUM, tracks }]);
   mockGet("/api/libraries", [MOVIE_LIBRARY]);
@@ -36,9 +38,10 @@ export function mockAudioServer(trackIds = ["one", "two", "three"]) {
     http.post(`${SERVER_URL}/api/playback/:id`, async ({ params: { id }, request }) => {
       playbackRequests.push({ id, ...(await request.json()) });
       if (id === "missing") return createErrorResponse(404, "item_not_found");
-      const parts = [0, 1].map((index) => ({
+      const parts = partIds.map((partId, index) => ({
+        id: partId,
         mode: "direct",
-        streamUrl: `/part${index}`,
+        streamUrl: `/${partId}`,
         startMs: index * 600_000,
       }));
       return HttpResponse.json({
@@ -58,12 +61,15 @@ export function mockAudioServer(trackIds = ["one", "two", "three"]) {
         parts: id === "book" ? parts : undefined,
       });
     }),
-    http.put(`${SERVER_URL}/api/progress/book/history/:id`, () => new HttpResponse(null, { status: 204 })),
+    http.put(`${SERVER_URL}/api/progress/book/history/:id`, async ({ request }) => {
+      historyWrites.push(await request.json());
+      return new HttpResponse(null, { status: 204 });
+    }),
     http.put(`${SERVER_URL}/api/progress/book`, async ({ request }) => {
       const body = await request.json();
       progressWrites.push({ ...body, authorization: request.headers.get("authorization") });
       return HttpResponse.json(createProgress({ itemId: "book", ...body }));
     }),
   );
-  return { playbackRequests, progressWrites };
+  return { playbackRequests, progressWrites, historyWrites, partIds };
 }

@@ -17,6 +17,17 @@ test.each([
   ["1 h left", { kind: "movie" }, { positionMs: 3_600_000 }],
   ["9 pages left", { kind: "comic", format: "cbz", durationMs: null, pageCount: 30 }, { percent: 70 }],
   ["27% read", { kind: "ebook", format: "epub", durationMs: null, pageCount: 312 }, { percent: 27 }],
+  ["27% read", { kind: "ebook", format: "epub", durationMs: null }, { percent: 27.9 }],
+  [
+    "57 min left",
+    { kind: "audiobook", durationMs: 72_000_000 },
+    { positionMs: 68_580_000, percent: 95.25, completed: true },
+  ],
+  [
+    "1 min left",
+    { kind: "movie", durationMs: 300_000 },
+    { positionMs: 336_000, percent: 80, versionId: "longer" },
+  ],
   [null, { kind: "movie" }, { percent: 96, completed: true }],
 ])("says %s of what remains", (expected, overrides, progress) => {
   expect(formatRemaining(createStartedItem(overrides, progress))).toBe(expected);

@@ -8,11 +8,26 @@ import type { Database } from "../database/connection";
 import { HttpError } from "../http/errors";
 import { isProgressOfItem } from "./item-selection";
 import { CURRENT_TIME, NEXT_UPDATED_AT } from "./records";
-import { progressRecords } from "./schema";
+import { progressHistory, progressRecords } from "./schema";
 
 /** drizzle requires an alias, which an insert doesn't use. */
 function selectValue(value: unknown): SQL.Aliased {
   return sql`${value}`.as("value");
+}
+
+/** Adds the positions of the episodes that `isChanged` selects, and that go back to their start, to the history. */
+async function keepResetPositions(
+  database: Database,
+  account: Account,
+  isChanged: SQL | undefined,
+  entryId: string,
+): Promise<void> {
+  const { accountId, itemId, positionMs, versionId, percent } = progressRecords;
+  await database.execute(sql`
+    insert into ${progressHistory} (account_id, item_id, position_ms, version_id, percent, completed, id, reason)
+    select ${accountId}, ${itemId}, ${positionMs}, ${versionId}, ${percent}, true, ${entryId}, 'restart'
+    from ${items} join ${progressRecords} on ${isProgressOfItem(account)}
+    where ${isChanged} and ${percent} >= ${COMPLETED_PERCENT}`);
 }
 
 /**
@@ -30,6 +45,16 @@ export async function setEpisodesCompleted(
     throw new HttpError(400, "no_episodes", `An item of kind ${parent.kind} has no episodes`);
   }
   const session = { sessionId: randomUUID(), sequenceNumber: null, clientSessionStartedAt: new Date() };
+  const isChanged = and(
+    // Missing episodes count if the request names them, or if the whole parent is missing.
+    episodeIds || parent.missing ? isItemAllowed(account) : isItemVisible(account),
+    eq(items.kind, "episode"),
+    or(eq(items.seriesId, parent.id), eq(items.parentId, parent.id)),
+    episodeIds && eq(items.id, sql`any(${sql.param(episodeIds)}::uuid[])`),
+    sql`coalesce(${progressRecords.completed}, false) <> ${completed}`,
+  );
+  if (!completed) await keepResetPositions(database, account, isChanged, session.sessionId);
+
   // A statement holds at most 65,535 parameters, so the new records are selected instead of listed.
   const newRecords = database
     .select({
@@ -55,16 +80,7 @@ export async function setEpisodesCompleted(
     })
     .from(items)
     .leftJoin(progressRecords, isProgressOfItem(account))
-    .where(
-      and(
-        // Missing episodes count if the request names them, or if the whole parent is missing.
-        episodeIds || parent.missing ? isItemAllowed(account) : isItemVisible(account),
-        eq(items.kind, "episode"),
-        or(eq(items.seriesId, parent.id), eq(items.parentId, parent.id)),
-        episodeIds && eq(items.id, sql`any(${sql.param(episodeIds)}::uuid[])`),
-        sql`coalesce(${progressRecords.completed}, false) <> ${completed}`,
-      ),
-    )
+    .where(isChanged)
     .orderBy(items.id);
 
   const keepsPosition = sql`${progressRecords.percent} < ${COMPLETED_PERCENT}`;

@@ -251,6 +251,16 @@ describe("episode completion", () => {
     expect(body.changedEpisodeIds).toHaveLength(10_002);
   });
 
+  test("an episode that is reset to its start keeps its position in the history", async () => {
+    const { series, episodes } = await createSeries();
+    const path = `/api/progress/${episodes[0].id}`;
+    await writeMinutes(path, 96);
+
+    await admin.put(`/api/progress/${series.id}/episodes`, { completed: false });
+
+    expect((await admin.get(`${path}/history`)).body).toMatchObject([{ percent: 96, reason: "restart" }]);
+  });
+
   test("undoing a series restores each episode's earlier state", async () => {
     const { series, episodes } = await createSeries();
     const [watchedPath, startedPath] = episodes.map(({ id }) => `/api/progress/${id}`);

@@ -25,6 +25,12 @@ await database.client.query(
    select account_id, $1, 'key', 'Management pages', now() + interval '12 hours' from logins`,
   [hashSecret("cookie-token")],
 );
+await database.client.query(
+  `insert into media_files (library_id, item_id, root_path, relative_path, size_bytes, modified_at_ms, status, start_ms)
+   select library_id, id, '/media/audiobooks', start_ms || '.mp3', 1, 1, 'indexed', start_ms
+   from items, unnest(array[0, 400000, 800000]) as start_ms where id = $1`,
+  [AUDIOBOOK_ID],
+);
 await database.client.end();
 const dataDirectory = await mkdtemp(path.join(tmpdir(), "mantel-upgrade-"));
 await writeFiles(dataDirectory, { "artwork/poster.jpeg": await createJpeg() });
@@ -72,6 +78,7 @@ test.each([
     `/api/progress/${MOVIE_ID}`,
     { positionMs: 1_800_000, sessionId: "phone-session", sequenceNumber: 7 },
   ],
+  ["a position's file", `/api/progress/${AUDIOBOOK_ID}`, { positionMs: 500_000, partOffsetMs: 100_000 }],
   ["position history", `/api/progress/${MOVIE_ID}/history`, [{ positionMs: 600_000, reason: "replaced" }]],
   [
     "a linked edition",

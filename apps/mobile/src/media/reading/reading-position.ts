@@ -74,6 +74,7 @@ export class ReadingPosition {
       cause === "lookup" ||
       (cause === "turn" && unstored?.type === "lookup" && this.turnCount <= LOOKUP_TURN_COUNT);
     const isJump = cause !== "turn" || unstored !== null;
+    if (cause === "lookup") this.startHoldTimer();
     if (isLookup || !isLoaded) this.setUnstored({ position, type: isLookup ? "lookup" : "loading", isJump });
     else this.storePosition(position, isJump);
   }
@@ -119,9 +120,13 @@ export class ReadingPosition {
 
   private setUnstored(page: UnstoredPage | null): void {
     this.store.set(this.unstoredAtom, page);
+  }
+
+  private startHoldTimer(): void {
     clearTimeout(this.holdTimer);
-    if (page?.type === "lookup")
-      this.holdTimer = setTimeout(() => this.progress.keepLookup(page.position), LOOKUP_HOLD_MS);
+    this.holdTimer = setTimeout(() => {
+      if (this.unstored?.type === "lookup") this.progress.keepLookup(this.unstored.position);
+    }, LOOKUP_HOLD_MS);
   }
 
   private storePosition(position: Position, isJump: boolean): void {
