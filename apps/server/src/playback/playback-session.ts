@@ -122,6 +122,7 @@ export async function createPlaybackSession(
 
   if (parts.length === 1) prepareExcerpt(context, file);
   const streams = parts.map((part, partIndex) => ({
+    id: part.file.id,
     mode: part.plan.mode,
     streamUrl: createStreamUrl(login, id, part, partIndex),
     startMs: part.file.startMs,

@@ -1,4 +1,5 @@
 import { formatPageLocator, parsePageLocator, WHOLE_PAGE } from "@mantel/contract/pages";
+import type { MoveCause } from "@mantel/epub-view/messages";
 import { atom } from "jotai";
 import { ReaderController, type ReaderLocation } from "./reader-controller";
 import type { PageSource, ReadingSource } from "./resolve-reading-source";
@@ -15,17 +16,17 @@ export function getPageIndex(
   return Math.min(pageCount - 1, pageIndex);
 }
 
-/** A comic or a PDF. Its page is derived from the progress store's position. */
+/** A comic or a PDF. A page counts as read only once its image has loaded. */
 export class PageController extends ReaderController {
   readonly type = "pages";
   /** Null until the position to open at is known. */
   readonly pagesAtom = atom<PageSource | null>(null);
   readonly pageIndexAtom = atom((get) =>
-    getPageIndex(get(this.progress.positionAtom), get(this.pagesAtom)?.count ?? 1),
+    getPageIndex(get(this.position.shownAtom), get(this.pagesAtom)?.count ?? 1),
   );
   /** The fraction of a strip that lies above the screen. */
   readonly pageOffsetAtom = atom(
-    (get) => parsePageLocator(get(this.progress.positionAtom).locator)?.offset ?? 0,
+    (get) => parsePageLocator(get(this.position.shownAtom).locator)?.offset ?? 0,
   );
   readonly locationAtom = atom((get): ReaderLocation => {
     const pageIndex = get(this.pageIndexAtom);
@@ -34,6 +35,9 @@ export class PageController extends ReaderController {
     return { position: { locator: String(pageIndex), percent: 0 }, chapterIndex, chapterStarts };
   });
 
+  private readonly loadedIndexes = new Set<number>();
+  /** The pages of the last move. */
+  private visibleIndexes: number[] = [];
   private renewal: { startedAtMs: number; result: Promise<void> } | null = null;
 
   /** Replaces the pages' signed URLs, which may have expired. Pages that fail together share one request. */
@@ -46,14 +50,38 @@ export class PageController extends ReaderController {
   }
 
   /** `lastVisibleIndex` is that of the second page of a spread, which also counts as read. */
-  goToPage(pageIndex: number, lastVisibleIndex = pageIndex, { top, bottom } = WHOLE_PAGE): void {
+  goToPage(
+    pageIndex: number,
+    lastVisibleIndex = pageIndex,
+    cause: MoveCause = "turn",
+    span = WHOLE_PAGE,
+  ): void {
     if (this.source?.type !== "pages") return;
-    const percent = (100 * (lastVisibleIndex + bottom)) / this.source.count;
-    this.reportPosition({ locator: formatPageLocator({ pageIndex, offset: top }), percent });
+    const percent = (100 * (lastVisibleIndex + span.bottom)) / this.source.count;
+    const locator = formatPageLocator({ pageIndex, offset: span.top });
+    this.visibleIndexes = [pageIndex, lastVisibleIndex];
+    this.position.reportMove({ locator, percent }, cause, this.areVisiblePagesLoaded);
   }
 
-  goToChapter(chapterIndex: number): void {
-    this.goToPage(Number(this.item.chapters[chapterIndex]?.textLocator ?? 0));
+  goToChapter(chapterIndex: number, cause: MoveCause): void {
+    const pageIndex = Number(this.item.chapters[chapterIndex]?.textLocator ?? 0);
+    this.goToPage(pageIndex, pageIndex, cause);
+  }
+
+  stayHere(): void {
+    this.position.stayHere(this.areVisiblePagesLoaded);
+  }
+
+  /** A strip is read by scrolling, so loading it doesn't finish a book of one page. */
+  reportPageLoad(pageIndex: number, isStrip = false): void {
+    this.loadedIndexes.add(pageIndex);
+    if (this.areVisiblePagesLoaded) this.position.reportLoad();
+    if (this.stores.store.get(this.pagesAtom)?.count === 1 && !isStrip)
+      this.position.reportOnlyPage({ locator: "0", percent: 100 });
+  }
+
+  private get areVisiblePagesLoaded(): boolean {
+    return this.visibleIndexes.every((pageIndex) => this.loadedIndexes.has(pageIndex));
   }
 
   private async replacePages(): Promise<void> {
@@ -65,7 +93,7 @@ export class PageController extends ReaderController {
 
   protected showSource(source: ReadingSource): void {
     void this.applyStart().then((chapterIndex) => {
-      if (chapterIndex !== undefined) this.goToChapter(chapterIndex);
+      if (chapterIndex !== undefined) this.goToChapter(chapterIndex, "seek");
       if (source.type === "pages") this.stores.store.set(this.pagesAtom, source);
     });
   }

@@ -5,6 +5,7 @@ import { inheritFromParents, summarizeChildren } from "../../catalog/derived-fie
 import type { LibraryRow } from "../../catalog/library-schema";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
 import type { Database } from "../../database/connection";
+import { relocatePositions } from "../../progress/relocate-positions";
 import { stat } from "../../storage/media-file-system";
 import { createDigest } from "../../utilities/digest";
 import { isSharedKind } from "../identity/claim-items";
@@ -137,6 +138,10 @@ export async function storeWorks(
   );
   await moveProgressWithFiles(transaction, fileRows, knownFiles);
   await upsertRows(transaction, mediaFiles, fileRows);
+  await relocatePositions(
+    transaction,
+    leaves.flatMap(({ known }) => known ?? []),
+  );
 
   await deriveFromRelatives(transaction, nodes);
 }

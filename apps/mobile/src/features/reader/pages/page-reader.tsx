@@ -1,3 +1,4 @@
+import type { MoveCause } from "@mantel/epub-view/messages";
 import { useAtomValue } from "jotai";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useState, type ReactNode } from "react";
@@ -9,6 +10,7 @@ import { Spinner } from "../../../ui/spinner";
 import { PAGE_SETTINGS } from "../preferences";
 import { ContentsButton, ReaderNotice, SheetButton } from "../reader-controls";
 import type { ReaderProps } from "../reader-sheet-frame";
+import { ReturnButtons } from "../return-buttons";
 import { usePageLayout, useSettings } from "../use-settings";
 import { PageFooter } from "./page-footer";
 import { PagedPages } from "./paged-pages";
@@ -32,15 +34,19 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
   const spreadIndex = findSpreadIndex(spreads, location);
   const isPaged = settings.mode === "paged";
   const isRightToLeft = isPaged && direction === "rtl";
+  const isAtEnd = spreadIndex === spreads.length - 1;
+  const actionCount = areControlsVisible
+    ? Number(Boolean(item.alignment)) + Number(isAtEnd && item.nextItem !== null)
+    : 0;
   const toggleControls = (): void => setAreControlsVisible((isVisible) => !isVisible);
 
-  function goToSpread(spread: Spread | undefined): void {
-    if (spread) reader.goToPage(spread.pageIndexes[0] ?? 0, spread.pageIndexes.at(-1), spread);
+  function goToSpread(spread: Spread | undefined, cause: MoveCause): void {
+    if (spread) reader.goToPage(spread.pageIndexes[0] ?? 0, spread.pageIndexes.at(-1), cause, spread);
   }
 
   /** The controls return at the end, where they offer the next issue. */
   function readOn(spread: Spread | undefined): void {
-    goToSpread(spread);
+    goToSpread(spread, "turn");
     setAreControlsVisible(spread?.pageIndexes.at(-1) === count - 1 && spread.bottom === 1);
   }
 
@@ -61,8 +67,9 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
           <ContentsButton item={item} />
           <SheetButton label="Reading settings" icon={SlidersHorizontal} href="/reader-page-settings" />
         </ReaderHeader>
-        {viewProps && <PageFooter {...viewProps} onSeek={goToSpread} />}
+        {viewProps && <PageFooter {...viewProps} onSeek={(spread) => goToSpread(spread, "seek")} />}
       </ViewerControls>
+      {pages && <ReturnButtons reader={reader} actionCount={actionCount} />}
       <ReaderNotice {...props} />
     </ReaderSurface>
   );

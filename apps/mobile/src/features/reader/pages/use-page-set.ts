@@ -23,6 +23,8 @@ export function usePageSet({ reader, item }: ReaderProps<PageController>): PageS
       return size ? size.width / size.height : (aspectRatios[index] ?? source?.aspectRatio ?? 1);
     }
     function reportAspectRatio(index: number, measuredRatio: number): void {
+      // Only an image that has loaded has a measured ratio.
+      reader.reportPageLoad(index, isStrip(measuredRatio));
       const isDifferent = Math.abs(measuredRatio / getAspectRatio(index) - 1) > ASPECT_RATIO_TOLERANCE;
       if (isDifferent && !sizes[index]) setAspectRatios((ratios) => ({ ...ratios, [index]: measuredRatio }));
     }
