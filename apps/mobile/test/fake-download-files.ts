@@ -11,6 +11,8 @@ export function createFakeDownloadFiles(fetchFile = (url, init) => fetch(url, in
   const listPaths = (path) => [...entries.keys()].filter((key) => key === path || key.startsWith(`${path}/`));
   const files = {
     entries,
+    /** Format 1's cache of books. */
+    formerEntries: new Map<string, Buffer>(),
     capacityBytes: 64 * 1024 ** 3,
     continuesInBackground: Platform.OS === "ios",
     async transfer({ url, path, signal, onProgress }) {
@@ -52,8 +54,17 @@ export function createFakeDownloadFiles(fetchFile = (url, init) => fetch(url, in
         entries.set(`${directoryPath}/${name}`, Buffer.from(bytes));
     },
     resolveUri: async (path) => `file:///downloads/${path}`,
+    getUri: (path) => `file:///downloads/${path}`,
     readText: async (path) => entries.get(path).toString(),
     readBase64: async (path) => entries.get(path).toString("base64"),
+    async adoptFormerBook(formerPath, path) {
+      const movedEntries = [...files.formerEntries].filter(([key]) => key.startsWith(formerPath));
+      for (const [key, bytes] of movedEntries) {
+        entries.set(path + key.slice(formerPath.length), bytes);
+        files.formerEntries.delete(key);
+      }
+      return movedEntries.length > 0 ? Buffer.concat(movedEntries.map(([, bytes]) => bytes)).length : null;
+    },
     getFreeBytes: async () =>
       [...entries.values()].reduce((freeBytes, { length }) => freeBytes - length, files.capacityBytes),
   };

@@ -3,7 +3,6 @@ import { Platform } from "react-native";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "../src/platform/device-profiles";
 import { createFakeAudio } from "./fake-audio";
 import { createFakeDownloadFiles } from "./fake-download-files";
-import { createFakeFiles } from "./fake-files";
 import { createFakeVideo } from "./fake-video";
 import { createFakeWebView } from "./fake-web-view";
 
@@ -76,8 +75,7 @@ export function createFakePlatform(overrides = {}) {
     isScreenReaderEnabled: async () => true,
     audio: createFakeAudio(),
     video: createFakeVideo(),
-    files: createFakeFiles(),
-    unzip: jest.fn(async () => {}),
+    readAssetText: async () => "<html></html>",
     WebView: createFakeWebView(),
     ...overrides,
   };

@@ -32,7 +32,8 @@ export const downloadFileSchema = z.object({
   sizeBytes: z.number(),
   /** The item that the file shows: the download's, a parent for its artwork, or a gallery's photo. */
   itemId: idSchema,
-  /** Where a part of an audiobook begins. */
+  /** The ID that a position names a part of an audiobook by, and where that part begins. */
+  partId: idSchema.optional(),
   startMs: z.number().optional(),
   /** The `index` of a subtitle's track. */
   trackIndex: z.number().optional(),

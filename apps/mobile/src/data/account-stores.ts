@@ -1,9 +1,9 @@
 import { getItem } from "../api/items";
 import { getReadingManifest } from "../api/playback";
 import { parseProgressItemId } from "../api/progress";
-import { listCachedBookIds } from "./book-cache";
 import { listCollectionEffects, readEdit, retryRefusedCreation } from "./collections/collection-writes";
 import { createConnection, type Connection, type ConnectionOptions } from "./connection";
+import { listFormerBookIds } from "./downloads/book-cache";
 import { DownloadStore } from "./downloads/download-store";
 import { ItemStore } from "./item-store";
 import { migrateStorage } from "./migrations";
@@ -27,7 +27,7 @@ export interface AccountStores extends Connection {
   downloads: DownloadStore | null;
 }
 
-/** What the cached books, the audio player and the pending writes need in order to work offline. */
+/** What the books of format 1's cache, the audio player and the pending writes need in order to work offline. */
 function listRetainedEntries({ storage, pendingWrites }: Connection): RetainedEntries {
   const writtenItemIds = pendingWrites.getState().writes.flatMap((write) => {
     const edit = readEdit(write);
@@ -35,7 +35,7 @@ function listRetainedEntries({ storage, pendingWrites }: Connection): RetainedEn
     return write.type === "progress" ? parseProgressItemId(write.payload.path) : [];
   });
   const openBookId = readOpenBookId(storage);
-  const bookPaths = listCachedBookIds(storage).flatMap((id) => [
+  const bookPaths = listFormerBookIds(storage).flatMap((id) => [
     getItem(id).path,
     getReadingManifest(id).path,
   ]);

@@ -35,13 +35,16 @@ export const QUALITY_LIMITS: Record<Quality, QualityLimit> = {
   "480p": { maxHeight: 480, maxVideoBitrate: 1_500_000, maxAudioBitrate: 130_000 },
 };
 
+export function isVideoKind(kind: ItemKind): boolean {
+  return kind === "movie" || kind === "episode";
+}
+
 export function getQualityLimits(
   kind: ItemKind,
   quality: Quality,
 ): Pick<PlaybackRequest, "maxHeight" | "maxBitrate"> {
   const { maxHeight, maxVideoBitrate, maxAudioBitrate } = QUALITY_LIMITS[quality];
-  const isVideo = kind === "movie" || kind === "episode";
-  return isVideo ? { maxHeight, maxBitrate: maxVideoBitrate } : { maxBitrate: maxAudioBitrate };
+  return isVideoKind(kind) ? { maxHeight, maxBitrate: maxVideoBitrate } : { maxBitrate: maxAudioBitrate };
 }
 
 export const CELLULAR_QUALITY: Preference<Quality> = {

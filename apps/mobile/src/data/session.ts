@@ -157,9 +157,8 @@ export const signOutAtom = atom(null, async (get, set, reference: AccountReferen
     accounts: accounts.filter(({ id }) => id !== reference.accountId),
   }));
   get(storesByKeyAtom).delete(stores.key);
-  const bookRemoval = get(platformAtom).files.removeDirectory(stores.key);
   await Promise.all([
-    Promise.allSettled([revocation, bookRemoval, stores.downloads?.destroy(), Image.clearDiskCache()]),
+    Promise.allSettled([revocation, stores.downloads?.destroy(), Image.clearDiskCache()]),
     stores.destroy(),
     stores.pinStore.destroy(),
   ]);

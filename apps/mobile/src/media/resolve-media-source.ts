@@ -7,11 +7,14 @@ import {
   AUDIO_LANGUAGE,
   AWAY_QUALITY,
   CELLULAR_QUALITY,
-  QUALITY_LIMITS,
+  getQualityLimits,
+  isVideoKind,
   SUBTITLE_LANGUAGE,
   type Quality,
 } from "../data/playback-preferences";
+import { findDownloadedImage } from "../data/downloads/downloaded-images";
 import { platformAtom } from "../data/saved-servers";
+import { resolveDownloadedSource } from "./downloaded-source";
 import { resolveReadingSource, type ReadingSource } from "./reading/resolve-reading-source";
 import { restrictProfile, UNDECODABLE_FORMATS } from "./undecodable-formats";
 
@@ -26,8 +29,8 @@ export type MediaChoices = Pick<PlaybackRequest, ChoiceField> & { quality?: Qual
 /** What a player needs for one item. A part's `uri` is absolute. What is requested later, such as subtitles, is relative. */
 export interface MediaSource extends Omit<PlaybackSession, "id" | "streamUrl" | "parts" | "seekPreviews"> {
   quality: Quality;
-  /** The address in each part's `uri`. */
-  baseUrl: string;
+  /** The address in each part's `uri`. Null for a download, whose subtitles' URLs are paths in `DownloadFiles`. */
+  baseUrl: string | null;
   resolvedAtMs: number;
   /** In timeline order. Only an audiobook has several. `uri` is an HLS playlist unless `mode` is direct. */
   parts: { id?: string; uri: string; mode: PlaybackMode; startMs: number }[];
@@ -47,6 +50,7 @@ export function getDefaultQuality(
 
 /** Whether a player must stop using `source`, for its address or for its age. */
 export function isSourceOutdated({ store, addressAtom }: AccountStores, source: MediaSource): boolean {
+  if (source.baseUrl === null) return false;
   const { url, trust } = store.get(addressAtom);
   return source.baseUrl !== url || trust === "untrusted" || Date.now() - source.resolvedAtMs > RENEWAL_AGE_MS;
 }
@@ -59,10 +63,9 @@ function createRequest(
 ): PlaybackRequest {
   const { store, items, responses, preferences } = stores;
   const { deviceProfile } = store.get(platformAtom);
-  const { maxHeight, maxVideoBitrate, maxAudioBitrate } = QUALITY_LIMITS[quality];
-  const kind = items.get(itemId)?.kind;
-  if (kind !== "movie" && kind !== "episode")
-    return { ...choices, profile: deviceProfile, maxBitrate: maxAudioBitrate };
+  const kind = items.get(itemId)?.kind ?? "track";
+  const limits = getQualityLimits(kind, quality);
+  if (!isVideoKind(kind)) return { ...choices, ...limits, profile: deviceProfile };
 
   const allVersions = responses.get(getItem(itemId))?.versions ?? [];
   const versions = allVersions.filter(({ id }) => !choices.versionId || id === choices.versionId);
@@ -72,8 +75,7 @@ function createRequest(
     profile,
     audioLanguage: preferences.get(AUDIO_LANGUAGE),
     subtitleLanguage: preferences.get(SUBTITLE_LANGUAGE),
-    maxHeight,
-    maxBitrate: maxVideoBitrate,
+    ...limits,
   };
 }
 
@@ -125,9 +127,10 @@ export function resolveMediaSource(
   itemId: string,
   choices?: MediaChoices,
 ): Promise<unknown> {
-  return choices
-    ? resolvePlaybackSource(stores, itemId, choices)
-    : resolveReadingSource(stores, itemId, stores.store.get(platformAtom));
+  if (!choices) return resolveReadingSource(stores, itemId, stores.store.get(platformAtom));
+  return resolveDownloadedSource(stores, itemId, choices).then(
+    (source) => source ?? resolvePlaybackSource(stores, itemId, choices),
+  );
 }
 
 /**
@@ -135,11 +138,15 @@ export function resolveMediaSource(
  * the URL itself, so an address that isn't trusted gets none, except `shownUrl` while it is being checked.
  */
 export function resolveLockScreenArtwork(
-  { store, addressAtom }: AccountStores,
-  { artworkUrl }: Item,
+  { store, addressAtom, downloads, items }: AccountStores,
+  item: Item,
   shownUrl: string | undefined,
 ): string | undefined {
+  const { artworkUrl } = item;
   if (!artworkUrl) return undefined;
+  const downloadedPath = downloads && findDownloadedImage(downloads, items, item, "artwork");
+  const downloadedUri = downloadedPath && downloads.directory.files.getUri(downloadedPath);
+  if (downloadedUri) return downloadedUri;
   const { url: baseUrl, trust } = store.get(addressAtom);
   const url = `${baseUrl}${artworkUrl}&width=${LOCK_SCREEN_ARTWORK_WIDTH}`;
   return trust === "trusted" || (trust === "unconfirmed" && url === shownUrl) ? url : undefined;

@@ -13,9 +13,15 @@ export function usePhotos(galleryId: string, photoCount?: number): Query<Photo[]
     () =>
       photoList?.photos.map((photo) => {
         const artworkUrl = photoList.urlTemplate.replace("{artworkId}", photo.artworkId);
-        return { ...photo, artworkUrl, backdropUrl: null, artworkVersion: photo.artworkId };
+        return {
+          ...photo,
+          parentId: galleryId,
+          artworkUrl,
+          backdropUrl: null,
+          artworkVersion: photo.artworkId,
+        };
       }),
-    [photoList],
+    [photoList, galleryId],
   );
   return { ...query, data };
 }

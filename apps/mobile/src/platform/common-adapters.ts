@@ -2,9 +2,9 @@ import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { randomUUID } from "expo-crypto";
 import { createVideoPlayer, isPictureInPictureSupported, VideoAirPlayButton, VideoView } from "expo-video";
 import { AccessibilityInfo, Appearance, Platform } from "react-native";
+import { readAssetText } from "./assets";
 import type { Audio } from "./audio-types";
 import { ANDROID_DEVICE_PROFILE, APPLE_DEVICE_PROFILE } from "./device-profiles";
-import { files } from "./files";
 import { findCachedImage, getImageCacheSizeBytes } from "./image-cache";
 import { network } from "./network";
 import { createSqliteStorage, secureStorage } from "./storage";
@@ -25,7 +25,7 @@ export const commonAdapters = {
   durableStorage: createSqliteStorage("durable.db"),
   cacheStorage: createSqliteStorage("cache.db"),
   downloadStorage: createSqliteStorage("downloads.db"),
-  files,
+  readAssetText,
   getImageCacheSizeBytes,
   findCachedImage,
   setColorScheme: (scheme) => Appearance.setColorScheme(scheme),

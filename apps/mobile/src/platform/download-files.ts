@@ -5,6 +5,7 @@ import type { DownloadFiles, Transfer } from "./download-types";
 
 /** `with-backup-exclusion.ts` has the same name. */
 const ROOT_NAME = "downloads";
+const FORMER_ROOT_NAME = "books";
 
 const getFile = (path: string): File => new File(Paths.document, ROOT_NAME, path);
 const getDirectory = (path: string): Directory => new Directory(Paths.document, ROOT_NAME, path);
@@ -65,7 +66,17 @@ export const downloadFiles: DownloadFiles = {
     await unzip(decodeURI(getFile(archivePath).uri), decodeURI(getDirectory(directoryPath).uri));
   },
   resolveUri: (path) => Promise.resolve(getFile(path).uri),
+  getUri: (path) => getFile(path).uri,
   readText: (path) => getFile(path).text(),
   readBase64: (path) => getFile(path).base64(),
+  async adoptFormerBook(formerPath, path) {
+    const formerFile = new File(Paths.cache, FORMER_ROOT_NAME, formerPath);
+    const formerDirectory = new Directory(Paths.cache, FORMER_ROOT_NAME, formerPath);
+    if (!formerFile.exists && !formerDirectory.exists) return null;
+    getFile(path).parentDirectory.create({ intermediates: true, idempotent: true });
+    // A directory that is moved to a path where there is none gets that path.
+    await (formerFile.exists ? formerFile.move(getFile(path)) : formerDirectory.move(getDirectory(path)));
+    return findEntry(path)?.size ?? 0;
+  },
   getFreeBytes: () => Promise.resolve(Paths.availableDiskSpace),
 };

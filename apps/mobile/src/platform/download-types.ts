@@ -30,7 +30,11 @@ export interface DownloadFiles {
   unzip: (archivePath: string, directoryPath: string) => Promise<void>;
   /** A URI that a player or an image loads. */
   resolveUri: (path: string) => Promise<string>;
+  /** The same without waiting, for the lock screen. Null where a URI must be resolved first. */
+  getUri: (path: string) => string | null;
   readText: (path: string) => Promise<string>;
   readBase64: (path: string) => Promise<string>;
+  /** Moves a file or a directory out of format 1's cache of books. Resolves with its size, or null if it is gone. */
+  adoptFormerBook: (formerPath: string, path: string) => Promise<number | null>;
   getFreeBytes: () => Promise<number>;
 }

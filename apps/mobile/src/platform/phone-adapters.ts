@@ -5,7 +5,6 @@ import { commonAdapters } from "./common-adapters";
 import { downloadFiles } from "./download-files";
 import { NativeWebView } from "./native-web-view";
 import type { Haptics, Orientation, PlatformAdapters } from "./types";
-import { unzip } from "./zip";
 
 const TABLET_MINIMUM_SIDE = 600;
 
@@ -43,7 +42,6 @@ export function createPhoneAdapters(): PlatformAdapters {
     hasNativeSheets: isPhone(),
     haptics,
     orientation,
-    unzip,
     downloadFiles,
     WebView: NativeWebView,
   };

@@ -14,7 +14,6 @@ export function createTelevisionAdapters(): PlatformAdapters {
     durableStorage: Platform.OS === "ios" ? userDefaultsStorage : commonAdapters.durableStorage,
     haptics: inertHaptics,
     orientation: inertOrientation,
-    unzip: null,
     downloadFiles: null,
     WebView: null,
   };

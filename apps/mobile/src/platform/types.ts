@@ -56,32 +56,6 @@ export interface Video {
   AirPlayButton: ComponentType<VideoAirPlayButtonProps> | null;
 }
 
-/**
- * The cache of books and comics, which the system may purge. Paths are relative to it and start with
- * `Connection.key`, so that key is the directory of everything that one account has cached.
- */
-export interface Files {
-  exists: (path: string) => Promise<boolean>;
-  /** The file appears only once it is complete. Rejects on a status other than 2xx. */
-  download: (url: string, path: string, signal: AbortSignal) => Promise<void>;
-  readBase64: (path: string) => Promise<string>;
-  /** Sorted by name. Empty when the directory doesn't exist. */
-  listFiles: (directoryPath: string) => Promise<StoredFile[]>;
-  getSizeBytes: (directoryPath: string) => Promise<number>;
-  removeDirectory: (directoryPath: string) => Promise<void>;
-  /** Reads a file that is bundled with the app. */
-  readAssetText: (assetId: number) => Promise<string>;
-}
-
-export interface StoredFile {
-  name: string;
-  /** An image can load it. */
-  uri: string;
-}
-
-/** Replaces an archive in `Files` with a directory of its entries, which appears only once it is complete. */
-export type Unzip = (archivePath: string, directoryPath: string) => Promise<void>;
-
 export interface WebViewHandle {
   /** Dispatches a `message` event that a capturing listener on the page's `window` receives. */
   postMessage: (message: string) => void;
@@ -136,9 +110,8 @@ export interface PlatformAdapters {
   isScreenReaderEnabled: () => Promise<boolean>;
   audio: Audio;
   video: Video;
-  files: Files;
-  /** Null on a television. */
-  unzip: Unzip | null;
+  /** Reads a file that is bundled with the app. */
+  readAssetText: (assetId: number) => Promise<string>;
   /** Fills its parent. Null on a television. */
   WebView: ComponentType<WebViewProps> | null;
 }

@@ -1,6 +1,6 @@
 import type { DownloadFiles, Transfer } from "@mantel/mobile/src/platform/download-types";
 import { unzipSync } from "fflate";
-import { createStore, delMany, get, promisifyRequest, set, setMany } from "idb-keyval";
+import { createStore, delMany, entries, get, promisifyRequest, set, setMany } from "idb-keyval";
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -64,18 +64,18 @@ export const browserDownloadFiles: DownloadFiles = {
   },
   async rename(path, name) {
     const newPath = path.slice(0, path.lastIndexOf("/") + 1) + name;
-    const entries = (await listPaths(path)).map(async (oldPath): Promise<[string, Blob]> => [
+    const movedEntries = (await listPaths(path)).map(async (oldPath): Promise<[string, Blob]> => [
       newPath + oldPath.slice(path.length),
       await readBlob(oldPath),
     ]);
-    await setMany(await Promise.all(entries), store);
+    await setMany(await Promise.all(movedEntries), store);
     await removePath(path);
   },
   remove: removePath,
   async unzip(archivePath, directoryPath) {
-    const entries = unzipSync(new Uint8Array(await (await readBlob(archivePath)).arrayBuffer()));
+    const archiveEntries = unzipSync(new Uint8Array(await (await readBlob(archivePath)).arrayBuffer()));
     await setMany(
-      Object.entries(entries).map(([name, bytes]) => [`${directoryPath}/${name}`, new Blob([bytes])]),
+      Object.entries(archiveEntries).map(([name, bytes]) => [`${directoryPath}/${name}`, new Blob([bytes])]),
       store,
     );
   },
@@ -84,12 +84,23 @@ export const browserDownloadFiles: DownloadFiles = {
     objectUrls.set(path, url);
     return url;
   },
+  getUri: (path) => objectUrls.get(path) ?? null,
   readText: async (path) => (await readBlob(path)).text(),
   async readBase64(path) {
     const reader = new FileReader();
     reader.readAsDataURL(await readBlob(path));
     await new Promise((resolve) => reader.addEventListener("loadend", resolve));
     return (reader.result as string).split(",")[1] ?? "";
+  },
+  async adoptFormerBook(formerPath, path) {
+    const movedEntries = (await entries<string, Blob>()).filter(([key]) => key.startsWith(formerPath));
+    if (movedEntries.length === 0) return null;
+    await setMany(
+      movedEntries.map(([key, blob]) => [path + key.slice(formerPath.length), blob]),
+      store,
+    );
+    await delMany(movedEntries.map(([key]) => key));
+    return movedEntries.reduce((total, [, { size }]) => total + size, 0);
   },
   async getFreeBytes() {
     // `navigator.storage` is undefined at a LAN address.

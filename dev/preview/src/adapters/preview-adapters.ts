@@ -1,10 +1,10 @@
 import { inertHaptics, inertOrientation } from "@mantel/mobile/src/platform/inert-adapters";
 import type { Orientation, PlatformAdapters, SecureStorage } from "@mantel/mobile/src/platform/types";
+import { Asset } from "expo-asset";
 import { v4 as createUuid } from "uuid";
 import type { Device, OrientationMessage } from "../devices";
 import { browserAudio } from "./browser-audio";
 import { browserDownloadFiles } from "./browser-download-files";
-import { browserFiles, unzipBrowserFile } from "./browser-files";
 import { findLoadedImage } from "./browser-image-cache";
 import { browserNetwork } from "./browser-network";
 import { BrowserVideoView, createBrowserVideoPlayer } from "./browser-video-view";
@@ -61,8 +61,7 @@ export async function createPreviewAdapters(device: Device): Promise<PlatformAda
       AirPlayButton: null,
     },
     audio: browserAudio,
-    files: browserFiles,
-    unzip: device.formFactor === "tv" ? null : unzipBrowserFile,
+    readAssetText: async (assetId) => (await fetch(Asset.fromModule(assetId).uri)).text(),
     WebView: device.formFactor === "tv" ? null : IframeWebView,
   };
 }

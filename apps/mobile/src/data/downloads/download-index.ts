@@ -32,6 +32,8 @@ const entrySchema = z.object({
   sequenceNumber: z.number(),
   /** Overrides the preference for Wi-Fi. */
   allowsCellular: z.boolean().optional(),
+  /** A book that was opened, not chosen. It counts as cache, and goes when that is cleared or over its limit. */
+  isEvictable: z.boolean().optional(),
   /** The server's, until the files have arrived. */
   downloadId: z.string().optional(),
 });
@@ -49,6 +51,16 @@ export type DownloadManifest = z.infer<typeof manifestSchema>;
 export class DownloadIndex {
   /** By item ID, in the order of `sequenceNumber`. */
   readonly entriesAtom: Atom<ReadonlyMap<string, DownloadEntry>>;
+  /** The complete entries, by `groupId`. */
+  readonly completeGroupsAtom = atom((get) => {
+    const groups = new Map<string, DownloadEntry[]>();
+    for (const entry of get(this.entriesAtom).values()) {
+      if (entry.state === "complete")
+        groups.set(entry.groupId, [...(groups.get(entry.groupId) ?? []), entry]);
+    }
+    return groups;
+  });
+  private readonly readManifests = new Map<string, DownloadManifest | undefined>();
   private readonly writableEntriesAtom: PrimitiveAtom<ReadonlyMap<string, DownloadEntry>>;
   private readonly groups: KeyValueStorage;
   private readonly manifests: KeyValueStorage;
@@ -77,9 +89,22 @@ export class DownloadIndex {
     return [...this.store.get(this.entriesAtom).values()];
   }
 
+  getCompleteGroups(): ReadonlyMap<string, DownloadEntry[]> {
+    return this.store.get(this.completeGroupsAtom);
+  }
+
+  createSequenceNumber(): number {
+    return (this.listEntries().at(-1)?.sequenceNumber ?? 0) + 1;
+  }
+
   setEntries(entries: DownloadEntry[]): void {
     const allEntries = new Map(this.store.get(this.entriesAtom));
-    for (const entry of entries) allEntries.set(entry.itemId, entry);
+    for (const entry of entries) {
+      // A new `sequenceNumber` is the highest, and moves the entry to the end.
+      if (allEntries.get(entry.itemId)?.sequenceNumber !== entry.sequenceNumber)
+        allEntries.delete(entry.itemId);
+      allEntries.set(entry.itemId, entry);
+    }
     this.saveGroups(allEntries, entries);
   }
 
@@ -98,15 +123,19 @@ export class DownloadIndex {
 
   /** It exists from the start of the transfer, so only a complete entry has all of its files. */
   getManifest(itemId: string): DownloadManifest | undefined {
-    return readJson(this.manifests, itemId, manifestSchema);
+    if (!this.readManifests.has(itemId))
+      this.readManifests.set(itemId, readJson(this.manifests, itemId, manifestSchema));
+    return this.readManifests.get(itemId);
   }
 
   setManifest(itemId: string, manifest: DownloadManifest): void {
     writeJson(this.manifests, itemId, manifestSchema.parse(manifest));
+    this.readManifests.delete(itemId);
   }
 
   removeManifests(itemIds: string[]): void {
     this.manifests.removeItems(itemIds);
+    for (const itemId of itemIds) this.readManifests.delete(itemId);
   }
 
   private saveGroups(allEntries: Map<string, DownloadEntry>, changedEntries: DownloadEntry[]): void {

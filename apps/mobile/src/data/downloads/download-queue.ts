@@ -1,7 +1,7 @@
 import { atom, type Atom } from "jotai";
 import { ApiError, hasStatus, isConnectionError, isNotFound } from "../../api/errors";
 import type { Store } from "../storage";
-import type { DownloadEntry, DownloadFailure } from "./download-index";
+import type { DownloadEntry, DownloadFailure, DownloadIndex } from "./download-index";
 import {
   DownloadError,
   DownloadRunner,
@@ -18,6 +18,7 @@ const RETRY_DELAY_MS = 1000;
 
 interface DownloadQueueOptions extends Omit<DownloadRunOptions, "reportActivity"> {
   store: Store;
+  index: DownloadIndex;
   /** Whether the account, the network and the address allow `entry` to run now. */
   canRun: (entry: DownloadEntry) => boolean;
   onEnd: (itemId: string, failure: DownloadFailure | null) => Promise<void>;

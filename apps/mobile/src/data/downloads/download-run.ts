@@ -1,13 +1,11 @@
 import type { Download, DownloadRequest } from "@mantel/contract/downloads";
 import pLimit, { type LimitFunction } from "p-limit";
 import type { ApiClient } from "../../api/client";
-import { deleteDownload, getDownload, postDownload } from "../../api/downloads";
+import { getDownload, postDownload } from "../../api/downloads";
 import type { DownloadDirectory } from "./download-directory";
-import type { DownloadEntry, DownloadFailure, DownloadIndex } from "./download-index";
+import type { DownloadEntry, DownloadFailure } from "./download-index";
 import type { DownloadPins } from "./download-pins";
 
-/** Left free for the system and for the app's own databases. */
-export const RESERVED_BYTES = 200 * 1024 ** 2;
 const CONCURRENT_REQUEST_COUNT = 3;
 const CONCURRENT_TRANSFER_COUNT = 3;
 /** Only started transfers go on while iOS has suspended the app, so a whole album starts at once. */
@@ -34,10 +32,13 @@ export class DownloadError extends Error {
 
 export interface DownloadRunOptions {
   client: ApiClient;
-  index: DownloadIndex;
   directory: DownloadDirectory;
   pins: DownloadPins;
   createRequest: (entry: DownloadEntry) => DownloadRequest;
+  /** The space that must stay free. */
+  reservedBytes: number;
+  /** Called with each answer of the server, before any of its files is transferred. */
+  reportDownload: (itemId: string, download: Download) => void;
   reportActivity: (itemId: string, activity: DownloadActivity) => void;
 }
 
@@ -52,6 +53,10 @@ export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void
       resolve();
     }
   });
+}
+
+export function sumFileBytes(files: { sizeBytes: number }[]): number {
+  return files.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 
 function assertNotAborted(signal: AbortSignal): void {
@@ -73,35 +78,31 @@ export class DownloadRunner {
   }
 
   /** Resolves once every file is on disk. Settles only when nothing more is written. */
-  async runDownload(entry: DownloadEntry, signal: AbortSignal): Promise<void> {
-    const { index } = this.options;
+  async runDownload(entry: DownloadEntry, signal: AbortSignal): Promise<Download> {
     const download = await this.prepareDownload(entry, signal);
-    index.setManifest(entry.itemId, download);
-    const sizeBytes = download.files.reduce((total, file) => total + file.sizeBytes, 0);
-    index.updateEntries([entry.itemId], { sizeBytes });
     try {
-      await this.transferFiles({ ...entry, sizeBytes }, download, signal);
+      await this.transferFiles(entry, download, signal);
+      return download;
     } finally {
       this.claimedBytes.delete(entry.itemId);
     }
   }
 
   private async prepareDownload(entry: DownloadEntry, signal: AbortSignal): Promise<Download> {
-    const { client, index, pins, createRequest, reportActivity } = this.options;
+    const { client, pins, createRequest, reportActivity, reportDownload } = this.options;
     let download = await this.limitRequests(async () => {
       assertNotAborted(signal);
       await pins.pinResponses(entry);
       return client.send(postDownload(createRequest(entry)));
     });
-    index.updateEntries([entry.itemId], { downloadId: download.id });
-    // The entry was removed while the request ran, so nothing else knows of this download.
-    if (!index.getEntry(entry.itemId)) await client.send(deleteDownload(download.id));
+    reportDownload(entry.itemId, download);
     for (let delayMs = FIRST_POLL_DELAY_MS; download.status === "preparing"; delayMs *= 2) {
       assertNotAborted(signal);
       reportActivity(entry.itemId, { phase: "preparing", percent: download.percent });
       await waitForDelay(Math.min(delayMs, POLL_INTERVAL_MS), signal);
       assertNotAborted(signal);
       download = await client.send(getDownload(download.id));
+      reportDownload(entry.itemId, download);
     }
     assertNotAborted(signal);
     if (download.status === "ready") return download;
@@ -113,20 +114,22 @@ export class DownloadRunner {
   private async claimSpace(itemId: string, requiredBytes: number): Promise<void> {
     const freeBytes = await this.options.directory.files.getFreeBytes();
     const otherBytes = [...this.claimedBytes.values()].reduce((total, bytes) => total + bytes, 0);
-    if (requiredBytes + otherBytes + RESERVED_BYTES > freeBytes) throw new DownloadError("deviceDiskFull");
+    if (requiredBytes + otherBytes + this.options.reservedBytes > freeBytes)
+      throw new DownloadError("deviceDiskFull");
     this.claimedBytes.set(itemId, requiredBytes);
   }
 
   private async transferFiles(
-    { itemId, groupId, sizeBytes: totalBytes }: DownloadEntry,
+    { itemId, groupId }: DownloadEntry,
     { files }: Download,
     signal: AbortSignal,
   ): Promise<void> {
     const { client, directory, reportActivity } = this.options;
+    const totalBytes = sumFileBytes(files);
     const missingBytes = await Promise.all(files.map((file) => directory.getMissingBytes(groupId, file)));
     const initialMissingBytes = missingBytes.reduce((total, bytes) => total + bytes, 0);
     // An archive and its entries are both on disk for a moment.
-    const unpackedBytes = files.reduce((total, file) => total + (file.isArchive ? file.sizeBytes : 0), 0);
+    const unpackedBytes = sumFileBytes(files.filter(({ isArchive }) => isArchive));
     await this.claimSpace(itemId, initialMissingBytes + unpackedBytes);
 
     let remainingBytes = initialMissingBytes;
@@ -165,7 +168,8 @@ export class DownloadRunner {
     assertNotAborted(signal);
     if (errors.length === 0) return;
     // Neither platform reports a full disk in a form of its own.
-    if ((await directory.files.getFreeBytes()) < RESERVED_BYTES) throw new DownloadError("deviceDiskFull");
+    if ((await directory.files.getFreeBytes()) < this.options.reservedBytes)
+      throw new DownloadError("deviceDiskFull");
     throw errors[0];
   }
 }

@@ -5,7 +5,7 @@ import { createItemDetail } from "../../../test/fixtures";
 import { createSimulatedDownloads } from "../../../test/simulated-downloads";
 import { getHome, getItem } from "../../api/items";
 import { DOWNLOAD_ONLY_ON_WIFI } from "./download-preferences";
-import { RESERVED_BYTES } from "./download-run";
+import { RESERVED_BYTES } from "./download-store";
 
 const MOVIE = createItemDetail({ id: "movie", title: "Wickwood" });
 const ARTIST = createItemDetail({ id: "artist", kind: "artist" });

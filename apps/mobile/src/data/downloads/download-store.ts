@@ -1,4 +1,4 @@
-import { MAXIMUM_DOWNLOAD_ITEM_COUNT, type DownloadRequest } from "@mantel/contract/downloads";
+import { MAXIMUM_DOWNLOAD_ITEM_COUNT, type Download, type DownloadRequest } from "@mantel/contract/downloads";
 import type { Item } from "@mantel/contract/items";
 import { atom } from "jotai";
 import { AppState } from "react-native";
@@ -10,12 +10,21 @@ import type { ItemStore } from "../item-store";
 import { AUDIO_LANGUAGE, getQualityLimits, SUBTITLE_LANGUAGE } from "../playback-preferences";
 import type { PreferenceStore } from "../preference-store";
 import type { ResponseStore } from "../response-store";
+import { BookDownloads } from "./book-downloads";
 import { DownloadDirectory } from "./download-directory";
-import { DownloadIndex, type DownloadEntry, type DownloadFailure } from "./download-index";
+import {
+  DownloadIndex,
+  type DownloadEntry,
+  type DownloadFailure,
+  type DownloadManifest,
+} from "./download-index";
 import { DownloadPins } from "./download-pins";
 import { DOWNLOAD_ONLY_ON_WIFI } from "./download-preferences";
 import { DownloadQueue } from "./download-queue";
+import { sumFileBytes } from "./download-run";
 
+/** Left free for the system and for the app's own databases. */
+export const RESERVED_BYTES = 200 * 1024 ** 2;
 /** After these, Retry continues from the bytes that have arrived. Any other failure removes them. */
 const RESUMABLE_FAILURES: DownloadFailure[] = ["connectionLost", "serverError"];
 
@@ -34,6 +43,7 @@ export class DownloadStore {
   readonly index: DownloadIndex;
   readonly directory: DownloadDirectory;
   readonly queue: DownloadQueue;
+  readonly books: BookDownloads;
   /** Null while the store is stopped. */
   readonly networkAtom = atom<NetworkState | null>(null);
   private readonly pins: DownloadPins;
@@ -43,16 +53,18 @@ export class DownloadStore {
     this.index = new DownloadIndex(store, downloadStorage);
     this.directory = new DownloadDirectory(files, key);
     this.pins = new DownloadPins(items, responses);
+    const createRequest = (entry: DownloadEntry): DownloadRequest => this.createRequest(entry);
+    const runOptions = { client, directory: this.directory, pins: this.pins, createRequest };
     this.queue = new DownloadQueue({
+      ...runOptions,
       store,
-      client,
       index: this.index,
-      directory: this.directory,
-      pins: this.pins,
-      createRequest: (entry) => this.createRequest(entry),
+      reservedBytes: RESERVED_BYTES,
+      reportDownload: (itemId, download) => this.recordDownload(itemId, download),
       canRun: (entry) => this.canRun(entry),
       onEnd: (itemId, failure) => this.endDownload(itemId, failure),
     });
+    this.books = new BookDownloads(this, options, runOptions);
   }
 
   /** Returns the function that stops it. */
@@ -96,13 +108,36 @@ export class DownloadStore {
     };
   }
 
-  /** Queues each item that has no download yet. `sizeBytes` may be approximate. */
+  isComplete(itemId: string): boolean {
+    return this.index.getEntry(itemId)?.state === "complete";
+  }
+
+  /** Undefined unless the download is complete. One whose file has left the disk is fetched again. */
+  async openDownload(
+    itemId: string,
+  ): Promise<{ entry: DownloadEntry; manifest: DownloadManifest } | undefined> {
+    const entry = this.index.getEntry(itemId);
+    if (entry?.state !== "complete") return undefined;
+    const manifest = this.index.getManifest(itemId);
+    const file = manifest?.files[0];
+    if (file && (await this.directory.hasFile(entry.groupId, file))) return { entry, manifest };
+    if (entry.isEvictable) await this.remove([itemId]);
+    else this.index.updateEntries([itemId], { state: "queued" });
+    this.queue.updateRuns();
+    return undefined;
+  }
+
+  /** Queues each item that has no download yet, and keeps one that was evictable. `sizeBytes` may be approximate. */
   add(requests: { item: Item; sizeBytes: number }[], choices: DownloadChoices): void {
+    const evictableIds = requests
+      .map(({ item }) => item.id)
+      .filter((id) => this.index.getEntry(id)?.isEvictable);
+    this.index.updateEntries(evictableIds, { isEvictable: undefined });
     const newRequests = requests.filter(({ item }) => !this.index.getEntry(item.id));
     const newItems = newRequests.map(({ item }) => item);
     this.options.items.receive(newItems, false);
     this.options.items.pin(newItems.map(({ id }) => id));
-    const lastSequenceNumber = this.index.listEntries().at(-1)?.sequenceNumber ?? 0;
+    const firstSequenceNumber = this.index.createSequenceNumber();
     this.index.setEntries(
       newRequests.map(({ item: { id, kind, parentId }, sizeBytes }, requestIndex) => ({
         ...choices,
@@ -111,7 +146,7 @@ export class DownloadStore {
         groupId: (kind !== "gallery" && parentId) || id,
         state: "queued",
         sizeBytes,
-        sequenceNumber: lastSequenceNumber + requestIndex + 1,
+        sequenceNumber: firstSequenceNumber + requestIndex,
       })),
     );
     this.queue.updateRuns();
@@ -136,7 +171,7 @@ export class DownloadStore {
     if (entries.length === 0) return;
     this.index.removeEntries(entries);
     await this.queue.abortRuns(itemIds);
-    for (const entry of entries) this.releaseOnServer(entry);
+    for (const { downloadId } of entries) this.releaseOnServer(downloadId);
     this.pins.unpinExcept(this.index.listEntries());
     for (const groupId of new Set(entries.map((entry) => entry.groupId)))
       await this.removeUnusedFiles(groupId);
@@ -152,11 +187,13 @@ export class DownloadStore {
     }
   }
 
-  /** Deletes the directories that a kill during a removal has left. */
-  async removeOrphanedFiles(): Promise<void> {
+  /** Deletes the directories that a kill has left, during a removal or while a book was being cached. */
+  private async removeOrphanedFiles(): Promise<void> {
+    await this.books.migration;
     const storedGroupIds = await this.directory.listGroupIds();
     const groupIds = new Set(this.index.listEntries().map(({ groupId }) => groupId));
-    for (const groupId of storedGroupIds) if (!groupIds.has(groupId)) await this.removeUnusedFiles(groupId);
+    for (const groupId of storedGroupIds)
+      if (!groupIds.has(groupId) && !this.books.isFetching(groupId)) await this.removeUnusedFiles(groupId);
   }
 
   /** For a sign-out. */
@@ -192,6 +229,16 @@ export class DownloadStore {
     };
   }
 
+  private recordDownload(itemId: string, download: Download): void {
+    const entry = this.index.getEntry(itemId);
+    // It was removed while the request ran, so nothing else knows of this download.
+    if (!entry) return this.releaseOnServer(download.id);
+    if (entry.downloadId !== download.id) this.index.updateEntries([itemId], { downloadId: download.id });
+    if (download.status !== "ready") return;
+    this.index.setManifest(itemId, download);
+    this.index.updateEntries([itemId], { sizeBytes: sumFileBytes(download.files) });
+  }
+
   private async endDownload(itemId: string, failure: DownloadFailure | null): Promise<void> {
     const entry = this.index.getEntry(itemId);
     if (!entry) return;
@@ -205,17 +252,17 @@ export class DownloadStore {
     }
     const state = failure ? "failed" : "complete";
     this.index.updateEntries([itemId], { state, failure: failure ?? undefined, downloadId: undefined });
-    this.releaseOnServer(entry);
+    this.releaseOnServer(entry.downloadId);
     // An earlier attempt may have received files of a source that has changed since.
     if (!failure) await this.removeUnusedFiles(entry.groupId);
   }
 
   /** The server also deletes a download after seven days, so a failure needs no handling. */
-  private releaseOnServer({ downloadId }: DownloadEntry): void {
+  releaseOnServer(downloadId: string | undefined): void {
     if (downloadId) this.options.client.send(deleteDownload(downloadId)).catch(() => {});
   }
 
-  private removeUnusedFiles(groupId: string, discardedItemId?: string): Promise<void> {
+  removeUnusedFiles(groupId: string, discardedItemId?: string): Promise<void> {
     return this.directory.removeOtherFiles(groupId, () =>
       this.index
         .listEntries()

@@ -16,21 +16,20 @@ const openAllAccountsAtom = atom(null, (get, set) =>
   ),
 );
 
-const measureCacheAtom = atom(null, async (get, set) => {
-  const { files, getImageCacheSizeBytes } = get(platformAtom);
-  let sizeBytes = getImageCacheSizeBytes();
-  for (const { key, responses } of set(openAllAccountsAtom)) {
-    sizeBytes += responses.index.getSize() + (await files.getSizeBytes(key));
+const measureCacheAtom = atom(null, (get, set) => {
+  let sizeBytes = get(platformAtom).getImageCacheSizeBytes();
+  for (const { responses, downloads } of set(openAllAccountsAtom)) {
+    sizeBytes += responses.index.getSize() + (downloads?.books.getCacheSizeBytes() ?? 0);
   }
   return sizeBytes;
 });
 
-/** Removes what the server can send again, and the codecs that failed. Pending writes and settings stay. */
-const clearCacheAtom = atom(null, async (get, set) => {
-  for (const { key, responses, preferences } of set(openAllAccountsAtom)) {
+/** Removes what the server can send again, and the codecs that failed. Downloads, pending writes and settings stay. */
+const clearCacheAtom = atom(null, async (_get, set) => {
+  for (const { responses, preferences, downloads } of set(openAllAccountsAtom)) {
     responses.index.clear();
     preferences.set(UNDECODABLE_FORMATS, []);
-    await get(platformAtom).files.removeDirectory(key);
+    await downloads?.books.clearCache();
   }
   await Image.clearDiskCache();
 });
@@ -45,11 +44,11 @@ export function CacheRow(): ReactNode {
   const clearCache = useSetAtom(clearCacheAtom);
   const showToast = useToast();
   const [sizeBytes, setSizeBytes] = useState<number | null>(null);
-  useFocusEffect(useCallback(() => void measureCache().then(setSizeBytes), [measureCache]));
+  useFocusEffect(useCallback(() => setSizeBytes(measureCache()), [measureCache]));
 
   const clearing = useAction(async () => {
     await clearCache();
-    setSizeBytes(await measureCache());
+    setSizeBytes(measureCache());
     showToast({ message: "Cache cleared" });
   });
 

@@ -37,7 +37,11 @@ export function PausedFacts(): ReactNode {
   const version = item.versions.find(({ id }) => id === source.versionId);
   return (
     <View style={styles.facts}>
-      <Fact label="Stream" value={MODE_NAMES[source.mode]} dotColor={MODE_COLORS[source.mode]} />
+      {source.baseUrl === null ? (
+        <Fact label="Stream" value="Downloaded" dotColor="success" />
+      ) : (
+        <Fact label="Stream" value={MODE_NAMES[source.mode]} dotColor={MODE_COLORS[source.mode]} />
+      )}
       <Fact label="Resolution" value={describeResolution(source, version)} />
       <Fact label="Audio" value={describeAudio(source)} />
       <Fact

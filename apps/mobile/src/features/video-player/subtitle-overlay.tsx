@@ -47,7 +47,7 @@ function Cues({ path, isHidden, footerHeight }: SubtitleOverlayProps & { path: s
   const bottomInset = useSafeAreaInsets().bottom + spacing.lg;
   const coveredHeight = footerHeight === null ? 0 : bottomInset + footerHeight;
   const { width, height, gutter } = useLayout();
-  const cues = useCues(path);
+  const cues = useCues(path, useVideo().source?.baseUrl === null);
   const text = usePositionValue((positionMs) => getTextAt(cues ?? [], positionMs));
   const pictureHeight = Math.min(height, (width * 9) / 16);
   const fontSize = Math.max(MINIMUM_FONT_SIZE, Math.round(pictureHeight * FONT_SIZE_PER_PICTURE_HEIGHT));

@@ -4,6 +4,7 @@ import { atom, type Atom } from "jotai";
 import { isAtEnd, isFinished } from "../../data/progress/completion";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
 import { getPlaybackErrorMessage } from "../failure-text";
+import { waitForPosition } from "../downloaded-source";
 import { resolveMediaSource, type MediaSource } from "../resolve-media-source";
 import { SourceLoader } from "../source-loader";
 import { TimelineGate } from "../timeline-gate";
@@ -184,7 +185,7 @@ export class BookPlayback implements Playback {
     const choices = { startPositionMs: this.start?.positionMs ?? this.positionMs };
     const [source] = await Promise.all([
       resolveMediaSource(this.context, this.item.id, choices),
-      this.progress.ready,
+      waitForPosition(this.context, this.item, this.progress.ready),
     ]);
     const { partId } = this.progress.position;
     if (partId !== null && !source.parts.some(({ id }) => id === partId)) {

@@ -1,5 +1,5 @@
 import type { TrackQuery } from "@mantel/contract/tracks";
-import { ApiError, getErrorMessage, isFileUnavailable } from "../../api/errors";
+import { ApiError, getErrorMessage, isConnectionError, isFileUnavailable } from "../../api/errors";
 import { getTracks } from "../../api/items";
 import { readQueue, writeQueueCursor, writeQueueEntries, type Queue } from "../../data/queue-storage";
 import { platformAtom } from "../../data/saved-servers";
@@ -154,12 +154,22 @@ export class MusicPlayback implements Playback {
         store.set(sourceAtom, null);
       },
       handleFailure: (error) => {
+        const downloadedIndex = isConnectionError(error) ? this.findNextDownloadedIndex() : -1;
+        if (downloadedIndex >= 0) return this.selectIndex(downloadedIndex);
         const isRefused = error instanceof ApiError && error.kind === "refused";
         // The following tracks are probably on the same unavailable disk.
         if (!error || (isRefused && !isFileUnavailable(error))) this.skipUnplayableTrack();
         else reportFailure(getErrorMessage(error));
       },
     });
+  }
+
+  /** -1 when no later entry is downloaded. */
+  private findNextDownloadedIndex(): number {
+    const { entries, currentIndex } = this.queue;
+    return entries.findIndex(
+      ({ id }, index) => index > currentIndex && this.context.downloads?.isComplete(id),
+    );
   }
 
   private skipUnplayableTrack(): void {

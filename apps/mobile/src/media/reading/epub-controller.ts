@@ -52,7 +52,7 @@ export class EpubController extends ReaderController {
     this.isOpenSent = false;
     this.stores.store.set(this.stateAtom, { loadCount });
     const result = await Promise.all([
-      this.stores.store.get(platformAtom).files.readAssetText(pageAssetId),
+      this.stores.store.get(platformAtom).readAssetText(pageAssetId),
       this.source.loadBase64(),
     ]).catch(() => null);
     if (loadCount !== this.state.loadCount) return;

@@ -74,7 +74,7 @@ test("the page follows a position that another user of the session sets", async 
 test("the top of a last strip doesn't complete the book", async () => {
   const { reader } = await openWithSilentServer({ isKnownOffline: true });
 
-  reader.goToPage(9, 9, { top: 0.125, bottom: 0.25 });
+  reader.goToPage(9, 9, "turn", { top: 0.125, bottom: 0.25 });
 
   expect(reader.progress.position).toMatchObject({ locator: "9.125", percent: 92.5, completed: false });
 });

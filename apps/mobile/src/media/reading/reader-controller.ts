@@ -10,12 +10,10 @@ import type { AccountStores } from "../../data/account-stores";
 import { isFinished } from "../../data/progress/completion";
 import { START_POSITION } from "../../data/progress/positions";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
+import { limitServerCheck } from "../downloaded-source";
 import { resolveMediaSource } from "../resolve-media-source";
 import { ReadingPosition } from "./reading-position";
 import { type ReadingSource } from "./resolve-reading-source";
-
-/** After this long without the server's record, the book opens at the stored position. A later one is adopted. */
-const SERVER_CHECK_TIMEOUT_MS = 1000;
 
 /** Where to open instead of the stored position. */
 export interface ReaderStart {
@@ -63,8 +61,7 @@ export abstract class ReaderController {
       onPause: () => {},
     });
     this.position = new ReadingPosition(store, item, this.progress);
-    const timeout = new Promise((resolve) => setTimeout(resolve, SERVER_CHECK_TIMEOUT_MS));
-    this.serverCheck = Promise.race([this.progress.ready, timeout]);
+    this.serverCheck = limitServerCheck(this.progress.ready);
     const retryLoad = (): unknown => this.hasLoadFailed && !store.get(isOfflineAtom) && this.loadSource();
     this.listeners = [
       { remove: store.sub(isOfflineAtom, retryLoad) },

@@ -1,8 +1,8 @@
 import type { PageSize, ReadingManifest } from "@mantel/contract/reading";
 import { getReadingManifest } from "../../api/playback";
 import type { AccountStores } from "../../data/account-stores";
-import { recordBookUse } from "../../data/book-cache";
-import type { PlatformAdapters, StoredFile } from "../../platform/types";
+import type { StoredBook } from "../../data/downloads/book-downloads";
+import type { PlatformAdapters } from "../../platform/types";
 import { getPixelsPerPoint } from "../../ui/canvas-scale";
 import type { ImageReference } from "../use-image-source";
 
@@ -36,109 +36,97 @@ export type ReadingSource = {
   release: () => void;
 } & ({ type: "epub"; loadBase64: () => Promise<string> } | ({ type: "pages" } & PageSource));
 
-/** By page index. A file's name starts with that index, and the slices of a strip follow each other. */
-function groupPageUris(files: StoredFile[]): string[][] {
-  const pageUris: string[][] = [];
-  for (const { name, uri } of files) (pageUris[Number.parseInt(name, 10)] ??= []).push(uri);
-  return pageUris;
+/** What a reader needs of a revision. A download has no `urlTemplate`. */
+interface Revision {
+  revision: string;
+  pages: (Omit<NonNullable<ReadingManifest["pages"]>, "urlTemplate"> & { urlTemplate?: string }) | null;
 }
 
 /**
- * The EPUB or the pages of `itemId`: what is stored, without a request, or else the server's.
- * The stored manifest describes the cached file, so a newer one replaces it only after its download.
+ * The EPUB or the pages of `itemId`: what is stored, without a request, or else the server's. A newer revision
+ * replaces a downloaded one only once it is on disk.
  */
 export async function resolveReadingSource(
   stores: AccountStores,
   itemId: string,
-  { files, unzip, network, isTelevision }: PlatformAdapters,
+  { network, isTelevision }: PlatformAdapters,
 ): Promise<ReadingSource> {
-  const { key, client, responses, items } = stores;
+  const { key, client, responses, items, downloads } = stores;
+  const books = downloads?.books;
   const endpoint = getReadingManifest(itemId);
-  const downloads = new AbortController();
-  const getPath = (...segments: string[]): string => [key, itemId, ...segments].join("/");
-  // If the cache can't be read, pages still come from the server.
-  const listPageUris = (revision: string): Promise<string[][]> =>
-    files.listFiles(getPath(revision, "pages")).then(groupPageUris, () => []);
-  const isCached = async ({ revision, pages }: ReadingManifest): Promise<boolean> =>
-    pages ? (await listPageUris(revision)).length > 0 : files.exists(getPath(revision, "book.epub"));
-  const storedManifest = responses.get(endpoint);
-  let cachedRevision = storedManifest && (await isCached(storedManifest)) ? storedManifest.revision : null;
-  let hasStartedDownload = false;
+  const abortController = new AbortController();
+  const release = (): void => abortController.abort();
+  const storedBook = await books?.openBook(itemId);
 
-  async function cacheFile(manifest: ReadingManifest): Promise<void> {
-    const { revision, pages } = manifest;
-    if (!(await isCached(manifest))) {
-      await recordBookUse(stores, files, itemId);
-      if (cachedRevision === null) await files.removeDirectory(getPath());
-      const path = getPath(revision, pages ? "pages.cbz" : "book.epub");
-      // The signature of `manifest.downloadUrl` may have expired by the time of a retry.
-      const { downloadUrl } = hasStartedDownload ? await client.send(endpoint) : manifest;
-      hasStartedDownload = true;
-      const url = await client.resolveUrl(pages ? `${downloadUrl}&sliced=true` : downloadUrl);
-      await files.download(url, path, downloads.signal);
-      if (pages) await unzip?.(path, getPath(revision, "pages"));
-    }
-    if (revision === cachedRevision) return;
-    responses.receive(endpoint.path, manifest);
-    if (cachedRevision !== null) await files.removeDirectory(getPath(cachedRevision));
-    cachedRevision = revision;
+  async function loadBase64(revision: string): Promise<string> {
+    if (!books) throw new Error("An EPUB requires downloads, which this device lacks");
+    return (await books.fetchBook(itemId, revision, abortController.signal)).readBase64();
   }
 
-  async function createSource(manifest: ReadingManifest): Promise<ReadingSource> {
-    const { revision, pages } = manifest;
-    const release = (): void => downloads.abort();
-    if (!pages) {
-      const loadBase64 = (): Promise<string> =>
-        cacheFile(manifest).then(() => files.readBase64(getPath(revision, "book.epub")));
-      return { type: "epub", revision, release, loadBase64 };
-    }
+  async function createSource({ revision, pages }: Revision, book?: StoredBook): Promise<ReadingSource> {
+    if (!pages)
+      return {
+        type: "epub",
+        revision,
+        release,
+        loadBase64: book?.readBase64 ?? (() => loadBase64(revision)),
+      };
     const { urlTemplate, ...layout } = pages;
-    const cachedUris = await listPageUris(revision);
+    const storedUris = (await book?.listPageUris()) ?? [];
     const listImages: PageSource["listImages"] = (
       pageIndex,
       displayWidth,
       { sliceIndex, sliceCount } = WHOLE_IMAGE,
     ) => {
+      const uri = storedUris[pageIndex]?.[sliceIndex];
+      const storedImages = uri ? [{ uri }] : [];
+      if (urlTemplate === undefined) return storedImages;
       const stepCount = Math.ceil((displayWidth * getPixelsPerPoint(isTelevision)) / PIXEL_WIDTH_STEP);
       const width = Math.min(stepCount * PIXEL_WIDTH_STEP, MAXIMUM_PIXEL_WIDTH);
       const sliceQuery = sliceCount > 1 ? `&sliceIndex=${sliceIndex}&sliceCount=${sliceCount}` : "";
       const serverImage = {
         path: `${urlTemplate.replace("{index}", String(pageIndex))}&width=${width}${sliceQuery}`,
-        cacheKey: getPath(revision, `${pageIndex}/${width}${sliceQuery}`),
+        cacheKey: [key, itemId, revision, pageIndex, `${width}${sliceQuery}`].join("/"),
       };
-      const uri = cachedUris[pageIndex]?.[sliceIndex];
-      return uri ? [{ uri }, serverImage] : [serverImage];
+      return [...storedImages, serverImage];
     };
-    const getCachedSliceCount = (pageIndex: number): number | undefined => cachedUris[pageIndex]?.length;
+    const getCachedSliceCount = (pageIndex: number): number | undefined => storedUris[pageIndex]?.length;
     async function resolveRenewal(): Promise<PageSource | null> {
-      const source = await createSource(await client.send(endpoint));
+      const source = await createSource(await client.send(endpoint), book);
       return source.type === "pages" && source.revision === revision ? source : null;
     }
     return { type: "pages", revision, release, ...layout, getCachedSliceCount, listImages, resolveRenewal };
   }
 
-  /** Off cellular, a comic downloads so that it opens offline. A PDF's pages are rendered by the server. */
-  async function cacheComic(manifest: ReadingManifest): Promise<ReadingSource | null> {
-    if (!unzip || manifest.revision === cachedRevision || items.get(itemId)?.format === "pdf") return null;
+  /** Off cellular, a comic downloads so that it opens offline. A PDF does so only if the user has downloaded it. */
+  async function cachePages(manifest: ReadingManifest): Promise<ReadingSource | null> {
+    if (!books || (!storedBook && items.get(itemId)?.format === "pdf")) return null;
     await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_DELAY_MS));
-    if ((await network.getState()).isCellular || downloads.signal.aborted) return null;
-    await cacheFile(manifest);
-    return createSource(manifest);
+    if ((await network.getState()).isCellular || abortController.signal.aborted) return null;
+    // The pages that are on screen need none of this, so its refusal doesn't close them.
+    const book = await books.fetchBook(itemId, manifest.revision, abortController.signal).catch(() => null);
+    return book?.revision === manifest.revision ? createSource(manifest, book) : null;
   }
 
   async function fetchSource(): Promise<ReadingSource> {
-    if (cachedRevision !== null) await recordBookUse(stores, files, itemId);
     const manifest = await client.send(endpoint);
-    if ((cachedRevision ?? manifest.revision) === manifest.revision)
-      responses.receive(endpoint.path, manifest);
+    responses.receive(endpoint.path, manifest);
+    if (manifest.revision === storedBook?.revision) return createSource(manifest, storedBook);
     if (manifest.pages)
-      return { ...(await createSource(manifest)), resolveUpdate: () => cacheComic(manifest) };
-    // The cached revision stays open until the newer one is on disk.
-    if (cachedRevision !== null) await cacheFile(manifest);
-    return createSource(manifest);
+      return { ...(await createSource(manifest)), resolveUpdate: () => cachePages(manifest) };
+    // The stored revision stays open until the newer one is on disk.
+    const newBook = storedBook && (await books?.fetchBook(itemId, manifest.revision, abortController.signal));
+    return createSource(manifest, newBook);
   }
 
-  // Without a cached file, pages can still come from the image cache.
-  if (!storedManifest || (cachedRevision === null && !storedManifest.pages)) return fetchSource();
-  return { ...(await createSource(storedManifest)), resolveUpdate: fetchSource };
+  if (storedBook) {
+    // A book that the user downloaded stays open whatever the server answers.
+    const resolveUpdate = storedBook.isEvictable ? fetchSource : () => fetchSource().catch(() => null);
+    return { ...(await createSource(storedBook, storedBook)), resolveUpdate };
+  }
+  // Without a download, pages can still come from the image cache.
+  const storedManifest = responses.get(endpoint);
+  return storedManifest?.pages
+    ? { ...(await createSource(storedManifest)), resolveUpdate: fetchSource }
+    : fetchSource();
 }

@@ -19,15 +19,21 @@ async function fetchCues(client: ApiClient, path: string): Promise<Cue[] | null>
 }
 
 /** Undefined while loading, which includes retries, and null for an unreadable track. Key the component by `path`. */
-export function useCues(path: string): Cue[] | null | undefined {
-  const { client } = useAccount();
+export function useCues(path: string, isDownloaded: boolean): Cue[] | null | undefined {
+  const { client, downloads } = useAccount();
+  const files = isDownloaded ? downloads?.directory.files : undefined;
   const [cues, setCues] = useState<Cue[] | null>();
   const [failureCount, setFailureCount] = useState(0);
   useEffect(() => {
+    if (files)
+      return void files
+        .readText(path)
+        .then(parseCues)
+        .then(setCues, () => setCues(null));
     const loadCues = (): void =>
       void fetchCues(client, path).then(setCues, () => setFailureCount(failureCount + 1));
     const timer = setTimeout(loadCues, FIRST_RETRY_DELAY_MS * (2 ** failureCount - 1));
     return () => clearTimeout(timer);
-  }, [client, path, failureCount]);
+  }, [client, files, path, failureCount]);
   return cues;
 }

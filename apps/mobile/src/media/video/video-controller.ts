@@ -6,6 +6,7 @@ import { getItem } from "../../api/items";
 import type { AccountStores } from "../../data/account-stores";
 import type { Quality } from "../../data/playback-preferences";
 import { platformAtom } from "../../data/saved-servers";
+import { waitForPosition } from "../downloaded-source";
 import {
   getDefaultQuality,
   resolveMediaSource,
@@ -120,7 +121,7 @@ export class VideoController {
       }),
       store.get(platformAtom).network.subscribe(({ isConnected, isCellular }) => {
         const { source, choices } = this.state;
-        if (!isConnected || !source || choices.quality) return;
+        if (!isConnected || !source?.baseUrl || choices.quality) return;
         if (source.quality !== getDefaultQuality(stores, isCellular)) this.reloadSource();
       }),
     ];
@@ -178,10 +179,12 @@ export class VideoController {
   /** Waits for the account's position, because a conversion starts at it. */
   private async resolveSource(signal: AbortSignal): Promise<MediaSource | null> {
     const { progress } = this.playback;
-    await progress.ready;
+    await waitForPosition(this.stores, this.state.item, progress.ready);
     const { versionId } = progress.position;
     // A stored detail may predate the position's version.
-    if (versionId !== null && !this.state.item.versions.some(({ id }) => id === versionId))
+    const isUnknownVersion =
+      versionId !== null && !this.state.item.versions.some(({ id }) => id === versionId);
+    if (isUnknownVersion && !this.stores.downloads?.isComplete(this.state.item.id))
       await this.stores.responses.fetch(getItem(this.state.item.id));
     if (signal.aborted) return null;
     this.selectPositionVersion();

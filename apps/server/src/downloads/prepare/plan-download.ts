@@ -2,7 +2,7 @@ import type { DownloadRequest } from "@mantel/contract/downloads";
 import { listPresentFiles } from "../../catalog/media-files";
 import type { ItemRow } from "../../catalog/schema";
 import type { ServerContext } from "../../context";
-import { HttpError } from "../../http/errors";
+import { HttpError, isDiskFull } from "../../http/errors";
 import { estimatePartBytes, estimatePhotoBytes, estimatePublicationBytes } from "../sizes";
 import type { PreparedContent } from "../schema";
 import { prepareArtwork, prepareGallery } from "./images";
@@ -57,5 +57,10 @@ export async function planDownload(
 /** Writes the files of `plan` and the item's artwork. */
 export async function prepareContent(plan: DownloadPlan, task: PreparationTask): Promise<PreparedContent> {
   const content = await plan.prepareMedia(task);
-  return { ...content, files: [...content.files, ...(await prepareArtwork(task))] };
+  // A book opens through its download, so a full disk must not fail one that needs no other space.
+  const artworkFiles = await prepareArtwork(task).catch((error: unknown) => {
+    if (plan.work === "none" && isDiskFull(error)) return [];
+    throw error;
+  });
+  return { ...content, files: [...content.files, ...artworkFiles] };
 }

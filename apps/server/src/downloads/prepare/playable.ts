@@ -66,7 +66,7 @@ async function prepareAudio(task: PreparationTask, parts: PlannedParts): Promise
     const { startMs } = part.file;
     const reportTime = (timeMs: number): void =>
       task.reportFraction((startMs + timeMs) / (task.item.durationMs ?? Infinity));
-    files.push({ ...(await prepareAudioPart(task, part, reportTime)), startMs });
+    files.push({ ...(await prepareAudioPart(task, part, reportTime)), partId: part.file.id, startMs });
   }
   return files;
 }

@@ -50,7 +50,7 @@ function translateRecord(
     percentError >= calculatePercentError(record, played.version);
   if (file.itemId === record.itemId && !isTimelineChanged) return undefined;
 
-  const versionId = version.find(({ startMs }) => startMs === 0)?.id;
+  const versionId = version.find(({ startMs }) => startMs === 0)?.id ?? null;
   const movedRecord = { ...record, itemId: file.itemId, lastItemId: null, versionId };
   if (!isTimelineChanged || record.positionMs === null) return movedRecord;
   const positionMs = record.positionMs - played.file.startMs + file.startMs;
