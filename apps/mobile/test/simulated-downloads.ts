@@ -20,6 +20,8 @@ export function createSimulatedDownloads(details, files) {
     /** Replaces fields of each download, such as `status`. */
     downloadFields: {},
     access: {},
+    /** The bodies of other responses, by path. */
+    responseBodies: {},
     /** Each transfer takes the first of these: the count of bytes after which its connection ends. */
     cutOffsets: [],
     /** A transfer waits at this offset of its file until it is aborted. */
@@ -61,7 +63,8 @@ export function createSimulatedDownloads(details, files) {
       const itemId = id ?? JSON.parse(body).itemId;
       return server.files[itemId] ? createReply(200, describeDownload(itemId)) : createErrorReply(404);
     }
-    const detail = server.details.find((candidate) => candidate.id === id);
+    if (server.responseBodies[path]) return createReply(200, server.responseBodies[path]);
+    const detail = server.details.find((candidate) => path === `/api/items/${candidate.id}`);
     return detail ? createReply(200, detail) : createErrorReply(404);
   }
 

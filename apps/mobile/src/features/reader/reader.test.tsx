@@ -9,6 +9,11 @@ import { renderApp } from "../../../test/render-app";
 const BOOK = createItemDetail({ id: "book", kind: "ebook", format: "epub", progress: null });
 const POSITION = { locator: "epubcfi(/6/4!/4/2)", percent: 40, chapterIndex: 1, chapterFraction: 0.5 };
 const PAGE_TURN = { type: "located", position: POSITION, remainingPageCount: 2, cause: "turn" };
+const DOWNLOAD = {
+  ...{ id: "download", status: "ready", percent: 100, error: null, playback: null },
+  files: [{ role: "media", itemId: "book", name: "book.epub", url: "/api/items/book/file", sizeBytes: 7 }],
+  reading: { revision: "1", pages: null },
+};
 
 let writes;
 
@@ -18,6 +23,8 @@ beforeEach(() => {
   mockCatalog([BOOK]);
   mockGet("/api/items/book/reading", { revision: "1", downloadUrl: "/api/items/book/file", pages: null });
   mockServer.use(
+    http.post(`${SERVER_URL}/api/downloads`, () => HttpResponse.json(DOWNLOAD)),
+    http.delete(`${SERVER_URL}/api/downloads/download`, () => new HttpResponse(null, { status: 204 })),
     http.get(`${SERVER_URL}/api/items/book/file`, () => HttpResponse.text("archive")),
     http.put(`${SERVER_URL}/api/progress/book`, async ({ request }) => {
       writes.push(await request.json());
