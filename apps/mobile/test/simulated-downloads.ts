@@ -21,7 +21,11 @@ export function createSimulatedDownloads(details, files) {
     downloadFields: {},
     access: {},
     /** The bodies of other responses, by path. */
-    responseBodies: {},
+    responseBodies: {
+      "/api/home": { continueItems: [], nextEpisodes: [], recentlyAdded: [], collections: [] },
+      "/api/libraries": [],
+      "/api/collections": [],
+    },
     /** Each transfer takes the first of these: the count of bytes after which its connection ends. */
     cutOffsets: [],
     /** A transfer waits at this offset of its file until it is aborted. */

@@ -86,7 +86,11 @@ export type DownloadTarget = z.infer<typeof downloadTargetSchema>;
 
 export const downloadEstimateRequestSchema = choicesSchema.extend({
   target: downloadTargetSchema,
-  limits: z.array(limitsSchema).min(1).max(8),
+  /** For music and audiobooks, `maxAudioBitrate` takes the place of `maxBitrate`. */
+  limits: z
+    .array(limitsSchema.extend({ maxAudioBitrate: limitsSchema.shape.maxBitrate }))
+    .min(1)
+    .max(8),
 });
 export type DownloadEstimateRequest = z.infer<typeof downloadEstimateRequestSchema>;
 

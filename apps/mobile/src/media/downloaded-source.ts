@@ -67,18 +67,20 @@ export async function resolveDownloadedSource(
       mode: "direct" as const,
       startMs: file.startMs ?? 0,
     }));
+  const resolvedParts = await Promise.all(parts);
+  const release = downloads.retainForPlayback(itemId);
   return {
     ...playback,
     quality: entry.quality,
     baseUrl: null,
     resolvedAtMs: Date.now(),
-    parts: await Promise.all(parts),
+    parts: resolvedParts,
     subtitleTracks: playback.subtitleTracks.map((track) => {
       const file = manifest.files.find(({ trackIndex }) => trackIndex === track.index);
       return { ...track, url: file && directory.getPath(entry.groupId, file) };
     }),
     chapters: responses.get(getItem(itemId))?.chapters ?? [],
     seekPreviews: null,
-    release: () => Promise.resolve(),
+    release: () => Promise.resolve(release()),
   };
 }

@@ -138,13 +138,13 @@ export function resolveMediaSource(
  * the URL itself, so an address that isn't trusted gets none, except `shownUrl` while it is being checked.
  */
 export function resolveLockScreenArtwork(
-  { store, addressAtom, downloads, items }: AccountStores,
+  { store, addressAtom, downloads }: AccountStores,
   item: Item,
   shownUrl: string | undefined,
 ): string | undefined {
   const { artworkUrl } = item;
   if (!artworkUrl) return undefined;
-  const downloadedPath = downloads && findDownloadedImage(downloads, items, item, "artwork");
+  const downloadedPath = downloads && findDownloadedImage(downloads, item, "artwork");
   const downloadedUri = downloadedPath && downloads.directory.files.getUri(downloadedPath);
   if (downloadedUri) return downloadedUri;
   const { url: baseUrl, trust } = store.get(addressAtom);

@@ -24,10 +24,9 @@ function useDownloadedImage(
   owner: ImageOwner | null | undefined,
   image: "artwork" | "backdrop",
 ): string | undefined {
-  const { downloads, items } = useAccount();
+  const { downloads } = useAccount();
   const isOffline = useIsOffline();
-  const path =
-    isOffline && owner && downloads ? findDownloadedImage(downloads, items, owner, image) : undefined;
+  const path = isOffline && owner && downloads ? findDownloadedImage(downloads, owner, image) : undefined;
   const [resolved, setResolved] = useState<{ path: string; uri: string }>();
   useEffect(() => {
     if (!path) return;

@@ -3,14 +3,39 @@ import { StyleSheet, View } from "react-native";
 import { usePlatform } from "../platform/context";
 import { Button } from "../ui/button";
 import { Icon } from "../ui/icon";
-import { Caption, Text } from "../ui/text";
+import { useLayout } from "../ui/layout";
+import { Pressable } from "../ui/pressable";
+import { Caption, CompactText, Text } from "../ui/text";
 import { useTheme } from "../ui/theme";
 import { radii, spacing } from "../ui/tokens";
 import type { BannerContent } from "./use-banner";
 
-export function Banner({ icon, iconColor, title, message, action }: BannerContent): ReactNode {
+const STATUS_LINE_HEIGHT = 24;
+
+function StatusLine({ icon, title, message, action }: BannerContent): ReactNode {
+  return (
+    <View role="status" aria-live="polite" style={[styles.line, { paddingHorizontal: useLayout().gutter }]}>
+      <Icon icon={icon} size={15} color="textSecondary" />
+      <CompactText variant="label" weight="semibold">
+        {title}
+      </CompactText>
+      <CompactText variant="footnote" color="textSecondary" numberOfLines={2} style={styles.lineMessage}>
+        {message}
+      </CompactText>
+      <Pressable role="button" {...action} compactSize={STATUS_LINE_HEIGHT}>
+        <CompactText variant="label" weight="semibold" color="accent" style={styles.lineAction}>
+          {action.label}
+        </CompactText>
+      </Pressable>
+    </View>
+  );
+}
+
+export function Banner(content: BannerContent): ReactNode {
+  const { icon, iconColor, title, message, action, isQuiet } = content;
   const { colors } = useTheme();
   const { isTelevision } = usePlatform();
+  if (isQuiet && !isTelevision) return <StatusLine {...content} />;
   return (
     <View
       role="status"
@@ -45,6 +70,9 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     borderRadius: radii.card,
   },
+  line: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: STATUS_LINE_HEIGHT },
+  lineMessage: { flexShrink: 1 },
+  lineAction: { paddingHorizontal: 6, paddingVertical: 3 },
   withinOverscan: { marginHorizontal: spacing.huge, marginTop: 0 },
   texts: { flex: 1, paddingVertical: spacing.sm },
 });

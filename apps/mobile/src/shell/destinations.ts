@@ -4,11 +4,13 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { getFocusedRouteNameFromRoute } from "expo-router/react-navigation";
 import { useAtomValue } from "jotai";
 import type { LucideIcon } from "lucide-react-native";
+import Download from "lucide-react-native/icons/download";
 import House from "lucide-react-native/icons/house";
 import Inbox from "lucide-react-native/icons/inbox";
 import Layers from "lucide-react-native/icons/layers";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
+import { useAccount } from "../data/account-provider";
 import { useLibraries } from "../data/use-items";
 import { KINDS } from "../items/kinds";
 import { displayedKindAtom, getKindTabs } from "../items/library-navigation";
@@ -35,6 +37,12 @@ const HOUSEHOLD_DESTINATIONS: Destination[] = [
   { label: "Settings", icon: Settings, tab: "(more)", screen: "settings" },
 ];
 
+const DOWNLOADS_DESTINATION: Destination = {
+  label: "Downloads",
+  icon: Download,
+  tab: "(more)",
+  screen: "downloads",
+};
 export const ACCOUNT_ROUTE: DestinationRoute = { tab: "(more)", screen: "more" };
 
 /** A link can open these screens over the grid of another kind. */
@@ -45,7 +53,7 @@ const KINDS_BY_SCREEN: Record<string, LibraryKind> = {
 };
 
 interface Destinations {
-  /** Home and Search; each kind that has a library; Collections, Requests and Settings. */
+  /** Home and Search; each kind that has a library; Downloads, Collections, Requests and Settings. */
   groups: Destination[][];
   isSelected: (route: DestinationRoute) => boolean;
   openDestination: (route: DestinationRoute) => void;
@@ -53,6 +61,7 @@ interface Destinations {
 
 /** What the tablet's sidebar and the television's rail list. Both drive the phone's five tabs. */
 export function useDestinations({ state, navigation }: BottomTabBarProps): Destinations {
+  const { downloads } = useAccount();
   const libraries = useLibraries().data ?? [];
   const displayedKind = useAtomValue(displayedKindAtom);
   const activeTab = state.routes[state.index];
@@ -84,6 +93,10 @@ export function useDestinations({ state, navigation }: BottomTabBarProps): Desti
     navigation.navigate(tab, { screen, params: kind && { kind }, pop: true, initial });
   }
 
-  const groups = [MAIN_DESTINATIONS, kindDestinations, HOUSEHOLD_DESTINATIONS];
+  const groups = [
+    MAIN_DESTINATIONS,
+    kindDestinations,
+    [...(downloads ? [DOWNLOADS_DESTINATION] : []), ...HOUSEHOLD_DESTINATIONS],
+  ];
   return { groups: groups.filter((group) => group.length > 0), isSelected, openDestination };
 }

@@ -5,6 +5,7 @@ import Clock from "lucide-react-native/icons/clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { useAccount, useIsOffline } from "../data/account-provider";
+import { useHasDownloads } from "../data/downloads/use-downloads";
 import { updateAccountAtom } from "../data/saved-servers";
 import { getResourcePath } from "../data/write-dependencies";
 
@@ -14,13 +15,15 @@ export interface BannerContent {
   title: string;
   message: string;
   action: { label: string; onPress: () => void };
+  /** A state, not a problem: one line without a frame. */
+  isQuiet?: boolean;
 }
 
 /** The resources whose stalled writes the user has dismissed. It isn't stored, so a restart shows them again. */
 const dismissedPathsAtom = atom<string[]>([]);
 
-function describeOfflineState(writeCount: number): string {
-  if (writeCount === 0) return "Showing what’s saved on this device";
+function describeOfflineState(writeCount: number, hasDownloads: boolean): string {
+  if (writeCount === 0) return hasDownloads ? "Downloads still play" : "Showing what’s saved on this device";
   return `${writeCount} ${writeCount === 1 ? "change" : "changes"} will sync when you reconnect`;
 }
 
@@ -33,6 +36,7 @@ export function useBanner(): BannerContent | null {
   const [dismissedPaths, setDismissedPaths] = useAtom(dismissedPathsAtom);
   const updateAccount = useSetAtom(updateAccountAtom);
   const isOffline = useIsOffline();
+  const hasDownloads = useHasDownloads();
 
   if (isOffline && isLoginUnknown) {
     return {
@@ -52,7 +56,8 @@ export function useBanner(): BannerContent | null {
       icon: CloudOff,
       iconColor: "accent",
       title: "Offline",
-      message: describeOfflineState(writes.length),
+      message: describeOfflineState(writes.length, hasDownloads),
+      isQuiet: true,
       action: { label: "Retry", onPress: retry },
     };
   }

@@ -29,7 +29,16 @@ function estimatePlayable(parts: MediaFileRow[], request: DownloadEstimateReques
       const { container, bitrate, streams } = file;
       if (!container || !streams) return [];
       const source = { container, bitrate, streams, hasKeyframeIndex: true };
-      return { file, plan: decidePlayback(source, addHlsContainer({ ...request, ...limits })) };
+      return {
+        file,
+        plan: decidePlayback(
+          source,
+          addHlsContainer({
+            ...request,
+            ...(streams.video ? limits : { maxBitrate: limits.maxAudioBitrate }),
+          }),
+        ),
+      };
     });
     return {
       sizeBytes: plannedParts.reduce((total, part) => total + estimatePartBytes(part), 0),

@@ -21,6 +21,8 @@ const entrySchema = z.object({
   kind: itemKindSchema,
   /** Names its stored row and its directory: the ID of its album or season, or else its own. */
   groupId: z.string(),
+  /** The parent of its group: a series, an artist or an outer gallery. */
+  rootId: z.string().optional(),
   state: z.enum(["queued", "paused", "failed", "complete"]),
   failure: downloadFailureSchema.optional(),
   quality: z.enum(QUALITIES),
@@ -32,6 +34,8 @@ const entrySchema = z.object({
   sequenceNumber: z.number(),
   /** Overrides the preference for Wi-Fi. */
   allowsCellular: z.boolean().optional(),
+  /** An episode that "next three unwatched" added, and removes once it is watched. */
+  isFromRule: z.boolean().optional(),
   /** A book that was opened, not chosen. It counts as cache, and goes when that is cleared or over its limit. */
   isEvictable: z.boolean().optional(),
   /** The server's, until the files have arrived. */
@@ -60,6 +64,15 @@ export class DownloadIndex {
     }
     return groups;
   });
+  /** The IDs of the complete entries and of their parents. */
+  readonly availableIdsAtom = atom((get) => {
+    const entries = [...get(this.completeGroupsAtom).values()].flat();
+    return new Set(entries.flatMap(({ itemId, groupId, rootId }) => [itemId, groupId, rootId]));
+  });
+  /** Those that aren't evictable. */
+  readonly chosenEntriesAtom = atom((get) =>
+    [...get(this.entriesAtom).values()].filter(({ isEvictable }) => !isEvictable),
+  );
   private readonly readManifests = new Map<string, DownloadManifest | undefined>();
   private readonly writableEntriesAtom: PrimitiveAtom<ReadonlyMap<string, DownloadEntry>>;
   private readonly groups: KeyValueStorage;

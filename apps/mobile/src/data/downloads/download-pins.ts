@@ -1,5 +1,6 @@
+import { getCollections } from "../../api/collections";
 import type { Endpoint } from "../../api/endpoint";
-import { getItem, getPhotos } from "../../api/items";
+import { getHome, getItem, getLibraries, getPhotos } from "../../api/items";
 import type { ItemStore } from "../item-store";
 import type { ResponseStore } from "../response-store";
 import type { DownloadEntry } from "./download-index";
@@ -13,7 +14,7 @@ export class DownloadPins {
 
   /** Fetches the responses of `entry` and of its parents that aren't pinned yet. */
   async pinResponses(entry: DownloadEntry): Promise<void> {
-    for (const endpoint of this.listOwnEndpoints(entry)) await this.pinResponse(endpoint);
+    for (const endpoint of this.listEndpoints(entry)) await this.pinResponse(endpoint);
     let parentId = this.items.get(entry.itemId)?.parentId;
     while (parentId) {
       await this.pinResponse(getItem(parentId));
@@ -23,7 +24,7 @@ export class DownloadPins {
 
   /** Releases everything that `entries` don't need. */
   unpinExcept(entries: DownloadEntry[]): void {
-    const endpoints = entries.flatMap((entry) => this.listOwnEndpoints(entry));
+    const endpoints = entries.flatMap((entry) => this.listEndpoints(entry));
     const parentIds = new Set(entries.flatMap(({ itemId }) => this.items.get(itemId)?.parentId ?? []));
     // The loop also visits the IDs that it adds.
     for (const parentId of parentIds) {
@@ -32,6 +33,12 @@ export class DownloadPins {
     }
     const referencedIds = this.responses.unpinExcept(new Set(endpoints.map(({ path }) => path)));
     this.items.unpinExcept(new Set([...entries.map(({ itemId }) => itemId), ...referencedIds]));
+  }
+
+  /** With any download that the user chose, the tabs' own responses are pinned too. */
+  private listEndpoints(entry: DownloadEntry): Endpoint[] {
+    const tabEndpoints = entry.isEvictable ? [] : [getHome(), getLibraries(), getCollections()];
+    return [...this.listOwnEndpoints(entry), ...tabEndpoints];
   }
 
   private listOwnEndpoints({ itemId, kind }: DownloadEntry): Endpoint[] {

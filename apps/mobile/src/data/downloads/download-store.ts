@@ -1,13 +1,19 @@
-import { MAXIMUM_DOWNLOAD_ITEM_COUNT, type Download, type DownloadRequest } from "@mantel/contract/downloads";
+import {
+  MAXIMUM_DOWNLOAD_ITEM_COUNT,
+  type Download,
+  type DownloadEstimates,
+  type DownloadRequest,
+  type DownloadTarget,
+} from "@mantel/contract/downloads";
 import type { Item } from "@mantel/contract/items";
 import { atom } from "jotai";
 import { AppState } from "react-native";
-import { deleteDownload, postDownloadAccess } from "../../api/downloads";
+import { deleteDownload, postDownloadAccess, postDownloadEstimates } from "../../api/downloads";
 import type { DownloadFiles } from "../../platform/download-types";
 import type { NetworkState, PlatformAdapters } from "../../platform/types";
 import type { Connection } from "../connection";
 import type { ItemStore } from "../item-store";
-import { AUDIO_LANGUAGE, getQualityLimits, SUBTITLE_LANGUAGE } from "../playback-preferences";
+import { AUDIO_LANGUAGE, getQualityLimits, SUBTITLE_LANGUAGE, type Quality } from "../playback-preferences";
 import type { PreferenceStore } from "../preference-store";
 import type { ResponseStore } from "../response-store";
 import { BookDownloads } from "./book-downloads";
@@ -22,13 +28,17 @@ import { DownloadPins } from "./download-pins";
 import { DOWNLOAD_ONLY_ON_WIFI } from "./download-preferences";
 import { DownloadQueue } from "./download-queue";
 import { sumFileBytes } from "./download-run";
+import { EpisodeRules } from "./episode-rules";
 
 /** Left free for the system and for the app's own databases. */
 export const RESERVED_BYTES = 200 * 1024 ** 2;
 /** After these, Retry continues from the bytes that have arrived. Any other failure removes them. */
 const RESUMABLE_FAILURES: DownloadFailure[] = ["connectionLost", "serverError"];
 
-export type DownloadChoices = Pick<DownloadEntry, "quality" | "versionId" | "audioTrack" | "allowsCellular">;
+export type DownloadChoices = Pick<
+  DownloadEntry,
+  "quality" | "versionId" | "audioTrack" | "allowsCellular" | "isFromRule"
+>;
 
 export interface DownloadStoreOptions extends Connection {
   items: ItemStore;
@@ -44,9 +54,12 @@ export class DownloadStore {
   readonly directory: DownloadDirectory;
   readonly queue: DownloadQueue;
   readonly books: BookDownloads;
+  readonly episodeRules: EpisodeRules;
   /** Null while the store is stopped. */
   readonly networkAtom = atom<NetworkState | null>(null);
   private readonly pins: DownloadPins;
+  /** One for each source that is open on a download. */
+  private readonly playingIds: string[] = [];
 
   constructor(private readonly options: DownloadStoreOptions) {
     const { key, store, client, downloadStorage, items, responses, files } = options;
@@ -65,11 +78,12 @@ export class DownloadStore {
       onEnd: (itemId, failure) => this.endDownload(itemId, failure),
     });
     this.books = new BookDownloads(this, options, runOptions);
+    this.episodeRules = new EpisodeRules(this, options);
   }
 
   /** Returns the function that stops it. */
   start(): () => void {
-    const { store, addressAtom, isOfflineAtom, preferences, platform } = this.options;
+    const { store, addressAtom, isOfflineAtom, invalidationCountAtom, preferences, platform } = this.options;
     let isStopped = false;
     let baseUrl = store.get(addressAtom).url;
     const updateRuns = (): void => this.queue.updateRuns();
@@ -77,18 +91,23 @@ export class DownloadStore {
       store.set(this.networkAtom, isStopped ? null : state);
       updateRuns();
     };
-    // Without an answer, every download stays.
-    const checkAccess = (): void => void this.removeRevoked().catch(() => {});
+    const synchronizeDownloads = (): void => {
+      // Without an answer, every download stays.
+      this.removeRevoked().catch(() => {});
+      this.episodeRules.refill();
+    };
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") checkAccess();
+      if (appState === "active") synchronizeDownloads();
     });
     const unsubscribers = [
       platform.network.subscribe(setNetwork),
       store.sub(preferences.getAtom(DOWNLOAD_ONLY_ON_WIFI), updateRuns),
       store.sub(isOfflineAtom, () => {
         updateRuns();
-        if (!store.get(isOfflineAtom)) checkAccess();
+        if (!store.get(isOfflineAtom)) synchronizeDownloads();
       }),
+      // It changes once the pending writes have reached the server, such as a finished episode's.
+      store.sub(invalidationCountAtom, () => this.episodeRules.refill()),
       () => appStateSubscription.remove(),
       store.sub(addressAtom, () => {
         const { url, trust } = store.get(addressAtom);
@@ -99,7 +118,7 @@ export class DownloadStore {
     ];
     // An event that arrives first is newer than this answer.
     void platform.network.getState().then((state) => setNetwork(store.get(this.networkAtom) ?? state));
-    checkAccess();
+    synchronizeDownloads();
     void this.removeOrphanedFiles();
     return () => {
       isStopped = true;
@@ -127,23 +146,60 @@ export class DownloadStore {
     return undefined;
   }
 
+  /** Keeps "next three unwatched" from removing the item while it plays. Returns the function that ends this. */
+  retainForPlayback(itemId: string): () => void {
+    this.playingIds.push(itemId);
+    return () => {
+      this.playingIds.splice(this.playingIds.indexOf(itemId), 1);
+      if (this.index.getEntry(itemId)?.isFromRule) this.episodeRules.refill();
+    };
+  }
+
+  isPlaying(itemId: string): boolean {
+    return this.playingIds.includes(itemId);
+  }
+
+  /** What `target` holds, with a size for each of `qualities`. Its items have this device's progress. */
+  async fetchEstimates(
+    target: DownloadTarget,
+    qualities: readonly Quality[],
+    versionId?: string,
+  ): Promise<DownloadEstimates> {
+    const { client, items } = this.options;
+    const { recordVersion } = items;
+    const limits = qualities.map((quality) => ({
+      ...getQualityLimits("movie", quality),
+      maxAudioBitrate: getQualityLimits("track", quality).maxBitrate,
+    }));
+    const estimates = await client.send(
+      postDownloadEstimates({ ...this.describeDevice(), target, limits, versionId }),
+    );
+    const receivedItems = estimates.map(({ item }) => item);
+    items.receive(receivedItems, false);
+    items.receiveRecords(receivedItems, recordVersion, false);
+    return estimates.map((estimate) => ({ ...estimate, item: items.get(estimate.item.id) ?? estimate.item }));
+  }
+
   /** Queues each item that has no download yet, and keeps one that was evictable. `sizeBytes` may be approximate. */
   add(requests: { item: Item; sizeBytes: number }[], choices: DownloadChoices): void {
     const evictableIds = requests
       .map(({ item }) => item.id)
       .filter((id) => this.index.getEntry(id)?.isEvictable);
     this.index.updateEntries(evictableIds, { isEvictable: undefined });
+    for (const entry of evictableIds.flatMap((id) => this.index.getEntry(id) ?? []))
+      this.pins.pinResponses(entry).catch(() => {});
     const newRequests = requests.filter(({ item }) => !this.index.getEntry(item.id));
     const newItems = newRequests.map(({ item }) => item);
     this.options.items.receive(newItems, false);
     this.options.items.pin(newItems.map(({ id }) => id));
     const firstSequenceNumber = this.index.createSequenceNumber();
     this.index.setEntries(
-      newRequests.map(({ item: { id, kind, parentId }, sizeBytes }, requestIndex) => ({
+      newRequests.map(({ item: { id, kind, parentId, seriesId }, sizeBytes }, requestIndex) => ({
         ...choices,
         itemId: id,
         kind,
         groupId: (kind !== "gallery" && parentId) || id,
+        rootId: seriesId ?? undefined,
         state: "queued",
         sizeBytes,
         sequenceNumber: firstSequenceNumber + requestIndex,
@@ -175,6 +231,15 @@ export class DownloadStore {
     this.pins.unpinExcept(this.index.listEntries());
     for (const groupId of new Set(entries.map((entry) => entry.groupId)))
       await this.removeUnusedFiles(groupId);
+  }
+
+  /** For the user's own removal. It also ends "next three unwatched" for their series, which would add them again. */
+  discard(itemIds: string[]): Promise<void> {
+    const ruleEntries = itemIds
+      .map((itemId) => this.index.getEntry(itemId))
+      .filter((entry) => entry?.isFromRule);
+    this.episodeRules.removeRules(ruleEntries.map((entry) => entry?.rootId));
+    return this.remove(itemIds);
   }
 
   /** Removes the downloads that the account may no longer see. One that the server has lost stays. */
@@ -216,24 +281,27 @@ export class DownloadStore {
     return isConnected && !store.get(isOfflineAtom) && !this.isWaitingForWifi(entry);
   }
 
-  private createRequest({ itemId, kind, quality, versionId, audioTrack }: DownloadEntry): DownloadRequest {
+  private describeDevice(): Pick<DownloadRequest, "profile" | "audioLanguage" | "subtitleLanguage"> {
     const { platform, preferences } = this.options;
     return {
-      ...getQualityLimits(kind, quality),
-      itemId,
-      versionId,
-      audioTrack,
       profile: platform.deviceProfile,
       audioLanguage: preferences.get(AUDIO_LANGUAGE),
       subtitleLanguage: preferences.get(SUBTITLE_LANGUAGE),
     };
   }
 
+  private createRequest({ itemId, kind, quality, versionId, audioTrack }: DownloadEntry): DownloadRequest {
+    return { ...this.describeDevice(), ...getQualityLimits(kind, quality), itemId, versionId, audioTrack };
+  }
+
   private recordDownload(itemId: string, download: Download): void {
     const entry = this.index.getEntry(itemId);
     // It was removed while the request ran, so nothing else knows of this download.
     if (!entry) return this.releaseOnServer(download.id);
-    if (entry.downloadId !== download.id) this.index.updateEntries([itemId], { downloadId: download.id });
+    // The group's item is known from here on, as its response is pinned before the request.
+    const rootId = this.options.items.get(entry.groupId)?.parentId ?? undefined;
+    if (entry.downloadId !== download.id)
+      this.index.updateEntries([itemId], { downloadId: download.id, rootId });
     if (download.status !== "ready") return;
     this.index.setManifest(itemId, download);
     this.index.updateEntries([itemId], { sizeBytes: sumFileBytes(download.files) });

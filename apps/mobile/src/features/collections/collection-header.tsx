@@ -1,11 +1,14 @@
 import type { Collection } from "@mantel/contract/collections";
 import { LinearGradient } from "expo-linear-gradient";
+import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAccount } from "../../data/account-provider";
 import { useCoverItems } from "../../data/collections/use-collections";
 import { formatItemCount } from "../../items/cards/collection-card";
 import { CoverStack } from "../../items/cards/cover-stack-card";
+import { openDownloadSheet } from "../../items/downloads/download-navigation";
 import { CoverHeader } from "../../items/heroes/cover-header";
 import { HeroText } from "../../items/heroes/hero-text";
 import { Button } from "../../ui/button";
@@ -22,6 +25,7 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
   const theme = useTheme();
   const { formFactor, gutter } = useLayout();
   const isPhone = formFactor === "phone";
+  const canDownload = useAccount().downloads !== null && collection.itemIds.length > 0;
   const coverItems = useCoverItems(collection);
   const paddingTop = useSafeAreaInsets().top + spacing.huge;
   const cover = (
@@ -37,6 +41,15 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
   );
   const actions = (
     <View style={[styles.actions, isPhone && styles.centered]}>
+      {canDownload && (
+        <Button
+          label="Download"
+          icon={Download}
+          variant="secondary"
+          size="medium"
+          onPress={() => openDownloadSheet({ type: "collection", id: collection.id })}
+        />
+      )}
       {listCollectionActions(collection).map(({ tone, ...action }) => (
         <Button key={action.label} {...action} variant={tone ?? "secondary"} size="medium" />
       ))}

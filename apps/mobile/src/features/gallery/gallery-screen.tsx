@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useItemPages } from "../../data/use-items";
 import { CardRow } from "../../items/cards/card-row";
 import { ItemCard } from "../../items/cards/item-card";
+import { DownloadButton } from "../../items/downloads/download-button";
 import { useItemNavigation } from "../../items/item-navigation";
 import { formatKindCount, joinMetadataFields } from "../../items/item-text";
 import type { DetailProps } from "../../items/states/detail-loader";
@@ -129,7 +130,10 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
       <TopBar isOpaque={isScrolled} isOverArtwork={false} paddingHorizontal={14}>
         <BackButton />
         {isScrolled && <TopBarTitle title={item.title} />}
-        <IconButton label="More actions" icon={Ellipsis} onPress={() => openItemActions(item, "detail")} />
+        <View style={styles.topActions}>
+          <DownloadButton item={item} size={44} />
+          <IconButton label="More actions" icon={Ellipsis} onPress={() => openItemActions(item, "detail")} />
+        </View>
       </TopBar>
       <FlashList
         data={rows}
@@ -162,6 +166,7 @@ export function GalleryScreen({ item }: DetailProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  topActions: { flexDirection: "row", gap: 10 },
   header: { gap: spacing.sm, paddingBottom: spacing.lg },
   row: { flexDirection: "row" },
   besideBack: { marginLeft: MINIMUM_TARGET_SIZE + spacing.lg, marginRight: MINIMUM_TARGET_SIZE },

@@ -1,4 +1,3 @@
-import type { Home } from "@mantel/contract/home";
 import type { Item } from "@mantel/contract/items";
 import { isCompleted } from "../../items/item-text";
 import { KINDS } from "../../items/kinds";
@@ -6,10 +5,9 @@ import { KINDS } from "../../items/kinds";
 const FEATURED_ITEM_COUNT = 4;
 
 /** The newest unfinished items that aren't in Continue. Items with a backdrop are preferred to covers. */
-export function selectFeaturedItems({ recentlyAdded, continueItems }: Home): Item[] {
+export function selectFeaturedItems(items: Item[], continueItems: Item[]): Item[] {
   const continueIds = new Set(continueItems.map(({ id }) => id));
-  const candidates = recentlyAdded
-    .flatMap(({ items }) => items)
+  const candidates = items
     .filter((item) => KINDS[item.kind].activity !== "view" && !continueIds.has(item.id) && !isCompleted(item))
     .sort((first, second) => Date.parse(second.addedAt) - Date.parse(first.addedAt));
   const itemsWithBackdrop = candidates.filter(({ backdropUrl }) => backdropUrl);

@@ -3,8 +3,12 @@ import type { Item } from "@mantel/contract/items";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsOffline } from "../../data/account-provider";
+import { useRecentDownloads } from "../../data/downloads/use-downloads";
 import { CardRow } from "../../items/cards/card-row";
 import { ContinueCard } from "../../items/cards/continue-card";
+import { ItemCard } from "../../items/cards/item-card";
+import { openDownloads } from "../../items/downloads/download-navigation";
 import { getKindTabs, openLibraryKind } from "../../items/library-navigation";
 import { useLayout } from "../../ui/layout";
 import { TextTabs } from "../../ui/text-tabs";
@@ -26,6 +30,7 @@ interface HomeHeaderProps {
 /** What Home shows above the libraries' rows. */
 export function HomeHeader({ home, featuredItems }: HomeHeaderProps): ReactNode {
   const isPhone = useLayout().formFactor === "phone";
+  const isOffline = useIsOffline();
   return (
     <>
       <HomeHero items={featuredItems} />
@@ -33,6 +38,30 @@ export function HomeHeader({ home, featuredItems }: HomeHeaderProps): ReactNode 
       <CardRow title="Continue" entries={home.continueItems} shape="wide" renderCard={renderContinueCard} />
       <RefusalCallouts continueItems={home.continueItems} />
       <CardRow title="Next up" entries={home.nextEpisodes} shape="wide" renderCard={renderContinueCard} />
+      {isOffline && <DownloadedRows />}
+    </>
+  );
+}
+
+function DownloadedRows(): ReactNode {
+  const renderCard = (item: Item, width: number): ReactElement => (
+    <ItemCard item={item} width={width} titleLineCount={1} />
+  );
+  const props = { renderCard, onSeeAll: openDownloads };
+  return (
+    <>
+      <CardRow
+        {...props}
+        title="Downloaded"
+        entries={useRecentDownloads({ isMusic: false })}
+        shape="poster"
+      />
+      <CardRow
+        {...props}
+        title="Downloaded music"
+        entries={useRecentDownloads({ isMusic: true })}
+        shape="square"
+      />
     </>
   );
 }

@@ -2,19 +2,24 @@ import type { Home } from "@mantel/contract/home";
 import { PRIMARY_ITEM_KINDS } from "@mantel/contract/items";
 import { router, useScrollToTop } from "expo-router";
 import { useAtomValue } from "jotai";
+import Download from "lucide-react-native/icons/download";
 import Film from "lucide-react-native/icons/film";
 import Music from "lucide-react-native/icons/music";
 import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsOffline } from "../../data/account-provider";
+import { useHasDownloads, useRecentDownloads } from "../../data/downloads/use-downloads";
 import { activeAccountAtom } from "../../data/saved-servers";
 import { CardRow } from "../../items/cards/card-row";
 import { ItemCard } from "../../items/cards/item-card";
+import { openDownloads } from "../../items/downloads/download-navigation";
 import { KINDS } from "../../items/kinds";
 import { useOpenRecentlyAdded } from "../../items/library-navigation";
 import { NoLibraries } from "../../items/states/no-libraries";
 import { QueryError } from "../../items/states/query-error";
 import { Avatar } from "../../ui/avatar";
+import { IconButton } from "../../ui/button";
 import { useBottomInset, useLayout } from "../../ui/layout";
 import { Logo } from "../../ui/logo";
 import { Pressable } from "../../ui/pressable";
@@ -43,7 +48,16 @@ export function HomeScreen(): ReactNode {
   const list = useRef<FlatList<LibrarySection>>(null);
   useScrollToTop(list);
 
-  const featuredItems = useMemo(() => (home ? selectFeaturedItems(home) : []), [home]);
+  const isOffline = useIsOffline();
+  const downloadedItems = useRecentDownloads({ isMusic: false });
+  const featuredItems = useMemo(() => {
+    if (!home) return [];
+    const featuredDownloads = isOffline ? selectFeaturedItems(downloadedItems, []) : [];
+    const newItems = home.recentlyAdded.flatMap(({ items }) => items);
+    return featuredDownloads.length > 0
+      ? featuredDownloads
+      : selectFeaturedItems(newItems, home.continueItems);
+  }, [home, isOffline, downloadedItems]);
   const sections = home?.recentlyAdded.filter(({ items }) => items.length > 0) ?? [];
   const hasHero = featuredItems.length > 0;
 
@@ -69,7 +83,10 @@ export function HomeScreen(): ReactNode {
       {isPhone && (
         <TopBar isOpaque={isScrolled} isOverArtwork={hasHero} paddingHorizontal={gutter}>
           <Logo />
-          <AccountButton />
+          <View style={styles.buttons}>
+            <DownloadsShortcut />
+            <AccountButton />
+          </View>
         </TopBar>
       )}
       <FlatList
@@ -106,6 +123,11 @@ function RecentlyAddedRow({ library, items }: LibrarySection): ReactNode {
   );
 }
 
+function DownloadsShortcut(): ReactNode {
+  if (!useHasDownloads()) return null;
+  return <IconButton label="Downloads" icon={Download} size={34} iconSize={17} onPress={openDownloads} />;
+}
+
 function AccountButton(): ReactNode {
   const username = useAtomValue(activeAccountAtom)?.username ?? "";
   return (
@@ -121,4 +143,7 @@ function AccountButton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  buttons: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+});

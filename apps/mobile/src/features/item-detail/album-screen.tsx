@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useIsUnavailable } from "../../data/downloads/use-downloads";
 import { useItem, useItemPages } from "../../data/use-items";
 import { useStartItem } from "../../items/actions/start-item";
 import { RowsSkeleton } from "../../items/cards/card-skeletons";
@@ -66,6 +67,7 @@ function TrackRow({ track, albumArtist }: { track: Item; albumArtist: string | n
     <NumberedRow
       number={track.trackNumber}
       isCurrent={isCurrent}
+      isUnavailable={useIsUnavailable(track.id)}
       leading={isCurrent && <PlayingMark />}
       title={track.title}
       subtitle={track.artist === albumArtist ? null : track.artist}

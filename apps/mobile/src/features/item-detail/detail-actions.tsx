@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useDoneAction } from "../../items/actions/done-action";
 import { AddToQueueButton } from "../../items/actions/queue-actions";
 import { getStartButton, useStartItem } from "../../items/actions/start-item";
+import { DownloadButton } from "../../items/downloads/download-button";
 import { openAddToCollection } from "../../items/item-navigation";
 import { formatRemaining, getResumeFraction } from "../../items/item-text";
 import { Button, IconButton } from "../../ui/button";
@@ -29,6 +30,7 @@ export function StartActions({ item, versionId }: { item: Item; versionId?: stri
           onPress={() => startItem(item, { versionId, fromStart: true })}
         />
       )}
+      <DownloadButton item={item} versionId={versionId} size={50} />
     </ActionRow>
   );
 }
@@ -46,6 +48,7 @@ export function MusicActions({ item }: { item: Item }): ReactNode {
         fillsRow
       />
       <AddToQueueButton item={item} />
+      <DownloadButton item={item} size={50} />
     </ActionRow>
   );
 }

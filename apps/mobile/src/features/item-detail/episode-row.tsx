@@ -2,9 +2,14 @@ import type { Item } from "@mantel/contract/items";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsUnavailable } from "../../data/downloads/use-downloads";
 import { useStartItem } from "../../items/actions/start-item";
 import { Artwork } from "../../items/artwork/artwork";
 import { ProgressOverlay } from "../../items/artwork/artwork-overlays";
+import { DownloadButton } from "../../items/downloads/download-button";
+import { useDownloadStatus } from "../../items/downloads/download-status";
+import { describeStatus, STATUS_COLORS } from "../../items/downloads/download-text";
+import { UNAVAILABLE_STYLE } from "../../items/downloads/unavailable-style";
 import { openItem, useItemNavigation } from "../../items/item-navigation";
 import { formatLength, formatRemaining, isCompleted, joinMetadataFields } from "../../items/item-text";
 import { ASPECT_RATIOS } from "../../items/kinds";
@@ -31,6 +36,8 @@ export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolea
   const title = formatNumberedTitle(episode);
   const remaining = formatRemaining(episode);
   const status = remaining ?? joinMetadataFields(isNext && "Next up", formatLength(episode));
+  const download = useDownloadStatus(episode.id);
+  const isUnavailable = useIsUnavailable(episode.id);
   const onLongPress = (): void => openItemActions(episode);
   return (
     <View style={[styles.row, { paddingHorizontal: gutter }]}>
@@ -44,6 +51,7 @@ export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolea
           item={episode}
           width={cardWidths.episode}
           height={Math.round(cardWidths.episode / ASPECT_RATIOS.episode)}
+          style={isUnavailable && UNAVAILABLE_STYLE}
         >
           <ProgressOverlay item={episode} />
           <ThemeProvider name="artwork">
@@ -63,16 +71,33 @@ export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolea
         onLongPress={onLongPress}
         style={styles.texts}
       >
-        <Text variant="bodyMedium" weight="semibold" numberOfLines={2}>
+        <Text
+          variant="bodyMedium"
+          weight="semibold"
+          color={isUnavailable ? "textTertiary" : "text"}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         <Text variant="caption" color={remaining || isNext ? "accent" : "textSecondary"}>
           {status}
         </Text>
-        <Caption numberOfLines={2} style={styles.overview}>
-          {episode.overview}
-        </Caption>
+        {download.type === "none" ? (
+          <Caption numberOfLines={2} style={styles.overview}>
+            {episode.overview}
+          </Caption>
+        ) : (
+          <Text
+            variant="caption"
+            weight="medium"
+            color={STATUS_COLORS[download.type]}
+            style={styles.overview}
+          >
+            {describeStatus(download)}
+          </Text>
+        )}
       </Pressable>
+      <DownloadButton item={episode} style={styles.download} />
     </View>
   );
 }
@@ -80,6 +105,7 @@ export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolea
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md, paddingVertical: 7 },
   texts: { flex: 1, alignSelf: "stretch" },
+  download: { alignSelf: "center", marginLeft: -spacing.sm, marginRight: -spacing.sm },
   overview: { marginTop: spacing.xs },
   playOverlay: {
     position: "absolute",

@@ -13,6 +13,7 @@ import { useQueueActions } from "../../items/actions/queue-actions";
 import { getStartButton, useItemWithCredits, useStartItem } from "../../items/actions/start-item";
 import { useProgressActions } from "../../items/actions/use-progress-actions";
 import { ItemThumbnail } from "../../items/cards/item-row";
+import { useDownloadMenuAction } from "../../items/downloads/download-button";
 import { openAddToCollection, openItem } from "../../items/item-navigation";
 import {
   formatByline,
@@ -31,6 +32,7 @@ function useItemActions(item: Item, isOverDetail: boolean): MenuAction[] {
   const { removeFromContinue } = useProgressActions();
   const getQueueActions = useQueueActions();
   const getDoneAction = useDoneAction();
+  const downloadAction = useDownloadMenuAction(item);
   const { activity, keepsProgress, childKind, isShownInParent } = KINDS[item.kind];
   const isStarted = keepsProgress && getResumeFraction(item) !== null;
   const hasTracks = activity === "music" && childKind !== undefined;
@@ -48,6 +50,7 @@ function useItemActions(item: Item, isOverDetail: boolean): MenuAction[] {
     ...(activity === "music" ? getQueueActions(item) : []),
     hasDetail && !isOverDetail && { label: "Details", icon: Info, onPress: () => openItem(item) },
     { label: "Add to collection", icon: Plus, onPress: () => openAddToCollection(item) },
+    downloadAction,
     keepsProgress && getDoneAction(item),
     isStarted &&
       !item.progress?.completed && {

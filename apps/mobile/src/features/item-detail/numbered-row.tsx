@@ -12,6 +12,8 @@ interface NumberedRowProps {
   subtitle?: string | null;
   duration: string | null;
   isCurrent?: boolean;
+  /** It can't be played without the server. */
+  isUnavailable?: boolean;
   /** Replaces the number. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -26,6 +28,7 @@ export function NumberedRow({
   subtitle,
   duration,
   isCurrent,
+  isUnavailable,
   leading,
   trailing,
   onPress,
@@ -33,6 +36,7 @@ export function NumberedRow({
 }: NumberedRowProps): ReactNode {
   const { colors } = useTheme();
   const { gutter } = useLayout();
+  const titleColor = isUnavailable ? "textTertiary" : "text";
   return (
     <View style={[styles.row, { marginHorizontal: gutter, borderBottomColor: colors.hairline }]}>
       <Pressable
@@ -56,7 +60,7 @@ export function NumberedRow({
           </Text>
         )}
         <View style={styles.texts}>
-          <Text variant="bodyMedium" color={isCurrent ? "accent" : "text"} numberOfLines={2}>
+          <Text variant="bodyMedium" color={isCurrent ? "accent" : titleColor} numberOfLines={2}>
             {title}
           </Text>
           <OptionalText variant="footnote" color="textSecondary" numberOfLines={1} text={subtitle} />

@@ -8,6 +8,7 @@ import { useDoneAction } from "../../items/actions/done-action";
 import { getStartButton, useItemWithCredits, useStartItem } from "../../items/actions/start-item";
 import { RowsSkeleton } from "../../items/cards/card-skeletons";
 import { PagedList } from "../../items/cards/paged-list";
+import { DownloadButton } from "../../items/downloads/download-button";
 import { formatEpisodeCode, formatLength, isCompleted, joinMetadataFields } from "../../items/item-text";
 import { ASPECT_RATIOS } from "../../items/kinds";
 import type { DetailProps } from "../../items/states/detail-loader";
@@ -35,10 +36,11 @@ function SeasonSummary({ season: storedSeason, episodes }: { season: Item; episo
   const isPartlyWatched = unwatchedCount !== null && unwatchedCount > 0 && unwatchedCount < childCount;
   return (
     <View style={[styles.seasonSummary, { paddingHorizontal: gutter }]}>
-      <Footnote>
+      <Footnote style={styles.seasonFacts}>
         {joinMetadataFields(formatLength(season), isPartlyWatched && `${unwatchedCount} left`)}
       </Footnote>
       <Button label={label} variant="text" onPress={onPress} style={styles.seasonAction} />
+      <DownloadButton item={season} style={styles.seasonDownload} />
     </View>
   );
 }
@@ -135,5 +137,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     marginTop: -spacing.xs,
   },
+  seasonFacts: { flexGrow: 1 },
+  seasonDownload: { marginLeft: spacing.sm, marginRight: -spacing.sm },
   seasonAction: { flexShrink: 1, marginHorizontal: -spacing.sm },
 });

@@ -4,9 +4,7 @@ import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { getItemGroups } from "../../api/items";
-import { useItemPages, useLibraries } from "../../data/use-items";
-import { usePagedQuery } from "../../data/use-paged-query";
+import { useItemGroups, useItemPages, useLibraries } from "../../data/use-items";
 import { CardGrid } from "../../items/cards/card-grid";
 import { GridSkeleton } from "../../items/cards/card-skeletons";
 import { CoverStackCard } from "../../items/cards/cover-stack-card";
@@ -65,7 +63,7 @@ function LibraryBrowser({ kind, libraries }: { kind: LibraryKind; libraries: Lib
   const libraryFilter = getLibraryFilter(kind, view, libraries);
   const itemQuery = buildItemQuery(kind, view, libraries, searchText);
   const items = useItemPages(groupBy ? null : itemQuery);
-  const groups = usePagedQuery(groupBy && getItemGroups({ ...libraryFilter, by: groupBy }), getGroupName);
+  const groups = useItemGroups(groupBy && { ...libraryFilter, by: groupBy });
 
   const itemKind = getListedKind(kind, view);
   const totalCount = (groupBy ? groups : items).totalCount;

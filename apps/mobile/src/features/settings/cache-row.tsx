@@ -6,6 +6,7 @@ import { useCallback, useState, type ReactNode } from "react";
 import { platformAtom, savedServersAtom } from "../../data/saved-servers";
 import { openAccountAtom } from "../../data/session";
 import { useAction } from "../../data/use-action";
+import { formatSize } from "../../items/downloads/download-text";
 import { UNDECODABLE_FORMATS } from "../../media/undecodable-formats";
 import { ListRow } from "../../ui/list";
 import { useToast } from "../../ui/toast";
@@ -33,11 +34,6 @@ const clearCacheAtom = atom(null, async (_get, set) => {
   }
   await Image.clearDiskCache();
 });
-
-function formatSize(sizeBytes: number): string {
-  if (sizeBytes >= 1e9) return `${(sizeBytes / 1e9).toFixed(1)} GB`;
-  return sizeBytes >= 1e6 ? `${Math.round(sizeBytes / 1e6)} MB` : `${Math.ceil(sizeBytes / 1e3)} KB`;
-}
 
 export function CacheRow(): ReactNode {
   const measureCache = useSetAtom(measureCacheAtom);

@@ -19,6 +19,7 @@ import {
   type SavedAccount,
 } from "../../data/saved-servers";
 import { useRequests } from "../../data/use-requests";
+import { DownloadsCard } from "../../items/downloads/downloads-card";
 import { formatKindCount } from "../../items/item-text";
 import { useQueueLength } from "../../media/audio/audio-state";
 import { usePlatform } from "../../platform/context";
@@ -108,6 +109,7 @@ export function MoreScreen(): ReactNode {
           leading={
             <>
               <AccountCard account={account} />
+              {!isTelevision && <DownloadsCard />}
               <ListGroup>
                 <ListRow
                   title="Requests"

@@ -51,7 +51,10 @@ export function SettingsScreen({ accountList }: { accountList: ReactNode }): Rea
                 />
                 <ListRow title="Change password" icon={KeyRound} onPress={() => router.push("/password")} />
               </ListGroup>
-              <ListGroup title="This device" footer="Changes that are waiting to sync are kept.">
+              <ListGroup
+                title="This device"
+                footer="Downloads and changes that are waiting to sync are kept."
+              >
                 <ConnectionRow />
                 {!isTelevision && <ChoiceRow name="appearance" />}
                 <CacheRow />

@@ -5,7 +5,7 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Headphones from "lucide-react-native/icons/headphones";
 import Images from "lucide-react-native/icons/images";
 import Play from "lucide-react-native/icons/play";
-import { getErrorMessage } from "../../api/errors";
+import { getErrorMessage, isConnectionError } from "../../api/errors";
 import { getItem } from "../../api/items";
 import { useAccount } from "../../data/account-provider";
 import { isVideo } from "../../data/progress/positions";
@@ -43,7 +43,11 @@ export function useStartItem(): (item: Item, options?: StartOptions) => void {
 
   async function startNextEpisode(parentId: string): Promise<void> {
     try {
-      const { nextItem } = await responses.fetch(getItem(parentId));
+      const { nextItem } = await responses.fetch(getItem(parentId)).catch((error: unknown) => {
+        const storedParent = responses.get(getItem(parentId));
+        if (isConnectionError(error) && storedParent) return storedParent;
+        throw error;
+      });
       if (nextItem) startItem(nextItem);
       else showToast({ message: "You’ve watched every episode" });
     } catch (error) {

@@ -5,6 +5,7 @@ import { FocusRing, Pressable } from "../../ui/pressable";
 import { Caption, Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
+import { UNAVAILABLE_STYLE } from "../downloads/unavailable-style";
 import { REFUSAL_STATUS, RefusalBadge } from "../playback/refusal-badge";
 
 /** Called when the card inside gains focus. */
@@ -19,6 +20,8 @@ interface CardProps {
   status?: string;
   /** Marks the artwork: this device's position in the item was refused. */
   hasRefusal?: boolean;
+  /** Dims the card: it can't be played without the server. */
+  isUnavailable?: boolean;
   width: number;
   radius?: number;
   titleLineCount?: number;
@@ -37,6 +40,7 @@ export function Card({
   subtitle,
   status,
   hasRefusal,
+  isUnavailable,
   width,
   radius = radii.poster,
   titleLineCount = 1,
@@ -54,7 +58,9 @@ export function Card({
     <Pressable
       testID="card"
       role="button"
-      label={[title, subtitle, status, hasRefusal && REFUSAL_STATUS].filter(Boolean).join(", ")}
+      label={[title, subtitle, status, hasRefusal && REFUSAL_STATUS, isUnavailable && "Not downloaded"]
+        .filter(Boolean)
+        .join(", ")}
       focusEffect="scale"
       focusPriority="high"
       onFocus={onFocus}
@@ -65,7 +71,7 @@ export function Card({
       {(isFocused) => (
         <>
           <View>
-            {children}
+            <View style={isUnavailable && UNAVAILABLE_STYLE}>{children}</View>
             {hasRefusal && (
               <ThemeProvider name="artwork">
                 <RefusalBadge size={24} style={styles.badge} />
@@ -74,7 +80,12 @@ export function Card({
             {isFocused && <FocusRing radius={radius} />}
           </View>
           <View style={[styles.caption, { marginTop: captionOffset, paddingRight: captionInset }]}>
-            <Text variant="label" numberOfLines={hasLargeText ? 2 : titleLineCount} align={align}>
+            <Text
+              variant="label"
+              color={isUnavailable ? "textTertiary" : "text"}
+              numberOfLines={hasLargeText ? 2 : titleLineCount}
+              align={align}
+            >
               {title}
             </Text>
             <Caption numberOfLines={1} align={align}>

@@ -2,6 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsUnavailable } from "../../data/downloads/use-downloads";
 import { useItem } from "../../data/use-items";
 import { Icon } from "../../ui/icon";
 import { themes } from "../../ui/palettes";
@@ -41,6 +42,7 @@ export function ContinueCard({ item, width }: { item: Item; width: number }): Re
       subtitle={joinMetadataFields(formatEpisodeCode(item), formatRemaining(item) ?? item.title)}
       width={width}
       hasRefusal={hasRefusal}
+      isUnavailable={useIsUnavailable(item.id)}
       radius={radii.still}
       onPress={() => startItem(item)}
       onLongPress={() => openItemActions(item)}

@@ -2,6 +2,7 @@ import type { Item } from "@mantel/contract/items";
 import { LinearGradient } from "expo-linear-gradient";
 import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsUnavailable } from "../../data/downloads/use-downloads";
 import { usePlatform } from "../../platform/context";
 import { SHELF_HEIGHT } from "../../ui/shelf";
 import { useTheme } from "../../ui/theme";
@@ -73,6 +74,7 @@ export const ItemCard = memo(function ItemCard({
       title={item.title}
       subtitle={subtitle ?? formatCardSubtitle(item)}
       hasRefusal={hasRefusal}
+      isUnavailable={useIsUnavailable(item.id)}
       status={!isBook && isCompleted(item) ? "Watched" : undefined}
       width={width}
       radius={radius}

@@ -2,12 +2,14 @@ import type { Item } from "@mantel/contract/items";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsUnavailable } from "../../data/downloads/use-downloads";
 import { Icon } from "../../ui/icon";
 import { useLayout } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { Footnote, Text } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { Artwork, hasJacket } from "../artwork/artwork";
+import { UNAVAILABLE_STYLE } from "../downloads/unavailable-style";
 import { openItem, useItemNavigation } from "../item-navigation";
 import { formatByline, formatRemaining, getKindLabel, joinMetadataFields } from "../item-text";
 import { ASPECT_RATIOS, hasPortrait, KINDS } from "../kinds";
@@ -53,6 +55,7 @@ interface ItemRowProps {
 export function ItemRow({ item, highlight = "", hasChevron = true }: ItemRowProps): ReactNode {
   const { openItemActions } = useItemNavigation();
   const { gutter, hasLargeText } = useLayout();
+  const isUnavailable = useIsUnavailable(item.id);
   const subtitle = joinMetadataFields(getKindLabel(item.kind), formatRemaining(item) ?? formatByline(item));
   return (
     <Pressable
@@ -63,9 +66,11 @@ export function ItemRow({ item, highlight = "", hasChevron = true }: ItemRowProp
       onLongPress={() => openItemActions(item)}
       style={[styles.row, { paddingHorizontal: gutter }]}
     >
-      <ItemThumbnail item={item} />
+      <View style={isUnavailable && UNAVAILABLE_STYLE}>
+        <ItemThumbnail item={item} />
+      </View>
       <View style={styles.texts}>
-        <Text variant="bodyMedium" numberOfLines={2}>
+        <Text variant="bodyMedium" color={isUnavailable ? "textTertiary" : "text"} numberOfLines={2}>
           <HighlightedTitle title={item.title} highlight={highlight} />
         </Text>
         <Footnote numberOfLines={hasLargeText ? 2 : 1}>{subtitle}</Footnote>

@@ -1,6 +1,8 @@
 import type { TrackQuery } from "@mantel/contract/tracks";
+import { atom } from "jotai";
 import { ApiError, getErrorMessage, isConnectionError, isFileUnavailable } from "../../api/errors";
 import { getTracks } from "../../api/items";
+import { listDownloadedTracks } from "../../data/downloads/downloaded-items";
 import { readQueue, writeQueueCursor, writeQueueEntries, type Queue } from "../../data/queue-storage";
 import { platformAtom } from "../../data/saved-servers";
 import { showToastAtom } from "../../ui/toast";
@@ -40,7 +42,16 @@ export class MusicPlayback implements Playback {
   }
 
   async fetchTracks(query: TrackQuery): Promise<QueueTrack[]> {
-    const groups = await this.context.client.send(getTracks(query));
+    const { store, client, isOfflineAtom } = this.context;
+    const downloadedGroups = store.get(atom((get) => listDownloadedTracks(get, this.context, query)));
+    const hasDownloads = downloadedGroups.length > 0;
+    const groups =
+      hasDownloads && store.get(isOfflineAtom)
+        ? downloadedGroups
+        : await client.send(getTracks(query)).catch((error: unknown) => {
+            if (hasDownloads) return downloadedGroups;
+            throw error;
+          });
     this.context.items.receiveTracks(groups);
     return groups.flatMap(({ album, tracks }) =>
       tracks.map(({ id, durationMs }) => ({ id, durationMs, albumId: album.id })),
