@@ -17,7 +17,7 @@ const IS_RECENTLY_ACTIVE = sql`greatest(
 
 interface ActiveSession extends Omit<ActivePlayback, "item"> {
   itemId: string;
-  fileId: string;
+  fileIds: string[];
 }
 
 /** The latest session of each device that is playing. */
@@ -26,7 +26,7 @@ function listActiveSessions(database: Database): Promise<ActiveSession[]> {
     .selectDistinctOn([playbackSessions.loginId], {
       id: playbackSessions.id,
       itemId: items.id,
-      fileId: sql<string>`${playbackSessions.parts} -> 0 ->> 'fileId'`,
+      fileIds: sql<string[]>`jsonb_path_query_array(${playbackSessions.parts}, '$[*].fileId')`,
       username: accounts.username,
       deviceName: logins.deviceName,
       percent: progressRecords.percent,
@@ -46,7 +46,7 @@ function listActiveSessions(database: Database): Promise<ActiveSession[]> {
 }
 
 export async function isFilePlaying(database: Database, fileId: string): Promise<boolean> {
-  return (await listActiveSessions(database)).some((session) => session.fileId === fileId);
+  return (await listActiveSessions(database)).some((session) => session.fileIds.includes(fileId));
 }
 
 export async function listPlaybacks(database: Database, login: Login): Promise<ActivePlayback[]> {

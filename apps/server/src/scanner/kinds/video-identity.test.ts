@@ -104,10 +104,12 @@ describe("movies", async () => {
     "a copy that no ID assigns to one of two namesakes stays apart": [["1/Isle (2010) {tmdb-1}.mkv"], ["2/Isle (2010) {tmdb-2}.mkv"], ["3/Isle (2010).mkv"]],
     "a copy without an ID, or with another provider's, is a version": [["Jade (2010) {tmdb-1}.mkv", "4K/Jade (2010).mkv", "SD/Jade (2010) {imdb-tt9}.mkv"]],
     "home videos of one year stay apart": [["Holiday 2019 Beach.mkv"], ["Holiday 2019 Hills.mkv"]],
+    "different text in brackets stays apart": [["Trip [Beach].mkv"], ["Trip [Hills].mkv", "Trip [Hills] [720p].mkv"]],
+    "numbered releases stay apart": [["Planet.2006.01.Poles.1080p.mkv"], ["Planet.2006.02.Seas.1080p.mkv"]],
     "numbered sections stay apart": [["Concert (2019) - Day 1.mkv"], ["Concert (2019) - Day 2.mkv"]],
     "titles with a part number are movies": [["War Part 1 (2013).mkv"], ["War Part 2 (2013).mkv"], ["Sand Part 1.mkv"], ["Sand Part 2.mkv"]],
     "a second part in another directory is no version": [["X/Kite (2001) cd1.mkv"], ["Y/Kite (2001) cd2.mkv"]],
-    "editions and releases are versions": [["Lake 1979.mkv", "Lake 1979 Extended.mkv", "Lake.1979.GERMAN.1080p.BluRay-GRP.mkv", "Lake (1979) - Television.mkv"]],
+    "editions and releases are versions": [["Lake 1979.mkv", "Lake 1979 Extended.mkv", "Lake.1979.GERMAN.1080p.BluRay-GRP.mkv", "Lake 1979 FRENCH 720p.mkv", "Lake (1979) - Television.mkv"]],
   }, {
     "A/Gale (2010)/movie.nfo": createNfo("Gale", 1),
     "B/Gale (2010)/movie.nfo": "https://www.themoviedb.org/movie/2-gale",

@@ -7,7 +7,7 @@ import { getStem, removeEditionWords } from "./names";
 // What the name of an episode means beside the other names in its directory.
 
 const EXTRA_TITLE_PATTERN =
-  /(?:^|\W)(?:trailer|sample|featurette|deleted|interview|scene|short|clip|other|extra)\d*$/i;
+  /(?:^|\W)(?:trailer|sample|featurette|behindthescenes|deleted(?:scene)?|interview|scene|short|clip|other|extra)\d*$/i;
 
 /**
  * True if "Season 1/101.mkv" is episode 101 and not episode 1: the directory also has a number, such as 99, 100 or

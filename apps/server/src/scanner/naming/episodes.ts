@@ -129,7 +129,7 @@ function cleanEpisodeName(stem: string): string {
   const [title, details] = splitReleaseDetails(name);
   const restoreDot = (digits: string): string =>
     stem.includes(digits.replace(" ", ".")) ? digits.replace(" ", ".") : digits;
-  return title.replace(/\d \d(?=$|\s?\[)/, restoreDot) + details;
+  return title.replace(/\d \d(?=\s?(?:$|\[))/, restoreDot) + details;
 }
 
 function findEpisodeMatch(name: string): RegExpExecArray | undefined {
@@ -172,6 +172,8 @@ export function parseEpisodeName(
   const isSeasonPrefixed =
     !hasOwnSeason &&
     !hasAbsoluteNumbers &&
+    // A name that starts with its release group, as in "[Group] Show - 101", always counts from the first episode.
+    !name.startsWith("[") &&
     seasonPrefix > 0 &&
     number !== undefined &&
     number > seasonPrefix &&

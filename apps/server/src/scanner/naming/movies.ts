@@ -1,6 +1,7 @@
 import { normalizeSearchText } from "@mantel/contract/text";
 import { collapseWhitespace } from "../../formats/metadata";
 import {
+  cleanVideoName,
   getStem,
   parseVideoName,
   removeEditionWords,
@@ -30,11 +31,17 @@ function findNumberedSection(label: string | undefined): string | undefined {
   return NUMBERED_SECTION_PATTERN.exec(label ?? "")?.[0];
 }
 
-/** A label follows a year in brackets, and a release name ends in its details. Other text after a title is doubtful. */
-function findDoubtfulText(stem: string, { suffix }: TitleAndYear): string | undefined {
+/** A label follows a year in brackets, and a release name has tags. Other text after a title is doubtful. */
+function findDoubtfulText(stem: string, { year, suffix }: TitleAndYear): string | undefined {
   const [text, details] = splitReleaseDetails(suffix);
-  if (details || BRACKETED_YEAR_PATTERN.test(stem)) return findNumberedSection(text);
-  return removeEditionWords(text.replace(/[[\]()]/g, " ")) || undefined;
+  if (BRACKETED_YEAR_PATTERN.test(stem)) return findNumberedSection(text);
+  // "Planet.2006.02.Mountains.1080p"
+  if (details && !stem.includes(" ")) return findNumberedSection(text) ?? /^\s*\d{1,3}\b/.exec(text)?.[0];
+  // The title of "Holiday [Beach]" lacks the brackets.
+  const bracketedText =
+    year === undefined ? /\[[^\]]*\]\s*$/.exec(splitReleaseDetails(cleanVideoName(stem))[0]) : null;
+  const words = bracketedText?.[0] ?? (details ? text.replace(/\b[A-Z]{2,}\b/g, " ") : text);
+  return removeEditionWords(words.replace(/[[\]()]/g, " ")) || undefined;
 }
 
 function createVersionLabel(stem: string, suffix: string): string | undefined {

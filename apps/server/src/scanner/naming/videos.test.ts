@@ -6,6 +6,7 @@ import { groupMovieParts } from "./movies";
 test.each([
   ["Show/[G] Show - 02 [1080p][E7C1D2F0].mkv", { episodeNumber: 2 }],
   ["Show/[G]_Show_-_02_(E12AB34F).mkv", { episodeNumber: 2 }],
+  ["Show/Season 1/[G] Show - 101 [720p].mkv", { seasonNumber: 1, episodeNumber: 101 }],
   ["Show/Show [S01E01-E02].mkv", { episodeNumber: 1, lastEpisodeNumber: 2 }],
   ["Show/Show - S01E10.5 - Recap.mkv", { episodeNumber: 10.5, title: "Recap" }],
   ["Show/Show.S01E10.5.1080p.WEB-DL.mkv", { episodeNumber: 10.5 }],
