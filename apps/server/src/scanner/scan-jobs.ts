@@ -62,7 +62,11 @@ async function scanLibrary(context: ScannerContext, scan: ScanRow, abortSignal: 
   if (deferredFileCount > 0) await queueScan(database, library.id, "watcher", SETTLE_TIME_MS);
   else if (discovery.hasInvalidatedSiblings && (await hasInvalidatedFiles(database, library.id)))
     await queueScan(database, library.id, scan.trigger);
-  else if (await hasFilesOfOlderScanner(database, library.id))
+  // A scheduled scan that found none of them, as below an unreadable directory, would otherwise repeat forever.
+  else if (
+    (scan.trigger !== "schedule" || discovery.outdatedUnits.length > 0) &&
+    (await hasFilesOfOlderScanner(database, library.id))
+  )
     await queueScan(database, library.id, "schedule");
 }
 

@@ -1,6 +1,8 @@
 import { symlink } from "node:fs/promises";
 import path from "node:path";
+import { eq } from "drizzle-orm";
 import { afterEach, expect, test, vi } from "vitest";
+import { mediaFiles } from "../../src/catalog/schema";
 import { diskFaults } from "../disk-faults";
 import { createAudio, createDistinctCopy, createVideo } from "../media-fixtures";
 import { scanFiles } from "../scanned-library";
@@ -210,4 +212,28 @@ test("a missing item that is added to a collection is in it when it returns", as
   await restoreFile();
   await library.rescan();
   expect((await admin.get("/api/collections")).body).toMatchObject([{ itemIds: [episode.id] }]);
+});
+
+test("an older scanner's file below an unreadable directory doesn't make scans repeat", async () => {
+  const { library, mountPath } = await createSeries();
+  await server.database
+    .update(mediaFiles)
+    .set({ scannerVersion: 0 })
+    .where(eq(mediaFiles.libraryId, library.id));
+  diskFaults.failingDirectories.add(mountPath);
+
+  await library.rescan();
+
+  expect((await admin.get(`/api/admin/libraries/${library.id}/scans`)).body.length).toBeLessThan(6);
+});
+
+test("a skipped file below an unreadable directory stays listed", async () => {
+  const { library, mountPath } = await createSeries();
+  await library.write({ "Mount/Disc.iso": "x" });
+  await library.rescan();
+  diskFaults.failingDirectories.add(mountPath);
+
+  await library.rescan();
+
+  expect(await library.getFile("Mount/Disc.iso")).toMatchObject({ status: "skipped" });
 });

@@ -45,6 +45,10 @@ async function loadNamesakes(
   return rows;
 }
 
+function hasIds({ providerIds = {} }: { providerIds?: ProviderIds }): boolean {
+  return Object.keys(providerIds).length > 0;
+}
+
 /**
  * The suffix of the one of `namesakes` that a work is, or else an unused suffix. `providerIds` replace those that the
  * work's own files, with `fileIds`, had.
@@ -55,25 +59,34 @@ function chooseSuffix(
   namesakes: Namesake[],
 ): string {
   const isOwnFile = ({ fileId }: Namesake): boolean => fileId !== null && fileIds.includes(fileId);
-  const candidates = [...groupBy(namesakes, ({ suffix }) => suffix)].map(([suffix, rows]) => {
-    const compareRow = (row: Namesake): string => compareProviderIds(providerIds, row.providerIds);
-    return {
-      suffix,
-      isDifferent: rows.some((row) => !isOwnFile(row) && compareRow(row) === "different"),
-      isSame: rows.some((row) => compareRow(row) === "same"),
-      isPrevious: rows.some(isOwnFile),
-      hasIds: rows.some((row) => Object.keys(row.providerIds).length > 0),
-    };
-  });
-  const possibleCandidates = candidates.filter(({ isDifferent }) => !isDifferent);
+  const compareRow = (row: Namesake): string => compareProviderIds(providerIds, row.providerIds);
+  const rowsBySuffix = groupBy(namesakes, ({ suffix }) => suffix);
+  const candidates = [...rowsBySuffix.values()].filter((rows) =>
+    rows.every((row) => isOwnFile(row) || compareRow(row) !== "different"),
+  );
+  // Among several namesakes, a copy that no ID assigns to one of them stays separate.
+  const unopposedCandidates = candidates.filter(
+    (rows) => rowsBySuffix.size === 1 || rows.every((row) => isOwnFile(row) || !hasIds(row)),
+  );
   const match =
-    possibleCandidates.find(({ isSame }) => isSame) ??
-    possibleCandidates.find(({ isPrevious }) => isPrevious) ??
-    // Among several namesakes, a copy that no ID assigns to one of them stays separate.
-    possibleCandidates.find(({ hasIds }) => !hasIds || candidates.length === 1);
-  if (match) return match.suffix;
-  const suffixes = ["", ...candidates.map((_, index) => `:${index + 2}`)];
-  return suffixes.find((suffix) => candidates.every((candidate) => candidate.suffix !== suffix)) ?? "";
+    candidates.find((rows) => rows.some((row) => compareRow(row) === "same")) ??
+    unopposedCandidates.find((rows) => rows.some(isOwnFile)) ??
+    (rowsBySuffix.size === 1 || !hasIds({ providerIds }) ? unopposedCandidates[0] : undefined);
+  const suffixes = ["", ...[...rowsBySuffix.keys()].map((_, index) => `:${index + 2}`)];
+  return match?.[0].suffix ?? suffixes.find((suffix) => !rowsBySuffix.has(suffix)) ?? "";
+}
+
+/** A copy without an ID may have joined the work with `baseKey` while that had no namesake, so it is read again. */
+async function outdateFilesWithoutIds(
+  transaction: Database,
+  libraryId: string,
+  baseKey: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    with root as (select id from items where natural_key = ${baseKey} and library_id = ${libraryId})
+    update media_files set scanner_version = 0
+    where provider_ids = '{}' and item_id in (
+      select id from root union all select id from items where series_id in (select id from root))`);
 }
 
 /** Gives the `works` that have a namesake in the library, or among each other, natural keys of their own. */
@@ -86,16 +99,24 @@ export async function separateNamesakes(
   if (!works.some(({ providerIds }) => providerIds)) return works;
   const batchFileIds = [...knownFiles.values()].map(({ id }) => id);
   const namesakes = await loadNamesakes(transaction, libraryId, works, batchFileIds);
-  return works.map((work) => {
+  const suffixes = new Map<Work, string>();
+  // The works with IDs come first, since they show whether there are namesakes.
+  for (const work of works.toSorted((first, second) => Number(hasIds(second)) - Number(hasIds(first)))) {
     const { providerIds = {} } = work;
     const baseKey = getBaseKey(work);
-    const suffix = chooseSuffix(
-      providerIds,
-      work.files.map(({ entry }) => knownFiles.get(entry.path)?.id),
-      namesakes.filter((namesake) => namesake.baseKey === baseKey),
-    );
+    const rows = namesakes.filter((namesake) => namesake.baseKey === baseKey);
+    const fileIds = work.files.map(({ entry }) => knownFiles.get(entry.path)?.id);
+    const suffix = chooseSuffix(providerIds, fileIds, rows);
+    const isNewNamesake = suffix !== "" && rows.every((row) => row.suffix !== suffix);
+    if (isNewNamesake) await outdateFilesWithoutIds(transaction, libraryId, baseKey);
     namesakes.push({ baseKey, suffix, providerIds, fileId: null });
-    const addSuffix = (draft: ItemDraft): ItemDraft => ({ ...draft, naturalKey: draft.naturalKey + suffix });
+    suffixes.set(work, suffix);
+  }
+  return works.map((work) => {
+    const addSuffix = (draft: ItemDraft): ItemDraft => ({
+      ...draft,
+      naturalKey: draft.naturalKey + suffixes.get(work),
+    });
     return { ...work, item: addSuffix(work.item), ancestors: work.ancestors.map(addSuffix) };
   });
 }

@@ -150,6 +150,19 @@ test("a better copy of the second namesake keeps its progress", async () => {
   ).toBe(40);
 });
 
+test("a copy without an ID leaves its item when a namesake arrives", async () => {
+  const library = await scanFiles(
+    server,
+    "movies",
+    createVideos(["1/Isle (2010) {tmdb-1}.mkv", "3/Isle (2010).mkv"]),
+  );
+  await library.write(createVideos(["2/Isle (2010) {tmdb-2}.mkv"]));
+
+  await library.rescan();
+
+  expect(await library.listItems()).toHaveLength(3);
+});
+
 test("a corrected ID keeps the item", async () => {
   const createNfo = (id) => ({ "Echo (2010).nfo": `<movie><tmdbid>${id}</tmdbid></movie>` });
   const library = await scanFiles(server, "movies", {
