@@ -1,4 +1,5 @@
 import type { IAudioMetadata, IFormat } from "music-metadata";
+import { hasCustomAacLayoutInMp4 } from "./aac-layout";
 import { parseAudioFile } from "./audio-parser";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
@@ -55,8 +56,6 @@ function getProperties(format: IFormat): MediaProperties | undefined {
   const codec = getCodec(format);
   const durationMs = convertToMilliseconds(format.duration);
   if (!container || !codec || durationMs === null) return undefined;
-  // The tag reader doesn't tell whether surround AAC has a standard layout.
-  if (codec === "aac" && (format.numberOfChannels ?? 0) > 2) return undefined;
   const lossless = isLosslessCodec(codec);
   const bitrate = roundBitrate(format.bitrate);
   const audio = {
@@ -161,7 +160,8 @@ export async function readAudio(
 
   const tags = { ...getMusicTags(parsed), ...(isAudiobook && getAudiobookTags(parsed)) };
   const chapters = getChapters(parsed.format);
-  const properties = getProperties(parsed.format);
+  const needsProbe = parsed.format.codec === "MPEG-4/AAC" && (await hasCustomAacLayoutInMp4(path));
+  const properties = needsProbe ? undefined : getProperties(parsed.format);
   if (properties) return { properties, tags, chapters };
   const probed = await probeAudio(path);
   return { properties: probed.properties, tags, chapters: chapters.length > 0 ? chapters : probed.chapters };

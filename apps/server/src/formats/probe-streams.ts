@@ -116,7 +116,7 @@ export function describeAudioStream(stream: ProbeStream): AudioStream {
     index: stream.index,
     codec,
     profile: stream.profile ?? null,
-    channelCount: stream.channels ?? 2,
+    channelCount: parsePositive(stream.channels) ?? 2,
     sampleRate: parsePositive(stream.sample_rate),
     bitDepth: parsePositive(stream.bits_per_raw_sample) ?? parsePositive(stream.bits_per_sample),
     bitrate: getBitrate(stream),

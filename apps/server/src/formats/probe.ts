@@ -1,5 +1,6 @@
 import { extname } from "node:path";
 import { runExternalRead } from "../storage/external-reads";
+import { hasCustomAacLayout } from "./aac-layout";
 import { createInputArguments, runMediaTool } from "./ffmpeg";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
@@ -9,7 +10,7 @@ import {
   type StretchList,
 } from "./media-streams";
 import type { ChapterEntry } from "./metadata";
-import { hasCustomAacLayout, measureEndSeconds } from "./probe-details";
+import { measureEndSeconds } from "./probe-packets";
 import {
   describeAudioStream,
   describeSubtitleStream,

@@ -1,8 +1,8 @@
-import path from "node:path";
 import { createInputArguments } from "../../formats/ffmpeg";
 import type { AudioStream, VideoStream } from "../../formats/media-streams";
 import { isRecordingContainer } from "../../formats/recordings/stretches";
 import type { AudioEncoding, PlaybackPlan, VideoEncoding } from "../plan";
+import { createBitmapSidecarArguments } from "../subtitles/bitmap-seek";
 import { calculateH264Level } from "./codec-strings";
 import { TIMESTAMP_OFFSET_SECONDS } from "./init-segment";
 import {
@@ -23,8 +23,6 @@ const AUDIO_DECODER_PREROLL_SECONDS = 0.5;
 /** A seek in a container without an index lands on any packet, so it must leave room for a keyframe. */
 const UNINDEXED_SEEK_MARGIN_SECONDS = 12;
 const UNINDEXED_CONTAINERS = ["ts", "mpg", "flv"];
-/** A cue that spans the start of a run began at most this much earlier. */
-const SIDECAR_SEEK_MARGIN_SECONDS = 60;
 /** Divides AUDIO_GRID_SAMPLE_COUNT. At 8 channels of 24 bits, a frame still fits Android's 32 KiB input buffer. */
 const FLAC_FRAME_SAMPLE_COUNT = 1024;
 /** With `-strict experimental`, ffmpeg 7 and newer would write 32 bits, which few devices decode. 16 stay 16. */
@@ -40,8 +38,8 @@ export interface StreamSource {
 }
 
 export interface RunOptions {
-  /** The start of an embedded bitmap cue that is still shown at the run's first segment. */
-  cueStartSeconds?: number;
+  /** From `findSubtitleSeek`. */
+  subtitleSeekSeconds?: number;
   /** Without it, ffmpeg exits with an error where the audio's channel count or sample rate changes. */
   allowsAudioFormatChange?: boolean;
 }
@@ -63,12 +61,14 @@ function createSeekArguments(seconds: number): string[] {
 function createSourceArguments(
   { filePath, container, originSeconds, plan }: StreamSource,
   startSeconds: number,
-  { cueStartSeconds = Infinity, allowsAudioFormatChange }: RunOptions,
+  { subtitleSeekSeconds, allowsAudioFormatChange }: RunOptions,
 ): string[] {
   const videoMargin = UNINDEXED_CONTAINERS.includes(container) ? UNINDEXED_SEEK_MARGIN_SECONDS : 0;
-  const seekSeconds =
-    Math.min(startSeconds, cueStartSeconds) - (plan.video ? videoMargin : AUDIO_DECODER_PREROLL_SECONDS);
   const sidecarPath = plan.video?.encoding?.burnedSubtitle?.sidecarPath;
+  const firstNeededSeconds = sidecarPath
+    ? startSeconds
+    : Math.min(startSeconds, subtitleSeekSeconds ?? Infinity);
+  const seekSeconds = firstNeededSeconds - (plan.video ? videoMargin : AUDIO_DECODER_PREROLL_SECONDS);
   const mediaArguments = [
     ...["-copyts", "-itsoffset", (-originSeconds).toFixed(6)],
     // At a change of format, ffmpeg would rebuild the filters, which would pad again from the start of the run.
@@ -81,10 +81,8 @@ function createSourceArguments(
   return [
     ...mediaArguments,
     // Without `seek_timestamp`, the position would count from the sidecar's first cue.
-    ...["-seek_timestamp", "1", ...createSeekArguments(startSeconds - SIDECAR_SEEK_MARGIN_SECONDS)],
-    // A VobSub index opens its .sub file with the MPEG demuxer.
-    ...["-protocol_whitelist", "file", "-format_whitelist", "sup,vobsub,mpeg"],
-    ...["-i", `file:${path.join(path.dirname(filePath), sidecarPath)}`],
+    ...["-seek_timestamp", "1", ...createSeekArguments(subtitleSeekSeconds ?? 0)],
+    ...createBitmapSidecarArguments(filePath, sidecarPath),
   ];
 }
 

@@ -123,7 +123,7 @@ test("a damaged timestamp doesn't freeze the picture", async () => {
 });
 
 test("a change to 4:3 gets bars, and no frame is added or lost", async () => {
-  const clips = [firstMpeg2, createClip(`${MPEG2} -s 128x96 -output_ts_offset 1006`)];
+  const clips = [firstMpeg2, createClip(`${MPEG2} -s 128x96 -aspect 4:3 -output_ts_offset 1006`)];
   const { bytes, frameCount } = await playFrom(
     await insertMediaItem(server, await writeRecording("shape.ts", clips)),
     0,
@@ -145,7 +145,7 @@ test("50i plays at 50 frames per second", async () => {
     "lavfi",
     "-i",
     `${fields},setfield=tff`,
-    ..."-flags +ilme+ildct -q:v 2 -c:v mpeg2video".split(" "),
+    ..."-field_order tt -flags +ilme+ildct -q:v 2 -c:v mpeg2video".split(" "),
   ];
   const { streamUrl } = await requestPlayback(await createMediaItem(server, "interlaced.mkv", source));
   const stream = await openHlsStream(server.baseUrl, streamUrl);

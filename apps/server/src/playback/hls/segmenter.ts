@@ -1,5 +1,5 @@
 import { MediaProcessError, startMediaProcess } from "../../formats/ffmpeg-process";
-import { findSpanningCueStart } from "../subtitles/spanning-cue";
+import { findSubtitleSeek } from "../subtitles/bitmap-seek";
 import { createStreamArguments, type RunOptions, type StreamSource } from "./ffmpeg-arguments";
 import { readFragmentTimes, type FragmentTimes } from "./fragment-times";
 import { createInitSegment, readTimescale } from "./init-segment";
@@ -39,8 +39,8 @@ async function* generateProcessSegments(
   abortSignal: AbortSignal,
   allowsAudioFormatChange: boolean,
 ): AsyncGenerator<Segment> {
-  const cueStartSeconds = await findSpanningCueStart(source, source.boundaries[firstIndex] ?? 0, abortSignal);
-  const options: RunOptions = { cueStartSeconds, allowsAudioFormatChange };
+  const subtitleSeekSeconds = await findSubtitleSeek(source, source.boundaries[firstIndex] ?? 0, abortSignal);
+  const options: RunOptions = { subtitleSeekSeconds, allowsAudioFormatChange };
   const ffmpeg = startMediaProcess("ffmpeg", createStreamArguments(source, firstIndex, encoder, options), {
     abortSignal,
     inputPath: source.filePath,
