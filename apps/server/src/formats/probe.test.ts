@@ -11,7 +11,16 @@ const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "mantel-probe-"));
 afterAll(() => rm(temporaryDirectory, { recursive: true }));
 
 function encodeAac(layout, extension) {
-  const source = ["-f", "lavfi", "-i", `anullsrc=channel_layout=${layout}`, "-t", "0.5", "-c:a", "aac"];
+  const source = [
+    "-f",
+    "lavfi",
+    "-i",
+    `anoisesrc=seed=1,aformat=channel_layouts=${layout}`,
+    "-t",
+    "0.5",
+    "-c:a",
+    "aac",
+  ];
   return encodeFile({ temporaryDirectory }, `${layout}.${extension}`, [
     ...source,
     "-aac_pce",

@@ -1,8 +1,10 @@
+import { convertSubtitles } from "../subtitles/convert-subtitles";
 import { decodeHeic } from "./heic";
 import { readPdf, readPdfPageAspectRatio, readPdfPageText, renderPdfPage } from "./pdf";
 import { extractRarEntries, listRarEntries } from "./rar";
 
 const tasks = {
+  convertSubtitles,
   decodeHeic,
   readPdf,
   readPdfPageAspectRatio,

@@ -12,8 +12,7 @@ import { createKeyedLimit } from "../../utilities/keyed-limit";
 import { isFilePlaying } from "../activity";
 import { runWhileNeeded } from "../background-reads";
 import { isTextSubtitle } from "../decision/tracks";
-import { formatWebVtt } from "./text/cues";
-import { MAXIMUM_SUBTITLE_BYTES, parseSubtitles } from "./text/parse-subtitles";
+import { convertToWebVtt, MAXIMUM_SUBTITLE_BYTES } from "./conversion";
 
 const FIRST_EXTRA_DESCRIPTOR = 3;
 /** Each reads its whole file as fast as the disk allows. */
@@ -46,9 +45,14 @@ function getSubtitlePath(cache: DiskCache, file: MediaFileRow, streamIndex: numb
   return getDerivedPath(cache, file, `subtitle-${streamIndex}-v${CONVERTER_VERSION}.vtt`);
 }
 
-function convertTrack(bytes: Buffer, { language }: SubtitleStream): Buffer {
+async function convertTrack(
+  file: MediaFileRow,
+  bytes: Buffer,
+  { language }: SubtitleStream,
+): Promise<Buffer> {
   if (bytes.length > MAXIMUM_SUBTITLE_BYTES) return OVERSIZED_TRACK;
-  return Buffer.from(formatWebVtt(parseSubtitles(bytes, { language })));
+  const { webVtt } = await convertToWebVtt({ path: getAbsolutePath(file), bytes }, language);
+  return Buffer.from(webVtt);
 }
 
 function unwrapTrack(track: Buffer): string {
@@ -88,13 +92,12 @@ async function extractAllSubtitles(
     if ("syscall" in error) throw error;
     throw new UnreadableFileError("The embedded subtitles can't be extracted", { cause: error });
   });
-  const tracks = new Map(
-    subtitles.map((subtitle, outputIndex) => [
-      subtitle.index,
-      convertTrack(outputs[outputIndex] ?? Buffer.alloc(0), subtitle),
-    ]),
-  );
-  for (const [index, webVtt] of tracks) await cache.writeFile(getSubtitlePath(cache, file, index), webVtt);
+  const tracks = new Map<number, Buffer>();
+  for (const [outputIndex, subtitle] of subtitles.entries()) {
+    const track = await convertTrack(file, outputs[outputIndex] ?? Buffer.alloc(0), subtitle);
+    await cache.writeFile(getSubtitlePath(cache, file, subtitle.index), track);
+    tracks.set(subtitle.index, track);
+  }
   return tracks;
 }
 

@@ -1,6 +1,3 @@
-import { isUtf8 } from "node:buffer";
-import iconv from "iconv-lite";
-import { decodeText } from "../../formats/text";
 import { parseLocale } from "../decision/languages";
 
 /** chardet's names. The first of each list applies when it recognizes none of them. */
@@ -26,25 +23,9 @@ const ENCODINGS_BY_LANGUAGES: [languages: string, encodings: string[]][] = [
 ];
 
 /** The encodings that text in `language` had before Unicode. Undefined when the language doesn't tell. */
-function listLegacyEncodings(language: string | null): string[] | undefined {
+export function listLegacyEncodings(language: string | null): string[] | undefined {
   const locale = parseLocale(language)?.maximize();
   if (!locale || language === "und") return undefined;
   const entry = ENCODINGS_BY_LANGUAGES.find(([languages]) => languages.split(" ").includes(locale.language));
   return entry?.[1] ?? ENCODINGS_BY_SCRIPT[locale.script ?? ""];
-}
-
-/**
- * The Greek encodings differ in one letter, which a detector's statistics miss: Ά is 0xB6 in ISO-8859-7, and 0xA2 in
- * Windows-1253. ISO-8859-7 has an apostrophe at 0xA2, and no characters from 0x80 to 0x9F.
- */
-function chooseGreekEncoding(byteString: string): string {
-  if (/[\x80-\x9f]/.test(byteString)) return "windows-1253";
-  const hasIsoBytes = /\xb6[\xc1-\xfe]|[\xdc-\xfe]\xa2/.test(byteString);
-  return hasIsoBytes ? "ISO-8859-7" : "windows-1253";
-}
-
-export function decodeSubtitleText(bytes: Buffer, language: string | null): string {
-  const text = decodeText(bytes, listLegacyEncodings(language));
-  const isLegacyGreek = text.length === bytes.length && !isUtf8(bytes) && /\p{Script=Greek}/u.test(text);
-  return isLegacyGreek ? iconv.decode(bytes, chooseGreekEncoding(bytes.toString("latin1"))) : text;
 }

@@ -69,7 +69,7 @@ test.each([
 });
 
 test("a long track keeps its Content-Length", async () => {
-  const { headers, body } = await fetchSidecar("long.srt", createSrt("word ".repeat(10_000)));
+  const { headers, body } = await fetchSidecar("long.srt", createSrt("word ".repeat(100_000)));
 
   expect(Number(headers.get("content-length"))).toBe(Buffer.byteLength(body));
 });

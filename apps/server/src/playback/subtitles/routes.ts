@@ -40,10 +40,11 @@ export function registerSubtitleRoutes(app: App, context: ServerContext): void {
       const conversion =
         subtitle.sidecarPath === null
           ? readEmbeddedSubtitle(file, subtitle.index, getDisconnectionSignal(reply))
-          : convertSidecarSubtitle(path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath), {
-              language: subtitle.language,
-              frameRate: file.streams?.video?.frameRate,
-            });
+          : convertSidecarSubtitle(
+              path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath),
+              subtitle.language,
+              file.streams?.video?.frameRate,
+            );
       const webVtt = await conversion.catch(rethrowAsHttpError);
       // `no-transform` keeps Content-Length, by which the app detects a response that was cut off.
       return reply

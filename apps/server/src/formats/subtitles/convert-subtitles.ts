@@ -1,16 +1,18 @@
-import { decodeSubtitleText } from "../encodings";
 import { parseAss } from "./ass";
-import type { Cue } from "./cues";
+import { formatWebVtt, type Cue } from "./cues";
+import { decodeSubtitleText } from "./decode-text";
 import { parseMicroDvd } from "./microdvd";
 import { parseSrt, parseWebVtt } from "./timed-blocks";
-
-export const MAXIMUM_SUBTITLE_BYTES = 32 * 1024 * 1024;
 
 /** That of most films, for a video that states none. */
 const DEFAULT_FRAME_RATE = 24_000 / 1001;
 
-export interface SubtitleContext {
-  language: string | null;
+export interface SubtitleInput {
+  /** Of the file that `bytes` come from. */
+  path: string;
+  bytes: Uint8Array;
+  /** Those of the track's language, if it has one. */
+  legacyEncodings?: string[];
   /** The video's. */
   frameRate?: number | null;
 }
@@ -25,10 +27,16 @@ function normalizeLines(subtitleText: string): string {
 }
 
 /** The content decides the format, because subtitle files are often saved under another format's extension. */
-export function parseSubtitles(bytes: Buffer, { language, frameRate }: SubtitleContext): Cue[] {
-  const text = normalizeLines(decodeSubtitleText(bytes, language));
+function parseSubtitles({ bytes, legacyEncodings, frameRate }: SubtitleInput): Cue[] {
+  const text = normalizeLines(decodeSubtitleText(Buffer.from(bytes), legacyEncodings));
   if (/^webvtt/i.test(text)) return parseWebVtt(text);
   if (/^\[Events\]/im.test(text)) return parseAss(text);
   const srtCues = parseSrt(text);
   return srtCues.length > 0 ? srtCues : parseMicroDvd(text, frameRate ?? DEFAULT_FRAME_RATE);
+}
+
+/** `cueCount` includes the cues that `webVtt` omits because they have no text. */
+export function convertSubtitles(input: SubtitleInput): { webVtt: string; cueCount: number } {
+  const cues = parseSubtitles(input);
+  return { webVtt: formatWebVtt(cues), cueCount: cues.length };
 }

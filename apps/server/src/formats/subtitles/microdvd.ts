@@ -1,6 +1,8 @@
-import { MICRODVD_CUE_PATTERN } from "../../../formats/microdvd";
+import { UnreadableFileError } from "../limits";
 import type { Cue, Span, Style } from "./cues";
 
+/** The start frame, the end frame, which may be empty, and the text. */
+const MICRODVD_CUE_PATTERN = /^[ \t]*\{(\d+)\}\{(\d*)\}(.*)/m;
 const CONTROL_CODE_PATTERN = /\{[a-z]:[^{}]*\}/gi;
 /** For a cue without an end frame, unless the next one starts earlier. */
 const OPEN_CUE_DURATION_MS = 5000;
@@ -39,4 +41,10 @@ export function parseMicroDvd(subtitleText: string, videoFrameRate: number): Cue
       endFrame === undefined ? Math.min(nextStartMs, startMs + OPEN_CUE_DURATION_MS) : convertFrame(endFrame);
     return { startMs, endMs, spans: parseText(text) };
   });
+}
+
+/** A `.sub` file may also be a VobSub that has lost its index, or SRT under another extension. */
+export function assertTextSubtitle(text: string): true {
+  if (MICRODVD_CUE_PATTERN.test(text) || /\d --> \d/.test(text)) return true;
+  throw new UnreadableFileError("The file holds no MicroDVD cues. A VobSub needs its .idx file beside it.");
 }

@@ -1,16 +1,16 @@
 import iconv from "iconv-lite";
 import { expect, test } from "vitest";
-import { formatWebVtt } from "./cues";
-import { parseSubtitles } from "./parse-subtitles";
+import { convertSubtitles } from "./convert-subtitles";
 
 const ASS_HEADER = `[V4+ Styles]\nFormat: Name, Bold, Italic\nStyle: Default,0,0\nStyle: Thought,0,-1
 [Events]\nFormat: Layer, Start, End, Style, Name, MarginL, MarginR, MarginV, Effect, Text\n`;
+const GREEK_ENCODINGS = ["windows-1253", "ISO-8859-7"];
 const createAss = (text, style = "Default") =>
   `${ASS_HEADER}Dialogue: 0,0:00:01.00,0:00:02.00,${style},,0,0,0,,${text}\n`;
 const createSrt = (text) => `1\n00:00:01,000 --> 00:00:02,000\n${text}\n`;
 const createWebVtt = (text) => `WEBVTT\n${text ? `\n00:01.000 --> 00:02.000\n${text}\n` : ""}`;
 const convertText = (content, context = {}) =>
-  formatWebVtt(parseSubtitles(Buffer.from(content), { language: null, ...context }));
+  convertSubtitles({ bytes: Buffer.from(content), ...context }).webVtt;
 
 test.each([
   [String.raw`{\an8\pos(100,20)\blur2\be1\bord3\iclip(0,0,1,1)}Top, sign`, "Top, sign"],
@@ -68,12 +68,12 @@ test.each([
 });
 
 test.each([
-  ["windows-1253", "el"],
-  ["windows-1253", null],
-  ["ISO-8859-7", "el"],
-  ["ISO-8859-7", null],
-])("Greek in %s with the language %s", (encoding, language) => {
+  ["windows-1253", GREEK_ENCODINGS],
+  ["windows-1253", undefined],
+  ["ISO-8859-7", GREEK_ENCODINGS],
+  ["ISO-8859-7", undefined],
+])("Greek in %s with the candidates %j", (encoding, legacyEncodings) => {
   const text = "Καλημέρα, τι κάνεις σήμερα;\nΆργησες πολύ, το πλοίο έφυγε απ’ το λιμάνι.";
 
-  expect(convertText(iconv.encode(createSrt(text), encoding), { language })).toBe(createWebVtt(text));
+  expect(convertText(iconv.encode(createSrt(text), encoding), { legacyEncodings })).toBe(createWebVtt(text));
 });
