@@ -13,6 +13,8 @@ export interface FrameSelection {
 }
 
 const SCALE_FILTER = "scale='min(1920,iw*sar)':'ow/dar',setsar=1";
+/** A JPEG decoder assumes this matrix and range, whatever the video had. */
+const JPEG_COLOR_FILTER = "scale=out_color_matrix=bt601:out_range=pc";
 
 const limitExtraction = pLimit(2);
 
@@ -28,7 +30,7 @@ function extractFrameAt(
       ...["-nostdin", "-threads", "1", "-filter_threads", "1"],
       ...(timeMs > 0 ? ["-noaccurate_seek", "-ss", String(timeMs / 1000)] : []),
       ...createInputArguments(path, stretchList),
-      ...["-map", `0:${streamIndex}`, "-frames:v", "1", "-vf", filter],
+      ...["-map", `0:${streamIndex}`, "-frames:v", "1", "-vf", `${filter},${JPEG_COLOR_FILTER}`],
       ...["-c:v", "mjpeg", "-q:v", "3", "-f", "image2pipe", "pipe:1"],
     ],
     abortSignal,

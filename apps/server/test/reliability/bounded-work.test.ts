@@ -50,7 +50,7 @@ function prolongExtractions() {
   const spy = vi
     .spyOn(mediaProcesses, "startMediaProcess")
     .mockImplementation((program, programArguments, options) => {
-      if (!programArguments.includes("webvtt")) return startMediaProcess(program, programArguments, options);
+      if (!options?.extraOutputCount) return startMediaProcess(program, programArguments, options);
       const endlessOutput = ["-re", "-f", "lavfi", "-i", "anullsrc", "-f", "null", "-"];
       const ffmpeg = startMediaProcess(program, endlessOutput, options);
       runningCount += 1;

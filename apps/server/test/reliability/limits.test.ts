@@ -7,7 +7,7 @@ import { promisify } from "node:util";
 import { afterAll, expect, test } from "vitest";
 import { extractRarEntries, withArchive } from "../../src/formats/archive";
 import { LIMITS } from "../../src/formats/limits";
-import { MAXIMUM_SUBTITLE_BYTES } from "../../src/playback/subtitles/sidecar";
+import { MAXIMUM_SUBTITLE_BYTES } from "../../src/playback/subtitles/conversion";
 import { createJpeg, createZip, writeFiles } from "../media-fixtures";
 import { createRar } from "../rar-fixture";
 import { SRT } from "./household";
