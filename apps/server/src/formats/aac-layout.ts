@@ -51,12 +51,16 @@ export async function hasCustomAacLayout(path: string, stream: ProbeStream): Pro
     : isCustomAdtsHeader(parseHexDump(packets?.[0]?.data));
 }
 
+/** The start of the `moov` box. Most files have it, or the header of the media data before it, in their first block. */
 async function readMovieHeader(file: OpenFile): Promise<Buffer | undefined> {
+  let bytes: Buffer = Buffer.alloc(0);
   for (let offset = 0, boxCount = 0; boxCount < MAXIMUM_TOP_LEVEL_BOX_COUNT; boxCount += 1) {
-    const bytes = await file.readBytes(offset, MOVIE_HEADER_BYTES);
+    if (bytes.length < MOVIE_HEADER_BYTES) bytes = await file.readBytes(offset, 2 * MOVIE_HEADER_BYTES);
     if (bytes.length < 16) break;
     if (bytes.toString("latin1", 4, 8) === "moov") return bytes;
-    offset += bytes.readUInt32BE(0) === 1 ? bytes.readUIntBE(10, 6) : bytes.readUInt32BE(0);
+    const size = bytes.readUInt32BE(0) === 1 ? bytes.readUIntBE(10, 6) : bytes.readUInt32BE(0);
+    offset += size;
+    bytes = bytes.subarray(size);
   }
   return undefined;
 }
