@@ -160,7 +160,7 @@ export async function readAudio(
 
   const tags = { ...getMusicTags(parsed), ...(isAudiobook && getAudiobookTags(parsed)) };
   const chapters = getChapters(parsed.format);
-  const needsProbe = parsed.format.codec === "MPEG-4/AAC" && (await hasCustomAacLayoutInMp4(path));
+  const needsProbe = await hasCustomAacLayoutInMp4(path, parsed.format);
   const properties = needsProbe ? undefined : getProperties(parsed.format);
   if (properties) return { properties, tags, chapters };
   const probed = await probeAudio(path);
