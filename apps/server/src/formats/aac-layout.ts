@@ -1,4 +1,3 @@
-import type { IFormat } from "music-metadata";
 import { withMediaFile, type OpenFile } from "../storage/open-file";
 import { probePackets } from "./probe-packets";
 import type { ProbeStream } from "./probe-streams";
@@ -9,8 +8,6 @@ import type { ProbeStream } from "./probe-streams";
 const MINIMUM_PROGRAM_CONFIG_BYTES = 8;
 const ESCAPED_OBJECT_TYPE = 31;
 const EXPLICIT_SAMPLE_RATE_INDEX = 15;
-/** Encoders stop at 320 kbit/s for stereo. */
-const MAXIMUM_STEREO_BITRATE = 330_000;
 const MAXIMUM_TOP_LEVEL_BOX_COUNT = 8;
 /** The first track's sample description precedes its sample tables. */
 const MOVIE_HEADER_BYTES = 4096;
@@ -68,12 +65,8 @@ async function readMovieHeader(file: OpenFile): Promise<Buffer | undefined> {
   return undefined;
 }
 
-/** For an audio file that no ffprobe describes. Only surround sound costs a read, and it may state 2 channels. */
-export async function hasCustomAacLayoutInMp4(
-  path: string,
-  { codec, numberOfChannels = 2, bitrate = 0 }: IFormat,
-): Promise<boolean> {
-  if (codec !== "MPEG-4/AAC" || (numberOfChannels <= 2 && bitrate <= MAXIMUM_STEREO_BITRATE)) return false;
+/** For an audio file that no ffprobe describes. Its sample entry often states 2 channels, whatever it has. */
+export async function hasCustomAacLayoutInMp4(path: string): Promise<boolean> {
   const header = await withMediaFile(path, readMovieHeader);
   const offset = header?.indexOf("esds") ?? -1;
   if (!header || offset < 0) return false;

@@ -1,5 +1,4 @@
 import type { IAudioMetadata, IFormat } from "music-metadata";
-import { hasCustomAacLayoutInMp4 } from "./aac-layout";
 import { parseAudioFile } from "./audio-parser";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
@@ -160,8 +159,7 @@ export async function readAudio(
 
   const tags = { ...getMusicTags(parsed), ...(isAudiobook && getAudiobookTags(parsed)) };
   const chapters = getChapters(parsed.format);
-  const needsProbe = await hasCustomAacLayoutInMp4(path, parsed.format);
-  const properties = needsProbe ? undefined : getProperties(parsed.format);
+  const properties = getProperties(parsed.format);
   if (properties) return { properties, tags, chapters };
   const probed = await probeAudio(path);
   return { properties: probed.properties, tags, chapters: chapters.length > 0 ? chapters : probed.chapters };

@@ -6,6 +6,7 @@ import { createFileUnavailableError, createNotFoundError, HttpError } from "../h
 import { createFileLocator } from "../scanner/file-locator";
 import { stat } from "../storage/media-file-system";
 import { getVolume } from "../storage/volumes";
+import { detectAacLayout } from "./aac-layout";
 import { decidePlayback } from "./decision/decide-playback";
 import { removeUnsupportedVariant, selectDeliverableVersions } from "./ffmpeg-support";
 import { getKeyframeTimes } from "./keyframes/keyframe-index";
@@ -29,7 +30,7 @@ async function planFile(
 ): Promise<PlannedFile> {
   const { container, bitrate, streams } = file;
   if (!container || !streams) throw new HttpError(422, "unreadable_file", "This file can't be opened");
-  const source = { container, bitrate, streams };
+  const source = { container, bitrate, streams: await detectAacLayout(file, streams, request.profile) };
 
   let plan = decidePlayback({ ...source, hasKeyframeIndex: true }, request);
   const keyframeTimesMs = copiesVideoIntoHls(plan) ? await getKeyframeTimes(context, file) : [];
