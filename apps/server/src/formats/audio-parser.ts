@@ -1,10 +1,11 @@
-import { getCover, parseFromTokenizer, type IAudioMetadata, type IOptions } from "music-metadata";
+import { getCover, parseFromTokenizer } from "music-metadata";
 import {
   AbstractRandomAccessTokenizer,
   EndOfStreamError,
   ReadAheadTokenizer,
   type INormalizedReadChunkOptions,
   type IRandomAccessFileInfo,
+  type ITokenizer,
 } from "strtok3";
 import { withMediaFile, type OpenFile } from "../storage/open-file";
 import { LIMITS } from "./limits";
@@ -29,15 +30,22 @@ class RangeTokenizer extends AbstractRandomAccessTokenizer {
   }
 }
 
-/** As music-metadata's `parseFile`, which makes a system call for every field of an MP4, but with read-ahead. */
-export function parseAudioFile(path: string, sizeBytes: number, options: IOptions): Promise<IAudioMetadata> {
-  return withMediaFile(path, (file) => {
-    const tokenizer = new RangeTokenizer({ path, size: sizeBytes }, file);
-    return parseFromTokenizer(new ReadAheadTokenizer(tokenizer, READ_AHEAD), options);
-  });
+/** For `parseFromTokenizer`. music-metadata's `parseFile` would make a system call for every field of an MP4. */
+export function withAudioTokenizer<Result>(
+  path: string,
+  sizeBytes: number,
+  read: (tokenizer: ITokenizer) => Promise<Result>,
+): Promise<Result> {
+  return withMediaFile(path, (file) =>
+    read(new ReadAheadTokenizer(new RangeTokenizer({ path, size: sizeBytes }, file), READ_AHEAD)),
+  );
 }
 
 /** The front cover, or else the first picture. */
-export async function readAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
-  return getCover(await parseAudioFile(path, sizeBytes, { skipPostHeaders: true }))?.data;
+export function readAudioCover(path: string, sizeBytes: number): Promise<Uint8Array | undefined> {
+  return withAudioTokenizer(
+    path,
+    sizeBytes,
+    async (tokenizer) => getCover(await parseFromTokenizer(tokenizer, { skipPostHeaders: true }))?.data,
+  );
 }

@@ -1,6 +1,6 @@
-import type { IAudioMetadata, IFormat } from "music-metadata";
+import { getCover, parseFromTokenizer, type IAudioMetadata, type IFormat } from "music-metadata";
 import { describeExcerpt } from "./audio-excerpt";
-import { parseAudioFile } from "./audio-parser";
+import { withAudioTokenizer } from "./audio-parser";
 import { LIMITS, UnreadableFileError } from "./limits";
 import {
   parseDecimal,
@@ -25,6 +25,8 @@ export interface AudioDescription {
   properties: MediaProperties;
   tags: AudioTags;
   chapters: ChapterEntry[];
+  /** Undefined unless `checksCover` was set. */
+  hasCover?: boolean;
 }
 
 const DURATION_TOLERANCE_MS = 500;
@@ -153,8 +155,7 @@ async function correctMp3Duration(
   properties: MediaProperties,
 ): Promise<MediaProperties> {
   const sampleRate = properties.streams.audio[0]?.sampleRate;
-  if (properties.container !== "mp3" || !sampleRate || !(await hasStaleLengthHeader(path, sizeBytes)))
-    return properties;
+  if (!sampleRate) return properties;
   // A file that can't be counted in time still plays by its header.
   const durationMs = await measureMp3DurationMs(path, sampleRate).catch(() => 0);
   if (durationMs === 0 || Math.abs(durationMs - (properties.durationMs ?? 0)) <= DURATION_TOLERANCE_MS)
@@ -170,25 +171,34 @@ export async function readAudio(
   path: string,
   sizeBytes: number,
   purpose: "music" | "audiobook",
+  { checksCover = false } = {},
 ): Promise<AudioDescription> {
   const isAudiobook = purpose === "audiobook";
-  const parsed = await parseAudioFile(path, sizeBytes, {
+  const options = {
     duration: true,
     // An error in the length of a part would shift every later one, so a variable bitrate is counted, not sampled.
     ...(isAudiobook ? { estimateCbrDuration: true } : { estimateDuration: true }),
-    skipCovers: true,
+    skipCovers: !checksCover,
     skipPostHeaders: true,
     id3v23Separator: "",
     includeChapters: isAudiobook,
     maxChapterCount: LIMITS.chapterCount,
-  }).catch(() => undefined);
-  if (!parsed) return probeAudio(path);
+  };
+  const result = await withAudioTokenizer(path, sizeBytes, async (tokenizer) => ({
+    hasStaleHeader: /\.mp3$/i.test(path) && (await hasStaleLengthHeader(tokenizer, sizeBytes)),
+    parsed: await parseFromTokenizer(tokenizer, options),
+  })).catch(() => undefined);
+  if (!result) return probeAudio(path);
 
+  const { hasStaleHeader, parsed } = result;
   const tags = { ...getMusicTags(parsed), ...(isAudiobook && getAudiobookTags(parsed)) };
-  const chapters = getChapters(parsed.format);
+  const hasCover = checksCover ? Boolean(getCover(parsed)?.data.length) : undefined;
+  const description = { tags, chapters: getChapters(parsed.format), hasCover };
   const properties = getProperties(parsed.format);
-  if (properties)
-    return { properties: await correctMp3Duration(path, sizeBytes, properties), tags, chapters };
+  if (properties?.container === "mp3" && hasStaleHeader)
+    return { ...description, properties: await correctMp3Duration(path, sizeBytes, properties) };
+  if (properties) return { ...description, properties };
   const probed = await probeAudio(path);
-  return { properties: probed.properties, tags, chapters: chapters.length > 0 ? chapters : probed.chapters };
+  const chapters = description.chapters.length > 0 ? description.chapters : probed.chapters;
+  return { ...description, properties: probed.properties, chapters };
 }

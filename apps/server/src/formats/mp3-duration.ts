@@ -1,5 +1,5 @@
+import type { ITokenizer } from "strtok3";
 import { runExternalRead } from "../storage/external-reads";
-import { withMediaFile } from "../storage/open-file";
 import { createInputArguments, runMediaTool } from "./ffmpeg";
 
 const ID3_HEADER_BYTES = 10;
@@ -12,6 +12,11 @@ const XING_BYTE_COUNT_FLAG = 2;
 /** MPEG-2 and 2.5, which are below this rate, have frames of half the length. */
 const MINIMUM_MPEG1_SAMPLE_RATE = 32_000;
 const MPEG1_FRAME_SAMPLE_COUNT = 1152;
+
+async function peekBytes(tokenizer: ITokenizer, position: number, byteCount: number): Promise<Buffer> {
+  const bytes = Buffer.allocUnsafe(byteCount);
+  return bytes.subarray(0, await tokenizer.peekBuffer(bytes, { position, mayBeLess: true }));
+}
 
 /** Its size field has 7 bits in each byte. */
 function getId3Length(start: Buffer): number {
@@ -30,16 +35,14 @@ function parseDeclaredByteCount(audioStart: Buffer): number | undefined {
 }
 
 /** True if the MP3 has a header that states its length for another size, as after it was cut or joined. */
-export function hasStaleLengthHeader(path: string, sizeBytes: number): Promise<boolean> {
-  return withMediaFile(path, async (file) => {
-    const audioOffset = getId3Length(await file.readBytes(0, ID3_HEADER_BYTES));
-    const byteCount = parseDeclaredByteCount(await file.readBytes(audioOffset, SEARCH_BYTES));
-    if (byteCount === undefined) return false;
-    // Some encoders count the ID3v2 tag too.
-    return [sizeBytes - audioOffset, sizeBytes].every(
-      (size) => Math.abs(size - byteCount) > SIZE_TOLERANCE_BYTES,
-    );
-  });
+export async function hasStaleLengthHeader(tokenizer: ITokenizer, sizeBytes: number): Promise<boolean> {
+  const audioOffset = getId3Length(await peekBytes(tokenizer, 0, ID3_HEADER_BYTES));
+  const byteCount = parseDeclaredByteCount(await peekBytes(tokenizer, audioOffset, SEARCH_BYTES));
+  if (byteCount === undefined) return false;
+  // Some encoders count the ID3v2 tag too.
+  return [sizeBytes - audioOffset, sizeBytes].every(
+    (size) => Math.abs(size - byteCount) > SIZE_TOLERANCE_BYTES,
+  );
 }
 
 /** Counts the frames, and so reads the whole file. 0 if it has none. */

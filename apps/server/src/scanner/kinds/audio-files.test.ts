@@ -85,6 +85,21 @@ describe.each(["", "Loose/"])("untagged tracks in %j", (directory) => {
   });
 });
 
+test("an untagged track that follows another has its own picture", async () => {
+  const library = await scanFiles(server, "music", { "a.mp3": untagged, "b.mp3": pictured });
+
+  expect((await library.getItemOfFile("b.mp3")).artworkUrl).not.toBeNull();
+});
+
+test("a stale header is found behind a large picture", async () => {
+  const cover = await createJpeg("teal", 4000, 4000);
+  const whole = await createAudio("mp3", {}, { seconds: 10, cover });
+
+  const library = await scanFiles(server, "music", { "a.mp3": whole.subarray(0, -long.length / 2) });
+
+  expect((await library.getItemOfFile("a.mp3")).durationMs / 1000).toBeCloseTo(5, 0);
+});
+
 test("a DFF file is a track", async () => {
   const library = await scanFiles(server, "music", { "A/B/01 Stream.dff": createDsdiff(1) });
 

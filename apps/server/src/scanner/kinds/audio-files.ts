@@ -66,11 +66,16 @@ async function readDescriptions(
   purpose: "music" | "audiobook",
 ): Promise<Map<string, AudioDescription>> {
   const descriptionsByPath = new Map<string, AudioDescription>();
+  // Each track without an album tag needs its own picture, and such tracks come in runs.
+  let checksCover = false;
   for (const entry of unit.files) {
     const filePath = removeTrackSuffix(entry.path);
     if (descriptionsByPath.has(filePath)) continue;
-    const description = await reader.readMedia(entry, (path) => readAudio(path, entry.sizeBytes, purpose));
+    const description = await reader.readMedia(entry, (path) =>
+      readAudio(path, entry.sizeBytes, purpose, { checksCover }),
+    );
     if (description) descriptionsByPath.set(filePath, description);
+    checksCover = purpose === "music" && !description?.tags.albumTitle;
   }
   decodeLegacyTags(descriptionsByPath);
   return descriptionsByPath;
@@ -99,10 +104,12 @@ export async function findEmbeddedCover(
   files: AudioFile[],
   reader: UnitReader,
 ): Promise<ArtworkSource | undefined> {
-  for (const { entry } of files.slice(0, COVER_SEARCH_FILE_COUNT)) {
+  for (const { entry, hasCover } of files.slice(0, COVER_SEARCH_FILE_COUNT)) {
     // A file that only ffprobe can describe has no picture that the tag reader could serve.
-    const cover = await readAudioCover(reader.getPath(entry), entry.sizeBytes).catch(() => undefined);
-    if (cover?.length) return reader.createArtwork(entry, { type: "audio-cover" });
+    const hasPicture =
+      hasCover ??
+      (await readAudioCover(reader.getPath(entry), entry.sizeBytes).catch(() => undefined))?.length;
+    if (hasPicture) return reader.createArtwork(entry, { type: "audio-cover" });
   }
   return undefined;
 }
