@@ -30,6 +30,8 @@ export interface AudioDescription {
 }
 
 const DURATION_TOLERANCE_MS = 500;
+/** A shorter MP3 is a copy that broke off after its tags. Its chapters need the length that its header states. */
+const MINIMUM_CUT_DURATION_MS = 1000;
 
 /** From music-metadata's names to file extensions and ffprobe's codec names. */
 const CONTAINERS: [RegExp, string][] = [
@@ -158,7 +160,10 @@ async function correctMp3Duration(
   if (!sampleRate) return properties;
   // A file that can't be counted in time still plays by its header.
   const durationMs = await measureMp3DurationMs(path, sampleRate).catch(() => 0);
-  if (durationMs === 0 || Math.abs(durationMs - (properties.durationMs ?? 0)) <= DURATION_TOLERANCE_MS)
+  if (
+    durationMs < MINIMUM_CUT_DURATION_MS ||
+    Math.abs(durationMs - (properties.durationMs ?? 0)) <= DURATION_TOLERANCE_MS
+  )
     return properties;
   const bitrate = roundBitrate((8000 * sizeBytes) / durationMs);
   const audio = properties.streams.audio.map((stream) => ({ ...stream, bitrate }));

@@ -100,6 +100,12 @@ test("a stale header is found behind a large picture", async () => {
   expect((await library.getItemOfFile("a.mp3")).durationMs / 1000).toBeCloseTo(5, 0);
 });
 
+test("an MP3 that broke off in its first second keeps its stated length", async () => {
+  const library = await scanFiles(server, "music", { "a.mp3": long.subarray(0, 3000) });
+
+  expect((await library.getItemOfFile("a.mp3")).durationMs / 1000).toBeCloseTo(10, 0);
+});
+
 test("a DFF file is a track", async () => {
   const library = await scanFiles(server, "music", { "A/B/01 Stream.dff": createDsdiff(1) });
 
