@@ -25,9 +25,9 @@ function drawStrip(panelCount: number) {
     .toBuffer();
 }
 
-/** Adds a comic of two strips: 800 × 30,000 pixels in 25 slices, and 800 × 6,000 in 5. */
-export async function addWebtoon(server) {
-  const archive = await createZip({ "1.jpg": await drawStrip(30), "2.jpg": await drawStrip(6) });
+/** Adds a comic of two strips: by default 800 × 30,000 pixels in 25 slices, and 800 × 6,000 in 5. */
+export async function addWebtoon(server, firstPanelCount = 30) {
+  const archive = await createZip({ "1.jpg": await drawStrip(firstPanelCount), "2.jpg": await drawStrip(6) });
   return (await scanFiles(server, "comics", { "Downward 001.cbz": archive })).getItemOfFile(
     "Downward 001.cbz",
   );

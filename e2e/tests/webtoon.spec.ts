@@ -33,8 +33,8 @@ test("a scrolled strip resumes where the reader stopped, also on another device"
 });
 
 test("a cached strip opens offline at its full width, a screen at a time", async ({ server, openApp }) => {
-  const page = await openApp(`/read/${(await addWebtoon(server)).id}`);
-  await expect(getSliceImage(page, 1)).toHaveAttribute("src", /^blob:/, { timeout: 20_000 });
+  const page = await openApp(`/read/${(await addWebtoon(server, 6)).id}`);
+  await expect(getSliceImage(page, 1)).toHaveAttribute("src", /^blob:/);
   await refuseRequests(page);
   await page.reload();
   await expect(getSlice(page, 1)).toBeInViewport();
@@ -46,7 +46,7 @@ test("a cached strip opens offline at its full width, a screen at a time", async
 });
 
 test("a television steps down a strip with the right arrow", async ({ server, openApp }) => {
-  const page = await openApp(`/read/${(await addWebtoon(server)).id}`, { device: "tv" });
+  const page = await openApp(`/read/${(await addWebtoon(server, 6)).id}`, { device: "tv" });
   await expect(getSlice(page, 1)).toBeInViewport();
 
   for (let step = 0; step < 3; step++) await page.keyboard.press("ArrowRight");
@@ -69,7 +69,7 @@ test("a strip is recognized from its image while the manifest has no sizes", asy
     });
   });
 
-  await openApp(`/read/${(await addWebtoon(server)).id}`);
+  await openApp(`/read/${(await addWebtoon(server, 6)).id}`);
 
   await expect
     .poll(async () => (await getSlice(page, 1).boundingBox()).width)

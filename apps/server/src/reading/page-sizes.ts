@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { isStrip } from "@mantel/contract/pages";
 import type { PageSize } from "@mantel/contract/reading";
 import { getDerivedPath } from "../catalog/derived-files";
 import { getAbsolutePath } from "../catalog/media-files";
@@ -17,7 +18,9 @@ const DEFAULT_ASPECT_RATIO = 2 / 3;
 /** Holds the header of most JPEG and PNG pages. */
 const HEADER_BYTES = 16 * 1024;
 /** The first page waits for the manifest, so a slower measurement only serves the next opening. */
-const MEASUREMENT_TIMEOUT_MS = 150;
+const ORDINARY_TIMEOUT_MS = 150;
+/** Strips differ too much for a typical size. The first page of a RAR waits for its conversion anyway. */
+const STRIP_TIMEOUT_MS = 5000;
 
 /** Null for a damaged page. */
 type PageSizes = (PageSize | null)[];
@@ -67,14 +70,16 @@ export async function describePages(
   }
   return withArchive(path, async (archive) => {
     const pages = listComicPages(archive);
-    const sizes = await Promise.race([
-      getPageSizes(cache, file).catch(() => undefined),
-      sleep(MEASUREMENT_TIMEOUT_MS, undefined, { ref: false }),
-    ]);
     const typicalIndex = Math.min(1, pages.length - 1);
     // An entry of a solid RAR can cost as much as the whole archive.
     const page = archive.format === "zip" ? pages[typicalIndex] : undefined;
-    const size = sizes ? sizes[typicalIndex] : page && (await measurePage(archive, page));
+    const typicalSize = page && (await measurePage(archive, page));
+    const isOrdinary = typicalSize && !isStrip(typicalSize.width / typicalSize.height);
+    const sizes = await Promise.race([
+      getPageSizes(cache, file).catch(() => undefined),
+      sleep(isOrdinary ? ORDINARY_TIMEOUT_MS : STRIP_TIMEOUT_MS, undefined, { ref: false }),
+    ]);
+    const size = typicalSize ?? sizes?.[typicalIndex];
     return {
       count: pages.length,
       aspectRatio: size ? size.width / size.height : DEFAULT_ASPECT_RATIO,
