@@ -1,10 +1,8 @@
 import { calculateTimelineDurationMs, type Position } from "@mantel/contract/progress";
-import { FEW_PAGES_COUNT, FEW_PAGES_PERCENT, isVideo, type ProgressItem } from "./positions";
+import { FEW_PAGES_COUNT, FEW_PAGES_PERCENT, isSameCutLength, isVideo, type ProgressItem } from "./positions";
 
 const END_MARGIN_MS = 10_000;
 const FINISHED_MARGIN_MS = 2 * 60_000;
-/** Running times that differ by more are different cuts. */
-export const SAME_CUT_TOLERANCE_MS = 5_000;
 const CREDITS_TITLE_PATTERN = /\b(credits|abspann|cr[ée]ditos|g[ée]n[ée]rique)\b|^(ending|outro|ed)$/i;
 const OTHER_THAN_CREDITS_PATTERN = /\b(opening|pre|mid|post|after)\b/i;
 
@@ -25,7 +23,7 @@ function findCreditsStartMs({ chapters = [], durationMs }: MeasuredItem): number
 }
 
 function isInCredits(item: MeasuredItem, positionMs: number, durationMs: number): boolean {
-  const isDefaultCut = Math.abs(durationMs - (item.durationMs ?? 0)) <= SAME_CUT_TOLERANCE_MS;
+  const isDefaultCut = isSameCutLength(durationMs, item.durationMs ?? 0);
   return isVideo(item) && isDefaultCut && positionMs >= (findCreditsStartMs(item) ?? Infinity);
 }
 

@@ -1,8 +1,16 @@
 import type { Item, ItemDetail } from "@mantel/contract/items";
 import { deriveSharedPosition } from "@mantel/contract/position-mapping";
-import { createPosition, moveToTime, parsePageIndex, type Position } from "@mantel/contract/progress";
+import {
+  calculateTimelineDurationMs,
+  createPosition,
+  moveToTime,
+  parsePageIndex,
+  type Position,
+} from "@mantel/contract/progress";
 
 const NOTICEABLE_DISTANCE_MS = 2_000;
+/** Running times that differ by more are different cuts. */
+const SAME_CUT_TOLERANCE_MS = 5_000;
 const LARGE_DISTANCE_MS = 60_000;
 export const FEW_PAGES_COUNT = 3;
 /** A few pages of an EPUB, whose page count depends on the layout. */
@@ -56,10 +64,24 @@ export function isSamePosition(first: Position, second: Position): boolean {
   );
 }
 
+export function isSameCutLength(firstMs: number, secondMs: number): boolean {
+  return Math.abs(firstMs - secondMs) <= SAME_CUT_TOLERANCE_MS;
+}
+
+/** At 0:00 a position doesn't tell its length, so any two versions count as different cuts there. */
+function areOfDifferentCuts(first: Position, second: Position): boolean {
+  if (!first.versionId || !second.versionId || first.versionId === second.versionId) return false;
+  return !isSameCutLength(
+    calculateTimelineDurationMs(first) ?? 0,
+    calculateTimelineDurationMs(second) ?? Infinity,
+  );
+}
+
 /** Whether the user would notice a jump from `first` to `second`. */
 export function isNoticeableJump(first: Position, second: Position): boolean {
   return (
     first.locator !== second.locator ||
+    areOfDifferentCuts(first, second) ||
     Math.abs((first.positionMs ?? 0) - (second.positionMs ?? 0)) > NOTICEABLE_DISTANCE_MS
   );
 }

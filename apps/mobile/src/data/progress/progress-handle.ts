@@ -1,4 +1,9 @@
-import { createPosition, type Position, type PositionInput } from "@mantel/contract/progress";
+import {
+  createPosition,
+  type HistoryReason,
+  type Position,
+  type PositionInput,
+} from "@mantel/contract/progress";
 import { atom, type Atom } from "jotai";
 import { completePosition, isNoticeableJump, type ProgressItem } from "./positions";
 import type { JumpReason, ProgressSession, SessionEvent, SessionUser } from "./progress-session";
@@ -42,7 +47,7 @@ export class ProgressHandle implements SessionUser {
     private readonly listener: ProgressListener,
   ) {
     this.positionAtom = atom((get) => completePosition(item, get(session.stateAtom).position));
-    this.jumpOriginAtom = session.jumpOriginAtom;
+    this.jumpOriginAtom = session.jumps.originAtom;
     this.playerPosition = this.position;
     session.users.add(this);
     // Offline, the check still runs, and a newer record in its answer reaches `listener.onSeek`.
@@ -127,9 +132,9 @@ export class ProgressHandle implements SessionUser {
     this.session.jumpTo(this.item, completePosition(this.item, position), reason, this);
   }
 
-  /** Adds a position that the reader shows, and that isn't the stored one, to the history. */
-  keepLookup(position: Position): void {
-    this.session.keepPosition(this.item, position, "lookup");
+  /** Adds `position` to the history, and moves nothing. */
+  keepPosition(position: Position, reason: HistoryReason): void {
+    this.session.keepPosition(this.item, position, reason);
   }
 
   dismissRefusal(): void {
@@ -137,7 +142,7 @@ export class ProgressHandle implements SessionUser {
   }
 
   dismissJump(): void {
-    this.session.dismissJump();
+    this.session.jumps.dismissReturn();
   }
 
   /** A reader calls this when it returns to the foreground; `reportPlay` does it for a player. */
@@ -163,7 +168,10 @@ export class ProgressHandle implements SessionUser {
   }
 
   private seekToSessionPosition(): void {
-    if (!isNoticeableJump(this.playerPosition, this.position)) return;
+    // A reader shows the start of a book that is marked done, and so must move when the mark goes.
+    const isUnmarked = this.playerPosition.markedDone && !this.position.markedDone;
+    this.playerPosition = { ...this.playerPosition, markedDone: this.position.markedDone };
+    if (!isUnmarked && !isNoticeableJump(this.playerPosition, this.position)) return;
     this.expectSeek(this.position);
     this.listener.onSeek(this.position);
   }

@@ -11,9 +11,8 @@ import {
 import type { Connection } from "../connection";
 import type { PendingWrite } from "../pending-writes";
 import { writeJson } from "../storage";
-import { isFinished } from "./completion";
-import { extendRun, type JumpRun } from "./jump-run";
-import { isLargeMove, isNoticeableJump, isSamePosition, isVideo, type ProgressItem } from "./positions";
+import { JumpTracker } from "./jump-tracker";
+import { isLargeMove, isNoticeableJump, isSamePosition, type ProgressItem } from "./positions";
 import {
   createSessionState,
   getSessionKey,
@@ -55,12 +54,10 @@ export class ProgressSession {
   readonly users = new Set<SessionUser>();
   /** Changes with each playback tick and page turn. */
   readonly stateAtom: PrimitiveAtom<SessionState>;
-  /** Where the last jump began, while players and readers offer the way back. */
-  readonly jumpOriginAtom = atom<Position | null>(null);
+  readonly jumps: JumpTracker;
   /** Also the coalescing key of the session's writes. */
   private readonly storageKey: string;
   private hasUnwrittenPosition = false;
-  private jumpRun: JumpRun | null = null;
   private lastAnswerTimeMs = -Infinity;
 
   constructor(
@@ -70,6 +67,7 @@ export class ProgressSession {
     private readonly savedStateAtom: PrimitiveAtom<SessionState | null>,
   ) {
     this.stateAtom = atom(initialState);
+    this.jumps = new JumpTracker(dependencies.store);
     this.storageKey = getSessionKey(recordKey);
   }
 
@@ -107,13 +105,8 @@ export class ProgressSession {
 
   /** Call it before the user's seek to `target`. It keeps where a run of seeks began, once the run leads far. */
   trackSeek(item: ProgressItem, target: Position): void {
-    const previousRun = this.jumpRun;
-    const run = extendRun(previousRun, this.state.position, target, this.timeMs);
-    this.jumpRun = run;
-    if (!run.isLarge) return;
-    const isKept = previousRun?.isLarge && previousRun.origin === run.origin;
-    if (!isKept) this.keepPosition(item, run.origin, "jump");
-    this.offerReturn(item, run.origin, target);
+    const origin = this.jumps.trackSeek(item, this.state.position, target, this.timeMs);
+    if (origin) this.keepPosition(item, origin, "jump");
   }
 
   keepPosition(item: ProgressItem, position: Position, reason: HistoryReason): void {
@@ -143,10 +136,10 @@ export class ProgressSession {
     const origin = this.state.position;
     if (reason === "jump") this.trackSeek(item, position);
     else {
-      this.jumpRun = null;
-      this.dismissJump();
+      this.jumps.endRun();
       if (isNoticeableJump(origin, position)) this.keepPosition(item, origin, reason);
-      if (reason === "restart" && isLargeMove(origin, position)) this.offerReturn(item, origin, position);
+      if (reason === "restart" && isLargeMove(origin, position))
+        this.jumps.offerReturn(item, origin, position);
     }
     this.setState({ ...this.state, position, positionBeforeAdoption: null, refusedPosition: null });
     this.writePosition(item, { isForced: true });
@@ -166,10 +159,6 @@ export class ProgressSession {
       // The other edition of a shared pair writes the same record under another path.
       dependencyKeys: [this.storageKey],
     });
-  }
-
-  dismissJump(): void {
-    this.dependencies.store.set(this.jumpOriginAtom, null);
   }
 
   dismissRefusal(): void {
@@ -215,8 +204,7 @@ export class ProgressSession {
     if (hasOwnPosition && isNoticeable)
       this.addHistoryEntry(item, sessionId, position, isUnsent ? "refused" : "replaced");
     this.hasUnwrittenPosition = false;
-    this.jumpRun = null;
-    this.dismissJump();
+    this.jumps.endRun();
     this.saveState({
       ...createSessionState(createId(), record),
       positionBeforeAdoption: isNoticeable ? previousPosition : null,
@@ -234,13 +222,6 @@ export class ProgressSession {
     if (isSamePosition(position, this.state.position) && partId === this.state.position.partId) return;
     this.saveState({ ...this.state, position });
     this.notifyUsers({ type: "jumped", shouldPause: false });
-  }
-
-  /** A book offers the way back from any jump, and a video from one that completes it. */
-  private offerReturn(item: ProgressItem, origin: Position, target: Position): void {
-    const isOffered =
-      (target.completed || (!isVideo(item) && origin.percent > 0)) && !isFinished(item, origin);
-    this.dependencies.store.set(this.jumpOriginAtom, isOffered ? origin : null);
   }
 
   private addHistoryEntry(

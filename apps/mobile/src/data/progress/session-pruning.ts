@@ -4,7 +4,7 @@ import { readJson, writeJson } from "../storage";
 import type { ProgressDependencies } from "./progress-session";
 import { SESSION_KEY_PREFIX } from "./session-state";
 
-/** About 100 KB per account; tvOS keeps 500 KB for the whole app. */
+/** About 120 KB per account; tvOS keeps 500 KB for the whole app. */
 export const MAXIMUM_SESSION_COUNT = 200;
 const RECENT_KEYS_KEY = "recent-progress-sessions";
 

@@ -36,7 +36,7 @@ export function ReturnButtons({ reader, actionCount }: ReturnButtonsProps): Reac
         icon={Undo2}
         size="medium"
         onPress={() => reader.goBack()}
-        style={styles.button}
+        style={[styles.button, styles.raised]}
       />
       <IconButton
         label="Stay here"
@@ -44,6 +44,7 @@ export function ReturnButtons({ reader, actionCount }: ReturnButtonsProps): Reac
         iconSize={18}
         variant="primary"
         onPress={() => reader.stayHere()}
+        style={styles.raised}
       />
     </View>
   );
@@ -60,5 +61,7 @@ const styles = StyleSheet.create({
     gap: 6,
     pointerEvents: "box-none",
   },
+  /** The buttons are as light as a page. */
+  raised: { boxShadow: "0 2px 12px rgba(0,0,0,0.4)" },
   button: { flexShrink: 1 },
 });

@@ -1,9 +1,9 @@
 import type { Position } from "@mantel/contract/progress";
-import { atom, useAtomValue } from "jotai";
+import { useAtomValue } from "jotai";
 import type { LucideIcon } from "lucide-react-native";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useEffect, useEffectEvent, useMemo, type ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useAccount } from "../../data/account-provider";
 import type { ProgressItem } from "../../data/progress/positions";
@@ -28,13 +28,13 @@ interface NoticeProps extends Omit<PositionNoticeProps, "item"> {
   message: string;
   /** Where "Go back" leads. */
   position: Position;
-  /** Called after `DURATION_MS` and on leaving the screen. Without it, the notice stays. */
-  onExpire: (() => void) | undefined;
+  /** Called after `DURATION_MS` and on leaving the screen. */
+  onExpire: () => void;
 }
 
 function Notice({ icon, message, position, handle, onExpire, style }: NoticeProps): ReactNode {
   const { colors } = useTheme();
-  const expire = useEffectEvent(() => onExpire?.());
+  const expire = useEffectEvent(onExpire);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -75,13 +75,10 @@ export function AdoptionNotice({ item, ...props }: PositionNoticeProps): ReactNo
   );
 }
 
-/** For players: the way back from a jump, or else from an adoption. It stays while the jump leaves the item completed. */
+/** For players: the way back from a jump, or else from an adoption. It stays once the jump has led to the end. */
 export function PositionNotice({ item, ...props }: PositionNoticeProps): ReactNode {
   const { handle } = props;
   const origin = useAtomValue(handle.jumpOriginAtom);
-  const isCompleted = useAtomValue(
-    useMemo(() => atom((get) => get(handle.positionAtom).completed), [handle]),
-  );
   if (!origin) return <AdoptionNotice item={item} {...props} />;
   return (
     <Notice
@@ -89,7 +86,7 @@ export function PositionNotice({ item, ...props }: PositionNoticeProps): ReactNo
       icon={Undo2}
       message={`Jumped from ${formatPosition(origin)}`}
       position={origin}
-      onExpire={isCompleted ? undefined : () => handle.dismissJump()}
+      onExpire={() => handle.position.percent < 100 && handle.dismissJump()}
     />
   );
 }

@@ -6,7 +6,7 @@ import { useAccount } from "../../data/account-provider";
 import { isFinished } from "../../data/progress/completion";
 import { useItem } from "../../data/use-items";
 import { Button } from "../../ui/button";
-import { useLayout } from "../../ui/layout";
+import { useIsCompactLayout, useLayout } from "../../ui/layout";
 import { Caption, Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
@@ -73,23 +73,29 @@ export function RefusedPositionCallout({
   isFirstCard: boolean;
 }): ReactNode {
   const backgroundColor = useTheme().colors.surfaceRaised;
-  const { gutter, hasLargeText } = useLayout();
+  const { gutter } = useLayout();
+  const isStacked = useIsCompactLayout();
   const notice = useRefusalNotice(item);
   if (!notice) return null;
   return (
     <View
       role="status"
-      style={[styles.callout, !hasLargeText && styles.row, { backgroundColor, marginHorizontal: gutter }]}
+      style={[styles.callout, !isStacked && styles.row, { backgroundColor, marginHorizontal: gutter }]}
     >
       {isFirstCard && <View style={[styles.pointer, { backgroundColor }]} />}
-      <View style={!hasLargeText && styles.fill}>
+      <View style={!isStacked && styles.fill}>
         {!isFirstCard && <Caption numberOfLines={1}>{item.title}</Caption>}
         <Text variant="label" weight="semibold">
           {notice.title}
         </Text>
         <Caption>{notice.message}.</Caption>
       </View>
-      <Button label={notice.actionLabel} variant="text" onPress={notice.onPress} />
+      <Button
+        label={notice.actionLabel}
+        variant="text"
+        onPress={notice.onPress}
+        style={isStacked && styles.stackedAction}
+      />
     </View>
   );
 }
@@ -110,6 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   row: { flexDirection: "row", alignItems: "center" },
+  stackedAction: { marginLeft: -spacing.sm, marginBottom: -spacing.sm },
   fill: { flex: 1 },
   pointer: {
     position: "absolute",

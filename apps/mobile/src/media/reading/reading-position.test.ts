@@ -52,7 +52,7 @@ async function openPdf(pageIndex, pageCount = 100) {
   }
   loadPage();
   const canGoBack = () => account.store.get(reader.position.canGoBackAtom);
-  return { reader, getShownIndex, turnPages, openIndex, closeBook, canGoBack };
+  return { account, item, reader, getShownIndex, turnPages, openIndex, closeBook, canGoBack };
 }
 
 describe("a lookup", () => {
@@ -96,6 +96,14 @@ describe("a finished book", () => {
   test("opens at its start, and stays finished without a page turn", async () => {
     const { getShownIndex, closeBook } = await openPdf(99);
     expect([getShownIndex(), await closeBook()]).toEqual([0, []]);
+  });
+
+  test("returns to its position when it is marked not done", async () => {
+    const { account, item, reader, getShownIndex } = await openPdf(40);
+    await account.progress.setCompleted(item, true);
+    reader.position.reopenAtStart();
+    await account.progress.setCompleted(item, false);
+    expect(getShownIndex()).toBe(40);
   });
 
   test("starts over with the first page turn", async () => {

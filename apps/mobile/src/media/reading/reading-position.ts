@@ -1,4 +1,4 @@
-import { createPosition, type Position, type PositionInput } from "@mantel/contract/progress";
+import { createPosition, parsePageIndex, type Position, type PositionInput } from "@mantel/contract/progress";
 import type { MoveCause } from "@mantel/epub-view/messages";
 import { atom, type Atom } from "jotai";
 import { completePosition, START_POSITION, type ProgressItem } from "../../data/progress/positions";
@@ -18,6 +18,10 @@ interface UnstoredPage {
   type: "lookup" | "reopened" | "loading";
   /** Whether it is reached from the stored position by more than one page turn. */
   isJump: boolean;
+}
+
+function getPageKey({ locator, percent }: Position): number {
+  return parsePageIndex(locator) ?? percent;
 }
 
 /** Decides which of a reader's moves change the stored position, for EPUBs, PDFs and comics alike. */
@@ -67,8 +71,8 @@ export class ReadingPosition {
   reportMove(input: PositionInput, cause: MoveCause, isLoaded = true): void {
     const position = completePosition(this.item, createPosition(input));
     const { unstored } = this;
-    const isNewPage = position.percent !== this.shown.percent;
-    if (cause === "turn" && !isNewPage && unstored?.type === "reopened") return;
+    if (cause === "turn" && unstored?.type === "reopened" && position.percent === 0) return;
+    const isNewPage = getPageKey(position) !== getPageKey(this.shown);
     this.turnCount = cause === "turn" ? this.turnCount + Number(isNewPage) : 0;
     const isLookup =
       cause === "lookup" ||
@@ -125,13 +129,13 @@ export class ReadingPosition {
   private startHoldTimer(): void {
     clearTimeout(this.holdTimer);
     this.holdTimer = setTimeout(() => {
-      if (this.unstored?.type === "lookup") this.progress.keepLookup(this.unstored.position);
+      if (this.unstored?.type === "lookup") this.progress.keepPosition(this.unstored.position, "lookup");
     }, LOOKUP_HOLD_MS);
   }
 
   private storePosition(position: Position, isJump: boolean): void {
-    if (this.isReopened) this.progress.jumpTo(position, "restart");
-    else if (isJump) this.progress.reportSeek(position);
+    if (this.isReopened) this.progress.keepPosition(this.progress.position, "restart");
+    if (isJump && !this.isReopened) this.progress.reportSeek(position);
     else this.progress.reportMove(position);
     this.followStoredPosition();
     if (this.turnCount > LOOKUP_TURN_COUNT && !position.completed) this.progress.dismissJump();

@@ -1,7 +1,7 @@
 import type { ItemDetail, MediaVersion } from "@mantel/contract/items";
 import { calculateTimelineDurationMs, moveToTime, type Position } from "@mantel/contract/progress";
-import { isFinished, SAME_CUT_TOLERANCE_MS } from "../../data/progress/completion";
-import { createTimePosition } from "../../data/progress/positions";
+import { isFinished } from "../../data/progress/completion";
+import { createTimePosition, isSameCutLength } from "../../data/progress/positions";
 import type { JumpReason } from "../../data/progress/progress-session";
 
 /** The words of a label that describe an encoding, and not an edition. */
@@ -15,8 +15,9 @@ export interface VideoStart {
 
 type Versioned = Pick<ItemDetail, "versions">;
 
+/** An unknown length counts as the same. */
 function isSameLength(firstMs: number | null | undefined, secondMs: number | null | undefined): boolean {
-  return !firstMs || !secondMs || Math.abs(firstMs - secondMs) <= SAME_CUT_TOLERANCE_MS;
+  return !firstMs || !secondMs || isSameCutLength(firstMs, secondMs);
 }
 
 /** Two encodings of one edition, between which the server may choose for each device. */

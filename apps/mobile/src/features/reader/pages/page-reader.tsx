@@ -50,7 +50,8 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
   const { reader, item } = props;
   const pages = usePageSet(props);
   const pageIndex = useAtomValue(reader.pageIndexAtom);
-  const [areControlsVisible, setAreControlsVisible] = useState(!usePlatform().isTelevision);
+  const { isTelevision } = usePlatform();
+  const [areControlsVisible, setAreControlsVisible] = useState(!isTelevision);
   const [settings] = useSettings(PAGE_SETTINGS);
   const { direction, canShowSpreads } = usePageLayout(item);
   const { count = 0, aspectRatio = 1 } = pages ?? {};
@@ -94,7 +95,10 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
         </ReaderHeader>
         {viewProps && <PageFooter {...viewProps} onSeek={(index) => goToPage(index, "seek")} />}
       </ViewerControls>
-      {pages && <ReturnButtons reader={reader} actionCount={actionCount} />}
+      {/* Without the controls, a remote's keys turn pages, so nothing else may take the focus. */}
+      {pages && (areControlsVisible || !isTelevision) && (
+        <ReturnButtons reader={reader} actionCount={actionCount} />
+      )}
       <ReaderNotice {...props} />
     </ReaderSurface>
   );
