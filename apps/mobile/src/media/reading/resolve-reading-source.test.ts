@@ -60,6 +60,8 @@ test("a cached book and its detail open offline after lists have filled the resp
 
 test("so does a book that format 1 cached", async () => {
   const account = createAccount();
+  // The first start removes orphaned files, which must have ended before the second one moves any.
+  await new Promise((resolve) => setTimeout(resolve));
   const { storage, cache, key, platform } = account;
   const entries = [
     ["/api/items/book", JSON.stringify(BOOK)],

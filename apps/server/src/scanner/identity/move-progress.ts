@@ -18,8 +18,6 @@ import {
   type PlaybackEvidence,
 } from "./played-file";
 
-type VideoRecord = ProgressRow & Pick<PlaybackEvidence, "versionId">;
-
 /** By name, since `playback` is a layer above the scanner. */
 async function findSessionFileId(database: Database, record: ProgressRow): Promise<string | undefined> {
   const { rows } = await database.execute<{ fileId: string }>(sql`
@@ -33,11 +31,11 @@ async function findSessionFileId(database: Database, record: ProgressRow): Promi
 
 /** `record` on the item and the timeline that `newRows` give its file. Undefined if that changes nothing. */
 function translateRecord(
-  record: VideoRecord,
+  record: ProgressRow,
   evidence: PlaybackEvidence,
   oldRows: MediaFileRow[],
   newRows: MediaFileRow[],
-): VideoRecord | undefined {
+): ProgressRow | undefined {
   const played = findPlayedFile(evidence, oldRows);
   const file = newRows.find(({ id }) => id === played?.file.id);
   if (!played || !file?.itemId) return undefined;
@@ -72,7 +70,7 @@ async function insertRecord(transaction: Database, record: ProgressRow): Promise
   if (!older) return;
   const entry = { ...createPosition(older), id: randomUUID(), sequenceNumber: null };
   const key = { accountId: record.accountId, itemId: record.itemId };
-  await addHistoryEntry(transaction, key, { ...entry, reason: "replaced" });
+  await addHistoryEntry(transaction, key, { ...entry, reason: "merged" });
 }
 
 /**
