@@ -1,3 +1,6 @@
+/** A first timestamp up to this is a codec's delay, and no player's position differs noticeably for it. */
+export const NEGLIGIBLE_START_TIME_MS = 500;
+
 /** `endOffset` is exclusive. */
 export interface ByteRange {
   startOffset: number;
@@ -79,9 +82,6 @@ export interface SubtitleStream {
   width: number | null;
   height: number | null;
 }
-
-/** A first timestamp up to this is a codec's delay, and no player's position differs noticeably for it. */
-export const NEGLIGIBLE_START_TIME_MS = 500;
 
 export interface MediaStreams {
   /** The container's first timestamp; MPEG-TS rarely starts at 0. */
