@@ -164,6 +164,10 @@ async function runHistory({ subject, steps }, clock, totals) {
       for (const { screen } of devices) screen?.render?.();
     }
     if (isDelayed) await network.deliver(0);
+    observeSurfaces();
+  }
+
+  function observeSurfaces() {
     for (const surface of devices.flatMap(listSurfaces)) holds.observe(surface, clock.timeMs);
   }
 
@@ -179,6 +183,9 @@ async function runHistory({ subject, steps }, clock, totals) {
       clock.advance(TICK_MS);
       for (const device of devices) device.synchronize();
       for (const surface of devices.flatMap(listSurfaces)) surface.advance(TICK_MS);
+      // Before the network, whose answer may move a player away from this tick.
+      await setImmediate();
+      observeSurfaces();
     }
     await settle();
     if (durationMs > WRITE_INTERVAL_MS) devices.forEach(expectOnePosition);
