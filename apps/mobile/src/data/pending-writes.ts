@@ -37,6 +37,11 @@ const pendingWriteSchema = z.object({
 });
 export type PendingWrite = z.infer<typeof pendingWriteSchema>;
 
+/** The number that the user sees. A history entry is part of the change that caused it, unless it waits alone. */
+export function countChanges(writes: PendingWrite[]): number {
+  return writes.filter(({ type }) => type !== "progress-history").length || Math.min(1, writes.length);
+}
+
 /** Leaves out only the entries that can't be read, so that one of them doesn't cost the whole queue. */
 function createLenientListSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
   return z

@@ -5,6 +5,7 @@ import Clock from "lucide-react-native/icons/clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { useAccount, useIsOffline } from "../data/account-provider";
+import { countChanges } from "../data/pending-writes";
 import { updateAccountAtom } from "../data/saved-servers";
 import { getResourcePath } from "../data/write-dependencies";
 
@@ -52,7 +53,7 @@ export function useBanner(): BannerContent | null {
       icon: CloudOff,
       iconColor: "accent",
       title: "Offline",
-      message: describeOfflineState(writes.length),
+      message: describeOfflineState(countChanges(writes)),
       action: { label: "Retry", onPress: retry },
     };
   }
@@ -66,12 +67,13 @@ export function useBanner(): BannerContent | null {
       action: { label: "Dismiss", onPress: () => pendingWrites.dismissRefusal(refusal.id) },
     };
   }
+  const stalledCount = countChanges(stalledWrites);
   const stalledWrite = stalledWrites.find((write) => !dismissedPaths.includes(getResourcePath(write)));
   if (!stalledWrite) return null;
   return {
     icon: Clock,
     iconColor: "accent",
-    title: stalledWrites.length === 1 ? "A change is waiting" : `${stalledWrites.length} changes are waiting`,
+    title: stalledCount === 1 ? "A change is waiting" : `${stalledCount} changes are waiting`,
     message: `${stalledWrite.description}: server error. The app keeps trying.`,
     action: { label: "Dismiss", onPress: () => setDismissedPaths(stalledWrites.map(getResourcePath)) },
   };

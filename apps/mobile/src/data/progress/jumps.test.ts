@@ -1,5 +1,6 @@
 import { createItemDetail, createProgress } from "../../../test/fixtures";
 import { createSimulatedAccount } from "../../../test/simulated-account";
+import { getItem } from "../../api/items";
 import { getHistory } from "../../api/progress";
 import { createTimePosition } from "./positions";
 
@@ -109,6 +110,13 @@ test.each([
   const { seekTo, getOrigin } = await openPlayer(kind);
   seekTo(minutes);
   expect(getOrigin()).toEqual(expected);
+});
+
+test("a playing player pauses at a newer record that another response carries", async () => {
+  const { account, item, handle } = await openPlayer();
+  await handle.reportPlay();
+  account.responses.receive(getItem("item").path, { ...item, progress: NEWER_RECORD });
+  expect([handle.isPlaying, handle.position]).toEqual([false, createPositionAt(70)]);
 });
 
 test("Mark not done keeps the position of a completed book that has minutes left", async () => {

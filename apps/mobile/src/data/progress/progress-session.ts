@@ -58,6 +58,7 @@ export class ProgressSession {
   /** Also the coalescing key of the session's writes. */
   private readonly storageKey: string;
   private hasUnwrittenPosition = false;
+  private activeCheckCount = 0;
   private lastAnswerTimeMs = -Infinity;
 
   constructor(
@@ -81,6 +82,10 @@ export class ProgressSession {
 
   get timeMs(): number {
     return this.dependencies.getTimeMs?.() ?? Date.now();
+  }
+
+  get isCheckingServer(): boolean {
+    return this.activeCheckCount > 0;
   }
 
   get isPlaying(): boolean {
@@ -171,11 +176,14 @@ export class ProgressSession {
 
   /** Reconciles with the server's record. Without an answer, the session carries on from its own. */
   async checkServer(item: ProgressItem): Promise<void> {
+    this.activeCheckCount += 1;
     try {
       const record = await this.dependencies.client.send(getProgress(item.id));
       this.handleAnswer(record);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+    } finally {
+      this.activeCheckCount -= 1;
     }
   }
 

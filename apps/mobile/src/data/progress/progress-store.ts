@@ -60,11 +60,12 @@ export class ProgressStore {
     return { ...UNSENT_RECORD, itemId: item.id, ...item.progress, ...state.position };
   }
 
-  /** Moves a paused player or an open reader to a newer `record`. One that plays finds it at its next write. */
+  /** Moves open players and readers to a newer `record`. One that plays pauses, as its next write would be refused. */
   followRecord(recordKey: string, record: Progress): void {
     const session = this.sessions.get(recordKey);
-    if (!session?.users.size || session.isPlaying) return;
-    session.reconcile({ id: record.itemId }, record);
+    // A player that has just started adopts the record from its own check, and plays on.
+    if (!session?.users.size || (session.isPlaying && session.isCheckingServer)) return;
+    session.reconcile({ id: record.itemId }, record, { isConflict: session.isPlaying });
   }
 
   /** Writes the position of every open player and reader that has moved. */

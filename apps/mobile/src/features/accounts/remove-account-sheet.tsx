@@ -2,6 +2,7 @@ import { Redirect, router } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useSavedAccount } from "../../data/account-provider";
+import { countChanges } from "../../data/pending-writes";
 import { savedServersAtom } from "../../data/saved-servers";
 import { signOutAtom, type AccountReference } from "../../data/session";
 import { useAction } from "../../data/use-action";
@@ -21,7 +22,7 @@ function Confirmation({ username, ...reference }: AccountReference & { username:
     await signOut(reference);
     goBack();
   });
-  const unsyncedText = formatCount(writes.length, ["change hasn’t", "changes haven’t"]);
+  const unsyncedText = formatCount(countChanges(writes), ["change hasn’t", "changes haven’t"]);
   return (
     <ConfirmationSheet
       title={`Remove ${username}?`}

@@ -1,6 +1,7 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useAccount, useSavedAccount } from "../../data/account-provider";
+import { countChanges } from "../../data/pending-writes";
 import { savedServersAtom } from "../../data/saved-servers";
 import { signOutAtom, type AccountReference } from "../../data/session";
 import { useAction } from "../../data/use-action";
@@ -29,7 +30,7 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
   if (!account || (!isActive && account.isSignedIn && hasPin)) {
     return <Sheet title="Switch to this account first" />;
   }
-  const unsyncedText = formatCount(writes.length, ["change hasn’t", "changes haven’t"]);
+  const unsyncedText = formatCount(countChanges(writes), ["change hasn’t", "changes haven’t"]);
   return (
     <ConfirmationSheet
       title={`Sign out ${account.username}?`}
