@@ -1,3 +1,6 @@
+/** A first timestamp up to this is a codec's delay, and no player's position differs noticeably for it. */
+export const NEGLIGIBLE_START_TIME_MS = 500;
+
 /** `endOffset` is exclusive. */
 export interface ByteRange {
   startOffset: number;
@@ -79,9 +82,6 @@ export interface SubtitleStream {
   width: number | null;
   height: number | null;
 }
-
-/** A first timestamp up to this is a codec's delay, and no player's position differs noticeably for it. */
-export const NEGLIGIBLE_START_TIME_MS = 500;
 
 /** A span of an audio file that plays as a file of its own. Without `endSeconds` it lasts to the file's end. */
 export interface AudioExcerpt {

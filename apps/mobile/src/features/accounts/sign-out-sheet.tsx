@@ -2,6 +2,7 @@ import { useAtomValue, useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useAccount, useSavedAccount } from "../../data/account-provider";
 import { sumFileBytes } from "../../data/downloads/download-run";
+import { countChanges } from "../../data/pending-writes";
 import { savedServersAtom } from "../../data/saved-servers";
 import { signOutAtom, type AccountReference } from "../../data/session";
 import { useAction } from "../../data/use-action";
@@ -34,7 +35,7 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
   const downloadBytes = sumFileBytes(
     stores.downloads?.index.listEntries().filter(({ isEvictable }) => !isEvictable) ?? [],
   );
-  const unsyncedText = formatCount(writes.length, ["change hasn’t", "changes haven’t"]);
+  const unsyncedText = formatCount(countChanges(writes), ["change hasn’t", "changes haven’t"]);
   return (
     <ConfirmationSheet
       title={`Sign out ${account.username}?`}

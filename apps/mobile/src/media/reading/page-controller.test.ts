@@ -75,6 +75,7 @@ test("the top of a last strip doesn't complete the book", async () => {
   const { reader } = await openWithSilentServer({ isKnownOffline: true });
 
   reader.goToPage(9, 9, "turn", { top: 0.125, bottom: 0.25 });
+  reader.reportPageLoad(9, true);
 
   expect(reader.progress.position).toMatchObject({ locator: "9.125", percent: 92.5, completed: false });
 });

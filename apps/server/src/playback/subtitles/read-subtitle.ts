@@ -28,10 +28,11 @@ export function createSubtitleReader(context: ServerContext, shutdownSignal: Abo
     const conversion =
       subtitle.sidecarPath === null
         ? readEmbeddedSubtitle(file, subtitle.index, abortSignal)
-        : convertSidecarSubtitle(path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath), {
-            language: subtitle.language,
-            frameRate: file.streams?.video?.frameRate,
-          });
+        : convertSidecarSubtitle(
+            path.join(path.dirname(getAbsolutePath(file)), subtitle.sidecarPath),
+            subtitle.language,
+            file.streams?.video?.frameRate,
+          );
     return conversion.catch(rethrowAsHttpError);
   };
 }

@@ -1,6 +1,6 @@
 import { posix } from "node:path";
 import type { SubtitleStream } from "../../formats/media-streams";
-import { assertTextSubtitle } from "../../formats/microdvd";
+import { assertTextSubtitle } from "../../formats/subtitles/microdvd";
 import { parseVobSubLanguages } from "../../formats/vobsub";
 import type { FileEntry } from "../directory-contents";
 import { getExtension, getStem } from "../naming/names";

@@ -21,8 +21,6 @@ export const VIDEO_LIBRARY_EXTENSIONS = new Set([
   ...SUBTITLE_EXTENSIONS,
   ...ARTWORK_EXTENSIONS,
   "nfo",
-  // The pictures of a VobSub index.
-  "sub",
 ]);
 export const VIDEO_BATCH_SIZE = 8;
 
@@ -182,6 +180,8 @@ export function describeVideo(versions: NonEmptyArray<Version>, reader: UnitRead
       streamIndex: video.index,
       timeMs,
       hdrFormat: video.hdrFormat,
+      ...(video.stretchList && { stretchList: video.stretchList }),
+      ...(video.hdrFormat === "dolby-vision" && { rendererVersion: 2 }),
     }),
   };
 }

@@ -25,7 +25,8 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
   const pages = usePageSet(props);
   const pageIndex = useAtomValue(reader.pageIndexAtom);
   const location = { pageIndex, offset: useAtomValue(reader.pageOffsetAtom) };
-  const [areControlsVisible, setAreControlsVisible] = useState(!usePlatform().isTelevision);
+  const { isTelevision } = usePlatform();
+  const [areControlsVisible, setAreControlsVisible] = useState(!isTelevision);
   const [settings] = useSettings(PAGE_SETTINGS);
   const { direction, canShowSpreads } = usePageLayout(item);
   const { count = 0, aspectRatio = 1 } = pages ?? {};
@@ -69,7 +70,10 @@ export function PageReader(props: ReaderProps<PageController>): ReactNode {
         </ReaderHeader>
         {viewProps && <PageFooter {...viewProps} onSeek={(spread) => goToSpread(spread, "seek")} />}
       </ViewerControls>
-      {pages && <ReturnButtons reader={reader} actionCount={actionCount} />}
+      {/* Without the controls, a remote's keys turn pages, so nothing else may take the focus. */}
+      {pages && (areControlsVisible || !isTelevision) && (
+        <ReturnButtons reader={reader} actionCount={actionCount} />
+      )}
       <ReaderNotice {...props} />
     </ReaderSurface>
   );
