@@ -33,10 +33,15 @@ export async function fetchFile(server: TestServer, { url }) {
   return Buffer.from(await (await fetch(server.baseUrl + url)).arrayBuffer());
 }
 
-/** Fetches the file, and returns its container's length and its streams. */
-export async function probeFile(server: TestServer, file) {
+export async function saveFile(server: TestServer, file) {
   const filePath = path.join(server.temporaryDirectory, file.name);
   await writeFile(filePath, await fetchFile(server, file));
+  return filePath;
+}
+
+/** Fetches the file, and returns its container's length and its streams. */
+export async function probeFile(server: TestServer, file) {
+  const filePath = await saveFile(server, file);
   const probeArguments = ["-of", "json", "-show_format", "-show_streams", "-count_frames"];
   const output = await runMediaTool("ffprobe", [...probeArguments, ...createInputArguments(filePath)]);
   const { format, streams } = JSON.parse(String(output));

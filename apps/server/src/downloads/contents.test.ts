@@ -1,5 +1,4 @@
 import { readFile } from "node:fs/promises";
-import { unzipSync } from "fflate";
 import { describe, expect, test } from "vitest";
 import {
   DOWNLOAD_PROFILE,
@@ -8,12 +7,15 @@ import {
   prepareDownload,
   probeFile,
   requestDownload,
+  saveFile,
 } from "../../test/downloads";
 import { createAudio, createEpub, createJpeg, createPdf, createZip } from "../../test/media-fixtures";
 import { createSignalInputs, encodeFile } from "../../test/playback/videos";
 import { SRT } from "../../test/reliability/household";
 import { scanFiles } from "../../test/scanned-library";
 import { startSuiteServer } from "../../test/suite-server";
+import { withArchive } from "../formats/archive";
+import { listComicPages } from "../formats/comic";
 
 const server = await startSuiteServer();
 const { admin } = server;
@@ -170,7 +172,9 @@ describe("audio", () => {
 
 describe("a publication", () => {
   const listEntryNames = async (download) =>
-    Object.keys(unzipSync(await fetchFile(server, listFiles(download)[0])));
+    withArchive(await saveFile(server, listFiles(download)[0]), (archive) =>
+      listComicPages(archive).map(({ name }) => name),
+    );
 
   test("in EPUB is ready at once, as it is", async () => {
     const bytes = await createEpub();

@@ -11,7 +11,6 @@ import {
 } from "@mantel/contract/downloads";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { FastifyReply } from "fastify";
-import { z } from "zod";
 import type { Login } from "../accounts/logins";
 import { createSignedQuery } from "../accounts/signed-urls";
 import { getAbsolutePath } from "../catalog/media-files";
