@@ -44,9 +44,9 @@ export async function listHistory(database: Database, key: RecordKey): Promise<H
     .from(progressHistory)
     .where(hasKey(key))
     .orderBy(...NEWEST_FIRST);
-  const keptRows = [...groupBy(rows, ({ positionMs, locator }) => `${positionMs} ${locator}`).values()].map(
-    (copies) => copies.find(({ reason }) => reason !== "replaced") ?? copies[0],
-  );
+  const keptRows = [
+    ...groupBy(rows, (row) => `${row.versionId} ${row.positionMs} ${row.locator}`).values(),
+  ].map((copies) => copies.find(({ reason }) => reason !== "replaced") ?? copies[0]);
   return rows
     .filter((row) => keptRows.includes(row))
     .map((row) => ({ ...row, ...createPosition(row), createdAt: row.createdAt.toISOString() }));

@@ -166,6 +166,19 @@ describe("history", () => {
     expect((await admin.get(`${path}/history`)).body).toMatchObject([{ percent: 10, reason: "restart" }]);
   });
 
+  test("lists the same time in two versions twice", async () => {
+    const path = await createMovie();
+    for (const versionId of [randomUUID(), randomUUID()])
+      await admin.put(`${path}/history/${versionId}`, {
+        versionId,
+        positionMs: 1,
+        percent: 1,
+        sequenceNumber: 1,
+      });
+
+    expect((await admin.get(`${path}/history`)).body).toHaveLength(2);
+  });
+
   test("holds at most 20 entries", async () => {
     const path = await createMovie();
     for (let index = 0; index < 25; index++) {
