@@ -1,8 +1,9 @@
 import type { Item } from "@mantel/contract/items";
 import type { ImageSource } from "expo-image";
 import { useEffect, useState } from "react";
-import { useAccount, useIsOffline } from "../data/account-provider";
+import { useAccount } from "../data/account-provider";
 import { findDownloadedImage, type ImageOwner } from "../data/downloads/downloaded-images";
+import { useIsServedByDevice } from "../data/downloads/use-downloads";
 import { usePlatform } from "../platform/context";
 import { getPixelsPerPoint } from "../ui/canvas-scale";
 import { useImageSource, type ImageReference } from "./use-image-source";
@@ -19,14 +20,15 @@ type ArtworkRequest = [
   displayWidth: number,
 ];
 
-/** While the server is unreachable, the URI of the image's downloaded copy. */
+/** While the server is unreachable or has lost the item, the URI of the image's downloaded copy. */
 function useDownloadedImage(
   owner: ImageOwner | null | undefined,
   image: "artwork" | "backdrop",
 ): string | undefined {
   const { downloads } = useAccount();
-  const isOffline = useIsOffline();
-  const path = isOffline && owner && downloads ? findDownloadedImage(downloads, owner, image) : undefined;
+  // A photo has no download of its own.
+  const isLocal = useIsServedByDevice(owner?.parentId ?? owner?.id);
+  const path = isLocal && owner && downloads ? findDownloadedImage(downloads, owner, image) : undefined;
   const [resolved, setResolved] = useState<{ path: string; uri: string }>();
   useEffect(() => {
     if (!path) return;

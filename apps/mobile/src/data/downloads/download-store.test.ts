@@ -236,6 +236,18 @@ describe("a failure", () => {
 
     expect(getEntry().failure).toBe("connectionLost");
   });
+
+  test("of the connection is retried at the next start", async () => {
+    const { server } = openAccount();
+    server.cutOffsets = Array(20).fill(0);
+    await downloadItems(MOVIE);
+
+    server.cutOffsets = [];
+    account.restartApp();
+    await runQueue();
+
+    expect(readMovie()).toEqual(BYTES);
+  });
 });
 
 describe("a finished download", () => {

@@ -32,8 +32,11 @@ import { EpisodeRules } from "./episode-rules";
 
 /** Left free for the system and for the app's own databases. */
 export const RESERVED_BYTES = 200 * 1024 ** 2;
-/** After these, Retry continues from the bytes that have arrived. Any other failure removes them. */
-const RESUMABLE_FAILURES: DownloadFailure[] = ["connectionLost", "serverError"];
+
+/** After these, a retry continues from the bytes that have arrived. Any other failure removes them. */
+function isResumable(failure: DownloadFailure | undefined): boolean {
+  return failure === "connectionLost" || failure === "serverError";
+}
 
 export type DownloadChoices = Pick<
   DownloadEntry,
@@ -57,6 +60,8 @@ export class DownloadStore {
   readonly episodeRules: EpisodeRules;
   /** Null while the store is stopped. */
   readonly networkAtom = atom<NetworkState | null>(null);
+  /** The IDs of the downloads that the server reported as missing at the last check, and of their parents. */
+  readonly missingIdsAtom = atom<ReadonlySet<string>>(new Set<string>());
   private readonly pins: DownloadPins;
   /** One for each source that is open on a download. */
   private readonly playingIds: string[] = [];
@@ -93,7 +98,8 @@ export class DownloadStore {
     };
     const synchronizeDownloads = (): void => {
       // Without an answer, every download stays.
-      this.removeRevoked().catch(() => {});
+      this.checkAccess().catch(() => {});
+      this.retryInterrupted();
       this.episodeRules.refill();
     };
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
@@ -243,13 +249,25 @@ export class DownloadStore {
   }
 
   /** Removes the downloads that the account may no longer see. One that the server has lost stays. */
-  async removeRevoked(): Promise<void> {
-    const itemIds = this.index.listEntries().map(({ itemId }) => itemId);
-    for (let start = 0; start < itemIds.length; start += MAXIMUM_DOWNLOAD_ITEM_COUNT) {
-      const batchIds = itemIds.slice(start, start + MAXIMUM_DOWNLOAD_ITEM_COUNT);
-      const access = await this.options.client.send(postDownloadAccess(batchIds));
+  private async checkAccess(): Promise<void> {
+    const { store, client } = this.options;
+    const entries = this.index.listEntries();
+    const missingIds: string[] = [];
+    for (let start = 0; start < entries.length; start += MAXIMUM_DOWNLOAD_ITEM_COUNT) {
+      const batch = entries.slice(start, start + MAXIMUM_DOWNLOAD_ITEM_COUNT);
+      const batchIds = batch.map(({ itemId }) => itemId);
+      const access = await client.send(postDownloadAccess(batchIds));
+      for (const { itemId, groupId, rootId } of batch.filter((_, index) => access[index] === "missing"))
+        missingIds.push(itemId, groupId, rootId ?? groupId);
       await this.remove(batchIds.filter((_, index) => access[index] === "revoked"));
     }
+    store.set(this.missingIdsAtom, new Set(missingIds));
+  }
+
+  /** A poor connection or a restarting server can use up a download's attempts. */
+  private retryInterrupted(): void {
+    const entries = this.index.listEntries().filter(({ failure }) => isResumable(failure));
+    this.resume(entries.map(({ itemId }) => itemId));
   }
 
   /** Deletes the directories that a kill has left, during a removal or while a book was being cached. */
@@ -310,7 +328,7 @@ export class DownloadStore {
   private async endDownload(itemId: string, failure: DownloadFailure | null): Promise<void> {
     const entry = this.index.getEntry(itemId);
     if (!entry) return;
-    if (failure && RESUMABLE_FAILURES.includes(failure)) {
+    if (failure && isResumable(failure)) {
       return this.index.updateEntries([itemId], { state: "failed", failure });
     }
     if (failure) {

@@ -1,11 +1,11 @@
-import type { Item } from "@mantel/contract/items";
+import type { Item, ItemDetail } from "@mantel/contract/items";
 import type { TrackList, TrackQuery } from "@mantel/contract/tracks";
 import type { Getter } from "jotai";
 import type { AccountStores } from "../account-stores";
 import type { DownloadEntry } from "./download-index";
 import { compareNaturally } from "./downloaded-catalog";
 
-type Stores = Pick<AccountStores, "downloads" | "items">;
+type Stores = Pick<AccountStores, "downloads" | "items" | "isOfflineAtom">;
 
 export function listCompleteEntries(get: Getter, { downloads }: Stores): DownloadEntry[] {
   return downloads ? [...get(downloads.index.completeGroupsAtom).values()].flat() : [];
@@ -13,6 +13,29 @@ export function listCompleteEntries(get: Getter, { downloads }: Stores): Downloa
 
 export function readItems(get: Getter, { items }: Stores, itemIds: (string | undefined)[]): Item[] {
   return [...new Set(itemIds)].flatMap((itemId) => (itemId ? get(items.getAtom(itemId)) : undefined) ?? []);
+}
+
+/** Whether the server can't supply the item: it is unreachable, or has lost a download of the item or of a descendant. */
+export function isServedByDevice(
+  get: Getter,
+  { downloads, isOfflineAtom }: Stores,
+  itemId: string | undefined,
+): boolean {
+  return (
+    get(isOfflineAtom) ||
+    (itemId !== undefined && downloads !== null && get(downloads.missingIdsAtom).has(itemId))
+  );
+}
+
+/** `nextItem` of a series or a season. While that can't play, the first unwatched episode that is downloaded. */
+export function readNextEpisode(get: Getter, stores: Stores, { id, nextItem }: ItemDetail): Item | null {
+  if (!get(stores.isOfflineAtom)) return nextItem;
+  const episodeIds = listCompleteEntries(get, stores)
+    .filter(({ groupId, rootId }) => groupId === id || rootId === id)
+    .map(({ itemId }) => itemId);
+  if (nextItem && episodeIds.includes(nextItem.id)) return nextItem;
+  const episodes = readItems(get, stores, episodeIds).sort(compareNaturally);
+  return episodes.find(({ progress }) => !progress?.completed) ?? nextItem;
 }
 
 /** The downloaded items and their parents. `includesEntry` spares a list the reading of thousands of songs. */

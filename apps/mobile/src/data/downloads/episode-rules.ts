@@ -4,6 +4,7 @@ import { z } from "zod";
 import { QUALITIES } from "../playback-preferences";
 import type { Preference } from "../preference-store";
 import { isFinished } from "../progress/completion";
+import { isStarted } from "../progress/progress-effects";
 import type { DownloadStore, DownloadStoreOptions } from "./download-store";
 
 export const NEXT_EPISODE_COUNT = 3;
@@ -21,9 +22,12 @@ export const EPISODE_RULES: Preference<EpisodeRule[]> = {
   defaultValue: [],
 };
 
-/** An episode that is completed but still resumes isn't watched yet. */
-function isWatched(episode: Item): boolean {
-  return episode.progress !== null && isFinished(episode, episode.progress);
+/** A completed episode that still resumes stays until the following one has been started. */
+function isRemovable(episode: Item, followingEpisode: Item | undefined): boolean {
+  if (!episode.progress?.completed) return false;
+  return (
+    isFinished(episode, episode.progress) || (followingEpisode !== undefined && isStarted(followingEpisode))
+  );
 }
 
 /** From a series' episodes in their order. Specials are a sequence of their own. */
@@ -33,7 +37,9 @@ export function selectNextEpisodes(
 ): DownloadEstimates {
   const isInSequence = ({ seasonNumber }: Item): boolean =>
     firstSeasonNumber === 0 ? seasonNumber === 0 : (seasonNumber ?? 1) >= firstSeasonNumber;
-  return episodes.filter(({ item }) => isInSequence(item) && !isWatched(item)).slice(0, NEXT_EPISODE_COUNT);
+  return episodes
+    .filter(({ item }) => isInSequence(item) && !item.progress?.completed)
+    .slice(0, NEXT_EPISODE_COUNT);
 }
 
 /** Keeps the next unwatched episodes of some series downloaded, and removes the watched ones that it added. */
@@ -76,11 +82,9 @@ export class EpisodeRules {
     if (!this.listRulesExcept([]).includes(rule)) return;
     const watchedIds = episodes
       .map(({ item }) => item)
-      .filter(
-        (item) =>
-          isWatched(item) && downloads.index.getEntry(item.id)?.isFromRule && !downloads.isPlaying(item.id),
-      )
-      .map(({ id }) => id);
+      .filter((item, index, items) => isRemovable(item, items[index + 1]))
+      .map(({ id }) => id)
+      .filter((id) => downloads.index.getEntry(id)?.isFromRule && !downloads.isPlaying(id));
     const nextEpisodes = selectNextEpisodes(episodes, firstSeasonNumber);
     downloads.add(
       nextEpisodes.map(({ item, sizes }) => ({ item, sizeBytes: sizes[0]?.sizeBytes ?? 0 })),

@@ -1,4 +1,4 @@
-import type { Item, ItemQuery } from "@mantel/contract/items";
+import type { Item, ItemDetail, ItemQuery } from "@mantel/contract/items";
 import { atom, useAtomValue, type Getter } from "jotai";
 import { useMemo } from "react";
 import { getLibraries } from "../../api/items";
@@ -6,7 +6,13 @@ import { useAccount } from "../account-provider";
 import type { DownloadEntry } from "./download-index";
 import type { DownloadStore } from "./download-store";
 import { queryItems } from "./downloaded-catalog";
-import { listCompleteEntries, readDownloadedItems, readItems } from "./downloaded-items";
+import {
+  isServedByDevice,
+  listCompleteEntries,
+  readDownloadedItems,
+  readItems,
+  readNextEpisode,
+} from "./downloaded-items";
 
 const RECENT_ITEM_COUNT = 20;
 const NO_ENTRIES: DownloadEntry[] = [];
@@ -50,7 +56,17 @@ export function useIsUnavailable(itemId: string): boolean {
   );
 }
 
-/** While the server is unreachable, the downloaded items that match `query`. Otherwise none. */
+export function useIsServedByDevice(itemId: string | undefined): boolean {
+  const stores = useAccount();
+  return useAtomValue(useMemo(() => atom((get) => isServedByDevice(get, stores, itemId)), [stores, itemId]));
+}
+
+export function useNextEpisode(series: ItemDetail): Item | null {
+  const stores = useAccount();
+  return useAtomValue(useMemo(() => atom((get) => readNextEpisode(get, stores, series)), [stores, series]));
+}
+
+/** The downloaded items that match `query`, while the server is unreachable or has lost a child of its parent. */
 export function useDownloadedMatches(query: Omit<ItemQuery, "page"> | null): Item[] {
   const stores = useAccount();
   const queryJson = JSON.stringify(query);
@@ -58,7 +74,7 @@ export function useDownloadedMatches(query: Omit<ItemQuery, "page"> | null): Ite
     useMemo(() => {
       const parsedQuery = JSON.parse(queryJson) as typeof query;
       return atom((get) => {
-        if (!parsedQuery || !get(stores.isOfflineAtom)) return NO_ITEMS;
+        if (!parsedQuery || !isServedByDevice(get, stores, parsedQuery.parentId)) return NO_ITEMS;
         const { q, kind, parentId } = parsedQuery;
         const includesEntry = (entry: DownloadEntry): boolean =>
           entry.kind !== "track" || Boolean(q) || kind === "track" || entry.groupId === parentId;

@@ -10,13 +10,15 @@ import { formatCount } from "../../items/item-text";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { FieldError } from "../../ui/text-field";
+import { DownloadsWarning } from "./downloads-warning";
 
 export function openRemoveAccountSheet({ serverId, accountId }: AccountReference): void {
   router.push({ pathname: "/remove-account", params: { serverId, accountId } });
 }
 
 function Confirmation({ username, ...reference }: AccountReference & { username: string }): ReactNode {
-  const { writes } = useAtomValue(useSavedAccount(reference).pendingWrites.stateAtom);
+  const stores = useSavedAccount(reference);
+  const { writes } = useAtomValue(stores.pendingWrites.stateAtom);
   const signOut = useSetAtom(signOutAtom);
   const removal = useAction(async () => {
     await signOut(reference);
@@ -30,6 +32,7 @@ function Confirmation({ username, ...reference }: AccountReference & { username:
       action={{ label: "Remove", isLoading: removal.isRunning, onPress: removal.run }}
     >
       {writes.length > 0 && <FieldError message={`${unsyncedText} reached the server, and will be lost.`} />}
+      <DownloadsWarning stores={stores} />
     </ConfirmationSheet>
   );
 }

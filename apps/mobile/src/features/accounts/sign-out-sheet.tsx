@@ -1,18 +1,17 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useAccount, useSavedAccount } from "../../data/account-provider";
-import { sumFileBytes } from "../../data/downloads/download-run";
 import { countChanges } from "../../data/pending-writes";
 import { savedServersAtom } from "../../data/saved-servers";
 import { signOutAtom, type AccountReference } from "../../data/session";
 import { useAction } from "../../data/use-action";
-import { formatSize } from "../../items/downloads/download-text";
 import { formatCount } from "../../items/item-text";
 import { ConfirmationSheet } from "../../ui/confirmation-sheet";
 import { goBack } from "../../ui/navigation";
 import { Sheet } from "../../ui/sheet";
 import { Footnote } from "../../ui/text";
 import { FieldError } from "../../ui/text-field";
+import { DownloadsWarning } from "./downloads-warning";
 
 export function SignOutSheet(reference: AccountReference): ReactNode {
   const stores = useSavedAccount(reference);
@@ -32,9 +31,6 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
   if (!account || (!isActive && account.isSignedIn && hasPin)) {
     return <Sheet title="Switch to this account first" />;
   }
-  const downloadBytes = sumFileBytes(
-    stores.downloads?.index.listEntries().filter(({ isEvictable }) => !isEvictable) ?? [],
-  );
   const unsyncedText = formatCount(countChanges(writes), ["change hasn’t", "changes haven’t"]);
   return (
     <ConfirmationSheet
@@ -43,11 +39,7 @@ export function SignOutSheet(reference: AccountReference): ReactNode {
       action={{ label: "Sign out", isLoading: signOut.isRunning, onPress: signOut.run }}
     >
       {writes.length > 0 && <FieldError message={`${unsyncedText} reached the server, and will be lost.`} />}
-      {downloadBytes > 0 && (
-        <FieldError
-          message={`Its downloads (${formatSize(downloadBytes)}) will be removed from this device.`}
-        />
-      )}
+      <DownloadsWarning stores={stores} />
       {isOffline && (
         <Footnote>You’re offline, so the server will be told when this device next reaches it.</Footnote>
       )}

@@ -2,6 +2,8 @@ import type { Item } from "@mantel/contract/items";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsOffline } from "../../data/account-provider";
+import { useNextEpisode } from "../../data/downloads/use-downloads";
 import { useItemPages } from "../../data/use-items";
 import { AddToCollectionButton } from "../../items/actions/add-to-collection-button";
 import { useDoneAction } from "../../items/actions/done-action";
@@ -52,19 +54,25 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
   const { seasonId: requestedSeasonId } = useLocalSearchParams<{ seasonId?: string }>();
   const [selectedSeasonId, setSelectedSeasonId] = useState(requestedSeasonId);
 
+  const nextEpisode = useNextEpisode(series);
   const seasons = useItemPages({ parentId: series.id });
   const { loadMore: loadMoreSeasons, error: seasonsError } = seasons;
   useEffect(() => {
     if (!seasonsError) loadMoreSeasons();
   }, [loadMoreSeasons, seasonsError]);
   // The first season shown is that of the next episode. It then stays, even when that episode changes.
-  const initialSeasonId = query.isLoading ? undefined : (series.nextItem?.parentId ?? seasons.data?.[0]?.id);
+  const initialSeasonId = query.isLoading ? undefined : (nextEpisode?.parentId ?? seasons.data?.[0]?.id);
   if (!selectedSeasonId && initialSeasonId) setSelectedSeasonId(initialSeasonId);
+  // Offline and without a stored list, only the seasons that have a download are known.
+  const firstSeasonId = seasons.data?.[0]?.id;
+  const isSeasonListed = seasons.hasMore || seasons.data?.some(({ id }) => id === selectedSeasonId);
+  if (useIsOffline() && selectedSeasonId && firstSeasonId && !isSeasonListed)
+    setSelectedSeasonId(firstSeasonId);
   const episodes = useItemPages(selectedSeasonId ? { parentId: selectedSeasonId } : null);
   const seasonOptions = seasons.data?.map(({ id, title }) => ({ value: id, label: title })) ?? [];
   const season = seasons.data?.find(({ id }) => id === selectedSeasonId);
 
-  const startTarget = series.nextItem ?? (isCompleted(series) ? episodes.data?.[0] : undefined) ?? series;
+  const startTarget = nextEpisode ?? (isCompleted(series) ? episodes.data?.[0] : undefined) ?? series;
   const startButton = getStartButton(useItemWithCredits(startTarget));
 
   const header = (
@@ -118,7 +126,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
           emptyState={<NoChildren kind="episode" />}
           keyExtractor={({ id }) => id}
           renderItem={({ item: episode }) => (
-            <EpisodeRow episode={episode} isNext={episode.id === series.nextItem?.id} />
+            <EpisodeRow episode={episode} isNext={episode.id === nextEpisode?.id} />
           )}
         />
       )}

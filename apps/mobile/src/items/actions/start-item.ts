@@ -1,5 +1,6 @@
 import { type Item } from "@mantel/contract/items";
 import { router } from "expo-router";
+import { atom } from "jotai";
 import type { LucideIcon } from "lucide-react-native";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Headphones from "lucide-react-native/icons/headphones";
@@ -8,6 +9,7 @@ import Play from "lucide-react-native/icons/play";
 import { getErrorMessage, isConnectionError } from "../../api/errors";
 import { getItem } from "../../api/items";
 import { useAccount } from "../../data/account-provider";
+import { readNextEpisode } from "../../data/downloads/downloaded-items";
 import { isVideo } from "../../data/progress/positions";
 import { useItem } from "../../data/use-items";
 import { useAudioEngine } from "../../media/audio/use-audio-engine";
@@ -37,17 +39,19 @@ interface StartOptions {
 
 /** The one path by which Play, Read, Listen and Shuffle start an item. */
 export function useStartItem(): (item: Item, options?: StartOptions) => void {
-  const { responses } = useAccount();
+  const stores = useAccount();
+  const { store, responses } = stores;
   const audio = useAudioEngine();
   const showToast = useToast();
 
   async function startNextEpisode(parentId: string): Promise<void> {
     try {
-      const { nextItem } = await responses.fetch(getItem(parentId)).catch((error: unknown) => {
+      const parent = await responses.fetch(getItem(parentId)).catch((error: unknown) => {
         const storedParent = responses.get(getItem(parentId));
         if (isConnectionError(error) && storedParent) return storedParent;
         throw error;
       });
+      const nextItem = store.get(atom((get) => readNextEpisode(get, stores, parent)));
       if (nextItem) startItem(nextItem);
       else showToast({ message: "You’ve watched every episode" });
     } catch (error) {
