@@ -1,8 +1,9 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { openRoute } from "./app-page";
 import { refuseRequests } from "./network-faults";
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
+const MAXIMUM_PLACEHOLDER_WIDTH = 100;
 
 /** Starts on a screen with the item's download button. `choices` are the labels of the sheet's options to select. */
 export async function startDownload(page: Page, title: string, choices: (string | RegExp)[] = []) {
@@ -25,6 +26,15 @@ export async function waitForDownload(page: Page, title: string) {
 export async function downloadItem(page: Page, title: string, choices: (string | RegExp)[] = []) {
   await startDownload(page, title, choices);
   await waitForDownload(page, title);
+}
+
+/** Waits until `container` has decoded an image from the device's files. */
+export async function expectDownloadedImage(container: Locator | Page) {
+  const measureWidths = () =>
+    container.locator('img[src^="blob:"]').evaluateAll((images) => images.map((image) => image.naturalWidth));
+  await expect
+    .poll(async () => Math.max(...(await measureWidths())))
+    .toBeGreaterThan(MAXIMUM_PLACEHOLDER_WIDTH);
 }
 
 /** Restarts the app at `route` with an unreachable server and an empty cache. Returns the function that ends the fault. */

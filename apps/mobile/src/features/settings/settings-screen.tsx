@@ -53,7 +53,7 @@ export function SettingsScreen({ accountList }: { accountList: ReactNode }): Rea
               </ListGroup>
               <ListGroup
                 title="This device"
-                footer="Downloads and changes that are waiting to sync are kept."
+                footer={`${isTelevision ? "Changes" : "Downloads and changes"} that are waiting to sync are kept.`}
               >
                 <ConnectionRow />
                 {!isTelevision && <ChoiceRow name="appearance" />}
