@@ -52,6 +52,20 @@ export function readDownloadedItems(
   return readItems(get, stores, itemIds);
 }
 
+/** Whether `itemId` names an album whose downloads are the songs that the server was last known to have. */
+export function isAlbumDownloaded(
+  get: Getter,
+  { downloads, items }: Stores,
+  itemId: string | undefined,
+): boolean {
+  if (!downloads || itemId === undefined || get(downloads.missingIdsAtom).has(itemId)) return false;
+  const album = get(items.getAtom(itemId));
+  return (
+    album?.kind === "album" &&
+    get(downloads.index.completeGroupsAtom).get(itemId)?.length === album.childCount
+  );
+}
+
 /** The downloaded part of what `getTracks` lists. */
 export function listDownloadedTracks(
   get: Getter,

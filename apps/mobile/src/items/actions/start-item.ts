@@ -1,4 +1,4 @@
-import { type Item } from "@mantel/contract/items";
+import type { Item, ItemDetail } from "@mantel/contract/items";
 import { router } from "expo-router";
 import { atom } from "jotai";
 import type { LucideIcon } from "lucide-react-native";
@@ -40,17 +40,23 @@ interface StartOptions {
 /** The one path by which Play, Read, Listen and Shuffle start an item. */
 export function useStartItem(): (item: Item, options?: StartOptions) => void {
   const stores = useAccount();
-  const { store, responses } = stores;
+  const { store, responses, isOfflineAtom } = stores;
   const audio = useAudioEngine();
   const showToast = useToast();
 
+  /** The stored detail stands in while the server is unreachable. */
+  async function fetchParent(parentId: string): Promise<ItemDetail> {
+    const storedParent = responses.get(getItem(parentId));
+    if (storedParent && store.get(isOfflineAtom)) return storedParent;
+    return responses.fetch(getItem(parentId)).catch((error: unknown) => {
+      if (isConnectionError(error) && storedParent) return storedParent;
+      throw error;
+    });
+  }
+
   async function startNextEpisode(parentId: string): Promise<void> {
     try {
-      const parent = await responses.fetch(getItem(parentId)).catch((error: unknown) => {
-        const storedParent = responses.get(getItem(parentId));
-        if (isConnectionError(error) && storedParent) return storedParent;
-        throw error;
-      });
+      const parent = await fetchParent(parentId);
       const nextItem = store.get(atom((get) => readNextEpisode(get, stores, parent)));
       if (nextItem) startItem(nextItem);
       else showToast({ message: "You’ve watched every episode" });

@@ -2,7 +2,7 @@ import type { TrackQuery } from "@mantel/contract/tracks";
 import { atom } from "jotai";
 import { ApiError, getErrorMessage, isConnectionError, isFileUnavailable } from "../../api/errors";
 import { getTracks } from "../../api/items";
-import { listDownloadedTracks } from "../../data/downloads/downloaded-items";
+import { isAlbumDownloaded, listDownloadedTracks } from "../../data/downloads/downloaded-items";
 import { readQueue, writeQueueCursor, writeQueueEntries, type Queue } from "../../data/queue-storage";
 import { platformAtom } from "../../data/saved-servers";
 import { showToastAtom } from "../../ui/toast";
@@ -45,8 +45,10 @@ export class MusicPlayback implements Playback {
     const { store, client, isOfflineAtom } = this.context;
     const downloadedGroups = store.get(atom((get) => listDownloadedTracks(get, this.context, query)));
     const hasDownloads = downloadedGroups.length > 0;
+    // A server that has just become unreachable would delay the start by a timeout.
+    const isWholeAlbum = store.get(atom((get) => isAlbumDownloaded(get, this.context, query.itemId)));
     const groups =
-      hasDownloads && store.get(isOfflineAtom)
+      isWholeAlbum || (hasDownloads && store.get(isOfflineAtom))
         ? downloadedGroups
         : await client.send(getTracks(query)).catch((error: unknown) => {
             if (hasDownloads) return downloadedGroups;
@@ -132,8 +134,11 @@ export class MusicPlayback implements Playback {
     writeQueueCursor(this.context.storage, this.queue, this.positionMs);
   }
 
+  /** While the server is unreachable, the nearest downloaded entry in `direction`, if there is one. */
   private getAdjacentIndex(direction: 1 | -1): number | null {
-    return getAdjacentIndex(this.queue, direction, this.context.store.get(repeatModeAtom));
+    const { store, isOfflineAtom } = this.context;
+    const downloadedIndex = store.get(isOfflineAtom) ? this.findDownloadedIndex(direction) : null;
+    return downloadedIndex ?? getAdjacentIndex(this.queue, direction, store.get(repeatModeAtom));
   }
 
   /** iOS suspends a silent app in the background, so the next URL must be at hand when a track ends. */
@@ -165,8 +170,8 @@ export class MusicPlayback implements Playback {
         store.set(sourceAtom, null);
       },
       handleFailure: (error) => {
-        const downloadedIndex = isConnectionError(error) ? this.findNextDownloadedIndex() : -1;
-        if (downloadedIndex >= 0) return this.selectIndex(downloadedIndex);
+        const downloadedIndex = isConnectionError(error) ? this.findDownloadedIndex(1) : null;
+        if (downloadedIndex !== null) return this.selectIndex(downloadedIndex);
         const isRefused = error instanceof ApiError && error.kind === "refused";
         // The following tracks are probably on the same unavailable disk.
         if (!error || (isRefused && !isFileUnavailable(error))) this.skipUnplayableTrack();
@@ -175,12 +180,16 @@ export class MusicPlayback implements Playback {
     });
   }
 
-  /** -1 when no later entry is downloaded. */
-  private findNextDownloadedIndex(): number {
-    const { entries, currentIndex } = this.queue;
-    return entries.findIndex(
-      ({ id }, index) => index > currentIndex && this.context.downloads?.isComplete(id),
-    );
+  /** The nearest other entry in `direction` that is downloaded. With repeat, the search wraps around. */
+  private findDownloadedIndex(direction: 1 | -1): number | null {
+    const { queue } = this;
+    const repeatMode = this.context.store.get(repeatModeAtom);
+    let index = getAdjacentIndex(queue, direction, repeatMode);
+    while (index !== null && index !== queue.currentIndex) {
+      if (this.context.downloads?.isComplete(queue.entries[index]?.id ?? "")) return index;
+      index = getAdjacentIndex({ ...queue, currentIndex: index }, direction, repeatMode);
+    }
+    return null;
   }
 
   private skipUnplayableTrack(): void {
