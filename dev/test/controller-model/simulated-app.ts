@@ -10,10 +10,8 @@ import { AudioSurface, EpubSurface, PdfSurface, VideoSurface } from "./surfaces"
 
 const SURFACES = { video: VideoSurface, epub: EpubSurface, pdf: PdfSurface };
 
-/** Every book is on disk already. */
-function createFiles(files) {
-  return { ...files, exists: async () => true, readBase64: async () => "", getSizeBytes: async () => 1 };
-}
+/** The EPUB is on disk already. */
+const STORED_EPUB = { revision: "1", pages: null, isEvictable: true, readBase64: async () => "" };
 
 /** One device with the app's real stores and controllers, on fake native players. */
 export class SimulatedApp {
@@ -48,7 +46,6 @@ export class SimulatedApp {
       durableStorage: { ...disk.durableStorage },
       cacheStorage: { ...disk.cacheStorage },
     });
-    platform.files = createFiles(platform.files);
     const store = createSessionStore(platform);
     this.platform = platform;
     this.stores = createAccountStores({
@@ -61,6 +58,8 @@ export class SimulatedApp {
       fetch: (url, init) =>
         platform === this.platform ? network.sendRequest(this, account, url, init) : new Promise(() => {}),
     });
+    this.stores.downloads.books.openBook = async (itemId) =>
+      itemId === this.catalog.epub.id ? STORED_EPUB : undefined;
     this.stores.setToken(account.token);
     store.set(activeStoresAtom, this.stores);
     this.engine = new AudioEngine(store);

@@ -83,6 +83,8 @@ test("a backup leaves out only what a sign-in or a scan rebuilds", async () => {
   const backedUpNames = await listBackedUpTables(database.$client);
 
   expect(rows.map(({ tablename }) => tablename).filter((name) => !backedUpNames.includes(name))).toEqual([
+    "download_preparations",
+    "downloads",
     "ended_logins",
     "keyframe_indexes",
     "logins",
