@@ -74,6 +74,14 @@ test("each jump of a minute or more is found at its byte", async () => {
   await fc.assert(property, { seed: 1, numRuns: 20 });
 });
 
+test("a forward jump is found in a file of few samples that also jumps back", async () => {
+  const stretches = [500, 100, 500].map((startSeconds) => [startSeconds, 10]);
+
+  const { jumps } = await searchRecording(createRecording(stretches, 400));
+
+  expect(jumps).toHaveLength(2);
+});
+
 test("audio from before a jump that is muxed after it belongs to no stretch", async () => {
   const recording = createRecording([
     [1000, 60],

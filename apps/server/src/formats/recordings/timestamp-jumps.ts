@@ -36,7 +36,8 @@ function calculateMedianSecondsPerByte(intervals: Interval[]): number {
     .map(([first, last]) => getElapsedSeconds(first, last) / (last.offset - first.offset))
     .filter((rate) => rate > 0)
     .sort((left, right) => left - right);
-  return rates[Math.floor(rates.length / 2)] ?? 0;
+  // Of two middle rates the lower, since a forward jump inflates one.
+  return rates[Math.floor((rates.length - 1) / 2)] ?? 0;
 }
 
 /** `packets` surround the jump. Around it, packets from before and after the jump may alternate. */
