@@ -19,8 +19,10 @@ export interface ScanUnit {
   siblingCount?: number;
   /** From the function of this name. Set only where it changes the meaning of the unit's names. */
   hasAbsoluteNumbers?: true;
-  /** From `splitDoubtfulVersions`: what tells the unit from another with the same episode number. */
+  /** What tells the unit from another of its directory with the same episode number, or the same title and year. */
   distinction?: string;
+  /** Beside a cue sheet, the paths of the media that the library doesn't read. */
+  skippedPaths?: string[];
   /** The only entry of `files` is a directory that can't be listed. */
   isDirectory?: boolean;
   /** `files` are only some of those that the kind planned as one unit; see `partial-units.ts`. */

@@ -21,7 +21,13 @@ import {
   type AudioFile,
 } from "./audio-files";
 import { createBookOrderKey } from "./book-order";
-import { findCueSidecar, listCueSidecars, readCues, type FileCues } from "./cue-sheets";
+import {
+  findCueSidecar,
+  listCueSidecars,
+  listSkippedBesideSheets,
+  readCues,
+  type FileCues,
+} from "./cue-sheets";
 
 /** By disc and track tags when they give every part a position of its own, and otherwise by file name. */
 function sortParts(parts: AudioFile[]): AudioFile[] {
@@ -184,6 +190,7 @@ export const audiobookScanner: KindScanner = {
           narrator: findSidecar(ownDirectory, ["reader.txt"]),
           ...(name === "" || ownDirectory ? listCueSidecars(listing) : findCueSidecar(listing, name)),
         },
+        skippedPaths: listSkippedBesideSheets(listing),
       };
     }
   },

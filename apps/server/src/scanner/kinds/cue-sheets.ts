@@ -7,6 +7,7 @@ import { groupBy, type NonEmptyArray } from "../../utilities/group-by";
 import type { FileEntry } from "../directory-contents";
 import { getStem } from "../naming/names";
 import { parseTrackName } from "../naming/tracks";
+import { describeUnsupportedFile } from "../naming/unsupported";
 import { findSidecar, foldName, listFiles, type Sidecars } from "../sidecars";
 import type { ScanUnit } from "../works";
 import type { DirectoryListing } from "../walk";
@@ -32,6 +33,12 @@ export interface CueSheetFailure {
 
 export function listCueSidecars(listing: DirectoryListing): Sidecars {
   return Object.fromEntries(listFiles(listing, ["cue"]).map(([name, file]) => [ROLE_PREFIX + name, file]));
+}
+
+/** For `ScanUnit.skippedPaths`. */
+export function listSkippedBesideSheets(listing: DirectoryListing): string[] | undefined {
+  const paths = listing.otherFilePaths.filter((path) => describeUnsupportedFile("music", path));
+  return paths.length > 0 && listFiles(listing, ["cue"]).length > 0 ? paths : undefined;
 }
 
 /** For a file that shares its directory with other works, only the sheet that has its name. */
@@ -73,7 +80,7 @@ function findRenamedFiles(sheet: FileEntry, neighbours: FileEntry[]): FileEntry[
 
 /** The cues of the unit's files, by path. If two sheets describe a file, the first by name applies. */
 export async function readCues(
-  { rootPath, files, sidecars }: ScanUnit,
+  { rootPath, files, sidecars, skippedPaths = [] }: ScanUnit,
   onFailure: (failure: CueSheetFailure) => void,
 ): Promise<Map<string, FileCues>> {
   const cuesByPath = new Map<string, FileCues>();
@@ -81,6 +88,7 @@ export async function readCues(
   if (sheets.length === 0) return cuesByPath;
   const filesByDirectory = groupBy(files, ({ path }) => posix.dirname(path));
   const filesByStem = groupBy(files, ({ path }) => createStemKey(posix.dirname(path), path));
+  const skippedStems = new Set(skippedPaths.map((path) => createStemKey(posix.dirname(path), path)));
 
   for (const sheet of sheets) {
     const directory = posix.dirname(sheet.path);
@@ -92,9 +100,10 @@ export async function readCues(
     if (!parsed) continue;
     const tracksByFileName = groupBy(parsed.tracks, ({ fileName }) => fileName);
     for (const [fileName, tracks] of tracksByFileName) {
+      const stemKey = createStemKey(directory, fileName);
+      const mayBeRenamed = tracksByFileName.size === 1 && !skippedStems.has(stemKey);
       const namedFiles =
-        filesByStem.get(createStemKey(directory, fileName)) ??
-        (tracksByFileName.size === 1 ? findRenamedFiles(sheet, neighbours) : []);
+        filesByStem.get(stemKey) ?? (mayBeRenamed ? findRenamedFiles(sheet, neighbours) : []);
       for (const { path } of namedFiles)
         if (!cuesByPath.has(path)) cuesByPath.set(path, { album: parsed.album, tracks });
     }

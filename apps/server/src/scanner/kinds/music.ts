@@ -18,7 +18,7 @@ import {
   readAudioFiles,
   type AudioFile,
 } from "./audio-files";
-import { listCueSidecars, readCues } from "./cue-sheets";
+import { listCueSidecars, listSkippedBesideSheets, readCues } from "./cue-sheets";
 import { expandCueTracks } from "./cue-tracks";
 
 const VARIOUS_ARTISTS = "Various Artists";
@@ -148,7 +148,12 @@ export const musicScanner: KindScanner = {
       artistBackdrop: findImage(listing.parent, ["fanart", "backdrop", "background"]),
       ...listCueSidecars(listing),
     };
-    yield { files, sidecars, siblingCount: isInDiscSet(listing) ? 2 : undefined };
+    yield {
+      files,
+      sidecars,
+      skippedPaths: listSkippedBesideSheets(listing),
+      siblingCount: isInDiscSet(listing) ? 2 : undefined,
+    };
   },
 
   expandUnit: expandCueTracks,
