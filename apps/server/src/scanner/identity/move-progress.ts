@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { createPosition } from "@mantel/contract/progress";
+import { COMPLETED_PERCENT, createPosition } from "@mantel/contract/progress";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { VERSION_ORDER } from "../../catalog/media-files";
 import { mediaFiles, type MediaFileRow } from "../../catalog/schema";
@@ -29,6 +29,16 @@ async function findSessionFileId(database: Database, record: ProgressRow): Promi
   return rows[0]?.fileId;
 }
 
+/** True if `record` is completed because its position is near the end of `version`, and not because it was marked. */
+function isPlayedToEnd(record: ProgressRow, version: MediaFileRow[]): boolean {
+  return (
+    !record.markedDone &&
+    record.percent >= COMPLETED_PERCENT &&
+    Boolean(record.positionMs) &&
+    calculatePercentError(record, version) <= PERCENT_TOLERANCE
+  );
+}
+
 /** `record` on the item and the timeline that `newRows` give its file. Undefined if that changes nothing. */
 function translateRecord(
   record: ProgressRow,
@@ -52,10 +62,11 @@ function translateRecord(
   const movedRecord = { ...record, itemId: file.itemId, lastItemId: null, versionId };
   if (!isTimelineChanged || record.positionMs === null) return movedRecord;
   const positionMs = record.positionMs - played.file.startMs + file.startMs;
-  const percent = record.completed
-    ? record.percent
-    : Math.min(100, (100 * positionMs) / calculateDurationMs(version));
-  return { ...movedRecord, positionMs, percent };
+  const hasLaterPart = version.some(({ startMs }) => startMs > file.startMs);
+  if (record.completed && !(hasLaterPart && isPlayedToEnd(record, played.version)))
+    return { ...movedRecord, positionMs };
+  const percent = Math.min(100, (100 * positionMs) / calculateDurationMs(version));
+  return { ...movedRecord, positionMs, percent, completed: record.completed && percent >= COMPLETED_PERCENT };
 }
 
 function hasKey({ accountId, itemId }: ProgressRow): SQL | undefined {
