@@ -107,6 +107,9 @@ await insertVideo("movies", ["movie", "done", 1990], listParts("Done (1990)"), {
   percent: 0,
   completed: true,
 });
+const atEnd = { position_ms: 10_000, percent: 100, completed: true };
+await insertVideo("movies", ["movie", "begun", 1990], listParts("Begun (1990)"), atEnd);
+await insertVideo("movies", ["movie", "ended", 1990], listParts("Ended (1990)").reverse(), atEnd);
 await insertVideo("movies", ["movie", "yearless cd1", ""], [["Yearless-cd1.mkv", 10]], {
   position_ms: 9000,
   percent: 90,
@@ -145,6 +148,12 @@ await insertVideo(
   parents,
 );
 
+const collectionId = await insertRow("collections", {
+  ...{ account_id: accountId, public_id: "later", name: "Later", name_key: "later" },
+});
+await insertRow("collection_items", { collection_id: collectionId, item_id: echoId, position: 1 });
+await insertRow("collection_items", { collection_id: collectionId, item_id: secondId, position: 2 });
+
 await database.client.end();
 const server = await startTestServer({ DATABASE_URL: database.url });
 afterAll(async () => {
@@ -169,6 +178,8 @@ test.each([
   ["the default version was the second part", "Second", { positionMs: 15_000, percent: 75 }],
   ["a session played the second part", "Session", { positionMs: 15_000, percent: 75 }],
   ["each part was a movie", "Yearless-cd1", { positionMs: 15_000, percent: 75 }],
+  ["only the first part was finished", "Begun", { positionMs: 10_000, percent: 50, completed: false }],
+  ["the last part was finished", "Ended", { positionMs: 20_000, completed: true }],
   ["the movie was marked done", "Done", { completed: true }],
 ])("joined parts keep the position in its file when %s", async (_name, pathPart, progress) => {
   expect(await getItemOfFile(pathPart)).toMatchObject({ durationMs: 20_000, versions: [{}], progress });
@@ -194,6 +205,12 @@ test("joined and split movies keep their IDs", async () => {
     secondId,
     echoId,
   ]);
+});
+
+test("a collection has both movies of a split one, at its index", async () => {
+  const { items } = (await server.admin.get("/api/collections/later/items")).body;
+
+  expect(items.map(({ id }) => id)).toEqual([echoId, (await getItemOfFile("{tmdb-2}")).id, secondId]);
 });
 
 test("a series whose title loses its year keeps its ID", async () => {

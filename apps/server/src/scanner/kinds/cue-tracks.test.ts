@@ -129,6 +129,28 @@ test("tracks keep their items when their directory moves", async () => {
   expect(await library.getTrackIds()).toEqual(trackIds);
 });
 
+test("a collection that had the whole file has all tracks of an added sheet", async () => {
+  const library = await scanFiles(server, "music", { "Set/Set.flac": createDistinctCopy(audio) });
+  const itemIds = [(await library.getFile("Set/Set.flac")).itemId];
+  await server.admin.post("/api/collections", { id: "night", name: "Night", itemIds });
+
+  await library.write({ "Set/Set.cue": createCueSheet("Set.flac", TRACKS) });
+  await library.rescan();
+
+  const { items } = (await server.admin.get("/api/collections/night/items")).body;
+  expect(items.map(({ title }) => title)).toEqual(Object.keys(TRACKS));
+});
+
+test("the sheet of a skipped file doesn't divide the file beside it", async () => {
+  const library = await scanFiles(server, "music", {
+    "Set/Image.tak": "unread",
+    "Set/Bonus.flac": createDistinctCopy(audio),
+    "Set/Set.cue": createCueSheet("Image.wav", TRACKS),
+  });
+
+  expect(await library.getItemOfFile("Set/Bonus.flac")).toMatchObject({ title: "Bonus", durationMs: 6000 });
+});
+
 describe("a removed sheet", () => {
   async function removeSheet() {
     const library = await scanAlbum();

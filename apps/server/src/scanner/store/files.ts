@@ -21,7 +21,10 @@ export interface ScannedFile extends Pick<
   entry: FileEntry;
 }
 
-export type KnownFile = Pick<MediaFileRow, "id" | "itemId" | "contentHash" | "hasMoved" | "partGroup">;
+export type KnownFile = Pick<
+  MediaFileRow,
+  "id" | "itemId" | "contentHash" | "hasMoved" | "partGroup" | "scannerVersion"
+>;
 
 /** The rows at the paths of `files`, which are all of one root, by path. */
 export async function findKnownFiles(
@@ -29,10 +32,10 @@ export async function findKnownFiles(
   libraryId: string,
   files: ScannedFile[],
 ): Promise<Map<string, KnownFile>> {
-  const { id, itemId, relativePath, contentHash, hasMoved, partGroup } = mediaFiles;
+  const { id, itemId, relativePath, contentHash, hasMoved, partGroup, scannerVersion } = mediaFiles;
   const paths = files.map(({ entry }) => entry.path);
   const rows = await database
-    .select({ id, itemId, relativePath, contentHash, hasMoved, partGroup })
+    .select({ id, itemId, relativePath, contentHash, hasMoved, partGroup, scannerVersion })
     .from(mediaFiles)
     .where(isFoundByAnyOf(relativePath, paths, isPresentInLibrary(libraryId, files[0]?.rootPath ?? "")));
   return new Map(rows.map((row) => [row.relativePath, row]));

@@ -4,6 +4,7 @@ import type { ArtworkSource } from "../../catalog/artwork-source";
 import { inheritFromParents, summarizeChildren } from "../../catalog/derived-fields";
 import type { LibraryRow } from "../../catalog/library-schema";
 import { chapters, items, mediaFiles } from "../../catalog/schema";
+import { addSplitItemsToCollections } from "../../collections/split-entries";
 import type { Database } from "../../database/connection";
 import { relocatePositions } from "../../progress/relocate-positions";
 import { stat } from "../../storage/media-file-system";
@@ -12,6 +13,7 @@ import { isSharedKind } from "../identity/claim-items";
 import { identifyItems, type ItemNode } from "../identity/identify-items";
 import { moveProgressWithFiles } from "../identity/move-progress";
 import { separateNamesakes } from "../identity/namesakes";
+import { findSplitItems } from "../identity/split-items";
 import { nameSuccessors } from "../identity/successors";
 import type { Work } from "../works";
 import { createFileRow, type KnownFile, type ScannedFile } from "./files";
@@ -120,6 +122,7 @@ export async function storeWorks(
   );
   await storeItems(transaction, library.id, nodes);
   await nameSuccessors(transaction, abandonedItems);
+  await addSplitItemsToCollections(transaction, findSplitItems(nodes, knownFiles));
 
   const leaves = nodes.filter((node) => node.works.length > 0);
   await storeChapters(transaction, leaves);
