@@ -4,7 +4,13 @@ import { compareProviderIds, type ProviderIds } from "../../formats/provider-ids
 import { groupBy, type NonEmptyArray } from "../../utilities/group-by";
 import type { FileEntry } from "../directory-contents";
 import { isExtraFile, isExtrasDirectory } from "../naming/ignored";
-import { groupMovieParts, parseMovieName, type MovieName } from "../naming/movies";
+import {
+  areLabelsOfWorks,
+  findOwnDiscNumber,
+  groupMovieParts,
+  parseMovieName,
+  type MovieName,
+} from "../naming/movies";
 import { getStem, parseProviderIds } from "../naming/names";
 import { describeLateStart, isPartDirectory, type VersionName } from "../naming/parts";
 import { createNaturalKey, foldTitle } from "../natural-keys";
@@ -25,10 +31,17 @@ import {
   type Version,
 } from "./videos";
 
-type Location = Pick<ScanUnit, "segments" | "siblingCount">;
+type Location = Pick<ScanUnit, "segments" | "siblingCount" | "distinction">;
 
-function parseVersionName({ fileName }: VersionName, { segments, siblingCount = 1 }: Location): MovieName {
-  return parseMovieName(fileName, segments.at(-1), siblingCount);
+function parseVersionName(
+  { fileName }: VersionName,
+  { segments, siblingCount = 1, distinction }: Location,
+): MovieName {
+  const name = parseMovieName(fileName, segments.at(-1), siblingCount);
+  const discNumber = findOwnDiscNumber(name.title, segments);
+  // Namesakes are listed side by side, so their titles must differ.
+  const title = [name.title, discNumber && `Disc ${discNumber}`, distinction].filter(Boolean).join(" - ");
+  return { ...name, title };
 }
 
 /** Without a year, equal titles in different directories are different movies, as home videos often are. */
@@ -40,6 +53,31 @@ function createMovieKey(version: VersionName, location: Location): string {
     year ?? location.segments.join("/").normalize(),
     ...distinctions,
   ]);
+}
+
+/** The versions of each movie in a directory, with the text that tells it from others of its title and year. */
+function groupVersionsByMovie(
+  videos: VersionName[],
+  location: Location,
+): { versions: VersionName[]; distinction?: string }[] {
+  const getName = (version: VersionName): MovieName => parseVersionName(version, location);
+  const namesakeGroups = groupBy(videos, (version) => {
+    const { title, year } = getName(version);
+    return `${year} ${foldTitle(title)}`;
+  });
+  return [...namesakeGroups.values()].flatMap((namesakes) => {
+    if (namesakes.length === 1) return { versions: namesakes };
+    const fileNames = namesakes.map(({ fileName }) => fileName);
+    const areWorks = areLabelsOfWorks(fileNames, location.segments.at(-1));
+    const getKey = (version: VersionName): string =>
+      createMovieKey(version, location) + (areWorks ? getName(version).versionLabel : "");
+    const movies = [...groupBy(namesakes, getKey).values()];
+    return movies.map((versions) => {
+      const { versionLabel, doubtfulText } = getName(versions[0]);
+      const distinction = areWorks ? versionLabel : doubtfulText?.trim();
+      return { versions, distinction: movies.length > 1 ? distinction : undefined };
+    });
+  });
 }
 
 /** A name such as poster.jpg counts only if the movie has `ownDirectory`. */
@@ -145,14 +183,15 @@ export const movieScanner: KindScanner = {
     const allVersions = groupMovieParts(listVideoNames(listing), segments.at(-1));
     const videos = allVersions.filter(({ fileName }) => !isExtraFile(getStem(fileName)));
     const siblingCount = Math.min(videos.length, 2);
-    const movies = groupBy(videos, (version) => createMovieKey(version, { segments, siblingCount }));
+    const movies = groupVersionsByMovie(videos, { segments, siblingCount });
     const findSubtitles = indexSubtitles(listing, allVersions);
-    const isOnlyMovie = movies.size === 1;
-    for (const versions of movies.values()) {
+    const isOnlyMovie = movies.length === 1;
+    for (const { versions, distinction } of movies) {
       const stems = [...listSidecarStems(versions), ...(isOnlyMovie ? segments.slice(-1) : [])];
       yield {
         files: listVersionEntries(listing, versions),
         siblingCount,
+        distinction,
         subtitles: findSubtitles(versions, isOnlyMovie),
         sidecars: {
           ...findSidecars(listing, stems, isOnlyMovie ? listing : undefined),

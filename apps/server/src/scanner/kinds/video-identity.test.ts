@@ -45,6 +45,7 @@ describe("episodes", async () => {
     "series with different provider IDs stay apart": [["Desk [tvdbid-1]/S01E01.mkv"], ["Desk [tvdbid-2]/S01E01.mkv"]],
     "numbered parts of a miniseries are episodes": [["War/War Part 1.mkv"], ["War/War Part 2.mkv"]],
     "qualities of one episode are versions": [["Lamp/Lamp S01E01 - Dusk - 1080p.mkv", "Lamp/Lamp S01E01 - Dusk (Extended).mkv", "Lamp/Lamp.S01E01.720p.WEB-DL-GRP.mkv", "Lamp/Lamp S01E01 - SD.mkv"]],
+    "spellings of one title are versions": [["Pets/Pets S01E01 - Cat & Dog.mkv", "Pets/Pets.S01E01.Cat.and.Dog.720p.mkv", "Pets/Pets.S01E01.German.DL.720p.mkv"]],
     "directories of qualities hold versions": [["Reef/1080p/Reef - 01.mkv", "Reef/720p/Reef - 01v2.mkv"]],
     "parts are one episode": [["Dune/Dune - S01E04 - Storm - pt1.mkv", "Dune/Dune - S01E04 - Storm - pt2.mkv"]],
   });
@@ -78,10 +79,12 @@ test("a title that ends in Sample or Trailer is an episode, and a real sample is
     "Lab/Lab - S01E01 - Sample.mkv",
     "Lab/Lab.S01E02.The.New.Trailer.mkv",
     "Lab/Lab.S01E03.mkv",
+    "Lab/Lab.S01E05.The.Interview.mkv",
   ];
   const samplePaths = [
     "Lab/Lab.S01E03-sample.mkv",
     "Lab/Lab.S01E04.720p.x264-GRP.sample.mkv",
+    "Lab/Lab.S01E05.The.Interview-sample.mkv",
     "Lab/Lab-trailer.mkv",
   ];
 
@@ -100,25 +103,43 @@ describe("movies", async () => {
     "different IDs in directory names stay apart": [["Echo (2010) {tmdb-1}/Echo (2010).mkv"], ["Echo (2010) {tmdb-2}/Echo (2010).mkv", "Other/Echo (2010) [tmdbid-2].mkv"]],
     "different IDs in file names stay apart": [["Fog (2010) [imdbid-tt1].mkv"], ["Fog (2010) [imdbid-tt2].mkv"]],
     "different IDs in the NFO files of two directories stay apart": [["A/Gale (2010)/Gale (2010).mkv"], ["B/Gale (2010)/Gale (2010).mkv"]],
-    "different IDs in the NFO files of one directory stay apart": [["Haze (2010) - A.mkv"], ["Haze (2010) - B.mkv"]],
+    "different IDs in the NFO files of one directory stay apart": [["Haze (2010)/Haze (2010) - A.mkv"], ["Haze (2010)/Haze (2010) - B.mkv"]],
     "a copy that no ID assigns to one of two namesakes stays apart": [["1/Isle (2010) {tmdb-1}.mkv"], ["2/Isle (2010) {tmdb-2}.mkv"], ["3/Isle (2010).mkv"]],
     "a copy without an ID, or with another provider's, is a version": [["Jade (2010) {tmdb-1}.mkv", "4K/Jade (2010).mkv", "SD/Jade (2010) {imdb-tt9}.mkv"]],
     "home videos of one year stay apart": [["Holiday 2019 Beach.mkv"], ["Holiday 2019 Hills.mkv"]],
     "different text in brackets stays apart": [["Trip [Beach].mkv"], ["Trip [Hills].mkv", "Trip [Hills] [720p].mkv"]],
     "numbered releases stay apart": [["Planet.2006.01.Poles.1080p.mkv"], ["Planet.2006.02.Seas.1080p.mkv"]],
     "numbered sections stay apart": [["Concert (2019) - Day 1.mkv"], ["Concert (2019) - Day 2.mkv"]],
+    "bare numbers stay apart": [["Party (2016)/Party (2016) - 01.mkv"], ["Party (2016)/Party (2016) - 02.mkv"]],
+    "lettered halves stay apart": [["Mirror (1975)-a.mkv"], ["Mirror (1975)-b.mkv"]],
+    "disc directories stay apart": [["Saga (1985)/Disc 1/Saga (1985).mkv"], ["Saga (1985)/Disc 2/Saga (1985).mkv"]],
+    "a box set's disc directory holds a version": [["Box/Disc 1/Nova (1979).mkv", "Nova (1979).mkv"]],
+    "labels of free text stay apart": [["Wedding (2015) - Ceremony.mkv"], ["Wedding (2015) - Reception.mkv"]],
+    "labels of free text in a movie's own directory are versions": [["Moor (2015)/Moor (2015) - Colour.mkv", "Moor (2015)/Moor (2015) - Monochrome.mkv"]],
+    "edition tags of free text are versions": [["Pike (1979) {edition-Redux}.mkv", "Pike (1979) {edition-Roadshow}.mkv"]],
+    "sequels in a box set's directory are no parts": [["Don Trilogy (1972-1990) 1080p/Don Part 2.mkv"], ["Don Trilogy (1972-1990) 1080p/Don Part 3.mkv"]],
+    "reissues and sound formats are versions": [["Heat 1995.mkv", "Heat 1995 Criterion 1080p.mkv", "Heat 1995 25th Anniversary Edition.mkv", "Heat 1995 German DL 720p.mkv", "Heat 1995 AC3 5.1.mkv"]],
     "titles with a part number are movies": [["War Part 1 (2013).mkv"], ["War Part 2 (2013).mkv"], ["Sand Part 1.mkv"], ["Sand Part 2.mkv"]],
     "a second part in another directory is no version": [["X/Kite (2001) cd1.mkv"], ["Y/Kite (2001) cd2.mkv"]],
     "editions and releases are versions": [["Lake 1979.mkv", "Lake 1979 Extended.mkv", "Lake.1979.GERMAN.1080p.BluRay-GRP.mkv", "Lake 1979 FRENCH 720p.mkv", "Lake (1979) - Television.mkv"]],
   }, {
     "A/Gale (2010)/movie.nfo": createNfo("Gale", 1),
     "B/Gale (2010)/movie.nfo": "https://www.themoviedb.org/movie/2-gale",
-    "Haze (2010) - A.nfo": createNfo("First Haze", 1),
-    "Haze (2010) - B.nfo": createNfo("Second Haze", 2),
+    "Haze (2010)/Haze (2010) - A.nfo": createNfo("First Haze", 1),
+    "Haze (2010)/Haze (2010) - B.nfo": createNfo("Second Haze", 2),
+  });
+
+  test.each([
+    ["Concert (2019) - Day 2.mkv", "Concert - Day 2"],
+    ["Holiday 2019 Hills.mkv", "Holiday - Hills"],
+    ["Saga (1985)/Disc 2/Saga (1985).mkv", "Saga - Disc 2"],
+    ["Wedding (2015) - Reception.mkv", "Wedding - Reception"],
+  ])("the title of %s tells it from its neighbour", async (path, title) => {
+    expect(await library.getItemOfFile(path)).toMatchObject({ title });
   });
 
   test("each namesake in one directory is described by its own NFO", async () => {
-    expect((await library.getItemOfFile("Haze (2010) - B.mkv")).title).toBe("Second Haze");
+    expect((await library.getItemOfFile("Haze (2010)/Haze (2010) - B.mkv")).title).toBe("Second Haze");
   });
 });
 

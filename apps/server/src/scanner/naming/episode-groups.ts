@@ -31,13 +31,15 @@ export function isEpisodeExtra(
   sameEpisodeNames: EpisodeName[],
 ): boolean {
   if (!isExtraFile(getStem(fileName))) return false;
-  const hasExtraTitle = ({ title = "" }: EpisodeName): boolean => EXTRA_TITLE_PATTERN.test(title);
+  // "The Interview" is another title than "The Interview-sample".
+  const hasExtraTitle = ({ title = "" }: EpisodeName): boolean =>
+    EXTRA_TITLE_PATTERN.test(title) && !name.title?.startsWith(`${title}-`);
   const isNumbered = name.episodeNumber !== undefined || name.airDate !== undefined;
   return !isNumbered || !sameEpisodeNames.every(hasExtraTitle);
 }
 
 function foldWords(text: string | undefined): string {
-  return normalizeSearchText(removeEditionWords(text ?? ""));
+  return normalizeSearchText(removeEditionWords(text ?? "").replace(/ and /gi, " & "));
 }
 
 /** True if each of `texts` is the start of the longest, as when some names lack the title or shorten it. */

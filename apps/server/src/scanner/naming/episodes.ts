@@ -38,7 +38,7 @@ const EPISODE_PATTERNS = [
   String.raw`第(?<episode>\d{1,4}${FRACTION})[話话集]`,
   String.raw`(?<![\p{L}\p{N}[(])(?<date>${YEAR}(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01]))(?=(?:\d{4}|\d{6})?(?!\d))`,
   String.raw`^(?<episode>0\d{1,2}${FRACTION})(?:-(?<last>\d{1,3}))?(?![\p{L}\p{N}])`,
-  String.raw`(?:\ss(?<season>\d{1,2}))?\s-\s(?<episode>(?:\d{1,3}|[01][0-8]\d\d)${FRACTION})(?:-(?<last>\d{1,4}))?(?:v\d)?(?=\s*(?:$|[-[(]))`,
+  String.raw`(?:\ss(?<season>\d{1,2}))?\s-\s(?<episode>(?:\d{1,3}|(?:0\d|1[0-8])\d\d)${FRACTION})(?:-(?<last>\d{1,4}))?(?:v\d)?(?:\send)?(?=\s*(?:$|[-[(]))`,
   String.raw`^(?<episode>\d{1,3}${FRACTION})(?:-(?<last>\d{1,3}))?(?![\p{L}\p{N}])`,
   String.raw`(?:\s|\bpart\s?)(?<episode>\d{1,3}${FRACTION})(?:v\d)?(?=\s*(?:$|[-[(]|\d{3,4}p|hdtv))`,
 ].map((pattern) => new RegExp(pattern, "iu"));

@@ -5,6 +5,7 @@ import {
   getStem,
   parseVideoName,
   removeEditionWords,
+  splitDiscNumber,
   splitReleaseDetails,
   trimSeparators,
   YEAR,
@@ -15,8 +16,11 @@ import { groupParts, type VersionName } from "./parts";
 const GENERIC_NAME_PATTERN =
   /^(movie|film|video|main|feature|title|(cd|dis[ck]|part))?[\s_t]*\d{0,2}$|^0{3}\d\d$/i;
 const BRACKETED_YEAR_PATTERN = new RegExp(String.raw`[([]${YEAR}[)\]]`);
+const EDITION_TAG_PATTERN = /\{edition-([^}]+)\}/i;
 const NUMBERED_SECTION_PATTERN =
-  /\b(?:cd|dis[ck]|part|pt|teil|vol(?:ume)?|chapter|ep(?:isode)?|act|day|night|side|tape)[\s._-]*(?:\d+|[a-d]|[ivx]+|one|two|three)\b/i;
+  /\b(?:cd|dis[ck]|part|pt|teil|vol(?:ume)?|chapter|ep(?:isode)?|act|day|night|side|tape)[\s._-]*(?:\d+|[a-d]|[ivx]+|one|two|three)\b|\b\d\d?\s?of\s?\d\d?\b/i;
+/** All of a label such as "- 02", "(2)" or "-b", or the start of "- 02 - Speeches". */
+const BARE_SECTION_PATTERN = /^[\s-]*(?:\d\d?|\(\d\d?\))(?=\s*$| - )|^-[a-d]$/;
 
 export interface MovieName {
   title: string;
@@ -28,7 +32,8 @@ export interface MovieName {
 
 /** A label with a running number names a section of a work, and not a version of the whole. */
 function findNumberedSection(label: string | undefined): string | undefined {
-  return NUMBERED_SECTION_PATTERN.exec(label ?? "")?.[0];
+  const section = NUMBERED_SECTION_PATTERN.exec(label ?? "") ?? BARE_SECTION_PATTERN.exec(label ?? "");
+  return section ? trimSeparators(section[0]) : undefined;
 }
 
 /** A label follows a year in brackets, and a release name has tags. Other text after a title is doubtful. */
@@ -40,12 +45,13 @@ function findDoubtfulText(stem: string, { year, suffix }: TitleAndYear): string 
   // The title of "Holiday [Beach]" lacks the brackets.
   const bracketedText =
     year === undefined ? /\[[^\]]*\]\s*$/.exec(splitReleaseDetails(cleanVideoName(stem))[0]) : null;
-  const words = bracketedText?.[0] ?? (details ? text.replace(/\b[A-Z]{2,}\b/g, " ") : text);
+  const words =
+    bracketedText?.[0] ?? (details ? removeEditionWords(text).replace(/\b[A-Z]{2,}\b/g, " ") : text);
   return removeEditionWords(words.replace(/[[\]()]/g, " ")) || undefined;
 }
 
 function createVersionLabel(stem: string, suffix: string): string | undefined {
-  const edition = /\{edition-([^}]+)\}/i.exec(stem)?.[1];
+  const edition = EDITION_TAG_PATTERN.exec(stem)?.[1];
   if (edition) return edition.normalize().trim();
   // The tail of a release name lists codecs and a group, which the version's own fields say better.
   const label = /^\s*[-–[]/.test(suffix) ? suffix : splitReleaseDetails(suffix)[0];
@@ -98,13 +104,37 @@ export function parseMovieName(
   return { ...directoryMovie, versionLabel, doubtfulText: findNumberedSection(versionLabel) };
 }
 
+/** The number of the disc directory that holds a part of `title`, as "Title (1985)/Disc 2" and "Title (1985) CD2" do. */
+export function findOwnDiscNumber(title: string, directories: string[]): number | undefined {
+  const disc = splitDiscNumber(directories.at(-1) ?? "");
+  if (disc.discNumber === undefined) return undefined;
+  const owner = parseVideoName(disc.title || (directories.at(-2) ?? ""));
+  return normalizeSearchText(owner.title) === normalizeSearchText(title) ? disc.discNumber : undefined;
+}
+
+/**
+ * True if the labels of `fileNames`, which have one title and year, name different works, as "Ceremony" and "Reception"
+ * do: none is absent or describes an edition. In a movie's own directory, any label is that of a version.
+ */
+export function areLabelsOfWorks(fileNames: string[], directoryName = ""): boolean {
+  if (isMovieDirectory(directoryName, parseVideoName(directoryName))) return false;
+  return fileNames.map(getStem).every((stem) => {
+    const label = createVersionLabel(stem, parseVideoName(stem).suffix);
+    return (
+      label && !EDITION_TAG_PATTERN.test(stem) && removeEditionWords(splitReleaseDetails(label)[0]) === label
+    );
+  });
+}
+
 /** "Dune Part 1" and "Dune Part 2" are two movies, unless a year or a movie's own directory precedes the marker. */
 export function groupMovieParts(names: string[], directoryName: string | undefined): VersionName[] {
-  const isInMovieDirectory =
-    directoryName !== undefined && isMovieDirectory(directoryName, parseVideoName(directoryName));
+  const directory = parseVideoName(directoryName ?? "");
+  const isInOwnDirectory = (prefix: string): boolean =>
+    isMovieDirectory(directoryName ?? "", directory) &&
+    ["", normalizeSearchText(directory.title)].includes(normalizeSearchText(prefix));
   const versions = groupParts(names, ({ prefix, mayBeTitle }) => {
     if (prefix === "" && directoryName === undefined) return false;
-    return !mayBeTitle || isInMovieDirectory || parseVideoName(prefix).year !== undefined;
+    return !mayBeTitle || isInOwnDirectory(prefix) || parseVideoName(prefix).year !== undefined;
   });
   // "Film (2001)/cd1.avi" has no name of its own.
   return versions.map((version) =>

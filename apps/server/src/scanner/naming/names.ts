@@ -8,8 +8,11 @@ const PROVIDER_TAG_PATTERN = new RegExp(
   "gi",
 );
 /** Words that tell versions of one video apart, but that a title may have too. */
-const EDITION_WORD_PATTERN =
-  /\b(?:sd|f?hd|3d|dvd|vhs|web|imax|proper|repack|extended|remastered|restored|uncut|theatrical|original|final|special|dubbed|subbed|cut|edition|version|copy|v\d)\b/gi;
+const EDITION_WORD_PATTERN = new RegExp(
+  String.raw`\b(?:sd|f?hd|3d|h?sbs|dvd|vhs|web|imax|proper|repack|internal|extended|remastered|restored|uncut|theatrical|original|final|special|dubbed|subbed|cut|edition|version|copy|v\d` +
+    String.raw`|criterion|ultimate|(?:collector|director)'?s|\d+th anniversary|(?:german|french|italian|spanish) dl|(?:e?ac3|aac|dts)(?: ?[257][ .][01])?)\b`,
+  "gi",
+);
 const BRACKETED_YEAR_PATTERN = new RegExp(String.raw`^(.+?)\s*[([](${YEAR})(?:[-–]\d{0,4})?[)\]](.*)$`, "s");
 const BARE_YEAR_PATTERN = new RegExp(String.raw`(?<=\S[\s.])(${YEAR})(?=[\s.]|$)`, "g");
 /** Words that describe a release. Ordinary words, such as "web" or "proper", count only beside another. */

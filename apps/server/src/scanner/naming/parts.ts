@@ -2,7 +2,7 @@ import { groupBy, type NonEmptyArray } from "../../utilities/group-by";
 import { getExtension, getStem, YEAR } from "./names";
 
 const PART_PATTERN =
-  /(?:^|[\s._-]+|(?=[([]))[([]?(?<word>cd|dis[ck]|dvd(?![59])|part|pt)(?<gap>[\s._-]*)(?<number>0?[1-9]|[1-9]\d)(?:[\s._]*of[\s._]*(?<count>\d{1,2}))?[)\]]?(?![\p{L}\p{N}])/giu;
+  /(?:^|[\s._-]+|(?=[([]))[([]?(?<word>cd|dis[ck]|dvd(?![59])|part|pt|(?=\d\d?[\s._]*of[\s._]*\d))(?<gap>[\s._-]*)(?<number>0?[1-9]|[1-9]\d)(?:[\s._]*of[\s._]*(?<count>\d{1,2}))?[)\]]?(?![\p{L}\p{N}])/giu;
 const PART_DIRECTORY_PATTERN = /^cd[\s._-]*(0?[1-9])$/i;
 const YEAR_PATTERN = new RegExp(String.raw`(?<!\d)${YEAR}(?![\dpx])`);
 
@@ -34,7 +34,7 @@ export function isPartDirectory(name: string): boolean {
   return PART_DIRECTORY_PATTERN.test(name);
 }
 
-/** Reads "Film-cd1.avi", "Film.2001.part2.XviD.avi" and "CD1/Film.avi". */
+/** Reads "Film-cd1.avi", "Film.2001.part2.XviD.avi", "Film 1of2.avi" and "CD1/Film.avi". */
 export function parsePartName(name: string): PartName | undefined {
   const stem = getStem(name);
   const extension = getExtension(name);

@@ -7,6 +7,8 @@ test.each([
   ["Show/[G] Show - 02 [1080p][E7C1D2F0].mkv", { episodeNumber: 2 }],
   ["Show/[G]_Show_-_02_(E12AB34F).mkv", { episodeNumber: 2 }],
   ["Show/Season 1/[G] Show - 101 [720p].mkv", { seasonNumber: 1, episodeNumber: 101 }],
+  ["Show/Show - 0999.mkv", { episodeNumber: 999 }],
+  ["Show/[G] Show - 12 END [720p].mkv", { episodeNumber: 12, title: undefined }],
   ["Show/Show [S01E01-E02].mkv", { episodeNumber: 1, lastEpisodeNumber: 2 }],
   ["Show/Show - S01E10.5 - Recap.mkv", { episodeNumber: 10.5, title: "Recap" }],
   ["Show/Show.S01E10.5.1080p.WEB-DL.mkv", { episodeNumber: 10.5 }],
@@ -46,6 +48,7 @@ test.each([
   ],
   [["Film (2001) - Part 1.mkv", "Film (2001) - Part 2.mp4"], ["Film (2001).mkv: 2"]],
   [["Film (Disc 1 of 2).mkv", "Film (Disc 2 of 2).mkv"], ["Film.mkv: 2"]],
+  [["Film (2001) 1of2.mkv", "Film (2001) 2of2.mkv"], ["Film (2001).mkv: 2"]],
   [["Film-part1.mkv", "Film-part2.mkv"], ["Film.mkv: 2"]],
   [
     ["Film cd1.avi", "Film cd1.mkv", "Film cd2.avi", "Film cd2.mkv"],
