@@ -254,6 +254,8 @@ test("a merge knows every column that references an item", async () => {
   expect(rows.map(({ name }) => name).sort()).toEqual([
     "chapters.item_id",
     "collection_items.item_id",
+    "download_preparations.item_id",
+    "downloaded_items.item_id",
     "edition_links.audiobook_id",
     "edition_links.ebook_id",
     "item_aliases.item_id",

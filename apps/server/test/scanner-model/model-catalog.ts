@@ -79,6 +79,7 @@ export class ModelCatalog {
       sequenceNumber: 0,
       clientSessionStartedAt,
       lastItemId: itemId,
+      deviceName: null,
     };
     await writeRecord(database, { accountId, itemId }, session, createPosition({ percent: 50, locator }));
     await database
