@@ -15,6 +15,7 @@ interface Variant {
 
 const VARIANTS = {
   phone: { suffix: "" },
+  lightPhone: { suffix: "-light", appOptions: { colorScheme: "light" } },
   smallPhone: { suffix: "-small", appOptions: { device: "smallPhone", colorScheme: "light" } },
   largeText: { suffix: "-large-text", appOptions: { device: "largeTextPhone" } },
   longTitles: { suffix: "-long-titles", editResponses: lengthenTitles },

@@ -8,7 +8,7 @@ import type { TestServer } from "./test-server";
 
 const REQUEST_TIMEOUT_MS = 8000;
 /** A phone keeps artwork in its own cache while it is offline. */
-const PATHS_EXCEPT_ARTWORK = /\/api\/(?!.*(artwork|backdrop))/;
+export const PATHS_EXCEPT_ARTWORK = /\/api\/(?!.*(artwork|backdrop))/;
 
 export interface Screen {
   /** The start of each picture's file name. */

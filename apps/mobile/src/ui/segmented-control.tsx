@@ -12,6 +12,8 @@ import { radii, spacing } from "./tokens";
 interface Segment<Value> {
   value: Value;
   label: string;
+  /** A second line. */
+  description?: string;
   accessibilityLabel?: string;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
@@ -43,7 +45,7 @@ export function SegmentedControl<Value extends string | number>({
           <Pressable
             key={option.value}
             role="radio"
-            label={option.accessibilityLabel ?? option.label}
+            label={option.accessibilityLabel ?? [option.label, option.description].filter(Boolean).join(", ")}
             aria-checked={isSelected}
             compactSize={36}
             focusRadius={radii.still}
@@ -58,16 +60,26 @@ export function SegmentedControl<Value extends string | number>({
             ]}
           >
             {option.icon && <Icon icon={option.icon} size={15} color={color} />}
-            <CompactText
-              variant="label"
-              weight={isSelected ? "semibold" : "medium"}
-              color={color}
-              align="center"
-
-              style={styles.label}
-            >
-              {option.label}
-            </CompactText>
+            <View style={[styles.texts, option.description !== undefined && styles.twoLines]}>
+              <CompactText
+                variant="label"
+                weight={isSelected ? "semibold" : "medium"}
+                color={color}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </CompactText>
+              {option.description !== undefined && (
+                <CompactText
+                  variant="caption"
+                  color={isSelected ? "textInverse" : "textSecondary"}
+                  align="center"
+                >
+                  {option.description}
+                </CompactText>
+              )}
+            </View>
             {option.trailingIcon && (
               <Icon icon={option.trailingIcon} size={14} color={color} strokeWidth={2.2} />
             )}
@@ -91,5 +103,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.still,
   },
   equalWidth: { flexBasis: 0 },
-  label: { flexShrink: 1, fontSize: 14 },
+  texts: { flexShrink: 1 },
+  twoLines: { paddingVertical: 7 },
+  label: { fontSize: 14 },
 });

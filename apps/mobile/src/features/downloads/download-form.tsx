@@ -18,7 +18,7 @@ import { Sheet } from "../../ui/sheet";
 import { Caption, Footnote, Overline, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
-import type { DownloadScope } from "./download-scopes";
+import { describeScope, type DownloadScope } from "./download-scopes";
 import { getSizeBytes, listQualityOptions } from "./quality-options";
 import { QualityRow } from "./quality-row";
 import { StorageBar } from "./storage-bar";
@@ -45,7 +45,7 @@ function describeTracks({
   const tracks = [audioLanguageName && `${audioLanguageName} audio`, names.length > 0 && subtitleText].filter(
     Boolean,
   );
-  return tracks.length > 0 ? `With ${tracks.join(", and ")}` : "";
+  return tracks.length > 0 ? `With ${tracks.join(names.length === 2 ? ", and " : " and ")}` : "";
 }
 
 interface DownloadFormProps {
@@ -115,7 +115,11 @@ export function DownloadForm({ scopes, versionId, ...heading }: DownloadFormProp
       {scopes.length > 1 && (
         <SegmentedControl
           label="What to download"
-          options={scopes.map(({ label }, value) => ({ value, label }))}
+          options={scopes.map((scope, value) => ({
+            value,
+            label: scope.label,
+            description: describeScope(scope),
+          }))}
           value={scopeIndex}
           onChange={setScopeIndex}
         />
@@ -143,7 +147,13 @@ export function DownloadForm({ scopes, versionId, ...heading }: DownloadFormProp
             <Text variant="label">{formatSize(freeBytes)} free</Text>
             {option && <Footnote>{formatSize(freeBytes - sizeBytes)} left afterwards</Footnote>}
           </View>
-          <StorageBar segments={[{ color: colors.accent, sizeBytes }]} freeBytes={freeBytes - sizeBytes} />
+          <StorageBar
+            segments={[
+              { color: colors.textTertiary, sizeBytes: sumFileBytes(entries) },
+              { color: colors.accent, sizeBytes },
+            ]}
+            freeBytes={freeBytes - sizeBytes}
+          />
         </View>
       )}
     </Sheet>

@@ -3,7 +3,7 @@ import type { Item } from "@mantel/contract/items";
 import type { DownloadStore } from "../../data/downloads/download-store";
 import { NEXT_EPISODE_COUNT, selectNextEpisodes, type EpisodeRule } from "../../data/downloads/episode-rules";
 import { QUALITIES } from "../../data/playback-preferences";
-import { getKindLabel } from "../../items/item-text";
+import { formatKindCount, getKindLabel } from "../../items/item-text";
 import { KINDS } from "../../items/kinds";
 
 /** One choice of what to download for the sheet's item. */
@@ -12,6 +12,24 @@ export interface DownloadScope {
   estimates: DownloadEstimates;
   /** Set for the scope that refills as episodes are watched. */
   rule?: Omit<EpisodeRule, "quality">;
+}
+
+/** "Episodes 3 to 5", "8 episodes" or "Ebook and audiobook". */
+export function describeScope({ estimates, rule }: DownloadScope): string {
+  const items = estimates.map(({ item }) => item);
+  const [firstItem] = items;
+  const lastItem = items.at(-1);
+  if (!firstItem || !lastItem) return "";
+  if (items.length === 1) return firstItem.title;
+  if (items.length === 2 && firstItem.kind !== lastItem.kind)
+    return `${getKindLabel(firstItem.kind)} and ${getKindLabel(lastItem.kind).toLowerCase()}`;
+  const isEpisodeRange =
+    rule !== undefined &&
+    firstItem.parentId === lastItem.parentId &&
+    (lastItem.episodeNumber ?? 0) - (firstItem.episodeNumber ?? 0) === items.length - 1;
+  return isEpisodeRange
+    ? `Episodes ${firstItem.episodeNumber} to ${lastItem.episodeNumber}`
+    : formatKindCount(items.length, firstItem.kind);
 }
 
 function listEpisodeScopes(item: Item, episodes: DownloadEstimates): DownloadScope[] {

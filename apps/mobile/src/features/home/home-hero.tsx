@@ -6,10 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AddToCollectionButton } from "../../items/actions/add-to-collection-button";
 import { getStartButton, useStartItem } from "../../items/actions/start-item";
 import { ItemArtwork } from "../../items/cards/item-card";
+import { DownloadedMark, useIsAvailableOffline } from "../../items/downloads/offline-marks";
 import { BackdropHero, HeroFrame } from "../../items/heroes/backdrop-hero";
 import { chooseTitleVariant } from "../../items/heroes/title-size";
 import { openItem } from "../../items/item-navigation";
-import { formatFacts } from "../../items/item-text";
+import { formatFacts, joinMetadataFields } from "../../items/item-text";
 import { ASPECT_RATIOS, KINDS, LIBRARY_KIND_LABELS } from "../../items/kinds";
 import { Button, IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
@@ -81,6 +82,7 @@ function StartButton({ item, size }: { item: Item; size: "medium" | "large" }): 
 }
 
 function PhoneHeroPage({ item }: { item: Item }): ReactNode {
+  const isAvailableOffline = useIsAvailableOffline(item.id);
   const { top } = useSafeAreaInsets();
   return (
     <BackdropHero
@@ -101,7 +103,12 @@ function PhoneHeroPage({ item }: { item: Item }): ReactNode {
       >
         {item.title}
       </Text>
-      <Footnote numberOfLines={1}>{formatFacts(item)}</Footnote>
+      <View style={styles.facts}>
+        {isAvailableOffline && <DownloadedMark size={15} />}
+        <Footnote numberOfLines={1} style={styles.factsText}>
+          {joinMetadataFields(isAvailableOffline && "Downloaded", formatFacts(item))}
+        </Footnote>
+      </View>
       <View style={styles.actions}>
         <StartButton item={item} size="medium" />
         <AddToCollectionButton item={item} label={`Add ${item.title} to a collection`} />
@@ -115,13 +122,14 @@ function TabletHeroPage({ item }: { item: Item }): ReactNode {
   const { top } = useSafeAreaInsets();
   const { isWideLandscape } = useLayout();
   const kindLabel = LIBRARY_KIND_LABELS[KINDS[item.kind].libraryKind];
+  const overline = useIsAvailableOffline(item.id) ? "Downloaded" : `New in ${kindLabel}`;
   return (
     <BackdropHero
       item={item}
       image={item.backdropUrl ? "backdrop" : "cover"}
       height={isWideLandscape ? HERO_HEIGHT : top + PORTRAIT_TABLET_HERO_HEIGHT}
     >
-      <ItemSpotlight item={item} overline={`New in ${kindLabel}`} titleLineCount={2} />
+      <ItemSpotlight item={item} overline={overline} titleLineCount={2} />
       <View style={[styles.actions, styles.tabletActions]}>
         <StartButton item={item} size="large" />
         <Button
@@ -139,6 +147,8 @@ function TabletHeroPage({ item }: { item: Item }): ReactNode {
 
 const styles = StyleSheet.create({
   cover: { alignItems: "center", paddingVertical: spacing.md },
+  facts: { flexDirection: "row", alignItems: "center", gap: 6 },
+  factsText: { flexShrink: 1 },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -11,6 +11,7 @@ import { DownloadButton } from "../../items/downloads/download-button";
 import { openAddToCollection } from "../../items/item-navigation";
 import { formatRemaining, getResumeFraction } from "../../items/item-text";
 import { Button, IconButton } from "../../ui/button";
+import { useIsCompactLayout } from "../../ui/layout";
 import { ProgressBar } from "../../ui/progress-bar";
 import { Footnote } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
@@ -37,16 +38,20 @@ export function StartActions({ item, versionId }: { item: Item; versionId?: stri
 
 export function MusicActions({ item }: { item: Item }): ReactNode {
   const startItem = useStartItem();
+  const isCompactLayout = useIsCompactLayout();
+  const shuffleAction = {
+    label: "Shuffle",
+    icon: Shuffle,
+    onPress: () => startItem(item, { shuffle: true }),
+  };
   return (
     <ActionRow>
       <Button {...getStartButton(item)} onPress={() => startItem(item)} fillsRow />
-      <Button
-        label="Shuffle"
-        icon={Shuffle}
-        variant="secondary"
-        onPress={() => startItem(item, { shuffle: true })}
-        fillsRow
-      />
+      {isCompactLayout ? (
+        <IconButton {...shuffleAction} size={50} />
+      ) : (
+        <Button {...shuffleAction} variant="secondary" fillsRow />
+      )}
       <AddToQueueButton item={item} />
       <DownloadButton item={item} size={50} />
     </ActionRow>

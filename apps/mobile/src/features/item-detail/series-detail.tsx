@@ -1,4 +1,3 @@
-import type { Item } from "@mantel/contract/items";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,42 +7,19 @@ import { useDoneAction } from "../../items/actions/done-action";
 import { getStartButton, useItemWithCredits, useStartItem } from "../../items/actions/start-item";
 import { RowsSkeleton } from "../../items/cards/card-skeletons";
 import { PagedList } from "../../items/cards/paged-list";
-import { DownloadButton } from "../../items/downloads/download-button";
-import { formatEpisodeCode, formatLength, isCompleted, joinMetadataFields } from "../../items/item-text";
+import { formatEpisodeCode, isCompleted } from "../../items/item-text";
 import { ASPECT_RATIOS } from "../../items/kinds";
 import type { DetailProps } from "../../items/states/detail-loader";
 import { Button, IconButton } from "../../ui/button";
 import { ChipRow, RadioChips } from "../../ui/chip";
 import { useLayout } from "../../ui/layout";
 import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
-import { Footnote } from "../../ui/text";
 import { radii, spacing } from "../../ui/tokens";
 import { ActionRow, DetailBody, DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
 import { EpisodeRow } from "./episode-row";
 import { PhoneOverview } from "./overview";
-
-/** With all of its `episodes` loaded, the count follows their progress on this device. */
-function SeasonSummary({ season: storedSeason, episodes }: { season: Item; episodes: Item[] }): ReactNode {
-  const season =
-    episodes.length === storedSeason.childCount
-      ? { ...storedSeason, unwatchedCount: episodes.filter((episode) => !isCompleted(episode)).length }
-      : storedSeason;
-  const { gutter } = useLayout();
-  const getDoneAction = useDoneAction();
-  const { label, onPress } = getDoneAction(season);
-  const { unwatchedCount, childCount } = season;
-  const isPartlyWatched = unwatchedCount !== null && unwatchedCount > 0 && unwatchedCount < childCount;
-  return (
-    <View style={[styles.seasonSummary, { paddingHorizontal: gutter }]}>
-      <Footnote style={styles.seasonFacts}>
-        {joinMetadataFields(formatLength(season), isPartlyWatched && `${unwatchedCount} left`)}
-      </Footnote>
-      <Button label={label} variant="text" onPress={onPress} style={styles.seasonAction} />
-      <DownloadButton item={season} style={styles.seasonDownload} />
-    </View>
-  );
-}
+import { SeasonSummary } from "./season-summary";
 
 export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
   const { cardWidths, isWideLandscape } = useLayout();
@@ -130,14 +106,4 @@ const styles = StyleSheet.create({
   seasons: { paddingTop: spacing.sm },
   /** The height of the chips and the summary, so that the episodes stay in place when they arrive. */
   reservedSeasons: { minHeight: 100 },
-  seasonSummary: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    marginTop: -spacing.xs,
-  },
-  seasonFacts: { flexGrow: 1 },
-  seasonDownload: { marginLeft: spacing.sm, marginRight: -spacing.sm },
-  seasonAction: { flexShrink: 1, marginHorizontal: -spacing.sm },
 });

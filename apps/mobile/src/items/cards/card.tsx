@@ -2,9 +2,10 @@ import { createContext, use, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHasLargeText } from "../../ui/layout";
 import { FocusRing, Pressable } from "../../ui/pressable";
-import { Caption, Text } from "../../ui/text";
+import { Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
+import { DownloadedMark, UnavailableBadge } from "../downloads/offline-marks";
 import { UNAVAILABLE_STYLE } from "../downloads/unavailable-style";
 import { REFUSAL_STATUS, RefusalBadge } from "../playback/refusal-badge";
 
@@ -22,6 +23,8 @@ interface CardProps {
   hasRefusal?: boolean;
   /** Dims the card: it can't be played without the server. */
   isUnavailable?: boolean;
+  /** Marks the caption: it plays although the server is unreachable. */
+  isAvailableOffline?: boolean;
   width: number;
   radius?: number;
   titleLineCount?: number;
@@ -41,6 +44,7 @@ export function Card({
   status,
   hasRefusal,
   isUnavailable,
+  isAvailableOffline,
   width,
   radius = radii.poster,
   titleLineCount = 1,
@@ -72,6 +76,7 @@ export function Card({
         <>
           <View>
             <View style={isUnavailable && UNAVAILABLE_STYLE}>{children}</View>
+            {isUnavailable && !hasRefusal && <UnavailableBadge style={styles.badge} />}
             {hasRefusal && (
               <ThemeProvider name="artwork">
                 <RefusalBadge size={24} style={styles.badge} />
@@ -88,9 +93,17 @@ export function Card({
             >
               {title}
             </Text>
-            <Caption numberOfLines={1} align={align}>
-              {subtitle || " "}
-            </Caption>
+            <View style={[styles.subtitle, isCentered && styles.centered]}>
+              {isAvailableOffline && <DownloadedMark />}
+              <Text
+                variant="caption"
+                color={isUnavailable ? "textTertiary" : "textSecondary"}
+                numberOfLines={1}
+                style={styles.subtitleText}
+              >
+                {isUnavailable ? "Not downloaded" : subtitle || " "}
+              </Text>
+            </View>
           </View>
         </>
       )}
@@ -100,5 +113,8 @@ export function Card({
 
 const styles = StyleSheet.create({
   caption: { paddingTop: spacing.sm },
+  subtitle: { flexDirection: "row", alignItems: "center", gap: 5 },
+  subtitleText: { flexShrink: 1 },
+  centered: { justifyContent: "center" },
   badge: { position: "absolute", top: 5, right: 5 },
 });

@@ -10,6 +10,7 @@ import { calculateCardGradient } from "../../ui/tint";
 import { radii } from "../../ui/tokens";
 import { Artwork, BookCover, hasJacket } from "../artwork/artwork";
 import { ProgressOverlay } from "../artwork/artwork-overlays";
+import { useIsAvailableOffline } from "../downloads/offline-marks";
 import { openItem, useItemNavigation } from "../item-navigation";
 import { formatCardSubtitle, isCompleted } from "../item-text";
 import { ASPECT_RATIOS, hasPortrait, KINDS } from "../kinds";
@@ -75,6 +76,7 @@ export const ItemCard = memo(function ItemCard({
       subtitle={subtitle ?? formatCardSubtitle(item)}
       hasRefusal={hasRefusal}
       isUnavailable={useIsUnavailable(item.id)}
+      isAvailableOffline={useIsAvailableOffline(item.id)}
       status={!isBook && isCompleted(item) ? "Watched" : undefined}
       width={width}
       radius={radius}

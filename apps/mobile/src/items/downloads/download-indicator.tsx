@@ -1,5 +1,4 @@
 import type { LucideIcon } from "lucide-react-native";
-import ArrowDown from "lucide-react-native/icons/arrow-down";
 import Clock from "lucide-react-native/icons/clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Download from "lucide-react-native/icons/download";
@@ -23,6 +22,7 @@ import { Icon } from "../../ui/icon";
 import { useTheme } from "../../ui/theme";
 import type { DownloadStatus } from "./download-status";
 import { STATUS_COLORS } from "./download-text";
+import { DownloadedMark } from "./offline-marks";
 
 const SIZE = 28;
 const STROKE_WIDTH = 2.2;
@@ -32,8 +32,7 @@ const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: "none", strokeWidth:
 const DASH_COUNT = 10;
 const ROTATION_DURATION_MS = 4000;
 
-const ICONS: Record<DownloadStatus["type"], LucideIcon> = {
-  none: Download,
+const ICONS: Record<Exclude<DownloadStatus["type"], "none" | "complete">, LucideIcon> = {
   queued: Clock,
   paused: Pause,
   waitingForWifi: Wifi,
@@ -41,7 +40,6 @@ const ICONS: Record<DownloadStatus["type"], LucideIcon> = {
   preparing: Server,
   transferring: Square,
   failed: RotateCw,
-  complete: ArrowDown,
 };
 
 function RotatingRing({ color }: { color: string }): ReactNode {
@@ -88,13 +86,7 @@ export function DownloadIndicator({ status }: { status: DownloadStatus }): React
   const colorName = STATUS_COLORS[type];
   const color = useTheme().colors[colorName];
   if (type === "none") return <Icon icon={Download} />;
-  if (type === "complete") {
-    return (
-      <View aria-hidden style={[styles.frame, styles.disc, { backgroundColor: color }]}>
-        <Icon icon={ICONS[type]} size={15} color="textInverse" strokeWidth={2.6} />
-      </View>
-    );
-  }
+  if (type === "complete") return <DownloadedMark size={24} />;
   const isFilled = type === "transferring" || type === "paused";
   return (
     <View aria-hidden style={styles.frame}>
@@ -116,6 +108,5 @@ export function DownloadIndicator({ status }: { status: DownloadStatus }): React
 
 const styles = StyleSheet.create({
   frame: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center" },
-  disc: { width: 24, height: 24, borderRadius: 12 },
   fromTop: { transform: [{ rotate: "-90deg" }] },
 });
