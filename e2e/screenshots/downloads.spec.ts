@@ -21,6 +21,13 @@ const DOWNLOADED_ITEMS = [
 
 const getSheetButton = (page) => page.getByRole("dialog").getByRole("button", { name: /^Download/ });
 
+/** One at a time, because the server limits an account's concurrent searches. */
+async function findItems(server, entries) {
+  const items = [];
+  for (const [kind, title] of entries) items.push(await server.findItem(kind, title));
+  return items;
+}
+
 async function openSheet(page, title) {
   await pressButton(page, `Download ${title}`);
   await getSheetButton(page).waitFor();
@@ -42,7 +49,7 @@ async function scrollDown(page, distance) {
 
 /** Starts the app on a collection of every kind, and downloads it. Ends on Downloads. */
 async function downloadEveryKind({ page, server, startApp, saveImage }) {
-  const items = await Promise.all(DOWNLOADED_ITEMS.map(([kind, title]) => server.findItem(kind, title)));
+  const items = await findItems(server, DOWNLOADED_ITEMS);
   const itemIds = items.map(({ id }) => id);
   const collection = (await server.admin.post("/api/collections", { name: "For the train", itemIds })).body;
   await setFreeBytes(page, 0.9e9);
@@ -115,10 +122,9 @@ captureFlow("no downloads", DEVICES, async ({ page, startApp, saveImage }) => {
 
 captureFlow("downloads in progress", DEVICES, async (flow) => {
   const { page, server, saveImage } = flow;
-  const [transferred, prepared, paused, failed] = await Promise.all(
-    ["The Relief Ship", "Midwinter", "Tree Line", "First Sun"].map((title) =>
-      server.findItem("episode", title),
-    ),
+  const [transferred, prepared, paused, failed] = await findItems(
+    server,
+    ["The Relief Ship", "Midwinter", "Tree Line", "First Sun"].map((title) => ["episode", title]),
   );
   await freezeDownloads(page, {
     [transferred.id]: "transferring",

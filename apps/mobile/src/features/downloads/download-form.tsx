@@ -20,7 +20,7 @@ import { useTheme } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
 import { describeScope, type DownloadScope } from "./download-scopes";
 import { getSizeBytes, listQualityOptions } from "./quality-options";
-import { QualityRow } from "./quality-row";
+import { QualityRow, SizeRow } from "./quality-row";
 import { StorageBar } from "./storage-bar";
 import { useFreeBytes } from "./use-free-bytes";
 import { WifiSwitch } from "./wifi-switch";
@@ -45,7 +45,7 @@ function describeTracks({
   const tracks = [audioLanguageName && `${audioLanguageName} audio`, names.length > 0 && subtitleText].filter(
     Boolean,
   );
-  return tracks.length > 0 ? `With ${tracks.join(names.length === 2 ? ", and " : " and ")}` : "";
+  return tracks.length > 0 ? `With ${tracks.join(names.length === 2 ? " · " : " and ")}` : "";
 }
 
 interface DownloadFormProps {
@@ -99,6 +99,7 @@ export function DownloadForm({ scopes, versionId, ...heading }: DownloadFormProp
   }
 
   const tracksText = estimates[0] ? describeTracks(estimates[0]) : "";
+  const noteText = option ? tracksText : "Remove other downloads, or free up space on this device.";
   const footer = (
     <>
       <Button
@@ -107,7 +108,7 @@ export function DownloadForm({ scopes, versionId, ...heading }: DownloadFormProp
         disabled={!option || (newEstimates.length === 0 && !rule)}
         onPress={startDownloads}
       />
-      {tracksText !== "" && <Caption align="center">{tracksText}</Caption>}
+      {noteText !== "" && <Caption align="center">{noteText}</Caption>}
     </>
   );
   return (
@@ -125,19 +126,24 @@ export function DownloadForm({ scopes, versionId, ...heading }: DownloadFormProp
         />
       )}
       {rule && <Footnote>As you finish an episode, it’s removed and the next one is downloaded.</Footnote>}
-      <View role="radiogroup" aria-label="Quality" style={styles.group}>
-        <Overline>{options.length > 1 ? "Quality" : "Size"}</Overline>
-        {options.map((other) => (
-          <QualityRow
-            key={other.quality}
-            option={other}
-            missingBytes={getMissingBytes(other.sizeBytes)}
-            isSelected={other === option}
-            onPress={() => setChosenQuality(other.quality)}
-          />
-        ))}
-      </View>
+      {options.length > 1 && (
+        <View role="radiogroup" aria-label="Quality" style={styles.group}>
+          <Overline>Quality</Overline>
+          {options.map((other) => (
+            <QualityRow
+              key={other.quality}
+              option={other}
+              missingBytes={getMissingBytes(other.sizeBytes)}
+              isSelected={other === option}
+              onPress={() => setChosenQuality(other.quality)}
+            />
+          ))}
+        </View>
+      )}
       <View style={styles.group}>
+        {options.length === 1 && options[0] && (
+          <SizeRow option={options[0]} missingBytes={getMissingBytes(options[0].sizeBytes)} />
+        )}
         <Divider />
         <WifiSwitch />
       </View>

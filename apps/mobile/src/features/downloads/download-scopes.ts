@@ -3,7 +3,7 @@ import type { Item } from "@mantel/contract/items";
 import type { DownloadStore } from "../../data/downloads/download-store";
 import { NEXT_EPISODE_COUNT, selectNextEpisodes, type EpisodeRule } from "../../data/downloads/episode-rules";
 import { QUALITIES } from "../../data/playback-preferences";
-import { formatKindCount, getKindLabel } from "../../items/item-text";
+import { formatKindCount, formatLength, getKindLabel } from "../../items/item-text";
 import { KINDS } from "../../items/kinds";
 
 /** One choice of what to download for the sheet's item. */
@@ -20,7 +20,7 @@ export function describeScope({ estimates, rule }: DownloadScope): string {
   const [firstItem] = items;
   const lastItem = items.at(-1);
   if (!firstItem || !lastItem) return "";
-  if (items.length === 1) return firstItem.title;
+  if (items.length === 1) return formatLength(firstItem) || firstItem.title;
   if (items.length === 2 && firstItem.kind !== lastItem.kind)
     return `${getKindLabel(firstItem.kind)} and ${getKindLabel(lastItem.kind).toLowerCase()}`;
   const isEpisodeRange =

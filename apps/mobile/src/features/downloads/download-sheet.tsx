@@ -1,11 +1,13 @@
 import type { DownloadTarget } from "@mantel/contract/downloads";
+import type { Item } from "@mantel/contract/items";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useCollections } from "../../data/collections/use-collections";
 import { useDownloadStore } from "../../data/downloads/use-downloads";
 import { useAccount } from "../../data/account-provider";
 import { useStoredItem } from "../../data/use-items";
 import { RowsSkeleton } from "../../items/cards/card-skeletons";
-import { formatByline } from "../../items/item-text";
+import { formatByline, joinMetadataFields } from "../../items/item-text";
+import { KINDS } from "../../items/kinds";
 import { InlineError } from "../../items/states/inline-error";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
@@ -14,6 +16,16 @@ import { fetchScopes, type DownloadScope } from "./download-scopes";
 
 interface DownloadSheetProps extends DownloadTarget {
   versionId?: string;
+}
+
+/** The title stays on one line, so the item's own is the subtitle. */
+function describeItem(item: Item): { title: string; subtitle?: string } {
+  if (item.kind === "season")
+    return { title: `Download ${item.title}`, subtitle: item.seriesTitle ?? undefined };
+  return {
+    title: `Download ${KINDS[item.kind].noun[0]}`,
+    subtitle: joinMetadataFields(item.title, item.seriesId ? item.seriesTitle : formatByline(item)),
+  };
 }
 
 /** Asks the server what the target holds, then shows the sizes and the choices. */
@@ -31,10 +43,7 @@ export function DownloadSheet({ type, id, versionId }: DownloadSheetProps): Reac
   }, [downloads, items, type, id, versionId]);
   useEffect(loadScopes, [loadScopes]);
 
-  const heading = {
-    title: `Download ${item?.title ?? collection?.name ?? ""}`.trim(),
-    subtitle: item && (item.seriesId && item.seriesTitle ? item.seriesTitle : formatByline(item)),
-  };
+  const heading = item ? describeItem(item) : { title: "Download collection", subtitle: collection?.name };
   const { scopes: [firstScope, ...otherScopes] = [], error } = result;
   if (firstScope)
     return <DownloadForm {...heading} scopes={[firstScope, ...otherScopes]} versionId={versionId} />;

@@ -17,11 +17,37 @@ interface QualityRowProps {
   onPress: () => void;
 }
 
+function describeSize({ isApproximate, sizeBytes }: QualityOption): string {
+  return `${isApproximate ? "about " : ""}${formatSize(sizeBytes)}`;
+}
+
+function describeMissingSpace(missingBytes: number): string | undefined {
+  return missingBytes > 0 ? `Needs ${formatSize(missingBytes)} more space` : undefined;
+}
+
+/** For the only option, which is no choice. */
+export function SizeRow({
+  option,
+  missingBytes,
+}: Pick<QualityRowProps, "option" | "missingBytes">): ReactNode {
+  return (
+    <View accessible style={styles.sizeRow}>
+      <View style={styles.texts}>
+        <Text variant="bodyMedium">Size</Text>
+        <OptionalText variant="caption" color="danger" text={describeMissingSpace(missingBytes)} />
+      </View>
+      <Text color="textSecondary" tabular>
+        {describeSize(option)}
+      </Text>
+    </View>
+  );
+}
+
 export function QualityRow({ option, missingBytes, isSelected, onPress }: QualityRowProps): ReactNode {
   const { colors } = useTheme();
   const fits = missingBytes === 0;
-  const sizeText = `${option.isApproximate ? "about " : ""}${formatSize(option.sizeBytes)}`;
-  const description = fits ? option.description : `Needs ${formatSize(missingBytes)} more space`;
+  const sizeText = describeSize(option);
+  const description = describeMissingSpace(missingBytes) ?? option.description;
   const markStyle = isSelected
     ? { backgroundColor: colors.accent }
     : [styles.ring, { borderColor: fits ? colors.inputBorder : colors.track }];
@@ -61,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.input,
   },
+  sizeRow: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 44 },
   mark: { width: 22, height: 22, alignItems: "center", justifyContent: "center", borderRadius: radii.round },
   ring: { borderWidth: 1.5 },
   texts: { flex: 1 },
