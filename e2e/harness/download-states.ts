@@ -61,3 +61,13 @@ export function setFreeBytes(page: Page, freeBytes: number) {
     if (navigator.storage) navigator.storage.estimate = async () => ({ quota, usage: 0 });
   }, freeBytes);
 }
+
+/** The preview stores downloads asynchronously, so a restart must wait. A read ends after the writes before it. */
+export function waitForDownloadStorage(page: Page) {
+  return page.evaluate(async () => {
+    const opening = indexedDB.open("downloads");
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const counting = opening.result.transaction("storage").objectStore("storage").count();
+    await new Promise((resolve) => (counting.onsuccess = resolve));
+  });
+}

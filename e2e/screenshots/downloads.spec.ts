@@ -1,5 +1,10 @@
 import { expect, failRequests, holdRequests, openRoute, pressButton, refuseRequests } from "../harness";
-import { enlargeVideoEstimates, freezeDownloads, setFreeBytes } from "../harness/download-states";
+import {
+  enlargeVideoEstimates,
+  freezeDownloads,
+  setFreeBytes,
+  waitForDownloadStorage,
+} from "../harness/download-states";
 import { captureFlow, PHONE_SIZES } from "../harness/flow-variants";
 import { PATHS_EXCEPT_ARTWORK, waitForContent } from "../harness/screen-states";
 
@@ -26,6 +31,11 @@ async function findItems(server, entries) {
   const items = [];
   for (const [kind, title] of entries) items.push(await server.findItem(kind, title));
   return items;
+}
+
+async function restartApp(page, route) {
+  await waitForDownloadStorage(page);
+  await openRoute(page, route);
 }
 
 async function openSheet(page, title) {
@@ -61,7 +71,7 @@ async function downloadEveryKind({ page, server, startApp, saveImage }) {
   await saveImage("download-sheet-collection");
   await getSheetButton(page).click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
-  await openRoute(page, "/downloads");
+  await restartApp(page, "/downloads");
   await expect(page.getByRole("heading", { name: "Movies" })).toBeVisible(DOWNLOAD_TIMEOUT);
   await expect(page.getByRole("heading", { name: "In progress" })).toHaveCount(0, DOWNLOAD_TIMEOUT);
   return items;
@@ -105,7 +115,7 @@ captureFlow("the other sheets", PHONES, async ({ page, server, startApp, saveIma
     ["no-space", "item", "movie", movie.title, 0.4e9],
   ]) {
     await setFreeBytes(page, freeBytes);
-    await openRoute(page, `/${screen}/${(await server.findItem(kind, title)).id}`);
+    await restartApp(page, `/${screen}/${(await server.findItem(kind, title)).id}`);
     await openSheet(page, title);
     await saveImage(`download-sheet-${name}`);
   }
@@ -133,12 +143,12 @@ captureFlow("downloads in progress", DEVICES, async (flow) => {
     [failed.id]: "failed",
   });
   await downloadEveryKind(flow);
-  await openRoute(page, `/item/${failed.seriesId}`);
+  await restartApp(page, `/item/${failed.seriesId}`);
   await openSheet(page, "Season 2");
   await page.getByRole("radio", { name: /^Whole season/ }).click();
   await getSheetButton(page).click();
   await page.getByText(/^Failed/).waitFor();
-  await openRoute(page, `/download-actions/${paused.id}`);
+  await restartApp(page, `/download-actions/${paused.id}`);
   await page
     .getByRole("dialog")
     .getByText(/^Preparing/)
@@ -146,11 +156,11 @@ captureFlow("downloads in progress", DEVICES, async (flow) => {
   await saveImage("downloads-actions");
   await page.getByRole("dialog").getByText("Pause", { exact: true }).click();
 
-  await openRoute(page, `/item/${failed.seriesId}`);
+  await restartApp(page, `/item/${failed.seriesId}`);
   await scrollToTop(page.getByRole("radio", { name: "Season 2" }));
   await page.getByText(/^62%/).waitFor();
   await saveImage("downloads-episodes");
-  await openRoute(page, "/more");
+  await restartApp(page, "/more");
   await page.getByText(/4 in progress/).waitFor();
   await saveImage("downloads-more");
   await pressButton(page, /^Downloads/);
@@ -178,12 +188,12 @@ captureFlow("downloads without the server", DEVICES, async (flow) => {
   };
   // The cache then has what isn't downloaded.
   for (const route of Object.values(routesByName).slice(0, 3)) {
-    await openRoute(page, route);
+    await restartApp(page, route);
     await waitForContent(page);
   }
   await refuseRequests(page, PATHS_EXCEPT_ARTWORK);
   for (const [name, route] of Object.entries(routesByName)) {
-    await openRoute(page, route);
+    await restartApp(page, route);
     await expect(page.getByText("Offline", { exact: true }).last()).toBeVisible();
     await saveImage(`offline-${name}`);
   }

@@ -11,7 +11,7 @@ import { CoverStack } from "../../items/cards/cover-stack-card";
 import { openDownloadSheet } from "../../items/downloads/download-navigation";
 import { CoverHeader } from "../../items/heroes/cover-header";
 import { HeroText } from "../../items/heroes/hero-text";
-import { Button } from "../../ui/button";
+import { Button, IconButton } from "../../ui/button";
 import { useLayout } from "../../ui/layout";
 import { Footnote, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
@@ -50,9 +50,14 @@ export function CollectionHeader({ collection }: { collection: Collection }): Re
           onPress={() => openDownloadSheet({ type: "collection", id: collection.id })}
         />
       )}
-      {listCollectionActions(collection).map(({ tone, ...action }) => (
-        <Button key={action.label} {...action} variant={tone ?? "secondary"} size="medium" />
-      ))}
+      {listCollectionActions(collection).map(({ tone, ...action }) =>
+        // Three labels don't fit a phone's row.
+        isPhone && canDownload ? (
+          <IconButton key={action.label} {...action} variant={tone ?? "secondary"} />
+        ) : (
+          <Button key={action.label} {...action} variant={tone ?? "secondary"} size="medium" />
+        ),
+      )}
     </View>
   );
   if (!isPhone) {

@@ -4,6 +4,8 @@ import type { ColorName } from "../../ui/palettes";
 
 interface Category {
   title: string;
+  /** For the legend, where `title` would wrap. */
+  shortTitle?: string;
   kinds: ItemKind[];
   /** A token, or the values for the dark and the light theme. */
   color: ColorName | { dark: string; light: string };
@@ -14,7 +16,12 @@ export const CATEGORIES: Category[] = [
   { title: "Series", kinds: ["episode"], color: "info" },
   { title: "Music", kinds: ["track"], color: "success" },
   { title: "Audiobooks", kinds: ["audiobook"], color: { dark: "#C7A6F2", light: "#6B3FA8" } },
-  { title: "Books and comics", kinds: ["ebook", "comic"], color: { dark: "#F29CB6", light: "#A82D5A" } },
+  {
+    title: "Books and comics",
+    shortTitle: "Books, comics",
+    kinds: ["ebook", "comic"],
+    color: { dark: "#F29CB6", light: "#A82D5A" },
+  },
   { title: "Photos", kinds: ["gallery"], color: { dark: "#E8DFC8", light: "#6B645D" } },
 ];
 

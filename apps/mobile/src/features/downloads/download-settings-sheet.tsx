@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import type { DownloadStore } from "../../data/downloads/download-store";
 import { useDownloadStore } from "../../data/downloads/use-downloads";
+import { Divider } from "../../ui/list";
 import { Sheet } from "../../ui/sheet";
-import { Footnote } from "../../ui/text";
+import { Footnote, Text } from "../../ui/text";
+import { spacing } from "../../ui/tokens";
 import { WifiSwitch } from "./wifi-switch";
 
 /** What this platform does with a download while the app isn't on screen. */
@@ -24,8 +27,16 @@ export function DownloadSettingsSheet(): ReactNode {
   const { summary, details } = describeBackground(useDownloadStore());
   return (
     <Sheet title="Download settings">
-      <WifiSwitch />
-      <Footnote>{`${summary} ${details}`}</Footnote>
+      <View style={styles.group}>
+        <WifiSwitch />
+        <Divider />
+      </View>
+      <View style={styles.group}>
+        <Text variant="bodyMedium">{summary}</Text>
+        <Footnote>{details}</Footnote>
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: spacing.xs } });

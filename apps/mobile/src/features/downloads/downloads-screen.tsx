@@ -6,16 +6,18 @@ import Headphones from "lucide-react-native/icons/headphones";
 import Settings from "lucide-react-native/icons/settings";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { DownloadEntry } from "../../data/downloads/download-index";
 import { sumFileBytes } from "../../data/downloads/download-run";
 import { useDownloadEntries, useDownloadStore } from "../../data/downloads/use-downloads";
 import { formatSize } from "../../items/downloads/download-text";
 import { Button, IconButton } from "../../ui/button";
-import { useBottomInset, useLayout } from "../../ui/layout";
-import { Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
+import { useBottomInset, useIsCompactLayout, useLayout } from "../../ui/layout";
+import { BackButton, Screen, ScreenHeader, ScreenScrollView } from "../../ui/screen";
 import { EmptyState } from "../../ui/state-view";
 import { Caption, Footnote, Text } from "../../ui/text";
 import { MINIMUM_TARGET_SIZE, spacing } from "../../ui/tokens";
+import { TopBar, TopBarTitle, useScrollThreshold } from "../../ui/top-bar";
 import { DownloadItemRow } from "./download-row";
 import { listDownloadRows, type DownloadRow } from "./download-rows";
 import { describeBackground } from "./download-settings-sheet";
@@ -64,11 +66,15 @@ function ProgressHeading({ entries }: { entries: DownloadEntry[] }): ReactNode {
 
 export function DownloadsScreen(): ReactNode {
   const { formFactor, gutter } = useLayout();
+  const isCompactLayout = useIsCompactLayout();
+  const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset() + spacing.lg;
   const { continuesInBackground } = useDownloadStore().directory.files;
   const entries = useDownloadEntries();
   const rows = useMemo(() => listDownloadRows(entries), [entries]);
   const [isEditing, setIsEditing] = useState(false);
+  const [isScrolled, handleScroll] = useScrollThreshold(spacing.lg);
+  const hasBarTitle = isScrolled && entries.length > 0;
   if (isEditing && entries.length === 0) setIsEditing(false);
 
   function renderRow({ item: row }: { item: DownloadRow }): ReactElement {
@@ -108,26 +114,35 @@ export function DownloadsScreen(): ReactNode {
     </>
   );
   const isPhone = formFactor === "phone";
+  // A tablet has no back button, so its title shares the bar's row.
+  const title = (
+    <View style={{ paddingTop: top + (isPhone ? MINIMUM_TARGET_SIZE : 0) }}>
+      <ScreenHeader title="Downloads" />
+    </View>
+  );
   return (
-    <Screen>
+    <Screen isFullBleed>
       {!continuesInBackground && entries.some(({ state }) => state === "queued") && <KeepAwake />}
-      <View>
-        <ScreenHeader title="Downloads" hasBackButton={isPhone} trailing={!isPhone && actions} />
-        {isPhone && <View style={[styles.actions, { right: gutter - 6 }]}>{actions}</View>}
-      </View>
+      <TopBar isOpaque={hasBarTitle} isOverArtwork={false} paddingHorizontal={14}>
+        <View style={styles.barSide}>{isPhone && <BackButton />}</View>
+        {hasBarTitle && !isCompactLayout && <TopBarTitle title="Downloads" />}
+        <View style={[styles.barSide, styles.actions]}>{actions}</View>
+      </TopBar>
+      {entries.length === 0 && title}
       {entries.length === 0 ? (
         <ScreenScrollView>
           <EmptyState
             icon={Download}
             secondaryIcon={Headphones}
             title="Take something with you"
-            message="Tap Download on anything in your library, and it opens without a connection."
+            message="Tap Download on anything, and it opens without a connection."
             action={{ label: "Browse the library", onPress: () => router.navigate("/library") }}
           />
         </ScreenScrollView>
       ) : (
         <FlashList
           data={rows}
+          onScroll={handleScroll}
           extraData={isEditing}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
@@ -135,9 +150,12 @@ export function DownloadsScreen(): ReactNode {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={
-            <View style={[styles.summary, { paddingHorizontal: gutter }]}>
-              <StorageSummary entries={entries} />
-            </View>
+            <>
+              {title}
+              <View style={[styles.summary, { paddingHorizontal: gutter }]}>
+                <StorageSummary entries={entries} />
+              </View>
+            </>
           }
         />
       )}
@@ -147,7 +165,9 @@ export function DownloadsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  actions: { position: "absolute", top: spacing.xs, flexDirection: "row", gap: 10 },
+  /** Both sides are as wide as the actions, which centres the title. */
+  barSide: { flexDirection: "row", minWidth: 120 },
+  actions: { justifyContent: "flex-end", gap: 10 },
   summary: { paddingTop: spacing.sm },
   heading: {
     flexDirection: "row",

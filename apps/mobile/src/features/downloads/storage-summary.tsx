@@ -16,7 +16,7 @@ export function StorageSummary({ entries }: { entries: DownloadEntry[] }): React
   const freeBytes = useFreeBytes();
   const legendWidth = useHasLargeText() ? "100%" : "47%";
   const segments = CATEGORIES.map((category) => ({
-    title: category.title,
+    title: category.shortTitle ?? category.title,
     color:
       typeof category.color === "string" ? colors[category.color] : category.color[isDark ? "dark" : "light"],
     sizeBytes: sumFileBytes(listCategoryEntries(entries, category)),

@@ -43,7 +43,7 @@ export function describeStatus(status: DownloadStatus): string {
     case "waitingForServer":
       return "Waiting for the server";
     case "preparing":
-      return joinMetadataFields("Preparing on the server", status.percent > 0 && `${status.percent}%`);
+      return status.percent > 0 ? `Preparing · ${status.percent}%` : "Preparing on the server";
     case "transferring": {
       const { receivedBytes, totalBytes, remainingSeconds } = status;
       const percent = Math.floor((100 * receivedBytes) / Math.max(1, totalBytes));

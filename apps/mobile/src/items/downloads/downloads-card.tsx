@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { sumFileBytes } from "../../data/downloads/download-run";
 import { useDownloadEntries, useRecentDownloads } from "../../data/downloads/use-downloads";
+import { useIsCompactLayout } from "../../ui/layout";
 import { ListGroup, ListRow } from "../../ui/list";
 import { spacing } from "../../ui/tokens";
 import { ItemThumbnail } from "../cards/item-row";
@@ -11,11 +12,10 @@ import { openDownloads } from "./download-navigation";
 import { useDownloadStatus } from "./download-status";
 import { formatSize } from "./download-text";
 
-const THUMBNAIL_COUNT = 4;
-
 /** The way to Downloads from More, with what runs and the latest covers. */
 export function DownloadsCard(): ReactNode {
   const entries = useDownloadEntries();
+  const thumbnailCount = useIsCompactLayout() ? 4 : 5;
   const status = useDownloadStatus(null);
   const items = [...useRecentDownloads({ isMusic: false }), ...useRecentDownloads({ isMusic: true })];
   const completeEntries = entries.filter(({ state }) => state === "complete");
@@ -31,7 +31,7 @@ export function DownloadsCard(): ReactNode {
         <ListRow title="Downloads" subtitle={subtitle} leading={leading} onPress={openDownloads} />
         {completeEntries.length > 0 && (
           <View aria-hidden style={styles.thumbnails}>
-            {items.slice(0, THUMBNAIL_COUNT).map((item) => (
+            {items.slice(0, thumbnailCount).map((item) => (
               <ItemThumbnail key={item.id} item={item} />
             ))}
           </View>
