@@ -26,7 +26,6 @@ const DOWNLOADED_ITEMS = [
 
 const getSheetButton = (page) => page.getByRole("dialog").getByRole("button", { name: /^Download/ });
 
-/** One at a time, because the server limits an account's concurrent searches. */
 async function findItems(server, entries) {
   const items = [];
   for (const [kind, title] of entries) items.push(await server.findItem(kind, title));

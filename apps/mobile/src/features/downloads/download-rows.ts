@@ -18,7 +18,7 @@ export const CATEGORIES: Category[] = [
   { title: "Audiobooks", kinds: ["audiobook"], color: { dark: "#C7A6F2", light: "#6B3FA8" } },
   {
     title: "Books and comics",
-    shortTitle: "Books, comics",
+    shortTitle: "Books",
     kinds: ["ebook", "comic"],
     color: { dark: "#F29CB6", light: "#A82D5A" },
   },

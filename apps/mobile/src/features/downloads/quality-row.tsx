@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatSize } from "../../items/downloads/download-text";
 import { Icon } from "../../ui/icon";
+import { useHasLargeText } from "../../ui/layout";
 import { Pressable } from "../../ui/pressable";
 import { OptionalText, Text } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
@@ -45,12 +46,18 @@ export function SizeRow({
 
 export function QualityRow({ option, missingBytes, isSelected, onPress }: QualityRowProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const fits = missingBytes === 0;
   const sizeText = describeSize(option);
   const description = describeMissingSpace(missingBytes) ?? option.description;
   const markStyle = isSelected
     ? { backgroundColor: colors.accent }
     : [styles.ring, { borderColor: fits ? colors.inputBorder : colors.track }];
+  const size = (
+    <Text color={isSelected ? "text" : "textSecondary"} tabular>
+      {sizeText}
+    </Text>
+  );
   return (
     <Pressable
       role="radio"
@@ -67,11 +74,10 @@ export function QualityRow({ option, missingBytes, isSelected, onPress }: Qualit
         <Text variant="bodyMedium" color={fits ? "text" : "textTertiary"}>
           {option.title}
         </Text>
+        {hasLargeText && size}
         <OptionalText variant="caption" color={fits ? "textSecondary" : "danger"} text={description} />
       </View>
-      <Text color={isSelected ? "text" : "textSecondary"} tabular align="right" style={styles.size}>
-        {sizeText}
-      </Text>
+      {!hasLargeText && size}
     </Pressable>
   );
 }
@@ -91,5 +97,4 @@ const styles = StyleSheet.create({
   mark: { width: 22, height: 22, alignItems: "center", justifyContent: "center", borderRadius: radii.round },
   ring: { borderWidth: 1.5 },
   texts: { flex: 1 },
-  size: { maxWidth: "45%" },
 });

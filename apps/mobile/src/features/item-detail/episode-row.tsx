@@ -14,12 +14,20 @@ import { openItem, useItemNavigation } from "../../items/item-navigation";
 import { formatLength, formatRemaining, isCompleted, joinMetadataFields } from "../../items/item-text";
 import { ASPECT_RATIOS } from "../../items/kinds";
 import { Icon } from "../../ui/icon";
-import { useLayout } from "../../ui/layout";
+import { useIsCompactLayout, useLayout } from "../../ui/layout";
 import { themes } from "../../ui/palettes";
 import { Pressable } from "../../ui/pressable";
 import { Caption, Text } from "../../ui/text";
 import { ThemeProvider } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
+
+const COMPACT_STILL_WIDTH = 100;
+
+/** Leaves the texts their room between the still and the download button. */
+export function useStillWidth(): number {
+  const { cardWidths, formFactor } = useLayout();
+  return useIsCompactLayout() && formFactor === "phone" ? COMPACT_STILL_WIDTH : cardWidths.episode;
+}
 
 /** "3. Midwinter". The title of an unnamed episode already has its number. */
 function formatNumberedTitle({ title, episodeNumber }: Item): string {
@@ -30,7 +38,8 @@ function formatNumberedTitle({ title, episodeNumber }: Item): string {
 
 /** The still plays the episode; the text opens its details. */
 export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolean }): ReactNode {
-  const { gutter, cardWidths } = useLayout();
+  const { gutter } = useLayout();
+  const stillWidth = useStillWidth();
   const { openItemActions } = useItemNavigation();
   const startItem = useStartItem();
   const title = formatNumberedTitle(episode);
@@ -49,8 +58,8 @@ export function EpisodeRow({ episode, isNext }: { episode: Item; isNext?: boolea
       >
         <Artwork
           item={episode}
-          width={cardWidths.episode}
-          height={Math.round(cardWidths.episode / ASPECT_RATIOS.episode)}
+          width={stillWidth}
+          height={Math.round(stillWidth / ASPECT_RATIOS.episode)}
           style={isUnavailable && UNAVAILABLE_STYLE}
         >
           <ProgressOverlay item={episode} />

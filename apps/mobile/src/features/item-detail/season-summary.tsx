@@ -8,15 +8,17 @@ import { openDownloadActions, openDownloadSheet } from "../../items/downloads/do
 import { selectEntries } from "../../items/downloads/download-status";
 import { formatLength, isCompleted, joinMetadataFields } from "../../items/item-text";
 import { Button, IconButton } from "../../ui/button";
-import { useLayout } from "../../ui/layout";
+import { useIsCompactLayout, useLayout } from "../../ui/layout";
 import { Footnote } from "../../ui/text";
 import { spacing } from "../../ui/tokens";
 
 function SeasonDownloadButton({ season, entryCount }: { season: Item; entryCount: number }): ReactNode {
+  const isCompactLayout = useIsCompactLayout();
+  const isNarrow = !useLayout().hasLargeText && isCompactLayout;
   return entryCount < season.childCount ? (
     <Button
       variant="text"
-      label="Download season"
+      label={isNarrow ? "Download" : "Download season"}
       accessibilityLabel={`Download ${season.title}`}
       onPress={() => openDownloadSheet({ type: "item", id: season.id })}
       style={styles.textAction}

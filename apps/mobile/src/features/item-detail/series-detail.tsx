@@ -17,12 +17,13 @@ import { Skeleton, SkeletonGroup } from "../../ui/skeleton";
 import { radii, spacing } from "../../ui/tokens";
 import { ActionRow, DetailBody, DetailFrame, NoChildren } from "./detail-frame";
 import { DetailHero } from "./detail-hero";
-import { EpisodeRow } from "./episode-row";
+import { EpisodeRow, useStillWidth } from "./episode-row";
 import { PhoneOverview } from "./overview";
 import { SeasonSummary } from "./season-summary";
 
 export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
-  const { cardWidths, isWideLandscape } = useLayout();
+  const { isWideLandscape } = useLayout();
+  const stillWidth = useStillWidth();
   const startItem = useStartItem();
   const getDoneAction = useDoneAction();
   const { seasonId: requestedSeasonId } = useLocalSearchParams<{ seasonId?: string }>();
@@ -88,9 +89,7 @@ export function SeriesDetail({ item: series, query }: DetailProps): ReactNode {
           }}
           hasColumns={isWideLandscape}
           ListHeaderComponent={header}
-          skeleton={
-            <RowsSkeleton width={cardWidths.episode} height={cardWidths.episode / ASPECT_RATIOS.episode} />
-          }
+          skeleton={<RowsSkeleton width={stillWidth} height={stillWidth / ASPECT_RATIOS.episode} />}
           emptyState={<NoChildren kind="episode" />}
           keyExtractor={({ id }) => id}
           renderItem={({ item: episode }) => (
