@@ -13,7 +13,7 @@ export function createMemoryStorage() {
     setItem: (key, value) => void entries.set(key, value),
     setItems: (newEntries) => newEntries.forEach(([key, value]) => entries.set(key, value)),
     removeItems: (keys) => keys.forEach((key) => entries.delete(key)),
-    listKeys: () => [...entries.keys()],
+    listKeys: (prefix = "") => [...entries.keys()].filter((key) => key.startsWith(prefix)),
   };
 }
 

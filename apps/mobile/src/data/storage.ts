@@ -14,7 +14,6 @@ export interface ScopedStorage extends KeyValueStorage {
 export function createScopedStorage(storage: KeyValueStorage, scope: string): ScopedStorage {
   const prefix = `${scope}/`;
   let isDestroyed = false;
-  const listFullKeys = (): string[] => storage.listKeys().filter((key) => key.startsWith(prefix));
   return {
     getItem: (key) => (isDestroyed ? null : storage.getItem(prefix + key)),
     setItem(key, value) {
@@ -26,10 +25,10 @@ export function createScopedStorage(storage: KeyValueStorage, scope: string): Sc
     removeItems(keys) {
       if (!isDestroyed) storage.removeItems(keys.map((key) => prefix + key));
     },
-    listKeys: () => listFullKeys().map((key) => key.slice(prefix.length)),
+    listKeys: (keyPrefix = "") => storage.listKeys(prefix + keyPrefix).map((key) => key.slice(prefix.length)),
     destroy() {
       isDestroyed = true;
-      storage.removeItems(listFullKeys());
+      storage.removeItems(storage.listKeys(prefix));
     },
   };
 }

@@ -45,6 +45,13 @@ test.each(["", "null", "007", '{"title": "It’s \\"Été\\" 🎬\\n"}'])(
   },
 );
 
+test("lists only the keys that start with a prefix", () => {
+  const storage = createSqliteStorage("prefix.db");
+  for (const key of ["a", "a/", "a/1", "a/🎬", "a0", "A/1"]) storage.setItem(key, "value");
+
+  expect(storage.listKeys("a/")).toEqual(["a/", "a/1", "a/🎬"]);
+});
+
 test("removes only the given keys", () => {
   const storage = createSqliteStorage("removal.db");
   for (const key of ["1", "2", "3"]) storage.setItem(key, "value");

@@ -29,6 +29,14 @@ export function createSqliteStorage(databaseName: string): KeyValueStorage {
         "DELETE FROM storage WHERE key IN (SELECT value FROM json_each(?))",
         JSON.stringify(keys),
       ),
-    listKeys: () => database.getAllSync<{ key: string }>("SELECT key FROM storage").map(({ key }) => key),
+    // A range uses the index, which LIKE doesn't. 1114111 is the highest code point.
+    listKeys: (prefix = "") =>
+      database
+        .getAllSync<{ key: string }>(
+          "SELECT key FROM storage WHERE key >= ? AND key < ? || char(1114111)",
+          prefix,
+          prefix,
+        )
+        .map(({ key }) => key),
   };
 }

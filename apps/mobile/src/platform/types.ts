@@ -19,7 +19,8 @@ export interface KeyValueStorage {
   /** One write for all `entries`, as each call to `setItem` waits for the disk. */
   setItems: (entries: [key: string, value: string][]) => void;
   removeItems: (keys: string[]) => void;
-  listKeys: () => string[];
+  /** With `prefix`, only the keys that start with it. */
+  listKeys: (prefix?: string) => string[];
 }
 
 export interface NetworkState {

@@ -22,5 +22,5 @@ export const userDefaultsStorage: KeyValueStorage = {
   setItem: (key, value) => userDefaultsStorage.setItems([[key, value]]),
   setItems: (entries) => writeEntries([...Object.entries(readEntries()), ...entries]),
   removeItems: (keys) => writeEntries(Object.entries(readEntries()).filter(([key]) => !keys.includes(key))),
-  listKeys: () => Object.keys(readEntries()),
+  listKeys: (prefix = "") => Object.keys(readEntries()).filter((key) => key.startsWith(prefix)),
 };

@@ -19,6 +19,9 @@ function StatusLine({ icon, title, message, action }: BannerContent): ReactNode 
       <CompactText variant="label" weight="semibold">
         {title}
       </CompactText>
+      <CompactText aria-hidden variant="footnote" color="textSecondary">
+        ·
+      </CompactText>
       <CompactText variant="footnote" color="textSecondary" numberOfLines={2} style={styles.lineMessage}>
         {message}
       </CompactText>
@@ -70,7 +73,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     borderRadius: radii.card,
   },
-  line: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: STATUS_LINE_HEIGHT },
+  line: { flexDirection: "row", alignItems: "center", gap: 5, minHeight: STATUS_LINE_HEIGHT },
   lineMessage: { flexShrink: 1 },
   lineAction: { paddingHorizontal: 6, paddingVertical: 3 },
   withinOverscan: { marginHorizontal: spacing.huge, marginTop: 0 },

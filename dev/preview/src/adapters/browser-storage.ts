@@ -9,9 +9,9 @@ export function createBrowserStorage(namespace: string): KeyValueStorage {
     setItem: (key, value) => localStorage.setItem(prefix + key, value),
     setItems: (newEntries) => newEntries.forEach(([key, value]) => localStorage.setItem(prefix + key, value)),
     removeItems: (keys) => keys.forEach((key) => localStorage.removeItem(prefix + key)),
-    listKeys: () =>
+    listKeys: (keyPrefix = "") =>
       Object.keys(localStorage)
-        .filter((key) => key.startsWith(prefix))
+        .filter((key) => key.startsWith(prefix + keyPrefix))
         .map((key) => key.slice(prefix.length)),
   };
 }
@@ -32,6 +32,6 @@ export async function loadIndexedStorage(databaseName: string): Promise<KeyValue
       for (const key of keys) values.delete(key);
       void delMany(keys, store);
     },
-    listKeys: () => [...values.keys()],
+    listKeys: (prefix = "") => [...values.keys()].filter((key) => key.startsWith(prefix)),
   };
 }

@@ -4,10 +4,12 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Shuffle from "lucide-react-native/icons/shuffle";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsUnavailable } from "../../data/downloads/use-downloads";
 import { useDoneAction } from "../../items/actions/done-action";
 import { AddToQueueButton } from "../../items/actions/queue-actions";
 import { getStartButton, useStartItem } from "../../items/actions/start-item";
 import { DownloadButton } from "../../items/downloads/download-button";
+import { UnavailableNote } from "../../items/downloads/offline-marks";
 import { openAddToCollection } from "../../items/item-navigation";
 import { formatRemaining, getResumeFraction } from "../../items/item-text";
 import { Button, IconButton } from "../../ui/button";
@@ -20,9 +22,15 @@ import { ActionRow } from "./detail-frame";
 /** Play, Read or Listen; for an item in progress, Resume and Start over. */
 export function StartActions({ item, versionId }: { item: Item; versionId?: string }): ReactNode {
   const startItem = useStartItem();
+  const isUnavailable = useIsUnavailable(item.id);
   return (
     <ActionRow>
-      <Button {...getStartButton(item)} onPress={() => startItem(item, { versionId })} fillsRow />
+      <Button
+        {...getStartButton(item)}
+        variant={isUnavailable ? "secondary" : "primary"}
+        onPress={() => startItem(item, { versionId })}
+        fillsRow
+      />
       {getResumeFraction(item) !== null && (
         <IconButton
           label="Start over"
@@ -32,12 +40,14 @@ export function StartActions({ item, versionId }: { item: Item; versionId?: stri
         />
       )}
       <DownloadButton item={item} versionId={versionId} size={50} />
+      {isUnavailable && <UnavailableNote />}
     </ActionRow>
   );
 }
 
 export function MusicActions({ item }: { item: Item }): ReactNode {
   const startItem = useStartItem();
+  const isUnavailable = useIsUnavailable(item.id);
   const isCompactLayout = useIsCompactLayout();
   const shuffleAction = {
     label: "Shuffle",
@@ -46,7 +56,12 @@ export function MusicActions({ item }: { item: Item }): ReactNode {
   };
   return (
     <ActionRow>
-      <Button {...getStartButton(item)} onPress={() => startItem(item)} fillsRow />
+      <Button
+        {...getStartButton(item)}
+        variant={isUnavailable ? "secondary" : "primary"}
+        onPress={() => startItem(item)}
+        fillsRow
+      />
       {isCompactLayout ? (
         <IconButton {...shuffleAction} size={50} />
       ) : (
@@ -54,6 +69,7 @@ export function MusicActions({ item }: { item: Item }): ReactNode {
       )}
       <AddToQueueButton item={item} />
       <DownloadButton item={item} size={50} />
+      {isUnavailable && <UnavailableNote />}
     </ActionRow>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useAccount, useIsOffline } from "../../data/account-provider";
 import { useIsUnavailable } from "../../data/downloads/use-downloads";
 import { Icon } from "../../ui/icon";
+import { Footnote } from "../../ui/text";
 import { useTheme } from "../../ui/theme";
 import { radii } from "../../ui/tokens";
 
@@ -34,7 +35,19 @@ export function UnavailableBadge({ style }: { style?: StyleProp<ViewStyle> }): R
   );
 }
 
+/** A line of its own in a wrapping row of actions. */
+export function UnavailableNote(): ReactNode {
+  return (
+    <View style={styles.note}>
+      <Icon icon={CloudOff} size={15} color="textSecondary" />
+      <Footnote style={styles.noteText}>Not downloaded, so it needs the server</Footnote>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   disc: { alignItems: "center", justifyContent: "center", borderRadius: radii.round },
+  note: { flexDirection: "row", alignItems: "center", gap: 6, width: "100%" },
+  noteText: { flex: 1 },
   badge: { width: 24, height: 24 },
 });
