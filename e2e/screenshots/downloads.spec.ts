@@ -5,6 +5,7 @@ import {
   setFreeBytes,
   waitForDownloadStorage,
 } from "../harness/download-states";
+import { getFormFactor } from "../harness/app-page";
 import { captureFlow, PHONE_SIZES } from "../harness/flow-variants";
 import { PATHS_EXCEPT_ARTWORK, waitForContent } from "../harness/screen-states";
 
@@ -198,7 +199,10 @@ captureFlow("downloads without the server", DEVICES, async (flow) => {
   await saveImage("offline-home");
   await scrollDown(page, 900);
   await saveImage("offline-home-scrolled");
-  await page.getByRole("tab", { name: "Library" }).click();
+  await page
+    .getByRole("tab", { name: getFormFactor(page) === "phone" ? "Library" : "Movies" })
+    .first()
+    .click();
   await saveImage("offline-library");
   await page.context().setOffline(false);
 

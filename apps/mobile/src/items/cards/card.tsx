@@ -23,6 +23,8 @@ interface CardProps {
   hasRefusal?: boolean;
   /** Dims the card: it can't be played without the server. */
   isUnavailable?: boolean;
+  /** Shows `subtitle` also while `isUnavailable`, because it names the episode or the chapter. */
+  keepsSubtitle?: boolean;
   /** Marks the caption: it plays although the server is unreachable. */
   isAvailableOffline?: boolean;
   width: number;
@@ -44,6 +46,7 @@ export function Card({
   status,
   hasRefusal,
   isUnavailable,
+  keepsSubtitle,
   isAvailableOffline,
   width,
   radius = radii.poster,
@@ -101,7 +104,7 @@ export function Card({
                 numberOfLines={1}
                 style={styles.subtitleText}
               >
-                {isUnavailable ? "Not downloaded" : subtitle || " "}
+                {isUnavailable && !keepsSubtitle ? "Not downloaded" : subtitle || " "}
               </Text>
             </View>
           </View>

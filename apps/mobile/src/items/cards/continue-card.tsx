@@ -43,6 +43,7 @@ export function ContinueCard({ item, width }: { item: Item; width: number }): Re
       width={width}
       hasRefusal={hasRefusal}
       isUnavailable={useIsUnavailable(item.id)}
+      keepsSubtitle
       radius={radii.still}
       onPress={() => startItem(item)}
       onLongPress={() => openItemActions(item)}
