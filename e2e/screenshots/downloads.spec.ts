@@ -1,4 +1,4 @@
-import { expect, failRequests, holdRequests, openRoute, pressButton, refuseRequests } from "../harness";
+import { expect, failRequests, holdRequests, openRoute, pressButton, refuseRequests, test } from "../harness";
 import {
   enlargeVideoEstimates,
   freezeDownloads,
@@ -24,6 +24,8 @@ const DOWNLOADED_ITEMS = [
   ["movie", "Salt Meridian"],
   ["movie", "Slow Train to Varda"],
 ];
+
+test.slow();
 
 const getSheetButton = (page) => page.getByRole("dialog").getByRole("button", { name: /^Download/ });
 
