@@ -1,4 +1,5 @@
-import { parsePageIndex, type Position } from "@mantel/contract/progress";
+import { parsePageLocator } from "@mantel/contract/pages";
+import type { Position } from "@mantel/contract/progress";
 
 /** `42:18` or `1:15:42`. */
 export function formatTimecode(timeMs: number): string {
@@ -9,11 +10,11 @@ export function formatTimecode(timeMs: number): string {
   return hours > 0 ? `${hours}:${String(minutes).padStart(2, "0")}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** A time, a page, or a percentage for a reflowable book. `isRead` prefers the text of a shared pair to its time. */
+/** A time, a page, or a percentage in a reflowable book or a strip. `isRead` prefers a shared pair's text to its time. */
 export function formatPosition({ positionMs, locator, percent }: Position, isRead = false): string {
   if (positionMs !== null && !isRead) return formatTimecode(positionMs);
-  const pageIndex = parsePageIndex(locator);
-  if (pageIndex !== null) return `Page ${pageIndex + 1}`;
+  const location = parsePageLocator(locator);
+  if (location?.offset === 0) return `Page ${location.pageIndex + 1}`;
   return percent > 0 ? formatPercent(percent) : "Beginning";
 }
 

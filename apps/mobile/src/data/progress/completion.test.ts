@@ -30,6 +30,18 @@ test.each([
   ["a 20-hour book with a minute left", BOOK, createPositionAt(1199, 1200), true],
   ["a PDF with 12 pages left", { pageCount: 300 }, createPosition({ locator: "287", percent: 96 }), false],
   ["a PDF with 3 pages left", { pageCount: 300 }, createPosition({ locator: "296", percent: 99 }), true],
+  [
+    "a comic with 30 screens of its last strip left",
+    { pageCount: 20 },
+    createPosition({ locator: "19.225", percent: 96.25 }),
+    false,
+  ],
+  [
+    "a comic with 2 screens of its last strip left",
+    { pageCount: 20 },
+    createPosition({ locator: "19.925", percent: 99.75 }),
+    true,
+  ],
   ["an EPUB at 96%", {}, createPosition({ locator: "epubcfi(/6)", percent: 96 }), false],
   ["an EPUB at its end", {}, createPosition({ locator: "epubcfi(/6)", percent: 100 }), true],
 ])("isFinished for %s", (_name, item, position, expected) => {

@@ -1,5 +1,12 @@
 import { calculateTimelineDurationMs, type Position } from "@mantel/contract/progress";
-import { FEW_PAGES_COUNT, FEW_PAGES_PERCENT, isSameCutLength, isVideo, type ProgressItem } from "./positions";
+import {
+  FEW_PAGES_COUNT,
+  FEW_PAGES_PERCENT,
+  getScreenFraction,
+  isSameCutLength,
+  isVideo,
+  type ProgressItem,
+} from "./positions";
 
 const END_MARGIN_MS = 10_000;
 const FINISHED_MARGIN_MS = 2 * 60_000;
@@ -43,6 +50,7 @@ export function isFinished(item: MeasuredItem, position: Position): boolean {
   const durationMs = getDurationMs(item, position);
   if (positionMs !== null && durationMs)
     return durationMs - positionMs <= FINISHED_MARGIN_MS || isInCredits(item, positionMs, durationMs);
-  if (item.pageCount) return Math.round((item.pageCount * (100 - percent)) / 100) <= FEW_PAGES_COUNT;
-  return 100 - percent <= FEW_PAGES_PERCENT;
+  if (!item.pageCount) return 100 - percent <= FEW_PAGES_PERCENT;
+  const remainingPageCount = (item.pageCount * (100 - percent)) / 100;
+  return Math.round(remainingPageCount / getScreenFraction(item, position)) <= FEW_PAGES_COUNT;
 }

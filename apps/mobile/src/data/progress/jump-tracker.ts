@@ -18,8 +18,14 @@ interface JumpRun {
 }
 
 /** The run after a seek from `position` to `target`. It has another `origin` object if the seek began a new one. */
-function extendRun(run: JumpRun | null, position: Position, target: Position, timeMs: number): JumpRun {
-  const isLargeSeek = isLargeMove(position, target);
+function extendRun(
+  item: ProgressItem,
+  run: JumpRun | null,
+  position: Position,
+  target: Position,
+  timeMs: number,
+): JumpRun {
+  const isLargeSeek = isLargeMove(item, position, target);
   const isQuick = run !== null && Math.abs(timeMs - run.lastSeekTimeMs) < RUN_INTERVAL_MS;
   // After skipping far ahead in small steps, the user has a new position that a stray tap would lose.
   const isContinued = isQuick && !(isLargeSeek && run.isLarge && !run.hasLargeSeek);
@@ -28,7 +34,7 @@ function extendRun(run: JumpRun | null, position: Position, target: Position, ti
   return {
     origin: run.origin,
     lastSeekTimeMs: timeMs,
-    isLarge: run.isLarge || isLargeSeek || isLargeMove(run.origin, target),
+    isLarge: run.isLarge || isLargeSeek || isLargeMove(item, run.origin, target),
     hasLargeSeek: run.hasLargeSeek || isLargeSeek,
   };
 }
@@ -44,7 +50,7 @@ export class JumpTracker {
   /** Returns the position that the history must keep, once for each run that leads far. */
   trackSeek(item: ProgressItem, position: Position, target: Position, timeMs: number): Position | null {
     const previousRun = this.run;
-    const run = extendRun(previousRun, position, target, timeMs);
+    const run = extendRun(item, previousRun, position, target, timeMs);
     this.run = run;
     if (!run.isLarge) return null;
     this.offerReturn(item, run.origin, target);

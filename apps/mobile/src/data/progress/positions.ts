@@ -1,10 +1,10 @@
 import type { Item, ItemDetail } from "@mantel/contract/items";
+import { parsePageLocator } from "@mantel/contract/pages";
 import { deriveSharedPosition } from "@mantel/contract/position-mapping";
 import {
   calculateTimelineDurationMs,
   createPosition,
   moveToTime,
-  parsePageIndex,
   type Position,
 } from "@mantel/contract/progress";
 
@@ -15,6 +15,11 @@ const LARGE_DISTANCE_MS = 60_000;
 export const FEW_PAGES_COUNT = 3;
 /** A few pages of an EPUB, whose page count depends on the layout. */
 export const FEW_PAGES_PERCENT = 0.5;
+
+/** A smaller fraction of a page is a rounding error of `percent`. */
+const MINIMUM_SCREEN_FRACTION = 0.001;
+/** Of a strip, where `pageCount` is unknown, as for the answer to a replayed write. */
+const TYPICAL_SCREEN_FRACTION = 0.025;
 
 export const START_POSITION: Position = createPosition({ percent: 0 });
 
@@ -86,13 +91,36 @@ export function isNoticeableJump(first: Position, second: Position): boolean {
   );
 }
 
-/** Whether the positions are more than a minute or a few pages apart. */
-export function isLargeMove(first: Position, second: Position): boolean {
+/** The top of the screen, in pages from the start of the book. Null without a page `locator`. */
+function getPageOffset({ locator }: Position): number | null {
+  const location = parsePageLocator(locator);
+  return location && location.pageIndex + location.offset;
+}
+
+/** The fraction of a page that was on screen: 1, except in a strip. `locator` is its top, and `percent` its bottom. */
+export function getScreenFraction(
+  { pageCount }: Pick<ProgressItem, "pageCount">,
+  position: Position,
+): number {
+  const topOffset = getPageOffset(position);
+  if (topOffset === null || position.positionMs !== null) return 1;
+  if (!pageCount) return Number.isInteger(topOffset) ? 1 : TYPICAL_SCREEN_FRACTION;
+  const fraction = (pageCount * position.percent) / 100 - topOffset;
+  return fraction > MINIMUM_SCREEN_FRACTION ? Math.min(1, fraction) : 1;
+}
+
+/** Whether the positions are more than a minute or a few pages apart. Each screen of a strip counts as a page. */
+export function isLargeMove(
+  item: Pick<ProgressItem, "pageCount">,
+  first: Position,
+  second: Position,
+): boolean {
   if (first.positionMs !== null || second.positionMs !== null)
     return Math.abs((first.positionMs ?? 0) - (second.positionMs ?? 0)) > LARGE_DISTANCE_MS;
-  const firstIndex = parsePageIndex(first.locator);
-  const secondIndex = parsePageIndex(second.locator);
-  if (firstIndex !== null || secondIndex !== null)
-    return Math.abs((firstIndex ?? 0) - (secondIndex ?? 0)) > FEW_PAGES_COUNT;
-  return Math.abs(first.percent - second.percent) > FEW_PAGES_PERCENT;
+  const firstOffset = getPageOffset(first);
+  const secondOffset = getPageOffset(second);
+  if (firstOffset === null && secondOffset === null)
+    return Math.abs(first.percent - second.percent) > FEW_PAGES_PERCENT;
+  const screenFraction = Math.min(getScreenFraction(item, first), getScreenFraction(item, second));
+  return Math.round(Math.abs((firstOffset ?? 0) - (secondOffset ?? 0)) / screenFraction) > FEW_PAGES_COUNT;
 }

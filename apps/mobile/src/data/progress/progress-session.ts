@@ -143,7 +143,7 @@ export class ProgressSession {
     else {
       this.jumps.endRun();
       if (isNoticeableJump(origin, position)) this.keepPosition(item, origin, reason);
-      if (reason === "restart" && isLargeMove(origin, position))
+      if (reason === "restart" && isLargeMove(item, origin, position))
         this.jumps.offerReturn(item, origin, position);
     }
     this.setState({ ...this.state, position, positionBeforeAdoption: null, refusedPosition: null });
@@ -195,7 +195,11 @@ export class ProgressSession {
   }
 
   /** Adopts `record` if another session wrote it after this one started. */
-  reconcile(item: Pick<ProgressItem, "id">, record: Progress, { isConflict = false } = {}): void {
+  reconcile(
+    item: Pick<ProgressItem, "id" | "pageCount">,
+    record: Progress,
+    { isConflict = false } = {},
+  ): void {
     if (!shouldAdoptRecord(this.state, record)) return this.followTimeline(record);
 
     const { pendingWrites, createId } = this.dependencies;
@@ -206,7 +210,7 @@ export class ProgressSession {
     const previousPosition = hasOwnPosition ? position : positionBeforeAdoption;
     const isNoticeable = previousPosition && isNoticeableJump(previousPosition, record);
     const wasOnline = this.isPlaying && Math.abs(this.timeMs - this.lastAnswerTimeMs) < ONLINE_INTERVAL_MS;
-    const isLost = isLargeMove(position, record) || (position.completed && !record.completed);
+    const isLost = isLargeMove(item, position, record) || (position.completed && !record.completed);
 
     pendingWrites.remove(isOwnWrite);
     if (hasOwnPosition && isNoticeable)

@@ -1,4 +1,10 @@
-import { formatPageLocator, parsePageLocator, WHOLE_PAGE } from "@mantel/contract/pages";
+import {
+  formatPageLocator,
+  parsePageLocator,
+  WHOLE_PAGE,
+  type PageLocation,
+  type PageSpan,
+} from "@mantel/contract/pages";
 import type { MoveCause } from "@mantel/epub-view/messages";
 import { atom } from "jotai";
 import { ReaderController, type ReaderLocation } from "./reader-controller";
@@ -35,9 +41,10 @@ export class PageController extends ReaderController {
     return { position: { locator: String(pageIndex), percent: 0 }, chapterIndex, chapterStarts };
   });
 
-  private readonly loadedIndexes = new Set<number>();
-  /** The pages of the last move. */
-  private visibleIndexes: number[] = [];
+  /** By page index. A strip has one span for each slice that has loaded. */
+  private readonly loadedSpans = new Map<number, PageSpan[]>();
+  /** The top of each page of the last move. */
+  private visibleLocations: PageLocation[] = [];
   private renewal: { startedAtMs: number; result: Promise<void> } | null = null;
 
   /** Replaces the pages' signed URLs, which may have expired. Pages that fail together share one request. */
@@ -59,7 +66,10 @@ export class PageController extends ReaderController {
     if (this.source?.type !== "pages") return;
     const percent = (100 * (lastVisibleIndex + span.bottom)) / this.source.count;
     const locator = formatPageLocator({ pageIndex, offset: span.top });
-    this.visibleIndexes = [pageIndex, lastVisibleIndex];
+    this.visibleLocations = [pageIndex, lastVisibleIndex].map((index) => ({
+      pageIndex: index,
+      offset: span.top,
+    }));
     this.position.reportMove({ locator, percent }, cause, this.areVisiblePagesLoaded);
   }
 
@@ -73,15 +83,18 @@ export class PageController extends ReaderController {
   }
 
   /** A strip is read by scrolling, so loading it doesn't finish a book of one page. */
-  reportPageLoad(pageIndex: number, isStrip = false): void {
-    this.loadedIndexes.add(pageIndex);
+  reportPageLoad(pageIndex: number, isStrip = false, span = WHOLE_PAGE): void {
+    const otherSpans = this.loadedSpans.get(pageIndex)?.filter(({ top }) => top !== span.top) ?? [];
+    this.loadedSpans.set(pageIndex, [...otherSpans, span]);
     if (this.areVisiblePagesLoaded) this.position.reportLoad();
     if (this.stores.store.get(this.pagesAtom)?.count === 1 && !isStrip)
       this.position.reportOnlyPage({ locator: "0", percent: 100 });
   }
 
   private get areVisiblePagesLoaded(): boolean {
-    return this.visibleIndexes.every((pageIndex) => this.loadedIndexes.has(pageIndex));
+    return this.visibleLocations.every(({ pageIndex, offset }) =>
+      this.loadedSpans.get(pageIndex)?.some(({ top, bottom }) => top <= offset && offset <= bottom),
+    );
   }
 
   private async replacePages(): Promise<void> {

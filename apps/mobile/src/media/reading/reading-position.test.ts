@@ -131,3 +131,41 @@ test("a one-page PDF is recorded once its page has loaded", async () => {
 test("opening a longer PDF records nothing", async () => {
   expect(await (await openPdf(null)).closeBook()).toEqual([]);
 });
+
+describe("a strip of 40 screens", () => {
+  async function openStrips() {
+    const book = await openPdf(0, 100);
+    function goToScreen(screenIndex, cause, { isLoaded = true } = {}) {
+      const span = { top: screenIndex / 40, bottom: (screenIndex + 1) / 40 };
+      book.reader.goToPage(1, 1, cause, span);
+      if (isLoaded) book.reader.reportPageLoad(1, true, span);
+    }
+    goToScreen(4, "turn");
+    return { ...book, goToScreen };
+  }
+
+  test("keeps the origin of a jump within it in the history", async () => {
+    const { goToScreen, closeBook } = await openStrips();
+    goToScreen(30, "seek");
+    expect(await closeBook()).toEqual(["jump 1.1", "1.75"]);
+  });
+
+  test("keeps nothing for a seek of three screens", async () => {
+    const { goToScreen, closeBook } = await openStrips();
+    goToScreen(7, "seek");
+    expect(await closeBook()).toEqual(["1.175"]);
+  });
+
+  test("stores a lookup once the user has read a few screens on", async () => {
+    const { goToScreen, closeBook } = await openStrips();
+    goToScreen(20, "lookup");
+    for (const screenIndex of [21, 22, 23, 24]) goToScreen(screenIndex, "turn");
+    expect(await closeBook()).toEqual(["jump 1.1", "1.6"]);
+  });
+
+  test("doesn't count slices that didn't load as read", async () => {
+    const { goToScreen, closeBook } = await openStrips();
+    goToScreen(39, "turn", { isLoaded: false });
+    expect(await closeBook()).toEqual(["1.1"]);
+  });
+});

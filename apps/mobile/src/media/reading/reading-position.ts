@@ -1,7 +1,13 @@
-import { createPosition, parsePageIndex, type Position, type PositionInput } from "@mantel/contract/progress";
+import { parsePageLocator } from "@mantel/contract/pages";
+import { createPosition, type Position, type PositionInput } from "@mantel/contract/progress";
 import type { MoveCause } from "@mantel/epub-view/messages";
 import { atom, type Atom } from "jotai";
-import { completePosition, START_POSITION, type ProgressItem } from "../../data/progress/positions";
+import {
+  completePosition,
+  getScreenFraction,
+  START_POSITION,
+  type ProgressItem,
+} from "../../data/progress/positions";
 import type { ProgressHandle } from "../../data/progress/progress-handle";
 import type { Store } from "../../data/storage";
 
@@ -20,8 +26,11 @@ interface UnstoredPage {
   isJump: boolean;
 }
 
-function getPageKey({ locator, percent }: Position): number {
-  return parsePageIndex(locator) ?? percent;
+/** Differs between two pages, and between two screens of a strip. */
+function getPageKey(item: ProgressItem, position: Position): string {
+  const location = parsePageLocator(position.locator);
+  if (!location) return String(position.percent);
+  return `${location.pageIndex}/${Math.round(location.offset / getScreenFraction(item, position))}`;
 }
 
 /** Decides which of a reader's moves change the stored position, for EPUBs, PDFs and comics alike. */
@@ -72,7 +81,7 @@ export class ReadingPosition {
     const position = completePosition(this.item, createPosition(input));
     const { unstored } = this;
     if (cause === "turn" && unstored?.type === "reopened" && position.percent === 0) return;
-    const isNewPage = getPageKey(position) !== getPageKey(this.shown);
+    const isNewPage = getPageKey(this.item, position) !== getPageKey(this.item, this.shown);
     this.turnCount = cause === "turn" ? this.turnCount + Number(isNewPage) : 0;
     const isLookup =
       cause === "lookup" ||

@@ -29,6 +29,7 @@ export function PageImage({
 }: PageImageProps): ReactNode {
   const { sliceIndex } = slice;
   const sliceCount = pages.getSliceCount(pageIndex);
+  const span = { top: sliceIndex / sliceCount, bottom: (sliceIndex + 1) / sliceCount };
   const hasText = isCurrent && sliceIndex === 0;
   const textEndpoint = hasText && pages.textItemId ? getPageText(pages.textItemId, pageIndex) : null;
   const pageText = useQuery(textEndpoint, { isPersisted: false }).data?.text;
@@ -49,7 +50,7 @@ export function PageImage({
       renewSources={pages.renewImages}
       loadingText={String(pageIndex + 1)}
       onLoad={({ source: size }) =>
-        pages.reportAspectRatio(pageIndex, size.width / (size.height * sliceCount))
+        pages.reportImageLoad(pageIndex, span, size.width / (size.height * sliceCount))
       }
     />
   );

@@ -1,11 +1,12 @@
-import type { PageLocation } from "@mantel/contract/pages";
+import type { PageLocation, PageSpan } from "@mantel/contract/pages";
 import type { PageSource } from "../../../media/reading/resolve-reading-source";
 import type { ReaderProps } from "../reader-sheet-frame";
 import type { Spread } from "./spreads";
 
 export interface PageSet extends PageSource {
   getAspectRatio: (pageIndex: number) => number;
-  reportAspectRatio: (pageIndex: number, aspectRatio: number) => void;
+  /** The image of `span` has loaded. `aspectRatio` is that of the whole page. */
+  reportImageLoad: (pageIndex: number, span: PageSpan, aspectRatio: number) => void;
   /** True for a page that is read from its top to its bottom, over several screens. */
   isStrip: (pageIndex: number) => boolean;
   getSliceCount: (pageIndex: number) => number;

@@ -1,4 +1,4 @@
-import { countSlices, isStrip } from "@mantel/contract/pages";
+import { countSlices, isStrip, type PageSpan } from "@mantel/contract/pages";
 import { useAtomValue } from "jotai";
 import { useMemo, useState } from "react";
 import type { PageController } from "../../../media/reading/page-controller";
@@ -22,18 +22,19 @@ export function usePageSet({ reader, item }: ReaderProps<PageController>): PageS
       const size = sizes[index];
       return size ? size.width / size.height : (aspectRatios[index] ?? source?.aspectRatio ?? 1);
     }
-    function reportAspectRatio(index: number, measuredRatio: number): void {
-      // Only an image that has loaded has a measured ratio.
-      reader.reportPageLoad(index, isStrip(measuredRatio));
+    function isStripPage(index: number, aspectRatio: number): boolean {
+      return isStrip(aspectRatio) && (sizes[index]?.width ?? Infinity) >= MINIMUM_STRIP_PIXEL_WIDTH;
+    }
+    function reportImageLoad(index: number, span: PageSpan, measuredRatio: number): void {
+      reader.reportPageLoad(index, isStripPage(index, measuredRatio), span);
       const isDifferent = Math.abs(measuredRatio / getAspectRatio(index) - 1) > ASPECT_RATIO_TOLERANCE;
       if (isDifferent && !sizes[index]) setAspectRatios((ratios) => ({ ...ratios, [index]: measuredRatio }));
     }
     return {
       ...source,
       getAspectRatio,
-      reportAspectRatio,
-      isStrip: (index) =>
-        isStrip(getAspectRatio(index)) && (sizes[index]?.width ?? Infinity) >= MINIMUM_STRIP_PIXEL_WIDTH,
+      reportImageLoad,
+      isStrip: (index) => isStripPage(index, getAspectRatio(index)),
       getSliceCount: (index) => source.getCachedSliceCount(index) ?? countSlices(getAspectRatio(index)),
       renewImages: () => reader.renewPages(),
       textItemId,
