@@ -48,7 +48,7 @@ captureFlow("a refused position", DEVICES, async ({ page, server, startApp, save
   await restoreServer();
   await openRoute(page, "/");
   await page
-    .getByText(/stopped at chapter 2$/)
+    .getByText(/stopped at chapter\s2$/)
     .evaluate((element) => element.scrollIntoView({ block: "center" }));
   await saveImage("refused-position-home");
   await openRoute(page, `/item/${book.id}`);

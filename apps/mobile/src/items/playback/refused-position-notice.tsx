@@ -78,24 +78,21 @@ export function RefusedPositionCallout({
   const notice = useRefusalNotice(item);
   if (!notice) return null;
   return (
-    <View
-      role="status"
-      style={[styles.callout, !isStacked && styles.row, { backgroundColor, marginHorizontal: gutter }]}
-    >
+    <View role="status" style={[styles.callout, { backgroundColor, marginHorizontal: gutter }]}>
       {isFirstCard && <View style={[styles.pointer, { backgroundColor }]} />}
-      <View style={!isStacked && styles.fill}>
-        {!isFirstCard && <Caption numberOfLines={1}>{item.title}</Caption>}
-        <Text variant="label" weight="semibold">
-          {notice.title}
-        </Text>
-        <Caption>{notice.message}.</Caption>
+      {!isFirstCard && <Caption numberOfLines={1}>{item.title}</Caption>}
+      <Text variant="label" weight="semibold">
+        {notice.title}
+      </Text>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <Caption style={!isStacked && styles.fill}>{notice.message}.</Caption>
+        <Button
+          label={notice.actionLabel}
+          variant="text"
+          onPress={notice.onPress}
+          style={isStacked && styles.stackedAction}
+        />
       </View>
-      <Button
-        label={notice.actionLabel}
-        variant="text"
-        onPress={notice.onPress}
-        style={isStacked && styles.stackedAction}
-      />
     </View>
   );
 }
@@ -106,17 +103,17 @@ const styles = StyleSheet.create({
   cardAction: { alignSelf: "flex-start", marginTop: spacing.md },
   callout: {
     maxWidth: MAXIMUM_CALLOUT_WIDTH,
-    alignItems: "flex-start",
-    gap: spacing.xs,
     marginTop: spacing.sm,
     marginBottom: spacing.md,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderRadius: radii.input,
   },
-  row: { flexDirection: "row", alignItems: "center" },
-  stackedAction: { marginLeft: -spacing.sm, marginBottom: -spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  stack: { alignItems: "flex-start", paddingTop: 2 },
+  stackedAction: { marginLeft: -spacing.sm },
   fill: { flex: 1 },
   pointer: {
     position: "absolute",

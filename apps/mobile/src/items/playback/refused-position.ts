@@ -21,6 +21,11 @@ function findChapterNumber({ kind, chapters = [] }: DescribedItem, { positionMs 
   return chapters.filter(({ startMs }) => startMs !== null && startMs <= (positionMs ?? 0)).length;
 }
 
+/** With a no-break space before each number, so that no line starts with one. */
+function bindNumbers(text: string): string {
+  return text.replace(/ (?=\d)/g, "\u00a0");
+}
+
 /** `deviceNoun` is "phone", "tablet" or "TV". An audiobook's positions go by chapter where that tells them apart. */
 export function describeRefusal(
   item: DescribedItem,
@@ -36,12 +41,12 @@ export function describeRefusal(
   }
   const change =
     !record || isFinished(item, record) ? "finished it" : `moved on to ${describePosition(record)}`;
-  const message = `While it was offline, ${record?.deviceName ?? "another device"} ${change}`;
+  const message = bindNumbers(`While it was offline, ${record?.deviceName ?? "another device"} ${change}`);
   if (isFinished(item, refused))
     return { title: `This ${deviceNoun} finished it`, message, actionLabel: "Mark done" };
   const description = describePosition(refused);
   return {
-    title: `This ${deviceNoun} stopped at ${description}`,
+    title: bindNumbers(`This ${deviceNoun} stopped at ${description}`),
     message,
     actionLabel: `Go to ${description}`,
   };
