@@ -44,6 +44,18 @@ test("offline, a series starts at its downloaded episode instead of an earlier o
   await waitForPlayback(page);
 });
 
+test("an album that has gained a song offers its download again", async ({ server, openApp }) => {
+  const { album, page } = await downloadAlbum({ server, openApp });
+  await server.context.database.$client.query(
+    "update items set child_count = child_count + 1 where id = $1",
+    [album.id],
+  );
+
+  await page.reload();
+
+  await expect(page.getByRole("button", { name: `Download ${ALBUM_TITLE}`, exact: true })).toBeVisible();
+});
+
 test("an album that the server has lost keeps its songs and its cover", async ({ server, openApp }) => {
   const { album, page, route } = await downloadAlbum({ server, openApp });
   await server.context.database.$client.query("update items set missing = true where $1 in (id, parent_id)", [

@@ -7,6 +7,7 @@ import {
   moveToTime,
   type Position,
 } from "@mantel/contract/progress";
+import { isVideoKind } from "../playback-preferences";
 
 const NOTICEABLE_DISTANCE_MS = 2_000;
 /** Running times that differ by more are different cuts. */
@@ -40,7 +41,7 @@ export function getProgressRecordKey(
 }
 
 export function isVideo({ kind }: Pick<ProgressItem, "kind">): boolean {
-  return kind === "movie" || kind === "episode";
+  return kind !== undefined && isVideoKind(kind);
 }
 
 function isSharedEbook({ kind, linkMode }: Pick<ProgressItem, "kind" | "linkMode">): boolean {

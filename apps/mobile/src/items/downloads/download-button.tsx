@@ -62,6 +62,11 @@ function describeAction({ type }: DownloadStatus, subject: string): string {
   return type === "preparing" ? `Cancel the download of ${subject}` : `Manage the download of ${subject}`;
 }
 
+/** Whether `item` is an album of which only some songs are downloaded. */
+function lacksSongs({ kind, childCount }: Item, status: DownloadStatus): boolean {
+  return KINDS[kind].childKind === "track" && status.type === "complete" && status.itemCount < childCount;
+}
+
 interface DownloadButtonProps {
   item: Item;
   versionId?: string;
@@ -75,7 +80,9 @@ export function DownloadButton({ item, versionId, size, style }: DownloadButtonP
   const { colors } = useTheme();
   const action = useDownloadAction(item, versionId);
   if (!action) return null;
-  const { status, onPress } = action;
+  const { status, onPress }: DownloadAction = lacksSongs(item, action.status)
+    ? { status: { type: "none" }, onPress: () => openDownloadSheet({ type: "item", id: item.id }) }
+    : action;
   return (
     <Pressable
       role="button"
