@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   stackedCover: { marginBottom: spacing.lg },
   centered: { justifyContent: "center" },
   actions: {
+    alignItems: "center",
     flexDirection: "row",
     flexWrap: "wrap",
     gap: 10,

@@ -167,7 +167,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   /** Both sides are as wide as the actions, which centres the title. */
   barSide: { flexDirection: "row", minWidth: 120 },
-  actions: { justifyContent: "flex-end", gap: 10 },
+  actions: { alignItems: "center", justifyContent: "flex-end", gap: 10 },
   summary: { paddingTop: spacing.sm },
   heading: {
     flexDirection: "row",
