@@ -16,6 +16,11 @@ test.each([
 test.each([
   ["1 h left", { kind: "movie" }, { positionMs: 3_600_000 }],
   ["9 pages left", { kind: "comic", format: "cbz", durationMs: null, pageCount: 30 }, { percent: 70 }],
+  [
+    "40% read",
+    { kind: "comic", format: "cbz", durationMs: null, pageCount: 1 },
+    { percent: 40, locator: "0.38" },
+  ],
   ["27% read", { kind: "ebook", format: "epub", durationMs: null, pageCount: 312 }, { percent: 27 }],
   ["27% read", { kind: "ebook", format: "epub", durationMs: null }, { percent: 27.9 }],
   [

@@ -1,4 +1,5 @@
 import type { Item, ItemKind } from "@mantel/contract/items";
+import { parsePageLocator } from "@mantel/contract/pages";
 import { parsePageIndex } from "@mantel/contract/progress";
 import { getDurationMs, isFinished } from "../data/progress/completion";
 import { formatPercent } from "./format-position";
@@ -67,7 +68,8 @@ export function formatRemaining(item: Item, fraction = getProgressFraction(item)
   const durationMs = isRead ? null : getDurationMs(item, progress);
   if (durationMs)
     return `${formatDuration(durationMs - (progress.positionMs ?? durationMs * fraction))} left`;
-  if (pageCount && item.format !== "epub") {
+  const isInsideStrip = (parsePageLocator(progress.locator)?.offset ?? 0) > 0;
+  if (pageCount && item.format !== "epub" && !isInsideStrip) {
     // A shared pair's percentage follows the narration, and not the pages.
     const pageIndex = item.linkMode === "shared" ? parsePageIndex(progress.locator) : null;
     const readCount = pageIndex === null ? Math.round(pageCount * fraction) : pageIndex + 1;
