@@ -11,7 +11,6 @@ import {
   createServerAtom,
   environmentAtom,
   isUnlockedAtom,
-  platformAtom,
   savedServersAtom,
   savedStateAtom,
   selectedAccountAtom,
