@@ -10,7 +10,8 @@ const { admin, anonymous } = server;
 const media = await scanEveryMedium(server, "Tides");
 const signedUrls = await collectSignedUrls(admin, media);
 const imageUrls = signedUrls.filter((url) => /\/(artwork|photos)\//.test(url));
-const expiringUrls = signedUrls.filter((url) => !imageUrls.includes(url));
+const downloadFileUrl = signedUrls.find((url) => url.startsWith("/api/downloads/"));
+const expiringUrls = signedUrls.filter((url) => !imageUrls.includes(url) && url !== downloadFileUrl);
 
 afterEach(() => vi.useRealTimers());
 
@@ -47,6 +48,15 @@ test("a URL works for 23 hours", async () => {
   advanceClock(23 * HOUR_MS - 60_000);
 
   expect(await getStatus(url)).toBe(200);
+});
+
+test.each([
+  [6, 200],
+  [7, 403],
+])("after %d days, a download's file gets %d", async (dayCount, expectedStatus) => {
+  advanceClock(dayCount * 24 * HOUR_MS + 1000);
+
+  expect(await getStatus(downloadFileUrl)).toBe(expectedStatus);
 });
 
 test("artwork and photos don't expire", async () => {
