@@ -1,10 +1,11 @@
 import type { Stats } from "node:fs";
-import type { IncomingHttpHeaders } from "node:http";
+import type { IncomingHttpHeaders, OutgoingHttpHeaders, ServerResponse } from "node:http";
 import { Readable } from "node:stream";
+import { promisify } from "node:util";
 import type { FastifyReply } from "fastify";
 import isFresh from "fresh";
 import parseRange, { type Range } from "range-parser";
-import { openLocalFile, openMediaFile, type OpenFile } from "../storage/open-file";
+import { openLocalFile, openMediaFile, STREAM_CHUNK_BYTES, type OpenFile } from "../storage/open-file";
 import { getDisconnectionSignal } from "./disconnection";
 import { createFileUnavailableError, HttpError } from "./errors";
 
@@ -48,6 +49,21 @@ function rethrowAsUnavailable(error: unknown): never {
   throw createFileUnavailableError(error);
 }
 
+/**
+ * Awaits each write, so that the chunks can share one buffer. A piped stream needs a new buffer for each, and
+ * collecting those takes several times the CPU of sending them.
+ */
+async function writeChunks(
+  response: ServerResponse,
+  firstChunk: Buffer,
+  laterChunks: AsyncIterable<Buffer>,
+): Promise<void> {
+  const writeChunk = promisify<Buffer, void>(response.write.bind(response));
+  await writeChunk(firstChunk);
+  for await (const chunk of laterChunks) await writeChunk(chunk);
+  response.end();
+}
+
 async function sendOpenFile(
   reply: FastifyReply,
   file: OpenFile,
@@ -59,6 +75,7 @@ async function sendOpenFile(
   reply.raw.once("close", () => file.close());
 
   const stats = await file.readStats().catch(rethrowAsUnavailable);
+  disconnectionSignal.throwIfAborted();
   if (!stats.isFile()) throw createFileUnavailableError();
   const { headers, method } = reply.request;
   const validators = createValidators(stats);
@@ -81,10 +98,20 @@ async function sendOpenFile(
 
   const { start, end } = range ?? { start: 0, end: stats.size - 1 };
   if (range) void reply.code(206).header("content-range", `bytes ${start}-${end}/${stats.size}`);
-  return reply
-    .type(options.contentType)
-    .header("content-length", end + 1 - start)
-    .send(method === "HEAD" ? Readable.from([]) : file.createReadStream(start, end + 1));
+  const byteCount = end + 1 - start;
+  const contentHeaders = { "content-type": options.contentType, "content-length": byteCount };
+  if (method === "HEAD") return reply.headers(contentHeaders).send(Readable.from([]));
+
+  const chunks = file.readChunks(start, end + 1, Buffer.allocUnsafe(Math.min(byteCount, STREAM_CHUNK_BYTES)));
+  // Until the reply is hijacked, a failure still gets an error response.
+  const { value: firstChunk = Buffer.alloc(0) } = await chunks.next();
+  const { raw, statusCode, log } = reply.headers(contentHeaders).hijack();
+  raw.writeHead(statusCode, reply.getHeaders() as OutgoingHttpHeaders);
+  writeChunks(raw, firstChunk, chunks).catch((error: unknown) => {
+    if (!disconnectionSignal.aborted) log.warn({ err: error }, "Sending a file failed after its headers");
+    raw.destroy();
+  });
+  return reply;
 }
 
 /** Sends a file of the server or of its data directory, with Range and conditional requests. */

@@ -12,7 +12,7 @@ const readDescriptor = promisify(read);
 const closeDescriptor = promisify(close);
 
 /** Node's default of 64 KiB costs several times the CPU per gigabyte of video. */
-const STREAM_CHUNK_BYTES = 512 * 1024;
+export const STREAM_CHUNK_BYTES = 512 * 1024;
 
 type CallRunner = Pick<Volume, "runCall" | "queueCall">;
 
@@ -42,9 +42,9 @@ export class OpenFile {
     return result.bytesRead;
   }
 
-  /** Fewer than `byteCount` bytes at the file's end. */
-  async readBytes(position: number, byteCount: number): Promise<Buffer> {
-    const buffer = Buffer.allocUnsafe(byteCount);
+  /** Fewer than `byteCount` bytes at the file's end. The result is a view of `target`, if that is given. */
+  async readBytes(position: number, byteCount: number, target?: Buffer): Promise<Buffer> {
+    const buffer = target?.subarray(0, byteCount) ?? Buffer.allocUnsafe(byteCount);
     let length = 0;
     // One call for all of a large range could exceed the volume's timeout on a slow link.
     while (length < byteCount) {
@@ -66,6 +66,17 @@ export class OpenFile {
     });
   }
 
+  /** As `createReadStream`. With `sharedBuffer`, each chunk overwrites the previous one. */
+  async *readChunks(start: number, end: number, sharedBuffer?: Buffer): AsyncGenerator<Buffer, undefined> {
+    for (let position = start; position < end; position += STREAM_CHUNK_BYTES) {
+      const byteCount = Math.min(STREAM_CHUNK_BYTES, end - position);
+      const chunk = await this.readBytes(position, byteCount, sharedBuffer);
+      if (chunk.length < byteCount)
+        throw new Error(`The file ends at byte ${position + chunk.length}, before ${end}`);
+      yield chunk;
+    }
+  }
+
   /** Doesn't wait, since `close` can block too. It follows the pending calls, as the descriptor is reused. */
   close(): void {
     if (this.isClosed) return;
@@ -76,16 +87,6 @@ export class OpenFile {
   private closeIfIdle(): void {
     if (this.isClosed && this.pendingCallCount === 0)
       this.runner.queueCall(() => closeDescriptor(this.descriptor));
-  }
-
-  private async *readChunks(start: number, end: number): AsyncGenerator<Buffer> {
-    for (let position = start; position < end; position += STREAM_CHUNK_BYTES) {
-      const byteCount = Math.min(STREAM_CHUNK_BYTES, end - position);
-      const chunk = await this.readBytes(position, byteCount);
-      if (chunk.length < byteCount)
-        throw new Error(`The file ends at byte ${position + chunk.length}, before ${end}`);
-      yield chunk;
-    }
   }
 
   private async runCall<Result>(call: () => Promise<Result>): Promise<Result> {
