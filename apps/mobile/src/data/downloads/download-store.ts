@@ -8,12 +8,12 @@ import {
 import type { Item } from "@mantel/contract/items";
 import { atom } from "jotai";
 import { AppState } from "react-native";
-import { deleteDownload, postDownloadAccess, postDownloadEstimates } from "../../api/downloads";
+import { deleteDownload, postDownloadAccess } from "../../api/downloads";
 import type { DownloadFiles } from "../../platform/download-types";
 import type { NetworkState, PlatformAdapters } from "../../platform/types";
 import type { Connection } from "../connection";
 import type { ItemStore } from "../item-store";
-import { AUDIO_LANGUAGE, getQualityLimits, SUBTITLE_LANGUAGE, type Quality } from "../playback-preferences";
+import type { Quality } from "../playback-preferences";
 import type { PreferenceStore } from "../preference-store";
 import type { ResponseStore } from "../response-store";
 import { BookDownloads } from "./book-downloads";
@@ -27,6 +27,7 @@ import {
 import { DownloadPins } from "./download-pins";
 import { DOWNLOAD_ONLY_ON_WIFI } from "./download-preferences";
 import { DownloadQueue } from "./download-queue";
+import { createDownloadRequest, fetchDownloadEstimates } from "./download-requests";
 import { sumFileBytes } from "./download-run";
 import { EpisodeRules } from "./episode-rules";
 
@@ -71,7 +72,7 @@ export class DownloadStore {
     this.index = new DownloadIndex(store, downloadStorage);
     this.directory = new DownloadDirectory(files, key);
     this.pins = new DownloadPins(items, responses);
-    const createRequest = (entry: DownloadEntry): DownloadRequest => this.createRequest(entry);
+    const createRequest = (entry: DownloadEntry): DownloadRequest => createDownloadRequest(options, entry);
     const runOptions = { client, directory: this.directory, pins: this.pins, createRequest };
     this.queue = new DownloadQueue({
       ...runOptions,
@@ -165,25 +166,12 @@ export class DownloadStore {
     return this.playingIds.includes(itemId);
   }
 
-  /** What `target` holds, with a size for each of `qualities`. Its items have this device's progress. */
-  async fetchEstimates(
+  fetchEstimates(
     target: DownloadTarget,
     qualities: readonly Quality[],
     versionId?: string,
   ): Promise<DownloadEstimates> {
-    const { client, items } = this.options;
-    const { recordVersion } = items;
-    const limits = qualities.map((quality) => ({
-      ...getQualityLimits("movie", quality),
-      maxAudioBitrate: getQualityLimits("track", quality).maxBitrate,
-    }));
-    const estimates = await client.send(
-      postDownloadEstimates({ ...this.describeDevice(), target, limits, versionId }),
-    );
-    const receivedItems = estimates.map(({ item }) => item);
-    items.receive(receivedItems, false);
-    items.receiveRecords(receivedItems, recordVersion, false);
-    return estimates.map((estimate) => ({ ...estimate, item: items.get(estimate.item.id) ?? estimate.item }));
+    return fetchDownloadEstimates(this.options, target, qualities, versionId);
   }
 
   /** Queues each item that has no download yet, and keeps one that was evictable. `sizeBytes` may be approximate. */
@@ -297,19 +285,6 @@ export class DownloadStore {
     const { store, isOfflineAtom } = this.options;
     const isConnected = store.get(this.networkAtom)?.isConnected ?? false;
     return isConnected && !store.get(isOfflineAtom) && !this.isWaitingForWifi(entry);
-  }
-
-  private describeDevice(): Pick<DownloadRequest, "profile" | "audioLanguage" | "subtitleLanguage"> {
-    const { platform, preferences } = this.options;
-    return {
-      profile: platform.deviceProfile,
-      audioLanguage: preferences.get(AUDIO_LANGUAGE),
-      subtitleLanguage: preferences.get(SUBTITLE_LANGUAGE),
-    };
-  }
-
-  private createRequest({ itemId, kind, quality, versionId, audioTrack }: DownloadEntry): DownloadRequest {
-    return { ...this.describeDevice(), ...getQualityLimits(kind, quality), itemId, versionId, audioTrack };
   }
 
   private recordDownload(itemId: string, download: Download): void {
